@@ -1,0 +1,3 @@
+import type { EndpointTable } from '../api';
+
+export const auditEndpoints = {} satisfies EndpointTable;

@@ -1,0 +1,59 @@
+import type { z } from 'zod';
+import { administrationEndpoints } from './administration/endpoints';
+import { attachmentEndpoints } from './attachments/endpoints';
+import { auditEndpoints } from './audit/endpoints';
+import { authEndpoints } from './auth/endpoints';
+import { dashboardEndpoints } from './dashboard/endpoints';
+import { demoEndpoints } from './demo/endpoints';
+import { importEndpoints } from './imports/endpoints';
+import { knowledgeEndpoints } from './knowledge/endpoints';
+import { licenseEndpoints } from './licenses/endpoints';
+import { liveEndpoints } from './live/endpoints';
+import { lookupEndpoints } from './lookup/endpoints';
+import { notificationEndpoints } from './notifications/endpoints';
+import { operationEndpoints } from './operations/endpoints';
+import { queueEndpoints } from './queues/endpoints';
+import { reportEndpoints } from './reports/endpoints';
+import { requestEndpoints } from './requests/endpoints';
+import { ssoEndpoints } from './sso/endpoints';
+import { ticketEndpoints } from './tickets/endpoints';
+import { timeEndpoints } from './time/endpoints';
+import { userEndpoints } from './users/endpoints';
+import { workspaceEndpoints } from './workspaces/endpoints';
+
+export const endpoints = {
+  ...administrationEndpoints,
+  ...attachmentEndpoints,
+  ...auditEndpoints,
+  ...authEndpoints,
+  ...dashboardEndpoints,
+  ...demoEndpoints,
+  ...importEndpoints,
+  ...knowledgeEndpoints,
+  ...licenseEndpoints,
+  ...liveEndpoints,
+  ...lookupEndpoints,
+  ...notificationEndpoints,
+  ...operationEndpoints,
+  ...queueEndpoints,
+  ...reportEndpoints,
+  ...requestEndpoints,
+  ...ssoEndpoints,
+  ...ticketEndpoints,
+  ...timeEndpoints,
+  ...userEndpoints,
+  ...workspaceEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointKey = keyof Endpoints;
+
+type Part = 'query' | 'body' | 'response';
+
+/** A part of an endpoint as its sender writes it. */
+export type Sent<Key extends EndpointKey, Name extends Part> =
+  Endpoints[Key] extends Record<Name, infer Schema extends z.ZodType> ? z.input<Schema> : undefined;
+
+/** A part of an endpoint as its receiver gets it, after parsing. */
+export type Received<Key extends EndpointKey, Name extends Part> =
+  Endpoints[Key] extends Record<Name, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;

@@ -1,0 +1,11 @@
+import { deburr } from 'es-toolkit/string';
+
+/** Lower case without accents, so that "José Núñez" and "Søren" match what people type. */
+export function foldText(text: string): string {
+  return deburr(text.normalize('NFKC')).toLowerCase();
+}
+
+/** The folded words of a text. Punctuation separates words, so none can act as a search operator. */
+export function foldedWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+}

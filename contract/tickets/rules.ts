@@ -1,0 +1,48 @@
+import type { Access } from '../permissions';
+
+export const PRIORITIES = ['low', 'normal', 'high', 'urgent'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const STATUSES = ['new', 'open', 'pending', 'resolved', 'closed'] as const;
+export type TicketStatus = (typeof STATUSES)[number];
+
+export const ACTIVE_STATUSES: readonly TicketStatus[] = ['new', 'open', 'pending'];
+
+export const TICKET_LIMITS = { subject: 200, body: 20_000, location: 200 };
+
+export const USES_TICKETS: Access = {
+  module: 'tickets',
+  permission: ['tickets.ask', 'tickets.work', 'tickets.workAll'],
+};
+export const WORKS_TICKETS: Access = { module: 'tickets', permission: ['tickets.work', 'tickets.workAll'] };
+
+/** Nobody chooses new to open or resolved to closed: a reply, an assignment or the closing job does. */
+const CHOSEN_MOVES: Record<TicketStatus, readonly TicketStatus[]> = {
+  new: [],
+  open: ['pending', 'resolved'],
+  pending: ['open', 'resolved'],
+  resolved: ['open'],
+  closed: [],
+};
+
+export function statusMovesFrom(status: TicketStatus): readonly TicketStatus[] {
+  return CHOSEN_MOVES[status];
+}
+
+export function statusAfterAssignment(status: TicketStatus, assigneeId: string | null): TicketStatus {
+  return status === 'new' && assigneeId ? 'open' : status;
+}
+
+/** Someone who works the queue counts as staff even on a ticket that they asked for. */
+export function statusAfterMessage(
+  status: TicketStatus,
+  message: { internal: boolean; byStaff: boolean },
+): TicketStatus {
+  if (message.internal) return status;
+  if (message.byStaff) return status === 'new' ? 'open' : status;
+  return status === 'pending' || status === 'resolved' ? 'open' : status;
+}
+
+export function isOverdue(ticket: { status: TicketStatus; dueAt: string | null }, now: number): boolean {
+  return ticket.dueAt !== null && Date.parse(ticket.dueAt) < now && ACTIVE_STATUSES.includes(ticket.status);
+}
