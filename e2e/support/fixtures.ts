@@ -1,0 +1,77 @@
+import { test as base, type BrowserContext, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import type { Account } from './accounts.ts';
+import { type Api, signInToApi } from './api.ts';
+import { createGuard, type Guard } from './guard.ts';
+import { type DeskServer, type ServerKind, startDeskServer } from './server.ts';
+
+interface TestFixtures {
+  /** Chosen with `test.use`. `shared-demo` saves a start, and is only for tests that change nothing. */
+  serverKind: ServerKind | 'shared-demo';
+  /** The server that `page` and `apiAs` talk to. */
+  server: DeskServer;
+  guard: Guard;
+  apiAs: (account: Account) => Promise<Api>;
+  /** A page in a browser profile of its own, for a second user, under the same guard. */
+  openPage: (options?: BrowserContextOptions) => Promise<Page>;
+}
+
+interface WorkerFixtures {
+  sharedDemo: () => Promise<DeskServer>;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  serverKind: ['demo', { option: true }],
+
+  sharedDemo: [
+    async ({}, use) => {
+      let started: Promise<DeskServer> | undefined;
+      await use(() => (started ??= startDeskServer('demo')));
+      await (await started)?.dispose();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: async ({ serverKind, sharedDemo }, use, testInfo) => {
+    const isShared = serverKind === 'shared-demo';
+    const server = await (isShared ? sharedDemo() : startDeskServer(serverKind));
+    await use(server);
+    if (testInfo.status !== testInfo.expectedStatus) {
+      await testInfo.attach('server log', { body: server.output(), contentType: 'application/x-ndjson' });
+    }
+    if (!isShared) await server.dispose();
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  guard: async ({ server }, use) => {
+    const guard = createGuard(server.url);
+    await use(guard);
+    expect(guard.problems(), 'Problems in the browser').toEqual([]);
+  },
+
+  context: async ({ context, guard }, use) => {
+    guard.watch(context);
+    await use(context);
+  },
+
+  openPage: async ({ browser, guard }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      guard.watch(context);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  apiAs: async ({ server }, use) => {
+    const clients: Api[] = [];
+    await use(async (account) => {
+      const client = await signInToApi(server.url, account);
+      clients.push(client);
+      return client;
+    });
+    await Promise.all(clients.map((client) => client.request.dispose()));
+  },
+});

@@ -1,0 +1,80 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+import { desk } from './scripts/lint/index.js';
+
+const workspaceCode = ['{client,server,contract}/**/*.{ts,tsx}'];
+const tests = ['**/*.test.{js,ts,tsx}', '**/testing/**'];
+const extensions = ['', '.native', '.web'].flatMap((platform) => [`${platform}.ts`, `${platform}.tsx`]);
+
+/** A promise that nobody awaits loses its error, and in a test its assertion. Finding one takes the file's types. */
+const promiseRules = (files, project) => ({
+  files,
+  ignores: tests,
+  languageOptions: { parserOptions: { project, tsconfigRootDir: import.meta.dirname } },
+  rules: {
+    '@typescript-eslint/no-floating-promises': 'error',
+    '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+  },
+});
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'data', 'client/{ios,android}', 'test-results', 'playwright-report']),
+  js.configs.recommended,
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
+  { files: ['client/**/*.{js,mjs,ts,tsx}'], extends: [expo] },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { rules: { eqeqeq: ['error', 'smart'], 'max-lines': ['error', 300] } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // A feature adds its tables and routes to a shared interface by extending it.
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'always' }],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+    },
+  },
+  promiseRules(['{server,contract}/**/*.ts'], 'server/tsconfig.json'),
+  promiseRules(['client/**/*.{ts,tsx}'], 'client/tsconfig.json'),
+  promiseRules(['e2e/**/*.ts'], 'e2e/tsconfig.json'),
+  {
+    files: workspaceCode,
+    plugins: { desk, import: importPlugin },
+    settings: {
+      'import/extensions': ['.ts', '.tsx'],
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import/ignore': ['node_modules'],
+      'import/resolver': {
+        node: { extensions },
+        typescript: { project: `${import.meta.dirname}/client/tsconfig.json`, extensions },
+      },
+    },
+    rules: {
+      'desk/boundaries': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
+      // The type checker makes these checks, much faster.
+      ...Object.fromEntries(
+        ['named', 'namespace', 'export', 'no-unresolved', 'no-named-as-default', 'no-named-as-default-member'].map(
+          (rule) => [`import/${rule}`, 'off'],
+        ),
+      ),
+    },
+  },
+  { files: ['client/**/*.tsx'], ignores: tests, rules: { 'desk/translated-text': 'error' } },
+  {
+    files: ['client/{app,modules}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: { 'desk/theme-colours': 'error', 'desk/theme-type': 'error', 'desk/grid-spacing': 'error' },
+  },
+  // Jest's mock factories can only load modules with require.
+  {
+    files: ['client/**/*.test.tsx', 'client/testing/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when there are none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+]);

@@ -1,0 +1,15 @@
+import { boundaries } from './boundaries.js';
+import { gridSpacing, themeColours, themeType } from './design.js';
+import { translatedText } from './translated-text.js';
+
+/** The project's own ESLint rules. */
+export const desk = {
+  meta: { name: 'desk' },
+  rules: {
+    boundaries,
+    'grid-spacing': gridSpacing,
+    'theme-colours': themeColours,
+    'theme-type': themeType,
+    'translated-text': translatedText,
+  },
+};

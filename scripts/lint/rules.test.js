@@ -1,0 +1,64 @@
+import { Linter } from 'eslint';
+import { describe, expect, test } from 'vitest';
+import { inRoot, root } from '../lib/paths.js';
+import { desk } from './index.js';
+
+function breaches(rule, code, file = 'client/modules/tickets/Row.tsx') {
+  const config = {
+    files: ['**/*.{ts,tsx}'],
+    plugins: { desk },
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    rules: { [`desk/${rule}`]: 'error' },
+  };
+  return new Linter({ cwd: root }).verify(code, config, inRoot(file)).map((found) => found.messageId ?? found.message);
+}
+
+describe('import boundaries', () => {
+  test.each([
+    ['client/modules/tickets/a.ts', '../../../server/app', 'workspace'],
+    ['server/app.ts', '@/common/theme', 'workspace'],
+    ['contract/api.ts', '@schooldesk/server/app', 'workspace'],
+    ['contract/api.ts', 'node:crypto', 'contractPackage'],
+    ['client/common/forms/a.ts', '@/modules/tickets/hooks', 'foundation'],
+    ['client/sync/a.ts', '../modules/tickets', 'foundation'],
+    ['server/platform/http/a.ts', '../../modules/auth/service', 'foundation'],
+    ['server/modules/auth/a.ts', '../../testing', 'testCode'],
+  ])('%s may not import %s, in any form', (file, source, breach) => {
+    const forms = `import '${source}'; export * from '${source}'; import('${source}'); require('${source}');`;
+    expect(breaches('boundaries', forms, file)).toEqual(Array(4).fill(breach));
+  });
+
+  test.each([
+    ['client/common/a.ts', '@schooldesk/contract/api'],
+    ['client/modules/tickets/a.ts', '@/common/theme'],
+    ['contract/tickets/a.ts', 'dayjs/plugin/utc'],
+    ['client/sync/outbox.test.ts', '../../server/testing'],
+  ])('%s may import %s', (file, source) => {
+    expect(breaches('boundaries', `import '${source}';`, file)).toEqual([]);
+  });
+});
+
+describe('design and text rules', () => {
+  test.each([
+    ['theme-colours', "({ color: '#4648d4' })"],
+    ['theme-colours', '<Icon color="rgba(0, 0, 0, 0.4)" />'],
+    ['theme-colours', "({ backgroundColor: pressed ? 'white' : colors.card })"],
+    ['theme-type', '({ fontSize: 13 })'],
+    ['grid-spacing', '({ marginTop: -6 })'],
+    ['grid-spacing', '<Stack gap={wide ? 16 : 10} />'],
+    ['translated-text', '<Text>Try again</Text>'],
+    ['translated-text', "<Text>{name ?? 'Nobody'}</Text>"],
+    ['translated-text', '<Button aria-label={`Open ${name}`} />'],
+  ])('%s refuses %s', (rule, code) => {
+    expect(breaches(rule, code)).toEqual(['breach']);
+  });
+
+  test.each([
+    ['theme-colours', "({ color: colors.text, borderColor: 'transparent', tone: 'red' })"],
+    ['theme-type', '({ fontSize: typography.body.fontSize })'],
+    ['grid-spacing', "({ padding: 20, gap: 2, margin: 'auto', width: 13 })"],
+    ['translated-text', '<Text variant="body">#{number} · {t("tickets.open")}</Text>'],
+  ])('%s accepts %s', (rule, code) => {
+    expect(breaches(rule, code)).toEqual([]);
+  });
+});
