@@ -1,0 +1,168 @@
+import type { Account, SessionGrant } from '@schooldesk/contract/auth/schemas';
+import type { User } from '@schooldesk/contract/users/schemas';
+import type { Workspace } from '@schooldesk/contract/workspaces/schemas';
+import { attemptAsync, isEqual, once } from 'es-toolkit';
+import { create } from 'zustand';
+import { observed } from '../api/connection';
+import { hasStatus, isRefusal, sessionEnded } from '../api/errors';
+import { exchange } from '../api/http';
+import { serverUrlFor } from '../api/serverUrl';
+import { deviceStore } from '../storage/deviceStore';
+import { readJson } from '../storage/json';
+import { withLock } from '../storage/lock';
+import { onChangeInOtherTab } from '../storage/otherTabs';
+import { durableStore, wipeSavedData } from '../storage/room';
+import { keepRefreshToken, readCredential, sessionOptions } from './refreshToken';
+import { createTokens, type Tokens } from './tokens';
+
+export { sessionOptions };
+
+const SESSION_KEY = 'schooldesk/session';
+const REVOKE_RETRY_MS = 10_000;
+
+interface StoredSession {
+  workspace: Workspace | null;
+  user: User | null;
+  /** The signed-out mark: the workspace address of a session that the server has yet to be told is over. */
+  revokeAt?: string;
+  /** The server ended the session; the user did not. */
+  expired?: boolean;
+}
+
+export interface Session extends StoredSession {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  /** Names the server, workspace and user. Everything that the device keeps for an account is filed under it. */
+  scope: string | null;
+}
+
+export const useSession = create<Session>(() => ({ status: 'loading', workspace: null, user: null, scope: null }));
+
+export const currentScope = () => useSession.getState().scope;
+
+function scopeOf({ workspace, user }: StoredSession): string | null {
+  if (!workspace || !user) return null;
+  return [serverUrlFor(workspace.address), workspace.id, user.id].map(encodeURIComponent).join('|');
+}
+
+let keeper: { scope: string; tokens: Tokens } | undefined;
+
+function show(session: StoredSession): void {
+  const scope = scopeOf(session);
+  if (keeper?.scope !== scope) keeper = undefined;
+  const { workspace, user, revokeAt, expired } = session;
+  const next: Session = { status: scope ? 'signedIn' : 'signedOut', scope, workspace, user, revokeAt, expired };
+  if (!isEqual(next, useSession.getState())) useSession.setState(next);
+}
+
+async function showStored(): Promise<void> {
+  show((await readJson<StoredSession>(deviceStore, SESSION_KEY)) ?? { workspace: null, user: null });
+}
+
+/** A full device must neither block a sign-in nor keep a session that has ended, so then nothing is remembered. */
+async function commit(session: StoredSession): Promise<void> {
+  show(session);
+  const [failure] = await attemptAsync(() => durableStore.set(SESSION_KEY, JSON.stringify(session)));
+  if (failure) await deviceStore.remove([SESSION_KEY]);
+}
+
+/** Takes a newer copy of the signed-in account, so that navigation follows a change of permissions. */
+export async function updateAccount({ user, workspace }: Account): Promise<void> {
+  const session = useSession.getState();
+  if (scopeOf({ user, workspace }) !== session.scope) return;
+  if (!isEqual([user, workspace], [session.user, session.workspace])) await commit({ user, workspace });
+}
+
+function refresh(scope: string): Promise<string> {
+  return withLock(SESSION_KEY, async () => {
+    const { workspace } = useSession.getState();
+    if (!workspace || currentScope() !== scope) throw sessionEnded();
+    const request = { endpoint: 'POST /auth/refresh', body: await readCredential() };
+    const [error, grant] = await attemptAsync(
+      () => observed(exchange(serverUrlFor(workspace.address), request)) as Promise<SessionGrant>,
+    );
+    if (currentScope() !== scope) throw sessionEnded();
+    if (!grant) {
+      if (!hasStatus(error, 401) && !isRefusal(error)) throw error;
+      await commit({ workspace, user: null, expired: true });
+      await keepRefreshToken(undefined);
+      throw sessionEnded();
+    }
+    await keepRefreshToken(grant.refreshToken);
+    // The cookie is another user's when someone signed in from another tab. This tab follows; this call does not.
+    if (scopeOf(grant) !== scope) {
+      await commit({ user: grant.user, workspace: grant.workspace });
+      throw sessionEnded();
+    }
+    await updateAccount(grant);
+    return grant.accessToken;
+  });
+}
+
+/** The tokens of an account, for as long as it is the one that is signed in. */
+export function tokensOf(scope: string | null): Tokens {
+  if (!scope || scope !== currentScope()) throw sessionEnded();
+  keeper ??= { scope, tokens: createTokens(() => refresh(scope)) };
+  return keeper.tokens;
+}
+
+/** Revokes the session that the signed-out mark names, if there is one. Throws while the server cannot be reached. */
+export async function finishSignOut(): Promise<void> {
+  if (!useSession.getState().revokeAt) return;
+  await withLock(SESSION_KEY, async () => {
+    const { revokeAt } = useSession.getState();
+    if (!revokeAt) return;
+    const request = { endpoint: 'POST /auth/logout', body: await readCredential() };
+    const [error] = await attemptAsync(() => observed(exchange(serverUrlFor(revokeAt), request)));
+    // Script cannot clear a cookie, so its mark stays until the server has heard. A phone forgets its token regardless.
+    if (error && sessionOptions.cookie && !hasStatus(error, 401) && !isRefusal(error)) throw error;
+    const { workspace, user } = useSession.getState();
+    if (user) return;
+    await keepRefreshToken(undefined);
+    await commit({ workspace, user });
+  });
+}
+
+function revokeInBackground(): void {
+  finishSignOut().catch(() => setTimeout(revokeInBackground, REVOKE_RETRY_MS));
+}
+
+const followOtherTabs = once(() => onChangeInOtherTab(SESSION_KEY, () => void showStored()));
+
+/** Opens with the stored account and waits for no network. The first call finds out whether its session still holds. */
+export async function restoreSession(): Promise<void> {
+  followOtherTabs();
+  await showStored();
+  revokeInBackground();
+}
+
+/** Leads to the workspace's Sign-in, signing out of another workspace first. */
+export async function chooseWorkspace(workspace: Workspace): Promise<void> {
+  if (useSession.getState().workspace?.id !== workspace.id) await signOut();
+  const { user, revokeAt, expired } = useSession.getState();
+  await commit({ workspace, user, revokeAt, expired });
+}
+
+export async function beginSession(grant: SessionGrant): Promise<void> {
+  const scope = scopeOf(grant);
+  if (!scope) throw sessionEnded();
+  await keepRefreshToken(grant.refreshToken);
+  keeper = { scope, tokens: createTokens(() => refresh(scope), grant.accessToken) };
+  await commit({ user: grant.user, workspace: grant.workspace });
+  await wipeSavedData(scope);
+}
+
+/** Works offline. Wipes tokens and saved data; unsent changes and drafts stay, for their author only. */
+export async function signOut(): Promise<void> {
+  const { workspace, user } = useSession.getState();
+  if (user) {
+    await commit({ workspace, user: null, revokeAt: workspace?.address });
+    revokeInBackground();
+  }
+  await wipeSavedData();
+}
+
+/** Signs out and returns to the workspace entry. */
+export async function leaveWorkspace(): Promise<void> {
+  await signOut();
+  await commit({ workspace: null, user: null, revokeAt: useSession.getState().revokeAt });
+}
