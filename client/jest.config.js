@@ -1,0 +1,32 @@
+/** Packages that ship source for Metro to compile. Compiling only these keeps a first run short. */
+const uncompiled = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'uqr',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  rootDir: __dirname,
+  // Tests of plain logic end in .ts and run under Vitest.
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${uncompiled.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // Generous, because a test's first render also compiles the modules that it loads lazily.
+  testTimeout: 60_000,
+};

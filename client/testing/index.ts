@@ -1,0 +1,3 @@
+export { pressHardwareKey } from './hardwareKeys';
+export { renderScreen } from './render';
+export { setWindow, windows } from './window';

@@ -1,0 +1,47 @@
+// Stand-ins for the native modules that jest-expo leaves out or leaves without behaviour.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-secure-store', () => require('./secureStore').secureStore);
+jest.mock('expo-key-event', () => require('./hardwareKeys').keyEventModule);
+
+/** On iOS, fire `valueChange` on the `DateTimePicker` element. On Android, call what `open` was given. */
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto/build/Crypto.types'),
+    randomUUID: () => crypto.randomUUID(),
+    getRandomValues: (array) => crypto.randomFillSync(array),
+    getRandomBytes: (count) => new Uint8Array(crypto.randomBytes(count)),
+    getRandomBytesAsync: async (count) => new Uint8Array(crypto.randomBytes(count)),
+    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
+      crypto.createHash(algorithm).update(text).digest(encoding),
+  };
+});
+
+jest.mock('expo-network', () => {
+  const online = { type: 'WIFI', isConnected: true, isInternetReachable: true };
+  return {
+    getNetworkStateAsync: jest.fn(async () => online),
+    useNetworkState: jest.fn(() => online),
+    addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
+});
+
+// With fonts already loaded, an icon draws at once and not in an update after its test has ended.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  loadAsync: async () => {},
+  useFonts: () => [true, null],
+}));
