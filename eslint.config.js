@@ -42,7 +42,7 @@ export default defineConfig([
   promiseRules(['e2e/**/*.ts'], 'e2e/tsconfig.json'),
   {
     files: workspaceCode,
-    plugins: { desk, import: importPlugin },
+    plugins: { desk, ...importPlugin.flatConfigs.recommended.plugins },
     settings: {
       'import/extensions': ['.ts', '.tsx'],
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },

@@ -9,6 +9,13 @@ const uncompiled = [
   'standard-navigation',
 ];
 
+/** The preset's compiler, taught to turn import() into require(), since Jest cannot run the former. */
+function transform(platform) {
+  const scripts = '\\.[jt]sx?$';
+  const [compiler, options] = require(`jest-expo/${platform}/jest-preset`).transform[scripts];
+  return { [scripts]: [compiler, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }] };
+}
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -17,6 +24,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/**/*.test.tsx'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transform: transform(platform),
   transformIgnorePatterns: [
     `/node_modules/(?!${uncompiled.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',

@@ -38,6 +38,28 @@ jest.mock('expo-network', () => {
   };
 });
 
+jest.mock('expo-notifications', () => {
+  const permission = { granted: true, status: 'granted', canAskAgain: true };
+  const listen = () => jest.fn(() => ({ remove: jest.fn() }));
+  return {
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+    getPermissionsAsync: jest.fn(async () => permission),
+    requestPermissionsAsync: jest.fn(async () => permission),
+    scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier ?? 'notification'),
+    cancelScheduledNotificationAsync: jest.fn(async () => {}),
+    dismissNotificationAsync: jest.fn(async () => {}),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
+    setBadgeCountAsync: jest.fn(async () => true),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    setNotificationHandler: jest.fn(),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationReceivedListener: listen(),
+    addNotificationResponseReceivedListener: listen(),
+  };
+});
+
 // With fonts already loaded, an icon draws at once and not in an update after its test has ended.
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
