@@ -1,0 +1,53 @@
+import { View, type ViewProps } from 'react-native';
+import { makeStyles, useTheme, type Tone } from '@/common/theme';
+import { currentPageProps } from './platform';
+import { Touchable } from './Touchable';
+
+type CardProps = ViewProps & {
+  /** The colour of the left edge, which tapers round the corners. */
+  edge?: Tone;
+  selected?: boolean;
+  /** Drops the padding, for a card of `ListItem`s. */
+  flush?: boolean;
+  onPress?: () => unknown;
+  onLongPress?: () => void;
+  onHoverIn?: () => void;
+};
+
+export function Card({ edge, selected, flush, onPress, onLongPress, onHoverIn, style, ...rest }: CardProps) {
+  const { tones, size } = useTheme();
+  const styles = useStyles();
+  const look = [
+    styles.card,
+    flush && styles.flush,
+    edge && { borderLeftWidth: size.edge, borderLeftColor: tones[edge].solid },
+    selected && styles.selected,
+    style,
+  ];
+  if (!onPress) return <View style={look} {...rest} />;
+  return (
+    <Touchable
+      onPress={onPress}
+      onLongPress={onLongPress}
+      onPointerEnter={onHoverIn}
+      style={look}
+      hoverStyle={selected ? styles.selected : styles.hovered}
+      {...(selected && currentPageProps(true))}
+      {...rest}
+    />
+  );
+}
+
+/** A card at list density. */
+export function Row({ style, ...rest }: CardProps) {
+  const styles = useStyles();
+  return <Card style={[styles.row, style]} {...rest} />;
+}
+
+const useStyles = makeStyles(({ colors, space, radius, shadows, size }) => ({
+  card: { ...shadows.card, gap: space.sm, padding: space.lg, borderRadius: radius.card, backgroundColor: colors.card },
+  flush: { gap: 0, padding: space.xs },
+  row: { gap: space.xs, minHeight: size.touch, padding: space.md, borderRadius: radius.row },
+  hovered: { backgroundColor: colors.well },
+  selected: { backgroundColor: colors.actionTint, boxShadow: `0 0 0 2px ${colors.action}` },
+}));

@@ -1,0 +1,37 @@
+import { CommonActions } from '@react-navigation/native';
+import { useAppNavigation, type MenuEntry } from '@/common/navigation';
+import { Card } from './Card';
+import { ListItem } from './ListItem';
+
+/** A card of menu entries, such as those of `useMenu('settings')`. */
+export function MenuList({ entries }: { entries: MenuEntry[] }) {
+  if (entries.length === 0) return null;
+  return (
+    <Card flush>
+      {entries.map((entry) => (
+        <MenuLine key={entry.screen} entry={entry} />
+      ))}
+    </Card>
+  );
+}
+
+const useNoBadge = () => undefined;
+
+export function useMenuBadge({ useBadge = useNoBadge }: MenuEntry): number | undefined {
+  return useBadge();
+}
+
+function MenuLine({ entry }: { entry: MenuEntry }) {
+  const navigation = useAppNavigation();
+  const badge = useMenuBadge(entry);
+  return (
+    <ListItem
+      icon={entry.icon}
+      title={entry.label}
+      subtitle={entry.description}
+      value={badge ? String(badge) : undefined}
+      testID={`menu-${entry.screen}`}
+      onPress={() => navigation.dispatch(CommonActions.navigate(entry.screen))}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useRegistry } from '@/common/navigation';
+import { makeStyles, useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/common';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { PaneContext, ScreenPlaceContext, useGutter } from './screenContext';
+import { Slots } from './Slots';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type HeaderProps = {
+  title: string;
+  /** Makes the title a button with a chevron, as for choosing a queue. */
+  onTitlePress?: () => void;
+  /** Drawn in place of the title, which still names the browser tab. */
+  titleContent?: ReactNode;
+  actions?: ReactNode;
+  /** Replaces what the back arrow does; `false` removes the arrow. */
+  onBack?: (() => void) | false;
+};
+
+export function ScreenHeader({ title, onTitlePress, titleContent, actions, onBack, focused }: HeaderProps & { focused: boolean }) {
+  const styles = useStyles();
+  const gutter = useGutter();
+  const { wide } = useLayout();
+  const pane = use(PaneContext);
+  const place = use(ScreenPlaceContext);
+  const { headerActions, statusItems, banners } = useRegistry();
+  const goBack = onBack ?? (pane ? undefined : place.goBack);
+  const carriesSlots = !wide && !pane && focused && place.workspaceName !== undefined;
+  const large = place.main && !goBack && pane !== 'detail';
+
+  const status = carriesSlots && <Slots slots={statusItems} props={{ placement: 'header' as const }} />;
+  const banner = carriesSlots && <Slots slots={banners} props={{}} />;
+  const variant = pane === 'list' ? 'heading' : large ? 'display' : wide && !pane ? 'title' : 'subheading';
+  const heading = (
+    <Text variant={variant} role="heading" numberOfLines={2} style={styles.shrinks}>
+      {title}
+    </Text>
+  );
+  const titleLine = (
+    <View style={[gutter, styles.line, wide && (pane ? styles.inPane : styles.onPage)]}>
+      {goBack && <IconButton icon="arrow-back" label={t('back')} testID="back" style={styles.back} onPress={goBack} />}
+      <View style={styles.title}>
+        {titleContent ??
+          (onTitlePress ? (
+            <Touchable testID="screen-title" onPress={onTitlePress} style={styles.titleButton}>
+              {heading}
+              <Icon name="chevron-down" />
+            </Touchable>
+          ) : (
+            heading
+          ))}
+      </View>
+      {!large && status}
+      <View style={[styles.actions, !wide && styles.overhang]}>{actions}</View>
+    </View>
+  );
+
+  if (!large || wide || pane) {
+    return (
+      <>
+        {titleLine}
+        {banner}
+      </>
+    );
+  }
+  return (
+    <>
+      <View style={[gutter, styles.line]}>
+        <Text variant="subheading" color="action" numberOfLines={1} style={styles.workspace}>
+          {place.workspaceName}
+        </Text>
+        {status}
+        <View style={[styles.actions, styles.overhang]}>{carriesSlots && <Slots slots={headerActions} props={{}} />}</View>
+      </View>
+      {banner}
+      {titleLine}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius, size }) => ({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.touch + space.xs },
+  onPage: { marginTop: space.page, marginBottom: space.sm },
+  inPane: { marginTop: space.sm },
+  // The icons line up with the page's margins, while their touch areas reach past them.
+  back: { marginLeft: -space.md },
+  overhang: { marginRight: -space.sm },
+  workspace: { flex: 1 },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  shrinks: { flexShrink: 1 },
+  titleButton: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space.sm, minHeight: size.touch, marginLeft: -space.xs, paddingHorizontal: space.xs, borderRadius: radius.control },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+}));

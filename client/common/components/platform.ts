@@ -1,0 +1,31 @@
+import { AccessibilityInfo, Platform, type Role, type ViewProps } from 'react-native';
+
+// What the parts do differently on a phone. `platform.web.ts` is the browser's twin.
+
+export const nativeDriver: boolean = true;
+
+/** A phone waits for a tap before it opens the on-screen keyboard. */
+export const focusesSearchOnOpen: boolean = false;
+
+export const spaceBarPress: (role: Role, press: () => void) => ViewProps = () => ({});
+
+export const currentPageProps = (current: boolean): ViewProps => ({ 'aria-selected': current });
+
+export const tooltipRef: (text: string) => ((view: unknown) => void) | undefined = () => undefined;
+
+/** Android reads live regions by itself; VoiceOver has to be told. */
+export function announce(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** The system returns focus when a modal closes. */
+export const useReturnFocus: () => void = () => undefined;
+
+/** Return true from the handler to consume the key. */
+export const useKeyDown: (handler: (key: string, typing: boolean) => boolean) => void = () => undefined;
+
+export const useDocumentTitle: (title: string | undefined) => void = () => undefined;
+
+export const useUnloadWarning: (active: boolean) => void = () => undefined;
+
+export const listboxProps: ViewProps = { role: 'list' };

@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useState, type KeyboardEvent as ReactKeyboardEvent } from 'react';
+import type { Role } from 'react-native';
+
+export const nativeDriver = false;
+
+export const focusesSearchOnOpen = window.matchMedia('(pointer: fine)').matches;
+
+const SPACE_ROLES: Role[] = ['checkbox', 'switch', 'radio', 'tab', 'menuitem', 'option'];
+
+/** react-native-web presses on Space for buttons only. */
+export function spaceBarPress(role: Role, press: () => void) {
+  if (!SPACE_ROLES.includes(role)) return {};
+  return {
+    onKeyDown(event: ReactKeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      press();
+    },
+  };
+}
+
+export const currentPageProps = (current: boolean) => (current ? { 'aria-current': 'page' } : {});
+
+export const tooltipRef = (text: string) => (view: unknown) => {
+  if (view instanceof HTMLElement) view.title = text;
+};
+
+export function announce(): void {
+  // The toast's live region does this in a browser.
+}
+
+export function useReturnFocus(): void {
+  // Read while rendering, before an autofocused field takes the focus.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      queueMicrotask(() => {
+        if (opener instanceof HTMLElement && document.activeElement === document.body) opener.focus();
+      });
+    },
+    [opener],
+  );
+}
+
+export function useKeyDown(handler: (key: string, typing: boolean) => boolean): void {
+  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    if (event.ctrlKey || event.metaKey || event.altKey || event.isComposing) return;
+    const target = event.target instanceof Element ? event.target : null;
+    // Enter belongs to a control that the user has tabbed to.
+    if (event.key === 'Enter' && target?.matches('[aria-modal] :is(button, [role=option], [role=menuitem])')) return;
+    if (!handler(event.key, target instanceof HTMLInputElement)) return;
+    event.preventDefault();
+    event.stopPropagation();
+  });
+  useEffect(() => {
+    const listener = (event: KeyboardEvent) => onKeyDown(event);
+    // Text inputs stop key events from bubbling, so listen on the way down.
+    window.addEventListener('keydown', listener, true);
+    return () => window.removeEventListener('keydown', listener, true);
+  }, []);
+}
+
+export function useDocumentTitle(title: string | undefined): void {
+  useEffect(() => {
+    if (title) document.title = title;
+  }, [title]);
+}
+
+export function useUnloadWarning(active: boolean): void {
+  useEffect(() => {
+    if (!active) return;
+    const warn = (event: BeforeUnloadEvent) => event.preventDefault();
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [active]);
+}
+
+export const listboxProps = { role: 'listbox' };

@@ -1,0 +1,4 @@
+/** A browser can't pull to refresh, so `Screen` shows a button. */
+export const useRefreshControl = () => undefined;
+
+export const canPullToRefresh = false;

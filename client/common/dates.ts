@@ -1,0 +1,57 @@
+import dayjs, { type ConfigType } from 'dayjs';
+import { t } from '@/i18n/en/common';
+
+/** "now", "25m", "3h", "2d", "4mo", "1y". */
+export function formatAge(instant: ConfigType, now: ConfigType = Date.now()): string {
+  const since = (unit: 'minute' | 'hour' | 'month' | 'year') => dayjs(now).diff(instant, unit);
+  const days = Math.floor(since('hour') / 24);
+  if (since('minute') < 1) return t('date.now');
+  if (since('hour') < 1) return t('date.minutes', { count: since('minute') });
+  if (days < 1) return t('date.hours', { count: since('hour') });
+  if (days < 60) return t('date.days', { count: days });
+  return since('year') < 1 ? t('date.months', { count: since('month') }) : t('date.years', { count: since('year') });
+}
+
+/** "just now", "25m ago". */
+export function formatAgo(instant: ConfigType, now: ConfigType = Date.now()): string {
+  return dayjs(now).diff(instant, 'minute') < 1 ? t('date.justNow') : t('date.ago', { age: formatAge(instant, now) });
+}
+
+/** "9:02 AM", in the device's time zone. */
+export function formatTime(instant: ConfigType): string {
+  return dayjs(instant).format('h:mm A');
+}
+
+/**
+ * "Mon, Jan 18", with the year when it is not this one. dayjs reads `YYYY-MM-DD` as local midnight, so a calendar
+ * date is the same day in every time zone.
+ */
+export function formatDate(date: ConfigType, now: ConfigType = Date.now()): string {
+  return dayjs(date).format(dayjs(date).isSame(now, 'year') ? 'ddd, MMM D' : 'MMM D, YYYY');
+}
+
+/** "Today", "Yesterday", "Tomorrow", or else the date. */
+export function formatDay(date: ConfigType, now: ConfigType = Date.now()): string {
+  const isDaysAway = (days: number) => dayjs(now).add(days, 'day').isSame(date, 'day');
+  if (isDaysAway(0)) return t('date.today');
+  if (isDaysAway(-1)) return t('date.yesterday');
+  return isDaysAway(1) ? t('date.tomorrow') : formatDate(date, now);
+}
+
+/** The time alone for today, and the day and time otherwise. */
+export function formatDateTime(instant: ConfigType, now: ConfigType = Date.now()): string {
+  return dayjs(instant).isSame(now, 'day') ? formatTime(instant) : `${formatDay(instant, now)}, ${formatTime(instant)}`;
+}
+
+/** The `YYYY-MM-DD` on the device's calendar; today by default. */
+export function toCalendarDate(date: ConfigType = Date.now()): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+/** "25m", "2h", "1h 5m". */
+export function formatMinutes(total: number): string {
+  const hours = Math.floor(total / 60);
+  const minutes = total % 60;
+  if (hours === 0) return t('date.minutes', { count: minutes });
+  return minutes === 0 ? t('date.hours', { count: hours }) : t('date.hoursAndMinutes', { hours, minutes });
+}

@@ -1,0 +1,3 @@
+export function tapHaptic(): void {
+  // Browsers offer only a coarse vibration, which feels like an alert.
+}

@@ -1,0 +1,5 @@
+export { DateField } from './DateField';
+export { confirmDiscard, useDiscardGuard } from './discard';
+export { DateControl, FormError, NumberControl, SelectControl, TextControl, ToggleControl } from './fields';
+export { showFormError, submitWith } from './submit';
+export { useSchemaForm } from './useSchemaForm';

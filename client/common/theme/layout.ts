@@ -1,0 +1,30 @@
+import { Dimensions } from 'react-native';
+import { create } from 'zustand';
+
+export type Layout = {
+  /** From 600: sheets become dialogs, and grids gain columns. */
+  roomy: boolean;
+  /** From 840: the sidebar replaces the tabs, and list and detail share the screen. */
+  wide: boolean;
+  /** From 840 to 1279: the sidebar folds to icons, which leaves an 11-inch tablet room for three panes. */
+  rail: boolean;
+  panes: 1 | 2 | 3;
+};
+
+function currentLayout(): Layout {
+  const { width } = Dimensions.get('window');
+  const wide = width >= 840;
+  return { roomy: width >= 600, wide, rail: wide && width < 1280, panes: width >= 1100 ? 3 : wide ? 2 : 1 };
+}
+
+const useLayoutStore = create<Layout>(currentLayout);
+
+Dimensions.addEventListener('change', () => {
+  const next = currentLayout();
+  if (JSON.stringify(next) !== JSON.stringify(useLayoutStore.getState())) useLayoutStore.setState(next);
+});
+
+/** Renders again only when the window crosses a breakpoint. */
+export function useLayout(): Layout {
+  return useLayoutStore();
+}

@@ -1,0 +1,3 @@
+import { defineStrings } from '@/i18n';
+
+export const t = defineStrings('reports', {});

@@ -1,0 +1,3 @@
+import type { Feature } from '@/common/navigation';
+
+export const feature: Feature = {};
