@@ -22,7 +22,14 @@ const promiseRules = (files, project) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'data', 'client/{ios,android}', 'test-results', 'playwright-report']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '{data,.dev-data}',
+    'client/{ios,android}',
+    'test-results',
+    'playwright-report',
+  ]),
   js.configs.recommended,
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   { files: ['client/**/*.{js,mjs,ts,tsx}'], extends: [expo] },
