@@ -1,0 +1,59 @@
+import { existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import type { FastifyInstance } from 'fastify';
+import { type AppOptions, createApp } from '../app';
+import { scheduleJobs } from '../platform/jobs';
+import { OperatorError } from '../platform/operatorError';
+import type { ListenOptions } from './options';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+async function bind(app: FastifyInstance, { host, port }: ListenOptions): Promise<string> {
+  await app.ready();
+  try {
+    await app.listen({ host, port, listenTextResolver: () => 'listening' });
+  } catch (error) {
+    await app.close();
+    const { code, message } = error as NodeJS.ErrnoException;
+    if (code === 'EADDRINUSE')
+      throw new OperatorError(`Port ${port} is taken. Stop what uses it, or choose another with --port.`);
+    throw new OperatorError(`Cannot listen on ${host}:${port} (${message}).`);
+  }
+  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
+  return `http://${name}:${(app.server.address() as AddressInfo).port}`;
+}
+
+interface Hooks {
+  /** Runs once the port is bound and before the server is announced. Returns the lines to print under its address. */
+  started(origin: string): Promise<string[]>;
+  stopped?(): Promise<void>;
+}
+
+/** Serves until a signal arrives, then finishes the requests and the job under way. */
+export async function listen(appOptions: AppOptions, options: ListenOptions, hooks: Hooks): Promise<void> {
+  const { platform } = appOptions;
+  const { SCHOOLDESK_WEB_DIR, SCHOOLDESK_DEV_ORIGIN: devOrigin } = process.env;
+  const webDir = SCHOOLDESK_WEB_DIR ?? fileURLToPath(new URL('web', import.meta.url));
+  const app = await createApp({
+    ...options,
+    ...appOptions,
+    devOrigin,
+    webDir: existsSync(webDir) ? webDir : undefined,
+  });
+  // Nothing is answered, the health check included, until the start-up work that needs the port is done.
+  let open = () => {};
+  const opened = new Promise<void>((resolve) => (open = resolve));
+  app.addHook('onRequest', () => opened);
+  const address = await bind(app, options);
+  const lines = await hooks.started(options.publicUrl ?? address);
+  open();
+  const stopJobs = scheduleJobs(platform, app.log);
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  console.log([`School Desk is running at ${address}`, ...lines].join('\n'));
+
+  await signalled;
+  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  await Promise.all([app.close(), stopJobs()]);
+  await hooks.stopped?.();
+}

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../platform/module';
+
+export const administration: ServerModule = {};

@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../platform/module';
+import { attachmentMigrations } from './schema';
+
+export const attachments: ServerModule = { migrations: attachmentMigrations };

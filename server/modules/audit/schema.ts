@@ -1,0 +1,33 @@
+import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    auditEntries: {
+      id: string;
+      workspaceId: string;
+      actorId: string | null;
+      action: string;
+      recordId: string | null;
+      summary: string;
+      hiddenFromPersonId: string | null;
+      at: string;
+    };
+  }
+}
+
+export const auditMigrations: Migrations = {
+  '0001_050_audit': async ({ db, text }) => {
+    await db.schema
+      .createTable('auditEntries')
+      .addColumn('id', text, primary)
+      .addColumn('workspaceId', text, belongsTo('workspaces.id'))
+      .addColumn('actorId', text, references('users.id'))
+      .addColumn('action', text, required)
+      .addColumn('recordId', text)
+      .addColumn('summary', text, required)
+      .addColumn('hiddenFromPersonId', text)
+      .addColumn('at', text, required)
+      .execute();
+    await db.schema.createIndex('auditEntriesByTime').on('auditEntries').columns(['workspaceId', 'at', 'id']).execute();
+  },
+};

@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../platform/module';
+import { lookupMigrations } from './schema';
+
+export const lookup: ServerModule = { migrations: lookupMigrations };

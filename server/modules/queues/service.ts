@@ -1,0 +1,35 @@
+import type { QueueKind } from '@schooldesk/contract/queues/schemas';
+import type { Change } from '../../platform/change';
+import { newId } from '../../platform/ids';
+import { Problem } from '../../platform/problem';
+
+export async function createQueue(change: Change, queue: { name: string; kind: QueueKind }): Promise<string> {
+  const id = newId();
+  await change.db
+    .insertInto('queues')
+    .values({ id, workspaceId: change.workspaceId, name: queue.name, kind: queue.kind })
+    .execute();
+  change.touch('access');
+  return id;
+}
+
+export async function createDefaultQueues(change: Change): Promise<void> {
+  await createQueue(change, { name: 'IT Support', kind: 'it' });
+  await createQueue(change, { name: 'Facilities', kind: 'facilities' });
+}
+
+/** The named queue; without a name the first of that kind, else a dispatch queue, else the first. */
+export async function chooseQueue({ db, workspaceId }: Change, wanted: { queueId?: string | null; kind?: QueueKind }) {
+  const queues = await db
+    .selectFrom('queues')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .orderBy('id')
+    .execute();
+  const ofKind = (kind?: QueueKind) => queues.find((queue) => queue.kind === kind);
+  const queue = wanted.queueId
+    ? queues.find(({ id }) => id === wanted.queueId)
+    : (ofKind(wanted.kind) ?? ofKind('dispatch') ?? queues[0]);
+  if (!queue) throw Problem.invalid('queueId', 'Choose one of the queues.');
+  return queue;
+}

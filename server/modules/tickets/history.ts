@@ -1,0 +1,67 @@
+import type { HistoryField } from '@schooldesk/contract/tickets/schemas';
+import { type Change, emit } from '../../platform/change';
+import { flag } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import type { TicketRow } from './schema';
+
+declare module '../../platform/change' {
+  interface Events {
+    /** `ticket` has its new status already. A listener that throws a Problem undoes the change. */
+    'ticket.statusChanged': { ticket: TicketRow; from: TicketRow['status'] };
+  }
+}
+
+export const FIELD_COLUMNS = {
+  status: 'status',
+  priority: 'priority',
+  assignee: 'assigneeId',
+  subject: 'subject',
+  queue: 'queueId',
+  asset: 'assetId',
+  location: 'location',
+  dueAt: 'dueAt',
+} as const satisfies Record<HistoryField, keyof TicketRow>;
+
+interface FieldEdit<Field extends HistoryField> {
+  field: Field;
+  to: TicketRow[(typeof FIELD_COLUMNS)[Field]];
+  fromName?: string | null;
+  toName?: string | null;
+  /** A move that nobody chose, which therefore conflicts with nothing. */
+  automatic?: boolean;
+  outboxId?: string;
+}
+
+/** The one way that a ticket's field changes: with a new version and a line of history. */
+export async function setField<Field extends HistoryField>(
+  change: Change,
+  ticket: TicketRow,
+  { automatic = false, ...edit }: FieldEdit<Field>,
+): Promise<TicketRow> {
+  const { db, actor, now } = change;
+  const column: (typeof FIELD_COLUMNS)[HistoryField] = FIELD_COLUMNS[edit.field];
+  const from = ticket[column];
+  if (from === edit.to) return ticket;
+  const version = ticket.version + 1;
+  const resolvedAt =
+    edit.field === 'status' && edit.to !== 'closed' ? (edit.to === 'resolved' ? now : null) : ticket.resolvedAt;
+  const patch = { [column]: edit.to, version, updatedAt: now, resolvedAt };
+  await db.updateTable('tickets').set(patch).where('id', '=', ticket.id).execute();
+  await db
+    .insertInto('statusChanges')
+    .values({
+      ...edit,
+      id: newId(),
+      ticketId: ticket.id,
+      from,
+      byId: actor?.id,
+      at: now,
+      version,
+      automatic: flag(automatic),
+    })
+    .execute();
+  change.touch('tickets');
+  const changed = { ...ticket, ...patch };
+  if (edit.field === 'status') await emit(change, 'ticket.statusChanged', { ticket: changed, from: ticket.status });
+  return changed;
+}

@@ -1,0 +1,5 @@
+import type { ServerModule } from '../../platform/module';
+import { ticketRoutes } from './routes';
+import { ticketMigrations } from './schema';
+
+export const tickets: ServerModule = { migrations: ticketMigrations, routes: ticketRoutes };

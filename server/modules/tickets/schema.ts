@@ -1,0 +1,82 @@
+import type { StatusChange, Ticket } from '@schooldesk/contract/tickets/schemas';
+import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
+import type { Flag } from '../../platform/database/tables';
+
+export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
+  workspaceId: string;
+  resolvedAt: string | null;
+  /** An employee who must not learn of the ticket, whatever their roles. */
+  hiddenFromPersonId: string | null;
+  /** A user who may work this one ticket without working its queue. */
+  delegateId: string | null;
+}
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    tickets: TicketRow;
+    ticketMessages: { id: string; ticketId: string; authorId: string; body: string; internal: Flag; createdAt: string };
+    statusChanges: Omit<StatusChange, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
+  }
+}
+
+export const ticketMigrations: Migrations = {
+  '0001_090_tickets': async ({ db, text }) => {
+    await db.schema
+      .createTable('tickets')
+      .addColumn('id', text, primary)
+      .addColumn('workspaceId', text, belongsTo('workspaces.id'))
+      .addColumn('number', 'integer', required)
+      .addColumn('queueId', text, belongsTo('queues.id'))
+      .addColumn('subject', text, required)
+      .addColumn('description', text, required)
+      .addColumn('priority', text, required)
+      .addColumn('status', text, required)
+      .addColumn('assigneeId', text, references('users.id'))
+      .addColumn('requesterId', text, references('users.id'))
+      .addColumn('assetId', text, references('assets.id'))
+      .addColumn('personId', text, references('people.id'))
+      .addColumn('location', text)
+      .addColumn('requestId', text)
+      .addColumn('hiddenFromPersonId', text, references('people.id'))
+      .addColumn('delegateId', text, references('users.id'))
+      .addColumn('createdAt', text, required)
+      .addColumn('updatedAt', text, required)
+      .addColumn('dueAt', text)
+      .addColumn('resolvedAt', text)
+      .addColumn('totalMinutes', 'integer', required)
+      .addColumn('version', 'integer', required)
+      .addUniqueConstraint('ticketsNumber', ['workspaceId', 'number'])
+      .execute();
+    await db.schema.createIndex('ticketsByQueue').on('tickets').columns(['queueId', 'number']).execute();
+    await db.schema
+      .createTable('ticketMessages')
+      .addColumn('id', text, primary)
+      .addColumn('ticketId', text, belongsTo('tickets.id'))
+      .addColumn('authorId', text, belongsTo('users.id'))
+      .addColumn('body', text, required)
+      .addColumn('internal', 'smallint', required)
+      .addColumn('createdAt', text, required)
+      .execute();
+    await db.schema
+      .createIndex('ticketMessagesByTicket')
+      .on('ticketMessages')
+      .columns(['ticketId', 'createdAt'])
+      .execute();
+    await db.schema
+      .createTable('statusChanges')
+      .addColumn('id', text, primary)
+      .addColumn('ticketId', text, belongsTo('tickets.id'))
+      .addColumn('field', text, required)
+      .addColumn('from', text)
+      .addColumn('to', text)
+      .addColumn('fromName', text)
+      .addColumn('toName', text)
+      .addColumn('byId', text, references('users.id'))
+      .addColumn('at', text, required)
+      .addColumn('version', 'integer', required)
+      .addColumn('automatic', 'smallint', required)
+      .addColumn('outboxId', text)
+      .execute();
+    await db.schema.createIndex('statusChangesByTicket').on('statusChanges').columns(['ticketId', 'version']).execute();
+  },
+};

@@ -1,0 +1,49 @@
+import type { Permission, RoleName } from '@schooldesk/contract/permissions';
+import { sql } from 'kysely';
+import type { Actor } from '../../platform/actor';
+import type { Db } from '../../platform/database/tables';
+import { parseModules } from '../workspaces/queries';
+
+const parsePermissions = (json: string) => JSON.parse(json) as Permission[];
+
+/** Reads an active user's rights from the database, so that a change to them holds from the next request. */
+export async function loadActor(db: Db, userId: string, sessionId: string | null = null): Promise<Actor | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .innerJoin('workspaces', 'workspaces.id', 'users.workspaceId')
+    .select(['users.id', 'workspaceId', 'personId', 'name', 'email', 'timeZone', 'enabledModules'])
+    .where('users.id', '=', userId)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  if (!user) return undefined;
+
+  const { rows } = await sql<{ kind: 'role' | 'team' | 'queue'; id: string; permissions: string }>`
+    select 'role' as kind, name as id, permissions from "userRoles" join roles on name = role
+      where "userId" = ${userId} and "workspaceId" = ${user.workspaceId}
+    union all select 'team', "teamId", '[]' from "teamMembers" where "userId" = ${userId}
+    union all select 'queue', "queueId", '[]' from "queueMembers" where "userId" = ${userId}`.execute(db);
+  const idsOf = (kind: string) => rows.filter((row) => row.kind === kind).map((row) => row.id);
+  return {
+    ...user,
+    sessionId,
+    enabledModules: parseModules(user.enabledModules),
+    roles: idsOf('role') as RoleName[],
+    permissions: [...new Set(rows.flatMap((row) => parsePermissions(row.permissions)))],
+    teamIds: idsOf('team'),
+    queueIds: idsOf('queue'),
+  };
+}
+
+/** A query for the active users whose roles give them a permission. */
+export function usersWith(db: Db, workspaceId: string, permission: Permission) {
+  const granting = db
+    .selectFrom('roles')
+    .select('name')
+    .where('workspaceId', '=', workspaceId)
+    .where('permissions', 'like', `%"${permission}"%`);
+  return db
+    .selectFrom('users')
+    .where('users.id', 'in', db.selectFrom('userRoles').select('userId').where('role', 'in', granting))
+    .where('users.workspaceId', '=', workspaceId)
+    .where('users.active', '=', 1);
+}

@@ -1,0 +1,67 @@
+import type { RoleName } from '@schooldesk/contract/permissions';
+import { belongsTo, deletedWith, type Migrations, primary, required } from '../../platform/database/migrate';
+import type { Flag } from '../../platform/database/tables';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    users: {
+      id: string;
+      workspaceId: string;
+      personId: string;
+      name: string;
+      /** Lower case. */
+      email: string;
+      passwordHash: string | null;
+      active: Flag;
+      createdAt: string;
+    };
+    /** `permissions` is a JSON array. */
+    roles: { workspaceId: string; name: RoleName; permissions: string };
+    userRoles: { userId: string; role: RoleName };
+    teams: { id: string; workspaceId: string; name: string };
+    teamMembers: { teamId: string; userId: string };
+  }
+}
+
+export const userMigrations: Migrations = {
+  '0001_030_users': async ({ db, text }) => {
+    await db.schema
+      .createTable('users')
+      .addColumn('id', text, primary)
+      .addColumn('workspaceId', text, belongsTo('workspaces.id'))
+      .addColumn('personId', text, (column) => belongsTo('people.id')(column).unique())
+      .addColumn('name', text, required)
+      .addColumn('email', text, required)
+      .addColumn('passwordHash', text)
+      .addColumn('active', 'smallint', required)
+      .addColumn('createdAt', text, required)
+      .addUniqueConstraint('usersEmail', ['workspaceId', 'email'])
+      .execute();
+    await db.schema
+      .createTable('roles')
+      .addColumn('workspaceId', text, belongsTo('workspaces.id'))
+      .addColumn('name', text, required)
+      .addColumn('permissions', text, required)
+      .addPrimaryKeyConstraint('rolesKey', ['workspaceId', 'name'])
+      .execute();
+    await db.schema
+      .createTable('userRoles')
+      .addColumn('userId', text, deletedWith('users.id'))
+      .addColumn('role', text, required)
+      .addPrimaryKeyConstraint('userRolesKey', ['userId', 'role'])
+      .execute();
+    await db.schema.createIndex('userRolesByRole').on('userRoles').column('role').execute();
+    await db.schema
+      .createTable('teams')
+      .addColumn('id', text, primary)
+      .addColumn('workspaceId', text, belongsTo('workspaces.id'))
+      .addColumn('name', text, required)
+      .execute();
+    await db.schema
+      .createTable('teamMembers')
+      .addColumn('teamId', text, deletedWith('teams.id'))
+      .addColumn('userId', text, deletedWith('users.id'))
+      .addPrimaryKeyConstraint('teamMembersKey', ['userId', 'teamId'])
+      .execute();
+  },
+};

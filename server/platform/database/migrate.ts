@@ -1,0 +1,38 @@
+import { type ColumnDefinitionBuilder, type Kysely, Migrator, sql } from 'kysely';
+import { OperatorError } from '../operatorError';
+import type { Db, Dialect } from './tables';
+
+const columnTypes = (dialect: Dialect) => ({
+  /** Compares byte by byte on both databases, so that order and cursors agree. */
+  text: dialect === 'postgres' ? sql`text collate "C"` : sql`text`,
+});
+
+export interface MigrationTools extends ReturnType<typeof columnTypes> {
+  db: Kysely<unknown>;
+  dialect: Dialect;
+}
+
+/** Run in the order of their names: the stored format's version, a position within it, and a subject. */
+export type Migrations = Record<`${number}_${number}_${string}`, (tools: MigrationTools) => Promise<void>>;
+
+export const required = (column: ColumnDefinitionBuilder) => column.notNull();
+export const primary = (column: ColumnDefinitionBuilder) => column.primaryKey().notNull();
+export const references = (target: string) => (column: ColumnDefinitionBuilder) => column.references(target);
+export const belongsTo = (target: string) => (column: ColumnDefinitionBuilder) => column.references(target).notNull();
+export const deletedWith = (target: string) => (column: ColumnDefinitionBuilder) =>
+  belongsTo(target)(column).onDelete('cascade');
+
+/** Applies what is missing in one transaction, under a lock that other servers wait for. */
+export async function migrate(db: Db, dialect: Dialect, migrations: Migrations): Promise<void> {
+  const steps = Object.entries(migrations).map(
+    ([name, step]) =>
+      [name, { up: (tx: Kysely<unknown>) => step({ db: tx, dialect, ...columnTypes(dialect) }) }] as const,
+  );
+  const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (!(error instanceof Error)) return;
+  if (/previously executed migration .* is missing/.test(error.message)) {
+    throw new OperatorError('This data was written by a newer release of School Desk. Upgrade to open it.');
+  }
+  throw error;
+}

@@ -1,0 +1,18 @@
+import type { Kysely } from 'kysely';
+
+/** SQLite has no booleans, so both databases store them as 0 and 1. */
+export type Flag = 0 | 1;
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** Each module adds its own tables to this interface, beside its migration. Instants are ISO 8601 text. */
+export interface Tables {
+  meta: { key: string; value: string };
+  receipts: { userId: string; key: string; payloadHash: string; outcome: string; createdAt: string };
+  changeCounters: { workspaceId: string; topic: string; counter: number };
+  settings: { workspaceId: string; key: string; value: string };
+  throttles: { key: string; count: number; resetAt: string };
+  jobRuns: { name: string; startedAt: string };
+}
+
+export type Db = Kysely<Tables>;
+export type Dialect = 'sqlite' | 'postgres';

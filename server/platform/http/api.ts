@@ -1,0 +1,92 @@
+import { API_HEADER, type Endpoint, type Method } from '@schooldesk/contract/api';
+import { endpoints } from '@schooldesk/contract/endpoints';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Actor } from '../actor';
+import type { Platform } from '../platform';
+import { Problem } from '../problem';
+import { flawInInput } from './inputGuard';
+import type { Route } from './routes';
+
+export interface ApiOptions {
+  platform: Platform;
+  authenticate(platform: Platform, accessToken: string): Promise<Actor | undefined>;
+  publicUrl?: string;
+}
+
+// Far above a whole school signing in from one address at once.
+const VISITOR_RATE = { max: 12_000, timeWindow: 60_000 };
+
+const problemSchema = z.object({
+  status: z.number(),
+  title: z.string(),
+  code: z.string(),
+  detail: z.string(),
+  errors: z.record(z.string(), z.string()).optional(),
+  current: z.unknown().optional(),
+});
+
+function schemaOf({ key, access }: Route, { summary, query, body, response, creates }: Endpoint) {
+  const names = [...key.matchAll(/:(\w+)/g)].map(([, name = '']) => [name, z.string()] as const);
+  const success = response ? { [creates ? 201 : 200]: response } : { 204: z.null() };
+  return {
+    summary,
+    tags: key.split('/').slice(1, 2),
+    security: access === 'anyone' ? [] : [{ bearer: [] }],
+    ...(names.length > 0 && { params: z.object(Object.fromEntries(names)) }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...success, '4xx': problemSchema },
+  };
+}
+
+export function registerApi(app: FastifyInstance, { platform, authenticate, publicUrl }: ApiOptions): void {
+  const actors = new WeakMap<FastifyRequest, Actor>();
+
+  // Runs before the body is read, so that a stranger cannot make the server parse anything.
+  async function requireSession(request: FastifyRequest): Promise<void> {
+    const token = /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1];
+    const actor = token && (await authenticate(platform, token));
+    if (!actor) throw Problem.unauthenticated();
+    actors.set(request, actor);
+  }
+
+  for (const route of platform.modules.flatMap((module) => module.routes ?? [])) {
+    const [method, path] = route.key.split(' ') as [Method, string];
+    const endpoint: Endpoint = endpoints[route.key];
+    const isOpen = route.access === 'anyone';
+    app.route({
+      method,
+      url: `/api${path}`,
+      schema: schemaOf(route, endpoint),
+      config: { rateLimit: isOpen && VISITOR_RATE },
+      onRequest: isOpen ? [] : [requireSession],
+      preValidation(request, _reply, done) {
+        if (endpoint.body) request.body ??= {};
+        done(flawInInput(request.params) ?? flawInInput(request.query) ?? flawInInput(request.body));
+      },
+      async handler(request, reply) {
+        void reply.header(API_HEADER, '1').header('cache-control', 'no-store');
+        const { db, dialect } = platform;
+        const origin = publicUrl ?? `${request.protocol}://${request.host}`;
+        const input = request as Pick<Parameters<Route['handle']>[0], 'params' | 'query' | 'body'>;
+        const { params, query, body } = input;
+        const actor = actors.get(request) ?? null;
+        const answer = await route.handle({
+          platform,
+          db,
+          dialect,
+          actor,
+          params,
+          query,
+          body,
+          origin,
+          request,
+          reply,
+        });
+        if (reply.sent) return reply;
+        return answer === undefined ? reply.code(204).send() : reply.code(endpoint.creates ? 201 : 200).send(answer);
+      },
+    });
+  }
+}

@@ -1,0 +1,133 @@
+import type { ParamsOf } from '@schooldesk/contract/api';
+import type { EndpointKey, Received, Sent } from '@schooldesk/contract/endpoints';
+import type { Access } from '@schooldesk/contract/permissions';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { type Actor, requireAccess } from '../actor';
+import type { Reading, UserChange } from '../change';
+import type { Db, Dialect } from '../database/tables';
+import type { Platform } from '../platform';
+import { Problem } from '../problem';
+import { applyOnce, type Receipt } from '../receipts';
+import { keyedHash } from '../secrets';
+
+export interface Call<Key extends EndpointKey> {
+  platform: Platform;
+  db: Db;
+  dialect: Dialect;
+  params: ParamsOf<Key>;
+  query: Received<Key, 'query'>;
+  body: Received<Key, 'body'>;
+  /** Where users reach this server, without a closing slash. */
+  origin: string;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+export type UserCall<Key extends EndpointKey> = Call<Key> & Reading;
+
+/** A route without a response schema answers 204, or returns `reply` after sending bytes itself. */
+type Answer<Key extends EndpointKey> =
+  Sent<Key, 'response'> extends undefined ? void | FastifyReply : Sent<Key, 'response'>;
+
+export interface Route {
+  key: EndpointKey;
+  /** 'anyone' is the only way to be reached without a session. */
+  access: Access | 'anyone';
+  handle(call: Call<EndpointKey> & { actor: Actor | null }): Promise<unknown>;
+}
+
+/** For a route that every signed-in user may call. */
+export const SIGNED_IN: Access = {};
+
+const route = <Context>(
+  key: EndpointKey,
+  access: Route['access'],
+  handle: (call: Context) => Promise<unknown>,
+): Route => ({
+  key,
+  access,
+  // The endpoint's schemas have parsed the call by now.
+  handle: (call) => handle(call as Context),
+});
+
+/** A route that needs no session, or checks a credential of its own. */
+export function open<Key extends EndpointKey>(key: Key, answer: (call: Call<Key>) => Promise<Answer<Key>>): Route {
+  return route(key, 'anyone', answer);
+}
+
+export function read<Key extends EndpointKey>(
+  key: Key,
+  access: Access,
+  answer: (call: UserCall<Key>) => Promise<Answer<Key>>,
+): Route {
+  return route(key, access, (call: UserCall<Key>) => {
+    requireAccess(call.actor, access);
+    return answer(call);
+  });
+}
+
+interface WriteSteps<Key extends EndpointKey, Prepared, Outcome> {
+  /** Slow work that must stay out of the transaction, such as hashing a password or storing an upload. */
+  prepare?(call: UserCall<Key>): Promise<Prepared>;
+  /** What identifies the payload when it is not a JSON body. */
+  payload?(prepared: Prepared): unknown;
+  /** Runs in the transaction, at most once per idempotency key. Returns what `answer` needs, usually an id. */
+  apply(change: UserChange, input: Pick<Call<Key>, 'params' | 'body'> & { prepared: Prepared }): Promise<Outcome>;
+  /** Reads the answer afresh, so that a repeat shows only what the user may see today. */
+  answer?(call: UserCall<Key> & { prepared: Prepared; repeated: boolean }, outcome: Outcome): Promise<Answer<Key>>;
+  /** The server's version of the record, sent with a 409. */
+  current?(call: UserCall<Key>): Promise<unknown>;
+}
+
+function receiptFor(
+  key: EndpointKey,
+  { request, platform }: Pick<Call<EndpointKey>, 'request' | 'platform'>,
+  payload: unknown,
+) {
+  const header = request.headers['idempotency-key'];
+  if (header !== undefined && (typeof header !== 'string' || !/^[\x20-\x7e]{1,200}$/.test(header))) {
+    throw Problem.invalid('Idempotency-Key', 'Use 1 to 200 ASCII characters.');
+  }
+  const madeId = typeof payload === 'object' && payload && 'id' in payload ? payload.id : undefined;
+  if (!header && typeof madeId !== 'string') return undefined;
+  return {
+    key: header ? `key:${header}` : `id:${key}:${String(madeId)}`,
+    payloadHash: keyedHash(platform.secret, 'receipt', JSON.stringify([key, request.params, payload])),
+    keepsRefusals: Boolean(header),
+  } satisfies Receipt;
+}
+
+/** A write can succeed and yet put the record out of its author's sight. */
+function unlessHidden(error: unknown): undefined {
+  if (error instanceof Problem && [403, 404].includes(error.status)) return undefined;
+  throw error;
+}
+
+export function write<Key extends EndpointKey, Prepared = undefined, Outcome = void>(
+  key: Key,
+  access: Access,
+  steps: WriteSteps<Key, Prepared, Outcome>,
+): Route {
+  return route(key, access, async (call: UserCall<Key>) => {
+    const { actor, params, body } = call;
+    if (steps.prepare) requireAccess(actor, access);
+    const prepared = (await steps.prepare?.(call)) as Prepared;
+    const receipt = receiptFor(key, call, steps.payload ? steps.payload(prepared) : body);
+    const visible = async <Value>(load: () => Promise<Value> | undefined) => {
+      requireAccess(actor, access);
+      return load();
+    };
+    try {
+      const { outcome, repeated } = await applyOnce(call.platform, actor, receipt, (change) => {
+        requireAccess(actor, access);
+        return steps.apply(change, { params, body, prepared });
+      });
+      return await visible(() => steps.answer?.({ ...call, prepared, repeated }, outcome)).catch(unlessHidden);
+    } catch (error) {
+      if (error instanceof Problem && error.status === 409) {
+        error.current = await visible(() => steps.current?.(call)).catch(unlessHidden);
+      }
+      throw error;
+    }
+  });
+}

@@ -1,0 +1,49 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Platform } from './platform';
+import { throttleSweep } from './throttle';
+
+export interface Job {
+  name: string;
+  everyMs: number;
+  /** Must be safe to run again after a crash halfway. */
+  run(platform: Platform): Promise<void>;
+}
+
+const TICK_MS = 60_000;
+
+/** Only the server whose update finds the last run old enough gets the job. */
+async function claim({ db }: Platform, { name, everyMs }: Job): Promise<boolean> {
+  const startedAt = new Date().toISOString();
+  const dueSince = new Date(Date.now() - everyMs).toISOString();
+  const claimed = await db
+    .insertInto('jobRuns')
+    .values({ name, startedAt })
+    .onConflict((conflict) =>
+      conflict.column('name').doUpdateSet({ startedAt }).where('jobRuns.startedAt', '<=', dueSince),
+    )
+    .returning('name')
+    .executeTakeFirst();
+  return claimed !== undefined;
+}
+
+export async function runDueJobs(platform: Platform, log: FastifyBaseLogger): Promise<void> {
+  for (const job of [throttleSweep, ...platform.modules.flatMap((module) => module.jobs ?? [])]) {
+    try {
+      if (await claim(platform, job)) await job.run(platform);
+    } catch (error) {
+      log.error({ err: error, job: job.name }, 'job failed');
+    }
+  }
+}
+
+/** Returns a function that stops the schedule and waits for the job under way. */
+export function scheduleJobs(platform: Platform, log: FastifyBaseLogger): () => Promise<void> {
+  let running = runDueJobs(platform, log);
+  const timer = setInterval(() => {
+    running = running.then(() => runDueJobs(platform, log));
+  }, TICK_MS);
+  return () => {
+    clearInterval(timer);
+    return running;
+  };
+}

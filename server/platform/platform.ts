@@ -1,0 +1,67 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { Kysely } from 'kysely';
+import { migrate } from './database/migrate';
+import { postgresDialect } from './database/postgres';
+import { platformMigrations } from './database/schema';
+import { sqliteDialect } from './database/sqlite';
+import type { Db, Dialect, Tables } from './database/tables';
+import type { ServerModule } from './module';
+import { OperatorError } from './operatorError';
+import { readOrCreateSecret } from './secrets';
+
+export interface Storage {
+  /** Holds the files, the key and, without a URL, the SQLite database. */
+  dataDir: string;
+  databaseUrl?: string;
+  inMemory?: boolean;
+}
+
+/** What a server, a command or a job works with. */
+export interface Platform {
+  db: Db;
+  dialect: Dialect;
+  storage: Storage;
+  filesDir: string;
+  secret: Buffer;
+  modules: readonly ServerModule[];
+}
+
+export const dataLayout = (dataDir: string) => ({
+  database: path.join(dataDir, 'schooldesk.sqlite'),
+  files: path.join(dataDir, 'files'),
+  secret: path.join(dataDir, 'secret.key'),
+});
+
+export function connect({ dataDir, databaseUrl, inMemory }: Storage): Pick<Platform, 'db' | 'dialect'> {
+  if (databaseUrl) return { db: new Kysely<Tables>({ dialect: postgresDialect(databaseUrl) }), dialect: 'postgres' };
+  const file = inMemory ? ':memory:' : dataLayout(dataDir).database;
+  return { db: new Kysely<Tables>({ dialect: sqliteDialect(file) }), dialect: 'sqlite' };
+}
+
+const reason = (error: unknown) => (error instanceof Error ? error.message || error.name : String(error));
+
+function prepareFolder(dataDir: string): Buffer {
+  const layout = dataLayout(dataDir);
+  try {
+    mkdirSync(layout.files, { recursive: true, mode: 0o700 });
+    accessSync(dataDir, constants.W_OK);
+    return readOrCreateSecret(layout.secret);
+  } catch (error) {
+    throw new OperatorError(`Cannot write to ${dataDir} (${reason(error)}). Choose another folder with --data.`);
+  }
+}
+
+export async function openPlatform(storage: Storage, modules: readonly ServerModule[]): Promise<Platform> {
+  const secret = prepareFolder(storage.dataDir);
+  let connection: ReturnType<typeof connect> | undefined;
+  try {
+    connection = connect(storage);
+    const migrations = modules.reduce((all, module) => ({ ...all, ...module.migrations }), platformMigrations);
+    await migrate(connection.db, connection.dialect, migrations);
+  } catch (error) {
+    await connection?.db.destroy();
+    throw error instanceof OperatorError ? error : new OperatorError(`Cannot open the database: ${reason(error)}`);
+  }
+  return { ...connection, storage, filesDir: dataLayout(storage.dataDir).files, secret, modules };
+}

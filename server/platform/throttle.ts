@@ -1,0 +1,36 @@
+import type { Db } from './database/tables';
+import type { Job } from './jobs';
+import { Problem } from './problem';
+
+export interface Allowance {
+  tries: number;
+  windowMs: number;
+}
+
+/** Counts a try in the database, so that the limit holds across servers. Call it outside the write that it guards. */
+export async function spendTry(db: Db, key: string, { tries, windowMs }: Allowance): Promise<void> {
+  const now = new Date().toISOString();
+  const fresh = { count: 1, resetAt: new Date(Date.now() + windowMs).toISOString() };
+  await db.deleteFrom('throttles').where('key', '=', key).where('resetAt', '<=', now).execute();
+  const { count, resetAt } = await db
+    .insertInto('throttles')
+    .values({ key, ...fresh })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet((eb) => ({ count: eb('throttles.count', '+', 1) })))
+    .returning(['count', 'resetAt'])
+    .executeTakeFirstOrThrow();
+  if (count <= tries) return;
+  const minutes = Math.max(1, Math.ceil((Date.parse(resetAt) - Date.now()) / 60_000));
+  throw new Problem(429, 'throttled', `Too many tries. Try again in ${minutes} minute${minutes === 1 ? '' : 's'}.`);
+}
+
+export async function forgetTries(db: Db, key: string): Promise<void> {
+  await db.deleteFrom('throttles').where('key', '=', key).execute();
+}
+
+export const throttleSweep: Job = {
+  name: 'sweep-throttles',
+  everyMs: 3_600_000,
+  async run({ db }) {
+    await db.deleteFrom('throttles').where('resetAt', '<', new Date().toISOString()).execute();
+  },
+};
