@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import { tapHaptic } from '@/common/device/haptics';
-import { makeStyles, useTheme } from '@/common/theme';
+import { makeStyles, useTheme, type Tone } from '@/common/theme';
 import { Icon, type IconName } from './Icon';
 import { tooltipRef } from './platform';
 import { inkColor, Text, type InkProps } from './Text';
@@ -25,7 +25,17 @@ const INKS: Record<Variant, InkProps> = {
   danger: { tone: 'red' },
 };
 
-export function Button({ label, variant = 'solid', icon, trailingIcon, busy, compact, onPress, style, ...rest }: ButtonProps) {
+export function Button({
+  label,
+  variant = 'solid',
+  icon,
+  trailingIcon,
+  busy,
+  compact,
+  onPress,
+  style,
+  ...rest
+}: ButtonProps) {
   const theme = useTheme();
   const styles = useStyles();
   const ink = INKS[variant];
@@ -42,7 +52,11 @@ export function Button({ label, variant = 'solid', icon, trailingIcon, busy, com
       style={[styles.button, compact && styles.compact, styles[variant], style]}
       {...rest}
     >
-      {busy ? <ActivityIndicator aria-hidden color={inkColor(theme, ink)} /> : icon && <Icon name={icon} size={18} {...ink} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={inkColor(theme, ink)} />
+      ) : (
+        icon && <Icon name={icon} size={18} {...ink} />
+      )}
       <Text variant="rowTitle" center style={styles.label} {...ink}>
         {label}
       </Text>
@@ -63,12 +77,13 @@ export function IconButton({ icon, label, badge, color, tone, style, ...rest }: 
   );
 }
 
-/** A red count on its parent's top corner. The parent's label has to say the number. */
-export function CountBadge({ count }: { count: number | undefined }) {
+/** A count on its parent's top corner. The parent's label has to say the number. */
+export function CountBadge({ count, tone = 'red' }: { count: number | undefined; tone?: Tone }) {
+  const { tones } = useTheme();
   const styles = useStyles();
   if (!count) return null;
   return (
-    <View aria-hidden style={styles.count}>
+    <View aria-hidden style={[styles.count, { backgroundColor: tones[tone].solid }]}>
       <Text variant="labelSmall" color="onSolid" maxFontSizeMultiplier={1.2}>
         {count > 99 ? '99+' : count}
       </Text>
@@ -113,7 +128,6 @@ const useStyles = makeStyles(({ colors, tones, space, radius, size, shadows }) =
       minWidth: space.lg,
       paddingHorizontal: space.xs,
       borderRadius: radius.full,
-      backgroundColor: colors.danger,
     },
     add: {
       ...centred,

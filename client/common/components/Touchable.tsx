@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { makeStyles, useReducedMotion } from '@/common/theme';
-import { spaceBarPress } from './platform';
+import { keyboardPress } from './platform';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress?: () => unknown;
@@ -32,7 +32,7 @@ export function Touchable({ role = 'button', style, hoverStyle, disabled, onPres
         pressed && !still && styles.shrunk,
         disabled && styles.disabled,
       ]}
-      {...(disabled ? {} : spaceBarPress(role, press))}
+      {...(disabled ? {} : keyboardPress(role, press))}
       {...rest}
     />
   );

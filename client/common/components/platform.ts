@@ -7,7 +7,7 @@ export const nativeDriver: boolean = true;
 /** A phone waits for a tap before it opens the on-screen keyboard. */
 export const focusesSearchOnOpen: boolean = false;
 
-export const spaceBarPress: (role: Role, press: () => void) => ViewProps = () => ({});
+export const keyboardPress: (role: Role, press: () => void) => ViewProps = () => ({});
 
 export const currentPageProps = (current: boolean): ViewProps => ({ 'aria-selected': current });
 

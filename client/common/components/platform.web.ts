@@ -7,12 +7,13 @@ export const focusesSearchOnOpen = window.matchMedia('(pointer: fine)').matches;
 
 const SPACE_ROLES: Role[] = ['checkbox', 'switch', 'radio', 'tab', 'menuitem', 'option'];
 
-/** react-native-web presses on Space for buttons only. */
-export function spaceBarPress(role: Role, press: () => void) {
-  if (!SPACE_ROLES.includes(role)) return {};
+/** react-native-web presses on Space for buttons only, and leaves Enter on a link to an `href`. */
+export function keyboardPress(role: Role, press: () => void) {
+  const key = role === 'link' ? 'Enter' : SPACE_ROLES.includes(role) && ' ';
+  if (!key) return {};
   return {
     onKeyDown(event: ReactKeyboardEvent) {
-      if (event.key !== ' ') return;
+      if (event.key !== key) return;
       event.preventDefault();
       press();
     },

@@ -1,20 +1,22 @@
-import { allows, type Access } from '@schooldesk/contract/permissions';
+import { allows, type Access, type Viewer } from '@schooldesk/contract/permissions';
 import { createContext, use } from 'react';
 import type { Feature, MenuEntry, Placement, ScreenEntry } from './feature';
 
 export type Registry = Required<Feature>;
 
-type Viewer = Parameters<typeof allows>[0];
-
 /** Merges the features into one table, keeping only what the viewer may use. */
 export function buildRegistry(features: Feature[], viewer: Viewer | null): Registry {
-  const permitted = <Item extends { access?: Access; order?: number }>(pick: (feature: Feature) => Item[] | undefined) =>
+  const permitted = <Item extends { access?: Access; order?: number }>(
+    pick: (feature: Feature) => Item[] | undefined,
+  ) =>
     features
       .flatMap((feature) => pick(feature) ?? [])
       .filter(({ access }) => !access || (viewer !== null && allows(viewer, access)))
       .sort((a, b) => (a.order ?? 0) - (b.order ?? 0));
 
-  const screens = permitted<ScreenEntry>((feature) => feature.screens);
+  const screens = permitted<ScreenEntry>((feature) => feature.screens).filter(
+    ({ session = 'signedIn' }) => session !== (viewer ? 'signedOut' : 'signedIn'),
+  );
   return {
     screens,
     menu: permitted((feature) => feature.menu).filter((entry) => screens.some(({ name }) => name === entry.screen)),

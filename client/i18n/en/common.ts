@@ -59,6 +59,7 @@ export const t = defineStrings('common', {
     account: 'Account',
     withCount: '{{label}}, {{count}}',
     notFoundTitle: 'Page not found',
+    nothingHere: 'There is nothing here',
     notFound: 'This address does not exist, or your account cannot open it.',
     home: 'Go to the dashboard',
   },

@@ -1,0 +1,46 @@
+import type { ExpoConfig } from 'expo/config';
+
+const appId = process.env.SCHOOLDESK_APP_ID ?? 'org.schooldesk.app';
+const cameraPermission = 'Schooldesk uses the camera to photograph a problem and to scan asset tags.';
+const photosPermission = 'Schooldesk attaches the photos that you choose to a ticket, request or article.';
+
+const config: ExpoConfig = {
+  name: 'Schooldesk',
+  slug: 'schooldesk',
+  scheme: 'schooldesk',
+  version: '0.1.0',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId, supportsTablet: true },
+  android: {
+    package: appId,
+    // Saved records stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#4648d4',
+    },
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#f8f9ff',
+        dark: { backgroundColor: '#0c1220' },
+      },
+    ],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+  ],
+  extra: { serverUrl: process.env.SCHOOLDESK_SERVER_URL },
+};
+
+export default config;

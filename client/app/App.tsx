@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { onForbidden } from '@/common/api/client';
+import { ErrorBoundary, ErrorState, toast } from '@/common/components';
+import { ConfirmHost } from '@/common/components/confirm';
+import { ToastHost } from '@/common/components/ToastHost';
+import { restoreSession, useSession } from '@/common/session/store';
+import { loadFonts } from '@/common/theme/fonts';
+import { followMotionSetting } from '@/common/theme/reducedMotion';
+import { t } from '@/i18n/en/common';
+import { SyncProvider } from '@/sync/SyncProvider';
+import { Navigation } from './Navigation';
+import { Surface } from './Surface';
+
+onForbidden(() => toast.error(t('error.forbidden')));
+
+export function App() {
+  const { status, scope } = useSession();
+  const [started, setStarted] = useState(false);
+  const start = () => Promise.allSettled([restoreSession(), loadFonts()]).then(() => setStarted(true));
+  useEffect(() => {
+    void followMotionSetting();
+    void start();
+  }, []);
+
+  return (
+    <Surface ready={started}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        {started && status === 'loading' && <ErrorState onRetry={start} />}
+        {started && status !== 'loading' && (
+          <ErrorBoundary>
+            <SyncProvider>
+              <Navigation key={scope} />
+            </SyncProvider>
+          </ErrorBoundary>
+        )}
+        <ConfirmHost />
+        <ToastHost />
+      </SafeAreaProvider>
+    </Surface>
+  );
+}

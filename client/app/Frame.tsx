@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Slots } from '@/common/components/Slots';
+import { useRegistry } from '@/common/navigation';
+import { makeStyles, useLayout } from '@/common/theme';
+import { Sidebar } from './Sidebar';
+
+/** What surrounds the signed-in screens. They keep their place in the tree at every width, and so their state. */
+export function Frame({ current, children }: { current: string | undefined; children: ReactNode }) {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const { banners, background } = useRegistry();
+  return (
+    <View style={styles.frame}>
+      {wide && <Sidebar current={current} />}
+      <View
+        role="main"
+        style={[
+          styles.content,
+          wide && { paddingTop: insets.top, paddingRight: insets.right, paddingBottom: insets.bottom },
+        ]}
+      >
+        {wide && <Slots slots={banners} props={{}} />}
+        {children}
+      </View>
+      <Slots slots={background} props={{}} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  content: { flex: 1, minWidth: 0 },
+}));

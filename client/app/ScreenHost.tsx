@@ -1,0 +1,52 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { ErrorBoundary, ErrorState, Screen } from '@/common/components';
+import { ScreenPlaceContext } from '@/common/components/screenContext';
+import { useRegistry } from '@/common/navigation';
+import type { ScreenEntry } from '@/common/navigation/feature';
+import { useSession } from '@/common/session/store';
+import { useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/common';
+import { screenNamed, SIGN_IN, WORKSPACE_ENTRY, type Place } from './routes';
+
+export function showsDetail(screen: ScreenEntry | undefined, { params = {} }: Place): boolean {
+  return Object.entries(params).some(([name, value]) => name === screen?.detailParam && Boolean(value));
+}
+
+const failedScreen = (retry: () => void) => (
+  <Screen title={t('appName')}>
+    <ErrorState onRetry={retry} />
+  </Screen>
+);
+
+/** Tells a screen where it sits in the frame, and confines its faults. */
+function ScreenHost({ route, children }: { route: Place; children: ReactNode }) {
+  const navigation = useNavigation();
+  const { wide } = useLayout();
+  const { screens, menu } = useRegistry();
+  const workspaceName = useSession(({ user, workspace }) => (user ? workspace?.displayName : undefined));
+  const screen = screenNamed(screens, route.name);
+  const main = screen?.main === true;
+  const aboveTabBar = main && !wide && !showsDetail(screen, route);
+  const entry = menu.find((candidate) => candidate.screen === route.name);
+  const inMenu = wide ? entry !== undefined : entry?.tab === true;
+  const outermost = main ? inMenu || route.name === 'More' : [SIGN_IN, WORKSPACE_ENTRY].includes(route.name);
+
+  const place = useMemo(() => {
+    const goBack = () =>
+      navigation.canGoBack()
+        ? navigation.goBack()
+        : navigation.dispatch(CommonActions.navigate(screen?.parent ?? 'More'));
+    return { main, aboveTabBar, workspaceName, goBack: outermost ? undefined : goBack };
+  }, [navigation, screen, main, aboveTabBar, workspaceName, outermost]);
+
+  return (
+    <ScreenPlaceContext value={place}>
+      <ErrorBoundary fallback={failedScreen}>{children}</ErrorBoundary>
+    </ScreenPlaceContext>
+  );
+}
+
+export const screenLayout = ({ route, children }: { route: Place; children: ReactNode }) => (
+  <ScreenHost route={route}>{children}</ScreenHost>
+);

@@ -1,0 +1,32 @@
+import { useSession } from '@/common/session/store';
+import { detourStore, launchPath } from './location';
+
+type Visit = { path: string; scope: string | null };
+
+let lastVisit: Visit | undefined;
+
+export function noteVisit(visit: Visit): void {
+  lastVisit = visit;
+}
+
+/** With a scope, only that account returns there. */
+export function returnAfterSignIn(path: string, scope: string | null = null): void {
+  detourStore.write(JSON.stringify({ path, scope }));
+}
+
+function takeDestination(scope: string): string {
+  const visit = JSON.parse(detourStore.read() ?? 'null') as Visit | null;
+  detourStore.write(null);
+  return visit && (visit.scope ?? scope) === scope ? visit.path : '/';
+}
+
+/** Where the navigator opens: at the launch link, or, after a change of account, where the user was heading. */
+export function openingPath(): string {
+  const { scope, expired } = useSession.getState();
+  lastVisit ??= { path: launchPath(), scope };
+  if (lastVisit.scope !== scope) {
+    if (expired) returnAfterSignIn(lastVisit.path, lastVisit.scope);
+    lastVisit = { path: scope ? takeDestination(scope) : '/', scope };
+  }
+  return lastVisit.path;
+}

@@ -1,0 +1,49 @@
+import type { Feature } from '@/common/navigation';
+import { feature as administration } from '@/modules/administration/feature';
+import { feature as attachments } from '@/modules/attachments/feature';
+import { feature as auth } from '@/modules/auth/feature';
+import { feature as dashboard } from '@/modules/dashboard/feature';
+import { feature as imports } from '@/modules/imports/feature';
+import { feature as knowledge } from '@/modules/knowledge/feature';
+import { feature as licenses } from '@/modules/licenses/feature';
+import { feature as lookup } from '@/modules/lookup/feature';
+import { feature as notifications } from '@/modules/notifications/feature';
+import { feature as offline } from '@/modules/offline/feature';
+import { feature as operations } from '@/modules/operations/feature';
+import { feature as reports } from '@/modules/reports/feature';
+import { feature as requests } from '@/modules/requests/feature';
+import { feature as settings } from '@/modules/settings/feature';
+import { feature as sso } from '@/modules/sso/feature';
+import { feature as tickets } from '@/modules/tickets/feature';
+import { feature as time } from '@/modules/time/feature';
+import { feature as users } from '@/modules/users/feature';
+import { feature as workspaces } from '@/modules/workspaces/feature';
+import { MoreScreen } from './MoreScreen';
+
+export { Frame } from './Frame';
+export { MainTabs } from './MainTabs';
+
+const frame: Feature = { screens: [{ name: 'More', path: 'more', component: MoreScreen, main: true }] };
+
+export const features: Feature[] = [
+  administration,
+  attachments,
+  auth,
+  dashboard,
+  imports,
+  knowledge,
+  licenses,
+  lookup,
+  notifications,
+  offline,
+  operations,
+  reports,
+  requests,
+  settings,
+  sso,
+  tickets,
+  time,
+  users,
+  workspaces,
+  frame,
+];

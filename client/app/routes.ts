@@ -1,0 +1,88 @@
+import { findFocusedRoute, getPathFromState, getStateFromPath, type InitialState } from '@react-navigation/native';
+import type { ScreenEntry } from '@/common/navigation/feature';
+
+/** The stack's first route, which holds the main screens as tabs. */
+export const MAIN = 'Main';
+export const HOME = 'Dashboard';
+export const SIGN_IN = 'SignIn';
+export const WORKSPACE_ENTRY = 'WorkspaceEntry';
+
+export type Place = { name: string; params?: object };
+
+export type RouteTable = {
+  /** Every screen that is loaded, permitted or not. */
+  known: ScreenEntry[];
+  /** The screens that the user can open now. */
+  open: ScreenEntry[];
+  signedIn: boolean;
+  /** The dashboard when signed in; otherwise sign-in, or the workspace entry before it. */
+  start: string;
+};
+
+const pathsOf = (screens: ScreenEntry[]) => ({
+  screens: Object.fromEntries(screens.map(({ name, path }) => [name, path])),
+});
+
+export const screenNamed = (screens: ScreenEntry[], name: string | undefined) =>
+  screens.find((screen) => screen.name === name);
+
+export const isRootPath = (path: string) => /^\/?([?#]|$)/.test(path);
+
+export function placeAt(path: string, screens: ScreenEntry[]): Place | undefined {
+  try {
+    const route = findFocusedRoute(getStateFromPath(path.replace(/#.*/, ''), pathsOf(screens)) ?? { routes: [] });
+    return route && { name: route.name, params: route.params };
+  } catch {
+    // Broken percent-encoding names no screen.
+    return undefined;
+  }
+}
+
+export function pathOf({ name, params }: Place, screens: ScreenEntry[]): string {
+  if (name === 'NotFound') return params && 'path' in params ? String(params.path) : '/not-found';
+  return screenNamed(screens, name) ? getPathFromState({ routes: [{ name, params }] }, pathsOf(screens)) : '/';
+}
+
+/** The screen and its parents, outermost first. Parents share its params, so `tickets/:id/time` can go back to `:id`. */
+function lineage(place: Place, screens: ScreenEntry[]): Place[] {
+  const screen = screenNamed(screens, place.name);
+  const parent = screen?.main ? undefined : screenNamed(screens, screen?.parent);
+  if (!parent) return [place];
+  const needed = [...parent.path.matchAll(/:(\w+)(\??)/g)]
+    .filter(([, , optional]) => !optional)
+    .map(([, name]) => name);
+  const params = Object.entries(place.params ?? {}).filter(([name]) => needed.includes(name));
+  if (params.length < needed.length) return [place];
+  return [
+    ...lineage({ name: parent.name, params: params.length ? Object.fromEntries(params) : undefined }, screens),
+    place,
+  ];
+}
+
+/** The main screen whose menu entry stands for this one. */
+export function sectionOf(name: string | undefined, screens: ScreenEntry[]): string[] {
+  const screen = screenNamed(screens, name);
+  return screen ? [screen.name, ...sectionOf(screen.parent, screens)] : [];
+}
+
+/** Whether a signed-out visitor has to sign in to see this path. */
+export function needsSignIn(path: string, table: RouteTable): boolean {
+  return !table.signedIn && !isRootPath(path) && !screenNamed(table.open, placeAt(path, table.known)?.name);
+}
+
+/** The navigation state for a URL, with something underneath for the back arrow to reveal. */
+export function stateAt(path: string, table: RouteTable): InitialState {
+  const { known, open, signedIn } = table;
+  const start = { name: (screenNamed(open, table.start) ?? open.find(({ main }) => main))?.name ?? 'NotFound' };
+  const asked = placeAt(path, known);
+  const permitted = screenNamed(open, asked?.name) ? asked : undefined;
+
+  if (!signedIn) {
+    const place = permitted ?? start;
+    return { routes: [start.name, SIGN_IN, WORKSPACE_ENTRY].includes(place.name) ? [place] : [start, place] };
+  }
+  const goesHome = isRootPath(path) || screenNamed(known, asked?.name)?.session === 'signedOut';
+  const places = lineage(permitted ?? (goesHome ? start : { name: 'NotFound', params: { path } }), open);
+  const [tab = start, ...pushed] = screenNamed(open, places[0]?.name)?.main ? places : [start, ...places];
+  return { routes: [{ name: MAIN, state: { routes: [tab] } }, ...pushed] };
+}

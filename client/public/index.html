@@ -1,0 +1,57 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#f8f9ff" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0c1220" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      :root {
+        --page: #f8f9ff;
+        --focus: #4648d4;
+        --scrollbar: #c5cbe0;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root {
+          --page: #0c1220;
+          --focus: #a9abff;
+          --scrollbar: #3d4a6b;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: var(--page);
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+        flex-direction: column;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: var(--scrollbar) transparent;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Schooldesk needs JavaScript. Turn it on for this site and reload.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
