@@ -3,6 +3,7 @@ import { installIfStale } from './lib/install.js';
 import { isStopping, main, run, stopChildren, tool } from './lib/run.js';
 
 const serverPort = process.env.SCHOOLDESK_PORT ?? '8080';
+const serverUrl = process.env.SCHOOLDESK_SERVER_URL ?? `http://localhost:${serverPort}`;
 const expoPort = process.env.RCT_METRO_PORT ?? '8081';
 
 await main(async () => {
@@ -15,7 +16,7 @@ await main(async () => {
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const app = expo(['start', '--port', expoPort], {
-    env: { EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL ?? `http://localhost:${serverPort}` },
+    env: { EXPO_PUBLIC_SERVER_URL: serverUrl, SCHOOLDESK_SERVER_URL: serverUrl },
   });
 
   try {

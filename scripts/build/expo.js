@@ -5,10 +5,10 @@ import { inRoot } from '../lib/paths.js';
 import { run, tool } from '../lib/run.js';
 import { fingerprint } from '../lib/sources.js';
 
-/** The variables that Expo writes into the app's code. */
+/** The variables that Expo writes into the app's code, directly or through app.config.ts. */
 export function publicSettings() {
   return Object.entries(process.env)
-    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .filter(([name]) => /^(EXPO_PUBLIC_|SCHOOLDESK_(APP_ID|SERVER_URL)$)/.test(name))
     .sort();
 }
 

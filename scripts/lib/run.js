@@ -63,7 +63,10 @@ export async function run([program, ...args], { cwd = root, env, quiet = false, 
 
   const [code, signal] = await once(child, 'close');
   if (code === 0) return stdout;
-  const words = [program, ...args].map((word) => path.basename(word)).join(' ');
+  const words = [program, ...args]
+    .join(' ')
+    .replace(process.execPath, 'node')
+    .replaceAll(root + path.sep, '');
   throw new ScriptError(`${transcript}"${words}" ${signal ? `was stopped by ${signal}` : `failed with code ${code}`}.`);
 }
 
