@@ -1,5 +1,6 @@
 import type { Listeners } from './change';
 import type { Migrations } from './database/migrate';
+import type { Db, Dialect } from './database/tables';
 import type { Route } from './http/routes';
 import type { Job } from './jobs';
 
@@ -8,4 +9,6 @@ export interface ServerModule {
   routes?: readonly Route[];
   listeners?: Listeners;
   jobs?: readonly Job[];
+  /** Refills the module's `search…` tables, which differ between the databases and so stay out of backups. */
+  rebuildSearch?(db: Db, dialect: Dialect): Promise<void>;
 }
