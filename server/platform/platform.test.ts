@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { makeTestStorage } from '../testing/storage';
+import { runDueJobs } from './jobs';
+import { connect, openPlatform } from './platform';
+
+let place;
+let opened;
+beforeEach(async () => {
+  place = await makeTestStorage({ onDisk: true });
+  opened = [];
+});
+afterEach(async () => {
+  await Promise.all(opened.map(({ db }) => db.destroy()));
+  await place.remove();
+});
+
+async function open(...modules) {
+  opened.push(await openPlatform(place.storage, modules));
+  return opened.at(-1);
+}
+
+const addsTable = (name, table) => ({
+  migrations: { [name]: ({ db }) => db.schema.createTable(table).addColumn('id', 'text').execute() },
+});
+
+test('data from a newer release is refused and left as it was', async () => {
+  const newer = await open(addsTable('9999_000_future', 'future'));
+  await sql`insert into future values ('kept')`.execute(newer.db);
+  await expect(open()).rejects.toThrow('newer release');
+  expect((await sql`select id from future`.execute(newer.db)).rows).toEqual([{ id: 'kept' }]);
+});
+
+test('a migration that fails leaves nothing behind', async () => {
+  const failing = { migrations: { '0002_001_fails': () => Promise.reject(new Error('No good')) } };
+  await expect(open(addsTable('0002_000_half', 'half'), failing)).rejects.toThrow('No good');
+  opened.push(connect(place.storage));
+  await expect(sql`select * from half`.execute(opened[0].db)).rejects.toThrow();
+});
+
+test('servers that share a place share one key, and a due job runs on only one of them', async () => {
+  const module = { jobs: [{ name: 'count', everyMs: 60_000, run: vi.fn() }] };
+  const servers = [await open(module), await open(module)];
+  await Promise.all(servers.map((platform) => runDueJobs(platform, console)));
+  expect(module.jobs[0].run).toHaveBeenCalledTimes(1);
+  expect(servers[0].secret).toEqual(servers[1].secret);
+});

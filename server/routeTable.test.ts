@@ -1,0 +1,119 @@
+import { endpoints } from '@schooldesk/contract/endpoints';
+import { MODULES } from '@schooldesk/contract/permissions';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { modules } from './app';
+import { startTestServer } from './testing';
+import { dumpRecords } from './testing/dump';
+import { callsOf } from './testing/samples';
+
+/** Each of these is public by design or checks a credential of its own. */
+const REACHABLE_WITHOUT_SESSION = [
+  'GET /health',
+  'GET /workspace-config',
+  'POST /auth/login',
+  'POST /auth/logout',
+  'POST /auth/refresh',
+];
+
+const routes = modules.flatMap((module) => module.routes ?? []);
+const guarded = routes.filter(({ key }) => !REACHABLE_WITHOUT_SESSION.includes(key));
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const sample = (key, ids, numRuns) => fc.sample(callsOf(key, { ids: fc.constantFrom(...ids) }), { seed: 7, numRuns });
+
+let desk;
+const served = [];
+beforeAll(async () => {
+  const extend = (app) => app.addHook('onRoute', ({ method, url }) => void served.push(`${method} ${url}`));
+  desk = await startTestServer({ seeded: true, extend });
+});
+afterAll(() => desk.close());
+
+test('the server has exactly the routes that the contract describes', () => {
+  const described = Object.keys(endpoints).filter((key) => !key.includes('/demo/'));
+  const actual = served.filter((key) => !key.startsWith('HEAD') && key !== 'GET /api/openapi.json');
+  expect(actual.map((key) => key.replace('/api', '')).sort()).toEqual(described.sort());
+});
+
+test('the OpenAPI document describes every route', async () => {
+  const { body } = await desk.visitor.get('/openapi.json');
+  const missing = routes.filter(({ key }) => {
+    const [method, path] = key.split(' ');
+    return !body.paths[`/api${path.replace(/:(\w+)/g, '{$1}')}`]?.[method.toLowerCase()];
+  });
+  expect(missing).toEqual([]);
+});
+
+test('no other route answers without a token or with a made-up one', async () => {
+  const answered = [];
+  for (const { key } of guarded) {
+    const [{ method, path, body }] = sample(key, [desk.workspaceId], 1);
+    for (const headers of [{}, { authorization: 'Bearer made-up' }]) {
+      const { status } = await desk.visitor.send(method, path, body, headers);
+      if (status !== 401) answered.push(`${key}: ${status}`);
+    }
+  }
+  expect(answered).toEqual([]);
+});
+
+describe("another workspace's admin", () => {
+  let before;
+  let demoIds;
+  let oneOfEach;
+  beforeAll(async () => {
+    const { db } = desk.platform;
+    await db
+      .updateTable('workspaces')
+      .set({ enabledModules: JSON.stringify(MODULES) })
+      .execute();
+    await desk.as('admin').get('/me');
+    const other = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('email', '=', 'admin@other.example')
+      .executeTakeFirst();
+    const isDemos = (row) =>
+      row.workspaceId !== other.workspaceId && row.id !== other.workspaceId && row.userId !== other.id;
+    before = Object.entries(await dumpRecords(desk.platform)).map(([table, rows]) => [table, rows.filter(isDemos)]);
+    const ids = before.map(([, rows]) => rows.map((row) => row.id).filter((id) => typeof id === 'string'));
+    demoIds = new Set(ids.flat());
+    oneOfEach = ids.flatMap((list) => list.slice(-1));
+  });
+
+  test("reads and changes nothing of the demo's, by any route and any of its ids", { timeout: 120_000 }, async () => {
+    const intruder = desk.as('admin@other.example');
+    const reached = [];
+    for (const { key } of guarded) {
+      const namesRecord = /:\w*id/i.test(key);
+      for (const { method, path, body } of oneOfEach.flatMap((id) => sample(key, [id], 2))) {
+        const answer = await intruder.send(method, path, body);
+        const sent = JSON.stringify([path, body]);
+        const leaked = (answer.bytes.toString().match(UUID) ?? []).some((id) => demoIds.has(id) && !sent.includes(id));
+        if (leaked || (namesRecord && answer.status < 300 && answer.status !== 204))
+          reached.push(`${method} ${path}: ${answer.status}`);
+        expect(answer.status, `${method} ${path}`).not.toBe(401);
+      }
+    }
+    expect(reached).toEqual([]);
+
+    const after = await dumpRecords(desk.platform);
+    for (const [table, rows] of before.filter(([name]) => name !== 'throttles')) {
+      const touchingDemo = (row) => (JSON.stringify(row).match(UUID) ?? []).some((id) => demoIds.has(id));
+      expect(after[table].filter(touchingDemo), table).toEqual(rows.filter(touchingDemo));
+    }
+  });
+});
+
+test('a module that is turned off refuses its routes, even to an admin', async () => {
+  await desk.platform.db.updateTable('workspaces').set({ enabledModules: '[]' }).execute();
+  const answered = [];
+  for (const { key } of routes.filter(({ access }) => access.module)) {
+    const statuses = [];
+    for (const { method, path, body } of sample(key, [desk.workspaceId], 5)) {
+      statuses.push((await desk.as('admin').send(method, path, body)).status);
+    }
+    if (statuses.some((status) => status !== 400 && status !== 403)) answered.push(`${key}: ${statuses.join()}`);
+  }
+  expect(answered).toEqual([]);
+  expect((await desk.as('admin').get('/tickets')).body.code).toBe('module_disabled');
+});

@@ -1,0 +1,13 @@
+import { type AnyDb, listRecordTables, type Row } from '../backup/tables';
+import type { Platform } from '../platform/platform';
+
+/** Every stored row by table, in an order that is the same on both databases. */
+export async function dumpRecords({ db, dialect }: Pick<Platform, 'db' | 'dialect'>): Promise<Record<string, Row[]>> {
+  const anyDb = db as unknown as AnyDb;
+  const dump: Record<string, Row[]> = {};
+  for (const table of await listRecordTables(anyDb, dialect)) {
+    const rows = await anyDb.selectFrom(table).selectAll().execute();
+    dump[table] = rows.toSorted((a, b) => (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1));
+  }
+  return dump;
+}
