@@ -1,33 +1,58 @@
 import { create } from 'zustand';
 import { ApiError, OfflineError } from './errors';
 
-/** Whether the server answered the latest request. The system's own flag is true on Wi-Fi that leads nowhere. */
+/** Whether the server answers. Only real requests decide: the system's own flag is true on Wi-Fi that leads nowhere. */
 export const useConnection = create(() => ({ online: true }));
 
 export const useOnline = () => useConnection((connection) => connection.online);
+export const isOnline = () => useConnection.getState().online;
 
 export function setOnline(online: boolean): void {
-  if (useConnection.getState().online !== online) useConnection.setState({ online });
+  if (isOnline() !== online) useConnection.setState({ online });
 }
 
-let started = 0;
-let newestSettled = 0;
+let confirmDoubt: (() => void) | undefined;
 
-/** Learns the state of the connection from a request. An old request that times out late says nothing about now. */
-export async function observed<Result>(request: Promise<Result>): Promise<Result> {
-  const order = ++started;
-  const report = (online: boolean) => {
-    if (order < newestSettled) return;
-    newestSettled = order;
-    setOnline(online);
+/** Hands the verdict on an unanswered request to a check, so that one blocked route does not put the app offline. */
+export function onDoubt(check: () => void): () => void {
+  confirmDoubt = check;
+  return () => {
+    if (confirmDoubt === check) confirmDoubt = undefined;
   };
+}
+
+/** Learns the state of the connection from a request. */
+export async function observed<Result>(request: Promise<Result>): Promise<Result> {
   try {
     const result = await request;
-    report(true);
+    setOnline(true);
     return result;
   } catch (error) {
-    if (error instanceof OfflineError) report(false);
-    if (error instanceof ApiError) report(true);
+    if (error instanceof ApiError) setOnline(true);
+    if (error instanceof OfflineError && isOnline()) {
+      if (confirmDoubt) confirmDoubt();
+      else setOnline(false);
+    }
     throw error;
   }
+}
+
+/** Stops waiting for a request once the app is known to be offline. */
+export function untilOffline<Result>(request: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = useConnection.subscribe(({ online }) => {
+      if (!online) reject(new OfflineError());
+    });
+    void request.then(resolve, reject).finally(unsubscribe);
+  });
+}
+
+export function whenOnline(): Promise<void> {
+  if (isOnline()) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = useConnection.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
 }

@@ -1,0 +1,154 @@
+import type { Account } from '@schooldesk/contract/auth/schemas';
+import type { Topic } from '@schooldesk/contract/live/topics';
+import { noop, throttle } from 'es-toolkit';
+import Constants from 'expo-constants';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { call } from '@/common/api/client';
+import { isOnline, onDoubt, untilOffline, useConnection, whenOnline } from '@/common/api/connection';
+import { OfflineError } from '@/common/api/errors';
+import { currentScope, updateAccount } from '@/common/session/store';
+import { CACHE_BUDGET, cacheStore } from '@/common/storage/cacheStore';
+import { newId } from '@/common/storage/ids';
+import { withLock } from '@/common/storage/lock';
+import { onChangeInOtherTab } from '@/common/storage/otherTabs';
+import { durableStore, SAVED_DATA_PREFIX } from '@/common/storage/room';
+import { draftPrefix, Drafts } from './drafts/drafts';
+import { releaseFiles, unownedFiles } from './files/keptFiles';
+import { fileVault } from './files/vault';
+import { Live } from './live/live';
+import { systemClock } from './outbox/clock';
+import { Outbox } from './outbox/engine';
+import { outboxPrefix } from './outbox/ledger';
+import { transportOf } from './outbox/transport';
+import { Reader } from './reading/reader';
+import { reviewSavedData } from './reading/review';
+import { SavedData, type Counters } from './reading/savedData';
+
+const REVIEW_MS = { afterContact: 1500, every: 5 * 60_000 };
+/** Long enough for another tab to give a file that it has just kept to its draft. */
+const ORPHAN_GRACE_MS = 60_000;
+
+/** Everything that moves one account's data between the server, the device and the screens. */
+export class AccountSync {
+  readonly reader: Reader;
+  readonly outbox: Outbox;
+  readonly drafts: Drafts;
+  readonly live: Live;
+
+  private running = false;
+  private reviewTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(readonly scope: string) {
+    const saved = new SavedData({
+      store: cacheStore,
+      prefix: `${SAVED_DATA_PREFIX}${scope}/`,
+      release: Constants.expoConfig?.version ?? '',
+      budget: CACHE_BUDGET,
+      allowed: () => currentScope() === scope,
+    });
+    this.reader = new Reader((request) => {
+      if (isOnline()) return untilOffline(call(request, scope));
+      this.checkSoon();
+      return Promise.reject(new OfflineError());
+    }, saved);
+    this.drafts = new Drafts(scope, durableStore, newId);
+    this.live = new Live({
+      fetchCounters: async (timeoutMs) => {
+        const answer = await call({ endpoint: 'GET /changes', timeoutMs, quiet: true }, scope);
+        return (answer as { counters: Counters }).counters;
+      },
+      inForeground: () => AppState.currentState !== 'background',
+      onCounters: (counters, changed) => this.follow(counters, changed),
+    });
+    this.outbox = new Outbox({
+      scope,
+      storage: durableStore,
+      lock: withLock,
+      send: transportOf(scope),
+      reachable: isOnline,
+      clock: systemClock,
+      newId,
+      refresh: async ({ topic, lane }) => {
+        do {
+          await whenOnline();
+          await this.reader.refresh([topic].flat(), lane);
+          await this.live.settled();
+        } while (this.running && !isOnline());
+      },
+      released: ({ file }) => void releaseFiles(scope, file ? [file.id] : []).catch(noop),
+    });
+  }
+
+  /** `loaded` resolves when drafts and unsent changes have been read from the device. */
+  start(): { loaded: Promise<unknown>; stop: () => void } {
+    const { scope, reader, outbox, drafts, live } = this;
+    this.running = true;
+    reader.client.mount();
+    const check = () => void live.check();
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') check();
+    });
+    const network = addNetworkStateListener(check);
+    const orphans = fileVault.list(scope).then((ids) => unownedFiles(scope, ids));
+    const orphanTimer = setTimeout(
+      () => void orphans.then((ids) => releaseFiles(scope, ids)).catch(noop),
+      ORPHAN_GRACE_MS,
+    );
+    orphans.catch(noop);
+    const listeners = [
+      onDoubt(this.checkSoon),
+      useConnection.subscribe(({ online }) => {
+        outbox.wake();
+        if (!online) return;
+        void reader.refresh('all');
+        this.reviewIn(REVIEW_MS.afterContact);
+      }),
+      onChangeInOtherTab(outboxPrefix(scope), (key) => {
+        void outbox.reread(key ? [key.slice(outboxPrefix(scope).length)] : 'all');
+      }),
+      onChangeInOtherTab(draftPrefix(scope), (key) => void (key && drafts.reread(key))),
+    ];
+    live.start();
+
+    return {
+      loaded: Promise.allSettled([outbox.start(), drafts.load()]),
+      stop: () => {
+        this.running = false;
+        for (const unsubscribe of listeners) unsubscribe();
+        appState.remove();
+        network.remove();
+        clearTimeout(orphanTimer);
+        clearTimeout(this.reviewTimer);
+        this.checkSoon.cancel();
+        live.stop();
+        outbox.stop();
+        reader.client.unmount();
+        reader.client.clear();
+      },
+    };
+  }
+
+  private readonly checkSoon = throttle(() => void this.live.check(), 500);
+
+  private follow(counters: Counters, changed: Topic[]): void {
+    const first = !this.reader.counters;
+    this.reader.counters = counters;
+    if (changed.includes('access') || changed.includes('settings')) {
+      call({ endpoint: 'GET /me', quiet: true }, this.scope).then((account) => updateAccount(account as Account), noop);
+    }
+    if (changed.length > 0) void this.reader.refresh(changed.includes('access') ? 'all' : changed);
+    if (first || changed.includes('access')) this.reviewIn(REVIEW_MS.afterContact);
+  }
+
+  private reviewIn(ms: number): void {
+    clearTimeout(this.reviewTimer);
+    const timer = setTimeout(() => {
+      const current = () => this.running && this.reviewTimer === timer;
+      void reviewSavedData(this.reader, () => current() && isOnline()).then(() => {
+        if (current()) this.reviewIn(REVIEW_MS.every);
+      });
+    }, ms);
+    this.reviewTimer = timer;
+  }
+}

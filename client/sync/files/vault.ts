@@ -1,0 +1,51 @@
+import { API_HEADER } from '@schooldesk/contract/api';
+import { noop } from 'es-toolkit';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import type { FileVault, StoredFile } from './types';
+
+/** File systems allow 255 bytes a name, and a character takes up to four. */
+const NAME_CHARACTERS = 60;
+
+// Paths are built afresh each time, because iOS moves an app's folder when it updates.
+const folderOf = (scope: string, ...id: string[]) =>
+  new Directory(Paths.document, 'unsent', scope.replace(/[^\w.-]/g, '_'), ...id);
+
+/** An upload is named after its file on disk, so each file keeps its name, in a folder of its own. */
+function fileOf(scope: string, { id, name }: Pick<StoredFile, 'id' | 'name'>): File {
+  const safeName = [...name.replace(/[\p{Cc}/\\"%#?]|^\./gu, '_')].slice(-NAME_CHARACTERS).join('');
+  return new File(folderOf(scope, id), safeName || 'file');
+}
+
+export const fileVault: FileVault = {
+  async keep(scope, id, { uri, name }) {
+    folderOf(scope, id).create({ intermediates: true, idempotent: true });
+    await new File(uri).copy(fileOf(scope, { id, name }), { overwrite: true });
+  },
+
+  list(scope) {
+    const folder = folderOf(scope);
+    return Promise.resolve(folder.exists ? folder.list().map(({ name }) => name) : []);
+  },
+
+  remove(scope, id) {
+    const folder = folderOf(scope, id);
+    if (folder.exists) folder.delete();
+    return Promise.resolve();
+  },
+
+  open: (scope, file) => Promise.resolve({ uri: fileOf(scope, file).uri, close: noop }),
+
+  async upload(scope, file, { url, headers, fields, signal, onProgress }) {
+    const result = await fileOf(scope, file).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: file.mimeType,
+      parameters: fields,
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(1, totalBytes)),
+    });
+    const marked = Object.keys(result.headers).some((name) => name.toLowerCase() === API_HEADER);
+    return { status: result.status, marked, text: result.body };
+  },
+};

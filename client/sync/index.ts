@@ -1,0 +1,17 @@
+export { useDraft, type Draft } from './drafts/useDraft';
+export { useFileUri, useKeepFile } from './files/hooks';
+export type { PickedFile, StoredFile } from './files/types';
+export {
+  useOutbox,
+  useParked,
+  usePending,
+  useUnsentCount,
+  useUploadProgress,
+  useUploads,
+  type ItemOf,
+  type UploadItem,
+} from './outbox/hooks';
+export type { NewChange, NewItem, OutboxItem, Outcome } from './outbox/types';
+export { uploadOf } from './outbox/uploads';
+export { useApiPages, useApiQuery, usePrefetch, useRefresh } from './reading/hooks';
+export { useApiMutation } from './reading/useApiMutation';

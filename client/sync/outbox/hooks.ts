@@ -1,0 +1,54 @@
+import type { Sent } from '@schooldesk/contract/endpoints';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { WriteKey } from '@/common/api/types';
+import { useSync } from '../context';
+import type { Outbox } from './engine';
+import type { NewUpload, OutboxItem } from './types';
+
+export type ItemOf<Key extends WriteKey> = Key extends WriteKey
+  ? Omit<OutboxItem, 'endpoint' | 'body'> & { endpoint: Key; body: Sent<Key, 'body'> }
+  : never;
+
+export type UploadItem = Omit<OutboxItem, 'body'> & Pick<NewUpload, 'body' | 'file'>;
+
+/** The signed-in account's outbox. It stays that account's, whoever signs in later. */
+export const useOutbox = (): Pick<Outbox, 'enqueue' | 'retry' | 'discard' | 'wake' | 'state'> => useSync().outbox;
+
+function useItems<Item>(lane: string | undefined, wanted: (item: OutboxItem) => boolean): Item[] {
+  return useStore(
+    useOutbox().state,
+    useShallow(({ items }) => items.filter((item) => (lane === undefined || item.lane === lane) && wanted(item))),
+  ) as Item[];
+}
+
+/**
+ * What to lay over server data, oldest first. Server data may hold an item already, so skip those whose `body.id` is
+ * there. With a list of endpoints, `item.endpoint` narrows `item.body`.
+ */
+export function usePending<Key extends WriteKey>(endpoints: Key | readonly Key[], lane?: string): ItemOf<Key>[] {
+  const wanted: string[] = [endpoints].flat();
+  return useItems(lane, (item) => item.state !== 'parked' && wanted.includes(item.endpoint));
+}
+
+/** What the server refused, for one record or for all. */
+export function useParked(lane?: string): OutboxItem[] {
+  return useItems(lane, (item) => item.state === 'parked');
+}
+
+/** The uploads of a record, parked ones included, so that each can offer retry and cancel in place. */
+export function useUploads(recordId?: string): UploadItem[] {
+  return useItems(recordId, (item) => item.file !== undefined);
+}
+
+/** From 0 to 1 while the upload is under way. */
+export function useUploadProgress(itemId: string): number | undefined {
+  return useStore(useOutbox().state, ({ progress }) => progress[itemId]);
+}
+
+export function useUnsentCount(): number {
+  return useStore(
+    useOutbox().state,
+    ({ items, unreadable }) => items.filter(({ state }) => state !== 'sent').length + unreadable.length,
+  );
+}

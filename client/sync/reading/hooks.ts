@@ -1,0 +1,104 @@
+import type { Page } from '@schooldesk/contract/api';
+import type { Topic } from '@schooldesk/contract/live/topics';
+import { keepPreviousData, useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { OfflineError } from '@/common/api/errors';
+import type { Answer, Input, LooseInput, ReadKey } from '@/common/api/types';
+import { useSync } from '../context';
+import { queryKeyOf } from './keys';
+
+interface Source {
+  /** The topics whose changes outdate this answer. */
+  topic: Topic | readonly Topic[];
+  /** Keeps the answer on the device for use offline. Never for searches of people, rosters or secrets. */
+  save?: boolean;
+}
+
+interface Watching {
+  enabled?: boolean;
+  /** Goes on showing the last answer while one for new input loads, as a search does. */
+  keepPrevious?: boolean;
+  staleTime?: number;
+  refetchInterval?: number;
+}
+
+export type ReadOptions<Key extends ReadKey> = Input<Key> & Source;
+
+export type PagedKey = { [Key in ReadKey]: Answer<Key> extends Page<unknown> ? Key : never }[ReadKey];
+type ItemOf<Key extends ReadKey> = Answer<Key> extends Page<infer Item> ? Item : never;
+
+const keyOf = (endpoint: string, { topic, params, query }: LooseInput & Source, paged?: true) =>
+  queryKeyOf(topic, { endpoint, params, query, paged });
+
+function watching({ enabled = true, keepPrevious, staleTime, refetchInterval }: Watching) {
+  return {
+    enabled,
+    refetchInterval,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...(staleTime === undefined ? {} : { staleTime }),
+  };
+}
+
+/** Being offline is no error while there is data to show; the banner says so. */
+function forgivingOffline<Result extends { data: unknown; error: unknown }>(result: Result): Result {
+  if (result.data === undefined || !(result.error instanceof OfflineError)) return result;
+  return { ...result, error: null, status: 'success', isError: false, isRefetchError: false, isSuccess: true };
+}
+
+/** Reads an endpoint and keeps it current. An OfflineError means that there is no copy on the device. */
+export function useApiQuery<Key extends ReadKey>(endpoint: Key, options: ReadOptions<Key> & Watching) {
+  const { reader } = useSync();
+  return forgivingOffline(
+    useQuery<Answer<Key>>({ ...reader.optionsOf(keyOf(endpoint, options), options.save), ...watching(options) }),
+  );
+}
+
+/** A record that moves between two page loads would otherwise show twice. */
+function withoutRepeats<Item>(data: InfiniteData<Page<Item>>): InfiniteData<Page<Item>> {
+  const seen = new Set<unknown>();
+  const isFirst = (item: Item) => {
+    const id = (item as { id?: string }).id ?? item;
+    return !seen.has(id) && seen.add(id);
+  };
+  return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter(isFirst) })) };
+}
+
+/** Reads a list by cursor, for `PagedList`. `items` holds those of every page so far. */
+export function useApiPages<Key extends PagedKey>(endpoint: Key, options: ReadOptions<Key> & Watching) {
+  const { reader } = useSync();
+  const result = useInfiniteQuery({
+    ...reader.pageOptionsOf<Page<ItemOf<Key>>>(keyOf(endpoint, options, true), options.save),
+    ...watching(options),
+    select: withoutRepeats<ItemOf<Key>>,
+  });
+  const { data, isRefetching, fetchNextPage: fetchPage } = result;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const fetchNextPage = useCallback(async () => {
+    // Cancelling a refresh would lose the change that caused it, so the first call only joins it.
+    if (isRefetching) await fetchPage({ cancelRefetch: false });
+    return fetchPage({ cancelRefetch: false });
+  }, [isRefetching, fetchPage]);
+  return { ...forgivingOffline(result), items, fetchNextPage };
+}
+
+/** Fetches ahead what `useApiQuery` will ask for with the same options. It never throws. */
+export function usePrefetch() {
+  const { reader } = useSync();
+  return useCallback(
+    <Key extends ReadKey>(endpoint: Key, options: ReadOptions<Key>) =>
+      reader.prefetch(keyOf(endpoint, options), { save: options.save }),
+    [reader],
+  );
+}
+
+/** Fetches again what is on screen of these topics, or of all. */
+export function useRefresh() {
+  const { reader, live } = useSync();
+  return useCallback(
+    async (...topics: Topic[]) => {
+      await live.check();
+      await reader.refresh(topics.length > 0 ? topics : 'all');
+    },
+    [reader, live],
+  );
+}

@@ -1,0 +1,145 @@
+import type { Page } from '@schooldesk/contract/api';
+import type { Topic } from '@schooldesk/contract/live/topics';
+import { QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
+import { attemptAsync, delay, noop } from 'es-toolkit';
+import { hasStatus, OfflineError } from '@/common/api/errors';
+import type { HttpRequest } from '@/common/api/http';
+import { readOf } from './keys';
+import type { Counters, SavedData } from './savedData';
+
+const SAVED_PAGES = 4;
+/** Lets a burst of changes share one fetch, and a screen enable the query of a record that has just been created. */
+const REFRESH_GAP_MS = 60;
+
+export type Get = (request: HttpRequest & { quiet: boolean }) => Promise<unknown>;
+
+/** The server data of one account: fetched, kept on the device where a query asks for that, and fetched again. */
+export class Reader {
+  readonly client = new QueryClient({
+    defaultOptions: {
+      // Requests find out about the connection, and the change counters say when to fetch again.
+      queries: { networkMode: 'always', retry: false, staleTime: 30_000, refetchOnReconnect: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  counters: Counters | undefined;
+
+  private readonly queued = new WeakMap<Query, Promise<void>>();
+  private readonly countersAtFetch = new WeakMap<Query, Counters | undefined>();
+
+  constructor(
+    private readonly get: Get,
+    readonly saved: SavedData,
+  ) {
+    this.client.getQueryCache().subscribe((event) => {
+      const query = event.query as Query;
+      if (event.type !== 'updated' || !query.meta?.save) return;
+      if (event.action.type === 'fetch') {
+        this.countersAtFetch.set(query, this.counters);
+        void this.restore(query);
+      }
+      if (event.action.type === 'success' && !event.action.manual) void this.save(query);
+    });
+  }
+
+  optionsOf<Data>(queryKey: QueryKey, save = false) {
+    return {
+      queryKey,
+      meta: { save },
+      queryFn: ({ signal, pageParam }: { signal: AbortSignal; pageParam?: unknown }) =>
+        this.fetch(queryKey, signal, pageParam) as Promise<Data>,
+    };
+  }
+
+  pageOptionsOf<Data extends Page<unknown>>(queryKey: QueryKey, save = false) {
+    return {
+      ...this.optionsOf<Data>(queryKey, save),
+      initialPageParam: null as string | null,
+      getNextPageParam: (page: Data) => page.nextCursor,
+    };
+  }
+
+  /** Never throws. */
+  prefetch(queryKey: QueryKey, { save = false, force = false } = {}): Promise<void> {
+    const freshness = force ? { staleTime: 0 } : {};
+    return readOf(queryKey).paged
+      ? this.client.prefetchInfiniteQuery({ ...this.pageOptionsOf(queryKey, save), ...freshness })
+      : this.client.prefetchQuery({ ...this.optionsOf(queryKey, save), ...freshness });
+  }
+
+  find(queryKey: QueryKey): Query | undefined {
+    return this.client.getQueryCache().get(this.client.defaultQueryOptions({ queryKey }).queryHash);
+  }
+
+  /**
+   * Outdates the queries of these topics and resolves when those on screen have data that was asked for after this
+   * call. A record's saved copy is renewed even when it is not on screen.
+   */
+  async refresh(topics: readonly Topic[] | 'all', recordId?: string): Promise<void> {
+    await delay(REFRESH_GAP_MS);
+    const queries = this.client
+      .getQueryCache()
+      .findAll({ predicate: ({ queryKey }) => topics === 'all' || topics.some((topic) => queryKey.includes(topic)) });
+    await Promise.all(
+      queries.map(async (query) => {
+        await this.refetch(query);
+        const isRecord = recordId && query.meta?.save && readOf(query.queryKey).params?.id === recordId;
+        if (isRecord && !query.isActive()) await query.fetch().catch(noop);
+      }),
+    );
+  }
+
+  /** A fetch that is under way may have missed the change, so another follows it. */
+  private refetch(query: Query): Promise<void> {
+    const queued = this.queued.get(query);
+    if (queued) return queued;
+    const run = async () => {
+      do await query.promise?.catch(noop);
+      while (await delay(0).then(() => query.state.fetchStatus === 'fetching'));
+      this.queued.delete(query);
+      query.invalidate();
+      if (query.isActive()) await query.fetch().catch(noop);
+    };
+    const next = run();
+    this.queued.set(query, next);
+    return next;
+  }
+
+  private async fetch(queryKey: QueryKey, signal: AbortSignal, cursor: unknown): Promise<unknown> {
+    const { endpoint, params, query: filters } = readOf(queryKey);
+    const query = this.find(queryKey);
+    const quiet = !query?.isActive() || query.state.data !== undefined;
+    const search = cursor ? { ...(filters as object), cursor } : filters;
+    const [error, data] = await attemptAsync(() => this.get({ endpoint, params, query: search, signal, quiet }));
+    if (error === null) return data ?? null;
+
+    if (hasStatus(error, 403, 404)) {
+      await this.saved.remove(queryKey);
+      query?.setState({ data: undefined, dataUpdatedAt: 0 });
+    } else if (query?.meta?.save && error instanceof OfflineError) {
+      await this.restore(query);
+    }
+    throw error as Error;
+  }
+
+  private async restore(query: Query): Promise<void> {
+    if (query.state.data !== undefined) return;
+    const saved = await this.saved.read(query.queryKey);
+    if (!saved || query.state.data !== undefined || hasStatus(query.state.error, 403, 404)) return;
+    query.setData(saved.data, { updatedAt: saved.fetchedAt, manual: true });
+    query.invalidate();
+  }
+
+  private save(query: Query): Promise<void> {
+    let { data } = query.state;
+    if (readOf(query.queryKey).paged) {
+      const { pages, pageParams } = data as InfiniteData<unknown>;
+      data = { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
+    }
+    return this.saved.write(query.queryKey, data, {
+      used: query.isActive(),
+      counters: this.countersAtFetch.get(query),
+    });
+  }
+}
