@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { id } from '../fields';
+import { QUEUE_KINDS } from './rules';
 
-export const QUEUE_KINDS = ['it', 'facilities', 'dispatch', 'other'] as const;
-export type QueueKind = (typeof QUEUE_KINDS)[number];
+export const queueNameSchema = z.object({ id, name: z.string(), kind: z.enum(QUEUE_KINDS) });
+export type QueueName = z.infer<typeof queueNameSchema>;
 
-export const queueSchema = z.object({
-  id,
+export const queueSchema = queueNameSchema.extend({
   workspaceId: id,
-  name: z.string(),
-  kind: z.enum(QUEUE_KINDS),
   memberIds: z.array(id),
   /** Everyone who can be assigned its tickets: members and dispatchers. */
   workers: z.array(z.object({ id, name: z.string() })),

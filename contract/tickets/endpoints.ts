@@ -1,7 +1,10 @@
+import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { pageOf } from '../fields';
-import { fieldChangeInput, newMessageInput, newTicketInput, ticketListQuery } from './inputs';
-import { ticketDetailSchema, ticketMessageSchema, ticketSchema } from './schemas';
+import { fieldChangeInput, newMessageInput, newTicketInput, suggestionQuery, ticketListQuery } from './inputs';
+import { newSavedReplyInput, savedReplyInput, savedReplySchema } from './savedReplies';
+import { requesterSchema, ticketCountsSchema, ticketDetailSchema, ticketMessageSchema, ticketSchema } from './schemas';
+import { ticketSettingsSchema } from './settings';
 
 export const ticketEndpoints = {
   'GET /tickets': {
@@ -21,5 +24,42 @@ export const ticketEndpoints = {
     summary: 'Change one field of a ticket',
     body: fieldChangeInput,
     response: ticketDetailSchema,
+  },
+  'POST /tickets/:id/messages/:messageId/make-internal': {
+    summary: "Turn one's own reply, with its files, into an internal note",
+    response: ticketDetailSchema,
+  },
+  'DELETE /tickets/:id/messages/:messageId': {
+    summary: 'Remove a message and its files for good',
+    response: ticketDetailSchema,
+  },
+  'GET /ticket-counts': { summary: 'How many active tickets each view and queue holds', response: ticketCountsSchema },
+  'GET /ticket-locations': {
+    summary: 'Up to 50 known locations that contain `q`',
+    query: suggestionQuery,
+    response: pageOf(z.string()),
+  },
+  'GET /requesters': {
+    summary: 'Up to 20 active users whose name or email matches `q`',
+    query: suggestionQuery,
+    response: pageOf(requesterSchema),
+  },
+  'GET /saved-replies': {
+    summary: "All of the workspace's saved replies, by title",
+    response: pageOf(savedReplySchema),
+  },
+  'POST /saved-replies': {
+    summary: 'Save a reply',
+    body: newSavedReplyInput,
+    response: savedReplySchema,
+    creates: true,
+  },
+  'PUT /saved-replies/:id': { summary: 'Edit a saved reply', body: savedReplyInput, response: savedReplySchema },
+  'DELETE /saved-replies/:id': { summary: 'Delete a saved reply' },
+  'GET /ticket-settings': { summary: 'School hours, due times and the closing rule', response: ticketSettingsSchema },
+  'PUT /ticket-settings': {
+    summary: 'Replace the ticket settings; a missing field returns to its default',
+    body: ticketSettingsSchema,
+    response: ticketSettingsSchema,
   },
 } satisfies EndpointTable;

@@ -1,8 +1,26 @@
 import { z } from 'zod';
-import { clientMadeId, commaList, idInput, optionalText, pageQuery, queryFlag, requiredText, text } from '../fields';
+import {
+  clientMadeId,
+  commaList,
+  idInput,
+  instantInput,
+  optionalText,
+  pageQuery,
+  queryFlag,
+  requiredText,
+  text,
+} from '../fields';
 import { PRIORITIES, STATUSES, TICKET_LIMITS } from './rules';
+import { TICKET_SORTS, TICKET_VIEWS } from './views';
 
 export const ticketListQuery = pageQuery.extend({
+  /** A named set of filters. One that is also given by itself replaces the view's. */
+  view: z.enum(TICKET_VIEWS).optional(),
+  /** Words of the subject, the description or one message, the last one perhaps unfinished; or a ticket's number. */
+  q: text(TICKET_LIMITS.search).optional(),
+  /** `due` lists the soonest first and tickets without a due date last. */
+  sort: z.enum(TICKET_SORTS).default('newest'),
+  location: text(TICKET_LIMITS.location).optional(),
   queueId: idInput.optional(),
   status: commaList(STATUSES),
   priority: commaList(PRIORITIES),
@@ -17,9 +35,13 @@ export const ticketListQuery = pageQuery.extend({
 });
 export type TicketListQuery = z.output<typeof ticketListQuery>;
 
+export const suggestionQuery = z.object({ q: text(TICKET_LIMITS.search).default('') });
+
+const subject = requiredText(TICKET_LIMITS.subject, 'Say what is wrong.');
+
 export const newTicketInput = z.object({
   id: clientMadeId,
-  subject: requiredText(TICKET_LIMITS.subject, 'Say what is wrong.'),
+  subject,
   description: text(TICKET_LIMITS.body).default(''),
   queueId: idInput.nullish(),
   kind: z.enum(['it', 'facilities']).optional(),
@@ -28,6 +50,8 @@ export const newTicketInput = z.object({
   requesterId: idInput.nullish(),
   personId: idInput.nullish(),
   location: optionalText(TICKET_LIMITS.location),
+  /** An earlier ticket that this one continues. Its queue, requester, asset, person and location are the defaults. */
+  followUpOfId: idInput.nullish(),
 });
 export type NewTicket = z.output<typeof newTicketInput>;
 
@@ -38,15 +62,43 @@ export const newMessageInput = z.object({
 });
 export type NewMessage = z.output<typeof newMessageInput>;
 
+/** Whether the work of a request's ticket was done. */
+export const outcomeInput = z
+  .object({ carriedOut: z.boolean(), note: optionalText(TICKET_LIMITS.outcomeNote) })
+  .refine(({ carriedOut, note }) => carriedOut || Boolean(note), {
+    path: ['note'],
+    error: 'Say why it was not carried out.',
+  });
+export type Outcome = z.output<typeof outcomeInput>;
+
 const seenBy = z.object({
   /** The ticket's version when the user chose. Without it the change never conflicts. */
   seenVersion: z.int32().min(0).optional(),
   outboxId: idInput.optional(),
+  /** One of several tickets changed at once. A request's ticket cannot be resolved that way. */
+  bulk: z.boolean().optional(),
 });
 
 export const fieldChangeInput = z.discriminatedUnion('field', [
-  seenBy.extend({ field: z.literal('status'), to: z.enum(STATUSES) }),
+  seenBy.extend({
+    field: z.literal('status'),
+    to: z.enum(STATUSES),
+    /** With `resolved`: the ticket that this one repeats. */
+    duplicateOfId: idInput.optional(),
+    /** With `resolved`, on a request's ticket. Without it the work counts as carried out. */
+    outcome: outcomeInput.optional(),
+  }),
   seenBy.extend({ field: z.literal('priority'), to: z.enum(PRIORITIES) }),
   seenBy.extend({ field: z.literal('assignee'), to: idInput.nullable() }),
+  seenBy.extend({ field: z.literal('subject'), to: subject }),
+  seenBy.extend({ field: z.literal('queue'), to: idInput }),
+  seenBy.extend({ field: z.literal('asset'), to: idInput.nullable() }),
+  seenBy.extend({
+    field: z.literal('location'),
+    to: text(TICKET_LIMITS.location)
+      .transform((value) => value || null)
+      .nullable(),
+  }),
+  seenBy.extend({ field: z.literal('dueAt'), to: instantInput.nullable() }),
 ]);
 export type FieldChange = z.output<typeof fieldChangeInput>;

@@ -8,13 +8,23 @@ export type TicketStatus = (typeof STATUSES)[number];
 
 export const ACTIVE_STATUSES: readonly TicketStatus[] = ['new', 'open', 'pending'];
 
-export const TICKET_LIMITS = { subject: 200, body: 20_000, location: 200 };
+export const TICKET_LIMITS = {
+  subject: 200,
+  body: 20_000,
+  location: 200,
+  search: 200,
+  outcomeNote: 2000,
+  savedReplyTitle: 80,
+  savedReplies: 200,
+};
 
 export const USES_TICKETS: Access = {
   module: 'tickets',
   permission: ['tickets.ask', 'tickets.work', 'tickets.workAll'],
 };
 export const WORKS_TICKETS: Access = { module: 'tickets', permission: ['tickets.work', 'tickets.workAll'] };
+export const MODERATES_TICKETS: Access = { module: 'tickets', permission: 'tickets.moderate' };
+export const ADMINISTERS_TICKETS: Access = { permission: 'workspace.administer' };
 
 /** Nobody chooses new to open or resolved to closed: a reply, an assignment or the closing job does. */
 const CHOSEN_MOVES: Record<TicketStatus, readonly TicketStatus[]> = {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { attachmentSchema } from '../attachments/schemas';
 import { id, instant } from '../fields';
+import { queueNameSchema } from '../queues/schemas';
 import { timeEntrySchema } from '../time/schemas';
 import { PRIORITIES, STATUSES } from './rules';
 
@@ -52,6 +53,7 @@ export const HISTORY_FIELDS = [
   'asset',
   'location',
   'dueAt',
+  'duplicateOf',
 ] as const;
 export type HistoryField = (typeof HISTORY_FIELDS)[number];
 
@@ -73,12 +75,43 @@ export const statusChangeSchema = z.object({
 });
 export type StatusChange = z.infer<typeof statusChangeSchema>;
 
+/** `duplicateOf` and `followUpOf` lead from this ticket to an earlier one; the other two lead back. */
+export const LINK_KINDS = ['duplicateOf', 'duplicate', 'followUpOf', 'followUp'] as const;
+
+export const ticketLinkSchema = ticketSchema
+  .pick({ id: true, number: true, subject: true, status: true })
+  .extend({ kind: z.enum(LINK_KINDS) });
+export type TicketLink = z.infer<typeof ticketLinkSchema>;
+
 export const ticketDetailSchema = ticketSchema.extend({
   requesterPersonId: id.nullable(),
+  /** Null also for a reader who may not see what `assetId` is. */
   asset: z.object({ id, tag: z.string(), name: z.string() }).nullable(),
+  /** Only for those who work the ticket and may look that person up. */
+  person: z.object({ id, name: z.string() }).nullable(),
+  isDuplicate: z.boolean(),
+  /** Only the linked tickets that the reader may open. */
+  links: z.array(ticketLinkSchema),
   messages: z.array(ticketMessageSchema),
   attachments: z.array(attachmentSchema),
   timeEntries: z.array(timeEntrySchema),
   statusChanges: z.array(statusChangeSchema),
 });
 export type TicketDetail = z.infer<typeof ticketDetailSchema>;
+
+/** Every count is of new, open and pending tickets. */
+export const ticketCountsSchema = z.object({
+  views: z.object({ mine: z.number(), unassigned: z.number(), overdue: z.number(), asked: z.number() }),
+  /** The queues that the user works. */
+  queues: z.array(queueNameSchema.extend({ count: z.number() })),
+});
+export type TicketCounts = z.infer<typeof ticketCountsSchema>;
+
+export const requesterSchema = z.object({
+  id,
+  personId: id,
+  name: z.string(),
+  email: z.string(),
+  location: z.string().nullable(),
+});
+export type Requester = z.infer<typeof requesterSchema>;

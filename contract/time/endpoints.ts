@@ -1,16 +1,6 @@
-import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { clientMadeId, instantInput, optionalText } from '../fields';
-import { MAX_ENTRY_MINUTES } from './rules';
-import { timeEntrySchema } from './schemas';
-
-const MINUTES_HINT = `Enter whole minutes from 1 to ${MAX_ENTRY_MINUTES}.`;
-export const newTimeEntryInput = z.object({
-  id: clientMadeId,
-  minutes: z.int(MINUTES_HINT).min(1, MINUTES_HINT).max(MAX_ENTRY_MINUTES, MINUTES_HINT),
-  note: optionalText(1000),
-  startedAt: instantInput.nullish(),
-});
+import { newTimeEntryInput, newTimerInput, timeEntryInput } from './inputs';
+import { timeEntrySchema, timersSchema } from './schemas';
 
 export const timeEndpoints = {
   'POST /tickets/:id/time-entries': {
@@ -19,4 +9,17 @@ export const timeEndpoints = {
     response: timeEntrySchema,
     creates: true,
   },
+  'PATCH /tickets/:id/time-entries/:entryId': {
+    summary: "Correct one's own time entry",
+    body: timeEntryInput,
+    response: timeEntrySchema,
+  },
+  'DELETE /tickets/:id/time-entries/:entryId': { summary: "Remove one's own time entry" },
+  'GET /timer': { summary: "The user's running timer, and any that wait to be logged", response: timersSchema },
+  'POST /tickets/:id/timer': {
+    summary: 'Start a timer, which stops an earlier one',
+    body: newTimerInput,
+    response: timersSchema,
+  },
+  'DELETE /timer/:id': { summary: 'Discard a timer without logging it', response: timersSchema },
 } satisfies EndpointTable;

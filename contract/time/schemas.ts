@@ -12,3 +12,20 @@ export const timeEntrySchema = z.object({
   createdAt: instant,
 });
 export type TimeEntry = z.infer<typeof timeEntrySchema>;
+
+/** Its id becomes the id of the time entry that ends it. */
+export const timerSchema = z.object({
+  id,
+  ticketId: id,
+  ticketNumber: z.number(),
+  ticketSubject: z.string(),
+  startedAt: instant,
+});
+export type Timer = z.infer<typeof timerSchema>;
+
+export const timersSchema = z.object({
+  running: timerSchema.nullable(),
+  /** Timers that a later one stopped before they were logged. Each waits to be logged or discarded. */
+  unlogged: z.array(timerSchema.extend({ stoppedAt: instant })),
+});
+export type Timers = z.infer<typeof timersSchema>;

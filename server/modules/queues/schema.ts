@@ -1,4 +1,4 @@
-import type { QueueKind } from '@schooldesk/contract/queues/schemas';
+import type { QueueKind } from '@schooldesk/contract/queues/rules';
 import { belongsTo, deletedWith, type Migrations, primary, required } from '../../platform/database/migrate';
 
 declare module '../../platform/database/tables' {

@@ -1,4 +1,4 @@
-import type { QueueKind } from '@schooldesk/contract/queues/schemas';
+import type { QueueKind } from '@schooldesk/contract/queues/rules';
 import type { Change } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';

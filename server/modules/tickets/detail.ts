@@ -48,6 +48,9 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
   return {
     ...ticket,
     asset: ticket.assetId ? { id: ticket.assetId, tag: ticket.assetTag ?? '', name: ticket.assetName ?? '' } : null,
+    person: null,
+    isDuplicate: false,
+    links: [],
     messages: await listMessages(db, ticket),
     attachments: await listAttachments(db, { type: 'ticket', id, withInternal: ticket.canWork }),
     timeEntries: ticket.canWork ? await listTimeEntries(db, id) : [],

@@ -20,6 +20,7 @@ export const FIELD_COLUMNS = {
   asset: 'assetId',
   location: 'location',
   dueAt: 'dueAt',
+  duplicateOf: 'duplicateOfId',
 } as const satisfies Record<HistoryField, keyof TicketRow>;
 
 interface FieldEdit<Field extends HistoryField> {

@@ -5,6 +5,8 @@ import type { Flag } from '../../platform/database/tables';
 export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
   workspaceId: string;
   resolvedAt: string | null;
+  duplicateOfId: string | null;
+  followUpOfId: string | null;
   /** An employee who must not learn of the ticket, whatever their roles. */
   hiddenFromPersonId: string | null;
   /** A user who may work this one ticket without working its queue. */
@@ -37,6 +39,8 @@ export const ticketMigrations: Migrations = {
       .addColumn('personId', text, references('people.id'))
       .addColumn('location', text)
       .addColumn('requestId', text)
+      .addColumn('duplicateOfId', text)
+      .addColumn('followUpOfId', text)
       .addColumn('hiddenFromPersonId', text, references('people.id'))
       .addColumn('delegateId', text, references('users.id'))
       .addColumn('createdAt', text, required)
