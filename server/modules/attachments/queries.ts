@@ -1,18 +1,37 @@
 import type { Attachment, AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
-import type { Db } from '../../platform/database/tables';
+import type { Db, Flag } from '../../platform/database/tables';
+
+const selectAttachments = (db: Db) =>
+  db
+    .selectFrom('attachments')
+    .innerJoin('users', 'users.id', 'uploadedBy')
+    .selectAll('attachments')
+    .select('users.name as uploadedByName');
+
+const toAttachment = (row: Omit<Attachment, 'internal'> & { internal: Flag }): Attachment => ({
+  ...row,
+  internal: Boolean(row.internal),
+});
 
 /** The files of a record that the caller has already been found able to see. */
 export async function listAttachments(
   db: Db,
   parent: { type: AttachmentParentType; id: string; withInternal: boolean },
 ): Promise<Attachment[]> {
-  const rows = await db
-    .selectFrom('attachments')
-    .selectAll()
+  const rows = await selectAttachments(db)
     .where('parentId', '=', parent.id)
     .where('parentType', '=', parent.type)
     .$if(!parent.withInternal, (query) => query.where('internal', '=', 0))
-    .orderBy('createdAt')
+    .orderBy('attachments.createdAt')
+    .orderBy('attachments.id')
     .execute();
-  return rows.map((row) => ({ ...row, internal: Boolean(row.internal) }));
+  return rows.map(toAttachment);
+}
+
+export async function findAttachment(db: Db, workspaceId: string, id: string): Promise<Attachment | undefined> {
+  const row = await selectAttachments(db)
+    .where('attachments.id', '=', id)
+    .where('attachments.workspaceId', '=', workspaceId)
+    .executeTakeFirst();
+  return row && toAttachment(row);
 }

@@ -4,7 +4,9 @@ import type { Flag } from '../../platform/database/tables';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    attachments: Omit<Attachment, 'internal'> & { workspaceId: string; internal: Flag };
+    attachments: Omit<Attachment, 'internal' | 'uploadedByName'> & { workspaceId: string; internal: Flag };
+    /** Bytes that may be on disk while no attachment holds them: an upload under way, or a removed file. */
+    looseFiles: { storageKey: string; since: string };
   }
 }
 
@@ -21,10 +23,17 @@ export const attachmentMigrations: Migrations = {
       .addColumn('fileName', text, required)
       .addColumn('mimeType', text, required)
       .addColumn('sizeBytes', 'integer', required)
+      .addColumn('width', 'integer')
+      .addColumn('height', 'integer')
       .addColumn('storageKey', text, required)
       .addColumn('uploadedBy', text, belongsTo('users.id'))
       .addColumn('createdAt', text, required)
       .execute();
     await db.schema.createIndex('attachmentsByParent').on('attachments').column('parentId').execute();
+    await db.schema
+      .createTable('looseFiles')
+      .addColumn('storageKey', text, primary)
+      .addColumn('since', text, required)
+      .execute();
   },
 };

@@ -1,0 +1,48 @@
+import type { Db } from '../../platform/database/tables';
+import type { Job } from '../../platform/jobs';
+import type { Platform } from '../../platform/platform';
+import { eraseFiles } from './disk';
+
+/** Four times as long as a request may take, so that an upload under way on any server is left alone. */
+export const LOOSE_FOR_MS = 60 * 60_000;
+
+/** Only listed bytes are ever erased, so a server started on the wrong database cannot empty the folder. */
+export async function markLoose(db: Db, storageKeys: string[]): Promise<void> {
+  if (storageKeys.length === 0) return;
+  const since = new Date().toISOString();
+  await db
+    .insertInto('looseFiles')
+    .values(storageKeys.map((storageKey) => ({ storageKey, since })))
+    .execute();
+}
+
+/** Call it in the transaction that gives the bytes their row. */
+export async function claimLoose(db: Db, storageKey: string): Promise<void> {
+  await db
+    .deleteFrom('looseFiles')
+    .where('storageKey', '=', storageKey)
+    .returning('storageKey')
+    .executeTakeFirstOrThrow();
+}
+
+async function erase({ db, filesDir }: Platform, rows: { storageKey: string }[]): Promise<void> {
+  for (const { storageKey } of rows) {
+    await eraseFiles(filesDir, storageKey);
+    await db.deleteFrom('looseFiles').where('storageKey', '=', storageKey).execute();
+  }
+}
+
+const selectLoose = ({ db }: Platform) => db.selectFrom('looseFiles').select('storageKey');
+
+export async function eraseIfLoose(platform: Platform, storageKey: string): Promise<void> {
+  await erase(platform, await selectLoose(platform).where('storageKey', '=', storageKey).execute());
+}
+
+export const sweepLooseFiles: Job = {
+  name: 'sweep-loose-files',
+  everyMs: 15 * 60_000,
+  async run(platform) {
+    const before = new Date(Date.now() - LOOSE_FOR_MS).toISOString();
+    await erase(platform, await selectLoose(platform).where('since', '<', before).execute());
+  },
+};

@@ -1,0 +1,28 @@
+import type { Attachment, AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
+import { requireAccess } from '../../platform/actor';
+import type { Reading } from '../../platform/change';
+import { found, Problem } from '../../platform/problem';
+import type { ParentRule } from './parents/rule';
+import { ticketRule } from './parents/ticket';
+import { findAttachment } from './queries';
+
+const RULES: Partial<Record<AttachmentParentType, ParentRule>> = { ticket: ticketRule };
+
+export async function findParent(
+  reading: Reading,
+  { parentType, parentId }: Pick<Attachment, 'parentType' | 'parentId'>,
+) {
+  const rule = RULES[parentType];
+  if (!rule) return undefined;
+  requireAccess(reading.actor, rule.access);
+  const parent = await rule.find(reading, parentId);
+  return parent && { ...parent, topic: rule.topic };
+}
+
+/** Guards every read of a file. A hidden file and an absent one give the same answer. */
+export async function visibleAttachment(reading: Reading, id: string) {
+  const attachment = found(await findAttachment(reading.db, reading.actor.workspaceId, id), 'File');
+  const parent = found(await findParent(reading, attachment), 'File');
+  if (attachment.internal && !parent.seesInternal) throw Problem.notFound('File');
+  return { attachment, parent };
+}

@@ -1,0 +1,69 @@
+import { MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
+import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
+import type { UserChange } from '../../platform/change';
+import { type Db, flag } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { found, Problem } from '../../platform/problem';
+import { audit } from '../audit/service';
+import { claimLoose, markLoose } from './looseFiles';
+import { findParent, visibleAttachment } from './policy';
+import type { StoredContent } from './store';
+
+async function requireRoom(db: Db, parentId: string, messageId: string): Promise<void> {
+  const files = await db
+    .selectFrom('attachments')
+    .select('id')
+    .where('parentId', '=', parentId)
+    .where('messageId', '=', messageId)
+    .execute();
+  if (files.length < MAX_FILES_PER_MESSAGE) return;
+  const detail = `A message can have at most ${MAX_FILES_PER_MESSAGE} files.`;
+  throw new Problem(400, 'too_many_files', detail, { file: detail });
+}
+
+/** Gives a row to bytes that are on disk already. */
+export async function addAttachment(change: UserChange, fields: UploadFields, content: StoredContent): Promise<string> {
+  const { db, actor, workspaceId, now } = change;
+  const { id = newId(), parentType, parentId, messageId } = fields;
+  const parent = found(await findParent(change, fields), 'Record');
+  parent.requireEditable();
+  const message = messageId ? await parent.findOwnMessage(messageId) : { internal: parent.seesInternal };
+  if (!message || (message.internal && !parent.seesInternal)) {
+    throw Problem.invalid('messageId', 'Name a message that you wrote on this record.');
+  }
+  if (messageId) await requireRoom(db, parentId, messageId);
+
+  await claimLoose(db, content.storageKey);
+  await db
+    .insertInto('attachments')
+    .values({
+      ...content,
+      id,
+      workspaceId,
+      parentType,
+      parentId,
+      messageId,
+      internal: flag(message.internal),
+      uploadedBy: actor.id,
+      createdAt: now,
+    })
+    .execute();
+  change.touch(parent.topic);
+  return id;
+}
+
+export async function removeAttachment(change: UserChange, id: string): Promise<void> {
+  const { attachment, parent } = await visibleAttachment(change, id);
+  if (attachment.uploadedBy !== change.actor.id && !parent.moderates) throw Problem.forbidden();
+  parent.requireEditable();
+  await change.db.deleteFrom('attachments').where('id', '=', id).execute();
+  await markLoose(change.db, [attachment.storageKey]);
+  // A file's name can hold a student's, so it stays out of the log.
+  await audit(change, {
+    action: 'attachment.removed',
+    recordId: attachment.parentId,
+    summary: `Removed a file that ${attachment.uploadedByName} added to ${parent.label}`,
+    hiddenFromPersonId: parent.hiddenFromPersonId,
+  });
+  change.touch(parent.topic);
+}

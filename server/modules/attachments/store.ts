@@ -1,0 +1,52 @@
+import { stat } from 'node:fs/promises';
+import { extensionOf, isPictureType } from '@schooldesk/contract/attachments/rules';
+import type { Attachment } from '@schooldesk/contract/attachments/schemas';
+import { fileTypeFromFile } from 'file-type';
+import { newId } from '../../platform/ids';
+import type { Platform } from '../../platform/platform';
+import { Problem } from '../../platform/problem';
+import { contentPath, thumbnailPath, writeDurably } from './disk';
+import { markLoose } from './looseFiles';
+import { readPicture } from './pictures';
+
+export type StoredContent = Pick<Attachment, 'storageKey' | 'fileName' | 'mimeType' | 'sizeBytes' | 'width' | 'height'>;
+
+const UNKNOWN_TYPE = 'application/octet-stream';
+
+/** Text has no signature, so these harmless kinds go by name. */
+const TEXT_TYPES: Record<string, string> = { '.txt': 'text/plain', '.log': 'text/plain', '.csv': 'text/csv' };
+
+/** The sender's claim is ignored, and no type that a browser would run is ever given. */
+async function sniffType(file: string, fileName: string): Promise<string> {
+  const sniffed = await fileTypeFromFile(file).catch(() => undefined);
+  if (!sniffed) return TEXT_TYPES[extensionOf(fileName).toLowerCase()] ?? UNKNOWN_TYPE;
+  return /[/+](xml|html|wasm)$/.test(sniffed.mime) ? UNKNOWN_TYPE : sniffed.mime;
+}
+
+/** A key to write bytes under. They are swept unless `addAttachment` claims them. */
+export async function reserveStorage({ db }: Platform): Promise<string> {
+  const storageKey = newId();
+  await markLoose(db, [storageKey]);
+  return storageKey;
+}
+
+/** Finds out what the bytes under a key are. A photo is cleaned in place, and a picture gets its thumbnail. */
+export async function finishContent(
+  { filesDir }: Platform,
+  storageKey: string,
+  fileName: string,
+): Promise<StoredContent> {
+  const file = contentPath(filesDir, storageKey);
+  const { size } = await stat(file);
+  if (size === 0) throw Problem.invalid('file', 'This file is empty.');
+  const mimeType = await sniffType(file, fileName);
+  const download = { storageKey, fileName, mimeType, sizeBytes: size, width: null, height: null };
+  if (!isPictureType(mimeType)) return download;
+
+  const picture = await readPicture(file, mimeType);
+  if (!picture) return { ...download, mimeType: UNKNOWN_TYPE };
+  const { width, height, cleaned, thumbnail } = picture;
+  if (cleaned) await writeDurably(file, [cleaned]);
+  await writeDurably(thumbnailPath(filesDir, storageKey), [thumbnail]);
+  return { ...download, sizeBytes: cleaned?.length ?? size, width, height };
+}
