@@ -1,15 +1,71 @@
+import type { NewPerson, PersonEdit } from '@schooldesk/contract/lookup/inputs';
+import { personSearchText } from '@schooldesk/contract/lookup/matching';
+import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import { isUndefined, omitBy } from 'es-toolkit';
 import type { Change } from '../../platform/change';
-import type { Tables } from '../../platform/database/tables';
+import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
+import { found, Problem } from '../../platform/problem';
 
-type PersonFields = Omit<Tables['people'], 'workspaceId' | 'createdAt' | 'active'>;
-export type NewPerson = Pick<PersonFields, 'name' | 'kind'> & Partial<PersonFields>;
+const TAKEN = { externalId: 'Someone else has this ID.', email: 'Someone else has this email address.' };
 
-export async function createPerson(change: Change, { id = newId(), externalId = '', ...fields }: NewPerson) {
-  await change.db
-    .insertInto('people')
-    .values({ ...fields, id, externalId, workspaceId: change.workspaceId, active: 1, createdAt: change.now })
-    .execute();
+/** Imports and invitations recognise people by these two fields. */
+async function refuseTaken({ db, workspaceId }: Change, kind: PersonKind, id: string, fields: PersonEdit) {
+  for (const field of ['externalId', 'email'] as const) {
+    const value = fields[field];
+    if (!value) continue;
+    const other = await db
+      .selectFrom('people')
+      .select('id')
+      .where((eb) => eb.and({ workspaceId, kind, [field]: value }))
+      .where('id', '!=', id)
+      .executeTakeFirst();
+    if (other) throw Problem.invalid(field, TAKEN[field]);
+  }
+}
+
+export function personRow({ workspaceId, now }: Pick<Change, 'workspaceId' | 'now'>, person: NewPerson) {
+  return {
+    id: person.id ?? newId(),
+    workspaceId,
+    name: person.name,
+    kind: person.kind,
+    email: person.email ?? null,
+    externalId: person.externalId ?? '',
+    role: person.role ?? null,
+    department: person.department ?? null,
+    location: person.location ?? null,
+    active: flag(person.active ?? true),
+    searchText: personSearchText(person),
+    createdAt: now,
+  };
+}
+
+/** Makes a directory record, which never grants sign-in. */
+export async function createPerson(change: Change, person: NewPerson): Promise<string> {
+  const row = personRow(change, person);
+  await refuseTaken(change, row.kind, row.id, person);
+  await change.db.insertInto('people').values(row).execute();
   change.touch('people');
-  return id;
+  return row.id;
+}
+
+/** Changes the fields that are given. The person's account, if any, keeps its own name, address and state. */
+export async function updatePerson(change: Change, id: string, { active, ...edit }: PersonEdit): Promise<void> {
+  const { db, workspaceId } = change;
+  const own = db.selectFrom('people').selectAll().where('workspaceId', '=', workspaceId);
+  const person = found(await own.where('id', '=', id).executeTakeFirst(), 'Person');
+  await refuseTaken(change, person.kind, id, edit);
+  const given = omitBy(edit, isUndefined);
+  await db
+    .updateTable('people')
+    .set({
+      ...given,
+      active: flag(active ?? person.active === 1),
+      searchText: personSearchText({ ...person, ...given }),
+    })
+    .where('id', '=', id)
+    .execute();
+  // Assets show the name of their holder.
+  change.touch('people', 'assets');
 }

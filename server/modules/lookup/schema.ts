@@ -1,5 +1,8 @@
+import type { AssetStatus, PersonKind } from '@schooldesk/contract/lookup/rules';
+import { type Generated, sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
+import { createSearchIndexes } from './searchIndex';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -7,7 +10,7 @@ declare module '../../platform/database/tables' {
       id: string;
       workspaceId: string;
       name: string;
-      kind: 'staff' | 'student';
+      kind: PersonKind;
       /** Lower case. */
       email: string | null;
       /** The school's own ID for them; empty until it is known. */
@@ -16,6 +19,7 @@ declare module '../../platform/database/tables' {
       department: string | null;
       location: string | null;
       active: Flag;
+      searchText: Generated<string>;
       createdAt: string;
     };
     assets: {
@@ -27,14 +31,16 @@ declare module '../../platform/database/tables' {
       model: string | null;
       location: string | null;
       assignedPersonId: string | null;
-      status: 'in_use' | 'spare' | 'repair' | 'retired';
+      status: AssetStatus;
+      searchText: Generated<string>;
       createdAt: string;
     };
   }
 }
 
 export const lookupMigrations: Migrations = {
-  '0001_020_lookup': async ({ db, text }) => {
+  '0001_020_lookup': async (tools) => {
+    const { db, text } = tools;
     await db.schema
       .createTable('people')
       .addColumn('id', text, primary)
@@ -47,9 +53,11 @@ export const lookupMigrations: Migrations = {
       .addColumn('department', text)
       .addColumn('location', text)
       .addColumn('active', 'smallint', required)
+      .addColumn('searchText', text, (column) => required(column).defaultTo(''))
       .addColumn('createdAt', text, required)
       .execute();
     await db.schema.createIndex('peopleByEmail').on('people').columns(['workspaceId', 'email']).execute();
+    await db.schema.createIndex('peopleByExternalId').on('people').columns(['workspaceId', 'externalId']).execute();
     await db.schema
       .createTable('assets')
       .addColumn('id', text, primary)
@@ -61,9 +69,12 @@ export const lookupMigrations: Migrations = {
       .addColumn('location', text)
       .addColumn('assignedPersonId', text, references('people.id'))
       .addColumn('status', text, required)
+      .addColumn('searchText', text, (column) => required(column).defaultTo(''))
       .addColumn('createdAt', text, required)
-      .addUniqueConstraint('assetsTag', ['workspaceId', 'tag'])
       .execute();
     await db.schema.createIndex('assetsByPerson').on('assets').column('assignedPersonId').execute();
+    await db.schema.createIndex('assetsByTag').on('assets').columns(['workspaceId', 'tag']).execute();
+    await sql`create unique index "assetsTag" on assets ("workspaceId", lower(tag))`.execute(db);
+    await createSearchIndexes(tools);
   },
 };
