@@ -1,4 +1,5 @@
 export { accountOf } from './accounts';
+export { answerApi, refusal } from './api';
 export { pressHardwareKey } from './hardwareKeys';
 export { renderScreen } from './render';
 export { setWindow, windows } from './window';

@@ -1,50 +1,54 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Account } from '@schooldesk/contract/auth/schemas';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AccountContext } from '@/common/session/access';
-import { useSession } from '@/common/session/store';
+import { ConfirmHost } from '@/common/components/confirm';
+import { ToastHost } from '@/common/components/ToastHost';
+import { beginSession, useSession } from '@/common/session/store';
+import { SyncProvider } from '@/sync/SyncProvider';
 import { accountOf } from './accounts';
+import { type Answers, answerApi } from './api';
 
 interface Options {
   params?: object;
   /** A technician unless given; null is signed out. */
   account?: Account | null;
+  answers?: Answers;
 }
 
 const Stack = createNativeStackNavigator();
 const Content = createContext<ReactNode>(null);
-const TestScreen = () => use(Content);
+const TestScreen = () => <View testID="test-screen">{use(Content)}</View>;
 
-/** Renders `element` as a screen with `params`, inside the providers that the app gives every screen. */
-export function renderScreen(element: ReactElement, { params, account = accountOf('technician') }: Options = {}) {
-  useSession.setState(
-    account ? { status: 'signedIn', scope: 'test', ...account } : { status: 'signedOut', scope: null, user: null },
-  );
-  // A timer that collects unused queries would keep Jest from ending.
-  const defaults = { retry: false, gcTime: Infinity };
-  const queryClient = new QueryClient({ defaultOptions: { queries: defaults, mutations: defaults } });
+/** Renders `element` as a screen inside the app's real providers. Only the network and native modules are stand-ins. */
+export async function renderScreen(element: ReactElement, options: Options = {}) {
+  const { params, account = accountOf('technician'), answers } = options;
+  const calls = answerApi({ 'GET /changes': { counters: {} }, 'GET /me': account, ...answers });
+  if (account) await beginSession({ ...account, accessToken: 'access', refreshToken: 'refresh' });
+  else useSession.setState({ status: 'signedOut', scope: null, user: null });
 
   function Providers({ children }: { children: ReactNode }) {
     return (
       <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <AccountContext value={account}>
-            <Content value={children}>
-              <NavigationContainer>
-                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name="Test" component={TestScreen} initialParams={params} />
-                </Stack.Navigator>
-              </NavigationContainer>
-            </Content>
-          </AccountContext>
-        </QueryClientProvider>
+        <SyncProvider>
+          <Content value={children}>
+            <NavigationContainer>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Test" component={TestScreen} initialParams={params} />
+              </Stack.Navigator>
+            </NavigationContainer>
+          </Content>
+        </SyncProvider>
+        <ConfirmHost />
+        <ToastHost />
       </SafeAreaProvider>
     );
   }
 
-  return { ...render(element, { wrapper: Providers }), queryClient, user: userEvent.setup() };
+  const { rerender, unmount } = render(element, { wrapper: Providers });
+  await screen.findByTestId('test-screen');
+  return { rerender, unmount, calls, user: userEvent.setup() };
 }

@@ -24,7 +24,7 @@ async function makeExecutable(file) {
 }
 
 export async function buildServer() {
-  const { build } = await import('esbuild');
+  const { build, stop } = await import('esbuild');
   const outdir = inRoot('dist');
   const workers = sourceFiles(['server']).filter((file) => file.endsWith('.worker.ts'));
 
@@ -50,5 +50,6 @@ export async function buildServer() {
   }).catch((error) => {
     throw error.errors ? new ScriptError('The server did not build.') : error;
   });
+  await stop();
   await makeExecutable(builtProgram);
 }

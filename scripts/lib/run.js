@@ -12,8 +12,22 @@ export const secondsSince = (start) => `${((performance.now() - start) / 1000).t
 /** A failure whose message is all that the user needs, so it is printed without a stack. */
 export class ScriptError extends Error {}
 
+/**
+ * npm passes a signal to the shell that it runs a script in, and some shells end without passing it on. So the end of
+ * that shell is taken as the signal.
+ */
+function stopWhenOrphaned() {
+  const shell = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === shell) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 100).unref();
+}
+
 /** Runs a script's body and turns a `ScriptError` into one line and a failing exit code. */
 export async function main(body) {
+  if (process.env.npm_lifecycle_event) stopWhenOrphaned();
   try {
     await body();
   } catch (error) {
