@@ -1,3 +1,97 @@
+import { z } from 'zod';
 import type { EndpointTable } from '../api';
+import { idInput, pageOf } from '../fields';
+import {
+  decisionInput,
+  newCommentInput,
+  newRequestInput,
+  pickerQuery,
+  recordChangeInput,
+  requestListQuery,
+  searchQuery,
+  workflowInput,
+} from './inputs';
+import {
+  deviceSchema,
+  pickedPersonSchema,
+  requestCommentSchema,
+  requestDetailSchema,
+  requestSchema,
+  workflowSchema,
+} from './schemas';
 
-export const requestEndpoints = {} satisfies EndpointTable;
+const oneAsset = z.object({ assetId: idInput });
+
+export const requestEndpoints = {
+  'GET /requests': {
+    summary: 'One view of the requests that the user may see, newest first',
+    query: requestListQuery,
+    response: pageOf(requestSchema),
+  },
+  'POST /requests': {
+    summary: 'Submit a request',
+    body: newRequestInput,
+    response: requestDetailSchema,
+    creates: true,
+  },
+  'GET /requests/:id': { summary: 'A request with its timeline, comments and work', response: requestDetailSchema },
+  'POST /requests/:id/decision': {
+    summary: 'Approve or reject a submitted request; the first decision wins',
+    body: decisionInput,
+    response: requestDetailSchema,
+  },
+  'POST /requests/:id/cancel': { summary: "Withdraw one's own submitted request", response: requestDetailSchema },
+  'POST /requests/:id/comments': {
+    summary: 'Comment on a request',
+    body: newCommentInput,
+    response: requestCommentSchema,
+    creates: true,
+  },
+  'PUT /requests/:id/steps/:stepId': {
+    summary: 'Tick or untick a fulfilment step',
+    body: z.object({ done: z.boolean() }),
+    response: requestDetailSchema,
+  },
+  'POST /requests/:id/check-in': {
+    summary: "Check in one of a leaver's devices",
+    body: oneAsset,
+    response: requestDetailSchema,
+  },
+  'GET /requests/:id/spares': {
+    summary: 'Spare assets that could fill an equipment request, closest first',
+    query: searchQuery,
+    response: pageOf(deviceSchema),
+  },
+  'POST /requests/:id/hand-out': {
+    summary: 'Assign a spare asset to the requester',
+    body: oneAsset,
+    response: requestDetailSchema,
+  },
+  'POST /requests/:id/record-change': {
+    summary: "Make a fulfilled request's change to the person's record",
+    body: recordChangeInput,
+    response: requestDetailSchema,
+  },
+  'GET /request-counts': {
+    summary: "How many requests await the user's decision",
+    response: z.object({ awaiting: z.number() }),
+  },
+  'GET /request-form/people': {
+    summary: 'At most ten names with IDs for a request form; rate-limited and audited',
+    query: pickerQuery,
+    response: pageOf(pickedPersonSchema),
+  },
+  'GET /request-form/suggestions': {
+    summary: 'The commonest asset models and the known locations',
+    response: z.object({ models: z.array(z.string()), locations: z.array(z.string()) }),
+  },
+  'GET /request-workflows': {
+    summary: 'The approving team, fulfilling queue and steps of each request type',
+    response: pageOf(workflowSchema),
+  },
+  'PATCH /request-workflows/:type': {
+    summary: 'Change the workflow of one request type',
+    body: workflowInput,
+    response: workflowSchema,
+  },
+} satisfies EndpointTable;

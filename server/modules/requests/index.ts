@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../platform/module';
+import { requestMigrations } from './schema';
 
-export const requests: ServerModule = {};
+export const requests: ServerModule = { migrations: requestMigrations };

@@ -1,0 +1,95 @@
+import dayjs from 'dayjs';
+import { foldedWords } from '../text';
+import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
+import type { ChangeKind, Answers, FormField } from './definition';
+
+export interface PickedPerson {
+  id: string;
+  name: string;
+  externalId: string;
+}
+
+export interface FilledForm {
+  type: RequestType;
+  formData: Answers;
+  person?: PickedPerson | null;
+}
+
+/** The key of the steps of a type that has no kinds. */
+export const ONLY_KIND = 'default';
+
+export function kindOf({ type, formData }: FilledForm): ChangeKind | undefined {
+  return REQUEST_DEFINITIONS[type].kinds?.[formData.changeKind ?? ''];
+}
+
+export function fieldsOf(form: FilledForm): FormField[] {
+  return [...REQUEST_DEFINITIONS[form.type].fields, ...(kindOf(form)?.fields ?? [])];
+}
+
+export const detailName = (path: string) => /^details\.(.+)/.exec(path)?.[1];
+
+export function answerAt(formData: Answers, path: string): string | number | undefined {
+  const detail = detailName(path);
+  const answer = detail ? formData.details?.[detail] : formData[path];
+  return typeof answer === 'object' || answer === '' ? undefined : answer;
+}
+
+/** Leaves out blanks, and whatever was typed for another kind. */
+export function askedAnswers(form: FilledForm): Answers {
+  const asked: Answers = {};
+  for (const { path } of fieldsOf(form)) {
+    const answer = answerAt(form.formData, path);
+    const detail = detailName(path);
+    if (answer === undefined) continue;
+    if (detail) asked.details = { ...asked.details, [detail]: String(answer) };
+    else asked[path] = answer;
+  }
+  return asked;
+}
+
+export const personLabel = ({ name, externalId }: PickedPerson) => (externalId ? `${name} · ID ${externalId}` : name);
+
+export const personNameOf = ({ person, formData }: FilledForm) => person?.name ?? formData.newPersonName;
+
+function describeAnswer(form: FilledForm, { path, control }: FormField): string | undefined {
+  const answer = answerAt(form.formData, path);
+  if (answer === undefined) return undefined;
+  if (control === 'kind') return kindOf(form)?.label;
+  if (control === 'person') return form.person ? personLabel(form.person) : undefined;
+  // dayjs reads a bare date as local midnight, so the day is the same in every time zone.
+  return control === 'date' ? dayjs(answer).format('ddd, MMM D, YYYY') : String(answer);
+}
+
+/** Each answered field with its answer in words. */
+export function summaryOf(form: FilledForm): (FormField & { value: string })[] {
+  return fieldsOf(form).flatMap((field) => {
+    const value = describeAnswer(form, field);
+    return value ? [{ ...field, value }] : [];
+  });
+}
+
+export const headlineOf = ({ type, formData }: FilledForm) => REQUEST_DEFINITIONS[type].headline(formData);
+
+export function ticketTextOf(form: FilledForm): { subject: string; description: string } {
+  const { effectiveDate } = form.formData;
+  const when = effectiveDate ? ` on ${dayjs(effectiveDate).format('MMM D')}` : '';
+  return {
+    subject: `${REQUEST_DEFINITIONS[form.type].label}: ${headlineOf(form)}${when}`,
+    description: summaryOf(form)
+      .map(({ label, value }) => `${label}: ${value}`)
+      .join('\n'),
+  };
+}
+
+export function areAlike(one: FilledForm, other: FilledForm): boolean {
+  const gist = ({ type, formData }: FilledForm) =>
+    REQUEST_DEFINITIONS[type].alikeBy.map((path) => foldedWords(String(answerAt(formData, path) ?? '')).join(' '));
+  return one.type === other.type && gist(one).some(Boolean) && gist(one).join('\n') === gist(other).join('\n');
+}
+
+/** The steps that a type starts with, by kind. */
+export function defaultSteps(type: RequestType): Record<string, string[]> {
+  const { kinds, steps = [] } = REQUEST_DEFINITIONS[type];
+  if (!kinds) return { [ONLY_KIND]: [...steps] };
+  return Object.fromEntries(Object.entries(kinds).map(([name, kind]) => [name, [...kind.steps]]));
+}

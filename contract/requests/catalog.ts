@@ -1,0 +1,76 @@
+import { employeeChange, studentChange } from './changes';
+import type { RequestDefinition } from './definition';
+
+const equipment: RequestDefinition = {
+  label: 'Equipment',
+  description: 'Devices and accessories for you or your room',
+  icon: 'laptop-outline',
+  queueKind: 'it',
+  fields: [
+    {
+      path: 'item',
+      label: 'Item',
+      icon: 'laptop-outline',
+      control: 'line',
+      suggests: 'models',
+      whenMissing: 'Say what you need.',
+    },
+    {
+      path: 'quantity',
+      label: 'Quantity',
+      icon: 'layers-outline',
+      control: 'quantity',
+      whenMissing: 'Enter a whole number, 1 or more.',
+    },
+    {
+      path: 'reason',
+      label: 'Reason',
+      icon: 'document-text-outline',
+      control: 'paragraph',
+      whenMissing: 'Say what it is for.',
+    },
+  ],
+  alikeBy: ['item'],
+  headline: ({ item, quantity }) => (quantity === 1 ? String(item) : `${quantity} × ${String(item)}`),
+  steps: ['Take from spares, or order', 'Set up and tag', 'Deliver'],
+  handsOutAssets: true,
+};
+
+const facilities: RequestDefinition = {
+  label: 'Facilities',
+  description: 'Repairs, furniture and room set-ups',
+  icon: 'construct-outline',
+  queueKind: 'facilities',
+  fields: [
+    {
+      path: 'location',
+      label: 'Location',
+      icon: 'location-outline',
+      control: 'line',
+      suggests: 'locations',
+      whenMissing: 'Say where it is.',
+    },
+    {
+      path: 'issue',
+      label: 'Issue',
+      icon: 'construct-outline',
+      control: 'paragraph',
+      whenMissing: 'Say what needs doing.',
+    },
+  ],
+  alikeBy: ['location'],
+  headline: ({ location }) => String(location),
+  steps: ['Inspect', 'Do the work', 'Check with the requester'],
+  asksForPhotos: true,
+};
+
+/** A new entry here is a new request type: its form, validation, summary, ticket and settings all follow. */
+export const REQUEST_DEFINITIONS = {
+  equipment,
+  facilities,
+  employee_change: employeeChange,
+  student_change: studentChange,
+};
+
+export type RequestType = keyof typeof REQUEST_DEFINITIONS;
+export const REQUEST_TYPES = Object.keys(REQUEST_DEFINITIONS) as [RequestType, ...RequestType[]];

@@ -1,0 +1,56 @@
+import type { QueueKind } from '../queues/schemas';
+
+/** A request's answers. Which of them it has depends on its type and kind. */
+export interface Answers {
+  personId?: string;
+  newPersonName?: string;
+  changeKind?: string;
+  quantity?: number;
+  effectiveDate?: string;
+  details?: { [name: string]: string | undefined };
+  [name: string]: string | number | Answers['details'];
+}
+
+export type SuggestionSource = 'models' | 'locations';
+
+export interface FormField {
+  /** Its key in `formData`, or `details.<key>`. */
+  path: string;
+  label: string;
+  /** An Ionicons name. */
+  icon: string;
+  control: 'line' | 'paragraph' | 'quantity' | 'date' | 'person' | 'kind';
+  /** What to say when it is left empty. A field without this is optional. */
+  whenMissing?: string;
+  suggests?: SuggestionSource;
+}
+
+/** What fulfilment offers to do to the person's record. */
+export type RecordChange = 'create' | 'move' | 'rename' | 'changeRole' | 'markLeft';
+
+export interface ChangeKind {
+  label: string;
+  /** Asked after the type's own fields. */
+  fields: readonly FormField[];
+  steps: readonly string[];
+  recordChange?: RecordChange;
+}
+
+export interface RequestDefinition {
+  label: string;
+  description: string;
+  icon: string;
+  /** The kind of queue that fulfils it until an admin chooses one. */
+  queueKind: QueueKind;
+  fields: readonly FormField[];
+  /** Two open requests are alike when they agree on these answers. */
+  alikeBy: readonly string[];
+  /** A few words for lists and the ticket's subject. They never name the person. */
+  headline(formData: Answers): string;
+  /** For a type without kinds. */
+  steps?: readonly string[];
+  kinds?: Readonly<Record<string, ChangeKind>>;
+  about?: 'staff' | 'student';
+  handsOutAssets?: boolean;
+  asksForPhotos?: boolean;
+}

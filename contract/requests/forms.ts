@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { requiredText, text } from '../fields';
+import { detailName, fieldsOf } from './answers';
+import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
+import type { Answers, FormField } from './definition';
+import { REQUEST_LIMITS } from './rules';
+
+type Shape = Record<string, z.ZodType>;
+
+const notAsked = z.null('This kind of change does not take this.').optional();
+
+function answerSchema({ control, whenMissing }: FormField, kinds: string[]): z.ZodType {
+  switch (control) {
+    case 'line':
+    case 'paragraph':
+      return whenMissing ? requiredText(REQUEST_LIMITS[control], whenMissing) : text(REQUEST_LIMITS[control]).nullish();
+    case 'quantity':
+      return z
+        .int(whenMissing)
+        .min(1, whenMissing)
+        .max(REQUEST_LIMITS.quantity, `Ask for at most ${REQUEST_LIMITS.quantity}.`);
+    case 'date':
+      return z.iso.date(whenMissing).regex(/^20/, 'Choose a year from 2000 to 2099.');
+    case 'person':
+      return requiredText(64, whenMissing);
+    case 'kind':
+      return z.enum(kinds, whenMissing);
+  }
+}
+
+function shapesOf(type: RequestType, changeKind: string | undefined) {
+  const { kinds = {} } = REQUEST_DEFINITIONS[type];
+  const own: Shape = {};
+  const details: Shape = {};
+  const put = (path: string, schema: z.ZodType) => {
+    const detail = detailName(path);
+    (detail ? details : own)[detail ?? path] = schema;
+  };
+  for (const { path } of Object.values(kinds).flatMap((kind) => kind.fields)) put(path, notAsked);
+  for (const field of fieldsOf({ type, formData: { changeKind } })) {
+    put(field.path, answerSchema(field, changeKind && kinds[changeKind] ? [changeKind] : Object.keys(kinds)));
+  }
+  return { own, details };
+}
+
+/** The shapes are assembled from the definitions, so the compiler cannot work out their type. */
+const holdingAnswers = (schema: z.ZodType) => schema as z.ZodType<Answers, Answers>;
+
+/** What the app's form insists on. */
+export function formSchema(type: RequestType, changeKind?: string) {
+  const { own, details } = shapesOf(type, changeKind);
+  return holdingAnswers(z.object({ ...own, details: z.object(details).prefault({}) }));
+}
+
+/** The same rules for the API, where `details` may be left out or given as plain text, which becomes its note. */
+export function formDataInput(type: RequestType) {
+  const [first, ...rest] = Object.keys(REQUEST_DEFINITIONS[type].kinds ?? {}).map((changeKind) => {
+    const { own, details } = shapesOf(type, changeKind);
+    const asObject = (given: unknown) => (typeof given === 'string' ? { note: given } : given);
+    return z.object({ ...own, details: z.preprocess(asObject, z.object(details).partial().nullish()).optional() });
+  });
+  return holdingAnswers(
+    first
+      ? z.discriminatedUnion('changeKind', [first, ...rest], 'Choose one of the kinds of change.')
+      : z.object(shapesOf(type, undefined).own),
+  );
+}

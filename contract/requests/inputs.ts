@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { clientMadeId, commaList, emailInput, idInput, optionalText, pageQuery, requiredText, text } from '../fields';
+import { foldedWords } from '../text';
+import { REQUEST_TYPES, type RequestType } from './catalog';
+import { formDataInput } from './forms';
+import { PICKER, REQUEST_LIMITS, REQUEST_STATUSES, REQUEST_VIEWS } from './rules';
+
+export const requestListQuery = pageQuery.extend({
+  view: z.enum(REQUEST_VIEWS).default('mine'),
+  type: commaList(REQUEST_TYPES),
+  status: commaList(REQUEST_STATUSES),
+});
+export type RequestListQuery = z.output<typeof requestListQuery>;
+
+const ofType = (type: RequestType) =>
+  z.object({ id: clientMadeId, type: z.literal(type), formData: formDataInput(type) });
+const [firstType, ...otherTypes] = REQUEST_TYPES;
+export const newRequestInput = z.discriminatedUnion(
+  'type',
+  [ofType(firstType), ...otherTypes.map(ofType)],
+  'Choose one of the request types.',
+);
+export type NewRequest = z.output<typeof newRequestInput>;
+
+const WHY = 'Say why, so that the requester knows what to do next.';
+export const rejectionInput = z.object({
+  // Trimming leaves zero-width characters, which would pass for a note that says nothing.
+  note: requiredText(REQUEST_LIMITS.paragraph, WHY).regex(/[^\s\u200b-\u200f\u2060\u2800\u3164]/, WHY),
+});
+export const decisionInput = z.discriminatedUnion(
+  'decision',
+  [
+    z.object({ decision: z.literal('approved'), note: optionalText(REQUEST_LIMITS.paragraph) }),
+    rejectionInput.extend({ decision: z.literal('rejected') }),
+  ],
+  'Use approved or rejected.',
+);
+export type Decision = z.output<typeof decisionInput>;
+
+export const newCommentInput = z.object({
+  id: clientMadeId,
+  body: requiredText(REQUEST_LIMITS.paragraph, 'Write something first.'),
+});
+export type NewComment = z.output<typeof newCommentInput>;
+
+export const isPickerQuery = (q: string) => foldedWords(q).join('').length >= PICKER.minLength;
+export const pickerQuery = z.object({
+  type: z.enum(REQUEST_TYPES),
+  q: text(REQUEST_LIMITS.line).refine(isPickerQuery, `Type at least ${PICKER.minLength} letters or digits.`),
+});
+
+export const searchQuery = z.object({ q: text(REQUEST_LIMITS.line).default('') });
+
+/** Only for a new record; the other changes take all that they need from the request. */
+export const recordChangeInput = z.object({ externalId: optionalText(64), email: emailInput.nullish() });
+export type RecordChangeInput = z.output<typeof recordChangeInput>;
+
+export const stepsInput = z
+  .array(requiredText(REQUEST_LIMITS.step))
+  .max(REQUEST_LIMITS.steps, `Use at most ${REQUEST_LIMITS.steps} steps.`);
+export const workflowInput = z.object({
+  /** Null leaves the decisions to admins. */
+  teamId: idInput.nullable().optional(),
+  queueId: idInput.optional(),
+  /** By kind, or under `default` for a type without kinds. Kinds left out keep their steps. */
+  steps: z.record(z.string().max(64), stepsInput).optional(),
+});
+export type WorkflowInput = z.output<typeof workflowInput>;

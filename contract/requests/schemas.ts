@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { attachmentSchema } from '../attachments/schemas';
+import { id, instant } from '../fields';
+import { STATUSES } from '../tickets/rules';
+import { REQUEST_TYPES } from './catalog';
+import type { Answers } from './definition';
+import { REQUEST_STATUSES } from './rules';
+
+export const pickedPersonSchema = z.object({ id, name: z.string(), externalId: z.string() });
+
+const formData = z.record(z.string(), z.unknown()) as z.ZodType<Answers, Answers>;
+
+export const DECIDERS = ['team', 'admins', 'requester', 'nobody'] as const;
+export type Deciders = (typeof DECIDERS)[number];
+
+export const requestSchema = z.object({
+  id,
+  type: z.enum(REQUEST_TYPES),
+  formData,
+  /** Who it is about, as the picker showed them when it was submitted. */
+  person: pickedPersonSchema.nullable(),
+  requesterId: id,
+  requesterName: z.string(),
+  approverId: id.nullable(),
+  approverName: z.string().nullable(),
+  status: z.enum(REQUEST_STATUSES),
+  linkedTicketId: id.nullable(),
+  createdAt: instant,
+  decidedAt: instant.nullable(),
+  decisionNote: z.string().nullable(),
+  selfApproved: z.boolean(),
+  /** Null until it is fulfilled. */
+  carriedOut: z.boolean().nullable(),
+  outcomeNote: z.string().nullable(),
+  /** Null once it is no longer submitted. */
+  waitingFor: z.enum(DECIDERS).nullable(),
+  canDecide: z.boolean(),
+});
+export type ServiceRequest = z.infer<typeof requestSchema>;
+
+export const EVENT_KINDS = [...REQUEST_STATUSES, 'not_carried_out', 'reopened', 'record_changed'] as const;
+export const requestEventSchema = z.object({
+  id,
+  kind: z.enum(EVENT_KINDS),
+  byId: id.nullable(),
+  byName: z.string().nullable(),
+  note: z.string().nullable(),
+  at: instant,
+});
+export type RequestEvent = z.infer<typeof requestEventSchema>;
+
+export const requestCommentSchema = z.object({
+  id,
+  requestId: id,
+  authorId: id,
+  authorName: z.string(),
+  body: z.string(),
+  createdAt: instant,
+});
+export type RequestComment = z.infer<typeof requestCommentSchema>;
+
+export const deviceSchema = z.object({ id, tag: z.string(), name: z.string(), model: z.string().nullable() });
+export type Device = z.infer<typeof deviceSchema>;
+
+export const requestDetailSchema = requestSchema.extend({
+  approvingTeamName: z.string().nullable(),
+  timeline: z.array(requestEventSchema),
+  comments: z.array(requestCommentSchema),
+  attachments: z.array(attachmentSchema),
+  ticket: z
+    .object({
+      id,
+      number: z.number(),
+      status: z.enum(STATUSES),
+      queueName: z.string(),
+      assigneeName: z.string().nullable(),
+      /** An approver follows the ticket from here but may not open it. */
+      canOpen: z.boolean(),
+    })
+    .nullable(),
+  steps: z.array(z.object({ id, label: z.string(), done: z.boolean() })),
+  /** A leaver's devices. Empty for a reader who only submitted the request. */
+  toCollect: z.array(deviceSchema.extend({ collected: z.boolean() })),
+  handedOut: z.array(deviceSchema),
+  canWork: z.boolean(),
+  canCollect: z.boolean(),
+  canHandOut: z.boolean(),
+  canChangeRecord: z.boolean(),
+  /** For admins: a leaver's account that can still sign in. */
+  accountToDeactivate: z.object({ id, name: z.string() }).nullable(),
+});
+export type RequestDetail = z.infer<typeof requestDetailSchema>;
+
+export const workflowSchema = z.object({
+  type: z.enum(REQUEST_TYPES),
+  teamId: id.nullable(),
+  queueId: id,
+  steps: z.record(z.string(), z.array(z.string())),
+});
+export type Workflow = z.infer<typeof workflowSchema>;

@@ -1,0 +1,59 @@
+import { allows } from '@schooldesk/contract/permissions';
+import type { FilledForm, PickedPerson } from '@schooldesk/contract/requests/answers';
+import type { Answers } from '@schooldesk/contract/requests/definition';
+import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+import { type Actor, can } from '../../platform/actor';
+import type { Reading } from '../../platform/change';
+import type { Tables } from '../../platform/database/tables';
+import { workedTickets } from '../tickets/policy';
+import { approvingTeamId } from './deciders';
+import type { RequestRow } from './schema';
+
+const eb = expressionBuilder<Tables, 'requests'>();
+
+/** Admins, and the approvers whose team has the request's type today. */
+export function overseenRequests(actor: Actor): Expression<SqlBool> {
+  if (can(actor, 'requests.oversee')) return eb.lit(true);
+  const approves = can(actor, 'requests.decide') && actor.teamIds.length > 0;
+  return approves ? eb(approvingTeamId, 'in', actor.teamIds) : eb.lit(false);
+}
+
+const worksItsTicket = (actor: Actor) =>
+  eb.exists(
+    eb
+      .selectFrom('tickets')
+      .select('tickets.id')
+      .whereRef('tickets.id', '=', 'requests.linkedTicketId')
+      .where(workedTickets(actor)),
+  );
+
+/** Guards every read, list, count, file and notification of a request. */
+export function visibleRequests(actor: Actor): Expression<SqlBool> {
+  return eb.and([
+    eb.lit(allows(actor, USES_REQUESTS)),
+    eb('requests.workspaceId', '=', actor.workspaceId),
+    eb.or([eb('requests.hiddenFromPersonId', 'is', null), eb('requests.hiddenFromPersonId', '!=', actor.personId)]),
+    eb.or([eb('requests.requesterId', '=', actor.id), overseenRequests(actor), worksItsTicket(actor)]),
+  ]);
+}
+
+export type StoredRequest = Omit<RequestRow, 'formData' | 'person'> & Required<FilledForm>;
+
+export function parseRequest<Row extends RequestRow>({ formData, person, ...row }: Row) {
+  return {
+    ...row,
+    formData: JSON.parse(formData) as Answers,
+    person: JSON.parse(person ?? 'null') as PickedPerson | null,
+  };
+}
+
+export async function findVisibleRequest({ db, actor }: Reading, id: string): Promise<StoredRequest | undefined> {
+  const row = await db
+    .selectFrom('requests')
+    .selectAll()
+    .where('requests.id', '=', id)
+    .where(visibleRequests(actor))
+    .executeTakeFirst();
+  return row && parseRequest(row);
+}

@@ -1,0 +1,131 @@
+import type { RequestType } from '@schooldesk/contract/requests/catalog';
+import type { RequestStatus } from '@schooldesk/contract/requests/rules';
+import type { RequestComment, RequestEvent } from '@schooldesk/contract/requests/schemas';
+import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
+import type { Flag } from '../../platform/database/tables';
+
+export interface RequestRow {
+  id: string;
+  workspaceId: string;
+  type: RequestType;
+  status: RequestStatus;
+  /** JSON. */
+  formData: string;
+  /** JSON: the person as the picker showed them, so that the request reads the same after a rename. */
+  person: string | null;
+  personId: string | null;
+  /** An employee who must not learn of the request, whatever their roles. */
+  hiddenFromPersonId: string | null;
+  requesterId: string;
+  approverId: string | null;
+  linkedTicketId: string | null;
+  createdAt: string;
+  decidedAt: string | null;
+  decisionNote: string | null;
+  carriedOut: Flag | null;
+  outcomeNote: string | null;
+  recordChangedAt: string | null;
+  /** JSON: the users who were last told that it waits for them. Null before anyone is told. */
+  askedIds: string | null;
+}
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    requests: RequestRow;
+    requestEvents: Omit<RequestEvent, 'byName'> & { requestId: string };
+    requestComments: Omit<RequestComment, 'authorName'>;
+    requestSteps: { id: string; requestId: string; label: string; done: Flag };
+    /** Devices that were checked in or handed out for a request. */
+    requestAssets: { requestId: string; assetId: string };
+    /** `steps` is JSON and holds only the kinds that an admin has edited. */
+    requestWorkflows: {
+      workspaceId: string;
+      type: RequestType;
+      teamId: string | null;
+      queueId: string | null;
+      steps: string;
+    };
+  }
+}
+
+export const requestMigrations: Migrations = {
+  '0001_110_requests': async ({ db, text }) => {
+    await db.schema
+      .createTable('requests')
+      .addColumn('id', text, primary)
+      .addColumn('workspaceId', text, belongsTo('workspaces.id'))
+      .addColumn('type', text, required)
+      .addColumn('status', text, required)
+      .addColumn('formData', text, required)
+      .addColumn('person', text)
+      .addColumn('personId', text, references('people.id'))
+      .addColumn('hiddenFromPersonId', text, references('people.id'))
+      .addColumn('requesterId', text, belongsTo('users.id'))
+      .addColumn('approverId', text, references('users.id'))
+      .addColumn('linkedTicketId', text, (column) => column.references('tickets.id').unique())
+      .addColumn('createdAt', text, required)
+      .addColumn('decidedAt', text)
+      .addColumn('decisionNote', text)
+      .addColumn('carriedOut', 'smallint')
+      .addColumn('outcomeNote', text)
+      .addColumn('recordChangedAt', text)
+      .addColumn('askedIds', text)
+      .execute();
+    await db.schema
+      .createTable('requestEvents')
+      .addColumn('id', text, primary)
+      .addColumn('requestId', text, belongsTo('requests.id'))
+      .addColumn('kind', text, required)
+      .addColumn('byId', text, references('users.id'))
+      .addColumn('note', text)
+      .addColumn('at', text, required)
+      .execute();
+    await db.schema
+      .createTable('requestComments')
+      .addColumn('id', text, primary)
+      .addColumn('requestId', text, belongsTo('requests.id'))
+      .addColumn('authorId', text, belongsTo('users.id'))
+      .addColumn('body', text, required)
+      .addColumn('createdAt', text, required)
+      .execute();
+    await db.schema
+      .createTable('requestSteps')
+      .addColumn('id', text, primary)
+      .addColumn('requestId', text, belongsTo('requests.id'))
+      .addColumn('label', text, required)
+      .addColumn('done', 'smallint', required)
+      .execute();
+    await db.schema
+      .createTable('requestAssets')
+      .addColumn('requestId', text, belongsTo('requests.id'))
+      .addColumn('assetId', text, belongsTo('assets.id'))
+      .addPrimaryKeyConstraint('requestAssetsKey', ['requestId', 'assetId'])
+      .execute();
+    await db.schema
+      .createTable('requestWorkflows')
+      .addColumn('workspaceId', text, belongsTo('workspaces.id'))
+      .addColumn('type', text, required)
+      .addColumn('teamId', text, (column) => column.references('teams.id').onDelete('set null'))
+      .addColumn('queueId', text, (column) => column.references('queues.id').onDelete('set null'))
+      .addColumn('steps', text, required)
+      .addPrimaryKeyConstraint('requestWorkflowsKey', ['workspaceId', 'type'])
+      .execute();
+
+    const indexes = [
+      ['requestsByRequester', 'requests', ['requesterId', 'createdAt', 'id']],
+      ['requestsByStatus', 'requests', ['workspaceId', 'status', 'createdAt', 'id']],
+      ['requestsByTime', 'requests', ['workspaceId', 'createdAt', 'id']],
+      ['requestsByDecision', 'requests', ['workspaceId', 'decidedAt', 'id']],
+      ['requestEventsByRequest', 'requestEvents', ['requestId']],
+      ['requestCommentsByRequest', 'requestComments', ['requestId']],
+      ['requestStepsByRequest', 'requestSteps', ['requestId']],
+    ] as const;
+    for (const [name, table, columns] of indexes) {
+      await db.schema
+        .createIndex(name)
+        .on(table)
+        .columns([...columns])
+        .execute();
+    }
+  },
+};
