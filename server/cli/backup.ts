@@ -1,3 +1,28 @@
-import type { Command } from 'commander';
+import { Command } from 'commander';
+import { sum } from 'es-toolkit/math';
+import { modules } from '../app';
+import type { Manifest } from '../backup/manifest';
+import { storageOf, type StorageOptions, withStorageOptions } from './options';
 
-export const backupCommands: Command[] = [];
+const contents = ({ rowCounts, fileCount }: Manifest) =>
+  `${sum(Object.values(rowCounts))} records and ${fileCount} files`;
+
+export const backupCommands = [
+  withStorageOptions(new Command('backup'))
+    .description('write the database, files and key to one archive; safe while the server runs')
+    .argument('<file>', 'the archive to write')
+    .action(async (file: string, options: StorageOptions) => {
+      const { writeBackup } = await import('../backup/backup');
+      const manifest = await writeBackup(storageOf(options), file);
+      console.log(`Saved ${contents(manifest)} to ${file}. It is not encrypted: keep it as safe as the server.`);
+    }),
+
+  withStorageOptions(new Command('restore'))
+    .description('fill an empty folder and database from a backup')
+    .argument('<file>', 'the archive to read')
+    .action(async (file: string, options: StorageOptions) => {
+      const { restoreBackup } = await import('../backup/restore');
+      const manifest = await restoreBackup(storageOf(options), file, modules);
+      console.log(`Restored ${contents(manifest)} as of ${manifest.createdAt}.`);
+    }),
+];

@@ -7,7 +7,7 @@ import { platformMigrations } from './database/schema';
 import { sqliteDialect } from './database/sqlite';
 import type { Db, Dialect, Tables } from './database/tables';
 import type { ServerModule } from './module';
-import { OperatorError } from './operatorError';
+import { OperatorError, reason } from './operatorError';
 import { readOrCreateSecret } from './secrets';
 
 export interface Storage {
@@ -39,7 +39,8 @@ export function connect({ dataDir, databaseUrl, inMemory }: Storage): Pick<Platf
   return { db: new Kysely<Tables>({ dialect: sqliteDialect(file) }), dialect: 'sqlite' };
 }
 
-const reason = (error: unknown) => (error instanceof Error ? error.message || error.name : String(error));
+export const migrationsOf = (modules: readonly ServerModule[]) =>
+  modules.reduce((all, module) => ({ ...all, ...module.migrations }), platformMigrations);
 
 function prepareFolder(dataDir: string): Buffer {
   const layout = dataLayout(dataDir);
@@ -57,8 +58,7 @@ export async function openPlatform(storage: Storage, modules: readonly ServerMod
   let connection: ReturnType<typeof connect> | undefined;
   try {
     connection = connect(storage);
-    const migrations = modules.reduce((all, module) => ({ ...all, ...module.migrations }), platformMigrations);
-    await migrate(connection.db, connection.dialect, migrations);
+    await migrate(connection.db, connection.dialect, migrationsOf(modules));
   } catch (error) {
     await connection?.db.destroy();
     throw error instanceof OperatorError ? error : new OperatorError(`Cannot open the database: ${reason(error)}`);

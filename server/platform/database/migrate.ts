@@ -22,6 +22,8 @@ export const belongsTo = (target: string) => (column: ColumnDefinitionBuilder) =
 export const deletedWith = (target: string) => (column: ColumnDefinitionBuilder) =>
   belongsTo(target)(column).onDelete('cascade');
 
+export const NEWER_RELEASE = 'This data was written by a newer release of School Desk. Upgrade to open it.';
+
 /** Applies what is missing in one transaction, under a lock that other servers wait for. */
 export async function migrate(db: Db, dialect: Dialect, migrations: Migrations): Promise<void> {
   const steps = Object.entries(migrations).map(
@@ -32,7 +34,7 @@ export async function migrate(db: Db, dialect: Dialect, migrations: Migrations):
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (!(error instanceof Error)) return;
   if (/previously executed migration .* is missing/.test(error.message)) {
-    throw new OperatorError('This data was written by a newer release of School Desk. Upgrade to open it.');
+    throw new OperatorError(NEWER_RELEASE);
   }
   throw error;
 }

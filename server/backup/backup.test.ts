@@ -1,0 +1,124 @@
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { createApp, modules } from '../app';
+import { openPlatform } from '../platform/platform';
+import { startTestServer } from '../testing';
+import { dumpRecords } from '../testing/dump';
+import { makeTestStorage } from '../testing/storage';
+import { writeBackup } from './backup';
+import { listStoredFiles } from './files';
+import { restoreBackup } from './restore';
+
+const AWKWARD_TEXT = 'Zebra line\none\r\ntwo\u2028three\u2029 "quoted" \\ 日本語 😀';
+
+let desk;
+let folder;
+let archive;
+beforeAll(async () => {
+  desk = await startTestServer({ seeded: true, onDisk: true });
+  await desk.as('technician').post('/tickets', { subject: 'Awkward text', description: AWKWARD_TEXT });
+  folder = mkdtempSync(path.join(tmpdir(), 'schooldesk-backup-'));
+  archive = path.join(folder, 'desk.tar.gz');
+  await writeBackup(desk.platform.storage, archive);
+});
+afterAll(async () => {
+  await desk.close();
+  rmSync(folder, { recursive: true });
+});
+
+async function emptyPlace(options) {
+  const place = await makeTestStorage({ onDisk: true, ...options });
+  onTestFinished(() => place.remove());
+  return place.storage;
+}
+
+async function restored(file, options, withModules = modules) {
+  const storage = await emptyPlace(options);
+  await restoreBackup(storage, file, withModules);
+  const platform = await openPlatform(storage, withModules);
+  onTestFinished(() => platform.db.destroy());
+  return platform;
+}
+
+const bytesOf = async ({ filesDir }) =>
+  Object.fromEntries(
+    (await listStoredFiles(filesDir)).map((name) => [name, readFileSync(path.join(filesDir, name), 'base64')]),
+  );
+
+test('a restored desk has the same records, files and key, and its search works', async () => {
+  const copy = await restored(archive);
+  expect(await dumpRecords(copy)).toEqual(await dumpRecords(desk.platform));
+  expect(Object.keys(await bytesOf(copy))).not.toHaveLength(0);
+  expect(await bytesOf(copy)).toEqual(await bytesOf(desk.platform));
+  expect(copy.secret).toEqual(desk.platform.secret);
+
+  const app = await createApp({ platform: copy, logLevel: 'error' });
+  const payload = { address: 'demo.example', email: 'technician@demo.example', password: 'demo-password' };
+  const { accessToken } = (await app.inject({ method: 'POST', url: '/api/auth/login', payload })).json();
+  const get = async (url) => (await app.inject({ url, headers: { authorization: `Bearer ${accessToken}` } })).json();
+  expect((await get('/api/tickets?q=zebra')).items).toMatchObject([{ description: AWKWARD_TEXT }]);
+  expect((await get('/api/search?q=1042')).assets[0].tag).toBe('A-1042');
+});
+
+test('records survive a move to SQLite and back to the database under test', async () => {
+  const onSqlite = await restored(archive, { adminUrl: '' });
+  const second = path.join(folder, 'from-sqlite.tar.gz');
+  await writeBackup(onSqlite.storage, second);
+  expect(await dumpRecords(await restored(second))).toEqual(await dumpRecords(desk.platform));
+});
+
+test('a backup of an earlier format is migrated after its rows are in', async () => {
+  const rename = ({ db }) => db.schema.alterTable('queues').renameColumn('name', 'title').execute();
+  const later = await restored(archive, {}, [...modules, { migrations: { '9999_000_later': rename } }]);
+  expect((await dumpRecords(later)).queues.map(({ title }) => title)).toContain('IT Support');
+
+  const newer = path.join(folder, 'newer.tar.gz');
+  await writeBackup(later.storage, newer);
+  await expect(restoreBackup(await emptyPlace(), newer, modules)).rejects.toThrow('newer release');
+});
+
+test('a place that is in use is refused and left alone', async () => {
+  const before = await dumpRecords(desk.platform);
+  await expect(restoreBackup(desk.platform.storage, archive, modules)).rejects.toThrow('in use');
+  const { databaseUrl, dataDir } = desk.platform.storage;
+  const sameDatabase = { dataDir: databaseUrl ? (await emptyPlace()).dataDir : dataDir, databaseUrl };
+  await expect(restoreBackup(sameDatabase, archive, modules)).rejects.toThrow('in use');
+  expect(await dumpRecords(desk.platform)).toEqual(before);
+});
+
+test.each([
+  ['cut in half', (bytes) => bytes.subarray(0, bytes.length / 2)],
+  ['missing its last bytes', (bytes) => bytes.subarray(0, -4)],
+  ['altered', (bytes) => bytes.map((byte, at) => (at === bytes.length >> 1 ? byte ^ 1 : byte))],
+  ['something else', () => Buffer.from('Tag,Name\n')],
+])('an archive that is %s is refused, and the place can still be restored into', async (_name, damage) => {
+  const damaged = path.join(folder, 'damaged.tar.gz');
+  writeFileSync(damaged, damage(readFileSync(archive)));
+  const storage = await emptyPlace();
+  await expect(restoreBackup(storage, damaged, modules)).rejects.toThrow('damaged');
+  expect(readdirSync(storage.dataDir)).toEqual([]);
+  await restoreBackup(storage, archive, modules);
+});
+
+test('a folder without a desk gives no backup', async () => {
+  const target = path.join(folder, 'none.tar.gz');
+  await expect(writeBackup(await emptyPlace(), target)).rejects.toThrow('holds no desk');
+  expect(existsSync(target)).toBe(false);
+});
+
+test('a backup made amid writes is consistent', async () => {
+  const technician = desk.as('technician');
+  const { id } = (await technician.post('/tickets', { subject: 'Busy' })).body;
+  const file = path.join(folder, 'busy.tar.gz');
+  let done = false;
+  const backingUp = writeBackup(desk.platform.storage, file).finally(() => (done = true));
+  for (let count = 0; !done && count < 500; count++)
+    await technician.post(`/tickets/${id}/time-entries`, { minutes: 1 });
+  await backingUp;
+  const { tickets, timeEntries } = await dumpRecords(await restored(file));
+  expect(tickets.find((ticket) => ticket.id === id).totalMinutes).toBe(
+    timeEntries.filter(({ ticketId }) => ticketId === id).length,
+  );
+});
