@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -9,7 +9,10 @@ export const contentPath = (filesDir: string, storageKey: string) =>
 
 export const thumbnailPath = (filesDir: string, storageKey: string) => `${contentPath(filesDir, storageKey)}.thumbnail`;
 
-export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+/** A backup skips these, and relies on a file never changing once it has its final name. */
+export const partPath = (file: string) => `${file}.part`;
+
+type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 async function syncFolder(folder: string): Promise<void> {
   // Windows cannot open a folder, and journals its entries itself.
@@ -18,16 +21,20 @@ async function syncFolder(folder: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Resolves once the bytes and the file's name would survive a power cut. */
-export async function writeDurably(file: string, chunks: Chunks): Promise<void> {
+/** Writes what will become `file`, replacing an earlier try. */
+export async function writePart(file: string, chunks: Chunks): Promise<void> {
   const folder = path.dirname(file);
-  const created = await mkdir(folder, { recursive: true, mode: 0o700 });
-  await pipeline(chunks, createWriteStream(file, { mode: 0o600, flush: true }));
-  await syncFolder(folder);
-  if (created) await syncFolder(path.dirname(folder));
+  if (await mkdir(folder, { recursive: true, mode: 0o700 })) await syncFolder(path.dirname(folder));
+  await pipeline(chunks, createWriteStream(partPath(file), { mode: 0o600, flush: true }));
+}
+
+/** Resolves once the bytes and their final name would survive a power cut. */
+export async function publishPart(file: string): Promise<void> {
+  await rename(partPath(file), file);
+  await syncFolder(path.dirname(file));
 }
 
 export async function eraseFiles(filesDir: string, storageKey: string): Promise<void> {
-  await rm(contentPath(filesDir, storageKey), { force: true });
-  await rm(thumbnailPath(filesDir, storageKey), { force: true });
+  const files = [contentPath(filesDir, storageKey), thumbnailPath(filesDir, storageKey)];
+  await Promise.all([...files, ...files.map(partPath)].map((file) => rm(file, { force: true })));
 }

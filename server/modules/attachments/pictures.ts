@@ -6,7 +6,7 @@ import { Problem } from '../../platform/problem';
 const MAX_MEGAPIXELS = 120;
 const THUMBNAIL_EDGE = 480;
 
-// A file is replaced after it is read, so a cache by path would be stale.
+// Each file is read once, so a cache would only hold memory and file handles.
 sharp.cache(false);
 
 // Decoding shares four threads with all file work.

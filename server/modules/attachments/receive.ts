@@ -6,7 +6,7 @@ import type { FastifyRequest } from 'fastify';
 import { flawInInput } from '../../platform/http/inputGuard';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
-import { contentPath, writeDurably } from './disk';
+import { contentPath, writePart } from './disk';
 import { finishContent, type StoredContent } from './store';
 
 export interface Upload {
@@ -26,7 +26,7 @@ async function saveFilePart({ file, filename }: MultipartFile, target: string) {
       yield chunk;
     }
   }
-  await writeDurably(target, hashed());
+  await writePart(target, hashed());
   // The parser ends an oversize file at the limit as though it were whole.
   if (file.truncated) throw new Problem(413, 'too_large', `A file can be at most ${MAX_FILE_MEGABYTES} MB.`);
   return { name: filename as string | undefined, digest: hash.digest('hex') };

@@ -5,7 +5,7 @@ import { fileTypeFromFile } from 'file-type';
 import { newId } from '../../platform/ids';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
-import { contentPath, thumbnailPath, writeDurably } from './disk';
+import { contentPath, partPath, publishPart, thumbnailPath, writePart } from './disk';
 import { markLoose } from './looseFiles';
 import { readPicture } from './pictures';
 
@@ -30,23 +30,30 @@ export async function reserveStorage({ db }: Platform): Promise<string> {
   return storageKey;
 }
 
-/** Finds out what the bytes under a key are. A photo is cleaned in place, and a picture gets its thumbnail. */
+/** Finds out what the bytes written under a key are and publishes them: a photo cleaned, a picture with its thumbnail. */
 export async function finishContent(
   { filesDir }: Platform,
   storageKey: string,
   fileName: string,
 ): Promise<StoredContent> {
   const file = contentPath(filesDir, storageKey);
-  const { size } = await stat(file);
+  const { size } = await stat(partPath(file));
   if (size === 0) throw Problem.invalid('file', 'This file is empty.');
-  const mimeType = await sniffType(file, fileName);
-  const download = { storageKey, fileName, mimeType, sizeBytes: size, width: null, height: null };
-  if (!isPictureType(mimeType)) return download;
-
-  const picture = await readPicture(file, mimeType);
-  if (!picture) return { ...download, mimeType: UNKNOWN_TYPE };
-  const { width, height, cleaned, thumbnail } = picture;
-  if (cleaned) await writeDurably(file, [cleaned]);
-  await writeDurably(thumbnailPath(filesDir, storageKey), [thumbnail]);
-  return { ...download, sizeBytes: cleaned?.length ?? size, width, height };
+  const sniffed = await sniffType(partPath(file), fileName);
+  const picture = isPictureType(sniffed) ? await readPicture(partPath(file), sniffed) : undefined;
+  if (picture) {
+    const thumbnail = thumbnailPath(filesDir, storageKey);
+    await writePart(thumbnail, [picture.thumbnail]);
+    await publishPart(thumbnail);
+  }
+  if (picture?.cleaned) await writePart(file, [picture.cleaned]);
+  await publishPart(file);
+  return {
+    storageKey,
+    fileName,
+    mimeType: isPictureType(sniffed) && !picture ? UNKNOWN_TYPE : sniffed,
+    sizeBytes: picture?.cleaned?.length ?? size,
+    width: picture?.width ?? null,
+    height: picture?.height ?? null,
+  };
 }

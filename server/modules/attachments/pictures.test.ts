@@ -1,0 +1,71 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { startTestServer, type TestServer } from '../../testing';
+import { openTicket, plainPicture, upload } from './testing';
+
+let desk: TestServer;
+let parentId: string;
+beforeAll(async () => {
+  desk = await startTestServer();
+  parentId = await openTicket(desk);
+});
+afterAll(() => desk.close());
+
+const GPS = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '40/1 44/1 54/1' } };
+
+async function send(name: string, bytes: Buffer) {
+  const { body } = await upload(desk.as('requester'), { parentId }, { name, bytes });
+  const get = (part: string) => desk.as('requester').get(`/attachments/${body.id}/${part}`);
+  return { file: body, content: (await get('content')).bytes, thumbnail: await get('thumbnail') };
+}
+
+describe('a photo', () => {
+  it('that is sideways with a GPS tag ends upright at 1536 by 2048, without it', async () => {
+    const redEdge = { left: 1000, background: 'red' };
+    const sideways = plainPicture(3032, 3024).extend(redEdge).withExif(GPS).withMetadata({ orientation: 6 });
+    const { file, content, thumbnail } = await send('IMG_0042.jpg', await sideways.jpeg().toBuffer());
+
+    expect(file).toMatchObject({ mimeType: 'image/jpeg', width: 1536, height: 2048, sizeBytes: content.length });
+    const stored = await sharp(content).metadata();
+    expect([stored.width, stored.height, stored.exif]).toEqual([1536, 2048, undefined]);
+    const [red] = await sharp(content).extract({ left: 1500, top: 10, width: 1, height: 1 }).raw().toBuffer();
+    expect(red).toBeGreaterThan(240);
+    expect(await sharp(thumbnail.bytes).metadata()).toMatchObject({ format: 'webp', width: 360, height: 480 });
+  });
+
+  it.each(['jpeg', 'png', 'webp'] as const)('in %s loses its location however small it is', async (format) => {
+    const bytes = await plainPicture(40, 30).withExif(GPS).toFormat(format).toBuffer();
+    expect((await sharp(bytes).metadata()).exif).toBeDefined();
+
+    const stored = await sharp((await send('named-wrongly.txt', bytes)).content).metadata();
+    expect([stored.format, stored.width, stored.exif]).toEqual([format, 40, undefined]);
+  });
+
+  it('that is clean already is not compressed again', async () => {
+    const bytes = await plainPicture(2048, 100).jpeg().toBuffer();
+    expect((await send('clean.jpg', bytes)).content).toEqual(bytes);
+  });
+
+  it('beyond the pixel limit is refused before it is decoded', async () => {
+    const bytes = await plainPicture(16, 16).jpeg().toBuffer();
+    const frame = bytes.indexOf(Buffer.from([0xff, 0xc0]));
+    bytes.writeUInt16BE(20_000, frame + 5);
+    bytes.writeUInt16BE(20_000, frame + 7);
+    expect((await send('huge.jpg', bytes)).file).toMatchObject({ status: 413, code: 'too_many_pixels' });
+  });
+});
+
+describe('a picture that cannot be shown', () => {
+  const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic' + '\0'.repeat(64), 'latin1');
+  const broken = Buffer.from('\xff\xd8\xff\xe0 and then nothing of use', 'latin1');
+
+  it.each([
+    ['IMG_0042.HEIC', 'image/heic', heic],
+    ['broken.jpg', 'application/octet-stream', broken],
+  ])('such as %s is a download of type %s', async (name, mimeType, bytes) => {
+    const { file, content, thumbnail } = await send(name, bytes);
+    expect(file).toMatchObject({ fileName: name, mimeType, width: null });
+    expect(content).toEqual(bytes);
+    expect(thumbnail.status).toBe(404);
+  });
+});
