@@ -1,11 +1,13 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ErrorBoundary, ErrorState, Screen } from '@/common/components';
+import { coveredStyle } from '@/common/components/platform';
 import { ScreenPlaceContext } from '@/common/components/screenContext';
 import { useRegistry } from '@/common/navigation';
 import type { ScreenEntry } from '@/common/navigation/feature';
 import { useSession } from '@/common/session/store';
-import { useLayout } from '@/common/theme';
+import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { screenNamed, SIGN_IN, WORKSPACE_ENTRY, type Place } from './routes';
 
@@ -22,6 +24,8 @@ const failedScreen = (retry: () => void) => (
 /** Tells a screen where it sits in the frame, and confines its faults. */
 function ScreenHost({ route, children }: { route: Place; children: ReactNode }) {
   const navigation = useNavigation();
+  const styles = useStyles();
+  const focused = useIsFocused();
   const { wide } = useLayout();
   const { screens, menu } = useRegistry();
   const workspaceName = useSession(({ user, workspace }) => (user ? workspace?.displayName : undefined));
@@ -42,7 +46,9 @@ function ScreenHost({ route, children }: { route: Place; children: ReactNode }) 
 
   return (
     <ScreenPlaceContext value={place}>
-      <ErrorBoundary fallback={failedScreen}>{children}</ErrorBoundary>
+      <View style={[styles.fill, !focused && coveredStyle]}>
+        <ErrorBoundary fallback={failedScreen}>{children}</ErrorBoundary>
+      </View>
     </ScreenPlaceContext>
   );
 }
@@ -50,3 +56,5 @@ function ScreenHost({ route, children }: { route: Place; children: ReactNode }) 
 export const screenLayout = ({ route, children }: { route: Place; children: ReactNode }) => (
   <ScreenHost route={route}>{children}</ScreenHost>
 );
+
+const useStyles = makeStyles(() => ({ fill: { flex: 1 } }));

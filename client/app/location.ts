@@ -18,3 +18,6 @@ export const detourStore = {
     kept = value;
   },
 };
+
+/** A phone has no address bar to clean. */
+export const dropFragment: () => void = () => undefined;

@@ -13,3 +13,8 @@ export const detourStore = {
     attempt(() => (value === null ? sessionStorage.removeItem(KEY) : sessionStorage.setItem(KEY, value)));
   },
 };
+
+/** A one-time token in the fragment would otherwise follow the user into the next screen's address. */
+export function dropFragment(): void {
+  history.replaceState(history.state, '', launchPath());
+}

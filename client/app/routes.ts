@@ -59,7 +59,7 @@ function lineage(place: Place, screens: ScreenEntry[]): Place[] {
   ];
 }
 
-/** The main screen whose menu entry stands for this one. */
+/** The names of a screen and of its parents, nearest first. */
 export function sectionOf(name: string | undefined, screens: ScreenEntry[]): string[] {
   const screen = screenNamed(screens, name);
   return screen ? [screen.name, ...sectionOf(screen.parent, screens)] : [];

@@ -9,9 +9,8 @@ export const useFullApp = create<{ app: FullApp | null; failed: boolean; load: (
     set({ failed: false });
     try {
       set({ app: await import('./fullApp') });
-    } catch (error) {
+    } catch {
       set({ failed: true });
-      if (navigator.onLine) console.error(error);
     }
   },
 }));

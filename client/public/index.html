@@ -41,7 +41,7 @@
         scrollbar-width: thin;
         scrollbar-color: var(--scrollbar) transparent;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid var(--focus);
         outline-offset: 2px;
       }

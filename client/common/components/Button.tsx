@@ -124,7 +124,7 @@ const useStyles = makeStyles(({ colors, tones, space, radius, size, shadows }) =
       ...centred,
       position: 'absolute',
       top: space.xxs,
-      left: '52%',
+      left: '56%',
       minWidth: space.lg,
       paddingHorizontal: space.xs,
       borderRadius: radius.full,

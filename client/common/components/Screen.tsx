@@ -36,7 +36,18 @@ export function Screen({ readable = false, ...screen }: ScreenProps) {
   );
 }
 
-function ScreenLayout({ children, header = true, scroll = true, toolbar, footer, floating, onRefresh, testID, actions, ...heading }: ScreenProps) {
+function ScreenLayout({
+  children,
+  header = true,
+  scroll = true,
+  toolbar,
+  footer,
+  floating,
+  onRefresh,
+  testID,
+  actions,
+  ...heading
+}: ScreenProps) {
   const styles = useStyles();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
@@ -53,19 +64,30 @@ function ScreenLayout({ children, header = true, scroll = true, toolbar, footer,
   const homeBar = { paddingBottom: framed || aboveTabBar ? 0 : insets.bottom };
   const allActions = (
     <>
-      {onRefresh && !canPullToRefresh && <IconButton icon="refresh" label={t('refresh')} color="secondary" onPress={onRefresh} />}
+      {onRefresh && !canPullToRefresh && (
+        <IconButton icon="refresh" label={t('refresh')} color="secondary" onPress={onRefresh} />
+      )}
       {actions}
     </>
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={framed ? insets.top : 0} testID={testID} style={[styles.fill, !pane && styles.page, safeArea]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={framed ? insets.top : 0}
+      testID={testID}
+      style={[styles.fill, !pane && styles.page, safeArea]}
+    >
       {header && <ScreenHeader {...heading} actions={allActions} focused={focused} />}
       {toolbar ? <View style={[gutter, styles.toolbar]}>{toolbar}</View> : null}
       <View style={[styles.fill, !footer && homeBar]}>
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={[gutter, styles.content, Boolean(floating) && styles.clearOfButton]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[gutter, styles.content, Boolean(floating) && styles.clearOfButton]}
+            >
               {children}
             </ScrollView>
           ) : (
@@ -75,7 +97,7 @@ function ScreenLayout({ children, header = true, scroll = true, toolbar, footer,
         </View>
       </View>
       {footer ? (
-        <View style={[!pane && styles.bar, homeBar]}>
+        <View style={[!pane && (wide ? styles.ruled : styles.bar), homeBar]}>
           <View style={[gutter, styles.footer]}>{footer}</View>
         </View>
       ) : null}
@@ -89,6 +111,12 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadows }) => ({
   toolbar: { gap: space.xs, paddingBottom: space.xs },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.sm, paddingBottom: space.xl },
   clearOfButton: { paddingBottom: size.addButton + space.xxl },
-  bar: { ...shadows.bar, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, backgroundColor: colors.card },
+  bar: {
+    ...shadows.bar,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
   footer: { gap: space.sm, paddingVertical: space.md },
 }));

@@ -21,7 +21,14 @@ export type HeaderProps = {
   onBack?: (() => void) | false;
 };
 
-export function ScreenHeader({ title, onTitlePress, titleContent, actions, onBack, focused }: HeaderProps & { focused: boolean }) {
+export function ScreenHeader({
+  title,
+  onTitlePress,
+  titleContent,
+  actions,
+  onBack,
+  focused,
+}: HeaderProps & { focused: boolean }) {
   const styles = useStyles();
   const gutter = useGutter();
   const { wide } = useLayout();
@@ -74,7 +81,9 @@ export function ScreenHeader({ title, onTitlePress, titleContent, actions, onBac
           {place.workspaceName}
         </Text>
         {status}
-        <View style={[styles.actions, styles.overhang]}>{carriesSlots && <Slots slots={headerActions} props={{}} />}</View>
+        <View style={[styles.actions, styles.overhang]}>
+          {carriesSlots && <Slots slots={headerActions} props={{}} />}
+        </View>
       </View>
       {banner}
       {titleLine}
@@ -85,13 +94,22 @@ export function ScreenHeader({ title, onTitlePress, titleContent, actions, onBac
 const useStyles = makeStyles(({ space, radius, size }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.touch + space.xs },
   onPage: { marginTop: space.page, marginBottom: space.sm },
-  inPane: { marginTop: space.sm },
+  inPane: { marginTop: space.md, marginBottom: space.xs },
   // The icons line up with the page's margins, while their touch areas reach past them.
   back: { marginLeft: -space.md },
   overhang: { marginRight: -space.sm },
   workspace: { flex: 1 },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   shrinks: { flexShrink: 1 },
-  titleButton: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space.sm, minHeight: size.touch, marginLeft: -space.xs, paddingHorizontal: space.xs, borderRadius: radius.control },
+  titleButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: space.sm,
+    minHeight: size.touch,
+    marginLeft: -space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -6,6 +6,7 @@ import { IconButton } from './Button';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { KeyHint } from './Pill';
+import { singleRowProps } from './platform';
 
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'secureTextEntry'> &
   FieldProps & {
@@ -20,7 +21,21 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'secureTextEntry'> &
 const MAX_LINES = 12;
 
 export function TextField(props: TextFieldProps) {
-  const { label, error, hint, optional, bare, style, secure, lines = 4, icon, trailing, onFocus, onBlur, ...input } = props;
+  const {
+    label,
+    error,
+    hint,
+    optional,
+    bare,
+    style,
+    secure,
+    lines = 4,
+    icon,
+    trailing,
+    onFocus,
+    onBlur,
+    ...input
+  } = props;
   const { colors, space, type } = useTheme();
   const styles = useStyles();
   const outline = useInputStyles();
@@ -46,6 +61,7 @@ export function TextField(props: TextFieldProps) {
           maxFontSizeMultiplier={type.body.maxScale}
           secureTextEntry={secure && !revealed}
           {...(secure && { autoCapitalize: 'none', autoCorrect: false })}
+          {...(input.multiline && singleRowProps)}
           {...description}
           onFocus={(event) => {
             setFocused(true);
@@ -57,7 +73,10 @@ export function TextField(props: TextFieldProps) {
           }}
           style={[
             styles.input,
-            input.multiline && [styles.multiline, { minHeight: heightOf(shownLines), maxHeight: heightOf(Math.max(lines, MAX_LINES)) }],
+            input.multiline && [
+              styles.multiline,
+              { minHeight: heightOf(shownLines), maxHeight: heightOf(Math.max(lines, MAX_LINES)) },
+            ],
           ]}
           {...input}
         />
@@ -96,7 +115,13 @@ export function SearchField({ shortcut, trailing, ...field }: SearchFieldProps) 
       trailing={
         <>
           {field.value ? (
-            <IconButton icon="close-circle" label={t('clear')} color="secondary" style={styles.clear} onPress={() => field.onChangeText('')} />
+            <IconButton
+              icon="close-circle"
+              label={t('clear')}
+              color="secondary"
+              style={styles.clear}
+              onPress={() => field.onChangeText('')}
+            />
           ) : (
             shortcut && <KeyHint label={shortcut} style={styles.shortcut} />
           )}
@@ -120,6 +145,7 @@ const useStyles = makeStyles(({ colors, space, type }) => ({
     paddingVertical: space.sm,
     color: colors.text,
     outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   multiline: { lineHeight: space.xl, paddingVertical: space.sm + space.xxs, textAlignVertical: 'top' },
   icon: { paddingLeft: space.md, marginRight: -space.xs },

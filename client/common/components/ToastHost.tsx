@@ -35,14 +35,13 @@ function ShownNotice({ notice }: { notice: Notice }) {
   useEffect(() => {
     Toast.show({ type: 'notice', props: notice, autoHide: false, onHide: toast.hide });
   }, [notice]);
-  // Below the header, so that the back arrow and the actions stay within reach.
-  return <Toast config={config} topOffset={top + size.input + space.xs} />;
+  return <Toast config={config} topOffset={top + space.sm} />;
 }
 
 function NoticeCard({ kind, message, action }: Notice) {
   const styles = useStyles();
   return (
-    <View testID="toast" style={styles.card}>
+    <View testID="toast" style={[styles.card, !action && styles.inert]}>
       <IconBadge {...LOOKS[kind]} size={28} />
       <Text variant="label" style={styles.message}>
         {message}
@@ -77,5 +76,7 @@ const useStyles = makeStyles(({ colors, radius, shadows }) => ({
     borderRadius: radius.row,
     backgroundColor: colors.card,
   },
+  // Taps reach the header underneath.
+  inert: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: space.md, paddingRight: space.xs },
 }));

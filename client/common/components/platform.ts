@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Platform, type Role, type ViewProps } from 'react-native';
+import { AccessibilityInfo, Platform, type Role, type ViewProps, type ViewStyle } from 'react-native';
 
 // What the parts do differently on a phone. `platform.web.ts` is the browser's twin.
 
@@ -29,3 +29,7 @@ export const useDocumentTitle: (title: string | undefined) => void = () => undef
 export const useUnloadWarning: (active: boolean) => void = () => undefined;
 
 export const listboxProps: ViewProps = { role: 'list' };
+
+export const singleRowProps = {};
+
+export const coveredStyle: ViewStyle = {};

@@ -77,3 +77,9 @@ export function useUnloadWarning(active: boolean): void {
 }
 
 export const listboxProps = { role: 'listbox' };
+
+/** A text area is two rows high unless told otherwise. */
+export const singleRowProps = { rows: 1 };
+
+/** Takes a covered screen out of the tab order, and keeps its layout and scroll position. */
+export const coveredStyle = { visibility: 'hidden' };

@@ -1,17 +1,26 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { confirm } from '@/common/components';
 import { useUnloadWarning } from '@/common/components/platform';
 import { t } from '@/i18n/en/common';
 
 export function confirmDiscard(): Promise<boolean> {
-  return confirm({ title: t('discard.title'), message: t('discard.message'), confirmLabel: t('discard.confirm'), cancelLabel: t('discard.keep'), danger: true });
+  return confirm({
+    title: t('discard.title'),
+    message: t('discard.message'),
+    confirmLabel: t('discard.confirm'),
+    cancelLabel: t('discard.keep'),
+    danger: true,
+  });
 }
 
 /** Asks before a screen with unsaved text is left. After saving, call the returned function and then navigate. */
 export function useDiscardGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
+  useEffect(() => {
+    if (dirty) saved.current = false;
+  }, [dirty]);
   useUnloadWarning(dirty);
   usePreventRemove(dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);

@@ -18,53 +18,130 @@ function useBound<Values extends FieldValues, Output>(bound: Bound<Values, Outpu
   return { value, error: fieldState.error?.message, onChange: field.onChange, onBlur: field.onBlur, attach: field.ref };
 }
 
-export function TextControl<Values extends FieldValues, Output>({ control, name, emptyAs, ...rest }: Bound<Values, Output> & TextFieldProps & Emptiable) {
+export function TextControl<Values extends FieldValues, Output>({
+  control,
+  name,
+  emptyAs,
+  ...rest
+}: Bound<Values, Output> & TextFieldProps & Emptiable) {
   const { value, error, onChange, onBlur, attach } = useBound({ control, name });
-  return <TextField ref={attach} value={asText(value)} error={error} onBlur={onBlur} onChangeText={(text) => onChange(text === '' && emptyAs === null ? null : text)} {...rest} />;
+  return (
+    <TextField
+      ref={attach}
+      value={asText(value)}
+      error={error}
+      onBlur={onBlur}
+      onChangeText={(text) => onChange(text === '' && emptyAs === null ? null : text)}
+      {...rest}
+    />
+  );
 }
 
-const toNumber = (text: string) => (text.trim() === '' ? null : Number(text.replace(',', '.')));
+function toNumber(text: string, decimal = false): number | null {
+  if (text.trim() === '') return null;
+  // Some keypads offer only a comma for decimals. In a whole number, "1,000" must not become 1.
+  return Number(decimal ? text.replace(',', '.') : text);
+}
 
 /** Holds a number, null when empty, and NaN for anything else, which the schema then refuses. */
-export function NumberControl<Values extends FieldValues, Output>({ control, name, decimal, ...rest }: Bound<Values, Output> & TextFieldProps & { decimal?: boolean }) {
+export function NumberControl<Values extends FieldValues, Output>({
+  control,
+  name,
+  decimal,
+  ...rest
+}: Bound<Values, Output> & TextFieldProps & { decimal?: boolean }) {
   const { value, error, onChange, onBlur, attach } = useBound({ control, name });
   // The text stays as typed ("1.", "007") for as long as it means the form's value.
   const [typed, setTyped] = useState('');
-  const shown = Object.is(toNumber(typed), value) ? typed : typeof value === 'number' ? String(value) : '';
+  const shown = Object.is(toNumber(typed, decimal), value) ? typed : typeof value === 'number' ? String(value) : '';
   const change = (text: string) => {
     setTyped(text);
-    onChange(decimal || !text.includes(',') ? toNumber(text) : NaN);
+    onChange(toNumber(text, decimal));
   };
-  return <TextField ref={attach} inputMode={decimal ? 'decimal' : 'numeric'} value={shown} error={error} onBlur={onBlur} onChangeText={change} {...rest} />;
+  return (
+    <TextField
+      ref={attach}
+      inputMode={decimal ? 'decimal' : 'numeric'}
+      value={shown}
+      error={error}
+      onBlur={onBlur}
+      onChangeText={change}
+      {...rest}
+    />
+  );
 }
 
 type SelectControlProps = ChoiceProps<string> & SelectLook & { multiple?: boolean; onPick?: (value: string) => void };
 
 /** An `optional` one can be cleared, to null. */
-export function SelectControl<Values extends FieldValues, Output>({ control, name, multiple, onPick, ...rest }: Bound<Values, Output> & SelectControlProps) {
+export function SelectControl<Values extends FieldValues, Output>({
+  control,
+  name,
+  multiple,
+  onPick,
+  ...rest
+}: Bound<Values, Output> & SelectControlProps) {
   const { value, error, onChange, attach } = useBound({ control, name });
   if (multiple) {
-    return <Select multiple ref={attach} value={Array.isArray(value) ? value.map(asText) : []} error={error} onChange={onChange} {...rest} />;
+    return (
+      <Select
+        multiple
+        ref={attach}
+        value={Array.isArray(value) ? value.map(asText) : []}
+        error={error}
+        onChange={onChange}
+        {...rest}
+      />
+    );
   }
   const pick = (picked: string) => {
     onChange(picked);
     onPick?.(picked);
   };
-  return <Select ref={attach} value={asText(value)} error={error} onChange={pick} onClear={rest.optional ? () => onChange(null) : undefined} {...rest} />;
+  return (
+    <Select
+      ref={attach}
+      value={asText(value)}
+      error={error}
+      onChange={pick}
+      onClear={rest.optional ? () => onChange(null) : undefined}
+      {...rest}
+    />
+  );
 }
 
-export function ToggleControl<Values extends FieldValues, Output>({ control, name, ...rest }: Bound<Values, Output> & { label: string; hint?: string; testID?: string }) {
+export function ToggleControl<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & { label: string; hint?: string; testID?: string }) {
   const { value, onChange } = useBound({ control, name });
   return <Toggle value={value === true} onChange={onChange} {...rest} />;
 }
 
-export function DateControl<Values extends FieldValues, Output>({ control, name, emptyAs, ...rest }: Bound<Values, Output> & Omit<DateFieldProps, 'value' | 'onChange'> & Emptiable) {
+export function DateControl<Values extends FieldValues, Output>({
+  control,
+  name,
+  emptyAs,
+  ...rest
+}: Bound<Values, Output> & Omit<DateFieldProps, 'value' | 'onChange'> & Emptiable) {
   const { value, error, onChange } = useBound({ control, name });
-  return <DateField value={asText(value)} error={error} onChange={(date) => onChange(date === '' && emptyAs === null ? null : date)} {...rest} />;
+  return (
+    <DateField
+      value={asText(value)}
+      error={error}
+      onChange={(date) => onChange(date === '' && emptyAs === null ? null : date)}
+      {...rest}
+    />
+  );
 }
 
 /** The form-level line: whatever went wrong that belongs to no field. */
-export function FormError<Values extends FieldValues, Output>({ control }: { control: Control<Values, unknown, Output> }) {
+export function FormError<Values extends FieldValues, Output>({
+  control,
+}: {
+  control: Control<Values, unknown, Output>;
+}) {
   const message = useFormState({ control }).errors.root?.message;
   return message ? <Banner tone="red" message={message} testID="form-error" /> : null;
 }

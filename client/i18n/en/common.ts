@@ -31,6 +31,7 @@ export const t = defineStrings('common', {
     unknown: 'Something went wrong. Try again.',
     forbidden: "You don't have permission",
     offline: 'The server cannot be reached. Check your connection and try again.',
+    storageFull: 'This device is out of storage. Your text is still here: free some space and try again.',
     notSavedTitle: 'Not available offline',
     notSaved: 'This has not been saved on this device. Reconnect to load it.',
     missingTitle: 'Not found',
