@@ -5,6 +5,8 @@ import { isStopping, main, run, stopChildren, tool } from './lib/run.js';
 const serverPort = process.env.SCHOOLDESK_PORT ?? '8080';
 const serverUrl = process.env.SCHOOLDESK_SERVER_URL ?? `http://localhost:${serverPort}`;
 const expoPort = process.env.RCT_METRO_PORT ?? '8081';
+/** Expo downloads React Native's debugger as it starts, which is of no use without a terminal to open it from. */
+const unattended = process.stdin.isTTY ? {} : { EXPO_UNSTABLE_HEADLESS: '1' };
 
 await main(async () => {
   await installIfStale();
@@ -16,7 +18,7 @@ await main(async () => {
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const app = expo(['start', '--port', expoPort], {
-    env: { EXPO_PUBLIC_SERVER_URL: serverUrl, SCHOOLDESK_SERVER_URL: serverUrl },
+    env: { EXPO_PUBLIC_SERVER_URL: serverUrl, SCHOOLDESK_SERVER_URL: serverUrl, ...unattended },
   });
 
   try {
