@@ -5,6 +5,7 @@ export {
   useOutbox,
   useParked,
   usePending,
+  useUnsent,
   useUnsentCount,
   useUploadProgress,
   useUploads,

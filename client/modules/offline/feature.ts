@@ -1,3 +1,36 @@
+import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/offline';
+import { useUnsentCount } from '@/sync';
+import { ConflictPrompt } from './components/ConflictPrompt';
+import { FetchAhead } from './components/FetchAhead';
+import { InstalledApp } from './components/InstalledApp';
+import { SyncBanner } from './components/SyncBanner';
+import { UnsentScreen } from './screens/UnsentScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Unsent: undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [{ name: 'Unsent', path: 'unsent', component: UnsentScreen }],
+  menu: [
+    {
+      screen: 'Unsent',
+      label: t('title'),
+      description: t('description'),
+      icon: 'cloud-upload-outline',
+      placement: 'settings',
+      order: 80,
+      useBadge: useUnsentCount,
+    },
+  ],
+  banners: [{ key: 'sync', component: SyncBanner }],
+  background: [
+    { key: 'conflicts', component: ConflictPrompt },
+    { key: 'fetch-ahead', component: FetchAhead, access: USES_TICKETS },
+    { key: 'installed-app', component: InstalledApp },
+  ],
+};

@@ -1,8 +1,11 @@
+import type { FieldChange } from '@schooldesk/contract/tickets/inputs';
 import type { TicketDetail } from '@schooldesk/contract/tickets/schemas';
 import type { ApiError } from '@/common/api/errors';
 import type { Refusal, ServerSide, StoredItem } from './types';
 
-export const FIELD_CHANGE = 'POST /tickets/:id/status-changes';
+export type TicketField = FieldChange['field'];
+
+const FIELD_CHANGE = 'POST /tickets/:id/status-changes';
 
 export const isFieldChange = (item: Pick<StoredItem, 'endpoint'>) => item.endpoint === FIELD_CHANGE;
 
@@ -18,19 +21,24 @@ export function withSeenVersion(item: StoredItem, ahead: readonly StoredItem[], 
   return { ...item, body: { ...item.body, seenVersion, outboxId } };
 }
 
-function serverSideOf(field: unknown, ticket: TicketDetail): ServerSide {
-  const latest = ticket.statusChanges.findLast((change) => change.field === field);
-  return {
-    version: ticket.version,
-    value: field === 'assignee' ? ticket.assigneeId : field === 'priority' ? ticket.priority : ticket.status,
-    valueName: field === 'assignee' ? ticket.assigneeName : null,
-    byName: latest?.byName ?? null,
-    at: latest?.at ?? null,
+function serverSideOf(field: TicketField, ticket: TicketDetail): ServerSide {
+  const values: Record<TicketField, [value: string | null, name?: string | null]> = {
+    status: [ticket.status],
+    priority: [ticket.priority],
+    assignee: [ticket.assigneeId, ticket.assigneeName],
+    subject: [ticket.subject],
+    queue: [ticket.queueId, ticket.queueName],
+    asset: [ticket.assetId, ticket.asset?.tag],
+    location: [ticket.location],
+    dueAt: [ticket.dueAt],
   };
+  const [value, valueName = null] = values[field];
+  const latest = ticket.statusChanges.findLast((change) => change.field === field);
+  return { version: ticket.version, value, valueName, byName: latest?.byName ?? null, at: latest?.at ?? null };
 }
 
 export function refusalOf(item: StoredItem, { status, code, detail, errors, current }: ApiError): Refusal {
   const refusal = { status, code, detail: Object.values(errors ?? {}).join(' ') || detail };
   if (!isFieldChange(item) || !current) return refusal;
-  return { ...refusal, serverSide: serverSideOf(item.body?.field, current as TicketDetail) };
+  return { ...refusal, serverSide: serverSideOf(item.body?.field as TicketField, current as TicketDetail) };
 }

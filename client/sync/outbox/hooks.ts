@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { WriteKey } from '@/common/api/types';
 import { useSync } from '../context';
 import type { Outbox } from './engine';
-import type { NewUpload, OutboxItem } from './types';
+import type { NewUpload, OutboxItem, UnreadableItem } from './types';
 
 export type ItemOf<Key extends WriteKey> = Key extends WriteKey
   ? Omit<OutboxItem, 'endpoint' | 'body'> & { endpoint: Key; body: Sent<Key, 'body'> }
@@ -44,6 +44,12 @@ export function useUploads(recordId?: string): UploadItem[] {
 /** From 0 to 1 while the upload is under way. */
 export function useUploadProgress(itemId: string): number | undefined {
   return useStore(useOutbox().state, ({ progress }) => progress[itemId]);
+}
+
+/** Everything that has not been delivered. */
+export function useUnsent(): { items: OutboxItem[]; unreadable: UnreadableItem[] } {
+  const items = useItems<OutboxItem>(undefined, (item) => item.state !== 'sent');
+  return { items, unreadable: useStore(useOutbox().state, ({ unreadable }) => unreadable) };
 }
 
 export function useUnsentCount(): number {

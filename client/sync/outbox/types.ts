@@ -1,4 +1,4 @@
-import type { AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
+import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
 import type { Topic } from '@schooldesk/contract/live/topics';
 import type { Input, WriteKey } from '@/common/api/types';
 import type { KeyValueStore, Lock } from '@/common/storage/types';
@@ -12,7 +12,7 @@ export interface Description {
   text?: string;
   /** The path of its record in the app. */
   link?: string;
-  /** Names that an overlay needs and the body lacks. `toName` is what a conflict shows for an assignee. */
+  /** Names that an overlay needs and the body lacks. `toName` is what a conflict shows for an assignee, queue or asset. */
   shown?: Record<string, string | null>;
 }
 
@@ -29,16 +29,9 @@ export type NewChange<Key extends WriteKey = WriteKey> = Key extends WriteKey
   ? Envelope & { endpoint: Key; file?: undefined } & Input<Key>
   : never;
 
-export interface UploadFields {
-  id: string;
-  parentType: AttachmentParentType;
-  parentId: string;
-  messageId?: string;
-}
-
 export interface NewUpload extends Envelope {
   endpoint: 'POST /attachments';
-  body: UploadFields;
+  body: UploadFields & { id: string };
   file: StoredFile;
 }
 

@@ -81,12 +81,23 @@ export function useApiPages<Key extends PagedKey>(endpoint: Key, options: ReadOp
   return { ...forgivingOffline(result), items, fetchNextPage };
 }
 
-/** Fetches ahead what `useApiQuery` will ask for with the same options. It never throws. */
+interface Prefetching<Data> {
+  /** Judges the copy that the device holds, in place of its age. */
+  isCurrent?: (held: Data) => boolean;
+  /** For what `useApiPages` will ask for. */
+  paged?: true;
+}
+
+/** Fetches ahead what a screen will ask for with the same options. It never throws. */
 export function usePrefetch() {
   const { reader } = useSync();
   return useCallback(
-    <Key extends ReadKey>(endpoint: Key, options: ReadOptions<Key>) =>
-      reader.prefetch(keyOf(endpoint, options), { save: options.save }),
+    async <Key extends ReadKey>(endpoint: Key, options: ReadOptions<Key> & Prefetching<Answer<Key>>) => {
+      const { save, isCurrent, paged } = options;
+      const queryKey = keyOf(endpoint, options, paged);
+      const held = isCurrent && ((await reader.peek(queryKey)) as Answer<Key> | undefined);
+      if (!held || !isCurrent(held)) await reader.prefetch(queryKey, { save, force: Boolean(isCurrent) });
+    },
     [reader],
   );
 }

@@ -68,6 +68,11 @@ export class Reader {
       : this.client.prefetchQuery({ ...this.optionsOf(queryKey, save), ...freshness });
   }
 
+  /** What the device holds for a query, without asking the server. */
+  async peek(queryKey: QueryKey): Promise<unknown> {
+    return this.find(queryKey)?.state.data ?? (await this.saved.read(queryKey))?.data;
+  }
+
   find(queryKey: QueryKey): Query | undefined {
     return this.client.getQueryCache().get(this.client.defaultQueryOptions({ queryKey }).queryHash);
   }

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Button, Sheet, TextField } from '@/common/components';
+import { confirmDiscard } from '@/common/forms';
+import { t } from '@/i18n/en/offline';
+import type { OutboxItem } from '@/sync';
+import { useUnsentActions } from '../hooks/useUnsentActions';
+
+export function EditSheet({ item, onClose }: { item: OutboxItem; onClose: () => void }) {
+  const actions = useUnsentActions();
+  const [text, setText] = useState(item.text ?? '');
+  const [error, setError] = useState<string>();
+
+  const close = async () => {
+    if (text === item.text || (await confirmDiscard())) onClose();
+  };
+  const send = async () => {
+    if (!text.trim()) setError(t('edit.required'));
+    else if (await actions.retry(item, text)) onClose();
+  };
+
+  return (
+    <Sheet
+      large
+      title={t('edit.title')}
+      onClose={() => void close()}
+      footer={<Button label={t('edit.send')} onPress={send} />}
+    >
+      <TextField
+        autoFocus
+        multiline
+        lines={6}
+        label={t('edit.label')}
+        hint={item.refusal?.detail}
+        error={error}
+        value={text}
+        onChangeText={(typed) => {
+          setText(typed);
+          setError(undefined);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,4 @@
+/** A phone's app starts offline and keeps its storage without being asked. */
+export function InstalledApp() {
+  return null;
+}

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { Button, Card, Inline, Pill, Stack, Text } from '@/common/components';
+import { formatDateTime, formatMinutes } from '@/common/dates';
+import { copyText } from '@/common/device/clipboard';
+import type { Tone } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/offline';
+import { useApiQuery, useUploadProgress, type OutboxItem } from '@/sync';
+import { textFieldOf } from '@/sync/outbox/renewal';
+import type { UnreadableItem } from '@/sync/outbox/types';
+import { useUnsentActions } from '../hooks/useUnsentActions';
+import { isConflict, isOnClosedTicket } from '../services/items';
+import { ConflictSheet } from './ConflictSheet';
+import { EditSheet } from './EditSheet';
+
+const TONES = { waiting: 'blue', held: 'grey', refused: 'red', conflict: 'amber', unreadable: 'red' } satisfies Record<
+  string,
+  Tone
+>;
+
+function Heading({ title, detail, state }: { title: string; detail: string; state: keyof typeof TONES }) {
+  return (
+    <Inline>
+      <Stack grow gap="xxs">
+        <Text variant="rowTitle">{title}</Text>
+        <Text variant="caption" color="secondary">
+          {detail}
+        </Text>
+      </Stack>
+      <Pill label={t(`state.${state}`)} tone={TONES[state]} />
+    </Inline>
+  );
+}
+
+function FollowUpButton({ ticketId }: { ticketId: string }) {
+  const actions = useUnsentActions();
+  const closed = useApiQuery('GET /tickets/:id', { topic: 'tickets', params: { id: ticketId }, save: true });
+  return (
+    <Button
+      compact
+      label={t('action.followUp')}
+      onPress={() => actions.moveToFollowUp(ticketId, closed.data?.subject)}
+    />
+  );
+}
+
+export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: OutboxItem }) {
+  const actions = useUnsentActions();
+  const progress = useUploadProgress(item.id);
+  const [sheet, setSheet] = useState<'edit' | 'conflict'>();
+  const { text, link, refusal } = item;
+  const minutes = item.body?.minutes;
+  const state = isConflict(item) ? 'conflict' : refusal ? 'refused' : holder ? 'held' : 'waiting';
+  const canRetry = state === 'refused' && !isOnClosedTicket(item);
+  const details = [
+    formatDateTime(item.createdAt),
+    typeof minutes === 'number' && t('minutes', { duration: formatMinutes(minutes) }),
+    progress !== undefined && t('uploading', { percent: Math.round(progress * 100) }),
+  ];
+  const closeSheet = () => setSheet(undefined);
+
+  return (
+    <Card testID="unsent-item" edge={TONES[state]}>
+      <Heading title={item.label} detail={details.filter(Boolean).join(' · ')} state={state} />
+      {text ? (
+        <Text selectable numberOfLines={8}>
+          {text}
+        </Text>
+      ) : null}
+      {refusal && (
+        <Text variant="label" tone={TONES[state]}>
+          {refusal.detail}
+        </Text>
+      )}
+      {holder && (
+        <Text variant="bodySmall" color="secondary">
+          {t('heldBy', { label: holder.label })}
+        </Text>
+      )}
+      <Inline wrap>
+        {state === 'conflict' && <Button compact label={t('action.compare')} onPress={() => setSheet('conflict')} />}
+        {isOnClosedTicket(item) && <FollowUpButton ticketId={item.lane} />}
+        {canRetry && <Button compact label={t('action.retry')} onPress={() => actions.retry(item)} />}
+        {canRetry && textFieldOf(item) && (
+          <Button compact variant="tinted" label={common('edit')} onPress={() => setSheet('edit')} />
+        )}
+        {link && <Button compact variant="tinted" label={t('action.open')} onPress={() => actions.open(link)} />}
+        {text ? <Button compact variant="tinted" label={t('action.copy')} onPress={() => copyText(text)} /> : null}
+        <Button compact variant="text" label={t('action.discard')} onPress={() => actions.discard(item)} />
+      </Inline>
+      {sheet === 'edit' && <EditSheet item={item} onClose={closeSheet} />}
+      {sheet === 'conflict' && isConflict(item) && <ConflictSheet conflict={item} onClose={closeSheet} />}
+    </Card>
+  );
+}
+
+export function UnreadableCard({ item }: { item: UnreadableItem }) {
+  const actions = useUnsentActions();
+  return (
+    <Card testID="unsent-item" edge={TONES.unreadable}>
+      <Heading title={t('unreadableTitle')} detail={t('unreadable')} state="unreadable" />
+      <Text selectable variant="code" numberOfLines={6}>
+        {item.raw}
+      </Text>
+      <Inline wrap>
+        <Button compact variant="tinted" label={t('action.copy')} onPress={() => copyText(item.raw)} />
+        <Button compact variant="text" label={t('action.discard')} onPress={() => actions.discardUnreadable(item.id)} />
+      </Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { useLinkTo } from '@react-navigation/native';
+import { confirm, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { newId } from '@/common/storage/ids';
+import { t } from '@/i18n/en/offline';
+import { useOutbox, type OutboxItem } from '@/sync';
+import { followUpItems } from '../services/followUp';
+import { dependentsOf } from '../services/items';
+
+/** Storage can refuse any of these. The item then stays as it was. */
+async function reported(action: () => Promise<unknown>): Promise<boolean> {
+  try {
+    await action();
+    return true;
+  } catch (error) {
+    toast.error(errorMessage(error));
+    return false;
+  }
+}
+
+function confirmDiscard(...sentences: (string | false)[]): Promise<boolean> {
+  const message = [t('discard.message'), ...sentences].filter(Boolean).join(' ');
+  return confirm({ title: t('discard.title'), message, confirmLabel: t('action.discard'), danger: true });
+}
+
+export function useUnsentActions() {
+  const outbox = useOutbox();
+  const linkTo = useLinkTo();
+  const unsent = () => outbox.state.getState().items.filter(({ state }) => state !== 'sent');
+
+  return {
+    open: linkTo,
+    retry: (item: OutboxItem, text?: string) => reported(() => outbox.retry(item.id, text)),
+    keepServerVersion: (item: OutboxItem) => reported(() => outbox.discard(item.id)),
+
+    async discard(item: OutboxItem) {
+      const dependents = dependentsOf(item, unsent());
+      const confirmed = await confirmDiscard(
+        dependents.length > 0 && t('discard.dependents', { count: dependents.length }),
+        item.state === 'waiting' && t('discard.inDoubt'),
+      );
+      // If it was delivered while the question was open, what belongs to it has somewhere to go after all.
+      if (!confirmed || !unsent().some(({ id }) => id === item.id)) return;
+      await reported(() => outbox.discard(item.id, ...dependents.map(({ id }) => id)));
+    },
+
+    async discardUnreadable(id: string) {
+      if (await confirmDiscard()) await reported(() => outbox.discard(id));
+    },
+
+    async moveToFollowUp(closedId: string, subject = t('followUp.subject')) {
+      const question = { title: t('followUp.title'), message: t('followUp.message') };
+      if (!(await confirm({ ...question, confirmLabel: t('followUp.confirm') }))) return;
+      const stranded = unsent().filter(({ lane }) => lane === closedId);
+      if (stranded.length === 0) return;
+      const followUp = { id: newId(), closedId, subject, label: t('followUp.label', { subject }) };
+      await reported(async () => {
+        await outbox.enqueue(...followUpItems(followUp, stranded, newId));
+        await outbox.discard(...stranded.map(({ id }) => id));
+        linkTo(`/tickets/${followUp.id}`);
+      });
+    },
+  };
+}
