@@ -1,7 +1,15 @@
 import type { EndpointTable } from '../api';
 import { pageOf, pageQuery } from '../fields';
-import { assetEditInput, assignmentInput, newAssetInput, newPersonInput, personEditInput, searchQuery } from './inputs';
-import { assetIndexRowSchema, assetSchema, personDetailSchema, searchResultSchema } from './schemas';
+import {
+  assetEditInput,
+  assetIndexQuery,
+  assignmentInput,
+  newAssetInput,
+  newPersonInput,
+  personEditInput,
+  searchQuery,
+} from './inputs';
+import { assetIndexSchema, assetSchema, personDetailSchema, searchResultSchema } from './schemas';
 
 export const lookupEndpoints = {
   'GET /search': {
@@ -12,8 +20,8 @@ export const lookupEndpoints = {
   'GET /assets': { summary: 'All assets, by tag', query: pageQuery, response: pageOf(assetSchema) },
   'GET /asset-index': {
     summary: 'The assets that are not retired, in the compact form that devices keep',
-    query: pageQuery.pick({ cursor: true }),
-    response: pageOf(assetIndexRowSchema),
+    query: assetIndexQuery,
+    response: assetIndexSchema,
   },
   'POST /assets': { summary: 'Add an asset', body: newAssetInput, response: assetSchema, creates: true },
   'GET /assets/:id': { summary: 'An asset', response: assetSchema },

@@ -7,6 +7,11 @@ export const searchQuery = z.object({
   only: z.enum(['assets', 'people']).optional(),
 });
 
+export const assetIndexQuery = z.object({
+  /** How much JSON the device has room for. */
+  bytes: z.coerce.number<number>().int().min(1).max(LOOKUP_LIMITS.indexBytes).default(LOOKUP_LIMITS.indexBytes),
+});
+
 export const assetFieldsInput = z.object({
   tag: requiredText(LOOKUP_LIMITS.identifier, 'Enter the asset tag.'),
   name: requiredText(LOOKUP_LIMITS.text, 'Enter a name.'),

@@ -10,14 +10,14 @@ import { foldedWords, foldText } from '../text';
 export type Needles = string[];
 
 /** The shortest needle that a trigram index can find. */
-export const INDEXED_LENGTH = 3;
+const INDEXED_LENGTH = 3;
 const MAX_WORDS = 8;
 
 export const isIndexed = (needle: string) => [...needle].length >= INDEXED_LENGTH;
 const unpadded = (word: string) => word.replace(/(?<!\d)0+(?=\d)/g, '');
 const keyOf = (words: string[]) => words.map(unpadded).join('');
 
-function searchText(fields: (string | null | undefined)[]): string {
+export function searchText(fields: (string | null | undefined)[]): string {
   const forms = fields.map((field) => {
     const words = foldedWords(field ?? '');
     const [key, ...others] = uniq([keyOf(words), words.join(''), words.join(' ')]);
@@ -40,17 +40,18 @@ export const personFields = (person: { name: string; email?: Maybe; externalId?:
 export const assetSearchText = (asset: Parameters<typeof assetFields>[0]) => searchText(assetFields(asset));
 export const personSearchText = (person: Parameters<typeof personFields>[0]) => searchText(personFields(person));
 
+const wholeField = (words: string[]) => `# ${keyOf(words)}#`;
 const atWordStart = (word: string) => ` ${word}`;
 // One or two letters occur inside nearly everything, so they count only where a word starts.
 const anywhere = (word: string) => (isIndexed(word) ? word : atWordStart(word));
 
 /** The ways to read what was typed or scanned, best first. */
-export function readingsOf(query: string): Needles[] {
+function readingsOf(query: string): Needles[] {
   const all = foldedWords(query);
   if (all.length === 0) return [];
   const words = all.slice(0, MAX_WORDS);
   const readings = [
-    [`# ${keyOf(all)}#`],
+    [wholeField(all)],
     words.map(atWordStart),
     words.map(unpadded).map(atWordStart),
     words.map(anywhere),
@@ -64,7 +65,7 @@ export function readingsOf(query: string): Needles[] {
 }
 
 /** Orders the matches of one reading: a field that is just what was typed, then whole words, then by first field. */
-export function bestFirst<Match extends object>(
+function bestFirst<Match extends object>(
   matches: Match[],
   query: string,
   fieldsOf: (match: Match) => (Maybe | undefined)[],
@@ -78,4 +79,31 @@ export function bestFirst<Match extends object>(
     return { match, closeness, label: fields[0] };
   });
   return sortBy(ranked, ['closeness', 'label']).map(({ match }) => match);
+}
+
+export interface Source<Match> {
+  fieldsOf: (match: Match) => (Maybe | undefined)[];
+  /** Up to `limit` records whose search text holds every needle. */
+  find: (needles: Needles) => Match[] | Promise<Match[]>;
+  limit: number;
+}
+
+/** The records that match a query, best first. */
+export async function findMatches<Match extends { id: string }>(
+  query: string,
+  { fieldsOf, find, limit }: Source<Match>,
+) {
+  const matches = new Map<string, Match>();
+  for (const needles of readingsOf(query)) {
+    for (const match of bestFirst(await find(needles), query, fieldsOf)) matches.set(match.id, match);
+    if (matches.size >= limit) break;
+  }
+  return [...matches.values()].slice(0, limit);
+}
+
+/** What a scan or Enter may open unasked: the one record that was named in full, or else the only match. */
+export function certainMatch<Match>(query: string, matches: Match[], fieldsOf: Source<Match>['fieldsOf']) {
+  const named = matches.filter((match) => searchText(fieldsOf(match)).includes(wholeField(foldedWords(query))));
+  const [first, second] = named.length > 0 ? named : matches;
+  return second ? undefined : first;
 }

@@ -6,7 +6,14 @@ export type AssetStatus = (typeof ASSET_STATUSES)[number];
 export const PERSON_KINDS = ['staff', 'student'] as const;
 export type PersonKind = (typeof PERSON_KINDS)[number];
 
-export const LOOKUP_LIMITS = { identifier: 100, text: 200, query: 200, results: 20, indexPage: 5000, heldAssets: 200 };
+export const LOOKUP_LIMITS = {
+  identifier: 100,
+  text: 200,
+  query: 200,
+  results: 20,
+  indexBytes: 8_000_000,
+  heldAssets: 200,
+};
 
 export const USES_LOOKUP: Access = { module: 'lookup', permission: ['assets.read', 'people.read', 'students.read'] };
 export const READS_ASSETS: Access = { module: 'lookup', permission: 'assets.read' };

@@ -38,6 +38,11 @@ export type PersonDetail = z.output<typeof personDetailSchema>;
 export const searchResultSchema = z.object({ assets: z.array(assetSchema), people: z.array(personSchema) });
 export type SearchResult = z.output<typeof searchResultSchema>;
 
-/** id, tag, serial, name, location. It says nothing about people, since devices keep it. */
-export const assetIndexRowSchema = z.tuple([id, z.string(), maybeText, z.string(), maybeText]);
-export type AssetIndexRow = z.output<typeof assetIndexRowSchema>;
+/** It says nothing about people, since devices keep it. */
+export const assetIndexSchema = z.object({
+  /** id, tag, serial, name, location */
+  rows: z.array(z.tuple([id, z.string(), maybeText, z.string(), maybeText])),
+  /** False when the rest did not fit. */
+  complete: z.boolean(),
+});
+export type AssetIndex = z.output<typeof assetIndexSchema>;

@@ -1,6 +1,5 @@
-import type { Page } from '@schooldesk/contract/api';
 import { LOOKUP_LIMITS, READS_ASSETS, visibleKinds } from '@schooldesk/contract/lookup/rules';
-import type { Asset, AssetIndexRow, Person, PersonDetail } from '@schooldesk/contract/lookup/schemas';
+import type { Asset, Person, PersonDetail } from '@schooldesk/contract/lookup/schemas';
 import { allows } from '@schooldesk/contract/permissions';
 import type { InferResult } from 'kysely';
 import { z } from 'zod';
@@ -54,20 +53,6 @@ export async function listAssets(reading: Reading, { cursor, limit }: { cursor?:
     .execute();
   const assets = rows.map((row) => toAsset(reading.actor, row));
   return toPage(assets, limit, (asset) => asset.tag);
-}
-
-export async function readAssetIndex({ db, actor }: Reading, cursor?: string): Promise<Page<AssetIndexRow>> {
-  const rows = await db
-    .selectFrom('assets')
-    .select(['id', 'tag', 'serial', 'name', 'location'])
-    .where('workspaceId', '=', actor.workspaceId)
-    .where('tag', '>', readCursor(cursor, z.string()) ?? '')
-    .where('status', '!=', 'retired')
-    .orderBy('tag')
-    .limit(LOOKUP_LIMITS.indexPage + 1)
-    .execute();
-  const items = rows.map(({ id, tag, serial, name, location }): AssetIndexRow => [id, tag, serial, name, location]);
-  return toPage(items, LOOKUP_LIMITS.indexPage, ([, tag]) => tag);
 }
 
 /** A person of a kind that the user may not see is as good as absent. */

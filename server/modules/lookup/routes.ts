@@ -11,9 +11,10 @@ import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
+import { readAssetIndex } from './assetIndex';
 import { assignAsset, createAsset, returnAsset, updateAsset } from './assets';
 import { createPerson, updatePerson } from './people';
-import { findVisiblePerson, listAssets, readAsset, readAssetIndex, readPerson } from './queries';
+import { findVisiblePerson, listAssets, readAsset, readPerson } from './queries';
 import { searchAssets, searchPeople } from './search';
 import { auditOpening } from './studentAudit';
 
@@ -38,7 +39,7 @@ export const lookupRoutes = [
 
   read('GET /assets', READS_ASSETS, (call) => listAssets(call, call.query)),
 
-  read('GET /asset-index', READS_ASSETS, (call) => readAssetIndex(call, call.query.cursor)),
+  read('GET /asset-index', READS_ASSETS, (call) => readAssetIndex(call, call.query.bytes)),
 
   read('GET /assets/:id', READS_ASSETS, assetInPath),
 

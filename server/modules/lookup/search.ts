@@ -1,4 +1,4 @@
-import { assetFields, bestFirst, type Needles, personFields, readingsOf } from '@schooldesk/contract/lookup/matching';
+import { assetFields, findMatches, type Needles, personFields } from '@schooldesk/contract/lookup/matching';
 import { LOOKUP_LIMITS, type PersonKind } from '@schooldesk/contract/lookup/rules';
 import type { Asset, Person } from '@schooldesk/contract/lookup/schemas';
 import { sql } from 'kysely';
@@ -6,28 +6,15 @@ import type { Reading } from '../../platform/change';
 import { selectAssets, selectPeople, toAsset, toPerson } from './queries';
 import { idsHolding } from './searchIndex';
 
-async function gather<Match extends { id: string }>(
-  query: string,
-  limit: number,
-  fieldsOf: Parameters<typeof bestFirst<Match>>[2],
-  find: (needles: Needles) => Promise<Match[]>,
-): Promise<Match[]> {
-  const matches = new Map<string, Match>();
-  for (const needles of readingsOf(query)) {
-    for (const match of bestFirst(await find(needles), query, fieldsOf)) matches.set(match.id, match);
-    if (matches.size >= limit) break;
-  }
-  return [...matches.values()].slice(0, limit);
-}
-
 export function searchAssets(reading: Reading, query: string): Promise<Asset[]> {
   const { dialect, actor } = reading;
   const limit = LOOKUP_LIMITS.results;
-  return gather<Asset>(query, limit, assetFields, async (needles) => {
+  const find = async (needles: Needles) => {
     const ids = idsHolding({ dialect, workspaceId: actor.workspaceId, table: 'assets', needles, limit });
     const rows = await selectAssets(reading.db).where('assets.id', 'in', ids).execute();
     return rows.map((row) => toAsset(actor, row));
-  });
+  };
+  return findMatches<Asset>(query, { fieldsOf: assetFields, find, limit });
 }
 
 interface PeopleFilter {
@@ -44,8 +31,9 @@ export async function searchPeople(
 ): Promise<Person[]> {
   if (kinds.length === 0) return [];
   const where = sql<boolean>`found.kind in (${sql.join(kinds)}) and found.active >= ${activeOnly ? 1 : 0}`;
-  return gather<Person>(query, limit, personFields, async (needles) => {
+  const find = async (needles: Needles) => {
     const ids = idsHolding({ dialect, workspaceId: actor.workspaceId, table: 'people', needles, where, limit });
     return (await selectPeople(db).where('id', 'in', ids).execute()).map(toPerson);
-  });
+  };
+  return findMatches<Person>(query, { fieldsOf: personFields, find, limit });
 }

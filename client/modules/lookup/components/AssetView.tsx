@@ -1,0 +1,73 @@
+import { EDITS_ASSETS } from '@schooldesk/contract/lookup/rules';
+import { Banner, Card, Facts, IconButton, Inline, QueryState, Screen, Stack } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/lookup';
+import { useAsset } from '../hooks/records';
+import { STATUS_TONES } from '../looks';
+import type { AssetSummary } from '../services/savedRecords';
+import { Assignment } from './Assignment';
+import { RecordHeading } from './RecordHeading';
+import { NewTicketButton, RecordTickets } from './RecordTickets';
+import { StatusPill } from './rows';
+
+type OpenPerson = (id: string) => void;
+
+function AssetFacts({ asset, onOpenPerson }: { asset: AssetSummary; onOpenPerson: OpenPerson }) {
+  const { assigned, assignedPersonId, status } = asset;
+  const holder =
+    asset.assignedPersonName ?? (assigned !== undefined && t(assigned ? 'asset.hiddenHolder' : 'asset.nobody'));
+  return (
+    <Card edge={status && STATUS_TONES[status]}>
+      <Facts
+        facts={[
+          { icon: 'pricetag-outline', label: t('asset.tag'), value: asset.tag },
+          { icon: 'cube-outline', label: t('asset.model'), value: asset.model },
+          { icon: 'barcode-outline', label: t('asset.serial'), value: asset.serial },
+          { icon: 'location-outline', label: t('asset.location'), value: asset.location },
+          {
+            icon: 'person-outline',
+            label: t('asset.holder'),
+            value: holder,
+            onPress: assignedPersonId ? () => onOpenPerson(assignedPersonId) : undefined,
+          },
+        ]}
+      />
+    </Card>
+  );
+}
+
+/** An asset's record, as a screen or in a pane. */
+export function AssetView({ id, onOpenPerson }: { id: string; onOpenPerson: OpenPerson }) {
+  const navigation = useAppNavigation();
+  const query = useAsset(id);
+  const { data: asset, summary } = query;
+  const edit = useAllows(EDITS_ASSETS) && asset && (
+    <IconButton
+      icon="create-outline"
+      label={t('asset.edit')}
+      onPress={() => navigation.navigate('EditAsset', { id })}
+    />
+  );
+  return (
+    <Screen readable title={t('asset.one')} actions={edit}>
+      <QueryState query={{ ...query, data: summary }}>
+        {(shown) => (
+          <Stack gap="xl">
+            <Stack>
+              <RecordHeading name={shown.name}>
+                <StatusPill status={shown.status} />
+              </RecordHeading>
+              <AssetFacts asset={shown} onOpenPerson={onOpenPerson} />
+              <Inline wrap>
+                <NewTicketButton about={{ assetId: id }} />
+                {asset && <Assignment asset={asset} />}
+              </Inline>
+            </Stack>
+            {asset ? <RecordTickets about={{ assetId: id }} /> : <Banner tone="blue" message={t('asset.partial')} />}
+          </Stack>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { EDITS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import type { Asset } from '@schooldesk/contract/lookup/schemas';
+import { useState } from 'react';
+import { Button, Picker, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/lookup';
+import { useApiMutation } from '@/sync';
+import { useLookup } from '../hooks/useLookup';
+import { describePerson } from '../looks';
+
+function PersonPicker({
+  title,
+  onPick,
+  onClose,
+}: {
+  title: string;
+  onPick: (id: string) => void;
+  onClose: () => void;
+}) {
+  const [text, setText] = useState('');
+  const lookup = useLookup(text, 'people');
+  const people = lookup.data?.people.filter(({ active }) => active) ?? [];
+  return (
+    <Picker
+      title={title}
+      options={people.map((person) => ({ value: person.id, label: person.name, description: describePerson(person) }))}
+      onSearch={setText}
+      loading={lookup.loading}
+      emptyText={lookup.error ? errorMessage(lookup.error) : t(text.trim() ? 'noMatch.people' : 'start.people')}
+      onChange={onPick}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The buttons that hand an asset out and take it back. */
+export function Assignment({ asset }: { asset: Asset }) {
+  const [choosing, setChoosing] = useState(false);
+  const mayAssign = useAllows(READS_PEOPLE) && asset.status !== 'retired';
+  const { tag } = asset;
+  const params = { id: asset.id };
+  const options = { topic: 'assets', onError: (error: Error) => toast.error(errorMessage(error)) } as const;
+  const assign = useApiMutation('POST /assets/:id/assign', {
+    ...options,
+    onSuccess: ({ assignedPersonName }) => toast.success(t('asset.assigned', { tag, name: assignedPersonName ?? '' })),
+  });
+  const takeBack = useApiMutation('POST /assets/:id/return', {
+    ...options,
+    onSuccess: () => toast.success(t('asset.returned', { tag })),
+  });
+  if (!useAllows(EDITS_ASSETS)) return null;
+  return (
+    <>
+      {mayAssign && (
+        <Button
+          variant="tinted"
+          label={t(asset.assigned ? 'asset.reassign' : 'asset.assign')}
+          busy={assign.isPending}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {asset.assigned && (
+        <Button
+          variant="tinted"
+          label={t('asset.return')}
+          busy={takeBack.isPending}
+          onPress={() => takeBack.mutate({ params })}
+        />
+      )}
+      {choosing && (
+        <PersonPicker
+          title={t('asset.assignTitle', { tag })}
+          onPick={(personId) => assign.mutate({ params, body: { personId } })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { LOOKUP_LIMITS } from '@schooldesk/contract/lookup/rules';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { IconButton, isSheetOpen, SearchField } from '@/common/components';
+import { useKeyDown } from '@/common/components/platform';
+import { t } from '@/i18n/en/lookup';
+
+type LookupFieldProps = {
+  value: string;
+  onType: (text: string) => void;
+  onSubmit: (text: string) => void;
+  onScan: () => void;
+};
+
+/** The search box. A USB scanner is a keyboard, so what it types lands here, and each scan replaces the last. */
+export function LookupField({ value, onType, onSubmit, onScan }: LookupFieldProps) {
+  const field = useRef<TextInput>(null);
+  const onScreen = useIsFocused();
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+
+  useKeyDown((key, typing) => {
+    if (!onScreen || typing || isSheetOpen() || key.length > 1 || key === ' ') return false;
+    field.current?.focus();
+    if (key !== '/') onType(key);
+    return true;
+  });
+
+  return (
+    <SearchField
+      ref={field}
+      label={t('search')}
+      placeholder={t('searchHint')}
+      maxLength={LOOKUP_LIMITS.query}
+      value={value}
+      selection={selection}
+      onSelectionChange={() => setSelection(undefined)}
+      onChangeText={(text) => {
+        setSelection(undefined);
+        onType(text);
+      }}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onSubmitEditing={({ nativeEvent }) => {
+        setSelection({ start: 0, end: nativeEvent.text.length });
+        onSubmit(nativeEvent.text);
+      }}
+      trailing={<IconButton icon="barcode-outline" label={t('scan.action')} color="action" onPress={onScan} />}
+    />
+  );
+}

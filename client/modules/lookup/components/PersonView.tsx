@@ -1,0 +1,85 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { EDITS_PEOPLE, READS_ASSETS } from '@schooldesk/contract/lookup/rules';
+import type { Person } from '@schooldesk/contract/lookup/schemas';
+import { useCallback } from 'react';
+import { Card, Facts, IconButton, Inline, Pill, QueryState, Screen, Section, Stack } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/lookup';
+import { usePerson } from '../hooks/records';
+import { RecordHeading } from './RecordHeading';
+import { NewTicketButton, Note, RecordTickets } from './RecordTickets';
+import { AssetRow } from './rows';
+
+function PersonFacts({ person }: { person: Person }) {
+  return (
+    <Card edge={person.active ? 'indigo' : 'grey'}>
+      <Facts
+        facts={[
+          {
+            icon: person.kind === 'student' ? 'school-outline' : 'briefcase-outline',
+            label: t('person.role'),
+            value: person.role ?? t(`kind.${person.kind}`),
+          },
+          { icon: 'people-outline', label: t('person.department'), value: person.department },
+          { icon: 'location-outline', label: t('person.location'), value: person.location },
+          { icon: 'id-card-outline', label: t('person.id'), value: person.externalId },
+          { icon: 'mail-outline', label: t('person.email'), value: person.email },
+        ]}
+      />
+    </Card>
+  );
+}
+
+/** A person's record, as a screen or in a pane. */
+export function PersonView({ id, onOpenAsset }: { id: string; onOpenAsset: (id: string) => void }) {
+  const navigation = useAppNavigation();
+  const query = usePerson(id);
+  const { refetch } = query;
+  // Coming back from an edit or from one of their assets, the record may have changed.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  const seesAssets = useAllows(READS_ASSETS);
+  const edit = useAllows(EDITS_PEOPLE) && query.data && (
+    <IconButton
+      icon="create-outline"
+      label={t('person.edit')}
+      onPress={() => navigation.navigate('EditPerson', { id })}
+    />
+  );
+  return (
+    <Screen readable title={t('person.one')} actions={edit} onRefresh={refetch}>
+      <QueryState query={query}>
+        {(person) => (
+          <Stack gap="xl">
+            <Stack>
+              <RecordHeading name={person.name}>
+                {person.active ? (
+                  <Pill label={t(`kind.${person.kind}`)} tone="indigo" />
+                ) : (
+                  <Pill label={t('person.inactive')} />
+                )}
+              </RecordHeading>
+              <PersonFacts person={person} />
+              <Inline wrap>
+                <NewTicketButton about={{ personId: id }} />
+              </Inline>
+            </Stack>
+            {seesAssets && (
+              <Section title={t('person.assets')}>
+                {person.assets.length === 0 && <Note>{t('person.noAssets')}</Note>}
+                {person.assets.map((asset) => (
+                  <AssetRow
+                    key={asset.id}
+                    asset={{ ...asset, assignedPersonName: null }}
+                    onPress={() => onOpenAsset(asset.id)}
+                  />
+                ))}
+              </Section>
+            )}
+            <RecordTickets about={{ personId: id }} />
+          </Stack>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

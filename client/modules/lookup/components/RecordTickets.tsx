@@ -1,0 +1,75 @@
+import { ACTIVE_STATUSES, USES_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { useLinkTo } from '@react-navigation/native';
+import { OfflineError } from '@/common/api/errors';
+import { Button, Card, ListItem, Loading, QueryState, Section, Text } from '@/common/components';
+import { formatAgo } from '@/common/dates';
+import { useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/lookup';
+import { useApiPages } from '@/sync';
+import { dotted } from '../looks';
+
+type About = { assetId: string } | { personId: string };
+
+const PAGE = 10;
+
+export const Note = ({ children }: { children: string }) => (
+  <Text variant="bodySmall" color="secondary">
+    {children}
+  </Text>
+);
+
+/** Every ticket of an asset, or the open ones of a person. */
+export function RecordTickets({ about }: { about: About }) {
+  const linkTo = useLinkTo();
+  const enabled = useAllows(USES_TICKETS);
+  const ofAsset = 'assetId' in about;
+  const query = { ...about, limit: PAGE, status: ofAsset ? undefined : ACTIVE_STATUSES.join(',') };
+  const tickets = useApiPages('GET /tickets', { topic: 'tickets', query, save: true, enabled });
+  if (!enabled) return null;
+  const list = () =>
+    tickets.items?.length ? (
+      <Card flush>
+        {tickets.items.map(({ id, number, subject, createdAt }) => (
+          <ListItem
+            key={id}
+            title={subject}
+            subtitle={dotted(`#${number}`, formatAgo(createdAt))}
+            onPress={() => linkTo(`/tickets/${id}`)}
+          />
+        ))}
+        {tickets.hasNextPage && (
+          <Button
+            variant="text"
+            label={t('tickets.more')}
+            busy={tickets.isFetchingNextPage}
+            onPress={tickets.fetchNextPage}
+          />
+        )}
+      </Card>
+    ) : (
+      <Note>{t('tickets.none')}</Note>
+    );
+  return (
+    <Section title={t(ofAsset ? 'tickets.linked' : 'tickets.open')}>
+      {tickets.error instanceof OfflineError ? (
+        <Note>{t('tickets.offline')}</Note>
+      ) : (
+        <QueryState query={tickets} loading={<Loading rows={1} />}>
+          {list}
+        </QueryState>
+      )}
+    </Section>
+  );
+}
+
+export function NewTicketButton({ about }: { about: About }) {
+  const linkTo = useLinkTo();
+  if (!useAllows(USES_TICKETS)) return null;
+  return (
+    <Button
+      icon="add"
+      label={t('newTicket')}
+      onPress={() => linkTo(`/tickets/new?${new URLSearchParams(about).toString()}`)}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { READS_ASSETS } from '@schooldesk/contract/lookup/rules';
+import { useState } from 'react';
+import { ActionMenu, EmptyState, Screen, SplitView } from '@/common/components';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/lookup';
+import { AssetList } from '../components/AssetList';
+import { AssetView } from '../components/AssetView';
+import { LookupField } from '../components/LookupField';
+import { PersonView } from '../components/PersonView';
+import { ScanSheet } from '../components/ScanSheet';
+import { SearchResults } from '../components/SearchResults';
+import { useCreateActions } from '../hooks/useCreateActions';
+import { isAsset, useScanToOpen, type Match } from '../hooks/useScanToOpen';
+
+export function LookupScreen() {
+  const navigation = useAppNavigation<'Lookup'>();
+  const { wide } = useLayout();
+  const params = useParams<'Lookup'>();
+  const { assetId, personId } = (wide && params) || {};
+  const [scanning, setScanning] = useState(false);
+  const seesAssets = useAllows(READS_ASSETS);
+  const createActions = useCreateActions();
+
+  const openAsset = (id: string) =>
+    wide ? navigation.setParams({ assetId: id, personId: undefined }) : navigation.navigate('Asset', { id });
+  const openPerson = (id: string) =>
+    wide ? navigation.setParams({ assetId: undefined, personId: id }) : navigation.navigate('Person', { id });
+  const open = (match: Match) => (isAsset(match) ? openAsset : openPerson)(match.id);
+  const { lookup, text, type, submit } = useScanToOpen(open);
+  const scan = () => setScanning(true);
+
+  const selectedId = assetId ?? personId;
+  const invitation = <EmptyState icon="search-outline" title={t('start.title')} message={t('start.message')} />;
+  const browse = seesAssets && !lookup.offline ? <AssetList selectedId={selectedId} onOpen={open} /> : invitation;
+  const list = (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={<ActionMenu icon="add" label={t('add')} actions={createActions} />}
+      toolbar={<LookupField value={text} onType={type} onSubmit={submit} onScan={scan} />}
+    >
+      {text.trim() ? (
+        <SearchResults lookup={lookup} text={text} selectedId={selectedId} onOpen={open} onScan={scan} />
+      ) : (
+        browse
+      )}
+      {scanning && <ScanSheet onScan={submit} onClose={() => setScanning(false)} />}
+    </Screen>
+  );
+  const detail = assetId ? (
+    <AssetView key={assetId} id={assetId} onOpenPerson={openPerson} />
+  ) : (
+    personId && <PersonView key={personId} id={personId} onOpenAsset={openAsset} />
+  );
+  return <SplitView list={list} detail={detail} placeholder={invitation} />;
+}

@@ -1,0 +1,2 @@
+/** A phone decodes barcodes itself. */
+export const prepareDecoder = (): Promise<void> => Promise.resolve();
