@@ -7,7 +7,7 @@ import typescript from 'typescript-eslint';
 import { desk } from './scripts/lint/index.js';
 
 const workspaceCode = ['{client,server,contract}/**/*.{ts,tsx}'];
-const tests = ['**/*.test.{js,ts,tsx}', '**/testing/**'];
+const tests = ['**/*.test.{js,ts,tsx}', '**/testing/**', '**/testing.{ts,tsx}'];
 const extensions = ['', '.native', '.web'].flatMap((platform) => [`${platform}.ts`, `${platform}.tsx`]);
 
 /** A promise that nobody awaits loses its error, and in a test its assertion. Finding one takes the file's types. */

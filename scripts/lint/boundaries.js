@@ -3,7 +3,7 @@ import { root } from '../lib/paths.js';
 
 const workspaces = ['client', 'server', 'contract'];
 const contractPackages = /^(zod|dayjs|es-toolkit)(\/|$)/;
-const testCode = /\.test\.tsx?$|^(client|server)\/testing(\/|$)/;
+const testCode = /\.test\.tsx?$|\/testing(\/|\.tsx?$|$)/;
 
 /** Folders that features build on, and what they must therefore not import. */
 const foundations = [

@@ -23,6 +23,7 @@ describe('import boundaries', () => {
     ['client/sync/a.ts', '../modules/tickets', 'foundation'],
     ['server/platform/http/a.ts', '../../modules/auth/service', 'foundation'],
     ['server/modules/auth/a.ts', '../../testing', 'testCode'],
+    ['server/modules/auth/a.ts', './testing', 'testCode'],
   ])('%s may not import %s, in any form', (file, source, breach) => {
     const forms = `import '${source}'; export * from '${source}'; import('${source}'); require('${source}');`;
     expect(breaches('boundaries', forms, file)).toEqual(Array(4).fill(breach));
@@ -32,6 +33,7 @@ describe('import boundaries', () => {
     ['client/common/a.ts', '@schooldesk/contract/api'],
     ['client/modules/tickets/a.ts', '@/common/theme'],
     ['contract/tickets/a.ts', 'dayjs/plugin/utc'],
+    ['server/modules/tickets/testing.ts', '../../testing'],
     ['client/sync/outbox.test.ts', '../../server/testing'],
   ])('%s may import %s', (file, source) => {
     expect(breaches('boundaries', `import '${source}';`, file)).toEqual([]);
