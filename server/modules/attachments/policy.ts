@@ -2,11 +2,12 @@ import type { Attachment, AttachmentParentType } from '@schooldesk/contract/atta
 import { requireAccess } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
+import { requestRule } from './parents/request';
 import type { ParentRule } from './parents/rule';
 import { ticketRule } from './parents/ticket';
 import { findAttachment } from './queries';
 
-const RULES: Partial<Record<AttachmentParentType, ParentRule>> = { ticket: ticketRule };
+const RULES: Partial<Record<AttachmentParentType, ParentRule>> = { ticket: ticketRule, request: requestRule };
 
 export async function findParent(
   reading: Reading,
@@ -15,8 +16,7 @@ export async function findParent(
   const rule = RULES[parentType];
   if (!rule) return undefined;
   requireAccess(reading.actor, rule.access);
-  const parent = await rule.find(reading, parentId);
-  return parent && { ...parent, topic: rule.topic };
+  return rule.find(reading, parentId);
 }
 
 /** Guards every read of a file. A hidden file and an absent one give the same answer. */

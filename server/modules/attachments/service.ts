@@ -1,4 +1,4 @@
-import { MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
+import { MAX_FILES_PER_MESSAGE, PARENT_TOPICS } from '@schooldesk/contract/attachments/rules';
 import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
 import type { UserChange } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
@@ -48,7 +48,7 @@ export async function addAttachment(change: UserChange, fields: UploadFields, co
       createdAt: now,
     })
     .execute();
-  change.touch(parent.topic);
+  change.touch(PARENT_TOPICS[parentType]);
   return id;
 }
 
@@ -65,5 +65,5 @@ export async function removeAttachment(change: UserChange, id: string): Promise<
     summary: `Removed a file that ${attachment.uploadedByName} added to ${parent.label}`,
     hiddenFromPersonId: parent.hiddenFromPersonId,
   });
-  change.touch(parent.topic);
+  change.touch(PARENT_TOPICS[attachment.parentType]);
 }

@@ -1,4 +1,3 @@
-import type { Topic } from '@schooldesk/contract/live/topics';
 import type { Access } from '@schooldesk/contract/permissions';
 import type { Reading } from '../../../platform/change';
 
@@ -19,7 +18,6 @@ export interface Parent {
 
 export interface ParentRule {
   access: Access;
-  topic: Topic;
   /** Gives nothing when the record is absent or not the user's to see. */
   find(reading: Reading, id: string): Promise<Parent | undefined>;
 }

@@ -5,7 +5,6 @@ import type { ParentRule } from './rule';
 
 export const ticketRule: ParentRule = {
   access: USES_TICKETS,
-  topic: 'tickets',
   async find(reading, id) {
     const { db, actor } = reading;
     const ticket = await findVisibleTicket(reading, id);

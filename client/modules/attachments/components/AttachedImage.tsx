@@ -1,0 +1,55 @@
+import type { Attachment } from '@schooldesk/contract/attachments/schemas';
+import { Icon, Text, Touchable } from '@/common/components';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/attachments';
+import { toShownFile } from '../hooks/useRecordFiles';
+import { Picture } from './Picture';
+import { useViewer } from './Viewer';
+
+/** What goes between the brackets of `![alt](…)`. */
+export const markdownSourceOf = (attachmentId: string) => `/api/attachments/${attachmentId}/content`;
+
+interface AttachedImageProps {
+  src: string;
+  alt?: string;
+  attachments: readonly Attachment[];
+}
+
+/** An image in Markdown. Only a picture among the record's own files is loaded; any other address gives its text. */
+export function AttachedImage({ src, alt, attachments }: AttachedImageProps) {
+  const styles = useStyles();
+  const files = attachments.filter(({ id }) => markdownSourceOf(id) === src).map(toShownFile);
+  const { view, viewer } = useViewer(files);
+  const [file] = files;
+  const { width, height } = file?.attachment ?? {};
+  if (!file || !width || !height) {
+    return (
+      <Text variant="bodySmall" color="secondary">
+        {[t('notShown'), alt].filter(Boolean).join(': ')}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={t('view', { name: alt || file.name })}
+        style={[styles.frame, { maxWidth: width, aspectRatio: width / height }]}
+        onPress={() => view(file.id)}
+      >
+        <Picture
+          key={file.id}
+          file={file}
+          part="content"
+          placeholder={<Icon name="image-outline" color="secondary" />}
+          style={styles.picture}
+        />
+      </Touchable>
+      {viewer}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  frame: { width: '100%', marginVertical: space.sm, borderRadius: radius.well, backgroundColor: colors.well },
+  picture: { flex: 1, borderRadius: radius.well },
+}));

@@ -1,0 +1,61 @@
+import { ScrollView } from 'react-native';
+import { IconButton, Stack } from '@/common/components';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/attachments';
+import type { Attach } from '../hooks/useAttach';
+import { FileRow } from './FileRow';
+import { IntakeStatus } from './IntakeStatus';
+import { useViewer } from './Viewer';
+
+interface DraftFilesProps {
+  attach: Attach;
+  /** One file a line, for a form. A composer gets one line that scrolls sideways. */
+  stacked?: boolean;
+}
+
+/** The tray of a draft's files. Keep it mounted, since it holds the camera; it takes no room while it is empty. */
+export function DraftFiles({ attach, stacked }: DraftFilesProps) {
+  const styles = useStyles();
+  const { view, viewer } = useViewer(attach.files);
+  const rows = attach.files.map((file) => (
+    <FileRow
+      key={file.id}
+      file={file}
+      onView={view}
+      style={!stacked && styles.chip}
+      action={
+        <IconButton
+          icon="close"
+          color="secondary"
+          label={t('remove', { name: file.name })}
+          onPress={() => attach.remove(file.id)}
+        />
+      }
+    />
+  ));
+  return (
+    <>
+      {rows.length > 0 &&
+        (stacked ? (
+          <Stack gap="sm">{rows}</Stack>
+        ) : (
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            style={styles.tray}
+            contentContainerStyle={styles.line}
+          >
+            {rows}
+          </ScrollView>
+        ))}
+      <IntakeStatus intake={attach} />
+      {viewer}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  tray: { flexGrow: 0, flexShrink: 0 },
+  line: { gap: space.sm },
+  chip: { width: 232 },
+}));

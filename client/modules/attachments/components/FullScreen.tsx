@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Text } from '@/common/components';
+import { useReturnFocus } from '@/common/components/platform';
+import { ToastHost } from '@/common/components/ToastHost';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/common';
+
+interface FullScreenProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Centred at the bottom, within reach of a thumb. */
+  controls: ReactNode;
+  children: ReactNode;
+  onClose: () => void;
+}
+
+/** The frame of the viewer and the camera. */
+export function FullScreen({ title, subtitle, actions, controls, children, onClose }: FullScreenProps) {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  useReturnFocus();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.page, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}
+      >
+        <View style={styles.bar}>
+          <IconButton icon="close" label={t('close')} onPress={onClose} />
+          <View style={styles.grow}>
+            <Text variant="rowTitle" role="heading" numberOfLines={1} ellipsizeMode="middle">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="secondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+        <View style={styles.stage}>{children}</View>
+        <View style={[styles.bar, styles.controls]}>{controls}</View>
+      </View>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  page: { flex: 1, backgroundColor: colors.card },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
+  controls: { justifyContent: 'center', gap: space.xl },
+  grow: { flex: 1 },
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.well },
+}));

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { IconButton, Text, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/attachments';
+import { type UploadItem, useOutbox, useUploadProgress } from '@/sync';
+
+export function UploadStatus({ upload }: { upload: UploadItem }) {
+  const styles = useStyles();
+  const fraction = useUploadProgress(upload.id);
+  if (upload.refusal) {
+    return (
+      <Text variant="caption" color="danger" role="alert">
+        {t('upload.failed', { reason: upload.refusal.detail })}
+      </Text>
+    );
+  }
+  const percent = Math.round((fraction ?? 0) * 100);
+  return (
+    <>
+      <Text variant="caption" color="secondary">
+        {fraction === undefined ? t('upload.waiting') : t('upload.running', { percent })}
+      </Text>
+      {fraction !== undefined && (
+        <View
+          role="progressbar"
+          aria-label={t('upload.progress', { name: upload.file.name })}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View style={[styles.bar, { width: `${percent}%` }]} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const tell = (error: unknown) => toast.error(errorMessage(error));
+
+export function UploadActions({ upload }: { upload: UploadItem }) {
+  const outbox = useOutbox();
+  const running = useUploadProgress(upload.id) !== undefined;
+  const { name } = upload.file;
+  return (
+    <>
+      {!running && (
+        <IconButton
+          icon="refresh"
+          color="action"
+          label={t('upload.retry', { name })}
+          onPress={() => outbox.retry(upload.id).catch(tell)}
+        />
+      )}
+      <IconButton
+        icon="close"
+        color="secondary"
+        label={t('upload.cancel', { name })}
+        onPress={() => outbox.discard(upload.id).catch(tell)}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  track: { height: space.xs, overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.divider },
+  bar: { height: '100%', backgroundColor: colors.action },
+}));
