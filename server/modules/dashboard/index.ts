@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../platform/module';
+import { dashboardRoutes } from './routes';
 
-export const dashboard: ServerModule = {};
+export const dashboard: ServerModule = { routes: dashboardRoutes };

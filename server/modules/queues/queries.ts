@@ -1,16 +1,18 @@
-import type { Queue } from '@schooldesk/contract/queues/schemas';
-import type { Reading } from '../../platform/change';
+import type { Queue, QueueName } from '@schooldesk/contract/queues/schemas';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { Db } from '../../platform/database/tables';
 import { usersWith } from '../users/actors';
-import { worksQueue } from './policy';
 
-export async function listWorkedQueues({ db, actor }: Reading): Promise<Queue[]> {
-  const { workspaceId } = actor;
-  const queues = await db
+export function listQueueNames(db: Db, workspaceId: string): Promise<QueueName[]> {
+  return db
     .selectFrom('queues')
-    .selectAll()
+    .select(['id', 'name', 'kind'])
     .where('workspaceId', '=', workspaceId)
     .orderBy('id')
     .execute();
+}
+
+export async function listQueues(db: Db, workspaceId: string): Promise<Queue[]> {
   const members = await db
     .selectFrom('queueMembers')
     .innerJoin('queues', 'queues.id', 'queueId')
@@ -19,11 +21,10 @@ export async function listWorkedQueues({ db, actor }: Reading): Promise<Queue[]>
     .execute();
   const technicians = await usersWith(db, workspaceId, 'tickets.work').select(['id', 'name']).execute();
   const dispatchers = await usersWith(db, workspaceId, 'tickets.workAll').select(['id', 'name']).execute();
-  return queues
-    .filter(({ id }) => worksQueue(actor, id))
-    .map((queue) => {
-      const memberIds = members.filter(({ queueId }) => queueId === queue.id).map(({ userId }) => userId);
-      const workers = [...technicians.filter(({ id }) => memberIds.includes(id)), ...dispatchers];
-      return { ...queue, memberIds, workers: [...new Map(workers.map((worker) => [worker.id, worker])).values()] };
-    });
+  return (await listQueueNames(db, workspaceId)).map((queue) => {
+    const memberIds = members.filter(({ queueId }) => queueId === queue.id).map(({ userId }) => userId);
+    const own = technicians.filter(({ id }) => memberIds.includes(id));
+    const workers = uniqBy([...sortBy(own, ['name']), ...sortBy(dispatchers, ['name'])], ({ id }) => id);
+    return { ...queue, workspaceId, memberIds, workers };
+  });
 }

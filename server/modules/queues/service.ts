@@ -2,6 +2,7 @@ import type { QueueKind } from '@schooldesk/contract/queues/rules';
 import type { Change } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
+import { listQueueNames } from './queries';
 
 export async function createQueue(change: Change, queue: { name: string; kind: QueueKind }): Promise<string> {
   const id = newId();
@@ -20,12 +21,7 @@ export async function createDefaultQueues(change: Change): Promise<void> {
 
 /** The named queue; without a name the first of that kind, else a dispatch queue, else the first. */
 export async function chooseQueue({ db, workspaceId }: Change, wanted: { queueId?: string | null; kind?: QueueKind }) {
-  const queues = await db
-    .selectFrom('queues')
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
-    .orderBy('id')
-    .execute();
+  const queues = await listQueueNames(db, workspaceId);
   const ofKind = (kind?: QueueKind) => queues.find((queue) => queue.kind === kind);
   const queue = wanted.queueId
     ? queues.find(({ id }) => id === wanted.queueId)

@@ -1,32 +1,53 @@
 import type { NewTicket } from '@schooldesk/contract/tickets/inputs';
 import type { Change, UserChange } from '../../platform/change';
+import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { worksQueue } from '../queues/policy';
 import { chooseQueue } from '../queues/service';
+import { loadActor } from '../users/actors';
+import { tellQueue } from './audience';
+import { defaultDueAt } from './dueDates';
+import { findVisibleTicket } from './policy';
+import { nameOf, requireRecord } from './references';
 import type { TicketRow } from './schema';
+import { indexTicket } from './search/indexing';
 
 type Needed = 'queueId' | 'subject' | 'description' | 'priority' | 'requesterId';
 type Optional =
-  'id' | 'assetId' | 'personId' | 'location' | 'dueAt' | 'requestId' | 'hiddenFromPersonId' | 'delegateId';
+  | 'id'
+  | 'number'
+  | 'assetId'
+  | 'personId'
+  | 'location'
+  | 'dueAt'
+  | 'requestId'
+  | 'followUpOfId'
+  | 'hiddenFromPersonId'
+  | 'delegateId';
 export type TicketFields = Pick<TicketRow, Needed> & Partial<Pick<TicketRow, Optional>>;
 
-/** Numbers and stores a ticket whose fields the caller has checked. */
-export async function insertTicket(change: Change, { id = newId(), ...fields }: TicketFields): Promise<TicketRow> {
-  const { db, workspaceId, now } = change;
+export async function nextTicketNumber({ db, workspaceId }: Change): Promise<number> {
   const { last } = await db
     .selectFrom('tickets')
     .select((eb) => eb.fn.max<number | null>('number').as('last'))
     .where('workspaceId', '=', workspaceId)
     .executeTakeFirstOrThrow();
-  change.touch('tickets');
-  return db
+  return (last ?? 0) + 1;
+}
+
+/** Numbers, stores and announces a ticket whose fields the caller has checked. Without `dueAt`, priority decides. */
+export async function insertTicket(change: Change, { id = newId(), ...fields }: TicketFields): Promise<TicketRow> {
+  const { db, workspaceId, now } = change;
+  const ticket = await db
     .insertInto('tickets')
     .values({
       ...fields,
       id,
       workspaceId,
-      number: (last ?? 0) + 1,
+      number: fields.number ?? (await nextTicketNumber(change)),
+      dueAt: fields.dueAt ?? (await defaultDueAt(change, fields.priority, now)),
+      dueByHand: flag(Boolean(fields.dueAt)),
       status: 'new',
       version: 1,
       totalMinutes: 0,
@@ -35,31 +56,43 @@ export async function insertTicket(change: Change, { id = newId(), ...fields }: 
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  change.touch('tickets');
+  await indexTicket(change, ticket);
+  await tellQueue(change, ticket, `New ticket #${ticket.number} in ${await nameOf(change, 'queues', ticket.queueId)}`);
+  return ticket;
 }
 
-async function requireInWorkspace(
-  change: Change,
-  table: 'assets' | 'people' | 'users',
-  field: string,
-  id?: string | null,
-) {
-  if (!id) return;
-  const row = await change.db
-    .selectFrom(table)
-    .select('id')
-    .where('id', '=', id)
-    .where('workspaceId', '=', change.workspaceId)
-    .executeTakeFirst();
-  if (!row) throw Problem.invalid(field, 'That record was not found.');
+async function findPredecessor(change: UserChange, id?: string | null) {
+  const earlier = id ? await findVisibleTicket(change, id) : undefined;
+  if (id && !earlier) throw Problem.invalid('followUpOfId', 'That ticket was not found.');
+  return earlier;
 }
 
 export async function createTicket(change: UserChange, { kind, ...input }: NewTicket): Promise<string> {
-  const { actor } = change;
-  const queue = await chooseQueue(change, { queueId: input.queueId, kind });
-  const requesterId = input.requesterId ?? actor.id;
-  if (requesterId !== actor.id && !worksQueue(actor, queue.id)) throw Problem.forbidden();
-  await requireInWorkspace(change, 'users', 'requesterId', input.requesterId);
-  await requireInWorkspace(change, 'assets', 'assetId', input.assetId);
-  await requireInWorkspace(change, 'people', 'personId', input.personId);
-  return (await insertTicket(change, { ...input, queueId: queue.id, requesterId })).id;
+  const { db, actor } = change;
+  const earlier = await findPredecessor(change, input.followUpOfId);
+  const queue = await chooseQueue(change, { queueId: input.queueId ?? (kind ? null : earlier?.queueId), kind });
+  const works = worksQueue(actor, queue.id);
+  if (input.requesterId && input.requesterId !== actor.id) {
+    if (!works) throw Problem.forbidden();
+    if ((await loadActor(db, input.requesterId))?.workspaceId !== actor.workspaceId) {
+      throw Problem.invalid('requesterId', 'Choose someone with an active account.');
+    }
+  }
+  await requireRecord(change, 'assets', 'assetId', input.assetId);
+  await requireRecord(change, 'people', 'personId', input.personId);
+  const givenOrEarlier = (field: 'assetId' | 'personId' | 'location') =>
+    input[field] === undefined ? earlier?.[field] : input[field];
+  const ticket = await insertTicket(change, {
+    ...input,
+    queueId: queue.id,
+    requesterId: input.requesterId ?? (works ? earlier?.requesterId : null) ?? actor.id,
+    assetId: givenOrEarlier('assetId'),
+    personId: givenOrEarlier('personId'),
+    location: givenOrEarlier('location'),
+    // A follow-up is as secret as the ticket that it continues.
+    hiddenFromPersonId: earlier?.hiddenFromPersonId,
+    delegateId: earlier?.delegateId,
+  });
+  return ticket.id;
 }

@@ -1,11 +1,16 @@
-import type { TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
+import type { HistoryField, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
+import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { listAttachments } from '../attachments/queries';
 import { listTimeEntries } from '../time/queries';
-import { selectTickets, toTicket } from './list';
+import { listLinks } from './links';
 import { findVisibleTicket, visibleTickets } from './policy';
+import { selectTickets, toTicket } from './rows';
+
+/** History that would name records of the directory or other people's tickets. */
+const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'duplicateOf'];
 
 async function listMessages(
   db: Db,
@@ -24,37 +29,52 @@ async function listMessages(
   return rows.map((row) => ({ ...row, internal: Boolean(row.internal) }));
 }
 
-async function listHistory(db: Db, ticketId: string) {
+async function listHistory(db: Db, ticket: { id: string; canWork: boolean }) {
   const rows = await db
     .selectFrom('statusChanges')
     .leftJoin('users', 'users.id', 'byId')
     .selectAll('statusChanges')
     .select('users.name as byName')
-    .where('ticketId', '=', ticketId)
+    .where('ticketId', '=', ticket.id)
+    .$if(!ticket.canWork, (query) => query.where('field', 'not in', STAFF_ONLY_HISTORY))
     .orderBy('version')
     .execute();
   return rows.map((row) => ({ ...row, automatic: Boolean(row.automatic) }));
 }
 
+async function readAsset({ db, actor }: Reading, { assetId, canWork }: { assetId: string | null; canWork: boolean }) {
+  if (!assetId || !(canWork || can(actor, 'assets.read'))) return null;
+  return db.selectFrom('assets').select(['id', 'tag', 'name']).where('id', '=', assetId).executeTakeFirstOrThrow();
+}
+
+async function readPerson({ db, actor }: Reading, personId: string | null) {
+  if (!personId) return null;
+  const person = await db
+    .selectFrom('people')
+    .select(['id', 'name', 'kind'])
+    .where('id', '=', personId)
+    .executeTakeFirstOrThrow();
+  return can(actor, person.kind === 'student' ? 'students.read' : 'people.read') ? person : null;
+}
+
 export async function readTicket(reading: Reading, id: string): Promise<TicketDetail> {
   const { db, actor } = reading;
   const row = await selectTickets(reading)
-    .leftJoin('assets', 'assets.id', 'tickets.assetId')
-    .select(['requester.personId as requesterPersonId', 'assets.tag as assetTag', 'assets.name as assetName'])
+    .select('requester.personId as requesterPersonId')
     .where('tickets.id', '=', id)
     .where(visibleTickets(actor))
     .executeTakeFirst();
   const ticket = toTicket(found(row, 'Ticket'));
   return {
     ...ticket,
-    asset: ticket.assetId ? { id: ticket.assetId, tag: ticket.assetTag ?? '', name: ticket.assetName ?? '' } : null,
-    person: null,
-    isDuplicate: false,
-    links: [],
+    asset: await readAsset(reading, ticket),
+    person: await readPerson(reading, ticket.personId),
+    isDuplicate: ticket.duplicateOfId !== null,
+    links: await listLinks(reading, ticket),
     messages: await listMessages(db, ticket),
     attachments: await listAttachments(db, { type: 'ticket', id, withInternal: ticket.canWork }),
     timeEntries: ticket.canWork ? await listTimeEntries(db, id) : [],
-    statusChanges: await listHistory(db, id),
+    statusChanges: await listHistory(db, ticket),
   };
 }
 
@@ -63,3 +83,6 @@ export async function readMessage(reading: Reading, ticketId: string, messageId:
   const [message] = await listMessages(reading.db, ticket, messageId);
   return found(message, 'Message');
 }
+
+/** For a route under `/tickets/:id`. */
+export const ticketInPath = (call: Reading & { params: { id: string } }) => readTicket(call, call.params.id);

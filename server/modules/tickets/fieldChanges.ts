@@ -1,49 +1,82 @@
 import type { FieldChange } from '@schooldesk/contract/tickets/inputs';
-import { statusAfterAssignment, statusMovesFrom } from '@schooldesk/contract/tickets/rules';
-import type { UserChange } from '../../platform/change';
+import type { Priority } from '@schooldesk/contract/tickets/rules';
+import { emit, type UserChange } from '../../platform/change';
 import { Problem } from '../../platform/problem';
-import { loadActor } from '../users/actors';
+import { assignTicket, dropUnfitAssignee } from './assignment';
+import { tellQueue } from './audience';
+import { defaultDueAt } from './dueDates';
 import { FIELD_COLUMNS, setField } from './history';
-import { findVisibleTicket, ticketToWork } from './policy';
+import { ticketToWork } from './policy';
+import { nameOf, requireRecord } from './references';
 import type { TicketRow } from './schema';
+import { changeStatus } from './status';
 
 /** Only another outbox's deliberate change to the same field, made after the user looked, is a conflict. */
-async function refuseUnseenChange({ db }: UserChange, ticketId: string, { field, seenVersion, outboxId }: FieldChange) {
+async function refuseUnseenChange(
+  change: UserChange,
+  ticket: TicketRow,
+  { field, seenVersion, outboxId }: FieldChange,
+) {
   if (seenVersion === undefined) return;
-  const latest = await db
+  const latest = await change.db
     .selectFrom('statusChanges')
-    .select(['version', 'outboxId'])
-    .where((eb) => eb.and({ ticketId, field, automatic: 0 }))
+    .select(['version', 'outboxId', 'byId'])
+    .where((eb) => eb.and({ ticketId: ticket.id, field, automatic: 0 }))
     .orderBy('version', 'desc')
     .limit(1)
     .executeTakeFirst();
-  if (latest && latest.version > seenVersion && (!outboxId || latest.outboxId !== outboxId)) {
-    throw Problem.conflict('conflict', `Someone else changed the ${field} first.`);
-  }
+  if (!latest || latest.version <= seenVersion || (outboxId && latest.outboxId === outboxId)) return;
+  const holder = field === 'assignee' && (await nameOf(change, 'users', ticket.assigneeId));
+  if (holder) throw Problem.conflict('conflict', `${holder} has this ticket.`);
+  const editor = (await nameOf(change, 'users', latest.byId)) ?? 'Someone else';
+  throw Problem.conflict('conflict', `${editor} changed the ${field === 'dueAt' ? 'due date' : field} first.`);
 }
 
-async function assign(change: UserChange, ticket: TicketRow, assigneeId: string | null, outboxId?: string) {
-  const { db } = change;
-  const assignee = assigneeId ? await loadActor(db, assigneeId) : undefined;
-  const seen = assignee && (await findVisibleTicket({ ...change, actor: assignee }, ticket.id));
-  if (assigneeId && !seen?.canWork) throw Problem.invalid('to', 'Choose someone who works this queue.');
-  const previous = await db.selectFrom('users').select('name').where('id', '=', ticket.assigneeId).executeTakeFirst();
-  const names = { fromName: previous?.name, toName: assignee?.name };
-  const assigned = await setField(change, ticket, { field: 'assignee', to: assigneeId, outboxId, ...names });
-  await setField(change, assigned, {
-    field: 'status',
-    to: statusAfterAssignment(ticket.status, assigneeId),
-    automatic: true,
-  });
+async function prioritize(change: UserChange, ticket: TicketRow, to: Priority, outboxId?: string) {
+  const changed = await setField(change, ticket, { field: 'priority', to, outboxId });
+  if (ticket.dueByHand) return;
+  const dueAt = await defaultDueAt(change, to, ticket.createdAt);
+  await setField(change, changed, { field: 'dueAt', to: dueAt, automatic: true });
+}
+
+async function move(change: UserChange, ticket: TicketRow, to: string, outboxId?: string) {
+  const toName = await requireRecord(change, 'queues', 'to', to);
+  const fromName = await nameOf(change, 'queues', ticket.queueId);
+  const moved = await setField(change, ticket, { field: 'queue', to, fromName, toName, outboxId });
+  const settled = await dropUnfitAssignee(change, moved);
+  if (!settled.assigneeId) await tellQueue(change, settled, `#${ticket.number} was moved to ${toName}`);
+  await emit(change, 'ticket.moved', { ticket: settled });
+}
+
+async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange): Promise<unknown> {
+  const { outboxId } = wanted;
+  switch (wanted.field) {
+    case 'status':
+      return changeStatus(change, ticket, wanted);
+    case 'priority':
+      return prioritize(change, ticket, wanted.to, outboxId);
+    case 'assignee':
+      return assignTicket(change, ticket, wanted.to, { outboxId });
+    case 'queue':
+      return move(change, ticket, wanted.to, outboxId);
+    case 'asset': {
+      const toName = await requireRecord(change, 'assets', 'to', wanted.to);
+      const fromName = await nameOf(change, 'assets', ticket.assetId);
+      return setField(change, ticket, { field: 'asset', to: wanted.to, fromName, toName, outboxId });
+    }
+    case 'dueAt':
+      await change.db.updateTable('tickets').set({ dueByHand: 1 }).where('id', '=', ticket.id).execute();
+      return setField(change, ticket, { field: 'dueAt', to: wanted.to, outboxId });
+    case 'subject':
+    case 'location':
+      return setField(change, ticket, { field: wanted.field, to: wanted.to, outboxId });
+  }
 }
 
 export async function changeField(change: UserChange, ticketId: string, wanted: FieldChange): Promise<void> {
   const ticket = await ticketToWork(change, ticketId);
-  if (ticket[FIELD_COLUMNS[wanted.field]] === wanted.to) return;
-  await refuseUnseenChange(change, ticketId, wanted);
-  if (wanted.field === 'assignee') return assign(change, ticket, wanted.to, wanted.outboxId);
-  if (wanted.field === 'status' && !statusMovesFrom(ticket.status).includes(wanted.to)) {
-    throw Problem.conflict('illegal_move', `A ticket cannot go from ${ticket.status} to ${wanted.to}.`);
-  }
-  await setField(change, ticket, { field: wanted.field, to: wanted.to, outboxId: wanted.outboxId });
+  if (ticket[FIELD_COLUMNS[wanted.field]] !== wanted.to) await refuseUnseenChange(change, ticket, wanted);
+  // A ticket that is resolved already can still be linked to its original.
+  else if (wanted.field !== 'status') return;
+  await apply(change, ticket, wanted);
 }

@@ -1,13 +1,17 @@
+import type { Outcome } from '@schooldesk/contract/tickets/inputs';
 import type { HistoryField } from '@schooldesk/contract/tickets/schemas';
 import { type Change, emit } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import type { TicketRow } from './schema';
+import { indexTicket } from './search/indexing';
 
 declare module '../../platform/change' {
   interface Events {
     /** `ticket` has its new status already. A listener that throws a Problem undoes the change. */
-    'ticket.statusChanged': { ticket: TicketRow; from: TicketRow['status'] };
+    'ticket.statusChanged': { ticket: TicketRow; from: TicketRow['status']; outcome?: Outcome };
+    /** `ticket` is in its new queue, and has lost an assignee who does not work there. */
+    'ticket.moved': { ticket: TicketRow };
   }
 }
 
@@ -31,13 +35,15 @@ interface FieldEdit<Field extends HistoryField> {
   /** A move that nobody chose, which therefore conflicts with nothing. */
   automatic?: boolean;
   outboxId?: string;
+  /** Passed on to those who listen for a change of status. */
+  outcome?: Outcome;
 }
 
 /** The one way that a ticket's field changes: with a new version and a line of history. */
 export async function setField<Field extends HistoryField>(
   change: Change,
   ticket: TicketRow,
-  { automatic = false, ...edit }: FieldEdit<Field>,
+  { automatic = false, outcome, ...edit }: FieldEdit<Field>,
 ): Promise<TicketRow> {
   const { db, actor, now } = change;
   const column: (typeof FIELD_COLUMNS)[HistoryField] = FIELD_COLUMNS[edit.field];
@@ -63,6 +69,8 @@ export async function setField<Field extends HistoryField>(
     .execute();
   change.touch('tickets');
   const changed = { ...ticket, ...patch };
-  if (edit.field === 'status') await emit(change, 'ticket.statusChanged', { ticket: changed, from: ticket.status });
+  await indexTicket(change, changed);
+  if (edit.field === 'status')
+    await emit(change, 'ticket.statusChanged', { ticket: changed, from: ticket.status, outcome });
   return changed;
 }

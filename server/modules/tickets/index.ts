@@ -1,5 +1,15 @@
 import type { ServerModule } from '../../platform/module';
+import { handBackTickets } from './assignment';
+import { closeResolvedTickets } from './closing';
 import { ticketRoutes } from './routes';
+import { savedReplyRoutes } from './savedReplies';
 import { ticketMigrations } from './schema';
+import { rebuildTicketSearch } from './search/indexing';
 
-export const tickets: ServerModule = { migrations: ticketMigrations, routes: ticketRoutes };
+export const tickets: ServerModule = {
+  migrations: ticketMigrations,
+  routes: [...ticketRoutes, ...savedReplyRoutes],
+  listeners: { 'access.changed': handBackTickets },
+  jobs: [closeResolvedTickets],
+  rebuildSearch: rebuildTicketSearch,
+};

@@ -1,74 +1,69 @@
 import type { Page } from '@schooldesk/contract/api';
-import type { TicketListQuery } from '@schooldesk/contract/tickets/inputs';
-import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+import { keyBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
-import type { Tables } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/paging';
-import { canWorkColumn, visibleTickets, workedTickets } from './policy';
+import { inScope, narrowing, type TicketFilter, withView } from './filter';
+import { selectTickets, toTicket } from './rows';
+import { type Place, type Run, runsFor } from './runs';
+import { selectFromSource, sourcesFor } from './sources';
 
-export type TicketFilter = Omit<TicketListQuery, 'cursor' | 'limit'>;
+const cursorShape = z.object({ run: z.int().min(0).max(9), number: z.int32().min(0), dueAt: z.string().nullable() });
 
-const eb = expressionBuilder<Tables, 'tickets'>();
+const MOST_CANDIDATES_AT_ONCE = 2000;
 
-function matching(actor: Actor, filter: TicketFilter): Expression<SqlBool> {
-  const { queueId, status, priority, assigneeId, overdue, scope, assetId, personId } = filter;
-  const usersOfPerson = (id: string) => eb.selectFrom('users').select('users.id').where('users.personId', '=', id);
-  const conditions = [
-    scope === 'worked' ? workedTickets(actor) : visibleTickets(actor),
-    scope === 'asked' && eb('tickets.requesterId', '=', actor.id),
-    queueId && eb('tickets.queueId', '=', queueId),
-    status && eb('tickets.status', 'in', status),
-    priority && eb('tickets.priority', 'in', priority),
-    assigneeId &&
-      (assigneeId === 'none' ? eb('tickets.assigneeId', 'is', null) : eb('tickets.assigneeId', '=', assigneeId)),
-    overdue &&
-      eb.and([eb('tickets.dueAt', '<', new Date().toISOString()), eb('tickets.status', 'in', ACTIVE_STATUSES)]),
-    assetId && eb('tickets.assetId', '=', assetId),
-    personId &&
-      eb.or([eb('tickets.personId', '=', personId), eb('tickets.requesterId', 'in', usersOfPerson(personId))]),
-  ];
-  return eb.and(conditions.filter((condition) => typeof condition === 'object'));
+/** Those of the numbered tickets that the user may see and the filter lets through, in the given order. */
+export async function loadTickets(reading: Reading, numbers: number[], filter: TicketFilter = {}): Promise<Ticket[]> {
+  if (numbers.length === 0) return [];
+  const { actor } = reading;
+  const rows = await selectTickets(reading)
+    .where('tickets.workspaceId', '=', actor.workspaceId)
+    .where('tickets.number', 'in', numbers)
+    // Wrapped, the conditions cannot tempt a planner away from the index of numbers.
+    .where((eb) => eb(eb.parens(eb.and([inScope(actor, filter), narrowing(actor, filter)])), 'is', true))
+    .execute();
+  const byNumber = keyBy(rows, ({ number }) => number);
+  return numbers.flatMap((number) => (byNumber[number] ? toTicket(byNumber[number]) : []));
 }
 
-export function selectTickets({ db, actor }: Reading) {
-  return db
-    .selectFrom('tickets')
-    .innerJoin('queues', 'queues.id', 'tickets.queueId')
-    .leftJoin('users as assignee', 'assignee.id', 'tickets.assigneeId')
-    .leftJoin('users as requester', 'requester.id', 'tickets.requesterId')
-    .selectAll('tickets')
-    .select(['queues.name as queueName', 'assignee.name as assigneeName', 'requester.name as requesterName'])
-    .select(canWorkColumn(actor));
-}
-
-export function toTicket<Row extends { canWork: number; totalMinutes: number }>({ canWork, ...row }: Row) {
-  return { ...row, canWork: Boolean(canWork), totalMinutes: canWork ? row.totalMinutes : 0 };
+async function readRun(reading: Reading, filter: TicketFilter, run: Run, start: Place | undefined, wanted: number) {
+  const tickets: Ticket[] = [];
+  let after = start;
+  for (let take = wanted; tickets.length < wanted; take = Math.min(take * 4, MOST_CANDIDATES_AT_ONCE)) {
+    const places = await run.next(after, take);
+    const numbers = places.map(({ number }) => number).filter((number) => number !== run.skips);
+    tickets.push(...(await loadTickets(reading, numbers, filter)));
+    if (places.length < take) break;
+    after = places.at(-1);
+  }
+  return tickets;
 }
 
 export async function listTickets(
   reading: Reading,
-  { cursor, limit, ...filter }: TicketListQuery,
+  { cursor, limit, ...given }: TicketFilter & { cursor?: string; limit: number },
 ): Promise<Page<Ticket>> {
-  const before = readCursor(cursor, z.int32());
-  let query = selectTickets(reading).where(matching(reading.actor, filter));
-  if (before !== undefined) query = query.where('tickets.number', '<', before);
-  const rows = await query
-    .orderBy('tickets.number', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows.map(toTicket), limit, (ticket) => ticket.number);
+  const filter = withView(reading.actor, given);
+  const start = readCursor(cursor, cursorShape);
+  const tickets: (Ticket & { run: number })[] = [];
+  for (const [index, run] of runsFor(reading, filter).entries()) {
+    if (tickets.length > limit) break;
+    if (start && index < start.run) continue;
+    const after = index === start?.run ? start : undefined;
+    const more = await readRun(reading, filter, run, after, limit + 1 - tickets.length);
+    tickets.push(...more.map((ticket) => Object.assign(ticket, { run: index })));
+  }
+  return toPage(tickets, limit, ({ run, number, dueAt }) => ({ run, number, dueAt }));
 }
 
 /** Counts exactly what `listTickets` lists for the same filter. */
-export async function countTickets({ db, actor }: Reading, filter: TicketFilter): Promise<number> {
-  const { count } = await db
-    .selectFrom('tickets')
-    .select(eb.fn.countAll<number>().as('count'))
-    .where(matching(actor, filter))
-    .executeTakeFirstOrThrow();
-  return count;
+export async function countTickets(reading: Reading, given: Omit<TicketFilter, 'q'>): Promise<number> {
+  const filter = withView(reading.actor, given);
+  const parts = sourcesFor(reading.actor, filter).map((source) =>
+    selectFromSource(reading, source, filter)
+      .select((eb) => eb.fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow(),
+  );
+  return sumBy(await Promise.all(parts), ({ count }) => count);
 }

@@ -4,33 +4,40 @@ import type { UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
-import { notify } from '../notifications/notify';
+import { afterReopening } from './status';
+import { tellQueue, tellUsers } from './audience';
 import { setField } from './history';
-import { findVisibleTicket, refuseIfClosed } from './policy';
+import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
+import type { TicketRow } from './schema';
+import { indexTicket } from './search/indexing';
+
+/** A note never comes here: a new version or time would tell the requester that it exists. */
+async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRow> {
+  const patch = { version: ticket.version + 1, updatedAt: change.now };
+  await change.db.updateTable('tickets').set(patch).where('id', '=', ticket.id).execute();
+  const to = statusAfterMessage(ticket.status, { internal: false, byStaff: ticket.canWork });
+  const moved = await setField(change, { ...ticket, ...patch }, { field: 'status', to, automatic: ticket.canWork });
+  return ticket.status === 'resolved' && to === 'open' ? afterReopening(change, moved) : moved;
+}
 
 export async function postMessage(change: UserChange, ticketId: string, { id = newId(), body, internal }: NewMessage) {
   const { db, actor, now } = change;
-  const ticket = found(await findVisibleTicket(change, ticketId), 'Ticket');
-  if (internal && !ticket.canWork) throw Problem.forbidden();
-  refuseIfClosed(ticket);
+  const before = found(await findVisibleTicket(change, ticketId), 'Ticket');
+  if (internal && !before.canWork) throw Problem.forbidden();
+  refuseIfClosed(before);
+  // Files that name the ticket's own id as their message belong to its description, and are public.
+  if (id === ticketId) throw Problem.invalid('id', 'Give the message an id of its own.');
   await db
     .insertInto('ticketMessages')
     .values({ id, ticketId, authorId: actor.id, body, internal: flag(internal), createdAt: now })
     .execute();
   change.touch('tickets');
+  const ticket = internal ? before : await advance(change, before);
+  // A change of status has indexed the ticket already.
+  if (ticket.status === before.status) await indexTicket(change, ticket);
 
   const title = `${actor.name} ${internal ? 'added a note to' : 'replied on'} #${ticket.number}`;
-  await notify(change, [ticket.assigneeId, internal ? null : ticket.requesterId], {
-    kind: 'ticket',
-    recordId: ticketId,
-    title,
-  });
-
-  // A note leaves the version and the time alone, or the requester could tell that it exists.
-  if (internal) return id;
-  const patch = { version: ticket.version + 1, updatedAt: now };
-  await db.updateTable('tickets').set(patch).where('id', '=', ticketId).execute();
-  const to = statusAfterMessage(ticket.status, { internal, byStaff: ticket.canWork });
-  await setField(change, { ...ticket, ...patch }, { field: 'status', to, automatic: ticket.canWork });
+  if (!ticket.assigneeId && !before.canWork) await tellQueue(change, ticket, title);
+  else await tellUsers(change, ticket, [ticket.assigneeId, internal ? null : ticket.requesterId], { title, internal });
   return id;
 }

@@ -17,7 +17,8 @@ function inWorkedQueueOrDelegated(actor: Actor): Expression<SqlBool> {
   return queues.length === 0 ? delegated : eb.or([eb('tickets.queueId', 'in', queues), delegated]);
 }
 
-function among(actor: Actor, condition: Expression<SqlBool>): Expression<SqlBool> {
+/** Adds what holds for every ticket that a user may see to a `condition` that says why they may see it. */
+export function among(actor: Actor, condition: Expression<SqlBool>): Expression<SqlBool> {
   return eb.and([
     eb.lit(allows(actor, USES_TICKETS)),
     eb('tickets.workspaceId', '=', actor.workspaceId),
@@ -31,8 +32,9 @@ export const workedTickets = (actor: Actor) => among(actor, inWorkedQueueOrDeleg
 export const visibleTickets = (actor: Actor) =>
   among(actor, eb.or([inWorkedQueueOrDelegated(actor), eb('tickets.requesterId', '=', actor.id)]));
 
-export const canWorkColumn = (actor: Actor) =>
-  eb.case().when(inWorkedQueueOrDelegated(actor)).then(eb.lit(1)).else(eb.lit(0)).end().as('canWork');
+export const canWorkFlag = (actor: Actor) =>
+  eb.case().when(inWorkedQueueOrDelegated(actor)).then(eb.lit(1)).else(eb.lit(0)).end();
+export const canWorkColumn = (actor: Actor) => canWorkFlag(actor).as('canWork');
 
 export type SeenTicket = TicketRow & { canWork: boolean };
 

@@ -1,15 +1,40 @@
-import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
+import {
+  ADMINISTERS_TICKETS,
+  MODERATES_TICKETS,
+  USES_TICKETS,
+  WORKS_TICKETS,
+} from '@schooldesk/contract/tickets/rules';
+import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
+import { audit } from '../audit/service';
+import { readCounts } from './counts';
 import { createTicket } from './create';
-import { readMessage, readTicket } from './detail';
+import { readMessage, readTicket, ticketInPath } from './detail';
+import { ticketSettings } from './dueDates';
 import { changeField } from './fieldChanges';
 import { listTickets } from './list';
 import { postMessage } from './messages';
+import { makeInternal, removeMessage } from './moderation';
+import { suggestLocations, suggestRequesters } from './suggestions';
+
+const readSettings = ({ db, actor }: Reading) => ticketSettings.read(db, actor.workspaceId);
 
 export const ticketRoutes = [
   read('GET /tickets', USES_TICKETS, (call) => listTickets(call, call.query)),
 
-  read('GET /tickets/:id', USES_TICKETS, (call) => readTicket(call, call.params.id)),
+  read('GET /tickets/:id', USES_TICKETS, ticketInPath),
+
+  read('GET /ticket-counts', USES_TICKETS, readCounts),
+
+  read('GET /ticket-locations', USES_TICKETS, async (call) => ({
+    items: await suggestLocations(call, call.query.q),
+    nextCursor: null,
+  })),
+
+  read('GET /requesters', WORKS_TICKETS, async (call) => ({
+    items: await suggestRequesters(call, call.query.q),
+    nextCursor: null,
+  })),
 
   write('POST /tickets', USES_TICKETS, {
     apply: (change, { body }) => createTicket(change, body),
@@ -19,12 +44,34 @@ export const ticketRoutes = [
   write('POST /tickets/:id/messages', USES_TICKETS, {
     apply: (change, { params, body }) => postMessage(change, params.id, body),
     answer: (call, messageId) => readMessage(call, call.params.id, messageId),
-    current: (call) => readTicket(call, call.params.id),
+    current: ticketInPath,
+  }),
+
+  write('POST /tickets/:id/messages/:messageId/make-internal', USES_TICKETS, {
+    apply: (change, { params }) => makeInternal(change, params.id, params.messageId),
+    answer: ticketInPath,
+    current: ticketInPath,
+  }),
+
+  write('DELETE /tickets/:id/messages/:messageId', MODERATES_TICKETS, {
+    apply: (change, { params }) => removeMessage(change, params.id, params.messageId),
+    answer: ticketInPath,
+    current: ticketInPath,
   }),
 
   write('POST /tickets/:id/status-changes', USES_TICKETS, {
     apply: (change, { params, body }) => changeField(change, params.id, body),
-    answer: (call) => readTicket(call, call.params.id),
-    current: (call) => readTicket(call, call.params.id),
+    answer: ticketInPath,
+    current: ticketInPath,
+  }),
+
+  read('GET /ticket-settings', ADMINISTERS_TICKETS, readSettings),
+
+  write('PUT /ticket-settings', ADMINISTERS_TICKETS, {
+    async apply(change, { body }) {
+      await ticketSettings.write(change, body);
+      await audit(change, { action: 'settings.ticketsChanged', summary: 'Changed the ticket settings' });
+    },
+    answer: readSettings,
   }),
 ];

@@ -1,10 +1,15 @@
+import type { SavedReply } from '@schooldesk/contract/tickets/savedReplies';
 import type { StatusChange, Ticket } from '@schooldesk/contract/tickets/schemas';
+import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
+import { searchEngines } from './search/engines';
 
 export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
   workspaceId: string;
   resolvedAt: string | null;
+  /** A due date that someone chose, which a change of priority leaves alone. */
+  dueByHand: Flag;
   duplicateOfId: string | null;
   followUpOfId: string | null;
   /** An employee who must not learn of the ticket, whatever their roles. */
@@ -18,8 +23,33 @@ declare module '../../platform/database/tables' {
     tickets: TicketRow;
     ticketMessages: { id: string; ticketId: string; authorId: string; body: string; internal: Flag; createdAt: string };
     statusChanges: Omit<StatusChange, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
+    savedReplies: SavedReply & { workspaceId: string };
   }
 }
+
+const IN_QUEUE = ['workspaceId', 'queueId', 'status'] as const;
+
+/** The first four hold every column that their lists and counts test, so those never read a row that they skip. */
+const LIST_INDEXES = {
+  ticketsByStatus: [...IN_QUEUE, 'number', 'dueAt', 'hiddenFromPersonId'],
+  ticketsByPriority: [...IN_QUEUE, 'priority', 'number', 'hiddenFromPersonId'],
+  ticketsByAssignee: [...IN_QUEUE, 'assigneeId', 'number', 'hiddenFromPersonId'],
+  ticketsByDue: [...IN_QUEUE, 'dueAt', 'number', 'hiddenFromPersonId'],
+  ticketsByLocation: ['workspaceId', 'location', 'number'],
+} as const;
+
+/** Columns that point at another record and are often empty. */
+const LINK_INDEXES = {
+  ticketsByRequester: 'requesterId',
+  ticketsByDelegate: 'delegateId',
+  ticketsByAsset: 'assetId',
+  ticketsByPerson: 'personId',
+  ticketsByRequest: 'requestId',
+  ticketsByOriginal: 'duplicateOfId',
+  ticketsByPredecessor: 'followUpOfId',
+} as const;
+
+export type TicketIndex = keyof typeof LIST_INDEXES | keyof typeof LINK_INDEXES;
 
 export const ticketMigrations: Migrations = {
   '0001_090_tickets': async ({ db, text }) => {
@@ -46,12 +76,27 @@ export const ticketMigrations: Migrations = {
       .addColumn('createdAt', text, required)
       .addColumn('updatedAt', text, required)
       .addColumn('dueAt', text)
+      .addColumn('dueByHand', 'smallint', (column) => column.notNull().defaultTo(0))
       .addColumn('resolvedAt', text)
       .addColumn('totalMinutes', 'integer', required)
       .addColumn('version', 'integer', required)
       .addUniqueConstraint('ticketsNumber', ['workspaceId', 'number'])
       .execute();
-    await db.schema.createIndex('ticketsByQueue').on('tickets').columns(['queueId', 'number']).execute();
+    for (const [name, columns] of Object.entries(LIST_INDEXES)) {
+      await db.schema
+        .createIndex(name)
+        .on('tickets')
+        .columns([...columns])
+        .execute();
+    }
+    for (const [name, column] of Object.entries(LINK_INDEXES)) {
+      await db.schema
+        .createIndex(name)
+        .on('tickets')
+        .columns([column, 'number'])
+        .where(sql.ref(column), 'is not', null)
+        .execute();
+    }
     await db.schema
       .createTable('ticketMessages')
       .addColumn('id', text, primary)
@@ -83,4 +128,15 @@ export const ticketMigrations: Migrations = {
       .execute();
     await db.schema.createIndex('statusChangesByTicket').on('statusChanges').columns(['ticketId', 'version']).execute();
   },
+  '0001_092_saved_replies': async ({ db, text }) => {
+    await db.schema
+      .createTable('savedReplies')
+      .addColumn('id', text, primary)
+      .addColumn('workspaceId', text, belongsTo('workspaces.id'))
+      .addColumn('title', text, required)
+      .addColumn('body', text, required)
+      .execute();
+    await db.schema.createIndex('savedRepliesByWorkspace').on('savedReplies').column('workspaceId').execute();
+  },
+  '0001_094_ticket_search': ({ db, dialect }) => searchEngines[dialect].create(db),
 };

@@ -1,19 +1,47 @@
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
-import { write } from '../../platform/http/routes';
+import type { Reading } from '../../platform/change';
+import { read, write } from '../../platform/http/routes';
 import { found } from '../../platform/problem';
-import { readTicket } from '../tickets/detail';
-import { logTime } from './service';
+import { ticketInPath } from '../tickets/detail';
+import { correctTime, logTime, removeTime } from './service';
+import { endTimer, readTimers, startTimer } from './timers';
+
+async function readEntry(call: Reading & { params: { id: string } }, entryId: string) {
+  const { timeEntries } = await ticketInPath(call);
+  return found(
+    timeEntries.find(({ id }) => id === entryId),
+    'Time entry',
+  );
+}
 
 export const timeRoutes = [
   write('POST /tickets/:id/time-entries', USES_TICKETS, {
     apply: (change, { params, body }) => logTime(change, params.id, body),
-    answer: async (call, entryId) => {
-      const { timeEntries } = await readTicket(call, call.params.id);
-      return found(
-        timeEntries.find(({ id }) => id === entryId),
-        'Time entry',
-      );
-    },
-    current: (call) => readTicket(call, call.params.id),
+    answer: readEntry,
+    current: ticketInPath,
+  }),
+
+  write('PATCH /tickets/:id/time-entries/:entryId', USES_TICKETS, {
+    apply: (change, { params, body }) => correctTime(change, params.id, params.entryId, body),
+    answer: readEntry,
+    current: ticketInPath,
+  }),
+
+  write('DELETE /tickets/:id/time-entries/:entryId', USES_TICKETS, {
+    apply: (change, { params }) => removeTime(change, params.id, params.entryId),
+    current: ticketInPath,
+  }),
+
+  read('GET /timer', USES_TICKETS, readTimers),
+
+  write('POST /tickets/:id/timer', USES_TICKETS, {
+    apply: (change, { params, body }) => startTimer(change, params.id, body),
+    answer: readTimers,
+    current: ticketInPath,
+  }),
+
+  write('DELETE /timer/:id', USES_TICKETS, {
+    apply: (change, { params }) => endTimer(change, params.id),
+    answer: readTimers,
   }),
 ];

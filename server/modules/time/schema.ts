@@ -1,9 +1,13 @@
 import type { TimeEntry } from '@schooldesk/contract/time/schemas';
-import { belongsTo, type Migrations, primary, required } from '../../platform/database/migrate';
+import { belongsTo, deletedWith, type Migrations, primary, required } from '../../platform/database/migrate';
 
 declare module '../../platform/database/tables' {
   interface Tables {
     timeEntries: Omit<TimeEntry, 'userName'>;
+    /** `stoppedAt` is set when a later timer of the same user takes over. */
+    timers: { id: string; userId: string; ticketId: string; startedAt: string; stoppedAt: string | null };
+    /** Kept so that a start which arrives late cannot bring a timer back. */
+    endedTimers: { id: string; userId: string };
   }
 }
 
@@ -20,5 +24,20 @@ export const timeMigrations: Migrations = {
       .addColumn('createdAt', text, required)
       .execute();
     await db.schema.createIndex('timeEntriesByTicket').on('timeEntries').column('ticketId').execute();
+    await db.schema
+      .createTable('timers')
+      .addColumn('id', text, required)
+      .addColumn('userId', text, deletedWith('users.id'))
+      .addColumn('ticketId', text, belongsTo('tickets.id'))
+      .addColumn('startedAt', text, required)
+      .addColumn('stoppedAt', text)
+      .addPrimaryKeyConstraint('timersKey', ['userId', 'id'])
+      .execute();
+    await db.schema
+      .createTable('endedTimers')
+      .addColumn('id', text, required)
+      .addColumn('userId', text, deletedWith('users.id'))
+      .addPrimaryKeyConstraint('endedTimersKey', ['userId', 'id'])
+      .execute();
   },
 };

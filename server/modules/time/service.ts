@@ -1,25 +1,62 @@
-import type { Received } from '@schooldesk/contract/endpoints';
+import type { NewTimeEntry, TimeEntryEdit } from '@schooldesk/contract/time/inputs';
 import type { UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
+import { found, Problem } from '../../platform/problem';
+import { audit } from '../audit/service';
 import { ticketToWork } from '../tickets/policy';
+import { endTimer } from './timers';
 
-export async function logTime(
-  change: UserChange,
-  ticketId: string,
-  entry: Received<'POST /tickets/:id/time-entries', 'body'>,
-) {
+async function sumMinutes(change: UserChange, ticketId: string): Promise<void> {
+  const sum = change.db
+    .selectFrom('timeEntries')
+    .select((eb) => eb.fn.coalesce(eb.fn.sum<number>('minutes'), eb.lit(0)).as('sum'))
+    .where('ticketId', '=', ticketId);
+  await change.db.updateTable('tickets').set({ totalMinutes: sum }).where('id', '=', ticketId).execute();
+  change.touch('tickets');
+}
+
+export async function logTime(change: UserChange, ticketId: string, entry: NewTimeEntry): Promise<string> {
   const { db, actor, now } = change;
-  const ticket = await ticketToWork(change, ticketId);
+  await ticketToWork(change, ticketId);
   const id = entry.id ?? newId();
   await db
     .insertInto('timeEntries')
     .values({ ...entry, id, ticketId, userId: actor.id, createdAt: now })
     .execute();
-  await db
-    .updateTable('tickets')
-    .set({ totalMinutes: ticket.totalMinutes + entry.minutes })
-    .where('id', '=', ticketId)
-    .execute();
-  change.touch('tickets');
+  if (entry.id) await endTimer(change, entry.id);
+  await sumMinutes(change, ticketId);
   return id;
+}
+
+async function ownEntry(change: UserChange, ticketId: string, id: string) {
+  const { number, hiddenFromPersonId } = await ticketToWork(change, ticketId);
+  const row = await change.db
+    .selectFrom('timeEntries')
+    .select(['userId', 'minutes'])
+    .where((eb) => eb.and({ id, ticketId }))
+    .executeTakeFirst();
+  const { userId, minutes } = found(row, 'Time entry');
+  if (userId !== change.actor.id) throw Problem.forbidden();
+  return { number, minutes, trace: { recordId: ticketId, hiddenFromPersonId } };
+}
+
+export async function correctTime(
+  change: UserChange,
+  ticketId: string,
+  id: string,
+  edit: TimeEntryEdit,
+): Promise<string> {
+  const { number, minutes, trace } = await ownEntry(change, ticketId, id);
+  await change.db.updateTable('timeEntries').set(edit).where('id', '=', id).execute();
+  await sumMinutes(change, ticketId);
+  const summary = `Corrected time on #${number} from ${minutes} to ${edit.minutes} minutes`;
+  await audit(change, { ...trace, action: 'timeEntry.corrected', summary });
+  return id;
+}
+
+export async function removeTime(change: UserChange, ticketId: string, id: string): Promise<void> {
+  const { number, minutes, trace } = await ownEntry(change, ticketId, id);
+  await change.db.deleteFrom('timeEntries').where('id', '=', id).execute();
+  await sumMinutes(change, ticketId);
+  await audit(change, { ...trace, action: 'timeEntry.removed', summary: `Removed ${minutes} minutes from #${number}` });
 }

@@ -1,0 +1,74 @@
+import { ACTIVE_STATUSES, statusAfterAssignment } from '@schooldesk/contract/tickets/rules';
+import type { Change } from '../../platform/change';
+import { Problem } from '../../platform/problem';
+import { loadActor } from '../users/actors';
+import type { AccessChanged } from '../users/events';
+import { tellQueue, tellUsers, ticketSeenBy } from './audience';
+import { setField } from './history';
+import { workedTickets } from './policy';
+import { nameOf } from './references';
+import type { TicketRow } from './schema';
+import { indexTicket } from './search/indexing';
+import { queuesOf } from './sources';
+
+/** Gives a ticket to someone who works it, through its queue or as its delegate, or with null to nobody. */
+export async function assignTicket(
+  change: Change,
+  ticket: TicketRow,
+  assigneeId: string | null,
+  how: { outboxId?: string; automatic?: boolean } = {},
+): Promise<TicketRow> {
+  if (assigneeId === ticket.assigneeId) return ticket;
+  if (assigneeId && !(await ticketSeenBy(change, assigneeId, ticket.id))?.canWork) {
+    throw Problem.invalid('to', 'Choose someone who works this queue.');
+  }
+  const assigned = await setField(change, ticket, {
+    ...how,
+    field: 'assignee',
+    to: assigneeId,
+    fromName: await nameOf(change, 'users', ticket.assigneeId),
+    toName: await nameOf(change, 'users', assigneeId),
+  });
+  await tellUsers(change, assigned, [assigneeId], { title: `#${ticket.number} was assigned to you` });
+  const to = statusAfterAssignment(ticket.status, assigneeId);
+  return setField(change, assigned, { field: 'status', to, automatic: true });
+}
+
+/** Lets one user work this ticket alone, whatever their queues, and assigns it to them. */
+export async function delegateTicket(change: Change, ticket: TicketRow, delegateId: string): Promise<TicketRow> {
+  await change.db.updateTable('tickets').set({ delegateId }).where('id', '=', ticket.id).execute();
+  const delegated = { ...ticket, delegateId };
+  await indexTicket(change, delegated);
+  return assignTicket(change, delegated, delegateId, { automatic: true });
+}
+
+/** For after a move or a reopening, either of which can leave a ticket with someone who cannot work it. */
+export async function dropUnfitAssignee(change: Change, ticket: TicketRow): Promise<TicketRow> {
+  if (!ticket.assigneeId || (await ticketSeenBy(change, ticket.assigneeId, ticket.id))?.canWork) return ticket;
+  return assignTicket(change, ticket, null, { automatic: true });
+}
+
+/** Returns to their queues the active tickets whose assignee was deactivated or can no longer work them. */
+export async function handBackTickets(change: Change, { userId }: AccessChanged): Promise<void> {
+  const { db, workspaceId } = change;
+  const active = db
+    .selectFrom('tickets')
+    .where('workspaceId', '=', workspaceId)
+    .where('queueId', 'in', queuesOf(workspaceId))
+    .where('status', 'in', ACTIVE_STATUSES);
+  const holders = userId ? [{ assigneeId: userId }] : await active.select('assigneeId').distinct().execute();
+  for (const { assigneeId } of holders) {
+    if (!assigneeId) continue;
+    const holder = await loadActor(db, assigneeId);
+    let held = active.selectAll().where('assigneeId', '=', assigneeId);
+    // Turning the module off for a while is no reason to undo everyone's assignments.
+    if (holder)
+      held = held.where((eb) =>
+        eb(eb.parens(workedTickets({ ...holder, enabledModules: ['tickets'] })), 'is not', true),
+      );
+    for (const ticket of await held.execute()) {
+      await assignTicket(change, ticket, null, { automatic: true });
+      await tellQueue(change, ticket, `#${ticket.number} is back in its queue`);
+    }
+  }
+}

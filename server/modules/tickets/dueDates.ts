@@ -1,0 +1,27 @@
+import type { Priority } from '@schooldesk/contract/tickets/rules';
+import { ticketSettingsSchema } from '@schooldesk/contract/tickets/settings';
+import type { Change } from '../../platform/change';
+import { defineSettings } from '../../platform/settings';
+import { addSchoolHours, instantOf } from './schoolTime';
+
+export const ticketSettings = defineSettings('tickets', ticketSettingsSchema);
+
+async function readCalendar({ db, workspaceId }: Change) {
+  const { timeZone } = await db
+    .selectFrom('workspaces')
+    .select('timeZone')
+    .where('id', '=', workspaceId)
+    .executeTakeFirstOrThrow();
+  return { ...(await ticketSettings.read(db, workspaceId)), timeZone };
+}
+
+export async function defaultDueAt(change: Change, priority: Priority, createdAt: string): Promise<string> {
+  const calendar = await readCalendar(change);
+  return new Date(addSchoolHours(Date.parse(createdAt), calendar.dueHours[priority], calendar)).toISOString();
+}
+
+/** Closing time on a calendar date, whether or not school is open that day. */
+export async function endOfSchoolDay(change: Change, date: string): Promise<string> {
+  const { closesAt, timeZone } = await readCalendar(change);
+  return new Date(instantOf(date, closesAt, timeZone)).toISOString();
+}

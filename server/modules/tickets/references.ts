@@ -1,0 +1,27 @@
+import type { Change } from '../../platform/change';
+import { Problem } from '../../platform/problem';
+
+type NamedTable = 'assets' | 'people' | 'queues' | 'users';
+
+/** What history calls a record of this workspace: an asset by its tag, the rest by name. */
+export async function nameOf(
+  { db, workspaceId }: Change,
+  table: NamedTable,
+  id?: string | null,
+): Promise<string | null> {
+  if (!id) return null;
+  const row = await db
+    .selectFrom(table)
+    .select(table === 'assets' ? 'tag as name' : 'name')
+    .where('id', '=', id)
+    .where('workspaceId', '=', workspaceId)
+    .executeTakeFirst();
+  return row?.name ?? null;
+}
+
+/** The same, for an id that a caller sent in `field`. */
+export async function requireRecord(change: Change, table: NamedTable, field: string, id?: string | null) {
+  const name = await nameOf(change, table, id);
+  if (id && name === null) throw Problem.invalid(field, 'That record was not found.');
+  return name;
+}

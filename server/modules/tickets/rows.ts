@@ -1,0 +1,20 @@
+import type { Reading } from '../../platform/change';
+import { canWorkColumn } from './policy';
+
+/** Tickets with the names that go with them. The caller adds the guard. */
+export function selectTickets({ db, actor }: Reading) {
+  return db
+    .selectFrom('tickets')
+    .leftJoin('queues', 'queues.id', 'tickets.queueId')
+    .leftJoin('users as assignee', 'assignee.id', 'tickets.assigneeId')
+    .leftJoin('users as requester', 'requester.id', 'tickets.requesterId')
+    .selectAll('tickets')
+    .select((eb) => eb.ref('queues.name').$notNull().as('queueName'))
+    .select(['assignee.name as assigneeName', 'requester.name as requesterName', canWorkColumn(actor)]);
+}
+
+/** Someone who only asked for a ticket learns neither the time spent on it nor whom staff linked to it. */
+export function toTicket<Row extends { canWork: number; totalMinutes: number; personId: string | null }>(row: Row) {
+  const hidden = row.canWork ? undefined : { totalMinutes: 0, personId: null };
+  return { ...row, ...hidden, canWork: Boolean(row.canWork) } as Omit<Row, 'canWork'> & { canWork: boolean };
+}

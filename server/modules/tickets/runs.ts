@@ -1,0 +1,91 @@
+import { PRIORITIES } from '@schooldesk/contract/tickets/rules';
+import { compact, sortBy } from 'es-toolkit';
+import { expressionBuilder } from 'kysely';
+import type { Reading } from '../../platform/change';
+import type { Tables } from '../../platform/database/tables';
+import type { Condition, TicketFilter } from './filter';
+import { searchEngines } from './search/engines';
+import { matchFor } from './search/matching';
+import { selectFromSource, sourcesFor } from './sources';
+
+export interface Place {
+  number: number;
+  dueAt?: string | null;
+}
+
+/**
+ * A stretch of a list with one plain order, such as its urgent tickets or those without a due date. A list is its runs
+ * one after another, so every sort is read straight from an index.
+ */
+export interface Run {
+  /** The next `take` candidates. The list loads them under its guard, which may drop some. */
+  next(after: Place | undefined, take: number): Promise<Place[]>;
+  /** A ticket that an earlier run has given already. */
+  skips?: number;
+}
+
+const HIGHEST_NUMBER = 2 ** 31 - 1;
+const eb = expressionBuilder<Tables, 'tickets'>();
+
+function newestFirst(reading: Reading, filter: TicketFilter, ...conditions: Condition[]): Run {
+  return {
+    async next(after, take) {
+      const wanted = eb.and(compact([...conditions, after && eb('tickets.number', '<', after.number)]));
+      const parts = sourcesFor(reading.actor, filter).map((source) =>
+        selectFromSource(reading, source, filter)
+          .select('number')
+          .where(wanted)
+          .orderBy('number', 'desc')
+          .limit(eb.lit(take))
+          .execute(),
+      );
+      return sortBy((await Promise.all(parts)).flat(), [({ number }) => -number]).slice(0, take);
+    },
+  };
+}
+
+function soonestFirst(reading: Reading, filter: TicketFilter): Run {
+  return {
+    async next(after, take) {
+      const later = eb(eb.refTuple('dueAt', 'number'), '>', eb.tuple(after?.dueAt ?? '', after?.number ?? 0));
+      const parts = sourcesFor(reading.actor, filter).map((source) =>
+        selectFromSource(reading, source, filter)
+          .select(['dueAt', 'number'])
+          .where(later)
+          .orderBy('dueAt')
+          .orderBy('number')
+          .limit(eb.lit(take))
+          .execute(),
+      );
+      return sortBy((await Promise.all(parts)).flat(), ['dueAt', 'number']).slice(0, take);
+    },
+  };
+}
+
+/** "#12" means that ticket alone. "12" means that ticket first, then whatever mentions 12. */
+function searchRuns({ db, dialect, actor }: Reading, filter: TicketFilter): Run[] {
+  const [, sign, digits] = /^(#\s*)?(\d{1,9})$/.exec(filter.q ?? '') ?? [];
+  const number = digits ? Number(digits) : undefined;
+  const match = sign ? undefined : matchFor(actor, filter);
+  return compact<Run | false | undefined>([
+    number !== undefined && { next: (after) => Promise.resolve(after ? [] : [{ number }]) },
+    match && {
+      skips: number,
+      async next(after, take) {
+        const search = { match, before: after?.number ?? HIGHEST_NUMBER, take };
+        return (await searchEngines[dialect].find(db, actor.workspaceId, search)).map((hit) => ({ number: hit }));
+      },
+    },
+  ]);
+}
+
+export function runsFor(reading: Reading, filter: TicketFilter): Run[] {
+  if (filter.q) return searchRuns(reading, filter);
+  if (filter.sort === 'due') {
+    return [soonestFirst(reading, filter), newestFirst(reading, filter, eb('tickets.dueAt', 'is', null))];
+  }
+  if (filter.sort !== 'priority') return [newestFirst(reading, filter)];
+  return PRIORITIES.filter((priority) => filter.priority?.includes(priority) ?? true)
+    .reverse()
+    .map((priority) => newestFirst(reading, { ...filter, priority: [priority] }));
+}

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { type SearchEngine, spell } from './engine';
+
+const SYNTAX = { token: (token: string, prefix: boolean) => `'${token}'${prefix ? ':*' : ''}`, and: ' & ', or: ' | ' };
+
+/** How many of the latest tickets are read in order before the word index is asked. */
+const RECENT = 3000;
+
+const workspaceToken = (workspaceId: string) => `w${workspaceId.replaceAll('-', '')}`;
+
+// Every search reads the whole list of pending entries, so it is kept short.
+const createWordIndex = sql`
+  create index "searchTicketsByToken" on "searchTickets" using gin (tokens) with (gin_pending_list_limit = 256)`;
+
+export const postgresSearch: SearchEngine = {
+  async create(db) {
+    await sql`create table "searchTickets" (
+      "workspaceId" text collate "C", number integer, tokens tsvector not null, primary key ("workspaceId", number))`.execute(
+      db,
+    );
+    await createWordIndex.execute(db);
+  },
+
+  async write(db, workspaceId, documents) {
+    const rows = documents.map(({ number, tokens }) => {
+      const text = [workspaceToken(workspaceId), ...tokens].join(' ');
+      return sql`(${workspaceId}, ${number}, array_to_tsvector(string_to_array(${text}, ' ')))`;
+    });
+    await sql`insert into "searchTickets" values ${sql.join(rows)}
+      on conflict ("workspaceId", number) do update set tokens = excluded.tokens`.execute(db);
+  },
+
+  async refill(db, fill) {
+    await sql`truncate "searchTickets"`.execute(db);
+    await sql`drop index if exists "searchTicketsByToken"`.execute(db);
+    await fill();
+    await createWordIndex.execute(db);
+    await sql`analyze "searchTickets", tickets`.execute(db);
+  },
+
+  /**
+   * The word index gives matches unordered, which is slow for a common word, and reading in order is slow for a rare
+   * one. The planner cannot tell them apart by a prefix, so the latest tickets decide.
+   */
+  async find(db, workspaceId, { match, before, take }) {
+    const query = spell({ all: [{ token: workspaceToken(workspaceId) }, match] }, SYNTAX);
+    const recent = await sql<{ number: number }>`
+      select number from (
+        select number, tokens from "searchTickets" where "workspaceId" = ${workspaceId} and number < ${before}
+        order by number desc limit ${RECENT}
+      ) recent where tokens @@ ${query}::tsquery order by number desc limit ${take}`.execute(db);
+    const { rows } =
+      recent.rows.length === take
+        ? recent
+        : await sql<{ number: number }>`
+            with hits as materialized (select number from "searchTickets" where tokens @@ ${query}::tsquery)
+            select number from hits where number < ${before} order by number desc limit ${take}`.execute(db);
+    return rows.map(({ number }) => number);
+  },
+};

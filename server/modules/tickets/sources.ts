@@ -1,0 +1,75 @@
+import { compact } from 'es-toolkit';
+import { expressionBuilder, sql } from 'kysely';
+import type { Actor } from '../../platform/actor';
+import type { Reading } from '../../platform/change';
+import type { Tables } from '../../platform/database/tables';
+import { workedQueues, worksQueue } from '../queues/policy';
+import { type Condition, inScope, narrowing, type TicketFilter, usersOfPerson } from './filter';
+import { among, canWorkFlag } from './policy';
+import type { TicketIndex, TicketRow } from './schema';
+
+/**
+ * A part of a list that one index can give in order. "In my queues or asked by me" as one condition would make the
+ * database read every ticket for someone who sees few, or sort every ticket for someone who sees many.
+ */
+export interface Source {
+  index: TicketIndex;
+  where: Condition;
+}
+
+const eb = expressionBuilder<Tables, 'tickets'>();
+
+export const queuesOf = (workspaceId: string) =>
+  eb.selectFrom('queues').select('queues.id').where('queues.workspaceId', '=', workspaceId);
+
+function queueIndex({ assigneeId, priority, sort }: TicketFilter): TicketIndex {
+  if (assigneeId) return 'ticketsByAssignee';
+  if (sort === 'due') return 'ticketsByDue';
+  return priority || sort === 'priority' ? 'ticketsByPriority' : 'ticketsByStatus';
+}
+
+export function queueSource(actor: Actor, filter: TicketFilter): Source | undefined {
+  const queues = workedQueues(actor);
+  if (queues.length === 0) return undefined;
+  const inQueues = eb('tickets.queueId', 'in', queues === 'all' ? queuesOf(actor.workspaceId) : queues);
+  return { index: queueIndex(filter), where: among(actor, inQueues) };
+}
+
+/** Sources that together hold the filter's tickets, each ticket once. */
+export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
+  const { scope, queueId, assetId, personId, location } = filter;
+  const source = (index: TicketIndex, ...conditions: Condition[]) => ({
+    index,
+    where: eb.and([inScope(actor, filter), ...conditions]),
+  });
+  if (scope === 'asked') return [source('ticketsByRequester')];
+  if (assetId) return [source('ticketsByAsset')];
+  if (personId) {
+    const notAbout = eb('tickets.personId', 'is distinct from', personId);
+    return [
+      source('ticketsByPerson', eb('tickets.personId', '=', personId)),
+      source('ticketsByRequester', eb('tickets.requesterId', 'in', usersOfPerson(personId)), notAbout),
+    ];
+  }
+  if (location) return [source('ticketsByLocation')];
+
+  const queues = workedQueues(actor);
+  const inQueues = queueSource(actor, filter);
+  if (queues === 'all' || (queueId && worksQueue(actor, queueId))) return compact([inQueues]);
+  const elsewhere = queues.length > 0 ? [eb('tickets.queueId', 'not in', queues)] : [];
+  return compact([
+    inQueues,
+    source('ticketsByDelegate', eb('tickets.delegateId', '=', actor.id), ...elsewhere),
+    scope !== 'worked' &&
+      source('ticketsByRequester', eb('tickets.requesterId', '=', actor.id), eb(canWorkFlag(actor), '=', sql.lit(0))),
+  ]);
+}
+
+/** SQLite plans without knowing how large a queue is, so it is told the index. PostgreSQL has its statistics. */
+export function selectFromSource({ db, dialect, actor }: Reading, { index, where }: Source, filter: TicketFilter) {
+  const hinted = sql<TicketRow>`(select * from tickets indexed by ${sql.id(index)})`;
+  return db
+    .selectFrom((dialect === 'sqlite' ? hinted : sql<TicketRow>`tickets`).as('tickets'))
+    .where(where)
+    .where(narrowing(actor, filter));
+}

@@ -1,0 +1,55 @@
+import { foldedWords, foldText } from '@schooldesk/contract/text';
+import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
+import type { Requester } from '@schooldesk/contract/tickets/schemas';
+import { compact, uniq } from 'es-toolkit';
+import type { Reading } from '../../platform/change';
+import { selectFromSource, sourcesFor } from './sources';
+
+const MOST_LOCATIONS = 50;
+const MOST_REQUESTERS = 20;
+
+const naturalOrder = new Intl.Collator('en', { numeric: true });
+
+function matcherOf(q: string) {
+  const words = foldedWords(q);
+  return (text: string) => {
+    const folded = foldText(text);
+    return words.every((word) => folded.includes(word));
+  };
+}
+
+/** Where assets and staff are, and where the active tickets are that the user may see. */
+export async function suggestLocations(reading: Reading, q: string): Promise<string[]> {
+  const { db, actor } = reading;
+  const { workspaceId } = actor;
+  const active = { status: [...ACTIVE_STATUSES] };
+  const rows = await Promise.all([
+    db.selectFrom('assets').select('location').distinct().where('workspaceId', '=', workspaceId).execute(),
+    db
+      .selectFrom('people')
+      .select('location')
+      .distinct()
+      .where((eb) => eb.and({ workspaceId, kind: 'staff' }))
+      .execute(),
+    ...sourcesFor(actor, active).map((source) =>
+      selectFromSource(reading, source, active).select('location').distinct().execute(),
+    ),
+  ]);
+  const locations = uniq(compact(rows.flat().map(({ location }) => location)));
+  return locations.filter(matcherOf(q)).sort(naturalOrder.compare).slice(0, MOST_LOCATIONS);
+}
+
+export async function suggestRequesters({ db, actor }: Reading, q: string): Promise<Requester[]> {
+  const users = await db
+    .selectFrom('users')
+    .innerJoin('people', 'people.id', 'users.personId')
+    .select(['users.id', 'personId', 'users.name', 'users.email', 'location'])
+    .where('users.workspaceId', '=', actor.workspaceId)
+    .where('users.active', '=', 1)
+    .execute();
+  const matches = matcherOf(q);
+  return users
+    .filter(({ name, email }) => matches(`${name} ${email}`))
+    .sort((a, b) => naturalOrder.compare(a.name, b.name))
+    .slice(0, MOST_REQUESTERS);
+}
