@@ -15,6 +15,9 @@ for (const [name, svg, size] of [
   ['adaptive-icon.png', markOnly, 1024],
   ['splash.png', rounded, 512],
   ['favicon.png', rounded, 64],
+  ['../public/icon-192.png', rounded, 192],
+  ['../public/icon-512.png', rounded, 512],
+  ['../public/icon-maskable.png', icon, 512],
 ]) {
   await sharp(new TextEncoder().encode(svg))
     .resize(size)

@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#f8f9ff" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0c1220" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-maskable.png" />
     <title>%WEB_TITLE%</title>
     <style>
       :root {

@@ -23,7 +23,7 @@ const saveButton = () => screen.getByRole('button', { name: 'Save' });
 
 test.each(['two', '1,000'])('the quantity "%s" is refused at its field and stays as typed', async (text) => {
   const save = jest.fn();
-  const { user } = renderScreen(<OrderForm save={save} />);
+  const { user } = await renderScreen(<OrderForm save={save} />);
   await user.clear(screen.getByLabelText('Quantity'));
   await user.type(screen.getByLabelText('Quantity'), text);
   await user.press(saveButton());
@@ -34,7 +34,7 @@ test.each(['two', '1,000'])('the quantity "%s" is refused at its field and stays
 test("the server's complaints go to their fields, and the rest to the form's line", async () => {
   const errors = { item: 'Not stocked.', queueId: 'That queue is gone.' };
   const refusal = new ApiError({ status: 400, code: 'invalid', detail: 'Check the form.', errors });
-  const { user } = renderScreen(<OrderForm save={() => Promise.reject(refusal)} />);
+  const { user } = await renderScreen(<OrderForm save={() => Promise.reject(refusal)} />);
   await user.press(saveButton());
   expect(await screen.findByHintText('Not stocked.')).toHaveDisplayValue('Lamp');
   expect(within(screen.getByTestId('form-error')).getByText('That queue is gone.')).toBeOnTheScreen();
@@ -42,7 +42,7 @@ test("the server's complaints go to their fields, and the rest to the form's lin
 
 test('a save that fails offline says so, and can be tried again', async () => {
   const save = jest.fn().mockRejectedValueOnce(new OfflineError());
-  const { user } = renderScreen(<OrderForm save={save} />);
+  const { user } = await renderScreen(<OrderForm save={save} />);
   await user.press(saveButton());
   expect(await screen.findByText(/cannot be reached/)).toBeOnTheScreen();
   await user.press(saveButton());
@@ -52,7 +52,7 @@ test('a save that fails offline says so, and can be tried again', async () => {
 
 test('a second press during a save sends nothing', async () => {
   const save = jest.fn(() => new Promise(() => undefined));
-  const { user } = renderScreen(<OrderForm save={save} />);
+  const { user } = await renderScreen(<OrderForm save={save} />);
   await user.press(saveButton());
   await user.press(saveButton());
   expect(save).toHaveBeenCalledTimes(1);
