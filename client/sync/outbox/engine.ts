@@ -1,6 +1,6 @@
 import { attemptAsync, isEqual, noop, omit, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { isRefusal } from '@/common/api/errors';
+import { isRefusal } from '../../common/api/errors';
 import { isFieldChange, refusalOf, withSeenVersion } from './fieldChanges';
 import { dependsOn, laneOf, sendable } from './lanes';
 import { Ledger, outboxPrefix } from './ledger';

@@ -4,7 +4,7 @@ import { stories } from '@/testing/outbox/steps';
 import { World } from '@/testing/outbox/world';
 import { startTestServer, type TestServer } from '../../../server/testing';
 
-const numRuns = Number(process.env.OUTBOX_CASES ?? 100);
+const numRuns = Number(process.env.OUTBOX_CASES ?? 150);
 const seed = Number(process.env.OUTBOX_SEED ?? 6);
 
 let desk: TestServer;
