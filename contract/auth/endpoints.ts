@@ -1,20 +1,37 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { emailInput } from '../fields';
-import { addressInput } from '../workspaces/schemas';
-import { accountSchema, sessionGrantSchema, sessionOptions } from './schemas';
+import { pageOf, pageQuery } from '../fields';
+import {
+  codeInput,
+  linkUseInput,
+  loginInput,
+  passwordChangeInput,
+  passwordCheckInput,
+  secondFactorInput,
+  signInPolicyInput,
+  tokenInput,
+} from './inputs';
+import {
+  accountSchema,
+  enrolmentSchema,
+  linkHolderSchema,
+  recoveryCodesSchema,
+  securitySchema,
+  sessionGrantSchema,
+  sessionOptions,
+  sessionSchema,
+  signInAnswerSchema,
+  signInPolicySchema,
+} from './schemas';
 
 /** With `cookie`, the token is the one in the HttpOnly cookie. */
-const refreshTokenBody = sessionOptions.extend({ refreshToken: z.string().max(200).optional() });
+const refreshTokenBody = sessionOptions.pick({ cookie: true }).extend({ refreshToken: z.string().max(200).optional() });
 
 export const authEndpoints = {
-  'POST /auth/login': {
-    summary: 'Sign in with a local account',
-    body: sessionOptions.extend({
-      address: addressInput,
-      email: emailInput,
-      password: z.string().min(1, 'Enter your password.').max(1000),
-    }),
+  'POST /auth/login': { summary: 'Sign in with a local account', body: loginInput, response: signInAnswerSchema },
+  'POST /auth/second-factor': {
+    summary: 'Finish a sign-in with an authenticator or recovery code',
+    body: secondFactorInput,
     response: sessionGrantSchema,
   },
   'POST /auth/refresh': {
@@ -23,5 +40,45 @@ export const authEndpoints = {
     response: sessionGrantSchema,
   },
   'POST /auth/logout': { summary: 'End a session', body: refreshTokenBody },
+  'POST /auth/link/check': {
+    summary: 'Whom an invitation or reset link is for',
+    body: z.object({ token: tokenInput }),
+    response: linkHolderSchema,
+  },
+  'POST /auth/link': {
+    summary: 'Choose a password with an invitation or reset link, and sign in',
+    body: linkUseInput,
+    response: signInAnswerSchema,
+  },
+
   'GET /me': { summary: 'The signed-in user and their workspace', response: accountSchema },
+  'POST /me/activity': { summary: 'Keep a session on a shared device from ending as idle' },
+  'GET /me/security': { summary: 'How the user signs in', response: securitySchema },
+  'POST /me/password': { summary: 'Change the password and end the other sessions', body: passwordChangeInput },
+  'POST /me/authenticator': {
+    summary: 'Begin to set up an authenticator app',
+    body: passwordCheckInput,
+    response: enrolmentSchema,
+  },
+  'POST /me/authenticator/confirm': {
+    summary: 'Finish setting up an authenticator app with its first code',
+    body: z.object({ code: codeInput }),
+    response: recoveryCodesSchema,
+  },
+  'POST /me/authenticator/remove': { summary: 'Stop using an authenticator app', body: passwordCheckInput },
+  'POST /me/recovery-codes': {
+    summary: 'Replace the recovery codes',
+    body: passwordCheckInput,
+    response: recoveryCodesSchema,
+  },
+  'GET /me/sessions': { summary: 'Where the user is signed in', query: pageQuery, response: pageOf(sessionSchema) },
+  'DELETE /me/sessions': { summary: 'End every session but this one' },
+  'DELETE /me/sessions/:id': { summary: 'End one session' },
+
+  'GET /sign-in-policy': { summary: 'The rules for signing in to the workspace', response: signInPolicySchema },
+  'PUT /sign-in-policy': {
+    summary: 'Change the rules for signing in',
+    body: signInPolicyInput,
+    response: signInPolicySchema,
+  },
 } satisfies EndpointTable;

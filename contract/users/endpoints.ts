@@ -1,3 +1,34 @@
 import type { EndpointTable } from '../api';
+import { pageOf } from '../fields';
+import { newTeamInput, newUserInput, roleInput, teamInput, userEditInput, userListQuery } from './inputs';
+import { accountLinkSchema, managedUserSchema, roleSchema, teamSchema } from './schemas';
 
-export const userEndpoints = {} satisfies EndpointTable;
+export const userEndpoints = {
+  'GET /users': { summary: 'Users by name', query: userListQuery, response: pageOf(managedUserSchema) },
+  'POST /users': { summary: 'Invite a user', body: newUserInput, response: managedUserSchema, creates: true },
+  'GET /users/:id': { summary: 'One user', response: managedUserSchema },
+  'PATCH /users/:id': {
+    summary: 'Change, deactivate or reactivate a user',
+    body: userEditInput,
+    response: managedUserSchema,
+  },
+  'POST /users/:id/links': {
+    summary: 'Make a one-time link for choosing a password, in place of any earlier one',
+    response: accountLinkSchema,
+    creates: true,
+  },
+  'DELETE /users/:id/authenticator': { summary: "Remove a user's authenticator and recovery codes" },
+  'DELETE /users/:id/sessions': { summary: 'Sign a user out everywhere' },
+
+  'GET /teams': { summary: 'Every team with its members', response: pageOf(teamSchema) },
+  'POST /teams': { summary: 'Add a team', body: newTeamInput, response: teamSchema, creates: true },
+  'PATCH /teams/:id': {
+    summary: 'Rename a team or replace its members',
+    body: teamInput.partial(),
+    response: teamSchema,
+  },
+  'DELETE /teams/:id': { summary: 'Delete a team' },
+
+  'GET /roles': { summary: 'The roles and their permissions', response: pageOf(roleSchema) },
+  'PUT /roles/:name': { summary: "Replace a role's permissions", body: roleInput, response: roleSchema },
+} satisfies EndpointTable;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from '../fields';
+import { id, instant } from '../fields';
 import { PERMISSIONS, ROLES } from '../permissions';
 
 export const userSchema = z.object({
@@ -14,3 +14,34 @@ export const userSchema = z.object({
   queueIds: z.array(id),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** Someone is `invited` until they have chosen a password or signed in. */
+export const USER_STATUSES = ['active', 'invited', 'deactivated'] as const;
+export type UserStatus = (typeof USER_STATUSES)[number];
+
+/** A user as admins see them. */
+export const managedUserSchema = userSchema.omit({ permissions: true }).extend({
+  status: z.enum(USER_STATUSES),
+  hasPassword: z.boolean(),
+  hasAuthenticator: z.boolean(),
+  lastSignInAt: instant.nullable(),
+  createdAt: instant,
+});
+export type ManagedUser = z.infer<typeof managedUserSchema>;
+
+export const linkPurpose = z.enum(['invitation', 'reset']);
+export type LinkPurpose = z.infer<typeof linkPurpose>;
+
+export const accountLinkSchema = z.object({ url: z.string(), purpose: linkPurpose, expiresAt: instant });
+export type AccountLink = z.infer<typeof accountLinkSchema>;
+
+export const teamSchema = z.object({ id, name: z.string(), members: z.array(z.object({ id, name: z.string() })) });
+export type Team = z.infer<typeof teamSchema>;
+
+export const roleSchema = z.object({
+  name: z.enum(ROLES),
+  permissions: z.array(z.enum(PERMISSIONS)),
+  /** Active users who hold it. */
+  userCount: z.number(),
+});
+export type Role = z.infer<typeof roleSchema>;

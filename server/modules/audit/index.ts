@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../platform/module';
+import { auditRoutes } from './routes';
 import { auditMigrations } from './schema';
 
-export const audit: ServerModule = { migrations: auditMigrations };
+export const audit: ServerModule = { migrations: auditMigrations, routes: auditRoutes };

@@ -1,26 +1,17 @@
-import { transact } from '../../platform/change';
-import { open, read, SIGNED_IN } from '../../platform/http/routes';
-import { found, Problem } from '../../platform/problem';
-import { findWorkspace } from '../workspaces/queries';
+import { open, read, SIGNED_IN, write } from '../../platform/http/routes';
+import { Problem } from '../../platform/problem';
+import { ADMINS } from '../users/administrable';
 import { clearSessionCookie, describeAccount, grantSession, presentedRefreshToken } from './grants';
-import { passwordMatches } from './passwords';
-import { endSession, renewSession, startSession } from './sessions';
+import { findLinkHolder, signInWithLink } from './links';
+import { signInWithCode, signInWithPassword } from './localSignIn';
+import { readSignInPolicy, writeSignInPolicy } from './policy';
+import { endSession, renewSession } from './sessions';
 
 export const authRoutes = [
-  open('POST /auth/login', async (call) => {
-    const { db, platform, body } = call;
-    const workspace = found(await findWorkspace(db, 'address', body.address), 'Workspace');
-    const user = await db
-      .selectFrom('users')
-      .select(['id', 'passwordHash'])
-      .where((eb) => eb.and({ workspaceId: workspace.id, email: body.email, active: 1 }))
-      .executeTakeFirst();
-    const matches = await passwordMatches(body.password, user?.passwordHash);
-    if (!user || !matches || !workspace.localSignIn) {
-      throw new Problem(401, 'wrong_credentials', 'That email and password do not match.');
-    }
-    return grantSession(call, await transact(platform, workspace.id, (change) => startSession(change, user.id)));
-  }),
+  open('POST /auth/login', signInWithPassword),
+  open('POST /auth/second-factor', signInWithCode),
+  open('POST /auth/link/check', ({ db, body }) => findLinkHolder(db, body.token)),
+  open('POST /auth/link', signInWithLink),
 
   open('POST /auth/refresh', async (call) => {
     const token = presentedRefreshToken(call);
@@ -31,9 +22,15 @@ export const authRoutes = [
 
   open('POST /auth/logout', async (call) => {
     const token = presentedRefreshToken(call);
-    if (token) await endSession(call.db, token);
+    if (token) await endSession(call.platform, token);
     clearSessionCookie(call);
   }),
 
   read('GET /me', SIGNED_IN, ({ db, actor }) => describeAccount(db, actor)),
+
+  read('GET /sign-in-policy', ADMINS, ({ db, actor }) => readSignInPolicy(db, actor.workspaceId)),
+  write('PUT /sign-in-policy', ADMINS, {
+    apply: (change, { body }) => writeSignInPolicy(change, body),
+    answer: ({ db, actor }) => readSignInPolicy(db, actor.workspaceId),
+  }),
 ];

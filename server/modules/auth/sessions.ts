@@ -1,43 +1,65 @@
+import type { SignInMethod } from '@schooldesk/contract/auth/rules';
 import type { Actor } from '../../platform/actor';
-import { type Change, transact } from '../../platform/change';
-import type { Db } from '../../platform/database/tables';
+import { type Change, transact, type UserChange } from '../../platform/change';
+import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
+import type { Job } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import { hashToken, keyedHash, newToken } from '../../platform/secrets';
+import { audit } from '../audit/service';
 import { loadActor } from '../users/actors';
-
-const ACCESS_TOKEN_MS = 15 * 60_000;
-export const SESSION_MS = 30 * 24 * 3_600_000;
+import { describeDevice } from './devices';
+import { expiryOf } from './lifetimes';
+import { voidOneTimeTokens } from './oneTimeTokens';
 
 export interface SessionTokens {
   userId: string;
+  sessionId: string;
+  sharedDevice: boolean;
   accessToken: string;
   refreshToken: string;
 }
 
-const after = (now: string, ms: number) => new Date(Date.parse(now) + ms).toISOString();
+export interface SessionStart {
+  method?: SignInMethod;
+  sharedDevice?: boolean;
+  userAgent?: string;
+}
 
 async function issueTokens({ db, now }: Change, sessionId: string, refreshToken: string, generation: number) {
   const accessToken = newToken();
   await db
     .insertInto('accessTokens')
-    .values({ hash: hashToken(accessToken), sessionId, expiresAt: after(now, ACCESS_TOKEN_MS) })
+    .values({ hash: hashToken(accessToken), sessionId, expiresAt: expiryOf('accessToken', now) })
     .execute();
   await db
     .insertInto('refreshTokens')
     .values({ hash: hashToken(refreshToken), sessionId, generation })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return { accessToken, refreshToken };
+  return { sessionId, accessToken, refreshToken };
 }
 
-export async function startSession(change: Change, userId: string): Promise<SessionTokens> {
+/** The session alone. A route calls `signInUser`, which also records the sign-in. */
+export async function startSession(change: Change, userId: string, start: SessionStart = {}): Promise<SessionTokens> {
+  const { db, now } = change;
+  const { method = 'password', sharedDevice = false, userAgent } = start;
   const id = newId();
-  await change.db
+  await db
     .insertInto('sessions')
-    .values({ id, userId, usedGeneration: 0, createdAt: change.now, expiresAt: after(change.now, SESSION_MS) })
+    .values({
+      id,
+      userId,
+      method,
+      sharedDevice: flag(sharedDevice),
+      device: describeDevice(userAgent),
+      usedGeneration: 0,
+      createdAt: now,
+      lastSeenAt: now,
+      expiresAt: expiryOf(sharedDevice ? 'sharedIdle' : 'session', now),
+    })
     .execute();
-  return { userId, ...(await issueTokens(change, id, newToken(), 0)) };
+  return { userId, sharedDevice, ...(await issueTokens(change, id, newToken(), 0)) };
 }
 
 function findByRefreshToken(db: Db, refreshToken: string) {
@@ -45,7 +67,7 @@ function findByRefreshToken(db: Db, refreshToken: string) {
     .selectFrom('refreshTokens')
     .innerJoin('sessions', 'sessions.id', 'refreshTokens.sessionId')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessionId', 'generation', 'usedGeneration', 'userId', 'workspaceId'])
+    .select(['sessionId', 'generation', 'usedGeneration', 'sharedDevice', 'device', 'userId', 'workspaceId', 'name'])
     .where('hash', '=', hashToken(refreshToken))
     .where('sessions.expiresAt', '>', new Date().toISOString())
     .where('users.active', '=', 1)
@@ -65,26 +87,74 @@ export async function renewSession(platform: Platform, refreshToken: string): Pr
     const { sessionId, generation, usedGeneration, userId } = token;
     if (generation < usedGeneration) {
       await change.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+      const summary = `Ended a session of ${token.name} (${token.device}), because an old token of it was used again`;
+      await audit(change, { action: 'signIn.tokenReused', recordId: userId, summary });
       return undefined;
     }
-    await change.db.updateTable('sessions').set({ usedGeneration: generation }).where('id', '=', sessionId).execute();
+    await change.db
+      .updateTable('sessions')
+      .set({ usedGeneration: generation, lastSeenAt: change.now })
+      .where('id', '=', sessionId)
+      .execute();
     const successor = keyedHash(platform.secret, 'refresh', refreshToken);
-    return { userId, ...(await issueTokens(change, sessionId, successor, generation + 1)) };
+    const tokens = await issueTokens(change, sessionId, successor, generation + 1);
+    return { userId, sharedDevice: Boolean(token.sharedDevice), ...tokens };
   });
 }
 
-export async function endSession(db: Db, refreshToken: string): Promise<void> {
-  const owning = db.selectFrom('refreshTokens').select('sessionId').where('hash', '=', hashToken(refreshToken));
-  await db.deleteFrom('sessions').where('id', 'in', owning).execute();
+/** Only a touch counts as activity. Polling and refreshing go on while nobody is there, so they extend nothing. */
+export async function noteActivity({ db, now, actor }: UserChange): Promise<void> {
+  const session = await db
+    .selectFrom('sessions')
+    .select(['id', 'createdAt'])
+    .where('id', '=', actor.sessionId)
+    .where('sharedDevice', '=', 1)
+    .executeTakeFirst();
+  if (!session) return;
+  const [expiresAt] = [expiryOf('sharedIdle', now), expiryOf('sharedSession', session.createdAt)].sort();
+  await db.updateTable('sessions').set({ expiresAt, lastSeenAt: now }).where('id', '=', session.id).execute();
+}
+
+/** Ends the session of a refresh token, unless it is the one to be spared. */
+export async function endSession(platform: Platform, refreshToken: string, sparing?: string): Promise<void> {
+  const session = await findByRefreshToken(platform.db, refreshToken);
+  if (!session || session.sessionId === sparing) return;
+  await transact(platform, session.workspaceId, async (change) => {
+    const { sessionId, userId, device } = session;
+    await change.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    await audit(change, { action: 'signIn.ended', actorId: userId, recordId: userId, summary: `Signed out (${device})` });
+  });
+}
+
+/** Also ends sign-ins that wait for a code. The session that is making the change stays. */
+export async function endOtherSessions(change: Change, userId: string): Promise<void> {
+  await change.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '!=', change.actor?.sessionId ?? '')
+    .execute();
+  await voidOneTimeTokens(change, userId, ['challenge']);
 }
 
 export async function authenticate({ db }: Platform, accessToken: string): Promise<Actor | undefined> {
+  const now = new Date().toISOString();
   const session = await db
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
     .select(['sessions.id', 'userId'])
     .where('hash', '=', hashToken(accessToken))
-    .where('accessTokens.expiresAt', '>', new Date().toISOString())
+    .where('accessTokens.expiresAt', '>', now)
+    .where('sessions.expiresAt', '>', now)
     .executeTakeFirst();
   return session && loadActor(db, session.userId, session.id);
 }
+
+export const expirySweep: Job = {
+  name: 'sweep-sessions',
+  everyMs: 3_600_000,
+  async run({ db }) {
+    for (const table of ['sessions', 'accessTokens', 'oneTimeTokens'] as const) {
+      await db.deleteFrom(table).where('expiresAt', '<', new Date().toISOString()).execute();
+    }
+  },
+};

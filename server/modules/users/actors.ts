@@ -4,7 +4,7 @@ import type { Actor } from '../../platform/actor';
 import type { Db } from '../../platform/database/tables';
 import { parseModules } from '../workspaces/queries';
 
-const parsePermissions = (json: string) => JSON.parse(json) as Permission[];
+export const parsePermissions = (json: string) => JSON.parse(json) as Permission[];
 
 /** Reads an active user's rights from the database, so that a change to them holds from the next request. */
 export async function loadActor(db: Db, userId: string, sessionId: string | null = null): Promise<Actor | undefined> {

@@ -1,8 +1,10 @@
 import type { ServerModule } from '../../platform/module';
+import { createDefaultRoles } from './roles';
+import { userRoutes } from './routes';
 import { userMigrations } from './schema';
-import { createDefaultRoles } from './service';
 
 export const users: ServerModule = {
   migrations: userMigrations,
+  routes: userRoutes,
   listeners: { 'workspace.created': createDefaultRoles },
 };

@@ -11,9 +11,13 @@ declare module '../../platform/database/tables' {
       name: string;
       /** Lower case. */
       email: string;
+      /** The folded words of the name and the email, which also order the list. */
+      searchText: string;
       passwordHash: string | null;
       active: Flag;
       createdAt: string;
+      lastSignInAt: string | null;
+      lastSingleSignOnAt: string | null;
     };
     /** `permissions` is a JSON array. */
     roles: { workspaceId: string; name: RoleName; permissions: string };
@@ -32,11 +36,15 @@ export const userMigrations: Migrations = {
       .addColumn('personId', text, (column) => belongsTo('people.id')(column).unique())
       .addColumn('name', text, required)
       .addColumn('email', text, required)
+      .addColumn('searchText', text, required)
       .addColumn('passwordHash', text)
       .addColumn('active', 'smallint', required)
       .addColumn('createdAt', text, required)
+      .addColumn('lastSignInAt', text)
+      .addColumn('lastSingleSignOnAt', text)
       .addUniqueConstraint('usersEmail', ['workspaceId', 'email'])
       .execute();
+    await db.schema.createIndex('usersByName').on('users').columns(['workspaceId', 'searchText', 'id']).execute();
     await db.schema
       .createTable('roles')
       .addColumn('workspaceId', text, belongsTo('workspaces.id'))

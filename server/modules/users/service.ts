@@ -1,39 +1,113 @@
-import { DEFAULT_ROLE_PERMISSIONS, type RoleName, ROLES } from '@schooldesk/contract/permissions';
-import type { Change } from '../../platform/change';
+import type { RoleName } from '@schooldesk/contract/permissions';
+import type { UserEdit } from '@schooldesk/contract/users/inputs';
+import type { ManagedUser } from '@schooldesk/contract/users/schemas';
+import { isEqual } from 'es-toolkit/predicate';
+import { type Change, emit } from '../../platform/change';
+import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import { createPerson } from '../lookup/people';
+import { Problem } from '../../platform/problem';
+import { audit } from '../audit/service';
+import { voidOneTimeTokens } from '../auth/oneTimeTokens';
+import { createPerson, updatePerson } from '../lookup/people';
+import { isAdministrable, requireAdministrable } from './administrable';
+import { type Memberships, setMemberships } from './memberships';
+import { readUser, searchTextOf } from './queries';
 
-interface NewUser {
+interface NewUser extends Memberships {
+  id?: string;
   name: string;
   email: string;
   roles: readonly RoleName[];
   passwordHash?: string;
 }
 
-export async function createUser(change: Change, { name, email, roles, passwordHash }: NewUser): Promise<string> {
+export function findUserByEmail({ db, workspaceId }: Pick<Change, 'db' | 'workspaceId'>, email: string) {
+  return db
+    .selectFrom('users')
+    .select(['id', 'name', 'active'])
+    .where((eb) => eb.and({ workspaceId, email }))
+    .executeTakeFirst();
+}
+
+async function requireUnusedEmail(change: Change, email: string): Promise<void> {
+  const holder = await findUserByEmail(change, email);
+  if (!holder) return;
+  throw Problem.invalid('email', `${holder.name} has this email already${holder.active ? '' : ', and is deactivated'}.`);
+}
+
+/** Takes the directory's staff record with the same email as the user's person, or makes one. */
+export async function createUser(change: Change, { id = newId(), name, email, passwordHash, ...memberships }: NewUser) {
   const { db, workspaceId, now } = change;
-  const id = newId();
+  await requireUnusedEmail(change, email);
   const listed = await db
     .selectFrom('people')
     .select('id')
     .where((eb) => eb.and({ workspaceId, email, kind: 'staff' }))
+    .where((eb) => eb.not(eb.exists(eb.selectFrom('users').select('id').whereRef('personId', '=', 'people.id'))))
     .executeTakeFirst();
   const personId = listed?.id ?? (await createPerson(change, { name, email, kind: 'staff' }));
+  const searchText = searchTextOf({ name, email });
   await db
     .insertInto('users')
-    .values({ id, workspaceId, personId, name, email, passwordHash, active: 1, createdAt: now })
+    .values({ id, workspaceId, personId, name, email, searchText, passwordHash, active: 1, createdAt: now })
     .execute();
-  await db
-    .insertInto('userRoles')
-    .values(roles.map((role) => ({ userId: id, role })))
-    .execute();
+  await setMemberships(change, id, memberships);
   change.touch('access');
   return id;
 }
 
-export async function createDefaultRoles({ db, workspaceId }: Change): Promise<void> {
+export async function inviteUser(change: Change, user: Omit<NewUser, 'passwordHash'>): Promise<string> {
+  const id = await createUser(change, user);
+  const summary = `Invited ${user.name} (${user.email}) as ${user.roles.join(', ')}`;
+  await audit(change, { action: 'user.invited', recordId: id, summary });
+  return id;
+}
+
+async function namesOf({ db }: Change, table: 'teams' | 'queues', ids: string[]): Promise<string> {
+  if (ids.length === 0) return 'none';
+  const rows = await db.selectFrom(table).select('name').where('id', 'in', ids).orderBy('name').execute();
+  return rows.map(({ name }) => name).join(', ');
+}
+
+async function auditEdit(change: Change, before: ManagedUser, after: ManagedUser): Promise<void> {
+  const differs = (field: keyof ManagedUser) => !isEqual(before[field], after[field]);
+  const record = (what: string, summary: string) => audit(change, { action: `user.${what}`, recordId: after.id, summary });
+  const { name } = after;
+  if (differs('name')) await record('renamed', `Renamed ${before.name} to ${name}`);
+  if (differs('email')) await record('emailChanged', `Changed the email of ${name} from ${before.email} to ${after.email}`);
+  if (differs('roles')) {
+    await record('rolesChanged', `Changed the roles of ${name} from ${before.roles.join(', ')} to ${after.roles.join(', ')}`);
+  }
+  if (differs('teamIds')) await record('teamsChanged', `Set the teams of ${name} to ${await namesOf(change, 'teams', after.teamIds)}`);
+  if (differs('queueIds')) await record('queuesChanged', `Set the queues of ${name} to ${await namesOf(change, 'queues', after.queueIds)}`);
+  if (differs('status')) {
+    await (after.status === 'deactivated' ? record('deactivated', `Deactivated ${name}`) : record('reactivated', `Reactivated ${name}`));
+  }
+}
+
+/** Changes what is given. Refuses, with a 409, an edit that takes away the last admin who can sign in. */
+export async function editUser(change: Change, userId: string, edit: UserEdit): Promise<void> {
+  const { db, workspaceId } = change;
+  const before = await readUser(db, workspaceId, userId);
+  // Before the first admin has accepted their invitation, the command line must still be able to change them.
+  const wasAdministrable = await isAdministrable(change);
+  const { name = before.name, email = before.email, active = before.status !== 'deactivated' } = edit;
+  if (email !== before.email) await requireUnusedEmail(change, email);
   await db
-    .insertInto('roles')
-    .values(ROLES.map((name) => ({ workspaceId, name, permissions: JSON.stringify(DEFAULT_ROLE_PERMISSIONS[name]) })))
+    .updateTable('users')
+    .set({ name, email, searchText: searchTextOf({ name, email }), active: flag(active) })
+    .where('id', '=', userId)
     .execute();
+  if (name !== before.name || email !== before.email) await updatePerson(change, before.personId, { name, email });
+  await setMemberships(change, userId, edit);
+  if (wasAdministrable) await requireAdministrable(change);
+  if (!active) await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  // A link that went to a mistyped address must not outlive the correction.
+  if (!active || email !== before.email) await voidOneTimeTokens(change, userId);
+
+  const after = await readUser(db, workspaceId, userId);
+  if (isEqual(before, after)) return;
+  await auditEdit(change, before, after);
+  await emit(change, 'access.changed', { userId });
+  change.touch('access');
 }

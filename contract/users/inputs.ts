@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { clientMadeId, emailInput, idInput, pageQuery, requiredText, text } from '../fields';
+import { PERMISSIONS, ROLES } from '../permissions';
+import { USER_STATUSES } from './schemas';
+
+export const userNameInput = requiredText(120, 'Enter a name.');
+
+const roles = z.array(z.enum(ROLES)).min(1, 'Choose at least one role.').max(ROLES.length);
+const ids = (max: number) => z.array(idInput).max(max, `Choose at most ${max}.`);
+
+export const userInput = z.object({
+  name: userNameInput,
+  email: emailInput,
+  roles,
+  teamIds: ids(200).optional(),
+  queueIds: ids(200).optional(),
+});
+export const newUserInput = userInput.extend({ id: clientMadeId });
+
+export const userEditInput = userInput.extend({ active: z.boolean() }).partial();
+export type UserEdit = z.output<typeof userEditInput>;
+
+export const userListQuery = pageQuery.extend({
+  q: text(200).optional(),
+  role: z.enum(ROLES).optional(),
+  status: z.enum(USER_STATUSES).optional(),
+});
+
+export const teamInput = z.object({ name: requiredText(80, 'Enter a name.'), memberIds: ids(500).optional() });
+export const newTeamInput = teamInput.extend({ id: clientMadeId });
+
+export const roleInput = z.object({ permissions: z.array(z.enum(PERMISSIONS)).max(PERMISSIONS.length) });

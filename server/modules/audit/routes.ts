@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { read } from '../../platform/http/routes';
+import { readCursor, toPage } from '../../platform/paging';
+import { ADMINS } from '../users/administrable';
+
+export const auditRoutes = [
+  read('GET /audit', ADMINS, async ({ db, actor, query: { cursor, limit, kind, userId } }) => {
+    let entries = db
+      .selectFrom('auditEntries as entry')
+      .leftJoin('users', 'users.id', 'entry.actorId')
+      .select(['entry.id', 'actorId', 'users.name as actorName', 'action', 'recordId', 'summary', 'at'])
+      .where('entry.workspaceId', '=', actor.workspaceId)
+      .where((eb) => eb('hiddenFromPersonId', 'is', null).or('hiddenFromPersonId', '!=', actor.personId));
+    if (kind) entries = entries.where('action', kind === 'signIns' ? 'like' : 'not like', 'signIn.%');
+    if (userId) entries = entries.where((eb) => eb('actorId', '=', userId).or('recordId', '=', userId));
+    const last = readCursor(cursor, z.tuple([z.string(), z.string()]));
+    if (last) entries = entries.where((eb) => eb(eb.refTuple('at', 'entry.id'), '<', eb.tuple(...last)));
+    const rows = await entries
+      .orderBy('at', 'desc')
+      .orderBy('entry.id', 'desc')
+      .limit(limit + 1)
+      .execute();
+    return toPage(rows, limit, ({ at, id }) => [at, id]);
+  }),
+];

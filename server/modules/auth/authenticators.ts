@@ -1,0 +1,119 @@
+import type { Enrolment } from '@schooldesk/contract/auth/schemas';
+import { Secret, TOTP } from 'otpauth';
+import type { Change } from '../../platform/change';
+import type { Db } from '../../platform/database/tables';
+import { found } from '../../platform/problem';
+import { keyedHash } from '../../platform/secrets';
+import { audit } from '../audit/service';
+import { findWorkspace } from '../workspaces/queries';
+import { seal, unseal } from './seal';
+import { endOtherSessions } from './sessions';
+
+const RECOVERY_CODE_COUNT = 10;
+
+const sealContext = (userId: string) => `authenticator:${userId}`;
+const tidy = (code: string) => code.toUpperCase().replace(/[\s-]/g, '');
+const recoveryHash = (secret: Buffer, userId: string, code: string) =>
+  keyedHash(secret, 'recovery', `${userId}:${tidy(code)}`);
+
+export const withAuthenticator = (db: Db) =>
+  db.selectFrom('authenticators').select('userId').where('secret', 'is not', null);
+
+export async function hasAuthenticator(db: Db, userId: string): Promise<boolean> {
+  return (await withAuthenticator(db).where('userId', '=', userId).executeTakeFirst()) !== undefined;
+}
+
+export async function newEnrolment(db: Db, user: { workspaceId: string; email: string }): Promise<Enrolment> {
+  const { displayName } = found(await findWorkspace(db, 'id', user.workspaceId), 'Workspace');
+  // Authenticator apps read a colon as the end of the issuer.
+  const app = new TOTP({ issuer: displayName.replaceAll(':', ' '), label: user.email });
+  return { secret: app.secret.base32, uri: app.toString() };
+}
+
+export async function beginEnrolment({ db }: Change, secret: Buffer, userId: string, enrolment: Enrolment) {
+  const pendingSecret = seal(secret, sealContext(userId), enrolment.secret);
+  await db
+    .insertInto('authenticators')
+    .values({ userId, pendingSecret, usedStep: 0 })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ pendingSecret }))
+    .execute();
+}
+
+interface Code {
+  userId: string;
+  code: string;
+}
+
+/** The time step of a right code. One step either way is allowed for, since phones' clocks drift. */
+function stepOf(secret: Buffer, sealed: string | null | undefined, { userId, code }: Code): number | undefined {
+  const key = sealed && unseal(secret, sealContext(userId), sealed);
+  if (!key || !/^\d{6}$/.test(tidy(code))) return undefined;
+  const timestamp = Date.now();
+  const drift = new TOTP({ secret: key }).validate({ token: tidy(code), timestamp, window: 1 });
+  return drift === null ? undefined : TOTP.counter({ timestamp }) + drift;
+}
+
+const findAuthenticator = (db: Db, userId: string) =>
+  db.selectFrom('authenticators').selectAll().where('userId', '=', userId).executeTakeFirst();
+
+/** Eighty random bits each, in four groups. */
+export const newRecoveryCodes = () =>
+  Array.from({ length: RECOVERY_CODE_COUNT }, () => new Secret({ size: 10 }).base32.replace(/(.{4})(?=.)/g, '$1-'));
+
+export async function keepRecoveryCodes({ db }: Change, secret: Buffer, userId: string, codes: string[]) {
+  await db.deleteFrom('recoveryCodes').where('userId', '=', userId).execute();
+  await db
+    .insertInto('recoveryCodes')
+    .values(codes.map((code) => ({ userId, hash: recoveryHash(secret, userId, code) })))
+    .execute();
+}
+
+/** Puts the waiting key to use if the code is its own, and ends the sessions that began without it. */
+export async function confirmEnrolment(change: Change, secret: Buffer, given: Code, recoveryCodes: string[]) {
+  const { userId } = given;
+  const pendingSecret = (await findAuthenticator(change.db, userId))?.pendingSecret;
+  const usedStep = stepOf(secret, pendingSecret, given);
+  if (usedStep === undefined) return false;
+  await change.db
+    .updateTable('authenticators')
+    .set({ secret: pendingSecret, pendingSecret: null, usedStep })
+    .where('userId', '=', userId)
+    .execute();
+  await keepRecoveryCodes(change, secret, userId, recoveryCodes);
+  await endOtherSessions(change, userId);
+  const summary = 'Set up an authenticator app';
+  await audit(change, { action: 'user.authenticatorAdded', actorId: userId, recordId: userId, summary });
+  return true;
+}
+
+/** Takes a code from the app or a recovery code. Each works once. */
+export async function spendCode(change: Change, secret: Buffer, given: Code): Promise<boolean> {
+  const { db } = change;
+  const { userId, code } = given;
+  const authenticator = await findAuthenticator(db, userId);
+  const usedStep = stepOf(secret, authenticator?.secret, given);
+  if (authenticator && usedStep !== undefined && usedStep > authenticator.usedStep) {
+    await db.updateTable('authenticators').set({ usedStep }).where('userId', '=', userId).execute();
+    return true;
+  }
+  const recovery = await db
+    .deleteFrom('recoveryCodes')
+    .where((eb) => eb.and({ userId, hash: recoveryHash(secret, userId, code) }))
+    .returning('userId')
+    .executeTakeFirst();
+  if (!recovery) return false;
+  const summary = 'Used a recovery code';
+  await audit(change, { action: 'signIn.recoveryCodeUsed', actorId: userId, recordId: userId, summary });
+  return true;
+}
+
+export async function removeAuthenticator(change: Change, user: { id: string; name: string }): Promise<void> {
+  const had = await hasAuthenticator(change.db, user.id);
+  await change.db.deleteFrom('authenticators').where('userId', '=', user.id).execute();
+  await change.db.deleteFrom('recoveryCodes').where('userId', '=', user.id).execute();
+  if (!had) return;
+  // The usual cause is a lost phone, which may well be signed in.
+  await endOtherSessions(change, user.id);
+  const summary = `Removed the authenticator app of ${user.name}`;
+  await audit(change, { action: 'user.authenticatorRemoved', recordId: user.id, summary });
+}

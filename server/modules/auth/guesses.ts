@@ -1,0 +1,62 @@
+import { timingSafeEqual } from 'node:crypto';
+import type { Platform } from '../../platform/platform';
+import { keyedHash, newToken } from '../../platform/secrets';
+import { forgetTries, spendTry } from '../../platform/throttle';
+import { slots } from './slots';
+
+const windowMs = 15 * 60_000;
+const EACH = { tries: 10, windowMs };
+/** Someone who once knew the password may have collected many device tokens. */
+const ALL_KNOWN_DEVICES = { tries: 50, windowMs };
+
+/** An email in a workspace, whether or not it has an account. */
+export interface Claimant {
+  workspaceId: string;
+  email: string;
+}
+
+const signature = (secret: Buffer, { workspaceId, email }: Claimant, deviceId: string) =>
+  keyedHash(secret, 'device', JSON.stringify([workspaceId, email, deviceId]));
+
+function signDevice(secret: Buffer, claimant: Claimant, deviceId: string): string {
+  return `${deviceId}.${signature(secret, claimant, deviceId)}`;
+}
+
+export const newDeviceToken = (secret: Buffer, claimant: Claimant) => signDevice(secret, claimant, newToken());
+
+/** The token, among a device's, that a sign-in to this account gave it. */
+export function ownDeviceToken(secret: Buffer, claimant: Claimant, tokens: string[] = []): string | undefined {
+  return tokens.find((token) => {
+    const given = Buffer.from(token);
+    const expected = Buffer.from(signDevice(secret, claimant, token.split('.', 1).join()));
+    return given.length === expected.length && timingSafeEqual(given, expected);
+  });
+}
+
+// A try counts from its start until it proves right. Few run at once, so a rush of right ones never reaches the limit.
+const inTurn = slots(4);
+
+interface Guess {
+  at: 'password' | 'code';
+  claimant: Claimant;
+  /** A device token or a session id. Each has an allowance of its own; all other callers share one. */
+  knownAs: string | null | undefined;
+}
+
+/** Runs `check` unless there have been too many wrong guesses. A right one, which is any truthy result, is free. */
+export function guess<Result>({ db, secret }: Platform, { at, claimant, knownAs }: Guess, check: () => Promise<Result>) {
+  // People type passwords into the email field, so the key is a hash.
+  const keyOf = (who: string) => keyedHash(secret, 'guess', JSON.stringify([at, claimant.workspaceId, claimant.email, who]));
+  const allowances = knownAs
+    ? [
+        { key: keyOf(knownAs), limit: EACH },
+        { key: keyOf('known'), limit: ALL_KNOWN_DEVICES },
+      ]
+    : [{ key: keyOf('strangers'), limit: EACH }];
+  return inTurn(async () => {
+    for (const { key, limit } of allowances) await spendTry(db, key, limit);
+    const result = await check();
+    if (result) for (const { key } of allowances) await forgetTries(db, key);
+    return result;
+  });
+}

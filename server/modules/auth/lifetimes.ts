@@ -1,0 +1,20 @@
+import { ACTIVITY_REPORT_MS, SHARED_IDLE_MS } from '@schooldesk/contract/auth/rules';
+
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+
+export const LIFETIME_MS = {
+  accessToken: 15 * MINUTE,
+  session: 30 * DAY,
+  sharedSession: 12 * HOUR,
+  /** The server hears of the last touch late, and must not end the session before the device does. */
+  sharedIdle: SHARED_IDLE_MS + ACTIVITY_REPORT_MS,
+  challenge: 15 * MINUTE,
+  invitation: 7 * DAY,
+  reset: DAY,
+};
+
+export function expiryOf(what: keyof typeof LIFETIME_MS, from: string): string {
+  return new Date(Date.parse(from) + LIFETIME_MS[what]).toISOString();
+}

@@ -1,0 +1,37 @@
+import type { Change } from '../../platform/change';
+import type { Db } from '../../platform/database/tables';
+import { hashToken, newToken } from '../../platform/secrets';
+import { expiryOf } from './lifetimes';
+import type { TokenPurpose } from './schema';
+
+export const LINK_PURPOSES = ['invitation', 'reset'] as const;
+
+export async function issueOneTimeToken({ db, now }: Change, userId: string, purpose: TokenPurpose, token = newToken()) {
+  const expiresAt = expiryOf(purpose, now);
+  await db
+    .insertInto('oneTimeTokens')
+    .values({ hash: hashToken(token), userId, purpose, expiresAt })
+    .execute();
+  return { token, expiresAt };
+}
+
+/** The active user whom a live token is for. */
+export function findTokenHolder(db: Db, token: string, purposes: readonly TokenPurpose[]) {
+  return db
+    .selectFrom('oneTimeTokens')
+    .innerJoin('users', 'users.id', 'oneTimeTokens.userId')
+    .select(['users.id', 'workspaceId', 'name', 'email', 'purpose'])
+    .where('hash', '=', hashToken(token))
+    .where('purpose', 'in', purposes)
+    .where('expiresAt', '>', new Date().toISOString())
+    .where('active', '=', 1)
+    .executeTakeFirst();
+}
+
+export async function voidOneTimeTokens(
+  { db }: Change,
+  userId: string,
+  purposes: readonly TokenPurpose[] = [...LINK_PURPOSES, 'challenge'],
+): Promise<void> {
+  await db.deleteFrom('oneTimeTokens').where('userId', '=', userId).where('purpose', 'in', purposes).execute();
+}

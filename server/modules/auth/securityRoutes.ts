@@ -1,0 +1,109 @@
+import type { Security } from '@schooldesk/contract/auth/schemas';
+import type { Reading } from '../../platform/change';
+import { read, SIGNED_IN, write } from '../../platform/http/routes';
+import type { Platform } from '../../platform/platform';
+import { Problem } from '../../platform/problem';
+import { audit } from '../audit/service';
+import { findUserRow } from '../users/queries';
+import { findWorkspace } from '../workspaces/queries';
+import {
+  beginEnrolment,
+  confirmEnrolment,
+  hasAuthenticator,
+  keepRecoveryCodes,
+  newEnrolment,
+  newRecoveryCodes,
+  removeAuthenticator,
+} from './authenticators';
+import { guess } from './guesses';
+import { setPassword } from './links';
+import { wrongCode } from './localSignIn';
+import { hashNewPassword, passwordMatches } from './passwords';
+import { readSignInPolicy, signInSettings } from './policy';
+import { shownOnce } from './shownOnce';
+
+async function describeSecurity({ db, actor }: Reading): Promise<Security> {
+  const { passwordHash } = await findUserRow(db, actor.workspaceId, actor.id);
+  const policy = await readSignInPolicy(db, actor.workspaceId);
+  const codes = await db.selectFrom('recoveryCodes').select('userId').where('userId', '=', actor.id).execute();
+  return {
+    usesPassword: policy.localSignIn && passwordHash !== null,
+    hasAuthenticator: await hasAuthenticator(db, actor.id),
+    recoveryCodesLeft: codes.length,
+    secondFactorRequired: policy.requireSecondFactor,
+  };
+}
+
+/** An unlocked screen is not enough to change how an account signs in. A wrong password is a 400: the session is fine. */
+async function requirePassword({ platform, db, actor, body }: Reading & { platform: Platform; body: { password: string } }) {
+  const { passwordHash } = await findUserRow(db, actor.workspaceId, actor.id);
+  const matches = await guess(platform, { at: 'password', claimant: actor, knownAs: actor.sessionId }, () =>
+    passwordMatches(body.password, passwordHash),
+  );
+  if (!matches) throw Problem.invalid('password', 'That is not your current password.');
+}
+
+/** A receipt keeps a quick hash of the payload, which would be a weak copy of the password. */
+const withoutPasswords = () => null;
+
+export const securityRoutes = [
+  read('GET /me/security', SIGNED_IN, describeSecurity),
+
+  write('POST /me/password', SIGNED_IN, {
+    async prepare(call) {
+      const { db, actor, body } = call;
+      await requirePassword(call);
+      const school = (await findWorkspace(db, 'id', actor.workspaceId))?.displayName ?? '';
+      return hashNewPassword('newPassword', body.newPassword, [actor.name, actor.email, school]);
+    },
+    payload: withoutPasswords,
+    apply: (change, { prepared }) => setPassword(change, change.actor.id, prepared, 'Changed their password'),
+  }),
+
+  write('POST /me/authenticator', SIGNED_IN, {
+    async prepare(call) {
+      await requirePassword(call);
+      return { secret: call.platform.secret, enrolment: await newEnrolment(call.db, call.actor) };
+    },
+    payload: withoutPasswords,
+    apply: (change, { prepared }) => beginEnrolment(change, prepared.secret, change.actor.id, prepared.enrolment),
+    answer: (call) => Promise.resolve(shownOnce(call, call.prepared.enrolment)),
+  }),
+
+  write('POST /me/authenticator/confirm', SIGNED_IN, {
+    prepare: ({ platform }) => Promise.resolve({ secret: platform.secret, recoveryCodes: newRecoveryCodes() }),
+    async apply(change, { body, prepared }) {
+      const given = { userId: change.actor.id, code: body.code };
+      if (!(await confirmEnrolment(change, prepared.secret, given, prepared.recoveryCodes))) throw wrongCode();
+    },
+    answer: (call) => Promise.resolve(shownOnce(call, { recoveryCodes: call.prepared.recoveryCodes })),
+  }),
+
+  write('POST /me/authenticator/remove', SIGNED_IN, {
+    prepare: requirePassword,
+    payload: withoutPasswords,
+    async apply(change) {
+      if ((await signInSettings.read(change.db, change.workspaceId)).requireSecondFactor) {
+        throw Problem.conflict('second_factor_required', 'Your workspace requires an authenticator app.');
+      }
+      await removeAuthenticator(change, change.actor);
+    },
+  }),
+
+  write('POST /me/recovery-codes', SIGNED_IN, {
+    async prepare(call) {
+      await requirePassword(call);
+      return { secret: call.platform.secret, recoveryCodes: newRecoveryCodes() };
+    },
+    payload: withoutPasswords,
+    async apply(change, { prepared }) {
+      const userId = change.actor.id;
+      if (!(await hasAuthenticator(change.db, userId))) {
+        throw Problem.conflict('no_authenticator', 'Set up an authenticator app first.');
+      }
+      await keepRecoveryCodes(change, prepared.secret, userId, prepared.recoveryCodes);
+      await audit(change, { action: 'user.recoveryCodesReplaced', recordId: userId, summary: 'Replaced their recovery codes' });
+    },
+    answer: (call) => Promise.resolve(shownOnce(call, { recoveryCodes: call.prepared.recoveryCodes })),
+  }),
+];

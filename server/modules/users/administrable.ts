@@ -1,0 +1,33 @@
+import type { Access } from '@schooldesk/contract/permissions';
+import type { Change } from '../../platform/change';
+import { Problem } from '../../platform/problem';
+import { usersWith } from './actors';
+
+export const ADMINS = { permission: 'workspace.administer' } satisfies Access;
+
+/** An admin counts only by a way in that is open and known to work for them, so an unanswered invitation does not. */
+export async function isAdministrable({ db, workspaceId }: Change): Promise<boolean> {
+  const admin = await usersWith(db, workspaceId, ADMINS.permission)
+    .innerJoin('workspaces', 'workspaces.id', 'users.workspaceId')
+    .select('users.id')
+    .where((eb) =>
+      eb.or([
+        eb('localSignIn', '=', 1).and('passwordHash', 'is not', null),
+        eb('ssoEnabled', '=', 1).and('lastSingleSignOnAt', 'is not', null),
+      ]),
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return admin !== undefined;
+}
+
+/** Call it after a change, in the same transaction: the refusal undoes the change. */
+export async function requireAdministrable(change: Change): Promise<void> {
+  if (await isAdministrable(change)) return;
+  throw Problem.conflict('no_admin_left', 'That would leave no admin who can sign in. Give someone else that role first.');
+}
+
+/** For when the provider changes: having come in through the old one proves nothing about the new. */
+export async function forgetSingleSignOns({ db, workspaceId }: Change): Promise<void> {
+  await db.updateTable('users').set({ lastSingleSignOnAt: null }).where('workspaceId', '=', workspaceId).execute();
+}

@@ -1,0 +1,32 @@
+import type { RoleName } from '@schooldesk/contract/permissions';
+import { uniq } from 'es-toolkit/array';
+import type { Change } from '../../platform/change';
+import { Problem } from '../../platform/problem';
+import { allBelong } from './queries';
+
+export interface Memberships {
+  roles?: readonly RoleName[];
+  teamIds?: string[];
+  queueIds?: string[];
+}
+
+/** Replaces each list that is given. */
+export async function setMemberships({ db, workspaceId }: Change, userId: string, { roles, teamIds, queueIds }: Memberships) {
+  if (roles) {
+    await db.deleteFrom('userRoles').where('userId', '=', userId).execute();
+    const rows = uniq(roles).map((role) => ({ userId, role }));
+    if (rows.length > 0) await db.insertInto('userRoles').values(rows).execute();
+  }
+  if (teamIds) {
+    if (!(await allBelong(db, workspaceId, 'teams', teamIds))) throw Problem.invalid('teamIds', 'Choose from the teams.');
+    await db.deleteFrom('teamMembers').where('userId', '=', userId).execute();
+    const rows = uniq(teamIds).map((teamId) => ({ userId, teamId }));
+    if (rows.length > 0) await db.insertInto('teamMembers').values(rows).execute();
+  }
+  if (queueIds) {
+    if (!(await allBelong(db, workspaceId, 'queues', queueIds))) throw Problem.invalid('queueIds', 'Choose from the queues.');
+    await db.deleteFrom('queueMembers').where('userId', '=', userId).execute();
+    const rows = uniq(queueIds).map((queueId) => ({ userId, queueId }));
+    if (rows.length > 0) await db.insertInto('queueMembers').values(rows).execute();
+  }
+}

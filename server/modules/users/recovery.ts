@@ -1,0 +1,18 @@
+import type { Change } from '../../platform/change';
+import { removeAuthenticator } from '../auth/authenticators';
+import { readSignInPolicy, setLocalSignIn } from '../auth/policy';
+import { ADMINS } from './administrable';
+import { readUser } from './queries';
+import { readRole, setRolePermissions } from './roles';
+import { editUser } from './service';
+
+/** Undoes everything that could keep this user from administering after they use a reset link. */
+export async function recoverAdmin(change: Change, user: { id: string; name: string }): Promise<void> {
+  const { db, workspaceId } = change;
+  if (!(await readSignInPolicy(db, workspaceId)).localSignIn) await setLocalSignIn(change, true);
+  const { permissions } = await readRole(db, workspaceId, 'admin');
+  await setRolePermissions(change, 'admin', [...permissions, ADMINS.permission]);
+  const { roles } = await readUser(db, workspaceId, user.id);
+  await editUser(change, user.id, { active: true, roles: [...roles, 'admin'] });
+  await removeAuthenticator(change, user);
+}
