@@ -30,5 +30,9 @@ export const userEndpoints = {
   'DELETE /teams/:id': { summary: 'Delete a team' },
 
   'GET /roles': { summary: 'The roles and their permissions', response: pageOf(roleSchema) },
-  'PUT /roles/:name': { summary: "Replace a role's permissions", body: roleInput, response: roleSchema },
+  'PUT /roles/:id': {
+    summary: 'Replace the permissions of a role, whose id is its name',
+    body: roleInput,
+    response: roleSchema,
+  },
 } satisfies EndpointTable;

@@ -41,7 +41,10 @@ export const userRoutes = [
     },
   }),
 
-  read('GET /teams', ADMINS, async ({ db, actor }) => ({ items: await listTeams(db, actor.workspaceId), nextCursor: null })),
+  read('GET /teams', ADMINS, async ({ db, actor }) => ({
+    items: await listTeams(db, actor.workspaceId),
+    nextCursor: null,
+  })),
   write('POST /teams', ADMINS, {
     apply: (change, { body }) => createTeam(change, body),
     answer: ({ db, actor }, id) => readTeam(db, actor.workspaceId, id),
@@ -52,9 +55,12 @@ export const userRoutes = [
   }),
   write('DELETE /teams/:id', ADMINS, { apply: (change, { params }) => deleteTeam(change, params.id) }),
 
-  read('GET /roles', ADMINS, async ({ db, actor }) => ({ items: await listRoles(db, actor.workspaceId), nextCursor: null })),
-  write('PUT /roles/:name', ADMINS, {
-    apply: (change, { params, body }) => setRolePermissions(change, params.name, body.permissions),
-    answer: ({ db, actor, params }) => readRole(db, actor.workspaceId, params.name),
+  read('GET /roles', ADMINS, async ({ db, actor }) => ({
+    items: await listRoles(db, actor.workspaceId),
+    nextCursor: null,
+  })),
+  write('PUT /roles/:id', ADMINS, {
+    apply: (change, { params, body }) => setRolePermissions(change, params.id, body.permissions),
+    answer: ({ db, actor, params }) => readRole(db, actor.workspaceId, params.id),
   }),
 ];
