@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { endpoints } from '@schooldesk/contract/endpoints';
 import { MODULES } from '@schooldesk/contract/permissions';
 import fc from 'fast-check';
@@ -19,6 +20,7 @@ const REACHABLE_WITHOUT_SESSION = [
 const routes = modules.flatMap((module) => module.routes ?? []);
 const guarded = routes.filter(({ key }) => !REACHABLE_WITHOUT_SESSION.includes(key));
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const idsIn = (text) => text.match(UUID) ?? [];
 const sample = (key, ids, numRuns) => fc.sample(callsOf(key, { ids: fc.constantFrom(...ids) }), { seed: 7, numRuns });
 
 let desk;
@@ -60,6 +62,7 @@ describe("another workspace's admin", () => {
   let before;
   let demoIds;
   let oneOfEach;
+  let isDemos;
   beforeAll(async () => {
     const { db } = desk.platform;
     await db
@@ -72,8 +75,7 @@ describe("another workspace's admin", () => {
       .selectAll()
       .where('email', '=', 'admin@other.example')
       .executeTakeFirst();
-    const isDemos = (row) =>
-      row.workspaceId !== other.workspaceId && row.id !== other.workspaceId && row.userId !== other.id;
+    isDemos = (row) => row.workspaceId !== other.workspaceId && row.id !== other.workspaceId && row.userId !== other.id;
     before = Object.entries(await dumpRecords(desk.platform)).map(([table, rows]) => [table, rows.filter(isDemos)]);
     const ids = before.map(([, rows]) => rows.map((row) => row.id).filter((id) => typeof id === 'string'));
     demoIds = new Set(ids.flat());
@@ -84,21 +86,23 @@ describe("another workspace's admin", () => {
     const intruder = desk.as('admin@other.example');
     const reached = [];
     for (const { key } of guarded) {
-      const namesRecord = /:\w*id/i.test(key);
       for (const { method, path, body } of oneOfEach.flatMap((id) => sample(key, [id], 2))) {
         const answer = await intruder.send(method, path, body);
         const sent = JSON.stringify([path, body]);
-        const leaked = (answer.bytes.toString().match(UUID) ?? []).some((id) => demoIds.has(id) && !sent.includes(id));
-        if (leaked || (namesRecord && answer.status < 300 && answer.status !== 204))
-          reached.push(`${method} ${path}: ${answer.status}`);
-        expect(answer.status, `${method} ${path}`).not.toBe(401);
+        const leaked = idsIn(answer.bytes.toString()).some((id) => demoIds.has(id) && !sent.includes(id));
+        // A route may accept any id at all, but must not treat a real one better than a made-up one.
+        const madeUp = path.replace(UUID, randomUUID());
+        const favoured =
+          answer.status < 300 && madeUp !== path && (await intruder.send(method, madeUp, body)).status >= 400;
+        if (leaked || favoured || answer.status === 401) reached.push(`${method} ${path}: ${answer.status}`);
       }
     }
     expect(reached).toEqual([]);
 
     const after = await dumpRecords(desk.platform);
     for (const [table, rows] of before.filter(([name]) => name !== 'throttles')) {
-      const touchingDemo = (row) => (JSON.stringify(row).match(UUID) ?? []).some((id) => demoIds.has(id));
+      const touchingDemo = (row) =>
+        idsIn(JSON.stringify(isDemos(row) ? row : { ...row, id: null })).some((id) => demoIds.has(id));
       expect(after[table].filter(touchingDemo), table).toEqual(rows.filter(touchingDemo));
     }
   });

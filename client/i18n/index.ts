@@ -31,6 +31,10 @@ export function defineStrings<Tree extends Strings>(namespace: string, english: 
   return (key, values) => {
     const count = typeof values?.count === 'number' ? values.count : undefined;
     // Under `replace`, a value named like one of i18next's options stays a value.
-    return i18n.t<string, { ns: string; count?: number; replace: object }, string>(key, { ns: namespace, count, replace: values ?? {} });
+    return i18n.t<string, { ns: string; count?: number; replace: object }, string>(key, {
+      ns: namespace,
+      count,
+      replace: values ?? {},
+    });
   };
 }

@@ -17,7 +17,7 @@ export function matchesLockfile(locked, installed) {
 function requireSupportedNode() {
   const oldest = readJson('package.json').engines.node.replace('>=', '');
   if (process.versions.node.localeCompare(oldest, 'en', { numeric: true }) < 0) {
-    throw new ScriptError(`School Desk needs Node.js ${oldest} or later, and this is ${process.versions.node}.`);
+    throw new ScriptError(`Schooldesk needs Node.js ${oldest} or later, and this is ${process.versions.node}.`);
   }
 }
 

@@ -19,7 +19,7 @@ export async function startServerProcess(args, { command = [process.execPath, bu
 
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
-  const [, url] = await waitForOutput(child, /School Desk is running at (http:\/\/\S+?)\/?\s/);
+  const [, url] = await waitForOutput(child, /Schooldesk is running at (http:\/\/\S+?)\/?\s/);
 
   return {
     url,

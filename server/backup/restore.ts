@@ -49,7 +49,7 @@ async function unpack(file: string, staging: string): Promise<Manifest> {
       throw new Error('files are missing');
     return manifest;
   } catch (error) {
-    throw new OperatorError(`${file} is damaged or is not a School Desk backup (${reason(error).split('\n')[0]}).`);
+    throw new OperatorError(`${file} is damaged or is not a Schooldesk backup (${reason(error).split('\n')[0]}).`);
   }
 }
 

@@ -50,7 +50,7 @@ export async function listen(appOptions: AppOptions, options: ListenOptions, hoo
   open();
   const stopJobs = scheduleJobs(platform, app.log);
   const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-  console.log([`School Desk is running at ${address}`, ...lines].join('\n'));
+  console.log([`Schooldesk is running at ${address}`, ...lines].join('\n'));
 
   await signalled;
   setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();

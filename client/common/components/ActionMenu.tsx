@@ -42,7 +42,12 @@ export function ActionSheet({ title = t('moreActions'), actions, visible, onClos
 type ActionMenuProps = { actions: Actions; label?: string; icon?: IconName; testID?: string };
 
 /** The "…" button with its sheet. It draws nothing when there is no action. */
-export function ActionMenu({ actions, label = t('moreActions'), icon = 'ellipsis-horizontal', testID }: ActionMenuProps) {
+export function ActionMenu({
+  actions,
+  label = t('moreActions'),
+  icon = 'ellipsis-horizontal',
+  testID,
+}: ActionMenuProps) {
   const [open, setOpen] = useState(false);
   if (!actions.some(Boolean)) return null;
   return (

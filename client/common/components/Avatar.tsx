@@ -3,7 +3,10 @@ import { makeStyles } from '@/common/theme';
 import { Text } from './Text';
 
 function initialsOf(name: string): string {
-  const letters = name.trim().split(/\s+/).map((word) => Array.from(word)[0] ?? '');
+  const letters = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0] ?? '');
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
@@ -11,7 +14,12 @@ export function Avatar({ name, size = 24, testID }: { name: string; size?: numbe
   const styles = useStyles();
   return (
     <View accessible role="img" aria-label={name} testID={testID} style={[styles.disc, { width: size, height: size }]}>
-      <Text variant="labelSmall" tone="indigo" allowFontScaling={false} style={{ fontSize: size * 0.4, lineHeight: size }}>
+      <Text
+        variant="labelSmall"
+        tone="indigo"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size }}
+      >
         {initialsOf(name)}
       </Text>
     </View>

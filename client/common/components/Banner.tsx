@@ -18,8 +18,16 @@ export function Banner({ message, tone = 'amber', icon, action, strip, testID }:
   const { tones } = useTheme();
   const styles = useStyles();
   return (
-    <View role={tone === 'red' ? 'alert' : 'status'} testID={testID} style={[styles.banner, strip && styles.strip, { backgroundColor: tones[tone].tint }]}>
-      <Icon name={icon ?? (tone === 'red' ? 'alert-circle-outline' : 'information-circle-outline')} size={18} tone={tone} />
+    <View
+      role={tone === 'red' ? 'alert' : 'status'}
+      testID={testID}
+      style={[styles.banner, strip && styles.strip, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon
+        name={icon ?? (tone === 'red' ? 'alert-circle-outline' : 'information-circle-outline')}
+        size={18}
+        tone={tone}
+      />
       <Text variant={strip ? 'labelSmall' : 'label'} tone={tone} style={styles.message}>
         {message}
       </Text>
@@ -35,7 +43,14 @@ export function Banner({ message, tone = 'amber', icon, action, strip, testID }:
 }
 
 const useStyles = makeStyles(({ space, radius, size }) => ({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch, paddingHorizontal: space.md, borderRadius: radius.well },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    borderRadius: radius.well,
+  },
   strip: { minHeight: space.xxl, paddingHorizontal: space.page, borderRadius: 0 },
   message: { flex: 1, paddingVertical: space.sm },
   action: { justifyContent: 'center', minHeight: size.touch, paddingHorizontal: space.xs },

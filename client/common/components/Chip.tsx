@@ -5,14 +5,24 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ChipProps = TouchableProps & { label: string; selected?: boolean; icon?: IconName; tone?: Tone; dropdown?: boolean };
+type ChipProps = TouchableProps & {
+  label: string;
+  selected?: boolean;
+  icon?: IconName;
+  tone?: Tone;
+  dropdown?: boolean;
+};
 
 export function Chip({ label, selected, icon, tone = 'indigo', dropdown, ...rest }: ChipProps) {
   const { solid } = useTheme().tones[tone];
   const styles = useStyles();
   const color = selected ? 'onSolid' : 'text';
   const checks = rest.role === 'radio' || rest.role === 'checkbox';
-  const state = checks ? { 'aria-checked': selected } : dropdown ? {} : { 'aria-pressed': selected, accessibilityState: { selected } };
+  const state = checks
+    ? { 'aria-checked': selected }
+    : dropdown
+      ? {}
+      : { 'aria-pressed': selected, accessibilityState: { selected } };
   return (
     <Touchable aria-label={label} style={styles.target} hoverStyle={styles.hovered} {...state} {...rest}>
       <View style={[styles.chip, selected && { backgroundColor: solid, borderColor: solid }]}>
@@ -30,14 +40,26 @@ export function Chip({ label, selected, icon, tone = 'indigo', dropdown, ...rest
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {children}
     </ScrollView>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
-  target: { justifyContent: 'center', minHeight: size.touch, maxWidth: 280, borderRadius: radius.full, outlineOffset: -2 },
+  target: {
+    justifyContent: 'center',
+    minHeight: size.touch,
+    maxWidth: 280,
+    borderRadius: radius.full,
+    outlineOffset: -2,
+  },
   hovered: { opacity: 0.85 },
   chip: {
     flexDirection: 'row',

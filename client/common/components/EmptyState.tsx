@@ -32,6 +32,15 @@ export function EmptyState({ title, message, icon = 'file-tray-outline', tone, a
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  state: { flexGrow: 1, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', gap: space.xs, maxWidth: 400, paddingHorizontal: space.lg, paddingVertical: space.xxl },
+  state: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    maxWidth: 400,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xxl,
+  },
   spaced: { marginTop: space.md },
 }));

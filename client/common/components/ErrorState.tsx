@@ -8,14 +8,39 @@ export function ErrorState({ error, onRetry }: { error?: unknown; onRetry?: () =
   const action = onRetry && { label: t('tryAgain'), onPress: onRetry };
   if (error instanceof OfflineError) return <NotSavedState onRetry={onRetry} />;
   if (error instanceof ApiError && error.status === 404) {
-    return <EmptyState testID="not-found" icon="search-outline" title={t('error.missingTitle')} message={t('error.missing')} />;
+    return (
+      <EmptyState
+        testID="not-found"
+        icon="search-outline"
+        title={t('error.missingTitle')}
+        message={t('error.missing')}
+      />
+    );
   }
-  return <EmptyState testID="error-state" icon="alert-circle-outline" tone="red" title={t('error.title')} message={errorMessage(error)} action={action} />;
+  return (
+    <EmptyState
+      testID="error-state"
+      icon="alert-circle-outline"
+      tone="red"
+      title={t('error.title')}
+      message={errorMessage(error)}
+      action={action}
+    />
+  );
 }
 
 export function NotSavedState({ onRetry }: { onRetry?: () => unknown }) {
   const action = onRetry && { label: t('tryAgain'), onPress: onRetry };
-  return <EmptyState testID="not-saved" icon="cloud-offline-outline" tone="amber" title={t('error.notSavedTitle')} message={t('error.notSaved')} action={action} />;
+  return (
+    <EmptyState
+      testID="not-saved"
+      icon="cloud-offline-outline"
+      tone="amber"
+      title={t('error.notSavedTitle')}
+      message={t('error.notSaved')}
+      action={action}
+    />
+  );
 }
 
 type ErrorBoundaryProps = { children: ReactNode; fallback?: (retry: () => void) => ReactNode };

@@ -31,7 +31,13 @@ function FactLine({ label, value, icon, onPress, testID }: Fact) {
         <Text variant="caption" color="secondary">
           {label}
         </Text>
-        {typeof value === 'object' ? value : <Text selectable={!onPress} color={onPress ? 'action' : 'text'}>{value}</Text>}
+        {typeof value === 'object' ? (
+          value
+        ) : (
+          <Text selectable={!onPress} color={onPress ? 'action' : 'text'}>
+            {value}
+          </Text>
+        )}
       </View>
       {onPress && <Icon name="chevron-forward" size={18} color="secondary" />}
     </Line>
@@ -40,6 +46,12 @@ function FactLine({ label, value, icon, onPress, testID }: Fact) {
 
 const useStyles = makeStyles(({ space, radius, size }) => ({
   list: { gap: space.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch, borderRadius: radius.control },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch,
+    borderRadius: radius.control,
+  },
   words: { flex: 1 },
 }));

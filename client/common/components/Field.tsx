@@ -15,7 +15,16 @@ export type FieldProps = {
 };
 
 /** A label, a control, and a reserved line for the error, so that a form doesn't jump when one appears. */
-export function Field({ label, error, hint, optional, bare, style, noteId, children }: FieldProps & { noteId?: string; children: ReactNode }) {
+export function Field({
+  label,
+  error,
+  hint,
+  optional,
+  bare,
+  style,
+  noteId,
+  children,
+}: FieldProps & { noteId?: string; children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={[styles.field, style]}>

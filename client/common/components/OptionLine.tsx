@@ -19,13 +19,23 @@ export type OptionLook = {
   testID?: string;
 };
 
-type OptionLineProps = TouchableProps & { option: OptionLook; highlighted?: boolean; mark?: IconName; danger?: boolean };
+type OptionLineProps = TouchableProps & {
+  option: OptionLook;
+  highlighted?: boolean;
+  mark?: IconName;
+  danger?: boolean;
+};
 
 export function OptionLine({ option, highlighted, mark, danger, ...rest }: OptionLineProps) {
   const styles = useStyles();
   const ink = danger ? 'danger' : 'text';
   return (
-    <Touchable aria-label={option.description ? `${option.label}, ${option.description}` : option.label} testID={option.testID} style={[styles.line, highlighted && styles.highlighted]} {...rest}>
+    <Touchable
+      aria-label={option.description ? `${option.label}, ${option.description}` : option.label}
+      testID={option.testID}
+      style={[styles.line, highlighted && styles.highlighted]}
+      {...rest}
+    >
       {option.icon ? <Icon name={option.icon} tone={option.tone} color={ink} /> : option.leading}
       <View style={styles.words}>
         <Text color={ink}>{option.label}</Text>

@@ -33,7 +33,11 @@ export function PagedList<Item>({ query, items, empty, contentContainerStyle, ..
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   };
-  const footer = query.isFetchingNextPage ? <Loading rows={2} /> : query.isFetchNextPageError ? <Button variant="text" label={t('tryAgain')} onPress={loadMore} /> : null;
+  const footer = query.isFetchingNextPage ? (
+    <Loading rows={2} />
+  ) : query.isFetchNextPageError ? (
+    <Button variant="text" label={t('tryAgain')} onPress={loadMore} />
+  ) : null;
   return (
     <FlatList
       data={items ?? loaded}

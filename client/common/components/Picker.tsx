@@ -63,7 +63,9 @@ function OpenPicker<Value>(props: PickerProps<Value>) {
   };
   const pick = (option: Option<Value>) => {
     if (props.multiple) {
-      props.onChange(isChosen(option) ? props.value.filter((value) => value !== option.value) : [...props.value, option.value]);
+      props.onChange(
+        isChosen(option) ? props.value.filter((value) => value !== option.value) : [...props.value, option.value],
+      );
       return;
     }
     props.onChange(option.value);
@@ -82,9 +84,16 @@ function OpenPicker<Value>(props: PickerProps<Value>) {
   usePickerKeys({ matches: loading ? [] : matches, highlight, query: typed, moveTo, pick, search });
 
   const searchable = Boolean(onSearch) || options.length > SEARCH_BEYOND;
-  const markFor = (chosen: boolean) => (props.multiple ? (chosen ? 'checkbox' : 'square-outline') : chosen ? 'checkmark' : undefined);
+  const markFor = (chosen: boolean) =>
+    props.multiple ? (chosen ? 'checkbox' : 'square-outline') : chosen ? 'checkmark' : undefined;
   return (
-    <Sheet title={title} onClose={close} scroll={false} testID={testID} footer={footer ?? (props.multiple && <Button label={t('done')} onPress={close} />)}>
+    <Sheet
+      title={title}
+      onClose={close}
+      scroll={false}
+      testID={testID}
+      footer={footer ?? (props.multiple && <Button label={t('done')} onPress={close} />)}
+    >
       {(searchable || query !== null) && (
         <SearchField
           label={t('search')}

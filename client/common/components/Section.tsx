@@ -35,7 +35,13 @@ export function Stack({ gap = 'md', grow, style, ...rest }: StackProps) {
 }
 
 /** A row with even gaps, centred vertically. `spread` pushes its children to the two ends. */
-export function Inline({ gap = 'sm', wrap, spread, style, ...rest }: StackProps & { wrap?: boolean; spread?: boolean }) {
+export function Inline({
+  gap = 'sm',
+  wrap,
+  spread,
+  style,
+  ...rest
+}: StackProps & { wrap?: boolean; spread?: boolean }) {
   const styles = useStyles();
   return <Stack gap={gap} style={[styles.inline, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />;
 }

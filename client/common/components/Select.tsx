@@ -20,7 +20,9 @@ export type ChoiceProps<Value> = OptionSource<Value> & {
 function useChoice<Value>(props: Selection<Value> & ChoiceProps<Value> & { label: string }) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const chosen = props.options.filter(({ value }) => (props.multiple ? props.value.includes(value) : props.value === value));
+  const chosen = props.options.filter(({ value }) =>
+    props.multiple ? props.value.includes(value) : props.value === value,
+  );
   const labels = props.valueLabel ? [props.valueLabel] : chosen.map(({ label }) => label);
   const clear = () => {
     props.onClear?.();
@@ -40,7 +42,16 @@ function useChoice<Value>(props: Selection<Value> & ChoiceProps<Value> & { label
       testID: props.testID,
       onPress: () => setOpen(true),
     },
-    picker: <Picker {...props} testID={undefined} visible={open} title={props.label} onClose={close} footer={footer || undefined} />,
+    picker: (
+      <Picker
+        {...props}
+        testID={undefined}
+        visible={open}
+        title={props.label}
+        onClose={close}
+        footer={footer || undefined}
+      />
+    ),
   };
 }
 
@@ -53,7 +64,11 @@ export function Select<Value>(props: Selection<Value> & ChoiceProps<Value> & Sel
   const { labels, trigger, picker } = useChoice(props);
   return (
     <Field {...{ label, error, hint, optional, bare, style }}>
-      <Touchable ref={ref} style={[outline.box, outline.padded, bare && outline.bare, Boolean(error) && outline.invalid]} {...trigger}>
+      <Touchable
+        ref={ref}
+        style={[outline.box, outline.padded, bare && outline.bare, Boolean(error) && outline.invalid]}
+        {...trigger}
+      >
         <Text color={labels.length ? 'text' : 'placeholder'} numberOfLines={2} style={outline.value}>
           {labels.join(', ') || placeholder}
         </Text>
@@ -70,7 +85,12 @@ export function FilterChip<Value>(props: Selection<Value> & ChoiceProps<Value> &
   const [first = props.label, ...others] = labels;
   return (
     <>
-      <Chip dropdown label={others.length ? `${first} +${String(others.length)}` : first} selected={props.active ?? labels.length > 0} {...trigger} />
+      <Chip
+        dropdown
+        label={others.length ? `${first} +${String(others.length)}` : first}
+        selected={props.active ?? labels.length > 0}
+        {...trigger}
+      />
       {picker}
     </>
   );

@@ -21,7 +21,16 @@ export type SheetFrameProps = {
   testID?: string;
 };
 
-export function SheetFrame({ title, onClose, children, footer, scroll = true, large, testID, overlay }: SheetFrameProps & { overlay?: ReactNode }) {
+export function SheetFrame({
+  title,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+  large,
+  testID,
+  overlay,
+}: SheetFrameProps & { overlay?: ReactNode }) {
   const styles = useStyles();
   const { space, motion } = useTheme();
   const { roomy } = useLayout();
@@ -35,9 +44,21 @@ export function SheetFrame({ title, onClose, children, footer, scroll = true, la
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [roomy ? space.sm : space.xxxl, 0] });
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       {/* A responder rather than a button, so that the scrim takes no focus. */}
-      <Animated.View aria-hidden onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={[styles.scrim, { opacity: shown }]} />
+      <Animated.View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[styles.scrim, { opacity: shown }]}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboard}>
         <View style={[styles.stage, roomy && styles.centred, { paddingTop: insets.top + space.xl }]}>
           <Animated.View
@@ -80,10 +101,29 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadows }) => ({
   keyboard: { flex: 1, pointerEvents: 'box-none' },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  panel: { ...shadows.floating, flexShrink: 1, paddingTop: space.sm, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, backgroundColor: colors.card },
-  dialog: { width: '100%', maxWidth: size.dialog, paddingTop: space.md, paddingBottom: space.lg, borderRadius: radius.card },
+  panel: {
+    ...shadows.floating,
+    flexShrink: 1,
+    paddingTop: space.sm,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: size.dialog,
+    paddingTop: space.md,
+    paddingBottom: space.lg,
+    borderRadius: radius.card,
+  },
   large: { maxWidth: size.readable },
-  handle: { alignSelf: 'center', width: 36, height: space.xs, borderRadius: radius.full, backgroundColor: colors.divider },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: space.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.divider,
+  },
   head: { flexDirection: 'row', paddingLeft: space.page, paddingRight: space.sm, paddingTop: space.xs },
   title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.md, paddingHorizontal: space.page, paddingVertical: space.xs },

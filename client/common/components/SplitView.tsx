@@ -47,5 +47,12 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadows }) => ({
   hidden: { display: 'none' },
   list: { width: size.listPane },
   slim: { width: '30%', maxWidth: size.listPane },
-  pane: { ...shadows.card, overflow: 'hidden', marginVertical: space.md, marginRight: space.md, borderRadius: radius.card, backgroundColor: colors.card },
+  pane: {
+    ...shadows.card,
+    overflow: 'hidden',
+    marginVertical: space.md,
+    marginRight: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
 }));

@@ -25,5 +25,10 @@ export function useGutter(): ViewStyle {
   const readable = use(ReadableContext);
   const { wide } = useLayout();
   const margin = pane === 'list' ? space.md : pane ? space.lg : wide ? space.xxl : space.page;
-  return { alignSelf: 'center', width: '100%', maxWidth: readable ? size.readable + 2 * margin : undefined, paddingHorizontal: margin };
+  return {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: readable ? size.readable + 2 * margin : undefined,
+    paddingHorizontal: margin,
+  };
 }

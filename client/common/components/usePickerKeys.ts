@@ -10,9 +10,17 @@ type PickerKeys<Item> = {
 };
 
 /** Arrows move, Enter picks, a shortcut picks its option, and any other character starts a search. */
-export function usePickerKeys<Item extends { shortcut?: string }>({ matches, highlight, query, moveTo, pick, search }: PickerKeys<Item>): void {
+export function usePickerKeys<Item extends { shortcut?: string }>({
+  matches,
+  highlight,
+  query,
+  moveTo,
+  pick,
+  search,
+}: PickerKeys<Item>): void {
   useKeyDown((key, typing) => {
-    const chosen = key === 'Enter' ? matches[highlight] : query ? undefined : matches.find(({ shortcut }) => shortcut === key);
+    const chosen =
+      key === 'Enter' ? matches[highlight] : query ? undefined : matches.find(({ shortcut }) => shortcut === key);
     if (chosen) pick(chosen);
     else if (key === 'ArrowDown') moveTo(Math.min(highlight + 1, matches.length - 1));
     else if (key === 'ArrowUp') moveTo(Math.max(highlight - 1, 0));

@@ -11,7 +11,15 @@ export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
     setRefreshing(true);
     void Promise.allSettled([onRefresh()]).then(() => setRefreshing(false));
   };
-  return <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.action} colors={[colors.action]} progressBackgroundColor={colors.card} />;
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={colors.action}
+      colors={[colors.action]}
+      progressBackgroundColor={colors.card}
+    />
+  );
 }
 
 export const canPullToRefresh: boolean = true;

@@ -8,7 +8,13 @@ import { formatDate, toCalendarDate } from '@/common/dates';
 import { t } from '@/i18n/en/common';
 
 /** Dates are `YYYY-MM-DD`, and the empty string is no date. */
-export type DateFieldProps = FieldProps & { value: string; onChange: (date: string) => void; min?: string; max?: string; testID?: string };
+export type DateFieldProps = FieldProps & {
+  value: string;
+  onChange: (date: string) => void;
+  min?: string;
+  max?: string;
+  testID?: string;
+};
 
 const toDate = (date: string | undefined) => (date ? dayjs(date).toDate() : undefined);
 
@@ -33,14 +39,22 @@ export function DateField({ value, onChange, min, max, testID, ...field }: DateF
         <Text color={value ? 'text' : 'placeholder'} style={outline.value}>
           {shown}
         </Text>
-        {field.optional && value ? <IconButton icon="close-circle" label={t('clear')} color="secondary" onPress={() => onChange('')} /> : <Icon name="calendar-outline" color="secondary" />}
+        {field.optional && value ? (
+          <IconButton icon="close-circle" label={t('clear')} color="secondary" onPress={() => onChange('')} />
+        ) : (
+          <Icon name="calendar-outline" color="secondary" />
+        )}
       </Touchable>
       {/* Android's picker is a dialog of its own; iOS's is a view that needs a sheet round it. */}
       {draft &&
         (Platform.OS === 'android' ? (
           <DateTimePicker value={draft} onValueChange={(_, date) => choose(date)} onDismiss={close} {...limits} />
         ) : (
-          <Sheet title={field.label} onClose={close} footer={<Button label={t('done')} onPress={() => choose(draft)} />}>
+          <Sheet
+            title={field.label}
+            onClose={close}
+            footer={<Button label={t('done')} onPress={() => choose(draft)} />}
+          >
             <DateTimePicker display="inline" value={draft} onValueChange={(_, date) => setDraft(date)} {...limits} />
           </Sheet>
         ))}

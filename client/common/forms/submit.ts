@@ -24,7 +24,10 @@ export function showFormError<Values extends FieldValues, Output>(form: Form<Val
 const saving = new WeakSet<object>();
 
 /** A press handler that validates, saves once at a time, and shows a failure in the form, with the typed text kept. */
-export function submitWith<Values extends FieldValues, Output>(form: Form<Values, Output>, save: (values: Output) => unknown): () => void {
+export function submitWith<Values extends FieldValues, Output>(
+  form: Form<Values, Output>,
+  save: (values: Output) => unknown,
+): () => void {
   const submit = form.handleSubmit(async (values) => {
     try {
       await save(values);

@@ -22,7 +22,7 @@ export const belongsTo = (target: string) => (column: ColumnDefinitionBuilder) =
 export const deletedWith = (target: string) => (column: ColumnDefinitionBuilder) =>
   belongsTo(target)(column).onDelete('cascade');
 
-export const NEWER_RELEASE = 'This data was written by a newer release of School Desk. Upgrade to open it.';
+export const NEWER_RELEASE = 'This data was written by a newer release of Schooldesk. Upgrade to open it.';
 
 /** Applies what is missing in one transaction, under a lock that other servers wait for. */
 export async function migrate(db: Db, dialect: Dialect, migrations: Migrations): Promise<void> {
