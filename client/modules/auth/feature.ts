@@ -1,3 +1,32 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/auth';
+import { SecondFactorScreen } from './screens/SecondFactorScreen';
+import { SecurityScreen } from './screens/SecurityScreen';
+import { SetupScreen } from './screens/SetupScreen';
+import { SignInPolicyScreen } from './screens/SignInPolicyScreen';
+import { WelcomeScreen } from './screens/WelcomeScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Setup: undefined;
+    Welcome: undefined;
+    SecondFactor: undefined;
+    Security: undefined;
+    SignInPolicy: undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [
+    { name: 'Setup', path: 'setup', component: SetupScreen, session: 'either' },
+    { name: 'Welcome', path: 'welcome', component: WelcomeScreen, session: 'either' },
+    { name: 'SecondFactor', path: 'sign-in/code', component: SecondFactorScreen, session: 'either' },
+    { name: 'Security', path: 'settings/security', component: SecurityScreen },
+    { name: 'SignInPolicy', path: 'administration/sign-in', component: SignInPolicyScreen, access: ADMINS },
+  ],
+  menu: [
+    { screen: 'Security', label: t('security.title'), description: t('security.description'), icon: 'shield-checkmark-outline', placement: 'settings', order: 10 },
+    { screen: 'SignInPolicy', label: t('policy.title'), description: t('policy.description'), icon: 'lock-closed-outline', placement: 'administration', order: 40 },
+  ],
+};

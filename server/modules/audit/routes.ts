@@ -1,7 +1,7 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import { z } from 'zod';
 import { read } from '../../platform/http/routes';
 import { readCursor, toPage } from '../../platform/paging';
-import { ADMINS } from '../users/administrable';
 
 export const auditRoutes = [
   read('GET /audit', ADMINS, async ({ db, actor, query: { cursor, limit, kind, userId } }) => {

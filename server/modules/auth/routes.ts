@@ -1,6 +1,6 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import { open, read, SIGNED_IN, write } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
-import { ADMINS } from '../users/administrable';
 import { clearSessionCookie, describeAccount, grantSession, presentedRefreshToken } from './grants';
 import { findLinkHolder, signInWithLink } from './links';
 import { signInWithCode, signInWithPassword } from './localSignIn';

@@ -1,9 +1,7 @@
-import type { Access } from '@schooldesk/contract/permissions';
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { usersWith } from './actors';
-
-export const ADMINS = { permission: 'workspace.administer' } satisfies Access;
 
 /** An admin counts only by a way in that is open and known to work for them, so an unanswered invitation does not. */
 export async function isAdministrable({ db, workspaceId }: Change): Promise<boolean> {

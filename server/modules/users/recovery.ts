@@ -1,7 +1,7 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Change } from '../../platform/change';
 import { removeAuthenticator } from '../auth/authenticators';
 import { readSignInPolicy, setLocalSignIn } from '../auth/policy';
-import { ADMINS } from './administrable';
 import { readUser } from './queries';
 import { readRole, setRolePermissions } from './roles';
 import { editUser } from './service';

@@ -1,3 +1,4 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import { read, write } from '../../platform/http/routes';
 import { newToken } from '../../platform/secrets';
 import { audit } from '../audit/service';
@@ -5,7 +6,6 @@ import { removeAuthenticator } from '../auth/authenticators';
 import { issueLink, linkUrl } from '../auth/links';
 import { endOtherSessions } from '../auth/sessions';
 import { shownOnce } from '../auth/shownOnce';
-import { ADMINS } from './administrable';
 import { findUserRow, listUsers, readUser } from './queries';
 import { listRoles, readRole, setRolePermissions } from './roles';
 import { editUser, inviteUser } from './service';

@@ -1,0 +1,37 @@
+import { passwordChangeInput } from '@schooldesk/contract/auth/inputs';
+import { View } from 'react-native';
+import { Button, Sheet, TextField, toast } from '@/common/components';
+import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { useAccount } from '@/common/session/access';
+import { t } from '@/i18n/en/auth';
+import { t as signIn } from '@/i18n/en/signIn';
+import { changePassword } from '../services/security';
+import { newPasswordProps } from './newPasswordProps';
+
+export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
+  const { email } = useAccount().user;
+  const form = useSchemaForm(passwordChangeInput, { password: '', newPassword: '' });
+  const { isDirty, isSubmitting } = form.formState;
+  const submit = submitWith(form, async (values) => {
+    await changePassword(values);
+    toast.success(t('security.passwordChanged'));
+    onClose();
+  });
+  const leave = async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+  return (
+    <Sheet
+      title={t('security.changePassword')}
+      onClose={() => void leave()}
+      footer={<Button label={t('security.changePassword')} busy={isSubmitting} onPress={submit} />}
+    >
+      <View role="form">
+        <TextField readOnly label={signIn('email')} value={email} autoComplete="username" />
+        <TextControl secure autoFocus control={form.control} name="password" label={t('security.currentPassword')} autoComplete="current-password" />
+        <TextControl control={form.control} name="newPassword" label={t('newPassword')} onSubmitEditing={submit} {...newPasswordProps} />
+      </View>
+      <FormError control={form.control} />
+    </Sheet>
+  );
+}

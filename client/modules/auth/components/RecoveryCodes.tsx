@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { Button, Inline, Stack, Text, toast } from '@/common/components';
+import { copyText } from '@/common/device/clipboard';
+import { saveFile } from '@/common/device/saveFile';
+import { errorMessage } from '@/common/errors';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/auth';
+
+export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: () => unknown }) {
+  const styles = useStyles();
+  const content = `${codes.join('\n')}\n`;
+  const download = () =>
+    saveFile({ name: t('recovery.fileName'), mimeType: 'text/plain', content }).catch((error: unknown) => toast.error(errorMessage(error)));
+  return (
+    <Stack>
+      <Text color="secondary">{t('recovery.lead')}</Text>
+      <View style={styles.codes}>
+        {codes.map((code) => (
+          <Text key={code} selectable variant="code" testID="recovery-code">
+            {code}
+          </Text>
+        ))}
+      </View>
+      <Inline wrap>
+        <Button variant="tinted" icon="copy-outline" label={t('recovery.copy')} style={styles.half} onPress={() => copyText(content)} />
+        <Button variant="tinted" icon="download-outline" label={t('recovery.download')} style={styles.half} onPress={download} />
+      </Inline>
+      <Button label={t('recovery.saved')} onPress={onSaved} />
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  codes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: space.lg,
+    rowGap: space.xs,
+    padding: space.lg,
+    borderRadius: radius.well,
+    backgroundColor: colors.well,
+  },
+  half: { flexGrow: 1 },
+}));

@@ -1,0 +1,62 @@
+import type { SessionSummary } from '@schooldesk/contract/auth/schemas';
+import { Button, Card, IconButton, ListItem, Pill, QueryState, Section, toast } from '@/common/components';
+import { formatAgo, formatDateTime } from '@/common/dates';
+import { errorMessage } from '@/common/errors';
+import { t } from '@/i18n/en/auth';
+import { useApiMutation, useApiPages } from '@/sync';
+
+const ending = {
+  topic: 'access',
+  onSuccess: () => toast.success(t('sessions.ended')),
+  onError: (error: Error) => toast.error(errorMessage(error)),
+} as const;
+
+function describe({ current, method, sharedDevice, createdAt, lastSeenAt }: SessionSummary): string {
+  return [
+    !current && t('sessions.seen', { when: formatAgo(lastSeenAt) }),
+    sharedDevice && t('sessions.shared'),
+    `${t(`sessions.${method}`)}, ${t('sessions.since', { when: formatDateTime(createdAt) })}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function SessionList() {
+  const sessions = useApiPages('GET /me/sessions', { topic: 'access', staleTime: 0 });
+  const endOne = useApiMutation('DELETE /me/sessions/:id', ending);
+  const endOthers = useApiMutation('DELETE /me/sessions', ending);
+  const others = sessions.items.filter(({ current }) => !current);
+  return (
+    <Section title={t('sessions.title')}>
+      <QueryState query={sessions}>
+        {() => (
+          <Card flush>
+            {[...sessions.items.filter(({ current }) => current), ...others].map((session) => (
+              <ListItem
+                key={session.id}
+                testID="session"
+                icon={/iPhone|iOS|Android/.test(session.device) ? 'phone-portrait-outline' : 'laptop-outline'}
+                title={session.device}
+                subtitle={describe(session)}
+                trailing={
+                  session.current ? (
+                    <Pill tone="green" label={t('sessions.current')} />
+                  ) : (
+                    <IconButton
+                      icon="log-out-outline"
+                      color="danger"
+                      label={t('sessions.endNamed', { device: session.device })}
+                      onPress={() => endOne.mutate({ params: { id: session.id } })}
+                    />
+                  )
+                }
+              />
+            ))}
+            {sessions.hasNextPage && <Button variant="text" label={t('sessions.more')} onPress={() => sessions.fetchNextPage()} />}
+          </Card>
+        )}
+      </QueryState>
+      {others.length > 0 && <Button variant="danger" label={t('sessions.endOthers')} busy={endOthers.isPending} onPress={() => endOthers.mutate({})} />}
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import type { SignInAnswer } from '@schooldesk/contract/auth/schemas';
+import { useAppNavigation } from '@/common/navigation';
+import { currentScope } from '@/common/session/store';
+import { enterWith, holdSignIn, type Door } from '../services/signIn';
+
+/** Follows the server's answer to a right password or code: into the app, or on to the code screen. */
+export function useNextStep() {
+  const navigation = useAppNavigation();
+  return async (answer: SignInAnswer, door: Door) => {
+    if ('challenge' in answer) {
+      holdSignIn({ ...door, ...answer });
+      navigation.navigate('SecondFactor');
+      return;
+    }
+    const before = currentScope();
+    await enterWith(answer);
+    // The frame starts afresh only for another account, and an admin may have opened their own reset link.
+    if (currentScope() === before) navigation.popToTop();
+  };
+}

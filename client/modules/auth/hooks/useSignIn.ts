@@ -1,0 +1,34 @@
+import type { Workspace } from '@schooldesk/contract/workspaces/schemas';
+import { noop } from 'es-toolkit/function';
+import { useEffect, useState } from 'react';
+import { api } from '@/common/api/client';
+import { fetchWorkspace } from '@/modules/workspaces/services/config';
+import { signInOptions } from '../services/signIn';
+import { useAttempt } from './useAttempt';
+import { useNextStep } from './useNextStep';
+
+export type Credentials = { email: string; password: string };
+
+/** The stored workspace draws the screen at once; the server's copy then says which ways in are open today. */
+export function useSignIn(stored: Workspace) {
+  const { address } = stored;
+  const [fresh, setFresh] = useState<Workspace>();
+  const [sharedDevice, setSharedDevice] = useState(false);
+  const { run, ...attempt } = useAttempt();
+  const follow = useNextStep();
+
+  useEffect(() => {
+    const leaving = new AbortController();
+    fetchWorkspace(address, leaving.signal).then(setFresh, noop);
+    return () => leaving.abort();
+  }, [address]);
+
+  const signIn = ({ email, password }: Credentials) =>
+    run(async () => {
+      const door = { address, sharedDevice };
+      const body = { address, email, password, ...(await signInOptions(door)) };
+      await follow(await api('POST /auth/login', { address, body, quiet: true }), door);
+    });
+
+  return { workspace: fresh ?? stored, sharedDevice, setSharedDevice, signIn, ...attempt };
+}

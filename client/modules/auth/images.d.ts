@@ -1,0 +1,4 @@
+declare module '@/assets/icon.png' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}

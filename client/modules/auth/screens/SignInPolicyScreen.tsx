@@ -1,0 +1,49 @@
+import { signInPolicyInput } from '@schooldesk/contract/auth/inputs';
+import type { SignInPolicy } from '@schooldesk/contract/auth/schemas';
+import { Button, Card, confirm, QueryState, Screen, toast } from '@/common/components';
+import { FormError, submitWith, TextControl, ToggleControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { t } from '@/i18n/en/auth';
+import { t as common } from '@/i18n/en/common';
+import { t as signIn } from '@/i18n/en/signIn';
+import { useApiMutation, useApiQuery } from '@/sync';
+
+export function SignInPolicyScreen() {
+  const policy = useApiQuery('GET /sign-in-policy', { topic: 'settings' });
+  return (
+    <Screen readable title={t('policy.title')}>
+      <QueryState query={policy}>{(data) => <PolicyForm policy={data} />}</QueryState>
+    </Screen>
+  );
+}
+
+/** Whom a change signs out, if anyone. */
+function warningFor(before: SignInPolicy, after: SignInPolicy): string | undefined {
+  if (before.localSignIn && !after.localSignIn) return t('policy.localOff');
+  return !before.requireSecondFactor && after.requireSecondFactor ? t('policy.secondFactorOn') : undefined;
+}
+
+function PolicyForm({ policy }: { policy: SignInPolicy }) {
+  const save = useApiMutation('PUT /sign-in-policy', { topic: 'settings' });
+  const form = useSchemaForm(signInPolicyInput, policy, { values: policy, resetOptions: { keepDirtyValues: true } });
+  const { control } = form;
+  useDiscardGuard(form.formState.isDirty);
+  const submit = submitWith(form, async (body) => {
+    const message = warningFor(policy, body);
+    if (message && !(await confirm({ title: t('policy.stricter'), message, confirmLabel: common('save') }))) return;
+    form.reset(await save.mutateAsync({ body }), { keepDirtyValues: false });
+    toast.success(t('policy.saved'));
+  });
+  return (
+    <>
+      <Card>
+        <ToggleControl control={control} name="localSignIn" label={t('policy.localSignIn')} hint={t('policy.localSignInHint')} />
+        <ToggleControl control={control} name="requireSecondFactor" label={t('policy.requireSecondFactor')} hint={t('policy.requireSecondFactorHint')} />
+      </Card>
+      <Card>
+        <TextControl multiline optional lines={3} control={control} name="help" label={t('policy.help')} hint={t('policy.helpHint')} placeholder={signIn('forgotHelp')} />
+      </Card>
+      <FormError control={control} />
+      <Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { parseWorkspaceAddress } from '@schooldesk/contract/workspaces/address';
+import type { WorkspaceHints } from '@schooldesk/contract/workspaces/schemas';
+import { noop } from 'es-toolkit/function';
+import { useEffect, useState } from 'react';
+import { hasStatus, OfflineError } from '@/common/api/errors';
+import { errorMessage } from '@/common/errors';
+import { useAppNavigation } from '@/common/navigation';
+import { chooseWorkspace } from '@/common/session/store';
+import { t } from '@/i18n/en/workspaces';
+import { useAttempt } from '@/modules/auth/hooks/useAttempt';
+import { fetchHints, fetchWorkspace } from '../services/config';
+import { forgetWorkspace, readRecentWorkspaces, rememberWorkspace, type RecentWorkspace } from '../services/recent';
+
+class InvalidAddress extends Error {}
+
+function explain(error: unknown): string {
+  if (error instanceof InvalidAddress) return t('invalid');
+  if (error instanceof OfflineError) return t('unreachable');
+  return hasStatus(error, 404) ? t('notFound') : errorMessage(error);
+}
+
+export function useWorkspaceEntry() {
+  const navigation = useAppNavigation();
+  const { run, busy, error, clearError } = useAttempt();
+  const [typed, setTyped] = useState('');
+  const [hints, setHints] = useState<WorkspaceHints>();
+  const [recent, setRecent] = useState<RecentWorkspace[]>([]);
+  const showRecent = () => readRecentWorkspaces().then(setRecent, noop);
+
+  // Hints only save typing, so the screen does without them when the server is away.
+  useEffect(() => {
+    const leaving = new AbortController();
+    readRecentWorkspaces().then(setRecent, noop);
+    fetchHints(leaving.signal).then((found) => {
+      setHints(found);
+      if (found?.hostIsWorkspace) setTyped((already) => already || found.host);
+    }, noop);
+    return () => leaving.abort();
+  }, []);
+
+  const open = (text: string) =>
+    run(async () => {
+      setTyped(text);
+      const address = parseWorkspaceAddress(text);
+      if (!address) throw new InvalidAddress();
+      const workspace = await fetchWorkspace(address);
+      await chooseWorkspace(workspace);
+      await rememberWorkspace(workspace);
+      navigation.navigate('SignIn');
+    });
+
+  return {
+    typed,
+    type(text: string) {
+      setTyped(text);
+      clearError();
+    },
+    open,
+    busy,
+    error: error ? explain(error) : undefined,
+    hints,
+    recent: recent.filter(({ address }) => address !== hints?.demo?.address),
+    forget: (address: string) => forgetWorkspace(address).then(showRecent),
+  };
+}

@@ -1,0 +1,60 @@
+import { Banner, Button, IconButton, Inline, ListItem, Stack, Text, TextField } from '@/common/components';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/workspaces';
+import { DoorPage } from '@/modules/auth/components/DoorPage';
+import { useWorkspaceEntry } from '../hooks/useWorkspaceEntry';
+import type { RecentWorkspace } from '../services/recent';
+
+export function WorkspaceEntryScreen() {
+  const { typed, type, open, busy, error, hints, recent, forget } = useWorkspaceEntry();
+  return (
+    <DoorPage title={t('title')} lead={t('lead')} testID="workspace-entry">
+      {hints?.needsSetup && <Banner message={t('needsSetup')} />}
+      <TextField
+        label={t('address')}
+        placeholder={t('example')}
+        value={typed}
+        error={error}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        submitBehavior="submit"
+        onChangeText={type}
+        onSubmitEditing={() => void open(typed)}
+      />
+      <Button label={t('continue')} busy={busy} onPress={() => open(typed)} />
+      {hints?.demo && <Shortcuts title={t('demo')} workspaces={[hints.demo]} onOpen={open} />}
+      {recent.length > 0 && <Shortcuts title={t('recent')} workspaces={recent} onOpen={open} onForget={forget} />}
+    </DoorPage>
+  );
+}
+
+type ShortcutsProps = {
+  title: string;
+  workspaces: RecentWorkspace[];
+  onOpen: (address: string) => unknown;
+  onForget?: (address: string) => unknown;
+};
+
+function Shortcuts({ title, workspaces, onOpen, onForget }: ShortcutsProps) {
+  const styles = useStyles();
+  return (
+    <Stack gap="sm" style={styles.group}>
+      <Text variant="overline" color="secondary">
+        {title}
+      </Text>
+      {workspaces.map(({ address, displayName }) => (
+        <Inline key={address} gap="xs">
+          <ListItem icon="school-outline" title={displayName} subtitle={address} style={styles.shortcut} onPress={() => onOpen(address)} />
+          {onForget && <IconButton icon="close" color="secondary" label={t('forget', { name: displayName })} onPress={() => onForget(address)} />}
+        </Inline>
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  group: { marginTop: space.lg },
+  shortcut: { flex: 1, borderRadius: radius.row, backgroundColor: colors.well },
+}));
