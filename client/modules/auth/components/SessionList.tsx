@@ -1,4 +1,5 @@
 import type { SessionSummary } from '@schooldesk/contract/auth/schemas';
+import { partition } from 'es-toolkit/array';
 import { Button, Card, IconButton, ListItem, Pill, QueryState, Section, toast } from '@/common/components';
 import { formatAgo, formatDateTime } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
@@ -25,13 +26,13 @@ export function SessionList() {
   const sessions = useApiPages('GET /me/sessions', { topic: 'access', staleTime: 0 });
   const endOne = useApiMutation('DELETE /me/sessions/:id', ending);
   const endOthers = useApiMutation('DELETE /me/sessions', ending);
-  const others = sessions.items.filter(({ current }) => !current);
+  const [own, others] = partition(sessions.items ?? [], ({ current }) => current);
   return (
     <Section title={t('sessions.title')}>
       <QueryState query={sessions}>
         {() => (
           <Card flush>
-            {[...sessions.items.filter(({ current }) => current), ...others].map((session) => (
+            {[...own, ...others].map((session) => (
               <ListItem
                 key={session.id}
                 testID="session"
@@ -52,11 +53,20 @@ export function SessionList() {
                 }
               />
             ))}
-            {sessions.hasNextPage && <Button variant="text" label={t('sessions.more')} onPress={() => sessions.fetchNextPage()} />}
+            {sessions.hasNextPage && (
+              <Button variant="text" label={t('sessions.more')} onPress={() => sessions.fetchNextPage()} />
+            )}
           </Card>
         )}
       </QueryState>
-      {others.length > 0 && <Button variant="danger" label={t('sessions.endOthers')} busy={endOthers.isPending} onPress={() => endOthers.mutate({})} />}
+      {others.length > 0 && (
+        <Button
+          variant="danger"
+          label={t('sessions.endOthers')}
+          busy={endOthers.isPending}
+          onPress={() => endOthers.mutate({})}
+        />
+      )}
     </Section>
   );
 }
