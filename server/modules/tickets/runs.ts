@@ -63,20 +63,21 @@ function soonestFirst(reading: Reading, filter: TicketFilter): Run {
 }
 
 /** "#12" means that ticket alone. "12" means that ticket first, then whatever mentions 12. */
-function searchRuns({ db, dialect, actor }: Reading, filter: TicketFilter): Run[] {
+function searchRuns(reading: Reading, filter: TicketFilter): Run[] {
+  const { db, dialect, actor } = reading;
   const [, sign, digits] = /^(#\s*)?(\d{1,9})$/.exec(filter.q ?? '') ?? [];
-  const number = digits ? Number(digits) : undefined;
-  const match = sign ? undefined : matchFor(actor, filter);
-  return compact<Run | false | undefined>([
-    number !== undefined && { next: (after) => Promise.resolve(after ? [] : [{ number }]) },
-    match && {
-      skips: number,
-      async next(after, take) {
-        const search = { match, before: after?.number ?? HIGHEST_NUMBER, take };
-        return (await searchEngines[dialect].find(db, actor.workspaceId, search)).map((hit) => ({ number: hit }));
-      },
+  const mentions: Run = {
+    skips: digits ? Number(digits) : undefined,
+    async next(after, take) {
+      const match = await matchFor(reading, filter);
+      if (!match) return [];
+      const search = { match, before: after?.number ?? HIGHEST_NUMBER, take };
+      return (await searchEngines[dialect].find(db, actor.workspaceId, search)).map((number) => ({ number }));
     },
-  ]);
+  };
+  if (!digits) return [mentions];
+  const exact: Run = { next: (after) => Promise.resolve(after ? [] : [{ number: Number(digits) }]) };
+  return sign ? [exact] : [exact, mentions];
 }
 
 export function runsFor(reading: Reading, filter: TicketFilter): Run[] {

@@ -23,6 +23,7 @@ declare module '../../platform/database/tables' {
     tickets: TicketRow;
     ticketMessages: { id: string; ticketId: string; authorId: string; body: string; internal: Flag; createdAt: string };
     statusChanges: Omit<StatusChange, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
+    searchTicketWords: { workspaceId: string; token: string };
     savedReplies: SavedReply & { workspaceId: string };
   }
 }
@@ -31,7 +32,7 @@ const IN_QUEUE = ['workspaceId', 'queueId', 'status'] as const;
 
 /** The first four hold every column that their lists and counts test, so those never read a row that they skip. */
 const LIST_INDEXES = {
-  ticketsByStatus: [...IN_QUEUE, 'number', 'dueAt', 'hiddenFromPersonId'],
+  ticketsByStatus: [...IN_QUEUE, 'number', 'dueAt', 'location', 'hiddenFromPersonId'],
   ticketsByPriority: [...IN_QUEUE, 'priority', 'number', 'hiddenFromPersonId'],
   ticketsByAssignee: [...IN_QUEUE, 'assigneeId', 'number', 'hiddenFromPersonId'],
   ticketsByDue: [...IN_QUEUE, 'dueAt', 'number', 'hiddenFromPersonId'],
@@ -138,5 +139,17 @@ export const ticketMigrations: Migrations = {
       .execute();
     await db.schema.createIndex('savedRepliesByWorkspace').on('savedReplies').column('workspaceId').execute();
   },
-  '0001_094_ticket_search': ({ db, dialect }) => searchEngines[dialect].create(db),
+  '0001_094_ticket_search': async ({ db, dialect, text }) => {
+    await searchEngines[dialect].create(db);
+    await db.schema
+      .createTable('searchTicketWords')
+      .addColumn('workspaceId', text, required)
+      .addColumn('token', text, required)
+      .addPrimaryKeyConstraint('searchTicketWordsKey', ['workspaceId', 'token'])
+      .execute();
+  },
+  '0001_096_known_locations': async ({ db }) => {
+    await db.schema.createIndex('assetsByLocation').on('assets').columns(['workspaceId', 'location']).execute();
+    await db.schema.createIndex('peopleByLocation').on('people').columns(['workspaceId', 'kind', 'location']).execute();
+  },
 };

@@ -29,8 +29,10 @@ function queueIndex({ assigneeId, priority, sort }: TicketFilter): TicketIndex {
 }
 
 export function queueSource(actor: Actor, filter: TicketFilter): Source | undefined {
-  const queues = workedQueues(actor);
-  if (queues.length === 0) return undefined;
+  const { queueId } = filter;
+  const worked = workedQueues(actor);
+  if (queueId ? !worksQueue(actor, queueId) : worked.length === 0) return undefined;
+  const queues = queueId ? [queueId] : worked;
   const inQueues = eb('tickets.queueId', 'in', queues === 'all' ? queuesOf(actor.workspaceId) : queues);
   return { index: queueIndex(filter), where: among(actor, inQueues) };
 }

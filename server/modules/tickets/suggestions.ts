@@ -10,14 +10,6 @@ const MOST_REQUESTERS = 20;
 
 const naturalOrder = new Intl.Collator('en', { numeric: true });
 
-function matcherOf(q: string) {
-  const words = foldedWords(q);
-  return (text: string) => {
-    const folded = foldText(text);
-    return words.every((word) => folded.includes(word));
-  };
-}
-
 /** Where assets and staff are, and where the active tickets are that the user may see. */
 export async function suggestLocations(reading: Reading, q: string): Promise<string[]> {
   const { db, actor } = reading;
@@ -36,20 +28,28 @@ export async function suggestLocations(reading: Reading, q: string): Promise<str
     ),
   ]);
   const locations = uniq(compact(rows.flat().map(({ location }) => location)));
-  return locations.filter(matcherOf(q)).sort(naturalOrder.compare).slice(0, MOST_LOCATIONS);
+  const words = foldedWords(q);
+  return locations
+    .filter((location) => words.every((word) => foldText(location).includes(word)))
+    .sort(naturalOrder.compare)
+    .slice(0, MOST_LOCATIONS);
 }
 
-export async function suggestRequesters({ db, actor }: Reading, q: string): Promise<Requester[]> {
-  const users = await db
+export function suggestRequesters({ db, actor }: Reading, q: string): Promise<Requester[]> {
+  return db
     .selectFrom('users')
-    .innerJoin('people', 'people.id', 'users.personId')
+    .leftJoin('people', 'people.id', 'users.personId')
     .select(['users.id', 'personId', 'users.name', 'users.email', 'location'])
     .where('users.workspaceId', '=', actor.workspaceId)
     .where('users.active', '=', 1)
+    .where((eb) =>
+      eb.and(
+        foldedWords(q).map((word) =>
+          eb.or([eb('searchText', 'like', `%${word}%`), eb('users.email', 'like', `%${word}%`)]),
+        ),
+      ),
+    )
+    .orderBy('users.name')
+    .limit(MOST_REQUESTERS)
     .execute();
-  const matches = matcherOf(q);
-  return users
-    .filter(({ name, email }) => matches(`${name} ${email}`))
-    .sort((a, b) => naturalOrder.compare(a.name, b.name))
-    .slice(0, MOST_REQUESTERS);
 }

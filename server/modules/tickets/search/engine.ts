@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Kysely, RawBuilder } from 'kysely';
 import type { Db } from '../../../platform/database/tables';
 
 /** A ticket as the index knows it. Tokens hold only letters and digits, so none can act as an operator. */
@@ -14,6 +14,8 @@ export interface SearchEngine {
   create(db: Kysely<unknown>): Promise<void>;
   /** Adds or replaces documents. */
   write(db: Db, workspaceId: string, documents: SearchDocument[]): Promise<void>;
+  /** A table whose column `value` lists the tokens. */
+  listOf(tokens: string[]): RawBuilder<unknown>;
   /** Empties the index and lets `fill` write it anew. */
   refill(db: Db, fill: () => Promise<void>): Promise<void>;
   /** The highest matching ticket numbers below `before`, highest first. */

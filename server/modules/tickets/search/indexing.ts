@@ -3,7 +3,8 @@ import type { Change } from '../../../platform/change';
 import type { Db, Dialect, Flag } from '../../../platform/database/tables';
 import type { SearchDocument } from './engine';
 import { searchEngines } from './engines';
-import { type Facet, FACETS, facetToken, wordsOf, wordToken } from './tokens';
+import { addToVocabulary } from './vocabulary';
+import { type Facet, FACETS, facetToken, wordTokens } from './tokens';
 
 type IndexedTicket = Record<Facet, string | null> & {
   id: string;
@@ -12,64 +13,75 @@ type IndexedTicket = Record<Facet, string | null> & {
   description: string;
 };
 
-/** PostgreSQL refuses a document of a megabyte. This leaves room for some 25,000 distinct words on each side. */
+/** PostgreSQL refuses a document of a megabyte. This leaves room for some 12,000 distinct words on each side. */
 const MAX_BYTES_PER_AUDIENCE = 300_000;
-const REBUILD_BATCH = 1000;
+const REBUILD_BATCH = 250;
 
 function withinBudget(tokens: string[]): string[] {
   let bytes = 0;
   return tokens.filter((token) => (bytes += token.length * 3) <= MAX_BYTES_PER_AUDIENCE);
 }
 
-/** Words that only notes hold are marked apart, and so are the fields that lists filter by. */
-function toDocument(ticket: IndexedTicket, messages: { body: string; internal: Flag }[]): SearchDocument {
+type Place = Pick<Change, 'db' | 'dialect' | 'workspaceId'>;
+
+/** The words of notes are marked apart, so that they can count for some readers only. */
+function wordsOf(ticket: IndexedTicket, messages: { body: string; internal: Flag }[]): string[] {
   const bodies = (internal: Flag) =>
     messages.filter((message) => message.internal === internal).map(({ body }) => body);
-  const publicWords = wordsOf([ticket.subject, ticket.description, ...bodies(0)]);
-  const internalWords = [...wordsOf(bodies(1))].filter((word) => !publicWords.has(word));
-  return {
-    number: ticket.number,
-    tokens: [
-      ...FACETS.map((facet) => facetToken(facet, ticket[facet])),
-      ...withinBudget([...publicWords].map((word) => wordToken('public', word))),
-      ...withinBudget(internalWords.map((word) => wordToken('internal', word))),
-    ],
-  };
+  return [
+    ...withinBudget(wordTokens('public', [ticket.subject, ticket.description, ...bodies(0)])),
+    ...withinBudget(wordTokens('internal', bodies(1))),
+  ];
 }
 
-async function indexTickets(place: Pick<Change, 'db' | 'dialect' | 'workspaceId'>, tickets: IndexedTicket[]) {
+/** Writes the tickets' documents, and adds their words to `vocabulary`. */
+async function writeDocuments({ db, dialect, workspaceId }: Place, tickets: IndexedTicket[], vocabulary: Set<string>) {
   const ids = tickets.map(({ id }) => id);
-  const messages = await place.db
+  const messages = await db
     .selectFrom('ticketMessages')
     .select(['ticketId', 'body', 'internal'])
     .where('ticketId', 'in', ids)
     .execute();
   const threads = groupBy(messages, ({ ticketId }) => ticketId);
-  const documents = tickets.map((ticket) => toDocument(ticket, threads[ticket.id] ?? []));
-  await searchEngines[place.dialect].write(place.db, place.workspaceId, documents);
+  const documents = tickets.map((ticket): SearchDocument => {
+    const words = wordsOf(ticket, threads[ticket.id] ?? []);
+    for (const word of words) vocabulary.add(word);
+    return { number: ticket.number, tokens: [...FACETS.map((facet) => facetToken(facet, ticket[facet])), ...words] };
+  });
+  await searchEngines[dialect].write(db, workspaceId, documents);
 }
 
 /** Call after any change to a ticket's fields or messages. */
-export const indexTicket = (change: Change, ticket: IndexedTicket) => indexTickets(change, [ticket]);
+export async function indexTicket(change: Change, ticket: IndexedTicket): Promise<void> {
+  const vocabulary = new Set<string>();
+  await writeDocuments(change, [ticket], vocabulary);
+  await addToVocabulary(change, vocabulary);
+}
+
+async function indexWorkspace(place: Place): Promise<void> {
+  const vocabulary = new Set<string>();
+  let after = 0;
+  for (;;) {
+    const tickets = await place.db
+      .selectFrom('tickets')
+      .select(['id', 'number', 'subject', 'description', ...FACETS])
+      .where('workspaceId', '=', place.workspaceId)
+      .where('number', '>', after)
+      .orderBy('number')
+      .limit(REBUILD_BATCH)
+      .execute();
+    const last = tickets.at(-1);
+    if (!last) return addToVocabulary(place, vocabulary);
+    await writeDocuments(place, tickets, vocabulary);
+    after = last.number;
+  }
+}
 
 export function rebuildTicketSearch(db: Db, dialect: Dialect): Promise<void> {
   return searchEngines[dialect].refill(db, async () => {
-    for (const { id: workspaceId } of await db.selectFrom('workspaces').select('id').execute()) {
-      let after = 0;
-      for (;;) {
-        const tickets = await db
-          .selectFrom('tickets')
-          .select(['id', 'number', 'subject', 'description', ...FACETS])
-          .where('workspaceId', '=', workspaceId)
-          .where('number', '>', after)
-          .orderBy('number')
-          .limit(REBUILD_BATCH)
-          .execute();
-        const last = tickets.at(-1);
-        if (!last) break;
-        await indexTickets({ db, dialect, workspaceId }, tickets);
-        after = last.number;
-      }
+    await db.deleteFrom('searchTicketWords').execute();
+    for (const { id } of await db.selectFrom('workspaces').select('id').execute()) {
+      await indexWorkspace({ db, dialect, workspaceId: id });
     }
   });
 }

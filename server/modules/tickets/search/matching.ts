@@ -1,10 +1,12 @@
 import { ACTIVE_STATUSES, TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
 import { compact } from 'es-toolkit';
 import type { Actor } from '../../../platform/actor';
+import type { Reading } from '../../../platform/change';
 import { workedQueues } from '../../queues/policy';
 import type { TicketFilter } from '../filter';
 import type { Match } from './engine';
-import { type Facet, facetToken, typedWords, wordToken } from './tokens';
+import { type Audience, type Facet, facetToken, typedWords, wordToken } from './tokens';
+import { completionsOf } from './vocabulary';
 
 const oneOf = (facet: Facet, values: readonly (string | null)[]) => ({
   any: [...new Set(values)].map((value): Match => ({ token: facetToken(facet, value) })),
@@ -17,20 +19,26 @@ function workedBy(actor: Actor): Match | undefined {
 }
 
 /**
- * What to ask the index, or undefined when `q` holds no word. A word of a note counts only on a ticket that the user
+ * What to ask the index, or undefined when nothing can match. A word of a note counts only on a ticket that the user
  * works. The facets spare the list from reading matches that its own conditions would drop.
  */
-export function matchFor(actor: Actor, filter: TicketFilter): Match | undefined {
+export async function matchFor({ db, actor }: Reading, filter: TicketFilter): Promise<Match | undefined> {
   const { q = '', scope, queueId, status, priority, assigneeId, overdue, location } = filter;
   const words = typedWords(q).slice(0, TICKET_LIMITS.searchWords);
   if (words.length === 0) return undefined;
   const worked = workedBy(actor);
   const asked = oneOf('requesterId', [actor.id]);
-  const wordMatches = words.map((word, index): Match => {
-    const prefix = index === words.length - 1;
-    const inNote = { all: compact([{ token: wordToken('internal', word), prefix }, worked]) };
-    return { any: [{ token: wordToken('public', word), prefix }, inNote] };
-  });
+  const wordMatches: Match[] = [];
+  for (const [index, word] of words.entries()) {
+    const matchAs = (audience: Audience) => {
+      const token = wordToken(audience, word);
+      return index < words.length - 1 ? Promise.resolve({ token }) : completionsOf(db, actor.workspaceId, token);
+    };
+    const inNotes = await matchAs('internal');
+    const ways = compact([await matchAs('public'), inNotes && { all: compact([inNotes, worked]) }]);
+    if (ways.length === 0) return undefined;
+    wordMatches.push({ any: ways });
+  }
   const facets = [
     scope === 'asked' ? asked : worked && (scope === 'worked' ? worked : { any: [worked, asked] }),
     queueId ? oneOf('queueId', [queueId]) : undefined,

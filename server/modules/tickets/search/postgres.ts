@@ -30,6 +30,8 @@ export const postgresSearch: SearchEngine = {
       on conflict ("workspaceId", number) do update set tokens = excluded.tokens`.execute(db);
   },
 
+  listOf: (tokens) => sql`json_array_elements_text(${JSON.stringify(tokens)})`,
+
   async refill(db, fill) {
     await sql`truncate "searchTickets"`.execute(db);
     await sql`drop index if exists "searchTicketsByToken"`.execute(db);

@@ -17,7 +17,7 @@ export const sqliteSearch: SearchEngine = {
       db,
     );
     await sql`create virtual table "searchTickets" using fts5(
-      tokens, content='', contentless_delete=1, detail=none, tokenize='ascii', prefix='2 3 4')`.execute(db);
+      tokens, content='', contentless_delete=1, detail=none, tokenize='ascii', prefix='2 3')`.execute(db);
   },
 
   async write(db, workspaceId, documents) {
@@ -25,6 +25,8 @@ export const sqliteSearch: SearchEngine = {
     const rows = documents.map(({ number, tokens }) => sql`(${rowId(workspaceId, number)}, ${tokens.join(' ')})`);
     await sql`insert or replace into "searchTickets" (rowid, tokens) values ${sql.join(rows)}`.execute(db);
   },
+
+  listOf: (tokens) => sql`json_each(${JSON.stringify(tokens)})`,
 
   async refill(db, fill) {
     await sql`insert into "searchTickets" ("searchTickets") values ('delete-all')`.execute(db);

@@ -1,5 +1,4 @@
 import { foldedWords } from '@schooldesk/contract/text';
-import { LRUCache } from 'lru-cache';
 
 /** A token's first letter says what it stands for. */
 const WORD_MARKS = { public: 'p', internal: 'n' };
@@ -13,6 +12,7 @@ const FACET_MARKS = {
   location: 'l',
 };
 
+export type Audience = keyof typeof WORD_MARKS;
 export type Facet = keyof typeof FACET_MARKS;
 export const FACETS = Object.keys(FACET_MARKS) as Facet[];
 
@@ -21,25 +21,38 @@ const MAX_TOKEN_LETTERS = 40;
 const clip = (word: string) =>
   word.length > MAX_TOKEN_LETTERS ? [...word].slice(0, MAX_TOKEN_LETTERS).join('') : word;
 
-// Folding is most of the cost of indexing, and people keep writing the same words.
-const foldedRuns = new LRUCache<string, string[]>({
-  maxSize: 500_000,
-  sizeCalculation: (_words, run) => run.length + 20,
-  memoMethod: (run) => foldedWords(run).map(clip),
-});
+export const typedWords = (text: string) => foldedWords(text).map(clip);
 
-/** The distinct words of some texts, folded, in order of appearance. */
-export function wordsOf(texts: string[]): Set<string> {
-  const words = new Set<string>();
-  for (const run of new Set(texts.join(' ').split(/\s+/))) {
-    for (const word of foldedRuns.memo(run)) words.add(word);
-  }
-  return words;
+export const wordToken = (audience: Audience, word: string) => WORD_MARKS[audience] + word;
+
+const MOST_REMEMBERED = 20_000;
+const LONGEST_REMEMBERED = 40;
+
+/** Folding is most of the cost of indexing, and people keep writing the same words. */
+function remembering<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const known = new Map<string, Result>();
+  return (text) => {
+    let result = known.get(text);
+    if (result !== undefined) return result;
+    result = compute(text);
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    if (text.length <= LONGEST_REMEMBERED) known.set(text, result);
+    return result;
+  };
 }
 
-export const typedWords = (query: string) => foldedWords(query).map(clip);
+const asOneWord = remembering((value) => clip(foldedWords(value).join('')));
 
-export const wordToken = (audience: keyof typeof WORD_MARKS, word: string) => WORD_MARKS[audience] + word;
+export const facetToken = (facet: Facet, value: string | null) => FACET_MARKS[facet] + asOneWord(value ?? '');
 
-export const facetToken = (facet: Facet, value: string | null) =>
-  FACET_MARKS[facet] + clip(foldedRuns.memo(value ?? '').join(''));
+const tokenizer = (audience: Audience) =>
+  remembering((piece) => typedWords(piece).map((word) => wordToken(audience, word)));
+const tokenizers = { public: tokenizer('public'), internal: tokenizer('internal') };
+
+/** The distinct words of some texts, as tokens. */
+export function wordTokens(audience: Audience, texts: string[]): string[] {
+  const tokenize = tokenizers[audience];
+  const tokens = new Set<string>();
+  for (const piece of texts.join(' ').split(' ')) for (const token of tokenize(piece)) tokens.add(token);
+  return [...tokens];
+}

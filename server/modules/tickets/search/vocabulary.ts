@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import type { Change } from '../../../platform/change';
+import type { Db } from '../../../platform/database/tables';
+import type { Match } from './engine';
+import { searchEngines } from './engines';
+
+const MOST_COMPLETIONS = 24;
+const LAST_CHARACTER = '\u{10FFFF}';
+
+export async function addToVocabulary(
+  { db, dialect, workspaceId }: Pick<Change, 'db' | 'dialect' | 'workspaceId'>,
+  tokens: Set<string>,
+): Promise<void> {
+  await sql`insert into "searchTicketWords" ("workspaceId", token)
+    select ${workspaceId}, value from ${searchEngines[dialect].listOf([...tokens])} where true
+    on conflict do nothing`.execute(db);
+}
+
+/**
+ * Matches the words that begin with `token`, or is undefined when there are none. Both databases gather every ticket
+ * for a prefix before they give the first, but stop early for whole words, so a few completions are spelled out.
+ */
+export async function completionsOf(db: Db, workspaceId: string, token: string): Promise<Match | undefined> {
+  const words = await db
+    .selectFrom('searchTicketWords')
+    .select('token')
+    .where('workspaceId', '=', workspaceId)
+    .where('token', '>=', token)
+    .where('token', '<', token + LAST_CHARACTER)
+    .limit(sql.lit(MOST_COMPLETIONS + 1))
+    .execute();
+  if (words.length === 0) return undefined;
+  return words.length > MOST_COMPLETIONS ? { token, prefix: true } : { any: words };
+}
