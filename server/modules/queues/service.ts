@@ -20,7 +20,10 @@ export async function createDefaultQueues(change: Change): Promise<void> {
 }
 
 /** The named queue; without a name the first of that kind, else a dispatch queue, else the first. */
-export async function chooseQueue({ db, workspaceId }: Change, wanted: { queueId?: string | null; kind?: QueueKind }) {
+export async function chooseQueue(
+  { db, workspaceId }: Pick<Change, 'db' | 'workspaceId'>,
+  wanted: { queueId?: string | null; kind?: QueueKind },
+) {
   const queues = await listQueueNames(db, workspaceId);
   const ofKind = (kind?: QueueKind) => queues.find((queue) => queue.kind === kind);
   const queue = wanted.queueId
