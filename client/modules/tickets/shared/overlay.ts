@@ -1,0 +1,169 @@
+import { statusAfterAssignment, statusAfterMessage, statusMovesFrom } from '@schooldesk/contract/tickets/rules';
+import type { StatusChange, Ticket, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
+import type { TimeEntry } from '@schooldesk/contract/time/schemas';
+import type { ItemOf } from '@/sync';
+
+export const TICKET_WRITES = [
+  'POST /tickets',
+  'POST /tickets/:id/messages',
+  'POST /tickets/:id/status-changes',
+  'POST /tickets/:id/time-entries',
+] as const;
+
+export type PendingWrite = ItemOf<(typeof TICKET_WRITES)[number]>;
+type PendingField = ItemOf<'POST /tickets/:id/status-changes'>;
+
+/** `waiting` is set on what the server does not have yet. */
+export type Shown<Item> = Item & { waiting?: boolean };
+
+export interface ShownDetail extends Shown<TicketDetail> {
+  messages: Shown<TicketMessage>[];
+  timeEntries: Shown<TimeEntry>[];
+  statusChanges: Shown<StatusChange>[];
+}
+
+export type Author = { id: string; name: string };
+
+function fieldsOf(ticket: Ticket, { body, shown }: PendingField): Partial<Ticket> {
+  switch (body.field) {
+    case 'status':
+      return statusMovesFrom(ticket.status).includes(body.to) ? { status: body.to } : {};
+    case 'priority':
+      return { priority: body.to };
+    case 'assignee':
+      return {
+        assigneeId: body.to,
+        assigneeName: shown?.toName ?? null,
+        status: statusAfterAssignment(ticket.status, body.to),
+      };
+    case 'queue':
+      return { queueId: body.to, queueName: shown?.toName ?? '' };
+    case 'asset':
+      return { assetId: body.to };
+    case 'subject':
+      return { subject: body.to };
+    case 'location':
+      return { location: body.to };
+    case 'dueAt':
+      return { dueAt: body.to };
+  }
+}
+
+function after<T extends Ticket>(ticket: T, write: PendingWrite): Shown<T> {
+  const next = write.state === 'waiting' ? { ...ticket, waiting: true } : ticket;
+  if (ticket.status === 'closed') return next;
+  if (write.endpoint === 'POST /tickets/:id/status-changes') return { ...next, ...fieldsOf(ticket, write) };
+  if (write.endpoint !== 'POST /tickets/:id/messages') return next;
+  const message = { internal: Boolean(write.body.internal), byStaff: ticket.canWork };
+  return { ...next, status: statusAfterMessage(ticket.status, message) };
+}
+
+/** The ticket as it will be once its pending writes have arrived. Without any, it is the same object. */
+export function overlayTicket<T extends Ticket>(ticket: T, pending: readonly PendingWrite[]): Shown<T> {
+  return pending.filter(({ lane }) => lane === ticket.id).reduce<Shown<T>>(after, ticket);
+}
+
+function historyValue(ticket: TicketDetail, field: PendingField['body']['field']) {
+  if (field === 'assignee') return { id: ticket.assigneeId, name: ticket.assigneeName };
+  if (field === 'queue') return { id: ticket.queueId, name: ticket.queueName };
+  if (field === 'asset') return { id: ticket.assetId, name: ticket.asset?.tag ?? null };
+  return { id: ticket[field], name: null };
+}
+
+function withFieldChange(detail: ShownDetail, write: PendingField, author: Author): ShownDetail {
+  const { body, shown } = write;
+  const next = { ...after(detail, write) };
+  if (body.field === 'asset' && next.assetId !== detail.assetId) {
+    next.asset = body.to ? { id: body.to, tag: shown?.toName ?? '', name: shown?.assetName ?? '' } : null;
+  }
+  const from = historyValue(detail, body.field);
+  const to = historyValue(next, body.field);
+  // Several changes that the server has applied would replay over its data and add lines that never happened.
+  if (from.id === to.id || write.state !== 'waiting') return next;
+  const line: Shown<StatusChange> = {
+    id: write.id,
+    ticketId: detail.id,
+    field: body.field,
+    from: from.id,
+    fromName: from.name,
+    to: to.id,
+    toName: to.name,
+    byId: author.id,
+    byName: author.name,
+    at: write.createdAt,
+    version: detail.version,
+    automatic: false,
+    waiting: true,
+  };
+  return { ...next, statusChanges: [...detail.statusChanges, line] };
+}
+
+function withWrite(detail: ShownDetail, write: PendingWrite, author: Author): ShownDetail {
+  if (write.endpoint === 'POST /tickets') return after(detail, write);
+  if (write.endpoint === 'POST /tickets/:id/status-changes') return withFieldChange(detail, write, author);
+
+  const id = write.body.id ?? write.id;
+  if ([...detail.messages, ...detail.timeEntries].some((known) => known.id === id)) return detail;
+  const record = { id, ticketId: detail.id, createdAt: write.createdAt, waiting: write.state === 'waiting' };
+  if (write.endpoint === 'POST /tickets/:id/messages') {
+    const { body, internal = false } = write.body;
+    const message = { ...record, authorId: author.id, authorName: author.name, body, internal };
+    return { ...after(detail, write), messages: [...detail.messages, message] };
+  }
+  const { minutes, note = null, startedAt = null } = write.body;
+  const entry = { ...record, userId: author.id, userName: author.name, minutes, note, startedAt };
+  return {
+    ...after(detail, write),
+    timeEntries: [...detail.timeEntries, entry],
+    totalMinutes: detail.totalMinutes + minutes,
+  };
+}
+
+/** Like `overlayTicket`, and also puts pending messages, time and history lines after the server's own. */
+export function overlayDetail(detail: TicketDetail, pending: readonly PendingWrite[], author: Author): ShownDetail {
+  return pending
+    .filter(({ lane }) => lane === detail.id)
+    .reduce<ShownDetail>((shown, write) => withWrite(shown, write, author), detail);
+}
+
+/** A list's row as a detail that has no thread. */
+export function withoutThread(ticket: Ticket): TicketDetail {
+  const records = { links: [], messages: [], attachments: [], timeEntries: [], statusChanges: [] };
+  return { ...ticket, ...records, requesterPersonId: null, asset: null, person: null, isDuplicate: false };
+}
+
+/** A ticket that exists only in the outbox. Its item's `shown` may name its queue, requester, asset and person. */
+export function unsentTicket(create: ItemOf<'POST /tickets'>, author: Author, canWork: boolean): TicketDetail {
+  const { body, shown = {}, lane, createdAt } = create;
+  const requesterId = body.requesterId ?? author.id;
+  const ticket = withoutThread({
+    id: lane,
+    number: 0,
+    queueId: body.queueId ?? '',
+    queueName: shown.queueName ?? '',
+    subject: body.subject,
+    description: body.description ?? '',
+    priority: body.priority ?? 'normal',
+    status: 'new',
+    assigneeId: null,
+    assigneeName: null,
+    requesterId,
+    requesterName: requesterId === author.id ? author.name : (shown.requesterName ?? null),
+    assetId: body.assetId ?? null,
+    personId: body.personId ?? null,
+    location: body.location ?? null,
+    requestId: null,
+    createdAt,
+    updatedAt: createdAt,
+    dueAt: null,
+    totalMinutes: 0,
+    version: 0,
+    canWork,
+  });
+  return {
+    ...ticket,
+    asset:
+      body.assetId && shown.assetTag ? { id: body.assetId, tag: shown.assetTag, name: shown.assetName ?? '' } : null,
+    person: body.personId && shown.personName ? { id: body.personId, name: shown.personName } : null,
+  };
+}

@@ -1,0 +1,14 @@
+import { USES_TICKETS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { useAllows } from '@/common/session/access';
+import { useApiQuery } from '@/sync';
+
+/** The queues that the user works, with who can be assigned in each. */
+export function useWorkedQueues() {
+  const enabled = useAllows(WORKS_TICKETS);
+  return useApiQuery('GET /queues', { topic: 'access', query: { limit: 100 }, save: true, enabled });
+}
+
+/** Every queue that a ticket can be sent to. */
+export function useQueueNames() {
+  return useApiQuery('GET /queue-names', { topic: 'access', save: true, enabled: useAllows(USES_TICKETS) });
+}
