@@ -17,7 +17,7 @@ export const t = defineStrings('offline', {
   stuck: 'Needs your attention',
   waiting: 'Waiting to send',
   waitingOffline: 'These are sent in order as soon as the server can be reached.',
-  waitingOnline: 'These are being sent in order. Nothing is lost if you close the app.',
+  waitingOnline: 'These are sent in order. Nothing is lost if you close the app.',
   sendNow: 'Send now',
   state: { waiting: 'Waiting', held: 'On hold', refused: 'Not sent', conflict: 'Conflict', unreadable: 'Unreadable' },
   heldBy: 'Waits for “{{label}}”.',

@@ -48,3 +48,11 @@ test('an answer that arrives after signing out is not saved', async () => {
   await write(open({ store, allowed: () => false }), 'a');
   expect(store.entries.size).toBe(0);
 });
+
+test('what was wiped to make room is no longer listed', async () => {
+  const store = memoryStore();
+  const saved = open({ store });
+  await write(saved, 'a');
+  store.entries.clear();
+  expect(await held(saved)).toEqual([]);
+});

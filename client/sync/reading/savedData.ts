@@ -33,6 +33,8 @@ interface Settings {
 /** Last-loaded answers, within a budget. All of it can be fetched again, so a failure here only costs a copy. */
 export class SavedData {
   private readonly index = new Map<string, SavedEntry>();
+  /** Entries of the index that are known to have reached the store. */
+  private readonly stored = new WeakSet<SavedEntry>();
   private readonly prefix: string;
 
   constructor(private readonly settings: Settings) {
@@ -41,7 +43,7 @@ export class SavedData {
 
   private readonly loaded = once(() => this.loadIndex());
 
-  /** Read afresh, because other tabs save too. */
+  /** Read afresh, because other tabs save too and a full device wipes it all. */
   async entries(): Promise<SavedEntry[]> {
     await this.loadIndex();
     await this.evict(this.settings.budget.total);
@@ -70,6 +72,7 @@ export class SavedData {
     const [error] = await attemptAsync(async () => {
       if (allowed() && this.index.has(hash)) await store.set(`${this.prefix}index/${hash}`, JSON.stringify(entry));
       if (allowed() && this.index.has(hash)) await store.set(`${this.prefix}data/${hash}`, text);
+      this.stored.add(entry);
     });
     if (!error) return;
     // The device has less room than the budget, so half of what is held gives way.
@@ -87,11 +90,17 @@ export class SavedData {
   private async loadIndex(): Promise<void> {
     const { store, prefix } = this.settings;
     await attemptAsync(async () => {
+      const known = [...this.index].filter(([, entry]) => this.stored.has(entry));
       const keys = await store.keys(prefix);
+      for (const [hash, entry] of known) {
+        if (this.index.get(hash) === entry && !keys.includes(`${this.prefix}index/${hash}`)) this.index.delete(hash);
+      }
       await store.remove(keys.filter((key) => !key.startsWith(this.prefix)));
       const indexKeys = keys.filter((key) => key.startsWith(`${this.prefix}index/`));
       for (const entry of await Promise.all(indexKeys.map((key) => readJson<SavedEntry>(store, key)))) {
-        if (entry) this.index.set(hashKey(entry.queryKey), entry);
+        if (!entry) continue;
+        this.index.set(hashKey(entry.queryKey), entry);
+        this.stored.add(entry);
       }
     });
   }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button, Card, Inline, Pill, Stack, Text } from '@/common/components';
+import { Button, Card, IconButton, Inline, Pill, Stack, Text } from '@/common/components';
 import { formatDateTime, formatMinutes } from '@/common/dates';
 import { copyText } from '@/common/device/clipboard';
-import type { Tone } from '@/common/theme';
+import { makeStyles, type Tone } from '@/common/theme';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/offline';
 import { useApiQuery, useUploadProgress, type OutboxItem } from '@/sync';
@@ -28,6 +28,19 @@ function Heading({ title, detail, state }: { title: string; detail: string; stat
         </Text>
       </Stack>
       <Pill label={t(`state.${state}`)} tone={TONES[state]} />
+    </Inline>
+  );
+}
+
+function Tools({ text, onOpen, onDiscard }: { text?: string; onOpen?: () => void; onDiscard: () => unknown }) {
+  const styles = useStyles();
+  return (
+    <Inline gap="xxs" style={styles.tools}>
+      {onOpen && <IconButton icon="open-outline" color="action" label={t('action.open')} onPress={onOpen} />}
+      {text ? (
+        <IconButton icon="copy-outline" color="action" label={t('action.copy')} onPress={() => copyText(text)} />
+      ) : null}
+      <IconButton icon="trash-outline" color="danger" label={t('action.discard')} onPress={onDiscard} />
     </Inline>
   );
 }
@@ -84,9 +97,11 @@ export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: Outbox
         {canRetry && textFieldOf(item) && (
           <Button compact variant="tinted" label={common('edit')} onPress={() => setSheet('edit')} />
         )}
-        {link && <Button compact variant="tinted" label={t('action.open')} onPress={() => actions.open(link)} />}
-        {text ? <Button compact variant="tinted" label={t('action.copy')} onPress={() => copyText(text)} /> : null}
-        <Button compact variant="text" label={t('action.discard')} onPress={() => actions.discard(item)} />
+        <Tools
+          text={text}
+          onOpen={link ? () => actions.open(link) : undefined}
+          onDiscard={() => actions.discard(item)}
+        />
       </Inline>
       {sheet === 'edit' && <EditSheet item={item} onClose={closeSheet} />}
       {sheet === 'conflict' && isConflict(item) && <ConflictSheet conflict={item} onClose={closeSheet} />}
@@ -102,10 +117,9 @@ export function UnreadableCard({ item }: { item: UnreadableItem }) {
       <Text selectable variant="code" numberOfLines={6}>
         {item.raw}
       </Text>
-      <Inline wrap>
-        <Button compact variant="tinted" label={t('action.copy')} onPress={() => copyText(item.raw)} />
-        <Button compact variant="text" label={t('action.discard')} onPress={() => actions.discardUnreadable(item.id)} />
-      </Inline>
+      <Tools text={item.raw} onDiscard={() => actions.discardUnreadable(item.id)} />
     </Card>
   );
 }
+
+const useStyles = makeStyles(() => ({ tools: { marginLeft: 'auto' } }));

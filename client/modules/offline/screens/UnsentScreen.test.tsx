@@ -1,0 +1,76 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { Button } from '@/common/components';
+import { useOutbox } from '@/sync';
+import { refusal, renderScreen } from '@/testing';
+import { UnsentScreen } from './UnsentScreen';
+
+const MESSAGES = 'POST /tickets/:id/messages';
+const CHANGES = 'POST /tickets/:id/status-changes';
+const onTicket = { lane: 'ticket', params: { id: 'ticket' }, topic: 'tickets' };
+const reply = {
+  ...onTicket,
+  key: 'reply',
+  endpoint: MESSAGES,
+  body: { body: 'Friday' },
+  label: 'Reply',
+  text: 'Friday',
+};
+
+function Writer({ items }) {
+  const outbox = useOutbox();
+  return <Button label="Write" onPress={() => outbox.enqueue(...items)} />;
+}
+
+async function write(items, answers) {
+  const view = await renderScreen(
+    <>
+      <Writer items={items} />
+      <UnsentScreen />
+    </>,
+    { answers },
+  );
+  const press = async (name) => view.user.press(await screen.findByRole('button', { name }));
+  await press('Write');
+  return { ...view, press };
+}
+
+test('a refused reply keeps its text, and can be edited and sent again', async () => {
+  const answer = jest.fn(({ body }) => (body.body === 'Friday' ? refusal(400, 'invalid', 'Say more.') : {}));
+  const { user, press } = await write([reply], { [MESSAGES]: answer });
+  expect(await screen.findByText('Say more.')).toBeOnTheScreen();
+
+  await press('Edit');
+  await user.type(screen.getByLabelText('Text'), ' at nine');
+  await press('Send');
+
+  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+  expect(answer.mock.calls.map(([{ body }]) => body.body)).toEqual(['Friday', 'Friday at nine']);
+});
+
+test('a conflict shows both versions, and keeping the server’s lets the next change go', async () => {
+  const statusChanges = [{ field: 'assignee', byName: 'Dana Cole', at: '2027-03-01T15:00:00.000Z' }];
+  const current = { version: 5, assigneeId: 'robin', assigneeName: 'Robin Ames', statusChanges };
+  const body = { field: 'assignee', to: 'me', seenVersion: 2 };
+  const take = {
+    ...onTicket,
+    key: 'take',
+    endpoint: CHANGES,
+    body,
+    label: 'Assignee',
+    shown: { toName: 'Taylor Kim' },
+  };
+  const sendReply = jest.fn(() => ({}));
+  const { press } = await write([take, reply], {
+    [CHANGES]: refusal(409, 'conflict', 'Robin Ames has this ticket.', { current }),
+    [MESSAGES]: sendReply,
+  });
+  await press('Compare');
+
+  expect(screen.getByTestId('conflict-server')).toHaveTextContent(/Robin Ames.*Dana Cole/);
+  expect(within(screen.getByTestId('conflict-yours')).getByText('Taylor Kim')).toBeOnTheScreen();
+  expect(sendReply).not.toHaveBeenCalled();
+
+  await press('Keep the server version');
+  await waitFor(() => expect(sendReply).toHaveBeenCalledTimes(1));
+  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+});
