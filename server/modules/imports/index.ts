@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../platform/module';
+import { importRoutes } from './routes';
 
-export const imports: ServerModule = {};
+export const imports: ServerModule = { routes: importRoutes };

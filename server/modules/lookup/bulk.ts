@@ -1,19 +1,45 @@
 import { chunk } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Change } from '../../platform/change';
 import type { assetRow } from './assets';
 import type { personRow } from './people';
 
-interface Rows {
+export interface Rows {
   assets: ReturnType<typeof assetRow>;
   people: ReturnType<typeof personRow>;
 }
 
-const ROWS_A_STATEMENT = 250;
+const ROWS_A_STATEMENT = 2500;
 
-/** Adds many rows. The caller has checked them against each other and the workspace. */
-export async function saveRows<Table extends keyof Rows>(change: Change, table: Table, rows: Rows[Table][]) {
-  for (const batch of chunk(rows, ROWS_A_STATEMENT)) {
-    await change.db.insertInto<keyof Rows>(table).values(batch).execute();
+/** Each batch travels as one JSON value, which is much quicker than building a statement with a parameter a cell. */
+function rowsFrom({ dialect }: Change, table: keyof Rows, columns: string[], batch: object[]) {
+  const json = JSON.stringify(batch);
+  if (dialect === 'postgres') {
+    const names = sql.join(columns.map((column) => sql.ref(column)));
+    return sql`select ${names} from json_populate_recordset(null::${sql.table(table)}, ${json}::json)`;
   }
-  change.touch('assets', 'people');
+  // Without a where clause, SQLite would read the `on conflict` that follows as part of a join.
+  return sql`select ${sql.join(columns.map((column) => sql`value ->> ${sql.lit(column)}`))} from json_each(${json}) where true`;
+}
+
+/** Adds rows, or replaces those whose id exists. The caller has checked them against each other and the workspace. */
+export async function saveRows<Table extends keyof Rows>(
+  change: Change,
+  table: Table,
+  rows: Rows[Table][],
+  onSaved?: (count: number) => void | Promise<void>,
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {});
+  const replaced = columns.filter((column) => !['id', 'workspaceId', 'createdAt'].includes(column));
+  let saved = 0;
+  for (const batch of chunk(rows, ROWS_A_STATEMENT)) {
+    await sql`insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.ref(column)))})
+      ${rowsFrom(change, table, columns, batch)}
+      on conflict (id) do update
+      set ${sql.join(replaced.map((column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`))}`.execute(
+      change.db,
+    );
+    await onSaved?.((saved += batch.length));
+  }
+  if (saved > 0) change.touch('assets', 'people');
 }

@@ -1,8 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   type DatabaseConnection,
   type Dialect,
+  type QueryResult,
   SqliteAdapter,
   SqliteDriver,
   SqliteIntrospector,
@@ -10,10 +12,78 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-class ImmediateDriver extends SqliteDriver {
+const LOCK_WAIT_MS = { total: 60_000, betweenTries: 4 };
+
+function open(file: string) {
+  const connection = new Sqlite(file, { timeout: LOCK_WAIT_MS.total });
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // SQLite's own wait would stop the whole process, so `whenUnlocked` does the waiting from here on.
+  connection.pragma('busy_timeout = 0');
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => connection.prepare(sql) });
+  return { prepare: (sql: string) => statements.memo(sql), close: () => void connection.close() };
+}
+
+/** Another process, such as an import, may hold the write lock for seconds. */
+async function whenUnlocked<Result>(run: () => Result | Promise<Result>): Promise<Result> {
+  const deadline = performance.now() + LOCK_WAIT_MS.total;
+  for (;;) {
+    try {
+      return await run();
+    } catch (error) {
+      const locked = error instanceof Sqlite.SqliteError && /^SQLITE_BUSY(_RECOVERY)?$/.test(error.code);
+      if (!locked || performance.now() > deadline) throw error;
+      await sleep(LOCK_WAIT_MS.betweenTries);
+    }
+  }
+}
+
+/** One connection takes its users in turn. While it is taken, a second one answers plain reads from what is committed. */
+class Driver extends SqliteDriver {
+  private readonly reader: ReturnType<typeof open> | undefined;
+  private readonly users = new Map<DatabaseConnection, Promise<DatabaseConnection>>();
+
+  constructor(file: string) {
+    super({ database: open(file) });
+    this.reader = file === ':memory:' ? undefined : open(file);
+  }
+
+  override acquireConnection(): Promise<DatabaseConnection> {
+    const { reader, users } = this;
+    const takeTurn = () => {
+      const turn = users.get(user) ?? super.acquireConnection();
+      users.set(user, turn);
+      return turn;
+    };
+    const user: DatabaseConnection = {
+      async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+        if (reader && users.size > 0 && !users.has(user) && /^\s*(select|with)\b/i.test(query.sql)) {
+          const statement = await whenUnlocked(() => reader.prepare(query.sql));
+          if (statement.readonly) return { rows: (await whenUnlocked(() => statement.all(query.parameters))) as Row[] };
+        }
+        const connection = await takeTurn();
+        return whenUnlocked(() => connection.executeQuery<Row>(query));
+      },
+      async *streamQuery<Row>(query: CompiledQuery, chunkSize?: number) {
+        yield* (await takeTurn()).streamQuery<Row>(query, chunkSize);
+      },
+    };
+    return Promise.resolve(user);
+  }
+
+  override async releaseConnection(user?: DatabaseConnection): Promise<void> {
+    if (user && this.users.delete(user)) await super.releaseConnection();
+  }
+
   // A deferred transaction fails instead of waiting when another process, such as the CLI, writes first.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  override async destroy(): Promise<void> {
+    this.reader?.close();
+    await super.destroy();
   }
 }
 
@@ -25,14 +95,9 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const connection = new Sqlite(file, { timeout: 30_000 });
-  connection.pragma('journal_mode = WAL');
-  connection.pragma('synchronous = FULL');
-  connection.pragma('foreign_keys = ON');
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => connection.prepare(sql) });
-  const database = { prepare: (sql: string) => statements.memo(sql), close: () => void connection.close() };
+  const driver = new Driver(file);
   return {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => driver,
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

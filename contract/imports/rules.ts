@@ -1,0 +1,18 @@
+import type { Access } from '../permissions';
+
+export const IMPORT_SUBJECTS = ['assets', 'people'] as const;
+export type ImportSubject = (typeof IMPORT_SUBJECTS)[number];
+
+export const ROW_OUTCOMES = ['added', 'changed', 'unchanged', 'skipped', 'wrong'] as const;
+export type RowOutcome = (typeof ROW_OUTCOMES)[number];
+
+export const IMPORT_STAGES = ['reading', 'checking', 'saving'] as const;
+
+const MEGABYTE = 1024 * 1024;
+export const IMPORT_LIMITS = { rows: 200_000, bytes: 50 * MEGABYTE, unpackedBytes: 250 * MEGABYTE, listedRows: 100 };
+export const TOO_LARGE = `This file is larger than ${IMPORT_LIMITS.bytes / MEGABYTE} MB. Split it, and import each part.`;
+
+/** With this in `Accept`, an import answers with one JSON line for each step, and its report in the last. */
+export const PROGRESS_TYPE = 'application/x-ndjson';
+
+export const IMPORTS: Access = { module: 'lookup', permission: 'workspace.administer' };

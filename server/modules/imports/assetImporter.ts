@@ -1,0 +1,98 @@
+import { assetEditInput } from '@schooldesk/contract/lookup/inputs';
+import type { AssetStatus } from '@schooldesk/contract/lookup/rules';
+import { assetRow } from '../lookup/assets';
+import type { Rows } from '../lookup/bulk';
+import { type AssetField, readStatus } from './assetColumns';
+import {
+  checked,
+  type Importer,
+  labelFrom,
+  LeftOut,
+  lostZerosCheck,
+  roundedIdentifier,
+  type Workspace,
+  wrong,
+} from './plan';
+import { indexBy } from './indexBy';
+import type { Values } from './table';
+
+type Asset = Rows['assets'];
+
+const NAMES = {
+  tag: 'Asset tag',
+  name: 'Name',
+  serial: 'Serial number',
+  model: 'Model',
+  location: 'Location',
+  status: 'Status',
+  assignedPersonId: 'Assigned to',
+};
+
+function statusFor({ status, provisioning }: Values<AssetField>, before?: Asset): AssetStatus | LeftOut | undefined {
+  const text = status ?? provisioning;
+  if (!text) return before?.status;
+  const meant = readStatus(text);
+  if (!meant) return wrong(`The status "${labelFrom(text)}" is not known. Use In use, Spare, In repair or Retired.`);
+  // Google calls every enrolled device active, also one that is known here to be a spare or in repair.
+  return !status && meant === 'in_use' && before && before.status !== 'retired' ? before.status : meant;
+}
+
+async function holderFinder({ db, workspaceId }: Workspace) {
+  const people = await db
+    .selectFrom('people')
+    .select(['id', 'email', 'externalId'])
+    .where('workspaceId', '=', workspaceId)
+    .execute();
+  const byEmail = indexBy(people, ({ email }) => email);
+  const byId = indexBy(people, ({ externalId }) => externalId);
+  return (holder: string | undefined, current: string | null = null): { id: string | null; warning?: string } => {
+    const named = holder ? [...byEmail(holder), ...byId(holder)].map(({ id }) => id) : [];
+    if (!holder || named.some((id) => id === current)) return { id: current };
+    if (named[0] && named.every((id) => id === named[0])) return { id: named[0] };
+    const who = named.length > 0 ? 'Several people have' : 'Nobody has';
+    return { id: current, warning: `${who} the email or ID "${labelFrom(holder)}", so it is not assigned to them.` };
+  };
+}
+
+export async function assetImporter(workspace: Workspace): Promise<Importer<AssetField, Asset>> {
+  const assets = await workspace.db
+    .selectFrom('assets')
+    .selectAll()
+    .where('workspaceId', '=', workspace.workspaceId)
+    .execute();
+  const byTag = indexBy(assets, ({ tag }) => tag);
+  const bySerial = indexBy(assets, ({ serial }) => serial);
+  const lostZeros = lostZerosCheck(assets.map(({ tag }) => tag));
+  const findHolder = await holderFinder(workspace);
+
+  function findExisting({ tag, serial }: Values<AssetField>): Asset | LeftOut | undefined {
+    const tagged = byTag(tag ?? serial);
+    if (tagged.length > 0) return tagged.find((asset) => asset.tag === tag) ?? tagged[0];
+    // An asset that came in without a tag took its serial for one, and may have been labelled since.
+    if (tag) return bySerial(serial).find((asset) => asset.tag === asset.serial) ?? lostZeros(tag);
+    const [first, second] = bySerial(serial);
+    return second ? wrong('Several assets have this serial number. Add its tag.') : first;
+  }
+
+  return {
+    compared: NAMES,
+    labelOf: ({ tag, serial, name, model, location }) => labelFrom(tag ?? serial, name ?? model, location),
+    propose(values) {
+      const given =
+        roundedIdentifier(values.tag, values.serial) ??
+        checked(assetEditInput, { ...values, status: undefined }, NAMES);
+      if (given instanceof LeftOut) return given;
+      const before = findExisting(values);
+      if (before instanceof LeftOut) return before;
+      const sameTag = before && (!given.tag || given.tag.toLowerCase() === before.tag.toLowerCase());
+      const tag = sameTag ? before.tag : (given.tag ?? given.serial);
+      if (!tag) return wrong('It has neither an asset tag nor a serial number.');
+      const status = statusFor(values, before);
+      if (status instanceof LeftOut) return status;
+      const { id: assignedPersonId, warning } = findHolder(values.holder, before?.assignedPersonId);
+      const name = given.name ?? before?.name ?? given.model ?? tag;
+      const row = assetRow(workspace, { ...before, ...given, tag, name, status, assignedPersonId });
+      return { row, before, warning, claims: [['tag', tag.toLowerCase()]] };
+    },
+  };
+}

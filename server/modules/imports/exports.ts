@@ -1,0 +1,72 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { type AssetStatus, visibleKinds } from '@schooldesk/contract/lookup/rules';
+import type { Reading } from '../../platform/change';
+import { type CsvCell, csvLines, toCsv } from '../../platform/csv';
+
+const ROWS_A_TURN = 500;
+
+const STATUS_WORDS: Record<AssetStatus, string> = {
+  in_use: 'In use',
+  spare: 'Spare',
+  repair: 'In repair',
+  retired: 'Retired',
+};
+
+/** Written in slices, so that other requests are answered meanwhile. */
+async function* inSlices<Row>(
+  readAfter: (last?: Row) => Promise<Row[]>,
+  columns: Record<string, (row: Row) => CsvCell>,
+) {
+  yield toCsv(Object.keys(columns), []);
+  const cells = Object.values(columns);
+  for (let rows = await readAfter(); rows.length > 0; rows = await readAfter(rows.at(-1))) {
+    yield csvLines(rows.map((row) => cells.map((cell) => cell(row))));
+    await nextTurn();
+  }
+}
+
+export function exportAssets({ db, actor }: Reading): AsyncIterable<string> {
+  const kinds = visibleKinds(actor);
+  const readAfter = (last?: { tag: string }) =>
+    db
+      .selectFrom('assets')
+      .leftJoin('people as holder', 'holder.id', 'assets.assignedPersonId')
+      .select(['tag', 'assets.name', 'serial', 'model', 'assets.location', 'status', 'kind', 'email', 'externalId'])
+      .where('assets.workspaceId', '=', actor.workspaceId)
+      .where('tag', '>', last?.tag ?? '')
+      .orderBy('tag')
+      .limit(ROWS_A_TURN)
+      .execute();
+  return inSlices<Awaited<ReturnType<typeof readAfter>>[number]>(readAfter, {
+    'Asset tag': ({ tag }) => tag,
+    Name: ({ name }) => name,
+    'Serial number': ({ serial }) => serial,
+    Model: ({ model }) => model,
+    Location: ({ location }) => location,
+    Status: ({ status }) => STATUS_WORDS[status],
+    'Assigned to': ({ kind, email, externalId }) => (kind && kinds.includes(kind) ? (email ?? externalId) : null),
+  });
+}
+
+export function exportPeople({ db, actor }: Reading): AsyncIterable<string> {
+  const readAfter = (last?: { id: string }) =>
+    db
+      .selectFrom('people')
+      .selectAll()
+      .where('workspaceId', '=', actor.workspaceId)
+      .where((eb) => eb.or(visibleKinds(actor).map((kind) => eb('kind', '=', kind))))
+      .where('id', '>', last?.id ?? '')
+      .orderBy('id')
+      .limit(ROWS_A_TURN)
+      .execute();
+  return inSlices<Awaited<ReturnType<typeof readAfter>>[number]>(readAfter, {
+    Name: ({ name }) => name,
+    Kind: ({ kind }) => (kind === 'staff' ? 'Staff' : 'Student'),
+    'School ID': ({ externalId }) => externalId,
+    Email: ({ email }) => email,
+    Role: ({ role }) => role,
+    Department: ({ department }) => department,
+    Location: ({ location }) => location,
+    Active: ({ active }) => (active ? 'Yes' : 'No'),
+  });
+}

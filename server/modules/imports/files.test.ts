@@ -1,0 +1,90 @@
+import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
+import { describe, expect, it } from 'vitest';
+import { workbookOf } from '../../testing/imports';
+import { assetLayout } from './assetColumns';
+import { readTable } from './table';
+
+const ROWS = [
+  ['Asset tag', 'Name', 'Location'],
+  ['000031', 'Kiln; large', 'Atelier café'],
+  ['K-2', 'Écran 24"', 'Salle des fêtes'],
+];
+const VALUES = ROWS.slice(1).map(([tag, name, location]) => ({ tag, name, location }));
+
+const written = (rows, separator = ',', end = '\n') =>
+  rows
+    .map((row) => row.map((cell) => (/[";]/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell)).join(separator))
+    .join(end);
+const read = (content) => readTable(Buffer.from(content), assetLayout);
+
+it.each([
+  ['commas', written(ROWS)],
+  ['semicolons under a sep= line', `sep=;\r\n${written(ROWS, ';', '\r\n')}`],
+  ['tabs', written(ROWS, '\t')],
+  ['old Mac line ends', written(ROWS, ',', '\r')],
+  ['UTF-8 with a mark', `\uFEFF${written(ROWS)}`],
+  ['UTF-16', Buffer.from(`\uFEFF${written(ROWS, '\t')}`, 'utf16le')],
+  ['big-endian UTF-16', Buffer.from(`\uFEFF${written(ROWS)}`, 'utf16le').swap16()],
+  ['Windows-1252', Buffer.from(written(ROWS), 'latin1')],
+  ['a title and empty rows', written([['Art, music and drama'], [], ROWS[0], ROWS[1], ['', '', ''], ROWS[2], []], ';')],
+  [
+    'other letter case and notes in the header',
+    written([[' ASSET_TAG [Required]', 'name', 'LOCATION (room)'], ...ROWS.slice(1)]),
+  ],
+  ['the header repeated', written([ROWS[0], ROWS[1], ROWS[0], ROWS[2]])],
+  ['xlsx behind a sheet of notes', workbookOf({ Notes: [['Counted in May']], Stock: [['Stock'], [], ...ROWS] })],
+])('reads the same rows from a file with %s', async (_, content) => {
+  const table = await read(content);
+  expect(table.rows.map(({ values }) => values)).toEqual(VALUES);
+  expect(table.preview.accentedValues).toEqual(['Atelier café', 'Écran 24"', 'Salle des fêtes']);
+});
+
+it('decodes an accent that first appears far into the file', async () => {
+  const plain = Array.from({ length: 2000 }, (_, at) => `T${at},Desk,Hall`).join('\n');
+  const { rows } = await read(Buffer.from(`Tag,Name,Location\n${plain}\nT,Desk,Cafétéria\n`, 'latin1'));
+  expect(rows.at(-1).values.location).toBe('Cafétéria');
+});
+
+it("keeps a workbook's numbers as they are written", async () => {
+  expect(
+    (
+      await read(
+        workbookOf({
+          Stock: [
+            ['Tag', 'Serial'],
+            [1042, 123456789012],
+          ],
+        }),
+      )
+    ).rows,
+  ).toMatchObject([{ line: 2, values: { tag: '1042', serial: '123456789012' } }]);
+});
+
+it('numbers lines as an editor does, and flags those that it cannot trust', async () => {
+  const { rows } = await read('Tag,Name\n\nA,"Two\nlines"\nB,Cart, blue\nPrinted on Monday\nC,Nul\0\nD,"Open');
+  expect(rows.map(({ line, flaw }) => [line, flaw?.slice(0, 17)])).toEqual([
+    [3, undefined],
+    [5, 'It has more cells'],
+    [6, 'It is one piece o'],
+    [7, 'It holds a charac'],
+    [8, 'A quotation mark '],
+  ]);
+});
+
+describe('refuses, with the cause,', () => {
+  it.each([
+    ['an empty file', '', /is empty/],
+    [
+      'a file without a tag or serial column',
+      'Name,Location\nDesk,Hall',
+      /needs one of these headings: "Asset tag", .*"Serial number"/,
+    ],
+    ['two columns of one name', 'Tag,Location,location\nA,B,C', /Two columns are headed "Location"/],
+    ['two sheets that could be meant', workbookOf({ North: ROWS, South: ROWS }), /Several sheets.*"North", "South"/],
+    ['a damaged workbook', workbookOf({ Stock: ROWS }).subarray(0, 400), /Save it as CSV or .xlsx/],
+    ['an old workbook', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), /old .xls/],
+    ['too many rows', `Tag\n${'A\n'.repeat(IMPORT_LIMITS.rows + 1)}`, /more than 200,000 rows/],
+  ])('%s', async (_, content, cause) => {
+    await expect(read(content)).rejects.toThrow(cause);
+  });
+});

@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import type { ImportEvent } from '@schooldesk/contract/imports/schemas';
+import { connect } from '../../platform/platform';
+import { Problem } from '../../platform/problem';
+import { runImport } from './run';
+import type { WorkerFailure, WorkerTask } from './runApart';
+
+const send = (message: ImportEvent | WorkerFailure) => new Promise((sent) => process.send?.(message, sent));
+
+// Without its server nobody would learn the outcome, and ending here undoes the transaction.
+process.once('disconnect', () => process.exit());
+
+const [{ platform, job }] = (await once(process, 'message')) as [WorkerTask];
+const connection = connect(platform.storage);
+let outcome: ImportEvent | WorkerFailure;
+try {
+  outcome = {
+    report: await runImport({ ...platform, ...connection, modules: [] }, job, (progress) => void send({ progress })),
+  };
+} catch (error) {
+  const { message, code, status, detail, errors } = error as Problem;
+  outcome = error instanceof Problem ? { problem: { status, code, detail, errors } } : { failure: { message, code } };
+}
+await connection.db.destroy();
+await send(outcome);
+process.disconnect();

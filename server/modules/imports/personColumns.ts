@@ -1,0 +1,63 @@
+import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import { type Layout, meanings } from './headings';
+
+/** Besides our own, these are the headings of Google Admin (users) and OneRoster 1.1 and 1.2. */
+const headings = {
+  name: ['Name', 'Full name', 'Display name', 'Student name', 'Employee name'],
+  givenName: ['First name', 'givenName', 'Forename'],
+  familyName: ['Last name', 'familyName', 'Surname'],
+  email: ['Email', 'Email address', 'Primary email', 'User principal name'],
+  externalId: [
+    'School ID',
+    'identifier',
+    'Employee ID',
+    'Student ID',
+    'Student number',
+    'Staff ID',
+    'Employee number',
+    'External ID',
+    'ID',
+  ],
+  sourcedId: ['sourcedId'],
+  kind: ['Kind', 'Person type'],
+  role: ['Role', 'Job title', 'Employee title', 'Position'],
+  department: ['Department'],
+  grade: ['Grade', 'grades', 'Grade level'],
+  location: ['Location', 'Building ID', 'Building', 'Room'],
+  status: ['Status', 'Account status'],
+  enabled: ['Active', 'enabledUser', 'Enabled', 'accountEnabled'],
+  suspended: ['Suspended', 'Disabled'],
+} as const;
+
+export type PersonField = keyof typeof headings;
+
+export const personLayout: Layout<PersonField> = {
+  headings,
+  required: [
+    ['name', 'givenName', 'familyName'],
+    ['externalId', 'email', 'sourcedId'],
+  ],
+};
+
+export type RoleField = 'user' | 'role' | 'roleType' | 'status';
+
+/** OneRoster 1.2 keeps roles in a file of their own. */
+export const roleLayout: Layout<RoleField> = {
+  headings: { user: ['userSourcedId'], role: ['role'], roleType: ['roleType'], status: ['status'] },
+  required: [['user'], ['role']],
+};
+
+export const kindMeant = meanings<PersonKind | 'family'>({
+  student: 'student, pupil, learner',
+  staff:
+    'staff, employee, faculty, teacher, aide, administrator, counselor, principal, proctor, ' +
+    'district administrator, site administrator, system administrator',
+  family: 'guardian, parent, relative',
+});
+
+export const stateMeant = meanings({
+  active: 'active, enabled, enrolled',
+  inactive: 'inactive, suspended, disabled, archived, to be deleted, deleted, withdrawn, graduated, terminated',
+});
+
+export const answerMeant = meanings({ yes: 'yes, y, true, 1, active', no: 'no, n, false, 0, inactive' });

@@ -1,0 +1,139 @@
+import { type PersonEdit, personEditInput } from '@schooldesk/contract/lookup/inputs';
+import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import { isUndefined, omitBy } from 'es-toolkit';
+import { Problem } from '../../platform/problem';
+import type { Rows } from '../lookup/bulk';
+import { personRow } from '../lookup/people';
+import { indexBy } from './indexBy';
+import type { PersonField, RoleField } from './personColumns';
+import { activeOf, departmentOf, kindOf, nameOf, roleFinder, titleOf } from './personValues';
+import {
+  checked,
+  type Importer,
+  labelFrom,
+  LeftOut,
+  lostZerosCheck,
+  roundedIdentifier,
+  type Workspace,
+  wrong,
+} from './plan';
+import type { Table } from './table';
+
+type Person = Rows['people'];
+
+const NAMES = {
+  name: 'Name',
+  email: 'Email',
+  externalId: 'School ID',
+  role: 'Role',
+  department: 'Department',
+  location: 'Location',
+  active: 'Active',
+};
+
+export interface KindSources {
+  kind?: PersonKind;
+  roles?: Table<RoleField>;
+}
+
+export function requireKindSource(table: Table<PersonField>, { kind, roles }: KindSources): void {
+  const flawed = roles?.rows.find(({ flaw }) => flaw);
+  if (flawed) throw Problem.invalid('roles', `In the roles file, line ${flawed.line}: ${flawed.flaw}`);
+  if (kind || roles || table.has('kind') || table.has('role')) return;
+  const choose = 'choose which it holds (--kind staff or --kind student)';
+  const advice = table.has('sourcedId')
+    ? `Add OneRoster's roles.csv (--roles FILE), or ${choose}`
+    : `Add a "Kind" column, or ${choose}`;
+  throw new Problem(400, 'kind_needed', `This file does not say who is staff and who is a student. ${advice}.`);
+}
+
+function personFinder(people: Person[]) {
+  const byId = indexBy(people, ({ externalId }) => externalId);
+  const byEmail = indexBy(people, ({ email }) => email);
+  const byNameAlone = indexBy(people, ({ name, externalId, email }) => (externalId || email ? null : name));
+  const lostZeros = lostZerosCheck(people.map(({ externalId }) => externalId));
+  const matchedByName = new Set<Person>();
+
+  return (
+    kind: PersonKind,
+    { name, email, externalId }: PersonEdit,
+    sourcedId?: string,
+  ): Person | LeftOut | undefined => {
+    const ofKind = (person: Person) => person.kind === kind;
+    if (!email && !externalId && !sourcedId) {
+      const namesake = byNameAlone(name).find((person) => ofKind(person) && !matchedByName.has(person));
+      if (namesake) matchedByName.add(namesake);
+      return namesake;
+    }
+    const withId = byId(externalId).find(ofKind) ?? byId(sourcedId).find(ofKind);
+    const withEmail = byEmail(email).find(ofKind);
+    if (withId && withEmail && withId !== withEmail)
+      return wrong('Its ID and its email belong to two different people here.');
+    if (withId) return withId;
+    const damaged = externalId ? lostZeros(externalId) : undefined;
+    if (damaged) return damaged;
+    if (withEmail?.externalId && externalId)
+      return wrong(`Its email belongs to someone with the ID ${withEmail.externalId} here.`);
+    const otherKind = withEmail ? undefined : byEmail(email)[0]?.kind;
+    return otherKind
+      ? wrong(`Its email belongs to ${otherKind === 'staff' ? 'a member of staff' : 'a student'} here.`)
+      : withEmail;
+  };
+}
+
+export async function personImporter(
+  workspace: Workspace,
+  sources: KindSources,
+): Promise<Importer<PersonField, Person>> {
+  const { db, workspaceId } = workspace;
+  const findExisting = personFinder(
+    await db.selectFrom('people').selectAll().where('workspaceId', '=', workspaceId).orderBy('id').execute(),
+  );
+  const roleOf = roleFinder(sources.roles);
+
+  return {
+    compared: NAMES,
+    labelOf: (values) => labelFrom(nameOf(values), values.externalId, values.email),
+    propose(read) {
+      const values = { ...read, role: read.role ?? roleOf(read.sourcedId) };
+      const { externalId, sourcedId, email, location } = values;
+      const kind = kindOf(values, sources.kind);
+      if (kind instanceof LeftOut) return kind;
+      const active = activeOf(values);
+      if (active instanceof LeftOut) return active;
+      const fields = {
+        name: nameOf(values),
+        role: titleOf(values),
+        department: departmentOf(values),
+        email,
+        location,
+        active,
+      };
+      const parsed =
+        roundedIdentifier(externalId) ??
+        checked(personEditInput, { ...fields, externalId: externalId ?? sourcedId }, NAMES);
+      if (parsed instanceof LeftOut) return parsed;
+      const before = findExisting(kind, { ...parsed, externalId }, sourcedId);
+      if (before instanceof LeftOut) return before;
+
+      const given = omitBy(parsed, isUndefined);
+      const name = given.name ?? before?.name;
+      if (!name) return wrong('It has no name.');
+      // OneRoster's own key stands in only for someone who has no school ID.
+      const schoolId = externalId ?? (before?.externalId || sourcedId);
+      const row = personRow(workspace, {
+        ...before,
+        ...given,
+        name,
+        kind,
+        externalId: schoolId,
+        active: active ?? before?.active !== 0,
+      });
+      const claims: [string, string | null][] = [
+        ['ID', row.externalId && `${kind} ${row.externalId.toLowerCase()}`],
+        ['email', row.email && `${kind} ${row.email}`],
+      ];
+      return { row, before, claims };
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import { IMPORT_LIMITS, type RowOutcome } from '@schooldesk/contract/imports/rules';
+import type { ImportReport, ReportedRow } from '@schooldesk/contract/imports/schemas';
+import { compact, isEqual } from 'es-toolkit';
+import type { z } from 'zod';
+import type { Change } from '../../platform/change';
+import type { Table, Values } from './table';
+
+export type Workspace = Pick<Change, 'db' | 'workspaceId' | 'now'>;
+
+/** Stops the reading of one row, and says why. It is no Error, since a stack for each of many rows is slow to make. */
+export class LeftOut {
+  constructor(
+    readonly outcome: 'wrong' | 'skipped',
+    readonly cause: string,
+  ) {}
+}
+export const wrong = (cause: string) => new LeftOut('wrong', cause);
+
+/** What one row would make of a record. */
+export interface Proposal<Row> {
+  row: Row;
+  before?: Row;
+  /** What no two rows may share, each with the words for it, such as `tag`. */
+  claims: [what: string, value: string | null | undefined][];
+  warning?: string;
+}
+
+export interface Importer<Field extends string, Row> {
+  propose(values: Values<Field>): Proposal<Row> | LeftOut;
+  labelOf(values: Values<Field>): string;
+  /** The fields of a record that an import may change, with the words for them. */
+  compared: Partial<Record<keyof Row, string>>;
+}
+
+export type Plan<Row> = Omit<ImportReport, 'applied'> & { changes: Row[] };
+
+const LABEL_LENGTH = 160;
+export const labelFrom = (...parts: (string | undefined)[]) => compact(parts).join(' · ').slice(0, LABEL_LENGTH);
+
+/** Holds a row to the rules of the app's own form. */
+export function checked<Shape extends z.ZodType>(shape: Shape, fields: unknown, names: Record<string, string>) {
+  const { data, error } = shape.safeParse(fields);
+  const issue = error?.issues[0];
+  return issue ? wrong(`${names[String(issue.path[0])] ?? 'Value'}: ${issue.message}`) : (data as z.output<Shape>);
+}
+
+/** Spreadsheets turn a long number into 1.23E+11, and its digits are then lost. */
+export function roundedIdentifier(...identifiers: (string | undefined)[]): LeftOut | undefined {
+  const rounded = identifiers.find((identifier) => identifier && /^\d([.,]\d+)?e\+\d+$/i.test(identifier));
+  return rounded
+    ? wrong(`A spreadsheet has rounded ${rounded}. Format that column as text, and export it again.`)
+    : undefined;
+}
+
+/** They also drop leading zeros, which would make a second record of one that is here. */
+export function lostZerosCheck(known: Iterable<string>) {
+  const padded = new Map(
+    [...known].filter((value) => /^0\d+$/.test(value)).map((value) => [value.replace(/^0+/, ''), value]),
+  );
+  return (identifier: string): LeftOut | undefined => {
+    const original = padded.get(identifier);
+    return original
+      ? wrong(`${identifier} looks like ${original} without its zeros. Format that column as text.`)
+      : undefined;
+  };
+}
+
+/** Works out what each row would do, and changes nothing. */
+export function planRows<Field extends string, Row extends { id: string }>(
+  table: Table<Field>,
+  importer: Importer<Field, Row>,
+): Plan<Row> {
+  const counts: Record<RowOutcome, number> = { added: 0, changed: 0, unchanged: 0, skipped: 0, wrong: 0 };
+  const plan: Plan<Row> = { ...table.preview, counts, warnings: 0, rows: [], changes: [] };
+  const claimed = new Map<string, { line: number; values: Values<Field> }>();
+  const compared = Object.entries(importer.compared) as [keyof Row, string][];
+
+  function judge(line: number, values: Values<Field>): Pick<ReportedRow, 'outcome' | 'cause' | 'warning'> {
+    const proposal = importer.propose(values);
+    if (proposal instanceof LeftOut) return proposal;
+    const { row, before, warning } = proposal;
+    const claims: Proposal<Row>['claims'] = [...proposal.claims, ['record', before?.id]];
+    for (const [what, value] of claims.filter(([, value]) => value)) {
+      const earlier = claimed.get(`${what}:${value}`);
+      if (earlier && isEqual(earlier.values, values)) return new LeftOut('skipped', `It repeats line ${earlier.line}.`);
+      if (earlier) return wrong(`Line ${earlier.line} has the same ${what}, with other details.`);
+      claimed.set(`${what}:${value}`, { line, values });
+    }
+    const changed = compared.filter(([field]) => before && before[field] !== row[field]).map(([, name]) => name);
+    if (before && changed.length === 0) return { outcome: 'unchanged', cause: '', warning };
+    plan.changes.push(row);
+    return { outcome: before ? 'changed' : 'added', cause: changed.join(', '), warning };
+  }
+
+  for (const { line, values, flaw } of table.rows) {
+    const { outcome, cause, warning } = flaw ? { outcome: 'wrong' as const, cause: flaw } : judge(line, values);
+    const listed = ++counts[outcome] <= IMPORT_LIMITS.listedRows;
+    const warned = warning !== undefined && ++plan.warnings <= IMPORT_LIMITS.listedRows;
+    if (listed || warned) plan.rows.push({ line, outcome, label: importer.labelOf(values), cause, warning });
+  }
+  return plan;
+}

@@ -1,0 +1,76 @@
+import { IMPORT_LIMITS, PROGRESS_TYPE } from '@schooldesk/contract/imports/rules';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { seedLookup } from '../../demo/records/lookup';
+import { startTestServer } from '../../testing';
+import { importsOf } from '../../testing/imports';
+
+let desk;
+beforeAll(async () => {
+  desk = await startTestServer({ onDisk: true });
+  await seedLookup(desk, 'small');
+});
+afterAll(() => desk.close());
+
+function formWith(content) {
+  const form = new FormData();
+  form.append('file', new Blob([content]), 'list.csv');
+  return form;
+}
+const upload = (who, path, content) => desk.as(who).send('POST', path, formWith(content));
+
+it('streams its progress, ends with the report, and audits the import', async () => {
+  const headers = { accept: PROGRESS_TYPE, authorization: `Bearer ${(await desk.signIn('admin')).accessToken}` };
+  const { body } = await desk.app.inject({
+    method: 'POST',
+    url: '/api/imports/assets',
+    payload: formWith('Tag\nU-1'),
+    headers,
+  });
+  const events = body
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(events.map(({ progress }) => progress?.stage)).toEqual(['reading', 'checking', 'saving', undefined]);
+  expect(events.at(-1).report).toMatchObject({ applied: true, counts: { added: 1 } });
+  const audited = await desk.platform.db
+    .selectFrom('auditEntries')
+    .selectAll()
+    .where('action', '=', 'assets.imported')
+    .execute();
+  expect(audited).toMatchObject([{ actorId: desk.userIds.admin, summary: 'Imported assets: 1 added, 0 changed' }]);
+});
+
+it('answers a file that it cannot use with the cause', async () => {
+  expect(await upload('admin', '/imports/people', 'Name,ID\nAl,1')).toMatchObject({
+    status: 400,
+    body: { code: 'kind_needed' },
+  });
+});
+
+it('refuses a file over the limit, a request without a file, and anyone but an admin', async () => {
+  expect((await upload('admin', '/imports/assets', Buffer.alloc(IMPORT_LIMITS.bytes + 1))).status).toBe(413);
+  expect((await desk.as('admin').post('/imports/assets', { file: 'Tag' })).status).toBe(400);
+  expect((await upload('technician', '/imports/assets', 'Tag\nA')).status).toBe(403);
+  expect((await desk.as('technician').get('/exports/people')).status).toBe(403);
+});
+
+it('exports CSV that keeps text text, and that imports back here and elsewhere', async () => {
+  await desk.as('admin').post('/assets', { tag: '-007', name: '=1+1', location: '\'@hall, "east"' });
+  const exported = async (who, subject) => (await desk.as(who).get(`/exports/${subject}`)).bytes.toString();
+  const [people, assets] = [await exported('admin', 'people'), await exported('admin', 'assets')];
+  expect(assets).toContain(`"'-007","'=1+1"`);
+  const elsewhere = (await desk.visitor.get('/workspace-config?address=other.example')).body;
+  for (const [subject, file] of Object.entries({ people, assets })) {
+    expect((await importsOf(desk).run(subject, file)).counts).toMatchObject({
+      added: 0,
+      changed: 0,
+      wrong: 0,
+      skipped: 0,
+    });
+    await importsOf({ ...desk, workspaceId: elsewhere.id }).run(subject, file);
+  }
+  expect(await exported('admin@other.example', 'assets')).toBe(assets);
+  expect((await exported('admin@other.example', 'people')).split('\r\n')).toEqual(
+    expect.arrayContaining(people.split('\r\n')),
+  );
+});

@@ -1,0 +1,81 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { ImportSubject } from '@schooldesk/contract/imports/rules';
+import type { ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
+import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import { transact } from '../../platform/change';
+import type { Platform } from '../../platform/platform';
+import { Problem } from '../../platform/problem';
+import { audit } from '../audit/service';
+import { type Rows, saveRows } from '../lookup/bulk';
+import { assetLayout } from './assetColumns';
+import { assetImporter } from './assetImporter';
+import { personLayout, roleLayout } from './personColumns';
+import { personImporter, requireKindSource } from './personImporter';
+import { type Plan, planRows, type Workspace } from './plan';
+import { readTable } from './table';
+
+export interface ImportJob {
+  workspaceId: string;
+  /** Absent for the command line. */
+  actorId?: string;
+  subject: ImportSubject;
+  file: Buffer;
+  roles?: Buffer;
+  kind?: PersonKind;
+  dryRun?: boolean;
+}
+
+export type OnProgress = (progress: ImportProgress) => void;
+
+type Planner = (workspace: Workspace) => Promise<Plan<Rows[ImportSubject]>>;
+
+async function readRoles(bytes: Buffer) {
+  try {
+    return await readTable(bytes, roleLayout);
+  } catch (error) {
+    throw error instanceof Problem ? Problem.invalid('roles', `In the roles file: ${error.detail}`) : error;
+  }
+}
+
+async function readFiles({ subject, file, roles, kind }: ImportJob): Promise<{ total: number; plan: Planner }> {
+  if (subject === 'assets') {
+    const table = await readTable(file, assetLayout);
+    return { total: table.rows.length, plan: async (workspace) => planRows(table, await assetImporter(workspace)) };
+  }
+  const table = await readTable(file, personLayout);
+  const sources = { kind, roles: roles && (await readRoles(roles)) };
+  requireKindSource(table, sources);
+  return {
+    total: table.rows.length,
+    plan: async (workspace) => planRows(table, await personImporter(workspace, sources)),
+  };
+}
+
+/** The one way in, for the command and the upload. It saves every row, or none when one of them is wrong. */
+export async function runImport(platform: Platform, job: ImportJob, onProgress?: OnProgress): Promise<ImportReport> {
+  const { workspaceId, actorId, subject } = job;
+  const announce = async (progress: ImportProgress) => {
+    onProgress?.(progress);
+    await nextTurn();
+  };
+  await announce({ stage: 'reading', done: 0, total: 0 });
+  const { total, plan } = await readFiles(job);
+  if (total === 0) throw Problem.invalid('file', 'This file has headings, but no rows under them.');
+  await announce({ stage: 'checking', done: 0, total });
+
+  const reportOf = ({ changes: _changes, ...report }: Awaited<ReturnType<Planner>>, applied: boolean) => ({
+    ...report,
+    applied,
+  });
+  if (job.dryRun) return reportOf(await plan({ db: platform.db, workspaceId, now: new Date().toISOString() }), false);
+
+  return transact(platform, workspaceId, async (change) => {
+    const planned = await plan(change);
+    const { changes, counts } = planned;
+    if (counts.wrong > 0) return reportOf(planned, false);
+    await saveRows(change, subject, changes, (done) => announce({ stage: 'saving', done, total: changes.length }));
+    const summary = `Imported ${subject}: ${counts.added} added, ${counts.changed} changed`;
+    await audit(change, { action: `${subject}.imported`, summary, actorId });
+    return reportOf(planned, true);
+  });
+}

@@ -1,0 +1,50 @@
+import { fork } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import type { ImportEvent, ImportReport } from '@schooldesk/contract/imports/schemas';
+import type { Platform } from '../../platform/platform';
+import { Problem } from '../../platform/problem';
+import type { ImportJob, OnProgress } from './run';
+
+export interface WorkerTask {
+  platform: Pick<Platform, 'storage' | 'filesDir' | 'secret'>;
+  job: ImportJob;
+}
+
+/** Only these two parts of an error travel, since a database's errors hold the values of its rows in others. */
+export interface WorkerFailure {
+  failure: { message: string; code?: string };
+}
+
+const FROM_SOURCE = import.meta.url.endsWith('.ts');
+const WORKER = fileURLToPath(new URL(FROM_SOURCE ? 'import.worker.ts' : 'import.worker.js', import.meta.url));
+const WORKER_FLAGS = ['--max-old-space-size=1536', ...(FROM_SOURCE ? ['--import', 'tsx'] : [])];
+
+function runInWorker({ storage, filesDir, secret }: Platform, job: ImportJob, onProgress?: OnProgress) {
+  return new Promise<ImportReport>((resolve, reject) => {
+    const worker = fork(WORKER, { execArgv: WORKER_FLAGS, serialization: 'advanced' });
+    worker.on('message', (message: ImportEvent | WorkerFailure) => {
+      if ('progress' in message) onProgress?.(message.progress);
+      else if ('report' in message) resolve(message.report);
+      else if ('failure' in message) reject(Object.assign(new Error(), message.failure));
+      else
+        reject(
+          new Problem(message.problem.status, message.problem.code, message.problem.detail, message.problem.errors),
+        );
+    });
+    worker.on('error', reject);
+    worker.on('close', () =>
+      reject(new Problem(503, 'import_stopped', 'The import stopped early. Try again, with a smaller file.')),
+    );
+    worker.send({ platform: { storage, filesDir, secret }, job } satisfies WorkerTask);
+  });
+}
+
+/**
+ * Runs an import in a process of its own, so that the server keeps answering and gets the memory back. A database in
+ * memory cannot be reached from there, so the demo's imports run here.
+ */
+export async function runApart(platform: Platform, job: ImportJob, onProgress?: OnProgress): Promise<ImportReport> {
+  if (!platform.storage.inMemory) return runInWorker(platform, job, onProgress);
+  const { runImport } = await import('./run');
+  return runImport(platform, job, onProgress);
+}

@@ -1,0 +1,85 @@
+import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
+import type { ImportReport } from '@schooldesk/contract/imports/schemas';
+import { isEqual, maxBy } from 'es-toolkit';
+import { Problem } from '../../platform/problem';
+import { HEADER_WITHIN_LINES, type Line, readGrid, tooManyRows } from './grids';
+import { headingCounter, type Layout, mapColumns } from './headings';
+
+/** A blank cell is absent here, just as a missing column is. */
+export type Values<Field extends string> = Partial<Record<Field, string>>;
+
+export interface TableRow<Field extends string> {
+  line: number;
+  values: Values<Field>;
+  flaw?: string;
+}
+
+export interface Table<Field extends string> {
+  rows: TableRow<Field>[];
+  has(field: Field): boolean;
+  preview: Pick<ImportReport, 'columns' | 'ignoredHeadings' | 'accentedValues'>;
+}
+
+const PREVIEW = { accentedValues: 8, headings: 100, length: 200 };
+
+function flawIn({ cells, flaw }: Line, header: string[], values: string[]): string | undefined {
+  if (flaw) return flaw;
+  if (cells.slice(header.length).some(Boolean)) {
+    return 'It has more cells than the header. Put quotation marks round a value that holds the separator.';
+  }
+  if (cells.length === 1 && header.length > 1) return 'It is one piece of text, not a row of the table. Remove it.';
+  if (values.some((value) => /[\0\uFFFD]/.test(value) || !value.isWellFormed())) {
+    return 'It holds a character that could not be read. Save the file as "CSV UTF-8".';
+  }
+  return undefined;
+}
+
+function accentedIn<Field extends string>(rows: TableRow<Field>[]): string[] {
+  const found = new Set<string>();
+  for (const { values } of rows) {
+    for (const value of Object.values<string | undefined>(values)) {
+      if (value && /\P{ASCII}/u.test(value)) found.add(value.slice(0, PREVIEW.length));
+      if (found.size >= PREVIEW.accentedValues) return [...found];
+    }
+  }
+  return [...found];
+}
+
+/** Finds the header under any title, and keeps only the columns of the layout, so a password goes no further. */
+export async function readTable<Field extends string>(bytes: Buffer, layout: Layout<Field>): Promise<Table<Field>> {
+  const countHeadings = headingCounter(layout);
+  const lines = await readGrid(bytes, (top) => Math.max(0, ...top.map(({ cells }) => countHeadings(cells))));
+  const headerLine = maxBy(lines.slice(0, HEADER_WITHIN_LINES), ({ cells }) => countHeadings(cells));
+  if (!headerLine) throw Problem.invalid('file', 'This file is empty.');
+  const header = headerLine.cells;
+  const columns = mapColumns(layout, header);
+
+  // Reports repeat their header on each page.
+  const body = lines.filter(({ line, cells }) => line > headerLine.line && !isEqual(cells, header));
+  if (body.length > IMPORT_LIMITS.rows) throw tooManyRows();
+  const rows = body.map((line): TableRow<Field> => {
+    const values: Values<Field> = {};
+    for (const [field, positions] of columns) {
+      const value = positions.map((position) => line.cells[position]).find(Boolean);
+      if (value) values[field] = value;
+    }
+    const flaw = flawIn(line, header, Object.values(values));
+    // Cells that have slipped may have put a password under another heading.
+    return { line: line.line, values: flaw ? {} : values, flaw };
+  });
+
+  const used = new Set([...columns.values()].flat());
+  const shown = header.map((heading) => heading.slice(0, PREVIEW.length));
+  return {
+    rows,
+    has: (field) => columns.has(field),
+    preview: {
+      columns: [...columns].map(([field, positions]) => ({
+        field: layout.headings[field][0],
+        headings: positions.map((position) => shown[position] ?? ''),
+      })),
+      ignoredHeadings: shown.filter((heading, position) => heading && !used.has(position)).slice(0, PREVIEW.headings),
+      accentedValues: accentedIn(rows),
+    },
+  };
+}

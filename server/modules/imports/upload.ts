@@ -1,0 +1,23 @@
+import { IMPORT_LIMITS, TOO_LARGE } from '@schooldesk/contract/imports/rules';
+import type { FastifyRequest } from 'fastify';
+import { Problem } from '../../platform/problem';
+
+const PARTS = { files: 2, fields: 0, fileSize: IMPORT_LIMITS.bytes };
+const MULTIPART_OVERHEAD = 10_000;
+
+const tooLarge = () => new Problem(413, 'too_large', TOO_LARGE);
+const malformed = () => Problem.invalid('file', 'Send the file as the multipart part "file". Options go in the query.');
+
+/** The files stay in memory, since they may hold passwords. */
+export async function receiveFiles(request: FastifyRequest): Promise<{ file: Buffer; roles?: Buffer }> {
+  if (Number(request.headers['content-length']) > PARTS.files * PARTS.fileSize + MULTIPART_OVERHEAD) throw tooLarge();
+  const files = new Map<string, Buffer>();
+  try {
+    for await (const part of request.files({ limits: PARTS })) files.set(part.fieldname, await part.toBuffer());
+  } catch (error) {
+    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError ? tooLarge() : malformed();
+  }
+  const file = files.get('file');
+  if (!file) throw malformed();
+  return { file, roles: files.get('roles') };
+}

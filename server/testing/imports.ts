@@ -1,0 +1,58 @@
+import { strToU8, zipSync } from 'fflate';
+import { type ImportJob, runImport } from '../modules/imports/run';
+import type { TestServer } from './server';
+
+type Content = string | Uint8Array;
+
+/** Imports into the demo's workspace, and reads back what is stored. */
+export function importsOf({ platform, workspaceId }: TestServer) {
+  const { db } = platform;
+  return {
+    run: (
+      subject: ImportJob['subject'],
+      file: Content,
+      { roles, ...job }: Pick<ImportJob, 'kind' | 'dryRun'> & { roles?: string } = {},
+    ) =>
+      runImport(platform, {
+        ...job,
+        workspaceId,
+        subject,
+        file: Buffer.from(file),
+        roles: roles ? Buffer.from(roles) : undefined,
+      }),
+    assets: () => db.selectFrom('assets').selectAll().orderBy('tag').execute(),
+    /** Those without an account. */
+    people: () =>
+      db
+        .selectFrom('people')
+        .selectAll()
+        .where('id', 'not in', db.selectFrom('users').select('personId'))
+        .orderBy('name')
+        .execute(),
+  };
+}
+
+const OFFICE = 'http://schemas.openxmlformats.org';
+
+/** The smallest xlsx file with these sheets. */
+export function workbookOf(sheets: Record<string, (string | number)[][]>): Uint8Array {
+  const cell = (value: string | number, place: string) =>
+    typeof value === 'number'
+      ? `<c r="${place}"><v>${value}</v></c>`
+      : `<c r="${place}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  const row = (cells: (string | number)[], at: number) =>
+    `<row r="${at + 1}">${cells.map((value, column) => cell(value, `${String.fromCharCode(65 + column)}${at + 1}`)).join('')}</row>`;
+  const each = (write: (name: string, at: number) => string) => Object.keys(sheets).map(write).join('');
+  const parts = {
+    '[Content_Types].xml': `<Types><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>`,
+    'xl/workbook.xml': `<workbook xmlns:r="${OFFICE}/officeDocument/2006/relationships"><sheets>${each((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="s${at}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, at) => `<Relationship Id="s${at}" Type="${OFFICE}/officeDocument/2006/relationships/worksheet" Target="worksheets/s${at}.xml"/>`)}</Relationships>`,
+    ...Object.fromEntries(
+      Object.values(sheets).map((rows, at) => [
+        `xl/worksheets/s${at}.xml`,
+        `<worksheet><sheetData>${rows.map(row).join('')}</sheetData></worksheet>`,
+      ]),
+    ),
+  };
+  return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
+}
