@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing';
 import { makeMessageFilesInternal, removeMessageFiles } from './messageFiles';
-import { openTicket, plainPicture, postMessage, upload } from './testing';
+import { openTicket, plainPicture, postMessage, upload } from '../../testing/uploads';
 
 let desk: TestServer;
 let picture: { name: string; bytes: Buffer };

@@ -3,7 +3,7 @@ import { startTestServer, type TestServer } from '../../testing';
 import { contentPath, writePart } from './disk';
 import { LOOSE_FOR_MS, sweepLooseFiles } from './looseFiles';
 import { reserveStorage } from './store';
-import { filesOnDisk, openTicket, plainPicture, upload } from './testing';
+import { filesOnDisk, openTicket, plainPicture, upload } from '../../testing/uploads';
 
 let desk: TestServer;
 beforeEach(async () => {

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing';
-import { openTicket, plainPicture, upload } from './testing';
+import { openTicket, plainPicture, upload } from '../../testing/uploads';
 
 let desk: TestServer;
 let parentId: string;

@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing';
 import { contentPath } from './disk';
-import { encodeUpload, filesOnDisk, openTicket, postMessage, upload } from './testing';
+import { encodeUpload, filesOnDisk, openTicket, postMessage, upload } from '../../testing/uploads';
 
 let desk: TestServer;
 let requester: ReturnType<TestServer['as']>;

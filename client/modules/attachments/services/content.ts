@@ -14,7 +14,9 @@ function unreachable(cause: unknown): never {
 /** Throws ApiError or OfflineError, as `api` does. */
 export function fetchContent(id: string, part: ContentPart): Promise<Uint8Array<ArrayBuffer>> {
   return authorized(async (accessToken) => {
-    const response = await fetch(contentUrl(id, part), { headers: headersOf({ accessToken }) }).catch(unreachable);
+    const response = await fetch(contentUrl(id, part), { method: 'GET', headers: headersOf({ accessToken }) }).catch(
+      unreachable,
+    );
     const marked = response.headers.has(API_HEADER);
     if (!marked || !response.ok) readAnswer({ status: response.status, marked, text: await response.text() });
     return new Uint8Array(await response.arrayBuffer().catch(unreachable));

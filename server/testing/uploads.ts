@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import sharp from 'sharp';
-import type { TestServer } from '../../testing';
+import type { TestServer } from './server';
 
 type Caller = ReturnType<TestServer['as']>;
 

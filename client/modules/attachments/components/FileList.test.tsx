@@ -1,0 +1,76 @@
+import { API_HEADER } from '@schooldesk/contract/api';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { accountOf, renderScreen } from '@/testing';
+import { attachmentOf, cachedFile, TICKET_ID, willPickDocuments } from '@/testing/attachments';
+import { FileList } from './FileList';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const list = (props = {}) => <FileList parentType="ticket" parentId={TICKET_ID} attachments={[]} {...props} />;
+const answer = (status, body) => ({ status, headers: { [API_HEADER]: '1' }, body: JSON.stringify(body) });
+const mine = attachmentOf('invoice.pdf', { uploadedBy: accountOf('technician').user.id, internal: true });
+const theirs = attachmentOf('manual.pdf');
+
+async function addQuote() {
+  const { user } = await renderScreen(list());
+  willPickDocuments([cachedFile('quote.pdf')]);
+  await user.press(screen.getByRole('button', { name: 'File' }));
+  return user;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('shows the progress of an upload, and cancels it', async () => {
+  const upload = jest
+    .spyOn(File.prototype, 'upload')
+    .mockImplementation((_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)));
+  const user = await addQuote();
+  await waitFor(() => expect(upload).toHaveBeenCalled());
+  const [, { onProgress, signal, parameters }] = upload.mock.calls[0];
+  expect(parameters).toMatchObject({ parentType: 'ticket', parentId: TICKET_ID, fileName: 'quote.pdf' });
+
+  act(() => onProgress({ bytesSent: 40, totalBytes: 100 }));
+  expect(screen.getByText('Uploading, 40%')).toBeVisible();
+
+  await user.press(screen.getByRole('button', { name: 'Cancel upload of quote.pdf' }));
+  expect(await screen.findByText('No files yet')).toBeVisible();
+  expect(signal.aborted).toBe(true);
+});
+
+it('says why an upload was refused, and retries it as the same file', async () => {
+  const upload = jest
+    .spyOn(File.prototype, 'upload')
+    .mockResolvedValueOnce(answer(404, { code: 'not_found', detail: 'Record not found' }))
+    .mockResolvedValue(answer(201, {}));
+  const user = await addQuote();
+  expect(await screen.findByText('Not uploaded. Record not found')).toBeVisible();
+
+  await user.press(screen.getByRole('button', { name: 'Retry upload of quote.pdf' }));
+  await waitFor(() => expect(upload).toHaveBeenCalledTimes(2));
+  const [first, second] = upload.mock.calls.map(([, { parameters }]) => parameters);
+  expect(second).toEqual(first);
+  await waitFor(() => expect(screen.queryByText(/Not uploaded|Waiting/)).toBeNull());
+});
+
+it("marks an internal file, and removes one's own file after a question", async () => {
+  const answers = { 'DELETE /attachments/:id': undefined };
+  const { user, calls } = await renderScreen(list({ attachments: [mine, theirs] }), { answers });
+  expect(screen.getAllByText('Internal')).toHaveLength(1);
+  expect(screen.queryByRole('button', { name: 'Remove manual.pdf' })).toBeNull();
+
+  await user.press(screen.getByRole('button', { name: 'Remove invoice.pdf' }));
+  await user.press(await screen.findByRole('button', { name: 'Remove file' }));
+  expect(await screen.findByText('File removed')).toBeOnTheScreen();
+  expect(calls).toContainEqual(
+    expect.objectContaining({ endpoint: 'DELETE /attachments/:id', params: { id: mine.id } }),
+  );
+});
+
+it('lets an admin remove any file, and nobody change a read-only record', async () => {
+  const { rerender } = await renderScreen(list({ attachments: [mine, theirs], moderates: true }));
+  expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(2);
+
+  rerender(list({ attachments: [mine, theirs], moderates: true, readOnly: true }));
+  expect(screen.queryByRole('button', { name: /^(Remove|File|Camera)/ })).toBeNull();
+});
