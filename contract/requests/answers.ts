@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { foldedWords } from '../text';
 import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
-import type { ChangeKind, Answers, FormField } from './definition';
+import type { ChangeKind, Answers, FormField, RecordChange } from './definition';
 
 export interface PickedPerson {
   id: string;
@@ -22,8 +22,15 @@ export function kindOf({ type, formData }: FilledForm): ChangeKind | undefined {
   return REQUEST_DEFINITIONS[type].kinds?.[formData.changeKind ?? ''];
 }
 
+/** Nothing when a script left out the detail that the change would apply. */
+export function recordChangeOf(form: FilledForm): RecordChange | undefined {
+  const complete = fieldsOf(form).every(({ path, whenMissing }) => !whenMissing || answerAt(form.formData, path));
+  return complete ? kindOf(form)?.recordChange : undefined;
+}
+
 export function fieldsOf(form: FilledForm): FormField[] {
-  return [...REQUEST_DEFINITIONS[form.type].fields, ...(kindOf(form)?.fields ?? [])];
+  const { fields, usualFields = [] } = REQUEST_DEFINITIONS[form.type];
+  return [...fields, ...(kindOf(form)?.fields ?? usualFields)];
 }
 
 export const detailName = (path: string) => /^details\.(.+)/.exec(path)?.[1];

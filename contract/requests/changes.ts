@@ -69,6 +69,7 @@ export const employeeChange: RequestDefinition = {
   description: 'A hire, transfer, new role or name, leave or departure',
   icon: 'id-card-outline',
   about: 'staff',
+  usualFields: employee.known(),
   ...changeOf({
     hire: {
       label: 'Hire',
@@ -119,6 +120,7 @@ export const studentChange: RequestDefinition = {
   description: 'An enrollment, transfer, new name, withdrawal or graduation',
   icon: 'school-outline',
   about: 'student',
+  usualFields: student.known(),
   ...changeOf({
     enrollment: {
       label: 'Enrollment',

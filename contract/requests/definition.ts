@@ -1,4 +1,4 @@
-import type { QueueKind } from '../queues/schemas';
+import type { QueueKind } from '../queues/rules';
 
 /** A request's answers. Which of them it has depends on its type and kind. */
 export interface Answers {
@@ -50,6 +50,8 @@ export interface RequestDefinition {
   /** For a type without kinds. */
   steps?: readonly string[];
   kinds?: Readonly<Record<string, ChangeKind>>;
+  /** Stands in for a kind's fields until one is chosen. */
+  usualFields?: readonly FormField[];
   about?: 'staff' | 'student';
   handsOutAssets?: boolean;
   asksForPhotos?: boolean;

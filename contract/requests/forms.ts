@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { requiredText, text } from '../fields';
-import { detailName, fieldsOf } from './answers';
+import { askedAnswers, detailName, fieldsOf } from './answers';
 import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
 import type { Answers, FormField } from './definition';
 import { REQUEST_LIMITS } from './rules';
@@ -46,10 +46,15 @@ function shapesOf(type: RequestType, changeKind: string | undefined) {
 /** The shapes are assembled from the definitions, so the compiler cannot work out their type. */
 const holdingAnswers = (schema: z.ZodType) => schema as z.ZodType<Answers, Answers>;
 
-/** What the app's form insists on. */
-export function formSchema(type: RequestType, changeKind?: string) {
-  const { own, details } = shapesOf(type, changeKind);
-  return holdingAnswers(z.object({ ...own, details: z.object(details).prefault({}) }));
+/** What the app's form insists on. It may hold answers typed for another kind, which are left behind. */
+export function formSchema(type: RequestType) {
+  return z.custom<Answers>().transform((typed, context) => {
+    const { own, details } = shapesOf(type, typed.changeKind);
+    const schema = holdingAnswers(z.object({ ...own, details: z.object(details).prefault({}) }));
+    const { data, error } = schema.safeParse(askedAnswers({ type, formData: typed }));
+    for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+    return askedAnswers({ type, formData: data ?? {} });
+  });
 }
 
 /** The same rules for the API, where `details` may be left out or given as plain text, which becomes its note. */

@@ -55,9 +55,24 @@ export const searchQuery = z.object({ q: text(REQUEST_LIMITS.line).default('') }
 export const recordChangeInput = z.object({ externalId: optionalText(64), email: emailInput.nullish() });
 export type RecordChangeInput = z.output<typeof recordChangeInput>;
 
-export const stepsInput = z
+const stepsInput = z
   .array(requiredText(REQUEST_LIMITS.step))
   .max(REQUEST_LIMITS.steps, `Use at most ${REQUEST_LIMITS.steps} steps.`);
+
+/** The editor holds each kind's steps as text, one step a line. */
+export const workflowForm = z.object({
+  teamId: idInput.nullable(),
+  queueId: idInput,
+  steps: z.record(
+    z.string(),
+    z.string().transform((lines, context) => {
+      const { data = [], error } = stepsInput.safeParse(lines.split('\n').filter((line) => line.trim()));
+      for (const { message } of error?.issues ?? []) context.addIssue({ code: 'custom', message });
+      return data;
+    }),
+  ),
+});
+
 export const workflowInput = z.object({
   /** Null leaves the decisions to admins. */
   teamId: idInput.nullable().optional(),

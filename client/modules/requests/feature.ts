@@ -1,3 +1,63 @@
-import type { Feature } from '@/common/navigation';
+import { ROUTES_REQUESTS, SUBMITS_REQUESTS, USES_REQUESTS } from '@schooldesk/contract/requests/rules';
+import type { Feature } from '@/common/navigation/feature';
+import { t } from '@/i18n/en/requests';
+import { useAwaitingCount } from './hooks/lists';
+import { NewRequestScreen } from './screens/NewRequestScreen';
+import { RequestScreen, RequestsScreen } from './screens/RequestsScreen';
+import { WorkflowScreen } from './screens/WorkflowScreen';
+import { WorkflowsScreen } from './screens/WorkflowsScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    /** `selected` is the request in the second pane of a wide screen. */
+    Requests: { view?: string; type?: string; status?: string; selected?: string } | undefined;
+    Request: { id: string };
+    NewRequest: { type?: string } | undefined;
+    RequestWorkflows: undefined;
+    RequestWorkflow: { type: string };
+  }
+}
+
+const parent = 'Requests';
+
+export const feature: Feature = {
+  screens: [
+    {
+      name: 'Requests',
+      path: 'requests',
+      component: RequestsScreen,
+      access: USES_REQUESTS,
+      main: true,
+      detailParam: 'selected',
+    },
+    { name: 'NewRequest', path: 'requests/new', component: NewRequestScreen, access: SUBMITS_REQUESTS, parent },
+    { name: 'Request', path: 'requests/:id', component: RequestScreen, access: USES_REQUESTS, parent },
+    { name: 'RequestWorkflows', path: 'administration/requests', component: WorkflowsScreen, access: ROUTES_REQUESTS },
+    {
+      name: 'RequestWorkflow',
+      path: 'administration/requests/:type',
+      component: WorkflowScreen,
+      access: ROUTES_REQUESTS,
+      parent: 'RequestWorkflows',
+    },
+  ],
+  menu: [
+    {
+      screen: 'Requests',
+      label: t('title'),
+      icon: 'checkmark-done-circle-outline',
+      placement: 'work',
+      tab: true,
+      order: 30,
+      useBadge: useAwaitingCount,
+    },
+    {
+      screen: 'RequestWorkflows',
+      label: t('workflows.title'),
+      description: t('workflows.description'),
+      icon: 'git-branch-outline',
+      placement: 'administration',
+      order: 50,
+    },
+  ],
+};

@@ -38,12 +38,17 @@ export function isDecider(db: Db, workspaceId: string, userId: string | Expressi
     when exists ${admins} then ${userId} in ${admins} else ${userId} in ${requester} end)`;
 }
 
+/** A query for the ids of everyone whose roles let them decide requests of some type. */
+export function allApprovers(db: Db, workspaceId: string) {
+  return usersWith(db, workspaceId, 'requests.decide')
+    .select('users.id')
+    .union(usersWith(db, workspaceId, 'requests.oversee').select('users.id'));
+}
+
 /** The deciders of one submitted request, or of all of them. */
 export function listDeciders(db: Db, workspaceId: string, requestId?: string) {
-  const holders = (permission: 'requests.decide' | 'requests.oversee') =>
-    usersWith(db, workspaceId, permission).select('users.id');
   return db
-    .selectFrom(['requests', holders('requests.decide').union(holders('requests.oversee')).as('candidate')])
+    .selectFrom(['requests', allApprovers(db, workspaceId).as('candidate')])
     .select(['requests.id as requestId', 'candidate.id as userId'])
     .where('requests.workspaceId', '=', workspaceId)
     .where('requests.status', '=', 'submitted')

@@ -1,4 +1,19 @@
 import type { ServerModule } from '../../platform/module';
+import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
+import { followTicket } from './linkedTicket';
+import { askDeciders } from './notices';
+import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
 
-export const requests: ServerModule = { migrations: requestMigrations };
+export const requests: ServerModule = {
+  migrations: requestMigrations,
+  routes: requestRoutes,
+  listeners: {
+    'ticket.statusChanged': followTicket,
+    'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
+    async 'access.changed'(change) {
+      await askDeciders(change);
+      await reviewHandOvers(change);
+    },
+  },
+};

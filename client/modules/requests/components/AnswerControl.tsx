@@ -1,0 +1,126 @@
+import { answerAt, type FilledForm, type PickedPerson } from '@schooldesk/contract/requests/answers';
+import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
+import type { Answers, FormField, SuggestionSource } from '@schooldesk/contract/requests/definition';
+import { foldedWords, foldText } from '@schooldesk/contract/text';
+import { type Control, useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Banner, Chip, ChipRow, Field, Inline } from '@/common/components';
+import { toCalendarDate } from '@/common/dates';
+import { DateControl, NumberControl, TextControl } from '@/common/forms';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/requests';
+import { useApiQuery } from '@/sync';
+import { PersonControl } from './PersonControl';
+
+const MOST_SUGGESTED = 6;
+const SUGGESTIONS_KEEP_MS = 10 * 60_000;
+
+interface Bound {
+  control: Control<Answers, unknown, Answers>;
+  name: string;
+  label: string;
+}
+
+function KindChips({ control, name, label, filled }: Bound & { filled: FilledForm }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <Inline wrap role="radiogroup" aria-label={label} style={useStyles().kinds}>
+        {Object.entries(REQUEST_DEFINITIONS[filled.type].kinds ?? {}).map(([value, kind]) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={kind.label}
+            selected={field.value === value}
+            onPress={() => field.onChange(value)}
+          />
+        ))}
+      </Inline>
+    </Field>
+  );
+}
+
+function Suggestions({ control, name, label, source }: Bound & { source: SuggestionSource }) {
+  const styles = useStyles();
+  const { field, fieldState } = useController({ control, name });
+  const { data } = useApiQuery('GET /request-form/suggestions', {
+    topic: 'assets',
+    save: true,
+    staleTime: SUGGESTIONS_KEEP_MS,
+  });
+  const words = foldedWords(typeof field.value === 'string' ? field.value : '');
+  const matches = (data?.[source] ?? []).filter((known) => words.every((word) => foldText(known).includes(word)));
+  if (matches.length === 0) return null;
+  return (
+    <View
+      role="group"
+      aria-label={t('form.suggestions', { label })}
+      style={[styles.follows, !fieldState.error && styles.overErrorLine]}
+    >
+      <ChipRow>
+        {matches.slice(0, MOST_SUGGESTED).map((known) => (
+          <Chip key={known} label={known} selected={known === field.value} onPress={() => field.onChange(known)} />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+interface AnswerControlProps {
+  control: Bound['control'];
+  field: FormField;
+  filled: FilledForm;
+  onPickPerson: (person: PickedPerson | null) => void;
+}
+
+/** The input for one field of a request's definition. */
+export function AnswerControl({ control, field, filled, onPickPerson }: AnswerControlProps) {
+  const styles = useStyles();
+  const bound = { control, name: field.path, label: field.label };
+  const optional = !field.whenMissing;
+  switch (field.control) {
+    case 'kind':
+      return <KindChips {...bound} filled={filled} />;
+    case 'person':
+      return (
+        <PersonControl
+          control={control}
+          label={field.label}
+          type={filled.type}
+          person={filled.person ?? null}
+          onPick={onPickPerson}
+        />
+      );
+    case 'quantity':
+      return <NumberControl {...bound} selectTextOnFocus />;
+    case 'paragraph':
+      return <TextControl {...bound} optional={optional} multiline lines={3} />;
+    case 'line':
+      return (
+        <>
+          <TextControl {...bound} optional={optional} autoComplete="off" />
+          {field.suggests && <Suggestions {...bound} source={field.suggests} />}
+        </>
+      );
+    case 'date': {
+      const date = answerAt(filled.formData, field.path);
+      return (
+        <>
+          <DateControl {...bound} />
+          {date !== undefined && String(date) < toCalendarDate() && (
+            <View style={[styles.follows, styles.afterDate]}>
+              <Banner icon="warning-outline" message={t('form.pastDate')} />
+            </View>
+          )}
+        </>
+      );
+    }
+  }
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  kinds: { rowGap: 0 },
+  follows: { marginBottom: space.sm },
+  overErrorLine: { marginTop: -space.page },
+  afterDate: { marginTop: -space.xs },
+}));

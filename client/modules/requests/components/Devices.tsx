@@ -1,0 +1,134 @@
+import { REQUEST_LIMITS } from '@schooldesk/contract/requests/rules';
+import type { Device, RequestDetail } from '@schooldesk/contract/requests/schemas';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button, Icon, Inline, Picker, Pill, Text, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/requests';
+import { useApiQuery } from '@/sync';
+import { useRequestAction } from '../hooks/useRequestAction';
+import { deviceLabel } from '../looks';
+import { WorkPart } from './WorkPart';
+
+function DeviceLine({ device, children }: { device: Device; children?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Inline gap="md" style={styles.line}>
+      <Icon name="laptop-outline" size={24} color="secondary" />
+      <View style={styles.words}>
+        <Text>{deviceLabel(device)}</Text>
+        {device.model ? (
+          <Text variant="caption" color="secondary">
+            {device.model}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </Inline>
+  );
+}
+
+function CheckInButton({ id, device }: { id: string; device: Device }) {
+  const checkingIn = useRequestAction('POST /requests/:id/check-in');
+  return (
+    <Button
+      compact
+      variant="tinted"
+      label={t('work.checkIn')}
+      aria-label={t('work.checkInNamed', { tag: device.tag })}
+      busy={checkingIn.isPending}
+      onPress={() => checkingIn.mutate({ params: { id }, body: { assetId: device.id } })}
+    />
+  );
+}
+
+export function DevicesToCollect({ request: { id, toCollect, canCollect } }: { request: RequestDetail }) {
+  const styles = useStyles();
+  if (toCollect.length === 0 && !canCollect) return null;
+  return (
+    <WorkPart title={t('work.toCollect')}>
+      {toCollect.length === 0 && (
+        <Text variant="bodySmall" color="secondary" style={styles.spaced}>
+          {t('work.nothingToCollect')}
+        </Text>
+      )}
+      {toCollect.map((device) => (
+        <DeviceLine key={device.id} device={device}>
+          {device.collected ? (
+            <Pill tone="green" icon="checkmark" label={t('work.collected')} />
+          ) : (
+            canCollect && <CheckInButton id={id} device={device} />
+          )}
+        </DeviceLine>
+      ))}
+    </WorkPart>
+  );
+}
+
+function SparePicker({ id, onPick, onClose }: { id: string; onPick: (assetId: string) => void; onClose: () => void }) {
+  const [q, setQ] = useState('');
+  const { data, error, isFetching } = useApiQuery('GET /requests/:id/spares', {
+    topic: 'assets',
+    params: { id },
+    query: { q },
+    keepPrevious: true,
+  });
+  return (
+    <Picker
+      title={t('work.handOut')}
+      options={(data?.items ?? []).map((spare) => ({
+        value: spare.id,
+        label: deviceLabel(spare),
+        description: spare.model ?? undefined,
+      }))}
+      loading={isFetching}
+      emptyText={error ? errorMessage(error) : t('work.noSpares')}
+      onSearch={(text) => setQ(text.slice(0, REQUEST_LIMITS.line))}
+      onChange={onPick}
+      onClose={onClose}
+    />
+  );
+}
+
+export function DevicesHandedOut({ request }: { request: RequestDetail }) {
+  const styles = useStyles();
+  const { id, handedOut, canHandOut, requesterName } = request;
+  const total = request.formData.quantity ?? 1;
+  const [picking, setPicking] = useState(false);
+  const handingOut = useRequestAction('POST /requests/:id/hand-out', () =>
+    toast.success(t('work.handedOutTo', { name: requesterName })),
+  );
+  if (handedOut.length === 0 && !canHandOut) return null;
+  return (
+    <WorkPart title={t('work.handedOut')} progress={t('work.handedOutCount', { done: handedOut.length, total })}>
+      {handedOut.map((device) => (
+        <DeviceLine key={device.id} device={device} />
+      ))}
+      {canHandOut && handedOut.length < total && (
+        <Button
+          compact
+          variant="tinted"
+          icon="add"
+          label={t('work.handOut')}
+          busy={handingOut.isPending}
+          style={styles.spaced}
+          onPress={() => setPicking(true)}
+        />
+      )}
+      {picking && (
+        <SparePicker
+          id={id}
+          onPick={(assetId) => handingOut.mutate({ params: { id }, body: { assetId } })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </WorkPart>
+  );
+}
+
+const useStyles = makeStyles(({ space, size }) => ({
+  line: { minHeight: size.touch, marginTop: space.xs },
+  words: { flex: 1 },
+  spaced: { marginTop: space.sm },
+}));

@@ -1,0 +1,70 @@
+import { type Outcome, outcomeInput } from '@schooldesk/contract/tickets/inputs';
+import { useState } from 'react';
+import { Button, Sheet, Text } from '@/common/components';
+import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/requests';
+
+interface OutcomeSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  /** The sheet closes once this has resolved. If it throws, the note stays and the error is shown. */
+  onAnswer: (outcome: Outcome) => unknown;
+}
+
+function Question({ onClose, onAnswer }: Omit<OutcomeSheetProps, 'visible'>) {
+  const [explaining, setExplaining] = useState(false);
+  const form = useSchemaForm(outcomeInput, { carriedOut: true, note: '' });
+  const submit = submitWith(form, async ({ carriedOut, note }) => {
+    await onAnswer(carriedOut ? { carriedOut } : { carriedOut, note });
+    onClose();
+  });
+
+  function explain(wanted: boolean) {
+    form.setValue('carriedOut', !wanted);
+    form.clearErrors();
+    setExplaining(wanted);
+  }
+
+  async function close() {
+    if (!form.getValues('note')?.trim() || (await confirmDiscard())) onClose();
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={t(explaining ? 'outcome.confirm' : 'outcome.yes')}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
+      <Button
+        variant="tinted"
+        label={explaining ? common('back') : t('outcome.no')}
+        onPress={() => explain(!explaining)}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('outcome.title')} onClose={() => void close()} footer={footer} testID="outcome">
+      {explaining ? (
+        <TextControl
+          autoFocus
+          multiline
+          lines={3}
+          control={form.control}
+          name="note"
+          label={t('outcome.why')}
+          hint={t('outcome.whyHint')}
+        />
+      ) : (
+        <Text color="secondary">{t('outcome.message')}</Text>
+      )}
+      <FormError control={form.control} />
+    </Sheet>
+  );
+}
+
+/** Asked on resolving a request's ticket. */
+export function OutcomeSheet({ visible, ...question }: OutcomeSheetProps) {
+  return visible ? <Question {...question} /> : null;
+}

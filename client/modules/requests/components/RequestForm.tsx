@@ -1,0 +1,66 @@
+import { fieldsOf } from '@schooldesk/contract/requests/answers';
+import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
+import { Banner, Button, Card, IconButton, Screen, Section, Stack } from '@/common/components';
+import { FormError } from '@/common/forms';
+import { useAppNavigation } from '@/common/navigation';
+import { t } from '@/i18n/en/requests';
+import { AttachField } from '@/modules/attachments';
+import { useSimilarRequest } from '../hooks/lists';
+import { useRequestForm } from '../hooks/useRequestForm';
+import { nameOf, titleOf } from '../looks';
+import { AnswerControl } from './AnswerControl';
+
+export function RequestForm({ type, onBack }: { type: RequestType; onBack: () => void }) {
+  const navigation = useAppNavigation();
+  const { kinds, asksForPhotos } = REQUEST_DEFINITIONS[type];
+  const { form, draft, attach, submit, discard } = useRequestForm(type, (id) => navigation.replace('Request', { id }));
+  const filled = { type, ...draft.value };
+  const similar = useSimilarRequest(filled);
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      {similar && !form.formState.isSubmitting && (
+        <Banner
+          tone="blue"
+          message={t('form.similar', { title: titleOf(similar) })}
+          action={{ label: t('form.view'), onPress: () => navigation.push('Request', { id: similar.id }) }}
+        />
+      )}
+      <Button label={t('form.submit')} busy={form.formState.isSubmitting} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen
+      readable
+      title={nameOf(type)}
+      onBack={onBack}
+      footer={footer}
+      actions={
+        draft.dirty && <IconButton icon="trash-outline" color="secondary" label={t('form.discard')} onPress={discard} />
+      }
+    >
+      {draft.unsaved && <Banner message={t('form.unsaved')} />}
+      <Card>
+        <Section title={t(kinds ? 'form.sections.change' : 'form.sections.what')}>
+          <Stack gap="xs">
+            {fieldsOf(filled).map((field) => (
+              <AnswerControl
+                key={field.path}
+                control={form.control}
+                field={field}
+                filled={filled}
+                onPickPerson={(person) => draft.set({ person })}
+              />
+            ))}
+          </Stack>
+        </Section>
+      </Card>
+      <Card>
+        <Section title={t('form.sections.files')}>
+          <AttachField attach={attach} label={t(asksForPhotos ? 'form.photos' : 'form.files')} />
+        </Section>
+      </Card>
+    </Screen>
+  );
+}

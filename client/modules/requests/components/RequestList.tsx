@@ -1,0 +1,105 @@
+import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
+import { REQUEST_STATUSES, type RequestView, SUBMITS_REQUESTS } from '@schooldesk/contract/requests/rules';
+import { AddButton, Button, ChipRow, EmptyState, FilterChip, PagedList, Screen, Tabs } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/requests';
+import { type RequestFilter, useAwaitingCount, useRequestList } from '../hooks/lists';
+import { iconOf } from '../looks';
+import { RequestRow } from './RequestRow';
+
+const TYPE_OPTIONS = REQUEST_TYPES.map((value) => {
+  const definition = REQUEST_DEFINITIONS[value];
+  return { value, label: definition.label, icon: iconOf(definition) };
+});
+const STATUS_OPTIONS = REQUEST_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }));
+const UNFILTERED = { type: undefined, status: undefined };
+
+interface RequestListProps {
+  views: RequestView[];
+  filter: RequestFilter;
+  selectedId?: string;
+  onFilter: (change: Partial<RequestFilter>) => void;
+  onOpen: (id: string) => void;
+}
+
+export function RequestList({ views, filter, selectedId, onFilter, onOpen }: RequestListProps) {
+  const navigation = useAppNavigation();
+  const { wide } = useLayout();
+  const submits = useAllows(SUBMITS_REQUESTS);
+  const count = useAwaitingCount();
+  const { query, items } = useRequestList(filter);
+  const { view, type, status } = filter;
+  const create = { label: t('new'), onPress: () => navigation.navigate('NewRequest') };
+
+  const tabs = views.map((value) => {
+    const label = t(`view.${value}`);
+    return { value, label: value === 'awaiting' && count ? t('viewWithCount', { view: label, count }) : label };
+  });
+  const toolbar = (
+    <>
+      {views.length > 1 && (
+        <Tabs
+          label={t('title')}
+          tabs={tabs}
+          value={view}
+          onChange={(next) => onFilter({ view: next, ...UNFILTERED })}
+        />
+      )}
+      <ChipRow>
+        <FilterChip
+          label={t('filter.type')}
+          options={TYPE_OPTIONS}
+          value={type}
+          onChange={(next) => onFilter({ type: next })}
+          onClear={() => onFilter({ type: undefined })}
+        />
+        {view !== 'awaiting' && (
+          <FilterChip
+            label={t('filter.status')}
+            options={STATUS_OPTIONS}
+            value={status}
+            onChange={(next) => onFilter({ status: next })}
+            onClear={() => onFilter({ status: undefined })}
+          />
+        )}
+      </ChipRow>
+    </>
+  );
+  const filtered = Boolean(type ?? status);
+  const absence = filtered ? 'filtered' : view;
+  const empty = (
+    <EmptyState
+      icon="checkmark-done-circle-outline"
+      title={t(`empty.${absence}.title`)}
+      message={t(`empty.${absence}.message`)}
+      action={
+        filtered
+          ? { label: t('filter.clear'), onPress: () => onFilter(UNFILTERED) }
+          : submits && view === 'mine' && create
+      }
+    />
+  );
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      toolbar={toolbar}
+      actions={
+        submits &&
+        wide && <Button compact icon="add" label={t('newShort')} aria-label={create.label} onPress={create.onPress} />
+      }
+      floating={submits && !wide && <AddButton {...create} />}
+    >
+      <PagedList
+        query={query}
+        items={items}
+        empty={empty}
+        renderItem={({ item }) => (
+          <RequestRow request={item} view={view} selected={item.id === selectedId} onOpen={onOpen} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useOnline } from '@/common/api/connection';
+import { Banner } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { t } from '@/i18n/en/requests';
+import type { ShownDetail } from '../hooks/unsent';
+
+export function DeactivationPrompt({ account }: { account: ShownDetail['accountToDeactivate'] }) {
+  const linkTo = useLinkTo();
+  if (!account) return null;
+  const action = { label: t('notice.deactivateAction'), onPress: () => linkTo(`/administration/users/${account.id}`) };
+  return <Banner icon="key-outline" message={t('notice.deactivate', { name: account.name })} action={action} />;
+}
+
+/** Whatever the reader must know before the details. */
+export function RequestNotices({ request }: { request: ShownDetail }) {
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const { unsent, waitingFor } = request;
+  if (unsent?.refusal) {
+    const action = { label: t('notice.review'), onPress: () => navigation.navigate('Unsent') };
+    return <Banner tone="red" message={t('notice.refused', { reason: unsent.refusal })} action={action} />;
+  }
+  if (unsent && !online) return <Banner tone="blue" icon="time-outline" message={t('notice.unsent')} />;
+  if (waitingFor === 'nobody') return <Banner tone="red" message={t('notice.stranded')} />;
+  if (waitingFor === 'requester' && request.canDecide) return <Banner tone="blue" message={t('notice.selfDeciding')} />;
+  if (request.status === 'rejected')
+    return <Banner tone="red" message={t('notice.rejected', { note: request.decisionNote })} />;
+  if (request.carriedOut === false)
+    return <Banner message={t('notice.notCarriedOut', { note: request.outcomeNote })} />;
+  return <DeactivationPrompt account={request.accountToDeactivate} />;
+}

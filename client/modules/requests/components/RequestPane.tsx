@@ -1,0 +1,111 @@
+import { summaryOf } from '@schooldesk/contract/requests/answers';
+import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
+import { canResubmit, OVERSEES_REQUESTS, SUBMITS_REQUESTS } from '@schooldesk/contract/requests/rules';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Card, Facts, Inline, Pill, QueryState, Screen, Section, Stack, Text } from '@/common/components';
+import { usableData } from '@/common/components/QueryState';
+import { useAccount, useAllows } from '@/common/session/access';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/requests';
+import { FileList } from '@/modules/attachments';
+import type { ShownDetail } from '../hooks/unsent';
+import { useRequest } from '../hooks/useRequest';
+import { deviceLabel, iconOf, linkTo, statusLook } from '../looks';
+import { Comments } from './Comments';
+import { DecisionControls } from './DecisionControls';
+import { CancelButton, ResubmitButton } from './RequesterActions';
+import { RequestNotices } from './RequestNotices';
+import { TicketCard } from './TicketCard';
+import { Timeline } from './Timeline';
+
+const TWO_COLUMNS_FROM = 720;
+
+function Answers({ request }: { request: ShownDetail }) {
+  const answers = summaryOf(request).map((answer) => ({
+    label: answer.label,
+    value: answer.value,
+    icon: iconOf(answer),
+  }));
+  // Once there is a ticket, its card lists the devices.
+  const devices = request.ticket ? '' : request.toCollect.map(deviceLabel).join(', ');
+  return (
+    <Card edge={statusLook(request).tone} testID="request-answers">
+      <Facts facts={[...answers, { label: t('work.toCollect'), value: devices, icon: 'laptop-outline' }]} />
+    </Card>
+  );
+}
+
+function RequestBody({ request }: { request: ShownDetail }) {
+  const styles = useStyles();
+  const moderates = useAllows(OVERSEES_REQUESTS);
+  const [twoColumns, setTwoColumns] = useState(false);
+  const { id, attachments } = request;
+  return (
+    <Stack onLayout={({ nativeEvent }) => setTwoColumns(nativeEvent.layout.width >= TWO_COLUMNS_FROM)}>
+      <Inline spread>
+        <Text variant="title" role="heading" style={styles.title}>
+          {REQUEST_DEFINITIONS[request.type].label}
+        </Text>
+        <Pill {...statusLook(request)} testID="request-status" />
+      </Inline>
+      <RequestNotices request={request} />
+      <View style={[styles.columns, twoColumns && styles.sideBySide]}>
+        <Stack grow={twoColumns}>
+          <Answers request={request} />
+          <Timeline request={request} />
+        </Stack>
+        <Stack grow={twoColumns}>
+          <TicketCard request={request} />
+          <Comments request={request} />
+          <Card>
+            <Section title={t('files')}>
+              <FileList
+                compact
+                parentType="request"
+                parentId={id}
+                attachments={attachments}
+                link={linkTo(id)}
+                moderates={moderates}
+              />
+            </Section>
+          </Card>
+        </Stack>
+      </View>
+    </Stack>
+  );
+}
+
+function useActions(request: ShownDetail | undefined) {
+  const { user } = useAccount();
+  const submits = useAllows(SUBMITS_REQUESTS);
+  if (!request) return undefined;
+  const isOwn = request.requesterId === user.id;
+  const cancel = isOwn && request.status === 'submitted' && !request.unsent && <CancelButton id={request.id} />;
+  if (request.canDecide) {
+    return (
+      <>
+        <DecisionControls request={request} />
+        {cancel}
+      </>
+    );
+  }
+  const cameToNothing = canResubmit(request.status) || request.unsent?.refusal !== undefined;
+  return cancel || (isOwn && submits && cameToNothing && <ResubmitButton request={request} />);
+}
+
+/** One request, as a screen of its own or beside the list. */
+export function RequestPane({ id, onBack }: { id: string; onBack?: () => void }) {
+  const query = useRequest(id);
+  return (
+    <Screen title={t('request')} onBack={onBack} footer={useActions(usableData(query))} testID="request">
+      <QueryState query={query}>{(request) => <RequestBody request={request} />}</QueryState>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  title: { flexShrink: 1 },
+  columns: { gap: space.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+}));

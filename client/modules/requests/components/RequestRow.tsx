@@ -1,0 +1,85 @@
+import { summaryOf } from '@schooldesk/contract/requests/answers';
+import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
+import type { RequestView } from '@schooldesk/contract/requests/rules';
+import { View } from 'react-native';
+import { Icon, Inline, Pill, Row, Text, Touchable } from '@/common/components';
+import { formatAge, formatDate } from '@/common/dates';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/requests';
+import type { ShownRequest } from '../hooks/unsent';
+import { usePrefetchRequest } from '../hooks/useRequest';
+import { iconOf, joined, statusLook, titleOf } from '../looks';
+import { DecisionControls } from './DecisionControls';
+
+/** Enough to decide on without opening it: the date and details of a change, or the reason. */
+function gistOf(request: ShownRequest): string {
+  const lines = summaryOf(request).map(({ control, path, label, value }) => {
+    if (control === 'date') return t('row.effective', { date: formatDate(request.formData.effectiveDate) });
+    return control === 'paragraph' ? value : path.startsWith('details.') && `${label}: ${value}`;
+  });
+  return joined(...lines);
+}
+
+interface RequestRowProps {
+  request: ShownRequest;
+  view: RequestView;
+  selected: boolean;
+  onOpen: (id: string) => void;
+}
+
+export function RequestRow({ request, view, selected, onOpen }: RequestRowProps) {
+  const styles = useStyles();
+  const prefetch = usePrefetchRequest();
+  const definition = REQUEST_DEFINITIONS[request.type];
+  const look = statusLook(request);
+  const decidesHere = view === 'awaiting' && request.canDecide;
+  const { effectiveDate } = request.formData;
+  const context = view === 'mine' ? effectiveDate && formatDate(effectiveDate) : request.requesterName;
+  return (
+    <Row edge={look.tone} selected={selected} testID="request-row" style={styles.row}>
+      <Touchable
+        onPress={() => onOpen(request.id)}
+        onPressIn={() => !request.unsent && void prefetch(request.id)}
+        style={styles.opener}
+      >
+        <Inline>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.grows}>
+            {titleOf(request)}
+          </Text>
+          {!decidesHere && <Pill {...look} />}
+        </Inline>
+        <Inline gap="xs">
+          <Icon name={iconOf(definition)} size={14} color="secondary" />
+          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>
+            {joined(definition.label, context)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {formatAge((view === 'decided' && request.decidedAt) || request.createdAt)}
+          </Text>
+        </Inline>
+        {decidesHere && (
+          <Text variant="bodySmall" numberOfLines={2}>
+            {gistOf(request)}
+          </Text>
+        )}
+        {request.waitingFor === 'nobody' && (
+          <Text variant="labelSmall" color="danger">
+            {t('row.stranded')}
+          </Text>
+        )}
+      </Touchable>
+      {decidesHere && !selected && (
+        <View style={styles.decision}>
+          <DecisionControls inList request={request} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius }) => ({
+  row: { gap: 0, padding: 0 },
+  opener: { gap: space.xs, padding: space.md, borderRadius: radius.row },
+  grows: { flex: 1 },
+  decision: { paddingHorizontal: space.md, paddingBottom: space.md },
+}));

@@ -1,0 +1,28 @@
+import type { ServiceRequest } from '@schooldesk/contract/requests/schemas';
+import { Button, confirm, toast } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { t } from '@/i18n/en/requests';
+import { useRequestAction } from '../hooks/useRequestAction';
+import { useRequestDraft } from '../hooks/useRequestDraft';
+
+export function CancelButton({ id }: { id: string }) {
+  const cancelling = useRequestAction('POST /requests/:id/cancel', () => toast.success(t('cancel.done')));
+  async function cancel() {
+    const question = { title: t('cancel.title'), message: t('cancel.message'), cancelLabel: t('cancel.keep') };
+    if (await confirm({ ...question, confirmLabel: t('cancel.action'), danger: true }))
+      cancelling.mutate({ params: { id } });
+  }
+  return <Button variant="tinted" label={t('cancel.action')} busy={cancelling.isPending} onPress={cancel} />;
+}
+
+export function ResubmitButton({ request: { type, formData, person } }: { request: ServiceRequest }) {
+  const navigation = useAppNavigation();
+  const draft = useRequestDraft(type);
+  async function copy() {
+    const question = { title: t('copy.title'), message: t('copy.message'), confirmLabel: t('copy.confirm') };
+    if (draft.dirty && !(await confirm(question))) return;
+    draft.set({ formData, person });
+    navigation.push('NewRequest', { type });
+  }
+  return <Button icon="copy-outline" label={t('copy.action')} onPress={copy} />;
+}

@@ -1,0 +1,22 @@
+import { useLinkTo } from '@react-navigation/native';
+import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
+import { t } from '@/i18n/en/requests';
+import { joined } from '../looks';
+import { WorkCard } from './WorkCard';
+
+export function TicketCard({ request }: { request: RequestDetail }) {
+  const linkTo = useLinkTo();
+  const { ticket } = request;
+  if (!ticket) return null;
+  return (
+    <WorkCard
+      request={request}
+      link={{
+        icon: 'ticket-outline',
+        title: t('work.ticket', { number: ticket.number }),
+        subtitle: joined(ticket.queueName, ticket.assigneeName ?? t('work.unassigned')),
+        onPress: ticket.canOpen ? () => linkTo(`/tickets/${ticket.id}`) : undefined,
+      }}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { NewRequest } from '@schooldesk/contract/requests/inputs';
+import type { RequestDetail, ServiceRequest } from '@schooldesk/contract/requests/schemas';
+import { useAccount } from '@/common/session/access';
+import { type OutboxItem, useParked, usePending } from '@/sync';
+
+/** Set while the request exists only on this device. */
+type Unsent = { unsent?: { refusal?: string } };
+export type ShownRequest = ServiceRequest & Unsent;
+export type ShownDetail = RequestDetail & Unsent;
+
+function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): ShownDetail {
+  const { type, formData } = item.body as NewRequest;
+  const { name, externalId } = item.shown ?? {};
+  return {
+    id: item.lane,
+    type,
+    formData,
+    person: formData.personId ? { id: formData.personId, name: name ?? '', externalId: externalId ?? '' } : null,
+    requesterId: requester.id,
+    requesterName: requester.name,
+    status: 'submitted',
+    createdAt: item.createdAt,
+    unsent: item.state === 'sent' ? undefined : { refusal: item.refusal?.detail },
+    approverId: null,
+    approverName: null,
+    approvingTeamName: null,
+    waitingFor: null,
+    decidedAt: null,
+    decisionNote: null,
+    selfApproved: false,
+    carriedOut: null,
+    outcomeNote: null,
+    linkedTicketId: null,
+    ticket: null,
+    accountToDeactivate: null,
+    timeline: [],
+    comments: [],
+    attachments: [],
+    steps: [],
+    toCollect: [],
+    handedOut: [],
+    canDecide: false,
+    canWork: false,
+    canCollect: false,
+    canHandOut: false,
+    canChangeRecord: false,
+  };
+}
+
+/** The requests in the outbox, refused ones included, newest first and shaped like the server's. */
+export function useUnsentRequests(id?: string): ShownDetail[] {
+  const { user } = useAccount();
+  const refused = useParked(id).filter(({ endpoint }) => endpoint === 'POST /requests');
+  return [...refused, ...usePending('POST /requests', id)].map((item) => fromOutbox(item, user)).reverse();
+}

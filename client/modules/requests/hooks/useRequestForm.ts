@@ -1,0 +1,49 @@
+import { askedAnswers, ticketTextOf } from '@schooldesk/contract/requests/answers';
+import type { RequestType } from '@schooldesk/contract/requests/catalog';
+import { formSchema } from '@schooldesk/contract/requests/forms';
+import { useEffect, useEffectEvent } from 'react';
+import { confirmDiscard, submitWith, useSchemaForm } from '@/common/forms';
+import { t } from '@/i18n/en/requests';
+import { uploadsOf, useAttach } from '@/modules/attachments';
+import { linkTo, nameOf } from '../looks';
+import { blankAnswers, useRequestDraft } from './useRequestDraft';
+
+/** A request's form, kept as a draft on every change and submitted through the outbox. */
+export function useRequestForm(type: RequestType, onSubmitted: (id: string) => void) {
+  const draft = useRequestDraft(type);
+  const attach = useAttach(draft);
+  const form = useSchemaForm(formSchema(type), draft.value.formData);
+  const { id } = draft;
+  const { person } = draft.value;
+
+  const keep = useEffectEvent(() => draft.set({ formData: askedAnswers({ type, formData: form.getValues() }) }));
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: () => keep() }), [form]);
+
+  const submit = submitWith(form, async (formData) => {
+    if (attach.busy) return form.setError('root', { message: t('form.waitForFiles') });
+    const link = linkTo(id);
+    await draft.send(
+      {
+        key: id,
+        lane: id,
+        topic: 'requests',
+        endpoint: 'POST /requests',
+        body: { id, type, formData },
+        label: nameOf(type),
+        text: ticketTextOf({ type, formData, person }).description,
+        shown: formData.personId && person ? { name: person.name, externalId: person.externalId } : undefined,
+        link,
+      },
+      ...uploadsOf(draft, { parentType: 'request', link }),
+    );
+    onSubmitted(id);
+  });
+
+  async function discard() {
+    if (!(await confirmDiscard())) return;
+    form.reset(blankAnswers(type));
+    await draft.clear();
+  }
+
+  return { form, draft, attach, submit, discard };
+}

@@ -1,0 +1,39 @@
+import { type FilledForm, headlineOf, personNameOf } from '@schooldesk/contract/requests/answers';
+import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
+import type { RequestStatus } from '@schooldesk/contract/requests/rules';
+import type { Device } from '@schooldesk/contract/requests/schemas';
+import type { IconName } from '@/common/components';
+import type { Tone } from '@/common/theme';
+import { t } from '@/i18n/en/requests';
+import type { ShownRequest } from './hooks/unsent';
+
+const TONES: Record<RequestStatus | 'not_carried_out' | 'unsent' | 'refused', Tone> = {
+  submitted: 'amber',
+  approved: 'indigo',
+  in_progress: 'blue',
+  fulfilled: 'green',
+  rejected: 'red',
+  cancelled: 'grey',
+  not_carried_out: 'grey',
+  unsent: 'grey',
+  refused: 'red',
+};
+
+export function statusLook({ status, carriedOut, unsent }: Pick<ShownRequest, 'status' | 'carriedOut' | 'unsent'>) {
+  const delivered = carriedOut === false ? 'not_carried_out' : status;
+  const name = unsent ? (unsent.refusal ? 'refused' : 'unsent') : delivered;
+  return { label: t(`status.${name}`), tone: TONES[name] };
+}
+
+/** The contract names icons without knowing the icon set; a test checks that each one exists. */
+export const iconOf = ({ icon }: { icon: string }) => icon as IconName;
+
+export const nameOf = (type: RequestType) => t('named', { type: REQUEST_DEFINITIONS[type].label });
+
+export const joined = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
+
+export const titleOf = (form: FilledForm) => joined(headlineOf(form), personNameOf(form));
+
+export const deviceLabel = ({ tag, name }: Device) => `${tag} ${name}`;
+
+export const linkTo = (id: string) => `/requests/${id}`;

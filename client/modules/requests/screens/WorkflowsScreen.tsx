@@ -1,0 +1,32 @@
+import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
+import { Card, ListItem, QueryState, Screen } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { t } from '@/i18n/en/requests';
+import { useWorkflows } from '../hooks/useWorkflows';
+import { iconOf } from '../looks';
+
+export function WorkflowsScreen() {
+  const navigation = useAppNavigation();
+  return (
+    <Screen readable title={t('workflows.title')}>
+      <QueryState query={useWorkflows()}>
+        {({ workflows, teams, queues }) => (
+          <Card flush>
+            {workflows.map(({ type, teamId, queueId }) => (
+              <ListItem
+                key={type}
+                icon={iconOf(REQUEST_DEFINITIONS[type])}
+                title={REQUEST_DEFINITIONS[type].label}
+                subtitle={t('workflows.summary', {
+                  team: teams.find(({ id }) => id === teamId)?.name ?? t('workflows.admins'),
+                  queue: queues.find(({ id }) => id === queueId)?.name,
+                })}
+                onPress={() => navigation.navigate('RequestWorkflow', { type })}
+              />
+            ))}
+          </Card>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { NewComment } from '@schooldesk/contract/requests/inputs';
+import type { RequestComment } from '@schooldesk/contract/requests/schemas';
+import type { Reading, UserChange } from '../../platform/change';
+import type { Db } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { found } from '../../platform/problem';
+import { askedIdsOf, tell } from './notices';
+import { findVisibleRequest } from './policy';
+
+export function listComments(db: Db, requestId: string): Promise<RequestComment[]> {
+  return db
+    .selectFrom('requestComments')
+    .innerJoin('users', 'users.id', 'authorId')
+    .selectAll('requestComments')
+    .select('users.name as authorName')
+    .where('requestId', '=', requestId)
+    .orderBy('requestComments.createdAt')
+    .execute();
+}
+
+export async function readComment(reading: Reading, requestId: string, id: string): Promise<RequestComment> {
+  found(await findVisibleRequest(reading, requestId), 'Request');
+  return found(
+    (await listComments(reading.db, requestId)).find((comment) => comment.id === id),
+    'Comment',
+  );
+}
+
+export async function addComment(change: UserChange, requestId: string, { id = newId(), body }: NewComment) {
+  const { db, actor, now } = change;
+  const request = found(await findVisibleRequest(change, requestId), 'Request');
+  await db.insertInto('requestComments').values({ id, requestId, authorId: actor.id, body, createdAt: now }).execute();
+  change.touch('requests');
+
+  const ticket = await db
+    .selectFrom('tickets')
+    .select('assigneeId')
+    .where('id', '=', request.linkedTicketId)
+    .executeTakeFirst();
+  const deciders = request.status === 'submitted' ? askedIdsOf(request) : [request.approverId];
+  const authors = (await listComments(db, requestId)).map(({ authorId }) => authorId);
+  await tell(change, request, [request.requesterId, ticket?.assigneeId, ...deciders, ...authors], 'has a new comment');
+  return id;
+}

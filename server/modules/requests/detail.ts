@@ -1,0 +1,73 @@
+import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
+import { can } from '../../platform/actor';
+import type { Reading } from '../../platform/change';
+import type { Db } from '../../platform/database/tables';
+import { found } from '../../platform/problem';
+import { listAttachments } from '../attachments/queries';
+import { listComments } from './comments';
+import { approvingTeamId } from './deciders';
+import { listHandedOut, listToCollect } from './devices';
+import { selectRequests, toRequest } from './list';
+import { parseRequest } from './policy';
+import { findLeaverAccount } from './records';
+import { rightsOver } from './work';
+
+function listEvents(db: Db, requestId: string) {
+  return db
+    .selectFrom('requestEvents')
+    .leftJoin('users', 'users.id', 'byId')
+    .selectAll('requestEvents')
+    .select('users.name as byName')
+    .where('requestId', '=', requestId)
+    .orderBy('at')
+    .orderBy('requestEvents.id')
+    .execute();
+}
+
+async function listSteps(db: Db, requestId: string) {
+  const steps = await db
+    .selectFrom('requestSteps')
+    .selectAll()
+    .where('requestId', '=', requestId)
+    .orderBy('id')
+    .execute();
+  return steps.map((step) => ({ ...step, done: Boolean(step.done) }));
+}
+
+function findTicket(db: Db, id: string | null) {
+  return db
+    .selectFrom('tickets')
+    .innerJoin('queues', 'queues.id', 'tickets.queueId')
+    .leftJoin('users', 'users.id', 'tickets.assigneeId')
+    .select(['tickets.id', 'number', 'status', 'queues.name as queueName', 'users.name as assigneeName'])
+    .where('tickets.id', '=', id)
+    .executeTakeFirst();
+}
+
+export async function readRequest(reading: Reading, id: string): Promise<RequestDetail> {
+  const { db, actor } = reading;
+  const teamName = db.selectFrom('teams').select('teams.name').where('teams.id', '=', approvingTeamId);
+  const row = found(
+    await selectRequests(reading).select(teamName.as('teamName')).where('requests.id', '=', id).executeTakeFirst(),
+    'Request',
+  );
+  const request = parseRequest(row);
+  const rights = await rightsOver(reading, request);
+  const ticket = await findTicket(db, request.linkedTicketId);
+  // Submitting a request must not become a way to look up what someone holds.
+  const seesDevices = rights.works || request.requesterId !== actor.id || can(actor, 'requests.oversee');
+  const account = can(actor, 'workspace.administer') ? await findLeaverAccount(db, request) : undefined;
+  return {
+    ...toRequest(row),
+    ...rights,
+    approvingTeamName: row.teamName,
+    timeline: await listEvents(db, id),
+    comments: await listComments(db, id),
+    attachments: await listAttachments(db, { type: 'request', id, withInternal: false }),
+    ticket: ticket ? { ...ticket, canOpen: rights.canOpenTicket } : null,
+    steps: await listSteps(db, id),
+    toCollect: seesDevices ? await listToCollect(db, request) : [],
+    handedOut: await listHandedOut(db, request),
+    accountToDeactivate: account ?? null,
+  };
+}

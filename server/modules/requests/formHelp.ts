@@ -1,0 +1,62 @@
+import { findMatches, personFields, personSearchText } from '@schooldesk/contract/lookup/matching';
+import type { PickedPerson } from '@schooldesk/contract/requests/answers';
+import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
+import { PICKER } from '@schooldesk/contract/requests/rules';
+import { uniq } from 'es-toolkit';
+import { type Reading, transact } from '../../platform/change';
+import type { Platform } from '../../platform/platform';
+import { Problem } from '../../platform/problem';
+import { spendTry } from '../../platform/throttle';
+import { audit } from '../audit/service';
+import { searchPeople } from '../lookup/search';
+
+export const PICKER_ALLOWANCE = { tries: 60, windowMs: 10 * 60_000 };
+const MOST_SUGGESTIONS = 300;
+
+/** Lookup also matches email addresses, which the picker must not let anyone probe. */
+function byNameOrId(found: PickedPerson[], query: string): Promise<PickedPerson[]> {
+  const people = found.map(({ id, name, externalId }) => ({ id, name, externalId }));
+  return findMatches<PickedPerson>(query, {
+    fieldsOf: personFields,
+    find: (needles) => people.filter((person) => needles.every((needle) => personSearchText(person).includes(needle))),
+    limit: PICKER.maxNames,
+  });
+}
+
+export async function pickPeople(call: Reading & { platform: Platform }, type: RequestType, query: string) {
+  const { db, actor, platform } = call;
+  const { about } = REQUEST_DEFINITIONS[type];
+  if (!about) throw Problem.invalid('type', 'This type of request is not about a person.');
+  await spendTry(db, `request-picker:${actor.id}`, PICKER_ALLOWANCE);
+  const people = await byNameOrId(await searchPeople(call, query, { kinds: [about], activeOnly: true }), query);
+  // The log leaves out what was typed: it would name a student, or warn an admin of a change about them.
+  const summary = `Searched ${about === 'student' ? 'students' : 'staff'} from a request form (${people.length} found)`;
+  await transact(platform, actor.workspaceId, (change) =>
+    audit({ ...change, actor }, { action: 'requestPicker.searched', summary }),
+  );
+  return people;
+}
+
+async function commonest({ db, actor }: Reading, table: 'assets' | 'people', column: 'model' | 'location') {
+  const rows = await db
+    .selectFrom(table)
+    .select((eb) => eb.ref(column).$notNull().as('value'))
+    .where('workspaceId', '=', actor.workspaceId)
+    .where(column, '!=', '')
+    .$if(table === 'people', (people) => people.where('kind', '=', 'staff'))
+    .groupBy(column)
+    .orderBy((eb) => eb.fn.countAll(), 'desc')
+    .orderBy(column)
+    .limit(MOST_SUGGESTIONS)
+    .execute();
+  return rows.map(({ value }) => value);
+}
+
+/** Whole lists, so that a device can keep them and suggest without a connection. */
+export async function listSuggestions(reading: Reading) {
+  const places = [
+    ...(await commonest(reading, 'assets', 'location')),
+    ...(await commonest(reading, 'people', 'location')),
+  ];
+  return { models: await commonest(reading, 'assets', 'model'), locations: uniq(places) };
+}

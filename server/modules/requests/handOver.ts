@@ -1,0 +1,59 @@
+import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
+import type { Change } from '../../platform/change';
+import { delegateTicket, dropUnfitAssignee } from '../tickets/assignment';
+import { workersOf } from '../tickets/audience';
+import type { TicketRow } from '../tickets/schema';
+import { indexTicket } from '../tickets/search/indexing';
+import { usersWith } from '../users/actors';
+import { allApprovers } from './deciders';
+
+/** Nobody else can work the queue, or the employee concerned is its only member. */
+async function isLeftWithNobody(change: Change, ticket: TicketRow): Promise<boolean> {
+  const members = await usersWith(change.db, change.workspaceId, 'tickets.work')
+    .innerJoin('queueMembers', 'queueMembers.userId', 'users.id')
+    .select('users.personId')
+    .where('queueMembers.queueId', '=', ticket.queueId)
+    .execute();
+  if (members.length === 1 && members[0]?.personId === ticket.hiddenFromPersonId) return true;
+  return (await workersOf(change, ticket)).length === 0;
+}
+
+/** A ticket that is hidden from the only person who would work it goes to whoever approved its request. */
+export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Promise<void> {
+  const { db, workspaceId } = change;
+  if (!ticket.hiddenFromPersonId || ticket.delegateId || !ACTIVE_STATUSES.includes(ticket.status)) return;
+  if (!(await isLeftWithNobody(change, ticket))) return;
+  const unheld = await dropUnfitAssignee(change, ticket);
+  const request = await db
+    .selectFrom('requests')
+    .select('approverId')
+    .where('id', '=', ticket.requestId)
+    .where('approverId', 'in', allApprovers(db, workspaceId))
+    .executeTakeFirst();
+  if (!unheld.assigneeId && request?.approverId) await delegateTicket(change, unheld, request.approverId);
+}
+
+/** After a change of access: someone who no longer approves loses what was handed to them, and a queue may have emptied. */
+export async function reviewHandOvers(change: Change): Promise<void> {
+  const { db, workspaceId } = change;
+  const revoked = await db
+    .updateTable('tickets')
+    .set({ delegateId: null })
+    .where('workspaceId', '=', workspaceId)
+    .where('delegateId', 'is not', null)
+    .where('delegateId', 'not in', allApprovers(db, workspaceId))
+    .returningAll()
+    .execute();
+  for (const ticket of revoked) await indexTicket(change, ticket);
+  if (revoked.length > 0) change.touch('tickets', 'requests');
+
+  const confidential = await db
+    .selectFrom('requests')
+    .innerJoin('tickets', 'tickets.id', 'requests.linkedTicketId')
+    .selectAll('tickets')
+    .where('requests.workspaceId', '=', workspaceId)
+    .where('requests.hiddenFromPersonId', 'is not', null)
+    .where('tickets.status', 'in', ACTIVE_STATUSES)
+    .execute();
+  for (const ticket of confidential) await handOverIfUnstaffed(change, ticket);
+}

@@ -1,0 +1,53 @@
+import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
+import { canMove, type RequestStatus } from '@schooldesk/contract/requests/rules';
+import type { RequestEvent } from '@schooldesk/contract/requests/schemas';
+import type { Change } from '../../platform/change';
+import { newId } from '../../platform/ids';
+import { Problem } from '../../platform/problem';
+import { audit } from '../audit/service';
+import type { RequestRow } from './schema';
+
+type Known = Pick<RequestRow, 'id' | 'type' | 'status' | 'hiddenFromPersonId'>;
+
+/** All that a notification or the audit log says about which request it is. */
+export const nameOf = ({ type }: Pick<RequestRow, 'type'>) => `${REQUEST_DEFINITIONS[type].label} request`;
+
+const AUDITED: Partial<Record<RequestEvent['kind'], string>> = {
+  submitted: 'submitted',
+  approved: 'approved',
+  rejected: 'rejected',
+  cancelled: 'cancelled',
+  fulfilled: 'fulfilled',
+  not_carried_out: 'not carried out',
+  record_changed: "applied to the person's record",
+};
+
+export async function addEvent(change: Change, request: Known, kind: RequestEvent['kind'], note?: string | null) {
+  const { db, actor, now } = change;
+  await db
+    .insertInto('requestEvents')
+    .values({ id: newId(), requestId: request.id, kind, byId: actor?.id, note, at: now })
+    .execute();
+  change.touch('requests');
+  if (!AUDITED[kind]) return;
+  await audit(change, {
+    action: `request.${kind}`,
+    recordId: request.id,
+    summary: `${nameOf(request)} ${AUDITED[kind]}`,
+    hiddenFromPersonId: request.hiddenFromPersonId,
+  });
+}
+
+export async function saveRequest(change: Change, id: string, fields: Partial<Omit<RequestRow, 'status'>>) {
+  await change.db.updateTable('requests').set(fields).where('id', '=', id).execute();
+  change.touch('requests');
+}
+
+/** The one way that a request's status changes. */
+export async function moveRequest(change: Change, request: Known, to: RequestStatus): Promise<void> {
+  if (!canMove(request.status, to)) {
+    throw Problem.conflict('illegal_move', `A request cannot go from ${request.status} to ${to}.`);
+  }
+  await change.db.updateTable('requests').set({ status: to }).where('id', '=', request.id).execute();
+  change.touch('requests');
+}

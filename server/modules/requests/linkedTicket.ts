@@ -1,0 +1,76 @@
+import { ONLY_KIND, ticketTextOf } from '@schooldesk/contract/requests/answers';
+import type { Change, Events } from '../../platform/change';
+import { flag } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { insertTicket } from '../tickets/create';
+import { endOfSchoolDay } from '../tickets/dueDates';
+import { usersWith } from '../users/actors';
+import { handOverIfUnstaffed } from './handOver';
+import { addEvent, moveRequest, saveRequest } from './history';
+import { tell } from './notices';
+import { parseRequest, type StoredRequest } from './policy';
+import { findLeaverAccount } from './records';
+import { readWorkflow } from './workflows';
+
+/** Part of the approval's transaction. The steps are copied, so that an admin's later edits leave them alone. */
+export async function openLinkedTicket(change: Change, request: StoredRequest): Promise<void> {
+  const { id: requestId, formData, requesterId, personId, hiddenFromPersonId } = request;
+  const workflow = await readWorkflow(change, request.type);
+  const ticket = await insertTicket(change, {
+    ...ticketTextOf(request),
+    queueId: workflow.queueId,
+    priority: 'normal',
+    dueAt: formData.effectiveDate && (await endOfSchoolDay(change, formData.effectiveDate)),
+    location: typeof formData.location === 'string' ? formData.location : null,
+    requestId,
+    requesterId,
+    personId,
+    hiddenFromPersonId,
+  });
+  await saveRequest(change, requestId, { linkedTicketId: ticket.id });
+  const labels = workflow.steps[formData.changeKind ?? ONLY_KIND] ?? [];
+  if (labels.length > 0) {
+    const steps = labels.map((label) => ({ id: newId(), requestId, label, done: flag(false) }));
+    await change.db.insertInto('requestSteps').values(steps).execute();
+  }
+  await handOverIfUnstaffed(change, ticket);
+}
+
+async function finish(change: Change, request: StoredRequest, outcome: Events['ticket.statusChanged']['outcome']) {
+  const { carriedOut = true, note = null } = outcome ?? {};
+  const result = { carriedOut: flag(carriedOut), outcomeNote: note };
+  if (request.status !== 'fulfilled') await moveRequest(change, request, 'fulfilled');
+  await saveRequest(change, request.id, result);
+  await addEvent(change, request, carriedOut ? 'fulfilled' : 'not_carried_out', note);
+  await tell(
+    change,
+    request,
+    [request.requesterId, request.approverId],
+    carriedOut ? 'was fulfilled' : 'was not carried out',
+  );
+
+  if (!(await findLeaverAccount(change.db, { ...request, ...result }))) return;
+  const admins = await usersWith(change.db, change.workspaceId, 'workspace.administer').select('id').execute();
+  // Without an actor, so that an admin who resolved the ticket is reminded too.
+  const adminIds = admins.map(({ id }) => id);
+  await tell({ ...change, actor: null }, request, adminIds, "is done: deactivate the leaver's account");
+}
+
+/** A request is in progress once its ticket opens, and fulfilled for good once that is first resolved. */
+export async function followTicket(change: Change, { ticket, from, outcome }: Events['ticket.statusChanged']) {
+  if (!ticket.requestId) return;
+  const request = parseRequest(
+    await change.db.selectFrom('requests').selectAll().where('id', '=', ticket.requestId).executeTakeFirstOrThrow(),
+  );
+  change.touch('requests');
+  if (ticket.status === 'resolved') return finish(change, request, outcome);
+  if (ticket.status !== 'open') return;
+  if (from === 'resolved') {
+    await addEvent(change, request, 'reopened');
+    await tell(change, request, [request.requesterId], 'had its ticket reopened');
+  } else if (request.status === 'approved') {
+    await moveRequest(change, request, 'in_progress');
+    await addEvent(change, request, 'in_progress');
+    await tell(change, request, [request.requesterId], 'is in progress');
+  }
+}

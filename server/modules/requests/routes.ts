@@ -1,0 +1,90 @@
+import { REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
+import { ROUTES_REQUESTS, SUBMITS_REQUESTS, USES_REQUESTS } from '@schooldesk/contract/requests/rules';
+import { type Reading, transact } from '../../platform/change';
+import { read, write } from '../../platform/http/routes';
+import { addComment, readComment } from './comments';
+import { cancelRequest, decideRequest } from './decide';
+import { readRequest } from './detail';
+import { checkIn, handOut, listSpares } from './devices';
+import { listSuggestions, pickPeople } from './formHelp';
+import { countAwaiting, listRequests } from './list';
+import { changeRecord } from './records';
+import { submitRequest } from './submit';
+import { tickStep } from './work';
+import { changeWorkflow, readWorkflow, typeNamed } from './workflows';
+
+const theRequest = (call: Reading & { params: { id: string } }) => readRequest(call, call.params.id);
+const answersWithRequest = { answer: theRequest, current: theRequest };
+const onePage = <Item>(items: Item[]) => ({ items, nextCursor: null });
+
+export const requestRoutes = [
+  read('GET /requests', USES_REQUESTS, (call) => listRequests(call, call.query)),
+
+  read('GET /requests/:id', USES_REQUESTS, theRequest),
+
+  read('GET /request-counts', USES_REQUESTS, async (call) => ({ awaiting: await countAwaiting(call) })),
+
+  write('POST /requests', SUBMITS_REQUESTS, {
+    apply: (change, { body }) => submitRequest(change, body),
+    answer: readRequest,
+  }),
+
+  write('POST /requests/:id/decision', USES_REQUESTS, {
+    apply: (change, { params, body }) => decideRequest(change, params.id, body),
+    ...answersWithRequest,
+  }),
+
+  write('POST /requests/:id/cancel', USES_REQUESTS, {
+    apply: (change, { params }) => cancelRequest(change, params.id),
+    ...answersWithRequest,
+  }),
+
+  write('POST /requests/:id/comments', USES_REQUESTS, {
+    apply: (change, { params, body }) => addComment(change, params.id, body),
+    answer: (call, commentId) => readComment(call, call.params.id, commentId),
+  }),
+
+  write('PUT /requests/:id/steps/:stepId', USES_REQUESTS, {
+    apply: (change, { params, body }) => tickStep(change, params.id, params.stepId, body.done),
+    ...answersWithRequest,
+  }),
+
+  write('POST /requests/:id/check-in', USES_REQUESTS, {
+    apply: (change, { params, body }) => checkIn(change, params.id, body.assetId),
+    ...answersWithRequest,
+  }),
+
+  read('GET /requests/:id/spares', USES_REQUESTS, async (call) =>
+    onePage(await listSpares(call, call.params.id, call.query.q)),
+  ),
+
+  write('POST /requests/:id/hand-out', USES_REQUESTS, {
+    apply: (change, { params, body }) => handOut(change, params.id, body.assetId),
+    ...answersWithRequest,
+  }),
+
+  write('POST /requests/:id/record-change', USES_REQUESTS, {
+    apply: (change, { params, body }) => changeRecord(change, params.id, body),
+    ...answersWithRequest,
+  }),
+
+  read('GET /request-form/people', SUBMITS_REQUESTS, async (call) =>
+    onePage(await pickPeople(call, call.query.type, call.query.q)),
+  ),
+
+  read('GET /request-form/suggestions', SUBMITS_REQUESTS, listSuggestions),
+
+  read('GET /request-workflows', ROUTES_REQUESTS, async (call) =>
+    onePage(
+      await transact(call.platform, call.actor.workspaceId, (change) =>
+        Promise.all(REQUEST_TYPES.map((type) => readWorkflow(change, type))),
+      ),
+    ),
+  ),
+
+  write('PATCH /request-workflows/:type', ROUTES_REQUESTS, {
+    apply: (change, { params, body }) => changeWorkflow(change, typeNamed(params.type), body),
+    answer: (call) =>
+      transact(call.platform, call.actor.workspaceId, (change) => readWorkflow(change, typeNamed(call.params.type))),
+  }),
+];

@@ -1,0 +1,44 @@
+import { askedAnswers } from '@schooldesk/contract/requests/answers';
+import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
+import type { NewRequest } from '@schooldesk/contract/requests/inputs';
+import type { UserChange } from '../../platform/change';
+import { newId } from '../../platform/ids';
+import { Problem } from '../../platform/problem';
+import { addEvent } from './history';
+import { askDeciders } from './notices';
+
+async function findSubject({ db, workspaceId }: UserChange, type: RequestType, id: string) {
+  const person = await db
+    .selectFrom('people')
+    .select(['id', 'name', 'externalId'])
+    .where((eb) => eb.and({ id, workspaceId, kind: REQUEST_DEFINITIONS[type].about, active: 1 }))
+    .executeTakeFirst();
+  if (!person) throw Problem.invalid('formData.personId', 'That person was not found, or has left. Choose again.');
+  return person;
+}
+
+export async function submitRequest(change: UserChange, { id = newId(), type, formData }: NewRequest): Promise<string> {
+  const { db, actor, workspaceId, now } = change;
+  const answers = askedAnswers({ type, formData });
+  const person = answers.personId ? await findSubject(change, type, answers.personId) : undefined;
+  const isConfidential = REQUEST_DEFINITIONS[type].about === 'staff' && person?.id !== actor.personId;
+  const request = await db
+    .insertInto('requests')
+    .values({
+      id,
+      workspaceId,
+      type,
+      status: 'submitted',
+      formData: JSON.stringify(answers),
+      person: person && JSON.stringify(person),
+      personId: person?.id,
+      hiddenFromPersonId: isConfidential ? person?.id : null,
+      requesterId: actor.id,
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await addEvent(change, request, 'submitted');
+  await askDeciders(change, id);
+  return id;
+}

@@ -1,0 +1,62 @@
+import { defaultSteps } from '@schooldesk/contract/requests/answers';
+import { REQUEST_DEFINITIONS, REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
+import type { WorkflowInput } from '@schooldesk/contract/requests/inputs';
+import type { Workflow } from '@schooldesk/contract/requests/schemas';
+import type { Change } from '../../platform/change';
+import { found, Problem } from '../../platform/problem';
+import { audit } from '../audit/service';
+import { chooseQueue } from '../queues/service';
+import { askDeciders } from './notices';
+
+type Place = Change;
+
+export const typeNamed = (name: string) =>
+  found(
+    REQUEST_TYPES.find((type) => type === name),
+    'Request type',
+  );
+
+async function readChoices({ db, workspaceId }: Place, type: RequestType) {
+  const row = await db
+    .selectFrom('requestWorkflows')
+    .select(['teamId', 'queueId', 'steps'])
+    .where((eb) => eb.and({ workspaceId, type }))
+    .executeTakeFirst();
+  return { teamId: null, queueId: null, ...row, steps: JSON.parse(row?.steps ?? '{}') as Workflow['steps'] };
+}
+
+/** What an admin chose, with the type's defaults for the rest. */
+export async function readWorkflow(place: Place, type: RequestType): Promise<Workflow> {
+  const { teamId, queueId, steps } = await readChoices(place, type);
+  const queue = await chooseQueue(place, { queueId, kind: REQUEST_DEFINITIONS[type].queueKind });
+  return { type, teamId, queueId: queue.id, steps: { ...defaultSteps(type), ...steps } };
+}
+
+async function refuseStrangers(change: Change, type: RequestType, { teamId, queueId, steps = {} }: WorkflowInput) {
+  const { db, workspaceId } = change;
+  if (queueId) await chooseQueue(change, { queueId });
+  const teams = db.selectFrom('teams').select('id').where('workspaceId', '=', workspaceId);
+  if (teamId && !(await teams.where('id', '=', teamId).executeTakeFirst())) {
+    throw Problem.invalid('teamId', 'Choose one of the teams.');
+  }
+  const kinds = Object.keys(defaultSteps(type));
+  if (Object.keys(steps).some((kind) => !kinds.includes(kind))) {
+    throw Problem.invalid('steps', `Give steps under ${kinds.join(', ')}.`);
+  }
+}
+
+/** A new team takes over the requests that are waiting. A new queue and new steps hold for later approvals. */
+export async function changeWorkflow(change: Change, type: RequestType, input: WorkflowInput): Promise<void> {
+  await refuseStrangers(change, type, input);
+  const before = await readChoices(change, type);
+  const choices = { ...before, ...input, steps: JSON.stringify({ ...before.steps, ...input.steps }) };
+  await change.db
+    .insertInto('requestWorkflows')
+    .values({ workspaceId: change.workspaceId, type, ...choices })
+    .onConflict((conflict) => conflict.columns(['workspaceId', 'type']).doUpdateSet(choices))
+    .execute();
+  change.touch('settings', 'requests');
+  const summary = `Changed the workflow of ${REQUEST_DEFINITIONS[type].label.toLowerCase()} requests`;
+  await audit(change, { action: 'requestWorkflow.changed', summary });
+  await askDeciders(change);
+}
