@@ -1,4 +1,4 @@
-declare module '@/assets/icon.png' {
+declare module '@/assets/splash.png' {
   const source: import('react-native').ImageSourcePropType;
   export default source;
 }

@@ -1,3 +1,38 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
+import { t as audit } from '@/i18n/en/audit';
+import { t } from '@/i18n/en/users';
+import { AuditLogScreen } from './screens/AuditLogScreen';
+import { RolesScreen } from './screens/RolesScreen';
+import { TeamsScreen } from './screens/TeamsScreen';
+import { UserScreen } from './screens/UserScreen';
+import { UsersScreen } from './screens/UsersScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Users: { selected?: string } | undefined;
+    User: { id: string };
+    Teams: undefined;
+    Roles: undefined;
+    AuditLog: { userId?: string } | undefined;
+  }
+}
+
+const page = { access: ADMINS } as const;
+const placement = 'administration';
+
+export const feature: Feature = {
+  screens: [
+    { ...page, name: 'Users', path: 'administration/users', component: UsersScreen },
+    { ...page, name: 'User', path: 'administration/users/:id', component: UserScreen, parent: 'Users' },
+    { ...page, name: 'Teams', path: 'administration/teams', component: TeamsScreen },
+    { ...page, name: 'Roles', path: 'administration/roles', component: RolesScreen },
+    { ...page, name: 'AuditLog', path: 'administration/audit', component: AuditLogScreen },
+  ],
+  menu: [
+    { screen: 'Users', label: t('title'), description: t('description'), icon: 'person-outline', placement, order: 10 },
+    { screen: 'Teams', label: t('teams.title'), description: t('teams.description'), icon: 'people-outline', placement, order: 20 },
+    { screen: 'Roles', label: t('roles.title'), description: t('roles.description'), icon: 'ribbon-outline', placement, order: 30 },
+    { screen: 'AuditLog', label: audit('title'), description: audit('description'), icon: 'receipt-outline', placement, order: 90 },
+  ],
+};

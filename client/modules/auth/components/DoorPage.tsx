@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image, ScrollView, View } from 'react-native';
-import appIcon from '@/assets/icon.png';
+import appIcon from '@/assets/splash.png';
 import { Icon, Inline, Screen, Stack, Text, type IconName } from '@/common/components';
 import { useSession } from '@/common/session/store';
 import { makeStyles, useLayout } from '@/common/theme';
@@ -24,7 +24,7 @@ export function DoorPage({ title, lead, children, testID }: DoorPageProps) {
           <View role="form" aria-label={title} style={[styles.sheet, roomy && styles.card]}>
             <Stack gap="xs" style={styles.heading}>
               {!withPanel && <Image source={appIcon} aria-hidden style={[styles.icon, styles.aboveTitle]} />}
-              <Text variant="title" role="heading" center={!withPanel} {...level}>
+              <Text variant="display" role="heading" center={!withPanel} {...level}>
                 {title}
               </Text>
               {lead ? (

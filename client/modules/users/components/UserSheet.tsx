@@ -1,0 +1,54 @@
+import { userInput } from '@schooldesk/contract/users/inputs';
+import type { ManagedUser } from '@schooldesk/contract/users/schemas';
+import { isEqual, pickBy } from 'es-toolkit';
+import { useState } from 'react';
+import { Button, Sheet, Stack } from '@/common/components';
+import { confirmDiscard, FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/users';
+import { useApiMutation } from '@/sync';
+import { useGroupOptions } from '../hooks/useGroupOptions';
+import { roleOptions } from './labels';
+
+type UserSheetProps = { /** Without one, it invites. */ user?: ManagedUser; onSaved: (user: ManagedUser) => void; onClose: () => void };
+
+export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
+  const [opened] = useState(user);
+  const { teams, queues } = useGroupOptions();
+  const invite = useApiMutation('POST /users', { topic: 'access' });
+  const edit = useApiMutation('PATCH /users/:id', { topic: 'access' });
+  const form = useSchemaForm(userInput, opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] });
+  const { control } = form;
+  const { isDirty, isSubmitting } = form.formState;
+
+  const submit = submitWith(form, async (values) => {
+    if (!opened) return onSaved(await invite.mutateAsync({ body: values }));
+    // Only what was changed is sent, so that another admin's edit of the rest stands.
+    const body = pickBy(values, (value, field) => !isEqual(value, opened[field]));
+    onSaved(await edit.mutateAsync({ params: { id: opened.id }, body }));
+  });
+  const leave = async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+
+  return (
+    <Sheet
+      title={opened ? t('editTitle', { name: opened.name }) : t('inviteTitle')}
+      onClose={() => void leave()}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={opened ? common('save') : t('invite')} busy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <Stack gap="xs">
+        <TextControl control={control} name="name" label={t('name')} autoFocus={!opened} autoComplete="off" autoCapitalize="words" />
+        <TextControl control={control} name="email" label={t('email')} inputMode="email" autoComplete="off" autoCapitalize="none" autoCorrect={false} onSubmitEditing={submit} />
+        <SelectControl multiple control={control} name="roles" label={t('roleList')} options={roleOptions} />
+        {queues.length > 0 && <SelectControl multiple control={control} name="queueIds" label={t('queues')} hint={t('queuesHint')} placeholder={common('none')} options={queues} />}
+        {teams.length > 0 && <SelectControl multiple control={control} name="teamIds" label={t('teams.title')} hint={t('teamsHint')} placeholder={common('none')} options={teams} />}
+      </Stack>
+    </Sheet>
+  );
+}

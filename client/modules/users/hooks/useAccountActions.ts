@@ -1,0 +1,29 @@
+import type { ManagedUser } from '@schooldesk/contract/users/schemas';
+import { confirm, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { t } from '@/i18n/en/users';
+import { useApiMutation } from '@/sync';
+
+export type AccountAction = 'resetAuthenticator' | 'signOut' | 'deactivate' | 'reactivate';
+
+/** Each action asks first, and says how it went. */
+export function useAccountActions({ id, name }: ManagedUser): (action: AccountAction) => Promise<void> {
+  const params = { id };
+  const edit = useApiMutation('PATCH /users/:id', { topic: 'access' });
+  const removeAuthenticator = useApiMutation('DELETE /users/:id/authenticator', { topic: 'access' });
+  const endSessions = useApiMutation('DELETE /users/:id/sessions');
+  const calls: Record<AccountAction, () => Promise<unknown>> = {
+    resetAuthenticator: () => removeAuthenticator.mutateAsync({ params }),
+    signOut: () => endSessions.mutateAsync({ params }),
+    deactivate: () => edit.mutateAsync({ params, body: { active: false } }),
+    reactivate: () => edit.mutateAsync({ params, body: { active: true } }),
+  };
+  return async (action) => {
+    const question = { title: t(`${action}.title`, { name }), message: t(`${action}.message`), confirmLabel: t(`${action}.action`) };
+    if (!(await confirm({ ...question, danger: action !== 'reactivate' }))) return;
+    await calls[action]().then(
+      () => toast.success(t(`${action}.done`)),
+      (error: unknown) => toast.error(errorMessage(error)),
+    );
+  };
+}

@@ -1,0 +1,56 @@
+import type { AuditRecord } from '@schooldesk/contract/audit/schemas';
+import { useState } from 'react';
+import { Chip, ChipRow, EmptyState, PagedList, Row, Screen, Text } from '@/common/components';
+import { formatDateTime } from '@/common/dates';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { t } from '@/i18n/en/audit';
+import { useApiPages, useApiQuery } from '@/sync';
+
+const KINDS = [undefined, 'signIns', 'changes'] as const;
+const WARNINGS = ['signIn.failed', 'signIn.tokenReused'];
+
+export function AuditLogScreen() {
+  const navigation = useAppNavigation<'AuditLog'>();
+  const userId = useParams<'AuditLog'>()?.userId;
+  const [kind, setKind] = useState<(typeof KINDS)[number]>();
+  const entries = useApiPages('GET /audit', { topic: 'access', query: { kind, userId }, staleTime: 0 });
+  const user = useApiQuery('GET /users/:id', { topic: 'access', params: { id: userId ?? '' }, enabled: Boolean(userId) });
+  const name = user.data?.name ?? t('oneUser');
+  return (
+    <Screen
+      readable
+      title={t('title')}
+      scroll={false}
+      onRefresh={() => entries.refetch()}
+      toolbar={
+        <ChipRow>
+          {userId ? <Chip selected icon="close" tone="violet" label={name} aria-label={t('showEveryone', { name })} onPress={() => navigation.setParams({ userId: undefined })} /> : null}
+          {KINDS.map((value) => (
+            <Chip key={value ?? 'all'} label={t(`kind.${value ?? 'all'}`)} selected={value === kind} onPress={() => setKind(value)} />
+          ))}
+        </ChipRow>
+      }
+    >
+      <PagedList
+        query={entries}
+        tabIndex={0}
+        renderItem={({ item }) => <Entry entry={item} />}
+        empty={<EmptyState icon="receipt-outline" title={t('empty')} message={t('emptyHint')} />}
+      />
+    </Screen>
+  );
+}
+
+function Entry({ entry: { action, actorName, summary, at } }: { entry: AuditRecord }) {
+  const isSignIn = action.startsWith('signIn.');
+  return (
+    <Row edge={WARNINGS.includes(action) ? 'red' : isSignIn ? 'grey' : 'indigo'} testID="audit-entry">
+      <Text selectable variant="label">
+        {summary}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {`${actorName ?? t(isSignIn ? 'visitor' : 'system')} · ${formatDateTime(at)}`}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,77 @@
+import { DEFAULT_ROLE_PERMISSIONS, type Permission, type RoleName } from '@schooldesk/contract/permissions';
+import { xor } from 'es-toolkit/array';
+import { useState } from 'react';
+import { Banner, Button, Chip, ChipRow, Inline, QueryState, Screen, Text, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { confirmDiscard, useDiscardGuard } from '@/common/forms';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/users';
+import { useApiMutation, useApiQuery } from '@/sync';
+import { roleOptions } from '../components/labels';
+import { PermissionGroups } from '../components/PermissionGroups';
+
+export function RolesScreen() {
+  const roles = useApiQuery('GET /roles', { topic: 'access' });
+  const [name, setName] = useState<RoleName>('requester');
+  // The switches that were flipped, rather than the whole list, so that another admin's change to the rest stands.
+  const [flipped, setFlipped] = useState<Permission[]>([]);
+  const save = useApiMutation('PUT /roles/:id', {
+    topic: 'access',
+    onSuccess() {
+      setFlipped([]);
+      toast.success(t('roles.saved'));
+    },
+  });
+  const role = roles.data?.items.find((candidate) => candidate.name === name);
+  const stored = role?.permissions ?? [];
+  const granted = xor(stored, flipped);
+  const dirty = flipped.length > 0;
+  useDiscardGuard(dirty);
+
+  const grant = (permissions: readonly Permission[]) => {
+    save.reset();
+    setFlipped(xor(stored, permissions));
+  };
+  const choose = async (next: RoleName) => {
+    if (next === name || (dirty && !(await confirmDiscard()))) return;
+    grant(stored);
+    setName(next);
+  };
+
+  return (
+    <Screen
+      title={t('roles.title')}
+      toolbar={
+        <ChipRow>
+          {roleOptions.map(({ value, label }) => (
+            <Chip key={value} label={label} selected={value === name} onPress={() => choose(value)} />
+          ))}
+        </ChipRow>
+      }
+      footer={
+        dirty && (
+          <>
+            {save.error && <Banner tone="red" message={errorMessage(save.error)} />}
+            <Button label={common('save')} busy={save.isPending} onPress={() => save.mutate({ params: { id: name }, body: { permissions: granted } })} />
+          </>
+        )
+      }
+    >
+      <QueryState query={roles}>
+        {() => (
+          <>
+            <Inline wrap spread>
+              <Text variant="bodySmall" color="secondary">
+                {t('roles.holders', { count: role?.userCount ?? 0 })}
+              </Text>
+              {xor(granted, DEFAULT_ROLE_PERMISSIONS[name]).length > 0 && (
+                <Button compact variant="text" label={t('roles.restore')} onPress={() => grant(DEFAULT_ROLE_PERMISSIONS[name])} />
+              )}
+            </Inline>
+            <PermissionGroups granted={granted} onChange={grant} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Team } from '@schooldesk/contract/users/schemas';
+import { useState } from 'react';
+import { Button, Card, EmptyState, ListItem, QueryState, Screen } from '@/common/components';
+import { t } from '@/i18n/en/users';
+import { useApiQuery } from '@/sync';
+import { TeamSheet } from '../components/TeamSheet';
+
+export function TeamsScreen() {
+  const teams = useApiQuery('GET /teams', { topic: 'access' });
+  const [editing, setEditing] = useState<{ team?: Team }>();
+  return (
+    <Screen readable title={t('teams.title')} actions={<Button compact icon="add" label={t('teams.add')} onPress={() => setEditing({})} />}>
+      <QueryState query={teams}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon="people-outline" title={t('teams.empty')} message={t('teams.emptyHint')} />
+          ) : (
+            <Card flush>
+              {items.map((team) => (
+                <ListItem
+                  key={team.id}
+                  icon="people-outline"
+                  title={team.name}
+                  subtitle={team.members.map(({ name }) => name).join(', ') || t('teams.noMembers')}
+                  onPress={() => setEditing({ team })}
+                />
+              ))}
+            </Card>
+          )
+        }
+      </QueryState>
+      {editing && <TeamSheet team={editing.team} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { RoleName } from '@schooldesk/contract/permissions';
+import type { ManagedUser, UserStatus } from '@schooldesk/contract/users/schemas';
+import { useState } from 'react';
+import { Avatar, Button, ChipRow, EmptyState, FilterChip, Inline, PagedList, Pill, Row, Screen, SearchField, SplitView, Stack, Text, toast } from '@/common/components';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAccount } from '@/common/session/access';
+import { useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/users';
+import { useApiPages } from '@/sync';
+import { roleNames, roleOptions, STATUS_TONES, statusOptions } from '../components/labels';
+import { LinkSheet } from '../components/LinkSheet';
+import { UserDetail } from '../components/UserDetail';
+import { UserSheet } from '../components/UserSheet';
+
+export function UsersScreen() {
+  const navigation = useAppNavigation<'Users'>();
+  const selectedId = useParams<'Users'>()?.selected;
+  const { wide } = useLayout();
+  const open = (id: string) => (wide ? navigation.setParams({ selected: id }) : navigation.navigate('User', { id }));
+  const close = wide ? undefined : () => navigation.setParams({ selected: undefined });
+  return (
+    <SplitView
+      list={<UserList selectedId={selectedId} onOpen={open} />}
+      detail={selectedId && <UserDetail key={selectedId} id={selectedId} onBack={close} />}
+      placeholder={<EmptyState icon="person-outline" title={t('pick')} message={t('pickHint')} />}
+    />
+  );
+}
+
+function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
+  const { localSignIn } = useAccount().workspace;
+  const [q, setQ] = useState('');
+  const [role, setRole] = useState<RoleName>();
+  const [status, setStatus] = useState<UserStatus>();
+  const [inviting, setInviting] = useState(false);
+  const [invited, setInvited] = useState<ManagedUser>();
+  const users = useApiPages('GET /users', { topic: 'access', query: { q: q.trim(), role, status }, keepPrevious: true });
+
+  const welcome = (user: ManagedUser) => {
+    setInviting(false);
+    if (localSignIn) setInvited(user);
+    else toast.success(t('invitedForSso', { name: user.name }));
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={<Button compact icon="add" label={t('invite')} onPress={() => setInviting(true)} />}
+      toolbar={
+        <>
+          <SearchField label={t('search')} value={q} maxLength={200} onChangeText={setQ} />
+          <ChipRow>
+            <FilterChip label={t('role')} options={roleOptions} value={role} onChange={setRole} onClear={() => setRole(undefined)} />
+            <FilterChip label={t('statusLabel')} options={statusOptions} value={status} onChange={setStatus} onClear={() => setStatus(undefined)} />
+          </ChipRow>
+        </>
+      }
+    >
+      <PagedList
+        query={users}
+        renderItem={({ item }) => <UserRow user={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />}
+        empty={<EmptyState icon="search-outline" title={t('empty')} message={t('emptyHint')} />}
+      />
+      {inviting && <UserSheet onSaved={welcome} onClose={() => setInviting(false)} />}
+      {invited && <LinkSheet user={invited} onClose={() => setInvited(undefined)} />}
+    </Screen>
+  );
+}
+
+function UserRow({ user, ...row }: { user: ManagedUser; selected: boolean; onPress: () => void }) {
+  return (
+    <Row edge={user.status === 'active' ? 'indigo' : STATUS_TONES[user.status]} testID="user-row" {...row}>
+      <Inline gap="md">
+        <Stack aria-hidden>
+          <Avatar name={user.name} size={36} />
+        </Stack>
+        <Stack gap="xxs" grow>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {user.name}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {`${roleNames(user.roles)} · ${user.email}`}
+          </Text>
+        </Stack>
+        {user.status !== 'active' && <Pill tone={STATUS_TONES[user.status]} label={t(`status.${user.status}`)} />}
+      </Inline>
+    </Row>
+  );
+}
