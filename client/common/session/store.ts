@@ -1,3 +1,4 @@
+import { SHARED_IDLE_MS } from '@schooldesk/contract/auth/rules';
 import type { Account, SessionGrant } from '@schooldesk/contract/auth/schemas';
 import type { User } from '@schooldesk/contract/users/schemas';
 import type { Workspace } from '@schooldesk/contract/workspaces/schemas';
@@ -12,6 +13,7 @@ import { readJson } from '../storage/json';
 import { withLock } from '../storage/lock';
 import { onChangeInOtherTab } from '../storage/otherTabs';
 import { durableStore, wipeSavedData } from '../storage/room';
+import { readLastTouch, startIdleClock, timeSince } from './idle';
 import { keepRefreshToken, readCredential, sessionOptions } from './refreshToken';
 import { createTokens, type Tokens } from './tokens';
 
@@ -25,8 +27,10 @@ interface StoredSession {
   user: User | null;
   /** The signed-out mark: the workspace address of a session that the server has yet to be told is over. */
   revokeAt?: string;
-  /** The server ended the session; the user did not. */
-  expired?: boolean;
+  /** The session ends when the device is left idle. */
+  sharedDevice?: boolean;
+  /** Why the session ended, when the user did not end it. */
+  expired?: 'refused' | 'idle';
 }
 
 export interface Session extends StoredSession {
@@ -49,13 +53,13 @@ let keeper: { scope: string; tokens: Tokens } | undefined;
 function show(session: StoredSession): void {
   const scope = scopeOf(session);
   if (keeper?.scope !== scope) keeper = undefined;
-  const { workspace, user, revokeAt, expired } = session;
-  const next: Session = { status: scope ? 'signedIn' : 'signedOut', scope, workspace, user, revokeAt, expired };
+  const { workspace, user, revokeAt, sharedDevice, expired } = session;
+  const next: Session = { status: scope ? 'signedIn' : 'signedOut', scope, workspace, user, revokeAt, sharedDevice, expired };
   if (!isEqual(next, useSession.getState())) useSession.setState(next);
 }
 
-async function showStored(): Promise<void> {
-  show((await readJson<StoredSession>(deviceStore, SESSION_KEY)) ?? { workspace: null, user: null });
+async function readStored(): Promise<StoredSession> {
+  return (await readJson<StoredSession>(deviceStore, SESSION_KEY)) ?? { workspace: null, user: null };
 }
 
 /** A full device must neither block a sign-in nor keep a session that has ended, so then nothing is remembered. */
@@ -69,7 +73,8 @@ async function commit(session: StoredSession): Promise<void> {
 export async function updateAccount({ user, workspace }: Account): Promise<void> {
   const session = useSession.getState();
   if (scopeOf({ user, workspace }) !== session.scope) return;
-  if (!isEqual([user, workspace], [session.user, session.workspace])) await commit({ user, workspace });
+  if (isEqual([user, workspace], [session.user, session.workspace])) return;
+  await commit({ user, workspace, sharedDevice: session.sharedDevice });
 }
 
 function refresh(scope: string): Promise<string> {
@@ -83,14 +88,16 @@ function refresh(scope: string): Promise<string> {
     if (currentScope() !== scope) throw sessionEnded();
     if (!grant) {
       if (!hasStatus(error, 401) && !isRefusal(error)) throw error;
-      await commit({ workspace, user: null, expired: true });
+      await commit({ workspace, user: null, expired: 'refused' });
       await keepRefreshToken(undefined);
+      // The session may have been ended because the device is lost, or its user has left the school.
+      await wipeSavedData();
       throw sessionEnded();
     }
     await keepRefreshToken(grant.refreshToken);
     // The cookie is another user's when someone signed in from another tab. This tab follows; this call does not.
     if (scopeOf(grant) !== scope) {
-      await commit({ user: grant.user, workspace: grant.workspace });
+      await commit({ user: grant.user, workspace: grant.workspace, sharedDevice: grant.sharedDevice });
       throw sessionEnded();
     }
     await updateAccount(grant);
@@ -115,10 +122,10 @@ export async function finishSignOut(): Promise<void> {
     const [error] = await attemptAsync(() => observed(exchange(serverUrlFor(revokeAt), request)));
     // Script cannot clear a cookie, so its mark stays until the server has heard. A phone forgets its token regardless.
     if (error && sessionOptions.cookie && !hasStatus(error, 401) && !isRefusal(error)) throw error;
-    const { workspace, user } = useSession.getState();
+    const { workspace, user, expired } = useSession.getState();
     if (user) return;
     await keepRefreshToken(undefined);
-    await commit({ workspace, user });
+    await commit({ workspace, user, expired });
   });
 }
 
@@ -126,40 +133,48 @@ function revokeInBackground(): void {
   finishSignOut().catch(() => setTimeout(revokeInBackground, REVOKE_RETRY_MS));
 }
 
-const followOtherTabs = once(() => onChangeInOtherTab(SESSION_KEY, () => void showStored()));
+const followOtherTabs = once(() => onChangeInOtherTab(SESSION_KEY, () => void readStored().then(show)));
 
 /** Opens with the stored account and waits for no network. The first call finds out whether its session still holds. */
 export async function restoreSession(): Promise<void> {
   followOtherTabs();
-  await showStored();
+  const stored = await readStored();
+  // Checked before anything shows, so that the next person at a shared device gets no glimpse of the last one's work.
+  if (stored.sharedDevice && timeSince(await readLastTouch()) >= SHARED_IDLE_MS) return end(stored, 'idle');
+  show(stored);
   revokeInBackground();
 }
 
 /** Leads to the workspace's Sign-in, signing out of another workspace first. */
 export async function chooseWorkspace(workspace: Workspace): Promise<void> {
   if (useSession.getState().workspace?.id !== workspace.id) await signOut();
-  const { user, revokeAt, expired } = useSession.getState();
-  await commit({ workspace, user, revokeAt, expired });
+  const { user, revokeAt, sharedDevice } = useSession.getState();
+  await commit({ workspace, user, revokeAt, sharedDevice });
 }
 
 export async function beginSession(grant: SessionGrant): Promise<void> {
   const scope = scopeOf(grant);
   if (!scope) throw sessionEnded();
+  const { user, workspace, sharedDevice } = grant;
   await keepRefreshToken(grant.refreshToken);
+  if (sharedDevice) await startIdleClock();
   keeper = { scope, tokens: createTokens(() => refresh(scope), grant.accessToken) };
-  await commit({ user: grant.user, workspace: grant.workspace });
+  await commit({ user, workspace, sharedDevice });
   await wipeSavedData(scope);
 }
 
-/** Works offline. Wipes tokens and saved data; unsent changes and drafts stay, for their author only. */
-export async function signOut(): Promise<void> {
-  const { workspace, user } = useSession.getState();
+async function end({ workspace, user }: StoredSession, expired?: 'idle'): Promise<void> {
   if (user) {
-    await commit({ workspace, user: null, revokeAt: workspace?.address });
+    await commit({ workspace, user: null, revokeAt: workspace?.address, expired });
     revokeInBackground();
   }
   await wipeSavedData();
 }
+
+/** Works offline. Wipes tokens and saved data; unsent changes and drafts stay, for their author only. */
+export const signOut = () => end(useSession.getState());
+
+export const signOutAsIdle = () => end(useSession.getState(), 'idle');
 
 /** Signs out and returns to the workspace entry. */
 export async function leaveWorkspace(): Promise<void> {

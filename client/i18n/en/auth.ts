@@ -88,7 +88,6 @@ export const t = defineStrings('auth', {
     sso: 'Single sign-on',
     since: 'since {{when}}',
     seen: 'Active {{when}}',
-    end: 'Sign out',
     endNamed: 'Sign out {{device}}',
     endOthers: 'Sign out all other devices',
     ended: 'Signed out there',

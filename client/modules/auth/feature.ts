@@ -1,6 +1,7 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
 import { t } from '@/i18n/en/auth';
+import { IdleWatch } from './components/IdleWatch';
 import { SecondFactorScreen } from './screens/SecondFactorScreen';
 import { SecurityScreen } from './screens/SecurityScreen';
 import { SetupScreen } from './screens/SetupScreen';
@@ -25,6 +26,7 @@ export const feature: Feature = {
     { name: 'Security', path: 'settings/security', component: SecurityScreen },
     { name: 'SignInPolicy', path: 'administration/sign-in', component: SignInPolicyScreen, access: ADMINS },
   ],
+  background: [{ key: 'idle', component: IdleWatch }],
   menu: [
     { screen: 'Security', label: t('security.title'), description: t('security.description'), icon: 'shield-checkmark-outline', placement: 'settings', order: 10 },
     { screen: 'SignInPolicy', label: t('policy.title'), description: t('policy.description'), icon: 'lock-closed-outline', placement: 'administration', order: 40 },

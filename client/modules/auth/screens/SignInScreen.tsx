@@ -25,7 +25,7 @@ function SignIn({ stored }: { stored: Workspace }) {
   const sharedChoice = <SharedDeviceChoice value={sharedDevice} onChange={setSharedDevice} />;
   return (
     <DoorPage title={t('title')} lead={workspace.displayName} testID="sign-in">
-      {expired && <Banner message={t('expired')} />}
+      {expired && <Banner message={t(`ended.${expired}`)} />}
       {workspace.localSignIn ? (
         <PasswordForm busy={busy} error={error} onSubmit={signIn}>
           {sharedChoice}

@@ -2,6 +2,7 @@ import type { Team } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
 import { Avatar, Button, IconButton, Inline, Picker, Stack, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';
+import { useAfterPause } from '@/common/useAfterPause';
 import { t } from '@/i18n/en/users';
 import { useApiQuery } from '@/sync';
 
@@ -31,7 +32,7 @@ export function MemberList({ members, onChange }: MemberListProps) {
 
 function MemberPicker({ members, onChange, onClose }: MemberListProps & { onClose: () => void }) {
   const [q, setQ] = useState('');
-  const found = useApiQuery('GET /users', { topic: 'access', query: { q: q.trim() }, keepPrevious: true });
+  const found = useApiQuery('GET /users', { topic: 'access', query: { q: useAfterPause(q.trim()) }, keepPrevious: true });
   const candidates = (found.data?.items ?? []).filter((user) => user.status !== 'deactivated' && !members.some(({ id }) => id === user.id));
   return (
     <Picker

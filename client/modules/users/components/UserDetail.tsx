@@ -26,7 +26,7 @@ export function UserDetail({ id, onBack }: { id: string; onBack?: () => void }) 
       title={query.data?.name ?? t('user')}
       onBack={onBack}
       testID="user-detail"
-      actions={query.data && <Button compact variant="tinted" icon="pencil-outline" label={common('edit')} onPress={() => setEditing(true)} />}
+      actions={query.data && <Button compact variant="text" icon="pencil-outline" label={common('edit')} onPress={() => setEditing(true)} />}
     >
       <QueryState query={query}>
         {(user) => (

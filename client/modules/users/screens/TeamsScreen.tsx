@@ -1,6 +1,7 @@
 import type { Team } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
-import { Button, Card, EmptyState, ListItem, QueryState, Screen } from '@/common/components';
+import { AddButton, Button, Card, EmptyState, ListItem, QueryState, Screen } from '@/common/components';
+import { useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/users';
 import { useApiQuery } from '@/sync';
 import { TeamSheet } from '../components/TeamSheet';
@@ -8,8 +9,10 @@ import { TeamSheet } from '../components/TeamSheet';
 export function TeamsScreen() {
   const teams = useApiQuery('GET /teams', { topic: 'access' });
   const [editing, setEditing] = useState<{ team?: Team }>();
+  const { wide } = useLayout();
+  const add = { label: t('teams.add'), onPress: () => setEditing({}) };
   return (
-    <Screen readable title={t('teams.title')} actions={<Button compact icon="add" label={t('teams.add')} onPress={() => setEditing({})} />}>
+    <Screen readable title={t('teams.title')} actions={wide && <Button compact icon="add" {...add} />} floating={!wide && <AddButton {...add} />}>
       <QueryState query={teams}>
         {({ items }) =>
           items.length === 0 ? (

@@ -1,10 +1,11 @@
 import type { RoleName } from '@schooldesk/contract/permissions';
 import type { ManagedUser, UserStatus } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
-import { Avatar, Button, ChipRow, EmptyState, FilterChip, Inline, PagedList, Pill, Row, Screen, SearchField, SplitView, Stack, Text, toast } from '@/common/components';
+import { AddButton, Avatar, Button, ChipRow, EmptyState, FilterChip, Inline, PagedList, Pill, Row, Screen, SearchField, SplitView, Stack, Text, toast } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
+import { useAfterPause } from '@/common/useAfterPause';
 import { t } from '@/i18n/en/users';
 import { useApiPages } from '@/sync';
 import { roleNames, roleOptions, STATUS_TONES, statusOptions } from '../components/labels';
@@ -29,12 +30,14 @@ export function UsersScreen() {
 
 function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
   const { localSignIn } = useAccount().workspace;
+  const navigation = useAppNavigation();
+  const { wide } = useLayout();
   const [q, setQ] = useState('');
   const [role, setRole] = useState<RoleName>();
   const [status, setStatus] = useState<UserStatus>();
   const [inviting, setInviting] = useState(false);
   const [invited, setInvited] = useState<ManagedUser>();
-  const users = useApiPages('GET /users', { topic: 'access', query: { q: q.trim(), role, status }, keepPrevious: true });
+  const users = useApiPages('GET /users', { topic: 'access', query: { q: useAfterPause(q.trim()), role, status }, keepPrevious: true });
 
   const welcome = (user: ManagedUser) => {
     setInviting(false);
@@ -46,7 +49,9 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
     <Screen
       title={t('title')}
       scroll={false}
-      actions={<Button compact icon="add" label={t('invite')} onPress={() => setInviting(true)} />}
+      onBack={() => navigation.goBack()}
+actions={wide && <Button compact icon="add" label={t('invite')} onPress={() => setInviting(true)} />}
+floating={!wide && <AddButton label={t('invite')} onPress={() => setInviting(true)} />}
       toolbar={
         <>
           <SearchField label={t('search')} value={q} maxLength={200} onChangeText={setQ} />
