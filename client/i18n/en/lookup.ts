@@ -42,7 +42,7 @@ export const t = defineStrings('lookup', {
   tickets: {
     linked: 'Linked tickets',
     open: 'Open tickets',
-    none: 'None.',
+    none: 'No tickets.',
     more: 'Show more',
     offline: 'Not saved on this device.',
   },
@@ -88,7 +88,7 @@ export const t = defineStrings('lookup', {
     inactive: 'Inactive',
     noSignIn: 'A directory record does not let anyone sign in.',
     assets: 'Assigned assets',
-    noAssets: 'None.',
+    noAssets: 'No assets.',
   },
   kind: { staff: 'Staff', student: 'Student' },
   saved: 'Saved',

@@ -1,3 +1,26 @@
-import type { Feature } from '@/common/navigation';
+import { IMPORTS, type ImportSubject } from '@schooldesk/contract/imports/rules';
+import type { Feature } from '@/common/navigation/feature';
+import { t } from '@/i18n/en/imports';
+import { ImportScreen } from './screens/ImportScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Import: { subject?: ImportSubject } | undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [
+    { name: 'Import', path: 'administration/import', component: ImportScreen, access: IMPORTS, parent: 'Lookup' },
+  ],
+  menu: [
+    {
+      screen: 'Import',
+      label: t('title'),
+      description: t('menuHint'),
+      icon: 'swap-vertical-outline',
+      placement: 'administration',
+      order: 70,
+    },
+  ],
+};

@@ -18,7 +18,7 @@ const headings = {
   model: ['Model', 'Model name', 'Device model'],
   location: ['Location', 'annotatedLocation', 'Room', 'Default location'],
   status: ['Status', 'Asset status'],
-  provisioning: ['provisionStatus'],
+  provisioning: ['Provision status'],
   holder: ['Assigned to', 'Primary user email address', 'Primary user UPN', 'annotatedUser', 'Email', 'Username'],
 } as const;
 

@@ -5,6 +5,7 @@ import { Button, Card, ListItem, Loading, QueryState, Section, Text } from '@/co
 import { formatAgo } from '@/common/dates';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/lookup';
+import { StatusPill } from '@/modules/tickets/shared/marks';
 import { useApiPages } from '@/sync';
 import { dotted } from '../looks';
 
@@ -29,10 +30,11 @@ export function RecordTickets({ about }: { about: About }) {
   const list = () =>
     tickets.items?.length ? (
       <Card flush>
-        {tickets.items.map(({ id, number, subject, createdAt }) => (
+        {tickets.items.map(({ id, number, subject, status, createdAt }) => (
           <ListItem
             key={id}
             title={subject}
+            trailing={<StatusPill status={status} />}
             subtitle={dotted(`#${number}`, formatAgo(createdAt))}
             onPress={() => linkTo(`/tickets/${id}`)}
           />

@@ -1,3 +1,4 @@
+import { IMPORTS } from '@schooldesk/contract/imports/rules';
 import { EDITS_ASSETS, EDITS_PEOPLE } from '@schooldesk/contract/lookup/rules';
 import { compact } from 'es-toolkit';
 import type { Action } from '@/common/components';
@@ -17,6 +18,11 @@ export function useCreateActions(): Action[] {
       label: t('person.add'),
       icon: 'person-add-outline',
       onPress: () => navigation.navigate('NewPerson'),
+    },
+    useAllows(IMPORTS) && {
+      label: t('empty.import'),
+      icon: 'cloud-upload-outline',
+      onPress: () => navigation.navigate('Import'),
     },
   ]);
 }

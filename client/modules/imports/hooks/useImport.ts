@@ -1,0 +1,45 @@
+import type { ImportSubject } from '@schooldesk/contract/imports/rules';
+import type { ImportProgress } from '@schooldesk/contract/imports/schemas';
+import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { useRefresh } from '@/sync';
+import { chooseFile, sendImport, type ChosenFile, type ImportInput } from '../services/transfer';
+
+/** Each choice is previewed at once. Only `apply` saves. */
+export function useImport(subject: ImportSubject) {
+  const refresh = useRefresh();
+  const [progress, setProgress] = useState<ImportProgress>();
+  const run = useMutation({
+    mutationFn: (input: ImportInput & { dryRun: boolean }) => {
+      setProgress(undefined);
+      return sendImport(subject, input, setProgress);
+    },
+    onSuccess: ({ applied }) => void (applied && refresh('assets', 'people')),
+    gcTime: 0,
+  });
+  const input = run.variables;
+  const preview = (next: ImportInput) => run.mutate({ ...next, dryRun: true });
+  const choose = (use: (file: ChosenFile) => void) => () =>
+    chooseFile().then(
+      (file) => file && use(file),
+      (error: unknown) => toast.error(errorMessage(error)),
+    );
+
+  return {
+    input,
+    report: run.data,
+    error: run.error,
+    running: run.isPending,
+    progress,
+    chooseFile: choose((file) => preview({ file })),
+    chooseRoles: choose((roles) => input && preview({ ...input, roles })),
+    chooseKind: (kind?: PersonKind) => input && preview({ ...input, kind }),
+    retry: () => input && run.mutate(input),
+    apply: () => input && run.mutate({ ...input, dryRun: false }),
+  };
+}
+
+export type Import = ReturnType<typeof useImport>;

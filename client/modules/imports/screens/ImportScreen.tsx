@@ -1,0 +1,60 @@
+import { IMPORT_SUBJECTS, type ImportSubject } from '@schooldesk/contract/imports/rules';
+import { useMutation } from '@tanstack/react-query';
+import { Button, Card, ListItem, Screen, Stack, Tabs, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/imports';
+import { FileCard } from '../components/FileCard';
+import { ProgressCard } from '../components/ProgressCard';
+import { Report } from '../components/Report';
+import { useImport } from '../hooks/useImport';
+import { saveExport } from '../services/transfer';
+
+function ExportCard({ subject }: { subject: ImportSubject }) {
+  const { mutate, isPending } = useMutation({
+    mutationFn: saveExport,
+    onError: (error) => toast.error(errorMessage(error)),
+  });
+  return (
+    <Card flush>
+      <ListItem
+        icon="download-outline"
+        title={t(`export.${subject}`)}
+        subtitle={isPending ? common('loading') : t('export.hint')}
+        aria-busy={isPending}
+        onPress={() => isPending || mutate(subject)}
+      />
+    </Card>
+  );
+}
+
+export function ImportScreen() {
+  const navigation = useAppNavigation<'Import'>();
+  const subject = useParams<'Import'>()?.subject === 'people' ? 'people' : 'assets';
+  // Each tab keeps its own file and report.
+  const job = { assets: useImport('assets'), people: useImport('people') }[subject];
+  const { report } = job;
+  const count = report?.counts.wrong === 0 ? report.counts.added + report.counts.changed : 0;
+  const footer = report?.applied ? (
+    <Button variant="tinted" label={t('openLookup')} onPress={() => navigation.navigate('Lookup')} />
+  ) : (
+    count > 0 && <Button label={t('apply', { count })} onPress={job.apply} />
+  );
+  const tabs = IMPORT_SUBJECTS.map((value) => ({ value, label: t(`subject.${value}`) }));
+  return (
+    <Screen
+      readable
+      title={t('title')}
+      toolbar={<Tabs tabs={tabs} value={subject} onChange={(next) => navigation.setParams({ subject: next })} />}
+      footer={footer}
+    >
+      <Stack key={subject} gap="xl">
+        <FileCard subject={subject} job={job} />
+        {job.running && <ProgressCard progress={job.progress} />}
+        {report && <Report report={report} />}
+        {!job.running && <ExportCard subject={subject} />}
+      </Stack>
+    </Screen>
+  );
+}
