@@ -42,14 +42,8 @@ export function suggestRequesters({ db, actor }: Reading, q: string): Promise<Re
     .select(['users.id', 'personId', 'users.name', 'users.email', 'location'])
     .where('users.workspaceId', '=', actor.workspaceId)
     .where('users.active', '=', 1)
-    .where((eb) =>
-      eb.and(
-        foldedWords(q).map((word) =>
-          eb.or([eb('searchText', 'like', `%${word}%`), eb('users.email', 'like', `%${word}%`)]),
-        ),
-      ),
-    )
-    .orderBy('users.name')
+    .where((eb) => eb.and(foldedWords(q).map((word) => eb('users.searchText', 'like', `%${word}%`))))
+    .orderBy('users.searchText')
     .limit(MOST_REQUESTERS)
     .execute();
 }

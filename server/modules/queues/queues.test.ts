@@ -1,0 +1,81 @@
+import { MODULES } from '@schooldesk/contract/permissions';
+import { expect, test } from 'vitest';
+import { ticketDesk } from '../../testing/tickets';
+
+const { desk, open, read, set, say, inbox, auditOf } = ticketDesk();
+const admin = () => desk.as('admin');
+const names = async (who, path) => (await desk.as(who).get(path)).body.items.map(({ name }) => name);
+
+async function queueWithTicket(name, who) {
+  const { body: queue } = await admin().post('/queues', { name, kind: 'other', memberIds: [desk.userIds[who]] });
+  const ticket = await open({ queueId: queue.id });
+  await set(who, ticket.id, 'assignee', desk.userIds[who]);
+  return { queue, ticket };
+}
+
+test('each user gets the queues that they work, and the names of all', async () => {
+  expect(await names('facilities', '/queues')).toEqual(['Facilities']);
+  expect(await names('requester', '/queues')).toEqual([]);
+  expect(await names('facilities', '/queue-names')).toEqual(['IT Support', 'Facilities', 'Summer Projects']);
+});
+
+test('without a queue, a ticket goes to the first of its kind, else to dispatch, else to the first', async () => {
+  expect((await open({ kind: 'facilities' })).queueName).toBe('Facilities');
+  expect((await open()).queueName).toBe('IT Support');
+  await admin().post('/queues', { name: 'Front desk', kind: 'dispatch' });
+  expect((await open()).queueName).toBe('Front desk');
+});
+
+test('an edit changes only what it names, and is audited', async () => {
+  const { queue, ticket } = await queueWithTicket('Phones', 'technician');
+  expect((await admin().patch(`/queues/${queue.id}`, { name: 'Telephony' })).body).toEqual({
+    ...queue,
+    name: 'Telephony',
+  });
+  expect(await read(ticket.id)).toMatchObject({ queueName: 'Telephony', assigneeName: 'Taylor Kim' });
+  expect(await auditOf(queue.id)).toEqual(['queue.created', 'queue.changed']);
+});
+
+test("a taken name and another workspace's users are refused", async () => {
+  expect((await admin().post('/queues', { name: 'it support', kind: 'it' })).body.errors).toHaveProperty('name');
+  const abroad = { name: 'Phones', kind: 'it', memberIds: [desk.userIds.technician] };
+  expect((await desk.as('admin@other.example').post('/queues', abroad)).body.errors).toHaveProperty('memberIds');
+});
+
+test("a member's active tickets go back to the queue when they leave it, and they hear no more of any", async () => {
+  const { queue, ticket } = await queueWithTicket('Audio', 'technician');
+  const resolved = await open({ queueId: queue.id });
+  const elsewhere = await open({ kind: 'it' });
+  for (const { id } of [resolved, elsewhere]) await set('technician', id, 'assignee', desk.userIds.technician);
+  await set('technician', resolved.id, 'status', 'resolved');
+  const heard = await inbox('technician', resolved.id);
+
+  await admin().patch(`/queues/${queue.id}`, { memberIds: [desk.userIds.technician2] });
+  expect(await read(ticket.id)).toMatchObject({ assigneeId: null, status: 'open' });
+  expect(await inbox('technician2', ticket.id)).toEqual([`#${ticket.number} is back in its queue`]);
+  for (const { id } of [resolved, elsewhere]) expect((await read(id)).assigneeName).toBe('Taylor Kim');
+
+  await say('dispatcher', resolved.id, 'A note', true);
+  await say('requester', resolved.id, 'It is back');
+  expect(await read(resolved.id)).toMatchObject({ assigneeId: null, status: 'open' });
+  expect(await inbox('technician', resolved.id)).toEqual(heard);
+});
+
+test("a deactivated user's tickets go back to their queue", async () => {
+  const { ticket } = await queueWithTicket('Grounds', 'facilities');
+  await admin().patch(`/users/${desk.userIds.facilities}`, { active: false });
+  expect((await read(ticket.id)).assigneeId).toBeNull();
+});
+
+test('assignments survive while the tickets module is off', async () => {
+  const { queue, ticket } = await queueWithTicket('Labs', 'technician');
+  const enable = (modules) =>
+    desk.platform.db
+      .updateTable('workspaces')
+      .set({ enabledModules: JSON.stringify(modules) })
+      .execute();
+  await enable([]);
+  await admin().patch(`/queues/${queue.id}`, { memberIds: queue.memberIds });
+  await enable(MODULES);
+  expect((await read(ticket.id)).assigneeName).toBe('Taylor Kim');
+});

@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { STATUSES } from '@schooldesk/contract/tickets/rules';
+import { range } from 'es-toolkit';
+import { describe, expect, test } from 'vitest';
+import { closeResolvedTickets } from './closing';
+import { changeField } from './fieldChanges';
+import { ticketDesk } from '../../testing/tickets';
+
+const { desk, open, read, set, say, bring, inbox } = ticketDesk();
+const ticketIn = async (status) => bring((await open()).id, status);
+
+describe('moves', () => {
+  const LEGAL = ['open pending', 'pending open', 'open resolved', 'pending resolved', 'resolved open'];
+
+  test.each(STATUSES.flatMap((from) => STATUSES.map((to) => [from, to])))('%s to %s', async (from, to) => {
+    const before = await ticketIn(from);
+    const { status, body } = await set('technician', before.id, 'status', to);
+    const legal = LEGAL.includes(`${from} ${to}`);
+    const refusal = from === 'closed' ? 'ticket_closed' : legal || from === to ? undefined : 'illegal_move';
+    expect([status, body.code]).toEqual([refusal ? 409 : 200, refusal]);
+    expect(await read(before.id)).toMatchObject(legal ? { status: to, version: before.version + 1 } : before);
+  });
+
+  test('a new ticket opens on assignment or a public staff reply, and on nothing else', async () => {
+    const { id } = await open();
+    await say('technician', id, 'Only a note', true);
+    await say('requester', id, 'Any news?');
+    await set('technician', id, 'priority', 'high');
+    await desk.as('technician').post(`/tickets/${id}/time-entries`, { minutes: 3 });
+    expect((await read(id)).status).toBe('new');
+    await say('technician', id, 'On my way');
+    expect((await read(id)).status).toBe('open');
+    expect((await set('dispatcher', (await open()).id, 'assignee', desk.userIds.technician)).body.status).toBe('open');
+  });
+
+  test.each(['pending', 'resolved'])("only the requester's reply reopens a %s ticket", async (status) => {
+    const { id } = await ticketIn(status);
+    await say('technician', id, 'One more thing');
+    expect((await read(id)).status).toBe(status);
+    await say('requester', id, 'It is back');
+    expect((await read(id)).status).toBe('open');
+  });
+});
+
+describe('conflicts', () => {
+  const from = (outboxId, { version }) => ({ outboxId, seenVersion: version });
+
+  test("another outbox's later change to the same field conflicts, and says who made it", async () => {
+    const seen = await ticketIn('open');
+    await set('technician2', seen.id, 'priority', 'low', from('b', seen));
+    const { status, body } = await set('technician', seen.id, 'priority', 'high', from('a', seen));
+    expect(status).toBe(409);
+    expect(body).toMatchObject({
+      code: 'conflict',
+      detail: 'Robin Ames changed the priority first.',
+      current: { priority: 'low' },
+    });
+  });
+
+  test('a field that was changed and changed back still conflicts', async () => {
+    const seen = await ticketIn('open');
+    await set('technician2', seen.id, 'priority', 'low');
+    await set('technician2', seen.id, 'priority', 'normal');
+    expect((await set('technician', seen.id, 'priority', 'high', from('a', seen))).status).toBe(409);
+  });
+
+  test("other fields, replies and one's own outbox never conflict", async () => {
+    const seen = await ticketIn('open');
+    await set('technician2', seen.id, 'subject', 'Shattered screen', from('b', seen));
+    await say('requester', seen.id, 'Any news?');
+    expect((await set('technician', seen.id, 'priority', 'low', from('a', seen))).status).toBe(200);
+    expect((await set('technician', seen.id, 'priority', 'high', from('a', seen))).status).toBe(200);
+  });
+
+  test('a missing outbox counts as another, and without a seen version nothing is checked', async () => {
+    const seen = await ticketIn('open');
+    await set('technician', seen.id, 'priority', 'low', from(undefined, seen));
+    expect((await set('technician', seen.id, 'priority', 'high', from(undefined, seen))).status).toBe(409);
+    expect((await set('technician', seen.id, 'priority', 'high')).status).toBe(200);
+  });
+
+  test('setting the value that a field has succeeds and writes nothing', async () => {
+    const seen = await ticketIn('open');
+    const { body: changed } = await set('technician2', seen.id, 'priority', 'low', from('b', seen));
+    expect((await set('technician', seen.id, 'priority', 'low', from('a', seen))).body).toEqual(changed);
+  });
+
+  test("an automatic move is not deliberate, but a requester's reopening is", async () => {
+    const fresh = await ticketIn('new');
+    await say('technician2', fresh.id, 'On my way');
+    const { status, body: pending } = await set('technician', fresh.id, 'status', 'pending', from('a', fresh));
+    expect(status).toBe(200);
+    await say('requester', fresh.id, 'Here is the photo');
+    expect((await set('technician', fresh.id, 'status', 'resolved', from('a', pending))).body.code).toBe('conflict');
+  });
+
+  test('when two people take a ticket at once, the second is told who has it', async () => {
+    const seen = await ticketIn('new');
+    const answers = await Promise.all(
+      ['technician', 'technician2'].map((who) => set(who, seen.id, 'assignee', desk.userIds[who], from(who, seen))),
+    );
+    const { assigneeName } = await read(seen.id);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(answers.find(({ status }) => status === 409).body.detail).toBe(`${assigneeName} has this ticket.`);
+  });
+
+  test('a reply sent three times makes one message and one notification, even after the ticket closed', async () => {
+    const { id } = await ticketIn('open');
+    const [body, key] = [{ id: randomUUID(), body: 'Ready Friday' }, { 'idempotency-key': randomUUID() }];
+    const send = () => desk.as('technician').post(`/tickets/${id}/messages`, body, key);
+    await Promise.all([send(), send()]);
+    await bring(id, 'closed');
+    expect((await send()).status).toBe(201);
+    expect((await read(id)).messages).toHaveLength(1);
+    expect((await inbox('requester', id)).filter((title) => title.includes('replied'))).toHaveLength(1);
+  });
+
+  test('twenty tickets opened at once get twenty numbers in a row', async () => {
+    const numbers = (await Promise.all(range(20).map(() => open()))).map(({ number }) => number).sort((a, b) => a - b);
+    expect(numbers).toEqual(range(numbers[0], numbers[0] + 20));
+  });
+});
+
+describe("a request's ticket", () => {
+  async function requestTicket() {
+    const formData = { item: 'Headset', quantity: 1, reason: 'Online tutoring' };
+    const { body: request } = await desk.as('requester').post('/requests', { type: 'equipment', formData });
+    const { body: approved } = await desk
+      .as('admin')
+      .post(`/requests/${request.id}/decision`, { decision: 'approved' });
+    return bring(approved.linkedTicketId, 'open');
+  }
+
+  test('cannot be resolved in bulk or as a duplicate, while other bulk changes work', async () => {
+    const { id } = await requestTicket();
+    for (const how of [{ bulk: true }, { duplicateOfId: (await open()).id }]) {
+      expect((await set('technician', id, 'status', 'resolved', how)).body.code).toBe('needs_outcome');
+    }
+    expect((await set('technician', id, 'priority', 'low', { bulk: true })).status).toBe(200);
+  });
+
+  test('needs a note when the work was not carried out', async () => {
+    const { id } = await requestTicket();
+    const { body } = await set('technician', id, 'status', 'resolved', { outcome: { carriedOut: false, note: ' ' } });
+    expect(body.errors).toHaveProperty(['outcome.note']);
+  });
+
+  test.each([
+    [undefined, { carriedOut: true }],
+    [
+      { carriedOut: false, note: 'The hire fell through' },
+      { carriedOut: false, note: 'The hire fell through' },
+    ],
+  ])('tells listeners the outcome %j', async (outcome, expected) => {
+    const { id } = await ticketIn('open');
+    const heard = [];
+    const listeners = [{ 'ticket.statusChanged': async (_change, event) => void heard.push(event.outcome) }];
+    await desk.act('technician', 0, (change) =>
+      changeField({ ...change, listeners }, id, { field: 'status', to: 'resolved', outcome }),
+    );
+    expect(heard).toEqual([expected]);
+  });
+});
+
+describe('closing', () => {
+  async function resolvedDaysAgo(days) {
+    const { id } = await ticketIn('open');
+    await desk.act('technician', days * 24 * 60, (change) =>
+      changeField(change, id, { field: 'status', to: 'resolved' }),
+    );
+    return id;
+  }
+
+  test('closes a ticket seven days after it was resolved, once, however many servers run', async () => {
+    const [old, recent, reopened] = [
+      await resolvedDaysAgo(7.01),
+      await resolvedDaysAgo(6.99),
+      await resolvedDaysAgo(8),
+    ];
+    await say('requester', reopened, 'It is back');
+    await Promise.all([closeResolvedTickets.run(desk.platform), closeResolvedTickets.run(desk.platform)]);
+    expect((await read(old)).statusChanges.filter(({ to }) => to === 'closed')).toMatchObject([{ byId: null }]);
+    expect([(await read(recent)).status, (await read(reopened)).status]).toEqual(['resolved', 'open']);
+  });
+
+  test("follows the workspace's number of days", async () => {
+    const id = await resolvedDaysAgo(2.5);
+    await desk.as('admin').put('/ticket-settings', { autoCloseDays: 2 });
+    await closeResolvedTickets.run(desk.platform);
+    expect((await read(id)).status).toBe('closed');
+  });
+});
