@@ -35,7 +35,7 @@ export const t = defineStrings('requests', {
     choose: 'What do you need?',
     draft: 'Draft',
     submit: 'Submit request',
-    sections: { what: 'What you need', change: 'The change', files: 'Attachments' },
+    sections: { details: 'Details', files: 'Attachments' },
     photos: 'Photos',
     files: 'Files',
     pastDate: 'This date is in the past. You can still submit it.',

@@ -25,7 +25,7 @@ function KindChips({ control, name, label, filled }: Bound & { filled: FilledFor
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <Inline wrap role="radiogroup" aria-label={label} style={useStyles().kinds}>
+      <Inline wrap role="radiogroup" aria-label={label}>
         {Object.entries(REQUEST_DEFINITIONS[filled.type].kinds ?? {}).map(([value, kind]) => (
           <Chip
             key={value}
@@ -119,7 +119,6 @@ export function AnswerControl({ control, field, filled, onPickPerson }: AnswerCo
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  kinds: { rowGap: 0 },
   follows: { marginBottom: space.sm },
   overErrorLine: { marginTop: -space.page },
   afterDate: { marginTop: -space.xs },

@@ -12,7 +12,7 @@ import { AnswerControl } from './AnswerControl';
 
 export function RequestForm({ type, onBack }: { type: RequestType; onBack: () => void }) {
   const navigation = useAppNavigation();
-  const { kinds, asksForPhotos } = REQUEST_DEFINITIONS[type];
+  const { asksForPhotos } = REQUEST_DEFINITIONS[type];
   const { form, draft, attach, submit, discard } = useRequestForm(type, (id) => navigation.replace('Request', { id }));
   const filled = { type, ...draft.value };
   const similar = useSimilarRequest(filled);
@@ -42,7 +42,7 @@ export function RequestForm({ type, onBack }: { type: RequestType; onBack: () =>
     >
       {draft.unsaved && <Banner message={t('form.unsaved')} />}
       <Card>
-        <Section title={t(kinds ? 'form.sections.change' : 'form.sections.what')}>
+        <Section title={t('form.sections.details')}>
           <Stack gap="xs">
             {fieldsOf(filled).map((field) => (
               <AnswerControl

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card, Facts, Inline, Pill, QueryState, Screen, Section, Stack, Text } from '@/common/components';
 import { usableData } from '@/common/components/QueryState';
 import { useAccount, useAllows } from '@/common/session/access';
-import { makeStyles } from '@/common/theme';
+import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import { FileList } from '@/modules/attachments';
 import type { ShownDetail } from '../hooks/unsent';
@@ -36,19 +36,27 @@ function Answers({ request }: { request: ShownDetail }) {
   );
 }
 
+function Heading({ request }: { request: ShownDetail }) {
+  const styles = useStyles();
+  return (
+    <Inline gap="md" spread={!useLayout().wide} style={styles.shrinks}>
+      <Text variant="title" role="heading" style={styles.shrinks}>
+        {REQUEST_DEFINITIONS[request.type].label}
+      </Text>
+      <Pill {...statusLook(request)} testID="request-status" />
+    </Inline>
+  );
+}
+
 function RequestBody({ request }: { request: ShownDetail }) {
   const styles = useStyles();
+  const { wide } = useLayout();
   const moderates = useAllows(OVERSEES_REQUESTS);
   const [twoColumns, setTwoColumns] = useState(false);
   const { id, attachments } = request;
   return (
     <Stack onLayout={({ nativeEvent }) => setTwoColumns(nativeEvent.layout.width >= TWO_COLUMNS_FROM)}>
-      <Inline spread>
-        <Text variant="title" role="heading" style={styles.title}>
-          {REQUEST_DEFINITIONS[request.type].label}
-        </Text>
-        <Pill {...statusLook(request)} testID="request-status" />
-      </Inline>
+      {!wide && <Heading request={request} />}
       <RequestNotices request={request} />
       <View style={[styles.columns, twoColumns && styles.sideBySide]}>
         <Stack grow={twoColumns}>
@@ -96,16 +104,37 @@ function useActions(request: ShownDetail | undefined) {
 
 /** One request, as a screen of its own or beside the list. */
 export function RequestPane({ id, onBack }: { id: string; onBack?: () => void }) {
+  const styles = useStyles();
+  const { wide, roomy } = useLayout();
   const query = useRequest(id);
+  const request = usableData(query);
+  const actions = useActions(request);
   return (
-    <Screen title={t('request')} onBack={onBack} footer={useActions(usableData(query))} testID="request">
-      <QueryState query={query}>{(request) => <RequestBody request={request} />}</QueryState>
-    </Screen>
+    <View style={styles.page}>
+      <Screen
+        title={t('request')}
+        titleContent={wide && request ? <Heading request={request} /> : undefined}
+        onBack={onBack}
+        footer={
+          actions && (
+            <Stack gap="sm" style={roomy && styles.actions}>
+              {actions}
+            </Stack>
+          )
+        }
+        testID="request"
+      >
+        <QueryState query={query}>{(loaded) => <RequestBody request={loaded} />}</QueryState>
+      </Screen>
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  title: { flexShrink: 1 },
+const useStyles = makeStyles(({ colors, space, size }) => ({
+  // Cards need the page's colour behind them, also inside a pane.
+  page: { flex: 1, backgroundColor: colors.page },
+  shrinks: { flexShrink: 1 },
   columns: { gap: space.md },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  actions: { alignSelf: 'flex-end', width: '100%', maxWidth: size.dialog },
 }));

@@ -33,8 +33,7 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
   const definition = REQUEST_DEFINITIONS[request.type];
   const look = statusLook(request);
   const decidesHere = view === 'awaiting' && request.canDecide;
-  const { effectiveDate } = request.formData;
-  const context = view === 'mine' ? effectiveDate && formatDate(effectiveDate) : request.requesterName;
+  const context = view === 'mine' ? gistOf(request) : request.requesterName;
   return (
     <Row edge={look.tone} selected={selected} testID="request-row" style={styles.row}>
       <Touchable

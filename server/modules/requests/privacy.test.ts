@@ -1,0 +1,155 @@
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { upload } from '../../testing/uploads';
+import { startRequestDesk } from './testing';
+
+let desk;
+beforeEach(async () => {
+  desk = await startRequestDesk();
+});
+afterEach(() => desk.close());
+
+const PLACES = [
+  ...['mine', 'awaiting', 'decided', 'all'].map((view) => `/requests?view=${view}`),
+  ...['/request-counts', '/tickets', '/tickets?q=departure', '/ticket-counts'],
+  ...['my-open', 'unassigned', 'overdue', 'pending-approvals'].map((key) => `/widgets/${key}`),
+];
+
+/** All that a user can find out by looking round. */
+async function lookRound(who) {
+  const seen = { inbox: await desk.inbox(who) };
+  for (const path of [...PLACES, `/tickets?personId=${await desk.personIdOf(who)}`, '/audit']) {
+    const { generatedAt: _generatedAt, ...body } = (await desk.as(who).get(path)).body;
+    seen[path] = body;
+  }
+  return seen;
+}
+
+const setMembers = (queue, ...who) =>
+  desk.administer(`/queues/${desk.queueIds[queue]}`, { memberIds: who.map((key) => desk.userIds[key]) });
+const approvedDeparture = async (who) => desk.approve((await desk.submit(await desk.departureOf(who))).id);
+const statusOf = async (who, path) => (await desk.as(who).get(path)).status;
+
+test.each(['technician2', 'dispatcher', 'admin', 'approver2'])(
+  '%s learns nothing of a change about them, at any step',
+  async (who) => {
+    const before = await lookRound(who);
+    const departure = await desk.departureOf(who);
+    const { id } = await desk.submit({
+      ...departure,
+      formData: { ...departure.formData, effectiveDate: '2020-01-06' },
+    });
+    await desk.post('requester', `/requests/${id}/comments`, { body: 'Please be discreet' });
+    const file = await upload(desk.as('requester'), { parentType: 'request', parentId: id });
+    expect(file.status).toBe(201);
+    expect(await lookRound(who)).toEqual(before);
+
+    const { linkedTicketId } = await desk.approve(id);
+    expect(await lookRound(who)).toEqual(before);
+    const assignment = { field: 'assignee', to: desk.userIds[who] };
+    expect((await desk.as('technician').post(`/tickets/${linkedTicketId}/status-changes`, assignment)).status).toBe(
+      400,
+    );
+    await desk.take(linkedTicketId);
+    await desk.resolve(linkedTicketId);
+    await desk.post('technician', `/requests/${id}/record-change`);
+
+    expect(await lookRound(who)).toEqual(before);
+    for (const path of [`/requests/${id}`, `/tickets/${linkedTicketId}`, `/attachments/${file.body.id}/content`]) {
+      expect(await statusOf(who, path)).toBe(404);
+    }
+  },
+);
+
+test('an employee follows a change that they submitted about themselves, but does not decide it', async () => {
+  const { id, canDecide } = await desk.submit(await desk.departureOf('approver2'), 'approver2');
+  expect(canDecide).toBe(false);
+  const { linkedTicketId } = await desk.approve(id);
+  expect(await statusOf('approver2', `/tickets/${linkedTicketId}`)).toBe(200);
+});
+
+test('a new hire who is later made an admin does not find the request that hired them', async () => {
+  const { id, linkedTicketId } = await desk.fulfil(desk.hire({ details: { note: 'Second choice' } }));
+  const email = 'devon@demo.example';
+  await desk.post('technician', `/requests/${id}/record-change`, { email });
+  await desk.post('admin', '/users', { name: 'Devon Clarke', email, roles: ['admin'] });
+  expect([await statusOf(email, `/requests/${id}`), await statusOf(email, `/tickets/${linkedTicketId}`)]).toEqual([
+    404, 404,
+  ]);
+  expect(JSON.stringify(await desk.get(email, '/audit'))).not.toContain(id);
+  expect(JSON.stringify(await desk.get('admin', '/audit'))).toContain(id);
+});
+
+test("no notification, ticket subject or log entry carries a student's name", async () => {
+  await desk.fulfil(await desk.studentChange({ changeKind: 'name_change', details: { newName: 'Josie Núñez' } }));
+  const { id } = await desk.fulfil(
+    await desk.studentChange({ changeKind: 'enrollment', personId: undefined, newPersonName: 'Ana Núñez' }),
+  );
+  await desk.post('requester', `/requests/${id}/comments`, { body: 'Thanks from the Núñez family' });
+  await desk.post('technician', `/requests/${id}/record-change`);
+  for (const [table, column] of [
+    ['notifications', 'title'],
+    ['tickets', 'subject'],
+    ['auditEntries', 'summary'],
+  ]) {
+    const rows = await desk.db.selectFrom(table).select(column).execute();
+    expect(rows).not.toHaveLength(0);
+    expect(JSON.stringify(rows)).not.toMatch(/Núñez|Jos|Ana\b/);
+  }
+});
+
+test('someone who can no longer see a request hears no more of it', async () => {
+  const { id } = await desk.approve((await desk.submit(await desk.studentChange())).id);
+  await desk.post('technician2', `/requests/${id}/comments`, { body: 'Which day?' });
+  await setMembers('IT Support', 'technician');
+  const before = await desk.inbox('technician2');
+  await desk.post('requester', `/requests/${id}/comments`, { body: 'Friday' });
+  expect(await desk.inbox('technician2')).toEqual(before);
+  expect(await statusOf('technician2', `/requests/${id}`)).toBe(404);
+  expect((await desk.inbox('approver')).at(-1)).toBe('Student change request has a new comment');
+});
+
+describe('a ticket that is hidden from the only technician of its queue', () => {
+  test('goes to whoever approved it, who may work that ticket and no other', async () => {
+    await setMembers('IT Support', 'technician');
+    const other = await desk.post('requester', '/tickets', { subject: 'Projector', description: '', kind: 'it' });
+    const { id, linkedTicketId, ticket, toCollect } = await approvedDeparture('technician');
+    expect(ticket).toMatchObject({ assigneeName: 'Priya Raman', canOpen: true });
+    await desk.post('approver', `/requests/${id}/check-in`, { assetId: toCollect[0].id });
+    await desk.resolve(linkedTicketId, undefined, 'approver');
+    expect((await desk.post('approver', `/requests/${id}/record-change`)).status).toBe('fulfilled');
+    expect([
+      await statusOf('approver', `/tickets/${other.id}`),
+      await statusOf('approver2', `/tickets/${linkedTicketId}`),
+    ]).toEqual([404, 404]);
+  });
+
+  test('does so too in a school whose only admin is all of its IT staff', async () => {
+    await setMembers('IT Support');
+    await desk.administer(`/users/${desk.userIds.dispatcher}`, { active: false });
+    expect((await approvedDeparture('admin')).ticket.assigneeName).toBe('Priya Raman');
+  });
+
+  test('is handed over when the last colleague leaves, and taken back when the approver stops approving', async () => {
+    const { id, linkedTicketId, ticket } = await approvedDeparture('technician');
+    expect(ticket).toMatchObject({ assigneeName: null, canOpen: false });
+    await desk.take(linkedTicketId, 'technician2');
+    await desk.administer(`/users/${desk.userIds.technician2}`, { active: false });
+    expect(await desk.get('approver', `/tickets/${linkedTicketId}`)).toMatchObject({
+      assigneeName: 'Priya Raman',
+      canWork: true,
+    });
+
+    await desk.administer(`/users/${desk.userIds.approver}`, { roles: ['requester'] });
+    expect([
+      await statusOf('approver', `/tickets/${linkedTicketId}`),
+      await statusOf('approver', `/requests/${id}`),
+    ]).toEqual([404, 404]);
+    expect((await desk.get('dispatcher', `/tickets/${linkedTicketId}`)).assigneeId).toBeNull();
+  });
+
+  test('is handed over when it is moved to that queue', async () => {
+    const { linkedTicketId } = await approvedDeparture('facilities');
+    await desk.setTicket('dispatcher', linkedTicketId, { field: 'queue', to: desk.queueIds.Facilities });
+    expect((await desk.get('approver', `/tickets/${linkedTicketId}`)).assigneeName).toBe('Priya Raman');
+  });
+});
