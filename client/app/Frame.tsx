@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Slots } from '@/common/components/Slots';
+import { HardwareKeys } from '@/common/keyboard/keys';
 import { useRegistry } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
 import { Sidebar } from './Sidebar';
@@ -9,7 +10,7 @@ import { Sidebar } from './Sidebar';
 /** What surrounds the signed-in screens. They keep their place in the tree at every width, and so their state. */
 export function Frame({ current, children }: { current: string | undefined; children: ReactNode }) {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { wide, roomy } = useLayout();
   const insets = useSafeAreaInsets();
   const { banners, background } = useRegistry();
   return (
@@ -25,6 +26,7 @@ export function Frame({ current, children }: { current: string | undefined; chil
         {wide && <Slots slots={banners} props={{}} />}
         {children}
       </View>
+      {roomy && <HardwareKeys />}
       <Slots slots={background} props={{}} />
     </View>
   );

@@ -26,12 +26,12 @@ function ScreenHost({ route, children }: { route: Place; children: ReactNode }) 
   const navigation = useNavigation();
   const styles = useStyles();
   const focused = useIsFocused();
-  const { wide } = useLayout();
+  const { wide, split } = useLayout();
   const { screens, menu } = useRegistry();
   const workspaceName = useSession(({ user, workspace }) => (user ? workspace?.displayName : undefined));
   const screen = screenNamed(screens, route.name);
   const main = screen?.main === true;
-  const aboveTabBar = main && !wide && !showsDetail(screen, route);
+  const aboveTabBar = main && !wide && (split || !showsDetail(screen, route));
   const entry = menu.find((candidate) => candidate.screen === route.name);
   const inMenu = wide ? entry !== undefined : entry?.tab === true;
   const outermost = main ? inMenu || route.name === 'More' : [SIGN_IN, WORKSPACE_ENTRY].includes(route.name);

@@ -1,6 +1,7 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { noteTouch } from '@/common/session/idle';
 import { useTheme } from '@/common/theme';
 
 void preventAutoHideAsync();
@@ -11,5 +12,9 @@ export function Surface({ ready, children }: { ready: boolean; children: ReactNo
   useEffect(() => {
     if (ready) hide();
   }, [ready]);
-  return <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>{children}</GestureHandlerRootView>;
+  return (
+    <GestureHandlerRootView onTouchStart={noteTouch} style={{ flex: 1, backgroundColor: colors.page }}>
+      {children}
+    </GestureHandlerRootView>
+  );
 }

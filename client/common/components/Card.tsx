@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { makeStyles, useTheme, type Tone } from '@/common/theme';
 import { currentPageProps } from './platform';
@@ -12,6 +13,7 @@ type CardProps = ViewProps & {
   onPress?: () => unknown;
   onLongPress?: () => void;
   onHoverIn?: () => void;
+  ref?: Ref<View>;
 };
 
 export function Card({ edge, selected, flush, onPress, onLongPress, onHoverIn, style, ...rest }: CardProps) {

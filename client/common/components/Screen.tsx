@@ -58,8 +58,8 @@ function ScreenLayout({
   const refreshControl = useRefreshControl(onRefresh);
   useDocumentTitle(focused && pane !== 'detail' ? `${heading.title} · ${workspaceName ?? t('appName')}` : undefined);
 
-  // Beside the sidebar, the frame keeps clear of the system's bars.
-  const framed = wide && workspaceName !== undefined;
+  // Beside the sidebar and round a pane, the frame keeps clear of the system's bars.
+  const framed = (wide && workspaceName !== undefined) || pane !== null;
   const safeArea = !framed && { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const homeBar = { paddingBottom: framed || aboveTabBar ? 0 : insets.bottom };
   const allActions = (

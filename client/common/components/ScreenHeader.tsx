@@ -34,7 +34,7 @@ export function ScreenHeader({
   const { wide } = useLayout();
   const pane = use(PaneContext);
   const place = use(ScreenPlaceContext);
-  const { headerActions, statusItems, banners } = useRegistry();
+  const { statusItems, banners } = useRegistry();
   const goBack = onBack ?? (pane ? undefined : place.goBack);
   const carriesSlots = !wide && !pane && focused && place.workspaceName !== undefined;
   const large = place.main && !goBack && pane !== 'detail';
@@ -48,7 +48,7 @@ export function ScreenHeader({
     </Text>
   );
   const titleLine = (
-    <View style={[gutter, styles.line, wide && (pane ? styles.inPane : styles.onPage)]}>
+    <View style={[gutter, styles.line, pane ? styles.inPane : wide && styles.onPage]}>
       {goBack && <IconButton icon="arrow-back" label={t('back')} testID="back" style={styles.back} onPress={goBack} />}
       <View style={styles.title}>
         {titleContent ??
@@ -62,7 +62,7 @@ export function ScreenHeader({
           ))}
       </View>
       {!large && status}
-      <View style={[styles.actions, !wide && styles.overhang]}>{actions}</View>
+      <View style={[styles.actions, !wide && !pane && styles.overhang]}>{actions}</View>
     </View>
   );
 
@@ -76,17 +76,31 @@ export function ScreenHeader({
   }
   return (
     <>
+      <WorkspaceBar focused={focused} />
+      {titleLine}
+    </>
+  );
+}
+
+/** What stands in for the sidebar above a main screen: the workspace's name and the frame's slots. */
+export function WorkspaceBar({ focused }: { focused: boolean }) {
+  const styles = useStyles();
+  const gutter = useGutter();
+  const { workspaceName } = use(ScreenPlaceContext);
+  const { headerActions, statusItems, banners } = useRegistry();
+  const carriesSlots = focused && workspaceName !== undefined;
+  return (
+    <>
       <View style={[gutter, styles.line]}>
         <Text variant="subheading" color="action" numberOfLines={1} style={styles.workspace}>
-          {place.workspaceName}
+          {workspaceName}
         </Text>
-        {status}
+        {carriesSlots && <Slots slots={statusItems} props={{ placement: 'header' as const }} />}
         <View style={[styles.actions, styles.overhang]}>
           {carriesSlots && <Slots slots={headerActions} props={{}} />}
         </View>
       </View>
-      {banner}
-      {titleLine}
+      {carriesSlots && <Slots slots={banners} props={{}} />}
     </>
   );
 }

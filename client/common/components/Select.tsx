@@ -14,6 +14,8 @@ export type ChoiceProps<Value> = OptionSource<Value> & {
   valueLabel?: string;
   /** Offers Clear while something is chosen. */
   onClear?: () => void;
+  /** For options that are fetched only once they are wanted. */
+  onOpen?: () => void;
   testID?: string;
 };
 
@@ -40,7 +42,10 @@ function useChoice<Value>(props: Selection<Value> & ChoiceProps<Value> & { label
       'aria-label': labels.length ? t('labelled', { label: props.label, value: labels.join(', ') }) : props.label,
       'aria-expanded': open,
       testID: props.testID,
-      onPress: () => setOpen(true),
+      onPress() {
+        setOpen(true);
+        props.onOpen?.();
+      },
     },
     picker: (
       <Picker

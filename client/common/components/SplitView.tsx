@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { makeStyles, useLayout } from '@/common/theme';
 import { PaneContext } from './screenContext';
@@ -32,7 +32,7 @@ export function SplitView({ list, detail, placeholder, pinned }: SplitViewProps)
 }
 
 /** A white pane. A `Screen` inside it leaves the back arrow and the frame's slots to the page. */
-export function Pane({ plain, style, children, ...rest }: ViewProps & { plain?: boolean }) {
+export function Pane({ plain, style, children, ...rest }: ViewProps & { plain?: boolean; ref?: Ref<View> }) {
   const styles = useStyles();
   return (
     <View style={[styles.fill, !plain && styles.pane, style]} {...rest}>

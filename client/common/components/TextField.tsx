@@ -1,5 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { resumeKeys } from '@/common/keyboard/keys';
 import { makeStyles, useTheme } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { IconButton } from './Button';
@@ -69,6 +70,7 @@ export function TextField(props: TextFieldProps) {
           }}
           onBlur={(event) => {
             setFocused(false);
+            resumeKeys();
             onBlur?.(event);
           }}
           style={[

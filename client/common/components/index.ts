@@ -23,6 +23,7 @@ export { Inline, Section, Stack } from './Section';
 export { FilterChip, Select } from './Select';
 export { Sheet } from './Sheet';
 export { Bone, Loading } from './Skeleton';
+export { SlideOver } from './SlideOver';
 export { Pane, SplitView } from './SplitView';
 export { Tabs } from './Tabs';
 export { Text } from './Text';

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, type Role, type ViewProps, type ViewStyle } from 'react-native';
+import { resumeKeys } from '@/common/keyboard/keys';
 
 // What the parts do differently on a phone. `platform.web.ts` is the browser's twin.
 
@@ -18,11 +20,12 @@ export function announce(message: string): void {
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** The system returns focus when a modal closes. */
-export const useReturnFocus: () => void = () => undefined;
+/** The system returns a screen reader's focus when a modal closes, but not the hardware keyboard's. */
+export function useReturnFocus(): void {
+  useEffect(() => resumeKeys, []);
+}
 
-/** Return true from the handler to consume the key. */
-export const useKeyDown: (handler: (key: string, typing: boolean) => boolean) => void = () => undefined;
+export { useKeyDown } from '@/common/keyboard/keys';
 
 export const useDocumentTitle: (title: string | undefined) => void = () => undefined;
 

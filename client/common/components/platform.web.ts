@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type KeyboardEvent as ReactKeyboardEvent } from 'react';
+import { useEffect, useState, type KeyboardEvent as ReactKeyboardEvent } from 'react';
 import type { Role } from 'react-native';
 
 export const nativeDriver = false;
@@ -43,23 +43,7 @@ export function useReturnFocus(): void {
   );
 }
 
-export function useKeyDown(handler: (key: string, typing: boolean) => boolean): void {
-  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (event.ctrlKey || event.metaKey || event.altKey || event.isComposing) return;
-    const target = event.target instanceof Element ? event.target : null;
-    // Enter belongs to a control that the user has tabbed to.
-    if (event.key === 'Enter' && target?.matches('[aria-modal] :is(button, [role=option], [role=menuitem])')) return;
-    if (!handler(event.key, target instanceof HTMLInputElement)) return;
-    event.preventDefault();
-    event.stopPropagation();
-  });
-  useEffect(() => {
-    const listener = (event: KeyboardEvent) => onKeyDown(event);
-    // Text inputs stop key events from bubbling, so listen on the way down.
-    window.addEventListener('keydown', listener, true);
-    return () => window.removeEventListener('keydown', listener, true);
-  }, []);
-}
+export { useKeyDown } from '@/common/keyboard/keys';
 
 export function useDocumentTitle(title: string | undefined): void {
   useEffect(() => {

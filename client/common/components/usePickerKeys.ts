@@ -1,4 +1,4 @@
-import { useKeyDown } from './platform';
+import { useKeyDown } from '@/common/keyboard/keys';
 
 type PickerKeys<Item> = {
   matches: Item[];

@@ -4,6 +4,8 @@ import { create } from 'zustand';
 export type Layout = {
   /** From 600: sheets become dialogs, and grids gain columns. */
   roomy: boolean;
+  /** From 720: an upright tablet, which keeps the tabs and has room for two panes. */
+  split: boolean;
   /** From 840: the sidebar replaces the tabs, and list and detail share the screen. */
   wide: boolean;
   /** From 840 to 1279: the sidebar folds to icons, which leaves an 11-inch tablet room for three panes. */
@@ -14,7 +16,13 @@ export type Layout = {
 function currentLayout(): Layout {
   const { width } = Dimensions.get('window');
   const wide = width >= 840;
-  return { roomy: width >= 600, wide, rail: wide && width < 1280, panes: width >= 1100 ? 3 : wide ? 2 : 1 };
+  return {
+    roomy: width >= 600,
+    split: width >= 720,
+    wide,
+    rail: wide && width < 1280,
+    panes: width >= 1100 ? 3 : width >= 720 ? 2 : 1,
+  };
 }
 
 const useLayoutStore = create<Layout>(currentLayout);

@@ -1,3 +1,14 @@
 import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/dashboard';
+import { DashboardScreen } from './screens/DashboardScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Dashboard: undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [{ name: 'Dashboard', path: '', component: DashboardScreen, main: true }],
+  menu: [{ screen: 'Dashboard', label: t('title'), icon: 'grid-outline', placement: 'top', tab: true, order: 10 }],
+};

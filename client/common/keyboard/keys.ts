@@ -1,0 +1,62 @@
+import { useKeyEventListener } from 'expo-key-event';
+import { useEffect, useEffectEvent } from 'react';
+import { Keyboard, TextInput, type View } from 'react-native';
+
+// A tablet's hardware keyboard. `keys.web.ts` is the browser's twin.
+
+/** Keys are named as browsers name them: `j`, `?`, `Enter`. Return true to consume the key. */
+export type KeyHandler = (key: string, typing: boolean) => boolean;
+
+const NAMED_KEYS = ['Enter', 'Escape', 'ArrowUp', 'ArrowDown'];
+
+const handlers = new Set<KeyHandler>();
+let restartListener: (() => void) | undefined;
+
+const isTyping = () => Boolean(TextInput.State.currentlyFocusedInput());
+
+export function useKeyDown(handler: KeyHandler): void {
+  const onKeyDown = useEffectEvent(handler);
+  useEffect(() => {
+    const listener: KeyHandler = (key, typing) => onKeyDown(key, typing);
+    handlers.add(listener);
+    return () => void handlers.delete(listener);
+  }, []);
+}
+
+/** Mounted once: the library has one native listener, which any of its hooks would stop on unmounting. */
+export function HardwareKeys(): null {
+  const { startListening, stopListening } = useKeyEventListener(
+    ({ key, character, ctrlKey, metaKey, altKey }) => {
+      const name = NAMED_KEYS.includes(key) ? key : character;
+      if (name && !ctrlKey && !metaKey && !altKey) [...handlers].some((handler) => handler(name, isTyping()));
+    },
+    // Without `preventReload`, r reloads a development build.
+    { preventReload: true, captureModifiers: true },
+  );
+  useEffect(() => {
+    restartListener = () => {
+      stopListening();
+      startListening();
+    };
+    return () => {
+      restartListener = undefined;
+    };
+  }, [startListening, stopListening]);
+  return null;
+}
+
+/** The listener is a hidden view that has to hold the focus, and a field or a sheet takes that from it. */
+export function resumeKeys(): void {
+  // When the focus passes from one field to the next, the first blurs before the second is known.
+  requestAnimationFrame(() => {
+    if (!isTyping()) restartListener?.();
+  });
+}
+
+export const releaseFocus: () => void = () => Keyboard.dismiss();
+
+/** Moving the system's focus would take it from the listener. */
+export const offerFocus: (view: View | null) => void = () => undefined;
+
+/** While a control has the system's focus, the listener hears nothing. */
+export const isControlFocused: () => boolean = () => false;

@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent } from 'react';
+
+const FIELDS = 'input, textarea, select, [contenteditable]';
+const CONTROLS = 'button, a, [tabindex="0"]';
+const SHEET_CONTROLS = '[aria-modal] :is(button, [role=option], [role=menuitem])';
+
+const isFocused = (selector: string) => document.activeElement?.matches(selector) ?? false;
+
+export function useKeyDown(handler: (key: string, typing: boolean) => boolean): void {
+  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    // Autofill sends key events without a key.
+    if (!event.key || event.ctrlKey || event.metaKey || event.altKey || event.isComposing) return;
+    // In a sheet, Enter belongs to a control that the user has tabbed to.
+    if (event.key === 'Enter' && isFocused(SHEET_CONTROLS)) return;
+    if (!handler(event.key, isFocused(FIELDS))) return;
+    event.preventDefault();
+    event.stopPropagation();
+  });
+  useEffect(() => {
+    const listener = (event: KeyboardEvent) => onKeyDown(event);
+    // Text inputs stop key events from bubbling, so listen on the way down.
+    window.addEventListener('keydown', listener, true);
+    return () => window.removeEventListener('keydown', listener, true);
+  }, []);
+}
+
+/** A browser needs no listener of its own, and never loses it. */
+export const HardwareKeys = () => null;
+
+export const resumeKeys = () => undefined;
+
+export function releaseFocus(): void {
+  if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
+}
+
+/** Focuses the view unless something else has the focus, so that Tab and a screen reader follow a shortcut. */
+export function offerFocus(view: unknown): void {
+  if (view instanceof HTMLElement && document.activeElement === document.body) view.focus({ preventScroll: true });
+}
+
+export const isControlFocused = () => isFocused(CONTROLS);

@@ -1,0 +1,55 @@
+import { Bone, Card, IconBadge, Inline, Text, type IconName } from '@/common/components';
+import { makeStyles, space, type Tone } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/dashboard';
+import { WidgetData, type WidgetSource } from './WidgetData';
+
+type WidgetTileProps = WidgetSource & { icon: IconName; tone: Tone; onPress: () => void };
+
+/** A figure that opens the list behind it. */
+export function WidgetTile({ icon, tone, onPress, ...source }: WidgetTileProps) {
+  const styles = useStyles();
+  const { title, widgetKey } = source;
+  const look = { edge: tone, style: styles.tile, testID: `widget-${widgetKey}` };
+  const heading = (
+    <Inline wrap>
+      <IconBadge solid name={icon} tone={tone} />
+      <Text variant="overline" color="secondary" style={styles.title}>
+        {title}
+      </Text>
+    </Inline>
+  );
+  const loading = (
+    <Card
+      {...look}
+      aria-busy
+      aria-label={common('labelled', { label: title, value: common('loading') })}
+      onPress={onPress}
+    >
+      {heading}
+      <Bone width={space.xxxl} height={space.xxl} />
+      <Bone width="70%" height={space.lg} />
+    </Card>
+  );
+  return (
+    <WidgetData {...source} loading={loading}>
+      {({ value }, updated) => (
+        <Card {...look} aria-label={t('tile', { title, value, updated })} onPress={onPress}>
+          {heading}
+          <Text variant="display" testID="widget-value">
+            {value.toLocaleString()}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {updated}
+          </Text>
+        </Card>
+      )}
+    </WidgetData>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  tile: { flexGrow: 1, justifyContent: 'space-between', gap: space.xs, minHeight: 128, paddingRight: space.sm },
+  // On the smallest phones the title drops under its badge, so that no word breaks.
+  title: { flexGrow: 1, flexBasis: 88 },
+}));

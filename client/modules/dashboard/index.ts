@@ -1,0 +1,2 @@
+export { WidgetCard } from './components/WidgetCard';
+export { WidgetTile } from './components/WidgetTile';
