@@ -41,6 +41,7 @@ export const t = defineStrings('ticket', {
   standing: {
     new: 'Received. Someone will pick it up soon.',
     open: 'Being worked on.',
+    taken: '{{name}} is working on it.',
     pending: 'On hold. If you were asked something, reply below.',
     resolved: 'Done. If the problem is still there, reply to reopen it.',
     closed: 'Finished.',
@@ -67,7 +68,7 @@ export const t = defineStrings('ticket', {
     logTime: 'Log time',
     followUp: 'Open a follow-up',
   },
-  edit: { timeHint: 'Such as 3:30 PM or 15:30', badTime: 'Enter a time such as 3:30 PM.' },
+  edit: { noSubject: 'Say what is wrong.', timeHint: 'End of day', badTime: 'Enter a time such as 3:30 PM.' },
   duplicate: {
     title: 'Duplicate of which ticket?',
     none: 'No other ticket matches. Try its number or a word of its subject.',
@@ -75,13 +76,16 @@ export const t = defineStrings('ticket', {
     confirmMessage: 'The two tickets will be linked. Each requester still sees only their own.',
   },
   closed: 'This ticket is closed and cannot be changed.',
+  copyDraft: 'Copy your unsent draft',
+  refused: { title: 'This ticket was not accepted', review: 'Review unsent changes' },
   thread: {
     noDescription: 'No description was given.',
     earlier: 'Show earlier ({{count}} more)',
     newer: 'New messages',
+    newest: 'Newest',
     note: 'Internal note',
-    actions: 'Actions for the message from {{name}}',
-    copy: 'Copy text',
+    actions: 'Message from {{name}}',
+    notSaved: 'The rest of this ticket is not saved on this device. You can still reply, change it and log time.',
     makeInternal: 'Make internal',
     makeInternalTitle: 'Make this reply an internal note?',
     makeInternalMessage:
@@ -93,9 +97,7 @@ export const t = defineStrings('ticket', {
   history: {
     created: 'Ticket created',
     took: '{{name}} took this ticket',
-    assigned: '{{name}} assigned it to {{to}}',
-    unassigned: '{{name}} unassigned {{from}}',
-    released: '{{from}} can no longer work it',
+    released: '{{from}} unassigned',
     given: 'Assigned to {{to}}',
     changed: '{{field}} {{from}} to {{to}}',
     moved: '{{from}} to {{to}}',

@@ -6,7 +6,7 @@ import { t } from '@/i18n/en/ticket';
 import type { NewItem } from '@/sync';
 import { ticketName, ticketPath } from './looks';
 
-export type TicketRef = Pick<Ticket, 'id' | 'number' | 'version' | 'status'>;
+export type TicketRef = Pick<Ticket, 'id' | 'number' | 'version' | 'status' | 'requestId'>;
 export type Named = { id: string; name: string };
 export type FieldEdit = Sent<'POST /tickets/:id/status-changes', 'body'> & { shown?: Record<string, string | null> };
 export type StatusWish = { to: TicketStatus; outcome?: WorkOutcome; duplicateOfId?: string; bulk?: boolean };
@@ -34,6 +34,7 @@ function typedWords(edit: FieldEdit): string | undefined {
 export function fieldItems(ticket: TicketRef, edits: readonly FieldEdit[], key: string): NewItem[] {
   return edits.map(({ shown, ...change }) => ({
     ...placeOf(ticket.id),
+    topic: ticket.requestId ? ['tickets', 'requests'] : 'tickets',
     key: `${key}:${change.field}`,
     endpoint: 'POST /tickets/:id/status-changes',
     body: { ...change, seenVersion: ticket.version },

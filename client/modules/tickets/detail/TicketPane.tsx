@@ -1,0 +1,154 @@
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { ActionMenu, IconButton, Screen, Stack } from '@/common/components';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/ticket';
+import { TimerButton } from '@/modules/time/components/TimerButton';
+import { TimedTicketContext } from '@/modules/time/components/TimerStatus';
+import { useTimeActions } from '@/modules/time/hooks/useTimeActions';
+import { ticketName } from '../shared/looks';
+import { MissingRecords, MissingTicket } from './components/Absence';
+import type { ComposerHandle, Cue } from './components/Composer';
+import { ComposingScreen } from './components/ComposingScreen';
+import { Heading } from './components/Heading';
+import { Summary } from './components/Summary';
+import { type SheetName, TicketSheets } from './components/TicketSheets';
+import { type Tab, TabBar, TabContent } from './components/TicketTabs';
+import { useCramped } from './hooks/useCramped';
+import { useTicket } from './hooks/useTicket';
+
+/** What keys can do to a ticket. Each does nothing where the user could not do it by hand. */
+export interface TicketHandle extends ComposerHandle {
+  reply: () => void;
+  note: () => void;
+  pickStatus: () => void;
+  pickPriority: () => void;
+  pickAssignee: () => void;
+  toggleTimer: () => void;
+}
+
+export interface TicketPaneProps {
+  ticketId: string;
+  /** Its row from a list, which is drawn until the rest arrives. */
+  preview?: Ticket;
+  pinned?: boolean;
+  /** Keys act on this pane. */
+  focused?: boolean;
+  onPin?: () => void;
+  onClose?: () => void;
+  onBack?: () => void;
+  /** The user has moved it to a queue that they cannot see. It defaults to going back or closing. */
+  onMovedAway?: () => void;
+  ref?: Ref<TicketHandle>;
+}
+
+/** One ticket, whole: a screen on a phone and a pane on a wide one. */
+export function TicketPane(props: TicketPaneProps) {
+  return <OneTicket key={props.ticketId} {...props} />;
+}
+
+function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack, onMovedAway, ref }: TicketPaneProps) {
+  const { ticket, query, refusal, complete } = useTicket(ticketId, preview);
+  const timer = useTimeActions();
+  const cramped = useCramped();
+  const composer = useRef<ComposerHandle>(null);
+  const [tab, setTab] = useState<Tab>('conversation');
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [cue, setCue] = useState<Cue | null>(null);
+  const changeable = Boolean(ticket?.canWork) && ticket?.status !== 'closed';
+
+  const write = (internal: boolean) => {
+    setTab('conversation');
+    setCue({ internal });
+  };
+  const showTab = (next: Tab) => {
+    setCue(null);
+    setTab(next);
+  };
+  const open = (name: SheetName) => (changeable || !ticket) && setSheet(name);
+  useImperativeHandle(ref, () => ({
+    reply: () => write(false),
+    note: () => ticket?.canWork !== false && write(true),
+    send: () => composer.current?.send(),
+    pickSavedReply: () => composer.current?.pickSavedReply(),
+    pickStatus: () => open('status'),
+    pickPriority: () => open('priority'),
+    pickAssignee: () => open('assignee'),
+    toggleTimer: () => void (ticket && changeable && timer.toggle(ticket)),
+  }));
+
+  const close = onClose && !onBack && (
+    <IconButton icon="close" label={pinned ? t('unpin') : common('close')} onPress={onClose} />
+  );
+  if (!ticket) {
+    return (
+      <Screen readable title={t('title')} onBack={onBack} actions={close}>
+        <MissingTicket query={query} refused={refusal?.detail} />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <Stack gap="xs">
+      <Summary ticket={ticket} onPick={changeable ? setSheet : undefined} />
+      <TabBar ticket={ticket} tab={tab} onChange={showTab} />
+    </Stack>
+  );
+  const actions = (
+    <>
+      <TimerButton ticket={ticket} mayStart={changeable} />
+      {onPin && !pinned && <IconButton icon="pin-outline" label={t('pin')} onPress={onPin} />}
+      {changeable && (
+        <ActionMenu
+          testID="ticket-menu"
+          actions={[
+            { label: t('menu.edit'), icon: 'create-outline', onPress: () => setSheet('details') },
+            { label: t('menu.move'), icon: 'file-tray-outline', onPress: () => setSheet('move') },
+            { label: t('menu.logTime'), icon: 'time-outline', onPress: () => setSheet('time') },
+            !ticket.requestId && {
+              label: t('menu.duplicate'),
+              icon: 'copy-outline',
+              onPress: () => setSheet('duplicate'),
+            },
+          ]}
+        />
+      )}
+      {close}
+    </>
+  );
+
+  return (
+    <TimedTicketContext value={ticketId}>
+      <ComposingScreen
+        readable
+        scroll={false}
+        testID={pinned ? 'pinned-ticket' : 'ticket'}
+        title={`${ticketName(ticket)} ${ticket.subject}`}
+        titleContent={<Heading ticket={ticket} pinned={pinned} />}
+        onBack={onBack}
+        actions={actions}
+        toolbar={!cramped && header}
+        composing={tab === 'conversation'}
+        composer={{ ticket, cue, hintsKeys: focused, ref: composer }}
+      >
+        <TabContent
+          ticket={ticket}
+          tab={tab}
+          lead={cramped && header}
+          missing={!complete && <MissingRecords query={query} />}
+          onLogTime={changeable ? () => setSheet('time') : undefined}
+        />
+      </ComposingScreen>
+      {sheet && ticket.canWork && (
+        <TicketSheets
+          ticket={ticket}
+          sheet={sheet}
+          onOpen={setSheet}
+          // A pick may have opened the next sheet by the time that its own closes.
+          onClose={() => setSheet((current) => (current === sheet ? null : current))}
+          onMovedAway={onMovedAway ?? onBack ?? onClose}
+        />
+      )}
+    </TimedTicketContext>
+  );
+}

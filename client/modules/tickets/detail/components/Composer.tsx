@@ -1,0 +1,138 @@
+import { type Ref, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
+import { Button, Chip, IconButton, Inline, KeyHint, Sheet, Stack } from '@/common/components';
+import { focusesSearchOnOpen } from '@/common/components/platform';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/ticket';
+import { type Attach, AttachButtons, DraftFiles } from '@/modules/attachments';
+import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
+import type { ShownDetail } from '../../shared/overlay';
+import { SavedReplyPicker, useSavedReplies } from '../../shared/SavedReplyPicker';
+import { type MessageDraft, useSending } from '../hooks/useSending';
+import type { Chord } from '../services/platform';
+import { Message } from './Message';
+import { MessageInput } from './MessageInput';
+import { SendButton } from './SendButton';
+
+/** A wish to write, from a key. Each is a new object, so that repeating one focuses again. */
+export type Cue = { internal: boolean };
+
+export type ComposerHandle = { send: () => void; pickSavedReply: () => void };
+
+export interface ComposerProps {
+  ticket: ShownDetail;
+  cue: Cue | null;
+  hintsKeys?: boolean;
+  ref: Ref<ComposerHandle>;
+}
+
+export function Composer({
+  ticket,
+  draft,
+  attach,
+  cue,
+  hintsKeys,
+  ref,
+}: ComposerProps & { draft: MessageDraft; attach: Attach }) {
+  const styles = useStyles();
+  const input = useRef<TextInput>(null);
+  const [picking, setPicking] = useState(false);
+  const sending = useSending(ticket, draft, attach);
+  const { hold, send } = sending;
+  const { body, internal } = draft.value;
+  const { canWork } = ticket;
+  // Read ahead, so that they are on the device before the connection goes.
+  useSavedReplies();
+
+  const obey = useEffectEvent((wish: Cue) => {
+    // A key never turns a half-written note into something that the requester reads.
+    const keepsNote = internal && (body !== '' || draft.files.length > 0);
+    if (canWork && !keepsNote) draft.set({ internal: wish.internal });
+    input.current?.focus();
+  });
+  useLayoutEffect(() => {
+    if (cue) obey(cue);
+  }, [cue]);
+  useImperativeHandle(ref, () => ({ send: () => void send(), pickSavedReply: () => setPicking(canWork) }));
+
+  const onChord = (chord: Chord) => {
+    if (chord === 'leave') input.current?.blur();
+    else void send(chord === 'sendAndResolve' ? 'resolved' : undefined);
+  };
+  const insert = (text: string) => {
+    sending.write(body.trim() ? `${body.trimEnd()}\n\n${text}` : text);
+    // The picker holds the focus until it has closed. A phone keeps its keyboard down, since Send is the likely next tap.
+    if (focusesSearchOnOpen) setTimeout(() => input.current?.focus());
+  };
+  const mode = (note: boolean) => ({
+    role: 'radio' as const,
+    selected: internal === note,
+    onPress: () => draft.set({ internal: note }),
+  });
+
+  return (
+    <Stack gap="sm" style={styles.composer}>
+      {(canWork || internal) && (
+        <Inline spread style={styles.modes}>
+          <Inline wrap role="radiogroup" aria-label={t('composer.mode')} style={styles.shrinks}>
+            <Chip label={t('composer.reply')} {...mode(false)} />
+            <Chip label={t('composer.note')} icon="lock-closed-outline" tone="amber" {...mode(true)} />
+            {hintsKeys && <KeyHint label={internal ? 'n' : 'r'} />}
+          </Inline>
+          {canWork && (
+            <IconButton icon="flash-outline" color="action" label={t('saved.title')} onPress={() => setPicking(true)} />
+          )}
+        </Inline>
+      )}
+      <MessageInput
+        ref={input}
+        label={t(internal ? 'composer.noteLabel' : canWork ? 'composer.replyLabel' : 'composer.askerLabel')}
+        value={body}
+        internal={internal}
+        error={sending.error}
+        onChangeText={sending.write}
+        onChord={onChord}
+      />
+      <DraftFiles attach={attach} />
+      <Inline spread>
+        <View style={styles.attach}>
+          <AttachButtons attach={attach} />
+        </View>
+        <SendButton internal={internal} status={sending.status} moves={sending.moves} onSend={send} />
+      </Inline>
+
+      {picking && (
+        <SavedReplyPicker requesterName={ticket.requesterName} onPick={insert} onClose={() => setPicking(false)} />
+      )}
+      {hold?.ask === 'arrived' && (
+        <Sheet
+          testID="arrived"
+          title={t('composer.arrived', { count: hold.messages.length })}
+          onClose={sending.release}
+          footer={
+            <>
+              <Button label={t('composer.sendAnyway')} onPress={() => sending.proceed(hold.then)} />
+              <Button variant="tinted" label={t('composer.keepWriting')} onPress={sending.release} />
+            </>
+          }
+        >
+          {hold.messages.map((message) => (
+            <Message key={message.id} testID="arrival" message={message} attachments={ticket.attachments} />
+          ))}
+        </Sheet>
+      )}
+      <OutcomeSheet
+        visible={hold?.ask === 'outcome'}
+        onAnswer={(outcome) => sending.store('resolved', outcome)}
+        onClose={sending.release}
+      />
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  composer: { marginBottom: -space.xxs },
+  modes: { marginTop: -space.xs, marginBottom: -space.xs },
+  shrinks: { flexShrink: 1, rowGap: 0 },
+  attach: { marginLeft: -space.sm },
+}));

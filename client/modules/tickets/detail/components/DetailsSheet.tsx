@@ -1,0 +1,64 @@
+import type { TicketDetail } from '@schooldesk/contract/tickets/schemas';
+import { useState } from 'react';
+import { Button, Inline, Sheet } from '@/common/components';
+import { confirmDiscard, DateControl, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { makeStyles } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/ticket';
+import { AssetPicker, type PickedAsset } from '@/modules/lookup/components/AssetPicker';
+import { useTicketActions } from '../../shared/useTicketActions';
+import { detailEdits, detailsForm, detailsOf } from '../services/details';
+
+export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClose: () => void }) {
+  const styles = useStyles();
+  const { edit } = useTicketActions();
+  // The version that the form was filled from, so that a colleague's edit in the meantime is noticed.
+  const [seen] = useState(ticket);
+  const [asset, setAsset] = useState<PickedAsset | null>(seen.asset && { ...seen.asset, location: null });
+  const form = useSchemaForm(detailsForm, detailsOf(seen));
+  const { isDirty, isSubmitting } = form.formState;
+  const { control } = form;
+
+  const save = submitWith(form, async (details) => {
+    await edit(seen, detailEdits(seen, details, asset));
+    onClose();
+  });
+  const close = async () => {
+    if ((!isDirty && asset?.id === seen.asset?.id) || (await confirmDiscard())) onClose();
+  };
+  const pickAsset = (picked: PickedAsset | null) => {
+    setAsset(picked);
+    if (picked?.location && !form.getValues('location')) form.setValue('location', picked.location);
+  };
+
+  return (
+    <Sheet
+      title={t('menu.edit')}
+      onClose={close}
+      footer={<Button label={common('save')} busy={isSubmitting} onPress={save} />}
+    >
+      <FormError control={control} />
+      <TextControl control={control} name="subject" label={t('field.subject')} onSubmitEditing={save} />
+      <AssetPicker optional label={t('field.asset')} value={asset} onChange={pickAsset} />
+      <TextControl optional control={control} name="location" label={t('field.location')} onSubmitEditing={save} />
+      <Inline wrap style={styles.due}>
+        <DateControl optional control={control} name="dueDate" label={t('field.dueAt')} style={styles.date} />
+        <TextControl
+          control={control}
+          name="dueTime"
+          label={t('field.dueTime')}
+          placeholder={t('edit.timeHint')}
+          autoCorrect={false}
+          style={styles.time}
+          onSubmitEditing={save}
+        />
+      </Inline>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  due: { alignItems: 'flex-start' },
+  date: { flexGrow: 3, flexBasis: 180 },
+  time: { flexGrow: 2, flexBasis: 120 },
+}));

@@ -1,0 +1,85 @@
+import { type Ref, useId, useState } from 'react';
+import { TextInput } from 'react-native';
+import { Text } from '@/common/components';
+import { singleRowProps } from '@/common/components/platform';
+import { makeStyles, space, useLayout, useTheme } from '@/common/theme';
+import { type Chord, chordOf, growingStyle } from '../services/platform';
+
+interface MessageInputProps {
+  label: string;
+  value: string;
+  internal: boolean;
+  error?: string;
+  onChangeText: (text: string) => void;
+  onChord: (chord: Chord) => void;
+  ref: Ref<TextInput>;
+}
+
+const heightOf = (lines: number) => lines * space.xl + space.xl;
+
+/** Looks like the message that it will become, and stops growing while there is still room for the thread. */
+export function MessageInput({ label, value, internal, error, onChangeText, onChord, ref }: MessageInputProps) {
+  const styles = useStyles();
+  const { colors, tones, type } = useTheme();
+  const { roomy } = useLayout();
+  const errorId = useId();
+  const [focused, setFocused] = useState(false);
+  const [least, most] = roomy ? [2, 8] : [1, 4];
+  const lines = Math.min(most, Math.max(least, value.split('\n').length));
+  const description = { 'aria-invalid': Boolean(error), 'aria-describedby': error && errorId };
+  const edge = error ? colors.danger : internal ? tones.amber.solid : focused ? colors.action : colors.border;
+  return (
+    <>
+      <TextInput
+        ref={ref}
+        multiline
+        testID="composer"
+        aria-label={label}
+        accessibilityHint={error}
+        placeholder={label}
+        placeholderTextColor={internal ? tones.amber.text : colors.placeholder}
+        maxFontSizeMultiplier={type.body.maxScale}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        onKeyPress={(event) => {
+          const chord = chordOf(event);
+          if (!chord) return;
+          event.preventDefault();
+          onChord(chord);
+        }}
+        style={[
+          styles.input,
+          growingStyle,
+          internal && styles.note,
+          { minHeight: heightOf(lines), maxHeight: heightOf(most), borderColor: edge },
+          { outlineColor: edge, outlineWidth: focused ? 2 : 0 },
+        ]}
+        {...singleRowProps}
+        {...description}
+      />
+      {error ? (
+        <Text id={errorId} role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones, radius, type }) => ({
+  input: {
+    ...type.body.style,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xxs,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    outlineStyle: 'solid',
+    outlineOffset: -1,
+    color: colors.text,
+    backgroundColor: colors.card,
+    textAlignVertical: 'top',
+  },
+  note: { borderStyle: 'dashed', backgroundColor: tones.amber.tint },
+}));

@@ -1,0 +1,103 @@
+import { READS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import { compact } from 'es-toolkit';
+import { View } from 'react-native';
+import { Icon, type IconName, Text, Touchable } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { makeStyles } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/ticket';
+import type { ShownDetail } from '../../shared/overlay';
+
+type Related = { icon: IconName; text: string; kind?: string; onPress?: () => void };
+
+function RelatedItem({ icon, text, kind, onPress }: Related) {
+  const styles = useStyles();
+  const color = onPress ? 'action' : 'secondary';
+  const content = (
+    <>
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="label" color={color} numberOfLines={1} style={styles.shrinks}>
+        {text}
+      </Text>
+    </>
+  );
+  if (!onPress) return <View style={styles.item}>{content}</View>;
+  const label = kind ? common('labelled', { label: kind, value: text }) : text;
+  return (
+    <Touchable role="link" aria-label={label} style={styles.item} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Who and what the ticket is about. Each is a link only for a user who may open it. */
+export function RelatedLinks({ ticket }: { ticket: ShownDetail }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const readsStaff = useAllows({ ...READS_PEOPLE, permission: 'people.read' });
+  const readsPeople = useAllows(READS_PEOPLE);
+  const readsAssets = useAllows(READS_ASSETS);
+  const { requesterName, requesterPersonId, person, asset, location, links, canWork } = ticket;
+  const opens = (screen: 'Person' | 'Asset' | 'Ticket', id: string | null, permitted = true) =>
+    id && permitted ? () => navigation.navigate(screen, { id }) : undefined;
+
+  const items = compact<Related | null | false>([
+    canWork && requesterName
+      ? {
+          icon: 'person-outline',
+          kind: t('field.requester'),
+          text: requesterName,
+          onPress: opens('Person', requesterPersonId, readsStaff),
+        }
+      : null,
+    person && {
+      icon: 'id-card-outline',
+      kind: t('field.person'),
+      text: person.name,
+      onPress: opens('Person', person.id, readsPeople),
+    },
+    asset && {
+      icon: 'hardware-chip-outline',
+      kind: t('field.asset'),
+      text: asset.tag,
+      onPress: opens('Asset', asset.id, readsAssets),
+    },
+    location ? { icon: 'location-outline', text: location } : null,
+    ...links.map(({ id, kind, number }): Related => ({
+      icon: 'link-outline',
+      text: t(`link.${kind}`, { number }),
+      onPress: opens('Ticket', id),
+    })),
+    ticket.isDuplicate &&
+      !links.some(({ kind }) => kind === 'duplicateOf') && { icon: 'copy-outline', text: t('link.hiddenOriginal') },
+  ]);
+  if (items.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {items.map((item) => (
+        <RelatedItem key={item.icon + item.text} {...item} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius, size }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginHorizontal: -space.xs,
+    marginBottom: -space.sm,
+  },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    minHeight: size.touch,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
+  shrinks: { flexShrink: 1 },
+}));

@@ -1,0 +1,104 @@
+import { View } from 'react-native';
+import { Icon, Inline, Stack, Text, Touchable } from '@/common/components';
+import { makeStyles, type Tone } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/ticket';
+import { PRIORITY_LOOKS, priorityLabel, statusLabel } from '../../shared/looks';
+import { StatusPill } from '../../shared/marks';
+import type { ShownDetail } from '../../shared/overlay';
+import { RelatedLinks } from './RelatedLinks';
+
+export type PickedField = 'status' | 'priority' | 'assignee';
+
+type WellProps = { field: PickedField; value: string; tone?: Tone; onPick?: (field: PickedField) => void };
+
+function Well({ field, value, tone, onPick }: WellProps) {
+  const styles = useStyles();
+  const label = t(`field.${field}`);
+  const look = { testID: `ticket-${field}`, style: [styles.well, field === 'assignee' && styles.wider] };
+  const content = (
+    <>
+      <Inline spread gap="xxs">
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrinks}>
+          {label}
+        </Text>
+        {onPick && <Icon name="chevron-down" size={14} color="secondary" />}
+      </Inline>
+      <Text variant="label" weight="semibold" tone={tone} numberOfLines={1}>
+        {value}
+      </Text>
+    </>
+  );
+  if (!onPick) return <View {...look}>{content}</View>;
+  return (
+    <Touchable aria-label={common('labelled', { label, value })} onPress={() => onPick(field)} {...look}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Someone who only asked is told where things stand in a sentence. */
+function Standing({ ticket: { status, assigneeName } }: { ticket: ShownDetail }) {
+  const styles = useStyles();
+  const sentence =
+    status === 'open' && assigneeName ? t('standing.taken', { name: assigneeName }) : t(`standing.${status}`);
+  return (
+    <Inline style={styles.standing}>
+      <StatusPill status={status} testID="ticket-status" />
+      <Text variant="bodySmall" color="secondary" style={styles.shrinks}>
+        {sentence}
+      </Text>
+    </Inline>
+  );
+}
+
+interface SummaryProps {
+  ticket: ShownDetail;
+  /** Left out when the ticket cannot be changed. */
+  onPick?: (field: PickedField) => void;
+}
+
+export function Summary({ ticket, onPick }: SummaryProps) {
+  const styles = useStyles();
+  const { subject, status, priority, assigneeName, canWork } = ticket;
+  const pressing = priority === 'urgent' || priority === 'high';
+  return (
+    <Stack gap="sm">
+      <Text selectable variant={subject.length > 70 ? 'rowTitle' : 'heading'} role="heading" testID="ticket-subject">
+        {subject}
+      </Text>
+      <View>
+        {canWork ? (
+          <Inline style={styles.wells}>
+            <Well field="status" value={statusLabel(status)} onPick={onPick} />
+            <Well
+              field="priority"
+              value={priorityLabel(priority)}
+              tone={pressing ? PRIORITY_LOOKS[priority].tone : undefined}
+              onPick={onPick}
+            />
+            <Well field="assignee" value={assigneeName ?? t('unassigned')} onPick={onPick} />
+          </Inline>
+        ) : (
+          <Standing ticket={ticket} />
+        )}
+        <RelatedLinks ticket={ticket} />
+      </View>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  wells: { alignItems: 'stretch' },
+  well: {
+    flex: 4,
+    minHeight: size.touch,
+    paddingHorizontal: space.sm + space.xxs,
+    paddingVertical: space.sm,
+    borderRadius: radius.well,
+    backgroundColor: colors.well,
+  },
+  wider: { flex: 5 },
+  standing: { paddingVertical: space.xs },
+  shrinks: { flexShrink: 1 },
+}));

@@ -1,0 +1,124 @@
+import { MODERATES_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button, Chip, Icon, Inline, Text, useGutter } from '@/common/components';
+import { formatDateTime } from '@/common/dates';
+import { useAccount, useAllows } from '@/common/session/access';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/ticket';
+import type { ShownDetail } from '../../shared/overlay';
+import { useFollowEnd } from '../hooks/useFollowEnd';
+import { type Entry, threadEntries } from '../services/entries';
+import { describeChanges } from '../services/history';
+import { Message } from './Message';
+
+/** A long thread draws only its end, and more when asked. A virtual list would have to guess the heights above it. */
+const SHOWN_AT_FIRST = 30;
+const SHOWN_EACH_TIME = 60;
+
+function HistoryLine({ entry: { changes, at } }: { entry: Entry }) {
+  const styles = useStyles();
+  const waiting = changes[0]?.waiting;
+  return (
+    <Inline testID="history-line" style={styles.line}>
+      <Icon name={waiting ? 'time-outline' : 'swap-horizontal'} size={14} color="secondary" />
+      <Text variant="caption" color="secondary" style={styles.shrinks}>
+        {`${describeChanges(changes)} · ${waiting ? t('pendingSend') : formatDateTime(at)}`}
+      </Text>
+    </Inline>
+  );
+}
+
+interface ThreadProps {
+  ticket: ShownDetail;
+  /** Scrolls with the thread, above the description. */
+  lead?: ReactNode;
+  /** Stands where the messages would, while they are not there. */
+  missing?: ReactNode;
+}
+
+export function Thread({ ticket, lead, missing }: ThreadProps) {
+  const styles = useStyles();
+  const gutter = useGutter();
+  const { user } = useAccount();
+  const moderates = useAllows(MODERATES_TICKETS);
+  const { id, messages, statusChanges, attachments, description, requesterName, createdAt, number } = ticket;
+  const entries = useMemo(() => threadEntries({ messages, statusChanges }), [messages, statusChanges]);
+  const [folded, setFolded] = useState(() => Math.max(0, entries.length - SHOWN_AT_FIRST));
+  const newest = messages.at(-1);
+  const { scroller, scrolling, away, missed, jump, hold } = useFollowEnd(
+    newest && { id: newest.id, own: newest.authorId === user.id },
+  );
+  const opening = useMemo(() => {
+    const author = { authorId: '', authorName: requesterName ?? t('someone') };
+    return { ...author, id, ticketId: id, body: description, internal: false, createdAt, waiting: number === 0 };
+  }, [id, description, requesterName, createdAt, number]);
+
+  const showEarlier = () => {
+    hold();
+    setFolded(Math.max(0, folded - SHOWN_EACH_TIME));
+  };
+  const draw = (entry: Entry) => {
+    const { message } = entry;
+    if (!message) return <HistoryLine key={entry.id} entry={entry} />;
+    const changeable = ticket.status !== 'closed' && !message.waiting;
+    return (
+      <Message
+        key={entry.id}
+        message={message}
+        attachments={attachments}
+        mayMakeInternal={changeable && ticket.canWork && message.authorId === user.id && !message.internal}
+        mayRemove={changeable && moderates}
+      />
+    );
+  };
+
+  return (
+    <View style={styles.fill}>
+      <ScrollView
+        ref={scroller}
+        testID="thread"
+        role="region"
+        aria-label={t('tab.conversation')}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={[gutter, styles.content]}
+        {...scrolling}
+      >
+        {lead}
+        <Message testID="description" message={opening} attachments={attachments} />
+        {missing}
+        {folded > 0 && (
+          <Button
+            compact
+            variant="tinted"
+            icon="chevron-up"
+            label={t('thread.earlier', { count: folded })}
+            onPress={showEarlier}
+          />
+        )}
+        {entries.slice(folded).map(draw)}
+      </ScrollView>
+      {away && (
+        <View style={styles.jump}>
+          <Chip
+            icon="arrow-down"
+            selected={missed}
+            label={t(missed ? 'thread.newer' : 'thread.newest')}
+            onPress={jump}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  fill: { flex: 1 },
+  scroller: { outlineOffset: -2 },
+  content: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+  line: { justifyContent: 'center', paddingHorizontal: space.sm, paddingVertical: space.xxs },
+  shrinks: { flexShrink: 1 },
+  jump: { position: 'absolute', bottom: space.xs, alignSelf: 'center' },
+}));

@@ -1,0 +1,37 @@
+import { PRIORITIES, STATUSES } from '@schooldesk/contract/tickets/rules';
+import type { StatusChange } from '@schooldesk/contract/tickets/schemas';
+import { formatDateTime } from '@/common/dates';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/ticket';
+import { priorityLabel, statusLabel } from '../../shared/looks';
+
+function valueOf(field: StatusChange['field'], value: string | null, name: string | null): string {
+  if (value === null) return common('none');
+  const status = field === 'status' && STATUSES.find((each) => each === value);
+  if (status) return statusLabel(status);
+  const priority = field === 'priority' && PRIORITIES.find((each) => each === value);
+  if (priority) return priorityLabel(priority);
+  if (field === 'dueAt') return formatDateTime(value);
+  return field === 'subject' ? `“${value}”` : (name ?? value);
+}
+
+/** What changed, without who changed it. */
+export function describeChange({ field, ...change }: StatusChange): string {
+  const from = valueOf(field, change.from, change.fromName);
+  const to = valueOf(field, change.to, change.toName);
+  if (field === 'duplicateOf') return t(change.to ? 'history.duplicate' : 'history.notDuplicate', { to });
+  if (field === 'status') return t('history.moved', { from, to });
+  if (field === 'assignee') return change.to ? t('history.given', { to }) : t('history.released', { from });
+  const kind = change.to === null ? 'cleared' : change.from === null ? 'set' : 'changed';
+  return t(`history.${kind}`, { field: t(`field.${field}`), from, to });
+}
+
+/** One line for what one person did at one time: "Taylor Kim took this ticket · New to Open". */
+export function describeChanges([first, ...others]: readonly StatusChange[]): string {
+  if (!first) return '';
+  const { byId, byName: name, automatic, field, to } = first;
+  const change = describeChange(first);
+  const took = field === 'assignee' && to === byId;
+  const opening = automatic || !name ? change : t(took ? 'history.took' : 'history.by', { name, change });
+  return [opening, ...others.map(describeChange)].join(' · ');
+}

@@ -1,0 +1,50 @@
+import type { TimeEntry } from '@schooldesk/contract/time/schemas';
+import { useState } from 'react';
+import { Button, confirm, toast } from '@/common/components';
+import { formatMinutes } from '@/common/dates';
+import { errorMessage } from '@/common/errors';
+import { newId } from '@/common/storage/ids';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/time';
+import { useApiMutation } from '@/sync';
+import { useTimeActions } from '../hooks/useTimeActions';
+import type { TimedTicket } from '../services/prompts';
+import { MinutesSheet } from './MinutesSheet';
+
+export function LogTimeSheet({ ticket, onClose }: { ticket: TimedTicket; onClose: () => void }) {
+  const { log } = useTimeActions();
+  const [id] = useState(newId);
+  return (
+    <MinutesSheet
+      title={t('log')}
+      saveLabel={common('save')}
+      onSave={(entry) => log(ticket, { ...entry, id })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function CorrectTimeSheet({ entry, onClose }: { entry: TimeEntry; onClose: () => void }) {
+  const params = { id: entry.ticketId, entryId: entry.id };
+  const correction = useApiMutation('PATCH /tickets/:id/time-entries/:entryId', { topic: 'tickets' });
+  const removal = useApiMutation('DELETE /tickets/:id/time-entries/:entryId', {
+    topic: 'tickets',
+    onSuccess: onClose,
+    onError: (error) => toast.error(errorMessage(error)),
+  });
+  const remove = async () => {
+    const question = { title: t('removeTitle'), message: t('removeMessage', { time: formatMinutes(entry.minutes) }) };
+    if (await confirm({ ...question, confirmLabel: t('remove'), danger: true })) removal.mutate({ params });
+  };
+  return (
+    <MinutesSheet
+      title={t('correct')}
+      initial={entry}
+      saveLabel={common('save')}
+      onSave={(body) => correction.mutateAsync({ params, body })}
+      onClose={onClose}
+    >
+      <Button variant="danger" label={t('remove')} busy={removal.isPending} onPress={remove} />
+    </MinutesSheet>
+  );
+}

@@ -1,0 +1,91 @@
+import type { TimeEntryEdit } from '@schooldesk/contract/time/inputs';
+import { MAX_ENTRY_MINUTES, timerMinutes } from '@schooldesk/contract/time/rules';
+import type { Timer } from '@schooldesk/contract/time/schemas';
+import { toast } from '@/common/components';
+import { formatMinutes } from '@/common/dates';
+import { errorMessage } from '@/common/errors';
+import { newId } from '@/common/storage/ids';
+import { t } from '@/i18n/en/time';
+import { placeOf } from '@/modules/tickets/shared/changes';
+import { ticketName } from '@/modules/tickets/shared/looks';
+import { useOutbox } from '@/sync';
+import { ask, type TimedTicket } from '../services/prompts';
+import { elapsedOf, TIMER_START } from '../services/timers';
+import { useOwnStart, useTimers } from './useTimers';
+
+export const ticketOf = ({ ticketId, ticketNumber, ticketSubject }: Timer): TimedTicket => ({
+  id: ticketId,
+  number: ticketNumber,
+  subject: ticketSubject,
+});
+
+type Entry = Partial<TimeEntryEdit> & { id: string; minutes: number; startedAt?: string };
+
+/** A second press must not start a second timer while the first is being stored. */
+let toggling = false;
+
+/** Each action goes through the outbox, so all of them work offline. */
+export function useTimeActions() {
+  const outbox = useOutbox();
+  const ownStart = useOwnStart();
+  const { running } = useTimers();
+
+  async function start(ticket: TimedTicket) {
+    const body = { id: newId(), startedAt: new Date().toISOString() };
+    ownStart.set(body);
+    await outbox.enqueue({
+      ...placeOf(ticket.id),
+      topic: 'timer',
+      key: `${body.id}:start`,
+      endpoint: TIMER_START,
+      body,
+      label: t('unsent.start', { ticket: ticketName(ticket) }),
+      shown: { number: String(ticket.number), subject: ticket.subject },
+    });
+  }
+
+  /** An entry with a timer's id ends that timer. */
+  async function log(ticket: TimedTicket, entry: Entry) {
+    const words = { time: formatMinutes(entry.minutes), ticket: ticketName(ticket) };
+    await outbox.enqueue({
+      ...placeOf(ticket.id),
+      topic: ['tickets', 'timer'],
+      key: entry.id,
+      endpoint: 'POST /tickets/:id/time-entries',
+      body: entry,
+      label: t('unsent.entry', words),
+      text: entry.note ?? undefined,
+    });
+    toast.success(t('logged', words));
+  }
+
+  async function discard(timer: Timer) {
+    const refused = outbox.state.getState().items.find(({ id, refusal }) => refusal && id === `${timer.id}:start`);
+    if (refused) return outbox.discard(refused.id);
+    await outbox.enqueue({
+      ...placeOf(timer.ticketId),
+      topic: 'timer',
+      key: `${timer.id}:discard`,
+      endpoint: 'DELETE /timer/:id',
+      params: { id: timer.id },
+      label: t('unsent.discard', { ticket: ticketName(ticketOf(timer)) }),
+    });
+  }
+
+  async function startOrStop(ticket: TimedTicket) {
+    if (!running) return start(ticket);
+    if (running.ticketId !== ticket.id) return ask({ timerId: running.id, reason: 'switch', next: ticket });
+    const minutes = timerMinutes(elapsedOf(running, Date.now()));
+    if (minutes > MAX_ENTRY_MINUTES) return ask({ timerId: running.id, reason: 'stop' });
+    return log(ticket, { id: running.id, minutes, startedAt: running.startedAt });
+  }
+
+  async function toggle(ticket: TimedTicket) {
+    if (toggling) return;
+    toggling = true;
+    await startOrStop(ticket).catch((error) => toast.error(errorMessage(error)));
+    toggling = false;
+  }
+
+  return { running, start, log, discard, toggle };
+}

@@ -1,0 +1,16 @@
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import type { Timers } from '@schooldesk/contract/time/schemas';
+import { useStore } from 'zustand';
+import { useAllows } from '@/common/session/access';
+import { useApiQuery, useDraft, useOutbox } from '@/sync';
+import { overlayTimers, type OwnStart } from '../services/timers';
+
+export const useOwnStart = () => useDraft<OwnStart>('timer', { id: '', startedAt: '' });
+
+/** The user's running timer, and those that another device stopped without logging. */
+export function useTimers(): Timers {
+  const enabled = useAllows(WORKS_TICKETS);
+  const { data } = useApiQuery('GET /timer', { topic: 'timer', save: true, enabled });
+  const items = useStore(useOutbox().state, (state) => state.items);
+  return overlayTimers(data, items, useOwnStart().value);
+}

@@ -1,0 +1,49 @@
+import type { Timer, Timers } from '@schooldesk/contract/time/schemas';
+import type { OutboxItem } from '@/sync';
+
+export const TIMER_START = 'POST /tickets/:id/timer';
+
+/** When this device started a timer, by its own clock. */
+export type OwnStart = Pick<Timer, 'id' | 'startedAt'>;
+
+function endedBy({ endpoint, body, params }: OutboxItem): unknown {
+  if (endpoint === 'POST /tickets/:id/time-entries') return body?.id;
+  return endpoint === 'DELETE /timer/:id' ? params?.id : undefined;
+}
+
+const startedBy = ({ body, lane, shown }: OutboxItem): Timer => ({
+  id: String(body?.id),
+  startedAt: String(body?.startedAt),
+  ticketId: lane,
+  ticketNumber: Number(shown?.number ?? 0),
+  ticketSubject: shown?.subject ?? '',
+});
+
+/**
+ * The server's timers with the outbox laid over them. A timer ends by the very item that logs it, so no crash can
+ * lose one or log it twice. Parked items count too: a refused start still has minutes to log, and a refused entry holds them.
+ */
+export function overlayTimers(server: Timers | undefined, items: readonly OutboxItem[], own: OwnStart): Timers {
+  const ended = new Set(items.map(endedBy));
+  const unlogged = server?.unlogged ?? [];
+  const started = items.filter(({ endpoint }) => endpoint === TIMER_START).map(startedBy);
+  const latest = [...(server?.running ? [server.running] : []), ...started].findLast(
+    ({ id }) => !ended.has(id) && !unlogged.some((timer) => timer.id === id),
+  );
+  // The server moves a start that lies in its future, which would add a fast clock's error to the minutes.
+  const running = latest?.id === own.id ? { ...latest, ...own } : latest;
+  return { running: running ?? null, unlogged: unlogged.filter(({ id }) => !ended.has(id)) };
+}
+
+/** "0:07", "12:41", "1:02:05". */
+export function formatElapsed(ms: number): string {
+  const seconds = Math.max(0, Math.floor(ms / 1000));
+  const padded = (value: number) => String(value % 60).padStart(2, '0');
+  const minutes = Math.floor(seconds / 60);
+  return minutes < 60
+    ? `${minutes}:${padded(seconds)}`
+    : `${Math.floor(minutes / 60)}:${padded(minutes)}:${padded(seconds)}`;
+}
+
+export const elapsedOf = (timer: Timer & { stoppedAt?: string }, now: number) =>
+  (timer.stoppedAt ? Date.parse(timer.stoppedAt) : now) - Date.parse(timer.startedAt);
