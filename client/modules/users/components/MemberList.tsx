@@ -2,9 +2,8 @@ import type { Team } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
 import { Avatar, Button, IconButton, Inline, Picker, Stack, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';
-import { useAfterPause } from '@/common/useAfterPause';
 import { t } from '@/i18n/en/users';
-import { useApiQuery } from '@/sync';
+import { useUserSearch } from '../hooks/useUserSearch';
 
 type Members = Team['members'];
 type MemberListProps = { members: Members; onChange: (members: Members) => void };
@@ -21,10 +20,21 @@ export function MemberList({ members, onChange }: MemberListProps) {
           <Stack grow>
             <Text>{name}</Text>
           </Stack>
-          <IconButton icon="close" color="secondary" label={t('teams.removeMember', { name })} onPress={() => onChange(members.filter((member) => member.id !== id))} />
+          <IconButton
+            icon="close"
+            color="secondary"
+            label={t('teams.removeMember', { name })}
+            onPress={() => onChange(members.filter((member) => member.id !== id))}
+          />
         </Inline>
       ))}
-      <Button compact variant="tinted" icon="person-add-outline" label={t('teams.addMember')} onPress={() => setAdding(true)} />
+      <Button
+        compact
+        variant="tinted"
+        icon="person-add-outline"
+        label={t('teams.addMember')}
+        onPress={() => setAdding(true)}
+      />
       {adding && <MemberPicker members={members} onChange={onChange} onClose={() => setAdding(false)} />}
     </Stack>
   );
@@ -32,8 +42,10 @@ export function MemberList({ members, onChange }: MemberListProps) {
 
 function MemberPicker({ members, onChange, onClose }: MemberListProps & { onClose: () => void }) {
   const [q, setQ] = useState('');
-  const found = useApiQuery('GET /users', { topic: 'access', query: { q: useAfterPause(q.trim()) }, keepPrevious: true });
-  const candidates = (found.data?.items ?? []).filter((user) => user.status !== 'deactivated' && !members.some(({ id }) => id === user.id));
+  const found = useUserSearch(q);
+  const candidates = (found.items ?? []).filter(
+    (user) => user.status !== 'deactivated' && !members.some(({ id }) => id === user.id),
+  );
   return (
     <Picker
       visible

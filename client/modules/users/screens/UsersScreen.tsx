@@ -1,17 +1,33 @@
 import type { RoleName } from '@schooldesk/contract/permissions';
 import type { ManagedUser, UserStatus } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
-import { AddButton, Avatar, Button, ChipRow, EmptyState, FilterChip, Inline, PagedList, Pill, Row, Screen, SearchField, SplitView, Stack, Text, toast } from '@/common/components';
+import {
+  AddButton,
+  Avatar,
+  Button,
+  ChipRow,
+  EmptyState,
+  FilterChip,
+  Inline,
+  PagedList,
+  Pill,
+  Row,
+  Screen,
+  SearchField,
+  SplitView,
+  Stack,
+  Text,
+  toast,
+} from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
-import { useAfterPause } from '@/common/useAfterPause';
 import { t } from '@/i18n/en/users';
-import { useApiPages } from '@/sync';
 import { roleNames, roleOptions, STATUS_TONES, statusOptions } from '../components/labels';
 import { LinkSheet } from '../components/LinkSheet';
 import { UserDetail } from '../components/UserDetail';
 import { UserSheet } from '../components/UserSheet';
+import { useUserSearch } from '../hooks/useUserSearch';
 
 export function UsersScreen() {
   const navigation = useAppNavigation<'Users'>();
@@ -37,7 +53,7 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
   const [status, setStatus] = useState<UserStatus>();
   const [inviting, setInviting] = useState(false);
   const [invited, setInvited] = useState<ManagedUser>();
-  const users = useApiPages('GET /users', { topic: 'access', query: { q: useAfterPause(q.trim()), role, status }, keepPrevious: true });
+  const users = useUserSearch(q, { role, status });
 
   const welcome = (user: ManagedUser) => {
     setInviting(false);
@@ -50,21 +66,35 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
       title={t('title')}
       scroll={false}
       onBack={() => navigation.goBack()}
-actions={wide && <Button compact icon="add" label={t('invite')} onPress={() => setInviting(true)} />}
-floating={!wide && <AddButton label={t('invite')} onPress={() => setInviting(true)} />}
+      actions={wide && <Button compact icon="add" label={t('invite')} onPress={() => setInviting(true)} />}
+      floating={!wide && <AddButton label={t('invite')} onPress={() => setInviting(true)} />}
       toolbar={
         <>
           <SearchField label={t('search')} value={q} maxLength={200} onChangeText={setQ} />
           <ChipRow>
-            <FilterChip label={t('role')} options={roleOptions} value={role} onChange={setRole} onClear={() => setRole(undefined)} />
-            <FilterChip label={t('statusLabel')} options={statusOptions} value={status} onChange={setStatus} onClear={() => setStatus(undefined)} />
+            <FilterChip
+              label={t('role')}
+              options={roleOptions}
+              value={role}
+              onChange={setRole}
+              onClear={() => setRole(undefined)}
+            />
+            <FilterChip
+              label={t('statusLabel')}
+              options={statusOptions}
+              value={status}
+              onChange={setStatus}
+              onClear={() => setStatus(undefined)}
+            />
           </ChipRow>
         </>
       }
     >
       <PagedList
         query={users}
-        renderItem={({ item }) => <UserRow user={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />}
+        renderItem={({ item }) => (
+          <UserRow user={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />
+        )}
         empty={<EmptyState icon="search-outline" title={t('empty')} message={t('emptyHint')} />}
       />
       {inviting && <UserSheet onSaved={welcome} onClose={() => setInviting(false)} />}
