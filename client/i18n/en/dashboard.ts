@@ -5,7 +5,6 @@ export const t = defineStrings('dashboard', {
   updated: 'Updated {{ago}}',
   failed: 'This could not be loaded.',
   notSaved: 'Not available offline.',
-  tile: '{{title}}: {{value}}. {{updated}}',
   open: 'Open {{title}}',
   empty: { title: 'Nothing to show here', message: 'Your account has no widgets. Use the menu to find your work.' },
 });

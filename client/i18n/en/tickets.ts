@@ -6,7 +6,13 @@ export const t = defineStrings('tickets', {
   menu: 'List options',
   unassigned: 'Unassigned',
   overdue: 'Overdue',
-  widget: { mine: 'My open tickets' },
+  widget: {
+    mine: 'My open tickets',
+    upNext: 'Up next',
+    reported: 'Reported by me',
+    due: 'Due {{when}}',
+    nothingNext: 'Nothing is assigned to you.',
+  },
   view: {
     choose: 'Queues',
     mine: 'My tickets',

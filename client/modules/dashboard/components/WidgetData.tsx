@@ -5,9 +5,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { OfflineError } from '@/common/api/errors';
 import { ErrorBoundary } from '@/common/components';
-import { formatAgo } from '@/common/dates';
-import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/dashboard';
 import { useApiQuery } from '@/sync';
 import { WidgetFailure } from './WidgetFailure';
 
@@ -16,12 +13,13 @@ const RECOUNT_MS = 60_000;
 
 export type WidgetSource = { widgetKey: WidgetKey; topic: Topic | readonly Topic[]; title: string };
 
-type Content = (snapshot: WidgetSnapshot, updated: string) => ReactNode;
+type Content = (snapshot: WidgetSnapshot) => ReactNode;
 
 type WidgetDataProps = WidgetSource & { loading: ReactNode; children: Content };
 
+/** A component of its own, so that a fault in drawing happens under the boundary. */
 function Loaded({ snapshot, children }: { snapshot: WidgetSnapshot; children: Content }) {
-  return children(snapshot, t('updated', { ago: formatAgo(snapshot.generatedAt, useMinute()) }));
+  return children(snapshot);
 }
 
 /** Loads one widget by itself, and keeps a failure to load or to draw inside its slot. */

@@ -1,7 +1,7 @@
 import { Bone, Card, IconBadge, Inline, Text, type IconName } from '@/common/components';
 import { makeStyles, space, type Tone } from '@/common/theme';
 import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/dashboard';
+import { Updated } from './Updated';
 import { WidgetData, type WidgetSource } from './WidgetData';
 
 type WidgetTileProps = WidgetSource & { icon: IconName; tone: Tone; onPress: () => void };
@@ -33,15 +33,13 @@ export function WidgetTile({ icon, tone, onPress, ...source }: WidgetTileProps) 
   );
   return (
     <WidgetData {...source} loading={loading}>
-      {({ value }, updated) => (
-        <Card {...look} aria-label={t('tile', { title, value, updated })} onPress={onPress}>
+      {({ value, generatedAt }) => (
+        <Card {...look} onPress={onPress}>
           {heading}
           <Text variant="display" testID="widget-value">
             {value.toLocaleString()}
           </Text>
-          <Text variant="caption" color="secondary">
-            {updated}
-          </Text>
+          <Updated at={generatedAt} />
         </Card>
       )}
     </WidgetData>

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Bone, Card, Icon, Text, Touchable } from '@/common/components';
+import { makeStyles, space } from '@/common/theme';
+import { t } from '@/i18n/en/dashboard';
+import { Updated } from './Updated';
+
+type WidgetFrameProps = {
+  widgetKey: string;
+  title: string;
+  /** Left out while it loads. */
+  updatedAt?: string | number;
+  onPress: () => void;
+  children?: ReactNode;
+};
+
+/** A card whose heading opens the list behind it. */
+export function WidgetFrame({ widgetKey, title, updatedAt, onPress, children }: WidgetFrameProps) {
+  const styles = useStyles();
+  return (
+    <Card testID={`widget-${widgetKey}`} aria-busy={!updatedAt} style={styles.card}>
+      <Touchable role="link" accessibilityHint={t('open', { title })} style={styles.heading} onPress={onPress}>
+        <Text variant="subheading" style={styles.title}>
+          {title}
+        </Text>
+        {updatedAt ? <Updated at={updatedAt} /> : null}
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      </Touchable>
+      {updatedAt ? (
+        children
+      ) : (
+        <>
+          <Bone width="80%" height={space.xl} />
+          <Bone width="60%" height={space.xl} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ radius, size }) => ({
+  card: { flexGrow: 1, gap: space.xs, paddingTop: space.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.touch,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.well,
+  },
+  title: { flex: 1 },
+}));

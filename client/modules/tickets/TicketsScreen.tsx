@@ -1,0 +1,131 @@
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { useEffect, useRef, useState } from 'react';
+import { EmptyState, Pane, toast } from '@/common/components';
+import { tapHaptic } from '@/common/device/haptics';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { useLayout } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
+import { t } from '@/i18n/en/tickets';
+import { BulkResults } from './bulk/BulkResults';
+import { KeysSheet } from './keys/KeysSheet';
+import { useListKeys } from './keys/useListKeys';
+import { ListPane, type ListHandle } from './list/ListPane';
+import { BLANK_VIEW, paramsOf, type ListView } from './list/listView';
+import { createRowStore, MOST_MARKED, toggleMark } from './list/rowState';
+import { useListView } from './list/useListView';
+import { useTicketRows } from './list/useTicketRows';
+import { DrawerBar } from './panes/DrawerBar';
+import { OpenTicket, type PaneHandle } from './panes/OpenTicket';
+import { PaneLayout } from './panes/PaneLayout';
+import { usePanes } from './panes/usePanes';
+import { usePrefetchTicket } from './panes/usePrefetchTicket';
+
+export function TicketsScreen() {
+  const navigation = useAppNavigation<'Tickets'>();
+  const layout = useLayout();
+  const works = useAllows(WORKS_TICKETS);
+  const view = useListView();
+  const tickets = useTicketRows(view);
+  const [store] = useState(createRowStore);
+  const panes = usePanes(tickets.rows, store);
+  const { openId, pinnedId } = panes;
+  const list = useRef<ListHandle>(null);
+  const openPane = useRef<PaneHandle>(null);
+  const pinnedPane = useRef<PaneHandle>(null);
+  const [listShown, setListShown] = useState(false);
+  const [keysShown, setKeysShown] = useState(false);
+  const slides = layout.panes === 2 && Boolean(pinnedId && openId);
+
+  const rowOf = (id?: string) => tickets.rows?.find((row) => row.id === id);
+  const prefetch = usePrefetchTicket();
+  const approach = useLatestCallback((id?: string) => prefetch(rowOf(id)));
+  const prefetchNext = useLatestCallback(() => approach(panes.neighbour(1)));
+  const loaded = Boolean(tickets.rows);
+  useEffect(prefetchNext, [prefetchNext, openId, loaded]);
+  useEffect(() => store.setState({ marked: undefined }), [store, view]);
+
+  const mark = useLatestCallback((id: string) => {
+    if (toggleMark(store, id)) tapHaptic();
+    else toast.info(t('bulk.limit', { count: MOST_MARKED }));
+  });
+  const press = useLatestCallback((id: string) => {
+    if (store.getState().marked) return mark(id);
+    if (!layout.split) return navigation.navigate('Ticket', { id });
+    setListShown(false);
+    if (id === openId) openPane.current?.takeFocus();
+    panes.open(id);
+  });
+  const create = () => navigation.navigate('NewTicket', { queueId: view.queueId });
+  const showView = (next: ListView) => navigation.setParams({ ...BLANK_VIEW, ...paramsOf(next) });
+  const atCursor = (action: (id: string) => void) => () => {
+    const id = store.getState().cursorId ?? panes.neighbour(1);
+    if (id) action(id);
+  };
+
+  useListKeys({
+    panes,
+    store,
+    openPane,
+    pinnedPane,
+    actions: {
+      create,
+      open: atCursor(press),
+      help: () => setKeysShown(true),
+      queue: () => list.current?.chooseQueue(),
+      search() {
+        setListShown(slides);
+        list.current?.search();
+      },
+      mark:
+        works &&
+        atCursor((id) => {
+          setListShown(slides);
+          mark(id);
+        }),
+      leave() {
+        if (store.getState().marked) store.setState({ marked: undefined });
+        else if (slides) setListShown(false);
+        else if (!layout.split) panes.close();
+      },
+    },
+  });
+
+  const bar = <DrawerBar view={view} shown={listShown} onToggle={() => setListShown(!listShown)} onStep={panes.step} />;
+  const placeholder = layout.split && !(pinnedId && layout.panes === 2) && (
+    <Pane>
+      <EmptyState icon="ticket-outline" title={t('panes.choose')} message={t('panes.chooseHint')} />
+    </Pane>
+  );
+  return (
+    <>
+      <PaneLayout
+        drawer={slides ? { bar, shown: listShown, onClose: () => setListShown(false) } : undefined}
+        list={
+          <ListPane
+            ref={list}
+            {...{ view, tickets, store, pinnedId }}
+            handlers={{ onPress: press, onLongPress: works ? mark : undefined, onApproach: approach }}
+            onView={showView}
+            onCreate={create}
+            onShowKeys={() => setKeysShown(true)}
+          />
+        }
+        open={
+          openId ? (
+            <OpenTicket ref={openPane} name="open" id={openId} preview={rowOf(openId)} panes={panes} />
+          ) : (
+            placeholder
+          )
+        }
+        pinned={
+          pinnedId && (
+            <OpenTicket ref={pinnedPane} name="pinned" id={pinnedId} preview={rowOf(pinnedId)} panes={panes} />
+          )
+        }
+      />
+      <BulkResults />
+      {keysShown && <KeysSheet onClose={() => setKeysShown(false)} />}
+    </>
+  );
+}

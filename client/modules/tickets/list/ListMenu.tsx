@@ -1,0 +1,20 @@
+import { ActionMenu } from '@/common/components';
+import { useLayout } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/tickets';
+import { useRefresh } from '@/sync';
+
+export function ListMenu({ onSelect, onShowKeys }: { onSelect: (() => void) | false; onShowKeys: () => void }) {
+  const refresh = useRefresh();
+  const { roomy } = useLayout();
+  return (
+    <ActionMenu
+      label={t('menu')}
+      actions={[
+        onSelect && { label: t('bulk.start'), icon: 'checkbox-outline', onPress: onSelect },
+        { label: common('refresh'), icon: 'refresh', onPress: () => refresh('tickets') },
+        roomy && { label: t('keys.title'), icon: 'keypad-outline', onPress: onShowKeys },
+      ]}
+    />
+  );
+}

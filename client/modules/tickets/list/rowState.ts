@@ -1,0 +1,40 @@
+import { createStore } from 'zustand';
+
+/** The most tickets that one bulk action changes. */
+export const MOST_MARKED = 100;
+
+export interface RowState {
+  /** Where j and k stand. It runs ahead of the open ticket while a key is held. */
+  cursorId?: string;
+  /** Set while selecting several. */
+  marked?: ReadonlySet<string>;
+}
+
+/** Each row watches its own part of this, so that moving the cursor renders two rows and nothing else. */
+export const createRowStore = () => createStore<RowState>(() => ({}));
+
+export type RowStore = ReturnType<typeof createRowStore>;
+
+/** False when the selection is full. */
+export function toggleMark(store: RowStore, id: string): boolean {
+  const marked = new Set(store.getState().marked);
+  if (!marked.delete(id)) marked.add(id);
+  if (marked.size > MOST_MARKED) return false;
+  store.setState({ marked });
+  return true;
+}
+
+/**
+ * The row that is one step from the cursor, passing over the pinned one. `lastIndex` is where the cursor's ticket stood
+ * when it was last in the list: once a change has taken it out, its successor stands there.
+ */
+export function stepFrom(
+  ids: readonly string[],
+  { cursorId, pinnedId, lastIndex }: { cursorId?: string; pinnedId?: string; lastIndex: number },
+  step: 1 | -1,
+): string | undefined {
+  const at = cursorId ? ids.indexOf(cursorId) : -1;
+  const vacated = Math.min(step > 0 ? lastIndex : Math.max(lastIndex - 1, 0), ids.length - 1);
+  const next = at >= 0 ? at + step : cursorId ? vacated : 0;
+  return ids[next] === pinnedId ? ids[next + step] : ids[next];
+}

@@ -1,0 +1,67 @@
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { useImperativeHandle, useRef, type Ref } from 'react';
+import { View } from 'react-native';
+import { ErrorBoundary, Pane } from '@/common/components';
+import { offerFocus, releaseFocus } from '@/common/keyboard';
+import { makeStyles, useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/tickets';
+import { TicketPane, type TicketHandle } from '../detail/TicketPane';
+import type { PaneName, Panes } from './usePanes';
+
+export type PaneHandle = { takeFocus: () => void; run: (command: keyof TicketHandle) => void };
+
+type OpenTicketProps = { name: PaneName; id: string; preview?: Ticket; panes: Panes; ref: Ref<PaneHandle> };
+
+/** A ticket in its pane. Beside another, a ring shows which of the two the keys act on. */
+export function OpenTicket({ name, id, preview, panes, ref }: OpenTicketProps) {
+  const styles = useStyles();
+  const { split } = useLayout();
+  const frame = useRef<View>(null);
+  const ticket = useRef<TicketHandle>(null);
+  const pinned = name === 'pinned';
+  const focused = panes.focus === name;
+  const claim = () => panes.setFocus(name);
+
+  useImperativeHandle(ref, () => ({
+    takeFocus() {
+      claim();
+      releaseFocus();
+      offerFocus(frame.current);
+    },
+    run: (command) => ticket.current?.[command](),
+  }));
+
+  return (
+    <Pane
+      ref={frame}
+      plain={!split}
+      role="region"
+      aria-label={t(pinned ? 'panes.pinned' : 'panes.detail')}
+      testID={`pane-${name}`}
+      tabIndex={-1}
+      style={[styles.frame, focused && Boolean(panes.openId && panes.pinnedId) && styles.focused]}
+      onFocus={claim}
+      onPointerDown={claim}
+      onTouchStart={claim}
+    >
+      <ErrorBoundary key={id}>
+        <TicketPane
+          ref={ticket}
+          ticketId={id}
+          preview={preview}
+          pinned={pinned}
+          focused={focused}
+          onPin={split && !pinned ? () => panes.pin(id) : undefined}
+          onClose={pinned ? panes.unpin : undefined}
+          onBack={split ? undefined : panes.close}
+          onMovedAway={pinned ? panes.unpin : panes.close}
+        />
+      </ErrorBoundary>
+    </Pane>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { outlineOffset: -2 },
+  focused: { boxShadow: `0 0 0 2px ${colors.action}` },
+}));

@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SlideOver } from '@/common/components';
+import { PaneContext } from '@/common/components/screenContext';
+import { WorkspaceBar } from '@/common/components/ScreenHeader';
+import { makeStyles, useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/tickets';
+
+type PaneLayoutProps = {
+  list: ReactNode;
+  /** The open ticket, or what fills its place. A phone shows the list while there is none. */
+  open: ReactNode;
+  pinned: ReactNode;
+  /** Set when two tickets take the whole width, and the list slides over them. */
+  drawer?: { shown: boolean; bar: ReactNode; onClose: () => void };
+};
+
+/** One, two or three panes. Each keeps its place in the tree at every width, so a rotation loses nothing. */
+export function PaneLayout({ list, open, pinned, drawer }: PaneLayoutProps) {
+  const styles = useStyles();
+  const { split, wide } = useLayout();
+  const focused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const upright = split && !wide;
+  const docked = split
+    ? [styles.list, (Boolean(pinned) || upright) && styles.slim]
+    : open
+      ? styles.hidden
+      : styles.fill;
+  return (
+    <View
+      style={[styles.page, upright && { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      {upright && <WorkspaceBar focused={focused} />}
+      {drawer?.bar}
+      <View style={[styles.panes, drawer && styles.twoTickets]}>
+        {drawer?.shown && (
+          <Pressable role="button" aria-label={t('panes.hideList')} style={styles.scrim} onPress={drawer.onClose} />
+        )}
+        <SlideOver
+          role="region"
+          aria-label={t('panes.list')}
+          shown={drawer?.shown}
+          style={drawer ? styles.drawer : docked}
+        >
+          <PaneContext value={split ? 'list' : null}>{list}</PaneContext>
+        </SlideOver>
+        {open}
+        {pinned}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size, shadows }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  twoTickets: { paddingLeft: space.md },
+  fill: { flex: 1, minWidth: 0 },
+  hidden: { display: 'none' },
+  list: { width: size.listPane },
+  slim: { width: size.listPane - space.xxl },
+  scrim: { ...StyleSheet.absoluteFill, zIndex: 1, backgroundColor: colors.scrim },
+  drawer: {
+    ...shadows.floating,
+    zIndex: 2,
+    borderTopRightRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    backgroundColor: colors.page,
+  },
+}));

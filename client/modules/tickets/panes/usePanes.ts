@@ -1,0 +1,78 @@
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { debounce } from 'es-toolkit';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { releaseFocus } from '@/common/keyboard';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { useLayout } from '@/common/theme';
+import { textOf } from '../list/listView';
+import { stepFrom, type RowStore } from '../list/rowState';
+
+export type PaneName = 'open' | 'pinned';
+
+/** Longer than the gap between a held key's repeats, and too short to feel after the last one. */
+const SETTLE_MS = 140;
+
+/** Which ticket is open and which is pinned. The URL holds both. */
+export function usePanes(rows: readonly Ticket[] | undefined, store: RowStore) {
+  const navigation = useAppNavigation<'Tickets'>();
+  const params = useParams<'Tickets'>();
+  const { split } = useLayout();
+  const [wanted, setFocus] = useState<PaneName>('open');
+  const ids = useMemo(() => rows?.map(({ id }) => id) ?? [], [rows]);
+  const lastIndex = useRef(0);
+
+  const pinnedId = split ? textOf(params?.pinned) : undefined;
+  const selectedId = textOf(params?.selected);
+  const openId = selectedId === pinnedId ? undefined : selectedId;
+  const focus: PaneName = pinnedId && (wanted === 'pinned' || !openId) ? 'pinned' : 'open';
+
+  // One press opens its ticket at once. A held key opens only the ticket that it stops on.
+  const follow = useMemo(
+    () =>
+      debounce((selected: string) => navigation.setParams({ selected }), SETTLE_MS, { edges: ['leading', 'trailing'] }),
+    [navigation],
+  );
+  useEffect(() => follow.cancel, [follow]);
+  useEffect(() => store.setState({ cursorId: openId }), [store, openId]);
+  useEffect(() => {
+    const note = () => {
+      const at = ids.indexOf(store.getState().cursorId ?? '');
+      if (at >= 0) lastIndex.current = at;
+    };
+    note();
+    return store.subscribe(note);
+  }, [ids, store]);
+
+  const neighbour = (step: 1 | -1, cursorId = store.getState().cursorId) =>
+    stepFrom(ids, { cursorId, pinnedId, lastIndex: lastIndex.current }, step);
+
+  const show = (change: { selected?: string; pinned?: string }) => {
+    follow.cancel();
+    setFocus('open');
+    if ('selected' in change) store.setState({ cursorId: change.selected });
+    navigation.setParams(change);
+  };
+
+  return {
+    openId,
+    pinnedId,
+    focus,
+    setFocus,
+    neighbour,
+    open: (id: string) => (id === pinnedId ? setFocus('pinned') : show({ selected: id })),
+    close: () => show({ selected: undefined }),
+    /** The next ticket opens beside the pinned one, so there are two to compare at once. */
+    pin: (id: string) => show({ pinned: id, selected: neighbour(1, id) ?? neighbour(-1, id) ?? pinnedId }),
+    unpin: () => show({ pinned: undefined, selected: openId ?? pinnedId }),
+    step(direction: 1 | -1) {
+      const cursorId = neighbour(direction);
+      if (!cursorId) return;
+      releaseFocus();
+      setFocus('open');
+      store.setState({ cursorId });
+      if (split) follow(cursorId);
+    },
+  };
+}
+
+export type Panes = ReturnType<typeof usePanes>;

@@ -1,0 +1,32 @@
+import { TICKET_WIDGET_VIEWS } from '@schooldesk/contract/dashboard/rules';
+import { USES_TICKETS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import type { IconName } from '@/common/components';
+import { useAppNavigation, type Widget } from '@/common/navigation';
+import type { Tone } from '@/common/theme';
+import { t } from '@/i18n/en/tickets';
+import { WidgetTile } from '@/modules/dashboard';
+import { UpNext } from './UpNext';
+
+function tile(key: keyof typeof TICKET_WIDGET_VIEWS, look: { title: string; icon: IconName; tone: Tone }) {
+  function TicketTile() {
+    const navigation = useAppNavigation();
+    const open = () => navigation.navigate('Tickets', { view: TICKET_WIDGET_VIEWS[key] });
+    return <WidgetTile widgetKey={key} topic={['tickets', 'access']} onPress={open} {...look} />;
+  }
+  return { key, size: 'tile', component: TicketTile } as const;
+}
+
+export const ticketWidgets: Widget[] = [
+  {
+    ...tile('my-open', { title: t('widget.mine'), icon: 'ticket-outline', tone: 'indigo' }),
+    access: USES_TICKETS,
+    order: 10,
+  },
+  {
+    ...tile('unassigned', { title: t('unassigned'), icon: 'file-tray-outline', tone: 'violet' }),
+    access: WORKS_TICKETS,
+    order: 20,
+  },
+  { ...tile('overdue', { title: t('overdue'), icon: 'alarm-outline', tone: 'red' }), access: WORKS_TICKETS, order: 30 },
+  { key: 'up-next', size: 'card', component: UpNext, access: USES_TICKETS, order: 100 },
+];
