@@ -5,6 +5,8 @@ export function parseWorkspaceAddress(typed: string): string | null {
   const host = typed
     .trim()
     .toLowerCase()
+    // Phone keyboards put a space after each full stop.
+    .replace(/\. +/g, '.')
     .replace(/^https?:\/\//, '')
     .replace(/[/?#].*$/s, '')
     .replace(/\.?(:\d+)?$/, '');
