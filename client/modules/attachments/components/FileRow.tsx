@@ -28,6 +28,7 @@ export function FileRow({ file, onView, detail, action, style }: FileRowProps) {
   const isDownload = !isPicture && file.attachment !== undefined;
   const upload = file.upload?.state === 'sent' ? undefined : file.upload;
 
+  const look = [styles.main, detail ? styles.tall : null];
   const content = (
     <>
       <Thumbnail file={file} />
@@ -55,11 +56,11 @@ export function FileRow({ file, onView, detail, action, style }: FileRowProps) {
   return (
     <View testID="file" style={[styles.row, style]}>
       {press ? (
-        <Touchable style={styles.main} {...press}>
+        <Touchable style={look} {...press}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={look}>{content}</View>
       )}
       {upload ? <UploadActions upload={upload} /> : action}
     </View>
@@ -84,5 +85,6 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     paddingRight: space.md,
     borderRadius: radius.well,
   },
+  tall: { gap: space.md, padding: space.sm },
   words: { flex: 1, gap: space.xxs },
 }));

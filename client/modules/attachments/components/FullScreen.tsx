@@ -58,7 +58,7 @@ export function FullScreen({ title, subtitle, actions, controls, children, onClo
 
 const useStyles = makeStyles(({ colors, space }) => ({
   page: { flex: 1, backgroundColor: colors.card },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
   controls: { justifyContent: 'center', gap: space.xl },
   grow: { flex: 1 },
   stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.well },

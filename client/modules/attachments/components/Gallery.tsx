@@ -17,13 +17,18 @@ interface GalleryProps {
   attachments: readonly Attachment[];
 }
 
+/** Uploads finish in any order, while names keep files from jumping and put numbered photos in sequence. */
+const byName = (one: ShownFile, other: ShownFile) => one.name.localeCompare(other.name, undefined, { numeric: true });
+
 const isDeliveredPicture = ({ mimeType, upload }: ShownFile) =>
   isPictureType(mimeType) && (!upload || upload.state === 'sent');
 
 /** The files of one message, with its unsent uploads. It draws nothing when there are none. */
 export function Gallery({ parentId, messageId, attachments }: GalleryProps) {
   const styles = useStyles();
-  const files = useRecordFiles(parentId, attachments).filter((file) => file.messageId === messageId);
+  const files = useRecordFiles(parentId, attachments)
+    .filter((file) => file.messageId === messageId)
+    .sort(byName);
   const { view, viewer } = useViewer(files);
   if (files.length === 0) return null;
   const [pictures, others] = partition(files, isDeliveredPicture);

@@ -1,4 +1,5 @@
 import { type AttachmentParentType, MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
+import { useState } from 'react';
 import { type Draft, type NewItem, type StoredFile, uploadOf } from '@/sync';
 import { type FileIntake, useFileIntake } from './useFileIntake';
 
@@ -12,8 +13,14 @@ export interface Attach extends FileIntake {
 }
 
 /** The files of a draft. Draw them with `DraftFiles` or `AttachField`. */
-export function useAttach({ files, addFile, removeFile }: FileDraft): Attach {
+export function useAttach({ id, files, addFile, removeFile }: FileDraft): Attach {
   const intake = useFileIntake(addFile, MAX_FILES_PER_MESSAGE - files.length);
+  // What was said about one draft's files does not carry over to the next draft.
+  const [draftId, setDraftId] = useState(id);
+  if (draftId !== id) {
+    setDraftId(id);
+    intake.dismiss();
+  }
   return { ...intake, files, remove: removeFile, busy: intake.preparing > 0 };
 }
 
