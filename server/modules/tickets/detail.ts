@@ -60,7 +60,7 @@ async function readPerson({ db, actor }: Reading, personId: string | null) {
 export async function readTicket(reading: Reading, id: string): Promise<TicketDetail> {
   const { db, actor } = reading;
   const row = await selectTickets(reading)
-    .select('requester.personId as requesterPersonId')
+    .select(['requester.personId as requesterPersonId', 'duplicateOfId', 'followUpOfId'])
     .where('tickets.id', '=', id)
     .where(visibleTickets(actor))
     .executeTakeFirst();

@@ -8,7 +8,19 @@ export function selectTickets({ db, actor }: Reading) {
     .leftJoin('queues', 'queues.id', 'tickets.queueId')
     .leftJoin('users as assignee', 'assignee.id', 'tickets.assigneeId')
     .leftJoin('users as requester', 'requester.id', 'tickets.requesterId')
-    .selectAll('tickets')
+    .select([
+      'tickets.id',
+      'number',
+      'queueId',
+      'subject',
+      'description',
+      'priority',
+      'status',
+      'assigneeId',
+      'requesterId',
+    ])
+    .select(['assetId', 'tickets.personId', 'location', 'requestId', 'dueAt', 'totalMinutes', 'version'])
+    .select(['tickets.createdAt', 'updatedAt'])
     .select((eb) => eb.ref('queues.name').$notNull().as('queueName'))
     .select(['assignee.name as assigneeName', 'requester.name as requesterName', canWorkColumn(actor)]);
 }

@@ -53,7 +53,7 @@ const LINK_INDEXES = {
 export type TicketIndex = keyof typeof LIST_INDEXES | keyof typeof LINK_INDEXES;
 
 export const ticketMigrations: Migrations = {
-  '0001_090_tickets': async ({ db, text }) => {
+  '0001_090_tickets': async ({ db, dialect, text }) => {
     await db.schema
       .createTable('tickets')
       .addColumn('id', text, primary)
@@ -88,6 +88,14 @@ export const ticketMigrations: Migrations = {
         .createIndex(name)
         .on('tickets')
         .columns([...columns])
+        .execute();
+    }
+    // SQLite merges the ranges of several queues and statuses in order. PostgreSQL would sort them whole.
+    if (dialect === 'postgres') {
+      await db.schema
+        .createIndex('ticketsByDueAnywhere')
+        .on('tickets')
+        .columns(['workspaceId', 'dueAt', 'number'])
         .execute();
     }
     for (const [name, column] of Object.entries(LINK_INDEXES)) {

@@ -35,9 +35,11 @@ export const postgresSearch: SearchEngine = {
   async refill(db, fill) {
     await sql`truncate "searchTickets"`.execute(db);
     await sql`drop index if exists "searchTicketsByToken"`.execute(db);
+    // After a bulk load the planner knows nothing of these yet, and would read every message for each batch.
+    await sql`analyze tickets, "ticketMessages"`.execute(db);
     await fill();
     await createWordIndex.execute(db);
-    await sql`analyze "searchTickets", tickets`.execute(db);
+    await sql`analyze "searchTickets"`.execute(db);
   },
 
   /**
