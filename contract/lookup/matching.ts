@@ -1,5 +1,5 @@
 import { sortBy, uniq, uniqBy } from 'es-toolkit/array';
-import { foldedWords, foldText } from '../text';
+import { foldedWords } from '../text';
 
 /**
  * Lookup is substring search over one folded text a record, the same on the server and on a device. In that text a
@@ -8,16 +8,16 @@ import { foldedWords, foldText } from '../text';
 
 /** Every needle must occur in a record's search text. */
 export type Needles = string[];
+type Fields = (string | null | undefined)[];
 
-/** The shortest needle that a trigram index can find. */
-const INDEXED_LENGTH = 3;
 const MAX_WORDS = 8;
 
-export const isIndexed = (needle: string) => [...needle].length >= INDEXED_LENGTH;
+/** Whether a trigram index can find it. */
+export const isIndexed = (needle: string) => [...needle].length >= 3;
 const unpadded = (word: string) => word.replace(/(?<!\d)0+(?=\d)/g, '');
 const keyOf = (words: string[]) => words.map(unpadded).join('');
 
-export function searchText(fields: (string | null | undefined)[]): string {
+export function searchText(fields: Fields): string {
   const forms = fields.map((field) => {
     const words = foldedWords(field ?? '');
     const [key, ...others] = uniq([keyOf(words), words.join(''), words.join(' ')]);
@@ -26,19 +26,12 @@ export function searchText(fields: (string | null | undefined)[]): string {
   return `${forms.join('')}#`;
 }
 
-type Maybe = string | null;
-export const assetFields = (asset: { tag: string; serial?: Maybe; name: string }) => [
-  asset.tag,
-  asset.serial,
-  asset.name,
-];
-export const personFields = (person: { name: string; email?: Maybe; externalId?: Maybe }) => [
-  person.name,
-  person.email,
-  person.externalId,
-];
-export const assetSearchText = (asset: Parameters<typeof assetFields>[0]) => searchText(assetFields(asset));
-export const personSearchText = (person: Parameters<typeof personFields>[0]) => searchText(personFields(person));
+type AssetLike = { tag: string; serial?: string | null; name: string };
+type PersonLike = { name: string; email?: string | null; externalId?: string | null };
+export const assetFields = ({ tag, serial, name }: AssetLike): Fields => [tag, serial, name];
+export const personFields = ({ name, email, externalId }: PersonLike): Fields => [name, email, externalId];
+export const assetSearchText = (asset: AssetLike) => searchText(assetFields(asset));
+export const personSearchText = (person: PersonLike) => searchText(personFields(person));
 
 const wholeField = (words: string[]) => `# ${keyOf(words)}#`;
 const atWordStart = (word: string) => ` ${word}`;
@@ -64,28 +57,36 @@ function readingsOf(query: string): Needles[] {
   );
 }
 
-/** Orders the matches of one reading: a field that is just what was typed, then whole words, then by first field. */
-function bestFirst<Match extends object>(
-  matches: Match[],
-  query: string,
-  fieldsOf: (match: Match) => (Maybe | undefined)[],
-): Match[] {
-  const typed = foldText(query.trim());
-  const words = foldedWords(query).map(unpadded);
-  const ranked = matches.map((match) => {
-    const fields = fieldsOf(match).map((field) => foldText(field ?? ''));
-    const own = foldedWords(fields.join(' ')).map(unpadded);
-    const closeness = fields.includes(typed) ? 0 : words.every((word) => own.includes(word)) ? 1 : 2;
-    return { match, closeness, label: fields[0] };
-  });
-  return sortBy(ranked, ['closeness', 'label']).map(({ match }) => match);
-}
-
 export interface Source<Match> {
-  fieldsOf: (match: Match) => (Maybe | undefined)[];
+  fieldsOf: (match: Match) => Fields;
   /** Up to `limit` records whose search text holds every needle. */
-  find: (needles: Needles) => Match[] | Promise<Match[]>;
+  find: (needles: Needles) => Searchable<Match>[] | Promise<Searchable<Match>[]>;
   limit: number;
+}
+export type Searchable<Match> = Match & { searchText: string };
+
+const holds = (text: string, needles: Needles) => needles.every((needle) => text.includes(needle));
+
+/** By reading; within one, a field that is just what was typed, then whole words, then by the first field. */
+function bestFirst<Match>(
+  matches: Searchable<Match>[],
+  query: string,
+  readings: Needles[],
+  fieldsOf: Source<Match>['fieldsOf'],
+) {
+  const typed = query.trim().toLowerCase();
+  const wholeWords = foldedWords(query).map((word) => ` ${unpadded(word)} `);
+  const ranked = matches.map((match) => {
+    const fields = fieldsOf(match).map((field) => field?.toLowerCase());
+    const closeness = fields.includes(typed) ? 0 : holds(match.searchText.replaceAll('#', ' '), wholeWords) ? 1 : 2;
+    return {
+      match,
+      reading: readings.findIndex((needles) => holds(match.searchText, needles)),
+      closeness,
+      label: fields[0],
+    };
+  });
+  return sortBy(ranked, ['reading', 'closeness', 'label']).map(({ match }) => match);
 }
 
 /** The records that match a query, best first. */
@@ -93,12 +94,22 @@ export async function findMatches<Match extends { id: string }>(
   query: string,
   { fieldsOf, find, limit }: Source<Match>,
 ) {
-  const matches = new Map<string, Match>();
-  for (const needles of readingsOf(query)) {
-    for (const match of bestFirst(await find(needles), query, fieldsOf)) matches.set(match.id, match);
-    if (matches.size >= limit) break;
+  const readings = readingsOf(query);
+  const found: Searchable<Match>[] = [];
+  const exhausted: Needles[] = [];
+  // The loosest reading goes first: once all of its matches are in hand, so are those of any stricter one.
+  for (const needles of sortBy(readings, [(reading) => Math.max(...reading.map(({ length }) => length))])) {
+    if (exhausted.some((looser) => holds(needles.join('\n'), looser))) continue;
+    const matches = await find(needles);
+    if (matches.length < limit) exhausted.push(needles);
+    found.push(...matches);
   }
-  return [...matches.values()].slice(0, limit);
+  return bestFirst(
+    uniqBy(found, ({ id }) => id),
+    query,
+    readings,
+    fieldsOf,
+  ).slice(0, limit);
 }
 
 /** What a scan or Enter may open unasked: the one record that was named in full, or else the only match. */

@@ -64,6 +64,13 @@ it('saves nothing when a row is wrong, and names each line and cause', async () 
   expect(await imports.assets()).toEqual(before);
 });
 
+it('skips a row that holds only a remark', async () => {
+  expect((await imports.run('assets', 'Tag,Remarks\nA-1,\n,Counted in May')).counts).toMatchObject({
+    added: 1,
+    skipped: 1,
+  });
+});
+
 it("reads Google Admin's devices, and follows one that is labelled later", async () => {
   const header =
     'deviceId,serialNumber,model,provisionStatus,annotatedAssetId,annotatedUser,annotatedLocation,mostRecentUser';

@@ -31,6 +31,7 @@ it.each([
     'other letter case and notes in the header',
     written([[' ASSET_TAG [Required]', 'name', 'LOCATION (room)'], ...ROWS.slice(1)]),
   ],
+  ['accents apart and no-break spaces', written(ROWS).normalize('NFD').replaceAll(' ', '\u00A0')],
   ['the header repeated', written([ROWS[0], ROWS[1], ROWS[0], ROWS[2]])],
   ['xlsx behind a sheet of notes', workbookOf({ Notes: [['Counted in May']], Stock: [['Stock'], [], ...ROWS] })],
 ])('reads the same rows from a file with %s', async (_, content) => {

@@ -76,6 +76,7 @@ export function planRows<Field extends string, Row extends { id: string }>(
   const compared = Object.entries(importer.compared) as [keyof Row, string][];
 
   function judge(line: number, values: Values<Field>): Pick<ReportedRow, 'outcome' | 'cause' | 'warning'> {
+    if (Object.keys(values).length === 0) return new LeftOut('skipped', 'It fills none of the columns that are read.');
     const proposal = importer.propose(values);
     if (proposal instanceof LeftOut) return proposal;
     const { row, before, warning } = proposal;

@@ -61,7 +61,7 @@ export async function readTable<Field extends string>(bytes: Buffer, layout: Lay
     const values: Values<Field> = {};
     for (const [field, positions] of columns) {
       const value = positions.map((position) => line.cells[position]).find(Boolean);
-      if (value) values[field] = value;
+      if (value) values[field] = value.normalize().replaceAll('\u00A0', ' ');
     }
     const flaw = flawIn(line, header, Object.values(values));
     // Cells that have slipped may have put a password under another heading.

@@ -21,8 +21,8 @@ export const selectPeople = (db: Db) =>
     .selectFrom('people')
     .select(['id', 'name', 'kind', 'email', 'externalId', 'role', 'department', 'location', 'active']);
 
-type AssetRow = InferResult<ReturnType<typeof selectAssets>>[number];
-type PersonRow = InferResult<ReturnType<typeof selectPeople>>[number];
+export type AssetRow = InferResult<ReturnType<typeof selectAssets>>[number];
+export type PersonRow = InferResult<ReturnType<typeof selectPeople>>[number];
 
 export function toAsset(actor: Actor, { holderName, holderKind, assignedPersonId, ...asset }: AssetRow): Asset {
   const shown = holderKind !== null && visibleKinds(actor).includes(holderKind);

@@ -1,20 +1,26 @@
-import { assetFields, findMatches, type Needles, personFields } from '@schooldesk/contract/lookup/matching';
+import { assetFields, findMatches, personFields } from '@schooldesk/contract/lookup/matching';
 import { LOOKUP_LIMITS, type PersonKind } from '@schooldesk/contract/lookup/rules';
 import type { Asset, Person } from '@schooldesk/contract/lookup/schemas';
+import { memoize } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Reading } from '../../platform/change';
-import { selectAssets, selectPeople, toAsset, toPerson } from './queries';
-import { idsHolding } from './searchIndex';
+import { flag } from '../../platform/database/tables';
+import { type AssetRow, type PersonRow, selectAssets, selectPeople, toAsset, toPerson } from './queries';
+import { indexedSearch } from './searchIndex';
 
-export function searchAssets(reading: Reading, query: string): Promise<Asset[]> {
-  const { dialect, actor } = reading;
-  const limit = LOOKUP_LIMITS.results;
-  const find = async (needles: Needles) => {
-    const ids = idsHolding({ dialect, workspaceId: actor.workspaceId, table: 'assets', needles, limit });
-    const rows = await selectAssets(reading.db).where('assets.id', 'in', ids).execute();
-    return rows.map((row) => toAsset(actor, row));
-  };
-  return findMatches<Asset>(query, { fieldsOf: assetFields, find, limit });
+const findAssets = indexedSearch({
+  table: 'assets',
+  select: (db, ids) => selectAssets(db).select('assets.searchText').where('assets.id', 'in', ids),
+  limit: LOOKUP_LIMITS.results,
+});
+
+export async function searchAssets(reading: Reading, query: string): Promise<Asset[]> {
+  const rows = await findMatches<AssetRow>(query, {
+    fieldsOf: assetFields,
+    find: (needles) => findAssets(reading, needles),
+    limit: LOOKUP_LIMITS.results,
+  });
+  return rows.map(({ searchText: _searchText, ...row }) => toAsset(reading.actor, row));
 }
 
 interface PeopleFilter {
@@ -24,16 +30,28 @@ interface PeopleFilter {
   limit?: number;
 }
 
+const peopleFinder = memoize(
+  ({ kinds, activeOnly, limit }: Required<PeopleFilter>) =>
+    indexedSearch({
+      table: 'people',
+      select: (db, ids) => selectPeople(db).select('searchText').where('id', 'in', ids),
+      where: sql`found.kind in (${sql.join(kinds.map((kind) => sql.lit(kind)))}) and found.active >= ${sql.lit(flag(activeOnly))}`,
+      limit,
+    }),
+  { getCacheKey: (filter) => JSON.stringify(filter) },
+);
+
 export async function searchPeople(
-  { db, dialect, actor }: Reading,
+  reading: Reading,
   query: string,
-  { kinds, activeOnly, limit = LOOKUP_LIMITS.results }: PeopleFilter,
+  { kinds, activeOnly = false, limit = LOOKUP_LIMITS.results }: PeopleFilter,
 ): Promise<Person[]> {
   if (kinds.length === 0) return [];
-  const where = sql<boolean>`found.kind in (${sql.join(kinds)}) and found.active >= ${activeOnly ? 1 : 0}`;
-  const find = async (needles: Needles) => {
-    const ids = idsHolding({ dialect, workspaceId: actor.workspaceId, table: 'people', needles, where, limit });
-    return (await selectPeople(db).where('id', 'in', ids).execute()).map(toPerson);
-  };
-  return findMatches<Person>(query, { fieldsOf: personFields, find, limit });
+  const findPeople = peopleFinder({ kinds, activeOnly, limit });
+  const rows = await findMatches<PersonRow>(query, {
+    fieldsOf: personFields,
+    find: (needles) => findPeople(reading, needles),
+    limit,
+  });
+  return rows.map(({ searchText: _searchText, ...row }) => toPerson(row));
 }

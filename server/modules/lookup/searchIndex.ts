@@ -1,7 +1,9 @@
 import { isIndexed, type Needles } from '@schooldesk/contract/lookup/matching';
-import { type RawBuilder, sql } from 'kysely';
+import { range, rangeRight, uniq } from 'es-toolkit';
+import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
+import type { Reading } from '../../platform/change';
 import type { MigrationTools } from '../../platform/database/migrate';
-import type { Dialect } from '../../platform/database/tables';
+import type { Db, Dialect } from '../../platform/database/tables';
 
 /** A trigram index over `searchText`, which each database keeps up to date by itself. */
 
@@ -9,17 +11,18 @@ const SEARCHED = ['assets', 'people'] as const;
 type Searched = (typeof SEARCHED)[number];
 const INDEX_NAMES = { assets: 'searchAssets', people: 'searchPeople' };
 
-// The random end of a workspace's id is indexed with each record, so that one tenant does not read through another's matches.
-const SCOPE_LENGTH = 3;
+// The random end of a workspace's id is indexed as one more trigram, so that a tenant skips most of another's matches.
+const scopeOf = (workspace: string) => `'|' || substr(${workspace}, -2)`;
 
 function sqliteStatements(table: Searched): string[] {
   const index = INDEX_NAMES[table];
-  const add = `insert into ${index} (rowid, scope, text)
-    values (new.rowid, substr(new.workspaceId, -${SCOPE_LENGTH}), new.searchText);`;
+  const add = `insert into ${index} (rowid, text) values (new.rowid, ${scopeOf('new.workspaceId')} || new.searchText);`;
   const remove = `delete from ${index} where rowid = old.rowid;`;
   return [
     `create virtual table ${index} using
-      fts5(scope, text, content='', contentless_delete=1, tokenize='trigram case_sensitive 1')`,
+      fts5(text, content='', contentless_delete=1, detail=none, tokenize='trigram case_sensitive 1')`,
+    // Small pages let a search leap through the list of a trigram that every record has.
+    `insert into ${index} (${index}, rank) values ('pgsz', 256)`,
     `create trigger ${index}Add after insert on ${table} begin ${add} end`,
     `create trigger ${index}Remove after delete on ${table} begin ${remove} end`,
     `create trigger ${index}Edit after update of searchText on ${table}
@@ -49,36 +52,59 @@ export async function createSearchIndexes({ db, dialect }: MigrationTools): Prom
   for (const statement of statements) await sql.raw(statement).execute(db);
 }
 
-export interface IndexQuery {
-  dialect: Dialect;
-  workspaceId: string;
+/** Enough trigrams to cover each needle. The few records that hold them in another order are then weeded out by `like`. */
+function coveringTrigrams(needles: Needles): string[] {
+  return uniq(
+    needles.filter(isIndexed).flatMap((needle) => {
+      const letters = [...needle];
+      return rangeRight(0, letters.length, 3).map((at) =>
+        letters
+          .slice(Math.min(at, letters.length - 3))
+          .slice(0, 3)
+          .join(''),
+      );
+    }),
+  );
+}
+
+interface IndexedSearch<Row> {
   table: Searched;
-  needles: Needles;
-  /** A further condition on the table, which is called `found` here. */
+  /** The rows with these ids. */
+  select(db: Db, ids: RawBuilder<string>): Compilable<Row>;
+  /** A further condition on the table, which is called `found` there. It holds no parameter. */
   where?: RawBuilder<boolean>;
   limit: number;
 }
 
-/** A subquery for the ids of the first records that hold every needle. Needles hold no quotes or wildcards. */
-export function idsHolding({ dialect, workspaceId, table, needles, where, limit }: IndexQuery): RawBuilder<string> {
-  const indexed = needles.filter(isIndexed);
-  const checks = needles.map((needle) => sql`found."searchText" like ${`%${needle}%`}`);
-  const conditions = sql.join(
-    [sql`found."workspaceId" = ${workspaceId}`, ...checks, ...(where ? [where] : [])],
-    sql` and `,
-  );
+const SLOT = sql.val(null);
+
+/** Its parameters are the trigrams, the workspace and a pattern for each needle. */
+function idsHolding(dialect: Dialect, { table, where, limit }: IndexedSearch<unknown>, needleCount: number) {
+  const checks = range(needleCount).map(() => sql`found."searchText" like ${SLOT}`);
+  const conditions = sql.join([sql`found."workspaceId" = ${SLOT}`, ...checks, ...(where ? [where] : [])], sql` and `);
   if (dialect === 'sqlite') {
     const index = sql.table(INDEX_NAMES[table]);
-    const match = [`scope:"${workspaceId.slice(-SCOPE_LENGTH)}"`, ...indexed.map((needle) => `text:"${needle}"`)];
-    return sql`(select found.id from ${index} cross join ${sql.table(table)} as found on found.rowid = ${index}.rowid
-      where ${index} match ${match.join(' ')} and ${conditions} limit ${sql.lit(limit)})`;
+    return sql<string>`(select found.id from ${index} cross join ${sql.table(table)} as found on found.rowid = ${index}.rowid
+      where ${index} match ${SLOT} and ${conditions} limit ${sql.lit(limit)})`;
   }
-  const wanted = sql.join(
-    indexed.map((needle) => sql`lookup_trigrams(${workspaceId}, ${needle})`),
-    sql` || `,
-  );
-  // The fence keeps the other conditions from tempting the planner into reading the whole workspace.
-  return sql`(select found.id from (
-      select * from ${sql.table(table)} where lookup_trigrams("workspaceId", "searchText") @> (${wanted}) offset 0
+  // The offset keeps the other conditions from tempting the planner into reading the whole workspace.
+  return sql<string>`(select found.id from (
+      select * from ${sql.table(table)} where lookup_trigrams("workspaceId", "searchText") @> ${SLOT}::text[] offset 0
     ) as found where ${conditions} limit ${sql.lit(limit)})`;
+}
+
+/** Finds the first records that hold every needle. Building the SQL costs more than running it, so that is done once. */
+export function indexedSearch<Row>(search: IndexedSearch<Row>) {
+  const compiled = new Map<string, CompiledQuery<Row>>();
+  return async ({ db, dialect, actor: { workspaceId } }: Reading, needles: Needles): Promise<Row[]> => {
+    const shape = `${dialect} ${needles.length}`;
+    const query = compiled.get(shape) ?? search.select(db, idsHolding(dialect, search, needles.length)).compile();
+    compiled.set(shape, query);
+    // Needles are letters, digits, spaces and `#`, none of which is a quote or a wildcard.
+    const trigrams = coveringTrigrams(needles);
+    const wanted =
+      dialect === 'sqlite' ? `"${[...trigrams, `|${workspaceId.slice(-2)}`].join('" "')}"` : [...trigrams, workspaceId];
+    const parameters = [wanted, workspaceId, ...needles.map((needle) => `%${needle}%`)];
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
 }

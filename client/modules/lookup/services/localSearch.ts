@@ -6,8 +6,9 @@ const limit = LOOKUP_LIMITS.results;
 
 /** Searches records on the device by the server's rules. It allows no typos: a near miss is another asset's tag. */
 export function localSearch<Item extends { id: string }>(items: Item[], fieldsOf: Source<Item>['fieldsOf']) {
-  const fuse = new Fuse(items, {
-    keys: [{ name: 'text', getFn: (item) => searchText(fieldsOf(item)) }],
+  const searchable = items.map((item) => ({ ...item, searchText: searchText(fieldsOf(item)) }));
+  const fuse = new Fuse(searchable, {
+    keys: ['searchText'],
     useExtendedSearch: true,
     isCaseSensitive: true,
     ignoreFieldNorm: true,
@@ -18,5 +19,5 @@ export function localSearch<Item extends { id: string }>(items: Item[], fieldsOf
       .search(needles.map((needle) => `'"${needle}"`).join(' '))
       .slice(0, limit)
       .map(({ item }) => item);
-  return (query: string) => findMatches(query, { fieldsOf, find, limit });
+  return (query: string) => findMatches<Item>(query, { fieldsOf, find, limit });
 }
