@@ -1,6 +1,6 @@
 import { REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import { ROUTES_REQUESTS, SUBMITS_REQUESTS, USES_REQUESTS } from '@schooldesk/contract/requests/rules';
-import { type Reading, transact } from '../../platform/change';
+import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { addComment, readComment } from './comments';
 import { cancelRequest, decideRequest } from './decide';
@@ -16,6 +16,7 @@ import { changeWorkflow, readWorkflow, typeNamed } from './workflows';
 const theRequest = (call: Reading & { params: { id: string } }) => readRequest(call, call.params.id);
 const answersWithRequest = { answer: theRequest, current: theRequest };
 const onePage = <Item>(items: Item[]) => ({ items, nextCursor: null });
+const placeOf = ({ db, actor }: Reading) => ({ db, workspaceId: actor.workspaceId });
 
 export const requestRoutes = [
   read('GET /requests', USES_REQUESTS, (call) => listRequests(call, call.query)),
@@ -75,16 +76,11 @@ export const requestRoutes = [
   read('GET /request-form/suggestions', SUBMITS_REQUESTS, listSuggestions),
 
   read('GET /request-workflows', ROUTES_REQUESTS, async (call) =>
-    onePage(
-      await transact(call.platform, call.actor.workspaceId, (change) =>
-        Promise.all(REQUEST_TYPES.map((type) => readWorkflow(change, type))),
-      ),
-    ),
+    onePage(await Promise.all(REQUEST_TYPES.map((type) => readWorkflow(placeOf(call), type)))),
   ),
 
   write('PATCH /request-workflows/:type', ROUTES_REQUESTS, {
     apply: (change, { params, body }) => changeWorkflow(change, typeNamed(params.type), body),
-    answer: (call) =>
-      transact(call.platform, call.actor.workspaceId, (change) => readWorkflow(change, typeNamed(call.params.type))),
+    answer: (call) => readWorkflow(placeOf(call), typeNamed(call.params.type)),
   }),
 ];

@@ -8,7 +8,7 @@ import { audit } from '../audit/service';
 import { chooseQueue } from '../queues/service';
 import { askDeciders } from './notices';
 
-type Place = Change;
+type Place = Pick<Change, 'db' | 'workspaceId'>;
 
 export const typeNamed = (name: string) =>
   found(

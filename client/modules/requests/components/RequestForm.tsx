@@ -10,10 +10,16 @@ import { useRequestForm } from '../hooks/useRequestForm';
 import { nameOf, titleOf } from '../looks';
 import { AnswerControl } from './AnswerControl';
 
-export function RequestForm({ type, onBack }: { type: RequestType; onBack: () => void }) {
+interface RequestFormProps {
+  type: RequestType;
+  onBack: () => void;
+  onSubmitted: (id: string) => void;
+}
+
+export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
   const navigation = useAppNavigation();
   const { asksForPhotos } = REQUEST_DEFINITIONS[type];
-  const { form, draft, attach, submit, discard } = useRequestForm(type, (id) => navigation.replace('Request', { id }));
+  const { form, draft, attach, submit, discard } = useRequestForm(type, onSubmitted);
   const filled = { type, ...draft.value };
   const similar = useSimilarRequest(filled);
 

@@ -27,7 +27,8 @@ export function NewRequestScreen() {
   const wanted = useParams<'NewRequest'>()?.type;
   const chosen = REQUEST_TYPES.find((type) => type === wanted);
   const choose = (type?: RequestType) => navigation.setParams({ type });
-  if (chosen) return <RequestForm key={chosen} type={chosen} onBack={() => choose(undefined)} />;
+  const show = (id: string) => navigation.replace('Request', { id });
+  if (chosen) return <RequestForm key={chosen} type={chosen} onBack={() => choose(undefined)} onSubmitted={show} />;
   return (
     <Screen readable title={t('new')}>
       <Section title={t('form.choose')}>
