@@ -7,7 +7,7 @@ import { Problem } from '../problem';
 
 const CODES_BY_STATUS: Record<number, string> = { 404: 'not_found', 413: 'too_large', 429: 'throttled' };
 
-function toProblem(error: FastifyError): Problem {
+export function toProblem(error: FastifyError): Problem {
   if (error instanceof Problem) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const issues = error.validation.map(({ instancePath, message }) => ({
