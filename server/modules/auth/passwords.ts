@@ -1,5 +1,4 @@
 import { hash, verify } from '@node-rs/argon2';
-import { foldedWords } from '@schooldesk/contract/text';
 import { once } from 'es-toolkit/function';
 import { Problem } from '../../platform/problem';
 import { newToken } from '../../platform/secrets';
@@ -19,21 +18,10 @@ export async function passwordMatches(password: string, storedHash: string | nul
   return inSlot(() => verify(storedHash ?? decoy, password.normalize('NFKC')));
 }
 
-/** zxcvbn's score for at least a million guesses, which the throttle stretches over years. */
-const LEAST_SCORE = 2;
-
-// The word lists load when a password is first chosen, which most runs of the program never do.
-const guessEstimator = once(async () => {
-  const { ZxcvbnFactory } = await import('@zxcvbn-ts/core');
-  const { dictionary, adjacencyGraphs } = await import('@zxcvbn-ts/language-common');
-  // The estimate's cost grows steeply with length, and it blocks the server while it runs.
-  return new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs, maxLength: 48, l33tMaxSubstitutions: 20 });
-});
-
-/** Refuses common passwords, keyboard runs, repeats and those made from `ownWords`, such as the user's name. */
 export async function hashNewPassword(field: string, password: string, ownWords: string[]): Promise<string> {
-  const known = ['schooldesk', ...ownWords].flatMap((words) => [words, foldedWords(words).join(''), ...foldedWords(words)]);
-  if ((await guessEstimator()).check(password.normalize('NFKC'), known).score < LEAST_SCORE) {
+  // The word lists load when a password is first chosen, which most runs of the program never do.
+  const { isEasyToGuess } = await import('./strength');
+  if (isEasyToGuess(password, ownWords)) {
     throw Problem.invalid(field, 'This password is too easy to guess. Try a few unrelated words.');
   }
   return hashPassword(password);
