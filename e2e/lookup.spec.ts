@@ -24,6 +24,40 @@ const savedOnDevice = (page: Page) =>
       }),
   );
 
+test('acceptance 8: "1042" finds A-1042, and "New ticket for this" links it', async ({ page, apiAs }) => {
+  await signIn(page, 'technician', '/lookup');
+  await expectFirst(page, '1042', 'A-1042');
+  await matches(page).first().click();
+  await button(page, 'New ticket for this').click();
+  await expect(button(page, /^Asset.*A-1042/)).toBeVisible();
+  await page.getByLabel('Subject').fill('Lens cap is missing');
+  await button(page, 'Create ticket').click();
+
+  const api = await apiAs('technician');
+  const [asset] = (await api.get('/search?q=A-1042')).assets;
+  await expect
+    .poll(async () => (await api.get(`/tickets?assetId=${asset.id}`)).items[0]?.subject)
+    .toBe('Lens cap is missing');
+  await page.goto(`/assets/${asset.id}`);
+  await expect(button(page, /Lens cap is missing/)).toBeVisible();
+});
+
+test('the asset field takes a scan, and a ticket can be about a person', async ({ page, apiAs }) => {
+  const api = await apiAs('technician');
+  const [person] = (await api.get('/search?q=004218')).people;
+  await signIn(page, 'technician', `/people/${person.id}`);
+  await button(page, 'New ticket for this').click();
+  await button(page, /^Asset/).click();
+  await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('C-5102\n');
+  await expect(button(page, /^Asset.*C-5102/)).toBeVisible();
+  await page.getByLabel('Subject').fill('Needs a loaner');
+  await button(page, 'Create ticket').click();
+  await expect
+    .poll(async () => (await api.get(`/tickets?personId=${person.id}`)).items[0]?.subject)
+    .toBe('Needs a loaner');
+});
+
 test('a search ignores punctuation and accents, online and offline, and the roster stays off the device', async ({
   page,
   context,

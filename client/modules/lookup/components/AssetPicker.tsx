@@ -3,7 +3,7 @@ import type { Asset } from '@schooldesk/contract/lookup/schemas';
 import { useState } from 'react';
 import { Button, Field, Icon, Picker, Text, Touchable } from '@/common/components';
 import { useInputStyles, type FieldProps } from '@/common/components/Field';
-import { useKeyDown } from '@/common/components/platform';
+import { useKeyDown } from '@/common/keyboard';
 import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
 import { t as common } from '@/i18n/en/common';

@@ -3,7 +3,7 @@ import { LOOKUP_LIMITS } from '@schooldesk/contract/lookup/rules';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { IconButton, isSheetOpen, SearchField } from '@/common/components';
-import { useKeyDown } from '@/common/components/platform';
+import { useKeyDown, useShortcuts } from '@/common/keyboard';
 import { t } from '@/i18n/en/lookup';
 
 type LookupFieldProps = {
@@ -19,10 +19,11 @@ export function LookupField({ value, onType, onSubmit, onScan }: LookupFieldProp
   const onScreen = useIsFocused();
   const [selection, setSelection] = useState<{ start: number; end: number }>();
 
+  useShortcuts({ '/': () => field.current?.focus() });
   useKeyDown((key, typing) => {
-    if (!onScreen || typing || isSheetOpen() || key.length > 1 || key === ' ') return false;
+    if (!onScreen || typing || isSheetOpen() || !/^[\p{L}\p{N}]$/u.test(key)) return false;
     field.current?.focus();
-    if (key !== '/') onType(key);
+    onType(key);
     return true;
   });
 
@@ -32,6 +33,7 @@ export function LookupField({ value, onType, onSubmit, onScan }: LookupFieldProp
       label={t('search')}
       placeholder={t('searchHint')}
       maxLength={LOOKUP_LIMITS.query}
+      shortcut="/"
       value={value}
       selection={selection}
       onSelectionChange={() => setSelection(undefined)}

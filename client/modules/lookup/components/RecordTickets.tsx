@@ -1,8 +1,8 @@
 import { ACTIVE_STATUSES, USES_TICKETS } from '@schooldesk/contract/tickets/rules';
-import { useLinkTo } from '@react-navigation/native';
 import { OfflineError } from '@/common/api/errors';
 import { Button, Card, ListItem, Loading, QueryState, Section, Text } from '@/common/components';
 import { formatAgo } from '@/common/dates';
+import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/lookup';
 import { StatusPill } from '@/modules/tickets/shared/marks';
@@ -21,7 +21,7 @@ export const Note = ({ children }: { children: string }) => (
 
 /** Every ticket of an asset, or the open ones of a person. */
 export function RecordTickets({ about }: { about: About }) {
-  const linkTo = useLinkTo();
+  const navigation = useAppNavigation();
   const enabled = useAllows(USES_TICKETS);
   const ofAsset = 'assetId' in about;
   const query = { ...about, limit: PAGE, status: ofAsset ? undefined : ACTIVE_STATUSES.join(',') };
@@ -36,7 +36,7 @@ export function RecordTickets({ about }: { about: About }) {
             title={subject}
             trailing={<StatusPill status={status} />}
             subtitle={dotted(`#${number}`, formatAgo(createdAt))}
-            onPress={() => linkTo(`/tickets/${id}`)}
+            onPress={() => navigation.navigate('Ticket', { id })}
           />
         ))}
         {tickets.hasNextPage && (
@@ -65,13 +65,7 @@ export function RecordTickets({ about }: { about: About }) {
 }
 
 export function NewTicketButton({ about }: { about: About }) {
-  const linkTo = useLinkTo();
+  const navigation = useAppNavigation();
   if (!useAllows(USES_TICKETS)) return null;
-  return (
-    <Button
-      icon="add"
-      label={t('newTicket')}
-      onPress={() => linkTo(`/tickets/new?${new URLSearchParams(about).toString()}`)}
-    />
-  );
+  return <Button icon="add" label={t('newTicket')} onPress={() => navigation.navigate('NewTicket', about)} />;
 }
