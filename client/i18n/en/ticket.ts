@@ -4,8 +4,8 @@ export const t = defineStrings('ticket', {
   title: 'Ticket',
   unnumbered: 'New ticket',
   unassigned: 'Unassigned',
-  overdue: 'Overdue',
-  due: 'due {{when}}',
+  overdue: 'Overdue · {{when}}',
+  due: 'Due {{when}}',
   me: '{{name}} (me)',
   someone: 'Someone',
   pendingSend: 'Pending send',
@@ -97,6 +97,7 @@ export const t = defineStrings('ticket', {
   history: {
     created: 'Ticket created',
     took: '{{name}} took this ticket',
+    assigned: '{{name}} assigned it to {{to}}',
     released: '{{from}} unassigned',
     given: 'Assigned to {{to}}',
     changed: '{{field}} {{from}} to {{to}}',

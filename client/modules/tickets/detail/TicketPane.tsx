@@ -124,7 +124,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
         scroll={false}
         testID={pinned ? 'pinned-ticket' : 'ticket'}
         title={`${ticketName(ticket)} ${ticket.subject}`}
-        titleContent={<Heading ticket={ticket} pinned={pinned} />}
+        titleContent={<Heading ticket={ticket} pinned={pinned} withSubject={cramped} />}
         onBack={onBack}
         actions={actions}
         toolbar={!cramped && header}

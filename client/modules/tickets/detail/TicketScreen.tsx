@@ -1,9 +1,13 @@
+import { useRef } from 'react';
 import { useAppNavigation, useParams } from '@/common/navigation';
-import { TicketPane } from './TicketPane';
+import { useTicketKeys } from '../keys/useTicketKeys';
+import { type TicketHandle, TicketPane } from './TicketPane';
 
 export function TicketScreen() {
   const { id } = useParams<'Ticket'>();
   const navigation = useAppNavigation();
+  const ticket = useRef<TicketHandle>(null);
+  useTicketKeys(ticket);
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tickets'));
-  return <TicketPane ticketId={id} onMovedAway={leave} />;
+  return <TicketPane ref={ticket} focused ticketId={id} onMovedAway={leave} />;
 }

@@ -31,7 +31,7 @@ function EntryLine({ entry, onCorrect }: { entry: Shown<TimeEntry>; onCorrect?: 
         )}
       </Stack>
       {onCorrect && (
-        <IconButton icon="pencil-outline" color="secondary" label={t('correctEntry', { time })} onPress={onCorrect} />
+        <IconButton icon="create-outline" color="secondary" label={t('correctEntry', { time })} onPress={onCorrect} />
       )}
       <Text variant="rowTitle">{time}</Text>
     </Inline>

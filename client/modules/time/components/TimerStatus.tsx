@@ -85,7 +85,14 @@ export function TimerStatus({ placement }: StatusItemProps) {
           testID="running-timer"
           onPress={() => linkTo(ticketPath(running.ticketId))}
         >
-          <Clock timer={running} small={placement === 'rail'} />
+          {/* In another ticket's header, a clock would pass for that ticket's own. */}
+          {shownAlready ? (
+            <Text variant="labelSmall" tone="indigo">
+              {ticketName(ticketOf(running))}
+            </Text>
+          ) : (
+            <Clock timer={running} small={placement === 'rail'} />
+          )}
         </Item>
       )}
     </>

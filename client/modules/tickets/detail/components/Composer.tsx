@@ -38,15 +38,15 @@ export function Composer({
   const input = useRef<TextInput>(null);
   const [picking, setPicking] = useState(false);
   const sending = useSending(ticket, draft, attach);
-  const { hold, send } = sending;
+  const { hold, arrived, send } = sending;
   const { body, internal } = draft.value;
   const { canWork } = ticket;
   // Read ahead, so that they are on the device before the connection goes.
   useSavedReplies();
 
+  // Only its own chip turns a half-written note into something that the requester reads.
+  const keepsNote = internal && (body !== '' || draft.files.length > 0);
   const obey = useEffectEvent((wish: Cue) => {
-    // A key never turns a half-written note into something that the requester reads.
-    const keepsNote = internal && (body !== '' || draft.files.length > 0);
     if (canWork && !keepsNote) draft.set({ internal: wish.internal });
     input.current?.focus();
   });
@@ -60,6 +60,7 @@ export function Composer({
     else void send(chord === 'sendAndResolve' ? 'resolved' : undefined);
   };
   const insert = (text: string) => {
+    if (!keepsNote) draft.set({ internal: false });
     sending.write(body.trim() ? `${body.trimEnd()}\n\n${text}` : text);
     // The picker holds the focus until it has closed. A phone keeps its keyboard down, since Send is the likely next tap.
     if (focusesSearchOnOpen) setTimeout(() => input.current?.focus());
@@ -107,16 +108,16 @@ export function Composer({
       {hold?.ask === 'arrived' && (
         <Sheet
           testID="arrived"
-          title={t('composer.arrived', { count: hold.messages.length })}
+          title={t('composer.arrived', { count: arrived.length })}
           onClose={sending.release}
           footer={
             <>
-              <Button label={t('composer.sendAnyway')} onPress={() => sending.proceed(hold.then)} />
-              <Button variant="tinted" label={t('composer.keepWriting')} onPress={sending.release} />
+              <Button label={t('composer.sendAnyway')} onPress={() => sending.answerArrived(true)} />
+              <Button variant="tinted" label={t('composer.keepWriting')} onPress={() => sending.answerArrived(false)} />
             </>
           }
         >
-          {hold.messages.map((message) => (
+          {arrived.map((message) => (
             <Message key={message.id} testID="arrival" message={message} attachments={ticket.attachments} />
           ))}
         </Sheet>

@@ -1,34 +1,59 @@
 import { ACTIVE_STATUSES, isOverdue } from '@schooldesk/contract/tickets/rules';
-import { compact } from 'es-toolkit';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Inline, Pill, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
+import { useMinute } from '@/common/useMinute';
 import { t } from '@/i18n/en/ticket';
 import { ticketName } from '../../shared/looks';
 import type { ShownDetail } from '../../shared/overlay';
 
-/** The number, with the queue and due time under it. */
-export function Heading({ ticket, pinned }: { ticket: ShownDetail; pinned?: boolean }) {
+function Due({ ticket }: { ticket: ShownDetail }) {
+  const now = useMinute();
+  const { canWork, dueAt, status } = ticket;
+  if (!canWork || !dueAt || !ACTIVE_STATUSES.includes(status)) return null;
+  const late = isOverdue(ticket, now);
+  return (
+    <Text
+      variant={late ? 'labelSmall' : 'caption'}
+      color={late ? 'danger' : 'secondary'}
+      numberOfLines={1}
+      testID="ticket-due"
+    >
+      {t(late ? 'overdue' : 'due', { when: formatDateTime(dueAt, now) })}
+    </Text>
+  );
+}
+
+interface HeadingProps {
+  ticket: ShownDetail;
+  pinned?: boolean;
+  /** Takes the place of the due time, for when the subject scrolls out of sight. */
+  withSubject?: boolean;
+}
+
+export function Heading({ ticket, pinned, withSubject }: HeadingProps) {
   const styles = useStyles();
-  const [openedAt] = useState(Date.now);
-  const { canWork, dueAt, status, queueName } = ticket;
-  const due = canWork && dueAt && ACTIVE_STATUSES.includes(status) && t('due', { when: formatDateTime(dueAt) });
   return (
     <View style={styles.heading}>
       <Inline>
-        <Text variant="subheading" numberOfLines={1} testID="ticket-number">
+        <Text variant="subheading" numberOfLines={1} testID="ticket-number" style={styles.number}>
           {ticketName(ticket)}
         </Text>
-        {pinned && <Pill tone="indigo" icon="pin" label={t('pinned')} style={styles.shrinks} />}
+        {pinned && <Pill tone="indigo" icon="pin" label={t('pinned')} />}
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.heading}>
+          {ticket.queueName}
+        </Text>
       </Inline>
-      <Text variant="caption" color="secondary" numberOfLines={2}>
-        {canWork && isOverdue(ticket, openedAt) && <Text variant="labelSmall" tone="red">{`${t('overdue')} · `}</Text>}
-        {compact([queueName, due]).join(' · ')}
-      </Text>
+      {withSubject ? (
+        <Text variant="caption" numberOfLines={1}>
+          {ticket.subject}
+        </Text>
+      ) : (
+        <Due ticket={ticket} />
+      )}
     </View>
   );
 }
 
-const useStyles = makeStyles(() => ({ heading: { flex: 1 }, shrinks: { flexShrink: 1 } }));
+const useStyles = makeStyles(() => ({ heading: { flex: 1 }, number: { flexShrink: 0 } }));

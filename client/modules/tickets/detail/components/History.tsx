@@ -10,7 +10,7 @@ const ICONS: Record<ShownDetail['statusChanges'][number]['field'], IconName> = {
   status: 'swap-horizontal',
   priority: 'flag-outline',
   assignee: 'person-outline',
-  subject: 'pencil-outline',
+  subject: 'create-outline',
   queue: 'file-tray-outline',
   asset: 'hardware-chip-outline',
   location: 'location-outline',

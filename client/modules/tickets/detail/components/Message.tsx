@@ -15,6 +15,8 @@ import { MessageMenu } from './MessageMenu';
 interface MessageProps {
   message: Shown<TicketMessage>;
   attachments: readonly Attachment[];
+  /** Written by someone other than the requester. */
+  fromStaff?: boolean;
   mayMakeInternal?: boolean;
   mayRemove?: boolean;
   testID?: string;
@@ -24,6 +26,7 @@ interface MessageProps {
 export const Message = memo(function Message({
   message,
   attachments,
+  fromStaff,
   mayMakeInternal,
   mayRemove,
   testID,
@@ -34,7 +37,7 @@ export const Message = memo(function Message({
     <View
       role="article"
       testID={testID ?? (internal ? 'note' : 'reply')}
-      style={[styles.bubble, internal && styles.note]}
+      style={[styles.bubble, fromStaff && styles.staff, internal && styles.note]}
     >
       <Inline style={styles.head}>
         <Inline wrap grow style={styles.byline}>
@@ -84,6 +87,7 @@ const useStyles = makeStyles(({ colors, tones, space, radius }) => ({
     borderRadius: radius.row,
     backgroundColor: colors.well,
   },
+  staff: { borderColor: colors.divider, backgroundColor: colors.card },
   note: { borderStyle: 'dashed', borderColor: tones.amber.solid, backgroundColor: tones.amber.tint },
   head: { alignItems: 'flex-start', gap: 0 },
   byline: { rowGap: space.xs },

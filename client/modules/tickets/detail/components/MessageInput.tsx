@@ -1,5 +1,5 @@
 import { type Ref, useId, useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { Text } from '@/common/components';
 import { singleRowProps } from '@/common/components/platform';
 import { makeStyles, space, useLayout, useTheme } from '@/common/theme';
@@ -15,16 +15,20 @@ interface MessageInputProps {
   ref: Ref<TextInput>;
 }
 
+/** Below this, as on a Chromebook, the field is as modest as on a phone. */
+const TALL = 760;
+
 const heightOf = (lines: number) => lines * space.xl + space.xl;
 
 /** Looks like the message that it will become, and stops growing while there is still room for the thread. */
 export function MessageInput({ label, value, internal, error, onChangeText, onChord, ref }: MessageInputProps) {
   const styles = useStyles();
   const { colors, tones, type } = useTheme();
+  const tall = useWindowDimensions().height >= TALL;
   const { roomy } = useLayout();
   const errorId = useId();
   const [focused, setFocused] = useState(false);
-  const [least, most] = roomy ? [2, 8] : [1, 4];
+  const [least, most] = roomy && tall ? [2, 8] : [1, 4];
   const lines = Math.min(most, Math.max(least, value.split('\n').length));
   const description = { 'aria-invalid': Boolean(error), 'aria-describedby': error && errorId };
   const edge = error ? colors.danger : internal ? tones.amber.solid : focused ? colors.action : colors.border;

@@ -63,7 +63,7 @@ export function Summary({ ticket, onPick }: SummaryProps) {
   const { subject, status, priority, assigneeName, canWork } = ticket;
   const pressing = priority === 'urgent' || priority === 'high';
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.summary}>
       <Text selectable variant={subject.length > 70 ? 'rowTitle' : 'heading'} role="heading" testID="ticket-subject">
         {subject}
       </Text>
@@ -89,6 +89,7 @@ export function Summary({ ticket, onPick }: SummaryProps) {
 }
 
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  summary: { paddingTop: space.xs },
   wells: { alignItems: 'stretch' },
   well: {
     flex: 4,

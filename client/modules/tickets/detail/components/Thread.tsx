@@ -67,6 +67,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
         key={entry.id}
         message={message}
         attachments={attachments}
+        fromStaff={message.authorId !== ticket.requesterId}
         mayMakeInternal={changeable && ticket.canWork && message.authorId === user.id && !message.internal}
         mayRemove={changeable && moderates}
       />

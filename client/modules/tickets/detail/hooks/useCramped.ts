@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-const LEAST_HEIGHT = 640;
+const LEAST_HEIGHT = 600;
 
 /** Whether a pinned header and composer would leave too little of the thread: a short window, an open keyboard, large text. */
 export function useCramped(): boolean {

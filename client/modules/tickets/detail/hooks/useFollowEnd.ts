@@ -28,7 +28,7 @@ export function useFollowEnd(newest: { id: string; own: boolean } | undefined) {
   }, [id, own]);
 
   const scrolling: ScrollViewProps = {
-    scrollEventThrottle: 32,
+    scrollEventThrottle: 1,
     onLayout({ nativeEvent }) {
       place.current.window = nativeEvent.layout.height;
       follow();
@@ -56,7 +56,8 @@ export function useFollowEnd(newest: { id: string; own: boolean } | undefined) {
     missed: leftAt !== null && leftAt !== id,
     /** Call before adding content above, so that what is on screen stays put. */
     hold() {
-      place.current.heldFromEnd = place.current.content - place.current.offset;
+      const { content, offset } = place.current;
+      Object.assign(place.current, { following: false, heldFromEnd: content - offset });
     },
   };
 }

@@ -5,7 +5,7 @@ import {
   TICKET_LIMITS,
   type TicketStatus,
 } from '@schooldesk/contract/tickets/rules';
-import type { TicketMessage } from '@schooldesk/contract/tickets/schemas';
+
 import { useRef, useState } from 'react';
 import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
@@ -28,7 +28,7 @@ export const useMessageDraft = (ticketId: string): MessageDraft => useDraft(`rep
 const REPEAT_MS = 1500;
 
 /** What stands between the press and the outbox. `then` is the status to set after the message. */
-export type Hold = { then?: TicketStatus } & ({ ask: 'arrived'; messages: TicketMessage[] } | { ask: 'outcome' });
+type Hold = { ask: 'arrived' | 'outcome'; then?: TicketStatus };
 
 export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Attach) {
   const { user } = useAccount();
@@ -80,8 +80,14 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
       return Date.now() - last.current.at > REPEAT_MS ? setProblem(t('composer.empty')) : undefined;
     }
     if (arrived.length === 0) return proceed(then);
+    setHold({ ask: 'arrived', then });
+  }
+
+  /** Only an answer marks the new messages as read: a double click also closes their sheet. */
+  async function answerArrived(sendNow: boolean) {
     draft.set({ readUpTo: readUpTo(ticket) });
-    setHold({ ask: 'arrived', messages: arrived, then });
+    if (sendNow) await proceed(hold?.then);
+    else setHold(null);
   }
 
   function write(text: string) {
@@ -92,5 +98,5 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   const limit =
     excess > 0 ? t('composer.tooLong', { count: excess, limit: TICKET_LIMITS.body.toLocaleString() }) : undefined;
   const error = limit ?? problem ?? (draft.unsaved ? t('composer.unsaved') : undefined);
-  return { status, moves, arrived, hold, error, write, send, proceed, store, release: () => setHold(null) };
+  return { status, moves, arrived, hold, error, write, send, answerArrived, store, release: () => setHold(null) };
 }

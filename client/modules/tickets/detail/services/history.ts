@@ -29,9 +29,12 @@ export function describeChange({ field, ...change }: StatusChange): string {
 /** One line for what one person did at one time: "Taylor Kim took this ticket · New to Open". */
 export function describeChanges([first, ...others]: readonly StatusChange[]): string {
   if (!first) return '';
-  const { byId, byName: name, automatic, field, to } = first;
+  const { byId, byName: name, automatic, field, to, toName } = first;
   const change = describeChange(first);
-  const took = field === 'assignee' && to === byId;
-  const opening = automatic || !name ? change : t(took ? 'history.took' : 'history.by', { name, change });
+  const assigning = to === byId ? 'history.took' : 'history.assigned';
+  const opening =
+    automatic || !name
+      ? change
+      : t(field === 'assignee' && to ? assigning : 'history.by', { name, change, to: toName });
   return [opening, ...others.map(describeChange)].join(' · ');
 }

@@ -1,0 +1,236 @@
+import type { Api } from './support/api.ts';
+import { expect, expectAccessible, signIn, test, viewports } from './support';
+import { ticketOn } from './ticket-page';
+
+const report = (requester: Api, subject = 'Projector dead Rm 12') =>
+  requester.post('/tickets', { subject, description: 'No picture since first period.', kind: 'it' });
+
+test.describe('on a phone', () => {
+  test.use({ viewport: viewports.phone });
+
+  test('from the list, a saved reply resolves a new ticket in five taps', async ({ page, apiAs }) => {
+    const requester = await apiAs('requester');
+    const { id, subject } = await report(requester, 'Speakers are silent');
+    await signIn(page, 'technician', '/tickets?view=unassigned');
+
+    const taps = [
+      page.getByText(subject),
+      page.getByRole('button', { name: 'Saved replies' }),
+      page.getByRole('option', { name: 'All fixed' }),
+      page.getByRole('button', { name: 'More ways to send' }),
+      page.getByRole('option', { name: 'Send and resolve' }),
+    ];
+    for (const target of taps) await target.click();
+
+    await expect(ticketOn(page).status).toContainText('Resolved');
+    await expect
+      .poll(() => requester.get(`/tickets/${id}`))
+      .toMatchObject({ status: 'resolved', messages: [{ body: expect.stringMatching(/^Hi Marisol, this is fixed/) }] });
+  });
+
+  test('a note stays private, and the requester sees and answers only the reply', async ({
+    page,
+    openPage,
+    apiAs,
+    baseURL,
+  }) => {
+    const { id } = await report(await apiAs('requester'));
+    await signIn(page, 'technician', `/tickets/${id}`);
+    const ticket = ticketOn(page);
+    await ticket.note('may have been dropped on purpose');
+    await expect(page.getByTestId('note')).toContainText('Internal note');
+    await expect(ticket.status).toContainText('New');
+    await expectAccessible(page);
+    await ticket.write('Reply', 'Ready Friday, see https://help.example/lamps');
+    await ticket.sendAnd('Send and set pending');
+    await expect(page.getByTestId('reply').getByRole('link')).toHaveAttribute('href', 'https://help.example/lamps');
+
+    const theirs = await openPage({ baseURL, viewport: viewports.phone });
+    await signIn(theirs, 'requester', `/tickets/${id}`);
+    await expect(ticketOn(theirs).status).toHaveText('Pending');
+    await expect(theirs.getByTestId('reply')).toContainText('Ready Friday');
+    await expect(theirs.getByText(/on purpose|Internal note/)).toHaveCount(0);
+    await expectAccessible(theirs);
+    await ticketOn(theirs).reply('Thank you');
+    await expect(ticket.status).toContainText('Open');
+
+    await page.getByRole('button', { name: 'Message from Taylor Kim' }).click();
+    await page.getByRole('menuitem', { name: 'Make internal' }).click();
+    await page.getByTestId('confirm').getByRole('button', { name: 'Make internal' }).click();
+    await expect(theirs.getByTestId('reply')).toHaveText([/Thank you/]);
+  });
+
+  test('three presses, a lost answer and a restart make one message', async ({ page, apiAs, guard }) => {
+    guard.allowFailedRequests('/messages');
+    const requester = await apiAs('requester');
+    const { id } = await report(requester);
+    await signIn(page, 'technician', `/tickets/${id}`);
+    await page.route('**/messages', async (route) => {
+      await route.fetch();
+      await route.abort();
+    });
+    const ticket = ticketOn(page);
+    await ticket.write('Reply', 'On my way');
+    await ticket.send.click({ clickCount: 3 });
+    const messages = async () => (await requester.get(`/tickets/${id}`)).messages;
+    await expect.poll(messages).toHaveLength(1);
+    await expect(page.getByRole('alert').filter({ hasText: 'Write something' })).toHaveCount(0);
+
+    await page.goto('/api/health');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    const resent = page.waitForResponse('**/messages');
+    await page.goto(`/tickets/${id}`);
+    expect((await resent).ok()).toBe(true);
+    await expect(page.getByTestId('reply')).toHaveText([/On my way/]);
+    await expect(ticket.composer).toHaveValue('');
+    expect(await messages()).toHaveLength(1);
+  });
+
+  test('a long thread opens at its newest, and keeps its place as more is added at either end', async ({
+    page,
+    apiAs,
+  }) => {
+    const requester = await apiAs('requester');
+    const { id } = await report(requester);
+    const say = (body: string) => requester.post(`/tickets/${id}/messages`, { body });
+    for (let count = 1; count <= 100; count++) await say(`Line ${count}.`);
+    await signIn(page, 'technician', `/tickets/${id}`);
+    await expect(page.getByText('Line 100.')).toBeInViewport();
+    await expect(page.getByTestId('reply')).toHaveCount(30);
+
+    await page.getByRole('button', { name: 'Show earlier' }).click();
+    await expect(page.getByTestId('reply')).toHaveCount(90);
+    await expect(page.getByText('Line 71.')).toBeInViewport();
+    await say('One more.');
+    await expect(page.getByRole('button', { name: 'New messages' })).toBeVisible();
+    await expect(page.getByText('Line 71.')).toBeInViewport();
+    await page.getByRole('button', { name: 'New messages' }).click();
+    await expect(page.getByText('One more.')).toBeInViewport();
+  });
+});
+
+test("a draft survives a reload and a colleague's change, and a message that arrived is shown first", async ({
+  page,
+  apiAs,
+}) => {
+  const [requester, dispatcher, colleague] = await Promise.all(['requester', 'dispatcher', 'technician2'].map(apiAs));
+  const { id } = await report(requester);
+  await signIn(page, 'technician', `/tickets/${id}`);
+  const ticket = ticketOn(page);
+  await ticket.write('Internal note', 'Lamp is worn');
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Internal note' })).toBeChecked();
+  await expect(ticket.composer).toHaveValue('Lamp is worn');
+
+  await ticket.composer.press('End');
+  for (const _ of 'worn') await page.keyboard.press('ArrowLeft');
+  await dispatcher.post(`/tickets/${id}/status-changes`, { field: 'assignee', to: colleague.user.id });
+  await requester.post(`/tickets/${id}/messages`, { body: 'It works again.' });
+  await expect(page.getByTestId('ticket-assignee')).toContainText('Robin Ames');
+  await expect(page.getByTestId('reply')).toContainText('It works again.');
+  await page.keyboard.type('not ');
+  await expect(ticket.composer).toHaveValue('Lamp is not worn');
+
+  await page.keyboard.press('Control+Enter');
+  await expect(page.getByTestId('arrived')).toContainText('It works again.');
+  await expect(page.getByTestId('note')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Keep writing' }).click();
+  await ticket.composer.press('Control+Enter');
+  await expect(page.getByTestId('note')).toHaveText([/Lamp is not worn/]);
+  await ticket.composer.press('Escape');
+  await expect(ticket.composer).not.toBeFocused();
+});
+
+test('details are edited, a duplicate is resolved and linked, and the history has it all', async ({ page, apiAs }) => {
+  const requester = await apiAs('requester');
+  const original = await report(requester, 'Ceiling speakers hum');
+  const { id } = await report(requester, 'Noise');
+  await signIn(page, 'technician', `/tickets/${id}`);
+  const ticket = ticketOn(page);
+  await ticket.pick('Priority', 'High');
+  await ticket.menu('Edit details');
+  await page.getByRole('textbox', { name: 'Subject' }).fill('Humming in Room 12');
+  await page.getByRole('textbox', { name: 'Location' }).fill('Room 12');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByTestId('ticket-subject')).toHaveText('Humming in Room 12');
+
+  await ticket.menu('Mark as duplicate');
+  await page.getByRole('dialog').getByRole('searchbox').fill('ceiling speakers');
+  await page.getByRole('option', { name: original.subject }).click();
+  await page.getByTestId('confirm').getByRole('button', { name: 'Mark as duplicate' }).click();
+  await expect(page.getByRole('link', { name: `Duplicate of #${original.number}` })).toBeVisible();
+
+  await ticket.tab('History');
+  const history = page.getByTestId('history');
+  for (const line of [
+    'Priority Normal to High',
+    'Location set to Room 12',
+    'Assigned to Taylor Kim',
+    'Open to Resolved',
+  ]) {
+    await expect(history).toContainText(line);
+  }
+  await expectAccessible(page);
+});
+
+test('a closed ticket is read-only and leads to a follow-up', async ({ page, apiAs }) => {
+  const [{ id }] = (await (await apiAs('technician')).get('/tickets?status=closed&scope=worked')).items;
+  await signIn(page, 'technician', `/tickets/${id}`);
+  await expect(ticketOn(page).status).toContainText('Closed');
+  await expect(ticketOn(page).composer).toHaveCount(0);
+  await expect(
+    page.getByTestId('ticket').getByRole('button', { name: /^Status|Start timer|More actions/ }),
+  ).toHaveCount(0);
+  await page.getByRole('button', { name: 'Open a follow-up' }).click();
+  await expect(page).toHaveURL(`/tickets/new?followUpOf=${id}`);
+});
+
+test('a saved reply is added and used, and an admin removes a message', async ({ page, apiAs }) => {
+  const { id } = await report(await apiAs('requester'));
+  await signIn(page, 'admin', `/tickets/${id}`);
+  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  for (const name of ['Saved replies', 'Manage saved replies', 'New saved reply']) await button(name).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Loaner');
+  await page.getByRole('dialog').getByRole('textbox', { name: 'Reply' }).fill('A loaner is ready, {name}.');
+  await button('Save').click();
+  await expect(page.getByRole('button', { name: 'Loaner' })).toBeVisible();
+  await button('Close').click();
+  await page.getByRole('option', { name: /^Loaner/ }).click();
+  await expect(ticketOn(page).composer).toBeFocused();
+  await page.keyboard.press('Control+Enter');
+  await expect(page.getByTestId('reply')).toContainText('A loaner is ready, Marisol Ortiz.');
+
+  await button('Message from Alex Morgan').click();
+  await page.getByRole('menuitem', { name: 'Remove' }).click();
+  await page.getByTestId('confirm').getByRole('button', { name: 'Remove' }).click();
+  await expect(page.getByTestId('reply')).toHaveCount(0);
+});
+
+test('offline, a ticket that was never opened can still be worked from its row', async ({
+  page,
+  context,
+  apiAs,
+  guard,
+}) => {
+  guard.allowFailedRequests('/api/');
+  const technician = await apiAs('technician');
+  const { id, subject } = await report(await apiAs('requester'), 'Basement switch is dark');
+  await page.setViewportSize(viewports.phone);
+  await page.route(`**/api/tickets/${id}`, (route) => route.abort());
+  await signIn(page, 'technician', '/tickets?view=unassigned');
+  await page.getByText(subject).waitFor();
+  await context.setOffline(true);
+  await page.getByText(subject).click();
+  await expect(page.getByTestId('not-saved')).toBeVisible();
+  const ticket = ticketOn(page);
+  await ticket.write('Internal note', 'Breaker had tripped');
+  await ticket.sendAnd('Send, take and resolve');
+  await expect(page.getByTestId('note')).toContainText('Pending send');
+  await expect(ticket.status).toContainText('Resolved');
+
+  await page.unrouteAll();
+  await context.setOffline(false);
+  await expect
+    .poll(() => technician.get(`/tickets/${id}`))
+    .toMatchObject({ status: 'resolved', assigneeName: 'Taylor Kim', messages: [{ internal: true }] });
+});
