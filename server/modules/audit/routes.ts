@@ -12,7 +12,12 @@ export const auditRoutes = [
       .where('entry.workspaceId', '=', actor.workspaceId)
       .where((eb) => eb('hiddenFromPersonId', 'is', null).or('hiddenFromPersonId', '!=', actor.personId));
     if (kind) entries = entries.where('action', kind === 'signIns' ? 'like' : 'not like', 'signIn.%');
-    if (userId) entries = entries.where((eb) => eb('actorId', '=', userId).or('recordId', '=', userId));
+    if (userId) {
+      // Two lookups by index, where an "or" would walk the whole log for someone with few entries.
+      const naming = (column: 'actorId' | 'recordId') =>
+        db.selectFrom('auditEntries').select('id').where(column, '=', userId);
+      entries = entries.where('entry.id', 'in', naming('actorId').unionAll(naming('recordId')));
+    }
     const last = readCursor(cursor, z.tuple([z.string(), z.string()]));
     if (last) entries = entries.where((eb) => eb(eb.refTuple('at', 'entry.id'), '<', eb.tuple(...last)));
     const rows = await entries

@@ -29,5 +29,7 @@ export const auditMigrations: Migrations = {
       .addColumn('at', text, required)
       .execute();
     await db.schema.createIndex('auditEntriesByTime').on('auditEntries').columns(['workspaceId', 'at', 'id']).execute();
+    await db.schema.createIndex('auditEntriesByActor').on('auditEntries').column('actorId').execute();
+    await db.schema.createIndex('auditEntriesByRecord').on('auditEntries').column('recordId').execute();
   },
 };

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { Banner, Button, TextField } from '@/common/components';
 import { errorMessage } from '@/common/errors';
+import { useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/signIn';
 import type { Credentials } from '../hooks/useSignIn';
 
@@ -15,6 +16,7 @@ type PasswordFormProps = {
 };
 
 export function PasswordForm({ busy, error, onSubmit, children }: PasswordFormProps) {
+  const { wide } = useLayout();
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [tried, setTried] = useState(false);
@@ -35,6 +37,7 @@ export function PasswordForm({ busy, error, onSubmit, children }: PasswordFormPr
         label={t('email')}
         value={email}
         error={tried && !isEmailAddress(email) ? t('emailMissing') : undefined}
+        autoFocus={wide}
         inputMode="email"
         autoComplete="username"
         autoCapitalize="none"

@@ -1,5 +1,5 @@
 import { Banner, Button, IconButton, Inline, ListItem, Stack, Text, TextField } from '@/common/components';
-import { makeStyles } from '@/common/theme';
+import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/workspaces';
 import { DoorPage } from '@/modules/auth/components/DoorPage';
 import { useWorkspaceEntry } from '../hooks/useWorkspaceEntry';
@@ -7,6 +7,7 @@ import type { RecentWorkspace } from '../services/recent';
 
 export function WorkspaceEntryScreen() {
   const { typed, type, open, busy, error, hints, recent, forget } = useWorkspaceEntry();
+  const { wide } = useLayout();
   return (
     <DoorPage title={t('title')} lead={t('lead')} testID="workspace-entry">
       {hints?.needsSetup && <Banner message={t('needsSetup')} />}
@@ -15,7 +16,9 @@ export function WorkspaceEntryScreen() {
         placeholder={t('example')}
         value={typed}
         error={error}
+        autoFocus={wide}
         inputMode="url"
+        blurOnSubmit={false}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
@@ -46,8 +49,21 @@ function Shortcuts({ title, workspaces, onOpen, onForget }: ShortcutsProps) {
       </Text>
       {workspaces.map(({ address, displayName }) => (
         <Inline key={address} gap="xs">
-          <ListItem icon="school-outline" title={displayName} subtitle={address} style={styles.shortcut} onPress={() => onOpen(address)} />
-          {onForget && <IconButton icon="close" color="secondary" label={t('forget', { name: displayName })} onPress={() => onForget(address)} />}
+          <ListItem
+            icon="school-outline"
+            title={displayName}
+            subtitle={address}
+            style={styles.shortcut}
+            onPress={() => onOpen(address)}
+          />
+          {onForget && (
+            <IconButton
+              icon="close"
+              color="secondary"
+              label={t('forget', { name: displayName })}
+              onPress={() => onForget(address)}
+            />
+          )}
         </Inline>
       ))}
     </Stack>
