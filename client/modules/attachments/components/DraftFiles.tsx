@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { IconButton, Stack } from '@/common/components';
-import { makeStyles } from '@/common/theme';
+import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/attachments';
 import type { Attach } from '../hooks/useAttach';
 import { FileRow } from './FileRow';
@@ -16,13 +16,14 @@ interface DraftFilesProps {
 /** The tray of a draft's files. Keep it mounted, since it holds the camera; it takes no room while it is empty. */
 export function DraftFiles({ attach, stacked }: DraftFilesProps) {
   const styles = useStyles();
+  const { roomy } = useLayout();
   const { view, viewer } = useViewer(attach.files);
   const rows = attach.files.map((file) => (
     <FileRow
       key={file.id}
       file={file}
       onView={view}
-      style={!stacked && styles.chip}
+      style={!stacked && (roomy ? styles.roomyChip : styles.chip)}
       action={
         <IconButton
           icon="close"
@@ -58,4 +59,5 @@ const useStyles = makeStyles(({ space }) => ({
   tray: { flexGrow: 0, flexShrink: 0 },
   line: { gap: space.sm },
   chip: { width: 232 },
+  roomyChip: { width: 288 },
 }));

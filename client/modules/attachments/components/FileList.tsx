@@ -78,7 +78,8 @@ export function FileList(props: FileListProps) {
   const intake = useFileIntake(async (picked) =>
     outbox.enqueue(uploadOf(await keepFile(picked), { parentType, parentId }, link)),
   );
-  const files = useRecordFiles(parentId, attachments);
+  // Newest first, so that a file and its progress show right under the button that added it.
+  const files = useRecordFiles(parentId, attachments).reverse();
   const { view, viewer } = useViewer(files);
 
   const actionsFor = (attachment: Attachment) => (
