@@ -12,6 +12,12 @@ import { callsOf } from './testing/samples';
 const REACHABLE_WITHOUT_SESSION = [
   'GET /health',
   'GET /workspace-config',
+  'GET /workspace-hints',
+  'POST /setup',
+  'POST /setup/check',
+  'POST /auth/link',
+  'POST /auth/link/check',
+  'POST /auth/second-factor',
   'POST /auth/login',
   'POST /auth/logout',
   'POST /auth/refresh',

@@ -46,7 +46,7 @@ function fitting(schema: Schema, name: string, leaves: Leaves): fc.Arbitrary<unk
     case 'array':
       return fc.array(valueFor((schema.items ?? {}) as Schema, name, leaves), {
         minLength: schema.minItems ?? 0,
-        maxLength: schema.maxItems === 1 ? 1 : 2,
+        maxLength: Math.max(schema.minItems ?? 0, Math.min(schema.maxItems ?? 2, 2)),
       });
     case 'integer':
     case 'number':

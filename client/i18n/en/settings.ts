@@ -1,3 +1,8 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('settings', {});
+export const t = defineStrings('settings', {
+  title: 'Settings',
+  signOut: 'Sign out',
+  switchWorkspace: 'Switch workspace',
+  signedInTo: 'Signed in to {{name}} ({{address}})',
+});

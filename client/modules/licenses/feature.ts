@@ -1,3 +1,15 @@
+import { READS_LICENSES } from '@schooldesk/contract/licenses/rules';
 import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/licenses';
+import { LicensesScreen } from './screens/LicensesScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Licenses: undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [{ name: 'Licenses', path: 'licenses', component: LicensesScreen, access: READS_LICENSES, main: true }],
+  menu: [{ screen: 'Licenses', label: t('title'), icon: 'key-outline', placement: 'oversight', order: 70 }],
+};

@@ -1,3 +1,14 @@
 import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/settings';
+import { SettingsScreen } from './screens/SettingsScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Settings: undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [{ name: 'Settings', path: 'settings', component: SettingsScreen, main: true }],
+  menu: [{ screen: 'Settings', label: t('title'), icon: 'settings-outline', placement: 'footer', order: 100 }],
+};

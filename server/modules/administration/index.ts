@@ -1,3 +1,26 @@
+import { MODULES } from '@schooldesk/contract/permissions';
+import { ADMINS } from '@schooldesk/contract/users/rules';
+import { write } from '../../platform/http/routes';
 import type { ServerModule } from '../../platform/module';
+import { found } from '../../platform/problem';
+import { audit } from '../audit/service';
+import { findWorkspace } from '../workspaces/queries';
 
-export const administration: ServerModule = {};
+export const administration: ServerModule = {
+  routes: [
+    write('PUT /workspace', ADMINS, {
+      async apply(change, { body: { displayName, timeZone, enabledModules } }) {
+        const modules = MODULES.filter((name) => enabledModules.includes(name));
+        await change.db
+          .updateTable('workspaces')
+          .set({ displayName, timeZone, enabledModules: JSON.stringify(modules) })
+          .where('id', '=', change.workspaceId)
+          .execute();
+        const summary = `Set the workspace to ${displayName}, in ${timeZone}, with ${modules.join(', ') || 'no modules'}`;
+        await audit(change, { action: 'workspace.changed', summary });
+        change.touch('access');
+      },
+      answer: async ({ db, actor }) => found(await findWorkspace(db, 'id', actor.workspaceId), 'Workspace'),
+    }),
+  ],
+};

@@ -13,18 +13,21 @@ export function listQueueNames(db: Db, workspaceId: string): Promise<QueueName[]
 }
 
 export async function listQueues(db: Db, workspaceId: string): Promise<Queue[]> {
-  const members = await db
+  const memberships = await db
     .selectFrom('queueMembers')
     .innerJoin('queues', 'queues.id', 'queueId')
-    .select(['queueId', 'userId'])
-    .where('workspaceId', '=', workspaceId)
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['queueId', 'users.id', 'users.name'])
+    .where('queues.workspaceId', '=', workspaceId)
+    .orderBy('users.name')
     .execute();
   const technicians = await usersWith(db, workspaceId, 'tickets.work').select(['id', 'name']).execute();
   const dispatchers = await usersWith(db, workspaceId, 'tickets.workAll').select(['id', 'name']).execute();
   return (await listQueueNames(db, workspaceId)).map((queue) => {
-    const memberIds = members.filter(({ queueId }) => queueId === queue.id).map(({ userId }) => userId);
+    const members = memberships.filter(({ queueId }) => queueId === queue.id);
+    const memberIds = members.map(({ id }) => id);
     const own = technicians.filter(({ id }) => memberIds.includes(id));
     const workers = uniqBy([...sortBy(own, ['name']), ...sortBy(dispatchers, ['name'])], ({ id }) => id);
-    return { ...queue, workspaceId, memberIds, workers };
+    return { ...queue, workspaceId, memberIds, members, workers };
   });
 }

@@ -1,0 +1,65 @@
+import dayjs from 'dayjs';
+import { range, union, without } from 'es-toolkit';
+import { useState } from 'react';
+import { Banner, Button, Card, Chip, Inline, Section, Sheet } from '@/common/components';
+import { formatDate, toCalendarDate } from '@/common/dates';
+import { DateField } from '@/common/forms';
+import { t } from '@/i18n/en/administration';
+
+type ClosedDaysProps = { dates: string[]; error?: string; onChange: (dates: string[]) => void };
+
+export function ClosedDays({ dates, error, onChange }: ClosedDaysProps) {
+  const [adding, setAdding] = useState(false);
+  return (
+    <Section title={t('hours.closed')} description={t('hours.closedHint')}>
+      {error && <Banner tone="red" message={error} />}
+      <Card>
+        <Inline wrap>
+          {dates.map((date) => (
+            <Chip
+              key={date}
+              icon="close"
+              label={formatDate(date)}
+              aria-label={t('hours.reopen', { date: formatDate(date) })}
+              onPress={() => onChange(without(dates, date))}
+            />
+          ))}
+          <Button compact variant="tinted" icon="add" label={t('hours.addClosed')} onPress={() => setAdding(true)} />
+        </Inline>
+      </Card>
+      {adding && (
+        <RangeSheet onAdd={(added) => onChange(union(dates, added).sort())} onClose={() => setAdding(false)} />
+      )}
+    </Section>
+  );
+}
+
+function RangeSheet({ onAdd, onClose }: { onAdd: (dates: string[]) => void; onClose: () => void }) {
+  const [first, setFirst] = useState('');
+  const [last, setLast] = useState('');
+  const [errors, setErrors] = useState<{ first?: string; last?: string }>({});
+  const add = () => {
+    const length = dayjs(last || first).diff(first, 'day') + 1;
+    if (!first) return setErrors({ first: t('hours.pickFirst') });
+    if (length < 1 || length > 366) return setErrors({ last: t('hours.badRange') });
+    onAdd(range(length).map((day) => toCalendarDate(dayjs(first).add(day, 'day'))));
+    onClose();
+  };
+  return (
+    <Sheet
+      title={t('hours.addClosed')}
+      onClose={onClose}
+      footer={<Button label={t('hours.addClosed')} onPress={add} />}
+    >
+      <DateField label={t('hours.closedFrom')} value={first} error={errors.first} onChange={setFirst} />
+      <DateField
+        optional
+        label={t('hours.closedTo')}
+        value={last}
+        min={first || undefined}
+        error={errors.last}
+        onChange={setLast}
+      />
+    </Sheet>
+  );
+}

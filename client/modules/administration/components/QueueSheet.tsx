@@ -1,0 +1,56 @@
+import { newQueueInput } from '@schooldesk/contract/queues/inputs';
+import { QUEUE_KINDS } from '@schooldesk/contract/queues/rules';
+import type { Queue } from '@schooldesk/contract/queues/schemas';
+import { useState } from 'react';
+import { Button, Sheet, Text } from '@/common/components';
+import { confirmDiscard, FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { t } from '@/i18n/en/administration';
+import { t as common } from '@/i18n/en/common';
+import { MemberList } from '@/modules/users/components/MemberList';
+import { useApiMutation } from '@/sync';
+
+const kindOptions = QUEUE_KINDS.map((value) => ({ value, label: t(`queues.kinds.${value}`) }));
+
+export function QueueSheet({ queue, onClose }: { queue?: Queue; onClose: () => void }) {
+  const create = useApiMutation('POST /queues', { topic: 'access' });
+  const edit = useApiMutation('PATCH /queues/:id', { topic: 'access' });
+  const [newMembers, setNewMembers] = useState<Queue['members']>();
+  const form = useSchemaForm(newQueueInput, { name: queue?.name ?? '', kind: queue?.kind ?? 'it' });
+  const { control, formState } = form;
+  const { isDirty, isSubmitting } = formState;
+
+  const submit = submitWith(form, async (fields) => {
+    const body = { ...fields, memberIds: newMembers?.map(({ id }) => id) };
+    await (queue ? edit.mutateAsync({ params: { id: queue.id }, body }) : create.mutateAsync({ body }));
+    onClose();
+  });
+  const leave = async () => {
+    if (!(isDirty || newMembers) || (await confirmDiscard())) onClose();
+  };
+
+  return (
+    <Sheet
+      title={t(queue ? 'queues.edit' : 'queues.add')}
+      onClose={() => void leave()}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={common('save')} busy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <TextControl control={control} name="name" label={t('queues.name')} autoFocus={!queue} autoComplete="off" />
+      <SelectControl
+        control={control}
+        name="kind"
+        label={t('queues.kind')}
+        hint={t('queues.kindHint')}
+        options={kindOptions}
+      />
+      <MemberList members={newMembers ?? queue?.members ?? []} onChange={setNewMembers} />
+      <Text variant="caption" color="secondary">
+        {t('queues.membersHint')}
+      </Text>
+    </Sheet>
+  );
+}

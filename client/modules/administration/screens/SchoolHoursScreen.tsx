@@ -1,0 +1,82 @@
+import { PRIORITIES } from '@schooldesk/contract/tickets/rules';
+import { type TicketSettings, ticketSettingsSchema } from '@schooldesk/contract/tickets/settings';
+import dayjs from 'dayjs';
+import { range } from 'es-toolkit';
+import { useController } from 'react-hook-form';
+import { Button, Card, QueryState, Screen, Section, Select, toast } from '@/common/components';
+import { FormError, NumberControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { useAccount } from '@/common/session/access';
+import { t } from '@/i18n/en/administration';
+import { t as common } from '@/i18n/en/common';
+import { useApiMutation, useApiQuery } from '@/sync';
+import { ClosedDays } from '../components/ClosedDays';
+
+const dayOptions = range(7).map((day) => ({ value: String(day), label: dayjs().day(day).format('ddd') }));
+
+export function SchoolHoursScreen() {
+  const settings = useApiQuery('GET /ticket-settings', { topic: 'settings' });
+  return (
+    <Screen readable title={t('hours.title')}>
+      <QueryState query={settings}>{(data) => <SchoolHoursForm settings={data} />}</QueryState>
+    </Screen>
+  );
+}
+
+function SchoolHoursForm({ settings }: { settings: TicketSettings }) {
+  const { timeZone } = useAccount().workspace;
+  const save = useApiMutation('PUT /ticket-settings', { topic: 'settings' });
+  const form = useSchemaForm(ticketSettingsSchema, settings, {
+    values: settings,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  const days = useController({ control, name: 'schoolDays' });
+  const closed = useController({ control, name: 'closedDates' });
+  useDiscardGuard(form.formState.isDirty);
+  const submit = submitWith(form, async (body) => {
+    form.reset(await save.mutateAsync({ body }), { keepDirtyValues: false });
+    toast.success(t('saved'));
+  });
+  return (
+    <>
+      <Section title={t('hours.school')} description={t('hours.schoolHint', { timeZone })}>
+        <Card>
+          <Select<string>
+            multiple
+            label={t('hours.days')}
+            options={dayOptions}
+            value={(days.field.value ?? []).map(String)}
+            error={days.fieldState.error?.message}
+            onChange={(chosen: string[]) => days.field.onChange(chosen.map(Number).sort())}
+          />
+          <TextControl control={control} name="opensAt" label={t('hours.opensAt')} hint={t('hours.clockHint')} />
+          <TextControl control={control} name="closesAt" label={t('hours.closesAt')} hint={t('hours.clockHint')} />
+        </Card>
+      </Section>
+      <ClosedDays
+        dates={closed.field.value ?? []}
+        error={closed.fieldState.error?.message}
+        onChange={closed.field.onChange}
+      />
+      <Section title={t('hours.due')} description={t('hours.dueHint')}>
+        <Card>
+          {[...PRIORITIES].reverse().map((priority) => (
+            <NumberControl
+              key={priority}
+              control={control}
+              name={`dueHours.${priority}`}
+              label={t(`hours.priorities.${priority}`)}
+            />
+          ))}
+        </Card>
+      </Section>
+      <Section title={t('hours.closing')}>
+        <Card>
+          <NumberControl control={control} name="autoCloseDays" label={t('hours.autoCloseDays')} />
+        </Card>
+      </Section>
+      <FormError control={control} />
+      <Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />
+    </>
+  );
+}

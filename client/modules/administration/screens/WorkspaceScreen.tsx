@@ -1,0 +1,58 @@
+import { workspaceSettingsInput } from '@schooldesk/contract/administration/endpoints';
+import { MODULES } from '@schooldesk/contract/permissions';
+import { useController } from 'react-hook-form';
+import { Banner, Button, Card, Screen, Section, toast, Toggle } from '@/common/components';
+import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { useAccount } from '@/common/session/access';
+import { t } from '@/i18n/en/administration';
+import { t as common } from '@/i18n/en/common';
+import { timeZoneOptions } from '@/modules/workspaces/services/timeZones';
+import { useApiMutation } from '@/sync';
+
+export function WorkspaceScreen() {
+  const { displayName, timeZone, enabledModules } = useAccount().workspace;
+  const values = { displayName, timeZone, enabledModules };
+  const save = useApiMutation('PUT /workspace', { topic: 'access' });
+  const form = useSchemaForm(workspaceSettingsInput, values, { values, resetOptions: { keepDirtyValues: true } });
+  const { control } = form;
+  const { field: modules, fieldState } = useController({ control, name: 'enabledModules' });
+  useDiscardGuard(form.formState.isDirty);
+  const submit = submitWith(form, async (body) => {
+    await save.mutateAsync({ body });
+    form.reset(body, { keepDirtyValues: false });
+    toast.success(t('saved'));
+  });
+  return (
+    <Screen
+      readable
+      title={t('workspace.title')}
+      footer={<Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />}
+    >
+      <FormError control={control} />
+      <Card>
+        <TextControl control={control} name="displayName" label={t('workspace.name')} />
+        <SelectControl
+          control={control}
+          name="timeZone"
+          label={t('workspace.timeZone')}
+          options={timeZoneOptions(timeZone)}
+        />
+      </Card>
+      <Section title={t('workspace.modules')} description={t('workspace.modulesHint')}>
+        {fieldState.error?.message && <Banner tone="red" message={fieldState.error.message} />}
+        <Card>
+          {MODULES.map((name) => (
+            <Toggle
+              key={name}
+              label={t(`modules.${name}`)}
+              value={modules.value.includes(name)}
+              onChange={(on) =>
+                modules.onChange(MODULES.filter((other) => (other === name ? on : modules.value.includes(other))))
+              }
+            />
+          ))}
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { EDITS_LICENSES } from '@schooldesk/contract/licenses/rules';
+import type { License } from '@schooldesk/contract/licenses/schemas';
+import { useState } from 'react';
+import { AddButton, Button, EmptyState, PagedList, Screen } from '@/common/components';
+import { useAllows } from '@/common/session/access';
+import { useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/licenses';
+import { useApiPages } from '@/sync';
+import { LicenseRow } from '../components/LicenseRow';
+import { LicenseSheet } from '../components/LicenseSheet';
+
+export function LicensesScreen() {
+  const licenses = useApiPages('GET /licenses', { topic: 'licenses', save: true });
+  const [editing, setEditing] = useState<{ license?: License }>();
+  const { wide } = useLayout();
+  const add = useAllows(EDITS_LICENSES) ? { label: t('add'), onPress: () => setEditing({}) } : undefined;
+  return (
+    <Screen
+      scroll={false}
+      title={t('title')}
+      actions={add && wide && <Button compact icon="add" {...add} />}
+      floating={add && !wide && <AddButton {...add} />}
+    >
+      <PagedList
+        query={licenses}
+        renderItem={({ item }) => <LicenseRow license={item} onPress={add && (() => setEditing({ license: item }))} />}
+        empty={<EmptyState icon="key-outline" title={t('empty')} message={t('emptyHint')} action={add} />}
+      />
+      {editing && <LicenseSheet license={editing.license} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}

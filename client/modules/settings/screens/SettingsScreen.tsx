@@ -1,0 +1,44 @@
+import { Avatar, Card, Inline, ListItem, MenuList, Pill, Screen, Stack, Text } from '@/common/components';
+import { useMenu } from '@/common/navigation';
+import { useAccount } from '@/common/session/access';
+import { leaveWorkspace, signOut } from '@/common/session/store';
+import { t } from '@/i18n/en/settings';
+import { t as users } from '@/i18n/en/users';
+import { useConfirmSignOut } from '@/modules/offline/hooks/useConfirmSignOut';
+
+export function SettingsScreen() {
+  const { user, workspace } = useAccount();
+  const entries = useMenu('settings');
+  const confirmSignOut = useConfirmSignOut();
+  const leaveBy = (leave: () => Promise<void>) => async () => {
+    if (await confirmSignOut()) await leave();
+  };
+  return (
+    <Screen readable title={t('title')}>
+      <Card edge="indigo">
+        <Inline gap="lg">
+          <Avatar name={user.name} size={56} />
+          <Stack grow gap="xs">
+            <Text variant="subheading">{user.name}</Text>
+            <Text color="secondary">{user.email}</Text>
+            <Inline wrap>
+              {user.roles.map((role) => (
+                <Pill key={role} label={users(`roleName.${role}`)} tone="indigo" />
+              ))}
+            </Inline>
+          </Stack>
+        </Inline>
+      </Card>
+      <MenuList entries={entries} />
+      <Card flush>
+        <ListItem
+          icon="swap-horizontal-outline"
+          title={t('switchWorkspace')}
+          subtitle={t('signedInTo', { name: workspace.displayName, address: workspace.address })}
+          onPress={leaveBy(leaveWorkspace)}
+        />
+        <ListItem icon="log-out-outline" tone="red" title={t('signOut')} onPress={leaveBy(signOut)} />
+      </Card>
+    </Screen>
+  );
+}
