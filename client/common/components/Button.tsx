@@ -126,6 +126,7 @@ const useStyles = makeStyles(({ colors, tones, space, radius, size, shadows }) =
       top: space.xxs,
       left: '56%',
       minWidth: space.lg,
+      boxShadow: `0 0 0 2px ${colors.card}`,
       paddingHorizontal: space.xs,
       borderRadius: radius.full,
     },

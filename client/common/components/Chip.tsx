@@ -36,16 +36,16 @@ export function Chip({ label, selected, icon, tone = 'indigo', dropdown, ...rest
   );
 }
 
-/** One line of chips, which scrolls sideways when they don't fit. */
-export function ChipRow({ children }: { children: ReactNode }) {
+/** One line of chips, which scrolls sideways when they don't fit. With `bleed` they scroll to a phone's edges. */
+export function ChipRow({ children, bleed }: { children: ReactNode; bleed?: boolean }) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
+      style={[styles.scroller, bleed && styles.outset]}
+      contentContainerStyle={[styles.row, bleed && styles.inset]}
     >
       {children}
     </ScrollView>
@@ -73,5 +73,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     backgroundColor: colors.card,
   },
   scroller: { flexGrow: 0, flexShrink: 0 },
+  outset: { marginHorizontal: -space.page },
+  inset: { paddingHorizontal: space.page },
   row: { gap: space.sm },
 }));

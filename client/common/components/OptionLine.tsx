@@ -45,12 +45,12 @@ export function OptionLine({ option, highlighted, mark, danger, ...rest }: Optio
           </Text>
         ) : null}
       </View>
+      {mark && <Icon name={mark} color="action" />}
       {option.detail ? (
         <Text variant="label" color="secondary">
           {option.detail}
         </Text>
       ) : null}
-      {mark && <Icon name={mark} color="action" />}
       {option.shortcut ? <KeyHint label={option.shortcut} /> : null}
     </Touchable>
   );

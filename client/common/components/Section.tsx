@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { makeStyles, space } from '@/common/theme';
 import { Text } from './Text';
 
@@ -28,10 +29,13 @@ export function Section({ title, description, action, children, style, ...rest }
 
 type StackProps = ViewProps & { gap?: keyof typeof space; grow?: boolean };
 
+// In a browser an inline gap would beat the `rowGap` of a style sheet that is passed in.
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ rowGap: gap, columnGap: gap })));
+
 /** A column with even gaps. */
 export function Stack({ gap = 'md', grow, style, ...rest }: StackProps) {
   const styles = useStyles();
-  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 /** A row with even gaps, centred vertically. `spread` pushes its children to the two ends. */

@@ -1,11 +1,20 @@
 import { create } from 'zustand';
+import { useKeyDown } from '@/common/keyboard/keys';
 import { t } from '@/i18n/en/common';
 import { Button } from './Button';
 import { createLayers } from './layers';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
-type Question = { title: string; message?: string; confirmLabel: string; cancelLabel?: string; danger?: boolean };
+type Question = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  /** Enter confirms, for a question that a shortcut can lead to. */
+  byEnter?: boolean;
+};
 type Asked = Question & { resolve: (confirmed: boolean) => void };
 
 const useAsked = create<{ asked: Asked | null }>(() => ({ asked: null }));
@@ -20,6 +29,14 @@ function answer(confirmed: boolean): void {
 export function confirm(question: Question): Promise<boolean> {
   answer(false);
   return new Promise((resolve) => useAsked.setState({ asked: { ...question, resolve } }));
+}
+
+function ConfirmByEnter() {
+  useKeyDown((key) => {
+    if (key === 'Enter') answer(true);
+    return key === 'Enter';
+  });
+  return null;
 }
 
 export function ConfirmHost() {
@@ -38,6 +55,7 @@ export function ConfirmHost() {
         </>
       }
     >
+      {asked.byEnter && <ConfirmByEnter />}
       {asked.message ? <Text color="secondary">{asked.message}</Text> : null}
     </SheetFrame>
   );

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, type Role, type ViewProps, type ViewStyle } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, BackHandler, Platform, type Role, type ViewProps, type ViewStyle } from 'react-native';
 import { resumeKeys } from '@/common/keyboard/keys';
 
 // What the parts do differently on a phone. `platform.web.ts` is the browser's twin.
@@ -36,3 +37,14 @@ export const listboxProps: ViewProps = { role: 'list' };
 export const singleRowProps = {};
 
 export const coveredStyle: ViewStyle = {};
+
+/** Lets Android's Back button undo a mode of the screen in front. Return true when it did. */
+export function useBackPress(handler: () => boolean): void {
+  const onBack = useEffectEvent(handler);
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => onBack());
+    return () => subscription.remove();
+  }, [focused]);
+}

@@ -67,3 +67,6 @@ export const singleRowProps = { rows: 1 };
 
 /** Takes a covered screen out of the tab order, and keeps its layout and scroll position. */
 export const coveredStyle = { visibility: 'hidden' };
+
+/** A browser's Back button follows the URL. */
+export const useBackPress = () => undefined;

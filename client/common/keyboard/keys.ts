@@ -7,7 +7,7 @@ import { Keyboard, TextInput, type View } from 'react-native';
 /** Keys are named as browsers name them: `j`, `?`, `Enter`. Return true to consume the key. */
 export type KeyHandler = (key: string, typing: boolean) => boolean;
 
-const NAMED_KEYS = ['Enter', 'Escape', 'ArrowUp', 'ArrowDown'];
+const NAMED_KEYS = ['Enter', 'Escape', 'ArrowUp', 'ArrowDown', 'ArrowLeft', 'ArrowRight'];
 
 const handlers = new Set<KeyHandler>();
 let restartListener: (() => void) | undefined;
@@ -34,11 +34,19 @@ export function HardwareKeys(): null {
     { preventReload: true, captureModifiers: true },
   );
   useEffect(() => {
-    restartListener = () => {
+    let frame = 0;
+    const restart = () => {
+      if (isTyping()) return;
       stopListening();
       startListening();
     };
+    // When the focus passes from one field to the next, the first blurs before the second is known.
+    restartListener = () => {
+      cancelAnimationFrame(frame);
+      frame = requestAnimationFrame(restart);
+    };
     return () => {
+      cancelAnimationFrame(frame);
       restartListener = undefined;
     };
   }, [startListening, stopListening]);
@@ -47,10 +55,7 @@ export function HardwareKeys(): null {
 
 /** The listener is a hidden view that has to hold the focus, and a field or a sheet takes that from it. */
 export function resumeKeys(): void {
-  // When the focus passes from one field to the next, the first blurs before the second is known.
-  requestAnimationFrame(() => {
-    if (!isTyping()) restartListener?.();
-  });
+  restartListener?.();
 }
 
 export const releaseFocus: () => void = () => Keyboard.dismiss();

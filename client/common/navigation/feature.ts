@@ -49,7 +49,8 @@ export type Slot<Props = object> = { key: string; component: ComponentType<Props
 
 export type StatusItemProps = { placement: 'header' | 'sidebar' | 'rail' };
 
-export type Widget = Slot & { size: 'tile' | 'card' };
+/** Tiles come first. On a larger screen the lists stand beside the cards. */
+export type Widget = Slot & { size: 'tile' | 'card' | 'list' };
 
 /** All that a feature adds to the app. */
 export type Feature = {

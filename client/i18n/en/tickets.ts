@@ -6,12 +6,16 @@ export const t = defineStrings('tickets', {
   menu: 'List options',
   unassigned: 'Unassigned',
   overdue: 'Overdue',
-  widget: {
-    mine: 'My open tickets',
-    upNext: 'Up next',
-    reported: 'Reported by me',
-    due: 'Due {{when}}',
-    nothingNext: 'Nothing is assigned to you.',
+  widget: { mine: 'My open tickets' },
+  upNext: {
+    mine: 'Up next',
+    unassigned: 'To triage',
+    asked: 'Reported by me',
+    none: {
+      mine: 'Nothing is assigned to you.',
+      unassigned: 'No ticket is waiting to be assigned.',
+      asked: 'When something is broken, report it here and follow what happens.',
+    },
   },
   view: {
     choose: 'Queues',

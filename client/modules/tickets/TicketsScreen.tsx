@@ -1,6 +1,7 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { useEffect, useRef, useState } from 'react';
 import { EmptyState, Pane, toast } from '@/common/components';
+import { useBackPress } from '@/common/components/platform';
 import { tapHaptic } from '@/common/device/haptics';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
@@ -28,7 +29,7 @@ export function TicketsScreen() {
   const view = useListView();
   const tickets = useTicketRows(view);
   const [store] = useState(createRowStore);
-  const panes = usePanes(tickets.rows, store);
+  const panes = usePanes(view, tickets.rows, store);
   const { openId, pinnedId } = panes;
   const list = useRef<ListHandle>(null);
   const openPane = useRef<PaneHandle>(null);
@@ -63,6 +64,15 @@ export function TicketsScreen() {
     if (id) action(id);
   };
 
+  const leave = () => {
+    if (store.getState().marked) store.setState({ marked: undefined });
+    else if (slides && listShown) setListShown(false);
+    else if (!layout.split && openId) panes.close();
+    else return false;
+    return true;
+  };
+
+  useBackPress(leave);
   useListKeys({
     panes,
     store,
@@ -83,18 +93,19 @@ export function TicketsScreen() {
           setListShown(slides);
           mark(id);
         }),
-      leave() {
-        if (store.getState().marked) store.setState({ marked: undefined });
-        else if (slides) setListShown(false);
-        else if (!layout.split) panes.close();
-      },
+      leave,
     },
   });
 
   const bar = <DrawerBar view={view} shown={listShown} onToggle={() => setListShown(!listShown)} onStep={panes.step} />;
   const placeholder = layout.split && !(pinnedId && layout.panes === 2) && (
     <Pane>
-      <EmptyState icon="ticket-outline" title={t('panes.choose')} message={t('panes.chooseHint')} />
+      <EmptyState
+        icon="ticket-outline"
+        title={t('panes.choose')}
+        message={t('panes.chooseHint')}
+        action={{ label: t('keys.title'), icon: 'keypad-outline', onPress: () => setKeysShown(true) }}
+      />
     </Pane>
   );
   return (

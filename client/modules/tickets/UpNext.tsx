@@ -1,31 +1,30 @@
-import { isOverdue, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
-import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { compact } from 'es-toolkit';
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { OfflineError } from '@/common/api/errors';
-import { Button, ListItem, Text } from '@/common/components';
-import { formatDateTime } from '@/common/dates';
+import { Button, Text, Touchable } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
-import { useMinute } from '@/common/useMinute';
 import { t } from '@/i18n/en/tickets';
 import { WidgetFailure, WidgetFrame } from '@/modules/dashboard';
 import { useApiQuery } from '@/sync';
-import { PRIORITY_LOOKS, StatusPill, ticketName, useShownTickets } from './shared';
+import { DISPATCHES_TICKETS } from './list/counts';
+import { TicketSummary } from './list/TicketSummary';
+import { useShownTickets } from './shared';
 
-const MOST_SHOWN = 5;
+const MOST_SHOWN = 7;
 
-/** The dashboard's way into the work: the user's tickets that are due first, or a requester's latest. */
+/** The dashboard's way into the work: what is due first of the user's or of the unassigned, or a requester's latest. */
 export function UpNext() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { split } = useLayout();
-  const now = useMinute();
   const works = useAllows(WORKS_TICKETS);
-  const list = works ? ({ view: 'mine', sort: 'due' } as const) : ({ view: 'asked' } as const);
+  const dispatches = useAllows(DISPATCHES_TICKETS);
+  const view = dispatches ? 'unassigned' : works ? 'mine' : 'asked';
+  const list = { view, sort: works ? 'due' : undefined } as const;
   const query = useApiQuery('GET /tickets', { topic: 'tickets', query: { ...list, limit: MOST_SHOWN }, save: true });
   const tickets = useShownTickets(query.data?.items);
-  const widget = { widgetKey: 'up-next', title: t(works ? 'widget.upNext' : 'widget.reported') };
+  const widget = { widgetKey: 'up-next', title: t(`upNext.${view}`) };
   if (query.error) {
     return (
       <WidgetFailure
@@ -39,26 +38,16 @@ export function UpNext() {
 
   const open = (id: string) =>
     split ? navigation.navigate('Tickets', { ...list, selected: id }) : navigation.navigate('Ticket', { id });
-  const dueOf = (ticket: Ticket) =>
-    works &&
-    ticket.dueAt &&
-    (isOverdue(ticket, now) ? t('overdue') : t('widget.due', { when: formatDateTime(ticket.dueAt) }));
   return (
     <WidgetFrame {...widget} updatedAt={query.dataUpdatedAt} onPress={() => navigation.navigate('Tickets', list)}>
       {tickets?.map((ticket) => (
-        <ListItem
-          key={ticket.id}
-          {...(works && PRIORITY_LOOKS[ticket.priority])}
-          title={ticket.subject}
-          subtitle={compact([ticketName(ticket), ticket.location, dueOf(ticket)]).join(' · ')}
-          trailing={<StatusPill status={ticket.status} />}
-          style={styles.line}
-          onPress={() => open(ticket.id)}
-        />
+        <Touchable key={ticket.id} style={styles.line} onPress={() => open(ticket.id)}>
+          <TicketSummary ticket={ticket} />
+        </Touchable>
       ))}
       {tickets?.length === 0 && (
         <Text variant="bodySmall" color="secondary">
-          {t(works ? 'widget.nothingNext' : 'empty.ownHint')}
+          {t(`upNext.none.${view}`)}
         </Text>
       )}
       {(!works || tickets?.length === 0) && (
@@ -74,7 +63,7 @@ export function UpNext() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  line: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
+const useStyles = makeStyles(({ space, radius }) => ({
+  line: { flexDirection: 'row', marginHorizontal: -space.sm, padding: space.sm, borderRadius: radius.well },
   create: { alignSelf: 'flex-start', marginTop: space.sm },
 }));

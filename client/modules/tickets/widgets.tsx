@@ -28,5 +28,5 @@ export const ticketWidgets: Widget[] = [
     order: 20,
   },
   { ...tile('overdue', { title: t('overdue'), icon: 'alarm-outline', tone: 'red' }), access: WORKS_TICKETS, order: 30 },
-  { key: 'up-next', size: 'card', component: UpNext, access: USES_TICKETS, order: 100 },
+  { key: 'up-next', size: 'list', component: UpNext, access: USES_TICKETS, order: 100 },
 ];

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { EmptyState, ErrorBoundary, Screen } from '@/common/components';
 import { useRegistry, type Widget } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
@@ -7,28 +7,32 @@ import { useRefresh } from '@/sync';
 import { WidgetFailure } from '../components/WidgetFailure';
 
 export function DashboardScreen() {
+  const styles = useStyles();
   const { widgets } = useRegistry();
-  const { roomy } = useLayout();
+  const { split } = useLayout();
   const refresh = useRefresh();
-  const tiles = widgets.filter(({ size }) => size === 'tile');
-  const cards = widgets.filter(({ size }) => size === 'card');
+  const ofSize = (wanted: Widget['size']) => widgets.filter(({ size }) => size === wanted);
+  const column = [styles.column, split && styles.half];
   return (
     <Screen title={t('title')} onRefresh={() => refresh()}>
       {widgets.length === 0 && <EmptyState icon="grid-outline" title={t('empty.title')} message={t('empty.message')} />}
-      <WidgetGrid widgets={tiles} columns={roomy ? 4 : 2} />
-      <WidgetGrid widgets={cards} columns={roomy ? 2 : 1} />
+      <Widgets widgets={ofSize('tile')} style={styles.tiles} slotStyle={split ? styles.quarterTile : styles.halfTile} />
+      <View style={[styles.column, split && styles.beside]}>
+        <Widgets widgets={ofSize('card')} style={column} />
+        <Widgets widgets={ofSize('list')} style={column} />
+      </View>
     </Screen>
   );
 }
 
-function WidgetGrid({ widgets, columns }: { widgets: Widget[]; columns: number }) {
-  const styles = useStyles();
+type WidgetsProps = { widgets: Widget[]; style: StyleProp<ViewStyle>; slotStyle?: ViewStyle };
+
+function Widgets({ widgets, style, slotStyle }: WidgetsProps) {
   if (widgets.length === 0) return null;
   return (
-    <View style={styles.grid}>
+    <View style={style}>
       {widgets.map(({ key, component: Content }) => (
-        // A basis just too wide for one more column lets a short last row fill the width.
-        <View key={key} style={[styles.slot, { flexBasis: `${100 / (columns + 1)}%` }]}>
+        <View key={key} style={slotStyle}>
           <ErrorBoundary fallback={(retry) => <WidgetFailure widgetKey={key} onRetry={retry} />}>
             <Content />
           </ErrorBoundary>
@@ -39,6 +43,11 @@ function WidgetGrid({ widgets, columns }: { widgets: Widget[]; columns: number }
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  slot: { flexGrow: 1, minWidth: 0 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  // Each basis is just too wide for one more tile in the row, and a short last row grows to fill the width.
+  halfTile: { flexGrow: 1, flexBasis: '34%' },
+  quarterTile: { flexGrow: 1, flexBasis: '20%' },
+  column: { gap: space.md },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
+  half: { flex: 1 },
 }));

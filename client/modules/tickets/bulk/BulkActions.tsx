@@ -37,7 +37,7 @@ export function BulkActions({ tickets, onDone }: { tickets: Ticket[]; onDone: ()
   };
   const resolve = async () => {
     const question = { title: t('bulk.resolveTitle', { count: tickets.length }), message: t('bulk.resolveHint') };
-    if (!(await confirm({ ...question, confirmLabel: t('bulk.resolve') }))) return;
+    if (!(await confirm({ ...question, confirmLabel: t('bulk.resolve'), byEnter: true }))) return;
     await run({
       apply: (ticket) => actions.setStatus(ticket, { to: 'resolved', bulk }),
       obstacle: obstacleToResolving,

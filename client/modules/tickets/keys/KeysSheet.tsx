@@ -21,7 +21,7 @@ const meaningOf = (name: KeyName) => t(`keys.does.${name}`);
 function Group<Name extends KeyName>({ title, keys }: { title: string; keys: Record<Name, string> }) {
   const styles = useStyles();
   return (
-    <Stack gap="xs" style={styles.group}>
+    <Stack gap="xs">
       <Text variant="overline" color="secondary" role="heading">
         {title}
       </Text>
@@ -49,23 +49,24 @@ export function KeysSheet({ onClose }: { onClose: () => void }) {
     <Sheet large title={t('keys.title')} onClose={onClose}>
       <Toggle label={t('keys.enabled')} hint={t('keys.enabledHint')} value={enabled} onChange={setEnabled} />
       <View style={styles.groups}>
-        <Group title={t('keys.group.list')} keys={listKeys} />
-        {works ? (
-          <>
-            <Group title={t('keys.group.ticket')} keys={ticketKeys} />
-            <Group title={t('keys.group.selection')} keys={{ mark, ...BULK_KEYS }} />
-          </>
-        ) : (
-          <Group title={t('keys.group.ticket')} keys={pick(ticketKeys, ['reply', 'send', 'pin', 'switchPane'])} />
-        )}
+        <Stack gap="xl" style={styles.column}>
+          <Group title={t('keys.group.list')} keys={listKeys} />
+          {works && <Group title={t('keys.group.selection')} keys={{ mark, ...BULK_KEYS }} />}
+        </Stack>
+        <View style={styles.column}>
+          <Group
+            title={t('keys.group.ticket')}
+            keys={works ? ticketKeys : pick(ticketKeys, ['reply', 'send', 'pin', 'switchPane'])}
+          />
+        </View>
       </View>
     </Sheet>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xl },
-  group: { flexGrow: 1, flexBasis: 240, maxWidth: 328 },
+  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxl, marginTop: space.sm },
+  column: { flexGrow: 1, flexBasis: 240 },
   meaning: { flex: 1 },
   key: {
     alignItems: 'center',

@@ -108,7 +108,7 @@ export function ListPane({
           {filters}
         </Inline>
       ) : (
-        <ChipRow>{filters}</ChipRow>
+        <ChipRow bleed>{filters}</ChipRow>
       )}
       {searchesPart && (
         <Button

@@ -2,6 +2,8 @@ import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { useAllows } from '@/common/session/access';
 import { useApiQuery } from '@/sync';
 
+export const DISPATCHES_TICKETS = { permission: 'tickets.workAll' } as const;
+
 export function useTicketCounts() {
   return useApiQuery('GET /ticket-counts', { topic: ['tickets', 'access'], save: true });
 }

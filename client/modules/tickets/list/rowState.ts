@@ -15,12 +15,12 @@ export const createRowStore = () => createStore<RowState>(() => ({}));
 
 export type RowStore = ReturnType<typeof createRowStore>;
 
-/** False when the selection is full. */
+/** Deselecting the last one ends the selection. False when it is full. */
 export function toggleMark(store: RowStore, id: string): boolean {
   const marked = new Set(store.getState().marked);
   if (!marked.delete(id)) marked.add(id);
   if (marked.size > MOST_MARKED) return false;
-  store.setState({ marked });
+  store.setState({ marked: marked.size > 0 ? marked : undefined });
   return true;
 }
 

@@ -3,6 +3,7 @@ import type { TicketView } from '@schooldesk/contract/tickets/views';
 import type { IconName, Option } from '@/common/components';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/tickets';
+import { digitFor } from '../shared/pickers';
 import { useTicketCounts } from './counts';
 import type { ListView } from './listView';
 
@@ -46,5 +47,8 @@ export function useSources({ view, queueId }: ListView): { sources: Source[]; cu
         named('asked', t('view.own'), 'layers-outline'),
         named('mine', t('view.ownOpen'), 'ticket-outline', counts?.views.mine),
       ];
-  return { sources, current: sources.find(({ value }) => value === (queueId ?? view)) };
+  return {
+    sources: sources.map((source, index) => ({ ...source, shortcut: digitFor(index) })),
+    current: sources.find(({ value }) => value === (queueId ?? view)),
+  };
 }

@@ -5,12 +5,12 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { usePreference } from '@/common/usePreference';
 import { hasSource, paramsOf, readView, type ListParams, type ListView } from './listView';
-import { useTicketCounts } from './counts';
+import { DISPATCHES_TICKETS, useTicketCounts } from './counts';
 
 /** The view to start from when the URL names none: the last one, or what suits the user's job. */
 function useStartingView(remembered: string | null | undefined): ListParams | undefined {
   const works = useAllows(WORKS_TICKETS);
-  const dispatches = useAllows({ permission: 'tickets.workAll' });
+  const dispatches = useAllows(DISPATCHES_TICKETS);
   const { data, isPending } = useTicketCounts();
   if (remembered === undefined) return undefined;
 

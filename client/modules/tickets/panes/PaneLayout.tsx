@@ -6,6 +6,7 @@ import { SlideOver } from '@/common/components';
 import { PaneContext } from '@/common/components/screenContext';
 import { WorkspaceBar } from '@/common/components/ScreenHeader';
 import { makeStyles, useLayout } from '@/common/theme';
+import { size } from '@/common/theme/tokens';
 import { t } from '@/i18n/en/tickets';
 
 type PaneLayoutProps = {
@@ -17,18 +18,17 @@ type PaneLayoutProps = {
   drawer?: { shown: boolean; bar: ReactNode; onClose: () => void };
 };
 
+const LIST_WIDTH = { tight: 344, roomy: 424 };
+
 /** One, two or three panes. Each keeps its place in the tree at every width, so a rotation loses nothing. */
 export function PaneLayout({ list, open, pinned, drawer }: PaneLayoutProps) {
   const styles = useStyles();
-  const { split, wide } = useLayout();
+  const { split, wide, rail, panes } = useLayout();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const upright = split && !wide;
-  const docked = split
-    ? [styles.list, (Boolean(pinned) || upright) && styles.slim]
-    : open
-      ? styles.hidden
-      : styles.fill;
+  const width = panes < 3 || (pinned && rail) ? LIST_WIDTH.tight : pinned ? size.listPane : LIST_WIDTH.roomy;
+  const docked = split ? { width } : open ? styles.hidden : styles.fill;
   return (
     <View
       style={[styles.page, upright && { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
@@ -54,14 +54,12 @@ export function PaneLayout({ list, open, pinned, drawer }: PaneLayoutProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size, shadows }) => ({
+const useStyles = makeStyles(({ colors, space, radius, shadows }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   twoTickets: { paddingLeft: space.md },
   fill: { flex: 1, minWidth: 0 },
   hidden: { display: 'none' },
-  list: { width: size.listPane },
-  slim: { width: size.listPane - space.xxl },
   scrim: { ...StyleSheet.absoluteFill, zIndex: 1, backgroundColor: colors.scrim },
   drawer: {
     ...shadows.floating,

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { releaseFocus } from '@/common/keyboard';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useLayout } from '@/common/theme';
-import { textOf } from '../list/listView';
+import { textOf, type ListView } from '../list/listView';
 import { stepFrom, type RowStore } from '../list/rowState';
 
 export type PaneName = 'open' | 'pinned';
@@ -13,7 +13,7 @@ export type PaneName = 'open' | 'pinned';
 const SETTLE_MS = 140;
 
 /** Which ticket is open and which is pinned. The URL holds both. */
-export function usePanes(rows: readonly Ticket[] | undefined, store: RowStore) {
+export function usePanes(view: ListView, rows: readonly Ticket[] | undefined, store: RowStore) {
   const navigation = useAppNavigation<'Tickets'>();
   const params = useParams<'Tickets'>();
   const { split } = useLayout();
@@ -34,6 +34,9 @@ export function usePanes(rows: readonly Ticket[] | undefined, store: RowStore) {
   );
   useEffect(() => follow.cancel, [follow]);
   useEffect(() => store.setState({ cursorId: openId }), [store, openId]);
+  useEffect(() => {
+    lastIndex.current = 0;
+  }, [view]);
   useEffect(() => {
     const note = () => {
       const at = ids.indexOf(store.getState().cursorId ?? '');

@@ -1,0 +1,63 @@
+import { isOverdue } from '@schooldesk/contract/tickets/rules';
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Avatar, Icon, Text } from '@/common/components';
+import { formatAge } from '@/common/dates';
+import { makeStyles, space } from '@/common/theme';
+import { useMinute } from '@/common/useMinute';
+import { t } from '@/i18n/en/tickets';
+import { PriorityMark, StatusPill, ticketName, type Shown } from '../shared';
+
+/** A ticket in two lines. */
+export const TicketSummary = memo(function TicketSummary({
+  ticket,
+  pinned,
+}: {
+  ticket: Shown<Ticket>;
+  pinned?: boolean;
+}) {
+  const styles = useStyles();
+  const now = useMinute();
+  const age = formatAge(ticket.createdAt, now);
+  const overdue = isOverdue(ticket, now);
+  // Beside both Overdue and Unassigned, a phone has room for a letter or two of the location.
+  const crowded = overdue && !ticket.assigneeId;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.line}>
+        <Text variant="rowTitle" numberOfLines={1} style={styles.grows}>
+          {ticket.subject}
+        </Text>
+        {pinned && <Icon name="pin" size={16} color="action" label={t('row.pinned')} />}
+        {ticket.waiting && <Icon name="time-outline" size={16} tone="amber" label={t('row.waiting')} />}
+        <StatusPill status={ticket.status} />
+      </View>
+      <View style={styles.line}>
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {ticket.number ? ticketName(ticket) : t('row.unsent')}
+        </Text>
+        <PriorityMark priority={ticket.priority} />
+        {overdue && (
+          <Text variant="labelSmall" tone="red" numberOfLines={1}>
+            {t('overdue')}
+          </Text>
+        )}
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>
+          {crowded ? null : ticket.location}
+        </Text>
+        {ticket.assigneeName ? <Avatar name={ticket.assigneeName} size={space.page} /> : null}
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrinks}>
+          {ticket.assigneeId ? age : t('row.unassigned', { age })}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(() => ({
+  summary: { flex: 1, gap: space.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: space.page },
+  grows: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+}));

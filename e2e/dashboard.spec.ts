@@ -1,0 +1,48 @@
+import { expect, expectAccessible, signIn, test, viewports } from './support';
+import { ticketRows } from './queue-page';
+
+test('acceptance 12: a widget whose source fails shows an error card in its slot, and the others render', async ({
+  page,
+  server,
+  guard,
+}) => {
+  guard.allowFailedRequests('/api/widgets/overdue');
+  await server.setFault('refusing', '/api/widgets/overdue');
+  await signIn(page, 'technician');
+
+  const overdue = page.getByTestId('widget-overdue');
+  await expect(overdue).toContainText('This could not be loaded.');
+  await expect(overdue.getByTestId('widget-value')).toHaveCount(0);
+  for (const key of ['my-open', 'unassigned']) {
+    await expect(page.getByTestId(`widget-${key}`).getByTestId('widget-value')).toHaveText(/^\d+$/);
+    await expect(page.getByTestId(`widget-${key}`)).toContainText('Updated just now');
+  }
+  await expectAccessible(page);
+
+  await server.setFault('normal');
+  await overdue.getByRole('button', { name: 'Try again' }).click();
+  await expect(overdue.getByTestId('widget-value')).toHaveText(/^\d+$/);
+});
+
+test.describe('without changes', () => {
+  test.use({ serverKind: 'shared-demo', viewport: { ...viewports.phone, height: 2400 } });
+
+  test('each ticket tile opens exactly the tickets that it counted, whatever was filtered before', async ({ page }) => {
+    await signIn(page, 'technician', '/tickets?view=all&priority=low&q=printer');
+    for (const key of ['my-open', 'unassigned', 'overdue']) {
+      await page.getByTestId('menu-Dashboard').click();
+      const figure = page.getByTestId(`widget-${key}`).getByTestId('widget-value');
+      const counted = Number(await figure.innerText());
+      expect(counted).toBeGreaterThan(0);
+      await figure.click();
+      await expect(ticketRows(page)).toHaveCount(counted);
+    }
+  });
+
+  test('a requester sees only their own widgets, and a way to report a problem', async ({ page }) => {
+    await signIn(page, 'requester');
+    await expect(page.getByRole('button', { name: 'Report a problem' })).toBeVisible();
+    await expect(page.getByTestId('widget-my-open')).toBeVisible();
+    await expect(page.getByTestId(/widget-(unassigned|overdue|pending-approvals)/)).toHaveCount(0);
+  });
+});
