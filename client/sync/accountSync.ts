@@ -143,12 +143,13 @@ export class AccountSync {
 
   private reviewIn(ms: number): void {
     clearTimeout(this.reviewTimer);
-    const timer = setTimeout(() => {
+    const review = async () => {
       const current = () => this.running && this.reviewTimer === timer;
-      void reviewSavedData(this.reader, () => current() && isOnline()).then(() => {
-        if (current()) this.reviewIn(REVIEW_MS.every);
-      });
-    }, ms);
+      await this.live.check();
+      await reviewSavedData(this.reader, () => current() && isOnline());
+      if (current()) this.reviewIn(REVIEW_MS.every);
+    };
+    const timer = setTimeout(() => void review(), ms);
     this.reviewTimer = timer;
   }
 }

@@ -4,7 +4,7 @@ import { isOnline, setOnline } from '@/common/api/connection';
 import { ApiError, OfflineError } from '@/common/api/errors';
 import type { Counters } from '../reading/savedData';
 
-export const POLL_MS = { foreground: 3000, offline: 2000, background: 60_000, timeout: 6000 };
+export const POLL_MS = { foreground: 3000, offline: 2000, background: 60_000, timeout: 7000 };
 
 interface Dependencies {
   fetchCounters: (timeoutMs: number) => Promise<Counters>;

@@ -18,7 +18,8 @@ export function renewed(item: StoredItem, newId: () => string, text?: string): S
 
   const textField = textFieldOf(item);
   if (textField && text !== undefined) next.text = next.body[textField] = text;
-  if (refusal.serverSide) next.body.seenVersion = refusal.serverSide.version;
+  // Only a conflict shows the server's value, so only then has the user seen that version.
+  if (refusal.code === 'conflict' && refusal.serverSide) next.body.seenVersion = refusal.serverSide.version;
   if (next.body.id && ID_TAKEN.includes(refusal.code)) next.body.id = newId();
   return next;
 }

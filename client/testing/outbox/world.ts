@@ -179,7 +179,7 @@ export class World {
     intent.discarded = !reapply;
     if (!reapply) return;
     intent.keys.push(outbox.state.getState().items.find(({ id }) => id === parked.id)!.key);
-    intent.saw = Math.max(intent.saw, parked.refusal?.serverSide?.version ?? 0);
+    if (parked.refusal?.code === 'conflict') intent.saw = parked.refusal.serverSide!.version;
   }
 
   /** As the closing job does once a resolved ticket is old enough. */

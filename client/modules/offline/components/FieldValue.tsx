@@ -1,9 +1,10 @@
-import type { TicketField } from '@/sync/outbox/fieldChanges';
-import { upperFirst } from 'es-toolkit';
-import { Pill, Text } from '@/common/components';
+import type { Priority, TicketStatus } from '@schooldesk/contract/tickets/rules';
+import { Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/offline';
+import { PriorityMark, StatusPill } from '@/modules/tickets/shared/marks';
+import type { TicketField } from '@/sync/outbox/fieldChanges';
 
 export type FieldValueProps = { field: TicketField; value: string | null; name?: string | null };
 
@@ -15,6 +16,7 @@ function wordsFor({ field, value, name }: FieldValueProps): string {
 
 export function FieldValue(props: FieldValueProps) {
   const { field, value } = props;
-  if (value && (field === 'status' || field === 'priority')) return <Pill label={upperFirst(value)} />;
+  if (field === 'status') return <StatusPill status={value as TicketStatus} />;
+  if (field === 'priority') return <PriorityMark priority={value as Priority} />;
   return <Text variant="rowTitle">{wordsFor(props)}</Text>;
 }

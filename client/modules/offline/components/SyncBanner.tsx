@@ -25,8 +25,8 @@ export function SyncBanner() {
 
   if (!online) return <Banner {...strip} icon="cloud-offline-outline" message={t('banner.offline')} />;
   if (stuck > 0) return <Banner {...strip} tone="red" message={t('banner.stuck', { count: stuck })} />;
-  if (slow) return <Banner {...strip} tone="blue" icon="cloud-upload-outline" message={t('banner.slow')} />;
-  if (!reload) return null;
+  if (!reload)
+    return slow ? <Banner {...strip} tone="blue" icon="cloud-upload-outline" message={t('banner.slow')} /> : null;
   return (
     <Banner
       {...strip}
