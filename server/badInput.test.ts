@@ -50,7 +50,7 @@ beforeAll(async () => {
       ? records[table]
           .slice(-10)
           .map((row) => row.id)
-          .filter((id) => !spared.includes(id))
+          .filter((id) => typeof id === 'string' && !spared.includes(id))
       : [];
     const likely = fc.constantFrom(...(fitting.length > 0 ? fitting : usable));
     return fc.oneof(likely, likely, fc.constantFrom(...usable), hostile.map(String));

@@ -26,6 +26,7 @@ const REACHABLE_WITHOUT_SESSION = [
 const routes = modules.flatMap((module) => module.routes ?? []);
 const guarded = routes.filter(({ key }) => !REACHABLE_WITHOUT_SESSION.includes(key));
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const STAND_IN = 'some-id';
 const idsIn = (text) => text.match(UUID) ?? [];
 const sample = (key, ids, numRuns) => fc.sample(callsOf(key, { ids: fc.constantFrom(...ids) }), { seed: 7, numRuns });
 
@@ -92,7 +93,9 @@ describe("another workspace's admin", () => {
     const intruder = desk.as('admin@other.example');
     const reached = [];
     for (const { key } of guarded) {
-      for (const { method, path, body } of oneOfEach.flatMap((id) => sample(key, [id], 2))) {
+      const calls = sample(key, [STAND_IN], 3).map((call) => JSON.stringify(call));
+      const withEachId = new Set(calls.flatMap((call) => oneOfEach.map((id) => call.replaceAll(STAND_IN, id))));
+      for (const { method, path, body } of [...withEachId].map((call) => JSON.parse(call))) {
         const answer = await intruder.send(method, path, body);
         const sent = JSON.stringify([path, body]);
         const leaked = idsIn(answer.bytes.toString()).some((id) => demoIds.has(id) && !sent.includes(id));

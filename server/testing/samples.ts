@@ -22,7 +22,7 @@ const BY_FORMAT: Record<string, fc.Arbitrary<string>> = {
 function textFor(schema: Schema, name: string, { ids }: Leaves): fc.Arbitrary<string> {
   const formatted = BY_FORMAT[schema.format ?? ''];
   if (formatted) return formatted;
-  if (/Ids?$|^to$/.test(name)) return ids;
+  if (/(?<!external|client)Ids?$|^to$/.test(name)) return ids;
   if (/email/i.test(name)) return fc.constant('someone@school.example');
   if (schema.pattern) return fc.stringMatching(new RegExp(schema.pattern));
   return fc
