@@ -1,4 +1,4 @@
-import { button, field, fillChange, pickPerson, row, submit } from './requests.steps';
+import { button, field, fillChange, pickPerson, row, submit } from './request-page';
 import { expect, expectAccessible, signIn, test, viewports } from './support';
 
 test.use({ viewport: viewports.phone });

@@ -1,6 +1,12 @@
-import { ROUTES_REQUESTS, SUBMITS_REQUESTS, USES_REQUESTS } from '@schooldesk/contract/requests/rules';
+import {
+  DECIDES_REQUESTS,
+  ROUTES_REQUESTS,
+  SUBMITS_REQUESTS,
+  USES_REQUESTS,
+} from '@schooldesk/contract/requests/rules';
 import type { Feature } from '@/common/navigation/feature';
 import { t } from '@/i18n/en/requests';
+import { PendingApprovalsTile } from './components/PendingApprovalsTile';
 import { useAwaitingCount } from './hooks/lists';
 import { NewRequestScreen } from './screens/NewRequestScreen';
 import { RequestScreen, RequestsScreen } from './screens/RequestsScreen';
@@ -32,7 +38,13 @@ export const feature: Feature = {
     },
     { name: 'NewRequest', path: 'requests/new', component: NewRequestScreen, access: SUBMITS_REQUESTS, parent },
     { name: 'Request', path: 'requests/:id', component: RequestScreen, access: USES_REQUESTS, parent },
-    { name: 'RequestWorkflows', path: 'administration/requests', component: WorkflowsScreen, access: ROUTES_REQUESTS },
+    {
+      name: 'RequestWorkflows',
+      path: 'administration/requests',
+      component: WorkflowsScreen,
+      access: ROUTES_REQUESTS,
+      parent: 'Administration',
+    },
     {
       name: 'RequestWorkflow',
       path: 'administration/requests/:type',
@@ -59,5 +71,8 @@ export const feature: Feature = {
       placement: 'administration',
       order: 50,
     },
+  ],
+  widgets: [
+    { key: 'pending-approvals', size: 'tile', component: PendingApprovalsTile, access: DECIDES_REQUESTS, order: 40 },
   ],
 };

@@ -15,10 +15,15 @@ const MOST_SUGGESTIONS = 300;
 
 /** Lookup also matches email addresses, which the picker must not let anyone probe. */
 function byNameOrId(found: PickedPerson[], query: string): Promise<PickedPerson[]> {
-  const people = found.map(({ id, name, externalId }) => ({ id, name, externalId }));
+  const people = found.map(({ id, name, externalId }) => ({
+    id,
+    name,
+    externalId,
+    searchText: personSearchText({ name, externalId }),
+  }));
   return findMatches<PickedPerson>(query, {
     fieldsOf: personFields,
-    find: (needles) => people.filter((person) => needles.every((needle) => personSearchText(person).includes(needle))),
+    find: (needles) => people.filter(({ searchText }) => needles.every((needle) => searchText.includes(needle))),
     limit: PICKER.maxNames,
   });
 }

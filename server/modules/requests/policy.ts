@@ -7,7 +7,6 @@ import { type Actor, can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import { workedTickets } from '../tickets/policy';
-import { approvingTeamId } from './deciders';
 import type { RequestRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'requests'>();
@@ -15,8 +14,9 @@ const eb = expressionBuilder<Tables, 'requests'>();
 /** Admins, and the approvers whose team has the request's type today. */
 export function overseenRequests(actor: Actor): Expression<SqlBool> {
   if (can(actor, 'requests.oversee')) return eb.lit(true);
-  const approves = can(actor, 'requests.decide') && actor.teamIds.length > 0;
-  return approves ? eb(approvingTeamId, 'in', actor.teamIds) : eb.lit(false);
+  if (!can(actor, 'requests.decide') || actor.teamIds.length === 0) return eb.lit(false);
+  const types = eb.selectFrom('requestWorkflows').select('requestWorkflows.type').where('teamId', 'in', actor.teamIds);
+  return eb('requests.type', 'in', types);
 }
 
 const worksItsTicket = (actor: Actor) =>

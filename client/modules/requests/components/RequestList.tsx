@@ -6,6 +6,7 @@ import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import { type RequestFilter, useAwaitingCount, useRequestList } from '../hooks/lists';
+import { useListKeys } from '../hooks/useListKeys';
 import { iconOf } from '../looks';
 import { RequestRow } from './RequestRow';
 
@@ -30,6 +31,7 @@ export function RequestList({ views, filter, selectedId, onFilter, onOpen }: Req
   const submits = useAllows(SUBMITS_REQUESTS);
   const count = useAwaitingCount();
   const { query, items } = useRequestList(filter);
+  const list = useListKeys(items, selectedId, onOpen);
   const { view, type, status } = filter;
   const create = { label: t('new'), onPress: () => navigation.navigate('NewRequest') };
 
@@ -93,6 +95,7 @@ export function RequestList({ views, filter, selectedId, onFilter, onOpen }: Req
       floating={submits && !wide && <AddButton {...create} />}
     >
       <PagedList
+        {...list}
         query={query}
         items={items}
         empty={empty}

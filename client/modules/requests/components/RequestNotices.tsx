@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useOnline } from '@/common/api/connection';
 import { Banner } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
@@ -6,9 +5,12 @@ import { t } from '@/i18n/en/requests';
 import type { ShownDetail } from '../hooks/unsent';
 
 export function DeactivationPrompt({ account }: { account: ShownDetail['accountToDeactivate'] }) {
-  const linkTo = useLinkTo();
+  const navigation = useAppNavigation();
   if (!account) return null;
-  const action = { label: t('notice.deactivateAction'), onPress: () => linkTo(`/administration/users/${account.id}`) };
+  const action = {
+    label: t('notice.deactivateAction'),
+    onPress: () => navigation.navigate('User', { id: account.id }),
+  };
   return <Banner icon="key-outline" message={t('notice.deactivate', { name: account.name })} action={action} />;
 }
 

@@ -1,11 +1,11 @@
-import { useLinkTo } from '@react-navigation/native';
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
+import { useAppNavigation } from '@/common/navigation';
 import { t } from '@/i18n/en/requests';
 import { joined } from '../looks';
 import { WorkCard } from './WorkCard';
 
 export function TicketCard({ request }: { request: RequestDetail }) {
-  const linkTo = useLinkTo();
+  const navigation = useAppNavigation();
   const { ticket } = request;
   if (!ticket) return null;
   return (
@@ -15,7 +15,7 @@ export function TicketCard({ request }: { request: RequestDetail }) {
         icon: 'ticket-outline',
         title: t('work.ticket', { number: ticket.number }),
         subtitle: joined(ticket.queueName, ticket.assigneeName ?? t('work.unassigned')),
-        onPress: ticket.canOpen ? () => linkTo(`/tickets/${ticket.id}`) : undefined,
+        onPress: ticket.canOpen ? () => navigation.navigate('Ticket', { id: ticket.id }) : undefined,
       }}
     />
   );

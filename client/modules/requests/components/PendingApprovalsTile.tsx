@@ -1,0 +1,18 @@
+import { useAppNavigation } from '@/common/navigation';
+import { t } from '@/i18n/en/requests';
+import { WidgetTile } from '@/modules/dashboard';
+import { REQUEST_TOPICS } from '../hooks/lists';
+
+export function PendingApprovalsTile() {
+  const navigation = useAppNavigation();
+  return (
+    <WidgetTile
+      widgetKey="pending-approvals"
+      topic={REQUEST_TOPICS}
+      title={t('pendingApprovals')}
+      icon="checkmark-done-outline"
+      tone="blue"
+      onPress={() => navigation.navigate('Requests', { view: 'awaiting' })}
+    />
+  );
+}
