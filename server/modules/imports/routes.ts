@@ -6,8 +6,8 @@ import type { FastifyError } from 'fastify';
 import { requireAccess } from '../../platform/actor';
 import { transact } from '../../platform/change';
 import { CSV_TYPE } from '../../platform/csv';
+import { toProblem } from '../../platform/http/problems';
 import { read, type UserCall } from '../../platform/http/routes';
-import { Problem } from '../../platform/problem';
 import { audit } from '../audit/service';
 import { exportAssets, exportPeople } from './exports';
 import { runApart } from './runApart';
@@ -31,8 +31,7 @@ async function upload(call: UserCall<'POST /imports/people'>, subject: ImportSub
   void runApart(platform, job, (progress) => send({ progress }))
     .then((report) => send({ report }))
     .catch((error: FastifyError) => {
-      const { status, code, detail, errors } =
-        error instanceof Problem ? error : new Problem(500, 'internal', 'The import failed, and nothing was saved.');
+      const { status, code, detail, errors } = toProblem(error);
       if (status >= 500) request.log.error({ err: error }, 'import failed');
       send({ problem: { status, code, detail, errors } });
     })

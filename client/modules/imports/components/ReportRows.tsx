@@ -35,8 +35,8 @@ export function ReportRows({ report }: { report: ImportReport }) {
         {shown.map(({ line, label, cause, warning }) => (
           <ListItem
             key={line}
-            title={label || cause}
-            subtitle={compact([label && cause, warning]).join('. ')}
+            title={label || t('unread')}
+            subtitle={compact([cause, warning]).join('. ')}
             value={t('line', { line })}
           />
         ))}

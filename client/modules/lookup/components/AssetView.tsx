@@ -1,5 +1,5 @@
 import { EDITS_ASSETS } from '@schooldesk/contract/lookup/rules';
-import { Banner, Card, Facts, IconButton, Inline, QueryState, Screen, Stack } from '@/common/components';
+import { Banner, Card, Facts, IconButton, QueryState, Screen, Stack } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/lookup';
@@ -7,6 +7,7 @@ import { useAsset } from '../hooks/records';
 import { STATUS_TONES } from '../looks';
 import type { AssetSummary } from '../services/savedRecords';
 import { Assignment } from './Assignment';
+import { RecordActions } from './RecordActions';
 import { RecordHeading } from './RecordHeading';
 import { NewTicketButton, RecordTickets } from './RecordTickets';
 import { StatusPill } from './rows';
@@ -59,10 +60,10 @@ export function AssetView({ id, onOpenPerson }: { id: string; onOpenPerson: Open
                 <StatusPill status={shown.status} />
               </RecordHeading>
               <AssetFacts asset={shown} onOpenPerson={onOpenPerson} />
-              <Inline wrap>
+              <RecordActions>
                 <NewTicketButton about={{ assetId: id }} />
                 {asset && <Assignment asset={asset} />}
-              </Inline>
+              </RecordActions>
             </Stack>
             {asset ? <RecordTickets about={{ assetId: id }} /> : <Banner tone="blue" message={t('asset.partial')} />}
           </Stack>

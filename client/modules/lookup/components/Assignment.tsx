@@ -1,9 +1,10 @@
 import { EDITS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
 import type { Asset } from '@schooldesk/contract/lookup/schemas';
 import { useState } from 'react';
-import { Button, Picker, toast } from '@/common/components';
+import { Button, Inline, Picker, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
+import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/lookup';
 import { useApiMutation } from '@/sync';
 import { useLookup } from '../hooks/useLookup';
@@ -36,6 +37,7 @@ function PersonPicker({
 
 /** The buttons that hand an asset out and take it back. */
 export function Assignment({ asset }: { asset: Asset }) {
+  const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
   const mayAssign = useAllows(READS_PEOPLE) && asset.status !== 'retired';
   const { tag } = asset;
@@ -49,12 +51,13 @@ export function Assignment({ asset }: { asset: Asset }) {
     ...options,
     onSuccess: () => toast.success(t('asset.returned', { tag })),
   });
-  if (!useAllows(EDITS_ASSETS)) return null;
+  if (!useAllows(EDITS_ASSETS) || !(mayAssign || asset.assigned)) return null;
   return (
-    <>
+    <Inline>
       {mayAssign && (
         <Button
           variant="tinted"
+          style={styles.button}
           label={t(asset.assigned ? 'asset.reassign' : 'asset.assign')}
           busy={assign.isPending}
           onPress={() => setChoosing(true)}
@@ -63,6 +66,7 @@ export function Assignment({ asset }: { asset: Asset }) {
       {asset.assigned && (
         <Button
           variant="tinted"
+          style={styles.button}
           label={t('asset.return')}
           busy={takeBack.isPending}
           onPress={() => takeBack.mutate({ params })}
@@ -75,6 +79,8 @@ export function Assignment({ asset }: { asset: Asset }) {
           onClose={() => setChoosing(false)}
         />
       )}
-    </>
+    </Inline>
   );
 }
+
+const useStyles = makeStyles(() => ({ button: { flexGrow: 1 } }));

@@ -2,11 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { EDITS_PEOPLE, READS_ASSETS } from '@schooldesk/contract/lookup/rules';
 import type { Person } from '@schooldesk/contract/lookup/schemas';
 import { useCallback } from 'react';
-import { Card, Facts, IconButton, Inline, Pill, QueryState, Screen, Section, Stack } from '@/common/components';
+import { Card, Facts, IconButton, Pill, QueryState, Screen, Section, Stack } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/lookup';
 import { usePerson } from '../hooks/records';
+import { RecordActions } from './RecordActions';
 import { RecordHeading } from './RecordHeading';
 import { NewTicketButton, Note, RecordTickets } from './RecordTickets';
 import { AssetRow } from './rows';
@@ -60,9 +61,9 @@ export function PersonView({ id, onOpenAsset }: { id: string; onOpenAsset: (id: 
                 )}
               </RecordHeading>
               <PersonFacts person={person} />
-              <Inline wrap>
+              <RecordActions>
                 <NewTicketButton about={{ personId: id }} />
-              </Inline>
+              </RecordActions>
             </Stack>
             {seesAssets && (
               <Section title={t('person.assets')}>
