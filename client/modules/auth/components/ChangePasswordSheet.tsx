@@ -27,9 +27,22 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
       footer={<Button label={t('security.changePassword')} busy={isSubmitting} onPress={submit} />}
     >
       <View role="form">
-        <TextField readOnly label={signIn('email')} value={email} autoComplete="username" />
-        <TextControl secure autoFocus control={form.control} name="password" label={t('security.currentPassword')} autoComplete="current-password" />
-        <TextControl control={form.control} name="newPassword" label={t('newPassword')} onSubmitEditing={submit} {...newPasswordProps} />
+        <TextField readOnly icon="lock-closed-outline" label={signIn('email')} value={email} autoComplete="username" />
+        <TextControl
+          secure
+          autoFocus
+          control={form.control}
+          name="password"
+          label={t('security.currentPassword')}
+          autoComplete="current-password"
+        />
+        <TextControl
+          control={form.control}
+          name="newPassword"
+          label={t('newPassword')}
+          onSubmitEditing={submit}
+          {...newPasswordProps}
+        />
       </View>
       <FormError control={form.control} />
     </Sheet>

@@ -20,7 +20,11 @@ export function DoorPage({ title, lead, children, testID }: DoorPageProps) {
     <Screen title={title} header={false} scroll={false} testID={testID}>
       <View style={styles.columns}>
         {withPanel && <ProductPanel />}
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={[styles.stage, roomy && styles.centred]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={[styles.stage, roomy && styles.centred]}
+        >
           <View role="form" aria-label={title} style={[styles.sheet, roomy && styles.card]}>
             <Stack gap="xs" style={styles.heading}>
               {!withPanel && <Image source={appIcon} aria-hidden style={[styles.icon, styles.aboveTitle]} />}
@@ -77,12 +81,18 @@ const useStyles = makeStyles(({ colors, tones, space, radius, size, shadows }) =
   scroller: { flex: 1 },
   stage: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.page, paddingVertical: space.xxl },
   centred: { justifyContent: 'center' },
-  sheet: { width: '100%', maxWidth: size.dialog, gap: space.sm },
+  sheet: { width: '100%', maxWidth: size.dialog, gap: space.md },
   card: { ...shadows.card, padding: space.xxl, borderRadius: radius.card, backgroundColor: colors.card },
-  heading: { marginBottom: space.md },
+  heading: { marginBottom: space.sm },
   icon: { width: size.addButton, height: size.addButton, borderRadius: radius.row },
   aboveTitle: { alignSelf: 'center', marginBottom: space.md },
-  panel: { width: '38%', margin: space.md, padding: space.xxxl, borderRadius: radius.card, backgroundColor: tones.indigo.tint },
+  panel: {
+    width: '38%',
+    margin: space.md,
+    padding: space.xxxl,
+    borderRadius: radius.card,
+    backgroundColor: tones.indigo.tint,
+  },
   pitch: { flex: 1, justifyContent: 'center', paddingBottom: size.addButton },
   point: {
     ...shadows.card,

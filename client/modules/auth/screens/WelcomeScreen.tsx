@@ -17,7 +17,8 @@ import { signInOptions } from '../services/signIn';
 
 const passwordChoice = linkUseInput.pick({ password: true });
 
-const checkLink = (token: string) => api('POST /auth/link/check', { address: ownHost() ?? undefined, body: { token }, quiet: true });
+const checkLink = (token: string) =>
+  api('POST /auth/link/check', { address: ownHost() ?? undefined, body: { token }, quiet: true });
 
 /** Where an invitation or a password reset link leads. */
 export function WelcomeScreen() {
@@ -39,8 +40,14 @@ function WelcomeForm({ token, holder }: { token: string; holder: LinkHolder }) {
   return (
     <DoorPage title={t(`welcome.${purpose}`, words)} lead={t(`welcome.${purpose}Lead`, words)} testID="welcome">
       {present && present.email !== email && <Banner message={t('welcome.replaces', { name: present.name })} />}
-      <TextField readOnly label={signIn('email')} value={email} autoComplete="username" />
-      <TextControl control={form.control} name="password" label={t('newPassword')} onSubmitEditing={submit} {...newPasswordProps} />
+      <TextField readOnly icon="lock-closed-outline" label={signIn('email')} value={email} autoComplete="username" />
+      <TextControl
+        control={form.control}
+        name="password"
+        label={t('newPassword')}
+        onSubmitEditing={submit}
+        {...newPasswordProps}
+      />
       <FormError control={form.control} />
       <SharedDeviceChoice value={sharedDevice} onChange={setSharedDevice} />
       <Button label={t('welcome.submit')} busy={form.formState.isSubmitting} onPress={submit} />

@@ -1,6 +1,20 @@
 import type { ManagedUser } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
-import { Avatar, Button, Card, Facts, Inline, ListItem, Pill, QueryState, Screen, Stack, Text, toast, type Option } from '@/common/components';
+import {
+  Avatar,
+  Button,
+  Card,
+  Facts,
+  Inline,
+  ListItem,
+  Pill,
+  QueryState,
+  Screen,
+  Stack,
+  Text,
+  toast,
+  type Option,
+} from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
@@ -26,7 +40,17 @@ export function UserDetail({ id, onBack }: { id: string; onBack?: () => void }) 
       title={query.data?.name ?? t('user')}
       onBack={onBack}
       testID="user-detail"
-      actions={query.data && <Button compact variant="text" icon="pencil-outline" label={common('edit')} onPress={() => setEditing(true)} />}
+      actions={
+        query.data && (
+          <Button
+            compact
+            variant="text"
+            icon="pencil-outline"
+            label={common('edit')}
+            onPress={() => setEditing(true)}
+          />
+        )
+      }
     >
       <QueryState query={query}>
         {(user) => (
@@ -55,7 +79,7 @@ function Profile({ user }: { user: ManagedUser }) {
       <Inline gap="md">
         <Avatar name={user.name} size={48} />
         <Stack gap="xs" grow>
-          <Text selectable weight="medium">
+          <Text selectable variant="label">
             {user.email}
           </Text>
           <Pill tone={STATUS_TONES[user.status]} label={t(`status.${user.status}`)} />
@@ -67,7 +91,11 @@ function Profile({ user }: { user: ManagedUser }) {
           { icon: 'file-tray-outline', label: t('queues'), value: chosen(queues, user.queueIds) },
           { icon: 'people-outline', label: t('teams.title'), value: chosen(teams, user.teamIds) },
           { icon: 'key-outline', label: t('protection'), value: t(protection) },
-          { icon: 'time-outline', label: t('lastSignIn'), value: user.lastSignInAt ? formatDateTime(user.lastSignInAt) : t('never') },
+          {
+            icon: 'time-outline',
+            label: t('lastSignIn'),
+            value: user.lastSignInAt ? formatDateTime(user.lastSignInAt) : t('never'),
+          },
         ]}
       />
     </Card>
@@ -83,15 +111,42 @@ function Actions({ user }: { user: ManagedUser }) {
   return (
     <Card flush>
       {active && account.workspace.localSignIn && (
-        <ListItem icon="link-outline" title={t(user.hasPassword ? 'link.makeReset' : 'link.makeInvitation')} subtitle={t('link.makeHint')} onPress={() => setLinking(true)} />
+        <ListItem
+          icon="link-outline"
+          title={t(user.hasPassword ? 'link.makeReset' : 'link.makeInvitation')}
+          subtitle={t('link.makeHint')}
+          onPress={() => setLinking(true)}
+        />
       )}
-      {user.hasAuthenticator && <ListItem icon="shield-outline" title={t('resetAuthenticator.action')} onPress={() => act('resetAuthenticator')} />}
-      {user.status === 'active' && user.id !== account.user.id && <ListItem icon="log-out-outline" title={t('signOut.action')} onPress={() => act('signOut')} />}
-      <ListItem icon="receipt-outline" title={t('activity')} onPress={() => navigation.navigate('AuditLog', { userId: user.id })} />
+      {user.hasAuthenticator && (
+        <ListItem
+          icon="shield-outline"
+          title={t('resetAuthenticator.action')}
+          onPress={() => act('resetAuthenticator')}
+        />
+      )}
+      {user.status === 'active' && user.id !== account.user.id && (
+        <ListItem icon="log-out-outline" title={t('signOut.action')} onPress={() => act('signOut')} />
+      )}
+      <ListItem
+        icon="receipt-outline"
+        title={t('activity')}
+        onPress={() => navigation.navigate('AuditLog', { userId: user.id })}
+      />
       {active ? (
-        <ListItem icon="person-remove-outline" tone="red" title={t('deactivate.action')} onPress={() => act('deactivate')} />
+        <ListItem
+          icon="person-remove-outline"
+          tone="red"
+          title={t('deactivate.action')}
+          onPress={() => act('deactivate')}
+        />
       ) : (
-        <ListItem icon="person-add-outline" tone="green" title={t('reactivate.action')} onPress={() => act('reactivate')} />
+        <ListItem
+          icon="person-add-outline"
+          tone="green"
+          title={t('reactivate.action')}
+          onPress={() => act('reactivate')}
+        />
       )}
       {linking && <LinkSheet user={user} onClose={() => setLinking(false)} />}
     </Card>

@@ -10,14 +10,21 @@ import { useApiMutation } from '@/sync';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { roleOptions } from './labels';
 
-type UserSheetProps = { /** Without one, it invites. */ user?: ManagedUser; onSaved: (user: ManagedUser) => void; onClose: () => void };
+type UserSheetProps = {
+  /** Without one, it invites. */ user?: ManagedUser;
+  onSaved: (user: ManagedUser) => void;
+  onClose: () => void;
+};
 
 export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
   const [opened] = useState(user);
   const { teams, queues } = useGroupOptions();
   const invite = useApiMutation('POST /users', { topic: 'access' });
   const edit = useApiMutation('PATCH /users/:id', { topic: 'access' });
-  const form = useSchemaForm(userInput, opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] });
+  const form = useSchemaForm(
+    userInput,
+    opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] },
+  );
   const { control } = form;
   const { isDirty, isSubmitting } = form.formState;
 
@@ -42,12 +49,48 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
         </>
       }
     >
-      <Stack gap="xs">
-        <TextControl control={control} name="name" label={t('name')} autoFocus={!opened} autoComplete="off" autoCapitalize="words" />
-        <TextControl control={control} name="email" label={t('email')} inputMode="email" autoComplete="off" autoCapitalize="none" autoCorrect={false} onSubmitEditing={submit} />
+      <Stack gap="sm">
+        <TextControl
+          control={control}
+          name="name"
+          label={t('name')}
+          autoFocus={!opened}
+          autoComplete="off"
+          autoCapitalize="words"
+        />
+        <TextControl
+          control={control}
+          name="email"
+          label={t('email')}
+          inputMode="email"
+          autoComplete="off"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={submit}
+        />
         <SelectControl multiple control={control} name="roles" label={t('roleList')} options={roleOptions} />
-        {queues.length > 0 && <SelectControl multiple control={control} name="queueIds" label={t('queues')} hint={t('queuesHint')} placeholder={common('none')} options={queues} />}
-        {teams.length > 0 && <SelectControl multiple control={control} name="teamIds" label={t('teams.title')} hint={t('teamsHint')} placeholder={common('none')} options={teams} />}
+        {queues.length > 0 && (
+          <SelectControl
+            multiple
+            control={control}
+            name="queueIds"
+            label={t('queues')}
+            hint={t('queuesHint')}
+            placeholder={common('none')}
+            options={queues}
+          />
+        )}
+        {teams.length > 0 && (
+          <SelectControl
+            multiple
+            control={control}
+            name="teamIds"
+            label={t('teams.title')}
+            hint={t('teamsHint')}
+            placeholder={common('none')}
+            options={teams}
+          />
+        )}
       </Stack>
     </Sheet>
   );
