@@ -123,7 +123,7 @@ test("a draft survives a reload and a colleague's change, and a message that arr
   await expect(ticket.composer).toHaveValue('Lamp is worn');
 
   await ticket.composer.press('End');
-  for (const _ of 'worn') await page.keyboard.press('ArrowLeft');
+  for (let left = 'worn'.length; left > 0; left--) await page.keyboard.press('ArrowLeft');
   await dispatcher.post(`/tickets/${id}/status-changes`, { field: 'assignee', to: colleague.user.id });
   await requester.post(`/tickets/${id}/messages`, { body: 'It works again.' });
   await expect(page.getByTestId('ticket-assignee')).toContainText('Robin Ames');

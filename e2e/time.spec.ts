@@ -115,3 +115,18 @@ test("minutes are logged by hand, and only one's own are corrected or removed", 
   await expect(page.getByTestId('total-time')).toHaveText('10m');
   await expect(correct).toHaveCount(0);
 });
+
+test('time that a start on another device cut short waits in sight until it is logged', async ({ page, apiAs }) => {
+  const technician = await apiAs('technician');
+  const [first, second] = [await create(technician), await create(technician, 'Pen is offset')];
+  const now = Date.now();
+  await technician.post(`/tickets/${first.id}/timer`, { startedAt: new Date(now - 2 * HOUR) });
+  await technician.post(`/tickets/${second.id}/timer`, { startedAt: new Date(now - HOUR) });
+  await signIn(page, 'technician');
+  await page.getByTestId('unlogged-timer').click();
+  await expect(page.getByRole('textbox', { name: 'Minutes' })).toHaveValue('60');
+  await button(page, 'Log time').click();
+  await expect.poll(() => technician.get(`/tickets/${first.id}`)).toMatchObject({ totalMinutes: 60 });
+  await expect(page.getByTestId('unlogged-timer')).toHaveCount(0);
+  await expect(page.getByTestId('running-timer')).toContainText(`#${second.number}`);
+});

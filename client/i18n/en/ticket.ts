@@ -57,6 +57,7 @@ export const t = defineStrings('ticket', {
     duplicate: 'Duplicate: #{{number}}',
     followUpOf: 'Follows #{{number}}',
     followUp: 'Follow-up: #{{number}}',
+    several: '{{count}} linked tickets',
     hiddenOriginal: 'Already reported',
     failed: 'This link could not be opened.',
   },

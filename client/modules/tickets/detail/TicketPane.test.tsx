@@ -78,6 +78,16 @@ test("resolving a request's new ticket takes it first and carries the outcome", 
   await waitFor(() => expect(written()).toMatchObject([{ field: 'assignee', to: me.id }, resolve]));
 });
 
+test("Send and resolve on a request's ticket sends nothing until the outcome is given", async () => {
+  const { user, written } = await open({ requestId: 'request' });
+  await user.paste(screen.getByTestId('composer'), 'Delivered');
+  await press(user, 'button', 'More ways to send');
+  await user.press(screen.getByText('Send and resolve'));
+  expect(written()).toEqual([]);
+  await user.press(within(screen.getByTestId('outcome')).getByRole('button', { name: /^Yes/ }));
+  await waitFor(() => expect(written()).toMatchObject([{ body: 'Delivered' }, { outcome: { carriedOut: true } }]));
+});
+
 test('someone who only asked gets a reply box and none of the tools', async () => {
   await open({ canWork: false }, { role: 'requester' });
   expect(screen.getByLabelText('Write a reply')).toBeOnTheScreen();

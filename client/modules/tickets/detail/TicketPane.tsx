@@ -50,7 +50,7 @@ export function TicketPane(props: TicketPaneProps) {
 function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack, onMovedAway, ref }: TicketPaneProps) {
   const { ticket, query, refusal, complete } = useTicket(ticketId, preview);
   const timer = useTimeActions();
-  const cramped = useCramped();
+  const { cramped, measureHeader } = useCramped();
   const composer = useRef<ComposerHandle>(null);
   const [tab, setTab] = useState<Tab>('conversation');
   const [sheet, setSheet] = useState<SheetName | null>(null);
@@ -89,7 +89,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   }
 
   const header = (
-    <Stack gap="xs">
+    <Stack gap="xs" onLayout={measureHeader}>
       <Summary ticket={ticket} onPick={changeable ? setSheet : undefined} />
       <TabBar ticket={ticket} tab={tab} onChange={showTab} />
     </Stack>

@@ -57,7 +57,8 @@ export function TimerStatus({ placement }: StatusItemProps) {
   const linkTo = useLinkTo();
   const shownAlready = use(TimedTicketContext);
   const { running, unlogged } = useTimers();
-  const [waiting] = unlogged;
+  // A ticket's header has room for one of the two.
+  const waiting = shownAlready && running ? undefined : unlogged[0];
   return (
     <>
       {waiting && (

@@ -68,7 +68,10 @@ export function Composer({
   const mode = (note: boolean) => ({
     role: 'radio' as const,
     selected: internal === note,
-    onPress: () => draft.set({ internal: note }),
+    onPress() {
+      draft.set({ internal: note });
+      if (focusesSearchOnOpen) input.current?.focus();
+    },
   });
 
   return (

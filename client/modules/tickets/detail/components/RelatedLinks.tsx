@@ -1,7 +1,8 @@
 import { READS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
 import { compact } from 'es-toolkit';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName, Text, Touchable } from '@/common/components';
+import { ActionSheet, Icon, type IconName, Text, Touchable } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
@@ -17,7 +18,7 @@ function RelatedItem({ icon, text, kind, onPress }: Related) {
   const content = (
     <>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="label" color={color} numberOfLines={1} style={styles.shrinks}>
+      <Text variant="label" color={color} numberOfLines={2} style={styles.shrinks}>
         {text}
       </Text>
     </>
@@ -39,8 +40,17 @@ export function RelatedLinks({ ticket }: { ticket: ShownDetail }) {
   const readsPeople = useAllows(READS_PEOPLE);
   const readsAssets = useAllows(READS_ASSETS);
   const { requesterName, requesterPersonId, person, asset, location, links, canWork } = ticket;
-  const opens = (screen: 'Person' | 'Asset' | 'Ticket', id: string | null, permitted = true) =>
+  // An outage can have dozens of duplicates, and the header is pinned.
+  const [listing, setListing] = useState(false);
+  const opens = (screen: 'Person' | 'Asset', id: string | null, permitted: boolean) =>
     id && permitted ? () => navigation.navigate(screen, { id }) : undefined;
+
+  const linked = links.map(({ id, kind, number, subject }) => ({
+    icon: 'link-outline' as const,
+    text: t(`link.${kind}`, { number }),
+    description: subject,
+    onPress: () => navigation.navigate('Ticket', { id }),
+  }));
 
   const items = compact<Related | null | false>([
     canWork && requesterName
@@ -64,11 +74,9 @@ export function RelatedLinks({ ticket }: { ticket: ShownDetail }) {
       onPress: opens('Asset', asset.id, readsAssets),
     },
     location ? { icon: 'location-outline', text: location } : null,
-    ...links.map(({ id, kind, number }): Related => ({
-      icon: 'link-outline',
-      text: t(`link.${kind}`, { number }),
-      onPress: opens('Ticket', id),
-    })),
+    links.length > 1
+      ? { icon: 'link-outline', text: t('link.several', { count: links.length }), onPress: () => setListing(true) }
+      : (linked[0] ?? null),
     ticket.isDuplicate &&
       !links.some(({ kind }) => kind === 'duplicateOf') && { icon: 'copy-outline', text: t('link.hiddenOriginal') },
   ]);
@@ -78,6 +86,12 @@ export function RelatedLinks({ ticket }: { ticket: ShownDetail }) {
       {items.map((item) => (
         <RelatedItem key={item.icon + item.text} {...item} />
       ))}
+      <ActionSheet
+        visible={listing}
+        title={t('link.several', { count: links.length })}
+        actions={linked.map(({ text, ...link }) => ({ ...link, label: text }))}
+        onClose={() => setListing(false)}
+      />
     </View>
   );
 }

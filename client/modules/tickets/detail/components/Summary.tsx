@@ -92,14 +92,13 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   summary: { paddingTop: space.xs },
   wells: { alignItems: 'stretch' },
   well: {
-    flex: 4,
+    flex: 3,
     minHeight: size.touch,
-    paddingHorizontal: space.sm + space.xxs,
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderRadius: radius.well,
     backgroundColor: colors.well,
   },
-  wider: { flex: 5 },
+  wider: { flex: 4 },
   standing: { paddingVertical: space.xs },
   shrinks: { flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
 import { MODERATES_TICKETS } from '@schooldesk/contract/tickets/rules';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Chip, Icon, Inline, Text, useGutter } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
@@ -7,14 +7,11 @@ import { useAccount, useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/ticket';
 import type { ShownDetail } from '../../shared/overlay';
+import { useFolding } from '../hooks/useFolding';
 import { useFollowEnd } from '../hooks/useFollowEnd';
 import { type Entry, threadEntries } from '../services/entries';
 import { describeChanges } from '../services/history';
 import { Message } from './Message';
-
-/** A long thread draws only its end, and more when asked. A virtual list would have to guess the heights above it. */
-const SHOWN_AT_FIRST = 30;
-const SHOWN_EACH_TIME = 60;
 
 function HistoryLine({ entry: { changes, at } }: { entry: Entry }) {
   const styles = useStyles();
@@ -44,7 +41,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   const moderates = useAllows(MODERATES_TICKETS);
   const { id, messages, statusChanges, attachments, description, requesterName, createdAt, number } = ticket;
   const entries = useMemo(() => threadEntries({ messages, statusChanges }), [messages, statusChanges]);
-  const [folded, setFolded] = useState(() => Math.max(0, entries.length - SHOWN_AT_FIRST));
+  const { folded, unfold } = useFolding(entries.length);
   const newest = messages.at(-1);
   const { scroller, scrolling, away, missed, jump, hold } = useFollowEnd(
     newest && { id: newest.id, own: newest.authorId === user.id },
@@ -56,7 +53,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
 
   const showEarlier = () => {
     hold();
-    setFolded(Math.max(0, folded - SHOWN_EACH_TIME));
+    unfold();
   };
   const draw = (entry: Entry) => {
     const { message } = entry;
@@ -121,5 +118,5 @@ const useStyles = makeStyles(({ space }) => ({
   content: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
   line: { justifyContent: 'center', paddingHorizontal: space.sm, paddingVertical: space.xxs },
   shrinks: { flexShrink: 1 },
-  jump: { position: 'absolute', bottom: space.xs, alignSelf: 'center' },
+  jump: { position: 'absolute', bottom: space.xs, right: space.lg },
 }));
