@@ -113,7 +113,11 @@ test("a draft survives a reload and a colleague's change, and a message that arr
   page,
   apiAs,
 }) => {
-  const [requester, dispatcher, colleague] = await Promise.all(['requester', 'dispatcher', 'technician2'].map(apiAs));
+  const [requester, dispatcher, colleague] = await Promise.all([
+    apiAs('requester'),
+    apiAs('dispatcher'),
+    apiAs('technician2'),
+  ]);
   const { id } = await report(requester);
   await signIn(page, 'technician', `/tickets/${id}`);
   const ticket = ticketOn(page);
