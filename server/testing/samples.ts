@@ -16,10 +16,11 @@ const BY_FORMAT: Record<string, fc.Arbitrary<string>> = {
   date: fc.constant('2027-03-01'),
   'date-time': fc.constant('2027-03-01T15:00:00.000Z'),
   uuid: fc.uuid(),
-  uri: fc.constant('https://school.example'),
 };
 
 function textFor(schema: Schema, name: string, { ids }: Leaves): fc.Arbitrary<string> {
+  // The server would call an issuer, so no generated one may be an address.
+  if (name === 'issuer') return fc.constant('no address');
   const formatted = BY_FORMAT[schema.format ?? ''];
   if (formatted) return formatted;
   if (/(?<!external|client)Ids?$|^to$/.test(name)) return ids;

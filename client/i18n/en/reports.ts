@@ -1,3 +1,27 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('reports', {});
+export const t = defineStrings('reports', {
+  title: 'Reports',
+  add: 'New report',
+  edit: 'Edit report',
+  empty: 'No reports yet',
+  emptyHint: 'A report counts tickets, time or requests over a period.',
+  pick: 'Choose a report',
+  pickHint: 'Its chart and table show here.',
+  summary: '{{measure}} by {{grouping}} · {{period}}',
+  generated: 'As of {{time}}, over the records that you may see',
+  runAgain: 'Run again',
+  export: 'Export CSV',
+  noRows: 'Nothing in this period',
+  noRowsHint: 'There is nothing to count yet. A longer period may have more.',
+  chartTop: 'The largest {{count}}',
+  chartLabel: 'Bar chart of {{figure}} by {{group}}. The table below has the same figures.',
+  truncated: 'Only the largest {{count}} groups are shown.',
+  name: 'Name',
+  measure: 'Measure',
+  groupBy: 'Group by',
+  period: 'Period',
+  delete: 'Delete report',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'The records that it counts are not touched.',
+});

@@ -1,0 +1,109 @@
+import { EDITS_REPORTS } from '@schooldesk/contract/reports/rules';
+import type { Report, ReportResult } from '@schooldesk/contract/reports/schemas';
+import { useState } from 'react';
+import { downloadCsv } from '@/common/api/download';
+import {
+  ActionMenu,
+  Banner,
+  Button,
+  confirm,
+  EmptyState,
+  Inline,
+  QueryState,
+  Screen,
+  Stack,
+  Text,
+  toast,
+} from '@/common/components';
+import { formatDateTime } from '@/common/dates';
+import { errorMessage } from '@/common/errors';
+import { useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/reports';
+import { useApiMutation, useApiQuery } from '@/sync';
+import { summaryOf } from '../summary';
+import { BarChart } from './BarChart';
+import { ReportSheet } from './ReportSheet';
+import { ResultTable } from './ResultTable';
+
+const showFailure = (error: unknown) => toast.error(errorMessage(error));
+
+export function ReportDetail({ id, onBack, onDeleted }: { id: string; onBack?: () => void; onDeleted: () => void }) {
+  const source = { topic: 'reports', params: { id }, save: true } as const;
+  const { data: report } = useApiQuery('GET /reports/:id', source);
+  // Opening a report runs it. It does not follow every ticket change, since a run reads whole tables.
+  const result = useApiQuery('GET /reports/:id/result', { ...source, staleTime: 0 });
+  const remove = useApiMutation('DELETE /reports/:id', {
+    topic: 'reports',
+    onSuccess: onDeleted,
+    onError: showFailure,
+  });
+  const [editing, setEditing] = useState(false);
+  const mayEdit = useAllows(EDITS_REPORTS);
+
+  const deleteReport = async ({ name }: Report) => {
+    const question = {
+      title: t('deleteTitle', { name }),
+      message: t('deleteMessage'),
+      confirmLabel: t('delete'),
+      danger: true,
+    };
+    if (await confirm(question)) remove.mutate({ params: { id } });
+  };
+  const menu = report && mayEdit && (
+    <ActionMenu
+      actions={[
+        { label: t('edit'), icon: 'create-outline', onPress: () => setEditing(true) },
+        { label: t('delete'), icon: 'trash-outline', danger: true, onPress: () => deleteReport(report) },
+      ]}
+    />
+  );
+  return (
+    <Screen title={report?.name ?? t('title')} onBack={onBack} actions={menu}>
+      <QueryState query={result}>
+        {(data) => (
+          <>
+            <Stack gap="xxs">
+              {report && <Text>{summaryOf(report.definition)}</Text>}
+              <Text variant="caption" color="secondary">
+                {t('generated', { time: formatDateTime(data.generatedAt) })}
+              </Text>
+            </Stack>
+            <Inline wrap>
+              <Button
+                compact
+                variant="tinted"
+                icon="refresh"
+                label={t('runAgain')}
+                busy={result.isFetching}
+                onPress={() => result.refetch()}
+              />
+              <Button
+                compact
+                variant="tinted"
+                icon="download-outline"
+                label={t('export')}
+                onPress={() =>
+                  downloadCsv('GET /reports/:id/csv', report?.name ?? t('title'), { params: { id } }).catch(showFailure)
+                }
+              />
+            </Inline>
+            <Figures result={data} />
+          </>
+        )}
+      </QueryState>
+      {editing && <ReportSheet report={report} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
+
+function Figures({ result }: { result: ReportResult }) {
+  if (result.rows.length === 0)
+    return <EmptyState icon="calendar-outline" title={t('noRows')} message={t('noRowsHint')} />;
+  return (
+    <>
+      <BarChart result={result} />
+      {result.truncated && <Banner tone="amber" message={t('truncated', { count: result.rows.length })} />}
+      <ResultTable result={result} />
+    </>
+  );
+}

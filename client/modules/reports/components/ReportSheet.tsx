@@ -1,0 +1,66 @@
+import { GROUPINGS, groupingsOf, type Measure, MEASURES, PERIODS } from '@schooldesk/contract/reports/rules';
+import { type Report, type ReportFields, reportInput } from '@schooldesk/contract/reports/schemas';
+import { useWatch } from 'react-hook-form';
+import { Button, Sheet } from '@/common/components';
+import { confirmDiscard, FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/reports';
+import { useApiMutation } from '@/sync';
+
+const BLANK: ReportFields = { name: '', definition: { measure: 'tickets', groupBy: 'queue', period: 'month' } };
+
+const optionsOf = (table: Record<string, { label: string }>) =>
+  Object.entries(table).map(([value, { label }]) => ({ value, label }));
+
+type ReportSheetProps = { report?: Report; onSaved?: (id: string) => void; onClose: () => void };
+
+export function ReportSheet({ report, onSaved, onClose }: ReportSheetProps) {
+  const create = useApiMutation('POST /reports', { topic: 'reports' });
+  const edit = useApiMutation('PUT /reports/:id', { topic: 'reports' });
+  const form = useSchemaForm(reportInput, report ?? BLANK);
+  const { control, formState } = form;
+  const { isDirty, isSubmitting } = formState;
+  const { measure, groupBy } = useWatch({ control, name: 'definition' });
+
+  const keepGroupingFit = (picked: string) => {
+    const { groupings } = MEASURES[picked as Measure];
+    if (!groupings.some((grouping) => grouping === groupBy)) form.setValue('definition.groupBy', groupings[0]);
+  };
+  const submit = submitWith(form, async (body) => {
+    const saved = await (report ? edit.mutateAsync({ params: { id: report.id }, body }) : create.mutateAsync({ body }));
+    onClose();
+    onSaved?.(saved.id);
+  });
+  const leave = async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+
+  return (
+    <Sheet
+      title={t(report ? 'edit' : 'add')}
+      onClose={() => void leave()}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={common('save')} busy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <TextControl control={control} name="name" label={t('name')} autoFocus={!report} autoComplete="off" />
+      <SelectControl
+        control={control}
+        name="definition.measure"
+        label={t('measure')}
+        options={optionsOf(MEASURES)}
+        onPick={keepGroupingFit}
+      />
+      <SelectControl
+        control={control}
+        name="definition.groupBy"
+        label={t('groupBy')}
+        options={groupingsOf(measure).map((value) => ({ value, label: GROUPINGS[value] }))}
+      />
+      <SelectControl control={control} name="definition.period" label={t('period')} options={optionsOf(PERIODS)} />
+    </Sheet>
+  );
+}

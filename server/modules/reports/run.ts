@@ -1,0 +1,94 @@
+import { type Grouping, GROUPINGS, MAX_REPORT_ROWS, MEASURES, PERIODS } from '@schooldesk/contract/reports/rules';
+import type { ReportDefinition, ReportResult } from '@schooldesk/contract/reports/schemas';
+import dayjs from 'dayjs';
+import { upperFirst } from 'es-toolkit/string';
+import { type RawBuilder, sql } from 'kysely';
+import type { Reading } from '../../platform/change';
+import { slowRead } from '../../platform/database/slowRead';
+import type { Platform } from '../../platform/platform';
+import { visibleRequests } from '../requests/policy';
+import { workedTickets } from '../tickets/policy';
+
+interface Group {
+  column: string;
+  /** Looks up the name of a group whose `key` is an id. */
+  name?: RawBuilder<string>;
+  /** What the records without a value are called. Without it they are left out. */
+  blank?: string;
+  /** The key is a code such as `in_progress`. */
+  coded?: true;
+}
+
+const nameIn = (table: string) => sql<string>`(select name from ${sql.table(table)} where id = groups.key)`;
+
+const GROUPS: Record<Grouping, Group> = {
+  queue: { column: 'queueId', name: nameIn('queues') },
+  location: { column: 'location', blank: 'No location' },
+  priority: { column: 'priority', coded: true },
+  status: { column: 'status', coded: true },
+  assignee: { column: 'assigneeId', name: nameIn('users'), blank: 'Unassigned' },
+  asset: { column: 'assetId', name: sql`(select tag || ' · ' || name from assets where id = groups.key)` },
+  technician: { column: 'userId', name: nameIn('users') },
+  ticket: { column: 'ticketId', name: sql`(select subject from tickets where id = groups.key)` },
+  type: { column: 'type', coded: true },
+};
+
+/** Each measure's records, as `key` and `figure`, under the same predicates as the lists. */
+function measured({ db, dialect, actor }: Reading, { measure, groupBy, period }: ReportDefinition) {
+  const { days } = PERIODS[period];
+  const since = days ? dayjs().subtract(days, 'day').toISOString() : '';
+  const key = sql.ref<string | null>(GROUPS[groupBy].column).as('key');
+  const count = sql<number>`count(*)`.as('figure');
+  const seconds = (column: string) =>
+    dialect === 'postgres'
+      ? sql`extract(epoch from ${sql.ref(column)}::timestamptz)`
+      : sql`unixepoch(${sql.ref(column)})`;
+  const tickets = db.selectFrom('tickets').where(workedTickets(actor));
+  switch (measure) {
+    case 'tickets':
+      return tickets.where('createdAt', '>=', since).select([key, count]).groupBy('key');
+    case 'minutes':
+      return tickets
+        .innerJoin('timeEntries', 'timeEntries.ticketId', 'tickets.id')
+        .where('timeEntries.createdAt', '>=', since)
+        .select([key, sql<number>`sum(minutes)`.as('figure')])
+        .groupBy('key');
+    case 'hoursToResolve':
+      return tickets
+        .where('resolvedAt', '>=', since)
+        .select([
+          key,
+          sql<number>`round(avg(${seconds('resolvedAt')} - ${seconds('createdAt')}) / 3600, 1)`.as('figure'),
+        ])
+        .groupBy('key');
+    case 'requests':
+      return db
+        .selectFrom('requests')
+        .where(visibleRequests(actor))
+        .where('createdAt', '>=', since)
+        .select([key, count])
+        .groupBy('key');
+  }
+}
+
+export async function runReport(
+  reading: Reading & { platform: Platform },
+  definition: ReportDefinition,
+): Promise<ReportResult> {
+  const { name = sql<string>`groups.key`, blank, coded } = GROUPS[definition.groupBy];
+  const query = reading.db
+    .selectFrom(sql<{ key: string | null; figure: number }>`${measured(reading, definition)}`.as('groups'))
+    .select([name.$castTo<string | null>().as('label'), 'figure'])
+    .$if(!blank, (all) => all.where('key', 'is not', null))
+    .orderBy('figure', 'desc')
+    .orderBy('label', (order) => order.asc().nullsLast())
+    .limit(MAX_REPORT_ROWS + 1);
+  const groups = await slowRead(reading.platform, query);
+  const readable = (label: string) => (coded ? upperFirst(label.replaceAll('_', ' ')) : label);
+  return {
+    columns: [GROUPINGS[definition.groupBy], MEASURES[definition.measure].label],
+    rows: groups.slice(0, MAX_REPORT_ROWS).map(({ label, figure }) => [readable(label ?? blank ?? ''), figure]),
+    truncated: groups.length > MAX_REPORT_ROWS,
+    generatedAt: new Date().toISOString(),
+  };
+}

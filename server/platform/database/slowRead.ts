@@ -1,0 +1,37 @@
+import { Semaphore } from 'es-toolkit/promise';
+import type { SelectQueryBuilder } from 'kysely';
+import { dataLayout, type Platform } from '../platform';
+import { forkWorker } from '../workers';
+
+export interface SlowRead {
+  file: string;
+  sql: string;
+  parameters: readonly unknown[];
+}
+
+const slots = new Semaphore(2);
+
+function readInWorker<Row>(task: SlowRead): Promise<Row[]> {
+  return new Promise((resolve, reject) => {
+    forkWorker('slowRead', import.meta.url)
+      .on('message', (rows) => resolve(rows as Row[]))
+      .on('error', reject)
+      .on('close', () => reject(new Error('A query stopped before it had an answer.')))
+      .send(task);
+  });
+}
+
+/** For a query that reads whole tables. SQLite would run it on the thread that answers everyone else. */
+export async function slowRead<Row>(
+  { dialect, storage }: Platform,
+  query: Pick<SelectQueryBuilder<never, never, Row>, 'compile' | 'execute'>,
+) {
+  await slots.acquire();
+  try {
+    if (dialect === 'postgres' || storage.inMemory) return await query.execute();
+    const { sql, parameters } = query.compile();
+    return await readInWorker<Row>({ file: dataLayout(storage.dataDir).database, sql, parameters });
+  } finally {
+    slots.release();
+  }
+}
