@@ -1,7 +1,11 @@
 import { button, enterPassword, expectSignedIn, expectSignInScreen, field, goodPassword } from './auth-page.ts';
 import { expect, expectAccessible, signIn, test, viewports } from './support';
 
-test('an invited user chooses a password from the link, and is signed out when deactivated', async ({ page, openPage, guard }) => {
+test('an invited user chooses a password from the link, and is signed out when deactivated', async ({
+  page,
+  openPage,
+  guard,
+}) => {
   guard.allowFailedRequests('/api/');
   await signIn(page, 'admin', '/administration/users');
   await button(page, 'Invite').click();
@@ -43,7 +47,11 @@ test('an invited user chooses a password from the link, and is signed out when d
   await expectAccessible(page);
 });
 
-test("navigation follows a change to a role and to a user's roles, without a reload", async ({ page, openPage, guard }) => {
+test("navigation follows a change to a role and to a user's roles, without a reload", async ({
+  page,
+  openPage,
+  guard,
+}) => {
   guard.allowFailedRequests('/api/roles/admin');
   const teacher = await openPage();
   const { id } = await signIn(teacher, 'requester');
@@ -90,4 +98,27 @@ test('an admin makes a team, and is told why passwords cannot be turned off yet'
   await page.getByTestId('confirm').getByRole('button', { name: 'Save' }).click();
   await expect(page.getByTestId('form-error')).toContainText('an admin has signed in with it');
   await expectAccessible(page);
+});
+
+test('a link opened while signed in leads in as its holder, be that the same user or another', async ({
+  page,
+  apiAs,
+}) => {
+  const [admin, teacher] = [await apiAs('admin'), await apiAs('requester')];
+  const links = [
+    await admin.post(`/users/${admin.user.id}/links`),
+    await admin.post(`/users/${teacher.user.id}/links`),
+  ];
+  const administration = page.getByRole('navigation', { name: 'Main menu' }).getByText('Administration');
+  await signIn(page, 'admin');
+
+  for (const [index, { url }] of links.entries()) {
+    await page.goto(url);
+    await field(page, 'New password').fill(goodPassword);
+    await expect(page.getByText('Continuing signs Alex Morgan out')).toHaveCount(index);
+    await button(page, 'Save and sign in').click();
+    await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+    await expect(administration).toHaveCount(1 - index);
+    expect(page.url()).not.toContain('#');
+  }
 });

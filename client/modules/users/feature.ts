@@ -18,7 +18,7 @@ declare module '@/common/navigation/feature' {
   }
 }
 
-const page = { access: ADMINS } as const;
+const page = { access: ADMINS, parent: 'Administration' } as const;
 const placement = 'administration';
 
 export const feature: Feature = {
@@ -31,8 +31,29 @@ export const feature: Feature = {
   ],
   menu: [
     { screen: 'Users', label: t('title'), description: t('description'), icon: 'person-outline', placement, order: 10 },
-    { screen: 'Teams', label: t('teams.title'), description: t('teams.description'), icon: 'people-outline', placement, order: 20 },
-    { screen: 'Roles', label: t('roles.title'), description: t('roles.description'), icon: 'ribbon-outline', placement, order: 30 },
-    { screen: 'AuditLog', label: audit('title'), description: audit('description'), icon: 'receipt-outline', placement, order: 90 },
+    {
+      screen: 'Teams',
+      label: t('teams.title'),
+      description: t('teams.description'),
+      icon: 'people-outline',
+      placement,
+      order: 20,
+    },
+    {
+      screen: 'Roles',
+      label: t('roles.title'),
+      description: t('roles.description'),
+      icon: 'ribbon-outline',
+      placement,
+      order: 30,
+    },
+    {
+      screen: 'AuditLog',
+      label: audit('title'),
+      description: audit('description'),
+      icon: 'receipt-outline',
+      placement,
+      order: 90,
+    },
   ],
 };
