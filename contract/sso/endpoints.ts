@@ -1,3 +1,24 @@
+import { z } from 'zod';
 import type { EndpointTable } from '../api';
+import { sessionGrantSchema } from '../auth/schemas';
+import { ssoCallbackInput, ssoLinkInput, ssoSettingsInput, ssoStartQuery } from './inputs';
+import { ssoCheckSchema, ssoSettingsSchema, ssoStartSchema } from './schemas';
 
-export const ssoEndpoints = {} satisfies EndpointTable;
+export const ssoEndpoints = {
+  'GET /auth/sso/start': { summary: 'Begin a single sign-on', query: ssoStartQuery, response: ssoStartSchema },
+  'GET /auth/sso/return': { summary: "Pass a provider's result on, with a 303, to the app that asked for it" },
+  'POST /auth/sso/callback': {
+    summary: "Trade a provider's result for a session",
+    body: ssoCallbackInput,
+    response: sessionGrantSchema,
+  },
+
+  'GET /sso-settings': { summary: "The workspace's single sign-on, less its secret", response: ssoSettingsSchema },
+  'PUT /sso-settings': { summary: 'Set up single sign-on', body: ssoSettingsInput, response: ssoSettingsSchema },
+  'POST /sso-settings/test': {
+    summary: 'Try settings against their provider without saving them',
+    body: ssoSettingsInput,
+    response: z.object({ checks: z.array(ssoCheckSchema) }),
+  },
+  'PUT /sso-links': { summary: "Link a user to the provider's ID for them, or undo a link", body: ssoLinkInput },
+} satisfies EndpointTable;

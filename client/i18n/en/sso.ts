@@ -1,3 +1,122 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('sso', {});
+export const t = defineStrings('sso', {
+  title: 'Single sign-on',
+  description: 'Google, Microsoft, Okta, ClassLink, Clever or another provider',
+  enabled: 'Offer "Sign in with organization"',
+  enabledHint: 'Passwords keep working until you turn them off under Sign-in policy.',
+  lastFailure: 'The latest failed sign-in ({{when}}): {{cause}}',
+  saved: 'Single sign-on saved',
+  signsOut: {
+    title: 'Sign people out?',
+    sessions: 'Everyone else who came in by single sign-on has to sign in again.',
+    links:
+      'Everyone else who came in by single sign-on has to sign in again, and accounts are matched by email afresh. Links made by hand are lost.',
+  },
+  provider: {
+    title: 'Provider',
+    preset: 'Kind of provider',
+    redirectUri: 'Redirect address to register',
+    launchUrl: "Address for a tile in the provider's portal",
+    copy: 'Copy: {{label}}',
+    issuer: 'Issuer',
+    clientId: 'Client ID',
+    clientSecret: 'Client secret',
+    secretKept: 'A secret is saved. Leave this blank to keep it.',
+    secretNew: 'It is stored encrypted and never shown again.',
+  },
+  preset: {
+    google: 'Google Workspace',
+    entra: 'Microsoft Entra',
+    okta: 'Okta',
+    classlink: 'ClassLink',
+    clever: 'Clever',
+    other: 'Other',
+  },
+  guide: {
+    google: 'In the Google Cloud console, create an OAuth client of the type Web application.',
+    entra: 'In the Entra admin center, register a single-tenant app with the Web platform.',
+    okta: 'In the Okta Admin Console, create an OIDC integration of the type Web Application.',
+    classlink: "In ClassLink's Partner Portal, create an application for single sign-on.",
+    clever: 'Ask Clever to turn on OpenID Connect for your app. Clever verifies no emails, so link each user by hand.',
+    other: 'At any OpenID Connect provider, create a confidential client that uses the code flow.',
+  },
+  issuerExample: {
+    google: 'https://accounts.google.com',
+    entra: 'https://login.microsoftonline.com/TENANT-ID/v2.0',
+    okta: 'https://myschool.okta.com',
+    classlink: 'https://launchpad.classlink.com',
+    clever: 'https://clever.com',
+    other: 'https://id.myschool.org',
+  },
+  access: {
+    title: 'Who gets in',
+    requiredClaim: 'Required claim',
+    requiredValues: 'Required value',
+    valuesHint: 'Put commas between several.',
+    required: {
+      google: 'Google serves every school from one issuer, so require your own domain in hd.',
+      entra: 'Everyone must have this claim, invited or not.',
+      okta: 'Everyone must have this claim, invited or not.',
+      classlink: 'ClassLink serves every district from one issuer, so require your tenant ID.',
+      clever: 'Clever serves every district from one issuer, so require your district ID.',
+      other: 'Everyone must have this claim, invited or not. Set it if other organizations share the issuer.',
+    },
+    admission: 'Admit',
+    admissionHint:
+      "Students often share the staff's domain. Anyone admitted without an invitation starts as a requester.",
+    admitClaim: 'Admitting claim',
+    admitValues: 'Admitting value',
+  },
+  admission: {
+    invited: 'Invited users only',
+    directory: 'Also active staff in the directory',
+    claim: 'Also anyone with a given claim',
+  },
+  groups: {
+    title: 'Roles from groups',
+    description:
+      'A role named here is given and taken away at each single sign-on, also from users who hold it today. The last admin keeps theirs.',
+    claim: 'Claim that lists the groups',
+    group: 'Group {{number}}',
+    role: 'Role {{number}}',
+    add: 'Map a group',
+    remove: 'Remove group {{number}}',
+  },
+  details: {
+    title: 'Details',
+    description: 'The kind of provider fills these in.',
+    emailClaim: 'Claim that holds the email',
+    scopes: 'Scopes',
+    clientAuth: 'How the secret is sent',
+    requireVerifiedEmail: 'Require email_verified',
+    requireVerifiedEmailHint:
+      'Turn it off if the provider leaves that claim out. An email marked as unverified never matches.',
+  },
+  clientAuth: {
+    client_secret_basic: 'In a header (client_secret_basic)',
+    client_secret_post: 'In the body (client_secret_post)',
+  },
+  test: {
+    button: 'Test',
+    title: 'Test results',
+    lead: 'Claims show only in a real sign-in. If one fails, its cause appears at the top of this screen.',
+    passed: 'Passed',
+    failed: 'Failed',
+    unknown: 'Not sure',
+    discovery: 'Issuer',
+    keys: 'Signing keys',
+    client: 'Client ID and secret',
+    redirect: 'Redirect address',
+  },
+  link: {
+    title: 'Link a user by hand',
+    description: 'For an account that was made again at the provider, or whose email it has not verified',
+    email: "User's email",
+    subject: "Provider's ID for them",
+    subjectHint:
+      'The sub claim, which a failed sign-in shows. Blank undoes their link, and they are matched by email again.',
+    linked: 'User linked',
+    unlinked: 'Link undone',
+  },
+});

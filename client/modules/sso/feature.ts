@@ -1,3 +1,29 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/sso';
+import { CallbackScreen } from './screens/CallbackScreen';
+import { SingleSignOnScreen } from './screens/SingleSignOnScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    SignOnCallback: Record<string, string> | undefined;
+    SingleSignOn: undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [
+    { name: 'SignOnCallback', path: 'sso/callback', component: CallbackScreen, session: 'either' },
+    { name: 'SingleSignOn', path: 'administration/single-sign-on', component: SingleSignOnScreen, access: ADMINS },
+  ],
+  menu: [
+    {
+      screen: 'SingleSignOn',
+      label: t('title'),
+      description: t('description'),
+      icon: 'business-outline',
+      placement: 'administration',
+      order: 45,
+    },
+  ],
+};

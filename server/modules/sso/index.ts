@@ -1,3 +1,6 @@
 import type { ServerModule } from '../../platform/module';
+import { flowSweep } from './flows';
+import { ssoRoutes } from './routes';
+import { ssoMigrations } from './schema';
 
-export const sso: ServerModule = {};
+export const sso: ServerModule = { migrations: ssoMigrations, routes: ssoRoutes, jobs: [flowSweep] };

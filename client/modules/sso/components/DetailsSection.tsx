@@ -1,0 +1,29 @@
+import { CLIENT_AUTH_METHODS } from '@schooldesk/contract/sso/rules';
+import { Card, Section } from '@/common/components';
+import { SelectControl, TextControl, ToggleControl } from '@/common/forms';
+import { t } from '@/i18n/en/sso';
+import type { SettingsForm } from '../hooks/useSettingsForm';
+import { FieldPair } from './FieldPair';
+import { exactText } from './fieldProps';
+
+const authOptions = CLIENT_AUTH_METHODS.map((value) => ({ value, label: t(`clientAuth.${value}`) }));
+
+export function DetailsSection({ form: { control } }: { form: SettingsForm }) {
+  return (
+    <Section title={t('details.title')} description={t('details.description')}>
+      <Card>
+        <FieldPair>
+          <TextControl control={control} name="emailClaim" label={t('details.emailClaim')} {...exactText} />
+          <TextControl control={control} name="scopes" label={t('details.scopes')} {...exactText} />
+        </FieldPair>
+        <SelectControl control={control} name="clientAuth" label={t('details.clientAuth')} options={authOptions} />
+        <ToggleControl
+          control={control}
+          name="requireVerifiedEmail"
+          label={t('details.requireVerifiedEmail')}
+          hint={t('details.requireVerifiedEmailHint')}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Workspace } from '@schooldesk/contract/workspaces/schemas';
+import { View } from 'react-native';
+import { Banner, Button, Inline, Text } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { makeStyles } from '@/common/theme';
+import { t as signIn } from '@/i18n/en/signIn';
+import { t } from '@/i18n/en/signOn';
+import { useAttempt } from '@/modules/auth/hooks/useAttempt';
+import { startSignOn } from '../services/signOn';
+
+export function OrganizationSignIn({ workspace, sharedDevice }: { workspace: Workspace; sharedDevice: boolean }) {
+  const styles = useStyles();
+  const { run, busy, error } = useAttempt();
+  const { address, ssoEnabled, localSignIn } = workspace;
+  if (!ssoEnabled) return null;
+  const start = async () => {
+    await startSignOn({ address, sharedDevice });
+  };
+  return (
+    <>
+      {localSignIn && (
+        <Inline gap="md">
+          <View style={styles.rule} />
+          <Text variant="bodySmall" color="secondary">
+            {signIn('or')}
+          </Text>
+          <View style={styles.rule} />
+        </Inline>
+      )}
+      <Button
+        variant={localSignIn ? 'tinted' : 'solid'}
+        icon="business-outline"
+        label={t('button')}
+        busy={busy}
+        onPress={() => run(start)}
+      />
+      {error !== undefined && <Banner tone="red" message={errorMessage(error)} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({ rule: { flex: 1, height: 1, backgroundColor: colors.divider } }));

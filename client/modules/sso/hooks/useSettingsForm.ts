@@ -1,0 +1,67 @@
+import { ssoSettingsInput } from '@schooldesk/contract/sso/inputs';
+import { type PresetName, PRESETS } from '@schooldesk/contract/sso/presets';
+import { endsSessions, isSameClient } from '@schooldesk/contract/sso/rules';
+import type { SsoCheck, SsoSettings } from '@schooldesk/contract/sso/schemas';
+import { omit } from 'es-toolkit/object';
+import { useState } from 'react';
+import { api } from '@/common/api/client';
+import { confirm, toast } from '@/common/components';
+import { submitWith, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/sso';
+import { useApiMutation } from '@/sync';
+
+/** A provider that is slow at every step still gets its verdict. */
+const TEST_TIMEOUT_MS = 40_000;
+
+const fieldsOf = (settings: SsoSettings) => ({
+  ...omit(settings, ['hasSecret', 'redirectUri', 'launchUrl', 'lastFailure']),
+  clientSecret: '',
+});
+
+export function useSettingsForm(saved: SsoSettings) {
+  const put = useApiMutation('PUT /sso-settings', { topic: 'settings' });
+  const form = useSchemaForm(ssoSettingsInput, fieldsOf(saved));
+  const [checks, setChecks] = useState<SsoCheck[]>();
+  const [testing, setTesting] = useState(false);
+  useDiscardGuard(form.formState.isDirty);
+
+  const save = submitWith(form, async (body) => {
+    if (endsSessions(saved, body)) {
+      const message = t(isSameClient(saved, body) ? 'signsOut.sessions' : 'signsOut.links');
+      if (!(await confirm({ title: t('signsOut.title'), message, confirmLabel: common('save') }))) return;
+    }
+    form.reset(fieldsOf(await put.mutateAsync({ body })));
+    toast.success(t('saved'));
+  });
+
+  const test = submitWith(form, async (body) => {
+    setTesting(true);
+    const asked = api('POST /sso-settings/test', { body, timeoutMs: TEST_TIMEOUT_MS });
+    setChecks((await asked.finally(() => setTesting(false))).checks);
+  });
+
+  const current = form.watch();
+  /** Fills in what differs between the two presets, so that an issuer or scopes typed in are not wiped for nothing. */
+  function applyPreset(preset: PresetName) {
+    const [from, to] = [PRESETS[current.preset], PRESETS[preset]];
+    for (const field of Object.keys(to) as (keyof typeof to)[]) {
+      if (to[field] !== from[field]) form.setValue(field, to[field], { shouldDirty: true });
+    }
+  }
+
+  const saving = form.formState.isSubmitting && !testing;
+  return {
+    control: form.control,
+    current,
+    applyPreset,
+    save,
+    saving,
+    test,
+    testing,
+    checks,
+    closeChecks: () => setChecks(undefined),
+  };
+}
+
+export type SettingsForm = ReturnType<typeof useSettingsForm>;

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { Button, Loading } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { useAppNavigation } from '@/common/navigation';
+import { currentScope, useSession } from '@/common/session/store';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/signOn';
+import { DoorPage } from '@/modules/auth/components/DoorPage';
+import { useCallbackLink } from '../hooks/useCallbackLink';
+import { followCallback } from '../services/signOn';
+
+/** Where a provider's result arrives, as a page or as an app link. */
+export function CallbackScreen() {
+  const link = useCallbackLink();
+  return <Completion key={link} link={link} />;
+}
+
+function Completion({ link }: { link: string }) {
+  const navigation = useAppNavigation();
+  const signedIn = useSession((session) => session.status === 'signedIn');
+  const [failure, setFailure] = useState<string>();
+
+  useEffect(() => {
+    const before = currentScope();
+    followCallback(link).then(
+      (outcome) => {
+        // For another account the frame starts afresh by itself.
+        if (outcome !== 'away' && currentScope() === before) navigation.popToTop();
+      },
+      (error: unknown) => setFailure(errorMessage(error)),
+    );
+  }, [link, navigation]);
+
+  if (!failure) {
+    return (
+      <DoorPage title={t('working')}>
+        <Loading rows={2} />
+      </DoorPage>
+    );
+  }
+  return (
+    <DoorPage title={t('failed')} lead={failure === t('failed') ? t('failedLead') : failure}>
+      <Button label={signedIn ? common('frame.home') : t('backToSignIn')} onPress={() => navigation.popToTop()} />
+    </DoorPage>
+  );
+}

@@ -1,0 +1,76 @@
+import type { SsoSettings } from '@schooldesk/contract/sso/schemas';
+import { useState } from 'react';
+import { Banner, Button, Card, Inline, ListItem, QueryState, Screen, Stack } from '@/common/components';
+import { formatDateTime } from '@/common/dates';
+import { FormError, ToggleControl } from '@/common/forms';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/sso';
+import { useApiQuery } from '@/sync';
+import { AccessSection } from '../components/AccessSection';
+import { ChecksSheet } from '../components/ChecksSheet';
+import { DetailsSection } from '../components/DetailsSection';
+import { GroupsSection } from '../components/GroupsSection';
+import { LinkUserSheet } from '../components/LinkUserSheet';
+import { ProviderSection } from '../components/ProviderSection';
+import { useSettingsForm } from '../hooks/useSettingsForm';
+
+/** Failed sign-ins change no topic, and an admin often waits here while trying one in another window. */
+const FAILURE_POLL_MS = 5000;
+
+export function SingleSignOnScreen() {
+  const settings = useApiQuery('GET /sso-settings', { topic: 'settings', refetchInterval: FAILURE_POLL_MS });
+  if (settings.data) return <SettingsForm saved={settings.data} />;
+  return (
+    <Screen readable title={t('title')}>
+      <QueryState query={settings}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function SettingsForm({ saved }: { saved: SsoSettings }) {
+  const form = useSettingsForm(saved);
+  const [linking, setLinking] = useState(false);
+  const { lastFailure } = saved;
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Inline gap="md">
+        <Stack grow>
+          <Button variant="tinted" label={t('test.button')} busy={form.testing} onPress={form.test} />
+        </Stack>
+        <Stack grow>
+          <Button label={common('save')} busy={form.saving} onPress={form.save} />
+        </Stack>
+      </Inline>
+    </>
+  );
+  return (
+    <Screen readable title={t('title')} footer={footer}>
+      {lastFailure && (
+        <Banner
+          testID="last-failure"
+          message={t('lastFailure', { cause: lastFailure.cause, when: formatDateTime(lastFailure.at) })}
+        />
+      )}
+      <Card>
+        <ToggleControl control={form.control} name="enabled" label={t('enabled')} hint={t('enabledHint')} />
+      </Card>
+      <ProviderSection form={form} saved={saved} />
+      <AccessSection form={form} />
+      <GroupsSection form={form} />
+      <DetailsSection form={form} />
+      {saved.hasSecret && (
+        <Card flush>
+          <ListItem
+            icon="link-outline"
+            title={t('link.title')}
+            subtitle={t('link.description')}
+            onPress={() => setLinking(true)}
+          />
+        </Card>
+      )}
+      {form.checks && <ChecksSheet checks={form.checks} onClose={form.closeChecks} />}
+      {linking && <LinkUserSheet onClose={() => setLinking(false)} />}
+    </Screen>
+  );
+}

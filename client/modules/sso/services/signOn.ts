@@ -1,0 +1,85 @@
+import type { SsoStart } from '@schooldesk/contract/sso/schemas';
+import { attempt, attemptAsync } from 'es-toolkit/util';
+import { api, ApiError } from '@/common/api/client';
+import { chooseWorkspace, sessionOptions, useSession } from '@/common/session/store';
+import { deviceStore } from '@/common/storage/deviceStore';
+import { t } from '@/i18n/en/signOn';
+import { type Door, enterWith } from '@/modules/auth/services/signIn';
+import { fetchHints, fetchWorkspace } from '@/modules/workspaces/services/config';
+import { flowStore, passOn, returnAddress, visitProvider } from './browser';
+import { isCancellation, isPortalLaunch, readCallback } from './callback';
+
+/** Set while the provider may still remember someone who said that this device is shared. */
+const SHARED_KEY = 'schooldesk/sharedSignOn';
+/** The server may have four requests to make of the provider. */
+const TIMEOUT_MS = 40_000;
+
+/** `away`: the page is being replaced. */
+export type Outcome = 'entered' | 'cancelled' | 'away';
+
+type Entry = Door & { launched?: boolean };
+type Flow = Entry & Omit<SsoStart, 'url'>;
+
+const mismatch = () => new ApiError({ status: 400, code: 'sso_failed', detail: t('failed') });
+
+const wasShared = async () => (await deviceStore.get(SHARED_KEY)) !== null;
+
+export async function startSignOn(entry: Entry): Promise<Outcome> {
+  const { address, sharedDevice } = entry;
+  // Otherwise the next person could leave the box unticked and come in as the last one.
+  const askAgain = sharedDevice || (await wasShared());
+  const query = { address, returnTo: returnAddress(), sharedDevice: String(sharedDevice), askAgain: String(askAgain) };
+  const { url, ...secrets } = await api('GET /auth/sso/start', { address, query, quiet: true });
+  await flowStore.write(JSON.stringify({ ...entry, ...secrets } satisfies Flow));
+  if (sharedDevice) await attemptAsync(() => deviceStore.set(SHARED_KEY, 'yes'));
+  // The flow stays stored after a dismissal, which Android can report just before it delivers the link.
+  const visit = await visitProvider(url, sharedDevice);
+  return typeof visit === 'string' ? visit : followCallback(visit.link);
+}
+
+async function addressOfThisHost(): Promise<string | undefined> {
+  const hints = await fetchHints(new AbortController().signal);
+  return hints?.hostIsWorkspace ? hints.host : undefined;
+}
+
+/** A code that this app did not ask for could be anyone's, so it is dropped and a flow of our own begins. */
+async function launch(named: string | null): Promise<Outcome> {
+  const chosen = useSession.getState().workspace;
+  const address = named ?? chosen?.address ?? (await addressOfThisHost());
+  if (!address) return 'cancelled';
+  if (!chosen) await chooseWorkspace(await fetchWorkspace(address));
+  return startSignOn({ address, sharedDevice: await wasShared(), launched: true });
+}
+
+async function complete(link: string): Promise<Outcome> {
+  const { result, inFragment } = readCallback(link);
+  const stored = await flowStore.read();
+  const [, flow] = attempt(() => JSON.parse(stored ?? 'null') as Flow | null);
+  if (isPortalLaunch(result)) {
+    if (!(flow?.launched && result.has('code'))) return launch(result.get('workspace'));
+    // A provider that drops the state would otherwise be visited for ever.
+    await flowStore.clear();
+    throw mismatch();
+  }
+  if (result.toString() === '') return 'cancelled';
+  if (!flow && inFragment && passOn(result)) return 'away';
+  if (!flow || flow.state !== result.get('state')) throw mismatch();
+  await flowStore.clear();
+  if (isCancellation(result)) return 'cancelled';
+
+  const { address, nonce, verifier, sharedDevice } = flow;
+  const body = { ...sessionOptions, address, nonce, verifier, result: result.toString() };
+  const grant = await api('POST /auth/sso/callback', { address, body, quiet: true, timeoutMs: TIMEOUT_MS });
+  if (!sharedDevice) await deviceStore.remove([SHARED_KEY]);
+  await enterWith(grant);
+  return 'entered';
+}
+
+let latest: { link: string; outcome: Promise<Outcome> } | undefined;
+
+/** Android gives a result both to the browser session and to the link handler. They share one completion. */
+export function followCallback(link: string): Promise<Outcome> {
+  if (isPortalLaunch(readCallback(link).result)) return complete(link);
+  if (latest?.link !== link) latest = { link, outcome: complete(link) };
+  return latest.outcome;
+}

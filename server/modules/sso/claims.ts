@@ -1,0 +1,68 @@
+import { emailInput } from '@schooldesk/contract/fields';
+import { listedValues } from '@schooldesk/contract/sso/rules';
+import { userNameInput } from '@schooldesk/contract/users/inputs';
+import { isPlainObject } from 'es-toolkit/predicate';
+import { flawInInput } from '../../platform/http/inputGuard';
+import type { Settings } from './connection';
+import { SsoFailure } from './failure';
+
+export type Claims = { sub: string; [name: string]: unknown };
+
+const member = (holder: unknown, name: string): unknown =>
+  isPlainObject(holder) && Object.hasOwn(holder, name) ? holder[name] : undefined;
+
+/** A name may have dots of its own, or be a path such as `realm_access.roles`. Numbers and flags count as text. */
+export function valuesOf(claims: Claims, name: string): string[] {
+  const value = member(claims, name) ?? name.split('.').reduce<unknown>(member, claims);
+  return [value]
+    .flat()
+    .filter((item) => ['string', 'number', 'boolean'].includes(typeof item))
+    .map(String)
+    .filter((text) => !flawInInput(text));
+}
+
+export const hasValue = (claims: Claims, name: string, accepted: string) =>
+  valuesOf(claims, name).some((value) => listedValues(accepted).includes(value));
+
+/** Whether the settings read a claim that is not among these. */
+export function lacksClaims(claims: Claims, settings: Settings): boolean {
+  return [
+    settings.emailClaim,
+    settings.requiredClaim,
+    settings.requireVerifiedEmail && 'email_verified',
+    settings.admission === 'claim' && settings.admitClaim,
+    settings.groupRoles.length > 0 && settings.groupsClaim,
+  ].some((name) => name && valuesOf(claims, name).length === 0);
+}
+
+const absence = (claims: Claims, name: string) =>
+  `The provider sent no "${name}" claim. It sent: ${Object.keys(claims).sort().join(', ')}.`;
+
+export function requireClaim(claims: Claims, { requiredClaim, requiredValues }: Settings): void {
+  if (!requiredClaim || hasValue(claims, requiredClaim, requiredValues)) return;
+  const sent = valuesOf(claims, requiredClaim).join(', ');
+  const mismatch = `The "${requiredClaim}" claim was ${sent}, and the settings require ${requiredValues}.`;
+  throw new SsoFailure('refused', sent ? mismatch : absence(claims, requiredClaim));
+}
+
+/** Lower-casing turns it into a plain k, and so one address into another. */
+const KELVIN_SIGN = '\u212a';
+
+/** The email by which an account may be found. */
+export function trustedEmail(claims: Claims, { emailClaim, requireVerifiedEmail }: Settings): string {
+  const [sent] = valuesOf(claims, emailClaim);
+  if (sent === undefined) throw new SsoFailure('refused', absence(claims, emailClaim));
+  const { data: email } = emailInput.safeParse(sent);
+  if (!email || sent.includes(KELVIN_SIGN)) {
+    throw new SsoFailure('refused', `The "${emailClaim}" claim was ${sent}, which is not an email address.`);
+  }
+  const [verified] = valuesOf(claims, 'email_verified');
+  if (verified === undefined ? !requireVerifiedEmail : verified.toLowerCase() === 'true') return email;
+  const verdict = verified === undefined ? 'does not say that it has verified' : 'has not verified';
+  throw new SsoFailure('refused', `The provider ${verdict} ${email}. Its ID for that account is ${claims.sub}.`);
+}
+
+export function nameOf(claims: Claims): string | undefined {
+  const parts = [...valuesOf(claims, 'given_name'), ...valuesOf(claims, 'family_name')];
+  return userNameInput.safeParse(valuesOf(claims, 'name')[0] ?? parts.join(' ')).data;
+}
