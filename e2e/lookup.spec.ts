@@ -99,6 +99,9 @@ test('a USB scanner opens each asset that it reads, without a click', async ({ p
     await page.keyboard.type(`${code}\n`);
     await expect(heading(page, name)).toBeVisible();
   }
+  await page.keyboard.insertText('A-1107');
+  await page.keyboard.type('\nA-1401\n');
+  await expect(heading(page, 'Charging cart')).toBeVisible();
 });
 
 test('on a phone, an admin fills an empty workspace, and assigns and returns an asset', async ({ page, guard }) => {

@@ -36,7 +36,6 @@ export const personDetailSchema = personSchema.extend({ assets: z.array(assetSch
 export type PersonDetail = z.output<typeof personDetailSchema>;
 
 export const searchResultSchema = z.object({ assets: z.array(assetSchema), people: z.array(personSchema) });
-export type SearchResult = z.output<typeof searchResultSchema>;
 
 /** It says nothing about people, since devices keep it. */
 export const assetIndexSchema = z.object({

@@ -11,7 +11,13 @@ declare module '@/common/navigation/feature' {
 
 export const feature: Feature = {
   screens: [
-    { name: 'Import', path: 'administration/import', component: ImportScreen, access: IMPORTS, parent: 'Lookup' },
+    {
+      name: 'Import',
+      path: 'administration/import',
+      component: ImportScreen,
+      access: IMPORTS,
+      parent: 'Administration',
+    },
   ],
   menu: [
     {

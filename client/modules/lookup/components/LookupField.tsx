@@ -36,7 +36,10 @@ export function LookupField({ value, onType, onSubmit, onScan }: LookupFieldProp
       shortcut="/"
       value={value}
       selection={selection}
-      onSelectionChange={() => setSelection(undefined)}
+      onSelectionChange={({ nativeEvent: { selection: shown } }) => {
+        // Once the text is selected, the caret is the user's again. A report of the last keystroke can arrive before that.
+        if (shown.start !== shown.end) setSelection(undefined);
+      }}
       onChangeText={(text) => {
         setSelection(undefined);
         onType(text);
