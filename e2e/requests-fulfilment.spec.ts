@@ -74,7 +74,10 @@ const JOURNEYS: Journey[] = [
       await expect(page.getByText('Checked in')).toBeVisible();
       await expect(button(page, 'Mark as left')).toBeHidden();
     },
-    afterwards: (page) => button(page, 'Mark as left').click(),
+    async afterwards(page) {
+      await button(page, 'Not now').click();
+      await button(page, 'Mark as left').click();
+    },
     shows: 'Record updated by Taylor Kim',
   },
 ];
@@ -93,8 +96,9 @@ for (const size of ['phone', 'desktop'] as const) {
       const approver = await openPage({ viewport });
       await signIn(approver, 'approver');
       await approver.getByTestId('widget-pending-approvals').click();
-      // A phone approves from the list, and a wide screen from the detail beside it.
-      if (size === 'desktop') await row(approver, title).getByText(title).click();
+      // A phone approves from the list, and a wide screen from the detail that j opens beside it.
+      await expect(row(approver, title)).toBeVisible();
+      if (size === 'desktop') await approver.keyboard.press('j');
       await button(approver, size === 'desktop' ? 'Approve' : new RegExp(`^Approve .*${title}`)).click();
       await expect(approver.getByText('Request approved')).toBeVisible();
       await expect(row(approver, title)).toBeHidden();

@@ -147,6 +147,7 @@ export const t = defineStrings('requests', {
     },
     externalId: 'School ID',
     email: 'Email',
+    later: 'Not now',
     done: 'Record updated',
   },
   outcome: {

@@ -4,6 +4,7 @@ import { Loading, QueryState } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/requests';
+import { Gallery } from '@/modules/attachments';
 import { useRequest } from '../hooks/useRequest';
 import { iconOf, joined, nameOf, statusLook } from '../looks';
 import { DeactivationPrompt } from './RequestNotices';
@@ -25,6 +26,7 @@ function Panel({ id }: { id: string }) {
           }}
         >
           <DeactivationPrompt account={request.accountToDeactivate} />
+          <Gallery parentId={id} messageId={id} attachments={request.attachments} />
         </WorkCard>
       )}
     </QueryState>

@@ -1,26 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
 import { personNameOf, recordChangeOf } from '@schooldesk/contract/requests/answers';
+import type { RecordChange } from '@schooldesk/contract/requests/definition';
 import { recordChangeInput } from '@schooldesk/contract/requests/inputs';
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
-import { Button, Stack, Text, toast } from '@/common/components';
+import { useState } from 'react';
+import { Button, Sheet, Stack, Text, toast } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import { useApiMutation } from '@/sync';
 
-/** After fulfilment: the matching change to the person's record, made only when the technician says so. */
-export function RecordOffer({ request }: { request: RequestDetail }) {
-  const styles = useStyles();
+function OfferForm({ request, change }: { request: RequestDetail; change: RecordChange }) {
   const form = useSchemaForm(recordChangeInput, { externalId: null, email: null });
   const changing = useApiMutation('POST /requests/:id/record-change', {
     topic: ['requests', 'people', 'tickets'],
     onSuccess: () => toast.success(t('record.done')),
   });
-  const change = recordChangeOf(request);
-  if (!request.canChangeRecord || !change) return null;
   const submit = submitWith(form, (body) => changing.mutateAsync({ params: { id: request.id }, body }));
   return (
-    <Stack gap="sm" role="group" aria-label={t('record.title')} style={styles.offer}>
-      <Text variant="rowTitle">{t('record.title')}</Text>
+    <Stack gap="sm">
       <Text variant="bodySmall">
         {t(`record.offer.${change}`, { ...request.formData.details, name: personNameOf(request) })}
       </Text>
@@ -48,6 +47,36 @@ export function RecordOffer({ request }: { request: RequestDetail }) {
       )}
       <FormError control={form.control} />
       <Button compact label={t(`record.action.${change}`)} busy={form.formState.isSubmitting} onPress={submit} />
+    </Stack>
+  );
+}
+
+/**
+ * The matching change to the person's record, made only when the technician says so. It opens as a sheet for whoever
+ * has just fulfilled the request, and then stays on the card until it is taken up.
+ */
+export function RecordOffer({ request }: { request: RequestDetail }) {
+  const styles = useStyles();
+  const { user } = useAccount();
+  const onScreen = useIsFocused();
+  const [offered, setOffered] = useState(request.canChangeRecord);
+  const change = recordChangeOf(request);
+  if (!request.canChangeRecord || !change) return null;
+  const form = <OfferForm request={request} change={change} />;
+  const last = request.timeline.at(-1);
+  if (!offered && onScreen && last?.kind === 'fulfilled' && last.byId === user.id) {
+    const postpone = () => setOffered(true);
+    return (
+      <Sheet title={t('record.title')} onClose={postpone}>
+        {form}
+        <Button variant="text" label={t('record.later')} onPress={postpone} />
+      </Sheet>
+    );
+  }
+  return (
+    <Stack gap="sm" role="group" aria-label={t('record.title')} style={styles.offer}>
+      <Text variant="rowTitle">{t('record.title')}</Text>
+      {form}
     </Stack>
   );
 }
