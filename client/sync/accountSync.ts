@@ -20,6 +20,7 @@ import { Live } from './live/live';
 import { systemClock } from './outbox/clock';
 import { Outbox } from './outbox/engine';
 import { outboxPrefix } from './outbox/ledger';
+import { lullIn, pacedCopyOf } from './outbox/pacing';
 import { transportOf } from './outbox/transport';
 import { Reader } from './reading/reader';
 import { reviewSavedData } from './reading/review';
@@ -33,6 +34,7 @@ const ORPHAN_GRACE_MS = 60_000;
 export class AccountSync {
   readonly reader: Reader;
   readonly outbox: Outbox;
+  readonly shownOutbox: Outbox['state'];
   readonly drafts: Drafts;
   readonly live: Live;
 
@@ -61,6 +63,7 @@ export class AccountSync {
       inForeground: () => AppState.currentState !== 'background',
       onCounters: (counters, changed) => this.follow(counters, changed),
     });
+    const lull = lullIn(() => this.outbox.sending);
     this.outbox = new Outbox({
       scope,
       storage: durableStore,
@@ -70,6 +73,7 @@ export class AccountSync {
       clock: systemClock,
       newId,
       refresh: async ({ topic, lane }) => {
+        await lull();
         do {
           await whenOnline();
           await this.reader.refresh([topic].flat(), lane);
@@ -78,6 +82,7 @@ export class AccountSync {
       },
       released: ({ file }) => void releaseFiles(scope, file ? [file.id] : []).catch(noop),
     });
+    this.shownOutbox = pacedCopyOf(this.outbox.state);
   }
 
   /** `loaded` resolves when drafts and unsent changes have been read from the device. */

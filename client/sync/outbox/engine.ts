@@ -34,6 +34,11 @@ export class Outbox {
     });
   }
 
+  /** Whether a change, as opposed to an upload, is under way. */
+  get sending(): boolean {
+    return [...this.flights.values()].some(({ item }) => !item.file);
+  }
+
   async start(): Promise<void> {
     this.running = true;
     await this.reread();

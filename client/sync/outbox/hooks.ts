@@ -17,7 +17,7 @@ export const useOutbox = (): Pick<Outbox, 'enqueue' | 'retry' | 'discard' | 'wak
 
 function useItems<Item>(lane: string | undefined, wanted: (item: OutboxItem) => boolean): Item[] {
   return useStore(
-    useOutbox().state,
+    useSync().shownOutbox,
     useShallow(({ items }) => items.filter((item) => (lane === undefined || item.lane === lane) && wanted(item))),
   ) as Item[];
 }
@@ -43,18 +43,18 @@ export function useUploads(recordId?: string): UploadItem[] {
 
 /** From 0 to 1 while the upload is under way. */
 export function useUploadProgress(itemId: string): number | undefined {
-  return useStore(useOutbox().state, ({ progress }) => progress[itemId]);
+  return useStore(useSync().shownOutbox, ({ progress }) => progress[itemId]);
 }
 
 /** Everything that has not been delivered. */
 export function useUnsent(): { items: OutboxItem[]; unreadable: UnreadableItem[] } {
   const items = useItems<OutboxItem>(undefined, (item) => item.state !== 'sent');
-  return { items, unreadable: useStore(useOutbox().state, ({ unreadable }) => unreadable) };
+  return { items, unreadable: useStore(useSync().shownOutbox, ({ unreadable }) => unreadable) };
 }
 
 export function useUnsentCount(): number {
   return useStore(
-    useOutbox().state,
+    useSync().shownOutbox,
     ({ items, unreadable }) => items.filter(({ state }) => state !== 'sent').length + unreadable.length,
   );
 }
