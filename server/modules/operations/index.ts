@@ -1,3 +1,5 @@
 import type { ServerModule } from '../../platform/module';
+import { operationRoutes } from './routes';
+import { operationMigrations } from './schema';
 
-export const operations: ServerModule = {};
+export const operations: ServerModule = { migrations: operationMigrations, routes: operationRoutes };

@@ -1,0 +1,72 @@
+import { ACKNOWLEDGES_ALERTS } from '@schooldesk/contract/operations/rules';
+import type { Alert } from '@schooldesk/contract/operations/schemas';
+import { compact } from 'es-toolkit';
+import { hasStatus } from '@/common/api/errors';
+import { Button, Icon, Inline, Pill, Row, Stack, Text, toast } from '@/common/components';
+import { formatAgo, formatDateTime } from '@/common/dates';
+import { errorMessage } from '@/common/errors';
+import { useAllows } from '@/common/session/access';
+import { makeStyles } from '@/common/theme';
+import { useMinute } from '@/common/useMinute';
+import { t } from '@/i18n/en/operations';
+import { useApiMutation } from '@/sync';
+import { SEVERITY_TONES } from '../looks';
+
+function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }) {
+  const acknowledge = useApiMutation('POST /alerts/:id/ack', {
+    topic: 'operations',
+    onSuccess: () => toast.success(t('alerts.done')),
+    onError: (error) => hasStatus(error, 403) || toast.error(errorMessage(error)),
+  });
+  return (
+    <Button
+      compact
+      variant="tinted"
+      label={t('alerts.acknowledge')}
+      aria-label={t('alerts.acknowledgeNamed', { title })}
+      busy={acknowledge.isPending}
+      onPress={() => acknowledge.mutate({ params: { id } })}
+    />
+  );
+}
+
+export function AlertRow({ alert, selected }: { alert: Alert; selected: boolean }) {
+  const styles = useStyles();
+  const now = useMinute();
+  const acknowledges = useAllows(ACKNOWLEDGES_ALERTS);
+  const { severity, occurrences, acknowledgedAt, acknowledgedByName } = alert;
+  const tone = SEVERITY_TONES[severity];
+  return (
+    <Row testID="alert" edge={acknowledgedAt ? 'grey' : tone} selected={selected}>
+      <Inline>
+        <Text variant="rowTitle" style={styles.grows}>
+          {alert.title}
+        </Text>
+        <Pill label={t(`severity.${severity}`)} tone={tone} />
+      </Inline>
+      <Inline>
+        <Stack grow gap="xxs">
+          <Text variant="caption" color="secondary">
+            {compact([alert.serviceName, formatAgo(alert.createdAt, now)]).join(' · ')}
+          </Text>
+          {occurrences > 1 && (
+            <Text variant="caption" color="secondary">
+              {t('alerts.repeats', { count: occurrences, ago: formatAgo(alert.lastRaisedAt, now) })}
+            </Text>
+          )}
+        </Stack>
+        {!acknowledgedAt && acknowledges && <AcknowledgeButton alert={alert} />}
+      </Inline>
+      {acknowledgedAt && (
+        <Inline gap="xs">
+          <Icon name="checkmark-circle" size={16} tone="green" />
+          <Text variant="caption" color="secondary" style={styles.grows}>
+            {t('alerts.acknowledgedBy', { name: acknowledgedByName ?? '', when: formatDateTime(acknowledgedAt, now) })}
+          </Text>
+        </Inline>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(() => ({ grows: { flex: 1 } }));

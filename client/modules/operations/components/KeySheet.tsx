@@ -1,0 +1,70 @@
+import { monitoringKeyInput } from '@schooldesk/contract/operations/schemas';
+import { serverUrl } from '@/common/api/client';
+import { Banner, Button, Sheet, Stack, Text } from '@/common/components';
+import { copyText } from '@/common/device/clipboard';
+import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { makeStyles } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/operations';
+import { useApiMutation } from '@/sync';
+
+const PATHS = ['/api/monitoring/checks', '/api/monitoring/alerts'];
+
+function NewSecret({ secret, onClose }: { secret: string; onClose: () => void }) {
+  const styles = useStyles();
+  return (
+    <Sheet title={t('keys.made')} onClose={onClose} footer={<Button label={common('done')} onPress={onClose} />}>
+      <Stack>
+        <Banner message={t('keys.shownOnce')} />
+        <Text selectable variant="code" testID="monitoring-secret" style={styles.well}>
+          {secret}
+        </Text>
+        <Button variant="tinted" icon="copy-outline" label={t('keys.copy')} onPress={() => copyText(secret)} />
+        <Text variant="bodySmall" color="secondary">
+          {t('keys.howTo')}
+        </Text>
+        <Text selectable variant="code" style={styles.well}>
+          {PATHS.map((path) => serverUrl() + path).join('\n')}
+        </Text>
+      </Stack>
+    </Sheet>
+  );
+}
+
+export function KeySheet({ onClose }: { onClose: () => void }) {
+  const make = useApiMutation('POST /monitoring-keys', { topic: 'operations' });
+  const form = useSchemaForm(monitoringKeyInput, { name: '' });
+  const { control, formState } = form;
+  const { isDirty, isSubmitting } = formState;
+  const submit = submitWith(form, (body) => make.mutateAsync({ body }));
+  const leave = async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+  if (make.data) return <NewSecret secret={make.data.secret} onClose={onClose} />;
+  return (
+    <Sheet
+      title={t('keys.add')}
+      onClose={() => void leave()}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={t('keys.add')} busy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <TextControl
+        control={control}
+        name="name"
+        label={t('keys.name')}
+        hint={t('keys.nameHint')}
+        autoFocus
+        autoComplete="off"
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  well: { padding: space.md, borderRadius: radius.well, backgroundColor: colors.well },
+}));

@@ -1,0 +1,66 @@
+import type { MonitoringKey } from '@schooldesk/contract/operations/schemas';
+import { useState } from 'react';
+import { hasStatus } from '@/common/api/errors';
+import { Button, Card, confirm, EmptyState, ListItem, QueryState, Screen, Text, toast } from '@/common/components';
+import { formatAgo } from '@/common/dates';
+import { errorMessage } from '@/common/errors';
+import { t } from '@/i18n/en/operations';
+import { useApiMutation, useApiQuery } from '@/sync';
+import { KeySheet } from '../components/KeySheet';
+
+function KeyLine({ id, name, lastUsedAt }: MonitoringKey) {
+  const revocation = useApiMutation('DELETE /monitoring-keys/:id', {
+    topic: 'operations',
+    onError: (error) => hasStatus(error, 403) || toast.error(errorMessage(error)),
+  });
+  const revoke = async () => {
+    const question = { title: t('keys.revokeTitle', { name }), message: t('keys.revokeMessage') };
+    if (await confirm({ ...question, confirmLabel: t('keys.revoke'), danger: true }))
+      revocation.mutate({ params: { id } });
+  };
+  return (
+    <ListItem
+      icon="key-outline"
+      title={name}
+      subtitle={lastUsedAt ? t('keys.used', { ago: formatAgo(lastUsedAt) }) : t('keys.unused')}
+      trailing={
+        <Button
+          compact
+          variant="danger"
+          label={t('keys.revoke')}
+          aria-label={t('keys.revokeNamed', { name })}
+          busy={revocation.isPending}
+          onPress={revoke}
+        />
+      }
+    />
+  );
+}
+
+export function MonitoringKeysScreen() {
+  const keys = useApiQuery('GET /monitoring-keys', { topic: 'operations' });
+  const [making, setMaking] = useState(false);
+  const add = { label: t('keys.add'), onPress: () => setMaking(true) };
+  return (
+    <Screen readable title={t('keys.title')}>
+      <QueryState query={keys}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon="key-outline" title={t('keys.none')} message={t('keys.noneHint')} action={add} />
+          ) : (
+            <>
+              <Text color="secondary">{t('keys.noneHint')}</Text>
+              <Card flush>
+                {items.map((item) => (
+                  <KeyLine key={item.id} {...item} />
+                ))}
+              </Card>
+              <Button variant="tinted" icon="add" {...add} />
+            </>
+          )
+        }
+      </QueryState>
+      {making && <KeySheet onClose={() => setMaking(false)} />}
+    </Screen>
+  );
+}

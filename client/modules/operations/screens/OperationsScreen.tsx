@@ -1,0 +1,53 @@
+import { MANAGES_OPERATIONS, READS_ALERTS, READS_SERVICES } from '@schooldesk/contract/operations/rules';
+import { View } from 'react-native';
+import { IconButton, Screen, Tabs } from '@/common/components';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { makeStyles, useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/operations';
+import { AlertList } from '../components/AlertList';
+import { ServiceBoard } from '../components/ServiceBoard';
+
+const TABS = [
+  { value: 'alerts', label: t('alerts.title') },
+  { value: 'services', label: t('services.title') },
+];
+
+export function OperationsScreen() {
+  const styles = useStyles();
+  const navigation = useAppNavigation<'Operations'>();
+  const tab = useParams<'Operations'>()?.tab === 'services' ? 'services' : 'alerts';
+  const { split } = useLayout();
+  const readsAlerts = useAllows(READS_ALERTS);
+  const readsServices = useAllows(READS_SERVICES);
+  const manages = useAllows(MANAGES_OPERATIONS);
+  const tabbed = readsAlerts && readsServices && !split;
+  return (
+    <Screen
+      scroll={false}
+      title={t('title')}
+      actions={
+        manages && (
+          <IconButton
+            icon="key-outline"
+            color="secondary"
+            label={t('keys.title')}
+            onPress={() => navigation.navigate('MonitoringKeys')}
+          />
+        )
+      }
+      toolbar={
+        tabbed && (
+          <Tabs label={t('title')} tabs={TABS} value={tab} onChange={(next) => navigation.setParams({ tab: next })} />
+        )
+      }
+    >
+      <View style={styles.columns}>
+        {readsAlerts && (!tabbed || tab === 'alerts') && <AlertList titled={!tabbed} />}
+        {readsServices && (!tabbed || tab === 'services') && <ServiceBoard titled={!tabbed} />}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(() => ({ columns: { flex: 1, flexDirection: 'row' } }));

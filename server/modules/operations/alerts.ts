@@ -1,0 +1,120 @@
+import { ALERT_READERS, isWorse } from '@schooldesk/contract/operations/rules';
+import type { Alert } from '@schooldesk/contract/operations/schemas';
+import { foldText } from '@schooldesk/contract/text';
+import { capitalize } from 'es-toolkit';
+import { z } from 'zod';
+import type { Change, Reading, UserChange } from '../../platform/change';
+import { newId } from '../../platform/ids';
+import { readCursor, toPage } from '../../platform/paging';
+import { found } from '../../platform/problem';
+import { hashToken } from '../../platform/secrets';
+import { notify } from '../notifications/notify';
+import { usersWith } from '../users/actors';
+
+/** Monitoring repeats itself until a problem is fixed, which is often long after it was acknowledged. */
+const SAME_EPISODE_MS = 3_600_000;
+
+const selectAlerts = ({ db, actor }: Reading) =>
+  db
+    .selectFrom('alerts')
+    .leftJoin('services', 'services.id', 'alerts.serviceId')
+    .leftJoin('users', 'users.id', 'alerts.acknowledgedBy')
+    .selectAll('alerts')
+    .select(['services.service as serviceName', 'users.name as acknowledgedByName'])
+    .where('alerts.workspaceId', '=', actor.workspaceId);
+
+export async function listAlerts(reading: Reading, query: { acknowledged?: boolean; cursor?: string; limit: number }) {
+  const { acknowledged, cursor, limit } = query;
+  const before = readCursor(cursor, z.tuple([z.string(), z.string()]));
+  let alerts = selectAlerts(reading).orderBy('alerts.createdAt', 'desc').orderBy('alerts.id', 'desc');
+  if (acknowledged !== undefined) alerts = alerts.where('acknowledgedAt', acknowledged ? 'is not' : 'is', null);
+  if (before) alerts = alerts.where((eb) => eb(eb.refTuple('alerts.createdAt', 'alerts.id'), '<', eb.tuple(...before)));
+  return toPage(await alerts.limit(limit + 1).execute(), limit, (alert) => [alert.createdAt, alert.id]);
+}
+
+export async function countOpenAlerts({ db, actor }: Reading): Promise<number> {
+  const { count } = await db
+    .selectFrom('alerts')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('workspaceId', '=', actor.workspaceId)
+    .where('acknowledgedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+export async function readAlert(reading: Reading, id: string) {
+  return found(await selectAlerts(reading).where('alerts.id', '=', id).executeTakeFirst(), 'Alert');
+}
+
+type Raised = Pick<Alert, 'severity' | 'title'> & {
+  id?: string;
+  serviceId?: string | null;
+  fingerprint?: string | null;
+};
+
+async function tellReaders(change: Change, id: string, { severity, title }: Raised): Promise<void> {
+  const readers = [];
+  for (const permission of ALERT_READERS) {
+    readers.push(...(await usersWith(change.db, change.workspaceId, permission).select('id').execute()));
+  }
+  const notice = { kind: 'alert' as const, recordId: id, title: `${capitalize(severity)}: ${title}` };
+  await notify(
+    change,
+    readers.map((reader) => reader.id),
+    notice,
+  );
+}
+
+/** An acknowledged alert takes a repeat only from monitoring, within the episode, and unless things got worse. */
+async function findRepeated({ db, workspaceId, actor, now }: Change, fingerprint: string, { severity }: Raised) {
+  const last = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('fingerprint', '=', fingerprint)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!last?.acknowledgedAt) return last;
+  const sameEpisode = Date.parse(now) - Date.parse(last.lastRaisedAt) < SAME_EPISODE_MS;
+  return !actor && sameEpisode && !isWorse(severity, last.severity) ? last : undefined;
+}
+
+export async function raiseAlert(change: Change, raised: Raised): Promise<Pick<Alert, 'id' | 'occurrences'>> {
+  const { db, workspaceId, now } = change;
+  const { id = newId(), severity, title, serviceId = null } = raised;
+  const fingerprint = hashToken(JSON.stringify(raised.fingerprint ?? [serviceId, foldText(title)]));
+  const repeated = await findRepeated(change, fingerprint, raised);
+  change.touch('operations');
+
+  if (!repeated) {
+    const alert = { id, workspaceId, severity, title, serviceId, fingerprint, occurrences: 1 };
+    await db
+      .insertInto('alerts')
+      .values({ ...alert, lastRaisedAt: now, createdAt: now })
+      .execute();
+    await tellReaders(change, id, raised);
+    return { id, occurrences: 1 };
+  }
+  const worse = isWorse(severity, repeated.severity);
+  const occurrences = repeated.occurrences + 1;
+  await db
+    .updateTable('alerts')
+    .set({ title, occurrences, lastRaisedAt: now, severity: worse ? severity : repeated.severity })
+    .where('id', '=', repeated.id)
+    .execute();
+  if (worse) await tellReaders(change, repeated.id, raised);
+  return { id: repeated.id, occurrences };
+}
+
+export async function acknowledgeAlert(change: UserChange, id: string): Promise<string> {
+  if ((await readAlert(change, id)).acknowledgedAt) return id;
+  await change.db
+    .updateTable('alerts')
+    .set({ acknowledgedBy: change.actor.id, acknowledgedAt: change.now })
+    .where('id', '=', id)
+    .execute();
+  change.touch('operations');
+  return id;
+}
