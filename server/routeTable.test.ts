@@ -18,6 +18,8 @@ const REACHABLE_WITHOUT_SESSION = [
   'GET /auth/sso/start',
   'GET /auth/sso/return',
   'POST /auth/sso/callback',
+  'POST /monitoring/checks',
+  'POST /monitoring/alerts',
   'POST /auth/link',
   'POST /auth/link/check',
   'POST /auth/second-factor',
