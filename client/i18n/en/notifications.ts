@@ -1,3 +1,17 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('notifications', {});
+export const t = defineStrings('notifications', {
+  title: 'Notifications',
+  bell: 'Notifications, {{count}} unread',
+  unread: 'Unread',
+  markAllRead: 'Mark all read',
+  open: 'Open',
+  empty: 'Nothing new',
+  emptyHint: 'Replies, decisions and alerts that concern you arrive here.',
+  push: {
+    label: 'Push notifications',
+    hint: 'Shown on this device while the app is open.',
+    denied:
+      'This device does not let the app show notifications, so new items appear inside the app only. You can allow them in the browser or system settings.',
+  },
+});

@@ -1,3 +1,31 @@
+import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
 import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/notifications';
+import { Bell } from './components/Bell';
+import { PushListener } from './components/PushListener';
+import { useUnreadCount } from './hooks/inbox';
+import { NotificationsScreen } from './screens/NotificationsScreen';
 
-export const feature: Feature = {};
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Notifications: undefined;
+  }
+}
+
+const access = READS_NOTIFICATIONS;
+
+export const feature: Feature = {
+  screens: [{ name: 'Notifications', path: 'notifications', component: NotificationsScreen, access, main: true }],
+  menu: [
+    {
+      screen: 'Notifications',
+      label: t('title'),
+      icon: 'notifications-outline',
+      placement: 'footer',
+      order: 90,
+      useBadge: useUnreadCount,
+    },
+  ],
+  headerActions: [{ key: 'notifications', component: Bell, access, order: 20 }],
+  background: [{ key: 'push', component: PushListener, access }],
+};

@@ -2,19 +2,23 @@ import type { Attachment, AttachmentParentType } from '@schooldesk/contract/atta
 import { requireAccess } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
+import { articleRule } from './parents/article';
 import { requestRule } from './parents/request';
 import type { ParentRule } from './parents/rule';
 import { ticketRule } from './parents/ticket';
 import { findAttachment } from './queries';
 
-const RULES: Partial<Record<AttachmentParentType, ParentRule>> = { ticket: ticketRule, request: requestRule };
+const RULES: Record<AttachmentParentType, ParentRule> = {
+  ticket: ticketRule,
+  request: requestRule,
+  article: articleRule,
+};
 
 export async function findParent(
   reading: Reading,
   { parentType, parentId }: Pick<Attachment, 'parentType' | 'parentId'>,
 ) {
   const rule = RULES[parentType];
-  if (!rule) return undefined;
   requireAccess(reading.actor, rule.access);
   return rule.find(reading, parentId);
 }

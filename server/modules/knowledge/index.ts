@@ -1,3 +1,5 @@
 import type { ServerModule } from '../../platform/module';
+import { knowledgeRoutes } from './routes';
+import { knowledgeMigrations } from './schema';
 
-export const knowledge: ServerModule = {};
+export const knowledge: ServerModule = { migrations: knowledgeMigrations, routes: knowledgeRoutes };

@@ -1,17 +1,10 @@
+import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
 import { deletedWith, type Migrations, primary, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    notifications: {
-      id: string;
-      userId: string;
-      kind: 'ticket' | 'request' | 'alert';
-      recordId: string;
-      title: string;
-      read: Flag;
-      createdAt: string;
-    };
+    notifications: Omit<InboxItem, 'read' | 'subject'> & { read: Flag };
   }
 }
 
@@ -32,5 +25,6 @@ export const notificationMigrations: Migrations = {
       .on('notifications')
       .columns(['userId', 'createdAt', 'id'])
       .execute();
+    await db.schema.createIndex('notificationsUnread').on('notifications').columns(['userId', 'read']).execute();
   },
 };

@@ -4,6 +4,7 @@ import { useAccount } from '@/common/session/access';
 import { leaveWorkspace, signOut } from '@/common/session/store';
 import { t } from '@/i18n/en/settings';
 import { t as users } from '@/i18n/en/users';
+import { PushSetting } from '@/modules/notifications/components/PushSetting';
 import { useConfirmSignOut } from '@/modules/offline/hooks/useConfirmSignOut';
 
 export function SettingsScreen() {
@@ -29,6 +30,7 @@ export function SettingsScreen() {
           </Stack>
         </Inline>
       </Card>
+      <PushSetting />
       <MenuList entries={entries} />
       <Card flush>
         <ListItem

@@ -1,0 +1,161 @@
+import type { Attachment } from '@schooldesk/contract/attachments/schemas';
+import { type Article, articleForm } from '@schooldesk/contract/knowledge/schemas';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button, Card, Screen, Section, Stack, Tabs, Text, toast } from '@/common/components';
+import { FormError, submitWith, TextControl, ToggleControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { useAppNavigation } from '@/common/navigation';
+import { makeStyles, useLayout } from '@/common/theme';
+import { useAfterPause } from '@/common/useAfterPause';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/knowledge';
+import { FileList, markdownSourceOf } from '@/modules/attachments';
+import { useArticle } from '../hooks/articles';
+import { useSaveArticle } from '../hooks/useSaveArticle';
+import { ArticleBody } from '../markdown/ArticleBody';
+import { RivalSheet } from './RivalSheet';
+
+const TABS = (['write', 'preview'] as const).map((value) => ({ value, label: t(`editor.${value}`) }));
+const NO_FILES: Attachment[] = [];
+const PREVIEW_PAUSE_MS = 250;
+
+const valuesOf = (article?: Article) => ({
+  title: article?.title ?? '',
+  tags: article?.tags.join(', ') ?? '',
+  bodyMarkdown: article?.bodyMarkdown ?? '',
+  published: article?.published ?? false,
+});
+
+function Preview({ source, attachments }: { source: string; attachments: Attachment[] }) {
+  const settled = useAfterPause(source, PREVIEW_PAUSE_MS);
+  return (
+    <Card testID="preview">
+      {settled.trim() ? (
+        <ArticleBody source={settled} attachments={attachments} />
+      ) : (
+        <Text color="secondary">{t('editor.blank')}</Text>
+      )}
+    </Card>
+  );
+}
+
+export function ArticleEditor({ article }: { article?: Article }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { split, wide } = useLayout();
+  const [tab, setTab] = useState<'write' | 'preview'>('write');
+  const form = useSchemaForm(articleForm, valuesOf(article));
+  const { control, formState } = form;
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const { id, save, rival, dismissRival } = useSaveArticle(article);
+  const attachments = useArticle(id).data?.attachments ?? NO_FILES;
+  const source = useWatch({ control, name: 'bodyMarkdown' });
+  const [cursor, setCursor] = useState<number>();
+
+  const saveAndLeave = submitWith(form, async (values) => {
+    const saved = await save(values);
+    if (!saved) return;
+    allowLeaving();
+    toast.success(t('editor.saved'));
+    if (article) navigation.goBack();
+    else navigation.replace('Article', { id: saved.id });
+  });
+  const submit = () => {
+    // Any complaint is shown at its field.
+    setTab('write');
+    saveAndLeave();
+  };
+  const saveDraft = submitWith(form, async (values) => {
+    form.reset(valuesOf(await save({ ...values, published: false })), { keepValues: true });
+  });
+  const insert = ({ id: fileId, fileName }: Attachment) => {
+    const at = cursor ?? source.length;
+    const picture = `\n\n![${fileName.replace(/[[\]\\`<]/g, '')}](${markdownSourceOf(fileId)})\n\n`;
+    form.setValue('bodyMarkdown', source.slice(0, at) + picture + source.slice(at), { shouldDirty: true });
+    setCursor(at + picture.length);
+  };
+  const insertButton = (file: Attachment) =>
+    file.width && (
+      <Button
+        compact
+        variant="text"
+        label={t('editor.insert')}
+        aria-label={t('editor.insertNamed', { name: file.fileName })}
+        onPress={() => insert(file)}
+      />
+    );
+
+  const saveButton = <Button compact={wide} label={common('save')} busy={formState.isSubmitting} onPress={submit} />;
+  const previewing = !split && tab === 'preview';
+  return (
+    <Screen
+      title={t(article ? 'edit' : 'new')}
+      toolbar={
+        <>
+          {!split && <Tabs tabs={TABS} value={tab} onChange={setTab} />}
+          <FormError control={control} />
+        </>
+      }
+      actions={wide && saveButton}
+      footer={!wide && saveButton}
+    >
+      <View style={styles.columns}>
+        <Stack grow gap="xs" style={previewing && styles.hidden}>
+          <TextControl control={control} name="title" label={t('editor.title')} autoComplete="off" />
+          <TextControl
+            multiline
+            lines={split ? 14 : 8}
+            control={control}
+            name="bodyMarkdown"
+            label={t('editor.body')}
+            hint={t('editor.bodyHint')}
+            onSelectionChange={({ nativeEvent }) => setCursor(nativeEvent.selection.end)}
+          />
+          <TextControl
+            optional
+            control={control}
+            name="tags"
+            label={t('editor.tags')}
+            hint={t('editor.tagsHint')}
+            autoCapitalize="none"
+          />
+          <ToggleControl
+            control={control}
+            name="published"
+            label={t('editor.published')}
+            hint={t('editor.publishedHint')}
+          />
+          <Section title={t('editor.pictures')} style={styles.files}>
+            {id ? (
+              <FileList
+                compact
+                moderates
+                parentType="article"
+                parentId={id}
+                attachments={attachments}
+                link={`/knowledge/${id}`}
+                renderAction={insertButton}
+              />
+            ) : (
+              <Button variant="tinted" icon="image-outline" label={t('editor.saveToAttach')} onPress={saveDraft} />
+            )}
+          </Section>
+        </Stack>
+        {(split || previewing) && (
+          <Stack grow gap="xs">
+            {split && <Text variant="label">{t('editor.preview')}</Text>}
+            <Preview source={source} attachments={attachments} />
+          </Stack>
+        )}
+      </View>
+      {rival && <RivalSheet rival={rival} onReplace={submit} onClose={dismissRival} />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  columns: { flexDirection: 'row', gap: space.xl },
+  hidden: { display: 'none' },
+  files: { marginTop: space.lg },
+}));

@@ -1,0 +1,106 @@
+import { EDITS_ARTICLES, MAX_SEARCH_LENGTH } from '@schooldesk/contract/knowledge/rules';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import {
+  AddButton,
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  PagedList,
+  Row,
+  Screen,
+  SearchField,
+  Text,
+} from '@/common/components';
+import { useShortcuts } from '@/common/keyboard';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { useLayout } from '@/common/theme';
+import { useAfterPause } from '@/common/useAfterPause';
+import { t } from '@/i18n/en/knowledge';
+import { useArticles, useTags } from '../hooks/articles';
+import { Tags } from './Tags';
+
+const TYPING_PAUSE_MS = 150;
+
+export function ArticleList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
+  const navigation = useAppNavigation();
+  const { wide } = useLayout();
+  const search = useRef<TextInput>(null);
+  const [typed, setTyped] = useState('');
+  const [tag, setTag] = useState<string>();
+  const q = useAfterPause(typed.trim(), TYPING_PAUSE_MS) || undefined;
+  const articles = useArticles({ q, tag });
+  const tags = useTags();
+  useShortcuts({ '/': () => search.current?.focus() });
+  const create = useAllows(EDITS_ARTICLES) && { label: t('new'), onPress: () => navigation.navigate('NewArticle') };
+  const showAll = () => {
+    setTyped('');
+    setTag(undefined);
+  };
+
+  const toolbar = (
+    <>
+      <SearchField
+        ref={search}
+        label={t('search')}
+        shortcut="/"
+        maxLength={MAX_SEARCH_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {tags.length > 0 && (
+        <ChipRow bleed={!wide}>
+          {tags.map(({ tag: name }) => (
+            <Chip
+              key={name}
+              label={name}
+              selected={name === tag}
+              onPress={() => setTag(name === tag ? undefined : name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+  return (
+    <Screen
+      scroll={false}
+      title={t('title')}
+      toolbar={toolbar}
+      actions={
+        create &&
+        wide && <Button compact icon="add" label={t('newShort')} aria-label={create.label} onPress={create.onPress} />
+      }
+      floating={create && !wide && <AddButton {...create} />}
+    >
+      <PagedList
+        query={articles}
+        renderItem={({ item }) => (
+          <Row
+            testID="article-row"
+            edge={item.published ? 'indigo' : 'amber'}
+            selected={item.id === selectedId}
+            onPress={() => onOpen(item.id)}
+          >
+            <Text variant="rowTitle">{item.title}</Text>
+            <Tags article={item} />
+          </Row>
+        )}
+        empty={
+          (q ?? tag) ? (
+            <EmptyState
+              icon="search-outline"
+              title={t('noMatch')}
+              message={t('noMatchHint')}
+              action={{ label: t('showAll'), onPress: showAll }}
+            />
+          ) : (
+            <EmptyState icon="book-outline" title={t('empty')} message={t('emptyHint')} action={create} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

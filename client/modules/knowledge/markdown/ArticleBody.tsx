@@ -1,0 +1,53 @@
+import type { Attachment } from '@schooldesk/contract/attachments/schemas';
+import { useMemo } from 'react';
+import Markdown from 'react-native-markdown-display';
+import { makeStyles } from '@/common/theme';
+import { fontFaces } from '@/common/theme/fonts';
+import { rulesFor } from './rules';
+
+/** The library's parser leaves HTML as text. The rules see to images and links. */
+export function ArticleBody({ source, attachments }: { source: string; attachments: readonly Attachment[] }) {
+  const styles = useStyles();
+  const rules = useMemo(() => rulesFor(attachments), [attachments]);
+  return (
+    <Markdown mergeStyle={false} style={styles} rules={rules}>
+      {source}
+    </Markdown>
+  );
+}
+
+// Keyed by the library's names for the parts of a document. Those left out keep its styles, which have no colours.
+const useStyles = makeStyles(({ colors, space, radius, size, type }) => {
+  const cell = { flex: 1, padding: space.sm };
+  return {
+    body: { gap: space.md },
+    paragraph: {},
+    heading: { marginTop: space.sm },
+    strong: fontFaces.semibold,
+    link: { textDecorationLine: 'underline' },
+    code_inline: { ...type.code.style, backgroundColor: colors.well },
+    fence: { padding: space.md, borderRadius: radius.well, backgroundColor: colors.well },
+    blockquote: {
+      gap: space.sm,
+      padding: space.md,
+      borderLeftWidth: size.edge,
+      borderLeftColor: colors.action,
+      borderRadius: radius.well,
+      backgroundColor: colors.well,
+    },
+    list_item: { alignItems: 'flex-start' },
+    marker: { minWidth: space.page, textAlign: 'right' },
+    hr: { height: 1, backgroundColor: colors.divider },
+    table: {
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: colors.divider,
+      borderRadius: radius.control,
+    },
+    thead: { backgroundColor: colors.well },
+    tr: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.divider },
+    th: cell,
+    td: cell,
+  };
+});

@@ -1,0 +1,19 @@
+import { QueryState, Screen } from '@/common/components';
+import { useParams } from '@/common/navigation';
+import { t } from '@/i18n/en/knowledge';
+import { ArticleEditor } from '../components/ArticleEditor';
+import { useArticle } from '../hooks/articles';
+
+export function NewArticleScreen() {
+  return <ArticleEditor />;
+}
+
+export function EditArticleScreen() {
+  const query = useArticle(useParams<'EditArticle'>().id);
+  if (query.data) return <ArticleEditor key={query.data.id} article={query.data} />;
+  return (
+    <Screen title={t('edit')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { IconButton } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { t } from '@/i18n/en/notifications';
+import { useUnreadCount } from '../hooks/inbox';
+
+export function Bell() {
+  const navigation = useAppNavigation();
+  const count = useUnreadCount();
+  return (
+    <IconButton
+      testID="bell"
+      icon="notifications-outline"
+      label={count ? t('bell', { count }) : t('title')}
+      badge={count}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
+import { Icon, IconBadge, type IconName, Inline, Row, Stack, Text } from '@/common/components';
+import { formatTime } from '@/common/dates';
+import { makeStyles, type Tone } from '@/common/theme';
+import { t } from '@/i18n/en/notifications';
+
+const LOOKS: Record<InboxItem['kind'], { icon: IconName; tone: Tone }> = {
+  ticket: { icon: 'ticket-outline', tone: 'indigo' },
+  request: { icon: 'checkmark-done-outline', tone: 'blue' },
+  alert: { icon: 'pulse-outline', tone: 'red' },
+};
+
+export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => void }) {
+  const styles = useStyles();
+  const { title, subject, read, createdAt } = item;
+  const { icon, tone } = LOOKS[item.kind];
+  return (
+    <Row testID="notification" role="link" edge={read ? undefined : tone} style={read && styles.read} onPress={onPress}>
+      <Inline gap="md">
+        <IconBadge name={icon} tone={read ? 'grey' : tone} />
+        <Stack grow gap="xxs">
+          <Text variant="rowTitle" weight={read ? 'regular' : 'semibold'}>
+            {title}
+          </Text>
+          {subject && (
+            <Text variant="bodySmall" color="secondary" numberOfLines={1}>
+              {subject}
+            </Text>
+          )}
+        </Stack>
+        <Stack gap="xs" style={styles.end}>
+          <Text variant="caption" color="secondary">
+            {formatTime(createdAt)}
+          </Text>
+          {!read && <Icon name="ellipse" size={10} color="action" label={t('unread')} />}
+        </Stack>
+      </Inline>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ space, size }) => ({
+  // Takes the place of the edge, so that read and unread rows line up.
+  read: { paddingLeft: space.md + size.edge },
+  end: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, signIn, test, viewports } from './support';
+
+test.use({ viewport: viewports.phone });
+
+/** A headless browser shows no notifications, so a stand-in gives the user's answer and keeps what it is given. */
+const standInForTray = (page: Page, answer: NotificationPermission) =>
+  page.addInitScript((chosen) => {
+    class StandIn {
+      static permission = 'default';
+      static shown: StandIn[] = [];
+      static requestPermission = async () => (StandIn.permission = chosen);
+      title: string;
+      constructor(title: string) {
+        this.title = title;
+        StandIn.shown.push(this);
+      }
+      close() {}
+    }
+    Object.assign(window, { Notification: StandIn });
+  }, answer);
+
+const shownTitles = (page: Page) => page.evaluate('Notification.shown.map(({ title }) => title)');
+
+async function turnOnPush(page: Page) {
+  await signIn(page, 'technician', '/settings');
+  const baseline = page.waitForResponse(/\/api\/notifications\?limit=20/);
+  await page.getByRole('switch', { name: 'Push notifications' }).click();
+  await baseline;
+}
+
+test('with notification access denied, the inbox still gets an item, which opens its ticket and is then read', async ({
+  page,
+  apiAs,
+}) => {
+  await standInForTray(page, 'denied');
+  await turnOnPush(page);
+  await expect(page.getByText('inside the app only')).toBeVisible();
+  await (await apiAs('technician')).post('/notifications/read', {});
+  await (await apiAs('requester')).post('/tickets', { subject: 'Speakers hum', kind: 'it' });
+
+  await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
+  await expect(page.getByRole('button', { name: 'Open', exact: true })).toBeVisible();
+  const item = page.getByTestId('notification').filter({ hasText: 'Speakers hum' });
+  await expect(item.getByLabel('Unread')).toBeVisible();
+  await expectAccessible(page);
+  await item.click();
+  await expect(page.getByTestId('ticket-subject')).toHaveText('Speakers hum');
+  await page.getByTestId('back').click();
+  await expect(item.getByLabel('Unread')).toHaveCount(0);
+  await expect(page.getByTestId('bell')).toHaveAccessibleName('Notifications');
+  expect(await shownTitles(page)).toEqual([]);
+});
+
+test("a new item becomes the browser's own notification, which opens its alert", async ({ page, apiAs }) => {
+  await standInForTray(page, 'granted');
+  await turnOnPush(page);
+  await (await apiAs('admin')).post('/alerts', { severity: 'critical', title: 'Server room is hot' });
+  await expect.poll(() => shownTitles(page)).toEqual(['Critical: Server room is hot']);
+  await page.evaluate('Notification.shown[0].onclick()');
+  await expect(page).toHaveURL(/\/operations\?alert=/);
+  await expect(page.getByTestId('alert').first()).toContainText('Server room is hot');
+});
+
+test("an approver's item opens its request", async ({ page }) => {
+  await signIn(page, 'approver', '/notifications');
+  await page.getByTestId('notification').filter({ hasText: 'awaits your approval' }).first().click();
+  await expect(page).toHaveURL(/\/requests\/[\w-]+$/);
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
+});

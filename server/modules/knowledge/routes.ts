@@ -1,0 +1,19 @@
+import { EDITS_ARTICLES, READS_ARTICLES } from '@schooldesk/contract/knowledge/rules';
+import { read, write } from '../../platform/http/routes';
+import { listArticles, listTags, readArticle } from './queries';
+import { addArticle, editArticle } from './service';
+
+export const knowledgeRoutes = [
+  read('GET /articles', READS_ARTICLES, (call) => listArticles(call, call.query)),
+  read('GET /article-tags', READS_ARTICLES, listTags),
+  read('GET /articles/:id', READS_ARTICLES, (call) => readArticle(call, call.params.id)),
+  write('POST /articles', EDITS_ARTICLES, {
+    apply: (change, { body }) => addArticle(change, body),
+    answer: readArticle,
+  }),
+  write('PATCH /articles/:id', EDITS_ARTICLES, {
+    apply: (change, { params, body }) => editArticle(change, params.id, body),
+    answer: readArticle,
+    current: (call) => readArticle(call, call.params.id),
+  }),
+];

@@ -1,0 +1,60 @@
+import type { ArticleFields } from '@schooldesk/contract/knowledge/schemas';
+import { foldedWords } from '@schooldesk/contract/text';
+import { uniq } from 'es-toolkit';
+import type { UserChange } from '../../platform/change';
+import { flag } from '../../platform/database/tables';
+import { newId } from '../../platform/ids';
+import { Problem } from '../../platform/problem';
+import { readArticle } from './queries';
+
+/** With hyphenated words both apart and joined, so that "wifi" finds "Wi-Fi". */
+const wordsOf = (text: string) => uniq(foldedWords(`${text} ${text.replaceAll('-', '')}`)).join(' ');
+
+const columnsOf = ({ now }: UserChange, { title, bodyMarkdown, tags, published }: ArticleFields) => ({
+  title,
+  bodyMarkdown,
+  published: flag(published),
+  updatedAt: now,
+  titleWords: wordsOf(title),
+  allWords: wordsOf([title, ...tags, bodyMarkdown].join(' ')),
+});
+
+async function setTags({ db }: UserChange, articleId: string, tags: string[]): Promise<void> {
+  await db.deleteFrom('articleTags').where('articleId', '=', articleId).execute();
+  if (tags.length > 0)
+    await db
+      .insertInto('articleTags')
+      .values(tags.map((tag) => ({ articleId, tag })))
+      .execute();
+}
+
+export async function addArticle(change: UserChange, { id = newId(), ...fields }: ArticleFields & { id?: string }) {
+  const { db, workspaceId, actor } = change;
+  await db
+    .insertInto('articles')
+    .values({ ...columnsOf(change, fields), id, workspaceId, authorId: actor.id, version: 1 })
+    .execute();
+  await setTags(change, id, fields.tags);
+  change.touch('articles');
+  return id;
+}
+
+export async function editArticle(
+  change: UserChange,
+  id: string,
+  { seenVersion, ...edits }: Partial<ArticleFields> & { seenVersion?: number },
+) {
+  const article = await readArticle(change, id);
+  if (seenVersion !== undefined && seenVersion !== article.version) {
+    throw Problem.conflict('conflict', 'Someone else has changed this article since you opened it.');
+  }
+  const fields = { ...article, ...edits };
+  await change.db
+    .updateTable('articles')
+    .set({ ...columnsOf(change, fields), version: article.version + 1 })
+    .where('id', '=', id)
+    .execute();
+  await setTags(change, id, fields.tags);
+  change.touch('articles');
+  return id;
+}

@@ -1,0 +1,15 @@
+import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
+import { read, write } from '../../platform/http/routes';
+import { countUnread, listInbox, markAllRead, markRead, readItem } from './inbox';
+
+export const notificationRoutes = [
+  read('GET /notifications', READS_NOTIFICATIONS, (call) => listInbox(call, call.query)),
+  read('GET /notification-count', READS_NOTIFICATIONS, countUnread),
+  write('POST /notifications/:id/read', READS_NOTIFICATIONS, {
+    apply: (change, { params }) => markRead(change, params.id),
+    answer: readItem,
+  }),
+  write('POST /notifications/read', READS_NOTIFICATIONS, {
+    apply: (change, { body }) => markAllRead(change, body.until),
+  }),
+];
