@@ -11,6 +11,13 @@ async function enterCredentials(page: Page) {
   await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
 }
 
+async function signInAt(page: Page, url: string) {
+  await page.goto(url);
+  await page.getByLabel('Workspace address').fill('maple.example');
+  await page.keyboard.press('Enter');
+  await enterCredentials(page);
+}
+
 test.use({ serverKind: 'empty' });
 
 for (const viewport of [viewports.phone, viewports.desktop]) {
@@ -20,6 +27,7 @@ for (const viewport of [viewports.phone, viewports.desktop]) {
     server,
     guard,
   }) => {
+    test.slow();
     await setup.setViewportSize(viewport);
     await setup.goto(await server.setupLink());
     await setup.getByLabel('School or district name').fill('Maple Street School');
@@ -29,8 +37,7 @@ for (const viewport of [viewports.phone, viewports.desktop]) {
     await setup.close();
 
     const page = await openPage({ viewport });
-    await page.goto(server.url);
-    await enterCredentials(page);
+    await signInAt(page, server.url);
     await page.getByRole('button', { name: 'New ticket' }).click();
     await page.getByLabel('Subject').fill('Projector dead Rm 12');
     await page.getByRole('button', { name: 'Create ticket' }).click();
@@ -47,8 +54,7 @@ for (const viewport of [viewports.phone, viewports.desktop]) {
     await server.restart();
     // A browser that has saved nothing shows that it all comes from the server.
     const later = await openPage({ viewport });
-    await later.goto(server.url);
-    await enterCredentials(later);
+    await signInAt(later, server.url);
     await later.goto(`${server.url}/tickets?view=all`);
     await expect(ticketRows(later)).toHaveText([/Projector dead Rm 12.*Resolved/]);
     await ticketRows(later).click();

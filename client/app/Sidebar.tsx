@@ -93,7 +93,7 @@ function SidebarLink({ entry, active }: { entry: MenuEntry; active: boolean }) {
             {entry.label}
           </Text>
           <Text variant="labelSmall" color={color}>
-            {count === 0 ? null : count}
+            {count ? count.toLocaleString() : null}
           </Text>
         </>
       )}

@@ -23,8 +23,17 @@ type PagedListProps<Item> = Omit<FlatListProps<Item>, 'data'> & {
   ref?: Ref<FlatList<Item>>;
 };
 
+const SCREENS_AHEAD = 1.5;
+
 /** An endless list with its loading, empty and error states. It brings its own margins: use it in `<Screen scroll={false}>`. */
-export function PagedList<Item>({ query, items, empty, contentContainerStyle, ...list }: PagedListProps<Item>) {
+export function PagedList<Item>({
+  query,
+  items,
+  empty,
+  contentContainerStyle,
+  onScroll,
+  ...list
+}: PagedListProps<Item>) {
   const styles = useStyles();
   const gutter = useGutter();
   const refreshControl = useRefreshControl(() => query.refetch());
@@ -32,6 +41,13 @@ export function PagedList<Item>({ query, items, empty, contentContainerStyle, ..
   const loaded = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  };
+  const nearEnd = () => !query.isFetchNextPageError && loadMore();
+  // After a jump to the end, the list reports it only if its last row was drawn by then. The scroll itself always tells.
+  const watchScroll: typeof onScroll = (event) => {
+    const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
+    if (contentSize.height - contentOffset.y < layoutMeasurement.height * (1 + SCREENS_AHEAD)) nearEnd();
+    onScroll?.(event);
   };
   const footer = query.isFetchingNextPage ? (
     <Loading rows={2} />
@@ -41,8 +57,9 @@ export function PagedList<Item>({ query, items, empty, contentContainerStyle, ..
   return (
     <FlatList
       data={items ?? loaded}
-      onEndReached={() => !query.isFetchNextPageError && loadMore()}
-      onEndReachedThreshold={1.5}
+      onScroll={watchScroll}
+      onEndReached={nearEnd}
+      onEndReachedThreshold={SCREENS_AHEAD}
       initialNumToRender={14}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

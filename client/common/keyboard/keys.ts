@@ -1,6 +1,7 @@
 import { useKeyEventListener } from 'expo-key-event';
 import { useEffect, useEffectEvent } from 'react';
 import { Keyboard, TextInput, type View } from 'react-native';
+import { keyName } from './keyName';
 
 // A tablet's hardware keyboard. `keys.web.ts` is the browser's twin.
 
@@ -26,9 +27,9 @@ export function useKeyDown(handler: KeyHandler): void {
 /** Mounted once: the library has one native listener, which any of its hooks would stop on unmounting. */
 export function HardwareKeys(): null {
   const { startListening, stopListening } = useKeyEventListener(
-    ({ key, character, ctrlKey, metaKey, altKey }) => {
-      const name = NAMED_KEYS.includes(key) ? key : character;
-      if (name && !ctrlKey && !metaKey && !altKey) [...handlers].some((handler) => handler(name, isTyping()));
+    ({ key, character, ...modifiers }) => {
+      const name = keyName(NAMED_KEYS.includes(key) ? key : character, modifiers);
+      if (name) [...handlers].some((handler) => handler(name, isTyping()));
     },
     // Without `preventReload`, r reloads a development build.
     { preventReload: true, captureModifiers: true },

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { keyName } from './keyName';
 
 const FIELDS = 'input, textarea, select, [contenteditable]';
 const CONTROLS = 'button, a, [tabindex="0"]';
@@ -8,11 +9,11 @@ const isFocused = (selector: string) => document.activeElement?.matches(selector
 
 export function useKeyDown(handler: (key: string, typing: boolean) => boolean): void {
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    // Autofill sends key events without a key.
-    if (!event.key || event.ctrlKey || event.metaKey || event.altKey || event.isComposing) return;
+    const key = keyName(event.key, event);
+    if (!key || event.isComposing) return;
     // In a sheet, Enter belongs to a control that the user has tabbed to.
-    if (event.key === 'Enter' && isFocused(SHEET_CONTROLS)) return;
-    if (!handler(event.key, isFocused(FIELDS))) return;
+    if (key === 'Enter' && isFocused(SHEET_CONTROLS)) return;
+    if (!handler(key, isFocused(FIELDS))) return;
     event.preventDefault();
     event.stopPropagation();
   });

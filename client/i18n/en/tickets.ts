@@ -135,8 +135,7 @@ export const t = defineStrings('tickets', {
     enabled: 'Use single-key shortcuts',
     enabledHint: 'Turn them off if they get in the way of speech input or a screen reader.',
     group: { list: 'In the list', ticket: 'On the focused ticket', selection: 'With several selected' },
-    sendKey: 'Ctrl Enter',
-    sendAndResolveKey: 'Ctrl Shift Enter',
+    sendAndResolveKey: 'Ctrl+Shift+Enter',
     does: {
       next: 'Next ticket',
       previous: 'Previous ticket',

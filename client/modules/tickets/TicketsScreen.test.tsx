@@ -84,12 +84,17 @@ test('a tablet’s keyboard moves, pins and changes the focused ticket, before a
   );
 });
 
-test('a key held with Ctrl or ⌘ is no shortcut', async () => {
+test('with Ctrl or ⌘ a letter is no shortcut, and Enter sends the draft', async () => {
   setWindow(windows.landscape);
-  await renderList();
+  const { user, sent } = await renderList({ 'POST /tickets/:id/messages': ({ body }) => body });
   pressHardwareKey('KeyJ', { character: 'j', metaKey: true });
   pressHardwareKey('KeyJ', { character: 'j', ctrlKey: true });
   expect(screen.queryByTestId('pane-open')).toBeNull();
+
+  type('j');
+  await user.paste(await screen.findByTestId('composer'), 'On my way');
+  pressHardwareKey('Enter', { metaKey: true });
+  await waitFor(() => expect(sent('POST /tickets/:id/messages')).toMatchObject([{ body: { body: 'On my way' } }]));
 });
 
 test('a reply to several greets each requester, and one refusal leaves the other sent', async () => {

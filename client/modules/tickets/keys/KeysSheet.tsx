@@ -8,7 +8,7 @@ import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/tickets';
 import { BULK_KEYS, LIST_KEYS, namesOf, PANE_KEYS, TICKET_KEYS } from './keyMap';
 
-const COMPOSER_KEYS = { send: t('keys.sendKey'), sendAndResolve: t('keys.sendAndResolveKey') };
+const COMPOSER_KEYS = { sendAndResolve: t('keys.sendAndResolveKey') };
 
 type KeyName = keyof (typeof LIST_KEYS &
   typeof TICKET_KEYS &

@@ -1,4 +1,4 @@
-import type { Shortcuts } from '@/common/keyboard';
+import { SEND_CHORD, type Shortcuts } from '@/common/keyboard';
 
 /** Every shortcut, by what it does. The bindings and the list that ? shows are both made from these. */
 export const LIST_KEYS = {
@@ -21,6 +21,7 @@ export const TICKET_KEYS = {
   pickStatus: 's',
   pickPriority: 'p',
   toggleTimer: 't',
+  send: SEND_CHORD,
 } as const;
 
 export const PANE_KEYS = { pin: 'v', switchPane: 'w' } as const;

@@ -1,7 +1,7 @@
 import { PRIORITIES, STATUSES, TICKET_LIMITS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { TICKET_SORTS } from '@schooldesk/contract/tickets/views';
 import { uniqBy } from 'es-toolkit';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Avatar, FilterChip, type Option } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAccount, useAllows } from '@/common/session/access';
@@ -25,7 +25,7 @@ const PRIORITY_OPTIONS = [...PRIORITIES]
 const SORT_OPTIONS = TICKET_SORTS.map((sort) => ({ value: sort, label: t(`sort.${sort}`) }));
 
 /** The chips over the list. Someone who only reports problems has just the status. */
-export function Filters({ view, onChange }: FilterProps) {
+export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
   const works = useAllows(WORKS_TICKETS);
   return (
     <>
@@ -62,7 +62,7 @@ export function Filters({ view, onChange }: FilterProps) {
       )}
     </>
   );
-}
+});
 
 function AssigneeFilter({ view: { queueId, assigneeId }, onChange }: FilterProps) {
   const { user } = useAccount();

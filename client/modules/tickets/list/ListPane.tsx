@@ -59,7 +59,7 @@ export function ListPane({
   const searching = split || searchOpened || Boolean(view.q);
   const { rows = [], query } = tickets;
 
-  const change = (changed: Partial<ListView>) => onView({ ...view, ...changed });
+  const change = useLatestCallback((changed: Partial<ListView>) => onView({ ...view, ...changed }));
   const search = useLatestCallback((q: string) => change({ q: q || undefined }));
   const openSearch = () => (field.current ? field.current.focus() : setSearchOpened(true));
   const closeSearch = () => {

@@ -36,8 +36,8 @@ export function TicketList({ query, rows, store, pinnedId, empty, onPress, onLon
       renderItem={renderItem}
       getItemLayout={getItemLayout}
       // Small batches keep each task short on a slow device.
-      windowSize={5}
-      maxToRenderPerBatch={5}
+      windowSize={3}
+      maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={16}
       contentContainerStyle={styles.content}
       {...scrolling}

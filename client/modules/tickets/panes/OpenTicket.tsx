@@ -1,9 +1,10 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { useImperativeHandle, useRef, type Ref } from 'react';
+import { memo, useImperativeHandle, useRef, type Ref } from 'react';
 import { View } from 'react-native';
 import { ErrorBoundary, Pane } from '@/common/components';
 import { offerFocus, releaseFocus } from '@/common/keyboard';
 import { makeStyles, useLayout } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
 import { t } from '@/i18n/en/tickets';
 import { TicketPane, type TicketHandle } from '../detail/TicketPane';
 import type { PaneName, Panes } from './usePanes';
@@ -11,6 +12,9 @@ import type { PaneName, Panes } from './usePanes';
 export type PaneHandle = { takeFocus: () => void; run: (command: keyof TicketHandle) => void };
 
 type OpenTicketProps = { name: PaneName; id: string; preview?: Ticket; panes: Panes; ref: Ref<PaneHandle> };
+
+/** The list's changes don't draw a long thread again. */
+const SteadyTicketPane = memo(TicketPane);
 
 /** A ticket in its pane. Beside another, a ring shows which of the two the keys act on. */
 export function OpenTicket({ name, id, preview, panes, ref }: OpenTicketProps) {
@@ -21,6 +25,9 @@ export function OpenTicket({ name, id, preview, panes, ref }: OpenTicketProps) {
   const pinned = name === 'pinned';
   const focused = panes.focus === name;
   const claim = () => panes.setFocus(name);
+
+  const pin = useLatestCallback(() => panes.pin(id));
+  const close = useLatestCallback(() => (pinned ? panes.unpin() : panes.close()));
 
   useImperativeHandle(ref, () => ({
     takeFocus() {
@@ -45,16 +52,16 @@ export function OpenTicket({ name, id, preview, panes, ref }: OpenTicketProps) {
       onTouchStart={claim}
     >
       <ErrorBoundary key={id}>
-        <TicketPane
+        <SteadyTicketPane
           ref={ticket}
           ticketId={id}
           preview={preview}
           pinned={pinned}
           focused={focused}
-          onPin={split && !pinned ? () => panes.pin(id) : undefined}
-          onClose={pinned ? panes.unpin : undefined}
-          onBack={split ? undefined : panes.close}
-          onMovedAway={pinned ? panes.unpin : panes.close}
+          onPin={split && !pinned ? pin : undefined}
+          onClose={pinned ? close : undefined}
+          onBack={split ? undefined : close}
+          onMovedAway={close}
         />
       </ErrorBoundary>
     </Pane>

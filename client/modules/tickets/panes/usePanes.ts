@@ -1,6 +1,6 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { debounce } from 'es-toolkit';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { releaseFocus } from '@/common/keyboard';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useLayout } from '@/common/theme';
@@ -23,7 +23,11 @@ export function usePanes(view: ListView, rows: readonly Ticket[] | undefined, st
 
   const pinnedId = split ? textOf(params?.pinned) : undefined;
   const selectedId = textOf(params?.selected);
-  const openId = selectedId === pinnedId ? undefined : selectedId;
+  const wantedId = selectedId === pinnedId ? undefined : selectedId;
+  // After j or k the row answers at once, and its ticket is drawn in slices that the next key can interrupt.
+  const [stepping, setStepping] = useState(false);
+  const deferredId = useDeferredValue(wantedId);
+  const openId = stepping ? deferredId : wantedId;
   const focus: PaneName = pinnedId && (wanted === 'pinned' || !openId) ? 'pinned' : 'open';
 
   // One press opens its ticket at once. A held key opens only the ticket that it stops on.
@@ -33,7 +37,7 @@ export function usePanes(view: ListView, rows: readonly Ticket[] | undefined, st
     [navigation],
   );
   useEffect(() => follow.cancel, [follow]);
-  useEffect(() => store.setState({ cursorId: openId }), [store, openId]);
+  useEffect(() => store.setState({ cursorId: wantedId }), [store, wantedId]);
   useEffect(() => {
     lastIndex.current = 0;
   }, [view]);
@@ -51,6 +55,7 @@ export function usePanes(view: ListView, rows: readonly Ticket[] | undefined, st
 
   const show = (change: { selected?: string; pinned?: string }) => {
     follow.cancel();
+    setStepping(false);
     setFocus('open');
     if ('selected' in change) store.setState({ cursorId: change.selected });
     navigation.setParams(change);
@@ -66,11 +71,12 @@ export function usePanes(view: ListView, rows: readonly Ticket[] | undefined, st
     close: () => show({ selected: undefined }),
     /** The next ticket opens beside the pinned one, so there are two to compare at once. */
     pin: (id: string) => show({ pinned: id, selected: neighbour(1, id) ?? neighbour(-1, id) ?? pinnedId }),
-    unpin: () => show({ pinned: undefined, selected: openId ?? pinnedId }),
+    unpin: () => show({ pinned: undefined, selected: store.getState().cursorId ?? pinnedId }),
     step(direction: 1 | -1) {
       const cursorId = neighbour(direction);
       if (!cursorId) return;
       releaseFocus();
+      setStepping(true);
       setFocus('open');
       store.setState({ cursorId });
       if (split) follow(cursorId);

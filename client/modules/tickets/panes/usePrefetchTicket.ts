@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { usePrefetch } from '@/sync';
 
 /** A pointer that only crosses a row stays on it for less than this. */
-const LINGER_MS = 50;
+const LINGER_MS = 80;
 
 /** Loads the ticket that the user is likely to open next. One without a number is not on the server yet. */
 export function usePrefetchTicket() {
