@@ -1,23 +1,34 @@
 import { API_HEADER } from '@schooldesk/contract/api';
 import type { EndpointKey } from '@schooldesk/contract/endpoints';
 import { saveFile } from '@/common/device/saveFile';
-import { authorized, OfflineError, serverUrl } from './client';
+import { t } from '@/i18n/en/imports';
+import { ApiError, authorized, OfflineError, serverUrl } from './client';
 import { headersOf, readAnswer, urlOf } from './http';
 import type { LooseInput } from './types';
 
-function unreachable(cause: unknown): never {
+export function unreachable(cause: unknown): never {
   throw new OfflineError({ cause });
+}
+
+type RawRequest = Pick<RequestInit, 'method' | 'body'> & { headers?: Record<string, string> };
+
+/** A request whose answer is not one JSON document. It throws as `api` does. */
+export function fetchRaw(url: string, { headers, ...init }: RawRequest = {}): Promise<Response> {
+  return authorized(async (accessToken) => {
+    const response = await fetch(url, { ...init, headers: { ...headersOf({ accessToken }), ...headers } }).catch(
+      unreachable,
+    );
+    const marked = response.headers.has(API_HEADER);
+    if (response.status === 413 && !marked)
+      throw new ApiError({ status: 413, code: 'too_large', detail: t('proxyLimit') });
+    if (!marked || !response.ok) readAnswer({ status: response.status, marked, text: await response.text() });
+    return response;
+  });
 }
 
 /** Saves or shares a CSV that the server makes. It throws as `api` does. */
 export async function downloadCsv(endpoint: EndpointKey, name: string, input?: LooseInput): Promise<void> {
-  const content = await authorized(async (accessToken) => {
-    const response = await fetch(urlOf(serverUrl(), endpoint, input), { headers: headersOf({ accessToken }) }).catch(
-      unreachable,
-    );
-    const marked = response.headers.has(API_HEADER);
-    if (!marked || !response.ok) readAnswer({ status: response.status, marked, text: await response.text() });
-    return new Uint8Array(await response.arrayBuffer().catch(unreachable));
-  });
+  const response = await fetchRaw(urlOf(serverUrl(), endpoint, input));
+  const content = new Uint8Array(await response.arrayBuffer().catch(unreachable));
   await saveFile({ name: `${name}.csv`, mimeType: 'text/csv', content });
 }

@@ -1,8 +1,7 @@
-import { fork } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 import type { ImportEvent, ImportReport } from '@schooldesk/contract/imports/schemas';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
+import { forkWorker } from '../../platform/workers';
 import type { ImportJob, OnProgress } from './run';
 
 export interface WorkerTask {
@@ -15,13 +14,9 @@ export interface WorkerFailure {
   failure: { message: string; code?: string };
 }
 
-const FROM_SOURCE = import.meta.url.endsWith('.ts');
-const WORKER = fileURLToPath(new URL(FROM_SOURCE ? 'import.worker.ts' : 'import.worker.js', import.meta.url));
-const WORKER_FLAGS = ['--max-old-space-size=1536', ...(FROM_SOURCE ? ['--import', 'tsx'] : [])];
-
 function runInWorker({ storage, filesDir, secret }: Platform, job: ImportJob, onProgress?: OnProgress) {
   return new Promise<ImportReport>((resolve, reject) => {
-    const worker = fork(WORKER, { execArgv: WORKER_FLAGS, serialization: 'advanced' });
+    const worker = forkWorker('import', import.meta.url, ['--max-old-space-size=1536']);
     worker.on('message', (message: ImportEvent | WorkerFailure) => {
       if ('progress' in message) onProgress?.(message.progress);
       else if ('report' in message) resolve(message.report);
