@@ -25,11 +25,12 @@ export const hasValue = (claims: Claims, name: string, accepted: string) =>
   valuesOf(claims, name).some((value) => listedValues(accepted).includes(value));
 
 /** Whether the settings read a claim that is not among these. */
-export function lacksClaims(claims: Claims, settings: Settings): boolean {
+export function lacksClaims(claims: Claims, settings: Settings, offered: string[] = []): boolean {
   return [
     settings.emailClaim,
     settings.requiredClaim,
-    settings.requireVerifiedEmail && 'email_verified',
+    // A false one counts even where it is not required, so it is fetched from any provider that offers it.
+    (settings.requireVerifiedEmail || offered.includes('email_verified')) && 'email_verified',
     settings.admission === 'claim' && settings.admitClaim,
     settings.groupRoles.length > 0 && settings.groupsClaim,
   ].some((name) => name && valuesOf(claims, name).length === 0);

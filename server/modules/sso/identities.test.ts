@@ -57,6 +57,12 @@ describe('matching', () => {
     expect(await links()).toEqual([]);
   });
 
+  test('an email that only userinfo calls unverified links no account', async () => {
+    await configure({ requireVerifiedEmail: false });
+    provider.faults.claims = { email: 'admin@demo.example' };
+    expect(await signOn(person('admin', { email_verified: false }))).toMatchObject(refused);
+  });
+
   test('a look-alike letter that lower-cases to a plain one matches nobody', async () => {
     await desk.as('admin').post('/users', { name: 'Kim', email: 'kim@demo.example', roles: ['admin'] });
     expect(await signOn(person('\u212aim'))).toMatchObject(refused);

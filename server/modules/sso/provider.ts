@@ -112,9 +112,9 @@ export async function fetchClaims(
   const claims = tokens.claims();
   if (!claims?.sub || claims.sub.includes('\0'))
     throw new SsoFailure('failed', 'The ID token names no usable subject.');
+  const { userinfo_endpoint: userInfo, claims_supported: offered } = client.serverMetadata();
   // ClassLink's userinfo is a profile in a format of its own.
-  const hasUserInfo = client.serverMetadata().userinfo_endpoint && connection.preset !== 'classlink';
-  if (!hasUserInfo || !lacksClaims(claims, connection)) return claims;
+  if (!userInfo || connection.preset === 'classlink' || !lacksClaims(claims, connection, offered)) return claims;
   const profile = await step('Reading userinfo', () => oidc.fetchUserInfo(client, tokens.access_token, claims.sub));
   return { ...profile, ...claims };
 }

@@ -21,7 +21,8 @@ const fieldsOf = (settings: SsoSettings) => ({
 
 export function useSettingsForm(saved: SsoSettings) {
   const put = useApiMutation('PUT /sso-settings', { topic: 'settings' });
-  const form = useSchemaForm(ssoSettingsInput, fieldsOf(saved));
+  const values = fieldsOf(saved);
+  const form = useSchemaForm(ssoSettingsInput, values, { values, resetOptions: { keepDirtyValues: true } });
   const [checks, setChecks] = useState<SsoCheck[]>();
   const [testing, setTesting] = useState(false);
   useDiscardGuard(form.formState.isDirty);
@@ -31,7 +32,7 @@ export function useSettingsForm(saved: SsoSettings) {
       const message = t(isSameClient(saved, body) ? 'signsOut.sessions' : 'signsOut.links');
       if (!(await confirm({ title: t('signsOut.title'), message, confirmLabel: common('save') }))) return;
     }
-    form.reset(fieldsOf(await put.mutateAsync({ body })));
+    form.reset(fieldsOf(await put.mutateAsync({ body })), { keepDirtyValues: false });
     toast.success(t('saved'));
   });
 
