@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { HardwareKeys } from '@/common/keyboard/keys';
 import { accountOf, pressHardwareKey, refusal, renderScreen, setWindow, windows } from '@/testing';
 import { withoutThread } from './shared/overlay';
@@ -69,7 +69,10 @@ test('a row shows its number, subject, priority, status, assignee, age and that 
 
 test('a tablet’s keyboard moves, pins and changes the focused ticket, before any detail has loaded', async () => {
   setWindow(windows.landscape);
-  const { sent } = await renderList({ 'GET /tickets/:id': () => new Promise(() => undefined) });
+  const held = [];
+  const { sent } = await renderList({
+    'GET /tickets/:id': (call) => new Promise((resolve) => held.push(() => resolve(detailOf(call)))),
+  });
   type('jvjp1');
   expect(subjectIn('pane-pinned')).toHaveTextContent('Projector dead');
   expect(subjectIn('pane-open')).toHaveTextContent('Wi-Fi drops');
@@ -82,6 +85,7 @@ test('a tablet’s keyboard moves, pins and changes the focused ticket, before a
       { params: { id: 'ticket-0' }, body: { field: 'assignee', to: account.user.id } },
     ]),
   );
+  await act(async () => held.forEach((answer) => answer()));
 });
 
 test('with Ctrl or ⌘ a letter is no shortcut, and Enter sends the draft', async () => {

@@ -38,8 +38,18 @@ export function UpNext() {
 
   const open = (id: string) =>
     split ? navigation.navigate('Tickets', { ...list, selected: id }) : navigation.navigate('Ticket', { id });
+  const create = (
+    <Button
+      compact
+      icon="add"
+      label={t(works ? 'create.title' : 'create.report')}
+      style={styles.create}
+      onPress={() => navigation.navigate('NewTicket')}
+    />
+  );
   return (
     <WidgetFrame {...widget} updatedAt={query.dataUpdatedAt} onPress={() => navigation.navigate('Tickets', list)}>
+      {!works && create}
       {tickets?.map((ticket) => (
         <Touchable key={ticket.id} style={styles.line} onPress={() => open(ticket.id)}>
           <TicketSummary ticket={ticket} />
@@ -50,20 +60,12 @@ export function UpNext() {
           {t(`upNext.none.${view}`)}
         </Text>
       )}
-      {(!works || tickets?.length === 0) && (
-        <Button
-          compact
-          icon="add"
-          label={t(works ? 'create.title' : 'create.report')}
-          style={styles.create}
-          onPress={() => navigation.navigate('NewTicket')}
-        />
-      )}
+      {works && tickets?.length === 0 && create}
     </WidgetFrame>
   );
 }
 
 const useStyles = makeStyles(({ space, radius }) => ({
   line: { flexDirection: 'row', marginHorizontal: -space.sm, padding: space.sm, borderRadius: radius.well },
-  create: { alignSelf: 'flex-start', marginTop: space.sm },
+  create: { alignSelf: 'flex-start', marginVertical: space.xs },
 }));

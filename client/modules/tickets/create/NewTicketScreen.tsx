@@ -95,7 +95,7 @@ export function NewTicketScreen() {
         <Banner tone="indigo" icon="link-outline" message={t('create.followUp', { number: earlier.number })} />
       )}
       {person && <Banner tone="indigo" icon="person-outline" message={t('create.about', { name: person.name })} />}
-      <Stack gap="xs">
+      <Stack gap={works ? 'xs' : 'md'}>
         <TextControl
           autoFocus={split}
           label={t(works ? 'create.subject' : 'create.what')}

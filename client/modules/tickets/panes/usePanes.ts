@@ -70,7 +70,10 @@ export function usePanes(view: ListView, rows: readonly Ticket[] | undefined, st
     open: (id: string) => (id === pinnedId ? setFocus('pinned') : show({ selected: id })),
     close: () => show({ selected: undefined }),
     /** The next ticket opens beside the pinned one, so there are two to compare at once. */
-    pin: (id: string) => show({ pinned: id, selected: neighbour(1, id) ?? neighbour(-1, id) ?? pinnedId }),
+    pin(id: string) {
+      releaseFocus();
+      show({ pinned: id, selected: neighbour(1, id) ?? neighbour(-1, id) ?? pinnedId });
+    },
     unpin: () => show({ pinned: undefined, selected: store.getState().cursorId ?? pinnedId }),
     step(direction: 1 | -1) {
       const cursorId = neighbour(direction);
