@@ -5,7 +5,15 @@ import { emailInput, queryFlag, requiredText, text } from '../fields';
 import { ROLES } from '../permissions';
 import { addressInput } from '../workspaces/schemas';
 import { PRESET_NAMES, tenantClaimOf } from './presets';
-import { ADMISSIONS, CLIENT_AUTH_METHODS, isLoopback, listedValues, MAX_GROUP_ROLES, parseUrl } from './rules';
+import {
+  ADMISSIONS,
+  CLIENT_AUTH_METHODS,
+  isLoopback,
+  listedValues,
+  MAX_GROUP_ROLES,
+  MAX_SUBJECT_LENGTH,
+  parseUrl,
+} from './rules';
 
 function flawInIssuer(issuer: string): string | undefined {
   const url = parseUrl(issuer);
@@ -81,7 +89,7 @@ export type SsoSettingsInput = z.output<typeof ssoSettingsInput>;
 export const ssoLinkInput = z.object({
   email: emailInput,
   /** The provider's `sub` for the user. Blank undoes the link, so that the next sign-in matches by email again. */
-  subject: text(255),
+  subject: text(MAX_SUBJECT_LENGTH),
 });
 
 export const ssoStartQuery = z.object({

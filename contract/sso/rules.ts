@@ -8,6 +8,8 @@ export const APP_RETURN_URL = 'schooldesk://sso/callback';
 export const ADMISSIONS = ['invited', 'directory', 'claim'] as const;
 export const CLIENT_AUTH_METHODS = ['client_secret_basic', 'client_secret_post'] as const;
 export const MAX_GROUP_ROLES = 50;
+/** OpenID Connect's own limit. */
+export const MAX_SUBJECT_LENGTH = 255;
 
 export const SSO_CHECKS = ['discovery', 'keys', 'client', 'redirect'] as const;
 

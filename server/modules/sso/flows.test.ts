@@ -89,6 +89,7 @@ describe('a result is refused with', () => {
     ['no nonce', { nonce: undefined }, '"nonce"'],
     ['a wrong issuer', { iss: 'https://other.example' }, '"iss"'],
     ['a wrong audience', { aud: 'another-app' }, '"aud"'],
+    ['a subject that cannot be stored', { sub: 'a\0b' }, 'no usable subject'],
     ['an expiry in the past', { exp: Math.floor(Date.now() / 1000) - 120 }, '"exp"'],
   ])('an ID token that has %s', async (_, claims, cause) => {
     provider.faults.claims = claims;

@@ -1,7 +1,8 @@
-import { isLoopback } from '@schooldesk/contract/sso/rules';
+import { isLoopback, MAX_SUBJECT_LENGTH } from '@schooldesk/contract/sso/rules';
 import { LRUCache } from 'lru-cache';
 import * as oidc from 'openid-client';
 import type { Tables } from '../../platform/database/tables';
+import { flawInInput } from '../../platform/http/inputGuard';
 import { type Claims, lacksClaims } from './claims';
 import type { Connection, Settings } from './connection';
 import { explain, SsoFailure, unreachable } from './failure';
@@ -110,7 +111,7 @@ export async function fetchClaims(
     oidc.authorizationCodeGrant(client, new URL(`${flow.redirectUri}?${result.toString()}`), checks),
   );
   const claims = tokens.claims();
-  if (!claims?.sub || claims.sub.includes('\0'))
+  if (!claims?.sub || claims.sub.length > MAX_SUBJECT_LENGTH || flawInInput(claims.sub))
     throw new SsoFailure('failed', 'The ID token names no usable subject.');
   const { userinfo_endpoint: userInfo, claims_supported: offered } = client.serverMetadata();
   // ClassLink's userinfo is a profile in a format of its own.

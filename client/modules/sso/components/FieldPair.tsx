@@ -7,11 +7,15 @@ export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
   const styles = useStyles();
   const { roomy } = useLayout();
   return (
-    <View style={roomy && styles.row}>
+    <View style={roomy ? styles.row : styles.column}>
       <View style={roomy && styles.half}>{children[0]}</View>
       <View style={roomy && styles.half}>{children[1]}</View>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ row: { flexDirection: 'row', gap: space.md }, half: { flex: 1 } }));
+const useStyles = makeStyles(({ space }) => ({
+  row: { flexDirection: 'row', gap: space.md },
+  column: { gap: space.sm },
+  half: { flex: 1 },
+}));

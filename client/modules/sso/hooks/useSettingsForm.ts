@@ -28,8 +28,9 @@ export function useSettingsForm(saved: SsoSettings) {
   useDiscardGuard(form.formState.isDirty);
 
   const save = submitWith(form, async (body) => {
-    if (endsSessions(saved, body)) {
-      const message = t(isSameClient(saved, body) ? 'signsOut.sessions' : 'signsOut.links');
+    const losesLinks = saved.hasSecret && !isSameClient(saved, body);
+    if (losesLinks || endsSessions(saved, body)) {
+      const message = t(losesLinks ? 'signsOut.links' : 'signsOut.sessions');
       if (!(await confirm({ title: t('signsOut.title'), message, confirmLabel: common('save') }))) return;
     }
     form.reset(fieldsOf(await put.mutateAsync({ body })), { keepDirtyValues: false });

@@ -159,6 +159,15 @@ test('after a shared session the provider asks again, even with the box unticked
   expect(openAuthSessionAsync.mock.calls[0][2]).toEqual({ preferEphemeralSession: true });
 });
 
+test('after a refusal the provider asks again, so that another account can be chosen', async () => {
+  answers['POST /auth/sso/callback'] = refusal(403, 'sso_refused', 'No access');
+  openAuthSessionAsync.mockImplementation(async () => ({ type: 'success', url: resultLink() }));
+  const signOn = () => startSignOn({ address: workspace.address, sharedDevice: false });
+  await expect(signOn()).rejects.toThrow('No access');
+  await expect(signOn()).rejects.toThrow('No access');
+  expect(callsTo('GET /auth/sso/start').map(({ query }) => query.askAgain)).toEqual(['false', 'true']);
+});
+
 test('the button is not offered where single sign-on is off', async () => {
   answers['GET /workspace-config'] = local;
   render(<SignedOutApp />);

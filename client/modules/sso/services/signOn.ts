@@ -1,6 +1,7 @@
 import type { SsoStart } from '@schooldesk/contract/sso/schemas';
 import { attempt, attemptAsync } from 'es-toolkit/util';
 import { api, ApiError } from '@/common/api/client';
+import { hasStatus } from '@/common/api/errors';
 import { chooseWorkspace, sessionOptions, useSession } from '@/common/session/store';
 import { deviceStore } from '@/common/storage/deviceStore';
 import { t } from '@/i18n/en/signOn';
@@ -9,8 +10,8 @@ import { fetchHints, fetchWorkspace } from '@/modules/workspaces/services/config
 import { flowStore, passOn, returnAddress, visitProvider } from './browser';
 import { isCancellation, isPortalLaunch, readCallback } from './callback';
 
-/** Set while the provider may still remember someone who said that this device is shared. */
-const SHARED_KEY = 'schooldesk/sharedSignOn';
+/** Set while the provider may remember the wrong person: the last user of a shared device, or an account that was refused. */
+const ASK_AGAIN_KEY = 'schooldesk/signOnAskAgain';
 /** The server may have four requests to make of the provider. */
 const TIMEOUT_MS = 40_000;
 
@@ -22,16 +23,17 @@ type Flow = Entry & Omit<SsoStart, 'url'>;
 
 const mismatch = () => new ApiError({ status: 400, code: 'sso_failed', detail: t('failed') });
 
-const wasShared = async () => (await deviceStore.get(SHARED_KEY)) !== null;
+const whyAskAgain = () => deviceStore.get(ASK_AGAIN_KEY);
+const askAgainNextTime = (why: 'shared' | 'refused') => attemptAsync(() => deviceStore.set(ASK_AGAIN_KEY, why));
 
 export async function startSignOn(entry: Entry): Promise<Outcome> {
   const { address, sharedDevice } = entry;
-  // Otherwise the next person could leave the box unticked and come in as the last one.
-  const askAgain = sharedDevice || (await wasShared());
+  const askAgain = sharedDevice || (await whyAskAgain()) !== null;
   const query = { address, returnTo: returnAddress(), sharedDevice: String(sharedDevice), askAgain: String(askAgain) };
   const { url, ...secrets } = await api('GET /auth/sso/start', { address, query, quiet: true });
   await flowStore.write(JSON.stringify({ ...entry, ...secrets } satisfies Flow));
-  if (sharedDevice) await attemptAsync(() => deviceStore.set(SHARED_KEY, 'yes'));
+  // Otherwise the next person could leave the box unticked and come in as this one.
+  if (sharedDevice) await askAgainNextTime('shared');
   // The flow stays stored after a dismissal, which Android can report just before it delivers the link.
   const visit = await visitProvider(url, sharedDevice);
   return typeof visit === 'string' ? visit : followCallback(visit.link);
@@ -48,7 +50,7 @@ async function launch(named: string | null): Promise<Outcome> {
   const address = named ?? chosen?.address ?? (await addressOfThisHost());
   if (!address) return 'cancelled';
   if (!chosen) await chooseWorkspace(await fetchWorkspace(address));
-  return startSignOn({ address, sharedDevice: await wasShared(), launched: true });
+  return startSignOn({ address, sharedDevice: (await whyAskAgain()) === 'shared', launched: true });
 }
 
 async function complete(link: string): Promise<Outcome> {
@@ -69,8 +71,13 @@ async function complete(link: string): Promise<Outcome> {
 
   const { address, nonce, verifier, sharedDevice } = flow;
   const body = { ...sessionOptions, address, nonce, verifier, result: result.toString() };
-  const grant = await api('POST /auth/sso/callback', { address, body, quiet: true, timeoutMs: TIMEOUT_MS });
-  if (!sharedDevice) await deviceStore.remove([SHARED_KEY]);
+  const grant = await api('POST /auth/sso/callback', { address, body, quiet: true, timeoutMs: TIMEOUT_MS }).catch(
+    async (error: unknown) => {
+      if (hasStatus(error, 403) && !(await whyAskAgain())) await askAgainNextTime('refused');
+      throw error;
+    },
+  );
+  if (!sharedDevice) await deviceStore.remove([ASK_AGAIN_KEY]);
   await enterWith(grant);
   return 'entered';
 }
