@@ -4,6 +4,7 @@ export const t = defineStrings('knowledge', {
   title: 'Knowledge',
   article: 'Article',
   search: 'Search articles',
+  tag: 'Tag',
   new: 'New article',
   newShort: 'New',
   edit: 'Edit article',

@@ -33,7 +33,7 @@ export const t = defineStrings('operations', {
     all: 'All',
     attention: 'Needs attention',
     checked: 'Checked {{ago}}',
-    staleCheck: 'Last checked {{ago}}, when it was: {{state}}',
+    staleCheck: 'Last checked {{ago}} · {{state}} then',
     allWell: 'All services are operational',
     summary_one: '{{count}} of {{total}} services needs attention',
     summary_other: '{{count}} of {{total}} services need attention',

@@ -101,7 +101,7 @@ export function ArticleEditor({ article }: { article?: Article }) {
       footer={!wide && saveButton}
     >
       <View style={styles.columns}>
-        <Stack grow gap="xs" style={previewing && styles.hidden}>
+        <Stack grow gap="sm" style={previewing && styles.hidden}>
           <TextControl control={control} name="title" label={t('editor.title')} autoComplete="off" />
           <TextControl
             multiline

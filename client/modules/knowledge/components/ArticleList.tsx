@@ -4,9 +4,9 @@ import type { TextInput } from 'react-native';
 import {
   AddButton,
   Button,
-  Chip,
   ChipRow,
   EmptyState,
+  FilterChip,
   PagedList,
   Row,
   Screen,
@@ -51,15 +51,14 @@ export function ArticleList({ selectedId, onOpen }: { selectedId?: string; onOpe
         onChangeText={setTyped}
       />
       {tags.length > 0 && (
-        <ChipRow bleed={!wide}>
-          {tags.map(({ tag: name }) => (
-            <Chip
-              key={name}
-              label={name}
-              selected={name === tag}
-              onPress={() => setTag(name === tag ? undefined : name)}
-            />
-          ))}
+        <ChipRow>
+          <FilterChip
+            label={t('tag')}
+            options={tags.map(({ tag: name }) => ({ value: name, label: name }))}
+            value={tag}
+            onChange={setTag}
+            onClear={() => setTag(undefined)}
+          />
         </ChipRow>
       )}
     </>

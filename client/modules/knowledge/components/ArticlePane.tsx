@@ -47,7 +47,7 @@ export function ArticlePane({ id, onBack }: { id: string; onBack?: () => void })
       title={t('article')}
       onBack={onBack}
       actions={
-        editable && <Button compact variant="tinted" icon="create-outline" label={common('edit')} onPress={edit} />
+        editable && <Button compact variant="text" icon="create-outline" label={common('edit')} onPress={edit} />
       }
     >
       <QueryState query={query}>{(article) => <ArticleContent article={article} />}</QueryState>

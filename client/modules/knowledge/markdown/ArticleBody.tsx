@@ -1,16 +1,18 @@
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import { useMemo } from 'react';
-import Markdown from 'react-native-markdown-display';
+import Markdown, { MarkdownIt, type MarkdownParser } from 'react-native-markdown-display';
 import { makeStyles } from '@/common/theme';
 import { fontFaces } from '@/common/theme/fonts';
 import { rulesFor } from './rules';
 
-/** The library's parser leaves HTML as text. The rules see to images and links. */
+// HTML stays text, and so do the dashes and quotes of a command. The library ships no types for its parser.
+const parser = (MarkdownIt as (options: object) => MarkdownParser)({ html: false, typographer: false });
+
 export function ArticleBody({ source, attachments }: { source: string; attachments: readonly Attachment[] }) {
   const styles = useStyles();
   const rules = useMemo(() => rulesFor(attachments), [attachments]);
   return (
-    <Markdown mergeStyle={false} style={styles} rules={rules}>
+    <Markdown markdownit={parser} mergeStyle={false} style={styles} rules={rules}>
       {source}
     </Markdown>
   );

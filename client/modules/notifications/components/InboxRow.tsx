@@ -1,4 +1,5 @@
 import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
+import { compact } from 'es-toolkit';
 import { Icon, IconBadge, type IconName, Inline, Row, Stack, Text } from '@/common/components';
 import { formatTime } from '@/common/dates';
 import { makeStyles, type Tone } from '@/common/theme';
@@ -22,18 +23,11 @@ export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => vo
           <Text variant="rowTitle" weight={read ? 'regular' : 'semibold'}>
             {title}
           </Text>
-          {subject && (
-            <Text variant="bodySmall" color="secondary" numberOfLines={1}>
-              {subject}
-            </Text>
-          )}
-        </Stack>
-        <Stack gap="xs" style={styles.end}>
-          <Text variant="caption" color="secondary">
-            {formatTime(createdAt)}
+          <Text variant="bodySmall" color="secondary" numberOfLines={1}>
+            {compact([formatTime(createdAt), subject]).join(' · ')}
           </Text>
-          {!read && <Icon name="ellipse" size={10} color="action" label={t('unread')} />}
         </Stack>
+        {!read && <Icon name="ellipse" size={10} color="action" label={t('unread')} />}
       </Inline>
     </Row>
   );
@@ -42,5 +36,4 @@ export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => vo
 const useStyles = makeStyles(({ space, size }) => ({
   // Takes the place of the edge, so that read and unread rows line up.
   read: { paddingLeft: space.md + size.edge },
-  end: { alignItems: 'flex-end' },
 }));

@@ -21,7 +21,7 @@ function MarkAllRead({ until }: { until: string }) {
     onPress: () => marking.mutate({ body: { until } }),
   } as const;
   return roomy ? (
-    <Button compact variant="tinted" busy={marking.isPending} {...action} />
+    <Button compact variant="text" busy={marking.isPending} {...action} />
   ) : (
     <IconButton color="action" {...action} />
   );

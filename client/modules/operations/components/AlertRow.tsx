@@ -37,7 +37,7 @@ export function AlertRow({ alert, selected }: { alert: Alert; selected: boolean 
   const { severity, occurrences, acknowledgedAt, acknowledgedByName } = alert;
   const tone = SEVERITY_TONES[severity];
   return (
-    <Row testID="alert" edge={acknowledgedAt ? 'grey' : tone} selected={selected}>
+    <Row testID="alert" edge={acknowledgedAt ? 'grey' : tone} selected={selected} style={styles.row}>
       <Inline>
         <Text variant="rowTitle" style={styles.grows}>
           {alert.title}
@@ -69,4 +69,4 @@ export function AlertRow({ alert, selected }: { alert: Alert; selected: boolean 
   );
 }
 
-const useStyles = makeStyles(() => ({ grows: { flex: 1 } }));
+const useStyles = makeStyles(({ space }) => ({ row: { gap: space.sm }, grows: { flex: 1 } }));
