@@ -18,14 +18,13 @@ export const timerSchema = z.object({
   id,
   ticketId: id,
   ticketNumber: z.number(),
-  ticketSubject: z.string(),
   startedAt: instant,
 });
 export type Timer = z.infer<typeof timerSchema>;
 
 export const timersSchema = z.object({
   running: timerSchema.nullable(),
-  /** Timers that a later one stopped before they were logged. Each waits to be logged or discarded. */
+  /** Timers that a later one, or a move of their ticket out of the user's queues, has stopped. Each waits to be logged or discarded. */
   unlogged: z.array(timerSchema.extend({ stoppedAt: instant })),
 });
 export type Timers = z.infer<typeof timersSchema>;

@@ -29,7 +29,7 @@ export const t = defineStrings('time', {
     runaway: 'How long did you really work?',
   },
   ran: 'The timer on {{ticket}} has run for {{time}}.',
-  ranUntil: 'The timer on {{ticket}} ran for {{time}}, until you started another.',
+  ranUntil: 'The timer on {{ticket}} stopped after {{time}}, when you started another or the ticket left your queues.',
   ranAway: 'It started {{since}}, and one entry holds at most {{max}} minutes.',
   oneAtATime: 'Only one can run at a time.',
   stopAndLog: 'Stop and log',

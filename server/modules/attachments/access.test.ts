@@ -85,6 +85,13 @@ describe('who sees a file', () => {
     expect(await listedFor('requester', parentId)).toMatchObject([{ messageId: parentId, internal: false }]);
   });
 
+  it('lets only the author of a description add files to it', async () => {
+    const [reported, logged] = [await openTicket(desk), await openTicket(desk, 'technician')];
+    const add = async (who, parentId) => (await upload(desk.as(who), { parentId, messageId: parentId })).status;
+    expect([await add('requester', reported), await add('technician', reported)]).toEqual([201, 400]);
+    expect([await add('requester', logged), await add('technician2', logged)]).toEqual([400, 400]);
+  });
+
   it("refuses another author's message, another ticket's and an unknown one alike", async () => {
     const [parentId, elsewhere] = [await openTicket(desk), await openTicket(desk)];
     const messageIds = [

@@ -68,4 +68,35 @@ describe('a picture that cannot be shown', () => {
     expect(content).toEqual(bytes);
     expect(thumbnail.status).toBe(404);
   });
+
+  const LATITUDE = Buffer.from(Uint32Array.of(40, 1, 44, 1, 54, 1).buffer);
+  const XMP = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><a exif:GPSLatitude="40,44.9N"><exif:GPSLongitude>73,59.1W</exif:GPSLongitude></a></x:xmpmeta>`;
+  const located = () => plainPicture(64, 48).withExif(GPS).withXmp(XMP);
+
+  // AVIF has the container of HEIC, which sharp cannot write.
+  it('in the container of HEIC loses its location and none of its pixels', async () => {
+    const bytes = await located().avif({ effort: 0 }).toBuffer();
+    expect([bytes.includes(LATITUDE), bytes.includes('40,44.9N')]).toEqual([true, true]);
+
+    const { content } = await send('IMG_0042.avif', bytes);
+    expect([LATITUDE, '40,44.9N', '73,59.1W'].filter((place) => content.includes(place))).toEqual([]);
+    expect(await sharp(content).raw().toBuffer()).toEqual(await sharp(bytes).raw().toBuffer());
+  });
+
+  it('because it is damaged loses its location', async () => {
+    const whole = await located().jpeg().toBuffer();
+    const bytes = whole.subarray(0, whole.indexOf(Buffer.from([0xff, 0xdb])));
+    expect(bytes.includes(LATITUDE)).toBe(true);
+
+    const { file, content } = await send('cut-short.jpg', bytes);
+    expect([file.width, content.length, content.includes(LATITUDE)]).toEqual([null, bytes.length, false]);
+  });
+
+  it("loses a location in an iPhone's byte order, and keeps its other tags", async () => {
+    const head = '4d4d002a00000008 0002 011200030000000100060000 882500040000000100000026 00000000';
+    const gps = '0001 000200050000000100000038 00000000 0000002800000001';
+    const hex = (text: string) => Buffer.from(text.replaceAll(' ', ''), 'hex');
+    const { content } = await send('IMG_0043.HEIC', Buffer.concat([heic, hex(head), hex(gps)]));
+    expect(content).toEqual(Buffer.concat([heic, hex(head), Buffer.alloc(hex(gps).length)]));
+  });
 });

@@ -1,4 +1,4 @@
-import { stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { extensionOf, isPictureType } from '@schooldesk/contract/attachments/rules';
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import { fileTypeFromFile } from 'file-type';
@@ -6,6 +6,7 @@ import { newId } from '../../platform/ids';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { contentPath, partPath, publishPart, thumbnailPath, writePart } from './disk';
+import { withoutLocation } from './location';
 import { markLoose } from './looseFiles';
 import { readPicture } from './pictures';
 
@@ -46,13 +47,15 @@ export async function finishContent(
     await writePart(thumbnail, [picture.thumbnail]);
     await publishPart(thumbnail);
   }
-  if (picture?.cleaned) await writePart(file, [picture.cleaned]);
+  const isUnreadPhoto = !picture && sniffed.startsWith('image/');
+  const cleaned = isUnreadPhoto ? withoutLocation(await readFile(partPath(file))) : picture?.cleaned;
+  if (cleaned) await writePart(file, [cleaned]);
   await publishPart(file);
   return {
     storageKey,
     fileName,
     mimeType: isPictureType(sniffed) && !picture ? UNKNOWN_TYPE : sniffed,
-    sizeBytes: picture?.cleaned?.length ?? size,
+    sizeBytes: cleaned?.length ?? size,
     width: picture?.width ?? null,
     height: picture?.height ?? null,
   };

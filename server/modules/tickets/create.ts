@@ -17,6 +17,7 @@ type Needed = 'queueId' | 'subject' | 'description' | 'priority' | 'requesterId'
 type Optional =
   | 'id'
   | 'number'
+  | 'openedById'
   | 'assetId'
   | 'personId'
   | 'location'
@@ -86,6 +87,7 @@ export async function createTicket(change: UserChange, { kind, ...input }: NewTi
   const ticket = await insertTicket(change, {
     ...input,
     queueId: queue.id,
+    openedById: actor.id,
     requesterId: input.requesterId ?? (works ? earlier?.requesterId : null) ?? actor.id,
     assetId: givenOrEarlier('assetId'),
     personId: givenOrEarlier('personId'),

@@ -7,6 +7,8 @@ import { searchEngines } from './search/engines';
 
 export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
   workspaceId: string;
+  /** Who wrote the description. Without one, the requester did. */
+  openedById: string | null;
   resolvedAt: string | null;
   /** A due date that someone chose, which a change of priority leaves alone. */
   dueByHand: Flag;
@@ -66,6 +68,7 @@ export const ticketMigrations: Migrations = {
       .addColumn('status', text, required)
       .addColumn('assigneeId', text, references('users.id'))
       .addColumn('requesterId', text, references('users.id'))
+      .addColumn('openedById', text, references('users.id'))
       .addColumn('assetId', text, references('assets.id'))
       .addColumn('personId', text, references('people.id'))
       .addColumn('location', text)

@@ -3,11 +3,14 @@ import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { found } from '../../platform/problem';
 import { ticketInPath } from '../tickets/detail';
+import { findVisibleTicket } from '../tickets/policy';
+import { listTimeEntries } from './queries';
 import { correctTime, logTime, removeTime } from './service';
 import { endTimer, readTimers, startTimer } from './timers';
 
 async function readEntry(call: Reading & { params: { id: string } }, entryId: string) {
-  const { timeEntries } = await ticketInPath(call);
+  const ticket = await findVisibleTicket(call, call.params.id);
+  const timeEntries = ticket?.canWork ? await listTimeEntries(call.db, ticket.id) : [];
   return found(
     timeEntries.find(({ id }) => id === entryId),
     'Time entry',

@@ -3,8 +3,8 @@ import type { UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit/service';
-import { ticketToWork } from '../tickets/policy';
-import { endTimer } from './timers';
+import { refuseIfClosed, ticketToWork } from '../tickets/policy';
+import { endTimer, ticketOfStoppedTimer } from './timers';
 
 async function sumMinutes(change: UserChange, ticketId: string): Promise<void> {
   const sum = change.db
@@ -17,8 +17,8 @@ async function sumMinutes(change: UserChange, ticketId: string): Promise<void> {
 
 export async function logTime(change: UserChange, ticketId: string, entry: NewTimeEntry): Promise<string> {
   const { db, actor, now } = change;
-  await ticketToWork(change, ticketId);
   const id = entry.id ?? newId();
+  refuseIfClosed((await ticketOfStoppedTimer(change, ticketId, id)) ?? (await ticketToWork(change, ticketId)));
   await db
     .insertInto('timeEntries')
     .values({ ...entry, id, ticketId, userId: actor.id, createdAt: now })

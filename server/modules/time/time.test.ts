@@ -3,7 +3,7 @@ import { range, sum } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { ticketDesk } from '../../testing/tickets';
 
-const { desk, open, read, auditOf } = ticketDesk();
+const { desk, open, read, set, auditOf } = ticketDesk();
 const log = (id, entry, who = 'technician') => desk.as(who).post(`/tickets/${id}/time-entries`, entry);
 
 describe('entries', () => {
@@ -83,6 +83,20 @@ describe('the timer', () => {
     expect((await timers()).running).toMatchObject(timer);
     expect((await log(timer.ticketId, { id: timer.id, minutes: 45 })).status).toBe(201);
     expect(await timers()).toEqual(NONE);
+  });
+
+  test("stops when its ticket leaves its user's queues, and that timer alone can still be logged", async () => {
+    const timer = await timerFrom(12);
+    await start(timer);
+    await set('dispatcher', timer.ticketId, 'queue', desk.queueIds['Summer Projects']);
+    expect((await timers()).running).toMatchObject(timer);
+    await set('dispatcher', timer.ticketId, 'queue', desk.queueIds.Facilities);
+    expect(await timers()).toMatchObject({ running: null, unlogged: [timer] });
+
+    expect((await log(timer.ticketId, { minutes: 1 })).status).toBe(404);
+    expect((await log(timer.ticketId, { id: timer.id, minutes: 1 }, 'technician2')).status).toBe(404);
+    expect((await log(timer.ticketId, { id: timer.id, minutes: 12 })).status).toBe(204);
+    expect([(await read(timer.ticketId, 'facilities')).totalMinutes, await timers()]).toEqual([12, NONE]);
   });
 
   test('never starts in the future', async () => {

@@ -1,7 +1,8 @@
 import type { NewTimer } from '@schooldesk/contract/time/inputs';
 import type { Timers } from '@schooldesk/contract/time/schemas';
-import type { Reading, UserChange } from '../../platform/change';
+import type { Change, Reading, UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
+import { ticketSeenBy } from '../tickets/audience';
 import { ticketToWork, workedTickets } from '../tickets/policy';
 
 export async function readTimers({ db, actor }: Reading): Promise<Timers> {
@@ -9,9 +10,9 @@ export async function readTimers({ db, actor }: Reading): Promise<Timers> {
     .selectFrom('timers')
     .leftJoin('tickets', 'tickets.id', 'timers.ticketId')
     .select(['timers.id', 'ticketId', 'startedAt', 'stoppedAt'])
-    .select((eb) => [eb.ref('number').$notNull().as('ticketNumber'), eb.ref('subject').$notNull().as('ticketSubject')])
+    .select((eb) => eb.ref('number').$notNull().as('ticketNumber'))
     .where('userId', '=', actor.id)
-    .where((eb) => eb(eb.parens(workedTickets(actor)), 'is', true))
+    .where((eb) => eb.or([eb('stoppedAt', 'is not', null), eb(eb.parens(workedTickets(actor)), 'is', true)]))
     .orderBy('startedAt')
     .execute();
   return {
@@ -27,16 +28,9 @@ export async function startTimer(
   { id = newId(), ...wish }: NewTimer,
 ): Promise<void> {
   const { db, actor, now } = change;
-  const key = { id, userId: actor.id };
   for (const table of ['endedTimers', 'timers'] as const) {
-    if (
-      await db
-        .selectFrom(table)
-        .select('id')
-        .where((eb) => eb.and(key))
-        .executeTakeFirst()
-    )
-      return;
+    const known = db.selectFrom(table).select('id').where('userId', '=', actor.id).where('id', '=', id);
+    if (await known.executeTakeFirst()) return;
   }
   await ticketToWork(change, ticketId);
   const startedAt = wish.startedAt && wish.startedAt < now ? wish.startedAt : now;
@@ -56,9 +50,38 @@ export async function startTimer(
     .executeTakeFirst();
   await db
     .insertInto('timers')
-    .values({ ...key, ticketId, startedAt, stoppedAt: later?.startedAt })
+    .values({ id, userId: actor.id, ticketId, startedAt, stoppedAt: later?.startedAt })
     .execute();
   change.touch('timer');
+}
+
+/** A timer whose ticket leaves its user's queues stops, and waits to be logged. */
+export async function stopStrandedTimers(change: Change, { ticket }: { ticket: { id: string } }): Promise<void> {
+  const { db, now } = change;
+  const running = await db
+    .selectFrom('timers')
+    .select(['id', 'userId'])
+    .where('ticketId', '=', ticket.id)
+    .where('stoppedAt', 'is', null)
+    .execute();
+  for (const { id, userId } of running) {
+    if ((await ticketSeenBy(change, userId, ticket.id))?.canWork) continue;
+    await db.updateTable('timers').set({ stoppedAt: now }).where('userId', '=', userId).where('id', '=', id).execute();
+    change.touch('timer');
+  }
+}
+
+/** The ticket of the user's own stopped timer, whose minutes were spent while they still worked it. */
+export function ticketOfStoppedTimer({ db, actor }: Reading, ticketId: string, id: string) {
+  return db
+    .selectFrom('timers')
+    .innerJoin('tickets', 'tickets.id', 'timers.ticketId')
+    .selectAll('tickets')
+    .where('userId', '=', actor.id)
+    .where('timers.id', '=', id)
+    .where('ticketId', '=', ticketId)
+    .where('stoppedAt', 'is not', null)
+    .executeTakeFirst();
 }
 
 /** Also for a timer whose start has not arrived yet. */

@@ -13,10 +13,9 @@ import { ask, type TimedTicket } from '../services/prompts';
 import { elapsedOf, TIMER_START } from '../services/timers';
 import { useOwnStart, useTimers } from './useTimers';
 
-export const ticketOf = ({ ticketId, ticketNumber, ticketSubject }: Timer): TimedTicket => ({
+export const ticketOf = ({ ticketId, ticketNumber }: Timer): TimedTicket => ({
   id: ticketId,
   number: ticketNumber,
-  subject: ticketSubject,
 });
 
 type Entry = Partial<TimeEntryEdit> & { id: string; minutes: number; startedAt?: string };
@@ -40,7 +39,7 @@ export function useTimeActions() {
       endpoint: TIMER_START,
       body,
       label: t('unsent.start', { ticket: ticketName(ticket) }),
-      shown: { number: String(ticket.number), subject: ticket.subject },
+      shown: { number: String(ticket.number) },
     });
   }
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type TimedTicket = { id: string; number: number; subject: string };
+export type TimedTicket = { id: string; number: number };
 
 /** Why the user is asked about a timer. With `next`, that ticket's timer starts once this one has ended. */
 export type Prompt = { timerId: string; reason: 'stop' | 'resolved' | 'switch' | 'unlogged'; next?: TimedTicket };

@@ -6,7 +6,6 @@ const timer = (id, more) => ({
   id,
   ticketId: 'ticket',
   ticketNumber: 7,
-  ticketSubject: 'Lamp',
   startedAt: '2027-01-04T09:00:00.000Z',
   ...more,
 });
@@ -15,7 +14,7 @@ const start = (id, state = 'waiting') => ({
   lane: 'ticket',
   endpoint: 'POST /tickets/:id/timer',
   body: { id, startedAt: timer(id).startedAt },
-  shown: { number: '7', subject: 'Lamp' },
+  shown: { number: '7' },
 });
 const log = (id, state = 'waiting') => ({
   state,

@@ -16,7 +16,6 @@ const startedBy = ({ body, lane, shown }: OutboxItem): Timer => ({
   startedAt: String(body?.startedAt),
   ticketId: lane,
   ticketNumber: Number(shown?.number ?? 0),
-  ticketSubject: shown?.subject ?? '',
 });
 
 /**

@@ -17,7 +17,8 @@ export const ticketRule: ParentRule = {
       requireEditable: () => refuseIfClosed(ticket),
       async findOwnMessage(messageId) {
         // The description is the first message, and its requester always reads it.
-        if (messageId === id) return { internal: false };
+        if (messageId === id)
+          return (ticket.openedById ?? ticket.requesterId) === actor.id ? { internal: false } : undefined;
         const message = await db
           .selectFrom('ticketMessages')
           .select('internal')
