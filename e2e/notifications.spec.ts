@@ -47,7 +47,7 @@ test('with notification access denied, the inbox still gets an item, which opens
   await expectAccessible(page);
   await item.click();
   await expect(page.getByTestId('ticket-subject')).toHaveText('Speakers hum');
-  await page.getByTestId('back').click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(item.getByLabel('Unread')).toHaveCount(0);
   await page.getByTestId('menu-Dashboard').click();
   await expect(page.getByTestId('bell')).toHaveAccessibleName('Notifications');

@@ -72,6 +72,6 @@ test('an admin fills an empty board by hand and through a key, and revokes the k
   await page.getByRole('button', { name: 'Revoke', exact: true }).click();
   await expect(page.getByText('No monitoring keys')).toBeVisible();
   expect(await report()).toBe(401);
-  await page.getByTestId('back').click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByTestId('service')).toContainText('Outage');
 });
