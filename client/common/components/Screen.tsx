@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/common';
-import { IconButton } from './Button';
+import { AddButton, Button, IconButton } from './Button';
 import { useDocumentTitle } from './platform';
 import { PaneContext, ReadableContext, ScreenPlaceContext, useGutter } from './screenContext';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
@@ -22,6 +22,8 @@ type ScreenProps = HeaderProps & {
   toolbar?: ReactNode;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Makes a record: a button beside the title on wide screens, and a round one over the content on others. */
+  add?: { label: string; shortLabel?: string; onPress: () => unknown } | false;
   floating?: ReactNode;
   /** Pull to refresh on phones, a button in browsers. */
   onRefresh?: () => unknown;
@@ -42,6 +44,7 @@ function ScreenLayout({
   scroll = true,
   toolbar,
   footer,
+  add,
   floating,
   onRefresh,
   testID,
@@ -68,8 +71,12 @@ function ScreenLayout({
         <IconButton icon="refresh" label={t('refresh')} color="secondary" onPress={onRefresh} />
       )}
       {actions}
+      {add && wide && (
+        <Button compact icon="add" label={add.shortLabel ?? add.label} aria-label={add.label} onPress={add.onPress} />
+      )}
     </>
   );
+  const overContent = add && !wide ? <AddButton label={add.label} onPress={add.onPress} /> : floating;
 
   return (
     <KeyboardAvoidingView
@@ -86,14 +93,14 @@ function ScreenLayout({
             <ScrollView
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
-              contentContainerStyle={[gutter, styles.content, Boolean(floating) && styles.clearOfButton]}
+              contentContainerStyle={[gutter, styles.content, Boolean(overContent) && styles.clearOfButton]}
             >
               {children}
             </ScrollView>
           ) : (
             children
           )}
-          {floating}
+          {overContent}
         </View>
       </View>
       {footer ? (

@@ -1,5 +1,6 @@
 export { DateField } from './DateField';
 export { confirmDiscard, useDiscardGuard } from './discard';
 export { DateControl, FormError, NumberControl, SelectControl, TextControl, ToggleControl } from './fields';
+export { FormSheet } from './FormSheet';
 export { showFormError, submitWith } from './submit';
 export { useSchemaForm } from './useSchemaForm';

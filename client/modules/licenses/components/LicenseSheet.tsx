@@ -1,16 +1,5 @@
 import { type License, licenseInput } from '@schooldesk/contract/licenses/schemas';
-import { Button, confirm, Sheet } from '@/common/components';
-import {
-  confirmDiscard,
-  DateControl,
-  FormError,
-  NumberControl,
-  showFormError,
-  submitWith,
-  TextControl,
-  useSchemaForm,
-} from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
+import { DateControl, FormSheet, NumberControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { t } from '@/i18n/en/licenses';
 import { useApiMutation } from '@/sync';
 
@@ -19,50 +8,32 @@ export function LicenseSheet({ license, onClose }: { license?: License; onClose:
   const edit = useApiMutation('PATCH /licenses/:id', { topic: 'licenses' });
   const remove = useApiMutation('DELETE /licenses/:id', { topic: 'licenses' });
   const form = useSchemaForm(licenseInput, license ?? { product: '', seatsUsed: 0, expiresOn: '' });
-  const { control, formState } = form;
-  const { isDirty, isSubmitting } = formState;
+  const { control } = form;
 
   const submit = submitWith(form, async (body) => {
     await (license ? edit.mutateAsync({ params: { id: license.id }, body }) : create.mutateAsync({ body }));
     onClose();
   });
-  const removeLicense = async ({ id, product }: License) => {
-    const question = {
-      title: t('removeTitle', { product }),
-      message: t('removeMessage'),
-      confirmLabel: t('remove'),
-      danger: true,
-    };
-    if (await confirm(question))
-      await remove.mutateAsync({ params: { id } }).then(onClose, (error: unknown) => showFormError(form, error));
-  };
-  const leave = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
 
   return (
-    <Sheet
+    <FormSheet
       title={t(license ? 'edit' : 'add')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={common('save')} busy={isSubmitting} onPress={submit} />
-          {license && (
-            <Button
-              variant="danger"
-              label={t('remove')}
-              busy={remove.isPending}
-              onPress={() => removeLicense(license)}
-            />
-          )}
-        </>
+      form={form}
+      onSubmit={submit}
+      removal={
+        license && {
+          label: t('remove'),
+          title: t('removeTitle', { product: license.product }),
+          message: t('removeMessage'),
+          remove: () => remove.mutateAsync({ params: { id: license.id } }),
+        }
       }
+      onClose={onClose}
     >
       <TextControl control={control} name="product" label={t('product')} autoFocus={!license} autoComplete="off" />
       <NumberControl control={control} name="seatsTotal" label={t('seatsTotal')} />
       <NumberControl control={control} name="seatsUsed" label={t('seatsUsed')} />
       <DateControl control={control} name="expiresOn" label={t('expiresOn')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { EDITS_LICENSES } from '@schooldesk/contract/licenses/rules';
 import type { License } from '@schooldesk/contract/licenses/schemas';
 import { useState } from 'react';
-import { AddButton, Button, EmptyState, PagedList, Screen } from '@/common/components';
+import { EmptyState, PagedList, Screen } from '@/common/components';
 import { useAllows } from '@/common/session/access';
-import { useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/licenses';
 import { useApiPages } from '@/sync';
 import { LicenseRow } from '../components/LicenseRow';
@@ -12,15 +11,9 @@ import { LicenseSheet } from '../components/LicenseSheet';
 export function LicensesScreen() {
   const licenses = useApiPages('GET /licenses', { topic: 'licenses', save: true });
   const [editing, setEditing] = useState<{ license?: License }>();
-  const { wide } = useLayout();
   const add = useAllows(EDITS_LICENSES) ? { label: t('add'), onPress: () => setEditing({}) } : undefined;
   return (
-    <Screen
-      scroll={false}
-      title={t('title')}
-      actions={add && wide && <Button compact icon="add" {...add} />}
-      floating={add && !wide && <AddButton {...add} />}
-    >
+    <Screen scroll={false} title={t('title')} add={add}>
       <PagedList
         query={licenses}
         renderItem={({ item }) => <LicenseRow license={item} onPress={add && (() => setEditing({ license: item }))} />}

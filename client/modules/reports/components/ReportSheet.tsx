@@ -1,9 +1,7 @@
 import { GROUPINGS, groupingsOf, type Measure, MEASURES, PERIODS } from '@schooldesk/contract/reports/rules';
 import { type Report, type ReportFields, reportInput } from '@schooldesk/contract/reports/schemas';
 import { useWatch } from 'react-hook-form';
-import { Button, Sheet } from '@/common/components';
-import { confirmDiscard, FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
+import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { t } from '@/i18n/en/reports';
 import { useApiMutation } from '@/sync';
 
@@ -18,8 +16,7 @@ export function ReportSheet({ report, onSaved, onClose }: ReportSheetProps) {
   const create = useApiMutation('POST /reports', { topic: 'reports' });
   const edit = useApiMutation('PUT /reports/:id', { topic: 'reports' });
   const form = useSchemaForm(reportInput, report ?? BLANK);
-  const { control, formState } = form;
-  const { isDirty, isSubmitting } = formState;
+  const { control } = form;
   const { measure, groupBy } = useWatch({ control, name: 'definition' });
 
   const keepGroupingFit = (picked: string) => {
@@ -31,21 +28,9 @@ export function ReportSheet({ report, onSaved, onClose }: ReportSheetProps) {
     onClose();
     onSaved?.(saved.id);
   });
-  const leave = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
 
   return (
-    <Sheet
-      title={t(report ? 'edit' : 'add')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={common('save')} busy={isSubmitting} onPress={submit} />
-        </>
-      }
-    >
+    <FormSheet title={t(report ? 'edit' : 'add')} form={form} onSubmit={submit} onClose={onClose}>
       <TextControl control={control} name="name" label={t('name')} autoFocus={!report} autoComplete="off" />
       <SelectControl
         control={control}
@@ -61,6 +46,6 @@ export function ReportSheet({ report, onSaved, onClose }: ReportSheetProps) {
         options={groupingsOf(measure).map((value) => ({ value, label: GROUPINGS[value] }))}
       />
       <SelectControl control={control} name="definition.period" label={t('period')} options={optionsOf(PERIODS)} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { EDITS_REPORTS } from '@schooldesk/contract/reports/rules';
 import { useState } from 'react';
-import { AddButton, Button, EmptyState, PagedList, Row, Screen, SplitView, Stack, Text } from '@/common/components';
+import { EmptyState, PagedList, Row, Screen, SplitView, Stack, Text } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
@@ -32,15 +32,9 @@ export function ReportsScreen() {
 function ReportList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
   const reports = useApiPages('GET /reports', { topic: 'reports', save: true });
   const [adding, setAdding] = useState(false);
-  const { wide } = useLayout();
   const add = useAllows(EDITS_REPORTS) ? { label: t('add'), onPress: () => setAdding(true) } : undefined;
   return (
-    <Screen
-      scroll={false}
-      title={t('title')}
-      actions={add && wide && <Button compact icon="add" {...add} />}
-      floating={add && !wide && <AddButton {...add} />}
-    >
+    <Screen scroll={false} title={t('title')} add={add}>
       <PagedList
         query={reports}
         renderItem={({ item }) => (

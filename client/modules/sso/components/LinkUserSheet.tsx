@@ -1,7 +1,6 @@
 import { ssoLinkInput } from '@schooldesk/contract/sso/inputs';
-import { Button, Sheet, toast } from '@/common/components';
-import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
+import { toast } from '@/common/components';
+import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { t } from '@/i18n/en/sso';
 import { useApiMutation } from '@/sync';
 import { exactText } from './fieldProps';
@@ -9,26 +8,13 @@ import { exactText } from './fieldProps';
 export function LinkUserSheet({ onClose }: { onClose: () => void }) {
   const link = useApiMutation('PUT /sso-links');
   const form = useSchemaForm(ssoLinkInput, { email: '', subject: '' });
-  const { isDirty, isSubmitting } = form.formState;
   const submit = submitWith(form, async (body) => {
     await link.mutateAsync({ body });
     toast.success(t(body.subject ? 'link.linked' : 'link.unlinked'));
     onClose();
   });
-  const leave = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
   return (
-    <Sheet
-      title={t('link.title')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={common('save')} busy={isSubmitting} onPress={submit} />
-        </>
-      }
-    >
+    <FormSheet title={t('link.title')} form={form} onSubmit={submit} onClose={onClose}>
       <TextControl
         autoFocus
         control={form.control}
@@ -46,6 +32,6 @@ export function LinkUserSheet({ onClose }: { onClose: () => void }) {
         onSubmitEditing={submit}
         {...exactText}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
