@@ -157,3 +157,25 @@ test("a workflow takes only an admin's edits, with the workspace's own teams and
   expect(await edit('admin', { steps: { hire: ['Say hello'] } })).toBe(400);
   expect(await edit('admin', {}, 'constructor')).toBe(404);
 });
+
+test('an approver who is invited later is told of what is waiting', async () => {
+  const { id } = await desk.submit(EQUIPMENT);
+  const email = 'registrar@demo.example';
+  await desk.post('admin', '/users', { name: 'Rae Lin', email, roles: ['approver'], teamIds: [desk.approversTeamId] });
+  expect((await desk.get(email, '/notifications')).items).toMatchObject([{ recordId: id, read: false }]);
+});
+
+test('the call to decide a request stops being unread once it is decided or cancelled', async () => {
+  const [approved, cancelled, waiting] = [
+    await desk.submit(EQUIPMENT),
+    await desk.submit(EQUIPMENT),
+    await desk.submit(EQUIPMENT),
+  ];
+  await desk.approve(approved.id);
+  await desk.post('requester', `/requests/${cancelled.id}/cancel`);
+  const { items } = await desk.get('approver2', '/notifications');
+  expect(items.filter(({ read }) => !read)).toMatchObject([
+    { recordId: cancelled.id, title: 'Equipment request was cancelled' },
+    { recordId: waiting.id, title: 'Equipment request awaits your approval' },
+  ]);
+});

@@ -4,7 +4,7 @@ import { found, Problem } from '../../platform/problem';
 import { isDecider } from './deciders';
 import { addEvent, moveRequest, saveRequest } from './history';
 import { openLinkedTicket } from './linkedTicket';
-import { askedIdsOf, tell } from './notices';
+import { askedIdsOf, stopAsking, tell } from './notices';
 import { findVisibleRequest, type StoredRequest } from './policy';
 
 /** The first decision or cancellation wins, and whoever comes second is told whose it was. */
@@ -34,6 +34,7 @@ export async function decideRequest(change: UserChange, id: string, { decision, 
   await moveRequest(change, request, decision);
   await saveRequest(change, id, { approverId: actor.id, decidedAt: now, decisionNote: note ?? null });
   await addEvent(change, request, decision, note);
+  await stopAsking(change, request);
   await tell(change, request, [request.requesterId], `was ${decision}`);
   if (decision === 'approved') await openLinkedTicket(change, request);
 }
@@ -44,5 +45,6 @@ export async function cancelRequest(change: UserChange, id: string): Promise<voi
   await refuseIfSettled(change, request);
   await moveRequest(change, request, 'cancelled');
   await addEvent(change, request, 'cancelled');
+  await stopAsking(change, request);
   await tell(change, request, askedIdsOf(request), 'was cancelled');
 }

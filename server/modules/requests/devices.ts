@@ -7,6 +7,7 @@ import type { Reading, UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { assignAsset, returnAsset } from '../lookup/assets';
+import { hideInLog } from './history';
 import type { StoredRequest } from './policy';
 import { isLeaving, requestToWork } from './work';
 
@@ -49,6 +50,7 @@ export async function checkIn(change: UserChange, requestId: string, assetId: st
   if (!device) throw Problem.conflict('not_held', 'This person does not hold that device.');
   if (device.collected) return;
   await returnAsset(change, assetId);
+  await hideInLog(change, request.hiddenFromPersonId, [assetId], change.now);
   await noteMove(change, requestId, assetId);
 }
 

@@ -2,16 +2,16 @@ import { findMatches, personFields, personSearchText } from '@schooldesk/contrac
 import type { PickedPerson } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
 import { PICKER } from '@schooldesk/contract/requests/rules';
-import { uniq } from 'es-toolkit';
 import { type Reading, transact } from '../../platform/change';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { spendTry } from '../../platform/throttle';
 import { audit } from '../audit/service';
+import { knownLocations, knownModels } from '../lookup/commonValues';
 import { searchPeople } from '../lookup/search';
 
 export const PICKER_ALLOWANCE = { tries: 60, windowMs: 10 * 60_000 };
-const MOST_SUGGESTIONS = 300;
+const MOST_SUGGESTIONS = 600;
 
 /** Lookup also matches email addresses, which the picker must not let anyone probe. */
 function byNameOrId(found: PickedPerson[], query: string): Promise<PickedPerson[]> {
@@ -42,26 +42,8 @@ export async function pickPeople(call: Reading & { platform: Platform }, type: R
   return people;
 }
 
-async function commonest({ db, actor }: Reading, table: 'assets' | 'people', column: 'model' | 'location') {
-  const rows = await db
-    .selectFrom(table)
-    .select((eb) => eb.ref(column).$notNull().as('value'))
-    .where('workspaceId', '=', actor.workspaceId)
-    .where(column, '!=', '')
-    .$if(table === 'people', (people) => people.where('kind', '=', 'staff'))
-    .groupBy(column)
-    .orderBy((eb) => eb.fn.countAll(), 'desc')
-    .orderBy(column)
-    .limit(MOST_SUGGESTIONS)
-    .execute();
-  return rows.map(({ value }) => value);
-}
-
 /** Whole lists, so that a device can keep them and suggest without a connection. */
 export async function listSuggestions(reading: Reading) {
-  const places = [
-    ...(await commonest(reading, 'assets', 'location')),
-    ...(await commonest(reading, 'people', 'location')),
-  ];
-  return { models: await commonest(reading, 'assets', 'model'), locations: uniq(places) };
+  const [models, locations] = await Promise.all([knownModels(reading), knownLocations(reading)]);
+  return { models: models.slice(0, MOST_SUGGESTIONS), locations: locations.slice(0, MOST_SUGGESTIONS) };
 }

@@ -116,6 +116,19 @@ describe("the person's record", () => {
     expect(await desk.db.selectFrom('users').select('id').where('personId', '=', person.id).execute()).toEqual([]);
   });
 
+  test('of a student who returns is brought back by their ID, but not under another name', async () => {
+    const { id: personId } = await desk.person('004218');
+    const enroll = async (newPersonName) => {
+      const formData = { changeKind: 'enrollment', personId: undefined, newPersonName };
+      const { id } = await desk.fulfil(await desk.studentChange(formData));
+      return (await desk.as('technician').post(`/requests/${id}/record-change`, { externalId: '004218' })).status;
+    };
+    await desk.post('technician', `/requests/${(await desk.fulfil(await desk.studentChange())).id}/record-change`);
+    expect([await enroll('Ana Núñez'), (await desk.person('004218')).active]).toEqual([400, 0]);
+    expect(await enroll('Jose Nunez')).toBe(200);
+    expect(await desk.person('004218')).toMatchObject({ id: personId, name: 'José Núñez', active: 1 });
+  });
+
   test('is left alone when the work was not carried out, or the detail is missing', async () => {
     const dropped = await desk.fulfil(desk.hire(), { carriedOut: false, note: 'Offer declined' });
     expect(await read(dropped.id)).toMatchObject({

@@ -1,4 +1,3 @@
-import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import type { Change } from '../../platform/change';
 import { delegateTicket, dropUnfitAssignee } from '../tickets/assignment';
 import { workersOf } from '../tickets/audience';
@@ -18,10 +17,13 @@ async function isLeftWithNobody(change: Change, ticket: TicketRow): Promise<bool
   return (await workersOf(change, ticket)).length === 0;
 }
 
-/** A ticket that is hidden from the only person who would work it goes to whoever approved its request. */
+/**
+ * A ticket that is hidden from the only person who would work it goes to whoever approved its request. So does a
+ * resolved one, which its requester can still reopen.
+ */
 export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Promise<void> {
   const { db, workspaceId } = change;
-  if (!ticket.hiddenFromPersonId || ticket.delegateId || !ACTIVE_STATUSES.includes(ticket.status)) return;
+  if (!ticket.hiddenFromPersonId || ticket.delegateId || ticket.status === 'closed') return;
   if (!(await isLeftWithNobody(change, ticket))) return;
   const unheld = await dropUnfitAssignee(change, ticket);
   const request = await db
@@ -30,7 +32,9 @@ export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Pr
     .where('id', '=', ticket.requestId)
     .where('approverId', 'in', allApprovers(db, workspaceId))
     .executeTakeFirst();
-  if (!unheld.assigneeId && request?.approverId) await delegateTicket(change, unheld, request.approverId);
+  if (unheld.assigneeId || !request?.approverId) return;
+  // Without an actor, so that the approver is told also when their own approval brought it about.
+  await delegateTicket({ ...change, actor: null }, unheld, request.approverId);
 }
 
 /** After a change of access: someone who no longer approves loses what was handed to them, and a queue may have emptied. */
@@ -53,7 +57,7 @@ export async function reviewHandOvers(change: Change): Promise<void> {
     .selectAll('tickets')
     .where('requests.workspaceId', '=', workspaceId)
     .where('requests.hiddenFromPersonId', 'is not', null)
-    .where('tickets.status', 'in', ACTIVE_STATUSES)
+    .where('tickets.status', '!=', 'closed')
     .execute();
   for (const ticket of confidential) await handOverIfUnstaffed(change, ticket);
 }

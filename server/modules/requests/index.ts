@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../platform/module';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
 import { followTicket } from './linkedTicket';
+import { recogniseHire } from './newcomers';
 import { askDeciders } from './notices';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
@@ -11,7 +12,8 @@ export const requests: ServerModule = {
   listeners: {
     'ticket.statusChanged': followTicket,
     'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
-    async 'access.changed'(change) {
+    async 'access.changed'(change, { userId }) {
+      if (userId) await recogniseHire(change, userId);
       await askDeciders(change);
       await reviewHandOvers(change);
     },

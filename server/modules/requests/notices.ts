@@ -9,6 +9,8 @@ import type { RequestRow } from './schema';
 
 type Known = Pick<RequestRow, 'id' | 'type'>;
 
+const AWAITS = 'awaits your approval';
+
 const notice = (request: Known, news: string) =>
   ({ kind: 'request', recordId: request.id, title: `${nameOf(request)} ${news}` }) as const;
 
@@ -23,6 +25,19 @@ export async function tell(change: Change, request: Known, userIds: (string | nu
 }
 
 export const askedIdsOf = ({ askedIds }: Pick<RequestRow, 'askedIds'>) => JSON.parse(askedIds ?? '[]') as string[];
+
+/** Once a request is settled, the call to decide it no longer counts as unread. */
+export async function stopAsking(change: Change, request: Known & Pick<RequestRow, 'askedIds'>): Promise<void> {
+  const asked = askedIdsOf(request);
+  if (asked.length === 0) return;
+  await change.db
+    .updateTable('notifications')
+    .set({ read: 1 })
+    .where('userId', 'in', asked)
+    .where((eb) => eb.and({ read: 0, ...notice(request, AWAITS) }))
+    .execute();
+  change.touch('notifications');
+}
 
 /**
  * Tells everyone for whom a submitted request has begun to wait, or its requester when it now waits for nobody.
@@ -43,7 +58,7 @@ export async function askDeciders(change: Change, requestId?: string): Promise<v
     if (request.askedIds !== null && isEqual(due, asked)) continue;
     await saveRequest(change, request.id, { askedIds: JSON.stringify(due) });
     const unasked = due.filter((userId) => !asked.includes(userId));
-    await notify(change, unasked, notice(request, 'awaits your approval'));
+    await notify(change, unasked, notice(request, AWAITS));
     // Without an actor, so that it also reaches a requester who has only just submitted it.
     if (due.length === 0)
       await tell({ ...change, actor: null }, request, [request.requesterId], 'has nobody to decide it');

@@ -10,7 +10,8 @@ afterEach(() => desk.close());
 
 const PLACES = [
   ...['mine', 'awaiting', 'decided', 'all'].map((view) => `/requests?view=${view}`),
-  ...['/request-counts', '/tickets', '/tickets?q=departure', '/ticket-counts'],
+  ...['/request-counts', '/tickets', '/tickets?q=departure', '/ticket-counts', '/ticket-locations'],
+  ...['/notifications', '/timer'],
   ...['my-open', 'unassigned', 'overdue', 'pending-approvals'].map((key) => `/widgets/${key}`),
 ];
 
@@ -20,6 +21,9 @@ async function lookRound(who) {
   for (const path of [...PLACES, `/tickets?personId=${await desk.personIdOf(who)}`, '/audit']) {
     const { generatedAt: _generatedAt, ...body } = (await desk.as(who).get(path)).body;
     seen[path] = body;
+  }
+  for (const { id, name } of (await desk.as(who).get('/reports')).body.items ?? []) {
+    seen[name] = (await desk.post(who, `/reports/${id}/run`)).rows;
   }
   return seen;
 }
@@ -43,15 +47,18 @@ test.each(['technician2', 'dispatcher', 'admin', 'approver2'])(
     expect(file.status).toBe(201);
     expect(await lookRound(who)).toEqual(before);
 
-    const { linkedTicketId } = await desk.approve(id);
+    const { linkedTicketId, toCollect } = await desk.approve(id);
     expect(await lookRound(who)).toEqual(before);
     const assignment = { field: 'assignee', to: desk.userIds[who] };
     expect((await desk.as('technician').post(`/tickets/${linkedTicketId}/status-changes`, assignment)).status).toBe(
       400,
     );
     await desk.take(linkedTicketId);
+    await desk.post('technician', `/requests/${id}/check-in`, { assetId: toCollect[0].id });
+    await desk.post('technician', `/tickets/${linkedTicketId}/time-entries`, { minutes: 15 });
     await desk.resolve(linkedTicketId);
     await desk.post('technician', `/requests/${id}/record-change`);
+    await desk.post('requester', '/tickets', { subject: 'Departure: keys', followUpOfId: linkedTicketId });
 
     expect(await lookRound(who)).toEqual(before);
     for (const path of [`/requests/${id}`, `/tickets/${linkedTicketId}`, `/attachments/${file.body.id}/content`]) {
@@ -77,6 +84,24 @@ test('a new hire who is later made an admin does not find the request that hired
   ]);
   expect(JSON.stringify(await desk.get(email, '/audit'))).not.toContain(id);
   expect(JSON.stringify(await desk.get('admin', '/audit'))).toContain(id);
+});
+
+test('nor does one who gets their account first, and their record is then completed, not doubled', async () => {
+  const turnedDown = await desk.submit(desk.hire());
+  await desk.post('approver', `/requests/${turnedDown.id}/decision`, { decision: 'rejected', note: 'Keep looking' });
+  const { id, linkedTicketId } = await desk.approve((await desk.submit(desk.hire({ details: { role: 'CTO' } }))).id);
+  const other = await desk.submit(desk.hire({ newPersonName: 'Devon Clark' }));
+  const email = 'devon@demo.example';
+  const { personId } = await desk.post('admin', '/users', { name: 'devon clarke', email, roles: ['admin'] });
+  expect(await desk.listed(email, 'all')).toEqual([other.id]);
+  expect(await statusOf(email, `/tickets/${linkedTicketId}`)).toBe(404);
+  expect(JSON.stringify(await desk.get(email, '/audit'))).not.toMatch(new RegExp(`${id}|${turnedDown.id}`));
+
+  await desk.take(linkedTicketId);
+  await desk.resolve(linkedTicketId);
+  await desk.post('technician', `/requests/${id}/record-change`, { externalId: 'E0300' });
+  expect(await desk.person('E0300')).toMatchObject({ id: personId, email, role: 'CTO' });
+  expect(await desk.listed(email, 'all')).toEqual([other.id]);
 });
 
 test("no notification, ticket subject or log entry carries a student's name", async () => {
@@ -114,6 +139,7 @@ describe('a ticket that is hidden from the only technician of its queue', () => 
     const other = await desk.post('requester', '/tickets', { subject: 'Projector', description: '', kind: 'it' });
     const { id, linkedTicketId, ticket, toCollect } = await approvedDeparture('technician');
     expect(ticket).toMatchObject({ assigneeName: 'Priya Raman', canOpen: true });
+    expect(await desk.inbox('approver')).toContain(`#${ticket.number} was assigned to you`);
     await desk.post('approver', `/requests/${id}/check-in`, { assetId: toCollect[0].id });
     await desk.resolve(linkedTicketId, undefined, 'approver');
     expect((await desk.post('approver', `/requests/${id}/record-change`)).status).toBe('fulfilled');
@@ -145,6 +171,18 @@ describe('a ticket that is hidden from the only technician of its queue', () => 
       await statusOf('approver', `/requests/${id}`),
     ]).toEqual([404, 404]);
     expect((await desk.get('dispatcher', `/tickets/${linkedTicketId}`)).assigneeId).toBeNull();
+  });
+
+  test('has someone to work it when it is reopened after the last colleague has left', async () => {
+    const { linkedTicketId } = await approvedDeparture('technician');
+    await desk.take(linkedTicketId, 'technician2');
+    await desk.resolve(linkedTicketId, undefined, 'technician2');
+    await desk.administer(`/users/${desk.userIds.technician2}`, { active: false });
+    await desk.post('requester', `/tickets/${linkedTicketId}/messages`, { body: 'The badge works', internal: false });
+    expect(await desk.get('approver', `/tickets/${linkedTicketId}`)).toMatchObject({
+      status: 'open',
+      assigneeName: 'Priya Raman',
+    });
   });
 
   test('is handed over when it is moved to that queue', async () => {

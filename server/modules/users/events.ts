@@ -5,7 +5,7 @@ export interface AccessChanged {
 
 declare module '../../platform/change' {
   interface Events {
-    /** After a deactivation or a change of roles, permissions or members, so that work can be handed back. */
+    /** After an account is added or deactivated, or roles, permissions or members change, so that work can follow. */
     'access.changed': AccessChanged;
   }
 }

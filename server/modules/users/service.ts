@@ -32,7 +32,10 @@ export function findUserByEmail({ db, workspaceId }: Pick<Change, 'db' | 'worksp
 async function requireUnusedEmail(change: Change, email: string): Promise<void> {
   const holder = await findUserByEmail(change, email);
   if (!holder) return;
-  throw Problem.invalid('email', `${holder.name} has this email already${holder.active ? '' : ', and is deactivated'}.`);
+  throw Problem.invalid(
+    'email',
+    `${holder.name} has this email already${holder.active ? '' : ', and is deactivated'}.`,
+  );
 }
 
 /** Takes the directory's staff record with the same email as the user's person, or makes one. */
@@ -52,6 +55,7 @@ export async function createUser(change: Change, { id = newId(), name, email, pa
     .values({ id, workspaceId, personId, name, email, searchText, passwordHash, active: 1, createdAt: now })
     .execute();
   await setMemberships(change, id, memberships);
+  await emit(change, 'access.changed', { userId: id });
   change.touch('access');
   return id;
 }
@@ -71,17 +75,26 @@ async function namesOf({ db }: Change, table: 'teams' | 'queues', ids: string[])
 
 async function auditEdit(change: Change, before: ManagedUser, after: ManagedUser): Promise<void> {
   const differs = (field: keyof ManagedUser) => !isEqual(before[field], after[field]);
-  const record = (what: string, summary: string) => audit(change, { action: `user.${what}`, recordId: after.id, summary });
+  const record = (what: string, summary: string) =>
+    audit(change, { action: `user.${what}`, recordId: after.id, summary });
   const { name } = after;
   if (differs('name')) await record('renamed', `Renamed ${before.name} to ${name}`);
-  if (differs('email')) await record('emailChanged', `Changed the email of ${name} from ${before.email} to ${after.email}`);
+  if (differs('email'))
+    await record('emailChanged', `Changed the email of ${name} from ${before.email} to ${after.email}`);
   if (differs('roles')) {
-    await record('rolesChanged', `Changed the roles of ${name} from ${before.roles.join(', ')} to ${after.roles.join(', ')}`);
+    await record(
+      'rolesChanged',
+      `Changed the roles of ${name} from ${before.roles.join(', ')} to ${after.roles.join(', ')}`,
+    );
   }
-  if (differs('teamIds')) await record('teamsChanged', `Set the teams of ${name} to ${await namesOf(change, 'teams', after.teamIds)}`);
-  if (differs('queueIds')) await record('queuesChanged', `Set the queues of ${name} to ${await namesOf(change, 'queues', after.queueIds)}`);
+  if (differs('teamIds'))
+    await record('teamsChanged', `Set the teams of ${name} to ${await namesOf(change, 'teams', after.teamIds)}`);
+  if (differs('queueIds'))
+    await record('queuesChanged', `Set the queues of ${name} to ${await namesOf(change, 'queues', after.queueIds)}`);
   if (differs('status')) {
-    await (after.status === 'deactivated' ? record('deactivated', `Deactivated ${name}`) : record('reactivated', `Reactivated ${name}`));
+    await (after.status === 'deactivated'
+      ? record('deactivated', `Deactivated ${name}`)
+      : record('reactivated', `Reactivated ${name}`));
   }
 }
 

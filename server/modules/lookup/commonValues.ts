@@ -1,0 +1,24 @@
+import { uniq } from 'es-toolkit';
+import type { Reading } from '../../platform/change';
+
+async function commonestFirst({ db, actor }: Reading, table: 'assets' | 'people', column: 'model' | 'location') {
+  const rows = await db
+    .selectFrom(table)
+    .select((eb) => eb.ref(column).$notNull().as('value'))
+    .where('workspaceId', '=', actor.workspaceId)
+    .where(column, '!=', '')
+    .$if(table === 'people', (people) => people.where('kind', '=', 'staff'))
+    .groupBy(column)
+    .orderBy((eb) => eb.fn.countAll(), 'desc')
+    .orderBy(column)
+    .execute();
+  return rows.map(({ value }) => value);
+}
+
+export const knownModels = (reading: Reading) => commonestFirst(reading, 'assets', 'model');
+
+/** Where assets and staff are. Anyone may be offered these, so where students are is left out. */
+export async function knownLocations(reading: Reading): Promise<string[]> {
+  const ofAssets = await commonestFirst(reading, 'assets', 'location');
+  return uniq([...ofAssets, ...(await commonestFirst(reading, 'people', 'location'))]);
+}
