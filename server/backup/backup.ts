@@ -1,4 +1,4 @@
-import { createWriteStream, existsSync } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import { copyFile, link, mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -63,11 +63,6 @@ async function snapshotTables(storage: Storage, staging: string) {
 
 export async function writeBackup(storage: Storage, file: string): Promise<Manifest> {
   const layout = dataLayout(storage.dataDir);
-  if (!existsSync(layout.secret) || !(storage.databaseUrl || existsSync(layout.database))) {
-    throw new OperatorError(
-      `${storage.dataDir} holds no desk to back up. Give the --data and --database-url that the server uses.`,
-    );
-  }
   const staging = await mkdtemp(path.join(storage.dataDir, 'backup-'));
   const partial = `${file}.${path.basename(staging)}.part`;
   try {

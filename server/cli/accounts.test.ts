@@ -77,7 +77,7 @@ describe('beside a running server', { timeout: 120_000 }, () => {
       '--data',
       folder,
     ]).ended;
-    expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('There is no database') });
+    expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('There is no desk') });
     expect(existsSync(folder)).toBe(false);
   });
 });

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { emailInput } from '@schooldesk/contract/fields';
 import { type RoleName, ROLES } from '@schooldesk/contract/permissions';
 import { userNameInput } from '@schooldesk/contract/users/inputs';
@@ -10,14 +9,13 @@ import { removeAuthenticator } from '../modules/auth/authenticators';
 import { issueLink, linkUrl } from '../modules/auth/links';
 import { recoverAdmin } from '../modules/users/recovery';
 import { findUserByEmail, inviteUser } from '../modules/users/service';
-import { findWorkspace } from '../modules/workspaces/queries';
 import { foundWorkspace } from '../modules/workspaces/setup';
 import { type Change, transact } from '../platform/change';
 import { newId } from '../platform/ids';
 import { OperatorError } from '../platform/operatorError';
-import { dataLayout } from '../platform/platform';
 import { newToken } from '../platform/secrets';
-import { option, publicUrlOption, storageOf, type StorageOptions, usingPlatform, withStorageOptions } from './options';
+import { option, publicUrlOption, storageOf, type StorageOptions, withStorageOptions } from './options';
+import { inspect, requireOneDesk, usingPlatform, usingWorkspace } from './place';
 
 type LinkOptions = StorageOptions & { publicUrl: string };
 type UserOptions = LinkOptions & { workspace: string };
@@ -37,25 +35,26 @@ const linkCommand = (name: string) =>
 const userCommand = (name: string) =>
   linkCommand(name)
     .argument('<email>', "the user's email address", parsedBy(emailInput))
-    .addOption(option('--workspace <address>', "the workspace's address").argParser(parsedBy(addressInput)).makeOptionMandatory());
+    .addOption(
+      option('--workspace <address>', "the workspace's address")
+        .argParser(parsedBy(addressInput))
+        .makeOptionMandatory(),
+    );
 
 async function linkLines(change: Change, userId: string, { publicUrl }: LinkOptions): Promise<string[]> {
   const token = newToken();
   const { expiresAt } = await issueLink(change, userId, token);
-  return [`This link sets a password. It works once, until ${new Date(expiresAt).toUTCString()}:`, linkUrl(publicUrl, token)];
+  return [
+    `This link sets a password. It works once, until ${new Date(expiresAt).toUTCString()}:`,
+    linkUrl(publicUrl, token),
+  ];
 }
 
 /** Prints the lines that `work` returns, once its changes are stored. */
 async function inWorkspace(options: UserOptions, work: (change: Change, localSignIn: boolean) => Promise<string[]>) {
-  const { dataDir, databaseUrl } = storageOf(options);
-  if (!databaseUrl && !existsSync(dataLayout(dataDir).database)) {
-    throw new OperatorError(`There is no database in ${dataDir}. Name the server's folder with --data.`);
-  }
-  const lines = await usingPlatform(options, async (platform) => {
-    const workspace = await findWorkspace(platform.db, 'address', options.workspace);
-    if (!workspace) throw new OperatorError(`No workspace has the address ${options.workspace}.`);
-    return transact(platform, workspace.id, (change) => work(change, workspace.localSignIn));
-  });
+  const lines = await usingWorkspace(storageOf(options), options.workspace, (platform, { id, localSignIn }) =>
+    transact(platform, id, (change) => work(change, localSignIn)),
+  );
   console.log(lines.join('\n'));
 }
 
@@ -63,17 +62,27 @@ const create = linkCommand('create')
   .description('add a workspace, and print an invitation link for its first admin')
   .addOption(needed('--address <address>', 'what users type to reach it', addressInput))
   .addOption(needed('--name <name>', 'the name of the school or district', foundingInput.shape.displayName))
-  .addOption(needed('--time-zone <zone>', 'such as America/Chicago', timeZoneInput).default(Intl.DateTimeFormat().resolvedOptions().timeZone))
+  .addOption(
+    needed('--time-zone <zone>', 'such as America/Chicago', timeZoneInput).default(
+      Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ),
+  )
   .addOption(needed('--admin-name <name>', "the first admin's name", userNameInput))
   .addOption(needed('--admin-email <email>', "the first admin's email address", emailInput))
-  .action(async (options: LinkOptions & Record<'address' | 'name' | 'timeZone' | 'adminName' | 'adminEmail', string>) => {
-    const { address, name: displayName, timeZone, adminName: name, adminEmail: email } = options;
-    const founding: Founding = { address, displayName, timeZone, name, email };
-    const lines = await usingPlatform(options, (platform) =>
-      transact(platform, newId(), async (change) => linkLines(change, await foundWorkspace(change, founding), options)),
-    );
-    console.log([`Created ${displayName} at ${address}, and invited ${email} as its admin.`, ...lines].join('\n'));
-  });
+  .action(
+    async (options: LinkOptions & Record<'address' | 'name' | 'timeZone' | 'adminName' | 'adminEmail', string>) => {
+      const { address, name: displayName, timeZone, adminName: name, adminEmail: email } = options;
+      const founding: Founding = { address, displayName, timeZone, name, email };
+      const storage = storageOf(options);
+      requireOneDesk(storage, await inspect(storage));
+      const lines = await usingPlatform(storage, (platform) =>
+        transact(platform, newId(), async (change) =>
+          linkLines(change, await foundWorkspace(change, founding), options),
+        ),
+      );
+      console.log([`Created ${displayName} at ${address}, and invited ${email} as its admin.`, ...lines].join('\n'));
+    },
+  );
 
 const invite = userCommand('invite')
   .description('add a user, and print their invitation link')
@@ -96,7 +105,8 @@ const resetLink = userCommand('reset-link')
       const user = await findUserByEmail(change, email);
       if (!user) throw new OperatorError(`${options.workspace} has no user with the email ${email}.`);
       if (options.recoverAdmin) await recoverAdmin(change, user);
-      else if (!localSignIn) throw new OperatorError('Sign-in with a password is off. For an admin, add --recover-admin.');
+      else if (!localSignIn)
+        throw new OperatorError('Sign-in with a password is off. For an admin, add --recover-admin.');
       else if (options.resetSecondFactor) await removeAuthenticator(change, user);
       return linkLines(change, user.id, options);
     }),

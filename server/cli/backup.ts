@@ -3,6 +3,7 @@ import { sum } from 'es-toolkit/math';
 import { modules } from '../app';
 import type { Manifest } from '../backup/manifest';
 import { storageOf, type StorageOptions, withStorageOptions } from './options';
+import { requireDesk } from './place';
 
 const contents = ({ rowCounts, fileCount }: Manifest) =>
   `${sum(Object.values(rowCounts))} records and ${fileCount} files`;
@@ -12,6 +13,7 @@ export const backupCommands = [
     .description('write the database, files and key to one archive; safe while the server runs')
     .argument('<file>', 'the archive to write')
     .action(async (file: string, options: StorageOptions) => {
+      await requireDesk(storageOf(options));
       const { writeBackup } = await import('../backup/backup');
       const manifest = await writeBackup(storageOf(options), file);
       console.log(`Saved ${contents(manifest)} to ${file}. It is not encrypted: keep it as safe as the server.`);

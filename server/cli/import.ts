@@ -10,9 +10,9 @@ import type { ImportProgress, ImportReport } from '@schooldesk/contract/imports/
 import { PERSON_KINDS, type PersonKind } from '@schooldesk/contract/lookup/rules';
 import { Argument, Command } from 'commander';
 import { compact } from 'es-toolkit';
-import { findWorkspace } from '../modules/workspaces/queries';
 import { OperatorError } from '../platform/operatorError';
-import { option, type StorageOptions, usingPlatform, withStorageOptions } from './options';
+import { option, storageOf, type StorageOptions, withStorageOptions } from './options';
+import { usingWorkspace } from './place';
 
 interface ImportOptions extends StorageOptions {
   workspace: string;
@@ -73,12 +73,9 @@ async function importFile(subject: ImportSubject, path: string, options: ImportO
   const file = await readInput(path);
   const roles = options.roles ? await readInput(options.roles) : undefined;
   const { runImport } = await import('../modules/imports/run');
-  const report = await usingPlatform(options, async (platform) => {
-    const workspace = await findWorkspace(platform.db, 'address', options.workspace.trim().toLowerCase());
-    if (!workspace)
-      throw new OperatorError(`There is no workspace ${options.workspace} here. Check --workspace and --data.`);
-    return runImport(platform, { workspaceId: workspace.id, subject, file, roles, kind, dryRun }, showProgress);
-  });
+  const report = await usingWorkspace(storageOf(options), options.workspace, (platform, { id: workspaceId }) =>
+    runImport(platform, { workspaceId, subject, file, roles, kind, dryRun }, showProgress),
+  );
   console.log(describeReport(report, dryRun));
   if (report.counts.wrong > 0) process.exitCode = 1;
 }

@@ -1,7 +1,6 @@
 import path from 'node:path';
 import { type Command, InvalidArgumentError, Option } from 'commander';
-import { modules } from '../app';
-import { openPlatform, type Platform, type Storage } from '../platform/platform';
+import type { Storage } from '../platform/platform';
 
 export interface StorageOptions {
   data?: string;
@@ -56,13 +55,3 @@ export const storageOf = ({ data = './data', databaseUrl }: StorageOptions): Sto
   dataDir: path.resolve(data),
   databaseUrl,
 });
-
-/** Opens the data for one operator task, and closes it after. */
-export async function usingPlatform<Result>(options: StorageOptions, task: (platform: Platform) => Promise<Result>) {
-  const platform = await openPlatform(storageOf(options), modules);
-  try {
-    return await task(platform);
-  } finally {
-    await platform.db.destroy();
-  }
-}

@@ -1,9 +1,12 @@
-import { existsSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
+import { sql } from 'kysely';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { connect } from '../platform/platform';
 import { runProgram, startProgram, storageArguments } from '../testing/program';
 import { makeTestStorage } from '../testing/storage';
+import { requireDesk } from './place';
 
 let place;
 let stored;
@@ -28,7 +31,6 @@ describe('schooldesk', { timeout: 120_000 }, () => {
     }
     expect(links[0]).not.toBe(links[1]);
     expect(statSync(path.join(place.storage.dataDir, 'secret.key')).mode & 0o077).toBe(0);
-    expect(await runProgram(['demo', ...stored]).ended).toMatchObject(oneLine('holds real data'));
   });
 
   test('a taken port and a folder that cannot be written each get one clear line', async () => {
@@ -67,8 +69,33 @@ describe('schooldesk', { timeout: 120_000 }, () => {
     expect(existsSync(unused)).toBe(false);
   });
 
-  test("serve refuses a demo's data", async () => {
-    await (await startProgram(['demo', ...stored])).stop();
-    expect(await runProgram(['serve', ...stored]).ended).toMatchObject(oneLine('belongs to a demo'));
+  test.each([
+    ['serve', 'demo', 'belongs to a demo'],
+    ['demo', 'serve', 'holds real data'],
+  ])('%s refuses the data of %s, and neither migrates it nor makes a key', async (command, owner, refusal) => {
+    await (await startProgram([owner, ...stored])).stop();
+    const key = path.join(place.storage.dataDir, 'secret.key');
+    rmSync(key);
+    const { db } = connect(place.storage);
+    try {
+      // With a migration to apply again, opening this data would end in another error.
+      await sql`delete from kysely_migration`.execute(db);
+    } finally {
+      await db.destroy();
+    }
+    expect(await runProgram([command, ...stored]).ended).toMatchObject(oneLine(refusal));
+    expect(existsSync(key)).toBe(false);
+  });
+
+  test('without its key a desk is neither served nor backed up, until a new key is accepted', async () => {
+    await (await startProgram(['serve', ...stored])).stop();
+    const key = path.join(place.storage.dataDir, 'secret.key');
+    rmSync(key);
+    for (const command of [['serve'], ['backup', `${key}.tar.gz`]]) {
+      expect(await runProgram([...command, ...stored]).ended).toMatchObject(oneLine('does not hold the secret.key'));
+    }
+    expect(existsSync(key)).toBe(false);
+    await (await startProgram(['serve', '--accept-new-key', ...stored])).stop();
+    await expect(requireDesk(place.storage)).resolves.toBeUndefined();
   });
 });

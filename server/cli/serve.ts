@@ -1,28 +1,27 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { issueSetupToken } from '../modules/workspaces/setup';
-import { readMeta } from '../platform/meta';
 import { OperatorError } from '../platform/operatorError';
 import { listen } from './listen';
-import {
-  type ListenOptions,
-  type StorageOptions,
-  usingPlatform,
-  withListenOptions,
-  withStorageOptions,
-} from './options';
+import { type ListenOptions, storageOf, type StorageOptions, withListenOptions, withStorageOptions } from './options';
+import { inspect, requireOneDesk, usingPlatform } from './place';
 
 export const serveCommand = withStorageOptions(withListenOptions(new Command('serve')))
   .description('serve the API and the web app')
-  .action((options: ListenOptions & StorageOptions) =>
-    usingPlatform(options, async (platform) => {
-      if (await readMeta(platform.db, 'demo')) {
-        throw new OperatorError('This data belongs to a demo, whose passwords are public. Choose another place.');
-      }
-      await listen({ platform }, options, {
+  // It has no variable, which would stay set and switch the check off for good.
+  .addOption(new Option('--accept-new-key', 'start although the secret.key of this database is lost'))
+  .action(async (options: ListenOptions & StorageOptions & { acceptNewKey?: boolean }) => {
+    const storage = storageOf(options);
+    const found = await inspect(storage);
+    if (found.holds === 'demo') {
+      throw new OperatorError('This data belongs to a demo, whose passwords are public. Choose another place.');
+    }
+    requireOneDesk(storage, found, options);
+    await usingPlatform(storage, (platform) =>
+      listen({ platform }, options, {
         async started(origin) {
           const token = await issueSetupToken(platform.db);
           return token ? [`Finish setting up: ${origin}/setup#${token}`] : [];
         },
-      });
-    }),
-  );
+      }),
+    );
+  });

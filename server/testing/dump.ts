@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { listStoredFiles } from '../backup/files';
 import { type AnyDb, listRecordTables, type Row } from '../backup/tables';
 import type { Platform } from '../platform/platform';
 
@@ -10,4 +13,10 @@ export async function dumpRecords({ db, dialect }: Pick<Platform, 'db' | 'dialec
     dump[table] = rows.toSorted((a, b) => (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1));
   }
   return dump;
+}
+
+/** The bytes of every file under a folder, by its path there. */
+export async function dumpFiles(folder: string): Promise<Record<string, string>> {
+  const names = await listStoredFiles(folder);
+  return Object.fromEntries(names.map((name) => [name, readFileSync(path.join(folder, name), 'base64')]));
 }

@@ -1,5 +1,6 @@
 import { assetEditInput } from '@schooldesk/contract/lookup/inputs';
 import type { AssetStatus } from '@schooldesk/contract/lookup/rules';
+import { compact } from 'es-toolkit';
 import { assetRow } from '../lookup/assets';
 import type { Rows } from '../lookup/bulk';
 import { type AssetField, readStatus } from './assetColumns';
@@ -66,12 +67,18 @@ export async function assetImporter(workspace: Workspace): Promise<Importer<Asse
   const findHolder = await holderFinder(workspace);
 
   function findExisting({ tag, serial }: Values<AssetField>): Asset | LeftOut | undefined {
-    const tagged = byTag(tag ?? serial);
-    if (tagged.length > 0) return tagged.find((asset) => asset.tag === tag) ?? tagged[0];
-    // An asset that came in without a tag took its serial for one, and may have been labelled since.
-    if (tag) return bySerial(serial).find((asset) => asset.tag === asset.serial) ?? lostZeros(tag);
+    if (tag) {
+      const tagged = byTag(tag);
+      // An asset that came in without a tag took its serial for one, and may have been labelled since.
+      const unlabelled = bySerial(serial).find((asset) => asset.tag === asset.serial);
+      return tagged.find((asset) => asset.tag === tag) ?? tagged[0] ?? unlabelled ?? lostZeros(tag);
+    }
+    const [named] = byTag(serial);
     const [first, second] = bySerial(serial);
-    return second ? wrong('Several assets have this serial number. Add its tag.') : first;
+    if (named && bySerial(serial).includes(named)) return named;
+    if (second) return wrong('Several assets have this serial number. Add its tag.');
+    if (!first && named?.serial) return wrong("Its serial number is another asset's tag. Add its own tag.");
+    return first ?? named;
   }
 
   return {
@@ -92,7 +99,9 @@ export async function assetImporter(workspace: Workspace): Promise<Importer<Asse
       const { id: assignedPersonId, warning } = findHolder(values.holder, before?.assignedPersonId);
       const name = given.name ?? before?.name ?? given.model ?? tag;
       const row = assetRow(workspace, { ...before, ...given, tag, name, status, assignedPersonId });
-      return { row, before, warning, claims: [['tag', tag.toLowerCase()]] };
+      const [twin] = before ? [] : bySerial(row.serial);
+      const warnings = compact([warning, twin && `${twin.tag} has the same serial number.`]);
+      return { row, before, warning: warnings.join(' ') || undefined, claims: [['tag', tag.toLowerCase()]] };
     },
   };
 }

@@ -112,3 +112,14 @@ it("reads Snipe-IT's status labels", async () => {
     'Slate retired',
   ]);
 });
+
+it('does not take a serial for the tag of another asset, and points out a serial that is here already', async () => {
+  await imports.run('assets', STOCK);
+  expect(causes(await imports.run('assets', 'Serial,Name\n0051,Loom\nM2,Desk'))).toEqual([
+    "2 wrong: Its serial number is another asset's tag. Add its own tag.",
+    '3 changed: Name',
+  ]);
+  expect((await imports.run('assets', 'Tag,Serial\nK-9,K1')).rows).toMatchObject([
+    { outcome: 'added', warning: '0051 has the same serial number.' },
+  ]);
+});

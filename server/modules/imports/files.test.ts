@@ -33,6 +33,7 @@ it.each([
   ],
   ['accents apart and no-break spaces', written(ROWS).normalize('NFD').replaceAll(' ', '\u00A0')],
   ['the header repeated', written([ROWS[0], ROWS[1], ROWS[0], ROWS[2]])],
+  ['xlsx with a format for prices', workbookOf({ Stock: ROWS }, '&quot;$&quot;#,##0.00')],
   ['xlsx behind a sheet of notes', workbookOf({ Notes: [['Counted in May']], Stock: [['Stock'], [], ...ROWS] })],
 ])('reads the same rows from a file with %s', async (_, content) => {
   const table = await read(content);
@@ -44,6 +45,20 @@ it('decodes an accent that first appears far into the file', async () => {
   const plain = Array.from({ length: 2000 }, (_, at) => `T${at},Desk,Hall`).join('\n');
   const { rows } = await read(Buffer.from(`Tag,Name,Location\n${plain}\nT,Desk,Cafétéria\n`, 'latin1'));
   expect(rows.at(-1).values.location).toBe('Cafétéria');
+});
+
+it.each(['José Núñez', 'Björn Größe', 'Søren Åberg', 'María García', 'Thaís Araújo', 'Inês', 'Zoë Müller'])(
+  'reads %s from Windows-1252 rightly or asks for UTF-8, and never misreads it',
+  async (name) => {
+    const [row] = (await read(Buffer.from(`Tag,Name\nT,${name}\n`, 'latin1'))).rows;
+    expect(row.flaw ?? row.values.name).toMatch(new RegExp(`^${name}$|"CSV UTF-8"`));
+  },
+);
+
+it('takes other alphabets and units as they are', async () => {
+  const names = ['Проектор Epson', 'Βιβλιοθήκη', 'ספרייה', '图书馆PC', 'Probe 10 μF', 'Meter 5μm'];
+  const { rows } = await read(`Tag,Name\n${names.map((name) => `T,${name}`).join('\n')}`);
+  expect(rows.map(({ values }) => values.name)).toEqual(names);
 });
 
 it("keeps a workbook's numbers as they are written", async () => {
@@ -83,6 +98,8 @@ describe('refuses, with the cause,', () => {
     ['two columns of one name', 'Tag,Location,location\nA,B,C', /Two columns are headed "Location"/],
     ['two sheets that could be meant', workbookOf({ North: ROWS, South: ROWS }), /Several sheets.*"North", "South"/],
     ['a damaged workbook', workbookOf({ Stock: ROWS }).subarray(0, 400), /Save it as CSV or .xlsx/],
+    ['zeros that only a number format shows', workbookOf({ Stock: ROWS }, '000000'), /shows zeros.*CSV UTF-8/],
+    ['a prefix that only a number format shows', workbookOf({ Stock: ROWS }, '&quot;A-&quot;0000'), /shows zeros/],
     ['an old workbook', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), /old .xls/],
     ['too many rows', `Tag\n${'A\n'.repeat(IMPORT_LIMITS.rows + 1)}`, /more than 200,000 rows/],
   ])('%s', async (_, content, cause) => {

@@ -3,7 +3,7 @@ import { text as streamText } from 'node:stream/consumers';
 import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { maxBy } from 'es-toolkit';
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
@@ -65,6 +65,12 @@ function unpackedSize(bytes: Buffer): number {
   return size;
 }
 
+/** A number format such as 000000 or "A-"0000 shows an identifier that its cell does not hold. */
+function padsNumbers(bytes: Buffer): boolean {
+  const [styles] = Object.values(unzipSync(bytes, { filter: ({ name }) => name === 'xl/styles.xml' }));
+  return styles !== undefined && /formatCode="(?:&quot;[^&]*&quot;|\\.)*00/.test(strFromU8(styles));
+}
+
 const cellText = (cell: unknown) =>
   cell instanceof Date
     ? cell.toISOString().slice(0, 10)
@@ -74,6 +80,12 @@ const cellText = (cell: unknown) =>
 
 async function readSheets(bytes: Buffer, judge: Judge): Promise<Line[]> {
   if (unpackedSize(bytes) > IMPORT_LIMITS.unpackedBytes) throw tooLarge('This workbook holds too much.');
+  if (padsNumbers(bytes)) {
+    throw Problem.invalid(
+      'file',
+      'A number format in this workbook, such as 000000, shows zeros that its cells do not hold. Save it as "CSV UTF-8", which keeps them.',
+    );
+  }
   // Numbers stay as they are written, since they are identifiers here.
   const sheets = (await readWorkbook(bytes, { parseNumber: (digits) => digits })).map(({ sheet, data }) => {
     const lines = data

@@ -78,3 +78,28 @@ it('refuses to merge two people or to make a student staff', async () => {
     'Email: Enter an email address.',
   ]);
 });
+
+it("takes students in Google Admin's export for students, whatever was chosen for the file", async () => {
+  const rows = ['Ann,a@s.example,/North/Students/7', 'Ben,b@s.example,/Staff/Student Services', 'Cy,c@s.example,/'];
+  await imports.run('people', ['Name,Email,Org Unit Path [Required]', ...rows].join('\n'), { kind: 'staff' });
+  expect((await imports.people()).map(({ kind }) => kind)).toEqual(['student', 'staff', 'staff']);
+});
+
+it('does not take someone for the person whose school ID equals their OneRoster key', async () => {
+  const run = (rows) => imports.run('people', `sourcedId,identifier,Name\n${rows}`, { kind: 'student' });
+  await run('1,500,Ann Roy\n2,,Ben Orr');
+  await run('500,731,Cy Tan\n2,732,Ben Orr');
+  expect((await imports.people()).map(({ name, externalId }) => `${externalId} ${name}`)).toEqual([
+    '500 Ann Roy',
+    '732 Ben Orr',
+    '731 Cy Tan',
+  ]);
+});
+
+it('never cuts a name down to one half', async () => {
+  const run = (file) => imports.run('people', file, { kind: 'student' });
+  await run('Name,Surname,ID\nAnn,Roy,1\nBen Orr,Orr,2');
+  await run('First name,Last name,ID\n,Roy,1\nBen,,2\nCher,,3');
+  await expect(run('Given,Last name,ID\nAnn,Roy,1')).rejects.toThrow(/A column is missing.*"First name"/);
+  expect((await imports.people()).map(({ name }) => name)).toEqual(['Ann Roy', 'Ben Orr', 'Cher']);
+});

@@ -4,8 +4,8 @@ import { type Layout, meanings } from './headings';
 /** Besides our own, these are the headings of Google Admin (users) and OneRoster 1.1 and 1.2. */
 const headings = {
   name: ['Name', 'Full name', 'Display name', 'Student name', 'Employee name'],
-  givenName: ['First name', 'givenName', 'Forename'],
-  familyName: ['Last name', 'familyName', 'Surname'],
+  givenName: ['First name', 'givenName', 'Forename', 'First'],
+  familyName: ['Last name', 'familyName', 'Surname', 'Last'],
   email: ['Email', 'Email address', 'Primary email', 'User principal name'],
   externalId: [
     'School ID',
@@ -20,6 +20,7 @@ const headings = {
   ],
   sourcedId: ['sourcedId'],
   kind: ['Kind', 'Person type'],
+  orgUnit: ['Org unit path', 'Organizational unit'],
   role: ['Role', 'Job title', 'Employee title', 'Position'],
   department: ['Department'],
   grade: ['Grade', 'grades', 'Grade level'],
@@ -34,7 +35,8 @@ export type PersonField = keyof typeof headings;
 export const personLayout: Layout<PersonField> = {
   headings,
   required: [
-    ['name', 'givenName', 'familyName'],
+    ['name', 'givenName'],
+    ['name', 'familyName'],
     ['externalId', 'email', 'sourcedId'],
   ],
 };
@@ -48,9 +50,9 @@ export const roleLayout: Layout<RoleField> = {
 };
 
 export const kindMeant = meanings<PersonKind | 'family'>({
-  student: 'student, pupil, learner',
+  student: 'student, students, pupil, pupils, learner',
   staff:
-    'staff, employee, faculty, teacher, aide, administrator, counselor, principal, proctor, ' +
+    'staff, employee, employees, faculty, teacher, teachers, aide, administrator, counselor, principal, proctor, ' +
     'district administrator, site administrator, system administrator',
   family: 'guardian, parent, relative',
 });

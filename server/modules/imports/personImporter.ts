@@ -6,7 +6,7 @@ import type { Rows } from '../lookup/bulk';
 import { personRow } from '../lookup/people';
 import { indexBy } from './indexBy';
 import type { PersonField, RoleField } from './personColumns';
-import { activeOf, departmentOf, kindOf, nameOf, roleFinder, titleOf } from './personValues';
+import { activeOf, departmentOf, kindOf, nameOf, namesPartOf, roleFinder, titleOf } from './personValues';
 import {
   checked,
   type Importer,
@@ -65,7 +65,9 @@ function personFinder(people: Person[]) {
       if (namesake) matchedByName.add(namesake);
       return namesake;
     }
-    const withId = byId(externalId).find(ofKind) ?? byId(sourcedId).find(ofKind);
+    // Someone who came in under OneRoster's key may have an ID by now. That key may also be another person's ID.
+    const isSame = (person: Person) => !externalId || person.name === name || person.email === email;
+    const withId = byId(externalId).find(ofKind) ?? byId(sourcedId).filter(ofKind).find(isSame);
     const withEmail = byEmail(email).find(ofKind);
     if (withId && withEmail && withId !== withEmail)
       return wrong('Its ID and its email belong to two different people here.');
@@ -117,7 +119,7 @@ export async function personImporter(
       if (before instanceof LeftOut) return before;
 
       const given = omitBy(parsed, isUndefined);
-      const name = given.name ?? before?.name;
+      const name = before && namesPartOf(values, before.name) ? before.name : given.name;
       if (!name) return wrong('It has no name.');
       // OneRoster's own key stands in only for someone who has no school ID.
       const schoolId = externalId ?? (before?.externalId || sourcedId);

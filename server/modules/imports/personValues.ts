@@ -1,5 +1,6 @@
 import type { PersonKind } from '@schooldesk/contract/lookup/rules';
-import { compact, upperFirst } from 'es-toolkit';
+import { foldedWords } from '@schooldesk/contract/text';
+import { compact, isSubset, upperFirst } from 'es-toolkit';
 import { keyword } from './headings';
 import { indexBy } from './indexBy';
 import { answerMeant, kindMeant, type PersonField, type RoleField, stateMeant } from './personColumns';
@@ -8,8 +9,17 @@ import type { Table, Values } from './table';
 
 type Person = Values<PersonField>;
 
-export const nameOf = ({ name, givenName, familyName }: Person) =>
-  name ?? (compact([givenName, familyName]).join(' ') || undefined);
+const holds = (whole: string, part: string) => isSubset(foldedWords(whole), foldedWords(part));
+
+export function nameOf({ name, givenName, familyName }: Person): string | undefined {
+  // Beside a surname and no first name, "Name" is the first name.
+  if (name) return familyName && !givenName && !holds(name, familyName) ? `${name} ${familyName}` : name;
+  return compact([givenName, familyName]).join(' ') || undefined;
+}
+
+/** A blank first or last name must not cut down the name that is here. */
+export const namesPartOf = ({ name, givenName, familyName }: Person, known: string) =>
+  !name && !(givenName && familyName) && holds(known, givenName ?? familyName ?? '');
 
 /** Gives a user's role in the school. Someone who also is a parent is there as staff, and a student is always a student. */
 export function roleFinder(roles: Table<RoleField> | undefined) {
@@ -21,15 +31,21 @@ export function roleFinder(roles: Table<RoleField> | undefined) {
   return (sourcedId: string | undefined) => byUser(sourcedId).toSorted((a, b) => rank(a) - rank(b))[0]?.role;
 }
 
+/** Google Admin exports everyone in one file, and only a unit such as /Students/Middle tells them apart. */
+function kindOfUnit(path = ''): PersonKind | undefined {
+  const kinds = path.split('/').map(kindMeant);
+  return (['student', 'staff'] as const).find((kind) => kinds.includes(kind));
+}
+
 /** What the row says comes before what was chosen for the whole file. */
-export function kindOf({ kind, role }: Person, chosen: PersonKind | undefined): PersonKind | LeftOut {
+export function kindOf({ kind, role, orgUnit }: Person, chosen: PersonKind | undefined): PersonKind | LeftOut {
   const word = kind ?? role;
-  const meant = kindMeant(word ?? '') ?? (kind ? undefined : chosen);
+  const meant = kindMeant(word ?? '') ?? (kind ? undefined : (kindOfUnit(orgUnit) ?? chosen));
   if (meant === 'family') return new LeftOut('skipped', 'Guardians and relatives are not imported.');
   if (meant) return meant;
   if (kind) return wrong(`The kind "${labelFrom(kind)}" is not known. Use Staff or Student.`);
   return wrong(
-    `${word ? `The role "${labelFrom(word)}"` : 'It'} does not say whether this is staff or a student. Add a "Kind" column.`,
+    `${word ? `The role "${labelFrom(word)}"` : 'It'} does not say whether this is staff or a student. Add a "Kind" column, or choose one kind for such rows.`,
   );
 }
 

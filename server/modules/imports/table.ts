@@ -22,13 +22,17 @@ export interface Table<Field extends string> {
 
 const PREVIEW = { accentedValues: 8, headings: 100, length: 200 };
 
+// Text that was read in the wrong encoding shows these: control codes, or another alphabet inside a Latin word.
+const OTHER_LETTER = /[\p{sc=Cyrl}\p{sc=Hebr}\p{sc=Thai}\p{sc=Grek}]/u.source;
+const GARBLED = new RegExp(`[\\0\\x80-\\x9F\\uFFFD]|[a-z]${OTHER_LETTER}|(?<!\\d ?)${OTHER_LETTER}[A-Za-z]`, 'u');
+
 function flawIn({ cells, flaw }: Line, header: string[], values: string[]): string | undefined {
   if (flaw) return flaw;
   if (cells.slice(header.length).some(Boolean)) {
     return 'It has more cells than the header. Put quotation marks round a value that holds the separator.';
   }
   if (cells.length === 1 && header.length > 1) return 'It is one piece of text, not a row of the table. Remove it.';
-  if (values.some((value) => /[\0\uFFFD]/.test(value) || !value.isWellFormed())) {
+  if (values.some((value) => GARBLED.test(value) || !value.isWellFormed())) {
     return 'It holds a character that could not be read. Save the file as "CSV UTF-8".';
   }
   return undefined;
