@@ -8,7 +8,7 @@ export const notificationSchema = z.object({
   kind: z.enum(NOTIFICATION_KINDS),
   recordId: id,
   title: z.string(),
-  /** A ticket's subject. It may name a student, so it is for the inbox and never for a lock screen. */
+  /** A ticket's subject or a request's headline. It may name a student, so it never goes to a lock screen. */
   subject: z.string().nullable(),
   read: z.boolean(),
   createdAt: instant,

@@ -67,7 +67,7 @@ test('an item leaves the inbox and the count when its ticket moves out of sight'
 test('an approver who leaves the team no longer sees its requests in the inbox', async () => {
   const formData = { item: 'Headphones', quantity: 4, reason: 'Listening tests' };
   const { id } = (await desk.as('requester').post('/requests', { type: 'equipment', formData })).body;
-  expect(await about('approver2', id)).toHaveLength(1);
+  expect(await about('approver2', id)).toMatchObject([{ subject: '4 × Headphones' }]);
   await desk.platform.db.deleteFrom('teamMembers').where('userId', '=', desk.userIds.approver2).execute();
   expect(await about('approver2', id)).toEqual([]);
 });

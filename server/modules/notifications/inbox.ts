@@ -1,9 +1,11 @@
 import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
 import { READS_ALERTS } from '@schooldesk/contract/operations/rules';
 import { allows } from '@schooldesk/contract/permissions';
+import { headlineOf } from '@schooldesk/contract/requests/answers';
+import type { Answers } from '@schooldesk/contract/requests/definition';
+import type { InferResult } from 'kysely';
 import { z } from 'zod';
 import type { Reading, UserChange } from '../../platform/change';
-import type { Flag } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
 import { visibleRequests } from '../requests/policy';
@@ -29,9 +31,19 @@ const visibleItems = ({ db, actor }: Reading) =>
       ]);
     });
 
-const selectItems = (reading: Reading) => visibleItems(reading).selectAll('notifications').select('tickets.subject');
+const selectItems = (reading: Reading) =>
+  visibleItems(reading)
+    .leftJoin('requests as about', 'about.id', 'notifications.recordId')
+    .selectAll('notifications')
+    .select(['tickets.subject', 'about.type', 'about.formData']);
 
-const toItem = (row: Omit<InboxItem, 'read'> & { read: Flag }): InboxItem => ({ ...row, read: Boolean(row.read) });
+type Row = InferResult<ReturnType<typeof selectItems>>[number];
+
+const toItem = ({ type, formData, subject, read, ...row }: Row): InboxItem => ({
+  ...row,
+  subject: type && formData ? headlineOf({ type, formData: JSON.parse(formData) as Answers }) : subject,
+  read: Boolean(read),
+});
 
 export async function listInbox(reading: Reading, { cursor, limit }: { cursor?: string; limit: number }) {
   const before = readCursor(cursor, z.tuple([z.string(), z.string()]));
