@@ -60,7 +60,11 @@ test.describe('on a phone', () => {
     await expect(theirs.getByTestId('reply')).toHaveText([/Thank you/]);
   });
 
-  test('three presses, a lost answer and a restart make one message', async ({ page, apiAs, guard }) => {
+  test('three presses, a lost answer and a restart make one message and one notification', async ({
+    page,
+    apiAs,
+    guard,
+  }) => {
     guard.allowFailedRequests('/messages');
     const requester = await apiAs('requester');
     const { id } = await report(requester);
@@ -84,6 +88,8 @@ test.describe('on a phone', () => {
     await expect(page.getByTestId('reply')).toHaveText([/On my way/]);
     await expect(ticket.composer).toHaveValue('');
     expect(await messages()).toHaveLength(1);
+    const inbox = (await requester.get('/notifications')).items;
+    expect(inbox.filter(({ recordId }) => recordId === id)).toHaveLength(1);
   });
 
   test('a long thread opens at its newest, and keeps its place as more is added at either end', async ({

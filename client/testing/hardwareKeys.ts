@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 type Listener = (event: object) => void;
 
 const listeners = new Set<Listener>();
-const controls = { startListening: jest.fn(), stopListening: jest.fn() };
+export const keyControls = { startListening: jest.fn(), stopListening: jest.fn() };
 
 export const keyEventModule = {
   useKeyEventListener(listener: Listener) {
@@ -11,7 +11,7 @@ export const keyEventModule = {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     }, [listener]);
-    return controls;
+    return keyControls;
   },
 };
 

@@ -103,6 +103,7 @@ export const t = defineStrings('ticket', {
     given: 'Assigned to {{to}}',
     changed: '{{field}} {{from}} to {{to}}',
     moved: '{{from}} to {{to}}',
+    requeued: 'Moved from {{from}} to {{to}}',
     set: '{{field}} set to {{to}}',
     cleared: '{{field}} removed',
     by: '{{name}}: {{change}}',

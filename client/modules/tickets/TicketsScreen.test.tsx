@@ -1,6 +1,7 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { HardwareKeys } from '@/common/keyboard/keys';
 import { accountOf, pressHardwareKey, refusal, renderScreen, setWindow, windows } from '@/testing';
+import { keyControls } from '@/testing/hardwareKeys';
 import { withoutThread } from './shared/overlay';
 import { TicketsScreen } from './TicketsScreen';
 
@@ -99,6 +100,21 @@ test('with Ctrl or ⌘ a letter is no shortcut, and Enter sends the draft', asyn
   await user.paste(await screen.findByTestId('composer'), 'On my way');
   pressHardwareKey('Enter', { metaKey: true });
   await waitFor(() => expect(sent('POST /tickets/:id/messages')).toMatchObject([{ body: { body: 'On my way' } }]));
+});
+
+test.each(['Tab', 'Escape'])('on a tablet, %s leaves the composer untyped and the keys listen again', async (key) => {
+  setWindow(windows.landscape);
+  const { user } = await renderList();
+  await user.press(screen.getByText('Projector dead'));
+  const field = await screen.findByTestId('composer');
+  fireEvent.changeText(field, 'Soon');
+  keyControls.startListening.mockClear();
+
+  fireEvent(field, 'keyPress', { nativeEvent: { key }, preventDefault: jest.fn() });
+  fireEvent.changeText(field, 'Soon\t');
+  fireEvent(field, 'blur');
+  expect(field).toHaveDisplayValue('Soon');
+  await waitFor(() => expect(keyControls.startListening).toHaveBeenCalled());
 });
 
 test('a reply to several greets each requester, and one refusal leaves the other sent', async () => {

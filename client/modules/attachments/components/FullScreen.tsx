@@ -24,6 +24,8 @@ export function FullScreen({ title, subtitle, actions, controls, children, onClo
   useReturnFocus();
   return (
     <Modal
+      // An opaque one takes the app's views off screen on iOS, and with them the listener for a tablet's keyboard.
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { accountOf, renderScreen } from '@/testing';
 import { ticketWith } from '@/testing/tickets';
@@ -54,6 +54,18 @@ test('the reply key does not turn a half-written note into a reply, and the next
 
   await waitFor(() => expect(written()).toMatchObject([{ internal: true }]));
   expect(await screen.findByRole('radio', { name: 'Internal note', checked: true })).toBeOnTheScreen();
+});
+
+test('what is typed while a note is being stored starts the next note', async () => {
+  const { user, written } = await open();
+  await press(user, 'radio', 'Internal note');
+  const field = screen.getByTestId('composer');
+  await user.paste(field, 'Dropped?');
+  fireEvent.press(screen.getByRole('button', { name: 'Add note' }));
+  fireEvent.changeText(field, 'Dropped?Ask');
+
+  await waitFor(() => expect(written()).toMatchObject([{ body: 'Dropped?', internal: true }]));
+  expect(screen.getByLabelText('Note that only staff can see')).toHaveDisplayValue('Ask');
 });
 
 test('a saved reply greets the requester, and resolves a new ticket after the reply has opened it', async () => {

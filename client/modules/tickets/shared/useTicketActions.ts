@@ -38,10 +38,7 @@ export function useTicketActions() {
 
     return {
       edit,
-      /** Pass an `id` that belongs to the text, so that a second tap adds nothing. */
-      reply: (ticket: TicketRef, body: string, id = newId()) =>
-        store(messageItem(ticket, { id, body, internal: false })),
-      note: (ticket: TicketRef, body: string, id = newId()) => store(messageItem(ticket, { id, body, internal: true })),
+      reply: (ticket: TicketRef, body: string) => store(messageItem(ticket, { id: newId(), body, internal: false })),
       setPriority: (ticket: TicketRef, to: Priority, how?: Bulk) => edit(ticket, [{ field: 'priority', to }], how),
       assign: (ticket: TicketRef, to: Named | null, how?: Bulk) => edit(ticket, [assigneeEdit(to)], how),
       move: (ticket: TicketRef, to: Named, how?: Bulk) =>

@@ -1,10 +1,11 @@
 import { type Ref, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
-import { Button, Chip, IconButton, Inline, KeyHint, Sheet, Stack } from '@/common/components';
+import { Button, Chip, IconButton, Inline, Sheet, Stack } from '@/common/components';
 import { focusesSearchOnOpen } from '@/common/components/platform';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/ticket';
 import { type Attach, AttachButtons, DraftFiles } from '@/modules/attachments';
+import { TICKET_KEYS } from '../../keys/keyMap';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
 import type { ShownDetail } from '../../shared/overlay';
 import { SavedReplyPicker, useSavedReplies } from '../../shared/SavedReplyPicker';
@@ -45,7 +46,7 @@ export function Composer({
   useSavedReplies();
 
   // Only its own chip turns a half-written note into something that the requester reads.
-  const keepsNote = internal && (body !== '' || draft.files.length > 0);
+  const keepsNote = internal && (body !== '' || draft.files.length > 0 || attach.busy);
   const obey = useEffectEvent((wish: Cue) => {
     if (canWork && !keepsNote) draft.set({ internal: wish.internal });
     input.current?.focus();
@@ -81,7 +82,6 @@ export function Composer({
           <Inline wrap role="radiogroup" aria-label={t('composer.mode')} style={styles.shrinks}>
             <Chip label={t('composer.reply')} {...mode(false)} />
             <Chip label={t('composer.note')} icon="lock-closed-outline" tone="amber" {...mode(true)} />
-            {hintsKeys && <KeyHint label={internal ? 'n' : 'r'} />}
           </Inline>
           {canWork && (
             <IconButton icon="flash-outline" color="action" label={t('saved.title')} onPress={() => setPicking(true)} />
@@ -93,6 +93,7 @@ export function Composer({
         label={t(internal ? 'composer.noteLabel' : canWork ? 'composer.replyLabel' : 'composer.askerLabel')}
         value={body}
         internal={internal}
+        shortcut={hintsKeys ? TICKET_KEYS[internal ? 'note' : 'reply'] : undefined}
         error={sending.error}
         onChangeText={sending.write}
         onChord={onChord}

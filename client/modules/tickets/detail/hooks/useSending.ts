@@ -12,7 +12,7 @@ import { useAccount } from '@/common/session/access';
 import { t } from '@/i18n/en/ticket';
 import { type Attach, uploadsOf } from '@/modules/attachments';
 import { offerToStopTimer } from '@/modules/time/services/prompts';
-import { type Draft, useDraft } from '@/sync';
+import { type Draft, useDraft, useOutbox } from '@/sync';
 import { fieldItems, messageItem, statusEdits } from '../../shared/changes';
 import { ticketPath } from '../../shared/looks';
 import type { ShownDetail } from '../../shared/overlay';
@@ -32,10 +32,12 @@ type Hold = { ask: 'arrived' | 'outcome'; then?: TicketStatus };
 
 export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Attach) {
   const { user } = useAccount();
+  const outbox = useOutbox();
   const [problem, setProblem] = useState<string>();
   const [hold, setHold] = useState<Hold | null>(null);
   const last = useRef({ id: '', at: 0 });
   const { body, internal } = draft.value;
+  const typed = useRef(body);
   const status = statusAfterMessage(ticket.status, { internal, byStaff: ticket.canWork });
   const moves: readonly TicketStatus[] = !ticket.canWork
     ? []
@@ -49,10 +51,11 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   async function store(then?: TicketStatus, outcome?: Outcome) {
     if (last.current.id === draft.id) return;
     last.current = { id: draft.id, at: Date.now() };
+    typed.current = body;
     const text = body.trim() || t('composer.onlyFiles', { count: draft.files.length });
     const edits = then && moves.includes(then) ? statusEdits(status, { to: then, outcome }, user) : [];
     try {
-      await draft.send(
+      await outbox.enqueue(
         messageItem(ticket, { id: draft.id, body: text, internal }),
         ...fieldItems(ticket, edits, draft.id),
         ...uploadsOf(draft, { parentType: 'ticket', parentId: ticket.id, link: ticketPath(ticket.id) }),
@@ -61,8 +64,11 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
       last.current = { id: '', at: 0 };
       throw error;
     }
-    // A second thought after a note is as private as the first.
-    if (internal) draft.set({ internal });
+    // In one step, so that the field never shows Reply between a note and its afterthought, or drops keys typed meanwhile.
+    const cleared = draft.clear();
+    const afterthought = typed.current.startsWith(body) ? typed.current.slice(body.length) : typed.current;
+    draft.set({ internal, body: afterthought, readUpTo: afterthought && readUpTo(ticket) });
+    await cleared;
     if (then === 'resolved') offerToStopTimer(ticket.id);
   }
 
@@ -92,6 +98,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
 
   function write(text: string) {
     setProblem(undefined);
+    typed.current = text;
     draft.set({ body: text, readUpTo: text ? draft.value.readUpTo || readUpTo(ticket) : '' });
   }
 

@@ -21,6 +21,7 @@ export function describeChange({ field, ...change }: StatusChange): string {
   const to = valueOf(field, change.to, change.toName);
   if (field === 'duplicateOf') return t(change.to ? 'history.duplicate' : 'history.notDuplicate', { to });
   if (field === 'status') return t('history.moved', { from, to });
+  if (field === 'queue') return t('history.requeued', { from, to });
   if (field === 'assignee') return change.to ? t('history.given', { to }) : t('history.released', { from });
   const kind = change.to === null ? 'cleared' : change.from === null ? 'set' : 'changed';
   return t(`history.${kind}`, { field: t(`field.${field}`), from, to });

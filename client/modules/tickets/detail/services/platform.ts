@@ -9,8 +9,10 @@ export const growingStyle: TextStyle = {};
 
 export type Chord = 'send' | 'sendAndResolve' | 'leave';
 
-/** A field here is not told of modifier keys; hardware keys reach the pane through its handle. */
-export const chordOf: (event: TextInputKeyPressEvent) => Chord | undefined = () => undefined;
+/** A field here is not told of modifier keys, so a tablet's keyboard leaves it first and sends from the pane. */
+export function chordOf({ nativeEvent: { key } }: TextInputKeyPressEvent): Chord | undefined {
+  return key === 'Tab' || key === 'Escape' ? 'leave' : undefined;
+}
 
 export const linkProps = (url: string): TextProps => ({
   onPress: () => void Linking.openURL(url).catch(() => toast.error(t('link.failed'))),
