@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const appId = process.env.SCHOOLDESK_APP_ID ?? 'org.schooldesk.app';
 const cameraPermission = 'Schooldesk uses the camera to photograph a problem and to scan asset tags.';
@@ -21,7 +22,15 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: '#4648d4',
     },
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries ask for these for features that the app leaves unused.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
@@ -43,4 +52,8 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.SCHOOLDESK_SERVER_URL },
 };
 
-export default config;
+// Installing expo-notifications adds the push entitlement, which local notifications do not need.
+export default withEntitlementsPlist(config, (withPush) => {
+  delete withPush.modResults['aps-environment'];
+  return withPush;
+});

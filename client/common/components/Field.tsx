@@ -36,7 +36,7 @@ export function Field({
           variant="caption"
           color={error ? 'danger' : 'secondary'}
           role={error ? 'alert' : undefined}
-          style={styles.note}
+          style={[styles.note, Boolean(hint) && styles.hinted]}
         >
           {error ?? hint}
         </Text>
@@ -45,7 +45,12 @@ export function Field({
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ field: { gap: space.xs }, note: { minHeight: space.lg } }));
+const useStyles = makeStyles(({ space }) => ({
+  field: { gap: space.xs },
+  note: { minHeight: space.lg },
+  // Without it, a hint is as near to the next field's label as to its own field.
+  hinted: { marginBottom: space.sm },
+}));
 
 /** The outline that every input shares. */
 export const useInputStyles = makeStyles(({ colors, space, radius, size }) => ({

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, type Tone } from '@/common/theme';
+import { makeStyles, useLayout, type Tone } from '@/common/theme';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -19,9 +19,15 @@ type ListItemProps = TouchableProps & {
 /** A line of a settings list. Put several in a `<Card flush>`. */
 export function ListItem({ title, subtitle, value, icon, tone, leading, trailing, style, ...rest }: ListItemProps) {
   const styles = useStyles();
+  const { largeText } = useLayout();
+  const shownValue = value ? (
+    <Text variant="bodySmall" color="secondary" style={!largeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
-      {icon ? <IconBadge name={icon} tone={tone} /> : leading}
+      {icon ? !largeText && <IconBadge name={icon} tone={tone} /> : leading}
       <View style={styles.words}>
         <Text weight="medium" color={tone === 'red' ? 'danger' : 'text'}>
           {title}
@@ -31,12 +37,9 @@ export function ListItem({ title, subtitle, value, icon, tone, leading, trailing
             {subtitle}
           </Text>
         ) : null}
+        {largeText && shownValue}
       </View>
-      {value ? (
-        <Text variant="bodySmall" color="secondary" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!largeText && shownValue}
       {trailing ?? (rest.onPress && <Icon name="chevron-forward" size={18} color="secondary" />)}
     </>
   );

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { AddButton, Button, IconButton } from './Button';
+import { KeyboardClearance } from './KeyboardClearance';
 import { useDocumentTitle } from './platform';
 import { PaneContext, ReadableContext, ScreenPlaceContext, useGutter } from './screenContext';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
@@ -79,9 +80,8 @@ function ScreenLayout({
   const overContent = add && !wide ? <AddButton label={add.label} onPress={add.onPress} /> : floating;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={framed ? insets.top : 0}
+    <KeyboardClearance
+      covered={homeBar.paddingBottom}
       testID={testID}
       style={[styles.fill, !pane && styles.page, safeArea]}
     >
@@ -108,7 +108,7 @@ function ScreenLayout({
           <View style={[gutter, styles.footer]}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardClearance>
   );
 }
 

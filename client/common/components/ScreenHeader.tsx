@@ -5,6 +5,7 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { useBackPress } from './platform';
 import { PaneContext, ScreenPlaceContext, useGutter } from './screenContext';
 import { Slots } from './Slots';
 import { Text } from './Text';
@@ -36,6 +37,11 @@ export function ScreenHeader({
   const place = use(ScreenPlaceContext);
   const { statusItems, banners } = useRegistry();
   const goBack = onBack ?? (pane ? undefined : place.goBack);
+  useBackPress(() => {
+    if (!onBack || pane) return false;
+    onBack();
+    return true;
+  });
   const carriesSlots = !wide && !pane && focused && place.workspaceName !== undefined;
   const large = place.main && !goBack && pane !== 'detail';
 

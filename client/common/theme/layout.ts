@@ -1,5 +1,6 @@
 import { Dimensions } from 'react-native';
 import { create } from 'zustand';
+import { onTextScaleChange, textScale } from './textScale';
 
 export type Layout = {
   /** From 600: sheets become dialogs, and grids gain columns. */
@@ -11,6 +12,9 @@ export type Layout = {
   /** From 840 to 1279: the sidebar folds to icons, which leaves an 11-inch tablet room for three panes. */
   rail: boolean;
   panes: 1 | 2 | 3;
+  textScale: number;
+  /** From 130%: what shares a line at the usual size takes a line of its own. */
+  largeText: boolean;
 };
 
 function currentLayout(): Layout {
@@ -22,17 +26,22 @@ function currentLayout(): Layout {
     wide,
     rail: wide && width < 1280,
     panes: width >= 1100 ? 3 : width >= 720 ? 2 : 1,
+    textScale: textScale(),
+    largeText: textScale() >= 1.3,
   };
 }
 
 const useLayoutStore = create<Layout>(currentLayout);
 
-Dimensions.addEventListener('change', () => {
+function follow() {
   const next = currentLayout();
   if (JSON.stringify(next) !== JSON.stringify(useLayoutStore.getState())) useLayoutStore.setState(next);
-});
+}
 
-/** Renders again only when the window crosses a breakpoint. */
+Dimensions.addEventListener('change', follow);
+onTextScaleChange(follow);
+
+/** Renders again only when the window crosses a breakpoint or the text changes size. */
 export function useLayout(): Layout {
   return useLayoutStore();
 }

@@ -1,7 +1,7 @@
 import { passwordChangeInput } from '@schooldesk/contract/auth/inputs';
 import { View } from 'react-native';
-import { Button, Sheet, TextField, toast } from '@/common/components';
-import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { TextField, toast } from '@/common/components';
+import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { t } from '@/i18n/en/auth';
 import { t as signIn } from '@/i18n/en/signIn';
@@ -11,20 +11,18 @@ import { newPasswordProps } from './newPasswordProps';
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
   const { email } = useAccount().user;
   const form = useSchemaForm(passwordChangeInput, { password: '', newPassword: '' });
-  const { isDirty, isSubmitting } = form.formState;
   const submit = submitWith(form, async (values) => {
     await changePassword(values);
     toast.success(t('security.passwordChanged'));
     onClose();
   });
-  const leave = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
   return (
-    <Sheet
+    <FormSheet
       title={t('security.changePassword')}
-      onClose={() => void leave()}
-      footer={<Button label={t('security.changePassword')} busy={isSubmitting} onPress={submit} />}
+      form={form}
+      onSubmit={submit}
+      submitLabel={t('security.changePassword')}
+      onClose={onClose}
     >
       <View role="form">
         <TextField readOnly icon="lock-closed-outline" label={signIn('email')} value={email} autoComplete="username" />
@@ -44,7 +42,6 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
           {...newPasswordProps}
         />
       </View>
-      <FormError control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

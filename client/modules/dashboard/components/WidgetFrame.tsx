@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Bone, Card, Icon, Text, Touchable } from '@/common/components';
+import { Bone, Card, Icon, Inline, Text, Touchable } from '@/common/components';
 import { makeStyles, space } from '@/common/theme';
 import { t } from '@/i18n/en/dashboard';
 import { Updated } from './Updated';
@@ -19,10 +19,10 @@ export function WidgetFrame({ widgetKey, title, updatedAt, onPress, children }: 
   return (
     <Card testID={`widget-${widgetKey}`} aria-busy={!updatedAt} style={styles.card}>
       <Touchable role="link" accessibilityHint={t('open', { title })} style={styles.heading} onPress={onPress}>
-        <Text variant="subheading" style={styles.title}>
-          {title}
-        </Text>
-        {updatedAt ? <Updated at={updatedAt} /> : null}
+        <Inline wrap spread grow gap="xs">
+          <Text variant="subheading">{title}</Text>
+          {updatedAt ? <Updated at={updatedAt} /> : null}
+        </Inline>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Touchable>
       {updatedAt ? (
@@ -48,5 +48,4 @@ const useStyles = makeStyles(({ radius, size }) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.well,
   },
-  title: { flex: 1 },
 }));

@@ -9,16 +9,20 @@ import { WidgetFailure } from '../components/WidgetFailure';
 export function DashboardScreen() {
   const styles = useStyles();
   const { widgets } = useRegistry();
-  const { split } = useLayout();
+  const { split, largeText } = useLayout();
   const refresh = useRefresh();
   const ofSize = (wanted: Widget['size']) => widgets.filter(({ size }) => size === wanted);
+  const tiles = ofSize('tile');
+  // Alone, a tile would stretch across a wide screen, so it tops the first column.
+  const [inRow, inColumn] = tiles.length > 1 ? [tiles, []] : [[], tiles];
+  const tileStyle = split && !largeText ? styles.quarterTile : split || !largeText ? styles.halfTile : styles.wholeTile;
   const column = [styles.column, split && styles.half];
   return (
     <Screen title={t('title')} onRefresh={() => refresh()}>
       {widgets.length === 0 && <EmptyState icon="grid-outline" title={t('empty.title')} message={t('empty.message')} />}
-      <Widgets widgets={ofSize('tile')} style={styles.tiles} slotStyle={split ? styles.quarterTile : styles.halfTile} />
+      <Widgets widgets={inRow} style={styles.tiles} slotStyle={tileStyle} />
       <View style={[styles.column, split && styles.beside]}>
-        <Widgets widgets={ofSize('card')} style={column} />
+        <Widgets widgets={[...inColumn, ...ofSize('card')]} style={column} />
         <Widgets widgets={ofSize('list')} style={column} />
       </View>
     </Screen>
@@ -45,6 +49,7 @@ function Widgets({ widgets, style, slotStyle }: WidgetsProps) {
 const useStyles = makeStyles(({ space }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   // Each basis is just too wide for one more tile in the row, and a short last row grows to fill the width.
+  wholeTile: { flexGrow: 1, flexBasis: '51%' },
   halfTile: { flexGrow: 1, flexBasis: '34%' },
   quarterTile: { flexGrow: 1, flexBasis: '20%' },
   column: { gap: space.md },

@@ -1,22 +1,10 @@
 import { EDITS_ARTICLES, MAX_SEARCH_LENGTH } from '@schooldesk/contract/knowledge/rules';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import {
-  AddButton,
-  Button,
-  ChipRow,
-  EmptyState,
-  FilterChip,
-  PagedList,
-  Row,
-  Screen,
-  SearchField,
-  Text,
-} from '@/common/components';
+import { ChipRow, EmptyState, FilterChip, PagedList, Row, Screen, SearchField, Text } from '@/common/components';
 import { useShortcuts } from '@/common/keyboard';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { useLayout } from '@/common/theme';
 import { useAfterPause } from '@/common/useAfterPause';
 import { t } from '@/i18n/en/knowledge';
 import { useArticles, useTags } from '../hooks/articles';
@@ -26,7 +14,6 @@ const TYPING_PAUSE_MS = 150;
 
 export function ArticleList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
   const navigation = useAppNavigation();
-  const { wide } = useLayout();
   const search = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [tag, setTag] = useState<string>();
@@ -68,11 +55,7 @@ export function ArticleList({ selectedId, onOpen }: { selectedId?: string; onOpe
       scroll={false}
       title={t('title')}
       toolbar={toolbar}
-      actions={
-        create &&
-        wide && <Button compact icon="add" label={t('newShort')} aria-label={create.label} onPress={create.onPress} />
-      }
-      floating={create && !wide && <AddButton {...create} />}
+      add={create && { ...create, shortLabel: t('newShort') }}
     >
       <PagedList
         query={articles}

@@ -44,8 +44,8 @@ export function AlertRow({ alert, selected }: { alert: Alert; selected: boolean 
         </Text>
         <Pill label={t(`severity.${severity}`)} tone={tone} />
       </Inline>
-      <Inline>
-        <Stack grow gap="xxs">
+      <Inline wrap spread>
+        <Stack gap="xxs" style={styles.shrinks}>
           <Text variant="caption" color="secondary">
             {compact([alert.serviceName, formatAgo(alert.createdAt, now)]).join(' · ')}
           </Text>
@@ -69,4 +69,8 @@ export function AlertRow({ alert, selected }: { alert: Alert; selected: boolean 
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ row: { gap: space.sm }, grows: { flex: 1 } }));
+const useStyles = makeStyles(({ space }) => ({
+  row: { gap: space.sm },
+  grows: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+}));

@@ -1,7 +1,6 @@
 import { SEVERITIES } from '@schooldesk/contract/operations/rules';
 import { alertInput } from '@schooldesk/contract/operations/schemas';
-import { Button, Sheet } from '@/common/components';
-import { confirmDiscard, FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { t } from '@/i18n/en/operations';
 import { useApiMutation } from '@/sync';
 import { useServices } from '../hooks/queries';
@@ -10,22 +9,15 @@ export function AlertSheet({ onClose }: { onClose: () => void }) {
   const { items: services = [] } = useServices();
   const raise = useApiMutation('POST /alerts', { topic: 'operations' });
   const form = useSchemaForm(alertInput, { title: '', severity: 'warning', serviceId: null });
-  const { control, formState } = form;
-  const { isDirty, isSubmitting } = formState;
+  const { control } = form;
   const submit = submitWith(form, (body) => raise.mutateAsync({ body }).then(onClose));
-  const leave = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
   return (
-    <Sheet
+    <FormSheet
       title={t('alerts.raise')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={t('alerts.raise')} busy={isSubmitting} onPress={submit} />
-        </>
-      }
+      form={form}
+      onSubmit={submit}
+      submitLabel={t('alerts.raise')}
+      onClose={onClose}
     >
       <TextControl
         control={control}
@@ -50,6 +42,6 @@ export function AlertSheet({ onClose }: { onClose: () => void }) {
           options={services.map(({ id, service }) => ({ value: id, label: service }))}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

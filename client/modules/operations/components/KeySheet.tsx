@@ -1,8 +1,8 @@
 import { monitoringKeyInput } from '@schooldesk/contract/operations/schemas';
 import { serverUrl } from '@/common/api/client';
-import { Banner, Button, Sheet, Stack, Text } from '@/common/components';
+import { Banner, Button, Stack, Text, Sheet } from '@/common/components';
 import { copyText } from '@/common/device/clipboard';
-import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { makeStyles } from '@/common/theme';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/operations';
@@ -34,24 +34,11 @@ function NewSecret({ secret, onClose }: { secret: string; onClose: () => void })
 export function KeySheet({ onClose }: { onClose: () => void }) {
   const make = useApiMutation('POST /monitoring-keys', { topic: 'operations' });
   const form = useSchemaForm(monitoringKeyInput, { name: '' });
-  const { control, formState } = form;
-  const { isDirty, isSubmitting } = formState;
+  const { control } = form;
   const submit = submitWith(form, (body) => make.mutateAsync({ body }));
-  const leave = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
   if (make.data) return <NewSecret secret={make.data.secret} onClose={onClose} />;
   return (
-    <Sheet
-      title={t('keys.add')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={t('keys.add')} busy={isSubmitting} onPress={submit} />
-        </>
-      }
-    >
+    <FormSheet title={t('keys.add')} form={form} onSubmit={submit} submitLabel={t('keys.add')} onClose={onClose}>
       <TextControl
         control={control}
         name="name"
@@ -61,7 +48,7 @@ export function KeySheet({ onClose }: { onClose: () => void }) {
         autoComplete="off"
         onSubmitEditing={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,16 +1,6 @@
 import { SERVICE_STATES } from '@schooldesk/contract/operations/rules';
 import { type ServiceHealth, serviceInput } from '@schooldesk/contract/operations/schemas';
-import { Button, confirm, Sheet } from '@/common/components';
-import {
-  confirmDiscard,
-  FormError,
-  SelectControl,
-  showFormError,
-  submitWith,
-  TextControl,
-  useSchemaForm,
-} from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
+import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { t } from '@/i18n/en/operations';
 import { useApiMutation } from '@/sync';
 import { STATE_LOOKS } from '../looks';
@@ -22,40 +12,27 @@ export function ServiceSheet({ service, onClose }: { service?: ServiceHealth; on
   const update = useApiMutation('PUT /services/:id', { topic: 'operations' });
   const removal = useApiMutation('DELETE /services/:id', { topic: 'operations' });
   const form = useSchemaForm(serviceInput, service ?? { service: '', state: 'operational', message: null });
-  const { control, formState } = form;
-  const { isDirty, isSubmitting } = formState;
+  const { control } = form;
 
   const submit = submitWith(form, async (body) => {
     await (service ? update.mutateAsync({ params: { id: service.id }, body }) : create.mutateAsync({ body }));
     onClose();
   });
-  const remove = async ({ id, service: name }: ServiceHealth) => {
-    const question = { title: t('services.removeTitle', { service: name }), message: t('services.removeMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('services.remove'), danger: true }))) return;
-    await removal.mutateAsync({ params: { id } }).then(onClose, (error: unknown) => showFormError(form, error));
-  };
-  const leave = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
 
   return (
-    <Sheet
+    <FormSheet
       title={t(service ? 'services.edit' : 'services.add')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={common('save')} busy={isSubmitting} onPress={submit} />
-          {service && (
-            <Button
-              variant="danger"
-              label={t('services.remove')}
-              busy={removal.isPending}
-              onPress={() => remove(service)}
-            />
-          )}
-        </>
+      form={form}
+      onSubmit={submit}
+      removal={
+        service && {
+          label: t('services.remove'),
+          title: t('services.removeTitle', { service: service.service }),
+          message: t('services.removeMessage'),
+          remove: () => removal.mutateAsync({ params: { id: service.id } }),
+        }
       }
+      onClose={onClose}
     >
       <TextControl
         control={control}
@@ -75,6 +52,6 @@ export function ServiceSheet({ service, onClose }: { service?: ServiceHealth; on
         hint={t('services.messageHint')}
         emptyAs={null}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

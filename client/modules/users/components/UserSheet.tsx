@@ -2,8 +2,8 @@ import { userInput } from '@schooldesk/contract/users/inputs';
 import type { ManagedUser } from '@schooldesk/contract/users/schemas';
 import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
-import { Button, Sheet, Stack } from '@/common/components';
-import { confirmDiscard, FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { Stack } from '@/common/components';
+import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/users';
 import { useApiMutation } from '@/sync';
@@ -26,7 +26,6 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
     opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] },
   );
   const { control } = form;
-  const { isDirty, isSubmitting } = form.formState;
 
   const submit = submitWith(form, async (values) => {
     if (!opened) return onSaved(await invite.mutateAsync({ body: values }));
@@ -34,20 +33,14 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
     const body = pickBy(values, (value, field) => !isEqual(value, opened[field]));
     onSaved(await edit.mutateAsync({ params: { id: opened.id }, body }));
   });
-  const leave = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
 
   return (
-    <Sheet
+    <FormSheet
       title={opened ? t('editTitle', { name: opened.name }) : t('inviteTitle')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={opened ? common('save') : t('invite')} busy={isSubmitting} onPress={submit} />
-        </>
-      }
+      form={form}
+      onSubmit={submit}
+      submitLabel={opened ? common('save') : t('invite')}
+      onClose={onClose}
     >
       <Stack gap="sm">
         <TextControl
@@ -92,6 +85,6 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
           />
         )}
       </Stack>
-    </Sheet>
+    </FormSheet>
   );
 }

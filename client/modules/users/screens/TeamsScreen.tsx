@@ -1,7 +1,6 @@
 import type { Team } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
-import { AddButton, Button, Card, EmptyState, ListItem, QueryState, Screen } from '@/common/components';
-import { useLayout } from '@/common/theme';
+import { Card, EmptyState, ListItem, QueryState, Screen } from '@/common/components';
 import { t } from '@/i18n/en/users';
 import { useApiQuery } from '@/sync';
 import { TeamSheet } from '../components/TeamSheet';
@@ -9,10 +8,9 @@ import { TeamSheet } from '../components/TeamSheet';
 export function TeamsScreen() {
   const teams = useApiQuery('GET /teams', { topic: 'access' });
   const [editing, setEditing] = useState<{ team?: Team }>();
-  const { wide } = useLayout();
   const add = { label: t('teams.add'), onPress: () => setEditing({}) };
   return (
-    <Screen readable title={t('teams.title')} actions={wide && <Button compact icon="add" {...add} />} floating={!wide && <AddButton {...add} />}>
+    <Screen readable title={t('teams.title')} add={add}>
       <QueryState query={teams}>
         {({ items }) =>
           items.length === 0 ? (

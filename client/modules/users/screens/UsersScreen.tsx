@@ -2,9 +2,7 @@ import type { RoleName } from '@schooldesk/contract/permissions';
 import type { ManagedUser, UserStatus } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
 import {
-  AddButton,
   Avatar,
-  Button,
   ChipRow,
   EmptyState,
   FilterChip,
@@ -47,7 +45,6 @@ export function UsersScreen() {
 function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
   const { localSignIn } = useAccount().workspace;
   const navigation = useAppNavigation();
-  const { wide } = useLayout();
   const [q, setQ] = useState('');
   const [role, setRole] = useState<RoleName>();
   const [status, setStatus] = useState<UserStatus>();
@@ -66,8 +63,7 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
       title={t('title')}
       scroll={false}
       onBack={() => navigation.goBack()}
-      actions={wide && <Button compact icon="add" label={t('invite')} onPress={() => setInviting(true)} />}
-      floating={!wide && <AddButton label={t('invite')} onPress={() => setInviting(true)} />}
+      add={{ label: t('invite'), onPress: () => setInviting(true) }}
       toolbar={
         <>
           <SearchField label={t('search')} value={q} maxLength={200} onChangeText={setQ} />
