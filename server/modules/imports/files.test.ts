@@ -87,6 +87,16 @@ it('numbers lines as an editor does, and flags those that it cannot trust', asyn
   ]);
 });
 
+it.each([
+  ['Total,2', 'It is a total'],
+  ['A,#N/A', 'A formula has left #N/A'],
+  ['A,MÃ¼ller', 'could not be read'],
+])('does not take %s for a record', async (row, cause) => {
+  expect((await read(`Tag,Name\n${row}`)).rows).toEqual([
+    { line: 2, values: {}, flaw: expect.stringContaining(cause) },
+  ]);
+});
+
 describe('refuses, with the cause,', () => {
   it.each([
     ['an empty file', '', /is empty/],

@@ -81,7 +81,10 @@ it('refuses to merge two people or to make a student staff', async () => {
 
 it("takes students in Google Admin's export for students, whatever was chosen for the file", async () => {
   const rows = ['Ann,a@s.example,/North/Students/7', 'Ben,b@s.example,/Staff/Student Services', 'Cy,c@s.example,/'];
-  await imports.run('people', ['Name,Email,Org Unit Path [Required]', ...rows].join('\n'), { kind: 'staff' });
+  const report = await imports.run('people', ['Name,Email,Org Unit Path [Required]', ...rows].join('\n'), {
+    kind: 'staff',
+  });
+  expect(report.rows[0].label).toBe('Ann · student · a@s.example');
   expect((await imports.people()).map(({ kind }) => kind)).toEqual(['student', 'staff', 'staff']);
 });
 

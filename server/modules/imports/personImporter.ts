@@ -17,7 +17,7 @@ import {
   type Workspace,
   wrong,
 } from './plan';
-import type { Table } from './table';
+import type { Table, Values } from './table';
 
 type Person = Rows['people'];
 
@@ -92,12 +92,17 @@ export async function personImporter(
     await db.selectFrom('people').selectAll().where('workspaceId', '=', workspaceId).orderBy('id').execute(),
   );
   const roleOf = roleFinder(sources.roles);
+  const withRole = (read: Values<PersonField>) => ({ ...read, role: read.role ?? roleOf(read.sourcedId) });
 
   return {
     compared: NAMES,
-    labelOf: (values) => labelFrom(nameOf(values), values.externalId, values.email),
+    // The kind decides who may see a record and never changes, so the preview shows it.
+    labelOf(values) {
+      const kind = Object.keys(values).length > 0 ? kindOf(withRole(values), sources.kind) : undefined;
+      return labelFrom(nameOf(values), kind instanceof LeftOut ? undefined : kind, values.externalId, values.email);
+    },
     propose(read) {
-      const values = { ...read, role: read.role ?? roleOf(read.sourcedId) };
+      const values = withRole(read);
       const { externalId, sourcedId, email, location } = values;
       const kind = kindOf(values, sources.kind);
       if (kind instanceof LeftOut) return kind;

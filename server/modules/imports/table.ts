@@ -22,9 +22,13 @@ export interface Table<Field extends string> {
 
 const PREVIEW = { accentedValues: 8, headings: 100, length: 200 };
 
-// Text that was read in the wrong encoding shows these: control codes, or another alphabet inside a Latin word.
+// Text that was read in the wrong encoding shows these: control codes, "Ã©", or another alphabet inside a Latin word.
 const OTHER_LETTER = /[\p{sc=Cyrl}\p{sc=Hebr}\p{sc=Thai}\p{sc=Grek}]/u.source;
-const GARBLED = new RegExp(`[\\0\\x80-\\x9F\\uFFFD]|[a-z]${OTHER_LETTER}|(?<!\\d ?)${OTHER_LETTER}[A-Za-z]`, 'u');
+const GARBLED = new RegExp(
+  `[\\0\\x80-\\x9F\\uFFFD]|Ã[¡-¿]|[a-z]${OTHER_LETTER}|(?<!\\d ?)${OTHER_LETTER}[A-Za-z]`,
+  'u',
+);
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/;
 
 function flawIn({ cells, flaw }: Line, header: string[], values: string[]): string | undefined {
   if (flaw) return flaw;
@@ -32,6 +36,9 @@ function flawIn({ cells, flaw }: Line, header: string[], values: string[]): stri
     return 'It has more cells than the header. Put quotation marks round a value that holds the separator.';
   }
   if (cells.length === 1 && header.length > 1) return 'It is one piece of text, not a row of the table. Remove it.';
+  if (/^(grand |sub)?totals?:?$/i.test(cells[0] ?? '')) return 'It is a total, not a row of the table. Remove it.';
+  const failed = values.find((value) => FORMULA_ERROR.test(value));
+  if (failed) return `A formula has left ${failed} in it. Correct or clear that cell.`;
   if (values.some((value) => GARBLED.test(value) || !value.isWellFormed())) {
     return 'It holds a character that could not be read. Save the file as "CSV UTF-8".';
   }

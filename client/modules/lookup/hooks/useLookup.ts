@@ -2,10 +2,10 @@ import { LOOKUP_LIMITS, READS_ASSETS, visibleKinds } from '@schooldesk/contract/
 import type { Person } from '@schooldesk/contract/lookup/schemas';
 import { allows } from '@schooldesk/contract/permissions';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useOnline } from '@/common/api/connection';
 import { OfflineError } from '@/common/api/errors';
 import { useAccount } from '@/common/session/access';
+import { useAfterPause } from '@/common/useAfterPause';
 import { useApiQuery } from '@/sync';
 import type { AssetSummary } from '../services/savedRecords';
 import { useSavedRecords } from './useSavedRecords';
@@ -15,15 +15,6 @@ export type Matches = { assets: AssetSummary[]; people: Person[] };
 /** Short enough not to be noticed, and long enough for a scanner to finish typing. */
 const PAUSE_MS = 80;
 
-function useAfterPause(text: string): string {
-  const [paused, setPaused] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(text), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return paused;
-}
-
 export function useViewer() {
   const { user, workspace } = useAccount();
   return { enabledModules: workspace.enabledModules, permissions: user.permissions };
@@ -32,7 +23,7 @@ export function useViewer() {
 /** Asks the server, or the device when there is no connection. Answers are never saved: they would add up to the roster. */
 export function useLookup(typed: string, only?: 'assets' | 'people') {
   const wanted = typed.trim().slice(0, LOOKUP_LIMITS.query);
-  const q = useAfterPause(wanted);
+  const q = useAfterPause(wanted, PAUSE_MS);
   const viewer = useViewer();
   const online = useOnline();
   const remote = useApiQuery('GET /search', {
