@@ -1,6 +1,8 @@
 import type { Topic } from '@schooldesk/contract/live/topics';
 import { sql } from 'kysely';
 import type { Actor } from './actor';
+import { precompiled } from './database/precompiled';
+import { withSharedCommit } from './database/sharedCommit';
 import type { Db, Dialect } from './database/tables';
 import type { Platform } from './platform';
 
@@ -47,7 +49,7 @@ export function transact<Result>(
   workspaceId: string,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (tx) => {
+  async function inTransaction(tx: Db): Promise<Result> {
     if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext(${workspaceId}))`.execute(tx);
     const touched = new Set<Topic>();
     const result = await work({
@@ -59,19 +61,19 @@ export function transact<Result>(
       listeners: modules.flatMap((module) => module.listeners ?? []),
       touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
     });
-    if (touched.size > 0) await bumpCounters(tx, workspaceId, [...touched]);
+    if (touched.size > 0) await bumpCounters(tx, { workspaceId, topics: [...touched] });
     return result;
-  });
+  }
+  return dialect === 'sqlite' ? withSharedCommit(db, inTransaction) : db.transaction().execute(inTransaction);
 }
 
-async function bumpCounters(db: Db, workspaceId: string, topics: Topic[]): Promise<void> {
-  await db
+const bumpCounters = precompiled((db, { workspaceId, topics }: { workspaceId: string; topics: Topic[] }) =>
+  db
     .insertInto('changeCounters')
     .values(topics.map((topic) => ({ workspaceId, topic, counter: 1 })))
     .onConflict((conflict) =>
       conflict
         .columns(['workspaceId', 'topic'])
         .doUpdateSet((eb) => ({ counter: eb('changeCounters.counter', '+', 1) })),
-    )
-    .execute();
-}
+    ),
+);

@@ -1,4 +1,5 @@
 import type { Attachment, AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
+import { precompiled } from '../../platform/database/precompiled';
 import type { Db, Flag } from '../../platform/database/tables';
 
 const selectAttachments = (db: Db) =>
@@ -13,18 +14,20 @@ const toAttachment = (row: Omit<Attachment, 'internal'> & { internal: Flag }): A
   internal: Boolean(row.internal),
 });
 
-/** The files of a record that the caller has already been found able to see. */
-export async function listAttachments(
-  db: Db,
-  parent: { type: AttachmentParentType; id: string; withInternal: boolean },
-): Promise<Attachment[]> {
-  const rows = await selectAttachments(db)
+type Parent = { type: AttachmentParentType; id: string; withInternal: boolean };
+
+const selectOfParent = precompiled((db, parent: Parent) =>
+  selectAttachments(db)
     .where('parentId', '=', parent.id)
     .where('parentType', '=', parent.type)
     .$if(!parent.withInternal, (query) => query.where('internal', '=', 0))
     .orderBy('attachments.createdAt')
-    .orderBy('attachments.id')
-    .execute();
+    .orderBy('attachments.id'),
+);
+
+/** The files of a record that the caller has already been found able to see. */
+export async function listAttachments(db: Db, { type, id, withInternal }: Parent): Promise<Attachment[]> {
+  const rows = await selectOfParent(db, { type, id, withInternal });
   return rows.map(toAttachment);
 }
 

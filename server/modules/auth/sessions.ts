@@ -1,6 +1,7 @@
 import type { SignInMethod } from '@schooldesk/contract/auth/rules';
 import type { Actor } from '../../platform/actor';
 import { type Change, transact, type UserChange } from '../../platform/change';
+import { precompiled } from '../../platform/database/precompiled';
 import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import type { Job } from '../../platform/jobs';
@@ -122,7 +123,12 @@ export async function endSession(platform: Platform, refreshToken: string, spari
   await transact(platform, session.workspaceId, async (change) => {
     const { sessionId, userId, device } = session;
     await change.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-    await audit(change, { action: 'signIn.ended', actorId: userId, recordId: userId, summary: `Signed out (${device})` });
+    await audit(change, {
+      action: 'signIn.ended',
+      actorId: userId,
+      recordId: userId,
+      summary: `Signed out (${device})`,
+    });
   });
 }
 
@@ -136,16 +142,18 @@ export async function endOtherSessions(change: Change, userId: string): Promise<
   await voidOneTimeTokens(change, userId, ['challenge']);
 }
 
-export async function authenticate({ db }: Platform, accessToken: string): Promise<Actor | undefined> {
-  const now = new Date().toISOString();
-  const session = await db
+const selectLiveSession = precompiled((db, { hash, now }: { hash: string; now: string }) =>
+  db
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
     .select(['sessions.id', 'userId'])
-    .where('hash', '=', hashToken(accessToken))
+    .where('hash', '=', hash)
     .where('accessTokens.expiresAt', '>', now)
-    .where('sessions.expiresAt', '>', now)
-    .executeTakeFirst();
+    .where('sessions.expiresAt', '>', now),
+);
+
+export async function authenticate({ db }: Platform, accessToken: string): Promise<Actor | undefined> {
+  const [session] = await selectLiveSession(db, { hash: hashToken(accessToken), now: new Date().toISOString() });
   return session && loadActor(db, session.userId, session.id);
 }
 

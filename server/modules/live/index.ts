@@ -1,5 +1,10 @@
+import { precompiled } from '../../platform/database/precompiled';
 import { open, read, SIGNED_IN } from '../../platform/http/routes';
 import type { ServerModule } from '../../platform/module';
+
+const selectCounters = precompiled((db, { workspaceId }: { workspaceId: string }) =>
+  db.selectFrom('changeCounters').select(['topic', 'counter']).where('workspaceId', '=', workspaceId),
+);
 
 export const live: ServerModule = {
   routes: [
@@ -9,11 +14,7 @@ export const live: ServerModule = {
     }),
 
     read('GET /changes', SIGNED_IN, async ({ db, actor }) => {
-      const rows = await db
-        .selectFrom('changeCounters')
-        .selectAll()
-        .where('workspaceId', '=', actor.workspaceId)
-        .execute();
+      const rows = await selectCounters(db, { workspaceId: actor.workspaceId });
       return { counters: Object.fromEntries(rows.map(({ topic, counter }) => [topic, counter])) };
     }),
   ],

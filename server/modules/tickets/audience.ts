@@ -29,7 +29,7 @@ export async function workersOf(
 const notice = (ticket: TicketRow, title: string) => ({ kind: 'ticket' as const, recordId: ticket.id, title });
 
 export async function tellQueue(change: Change, ticket: TicketRow, title: string): Promise<void> {
-  await notify(change, await workersOf(change, ticket), notice(ticket, title));
+  await notify(change, [...(await workersOf(change, ticket)), ticket.delegateId], notice(ticket, title));
 }
 
 /** Tells those of the users who can still see the ticket, or with `internal` still work it. */

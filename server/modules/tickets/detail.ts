@@ -1,44 +1,50 @@
 import type { HistoryField, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
+import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { listAttachments } from '../attachments/queries';
 import { listTimeEntries } from '../time/queries';
 import { listLinks } from './links';
-import { findVisibleTicket, visibleTickets } from './policy';
+import { findVisibleTicket, type Sight, sightOf, visibleTickets } from './policy';
 import { selectTickets, toTicket } from './rows';
 
 /** History that would name records of the directory or other people's tickets. */
 const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'duplicateOf'];
 
-async function listMessages(
-  db: Db,
-  ticket: { id: string; canWork: boolean },
-  onlyId?: string,
-): Promise<TicketMessage[]> {
+type Thread = { id: string; canWork: boolean };
+
+const selectMessages = precompiled((db, { id, canWork, onlyId }: Thread & { onlyId?: string }) => {
   let query = db
     .selectFrom('ticketMessages')
     .innerJoin('users', 'users.id', 'authorId')
     .selectAll('ticketMessages')
     .select('users.name as authorName')
-    .where('ticketId', '=', ticket.id);
-  if (!ticket.canWork) query = query.where('internal', '=', 0);
+    .where('ticketId', '=', id);
+  if (!canWork) query = query.where('internal', '=', 0);
   if (onlyId) query = query.where('ticketMessages.id', '=', onlyId);
-  const rows = await query.orderBy('ticketMessages.createdAt').execute();
+  return query.orderBy('ticketMessages.createdAt');
+});
+
+async function listMessages(db: Db, { id, canWork }: Thread, onlyId?: string): Promise<TicketMessage[]> {
+  const rows = await selectMessages(db, { id, canWork, onlyId });
   return rows.map((row) => ({ ...row, internal: Boolean(row.internal) }));
 }
 
-async function listHistory(db: Db, ticket: { id: string; canWork: boolean }) {
-  const rows = await db
+const selectHistory = precompiled((db, { id, canWork }: Thread) =>
+  db
     .selectFrom('statusChanges')
     .leftJoin('users', 'users.id', 'byId')
     .selectAll('statusChanges')
     .select('users.name as byName')
-    .where('ticketId', '=', ticket.id)
-    .$if(!ticket.canWork, (query) => query.where('field', 'not in', STAFF_ONLY_HISTORY))
-    .orderBy('version')
-    .execute();
+    .where('ticketId', '=', id)
+    .$if(!canWork, (query) => query.where('field', 'not in', STAFF_ONLY_HISTORY))
+    .orderBy('version'),
+);
+
+async function listHistory(db: Db, { id, canWork }: Thread) {
+  const rows = await selectHistory(db, { id, canWork });
   return rows.map((row) => ({ ...row, automatic: Boolean(row.automatic) }));
 }
 
@@ -57,13 +63,16 @@ async function readPerson({ db, actor }: Reading, personId: string | null) {
   return can(actor, person.kind === 'student' ? 'students.read' : 'people.read') ? person : null;
 }
 
-export async function readTicket(reading: Reading, id: string): Promise<TicketDetail> {
-  const { db, actor } = reading;
-  const row = await selectTickets(reading)
+const selectDetail = precompiled((db, { id, ...sight }: Sight & { id: string }) =>
+  selectTickets(db, sight)
     .select(['requester.personId as requesterPersonId', 'duplicateOfId', 'followUpOfId'])
     .where('tickets.id', '=', id)
-    .where(visibleTickets(actor))
-    .executeTakeFirst();
+    .where(visibleTickets(sight)),
+);
+
+export async function readTicket(reading: Reading, id: string): Promise<TicketDetail> {
+  const { db, actor } = reading;
+  const [row] = await selectDetail(db, { id, ...sightOf(actor) });
   const ticket = toTicket(found(row, 'Ticket'));
   return {
     ...ticket,

@@ -68,6 +68,8 @@ export async function setField<Field extends HistoryField>(
     })
     .execute();
   change.touch('tickets');
+  // A move can take the ticket out of someone's sight, and their devices must give it up.
+  if (edit.field === 'queue') change.touch('access');
   const changed = { ...ticket, ...patch };
   await indexTicket(change, changed);
   if (edit.field === 'status')

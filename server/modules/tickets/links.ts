@@ -1,6 +1,7 @@
 import type { TicketLink } from '@schooldesk/contract/tickets/schemas';
 import { compact } from 'es-toolkit';
 import type { Reading } from '../../platform/change';
+import { precompiled } from '../../platform/database/precompiled';
 import { loadTickets } from './list';
 import type { TicketRow } from './schema';
 
@@ -17,20 +18,23 @@ function kindsOfLink(ticket: Linkable, other: Linkable): TicketLink['kind'][] {
   ] as const);
 }
 
-/** A link grants nothing: the reader gets only those tickets that they may open anyway. */
-export async function listLinks(reading: Reading, ticket: Linkable): Promise<TicketLink[]> {
-  const earlierIds = compact([ticket.duplicateOfId, ticket.followUpOfId]);
-  const linked = await reading.db
+const selectLinked = precompiled((db, { id, earlierIds }: { id: string; earlierIds: string[] }) =>
+  db
     .selectFrom('tickets')
     .select(['id', 'number', 'duplicateOfId', 'followUpOfId'])
     .where((eb) =>
       eb.or([
-        eb('duplicateOfId', '=', ticket.id),
-        eb('followUpOfId', '=', ticket.id),
-        ...earlierIds.map((id) => eb('id', '=', id)),
+        eb('duplicateOfId', '=', id),
+        eb('followUpOfId', '=', id),
+        ...earlierIds.map((earlier) => eb('id', '=', earlier)),
       ]),
-    )
-    .execute();
+    ),
+);
+
+/** A link grants nothing: the reader gets only those tickets that they may open anyway. */
+export async function listLinks(reading: Reading, ticket: Linkable): Promise<TicketLink[]> {
+  const earlierIds = compact([ticket.duplicateOfId, ticket.followUpOfId]);
+  const linked = await selectLinked(reading.db, { id: ticket.id, earlierIds });
   const numbers = linked.map(({ number }) => number).sort((a, b) => a - b);
   const visible = await loadTickets(reading, numbers.slice(0, MOST_LINKS));
   return visible.flatMap((other) =>

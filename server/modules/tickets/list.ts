@@ -1,6 +1,6 @@
 import type { Page } from '@schooldesk/contract/api';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { keyBy, sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Reading } from '../../platform/change';
 import { readCursor, toPage } from '../../platform/paging';
@@ -16,15 +16,15 @@ const MOST_CANDIDATES_AT_ONCE = 2000;
 /** Those of the numbered tickets that the user may see and the filter lets through, in the given order. */
 export async function loadTickets(reading: Reading, numbers: number[], filter: TicketFilter = {}): Promise<Ticket[]> {
   if (numbers.length === 0) return [];
-  const { actor } = reading;
-  const rows = await selectTickets(reading)
+  const { db, actor } = reading;
+  const rows = await selectTickets(db, actor)
     .where('tickets.workspaceId', '=', actor.workspaceId)
     .where('tickets.number', 'in', numbers)
     // Wrapped, the conditions cannot tempt a planner away from the index of numbers.
     .where((eb) => eb(eb.parens(eb.and([inScope(actor, filter), narrowing(actor, filter)])), 'is', true))
     .execute();
-  const byNumber = keyBy(rows, ({ number }) => number);
-  return numbers.flatMap((number) => (byNumber[number] ? toTicket(byNumber[number]) : []));
+  const byNumber = new Map(rows.map((row) => [row.number, row]));
+  return compact(numbers.map((number) => byNumber.get(number))).map(toTicket);
 }
 
 async function readRun(reading: Reading, filter: TicketFilter, run: Run, start: Place | undefined, wanted: number) {

@@ -9,7 +9,7 @@ import { tellQueue, tellUsers } from './audience';
 import { setField } from './history';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
 import type { TicketRow } from './schema';
-import { indexTicket } from './search/indexing';
+import { indexMessage } from './search/indexing';
 
 /** A note never comes here: a new version or time would tell the requester that it exists. */
 async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRow> {
@@ -34,7 +34,7 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
   change.touch('tickets');
   const ticket = internal ? before : await advance(change, before);
   // A change of status has indexed the ticket already.
-  if (ticket.status === before.status) await indexTicket(change, ticket);
+  if (ticket.status === before.status) await indexMessage(change, ticket, { body, internal });
 
   const title = `${actor.name} ${internal ? 'added a note to' : 'replied on'} #${ticket.number}`;
   if (!ticket.assigneeId && !before.canWork) await tellQueue(change, ticket, title);

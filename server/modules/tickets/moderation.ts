@@ -28,7 +28,7 @@ async function withdraw(
     .execute();
   await indexTicket(change, ticket);
   await audit(change, { ...entry, recordId: ticket.id, hiddenFromPersonId: ticket.hiddenFromPersonId });
-  change.touch('tickets', 'notifications');
+  change.touch('tickets', 'notifications', 'access');
 }
 
 export async function makeInternal(change: UserChange, ticketId: string, messageId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
+import { precompiled } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
 import { workedQueues } from '../queues/policy';
@@ -10,42 +11,58 @@ import type { TicketRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'tickets'>();
 
-function inWorkedQueueOrDelegated(actor: Actor): Expression<SqlBool> {
+/** All that the predicates ask of a user, in a form that a precompiled query can take. */
+export const sightOf = (actor: Actor) => {
   const queues = workedQueues(actor);
-  if (queues === 'all') return eb.lit(true);
-  const delegated = eb('tickets.delegateId', '=', actor.id);
-  return queues.length === 0 ? delegated : eb.or([eb('tickets.queueId', 'in', queues), delegated]);
+  return {
+    userId: actor.id,
+    personId: actor.personId,
+    workspaceId: actor.workspaceId,
+    usesTickets: allows(actor, USES_TICKETS),
+    worksAll: queues === 'all',
+    workedQueueIds: queues === 'all' ? [] : queues,
+  };
+};
+export type Sight = ReturnType<typeof sightOf>;
+export type Viewer = Actor | Sight;
+
+const toSight = (viewer: Viewer) => ('worksAll' in viewer ? viewer : sightOf(viewer));
+
+function inWorkedQueueOrDelegated(viewer: Viewer): Expression<SqlBool> {
+  const { worksAll, workedQueueIds, userId } = toSight(viewer);
+  if (worksAll) return eb.lit(true);
+  const delegated = eb('tickets.delegateId', '=', userId);
+  return workedQueueIds.length === 0 ? delegated : eb.or([eb('tickets.queueId', 'in', workedQueueIds), delegated]);
 }
 
 /** Adds what holds for every ticket that a user may see to a `condition` that says why they may see it. */
-export function among(actor: Actor, condition: Expression<SqlBool>): Expression<SqlBool> {
+export function among(viewer: Viewer, condition: Expression<SqlBool>): Expression<SqlBool> {
+  const { usesTickets, workspaceId, personId } = toSight(viewer);
   return eb.and([
-    eb.lit(allows(actor, USES_TICKETS)),
-    eb('tickets.workspaceId', '=', actor.workspaceId),
-    eb.or([eb('tickets.hiddenFromPersonId', 'is', null), eb('tickets.hiddenFromPersonId', '!=', actor.personId)]),
+    eb.lit(usesTickets),
+    eb('tickets.workspaceId', '=', workspaceId),
+    eb.or([eb('tickets.hiddenFromPersonId', 'is', null), eb('tickets.hiddenFromPersonId', '!=', personId)]),
     condition,
   ]);
 }
 
 /** These two predicates guard every read, list, count, search and file of a ticket. */
-export const workedTickets = (actor: Actor) => among(actor, inWorkedQueueOrDelegated(actor));
-export const visibleTickets = (actor: Actor) =>
-  among(actor, eb.or([inWorkedQueueOrDelegated(actor), eb('tickets.requesterId', '=', actor.id)]));
+export const workedTickets = (viewer: Viewer) => among(viewer, inWorkedQueueOrDelegated(viewer));
+export const visibleTickets = (viewer: Viewer) =>
+  among(viewer, eb.or([inWorkedQueueOrDelegated(viewer), eb('tickets.requesterId', '=', toSight(viewer).userId)]));
 
-export const canWorkFlag = (actor: Actor) =>
-  eb.case().when(inWorkedQueueOrDelegated(actor)).then(eb.lit(1)).else(eb.lit(0)).end();
-export const canWorkColumn = (actor: Actor) => canWorkFlag(actor).as('canWork');
+export const canWorkFlag = (viewer: Viewer) =>
+  eb.case().when(inWorkedQueueOrDelegated(viewer)).then(eb.lit(1)).else(eb.lit(0)).end();
+export const canWorkColumn = (viewer: Viewer) => canWorkFlag(viewer).as('canWork');
 
 export type SeenTicket = TicketRow & { canWork: boolean };
 
+const selectVisibleTicket = precompiled((db, { id, ...sight }: Sight & { id: string }) =>
+  db.selectFrom('tickets').selectAll().select(canWorkColumn(sight)).where('id', '=', id).where(visibleTickets(sight)),
+);
+
 export async function findVisibleTicket({ db, actor }: Reading, id: string): Promise<SeenTicket | undefined> {
-  const row = await db
-    .selectFrom('tickets')
-    .selectAll()
-    .select(canWorkColumn(actor))
-    .where('id', '=', id)
-    .where(visibleTickets(actor))
-    .executeTakeFirst();
+  const [row] = await selectVisibleTicket(db, { id, ...sightOf(actor) });
   return row && { ...row, canWork: Boolean(row.canWork) };
 }
 

@@ -1,8 +1,8 @@
-import type { Reading } from '../../platform/change';
-import { canWorkColumn } from './policy';
+import type { Db } from '../../platform/database/tables';
+import { canWorkColumn, type Viewer } from './policy';
 
 /** Tickets with the names that go with them. The caller adds the guard. */
-export function selectTickets({ db, actor }: Reading) {
+export function selectTickets(db: Db, viewer: Viewer) {
   return db
     .selectFrom('tickets')
     .leftJoin('queues', 'queues.id', 'tickets.queueId')
@@ -22,7 +22,7 @@ export function selectTickets({ db, actor }: Reading) {
     .select(['assetId', 'tickets.personId', 'location', 'requestId', 'dueAt', 'totalMinutes', 'version'])
     .select(['tickets.createdAt', 'updatedAt'])
     .select((eb) => eb.ref('queues.name').$notNull().as('queueName'))
-    .select(['assignee.name as assigneeName', 'requester.name as requesterName', canWorkColumn(actor)]);
+    .select(['assignee.name as assigneeName', 'requester.name as requesterName', canWorkColumn(viewer)]);
 }
 
 /** Someone who only asked for a ticket learns neither the time spent on it nor whom staff linked to it. */

@@ -3,6 +3,7 @@ import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import type { Requester } from '@schooldesk/contract/tickets/schemas';
 import { compact, uniq } from 'es-toolkit';
 import type { Reading } from '../../platform/change';
+import { knownLocations } from '../lookup/commonValues';
 import { selectFromSource, sourcesFor } from './sources';
 
 const MOST_LOCATIONS = 50;
@@ -12,22 +13,13 @@ const naturalOrder = new Intl.Collator('en', { numeric: true });
 
 /** Where assets and staff are, and where the active tickets are that the user may see. */
 export async function suggestLocations(reading: Reading, q: string): Promise<string[]> {
-  const { db, actor } = reading;
-  const { workspaceId } = actor;
   const active = { status: [...ACTIVE_STATUSES] };
-  const rows = await Promise.all([
-    db.selectFrom('assets').select('location').distinct().where('workspaceId', '=', workspaceId).execute(),
-    db
-      .selectFrom('people')
-      .select('location')
-      .distinct()
-      .where((eb) => eb.and({ workspaceId, kind: 'staff' }))
-      .execute(),
-    ...sourcesFor(actor, active).map((source) =>
+  const rows = await Promise.all(
+    sourcesFor(reading.actor, active).map((source) =>
       selectFromSource(reading, source, active).select('location').distinct().execute(),
     ),
-  ]);
-  const locations = uniq(compact(rows.flat().map(({ location }) => location)));
+  );
+  const locations = uniq(compact([...(await knownLocations(reading)), ...rows.flat().map(({ location }) => location)]));
   const words = foldedWords(q);
   return locations
     .filter((location) => words.every((word) => foldText(location).includes(word)))

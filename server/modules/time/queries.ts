@@ -1,13 +1,15 @@
 import type { TimeEntry } from '@schooldesk/contract/time/schemas';
+import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 
-export function listTimeEntries(db: Db, ticketId: string): Promise<TimeEntry[]> {
-  return db
+const selectOfTicket = precompiled((db, { ticketId }: { ticketId: string }) =>
+  db
     .selectFrom('timeEntries')
     .innerJoin('users', 'users.id', 'timeEntries.userId')
     .selectAll('timeEntries')
     .select('users.name as userName')
     .where('ticketId', '=', ticketId)
-    .orderBy('timeEntries.createdAt')
-    .execute();
-}
+    .orderBy('timeEntries.createdAt'),
+);
+
+export const listTimeEntries = (db: Db, ticketId: string): Promise<TimeEntry[]> => selectOfTicket(db, { ticketId });

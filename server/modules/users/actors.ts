@@ -1,27 +1,36 @@
 import type { Permission, RoleName } from '@schooldesk/contract/permissions';
 import { sql } from 'kysely';
 import type { Actor } from '../../platform/actor';
+import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { parseModules } from '../workspaces/queries';
 
 export const parsePermissions = (json: string) => JSON.parse(json) as Permission[];
 
-/** Reads an active user's rights from the database, so that a change to them holds from the next request. */
-export async function loadActor(db: Db, userId: string, sessionId: string | null = null): Promise<Actor | undefined> {
-  const user = await db
+const selectActiveUser = precompiled((db, { userId }: { userId: string }) =>
+  db
     .selectFrom('users')
     .innerJoin('workspaces', 'workspaces.id', 'users.workspaceId')
     .select(['users.id', 'workspaceId', 'personId', 'name', 'email', 'timeZone', 'enabledModules'])
     .where('users.id', '=', userId)
-    .where('active', '=', 1)
-    .executeTakeFirst();
+    .where('active', '=', 1),
+);
+
+const selectMemberships = precompiled(
+  (_db, { userId, workspaceId }: { userId: string; workspaceId: string }) =>
+    sql<{ kind: 'role' | 'team' | 'queue'; id: string; permissions: string }>`
+    select 'role' as kind, name as id, permissions from "userRoles" join roles on name = role
+      where "userId" = ${userId} and "workspaceId" = ${workspaceId}
+    union all select 'team', "teamId", '[]' from "teamMembers" where "userId" = ${userId}
+    union all select 'queue', "queueId", '[]' from "queueMembers" where "userId" = ${userId}`,
+);
+
+/** Reads an active user's rights from the database, so that a change to them holds from the next request. */
+export async function loadActor(db: Db, userId: string, sessionId: string | null = null): Promise<Actor | undefined> {
+  const [user] = await selectActiveUser(db, { userId });
   if (!user) return undefined;
 
-  const { rows } = await sql<{ kind: 'role' | 'team' | 'queue'; id: string; permissions: string }>`
-    select 'role' as kind, name as id, permissions from "userRoles" join roles on name = role
-      where "userId" = ${userId} and "workspaceId" = ${user.workspaceId}
-    union all select 'team', "teamId", '[]' from "teamMembers" where "userId" = ${userId}
-    union all select 'queue', "queueId", '[]' from "queueMembers" where "userId" = ${userId}`.execute(db);
+  const rows = await selectMemberships(db, { userId, workspaceId: user.workspaceId });
   const idsOf = (kind: string) => rows.filter((row) => row.kind === kind).map((row) => row.id);
   return {
     ...user,
@@ -41,9 +50,12 @@ export function usersWith(db: Db, workspaceId: string, permission: Permission) {
     .select('name')
     .where('workspaceId', '=', workspaceId)
     .where('permissions', 'like', `%"${permission}"%`);
-  return db
-    .selectFrom('users')
-    .where('users.id', 'in', db.selectFrom('userRoles').select('userId').where('role', 'in', granting))
-    .where('users.workspaceId', '=', workspaceId)
-    .where('users.active', '=', 1);
+  return (
+    db
+      .selectFrom('users')
+      .where('users.id', 'in', db.selectFrom('userRoles').select('userId').where('role', 'in', granting))
+      // Wrapped, this cannot tempt a planner into reading every user of the workspace.
+      .where((eb) => eb(eb.parens('users.workspaceId', '=', workspaceId), 'is', true))
+      .where('users.active', '=', 1)
+  );
 }

@@ -14,6 +14,25 @@ import { LRUCache } from 'lru-cache';
 
 const LOCK_WAIT_MS = { total: 60_000, betweenTries: 4 };
 
+/** The library builds a row's object more slowly than JavaScript does, so rows are fetched as arrays. */
+function withQuickRows(statement: Sqlite.Statement) {
+  let names: string[] = [];
+  function toRow(values: unknown[]) {
+    // A migration can widen `select *`.
+    if (names.length !== values.length) names = statement.columns().map(({ name }) => name);
+    const row: Record<string, unknown> = {};
+    names.forEach((name, column) => (row[name] = values[column]));
+    return row;
+  }
+  return {
+    reader: statement.reader,
+    readonly: statement.readonly,
+    run: (parameters: readonly unknown[]) => statement.run(parameters),
+    all: (parameters: readonly unknown[]) => (statement.raw(true).all(parameters) as unknown[][]).map(toRow),
+    iterate: (parameters: readonly unknown[]) => statement.raw(false).iterate(parameters),
+  };
+}
+
 function open(file: string) {
   const connection = new Sqlite(file, { timeout: LOCK_WAIT_MS.total });
   connection.pragma('journal_mode = WAL');
@@ -21,8 +40,18 @@ function open(file: string) {
   connection.pragma('foreign_keys = ON');
   // SQLite's own wait would stop the whole process, so `whenUnlocked` does the waiting from here on.
   connection.pragma('busy_timeout = 0');
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => connection.prepare(sql) });
-  return { prepare: (sql: string) => statements.memo(sql), close: () => void connection.close() };
+  const statements = new LRUCache<string, ReturnType<typeof withQuickRows>>({
+    max: 500,
+    memoMethod: (sql) => withQuickRows(connection.prepare(sql)),
+  });
+  return {
+    prepare: (sql: string) => statements.memo(sql),
+    close: () => void connection.close(),
+    // A full disk makes SQLite roll back by itself. Kysely must know, or its own failed rollback hides the cause.
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
 }
 
 /** Another process, such as an import, may hold the write lock for seconds. */

@@ -7,7 +7,8 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { API_HEADER } from '@schooldesk/contract/api';
 import Fastify, { type FastifyError, type FastifyInstance, LogController } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { type ApiOptions, registerApi } from './api';
 import { sendProblem } from './problems';
 import { registerWebApp } from './webApp';
@@ -42,6 +43,12 @@ const CONTENT_POLICY = {
 
 // Database errors carry the values of their rows in other properties.
 const describeError = ({ name, message, code, stack = '' }: FastifyError) => ({ type: name, message, code, stack });
+
+/** Checks an answer and strips what its schema does not name. A schema is compiled when it is first needed. */
+function serializerCompiler({ schema }: { schema: z.ZodType }) {
+  let compiled: z.ZodType | undefined;
+  return (answer: unknown) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
+}
 
 export async function createHttpServer(options: HttpOptions): Promise<FastifyInstance> {
   const app = Fastify({

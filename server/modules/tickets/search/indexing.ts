@@ -58,6 +58,18 @@ export async function indexTicket(change: Change, ticket: IndexedTicket): Promis
   await addToVocabulary(change, vocabulary);
 }
 
+/** `indexTicket` for when a new message is all that changed, so that only its words can be new to the vocabulary. */
+export async function indexMessage(
+  change: Change,
+  ticket: IndexedTicket,
+  message: { body: string; internal: boolean },
+) {
+  const indexed = new Set<string>();
+  await writeDocuments(change, [ticket], indexed);
+  const words = wordTokens(message.internal ? 'internal' : 'public', [message.body]);
+  await addToVocabulary(change, new Set(words.filter((word) => indexed.has(word))));
+}
+
 async function indexWorkspace(place: Place): Promise<void> {
   const vocabulary = new Set<string>();
   let after = 0;

@@ -2,6 +2,8 @@ import { ACTIVE_STATUSES, TICKET_LIMITS } from '@schooldesk/contract/tickets/rul
 import { compact } from 'es-toolkit';
 import type { Actor } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
+import { precompiled } from '../../../platform/database/precompiled';
+import type { Db } from '../../../platform/database/tables';
 import { workedQueues } from '../../queues/policy';
 import type { TicketFilter } from '../filter';
 import type { Match } from './engine';
@@ -12,10 +14,17 @@ const oneOf = (facet: Facet, values: readonly (string | null)[]) => ({
   any: [...new Set(values)].map((value): Match => ({ token: facetToken(facet, value) })),
 });
 
-/** Undefined for someone who works every ticket. */
-function workedBy(actor: Actor): Match | undefined {
+const selectQueueIds = precompiled((db, { workspaceId }: { workspaceId: string }) =>
+  db.selectFrom('queues').select('id').where('workspaceId', '=', workspaceId),
+);
+
+/** Undefined for someone who works every ticket, which spares the index a walk through the list of each queue. */
+async function workedBy(db: Db, actor: Actor): Promise<Match | undefined> {
   const queues = workedQueues(actor);
-  return queues === 'all' ? undefined : { any: [...oneOf('queueId', queues).any, oneOf('delegateId', [actor.id])] };
+  if (queues === 'all') return undefined;
+  const existing = await selectQueueIds(db, { workspaceId: actor.workspaceId });
+  if (existing.every(({ id }) => queues.includes(id))) return undefined;
+  return { any: [...oneOf('queueId', queues).any, oneOf('delegateId', [actor.id])] };
 }
 
 /**
@@ -26,7 +35,7 @@ export async function matchFor({ db, actor }: Reading, filter: TicketFilter): Pr
   const { q = '', scope, queueId, status, priority, assigneeId, overdue, location } = filter;
   const words = typedWords(q).slice(0, TICKET_LIMITS.searchWords);
   if (words.length === 0) return undefined;
-  const worked = workedBy(actor);
+  const worked = await workedBy(db, actor);
   const asked = oneOf('requesterId', [actor.id]);
   const wordMatches: Match[] = [];
   for (const [index, word] of words.entries()) {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Change } from '../../../platform/change';
+import { precompiled } from '../../../platform/database/precompiled';
 import type { Db } from '../../../platform/database/tables';
 import type { Match } from './engine';
 import { searchEngines } from './engines';
@@ -16,19 +17,22 @@ export async function addToVocabulary(
     on conflict do nothing`.execute(db);
 }
 
+const selectWords = precompiled((db, { workspaceId, from, below }: Record<'workspaceId' | 'from' | 'below', string>) =>
+  db
+    .selectFrom('searchTicketWords')
+    .select('token')
+    .where('workspaceId', '=', workspaceId)
+    .where('token', '>=', from)
+    .where('token', '<', below)
+    .limit(sql.lit(MOST_COMPLETIONS + 1)),
+);
+
 /**
  * Matches the words that begin with `token`, or is undefined when there are none. Both databases gather every ticket
  * for a prefix before they give the first, but stop early for whole words, so a few completions are spelled out.
  */
 export async function completionsOf(db: Db, workspaceId: string, token: string): Promise<Match | undefined> {
-  const words = await db
-    .selectFrom('searchTicketWords')
-    .select('token')
-    .where('workspaceId', '=', workspaceId)
-    .where('token', '>=', token)
-    .where('token', '<', token + LAST_CHARACTER)
-    .limit(sql.lit(MOST_COMPLETIONS + 1))
-    .execute();
+  const words = await selectWords(db, { workspaceId, from: token, below: token + LAST_CHARACTER });
   if (words.length === 0) return undefined;
   return words.length > MOST_COMPLETIONS ? { token, prefix: true } : { any: words };
 }
