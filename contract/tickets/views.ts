@@ -16,14 +16,14 @@ export interface ViewFilter {
 
 /** What a named view holds. Lists, counts and widgets all start from this. */
 export function viewFilter(view: TicketView, viewer: Viewer & { id: string }): ViewFilter {
+  const works = allows(viewer, WORKS_TICKETS);
   const status = [...ACTIVE_STATUSES];
   const filters: Record<TicketView, ViewFilter> = {
-    mine: allows(viewer, WORKS_TICKETS)
-      ? { scope: 'worked', status, assigneeId: viewer.id }
-      : { scope: 'asked', status },
+    mine: works ? { scope: 'worked', status, assigneeId: viewer.id } : { scope: 'asked', status },
     unassigned: { scope: 'worked', status, assigneeId: 'none' },
     overdue: { scope: 'worked', status, overdue: true },
-    asked: { scope: 'asked' },
+    // For someone who works no queue this is the only list, so it also holds a ticket that was delegated to them.
+    asked: works ? { scope: 'asked' } : {},
     all: {},
   };
   return filters[view];

@@ -109,6 +109,7 @@ test('a delegate works one ticket and sees no other of its queue', async () => {
   await desk.act('admin', 0, (change) => delegateTicket(change, ticket, desk.userIds.approver));
   await say('approver', ticket.id, 'Payroll knows', true);
   expect(await list('approver')).toMatchObject([{ id: ticket.id, canWork: true, assigneeId: desk.userIds.approver }]);
+  expect(await list('approver', { view: 'asked' })).toMatchObject([{ id: ticket.id }]);
   expect(await finds('approver', 'payroll', ticket.id)).toBe(true);
 });
 

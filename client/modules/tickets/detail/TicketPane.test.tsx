@@ -108,3 +108,9 @@ test('someone who only asked gets a reply box and none of the tools', async () =
     expect(screen.queryByLabelText(label)).toBeNull();
   }
 });
+
+test('a delegate who works no queue writes notes and sets the status, without a timer or saved replies', async () => {
+  await open({}, { role: 'approver' });
+  for (const label of [/^Status/, 'Internal note']) expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  for (const label of ['Saved replies', 'Start timer']) expect(screen.queryByLabelText(label)).toBeNull();
+});

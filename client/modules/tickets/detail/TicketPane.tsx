@@ -1,7 +1,9 @@
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { ActionMenu, IconButton, Screen, Stack } from '@/common/components';
 import { t as common } from '@/i18n/en/common';
+import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/ticket';
 import { TimerButton } from '@/modules/time/components/TimerButton';
 import { TimedTicketContext } from '@/modules/time/components/TimerStatus';
@@ -56,6 +58,8 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [cue, setCue] = useState<Cue | null>(null);
   const changeable = Boolean(ticket?.canWork) && ticket?.status !== 'closed';
+  // A delegate works this ticket alone, and has no timer that follows them round the app.
+  const timeable = useAllows(WORKS_TICKETS) && changeable;
 
   const write = (internal: boolean) => {
     setTab('conversation');
@@ -74,7 +78,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
     pickStatus: () => open('status'),
     pickPriority: () => open('priority'),
     pickAssignee: () => open('assignee'),
-    toggleTimer: () => void (ticket && changeable && timer.toggle(ticket)),
+    toggleTimer: () => void (ticket && timeable && timer.toggle(ticket)),
   }));
 
   const close = onClose && !onBack && (
@@ -96,7 +100,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   );
   const actions = (
     <>
-      <TimerButton ticket={ticket} mayStart={changeable} />
+      <TimerButton ticket={ticket} mayStart={timeable} />
       {onPin && !pinned && <IconButton icon="pin-outline" label={t('pin')} onPress={onPin} />}
       {changeable && (
         <ActionMenu

@@ -1,7 +1,9 @@
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { type Ref, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { Button, Chip, IconButton, Inline, Sheet, Stack } from '@/common/components';
 import { focusesSearchOnOpen } from '@/common/components/platform';
+import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/ticket';
 import { type Attach, AttachButtons, DraftFiles } from '@/modules/attachments';
@@ -42,6 +44,7 @@ export function Composer({
   const { hold, arrived, send } = sending;
   const { body, internal } = draft.value;
   const { canWork } = ticket;
+  const hasSavedReplies = useAllows(WORKS_TICKETS) && canWork;
   // Read ahead, so that they are on the device before the connection goes.
   useSavedReplies();
 
@@ -54,7 +57,7 @@ export function Composer({
   useLayoutEffect(() => {
     if (cue) obey(cue);
   }, [cue]);
-  useImperativeHandle(ref, () => ({ send: () => void send(), pickSavedReply: () => setPicking(canWork) }));
+  useImperativeHandle(ref, () => ({ send: () => void send(), pickSavedReply: () => setPicking(hasSavedReplies) }));
 
   const onChord = (chord: Chord) => {
     if (chord === 'leave') input.current?.blur();
@@ -83,7 +86,7 @@ export function Composer({
             <Chip label={t('composer.reply')} {...mode(false)} />
             <Chip label={t('composer.note')} icon="lock-closed-outline" tone="amber" {...mode(true)} />
           </Inline>
-          {canWork && (
+          {hasSavedReplies && (
             <IconButton icon="flash-outline" color="action" label={t('saved.title')} onPress={() => setPicking(true)} />
           )}
         </Inline>
