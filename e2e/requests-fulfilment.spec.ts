@@ -134,7 +134,29 @@ test('a change that was not carried out says so on the request, and offers nothi
   await field(page, 'Why was it not carried out?').fill('The family is staying');
   await button(page, 'Resolve as not carried out').click();
 
-  await button(page, /^Student change request.*Not carried out/).click();
+  await button(page, /^Withdrawal · Hannah Novak.*Not carried out/).click();
   await expect(page.getByText('Not carried out: The family is staying')).toBeVisible();
   await expect(button(page, /^(Mark as left|Check in)/)).toBeHidden();
+});
+
+test("a departure's ticket says whose it is and shows its files, and then leads an admin to the account", async ({
+  page,
+  apiAs,
+}) => {
+  const [requester, leaver] = [await apiAs('requester'), await apiAs('requester2')];
+  const formData = { changeKind: 'departure', personId: leaver.user.personId, effectiveDate: '2099-03-02' };
+  const { id } = await requester.post('/requests', { type: 'employee_change', formData });
+  const { linkedTicketId } = await (await apiAs('approver')).post(`/requests/${id}/decision`, { decision: 'approved' });
+  const file = { name: 'keys.txt', mimeType: 'text/plain', buffer: Buffer.from('Two keys') };
+  await requester.request.post('/api/attachments', { multipart: { parentType: 'request', parentId: id, file } });
+
+  await signIn(page, 'admin', `/tickets/${linkedTicketId}`);
+  const work = page.getByTestId('request-work');
+  await expect(work).toContainText('Confidential: Jordan Wu cannot see this.');
+  await expect(work).toContainText('keys.txt');
+  await ticketOn(page).pick('Status', 'Take and resolve');
+  await button(page, 'Yes, it was done').click();
+  await button(page, 'Not now').click();
+  await button(page, 'Deactivate').click();
+  await expect(page).toHaveURL(`/administration/users/${leaver.user.id}`);
 });

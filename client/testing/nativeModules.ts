@@ -67,3 +67,6 @@ jest.mock('expo-font', () => ({
   loadAsync: async () => {},
   useFonts: () => [true, null],
 }));
+
+// An animation then ends as it starts, and not in an update after its test has.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true });

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { useConnection } from '@/common/api/connection';
+import { toast } from '@/common/components/toast';
 import { answerApi } from './api';
 import { secureItems } from './secureStore';
 import { setWindow, windows } from './window';
@@ -24,3 +25,6 @@ beforeEach(async () => {
   secureItems.clear();
   await AsyncStorage.clear();
 });
+
+// A toast's timer would outlast its test, and keep Jest from ending.
+afterEach(() => act(toast.hide));

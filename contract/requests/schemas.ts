@@ -64,6 +64,8 @@ export type Device = z.infer<typeof deviceSchema>;
 
 export const requestDetailSchema = requestSchema.extend({
   approvingTeamName: z.string().nullable(),
+  /** Whether it is kept from the employee whom it is about. */
+  confidential: z.boolean(),
   timeline: z.array(requestEventSchema),
   comments: z.array(requestCommentSchema),
   attachments: z.array(attachmentSchema),

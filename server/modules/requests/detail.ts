@@ -61,6 +61,7 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
     ...toRequest(row),
     ...rights,
     approvingTeamName: row.teamName,
+    confidential: request.hiddenFromPersonId !== null,
     timeline: await listEvents(db, id),
     comments: await listComments(db, id),
     attachments: await listAttachments(db, { type: 'request', id, withInternal: false }),

@@ -25,7 +25,7 @@ async function tieToPerson(change: Change, request: StoredRequest, personId: str
     .returningAll()
     .execute();
   for (const ticket of tickets) await indexTicket(change, ticket);
-  change.touch('tickets');
+  change.touch('tickets', 'access');
   await hideInLog(change, hiddenFromPersonId, [id, ...tickets.map((ticket) => ticket.id)], createdAt);
 }
 

@@ -68,8 +68,8 @@ test.each(['technician2', 'dispatcher', 'admin', 'approver2'])(
 );
 
 test('an employee follows a change that they submitted about themselves, but does not decide it', async () => {
-  const { id, canDecide } = await desk.submit(await desk.departureOf('approver2'), 'approver2');
-  expect(canDecide).toBe(false);
+  const { id, canDecide, confidential } = await desk.submit(await desk.departureOf('approver2'), 'approver2');
+  expect({ canDecide, confidential }).toEqual({ canDecide: false, confidential: false });
   const { linkedTicketId } = await desk.approve(id);
   expect(await statusOf('approver2', `/tickets/${linkedTicketId}`)).toBe(200);
 });

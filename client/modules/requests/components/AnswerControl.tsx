@@ -87,7 +87,7 @@ export function AnswerControl({ control, field, filled, onPickPerson }: AnswerCo
           control={control}
           label={field.label}
           type={filled.type}
-          person={filled.person ?? null}
+          person={(filled.formData.personId && filled.person) || null}
           onPick={onPickPerson}
         />
       );

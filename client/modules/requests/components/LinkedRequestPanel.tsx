@@ -3,11 +3,10 @@ import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { Loading, QueryState } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/requests';
 import { Gallery } from '@/modules/attachments';
 import { useRequest } from '../hooks/useRequest';
-import { iconOf, joined, nameOf, statusLook } from '../looks';
-import { DeactivationPrompt } from './RequestNotices';
+import { iconOf, joined, nameOf, statusLook, titleOf } from '../looks';
+import { ConfidentialNote, DeactivationPrompt } from './RequestNotices';
 import { WorkCard } from './WorkCard';
 
 function Panel({ id }: { id: string }) {
@@ -20,13 +19,19 @@ function Panel({ id }: { id: string }) {
           edge={statusLook(request).tone}
           link={{
             icon: iconOf(REQUEST_DEFINITIONS[request.type]),
-            title: nameOf(request.type),
-            subtitle: joined(statusLook(request).label, t('work.approvedBy', { name: request.approverName })),
+            title: titleOf(request),
+            subtitle: joined(nameOf(request.type), statusLook(request).label),
             onPress: () => navigation.navigate('Request', { id }),
           }}
         >
+          <ConfidentialNote request={request} />
           <DeactivationPrompt account={request.accountToDeactivate} />
-          <Gallery parentId={id} messageId={id} attachments={request.attachments} />
+          {/* The work needs the files that were added later as much as those that came with the form. */}
+          <Gallery
+            parentId={id}
+            messageId={id}
+            attachments={request.attachments.map((file) => ({ ...file, messageId: id }))}
+          />
         </WorkCard>
       )}
     </QueryState>

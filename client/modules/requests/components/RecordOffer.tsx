@@ -30,6 +30,7 @@ function OfferForm({ request, change }: { request: RequestDetail; change: Record
             control={form.control}
             name="externalId"
             label={t('record.externalId')}
+            hint={t('record.externalIdHint')}
             emptyAs={null}
             autoCapitalize="none"
           />

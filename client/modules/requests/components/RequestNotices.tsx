@@ -1,5 +1,6 @@
+import { personNameOf } from '@schooldesk/contract/requests/answers';
 import { useOnline } from '@/common/api/connection';
-import { Banner } from '@/common/components';
+import { Banner, Icon, Inline, Stack, Text } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { t } from '@/i18n/en/requests';
 import type { ShownDetail } from '../hooks/unsent';
@@ -12,6 +13,21 @@ export function DeactivationPrompt({ account }: { account: ShownDetail['accountT
     onPress: () => navigation.navigate('User', { id: account.id }),
   };
   return <Banner icon="key-outline" message={t('notice.deactivate', { name: account.name })} action={action} />;
+}
+
+/** So that a colleague does not give it away, or try to assign it to them. */
+export function ConfidentialNote({ request }: { request: ShownDetail }) {
+  if (!request.confidential) return null;
+  return (
+    <Inline gap="xs">
+      <Icon name="lock-closed-outline" size={14} color="secondary" />
+      <Stack grow>
+        <Text variant="caption" color="secondary">
+          {t('notice.confidential', { name: personNameOf(request) })}
+        </Text>
+      </Stack>
+    </Inline>
+  );
 }
 
 /** Whatever the reader must know before the details. */

@@ -15,7 +15,7 @@ import { deviceLabel, iconOf, linkTo, statusLook } from '../looks';
 import { Comments } from './Comments';
 import { DecisionControls } from './DecisionControls';
 import { CancelButton, ResubmitButton } from './RequesterActions';
-import { RequestNotices } from './RequestNotices';
+import { ConfidentialNote, RequestNotices } from './RequestNotices';
 import { TicketCard } from './TicketCard';
 import { Timeline } from './Timeline';
 
@@ -57,6 +57,7 @@ function RequestBody({ request }: { request: ShownDetail }) {
   return (
     <Stack onLayout={({ nativeEvent }) => setTwoColumns(nativeEvent.layout.width >= TWO_COLUMNS_FROM)}>
       {!wide && <Heading request={request} />}
+      <ConfidentialNote request={request} />
       <RequestNotices request={request} />
       <View style={[styles.columns, twoColumns && styles.sideBySide]}>
         <Stack grow={twoColumns}>

@@ -33,7 +33,7 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
   const definition = REQUEST_DEFINITIONS[request.type];
   const look = statusLook(request);
   const decidesHere = view === 'awaiting' && request.canDecide;
-  const context = view === 'mine' ? gistOf(request) : request.requesterName;
+  const context = view === 'mine' ? gistOf(request) : t('row.from', { name: request.requesterName });
   return (
     <Row edge={look.tone} selected={selected} testID="request-row" style={styles.row}>
       <Touchable

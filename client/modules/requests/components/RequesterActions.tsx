@@ -1,4 +1,4 @@
-import type { ServiceRequest } from '@schooldesk/contract/requests/schemas';
+import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { Button, confirm, toast } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { t } from '@/i18n/en/requests';
@@ -15,13 +15,14 @@ export function CancelButton({ id }: { id: string }) {
   return <Button variant="tinted" label={t('cancel.action')} busy={cancelling.isPending} onPress={cancel} />;
 }
 
-export function ResubmitButton({ request: { type, formData, person } }: { request: ServiceRequest }) {
+export function ResubmitButton({ request: { type, formData, person, attachments } }: { request: RequestDetail }) {
   const navigation = useAppNavigation();
   const draft = useRequestDraft(type);
   async function copy() {
     const question = { title: t('copy.title'), message: t('copy.message'), confirmLabel: t('copy.confirm') };
     if (draft.dirty && !(await confirm(question))) return;
     draft.set({ formData, person });
+    if (attachments.length > 0) toast.info(t('copy.withoutFiles'));
     navigation.push('NewRequest', { type });
   }
   return <Button icon="copy-outline" label={t('copy.action')} onPress={copy} />;

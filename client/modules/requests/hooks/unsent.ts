@@ -28,6 +28,7 @@ function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): 
     decidedAt: null,
     decisionNote: null,
     selfApproved: false,
+    confidential: false,
     carriedOut: null,
     outcomeNote: null,
     linkedTicketId: null,
