@@ -20,6 +20,13 @@ async function enrol() {
 }
 
 describe('setting up an authenticator', () => {
+  test('that was left half done cannot be finished by guessing', async () => {
+    const { secret } = (await me().post('/me/authenticator', { password })).body;
+    const confirm = async (code) => (await me().post('/me/authenticator/confirm', { code })).status;
+    for (let guesses = 0; guesses < 10; guesses += 1) expect(await confirm('abcdef')).toBe(400);
+    expect(await confirm(codeFor(secret))).toBe(429);
+  });
+
   test('needs the password and a first code, and changes nothing until then', async () => {
     expect((await me().post('/me/authenticator', { password: 'not this one' })).status).toBe(400);
     const { uri } = (await me().post('/me/authenticator', { password })).body;

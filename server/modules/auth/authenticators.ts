@@ -56,6 +56,10 @@ function stepOf(secret: Buffer, sealed: string | null | undefined, { userId, cod
 const findAuthenticator = (db: Db, userId: string) =>
   db.selectFrom('authenticators').selectAll().where('userId', '=', userId).executeTakeFirst();
 
+export async function fitsPendingKey(db: Db, secret: Buffer, given: Code): Promise<boolean> {
+  return stepOf(secret, (await findAuthenticator(db, given.userId))?.pendingSecret, given) !== undefined;
+}
+
 /** Eighty random bits each, in four groups. */
 export const newRecoveryCodes = () =>
   Array.from({ length: RECOVERY_CODE_COUNT }, () => new Secret({ size: 10 }).base32.replace(/(.{4})(?=.)/g, '$1-'));

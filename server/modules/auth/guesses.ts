@@ -8,6 +8,8 @@ const windowMs = 15 * 60_000;
 const EACH = { tries: 10, windowMs };
 /** Someone who once knew the password may have collected many device tokens. */
 const ALL_KNOWN_DEVICES = { tries: 50, windowMs };
+/** Pupils can reach shared devices, so guesses there are pooled apart from those on a teacher's own. */
+const SHARED_MARK = 'shared~';
 
 /** An email in a workspace, whether or not it has an account. */
 export interface Claimant {
@@ -22,7 +24,8 @@ function signDevice(secret: Buffer, claimant: Claimant, deviceId: string): strin
   return `${deviceId}.${signature(secret, claimant, deviceId)}`;
 }
 
-export const newDeviceToken = (secret: Buffer, claimant: Claimant) => signDevice(secret, claimant, newToken());
+export const newDeviceToken = (secret: Buffer, claimant: Claimant, sharedDevice: boolean) =>
+  signDevice(secret, claimant, (sharedDevice ? SHARED_MARK : '') + newToken());
 
 /** The token, among a device's, that a sign-in to this account gave it. */
 export function ownDeviceToken(secret: Buffer, claimant: Claimant, tokens: string[] = []): string | undefined {
@@ -44,13 +47,18 @@ interface Guess {
 }
 
 /** Runs `check` unless there have been too many wrong guesses. A right one, which is any truthy result, is free. */
-export function guess<Result>({ db, secret }: Platform, { at, claimant, knownAs }: Guess, check: () => Promise<Result>) {
+export function guess<Result>(
+  { db, secret }: Platform,
+  { at, claimant, knownAs }: Guess,
+  check: () => Promise<Result>,
+) {
   // People type passwords into the email field, so the key is a hash.
-  const keyOf = (who: string) => keyedHash(secret, 'guess', JSON.stringify([at, claimant.workspaceId, claimant.email, who]));
+  const keyOf = (who: string) =>
+    keyedHash(secret, 'guess', JSON.stringify([at, claimant.workspaceId, claimant.email, who]));
   const allowances = knownAs
     ? [
         { key: keyOf(knownAs), limit: EACH },
-        { key: keyOf('known'), limit: ALL_KNOWN_DEVICES },
+        { key: keyOf(knownAs.startsWith(SHARED_MARK) ? 'shared' : 'own'), limit: ALL_KNOWN_DEVICES },
       ]
     : [{ key: keyOf('strangers'), limit: EACH }];
   return inTurn(async () => {

@@ -85,6 +85,14 @@ describe('the throttle', () => {
     expect((await login('requester')).status).toBe(429);
   });
 
+  test("leaves a teacher's own laptop open however many shared devices are guessed at", async () => {
+    const laptop = (await login('requester')).body.deviceToken;
+    const classrooms = [];
+    while (classrooms.length < 5) classrooms.push((await login('requester', { sharedDevice: true })).body.deviceToken);
+    for (const token of classrooms) await guessWrong('requester', 10, { deviceTokens: [token] });
+    expect((await login('requester', { deviceTokens: [laptop] })).status).toBe(200);
+  });
+
   test('limits a known device too, and all of them together', async () => {
     const tokens = [];
     while (tokens.length < 6) tokens.push((await login('requester')).body.deviceToken);

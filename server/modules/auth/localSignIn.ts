@@ -7,7 +7,14 @@ import type { Call } from '../../platform/http/routes';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit/service';
 import { findWorkspace } from '../workspaces/queries';
-import { beginEnrolment, confirmEnrolment, hasAuthenticator, newEnrolment, newRecoveryCodes, spendCode } from './authenticators';
+import {
+  beginEnrolment,
+  confirmEnrolment,
+  hasAuthenticator,
+  newEnrolment,
+  newRecoveryCodes,
+  spendCode,
+} from './authenticators';
 import { grantSession, type SessionCall, signInUser } from './grants';
 import { type Claimant, guess, newDeviceToken, ownDeviceToken } from './guesses';
 import { findTokenHolder, issueOneTimeToken, voidOneTimeTokens } from './oneTimeTokens';
@@ -16,6 +23,7 @@ import { requireLocalSignIn, signInSettings } from './policy';
 import type { SessionTokens } from './sessions';
 
 type SignInCall = SessionCall & { body: SignInOptions };
+type Named = { id: string; name: string };
 type LocalUser = Claimant & { id: string };
 
 /** Longer than writing the audit entry, whose delay would otherwise tell that the account exists. */
@@ -30,7 +38,11 @@ export const startPasswordSession = (change: Change, { body, request }: SignInCa
   signInUser(change, userId, { method: 'password', sharedDevice: body.sharedDevice, request });
 
 /** What follows a right password: a session, or a challenge when a code is needed as well. */
-export async function afterPassword(change: Change, call: SignInCall, user: LocalUser): Promise<SessionTokens | Challenge> {
+export async function afterPassword(
+  change: Change,
+  call: SignInCall,
+  user: LocalUser,
+): Promise<SessionTokens | Challenge> {
   const { db, workspaceId } = change;
   await requireLocalSignIn(db, workspaceId);
   const enrolled = await hasAuthenticator(db, user.id);
@@ -45,13 +57,22 @@ export async function afterPassword(change: Change, call: SignInCall, user: Loca
 }
 
 /** Adds the token by which this device is known the next time. */
-export async function grantLocalSession(call: SignInCall, user: Claimant, tokens: SessionTokens): Promise<SessionGrant> {
+export async function grantLocalSession(
+  call: SignInCall,
+  user: Claimant,
+  tokens: SessionTokens,
+): Promise<SessionGrant> {
   const { secret } = call.platform;
-  const deviceToken = ownDeviceToken(secret, user, call.body.deviceTokens) ?? newDeviceToken(secret, user);
+  const deviceToken =
+    ownDeviceToken(secret, user, call.body.deviceTokens) ?? newDeviceToken(secret, user, tokens.sharedDevice);
   return { ...(await grantSession(call, tokens)), deviceToken };
 }
 
-export async function answerSignIn(call: SignInCall, user: Claimant, step: SessionTokens | Challenge): Promise<SignInAnswer> {
+export async function answerSignIn(
+  call: SignInCall,
+  user: Claimant,
+  step: SessionTokens | Challenge,
+): Promise<SignInAnswer> {
   return 'challenge' in step ? step : grantLocalSession(call, user, step);
 }
 
@@ -63,9 +84,13 @@ function findLocalUser(db: Db, { workspaceId, email }: Claimant) {
     .executeTakeFirst();
 }
 
-function recordFailure({ platform, request }: SignInCall, user: LocalUser & { name: string }, what: string) {
-  const summary = `Wrong ${what} for ${user.name} (${request.ip})`;
-  return transact(platform, user.workspaceId, (change) => audit(change, { action: 'signIn.failed', recordId: user.id, summary }));
+/** Waits its turn among the workspace's writes even without a user, or a busy desk would show who has an account. */
+function recordFailure({ platform, request }: SignInCall, workspaceId: string, user: Named | undefined, what: string) {
+  return transact(platform, workspaceId, async (change) => {
+    if (!user) return;
+    const summary = `Wrong ${what} for ${user.name} (${request.ip})`;
+    await audit(change, { action: 'signIn.failed', recordId: user.id, summary });
+  });
 }
 
 export async function signInWithPassword(call: Call<'POST /auth/login'>): Promise<SignInAnswer> {
@@ -79,7 +104,7 @@ export async function signInWithPassword(call: Call<'POST /auth/login'>): Promis
     passwordMatches(body.password, user?.passwordHash),
   );
   if (!user || !matches) {
-    await Promise.all([sleep(REFUSAL_MS), user && recordFailure(call, user, 'password')]);
+    await Promise.all([sleep(REFUSAL_MS), recordFailure(call, workspace.id, user, 'password')]);
     throw wrongCredentials();
   }
   const step = await transact(platform, workspace.id, async (change) => {
@@ -116,7 +141,7 @@ export async function signInWithCode(call: Call<'POST /auth/second-factor'>): Pr
     }),
   );
   if (!passed) {
-    await recordFailure(call, user, 'code');
+    await recordFailure(call, user.workspaceId, user, 'code');
     throw wrongCode();
   }
   return { ...(await grantLocalSession(call, user, passed.tokens)), recoveryCodes: passed.recoveryCodes };

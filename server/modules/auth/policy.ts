@@ -8,6 +8,7 @@ import { audit } from '../audit/service';
 import { isAdministrable } from '../users/administrable';
 import { findWorkspace } from '../workspaces/queries';
 import { withAuthenticator } from './authenticators';
+import { deleteSessionsBy } from './sessions';
 
 export const signInSettings = defineSettings(
   'signIn',
@@ -24,22 +25,18 @@ export async function requireLocalSignIn(db: Db, workspaceId: string): Promise<v
   throw new Problem(403, 'local_sign_in_off', 'This workspace uses single sign-on only, so passwords do not work.');
 }
 
-/** A stricter rule ends the sessions that it would have refused, bar that of the admin who sets it. */
-const deletePasswordSessions = ({ db, workspaceId, actor }: Change) =>
-  db
-    .deleteFrom('sessions')
-    .where('method', '=', 'password')
-    .where('id', '!=', actor?.sessionId ?? '')
-    .where('userId', 'in', db.selectFrom('users').select('id').where('workspaceId', '=', workspaceId));
-
 export async function setLocalSignIn(change: Change, on: boolean): Promise<void> {
-  await change.db.updateTable('workspaces').set({ localSignIn: flag(on) }).where('id', '=', change.workspaceId).execute();
+  await change.db
+    .updateTable('workspaces')
+    .set({ localSignIn: flag(on) })
+    .where('id', '=', change.workspaceId)
+    .execute();
   if (!on) {
     if (!(await isAdministrable(change))) {
       const detail = 'Passwords can be turned off once single sign-on is on and an admin has signed in with it.';
       throw Problem.conflict('no_admin_left', detail);
     }
-    await deletePasswordSessions(change).execute();
+    await deleteSessionsBy(change, 'password').execute();
   }
   await audit(change, { action: 'policy.localSignIn', summary: `Turned sign-in with a password ${on ? 'on' : 'off'}` });
   change.touch('access', 'settings');
@@ -51,7 +48,7 @@ export async function writeSignInPolicy(change: Change, { localSignIn, ...settin
   if (localSignIn !== before.localSignIn) await setLocalSignIn(change, localSignIn);
   if (settings.requireSecondFactor !== before.requireSecondFactor) {
     if (settings.requireSecondFactor) {
-      await deletePasswordSessions(change).where('userId', 'not in', withAuthenticator(change.db)).execute();
+      await deleteSessionsBy(change, 'password').where('userId', 'not in', withAuthenticator(change.db)).execute();
     }
     const summary = `Made an authenticator app ${settings.requireSecondFactor ? 'required' : 'optional'}`;
     await audit(change, { action: 'policy.secondFactor', summary });

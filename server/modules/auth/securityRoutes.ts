@@ -9,6 +9,7 @@ import { findWorkspace } from '../workspaces/queries';
 import {
   beginEnrolment,
   confirmEnrolment,
+  fitsPendingKey,
   hasAuthenticator,
   keepRecoveryCodes,
   newEnrolment,
@@ -35,7 +36,12 @@ async function describeSecurity({ db, actor }: Reading): Promise<Security> {
 }
 
 /** An unlocked screen is not enough to change how an account signs in. A wrong password is a 400: the session is fine. */
-async function requirePassword({ platform, db, actor, body }: Reading & { platform: Platform; body: { password: string } }) {
+async function requirePassword({
+  platform,
+  db,
+  actor,
+  body,
+}: Reading & { platform: Platform; body: { password: string } }) {
   const { passwordHash } = await findUserRow(db, actor.workspaceId, actor.id);
   const matches = await guess(platform, { at: 'password', claimant: actor, knownAs: actor.sessionId }, () =>
     passwordMatches(body.password, passwordHash),
@@ -71,7 +77,13 @@ export const securityRoutes = [
   }),
 
   write('POST /me/authenticator/confirm', SIGNED_IN, {
-    prepare: ({ platform }) => Promise.resolve({ secret: platform.secret, recoveryCodes: newRecoveryCodes() }),
+    async prepare({ platform, db, actor, body }) {
+      // The guess is counted here, since a refusal undoes the transaction.
+      await guess(platform, { at: 'code', claimant: actor, knownAs: actor.sessionId }, () =>
+        fitsPendingKey(db, platform.secret, { userId: actor.id, code: body.code }),
+      );
+      return { secret: platform.secret, recoveryCodes: newRecoveryCodes() };
+    },
     async apply(change, { body, prepared }) {
       const given = { userId: change.actor.id, code: body.code };
       if (!(await confirmEnrolment(change, prepared.secret, given, prepared.recoveryCodes))) throw wrongCode();
@@ -102,7 +114,11 @@ export const securityRoutes = [
         throw Problem.conflict('no_authenticator', 'Set up an authenticator app first.');
       }
       await keepRecoveryCodes(change, prepared.secret, userId, prepared.recoveryCodes);
-      await audit(change, { action: 'user.recoveryCodesReplaced', recordId: userId, summary: 'Replaced their recovery codes' });
+      await audit(change, {
+        action: 'user.recoveryCodesReplaced',
+        recordId: userId,
+        summary: 'Replaced their recovery codes',
+      });
     },
     answer: (call) => Promise.resolve(shownOnce(call, { recoveryCodes: call.prepared.recoveryCodes })),
   }),

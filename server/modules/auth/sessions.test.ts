@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { describe, expect, test } from 'vitest';
 import { signInDeskForEachTest } from '../../testing/accounts';
 import { dumpRecords } from '../../testing/dump';
@@ -156,4 +157,20 @@ describe("a user's own sessions", () => {
       'Another program',
     ]);
   });
+});
+
+test.each([
+  ['a deactivation', { active: false }, 401],
+  ['the loss of a role', { roles: ['requester'] }, 403],
+])('a write whose body is held back does not outlast %s', async (_, edit, status) => {
+  const path = `/users/${desk.userIds.dispatcher}`;
+  await desk.as('admin').patch(path, { roles: ['admin'] });
+  // The server asks for the body only after it has checked the session.
+  async function* lateBody() {
+    await desk.as('admin').patch(path, edit);
+    yield Buffer.from(JSON.stringify({ active: true, roles: ['admin'] }));
+  }
+  const headers = { ...bearer(await desk.signIn('dispatcher')), 'content-type': 'application/json' };
+  const answer = await desk.visitor.send('PATCH', path, Readable.from(lateBody()), headers);
+  expect(answer.status).toBe(status);
 });

@@ -132,6 +132,14 @@ export async function endSession(platform: Platform, refreshToken: string, spari
   });
 }
 
+/** A stricter rule ends the sessions that it would have refused, bar that of the admin who sets it. */
+export const deleteSessionsBy = ({ db, workspaceId, actor }: Change, method: SignInMethod) =>
+  db
+    .deleteFrom('sessions')
+    .where('method', '=', method)
+    .where('id', '!=', actor?.sessionId ?? '')
+    .where('userId', 'in', db.selectFrom('users').select('id').where('workspaceId', '=', workspaceId));
+
 /** Also ends sign-ins that wait for a code. The session that is making the change stays. */
 export async function endOtherSessions(change: Change, userId: string): Promise<void> {
   await change.db

@@ -1,14 +1,16 @@
+import type { EndpointKey } from '@schooldesk/contract/endpoints';
 import type { SsoSettingsInput } from '@schooldesk/contract/sso/inputs';
 import { PRESETS } from '@schooldesk/contract/sso/presets';
 import { endsSessions, isSameClient, REDIRECT_PATH, WEB_RETURN_PATH } from '@schooldesk/contract/sso/rules';
 import type { SsoSettings } from '@schooldesk/contract/sso/schemas';
 import { isEqual } from 'es-toolkit/predicate';
-import type { Actor } from '../../platform/actor';
-import type { Change } from '../../platform/change';
+import type { Change, Reading } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
+import type { Call } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit/service';
 import { seal, unseal } from '../auth/seal';
+import { deleteSessionsBy } from '../auth/sessions';
 import { forgetSingleSignOns, isAdministrable } from '../users/administrable';
 
 export type Settings = Omit<SsoSettingsInput, 'clientSecret'>;
@@ -51,14 +53,24 @@ export async function readConnection(db: Db, key: Buffer, workspaceId: string) {
   return { settings, clientSecret: sealedSecret ? unseal(key, sealContext(workspaceId), sealedSecret) : undefined };
 }
 
-export async function describeSettings(call: { db: Db; actor: Actor; origin: string }): Promise<SsoSettings> {
-  const { db, actor, origin } = call;
+type Visit = Pick<Call<EndpointKey>, 'origin' | 'request'>;
+
+/**
+ * Where a sign-on begins and ends. A workspace's address is only a name, and that site may be someone else's, so a result
+ * goes there only by a redirect address that an admin has registered at the provider.
+ */
+export const siteOf = ({ origin, request }: Visit, address: string) =>
+  request.host === address && new URL(origin).hostname !== address ? `https://${address}` : origin;
+
+export async function describeSettings(call: Reading & Visit): Promise<SsoSettings> {
+  const { db, actor } = call;
   const { settings, address, sealedSecret, failure, failedAt } = await readStored(db, actor.workspaceId);
+  const site = siteOf(call, address);
   return {
     ...settings,
     hasSecret: sealedSecret !== null,
-    redirectUri: origin + REDIRECT_PATH,
-    launchUrl: `${origin}${WEB_RETURN_PATH}?workspace=${address}`,
+    redirectUri: site + REDIRECT_PATH,
+    launchUrl: `${site}${WEB_RETURN_PATH}?workspace=${address}`,
     lastFailure: failure && failedAt ? { cause: failure, at: failedAt } : null,
   };
 }
@@ -75,14 +87,6 @@ export async function withSecret(
   if (!clientSecret) throw Problem.invalid('clientSecret', 'Enter the client secret for this issuer and client ID.');
   return { ...input, clientSecret };
 }
-
-/** The session that is making the change stays. */
-export const deleteSsoSessions = ({ db, workspaceId, actor }: Change) =>
-  db
-    .deleteFrom('sessions')
-    .where('method', '=', 'sso')
-    .where('id', '!=', actor?.sessionId ?? '')
-    .where('userId', 'in', db.selectFrom('users').select('id').where('workspaceId', '=', workspaceId));
 
 export async function storeConnection({ db, workspaceId }: Change, key: Buffer, connection: Connection) {
   const { enabled, issuer, clientId, clientSecret, ...options } = connection;
@@ -125,7 +129,7 @@ export async function saveSettings(change: Change, key: Buffer, input: SsoSettin
     await db.deleteFrom('ssoIdentities').where('workspaceId', '=', workspaceId).execute();
   if (endsSessions(before, after)) {
     await forgetSingleSignOns(change);
-    await deleteSsoSessions(change).execute();
+    await deleteSessionsBy(change, 'sso').execute();
     await db.deleteFrom('ssoFlows').where('workspaceId', '=', workspaceId).execute();
   }
   if (wasAdministrable && !(await isAdministrable(change))) {

@@ -8,6 +8,11 @@ const ANSWERS = {
   failed: [400, 'sso_failed', 'Sign-in could not be completed'],
   unavailable: [503, 'sso_unavailable', "Your organization's sign-in service is not answering. Try again soon."],
   refused: [403, 'sso_refused', "That account has no access to this workspace. Ask your school's IT office."],
+  unasked: [
+    403,
+    'sso_not_asked',
+    "Someone is still signed in to your organization's account here. Sign out of it, then try again.",
+  ],
 } as const;
 
 /** The visitor learns only the kind of failure. The reason, which can name settings and people, is for admins. */

@@ -59,6 +59,15 @@ describe('a sign-on', () => {
     expect(browser.timesAsked).toBe(3);
   });
 
+  test('that was to ask again is refused when the provider answers from an earlier sign-in', async () => {
+    provider.faults.claims = { auth_time: Math.floor(Date.now() / 1000) - 600 };
+    for (const query of [{ sharedDevice: 'true' }, { askAgain: 'true' }]) {
+      expect(await signOn('technician', query)).toMatchObject({ status: 403, body: { code: 'sso_not_asked' } });
+    }
+    expect(await ssoSessions()).toEqual([]);
+    expect((await signOn('technician')).status).toBe(200);
+  });
+
   test('cannot start where it is off, or in an unknown workspace', async () => {
     expect((await start({ address: 'other.example' })).body.code).toBe('sso_off');
     expect((await start({ address: 'nowhere.example' })).status).toBe(404);
@@ -156,6 +165,7 @@ describe('the return address', () => {
       `${DESK_URL}@elsewhere.example/sso/callback`,
       `${DESK_URL}/sso/callback/../../elsewhere`,
       '//elsewhere.example/sso/callback',
+      'https://demo.example/sso/callback',
       'otherapp://sso/callback',
       'http://localhost:80/sso/callback',
       '',
@@ -167,7 +177,7 @@ describe('the return address', () => {
     }
   });
 
-  test.each(['schooldesk://sso/callback', `${DESK_URL}/sso/callback`, 'https://demo.example/sso/callback'])(
+  test.each(['schooldesk://sso/callback', `${DESK_URL}/sso/callback`])(
     '%s is given every parameter',
     async (returnTo) => {
       const { result } = await authorize('technician', { returnTo });
@@ -176,6 +186,16 @@ describe('the return address', () => {
       expect([...new URLSearchParams(result).keys()].sort()).toEqual(['code', 'iss', 'state']);
     },
   );
+
+  test("is at the workspace's own address only by way of a redirect address there, which the provider must know", async () => {
+    const there = { host: 'demo.example' };
+    const redirectUri = 'https://demo.example/api/auth/sso/return';
+    const query = 'address=demo.example&returnTo=https://demo.example/sso/callback';
+    const { url } = (await desk.visitor.get(`/auth/sso/start?${query}`, there)).body;
+    expect(new URL(url).searchParams.get('redirect_uri')).toBe(redirectUri);
+    await expect(newBrowser().visit(url, {})).rejects.toThrow('The provider answered 400');
+    expect((await desk.as('admin').get('/sso-settings', there)).body.redirectUri).toBe(redirectUri);
+  });
 
   test("is the web app for a portal's code and for a result in the fragment", async () => {
     expect((await desk.visitor.get('/auth/sso/return?code=unasked')).headers.location).toBe(

@@ -7,7 +7,7 @@ import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
 import { hashToken, newToken } from '../../platform/secrets';
 import { findWorkspace } from '../workspaces/queries';
-import { type Connection, readConnection } from './connection';
+import { type Connection, readConnection, siteOf } from './connection';
 import { keepFailure, SsoFailure } from './failure';
 import { askAgainParameters, authorizationUrl, connect } from './provider';
 
@@ -32,19 +32,20 @@ export async function withConnection<Result>(
 }
 
 /** Whoever starts a flow holds its verifier, so a result sent anywhere else would hand them the user's account. */
-function ownReturnAddress({ origin, query, reply }: Call<'GET /auth/sso/start'>): string {
-  const { address, returnTo = origin + WEB_RETURN_PATH } = query;
+function ownReturnAddress({ query, reply }: Call<'GET /auth/sso/start'>, site: string): string {
+  const { returnTo = site + WEB_RETURN_PATH } = query;
   // In development Expo serves the page, from the one origin that CORS admits.
-  const pages = [origin, `https://${address}`, reply.getHeader('access-control-allow-origin')];
+  const pages = [site, reply.getHeader('access-control-allow-origin')];
   const isOwnPage = pages.some((page) => typeof page === 'string' && returnTo === page + WEB_RETURN_PATH);
   if (isOwnPage || returnTo === APP_RETURN_URL) return returnTo;
-  throw Problem.invalid('returnTo', `Single sign-on works only in the app and at ${origin}.`);
+  throw Problem.invalid('returnTo', `Single sign-on works only in the app and at ${site}.`);
 }
 
 export async function startFlow(call: Call<'GET /auth/sso/start'>): Promise<SsoStart> {
-  const { db, platform, origin, query } = call;
+  const { db, platform, query } = call;
   const { id: workspaceId } = found(await findWorkspace(db, 'address', query.address), 'Workspace');
-  const returnTo = ownReturnAddress(call);
+  const site = siteOf(call, query.address);
+  const returnTo = ownReturnAddress(call, site);
   return withConnection(platform, workspaceId, async (connection) => {
     const client = await connect(connection);
     const verifier = newToken();
@@ -53,13 +54,14 @@ export async function startFlow(call: Call<'GET /auth/sso/start'>): Promise<SsoS
       state: newToken(),
       nonce: newToken(),
       challenge: hashToken(verifier),
-      redirectUri: origin + REDIRECT_PATH,
+      redirectUri: site + REDIRECT_PATH,
       returnTo,
       sharedDevice: flag(query.sharedDevice ?? false),
+      askAgain: flag([query.sharedDevice, query.askAgain].includes(true)),
       expiresAt: new Date(Date.now() + FLOW_LIFETIME_MS).toISOString(),
     };
     await db.insertInto('ssoFlows').values(flow).execute();
-    const prompts = query.sharedDevice || query.askAgain ? askAgainParameters(connection) : undefined;
+    const prompts = flow.askAgain ? askAgainParameters(connection) : undefined;
     return { url: authorizationUrl(client, connection, flow, prompts), state: flow.state, nonce: flow.nonce, verifier };
   });
 }

@@ -187,3 +187,15 @@ describe('a link made by hand', () => {
     expect((await signOn('admin')).status).toBe(200);
   });
 });
+
+test("a refusal is audited, by a user's name and never by a stranger's email", async () => {
+  await signOn('technician');
+  await desk.as('admin').patch(`/users/${desk.userIds.technician}`, { active: false });
+  await signOn('technician');
+  await signOn(person('pupil', { sub: '4711' }));
+  const { items } = (await desk.as('admin').get('/audit?kind=signIns')).body;
+  expect(items.filter(({ action }) => action === 'signIn.failed')).toMatchObject([
+    { summary: "Refused single sign-on for the provider's account 4711 (127.0.0.1)" },
+    { summary: 'Refused single sign-on for Taylor Kim (127.0.0.1)', recordId: desk.userIds.technician },
+  ]);
+});

@@ -2,10 +2,11 @@ import type { Received } from '@schooldesk/contract/endpoints';
 import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit/service';
+import { deleteSessionsBy } from '../auth/sessions';
 import { requireAdministrable } from '../users/administrable';
 import { createUser, findUserByEmail } from '../users/service';
 import { type Claims, hasValue, nameOf, trustedEmail } from './claims';
-import { deleteSsoSessions, readStored, type Settings } from './connection';
+import { readStored, type Settings } from './connection';
 import { SsoFailure } from './failure';
 
 function findLinkedUser({ db, workspaceId }: Change, issuer: string, subject: string) {
@@ -15,6 +16,13 @@ function findLinkedUser({ db, workspaceId }: Change, issuer: string, subject: st
     .select(['users.id', 'name', 'active'])
     .where((eb) => eb.and({ 'ssoIdentities.workspaceId': workspaceId, issuer, subject }))
     .executeTakeFirst();
+}
+
+/** Names a user only. The reason can hold a student's email, which the audit log does not keep. */
+export async function auditRefusal(change: Change, issuer: string, subject: string, ip: string): Promise<void> {
+  const user = await findLinkedUser(change, issuer, subject);
+  const summary = `Refused single sign-on for ${user?.name ?? `the provider's account ${subject}`} (${ip})`;
+  await audit(change, { action: 'signIn.failed', recordId: user?.id, summary });
 }
 
 async function link(change: Change, user: { id: string; name: string }, issuer: string, subject: string) {
@@ -87,7 +95,7 @@ export async function linkByHand(
     .executeTakeFirst();
   if (undone) {
     await db.updateTable('users').set({ lastSingleSignOnAt: null }).where('id', '=', user.id).execute();
-    await deleteSsoSessions(change).where('userId', '=', user.id).execute();
+    await deleteSessionsBy(change, 'sso').where('userId', '=', user.id).execute();
     await requireAdministrable(change);
     const summary = `Unlinked ${user.name} from the account ${undone.subject} at ${issuer}`;
     await audit(change, { action: 'user.ssoUnlinked', recordId: user.id, summary });

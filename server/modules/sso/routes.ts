@@ -1,7 +1,7 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import { open, read, write } from '../../platform/http/routes';
 import { runChecks } from './checks';
-import { describeSettings, saveSettings, withSecret } from './connection';
+import { describeSettings, readStored, saveSettings, siteOf, withSecret } from './connection';
 import { relayResult, startFlow } from './flows';
 import { linkByHand } from './identities';
 import { completeSignIn } from './signIn';
@@ -17,8 +17,11 @@ export const ssoRoutes = [
     apply: (change, { body, prepared }) => saveSettings(change, prepared, body),
     answer: (call) => describeSettings(call),
   }),
-  read('POST /sso-settings/test', ADMINS, async ({ db, platform, actor, body, origin }) => ({
-    checks: await runChecks(await withSecret(db, platform.secret, actor.workspaceId, body), origin),
-  })),
+  read('POST /sso-settings/test', ADMINS, async (call) => {
+    const { db, platform, actor, body } = call;
+    const { address } = await readStored(db, actor.workspaceId);
+    const connection = await withSecret(db, platform.secret, actor.workspaceId, body);
+    return { checks: await runChecks(connection, siteOf(call, address)) };
+  }),
   write('PUT /sso-links', ADMINS, { apply: (change, { body }) => linkByHand(change, body) }),
 ];

@@ -22,6 +22,8 @@ declare module '../../platform/database/tables' {
       redirectUri: string;
       returnTo: string;
       sharedDevice: Flag;
+      /** The provider was told to ask who is there. */
+      askAgain: Flag;
       expiresAt: string;
     };
   }
@@ -54,6 +56,7 @@ export const ssoMigrations: Migrations = {
       .addColumn('redirectUri', text, required)
       .addColumn('returnTo', text, required)
       .addColumn('sharedDevice', 'smallint', required)
+      .addColumn('askAgain', 'smallint', required)
       .addColumn('expiresAt', text, required)
       .execute();
   },

@@ -6,12 +6,12 @@ import { flawInInput } from '../../platform/http/inputGuard';
 import { found } from '../../platform/problem';
 import { grantSession, signInUser } from '../auth/grants';
 import { findWorkspace } from '../workspaces/queries';
-import { requireClaim } from './claims';
+import { requireClaim, requireFreshSignIn } from './claims';
 import { readStored } from './connection';
 import { SsoFailure } from './failure';
 import { takeFlow, withConnection } from './flows';
 import { applyGroups } from './groups';
-import { resolveUser } from './identities';
+import { auditRefusal, resolveUser } from './identities';
 import { fetchClaims } from './provider';
 
 export async function completeSignIn(call: Call<'POST /auth/sso/callback'>): Promise<SessionGrant> {
@@ -30,6 +30,7 @@ export async function completeSignIn(call: Call<'POST /auth/sso/callback'>): Pro
       if (!settings.enabled || !isSameClient(settings, connection)) {
         throw new SsoFailure('failed', 'The provider was changed or turned off during the sign-in.');
       }
+      if (flow.askAgain) requireFreshSignIn(claims, settings);
       requireClaim(claims, settings);
       const userId = await resolveUser(change, settings, claims);
       // This comes before the groups, so that the guard on the last admin knows that this user can sign in.
@@ -40,6 +41,13 @@ export async function completeSignIn(call: Call<'POST /auth/sso/callback'>): Pro
       });
       await applyGroups(change, settings, claims, userId);
       return session;
+    }).catch(async (error: unknown) => {
+      if (error instanceof SsoFailure) {
+        await transact(platform, workspaceId, (change) =>
+          auditRefusal(change, connection.issuer, claims.sub, request.ip),
+        );
+      }
+      throw error;
     });
   });
   return grantSession(call, tokens);

@@ -3,6 +3,7 @@ import { endpoints } from '@schooldesk/contract/endpoints';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Actor } from '../actor';
+import type { Db } from '../database/tables';
 import type { Platform } from '../platform';
 import { Problem } from '../problem';
 import { flawInInput } from './inputGuard';
@@ -43,12 +44,16 @@ function schemaOf({ key, access }: Route, { summary, query, body, response, crea
 export function registerApi(app: FastifyInstance, { platform, authenticate, publicUrl }: ApiOptions): void {
   const actors = new WeakMap<FastifyRequest, Actor>();
 
+  async function actorOf(request: FastifyRequest, db: Db): Promise<Actor> {
+    const token = /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1];
+    const actor = token && (await authenticate({ ...platform, db }, token));
+    if (!actor) throw Problem.unauthenticated();
+    return actor;
+  }
+
   // Runs before the body is read, so that a stranger cannot make the server parse anything.
   async function requireSession(request: FastifyRequest): Promise<void> {
-    const token = /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1];
-    const actor = token && (await authenticate(platform, token));
-    if (!actor) throw Problem.unauthenticated();
-    actors.set(request, actor);
+    actors.set(request, await actorOf(request, platform.db));
   }
 
   for (const route of platform.modules.flatMap((module) => module.routes ?? [])) {
@@ -77,6 +82,7 @@ export function registerApi(app: FastifyInstance, { platform, authenticate, publ
           db,
           dialect,
           actor,
+          actorNow: (tx) => actorOf(request, tx),
           params,
           query,
           body,

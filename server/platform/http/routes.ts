@@ -21,6 +21,8 @@ export interface Call<Key extends EndpointKey> {
   origin: string;
   request: FastifyRequest;
   reply: FastifyReply;
+  /** Checks the session again, and gives its user as they are by now. */
+  actorNow(db: Db): Promise<Actor>;
 }
 
 export type UserCall<Key extends EndpointKey> = Call<Key> & Reading;
@@ -118,9 +120,11 @@ export function write<Key extends EndpointKey, Prepared = undefined, Outcome = v
       return load();
     };
     try {
-      const { outcome, repeated } = await applyOnce(call.platform, actor, receipt, (change) => {
-        requireAccess(actor, access);
-        return steps.apply(change, { params, body, prepared });
+      const { outcome, repeated } = await applyOnce(call.platform, actor, receipt, async (change) => {
+        // A caller can hold back a body for minutes, and so outlast a sign-out or the loss of a role.
+        const present = await call.actorNow(change.db);
+        requireAccess(present, access);
+        return steps.apply({ ...change, actor: present }, { params, body, prepared });
       });
       return await visible(() => steps.answer?.({ ...call, prepared, repeated }, outcome)).catch(unlessHidden);
     } catch (error) {
