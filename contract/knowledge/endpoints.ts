@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { clientMadeId, pageOf, pageQuery, text } from '../fields';
+import { clientMadeId, pageOf, pageQuery, queryFlag, text } from '../fields';
 import { MAX_SEARCH_LENGTH } from './rules';
 import { articleInput, articleSchema, articleSummarySchema } from './schemas';
 
@@ -8,8 +8,13 @@ const { tags, published } = articleInput.shape;
 
 export const knowledgeEndpoints = {
   'GET /articles': {
-    summary: 'Articles without their text: matches in the title first, then the last changed. Drafts are for editors.',
-    query: pageQuery.extend({ q: text(MAX_SEARCH_LENGTH).optional(), tag: text(100).toLowerCase().optional() }),
+    summary:
+      'Articles, title matches first, then the last changed. Drafts are for editors. `brief` leaves out the text.',
+    query: pageQuery.extend({
+      q: text(MAX_SEARCH_LENGTH).optional(),
+      tag: text(100).toLowerCase().optional(),
+      brief: queryFlag,
+    }),
     response: pageOf(articleSummarySchema),
   },
   'GET /article-tags': {

@@ -16,7 +16,7 @@ export const articleSchema = z.object({
 });
 export type Article = z.infer<typeof articleSchema>;
 
-export const articleSummarySchema = articleSchema.omit({ bodyMarkdown: true, attachments: true });
+export const articleSummarySchema = articleSchema.omit({ attachments: true }).partial({ bodyMarkdown: true });
 export type ArticleSummary = z.infer<typeof articleSummarySchema>;
 
 const MAX_TAGS = 10;

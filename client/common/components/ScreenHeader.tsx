@@ -44,6 +44,8 @@ export function ScreenHeader({
   });
   const carriesSlots = !wide && !pane && focused && place.workspaceName !== undefined;
   const large = place.main && !goBack && pane !== 'detail';
+  // Also on a main screen that More leads to, but not on a record shown in its place.
+  const underBar = place.main && !onBack && !wide && !pane;
 
   const status = carriesSlots && <Slots slots={statusItems} props={{ placement: 'header' as const }} />;
   const banner = carriesSlots && <Slots slots={banners} props={{}} />;
@@ -67,12 +69,12 @@ export function ScreenHeader({
             heading
           ))}
       </View>
-      {!large && status}
+      {!underBar && status}
       <View style={[styles.actions, !wide && !pane && styles.overhang]}>{actions}</View>
     </View>
   );
 
-  if (!large || wide || pane) {
+  if (!underBar) {
     return (
       <>
         {titleLine}

@@ -15,7 +15,7 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved text is left. After saving, call the returned function and then navigate. */
-export function useDiscardGuard(dirty: boolean): () => void {
+export function useDiscardGuard(dirty: boolean, onDiscard?: () => unknown): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
   useEffect(() => {
@@ -24,8 +24,12 @@ export function useDiscardGuard(dirty: boolean): () => void {
   useUnloadWarning(dirty);
   usePreventRemove(dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
+    const discard = () => {
+      leave();
+      onDiscard?.();
+    };
     if (saved.current) leave();
-    else void confirmDiscard().then((discard) => discard && leave());
+    else void confirmDiscard().then((agreed) => agreed && discard());
   });
   return () => {
     saved.current = true;

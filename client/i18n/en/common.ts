@@ -17,6 +17,7 @@ export const t = defineStrings('common', {
   search: 'Search',
   tryAgain: 'Try again',
   copied: 'Copied',
+  linkFailed: 'This link could not be opened.',
   labelled: '{{label}}: {{value}}',
   field: { choose: 'Choose', optional: '{{label}} (optional)', reveal: 'Show password', conceal: 'Hide password' },
   picker: { noMatch: 'Nothing matches. Try fewer letters.', empty: 'Nothing to choose from yet.' },

@@ -35,6 +35,8 @@ export const t = defineStrings('knowledge', {
     insert: 'Insert',
     insertNamed: 'Insert {{name}} into the text',
     saved: 'Article saved',
+    restored: 'These are your unsaved changes from last time.',
+    deviceFull: 'This device is full, so save before you close the app.',
     conflict: 'Someone else has changed this article since you opened it.',
     theirs: 'Their version',
     replace: 'Replace it with mine',

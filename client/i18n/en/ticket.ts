@@ -59,7 +59,6 @@ export const t = defineStrings('ticket', {
     followUp: 'Follow-up: #{{number}}',
     several: '{{count}} linked tickets',
     hiddenOriginal: 'Already reported',
-    failed: 'This link could not be opened.',
   },
   menu: {
     edit: 'Edit details',

@@ -62,3 +62,9 @@ test('an edit does not overwrite one that its author has not seen', async () => 
   const late = await admin.patch(`/articles/${id}`, { bodyMarkdown: 'Second', seenVersion });
   expect(late.body).toMatchObject({ status: 409, current: { bodyMarkdown: 'First', version: seenVersion + 1 } });
 });
+
+test('the list gives each article its text, unless it is asked to be brief', async () => {
+  await write('Lanyards', { bodyMarkdown: 'Ask the office.' });
+  expect((await admin.get('/articles?q=lanyards')).body.items).toMatchObject([{ bodyMarkdown: 'Ask the office.' }]);
+  expect((await admin.get('/articles?q=lanyards&brief=true')).body.items[0]).not.toHaveProperty('bodyMarkdown');
+});

@@ -42,14 +42,17 @@ const holdsAll = (column: 'titleWords' | 'allWords', words: string[]) =>
 
 export async function listArticles(
   reading: Reading,
-  query: { q?: string; tag?: string; cursor?: string; limit: number },
+  query: { q?: string; tag?: string; brief?: boolean; cursor?: string; limit: number },
 ) {
-  const { q = '', tag, cursor, limit } = query;
+  const { q = '', tag, brief, cursor, limit } = query;
   const words = uniq(foldedWords(q));
   const before = readCursor(cursor, z.tuple([z.literal([0, 1]), z.string(), z.string()]));
   const inTitle = eb.case().when(holdsAll('titleWords', words)).then(eb.lit(1)).else(eb.lit(0)).end();
 
-  let articles = selectSummaries(reading).select(inTitle.as('inTitle')).where(holdsAll('allWords', words));
+  let articles = selectSummaries(reading)
+    .select(inTitle.as('inTitle'))
+    .$if(!brief, (all) => all.select('bodyMarkdown'))
+    .where(holdsAll('allWords', words));
   if (tag)
     articles = articles.where(
       'articles.id',

@@ -39,6 +39,16 @@ test('an event reaches others but not its author, and only its owner marks it re
   expect(await about('technician2', id)).toMatchObject([{ read: false }]);
 });
 
+test('an item shows nothing of a record of another kind that has the same id', async () => {
+  const [request] = (await desk.as('approver').get('/requests?view=awaiting')).body.items;
+  await desk.as('admin').post('/tickets', { id: request.id, subject: 'Borrowed id', description: '', kind: 'it' });
+  expect(await about('technician2', request.id)).toMatchObject([{ kind: 'ticket', subject: 'Borrowed id' }]);
+
+  const id = await openTicket(desk);
+  await desk.as('admin').post('/alerts', { id, severity: 'info', title: 'Borrowed id' });
+  expect(await about('facilities', id)).toMatchObject([{ kind: 'alert', subject: null }]);
+});
+
 test("a requester's inbox and count tell of a reply and not of a note", async () => {
   const id = await openTicket(desk);
   const write = (body, internal) => desk.as('technician').post(`/tickets/${id}/messages`, { body, internal });

@@ -11,11 +11,16 @@ import { found } from '../../platform/problem';
 import { visibleRequests } from '../requests/policy';
 import { visibleTickets } from '../tickets/policy';
 
-/** Access is judged when the inbox is read, since a user may have lost sight of a record after being told of it. */
+/**
+ * Access is judged when the inbox is read, since a user may have lost sight of a record after being told of it. Each
+ * join names its kind: callers choose ids, so an id may also be that of another kind's record, which they may not see.
+ */
 const visibleItems = ({ db, actor }: Reading) =>
   db
     .selectFrom('notifications')
-    .leftJoin('tickets', 'tickets.id', 'notifications.recordId')
+    .leftJoin('tickets', (join) =>
+      join.onRef('tickets.id', '=', 'notifications.recordId').on('notifications.kind', '=', 'ticket'),
+    )
     .where('notifications.userId', '=', actor.id)
     .where((eb) => {
       const is = (kind: InboxItem['kind']) => eb('notifications.kind', '=', kind);
@@ -33,7 +38,9 @@ const visibleItems = ({ db, actor }: Reading) =>
 
 const selectItems = (reading: Reading) =>
   visibleItems(reading)
-    .leftJoin('requests as about', 'about.id', 'notifications.recordId')
+    .leftJoin('requests as about', (join) =>
+      join.onRef('about.id', '=', 'notifications.recordId').on('notifications.kind', '=', 'request'),
+    )
     .selectAll('notifications')
     .select(['tickets.subject', 'about.type', 'about.formData']);
 

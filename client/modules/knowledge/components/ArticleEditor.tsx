@@ -1,10 +1,10 @@
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
-import { type Article, articleForm } from '@schooldesk/contract/knowledge/schemas';
+import type { Article } from '@schooldesk/contract/knowledge/schemas';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, Card, Screen, Section, Stack, Tabs, Text, toast } from '@/common/components';
-import { FormError, submitWith, TextControl, ToggleControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { Banner, Button, Card, Screen, Section, Stack, Tabs, Text, toast } from '@/common/components';
+import { FormError, submitWith, TextControl, ToggleControl } from '@/common/forms';
 import { useAppNavigation } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useAfterPause } from '@/common/useAfterPause';
@@ -12,20 +12,13 @@ import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/knowledge';
 import { FileList, markdownSourceOf } from '@/modules/attachments';
 import { useArticle } from '../hooks/articles';
-import { useSaveArticle } from '../hooks/useSaveArticle';
+import { useArticleForm } from '../hooks/useArticleForm';
 import { ArticleBody } from '../markdown/ArticleBody';
 import { RivalSheet } from './RivalSheet';
 
 const TABS = (['write', 'preview'] as const).map((value) => ({ value, label: t(`editor.${value}`) }));
 const NO_FILES: Attachment[] = [];
 const PREVIEW_PAUSE_MS = 250;
-
-const valuesOf = (article?: Article) => ({
-  title: article?.title ?? '',
-  tags: article?.tags.join(', ') ?? '',
-  bodyMarkdown: article?.bodyMarkdown ?? '',
-  published: article?.published ?? false,
-});
 
 function Preview({ source, attachments }: { source: string; attachments: Attachment[] }) {
   const settled = useAfterPause(source, PREVIEW_PAUSE_MS);
@@ -45,10 +38,8 @@ export function ArticleEditor({ article }: { article?: Article }) {
   const navigation = useAppNavigation();
   const { split, wide } = useLayout();
   const [tab, setTab] = useState<'write' | 'preview'>('write');
-  const form = useSchemaForm(articleForm, valuesOf(article));
+  const { form, id, save, rival, dismissRival, allowLeaving, restored, deviceFull } = useArticleForm(article);
   const { control, formState } = form;
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-  const { id, save, rival, dismissRival } = useSaveArticle(article);
   const attachments = useArticle(id).data?.attachments ?? NO_FILES;
   const source = useWatch({ control, name: 'bodyMarkdown' });
   const [cursor, setCursor] = useState<number>();
@@ -66,13 +57,11 @@ export function ArticleEditor({ article }: { article?: Article }) {
     setTab('write');
     saveAndLeave();
   };
-  const saveDraft = submitWith(form, async (values) => {
-    form.reset(valuesOf(await save({ ...values, published: false })), { keepValues: true });
-  });
+  const saveDraft = submitWith(form, (values) => save({ ...values, published: false }));
   const insert = ({ id: fileId, fileName }: Attachment) => {
     const at = cursor ?? source.length;
     const picture = `\n\n![${fileName.replace(/[[\]\\`<]/g, '')}](${markdownSourceOf(fileId)})\n\n`;
-    form.setValue('bodyMarkdown', source.slice(0, at) + picture + source.slice(at), { shouldDirty: true });
+    form.setValue('bodyMarkdown', source.slice(0, at) + picture + source.slice(at));
     setCursor(at + picture.length);
   };
   const insertButton = (file: Attachment) =>
@@ -100,6 +89,8 @@ export function ArticleEditor({ article }: { article?: Article }) {
       actions={wide && saveButton}
       footer={!wide && saveButton}
     >
+      {deviceFull && <Banner message={t('editor.deviceFull')} />}
+      {restored && <Banner tone="indigo" message={t('editor.restored')} />}
       <View style={styles.columns}>
         <Stack grow gap="sm" style={previewing && styles.hidden}>
           <TextControl control={control} name="title" label={t('editor.title')} autoComplete="off" />

@@ -4,7 +4,7 @@ const topic = 'articles';
 
 /** A search is not saved on the device, where each one would push out something worth keeping. */
 export const useArticles = (query: { q?: string; tag?: string }) =>
-  useApiPages('GET /articles', { topic, query, save: !query.q, keepPrevious: true });
+  useApiPages('GET /articles', { topic, query: { ...query, brief: 'true' }, save: !query.q, keepPrevious: true });
 
 export const useTags = () => useApiQuery('GET /article-tags', { topic, save: true }).data?.items ?? [];
 

@@ -4,9 +4,9 @@ import { Fragment } from 'react';
 import { View, type TextStyle } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 import { Inline, Stack, Text } from '@/common/components';
+import { linkProps } from '@/common/device/links';
 import type { TextVariant } from '@/common/theme';
 import { AttachedImage } from '@/modules/attachments';
-import { linkProps } from '@/modules/tickets/detail/services/platform';
 
 const VARIANTS: Record<string, TextVariant> = {
   heading1: 'heading',

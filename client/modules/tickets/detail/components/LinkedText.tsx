@@ -1,6 +1,6 @@
 import { Text } from '@/common/components';
+import { linkProps } from '@/common/device/links';
 import { makeStyles } from '@/common/theme';
-import { linkProps } from '../services/platform';
 import { splitAtLinks } from '../services/links';
 
 /** What someone wrote, as plain text whose addresses can be pressed. */

@@ -1,6 +1,4 @@
-import { Linking, type TextInputKeyPressEvent, type TextProps, type TextStyle } from 'react-native';
-import { toast } from '@/common/components';
-import { t } from '@/i18n/en/ticket';
+import type { TextInputKeyPressEvent, TextStyle } from 'react-native';
 
 // What the ticket screen does differently on a phone. `platform.web.ts` is the browser's twin.
 
@@ -13,7 +11,3 @@ export type Chord = 'send' | 'sendAndResolve' | 'leave';
 export function chordOf({ nativeEvent: { key } }: TextInputKeyPressEvent): Chord | undefined {
   return key === 'Tab' || key === 'Escape' ? 'leave' : undefined;
 }
-
-export const linkProps = (url: string): TextProps => ({
-  onPress: () => void Linking.openURL(url).catch(() => toast.error(t('link.failed'))),
-});

@@ -6,5 +6,3 @@ export function chordOf({ nativeEvent: event }: { nativeEvent: KeyboardEvent }) 
   if (event.key !== 'Enter' || !(event.ctrlKey || event.metaKey)) return undefined;
   return event.shiftKey ? 'sendAndResolve' : 'send';
 }
-
-export const linkProps = (href: string) => ({ href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } });
