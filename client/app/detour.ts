@@ -1,5 +1,5 @@
 import { useSession } from '@/common/session/store';
-import { detourStore, dropFragment, launchPath } from './location';
+import { detourStore, launchPath, replaceAddress } from './location';
 
 type Visit = { path: string; scope: string | null };
 
@@ -25,9 +25,9 @@ export function openingPath(): string {
   const { scope, expired } = useSession.getState();
   lastVisit ??= { path: launchPath(), scope };
   if (lastVisit.scope !== scope) {
-    dropFragment();
     if (expired) returnAfterSignIn(lastVisit.path, lastVisit.scope);
     lastVisit = { path: scope ? takeDestination(scope) : '/', scope };
+    replaceAddress(lastVisit.path);
   }
   return lastVisit.path;
 }

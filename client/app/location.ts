@@ -20,4 +20,4 @@ export const detourStore = {
 };
 
 /** A phone has no address bar to clean. */
-export const dropFragment: () => void = () => undefined;
+export const replaceAddress: (path: string) => void = () => undefined;

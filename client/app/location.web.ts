@@ -14,7 +14,7 @@ export const detourStore = {
   },
 };
 
-/** A one-time token in the fragment would otherwise follow the user into the next screen's address. */
-export function dropFragment(): void {
-  history.replaceState(history.state, '', launchPath());
+/** The navigator reads the address as it mounts, so the last account's page, or a one-time token, must be gone by then. */
+export function replaceAddress(path: string): void {
+  history.replaceState(history.state, '', path);
 }

@@ -1,13 +1,12 @@
 import type { Account } from '@schooldesk/contract/auth/schemas';
 import type { Topic } from '@schooldesk/contract/live/topics';
-import { noop, throttle } from 'es-toolkit';
-import Constants from 'expo-constants';
+import { debounce, noop, throttle } from 'es-toolkit';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { call } from '@/common/api/client';
 import { isOnline, onDoubt, untilOffline, useConnection, whenOnline } from '@/common/api/connection';
 import { OfflineError } from '@/common/api/errors';
-import { currentScope, updateAccount } from '@/common/session/store';
+import { currentScope, updateAccount, useSession } from '@/common/session/store';
 import { CACHE_BUDGET, cacheStore } from '@/common/storage/cacheStore';
 import { newId } from '@/common/storage/ids';
 import { withLock } from '@/common/storage/lock';
@@ -23,12 +22,18 @@ import { outboxPrefix } from './outbox/ledger';
 import { lullIn, pacedCopyOf } from './outbox/pacing';
 import { transportOf } from './outbox/transport';
 import { Reader } from './reading/reader';
-import { reviewSavedData } from './reading/review';
+import { BUSY_TOPICS, reviewSavedData } from './reading/review';
+import { shapeCheck } from './reading/shapeCheck';
 import { SavedData, type Counters } from './reading/savedData';
 
-const REVIEW_MS = { afterContact: 1500, every: 5 * 60_000 };
+const REVIEW_MS = { afterContact: 1500, every: 30_000 };
 /** Long enough for another tab to give a file that it has just kept to its draft. */
 const ORPHAN_GRACE_MS = 60_000;
+
+function grants(): string {
+  const { user, workspace } = useSession.getState();
+  return [...(user?.permissions ?? []), ...(workspace?.enabledModules ?? [])].sort().join();
+}
 
 /** Everything that moves one account's data between the server, the device and the screens. */
 export class AccountSync {
@@ -39,13 +44,15 @@ export class AccountSync {
   readonly live: Live;
 
   private running = false;
-  private reviewTimer: ReturnType<typeof setTimeout> | undefined;
+  private reviewTimer: ReturnType<typeof setInterval> | undefined;
+  private reviewing: Promise<void> | undefined;
 
   constructor(readonly scope: string) {
     const saved = new SavedData({
       store: cacheStore,
       prefix: `${SAVED_DATA_PREFIX}${scope}/`,
-      release: Constants.expoConfig?.version ?? '',
+      fits: (queryKey, data) => shapeCheck.fits?.(queryKey, data),
+      grants,
       budget: CACHE_BUDGET,
       allowed: () => currentScope() === scope,
     });
@@ -107,13 +114,15 @@ export class AccountSync {
         outbox.wake();
         if (!online) return;
         void reader.refresh('all');
-        this.reviewIn(REVIEW_MS.afterContact);
+        this.reviewSoon();
       }),
+      useSession.subscribe(this.reviewSoon),
       onChangeInOtherTab(outboxPrefix(scope), (key) => {
         void outbox.reread(key ? [key.slice(outboxPrefix(scope).length)] : 'all');
       }),
       onChangeInOtherTab(draftPrefix(scope), (key) => void (key && drafts.reread(key))),
     ];
+    this.reviewTimer = setInterval(this.reviewSoon, REVIEW_MS.every);
     live.start();
 
     return {
@@ -124,7 +133,8 @@ export class AccountSync {
         appState.remove();
         network.remove();
         clearTimeout(orphanTimer);
-        clearTimeout(this.reviewTimer);
+        clearInterval(this.reviewTimer);
+        this.reviewSoon.cancel();
         this.checkSoon.cancel();
         live.stop();
         outbox.stop();
@@ -143,18 +153,16 @@ export class AccountSync {
       call({ endpoint: 'GET /me', quiet: true }, this.scope).then((account) => updateAccount(account as Account), noop);
     }
     if (changed.length > 0) void this.reader.refresh(changed.includes('access') ? 'all' : changed);
-    if (first || changed.includes('access')) this.reviewIn(REVIEW_MS.afterContact);
+    if (first || changed.some((topic) => !BUSY_TOPICS.includes(topic))) this.reviewSoon();
   }
 
-  private reviewIn(ms: number): void {
-    clearTimeout(this.reviewTimer);
-    const review = async () => {
-      const current = () => this.running && this.reviewTimer === timer;
-      await this.live.check();
-      await reviewSavedData(this.reader, () => current() && isOnline());
-      if (current()) this.reviewIn(REVIEW_MS.every);
-    };
-    const timer = setTimeout(() => void review(), ms);
-    this.reviewTimer = timer;
+  private readonly reviewSoon = debounce(() => this.review(), REVIEW_MS.afterContact);
+
+  /** One under way is left to finish, or frequent changes would keep it from ever reaching the last answers. */
+  private review(): void {
+    if (this.reviewing) return this.reviewSoon();
+    this.reviewing = reviewSavedData(this.reader, grants(), () => this.running && isOnline()).finally(() => {
+      this.reviewing = undefined;
+    });
   }
 }

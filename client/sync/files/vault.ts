@@ -3,18 +3,13 @@ import { noop } from 'es-toolkit';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import type { FileVault, StoredFile } from './types';
 
-/** File systems allow 255 bytes a name, and a character takes up to four. */
-const NAME_CHARACTERS = 60;
-
 // Paths are built afresh each time, because iOS moves an app's folder when it updates.
 const folderOf = (scope: string, ...id: string[]) =>
   new Directory(Paths.document, 'unsent', scope.replace(/[^\w.-]/g, '_'), ...id);
 
-/** An upload is named after its file on disk, so each file keeps its name, in a folder of its own. */
-function fileOf(scope: string, { id, name }: Pick<StoredFile, 'id' | 'name'>): File {
-  const safeName = [...name.replace(/[\p{Cc}/\\"%#?]|^\./gu, '_')].slice(-NAME_CHARACTERS).join('');
-  return new File(folderOf(scope, id), safeName || 'file');
-}
+/** The user's name for it travels as a field, and stays out of paths and part headers. Image loaders need the ending. */
+const fileOf = (scope: string, { id, name }: Pick<StoredFile, 'id' | 'name'>) =>
+  new File(folderOf(scope, id), `file${/\.\w{1,8}$/.exec(name)?.[0] ?? ''}`);
 
 export const fileVault: FileVault = {
   async keep(scope, id, { uri, name }) {

@@ -24,6 +24,13 @@ function note(key, lane = 'ticket', text = key) {
   };
 }
 
+const newTicket = {
+  ...note('ticket', 'ticket', 'Lamp\n\nIt is dead'),
+  endpoint: 'POST /tickets',
+  params: undefined,
+  body: { id: 'ticket', subject: 'Lamp', description: 'It is dead' },
+};
+
 async function open({ storage = memoryStore(), ...overrides } = {}) {
   const clock = manualClock();
   const calls = [];
@@ -107,13 +114,44 @@ test('a second tap adds nothing, but other words under the same key are kept', a
   expect(outbox.state.getState().items.map(({ text }) => text)).toEqual(['a', 'Other words']);
 });
 
-test('an item whose id was taken by an earlier send of its draft gets a new id when retried', async () => {
-  const { outbox, calls, answer } = await open();
-  await outbox.enqueue(note('a'));
+test('a message whose id was taken by an earlier send of its draft gets a new id, and keeps its files', async () => {
+  const { outbox, calls, answer, sent } = await open();
+  await outbox.enqueue(note('a'), uploadOf(photo(), { parentType: 'ticket', parentId: 'ticket', messageId: 'a' }));
   await answer('a', refusal(400, 'key_reused'));
   await outbox.retry('a');
-  await quiet();
+  expect(await sent()).toEqual(['a', 'a']);
+  await answer('a');
   expect(calls[1].item.body.id).not.toBe('a');
+  expect(calls[2].item.body.messageId).toBe(calls[1].item.body.id);
+});
+
+test('a new ticket that takes a new id takes what was written on it along', async () => {
+  const { outbox, calls, answer } = await open();
+  await outbox.enqueue(newTicket, note('a'));
+  await answer('ticket', refusal(409, 'already_exists'));
+  await outbox.retry('ticket');
+  await answer('ticket');
+  expect(calls[1].item.body.id).not.toBe('ticket');
+  expect(calls[2].item.params).toEqual({ id: calls[1].item.body.id });
+});
+
+test('the description of a refused ticket can be edited, and its copy still holds the subject', async () => {
+  const { outbox, calls, answer } = await open();
+  await outbox.enqueue(newTicket);
+  await answer('ticket', refusal(400));
+  await outbox.retry('ticket', 'Costs $& more');
+  await quiet();
+  expect(calls[1].item).toMatchObject({ body: { description: 'Costs $& more' }, text: 'Lamp\n\nCosts $& more' });
+});
+
+test('what another tab discards offline does not pass for sent', async () => {
+  const offline = { reachable: () => false, refresh: () => new Promise(() => {}) };
+  const first = await open(offline);
+  await first.outbox.enqueue(note('a'));
+  const second = await open({ ...offline, storage: first.storage });
+  await first.outbox.discard('a');
+  await second.outbox.reread();
+  expect(second.states()).toEqual([]);
 });
 
 test('an upload waits for its new record and its message, and delays nothing', async () => {

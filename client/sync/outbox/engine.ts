@@ -4,7 +4,7 @@ import { isRefusal } from '../../common/api/errors';
 import { isFieldChange, refusalOf, withSeenVersion } from './fieldChanges';
 import { dependsOn, laneOf, sendable } from './lanes';
 import { Ledger, outboxPrefix } from './ledger';
-import { renewed } from './renewal';
+import { renewed, withFollowers } from './renewal';
 import type { NewItem, OutboxDependencies, OutboxItem, OutboxState, Outcome, StoredItem } from './types';
 
 const AT_ONCE = { changes: 4, uploads: 2 };
@@ -29,7 +29,8 @@ export class Outbox {
 
   constructor(private readonly dependencies: OutboxDependencies) {
     this.ledger = new Ledger(dependencies, (item) => {
-      if (item.refusal) this.tell(item.id, { state: 'discarded' });
+      // Offline, the other tab can only have discarded it, and no fresh data would ever take it off this screen.
+      if (item.refusal || !dependencies.reachable()) this.tell(item.id, { state: 'discarded' });
       else this.markDelivered(item, undefined);
     });
   }
@@ -86,7 +87,9 @@ export class Outbox {
   async retry(id: string, text?: string): Promise<void> {
     await this.edit([id], async () => {
       const item = this.ledger.find(id);
-      if (item?.refusal) await this.ledger.write(renewed(item, this.dependencies.newId, text));
+      if (!item?.refusal) return;
+      const next = renewed(item, this.dependencies.newId, text);
+      for (const each of withFollowers(item, next, this.ledger.items)) await this.ledger.write(each);
     });
     this.wake();
   }

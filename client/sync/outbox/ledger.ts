@@ -20,6 +20,7 @@ function parse(id: string, raw: string): StoredItem | UnreadableItem {
 export class Ledger {
   private readonly entries = new Map<string, StoredItem | UnreadableItem>();
   private readonly prefix: string;
+  private sorted: StoredItem[] | undefined;
 
   constructor(
     private readonly dependencies: Pick<OutboxDependencies, 'scope' | 'storage' | 'newId'>,
@@ -28,9 +29,11 @@ export class Ledger {
     this.prefix = outboxPrefix(dependencies.scope);
   }
 
-  get items(): StoredItem[] {
-    const readable = [...this.entries.values()].filter((entry) => 'format' in entry);
-    return sortBy(readable, ['position', 'id']);
+  get items(): readonly StoredItem[] {
+    return (this.sorted ??= sortBy(
+      [...this.entries.values()].filter((entry) => 'format' in entry),
+      ['position', 'id'],
+    ));
   }
 
   get unreadable(): UnreadableItem[] {
@@ -50,23 +53,23 @@ export class Ledger {
       if (this.entries.has(id) && ids !== 'all' && !ids.includes(id)) continue;
       const raw = await storage.get(this.prefix + id);
       if (raw === null) stored.delete(id);
-      else this.entries.set(id, parse(id, raw));
+      else this.mirror(id, parse(id, raw));
     }
     for (const [id, entry] of this.entries) {
       if (stored.has(id)) continue;
-      this.entries.delete(id);
+      this.mirror(id, undefined);
       if ('format' in entry) this.onRemovedElsewhere(entry);
     }
   }
 
   async write(item: StoredItem): Promise<void> {
     await this.dependencies.storage.set(this.prefix + item.id, JSON.stringify(item));
-    this.entries.set(item.id, item);
+    this.mirror(item.id, item);
   }
 
   async remove(ids: readonly string[]): Promise<void> {
     await this.dependencies.storage.remove(ids.map((id) => this.prefix + id));
-    for (const id of ids) this.entries.delete(id);
+    for (const id of ids) this.mirror(id, undefined);
   }
 
   /** Tells the server which changes are this account's own on this device, so that they never conflict. */
@@ -78,5 +81,11 @@ export class Ledger {
     const id = newId();
     await storage.set(key, id);
     return id;
+  }
+
+  private mirror(id: string, entry: StoredItem | UnreadableItem | undefined): void {
+    if (entry) this.entries.set(id, entry);
+    else this.entries.delete(id);
+    this.sorted = undefined;
   }
 }

@@ -6,6 +6,10 @@ import { OfflineError } from '@/common/api/errors';
 import type { Answer, Input, LooseInput, ReadKey } from '@/common/api/types';
 import { useSync } from '../context';
 import { queryKeyOf } from './keys';
+import { shapeCheck } from './shapeCheck';
+import { fitsContract } from './shapes';
+
+shapeCheck.fits = fitsContract;
 
 interface Source {
   /** The topics whose changes outdate this answer. */
@@ -81,9 +85,7 @@ export function useApiPages<Key extends PagedKey>(endpoint: Key, options: ReadOp
   return { ...forgivingOffline(result), items, fetchNextPage };
 }
 
-interface Prefetching<Data> {
-  /** Judges the copy that the device holds, in place of its age. */
-  isCurrent?: (held: Data) => boolean;
+interface Prefetching {
   /** For what `useApiPages` will ask for. */
   paged?: true;
 }
@@ -92,11 +94,8 @@ interface Prefetching<Data> {
 export function usePrefetch() {
   const { reader } = useSync();
   return useCallback(
-    async <Key extends ReadKey>(endpoint: Key, options: ReadOptions<Key> & Prefetching<Answer<Key>>) => {
-      const { save, isCurrent, paged } = options;
-      const queryKey = keyOf(endpoint, options, paged);
-      const held = isCurrent && ((await reader.peek(queryKey)) as Answer<Key> | undefined);
-      if (!held || !isCurrent(held)) await reader.prefetch(queryKey, { save, force: Boolean(isCurrent) });
+    async <Key extends ReadKey>(endpoint: Key, options: ReadOptions<Key> & Prefetching) => {
+      await reader.prefetch(keyOf(endpoint, options, options.paged), options);
     },
     [reader],
   );

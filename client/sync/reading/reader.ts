@@ -68,9 +68,10 @@ export class Reader {
       : this.client.prefetchQuery({ ...this.optionsOf(queryKey, save), ...freshness });
   }
 
-  /** What the device holds for a query, without asking the server. */
-  async peek(queryKey: QueryKey): Promise<unknown> {
-    return this.find(queryKey)?.state.data ?? (await this.saved.read(queryKey))?.data;
+  /** Takes an answer off the device and out of memory. */
+  async forget(queryKey: QueryKey): Promise<void> {
+    await this.saved.remove(queryKey);
+    this.find(queryKey)?.setState({ data: undefined, dataUpdatedAt: 0 });
   }
 
   find(queryKey: QueryKey): Query | undefined {
@@ -83,16 +84,15 @@ export class Reader {
    */
   async refresh(topics: readonly Topic[] | 'all', recordId?: string): Promise<void> {
     await delay(REFRESH_GAP_MS);
-    const queries = this.client
-      .getQueryCache()
-      .findAll({ predicate: ({ queryKey }) => topics === 'all' || topics.some((topic) => queryKey.includes(topic)) });
-    await Promise.all(
-      queries.map(async (query) => {
-        await this.refetch(query);
-        const isRecord = recordId && query.meta?.save && readOf(query.queryKey).params?.id === recordId;
-        if (isRecord && !query.isActive()) await query.fetch().catch(noop);
-      }),
+    const outdated = ({ queryKey }: { queryKey: QueryKey }) =>
+      topics === 'all' || topics.some((topic) => queryKey.includes(topic));
+    const queries = this.client.getQueryCache().findAll({ predicate: outdated });
+    await Promise.all(queries.map((query) => this.refetch(query)));
+    if (!recordId) return;
+    const copies = (await this.saved.known()).filter(
+      (entry) => outdated(entry) && readOf(entry.queryKey).params?.id === recordId,
     );
+    await Promise.all(copies.map(({ queryKey }) => this.prefetch(queryKey, { save: true })));
   }
 
   /** A fetch that is under way may have missed the change, so another follows it. */
@@ -120,8 +120,7 @@ export class Reader {
     if (error === null) return data ?? null;
 
     if (hasStatus(error, 403, 404)) {
-      await this.saved.remove(queryKey);
-      query?.setState({ data: undefined, dataUpdatedAt: 0 });
+      await this.forget(queryKey);
     } else if (query?.meta?.save && error instanceof OfflineError) {
       await this.restore(query);
     }

@@ -5,7 +5,13 @@ import { SavedData } from './savedData';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const settings = { prefix: 'me/', release: '1', budget: { total: 500, entry: 300 }, allowed: () => true };
+const settings = {
+  prefix: 'me/',
+  fits: () => true,
+  grants: () => '',
+  budget: { total: 500, entry: 300 },
+  allowed: () => true,
+};
 const open = (overrides = {}) => new SavedData({ store: memoryStore(), ...settings, ...overrides });
 const held = async (saved) => (await saved.entries()).map(({ queryKey }) => queryKey[0]);
 
@@ -37,10 +43,18 @@ test('what nobody has opened for thirty days is removed', async () => {
   expect(await held(saved)).toEqual([]);
 });
 
-test('a new release drops what the old one saved', async () => {
+test('an answer is shown only once its shape has been checked, and is dropped if that no longer fits', async () => {
   const store = memoryStore();
   await write(open({ store }), 'a');
-  expect([await held(open({ store, release: '2' })), store.entries.size]).toEqual([[], 0]);
+  expect([await open({ store, fits: () => undefined }).read(['a']), store.entries.size]).toEqual([null, 2]);
+  expect([await open({ store, fits: () => false }).read(['a']), store.entries.size]).toEqual([null, 0]);
+});
+
+test('browsing does not push out what was fetched ahead', async () => {
+  const saved = open();
+  saved.prefer([['mine']]);
+  for (const name of ['mine', 'a', 'b', 'c']) await write(saved, name);
+  expect(await held(saved)).toEqual(['mine', 'c']);
 });
 
 test('an answer that arrives after signing out is not saved', async () => {

@@ -17,14 +17,17 @@ export interface SavedEntry {
   usedAt: number;
   /** The change counters as they stood before it was fetched. */
   counters?: Counters;
+  /** What the account was allowed then. */
+  grants: string;
 }
 
 interface Settings {
   store: KeyValueStore;
   /** Names the account. */
   prefix: string;
-  /** Names the shape of the data. What another release saved is dropped. */
-  release: string;
+  /** Judges the shape of an answer. While it cannot tell, the answer is neither shown nor dropped. */
+  fits: (queryKey: QueryKey, data: unknown) => boolean | undefined;
+  grants: () => string;
   budget: { total: number; entry: number };
   /** False once the account has signed out, so that a late answer does not undo the wipe. */
   allowed: () => boolean;
@@ -35,11 +38,9 @@ export class SavedData {
   private readonly index = new Map<string, SavedEntry>();
   /** Entries of the index that are known to have reached the store. */
   private readonly stored = new WeakSet<SavedEntry>();
-  private readonly prefix: string;
+  private preferred = new Set<string>();
 
-  constructor(private readonly settings: Settings) {
-    this.prefix = `${settings.prefix}${settings.release}/`;
-  }
+  constructor(private readonly settings: Settings) {}
 
   private readonly loaded = once(() => this.loadIndex());
 
@@ -47,18 +48,35 @@ export class SavedData {
   async entries(): Promise<SavedEntry[]> {
     await this.loadIndex();
     await this.evict(this.settings.budget.total);
-    return orderBy([...this.index.values()], ['usedAt'], ['desc']);
+    return this.ranked();
+  }
+
+  /** The entries as this tab last saw them, which costs no reading. */
+  async known(): Promise<SavedEntry[]> {
+    await this.loaded();
+    return [...this.index.values()];
+  }
+
+  /** Names the answers that must be there offline, opened or not. They give way last. */
+  prefer(queryKeys: readonly QueryKey[]): void {
+    this.preferred = new Set(queryKeys.map(hashKey));
+  }
+
+  isPreferred(queryKey: QueryKey): boolean {
+    return this.preferred.has(hashKey(queryKey));
   }
 
   async read(queryKey: QueryKey): Promise<{ data: unknown; fetchedAt: number } | null> {
     const [, saved] = await attemptAsync(() =>
-      readJson<{ data: unknown; fetchedAt: number }>(this.settings.store, `${this.prefix}data/${hashKey(queryKey)}`),
+      readJson<{ data: unknown; fetchedAt: number }>(this.settings.store, this.keyOf('data', hashKey(queryKey))),
     );
-    return saved;
+    const fits = saved ? this.settings.fits(queryKey, saved.data) : undefined;
+    if (fits === false) await this.remove(queryKey);
+    return fits ? saved : null;
   }
 
   async write(queryKey: QueryKey, data: unknown, { used, counters }: { used: boolean; counters?: Counters }) {
-    const { store, budget, allowed } = this.settings;
+    const { store, budget, allowed, grants } = this.settings;
     const hash = hashKey(queryKey);
     const fetchedAt = Date.now();
     const text = JSON.stringify({ data, fetchedAt });
@@ -66,12 +84,12 @@ export class SavedData {
 
     await this.loaded();
     const usedAt = (used ? undefined : this.index.get(hash)?.usedAt) ?? fetchedAt;
-    const entry = { queryKey, size: text.length, fetchedAt, usedAt, counters };
+    const entry = { queryKey, size: text.length, fetchedAt, usedAt, counters, grants: grants() };
     this.index.set(hash, entry);
     await this.evict(budget.total);
     const [error] = await attemptAsync(async () => {
-      if (allowed() && this.index.has(hash)) await store.set(`${this.prefix}index/${hash}`, JSON.stringify(entry));
-      if (allowed() && this.index.has(hash)) await store.set(`${this.prefix}data/${hash}`, text);
+      if (allowed() && this.index.has(hash)) await store.set(this.keyOf('index', hash), JSON.stringify(entry));
+      if (allowed() && this.index.has(hash)) await store.set(this.keyOf('data', hash), text);
       this.stored.add(entry);
     });
     if (!error) return;
@@ -84,20 +102,22 @@ export class SavedData {
     const hash = hashKey(queryKey);
     await this.loaded();
     this.index.delete(hash);
-    await attemptAsync(() => this.settings.store.remove([`${this.prefix}data/${hash}`, `${this.prefix}index/${hash}`]));
+    await attemptAsync(() => this.settings.store.remove([this.keyOf('data', hash), this.keyOf('index', hash)]));
+  }
+
+  private keyOf(part: 'data' | 'index', hash: string): string {
+    return `${this.settings.prefix}${part}/${hash}`;
   }
 
   private async loadIndex(): Promise<void> {
-    const { store, prefix } = this.settings;
+    const { store } = this.settings;
     await attemptAsync(async () => {
       const known = [...this.index].filter(([, entry]) => this.stored.has(entry));
-      const keys = await store.keys(prefix);
+      const keys = await store.keys(this.keyOf('index', ''));
       for (const [hash, entry] of known) {
-        if (this.index.get(hash) === entry && !keys.includes(`${this.prefix}index/${hash}`)) this.index.delete(hash);
+        if (this.index.get(hash) === entry && !keys.includes(this.keyOf('index', hash))) this.index.delete(hash);
       }
-      await store.remove(keys.filter((key) => !key.startsWith(this.prefix)));
-      const indexKeys = keys.filter((key) => key.startsWith(`${this.prefix}index/`));
-      for (const entry of await Promise.all(indexKeys.map((key) => readJson<SavedEntry>(store, key)))) {
+      for (const entry of await Promise.all(keys.map((key) => readJson<SavedEntry>(store, key)))) {
         if (!entry) continue;
         this.index.set(hashKey(entry.queryKey), entry);
         this.stored.add(entry);
@@ -105,11 +125,23 @@ export class SavedData {
     });
   }
 
-  /** Keeps what was used most recently. */
+  /** The last to give way comes first. */
+  private ranked(): SavedEntry[] {
+    const pairs = orderBy(
+      [...this.index],
+      [([hash]) => Number(this.preferred.has(hash)), ([, { usedAt }]) => usedAt],
+      ['desc'],
+    );
+    return pairs.map(([, entry]) => entry);
+  }
+
   private async evict(room: number): Promise<void> {
     let total = 0;
-    const surplus = orderBy([...this.index.values()], ['usedAt'], ['desc']).filter(
-      ({ size, usedAt }, rank) => (total += size) > room || rank >= MAX_ENTRIES || Date.now() - usedAt > KEPT_FOR_MS,
+    const surplus = this.ranked().filter(
+      ({ queryKey, size, usedAt }, rank) =>
+        (total += size) > room ||
+        rank >= MAX_ENTRIES ||
+        (Date.now() - usedAt > KEPT_FOR_MS && !this.isPreferred(queryKey)),
     );
     await Promise.all(surplus.map(({ queryKey }) => this.remove(queryKey)));
   }

@@ -3,15 +3,17 @@ import { Button, Sheet, TextField } from '@/common/components';
 import { confirmDiscard } from '@/common/forms';
 import { t } from '@/i18n/en/offline';
 import type { OutboxItem } from '@/sync';
+import { editableOf } from '@/sync/outbox/renewal';
 import { useUnsentActions } from '../hooks/useUnsentActions';
 
 export function EditSheet({ item, onClose }: { item: OutboxItem; onClose: () => void }) {
   const actions = useUnsentActions();
-  const [text, setText] = useState(item.text ?? '');
+  const original = editableOf(item)?.words ?? '';
+  const [text, setText] = useState(original);
   const [error, setError] = useState<string>();
 
   const close = async () => {
-    if (text === item.text || (await confirmDiscard())) onClose();
+    if (text === original || (await confirmDiscard())) onClose();
   };
   const send = async () => {
     if (!text.trim()) setError(t('edit.required'));

@@ -6,7 +6,7 @@ import { makeStyles, type Tone } from '@/common/theme';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/offline';
 import { useApiQuery, useUploadProgress, type OutboxItem } from '@/sync';
-import { textFieldOf } from '@/sync/outbox/renewal';
+import { editableOf } from '@/sync/outbox/renewal';
 import type { UnreadableItem } from '@/sync/outbox/types';
 import { useUnsentActions } from '../hooks/useUnsentActions';
 import { isConflict, isOnClosedTicket } from '../services/items';
@@ -94,7 +94,7 @@ export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: Outbox
         {state === 'conflict' && <Button compact label={t('action.compare')} onPress={() => setSheet('conflict')} />}
         {isOnClosedTicket(item) && <FollowUpButton ticketId={item.lane} />}
         {canRetry && <Button compact label={t('action.retry')} onPress={() => actions.retry(item)} />}
-        {canRetry && textFieldOf(item) && (
+        {canRetry && editableOf(item) && (
           <Button compact variant="tinted" label={common('edit')} onPress={() => setSheet('edit')} />
         )}
         <Tools

@@ -1,9 +1,10 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Timers } from '@schooldesk/contract/time/schemas';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useAllows } from '@/common/session/access';
 import { useApiQuery, useDraft, useOutbox } from '@/sync';
-import { overlayTimers, type OwnStart } from '../services/timers';
+import { bearsOnTimers, overlayTimers, type OwnStart } from '../services/timers';
 
 export const useOwnStart = () => useDraft<OwnStart>('timer', { id: '', startedAt: '' });
 
@@ -11,6 +12,10 @@ export const useOwnStart = () => useDraft<OwnStart>('timer', { id: '', startedAt
 export function useTimers(): Timers {
   const enabled = useAllows(WORKS_TICKETS);
   const { data } = useApiQuery('GET /timer', { topic: 'timer', save: true, enabled });
-  const items = useStore(useOutbox().state, (state) => state.items);
+  // The ticket's whole pane redraws with these, so other deliveries must leave them as they are.
+  const items = useStore(
+    useOutbox().state,
+    useShallow((state) => state.items.filter(bearsOnTimers)),
+  );
   return overlayTimers(data, items, useOwnStart().value);
 }

@@ -11,6 +11,8 @@ function endedBy({ endpoint, body, params }: OutboxItem): unknown {
   return endpoint === 'DELETE /timer/:id' ? params?.id : undefined;
 }
 
+export const bearsOnTimers = (item: OutboxItem) => item.endpoint === TIMER_START || endedBy(item) !== undefined;
+
 const startedBy = ({ body, lane, shown }: OutboxItem): Timer => ({
   id: String(body?.id),
   startedAt: String(body?.startedAt),
