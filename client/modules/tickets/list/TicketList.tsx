@@ -1,8 +1,7 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { useCallback, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { PagedList } from '@/common/components';
-import { makeStyles } from '@/common/theme';
+import { makeStyles, useLayout } from '@/common/theme';
 import type { RowStore } from './rowState';
 import { ROW_GAP, rowHeightAt, TicketRow, type RowHandlers } from './TicketRow';
 import { useListScroll } from './useListScroll';
@@ -12,7 +11,7 @@ type TicketListProps = RowHandlers & TicketRows & { store: RowStore; pinnedId?: 
 
 export function TicketList({ query, rows, store, pinnedId, empty, onPress, onLongPress, onApproach }: TicketListProps) {
   const styles = useStyles();
-  const height = rowHeightAt(useWindowDimensions().fontScale);
+  const height = rowHeightAt(useLayout());
   const pitch = height + ROW_GAP;
   const scrolling = useListScroll<Ticket>(rows, store, pitch);
 

@@ -1,4 +1,5 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { clamp } from 'es-toolkit';
 import { memo, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,14 +20,14 @@ export interface RowHandlers {
 
 type TicketRowProps = RowHandlers & { ticket: Shown<Ticket>; store: RowStore; pinned: boolean; height: number };
 
-const TEXT_HEIGHT = 44;
-const MOST_TEXT_GROWTH = 1.8;
+const TEXT_HEIGHT = { twoLines: 44, threeLines: 56 };
+const MOST_TEXT_GROWTH = 2;
 
 export const ROW_GAP = space.sm;
 
 /** Every row is as high as the next, so the list can place any of ten thousand without measuring one. */
-export const rowHeightAt = (fontScale: number) =>
-  Math.ceil(TEXT_HEIGHT * Math.min(Math.max(fontScale, 1), MOST_TEXT_GROWTH)) + space.page;
+export const rowHeightAt = ({ textScale, largeText }: { textScale: number; largeText: boolean }) =>
+  Math.ceil(TEXT_HEIGHT[largeText ? 'threeLines' : 'twoLines'] * clamp(textScale, 1, MOST_TEXT_GROWTH)) + space.page;
 
 export const TicketRow = memo(function TicketRow(props: TicketRowProps) {
   const { ticket, store, pinned, height, onPress, onLongPress, onApproach } = props;

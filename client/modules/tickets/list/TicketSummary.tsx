@@ -4,12 +4,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Text } from '@/common/components';
 import { formatAge } from '@/common/dates';
-import { makeStyles, space } from '@/common/theme';
+import { makeStyles, space, useLayout } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
 import { t } from '@/i18n/en/tickets';
 import { PriorityMark, StatusPill, ticketName, type Shown } from '../shared';
 
-/** A ticket in two lines. */
+/** A ticket in two lines, or three with large text. */
 export const TicketSummary = memo(function TicketSummary({
   ticket,
   pinned,
@@ -18,11 +18,23 @@ export const TicketSummary = memo(function TicketSummary({
   pinned?: boolean;
 }) {
   const styles = useStyles();
+  const { largeText } = useLayout();
   const now = useMinute();
   const age = formatAge(ticket.createdAt, now);
   const overdue = isOverdue(ticket, now);
   // Beside both Overdue and Unassigned, a phone has room for a letter or two of the location.
-  const crowded = overdue && !ticket.assigneeId;
+  const crowded = overdue && !ticket.assigneeId && !largeText;
+  const whereAndWho = (
+    <>
+      <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>
+        {crowded ? null : ticket.location}
+      </Text>
+      {ticket.assigneeName ? <Avatar name={ticket.assigneeName} size={space.page} /> : null}
+      <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrinks}>
+        {ticket.assigneeId ? age : t('row.unassigned', { age })}
+      </Text>
+    </>
+  );
   return (
     <View style={styles.summary}>
       <View style={styles.line}>
@@ -43,14 +55,9 @@ export const TicketSummary = memo(function TicketSummary({
             {t('overdue')}
           </Text>
         )}
-        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>
-          {crowded ? null : ticket.location}
-        </Text>
-        {ticket.assigneeName ? <Avatar name={ticket.assigneeName} size={space.page} /> : null}
-        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrinks}>
-          {ticket.assigneeId ? age : t('row.unassigned', { age })}
-        </Text>
+        {!largeText && whereAndWho}
       </View>
+      {largeText && <View style={styles.line}>{whereAndWho}</View>}
     </View>
   );
 });

@@ -1,9 +1,8 @@
 import { NAME_PLACEHOLDERS } from '@schooldesk/contract/tickets/placeholders';
 import { type SavedReply, savedReplyInput } from '@schooldesk/contract/tickets/savedReplies';
 import { useState } from 'react';
-import { Button, confirm, ListItem, Sheet, Stack, toast } from '@/common/components';
-import { errorMessage } from '@/common/errors';
-import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { Button, ListItem, Sheet, Stack } from '@/common/components';
+import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/ticket';
 import { useApiMutation } from '@/sync';
@@ -32,45 +31,28 @@ function SavedReplyForm({ reply, onClose }: { reply?: SavedReply; onClose: () =>
   const topic = 'savedReplies';
   const create = useApiMutation('POST /saved-replies', { topic });
   const update = useApiMutation('PUT /saved-replies/:id', { topic });
-  const remove = useApiMutation('DELETE /saved-replies/:id', {
-    topic,
-    onSuccess: onClose,
-    onError: (error) => toast.error(errorMessage(error)),
-  });
+  const remove = useApiMutation('DELETE /saved-replies/:id', { topic });
   const form = useSchemaForm(savedReplyInput, { title: reply?.title ?? '', body: reply?.body ?? '' });
-  const { isDirty, isSubmitting } = form.formState;
 
   const save = submitWith(form, async (body) => {
     await (reply ? update.mutateAsync({ params: { id: reply.id }, body }) : create.mutateAsync({ body }));
     onClose();
   });
-  const close = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
-  const askToRemove = async ({ id, title }: SavedReply) => {
-    const question = { title: t('saved.deleteTitle', { title }), message: t('saved.deleteMessage') };
-    if (await confirm({ ...question, confirmLabel: common('delete'), danger: true })) remove.mutate({ params: { id } });
+  const removal = reply && {
+    label: common('delete'),
+    title: t('saved.deleteTitle', { title: reply.title }),
+    message: t('saved.deleteMessage'),
+    remove: () => remove.mutateAsync({ params: { id: reply.id } }),
   };
 
   return (
-    <Sheet
+    <FormSheet
       title={t(reply ? 'saved.edit' : 'saved.add')}
-      onClose={close}
-      footer={
-        <>
-          <Button label={common('save')} busy={isSubmitting} onPress={save} />
-          {reply && (
-            <Button
-              variant="danger"
-              label={common('delete')}
-              busy={remove.isPending}
-              onPress={() => askToRemove(reply)}
-            />
-          )}
-        </>
-      }
+      form={form}
+      removal={removal}
+      onSubmit={save}
+      onClose={onClose}
     >
-      <FormError control={form.control} />
       <TextControl control={form.control} name="title" label={t('saved.name')} />
       <TextControl
         control={form.control}
@@ -79,6 +61,6 @@ function SavedReplyForm({ reply, onClose }: { reply?: SavedReply; onClose: () =>
         label={t('saved.body')}
         hint={t('saved.hint', NAME_PLACEHOLDERS)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import type { TicketDetail } from '@schooldesk/contract/tickets/schemas';
 import { useState } from 'react';
-import { Button, Inline, Sheet } from '@/common/components';
-import { confirmDiscard, DateControl, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { Inline } from '@/common/components';
+import { DateControl, FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { makeStyles } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/ticket';
 import { AssetPicker, type PickedAsset } from '@/modules/lookup/components/AssetPicker';
 import { useTicketActions } from '../../shared/useTicketActions';
@@ -16,28 +15,25 @@ export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClos
   const [seen] = useState(ticket);
   const [asset, setAsset] = useState<PickedAsset | null>(seen.asset && { ...seen.asset, location: null });
   const form = useSchemaForm(detailsForm, detailsOf(seen));
-  const { isDirty, isSubmitting } = form.formState;
   const { control } = form;
 
   const save = submitWith(form, async (details) => {
     await edit(seen, detailEdits(seen, details, asset));
     onClose();
   });
-  const close = async () => {
-    if ((!isDirty && asset?.id === seen.asset?.id) || (await confirmDiscard())) onClose();
-  };
   const pickAsset = (picked: PickedAsset | null) => {
     setAsset(picked);
     if (picked?.location && !form.getValues('location')) form.setValue('location', picked.location);
   };
 
   return (
-    <Sheet
+    <FormSheet
       title={t('menu.edit')}
-      onClose={close}
-      footer={<Button label={common('save')} busy={isSubmitting} onPress={save} />}
+      form={form}
+      alsoChanged={asset?.id !== seen.asset?.id}
+      onSubmit={save}
+      onClose={onClose}
     >
-      <FormError control={control} />
       <TextControl control={control} name="subject" label={t('field.subject')} onSubmitEditing={save} />
       <AssetPicker optional label={t('field.asset')} value={asset} onChange={pickAsset} />
       <TextControl optional control={control} name="location" label={t('field.location')} onSubmitEditing={save} />
@@ -53,7 +49,7 @@ export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClos
           onSubmitEditing={save}
         />
       </Inline>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -99,13 +99,15 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
         {entries.slice(folded).map(draw)}
       </ScrollView>
       {away && (
-        <View style={styles.jump}>
-          <Chip
-            icon="arrow-down"
-            selected={missed}
-            label={t(missed ? 'thread.newer' : 'thread.newest')}
-            onPress={jump}
-          />
+        <View style={styles.floating}>
+          <View style={[gutter, styles.jump]}>
+            <Chip
+              icon="arrow-down"
+              selected={missed}
+              label={t(missed ? 'thread.newer' : 'thread.newest')}
+              onPress={jump}
+            />
+          </View>
         </View>
       )}
     </View>
@@ -118,5 +120,6 @@ const useStyles = makeStyles(({ space }) => ({
   content: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
   line: { justifyContent: 'center', paddingHorizontal: space.sm, paddingVertical: space.xxs },
   shrinks: { flexShrink: 1 },
-  jump: { position: 'absolute', bottom: space.xs, right: space.lg },
+  floating: { position: 'absolute', bottom: space.xs, left: 0, right: 0, pointerEvents: 'box-none' },
+  jump: { flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'box-none' },
 }));
