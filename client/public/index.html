@@ -43,11 +43,12 @@
         scrollbar-width: thin;
         scrollbar-color: var(--scrollbar) transparent;
       }
-      :where(:focus-visible) {
+      :where(:focus-visible, input[type='date']:focus-within) {
         outline: 2px solid var(--focus);
         outline-offset: 2px;
       }
-      [tabindex='-1']:focus-visible {
+      /* A dialog keeps its ring, because Tab stops on it when it goes round. */
+      [tabindex='-1']:focus-visible:not([aria-modal] *) {
         outline: none;
       }
     </style>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout, useReducedMotion, useTheme } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { IconButton } from './Button';
-import { nativeDriver, useReturnFocus } from './platform';
+import { nativeDriver, useEscape, useReturnFocus } from './platform';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -38,6 +38,7 @@ export function SheetFrame({
   const still = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
   useReturnFocus();
+  useEscape(onClose);
   useEffect(() => {
     Animated.timing(shown, { toValue: 1, duration: motion.normal, useNativeDriver: nativeDriver }).start();
   }, [shown, motion]);

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, BackHandler, Platform, type Role, type ViewProps, type ViewStyle } from 'react-native';
-import { resumeKeys } from '@/common/keyboard/keys';
+import { resumeKeys, useKeyDown } from '@/common/keyboard/keys';
+import { createLayers } from './layers';
 
 // What the parts do differently on a phone. `platform.web.ts` is the browser's twin.
 
@@ -26,7 +27,17 @@ export function useReturnFocus(): void {
   useEffect(() => resumeKeys, []);
 }
 
-export { useKeyDown } from '@/common/keyboard/keys';
+const escapeLayers = createLayers();
+
+/** Lets a tablet's Escape key close the modal in front. */
+export function useEscape(onClose: () => void): void {
+  const topmost = escapeLayers.useIsTopmost();
+  useKeyDown((key) => {
+    if (key !== 'Escape' || !topmost) return false;
+    onClose();
+    return true;
+  });
+}
 
 export const useDocumentTitle: (title: string | undefined) => void = () => undefined;
 
@@ -48,3 +59,5 @@ export function useBackPress(handler: () => boolean): void {
     return () => subscription.remove();
   }, [focused]);
 }
+
+export { useKeyDown };

@@ -43,7 +43,8 @@ export function useReturnFocus(): void {
   );
 }
 
-export { useKeyDown } from '@/common/keyboard/keys';
+/** A browser's modal answers Escape by itself. */
+export const useEscape = () => undefined;
 
 export function useDocumentTitle(title: string | undefined): void {
   useEffect(() => {
@@ -70,3 +71,5 @@ export const coveredStyle = { visibility: 'hidden' };
 
 /** A browser's Back button follows the URL. */
 export const useBackPress = () => undefined;
+
+export { useKeyDown } from '@/common/keyboard/keys';

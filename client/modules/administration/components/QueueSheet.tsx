@@ -2,10 +2,9 @@ import { newQueueInput } from '@schooldesk/contract/queues/inputs';
 import { QUEUE_KINDS } from '@schooldesk/contract/queues/rules';
 import type { Queue } from '@schooldesk/contract/queues/schemas';
 import { useState } from 'react';
-import { Button, Sheet, Text } from '@/common/components';
-import { confirmDiscard, FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { Text } from '@/common/components';
+import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { t } from '@/i18n/en/administration';
-import { t as common } from '@/i18n/en/common';
 import { MemberList } from '@/modules/users/components/MemberList';
 import { useApiMutation } from '@/sync';
 
@@ -16,28 +15,21 @@ export function QueueSheet({ queue, onClose }: { queue?: Queue; onClose: () => v
   const edit = useApiMutation('PATCH /queues/:id', { topic: 'access' });
   const [newMembers, setNewMembers] = useState<Queue['members']>();
   const form = useSchemaForm(newQueueInput, { name: queue?.name ?? '', kind: queue?.kind ?? 'it' });
-  const { control, formState } = form;
-  const { isDirty, isSubmitting } = formState;
+  const { control } = form;
 
   const submit = submitWith(form, async (fields) => {
     const body = { ...fields, memberIds: newMembers?.map(({ id }) => id) };
     await (queue ? edit.mutateAsync({ params: { id: queue.id }, body }) : create.mutateAsync({ body }));
     onClose();
   });
-  const leave = async () => {
-    if (!(isDirty || newMembers) || (await confirmDiscard())) onClose();
-  };
 
   return (
-    <Sheet
+    <FormSheet
       title={t(queue ? 'queues.edit' : 'queues.add')}
-      onClose={() => void leave()}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label={common('save')} busy={isSubmitting} onPress={submit} />
-        </>
-      }
+      form={form}
+      onSubmit={submit}
+      alsoChanged={newMembers !== undefined}
+      onClose={onClose}
     >
       <TextControl control={control} name="name" label={t('queues.name')} autoFocus={!queue} autoComplete="off" />
       <SelectControl
@@ -51,6 +43,6 @@ export function QueueSheet({ queue, onClose }: { queue?: Queue; onClose: () => v
       <Text variant="caption" color="secondary">
         {t('queues.membersHint')}
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

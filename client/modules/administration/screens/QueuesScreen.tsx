@@ -1,7 +1,6 @@
 import type { Queue } from '@schooldesk/contract/queues/schemas';
 import { useState } from 'react';
-import { AddButton, Button, Card, ListItem, QueryState, Screen } from '@/common/components';
-import { useLayout } from '@/common/theme';
+import { Card, ListItem, QueryState, Screen } from '@/common/components';
 import { t } from '@/i18n/en/administration';
 import { useApiQuery } from '@/sync';
 import { QueueSheet } from '../components/QueueSheet';
@@ -9,15 +8,9 @@ import { QueueSheet } from '../components/QueueSheet';
 export function QueuesScreen() {
   const queues = useApiQuery('GET /all-queues', { topic: 'access' });
   const [editing, setEditing] = useState<{ queue?: Queue }>();
-  const { wide } = useLayout();
   const add = { label: t('queues.add'), onPress: () => setEditing({}) };
   return (
-    <Screen
-      readable
-      title={t('queues.title')}
-      actions={wide && <Button compact icon="add" {...add} />}
-      floating={!wide && <AddButton {...add} />}
-    >
+    <Screen readable title={t('queues.title')} add={add}>
       <QueryState query={queues}>
         {({ items }) => (
           <Card flush>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/common/components';
-import { useReturnFocus } from '@/common/components/platform';
+import { useEscape, useReturnFocus } from '@/common/components/platform';
 import { ToastHost } from '@/common/components/ToastHost';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/common';
@@ -22,6 +22,7 @@ export function FullScreen({ title, subtitle, actions, controls, children, onClo
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   useReturnFocus();
+  useEscape(onClose);
   return (
     <Modal
       // An opaque one takes the app's views off screen on iOS, and with them the listener for a tablet's keyboard.
