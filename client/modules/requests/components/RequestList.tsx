@@ -1,9 +1,8 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import { REQUEST_STATUSES, type RequestView, SUBMITS_REQUESTS } from '@schooldesk/contract/requests/rules';
-import { AddButton, Button, ChipRow, EmptyState, FilterChip, PagedList, Screen, Tabs } from '@/common/components';
+import { ChipRow, EmptyState, FilterChip, PagedList, Screen, Tabs } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import { type RequestFilter, useAwaitingCount, useRequestList } from '../hooks/lists';
 import { useListKeys } from '../hooks/useListKeys';
@@ -27,7 +26,6 @@ interface RequestListProps {
 
 export function RequestList({ views, filter, selectedId, onFilter, onOpen }: RequestListProps) {
   const navigation = useAppNavigation();
-  const { wide } = useLayout();
   const submits = useAllows(SUBMITS_REQUESTS);
   const count = useAwaitingCount();
   const { query, items } = useRequestList(filter);
@@ -88,11 +86,7 @@ export function RequestList({ views, filter, selectedId, onFilter, onOpen }: Req
       title={t('title')}
       scroll={false}
       toolbar={toolbar}
-      actions={
-        submits &&
-        wide && <Button compact icon="add" label={t('newShort')} aria-label={create.label} onPress={create.onPress} />
-      }
-      floating={submits && !wide && <AddButton {...create} />}
+      add={submits && { ...create, shortLabel: t('newShort') }}
     >
       <PagedList
         {...list}
