@@ -15,7 +15,7 @@ declare module '@/common/navigation/feature' {
 }
 
 export const feature: Feature = {
-  screens: [{ name: 'Unsent', path: 'unsent', component: UnsentScreen }],
+  screens: [{ name: 'Unsent', path: 'unsent', component: UnsentScreen, parent: 'Settings' }],
   menu: [
     {
       screen: 'Unsent',
