@@ -11,12 +11,12 @@ test('an unsaved article survives an ended session, overwrites no later change u
   guard,
 }) => {
   guard.allowFailedRequests('/api/');
-  const { id } = await (await apiAs('admin')).post('/articles', { title: 'Laminator care', bodyMarkdown: 'Old' });
+  const colleague = await apiAs('admin');
+  const { id } = await colleague.post('/articles', { title: 'Laminator care', bodyMarkdown: 'Old' });
   await signIn(page, 'admin', `/knowledge/${id}/edit`);
   await field(page, 'Text').fill('Wait for the green light');
-  await page.request.post('/api/auth/logout', { data: {} });
+  await colleague.delete(`/users/${colleague.user.id}/sessions`);
   await expectSignInScreen(page);
-  const colleague = await apiAs('admin');
   await colleague.patch(`/articles/${id}`, { bodyMarkdown: 'Written meanwhile' });
 
   await enterPassword(page, 'admin@demo.example');
