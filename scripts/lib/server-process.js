@@ -23,6 +23,7 @@ export async function startServerProcess(args, { command = [process.execPath, bu
 
   return {
     url,
+    pid: child.pid,
     output: () => output,
     /** Resolves with the match once the server has printed `pattern`, before or after this call. */
     async printed(pattern) {

@@ -47,14 +47,25 @@ export async function startCluster() {
 
   const port = await freePort();
   const flags = Object.entries({ ...settings, port }).map(([name, value]) => `--${name}=${value}`);
-  const server = spawn(path.join(programs, 'postgres'), ['-D', folder, ...flags], options);
-  const exited = once(server, 'exit');
+  let server;
+  let exited;
+  async function launch() {
+    server = spawn(path.join(programs, 'postgres'), ['-D', folder, ...flags], options);
+    exited = once(server, 'exit');
+    await waitForOutput(server, /ready to accept connections/);
+  }
   const shutDownAtOnce = () => server.kill('SIGQUIT');
   process.once('exit', shutDownAtOnce);
-  await waitForOutput(server, /ready to accept connections/);
+  await launch();
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    /** Shuts it down and keeps its data, until `resume`. */
+    pause: async () => {
+      server.kill('SIGINT');
+      await exited;
+    },
+    resume: launch,
     async stop() {
       process.off('exit', shutDownAtOnce);
       shutDownAtOnce();

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type AssetStatus, visibleKinds } from '@schooldesk/contract/lookup/rules';
 import type { Reading } from '../../platform/change';
 import { type CsvCell, csvLines, toCsv } from '../../platform/csv';
+import { unindexed } from '../../platform/database/unindexed';
 
 const ROWS_A_TURN = 500;
 
@@ -53,7 +54,7 @@ export function exportPeople({ db, actor }: Reading): AsyncIterable<string> {
     db
       .selectFrom('people')
       .selectAll()
-      .where('workspaceId', '=', actor.workspaceId)
+      .where((eb) => unindexed(eb('workspaceId', '=', actor.workspaceId)))
       .where((eb) => eb.or(visibleKinds(actor).map((kind) => eb('kind', '=', kind))))
       .where('id', '>', last?.id ?? '')
       .orderBy('id')

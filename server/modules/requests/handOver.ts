@@ -1,4 +1,5 @@
 import type { Change } from '../../platform/change';
+import { unindexed } from '../../platform/database/unindexed';
 import { delegateTicket, dropUnfitAssignee } from '../tickets/assignment';
 import { workersOf } from '../tickets/audience';
 import type { TicketRow } from '../tickets/schema';
@@ -43,7 +44,7 @@ export async function reviewHandOvers(change: Change): Promise<void> {
   const revoked = await db
     .updateTable('tickets')
     .set({ delegateId: null })
-    .where('workspaceId', '=', workspaceId)
+    .where((eb) => unindexed(eb('workspaceId', '=', workspaceId)))
     .where('delegateId', 'is not', null)
     .where('delegateId', 'not in', allApprovers(db, workspaceId))
     .returningAll()

@@ -3,6 +3,7 @@ import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { compact, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Reading } from '../../platform/change';
+import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
 import { inScope, narrowing, type TicketFilter, withView } from './filter';
 import { selectTickets, toTicket } from './rows';
@@ -20,8 +21,7 @@ export async function loadTickets(reading: Reading, numbers: number[], filter: T
   const rows = await selectTickets(db, actor)
     .where('tickets.workspaceId', '=', actor.workspaceId)
     .where('tickets.number', 'in', numbers)
-    // Wrapped, the conditions cannot tempt a planner away from the index of numbers.
-    .where((eb) => eb(eb.parens(eb.and([inScope(actor, filter), narrowing(actor, filter)])), 'is', true))
+    .where((eb) => unindexed(eb.and([inScope(actor, filter), narrowing(actor, filter)])))
     .execute();
   const byNumber = new Map(rows.map((row) => [row.number, row]));
   return compact(numbers.map((number) => byNumber.get(number))).map(toTicket);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
+import { unindexed } from '../../platform/database/unindexed';
 import { parseModules } from '../workspaces/queries';
 
 export const parsePermissions = (json: string) => JSON.parse(json) as Permission[];
@@ -50,12 +51,9 @@ export function usersWith(db: Db, workspaceId: string, permission: Permission) {
     .select('name')
     .where('workspaceId', '=', workspaceId)
     .where('permissions', 'like', `%"${permission}"%`);
-  return (
-    db
-      .selectFrom('users')
-      .where('users.id', 'in', db.selectFrom('userRoles').select('userId').where('role', 'in', granting))
-      // Wrapped, this cannot tempt a planner into reading every user of the workspace.
-      .where((eb) => eb(eb.parens('users.workspaceId', '=', workspaceId), 'is', true))
-      .where('users.active', '=', 1)
-  );
+  return db
+    .selectFrom('users')
+    .where('users.id', 'in', db.selectFrom('userRoles').select('userId').where('role', 'in', granting))
+    .where((eb) => unindexed(eb('users.workspaceId', '=', workspaceId)))
+    .where('users.active', '=', 1);
 }
