@@ -125,3 +125,23 @@ test('an admin sees why someone was refused, tests the settings and admits them'
   await account(visitor, 'Sam Rivera').click();
   await expectSignedIn(visitor);
 });
+
+test('an admin links by hand an account whose email no user has', async ({ page, openPage, server, guard }) => {
+  guard.allowFailedRequests('/api/sso-links');
+  await signIn(page, 'admin', '/administration/single-sign-on');
+  await page.getByRole('button', { name: 'Link a user by hand' }).click();
+  const subject = field(page, "Provider's ID for them");
+  await field(page, "User's email").fill('nobody@demo.example');
+  await subject.fill('demo-stranger');
+  await subject.press('Enter');
+  await expect(page.getByText('No user has this email.')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, "User's email").fill('requester@demo.example');
+  await subject.press('Enter');
+  await expect(page.getByText('User linked')).toBeVisible();
+
+  const visitor = await openPage();
+  await visitor.goto(`${server.url}/sso/callback?workspace=demo.example`);
+  await account(visitor, 'Sam Rivera').click();
+  await expectSignedIn(visitor);
+});

@@ -40,7 +40,9 @@ test('calls that meet a 401 together share one refresh and are sent again', asyn
     },
   });
   expect(await Promise.all([api('GET /me'), api('GET /me'), api('GET /me')])).toEqual([account, account, account]);
-  expect(calls.filter(({ endpoint }) => endpoint === 'POST /auth/refresh')).toMatchObject([{ body: { refreshToken: 'refresh-1' } }]);
+  expect(calls.filter(({ endpoint }) => endpoint === 'POST /auth/refresh')).toMatchObject([
+    { body: { refreshToken: 'refresh-1' } },
+  ]);
   expect([...secureItems.values()]).toEqual(['refresh-2']);
 });
 
@@ -61,6 +63,22 @@ test('a refused refresh wipes the token and saved data, and keeps unsent work', 
   await expect(api('GET /me')).rejects.toMatchObject({ code: 'session_ended' });
   await expectSignedOutWithWorkKept();
   expect(useSession.getState().expired).toBe('refused');
+});
+
+test("the refusal of the last session's refresh does not end one that began meanwhile", async () => {
+  await signInWithData();
+  let again;
+  answerApi({
+    'GET /me': expired,
+    'POST /auth/refresh': async () => {
+      again = beginSession({ ...grant, refreshToken: 'after-a-reset' });
+      await new Promise((resolve) => setTimeout(resolve));
+      return expired();
+    },
+  });
+  await expect(api('GET /me')).rejects.toMatchObject({ code: 'session_ended' });
+  await again;
+  expect([useSession.getState().status, ...secureItems.values()]).toEqual(['signedIn', 'after-a-reset']);
 });
 
 test('signing out works offline', async () => {

@@ -54,7 +54,15 @@ function show(session: StoredSession): void {
   const scope = scopeOf(session);
   if (keeper?.scope !== scope) keeper = undefined;
   const { workspace, user, revokeAt, sharedDevice, expired } = session;
-  const next: Session = { status: scope ? 'signedIn' : 'signedOut', scope, workspace, user, revokeAt, sharedDevice, expired };
+  const next: Session = {
+    status: scope ? 'signedIn' : 'signedOut',
+    scope,
+    workspace,
+    user,
+    revokeAt,
+    sharedDevice,
+    expired,
+  };
   if (!isEqual(next, useSession.getState())) useSession.setState(next);
 }
 
@@ -156,10 +164,13 @@ export async function beginSession(grant: SessionGrant): Promise<void> {
   const scope = scopeOf(grant);
   if (!scope) throw sessionEnded();
   const { user, workspace, sharedDevice } = grant;
-  await keepRefreshToken(grant.refreshToken);
-  if (sharedDevice) await startIdleClock();
-  keeper = { scope, tokens: createTokens(() => refresh(scope), grant.accessToken) };
-  await commit({ user, workspace, sharedDevice });
+  // A refresh of the last session may be under way, and its answer must not land on this one.
+  await withLock(SESSION_KEY, async () => {
+    await keepRefreshToken(grant.refreshToken);
+    if (sharedDevice) await startIdleClock();
+    keeper = { scope, tokens: createTokens(() => refresh(scope), grant.accessToken) };
+    await commit({ user, workspace, sharedDevice });
+  });
   await wipeSavedData(scope);
 }
 

@@ -14,7 +14,13 @@ declare module '@/common/navigation/feature' {
 export const feature: Feature = {
   screens: [
     { name: 'SignOnCallback', path: 'sso/callback', component: CallbackScreen, session: 'either' },
-    { name: 'SingleSignOn', path: 'administration/single-sign-on', component: SingleSignOnScreen, access: ADMINS },
+    {
+      name: 'SingleSignOn',
+      path: 'administration/single-sign-on',
+      component: SingleSignOnScreen,
+      access: ADMINS,
+      parent: 'Administration',
+    },
   ],
   menu: [
     {

@@ -34,6 +34,11 @@ export function OrganizationSignIn({ workspace, sharedDevice }: { workspace: Wor
         busy={busy}
         onPress={() => run(start)}
       />
+      {sharedDevice && (
+        <Text variant="bodySmall" color="secondary" center>
+          {t('sharedHint')}
+        </Text>
+      )}
       {error !== undefined && <Banner tone="red" message={errorMessage(error)} />}
     </>
   );

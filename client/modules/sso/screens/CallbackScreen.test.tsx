@@ -7,7 +7,7 @@ import { Navigator } from '@/app/Navigator';
 import { signOut, useSession } from '@/common/session/store';
 import { accountOf, answerApi, refusal } from '@/testing';
 import { secureItems } from '@/testing/secureStore';
-import { startSignOn } from '../services/signOn';
+import { followCallback, startSignOn } from '../services/signOn';
 
 let mockLink = null;
 jest.mock('expo-linking', () => ({
@@ -147,6 +147,12 @@ test("a portal's code starts one fresh flow, even if the provider drops the stat
   render(<SignedOutApp />);
   expect(await screen.findByRole('heading', { name: FAILED })).toBeOnTheScreen();
   expect([callsTo('GET /auth/sso/start').length, completions()]).toEqual([1, []]);
+});
+
+test("a portal's link to another workspace leaves a signed-in user where they are", async () => {
+  useSession.setState({ user: account });
+  expect(await followCallback('schooldesk://sso/callback?workspace=elsewhere.example')).toBe('cancelled');
+  expect(calls).toEqual([]);
 });
 
 test('after a shared session the provider asks again, even with the box unticked', async () => {

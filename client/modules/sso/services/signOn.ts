@@ -46,9 +46,10 @@ async function addressOfThisHost(): Promise<string | undefined> {
 
 /** A code that this app did not ask for could be anyone's, so it is dropped and a flow of our own begins. */
 async function launch(named: string | null): Promise<Outcome> {
-  const chosen = useSession.getState().workspace;
+  const { workspace: chosen, user } = useSession.getState();
   const address = named ?? chosen?.address ?? (await addressOfThisHost());
-  if (!address) return 'cancelled';
+  // Anyone can send such a link, so it does not move a signed-in user to another workspace.
+  if (!address || (user && address !== chosen?.address)) return 'cancelled';
   if (!chosen) await chooseWorkspace(await fetchWorkspace(address));
   return startSignOn({ address, sharedDevice: (await whyAskAgain()) === 'shared', launched: true });
 }

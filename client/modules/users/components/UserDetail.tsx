@@ -45,7 +45,7 @@ export function UserDetail({ id, onBack }: { id: string; onBack?: () => void }) 
           <Button
             compact
             variant="text"
-            icon="pencil-outline"
+            icon="create-outline"
             label={common('edit')}
             onPress={() => setEditing(true)}
           />
