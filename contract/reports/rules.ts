@@ -35,6 +35,5 @@ export const PERIODS = {
   year: { label: 'Last 365 days', days: 365 },
   all: { label: 'All time', days: null },
 } as const;
-export type Period = keyof typeof PERIODS;
 
 export const MAX_REPORT_ROWS = 500;
