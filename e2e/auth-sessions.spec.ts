@@ -19,7 +19,10 @@ test('ending a session from Security sends that device, in every tab, to Sign-in
   for (const tab of [other, secondTab]) await expect(tab.getByText('Your session has ended')).toBeVisible();
 });
 
-test('a note that is sent as the session ends survives with its mode, and arrives once after signing in again', async ({ page, apiAs }) => {
+test('a note that is sent as the session ends survives with its mode, and arrives once after signing in again', async ({
+  page,
+  apiAs,
+}) => {
   const admin = await apiAs('admin');
   const { id } = await admin.post('/tickets', { subject: 'Cart 3 will not charge', kind: 'it' });
   const technician = await signIn(page, 'technician', `/tickets/${id}`);
@@ -28,10 +31,14 @@ test('a note that is sent as the session ends survives with its mode, and arrive
   await ticket.composer.fill('The fuse looks burnt');
 
   // Polling would notice the ended session before Send is pressed, so the session ends as the note is on its way.
-  await page.route('**/api/tickets/*/messages', async (route) => {
-    await admin.delete(`/users/${technician.id}/sessions`);
-    await route.continue();
-  }, { times: 1 });
+  await page.route(
+    '**/api/tickets/*/messages',
+    async (route) => {
+      await admin.delete(`/users/${technician.id}/sessions`);
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await ticket.send.click();
   await expectSignInScreen(page);
   expect((await admin.get(`/tickets/${id}`)).messages).toEqual([]);
@@ -39,7 +46,9 @@ test('a note that is sent as the session ends survives with its mode, and arrive
   await enterPassword(page, 'technician@demo.example');
   await expect(page.getByTestId('note')).toContainText('The fuse looks burnt');
   await expect(page.getByText('Pending send')).toBeHidden();
-  expect((await admin.get(`/tickets/${id}`)).messages).toMatchObject([{ body: 'The fuse looks burnt', internal: true }]);
+  expect((await admin.get(`/tickets/${id}`)).messages).toMatchObject([
+    { body: 'The fuse looks burnt', internal: true },
+  ]);
 
   await ticket.composer.fill('Half a thought');
   await admin.delete(`/users/${technician.id}/sessions`);

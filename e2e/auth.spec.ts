@@ -1,10 +1,23 @@
-import { authenticatorFrom, button, enterPassword, expectSignedIn, expectSignInScreen, field, goodPassword, openWorkspace } from './auth-page.ts';
+import {
+  authenticatorFrom,
+  button,
+  enterPassword,
+  expectSignedIn,
+  expectSignInScreen,
+  field,
+  goodPassword,
+  openWorkspace,
+} from './auth-page.ts';
 import { demoPassword, expect, expectAccessible, signIn, test, viewports } from './support';
 
 test.describe('on a phone', () => {
   test.use({ viewport: viewports.phone });
 
-  test('acceptance 1: an unknown address says "Workspace not found" and stays on the entry screen', async ({ page, guard, server }) => {
+  test('acceptance 1: an unknown address says "Workspace not found" and stays on the entry screen', async ({
+    page,
+    guard,
+    server,
+  }) => {
     guard.allowFailedRequests('/api/workspace-config');
     await page.goto('/');
     await openWorkspace(page, 'nowhere.example');
@@ -19,7 +32,10 @@ test.describe('on a phone', () => {
     await expect(page.getByRole('alert')).toContainText("Can't reach the server");
   });
 
-  test('a pasted address, a wrong password and then the right one lead in, and a reload stays in', async ({ page, guard }) => {
+  test('a pasted address, a wrong password and then the right one lead in, and a reload stays in', async ({
+    page,
+    guard,
+  }) => {
     guard.allowFailedRequests('/api/auth/login');
     await page.goto('/');
     await openWorkspace(page, ' HTTPS://Other.Example/tickets ');
@@ -38,7 +54,11 @@ test.describe('on a phone', () => {
 
   test('an authenticator that the workspace requires is set up on the way in', async ({ page, apiAs }) => {
     const admin = await apiAs('admin');
-    await admin.put('/sign-in-policy', { localSignIn: true, requireSecondFactor: true, help: 'Call the office on 4410.' });
+    await admin.put('/sign-in-policy', {
+      localSignIn: true,
+      requireSecondFactor: true,
+      help: 'Call the office on 4410.',
+    });
     await page.goto('/');
     await openWorkspace(page);
     await button(page, 'Forgot password?').click();
@@ -59,7 +79,12 @@ test.describe('on a phone', () => {
 test.describe('a new server', () => {
   test.use({ serverKind: 'empty', timezoneId: 'Pacific/Auckland' });
 
-  test('is set up once, from the link that it prints, and keeps it over a restart', async ({ page, server, guard, openPage }) => {
+  test('is set up once, from the link that it prints, and keeps it over a restart', async ({
+    page,
+    server,
+    guard,
+    openPage,
+  }) => {
     guard.allowFailedRequests('/api/setup');
     const link = await server.setupLink();
     await page.goto('/');
@@ -92,7 +117,11 @@ test.describe('a new server', () => {
   });
 });
 
-test('an authenticator added under Security is asked for at the next sign-in, where a recovery code also works', async ({ page, openPage, guard }) => {
+test('an authenticator added under Security is asked for at the next sign-in, where a recovery code also works', async ({
+  page,
+  openPage,
+  guard,
+}) => {
   guard.allowFailedRequests('/api/auth/second-factor');
   await signIn(page, 'technician', '/settings/security');
   await page.getByRole('button', { name: /^Authenticator app/ }).click();
@@ -119,7 +148,11 @@ test('an authenticator added under Security is asked for at the next sign-in, wh
   await expect(laptop.getByText('9 codes left')).toBeVisible();
 });
 
-test('changing the password signs the other devices out, and a mistyped one signs nobody out', async ({ page, openPage, guard }) => {
+test('changing the password signs the other devices out, and a mistyped one signs nobody out', async ({
+  page,
+  openPage,
+  guard,
+}) => {
   guard.allowFailedRequests('/api/');
   const phone = await openPage();
   await signIn(phone, 'requester');

@@ -62,7 +62,7 @@ export const t = defineStrings('auth', {
     title: 'Security',
     description: 'Password, authenticator app and signed-in devices',
     signingIn: 'Signing in',
-    byProvider: "You sign in through your organization, which looks after your password and any second step.",
+    byProvider: 'You sign in through your organization, which looks after your password and any second step.',
     changePassword: 'Change password',
     changePasswordHint: 'Signs you out on your other devices',
     currentPassword: 'Current password',

@@ -88,7 +88,13 @@ export const t = defineStrings('users', {
     restore: 'Use the defaults',
     saved: 'Role saved',
   },
-  roleName: { requester: 'Requester', technician: 'Technician', dispatcher: 'Dispatcher', approver: 'Approver', admin: 'Admin' },
+  roleName: {
+    requester: 'Requester',
+    technician: 'Technician',
+    dispatcher: 'Dispatcher',
+    approver: 'Approver',
+    admin: 'Admin',
+  },
   roleHint: {
     requester: 'Reports problems and makes requests',
     technician: 'Works the tickets of their own queues',
@@ -96,7 +102,14 @@ export const t = defineStrings('users', {
     approver: 'Decides requests for their teams',
     admin: 'Does everything, administration included',
   },
-  group: { tickets: 'Tickets', requests: 'Requests', lookup: 'Assets and people', reference: 'Knowledge, licenses and reports', operations: 'Operations', workspace: 'Workspace' },
+  group: {
+    tickets: 'Tickets',
+    requests: 'Requests',
+    lookup: 'Assets and people',
+    reference: 'Knowledge, licenses and reports',
+    operations: 'Operations',
+    workspace: 'Workspace',
+  },
   permission: {
     tickets: {
       ask: 'Report problems and follow their own tickets',
@@ -104,7 +117,11 @@ export const t = defineStrings('users', {
       workAll: 'Work tickets in every queue',
       moderate: "Remove other people's messages and files",
     },
-    requests: { submit: 'Submit requests', decide: 'Decide requests for their teams', oversee: 'Oversee every request' },
+    requests: {
+      submit: 'Submit requests',
+      decide: 'Decide requests for their teams',
+      oversee: 'Oversee every request',
+    },
     assets: { read: 'Look up assets', edit: 'Edit and hand out assets' },
     people: { read: 'Look up staff', edit: 'Edit and import people' },
     students: { read: 'Look up students' },

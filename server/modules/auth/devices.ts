@@ -1,5 +1,11 @@
 // Most browsers also name the ones that they descend from, so the first match wins.
-const BROWSERS = { Edge: /Edg(A|iOS)?\//, Firefox: /Firefox|FxiOS/, Chrome: /Chrome|CriOS/, Safari: /Safari/, 'The app': /okhttp|CFNetwork/ };
+const BROWSERS = {
+  Edge: /Edg(A|iOS)?\//,
+  Firefox: /Firefox|FxiOS/,
+  Chrome: /Chrome|CriOS/,
+  Safari: /Safari/,
+  'The app': /okhttp|CFNetwork/,
+};
 const SYSTEMS = {
   ChromeOS: /CrOS/,
   Android: /Android|okhttp/,

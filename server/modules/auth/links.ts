@@ -39,7 +39,12 @@ export async function findLinkHolder(db: Db, token: string): Promise<LinkHolder 
   return { ...user, purpose: user.purpose === 'reset' ? 'reset' : 'invitation', workspace };
 }
 
-export async function setPassword(change: Change, userId: string, passwordHash: string, summary: string): Promise<void> {
+export async function setPassword(
+  change: Change,
+  userId: string,
+  passwordHash: string,
+  summary: string,
+): Promise<void> {
   await change.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
   await endOtherSessions(change, userId);
   await voidOneTimeTokens(change, userId);
@@ -51,7 +56,11 @@ export async function setPassword(change: Change, userId: string, passwordHash: 
 export async function signInWithLink(call: Call<'POST /auth/link'>): Promise<SignInAnswer> {
   const { db, platform, body } = call;
   const user = await findLinkHolder(db, body.token);
-  const passwordHash = await hashNewPassword('password', body.password, [user.name, user.email, user.workspace.displayName]);
+  const passwordHash = await hashNewPassword('password', body.password, [
+    user.name,
+    user.email,
+    user.workspace.displayName,
+  ]);
   const step = await transact(platform, user.workspaceId, async (change) => {
     const { purpose } = await findLinkHolder(change.db, body.token);
     const summary = purpose === 'reset' ? 'Chose a new password with a reset link' : 'Accepted their invitation';

@@ -6,7 +6,12 @@ import type { TokenPurpose } from './schema';
 
 export const LINK_PURPOSES = ['invitation', 'reset'] as const;
 
-export async function issueOneTimeToken({ db, now }: Change, userId: string, purpose: TokenPurpose, token = newToken()) {
+export async function issueOneTimeToken(
+  { db, now }: Change,
+  userId: string,
+  purpose: TokenPurpose,
+  token = newToken(),
+) {
   const expiresAt = expiryOf(purpose, now);
   await db
     .insertInto('oneTimeTokens')

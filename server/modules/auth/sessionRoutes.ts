@@ -19,7 +19,11 @@ export const sessionRoutes = [
       .orderBy('id', 'desc')
       .limit(query.limit + 1)
       .execute();
-    const sessions = rows.map((row) => ({ ...row, sharedDevice: Boolean(row.sharedDevice), current: row.id === actor.sessionId }));
+    const sessions = rows.map((row) => ({
+      ...row,
+      sharedDevice: Boolean(row.sharedDevice),
+      current: row.id === actor.sessionId,
+    }));
     return toPage(sessions, query.limit, ({ id }) => id);
   }),
 

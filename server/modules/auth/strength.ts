@@ -10,6 +10,10 @@ const estimator = new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs, maxLe
 
 /** True for common passwords, keyboard runs, repeats and those made from `ownWords`, such as the user's name. */
 export function isEasyToGuess(password: string, ownWords: string[]): boolean {
-  const known = ['schooldesk', ...ownWords].flatMap((words) => [words, foldedWords(words).join(''), ...foldedWords(words)]);
+  const known = ['schooldesk', ...ownWords].flatMap((words) => [
+    words,
+    foldedWords(words).join(''),
+    ...foldedWords(words),
+  ]);
   return estimator.check(password.normalize('NFKC'), known).score < LEAST_SCORE;
 }

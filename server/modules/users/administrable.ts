@@ -22,7 +22,10 @@ export async function isAdministrable({ db, workspaceId }: Change): Promise<bool
 /** Call it after a change, in the same transaction: the refusal undoes the change. */
 export async function requireAdministrable(change: Change): Promise<void> {
   if (await isAdministrable(change)) return;
-  throw Problem.conflict('no_admin_left', 'That would leave no admin who can sign in. Give someone else that role first.');
+  throw Problem.conflict(
+    'no_admin_left',
+    'That would leave no admin who can sign in. Give someone else that role first.',
+  );
 }
 
 /** For when the provider changes: having come in through the old one proves nothing about the new. */

@@ -11,20 +11,26 @@ export interface Memberships {
 }
 
 /** Replaces each list that is given. */
-export async function setMemberships({ db, workspaceId }: Change, userId: string, { roles, teamIds, queueIds }: Memberships) {
+export async function setMemberships(
+  { db, workspaceId }: Change,
+  userId: string,
+  { roles, teamIds, queueIds }: Memberships,
+) {
   if (roles) {
     await db.deleteFrom('userRoles').where('userId', '=', userId).execute();
     const rows = uniq(roles).map((role) => ({ userId, role }));
     if (rows.length > 0) await db.insertInto('userRoles').values(rows).execute();
   }
   if (teamIds) {
-    if (!(await allBelong(db, workspaceId, 'teams', teamIds))) throw Problem.invalid('teamIds', 'Choose from the teams.');
+    if (!(await allBelong(db, workspaceId, 'teams', teamIds)))
+      throw Problem.invalid('teamIds', 'Choose from the teams.');
     await db.deleteFrom('teamMembers').where('userId', '=', userId).execute();
     const rows = uniq(teamIds).map((teamId) => ({ userId, teamId }));
     if (rows.length > 0) await db.insertInto('teamMembers').values(rows).execute();
   }
   if (queueIds) {
-    if (!(await allBelong(db, workspaceId, 'queues', queueIds))) throw Problem.invalid('queueIds', 'Choose from the queues.');
+    if (!(await allBelong(db, workspaceId, 'queues', queueIds)))
+      throw Problem.invalid('queueIds', 'Choose from the queues.');
     await db.deleteFrom('queueMembers').where('userId', '=', userId).execute();
     const rows = uniq(queueIds).map((queueId) => ({ userId, queueId }));
     if (rows.length > 0) await db.insertInto('queueMembers').values(rows).execute();

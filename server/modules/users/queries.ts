@@ -11,7 +11,8 @@ import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
 import { withAuthenticator } from '../auth/authenticators';
 
-export const searchTextOf = (user: { name: string; email: string }) => foldedWords(`${user.name} ${user.email}`).join(' ');
+export const searchTextOf = (user: { name: string; email: string }) =>
+  foldedWords(`${user.name} ${user.email}`).join(' ');
 
 export async function findUserRow(db: Db, workspaceId: string, id: string): Promise<Tables['users']> {
   const user = await db
@@ -33,7 +34,12 @@ async function describerOf(db: Db, userIds: string[]) {
   const ids = userIds.length > 0 ? userIds : [''];
   const roles = await db.selectFrom('userRoles').selectAll().where('userId', 'in', ids).execute();
   const teams = await db.selectFrom('teamMembers').selectAll().where('userId', 'in', ids).orderBy('teamId').execute();
-  const queues = await db.selectFrom('queueMembers').selectAll().where('userId', 'in', ids).orderBy('queueId').execute();
+  const queues = await db
+    .selectFrom('queueMembers')
+    .selectAll()
+    .where('userId', 'in', ids)
+    .orderBy('queueId')
+    .execute();
   const enrolled = await withAuthenticator(db).where('userId', 'in', ids).execute();
   return (user: Tables['users'] & { status: UserStatus }): ManagedUser => {
     const own = ({ userId }: { userId: string }) => userId === user.id;
@@ -53,11 +59,16 @@ export async function readUser(db: Db, workspaceId: string, id: string): Promise
   return (await describerOf(db, [id]))(user);
 }
 
-export async function listUsers(db: Db, workspaceId: string, query: Received<'GET /users', 'query'>): Promise<Page<ManagedUser>> {
+export async function listUsers(
+  db: Db,
+  workspaceId: string,
+  query: Received<'GET /users', 'query'>,
+): Promise<Page<ManagedUser>> {
   let list = usersOf(db, workspaceId);
   for (const word of foldedWords(query.q ?? '')) list = list.where('searchText', 'like', `%${word}%`);
   if (query.status) list = list.where(status, '=', query.status);
-  if (query.role) list = list.where('id', 'in', db.selectFrom('userRoles').select('userId').where('role', '=', query.role));
+  if (query.role)
+    list = list.where('id', 'in', db.selectFrom('userRoles').select('userId').where('role', '=', query.role));
   // The cursor holds an id, since a long name in another script would not fit in one.
   const afterId = readCursor(query.cursor, z.string());
   if (afterId) {
@@ -69,13 +80,21 @@ export async function listUsers(db: Db, workspaceId: string, query: Received<'GE
     .orderBy('id')
     .limit(query.limit + 1)
     .execute();
-  const describe = await describerOf(db, rows.map(({ id }) => id));
+  const describe = await describerOf(
+    db,
+    rows.map(({ id }) => id),
+  );
   return toPage(rows.map(describe), query.limit, ({ id }) => id);
 }
 
 /** Whether every id is that of one of the workspace's own records. */
 export async function allBelong(db: Db, workspaceId: string, table: 'users' | 'teams' | 'queues', ids: string[]) {
   if (ids.length === 0) return true;
-  const rows = await db.selectFrom(table).select('id').where('workspaceId', '=', workspaceId).where('id', 'in', ids).execute();
+  const rows = await db
+    .selectFrom(table)
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('id', 'in', ids)
+    .execute();
   return rows.length === new Set(ids).size;
 }

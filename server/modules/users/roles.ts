@@ -40,7 +40,10 @@ export async function setRolePermissions(change: Change, name: string, wanted: r
   const { db, workspaceId } = change;
   const role = await readRole(db, workspaceId, name);
   const permissions = PERMISSIONS.filter((permission) => wanted.includes(permission));
-  const moves = Object.entries({ added: difference(permissions, role.permissions), removed: difference(role.permissions, permissions) })
+  const moves = Object.entries({
+    added: difference(permissions, role.permissions),
+    removed: difference(role.permissions, permissions),
+  })
     .filter(([, moved]) => moved.length > 0)
     .map(([verb, moved]) => `${verb} ${moved.join(', ')}`);
   if (moves.length === 0) return;

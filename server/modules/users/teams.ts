@@ -31,12 +31,14 @@ export async function readTeam(db: Db, workspaceId: string, id: string): Promise
 }
 
 function requireUnusedName(others: Team[], name: string): void {
-  if (others.some((team) => foldText(team.name) === foldText(name))) throw Problem.invalid('name', 'Another team has this name.');
+  if (others.some((team) => foldText(team.name) === foldText(name)))
+    throw Problem.invalid('name', 'Another team has this name.');
 }
 
 async function setMembers(change: Change, teamId: string, memberIds: string[]): Promise<void> {
   const { db, workspaceId } = change;
-  if (!(await allBelong(db, workspaceId, 'users', memberIds))) throw Problem.invalid('memberIds', 'Choose from the users.');
+  if (!(await allBelong(db, workspaceId, 'users', memberIds)))
+    throw Problem.invalid('memberIds', 'Choose from the users.');
   const before = (await readTeam(db, workspaceId, teamId)).members.map(({ id }) => id);
   if (xor(before, memberIds).length === 0) return;
   await db.deleteFrom('teamMembers').where('teamId', '=', teamId).execute();

@@ -13,7 +13,12 @@ export const workspaceRoutes = [
   }),
 
   open('GET /workspace-hints', async ({ db, query: { host } }) => {
-    const first = await db.selectFrom('workspaces').select(['address', 'displayName']).orderBy('id').limit(1).executeTakeFirst();
+    const first = await db
+      .selectFrom('workspaces')
+      .select(['address', 'displayName'])
+      .orderBy('id')
+      .limit(1)
+      .executeTakeFirst();
     return {
       needsSetup: !first,
       hostIsWorkspace: Boolean(host && (await findWorkspace(db, 'address', host))),

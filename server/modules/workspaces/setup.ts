@@ -30,7 +30,11 @@ export async function requireSetupToken(db: Db, token: string): Promise<void> {
   const expected = await readMeta(db, TOKEN_KEY);
   if (await hasWorkspaces(db)) throw alreadySetUp();
   if (expected === hashToken(token)) return;
-  throw new Problem(404, 'link_expired', 'This link no longer works. Open the one that the server printed when it last started.');
+  throw new Problem(
+    404,
+    'link_expired',
+    'This link no longer works. Open the one that the server printed when it last started.',
+  );
 }
 
 /** Creates the workspace that `change` is on and its first admin, whose id it returns. */

@@ -47,5 +47,11 @@ export function EnrolmentKey({ enrolment: { secret, uri } }: { enrolment: Enrolm
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   picture: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.well },
-  key: { paddingVertical: space.sm, paddingLeft: space.md, paddingRight: space.xs, borderRadius: radius.well, backgroundColor: colors.well },
+  key: {
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: radius.well,
+    backgroundColor: colors.well,
+  },
 }));

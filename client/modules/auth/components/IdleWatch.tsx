@@ -43,7 +43,12 @@ function Countdown() {
     setWarning(false);
   };
   return (
-    <Sheet visible={warning} title={t('idle.title')} onClose={stay} footer={<Button label={t('idle.stay')} onPress={stay} />}>
+    <Sheet
+      visible={warning}
+      title={t('idle.title')}
+      onClose={stay}
+      footer={<Button label={t('idle.stay')} onPress={stay} />}
+    >
       <Text color="secondary">{t('idle.message')}</Text>
     </Sheet>
   );

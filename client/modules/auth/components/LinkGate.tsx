@@ -22,7 +22,12 @@ export function LinkGate<Found>(gate: LinkGateProps<Found>) {
   return <CheckedLink key={`${tries}:${token}`} token={token} onRetry={() => setTries(tries + 1)} {...gate} />;
 }
 
-function CheckedLink<Found>({ token, check, onRetry, children }: LinkGateProps<Found> & { token: string; onRetry: () => void }) {
+function CheckedLink<Found>({
+  token,
+  check,
+  onRetry,
+  children,
+}: LinkGateProps<Found> & { token: string; onRetry: () => void }) {
   const [outcome, setOutcome] = useState<{ found: Found } | { error: unknown }>();
   useEffect(() => {
     check(token).then(

@@ -10,7 +10,9 @@ export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: ()
   const styles = useStyles();
   const content = `${codes.join('\n')}\n`;
   const download = () =>
-    saveFile({ name: t('recovery.fileName'), mimeType: 'text/plain', content }).catch((error: unknown) => toast.error(errorMessage(error)));
+    saveFile({ name: t('recovery.fileName'), mimeType: 'text/plain', content }).catch((error: unknown) =>
+      toast.error(errorMessage(error)),
+    );
   return (
     <Stack>
       <Text color="secondary">{t('recovery.lead')}</Text>
@@ -22,8 +24,20 @@ export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: ()
         ))}
       </View>
       <Inline wrap>
-        <Button variant="tinted" icon="copy-outline" label={t('recovery.copy')} style={styles.half} onPress={() => copyText(content)} />
-        <Button variant="tinted" icon="download-outline" label={t('recovery.download')} style={styles.half} onPress={download} />
+        <Button
+          variant="tinted"
+          icon="copy-outline"
+          label={t('recovery.copy')}
+          style={styles.half}
+          onPress={() => copyText(content)}
+        />
+        <Button
+          variant="tinted"
+          icon="download-outline"
+          label={t('recovery.download')}
+          style={styles.half}
+          onPress={download}
+        />
       </Inline>
       <Button label={t('recovery.saved')} onPress={onSaved} />
     </Stack>

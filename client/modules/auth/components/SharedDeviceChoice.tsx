@@ -3,5 +3,11 @@ import { Checkbox } from '@/common/components';
 import { t } from '@/i18n/en/signIn';
 
 export function SharedDeviceChoice(choice: { value: boolean; onChange: (shared: boolean) => void }) {
-  return <Checkbox label={t('sharedDevice')} hint={t('sharedDeviceHint', { minutes: SHARED_IDLE_MS / 60_000 })} {...choice} />;
+  return (
+    <Checkbox
+      label={t('sharedDevice')}
+      hint={t('sharedDeviceHint', { minutes: SHARED_IDLE_MS / 60_000 })}
+      {...choice}
+    />
+  );
 }

@@ -31,7 +31,10 @@ function CodeStep({ pending, onExpired }: { pending: Door & Challenge; onExpired
 
   async function verify(code: string) {
     try {
-      const grant = await api('POST /auth/second-factor', { address, body: { challenge, code, ...(await signInOptions(pending)) } });
+      const grant = await api('POST /auth/second-factor', {
+        address,
+        body: { challenge, code, ...(await signInOptions(pending)) },
+      });
       if (grant.recoveryCodes) setEnrolled(grant);
       else await follow(grant, pending);
     } catch (error) {
@@ -60,7 +63,12 @@ function CodeStep({ pending, onExpired }: { pending: Door & Challenge; onExpired
   return (
     <DoorPage title={t('code.title')} lead={t(recovery ? 'code.recoveryLead' : 'code.lead')}>
       <CodeForm key={String(recovery)} autoFocus recovery={recovery} onSubmit={verify} />
-      <Button compact variant="text" label={t(recovery ? 'code.useApp' : 'code.useRecovery')} onPress={() => setRecovery(!recovery)} />
+      <Button
+        compact
+        variant="text"
+        label={t(recovery ? 'code.useApp' : 'code.useRecovery')}
+        onPress={() => setRecovery(!recovery)}
+      />
       {cancel}
       {recovery && (
         <Text variant="bodySmall" color="secondary" center>

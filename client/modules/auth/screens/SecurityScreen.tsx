@@ -25,7 +25,11 @@ export function SecurityScreen() {
         </Section>
         <SessionList />
       </Stack>
-      {task === 'password' ? <ChangePasswordSheet onClose={close} /> : task && <AuthenticatorSheet task={task} onClose={close} />}
+      {task === 'password' ? (
+        <ChangePasswordSheet onClose={close} />
+      ) : (
+        task && <AuthenticatorSheet task={task} onClose={close} />
+      )}
     </Screen>
   );
 }
@@ -35,12 +39,22 @@ function Tasks({ security, onStart }: { security: Security; onStart: (task: Task
   if (!usesPassword) return <Banner tone="blue" message={t('security.byProvider')} />;
   return (
     <Card flush>
-      <ListItem icon="key-outline" title={t('security.changePassword')} subtitle={t('security.changePasswordHint')} onPress={() => onStart('password')} />
+      <ListItem
+        icon="key-outline"
+        title={t('security.changePassword')}
+        subtitle={t('security.changePasswordHint')}
+        onPress={() => onStart('password')}
+      />
       <ListItem
         icon="shield-checkmark-outline"
         title={t('security.authenticator')}
         subtitle={t(hasAuthenticator ? 'security.move' : 'security.add')}
-        trailing={<Pill tone={hasAuthenticator ? 'green' : 'grey'} label={t(hasAuthenticator ? 'security.on' : 'security.off')} />}
+        trailing={
+          <Pill
+            tone={hasAuthenticator ? 'green' : 'grey'}
+            label={t(hasAuthenticator ? 'security.on' : 'security.off')}
+          />
+        }
         onPress={() => onStart('enrol')}
       />
       {hasAuthenticator && (

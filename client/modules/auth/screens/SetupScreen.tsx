@@ -27,10 +27,19 @@ function suggestedAddress(): string {
 
 function SetupForm({ token }: { token: string }) {
   const timeZone = getCalendars()[0].timeZone ?? 'UTC';
-  const form = useSchemaForm(setupInput, { displayName: '', address: suggestedAddress(), timeZone, name: '', email: '', password: '' });
+  const form = useSchemaForm(setupInput, {
+    displayName: '',
+    address: suggestedAddress(),
+    timeZone,
+    name: '',
+    email: '',
+    password: '',
+  });
   const { control } = form;
   const submit = submitWith(form, async (values) => {
-    await enterWith(await api('POST /setup', { address: values.address, body: { ...values, token, ...sessionOptions } }));
+    await enterWith(
+      await api('POST /setup', { address: values.address, body: { ...values, token, ...sessionOptions } }),
+    );
   });
   const plain = { autoCapitalize: 'none', autoCorrect: false } as const;
   return (
@@ -39,14 +48,39 @@ function SetupForm({ token }: { token: string }) {
         {t('setup.workspace')}
       </Text>
       <TextControl control={control} name="displayName" label={t('setup.displayName')} autoComplete="organization" />
-      <TextControl control={control} name="address" label={t('setup.address')} hint={t('setup.addressHint')} inputMode="url" {...plain} />
-      <SelectControl control={control} name="timeZone" label={t('setup.timeZone')} options={timeZoneOptions(timeZone)} />
+      <TextControl
+        control={control}
+        name="address"
+        label={t('setup.address')}
+        hint={t('setup.addressHint')}
+        inputMode="url"
+        {...plain}
+      />
+      <SelectControl
+        control={control}
+        name="timeZone"
+        label={t('setup.timeZone')}
+        options={timeZoneOptions(timeZone)}
+      />
       <Text variant="overline" color="secondary">
         {t('setup.account')}
       </Text>
       <TextControl control={control} name="name" label={t('setup.name')} autoComplete="name" />
-      <TextControl control={control} name="email" label={signIn('email')} inputMode="email" autoComplete="username" {...plain} />
-      <TextControl control={control} name="password" label={signIn('password')} onSubmitEditing={submit} {...newPasswordProps} />
+      <TextControl
+        control={control}
+        name="email"
+        label={signIn('email')}
+        inputMode="email"
+        autoComplete="username"
+        {...plain}
+      />
+      <TextControl
+        control={control}
+        name="password"
+        label={signIn('password')}
+        onSubmitEditing={submit}
+        {...newPasswordProps}
+      />
       <FormError control={control} />
       <Button label={t('setup.submit')} busy={form.formState.isSubmitting} onPress={submit} />
     </DoorPage>

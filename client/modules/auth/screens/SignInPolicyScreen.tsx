@@ -36,11 +36,30 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
   return (
     <>
       <Card>
-        <ToggleControl control={control} name="localSignIn" label={t('policy.localSignIn')} hint={t('policy.localSignInHint')} />
-        <ToggleControl control={control} name="requireSecondFactor" label={t('policy.requireSecondFactor')} hint={t('policy.requireSecondFactorHint')} />
+        <ToggleControl
+          control={control}
+          name="localSignIn"
+          label={t('policy.localSignIn')}
+          hint={t('policy.localSignInHint')}
+        />
+        <ToggleControl
+          control={control}
+          name="requireSecondFactor"
+          label={t('policy.requireSecondFactor')}
+          hint={t('policy.requireSecondFactorHint')}
+        />
       </Card>
       <Card>
-        <TextControl multiline optional lines={3} control={control} name="help" label={t('policy.help')} hint={t('policy.helpHint')} placeholder={signIn('forgotHelp')} />
+        <TextControl
+          multiline
+          optional
+          lines={3}
+          control={control}
+          name="help"
+          label={t('policy.help')}
+          hint={t('policy.helpHint')}
+          placeholder={signIn('forgotHelp')}
+        />
       </Card>
       <FormError control={control} />
       <Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />

@@ -41,7 +41,9 @@ export function PermissionGroups({ granted, onChange }: PermissionGroupsProps) {
               key={permission}
               label={t(`permission.${permission}`)}
               value={granted.includes(permission)}
-              onChange={(on) => onChange(on ? [...granted, permission] : granted.filter((other) => other !== permission))}
+              onChange={(on) =>
+                onChange(on ? [...granted, permission] : granted.filter((other) => other !== permission))
+              }
             />
           ))}
         </Card>

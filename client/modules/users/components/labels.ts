@@ -7,6 +7,10 @@ export const STATUS_TONES: Record<UserStatus, Tone> = { active: 'green', invited
 
 export const statusOptions = USER_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }));
 
-export const roleOptions = ROLES.map((value) => ({ value, label: t(`roleName.${value}`), description: t(`roleHint.${value}`) }));
+export const roleOptions = ROLES.map((value) => ({
+  value,
+  label: t(`roleName.${value}`),
+  description: t(`roleHint.${value}`),
+}));
 
 export const roleNames = (roles: RoleName[]) => roles.map((role) => t(`roleName.${role}`)).join(', ');

@@ -19,7 +19,11 @@ export function useAccountActions({ id, name }: ManagedUser): (action: AccountAc
     reactivate: () => edit.mutateAsync({ params, body: { active: true } }),
   };
   return async (action) => {
-    const question = { title: t(`${action}.title`, { name }), message: t(`${action}.message`), confirmLabel: t(`${action}.action`) };
+    const question = {
+      title: t(`${action}.title`, { name }),
+      message: t(`${action}.message`),
+      confirmLabel: t(`${action}.action`),
+    };
     if (!(await confirm({ ...question, danger: action !== 'reactivate' }))) return;
     await calls[action]().then(
       () => toast.success(t(`${action}.done`)),

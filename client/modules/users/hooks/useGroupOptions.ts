@@ -1,7 +1,8 @@
 import { useAllows } from '@/common/session/access';
 import { useApiQuery } from '@/sync';
 
-const asOptions = (groups: { id: string; name: string }[] = []) => groups.map(({ id, name }) => ({ value: id, label: name }));
+const asOptions = (groups: { id: string; name: string }[] = []) =>
+  groups.map(({ id, name }) => ({ value: id, label: name }));
 
 /** The teams and queues that a user can be put in. */
 export function useGroupOptions() {

@@ -14,7 +14,11 @@ export function AuditLogScreen() {
   const userId = useParams<'AuditLog'>()?.userId;
   const [kind, setKind] = useState<(typeof KINDS)[number]>();
   const entries = useApiPages('GET /audit', { topic: 'access', query: { kind, userId }, staleTime: 0 });
-  const user = useApiQuery('GET /users/:id', { topic: 'access', params: { id: userId ?? '' }, enabled: Boolean(userId) });
+  const user = useApiQuery('GET /users/:id', {
+    topic: 'access',
+    params: { id: userId ?? '' },
+    enabled: Boolean(userId),
+  });
   const name = user.data?.name ?? t('oneUser');
   return (
     <Screen
@@ -24,9 +28,23 @@ export function AuditLogScreen() {
       onRefresh={() => entries.refetch()}
       toolbar={
         <ChipRow>
-          {userId ? <Chip selected icon="close" tone="violet" label={name} aria-label={t('showEveryone', { name })} onPress={() => navigation.setParams({ userId: undefined })} /> : null}
+          {userId ? (
+            <Chip
+              selected
+              icon="close"
+              tone="violet"
+              label={name}
+              aria-label={t('showEveryone', { name })}
+              onPress={() => navigation.setParams({ userId: undefined })}
+            />
+          ) : null}
           {KINDS.map((value) => (
-            <Chip key={value ?? 'all'} label={t(`kind.${value ?? 'all'}`)} selected={value === kind} onPress={() => setKind(value)} />
+            <Chip
+              key={value ?? 'all'}
+              label={t(`kind.${value ?? 'all'}`)}
+              selected={value === kind}
+              onPress={() => setKind(value)}
+            />
           ))}
         </ChipRow>
       }

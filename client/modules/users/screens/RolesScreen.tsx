@@ -52,7 +52,11 @@ export function RolesScreen() {
         dirty && (
           <>
             {save.error && <Banner tone="red" message={errorMessage(save.error)} />}
-            <Button label={common('save')} busy={save.isPending} onPress={() => save.mutate({ params: { id: name }, body: { permissions: granted } })} />
+            <Button
+              label={common('save')}
+              busy={save.isPending}
+              onPress={() => save.mutate({ params: { id: name }, body: { permissions: granted } })}
+            />
           </>
         )
       }
@@ -65,7 +69,12 @@ export function RolesScreen() {
                 {t('roles.holders', { count: role?.userCount ?? 0 })}
               </Text>
               {xor(granted, DEFAULT_ROLE_PERMISSIONS[name]).length > 0 && (
-                <Button compact variant="text" label={t('roles.restore')} onPress={() => grant(DEFAULT_ROLE_PERMISSIONS[name])} />
+                <Button
+                  compact
+                  variant="text"
+                  label={t('roles.restore')}
+                  onPress={() => grant(DEFAULT_ROLE_PERMISSIONS[name])}
+                />
               )}
             </Inline>
             <PermissionGroups granted={granted} onChange={grant} />

@@ -10,5 +10,7 @@ export const fetchWorkspace = (address: string, signal?: AbortSignal) =>
 
 export async function fetchHints(signal: AbortSignal) {
   const host = ownHost();
-  return host ? { host, ...(await api('GET /workspace-hints', { address: host, query: { host }, signal })) } : undefined;
+  return host
+    ? { host, ...(await api('GET /workspace-hints', { address: host, query: { host }, signal })) }
+    : undefined;
 }

@@ -20,6 +20,7 @@ async function replace(address: string, newest: RecentWorkspace[]): Promise<void
   });
 }
 
-export const rememberWorkspace = ({ address, displayName }: RecentWorkspace) => replace(address, [{ address, displayName }]);
+export const rememberWorkspace = ({ address, displayName }: RecentWorkspace) =>
+  replace(address, [{ address, displayName }]);
 
 export const forgetWorkspace = (address: string) => replace(address, []);
