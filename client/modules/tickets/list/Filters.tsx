@@ -1,4 +1,4 @@
-import { PRIORITIES, STATUSES, TICKET_LIMITS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { PRIORITIES, type Priority, STATUSES, TICKET_LIMITS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { TICKET_SORTS } from '@schooldesk/contract/tickets/views';
 import { uniqBy } from 'es-toolkit';
 import { memo, useState } from 'react';
@@ -38,7 +38,7 @@ export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
       />
       {works && (
         <>
-          <FilterChip
+          <FilterChip<Priority>
             multiple
             label={t('filter.priority')}
             options={PRIORITY_OPTIONS}
