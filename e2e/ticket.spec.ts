@@ -104,7 +104,11 @@ test.describe('on a phone', () => {
     await expect(page.getByText('Line 100.')).toBeInViewport();
     await expect(page.getByTestId('reply')).toHaveCount(30);
 
-    await page.getByRole('button', { name: 'Show earlier' }).click();
+    // A click alone would scroll and press within one frame, before the page hears of the scroll.
+    const showEarlier = page.getByRole('button', { name: 'Show earlier' });
+    await showEarlier.scrollIntoViewIfNeeded();
+    await expect(page.getByRole('button', { name: 'Newest' })).toBeVisible();
+    await showEarlier.click();
     await expect(page.getByTestId('reply')).toHaveCount(90);
     await expect(page.getByText('Line 71.')).toBeInViewport();
     await say('One more.');
