@@ -1,6 +1,6 @@
 import type { Page } from '@schooldesk/contract/api';
 import type { Topic } from '@schooldesk/contract/live/topics';
-import { keepPreviousData, useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { OfflineError } from '@/common/api/errors';
 import type { Answer, Input, LooseInput, ReadKey } from '@/common/api/types';
@@ -57,23 +57,16 @@ export function useApiQuery<Key extends ReadKey>(endpoint: Key, options: ReadOpt
   );
 }
 
-/** A record that moves between two page loads would otherwise show twice. */
-function withoutRepeats<Item>(data: InfiniteData<Page<Item>>): InfiniteData<Page<Item>> {
-  const seen = new Set<unknown>();
-  const isFirst = (item: Item) => {
-    const id = (item as { id?: string }).id ?? item;
-    return !seen.has(id) && seen.add(id);
-  };
-  return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter(isFirst) })) };
-}
-
-/** Reads a list by cursor, for `PagedList`. `items` holds those of every page so far. */
+/**
+ * Reads a list by cursor, for `PagedList`. `items` holds those of every page so far. A list that tells `showRows` which
+ * of them are on screen is refreshed there and at its start, and elsewhere as it scrolls.
+ */
 export function useApiPages<Key extends PagedKey>(endpoint: Key, options: ReadOptions<Key> & Watching) {
   const { reader } = useSync();
+  const queryKey = keyOf(endpoint, options, true);
   const result = useInfiniteQuery({
-    ...reader.pageOptionsOf<Page<ItemOf<Key>>>(keyOf(endpoint, options, true), options.save),
+    ...reader.pageOptionsOf<Page<ItemOf<Key>>>(queryKey, options.save),
     ...watching(options),
-    select: withoutRepeats<ItemOf<Key>>,
   });
   const { data, isRefetching, fetchNextPage: fetchPage } = result;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
@@ -82,7 +75,8 @@ export function useApiPages<Key extends PagedKey>(endpoint: Key, options: ReadOp
     if (isRefetching) await fetchPage({ cancelRefetch: false });
     return fetchPage({ cancelRefetch: false });
   }, [isRefetching, fetchPage]);
-  return { ...forgivingOffline(result), items, fetchNextPage };
+  const showRows = (first: number, last: number) => reader.pagesOf(queryKey)?.show(first, last);
+  return { ...forgivingOffline(result), items, fetchNextPage, showRows };
 }
 
 interface Prefetching {

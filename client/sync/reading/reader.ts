@@ -1,13 +1,13 @@
 import type { Page } from '@schooldesk/contract/api';
 import type { Topic } from '@schooldesk/contract/live/topics';
-import { QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { attemptAsync, delay, noop } from 'es-toolkit';
 import { hasStatus, OfflineError } from '@/common/api/errors';
 import type { HttpRequest } from '@/common/api/http';
 import { readOf } from './keys';
+import { HEAD_PAGES, PageSource, sharePages, type Pages } from './pages';
 import type { Counters, SavedData } from './savedData';
 
-const SAVED_PAGES = 4;
 /** Lets a burst of changes share one fetch, and a screen enable the query of a record that has just been created. */
 const REFRESH_GAP_MS = 60;
 
@@ -27,6 +27,7 @@ export class Reader {
 
   private readonly queued = new WeakMap<Query, Promise<void>>();
   private readonly countersAtFetch = new WeakMap<Query, Counters | undefined>();
+  private readonly pageSources = new WeakMap<Query, PageSource>();
 
   constructor(
     private readonly get: Get,
@@ -34,7 +35,10 @@ export class Reader {
   ) {
     this.client.getQueryCache().subscribe((event) => {
       const query = event.query as Query;
-      if (event.type !== 'updated' || !query.meta?.save) return;
+      if (event.type !== 'updated') return;
+      // The user may have scrolled on while the list was fetching.
+      if (event.action.type === 'success') setTimeout(() => this.pageSources.get(query)?.catchUp());
+      if (!query.meta?.save) return;
       if (event.action.type === 'fetch') {
         this.countersAtFetch.set(query, this.counters);
         void this.restore(query);
@@ -47,17 +51,27 @@ export class Reader {
     return {
       queryKey,
       meta: { save },
-      queryFn: ({ signal, pageParam }: { signal: AbortSignal; pageParam?: unknown }) =>
-        this.fetch(queryKey, signal, pageParam) as Promise<Data>,
+      queryFn: ({ signal }: { signal: AbortSignal }) => this.fetch(queryKey, signal) as Promise<Data>,
     };
   }
 
   pageOptionsOf<Data extends Page<unknown>>(queryKey: QueryKey, save = false) {
     return {
       ...this.optionsOf<Data>(queryKey, save),
+      queryFn: (context: { signal: AbortSignal; pageParam: unknown }) => {
+        const get = () => this.fetch(queryKey, context.signal, context.pageParam) as Promise<Data>;
+        return this.pagesOf(queryKey)?.page(context.pageParam, this.counters?.access, get) as Promise<Data>;
+      },
       initialPageParam: null as string | null,
       getNextPageParam: (page: Data) => page.nextCursor,
+      structuralSharing: sharePages as (before: unknown, next: unknown) => unknown,
     };
+  }
+
+  pagesOf(queryKey: QueryKey): PageSource | undefined {
+    const query = this.find(queryKey);
+    if (query && !this.pageSources.has(query)) this.pageSources.set(query, new PageSource(query));
+    return query && this.pageSources.get(query);
   }
 
   /** Never throws. */
@@ -111,7 +125,7 @@ export class Reader {
     return next;
   }
 
-  private async fetch(queryKey: QueryKey, signal: AbortSignal, cursor: unknown): Promise<unknown> {
+  private async fetch(queryKey: QueryKey, signal: AbortSignal, cursor?: unknown): Promise<unknown> {
     const { endpoint, params, query: filters } = readOf(queryKey);
     const query = this.find(queryKey);
     const quiet = !query?.isActive() || query.state.data !== undefined;
@@ -135,13 +149,14 @@ export class Reader {
     query.invalidate();
   }
 
-  private save(query: Query): Promise<void> {
+  private async save(query: Query): Promise<void> {
     let { data } = query.state;
     if (readOf(query.queryKey).paged) {
-      const { pages, pageParams } = data as InfiniteData<unknown>;
-      data = { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
+      const { pages, pageParams } = data as Pages;
+      if (query.state.fetchMeta?.fetchMore && pages.length > HEAD_PAGES) return;
+      data = { pages: pages.slice(0, HEAD_PAGES), pageParams: pageParams.slice(0, HEAD_PAGES) };
     }
-    return this.saved.write(query.queryKey, data, {
+    await this.saved.write(query.queryKey, data, {
       used: query.isActive(),
       counters: this.countersAtFetch.get(query),
     });
