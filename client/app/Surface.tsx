@@ -1,7 +1,9 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { deleteCopies } from '@/common/device/copies';
 import { noteTouch } from '@/common/session/idle';
+import { useSession } from '@/common/session/store';
 import { useTheme } from '@/common/theme';
 
 void preventAutoHideAsync();
@@ -12,6 +14,10 @@ export function Surface({ ready, children }: { ready: boolean; children: ReactNo
   useEffect(() => {
     if (ready) hide();
   }, [ready]);
+  const signedOut = useSession(({ status }) => status === 'signedOut');
+  useEffect(() => {
+    if (signedOut) deleteCopies();
+  }, [signedOut]);
   return (
     <GestureHandlerRootView onTouchStart={noteTouch} style={{ flex: 1, backgroundColor: colors.page }}>
       {children}
