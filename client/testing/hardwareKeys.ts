@@ -6,7 +6,10 @@ const listeners = new Set<Listener>();
 export const keyControls = { startListening: jest.fn(), stopListening: jest.fn() };
 
 export const keyEventModule = {
-  useKeyEventListener(listener: Listener) {
+  useKeyEventListener(listener: Listener, { listenOnMount = true }) {
+    useEffect(() => {
+      if (listenOnMount) keyControls.startListening();
+    }, [listenOnMount]);
     useEffect(() => {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from '@/common/keyboard/useFieldInView';
 import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { AddButton, Button, IconButton } from './Button';
@@ -60,6 +61,7 @@ function ScreenLayout({
   const pane = use(PaneContext);
   const { aboveTabBar, workspaceName } = use(ScreenPlaceContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const fieldInView = useFieldInView('screen');
   useDocumentTitle(focused && pane !== 'detail' ? `${heading.title} · ${workspaceName ?? t('appName')}` : undefined);
 
   // Beside the sidebar and round a pane, the frame keeps clear of the system's bars.
@@ -91,6 +93,7 @@ function ScreenLayout({
         <View style={styles.fill}>
           {scroll ? (
             <ScrollView
+              {...fieldInView}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={[gutter, styles.content, Boolean(overContent) && styles.clearOfButton]}

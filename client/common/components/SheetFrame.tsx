@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from '@/common/keyboard/useFieldInView';
 import { makeStyles, useLayout, useReducedMotion, useTheme } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { IconButton } from './Button';
@@ -37,6 +38,7 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
+  const fieldInView = useFieldInView('sheet');
   useReturnFocus();
   useEscape(onClose);
   useEffect(() => {
@@ -81,7 +83,7 @@ export function SheetFrame({
               <IconButton icon="close" label={t('close')} color="secondary" onPress={onClose} />
             </View>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView {...fieldInView} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                 {children}
               </ScrollView>
             ) : (

@@ -32,7 +32,7 @@ export function HardwareKeys(): null {
       if (name) [...handlers].some((handler) => handler(name, isTyping()));
     },
     // Without `preventReload`, r reloads a development build.
-    { preventReload: true, captureModifiers: true },
+    { preventReload: true, captureModifiers: true, listenOnMount: false },
   );
   useEffect(() => {
     let frame = 0;
@@ -41,6 +41,8 @@ export function HardwareKeys(): null {
       stopListening();
       startListening();
     };
+    // Turning a phone on its side mounts this, which must not take the focus from a field.
+    restart();
     // When the focus passes from one field to the next, the first blurs before the second is known.
     restartListener = () => {
       cancelAnimationFrame(frame);
