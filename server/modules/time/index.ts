@@ -6,5 +6,8 @@ import { stopStrandedTimers } from './timers';
 export const time: ServerModule = {
   migrations: timeMigrations,
   routes: timeRoutes,
-  listeners: { 'ticket.moved': stopStrandedTimers },
+  listeners: {
+    'ticket.moved': (change, { ticket }) => stopStrandedTimers(change, { ticketId: ticket.id }),
+    'access.changed': stopStrandedTimers,
+  },
 };

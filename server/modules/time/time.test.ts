@@ -99,6 +99,20 @@ describe('the timer', () => {
     expect([(await read(timer.ticketId, 'facilities')).totalMinutes, await timers()]).toEqual([12, NONE]);
   });
 
+  test('stops when its user is taken out of the queue, and waits to be logged', async () => {
+    const queueId = desk.queueIds['Summer Projects'];
+    const timer = await timerFrom(8);
+    await set('dispatcher', timer.ticketId, 'queue', queueId);
+    await start(timer);
+    const setMembers = (who) => desk.as('admin').patch(`/queues/${queueId}`, { memberIds: [desk.userIds[who]] });
+    await setMembers('technician');
+    expect((await timers()).running).toMatchObject(timer);
+    await setMembers('technician2');
+    expect(await timers()).toMatchObject({ running: null, unlogged: [timer] });
+    await log(timer.ticketId, { id: timer.id, minutes: 8 });
+    expect([(await read(timer.ticketId)).totalMinutes, await timers()]).toEqual([8, NONE]);
+  });
+
   test('never starts in the future', async () => {
     const { body } = await start(await timerFrom(-600));
     expect(Date.parse(body.running.startedAt)).toBeLessThanOrEqual(Date.now());

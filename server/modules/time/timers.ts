@@ -55,17 +55,18 @@ export async function startTimer(
   change.touch('timer');
 }
 
-/** A timer whose ticket leaves its user's queues stops, and waits to be logged. */
-export async function stopStrandedTimers(change: Change, { ticket }: { ticket: { id: string } }): Promise<void> {
-  const { db, now } = change;
+/** A timer on a ticket that its user can no longer work stops, and waits to be logged. */
+export async function stopStrandedTimers(change: Change, only: { ticketId?: string; userId?: string }): Promise<void> {
+  const { db, workspaceId, now } = change;
   const running = await db
     .selectFrom('timers')
-    .select(['id', 'userId'])
-    .where('ticketId', '=', ticket.id)
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['timers.id', 'userId', 'ticketId'])
+    .where((eb) => eb.and({ workspaceId, ...only }))
     .where('stoppedAt', 'is', null)
     .execute();
-  for (const { id, userId } of running) {
-    if ((await ticketSeenBy(change, userId, ticket.id))?.canWork) continue;
+  for (const { id, userId, ticketId } of running) {
+    if ((await ticketSeenBy(change, userId, ticketId))?.canWork) continue;
     await db.updateTable('timers').set({ stoppedAt: now }).where('userId', '=', userId).where('id', '=', id).execute();
     change.touch('timer');
   }
