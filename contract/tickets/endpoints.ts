@@ -30,7 +30,7 @@ export const ticketEndpoints = {
     response: ticketDetailSchema,
   },
   'DELETE /tickets/:id/messages/:messageId': {
-    summary: 'Remove a message and its files for good',
+    summary: "Remove a message and its files for good; the ticket's own id names its description",
     response: ticketDetailSchema,
   },
   'GET /ticket-counts': { summary: 'How many active tickets each view and queue holds', response: ticketCountsSchema },

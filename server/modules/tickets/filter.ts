@@ -23,6 +23,10 @@ export const inScope = (actor: Actor, { scope }: TicketFilter) =>
 export const usersOfPerson = (personId: string) =>
   eb.selectFrom('users').select('users.id').where('users.personId', '=', personId);
 
+/** Whom a ticket is about is hidden from someone who only asked for it, so no filter may tell them. */
+const isAbout = (actor: Actor, personId: string) =>
+  eb.and([eb('tickets.personId', '=', personId), workedTickets(actor)]);
+
 /** The filter's own conditions, which guard nothing. Statuses are always named, since the indexes go by them. */
 export function narrowing(actor: Actor, filter: TicketFilter): Condition {
   const { queueId, status = STATUSES, priority, assigneeId, overdue, scope, assetId, personId, location } = filter;
@@ -37,8 +41,7 @@ export function narrowing(actor: Actor, filter: TicketFilter): Condition {
       eb.and([eb('tickets.dueAt', '<', new Date().toISOString()), eb('tickets.status', 'in', ACTIVE_STATUSES)]),
     location && eb('tickets.location', '=', location),
     assetId && eb('tickets.assetId', '=', assetId),
-    personId &&
-      eb.or([eb('tickets.personId', '=', personId), eb('tickets.requesterId', 'in', usersOfPerson(personId))]),
+    personId && eb.or([isAbout(actor, personId), eb('tickets.requesterId', 'in', usersOfPerson(personId))]),
   ];
   return eb.and(conditions.filter((condition) => typeof condition === 'object'));
 }

@@ -34,7 +34,6 @@ describe('lists', () => {
 
   const words = ({ subject, description, messages }) =>
     [subject, description, ...messages.map(({ body }) => body)].join(' ');
-  const stored = ({ id }) => everything.find((row) => row.id === id);
   const TESTS = {
     scope: (ticket, scope, who) => (scope === 'worked' ? ticket.canWork : ticket.requesterId === desk.userIds[who]),
     status: (ticket, statuses) => statuses.includes(ticket.status),
@@ -44,7 +43,7 @@ describe('lists', () => {
     overdue: (ticket) => isOverdue(ticket, Date.now()),
     location: (ticket, location) => ticket.location === location,
     assetId: (ticket, id) => ticket.assetId === id,
-    personId: (ticket, id) => stored(ticket).personId === id || ticket.requesterPersonId === id,
+    personId: (ticket, id) => ticket.personId === id || ticket.requesterPersonId === id,
     q: (ticket, q) => new RegExp(`\\b${q}`, 'i').test(words(ticket)),
   };
 

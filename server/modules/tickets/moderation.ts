@@ -15,20 +15,23 @@ async function findMessage(change: UserChange, ticketId: string, messageId: stri
   return { ticket, message: found(row?.internal && !ticket.canWork ? undefined : row, 'Message') };
 }
 
-/** Takes back the notifications that a message caused, which carry its time, and leaves a trace for admins. */
-async function withdraw(
-  change: UserChange,
-  ticket: SeenTicket,
-  postedAt: string,
-  entry: { action: `ticket.${string}`; summary: string },
-) {
+type Trace = { action: `ticket.${string}`; summary: string };
+
+/** Takes withdrawn words out of search and off the devices that saved them, and leaves a trace for admins. */
+async function forget(change: UserChange, ticket: SeenTicket, trace: Trace) {
+  await indexTicket(change, ticket);
+  await audit(change, { ...trace, recordId: ticket.id, hiddenFromPersonId: ticket.hiddenFromPersonId });
+  change.touch('tickets', 'access');
+}
+
+/** Also takes back the notifications that a message caused, which carry its time. */
+async function withdraw(change: UserChange, ticket: SeenTicket, postedAt: string, trace: Trace) {
   await change.db
     .deleteFrom('notifications')
     .where((eb) => eb.and({ kind: 'ticket', recordId: ticket.id, createdAt: postedAt }))
     .execute();
-  await indexTicket(change, ticket);
-  await audit(change, { ...entry, recordId: ticket.id, hiddenFromPersonId: ticket.hiddenFromPersonId });
-  change.touch('tickets', 'notifications', 'access');
+  change.touch('notifications');
+  await forget(change, ticket, trace);
 }
 
 export async function makeInternal(change: UserChange, ticketId: string, messageId: string): Promise<void> {
@@ -45,7 +48,18 @@ export async function makeInternal(change: UserChange, ticketId: string, message
   });
 }
 
+async function removeDescription(change: UserChange, ticketId: string): Promise<void> {
+  const ticket = found(await findVisibleTicket(change, ticketId), 'Ticket');
+  refuseIfClosed(ticket);
+  await removeMessageFiles(change, { parentId: ticketId, messageId: ticketId });
+  await change.db.updateTable('tickets').set({ description: '' }).where('id', '=', ticketId).execute();
+  const summary = `Removed the description of #${ticket.number}`;
+  await forget(change, { ...ticket, description: '' }, { action: 'ticket.messageRemoved', summary });
+}
+
+/** The description is the first message, and has the ticket's own id. */
 export async function removeMessage(change: UserChange, ticketId: string, messageId: string): Promise<void> {
+  if (messageId === ticketId) return removeDescription(change, ticketId);
   const { db } = change;
   const { ticket, message } = await findMessage(change, ticketId, messageId);
   refuseIfClosed(ticket);

@@ -57,6 +57,12 @@ describe('directory records', () => {
     );
   });
 
+  test('a requester cannot find out by filtering whom their ticket is about', async () => {
+    const { id } = await linked('requester');
+    const about = async (who) => (await list(who, { personId: links.personId })).map((ticket) => ticket.id);
+    expect([await about('requester'), await about('technician')]).toEqual([[], expect.arrayContaining([id])]);
+  });
+
   test("a worker gets a student's name only with the permission to look students up", async () => {
     const { id } = await linked('requester');
     expect(await read(id, 'technician')).toMatchObject({ asset: { tag: 'C-77' }, person: { name: 'Zoë Carter' } });
@@ -139,6 +145,23 @@ describe('a message posted by mistake', () => {
     expect((await desk.as('admin').delete(path)).body).toMatchObject({ messages: [], attachments: [] });
     expect([await finds('admin', 'tangerine', id), await fetchFile('admin', file)]).toEqual([false, 404]);
     expect([await inbox('requester', id), await auditOf(id)]).toEqual([[], ['ticket.messageRemoved']]);
+  });
+
+  test('in a description, is removed with its files by an admin alone, and the rest stays', async () => {
+    const { id } = await open({ description: 'Her password is clementine' });
+    const file = await upload(desk.as('requester'), { parentId: id, messageId: id });
+    await say('technician', id, 'Please never send a password');
+    const path = `/tickets/${id}/messages/${id}`;
+    expect((await desk.as('technician').delete(path)).status).toBe(403);
+    expect([await finds('admin', 'clementine', id), await fetchFile('admin', file)]).toEqual([true, 200]);
+
+    expect((await desk.as('admin').delete(path)).body).toMatchObject({
+      description: '',
+      attachments: [],
+      messages: [{}],
+    });
+    expect([await finds('admin', 'clementine', id), await fetchFile('admin', file)]).toEqual([false, 404]);
+    expect(await auditOf(id)).toEqual(['ticket.messageRemoved']);
   });
 
   test('is not reached through another ticket', async () => {
