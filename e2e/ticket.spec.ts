@@ -155,6 +155,20 @@ test("a draft survives a reload and a colleague's change, and a message that arr
   await expect(ticket.composer).not.toBeFocused();
 });
 
+test('of two people who take a ticket at once, the second is told who has it', async ({ page, apiAs, guard }) => {
+  guard.allowFailedRequests('/status-changes');
+  const colleague = await apiAs('technician2');
+  const { id } = await report(await apiAs('requester'));
+  await signIn(page, 'technician', `/tickets/${id}`);
+  await ticketOn(page).status.click();
+  await colleague.post(`/tickets/${id}/status-changes`, { field: 'assignee', to: colleague.user.id });
+  await expect(page.getByTestId('ticket-assignee')).toContainText('Robin Ames');
+
+  await page.getByRole('option', { name: 'Take and resolve' }).click();
+  await expect(page.getByTestId('conflict-server')).toContainText('Robin Ames');
+  expect(await colleague.get(`/tickets/${id}`)).toMatchObject({ status: 'open', assigneeName: 'Robin Ames' });
+});
+
 test('details are edited, a duplicate is resolved and linked, and the history has it all', async ({ page, apiAs }) => {
   const requester = await apiAs('requester');
   const original = await report(requester, 'Ceiling speakers hum');

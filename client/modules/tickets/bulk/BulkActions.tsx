@@ -24,11 +24,13 @@ const ICONS: Record<ActionName, IconName> = {
 const bulk = true;
 
 /** The bar under the list while several tickets are selected. */
-export function BulkActions({ tickets, onDone }: { tickets: Ticket[]; onDone: () => void }) {
+export function BulkActions({ tickets: selected, onDone }: { tickets: Ticket[]; onDone: () => void }) {
   const styles = useStyles();
   const actions = useTicketActions();
-  const [open, setOpen] = useState<ActionName | null>(null);
-  const close = () => setOpen(null);
+  // A sheet acts on the tickets as they were when it opened, so that a colleague's change under it is a conflict.
+  const [sheet, setSheet] = useState<{ open: ActionName; tickets: Ticket[] } | null>(null);
+  const { open, tickets = selected } = sheet ?? {};
+  const close = () => setSheet(null);
   const none = tickets.length === 0;
 
   const run = (action: BulkAction) => {
@@ -43,7 +45,7 @@ export function BulkActions({ tickets, onDone }: { tickets: Ticket[]; onDone: ()
       obstacle: obstacleToResolving,
     });
   };
-  const start = (name: ActionName) => (name === 'resolve' ? resolve() : setOpen(name));
+  const start = (name: ActionName) => (name === 'resolve' ? resolve() : setSheet({ open: name, tickets }));
   useShortcuts(bind(BULK_KEYS, (name) => !none && (() => start(name))));
 
   return (

@@ -11,14 +11,12 @@ import { detailEdits, detailsForm, detailsOf } from '../services/details';
 export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClose: () => void }) {
   const styles = useStyles();
   const { edit } = useTicketActions();
-  // The version that the form was filled from, so that a colleague's edit in the meantime is noticed.
-  const [seen] = useState(ticket);
-  const [asset, setAsset] = useState<PickedAsset | null>(seen.asset && { ...seen.asset, location: null });
-  const form = useSchemaForm(detailsForm, detailsOf(seen));
+  const [asset, setAsset] = useState<PickedAsset | null>(ticket.asset && { ...ticket.asset, location: null });
+  const form = useSchemaForm(detailsForm, detailsOf(ticket));
   const { control } = form;
 
   const save = submitWith(form, async (details) => {
-    await edit(seen, detailEdits(seen, details, asset));
+    await edit(ticket, detailEdits(ticket, details, asset));
     onClose();
   });
   const pickAsset = (picked: PickedAsset | null) => {
@@ -30,7 +28,7 @@ export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClos
     <FormSheet
       title={t('menu.edit')}
       form={form}
-      alsoChanged={asset?.id !== seen.asset?.id}
+      alsoChanged={asset?.id !== ticket.asset?.id}
       onSubmit={save}
       onClose={onClose}
     >

@@ -1,4 +1,5 @@
 import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
+import { useState } from 'react';
 import { toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
@@ -29,7 +30,14 @@ interface TicketSheetsProps {
 const reported = (action: Promise<unknown>) => void action.catch((error) => toast.error(errorMessage(error)));
 
 /** Whichever sheet is open over a ticket that the user may change. */
-export function TicketSheets({ ticket, sheet, onOpen, onClose, onMovedAway }: TicketSheetsProps) {
+export function TicketSheets(props: TicketSheetsProps) {
+  return <OpenSheet key={props.sheet} {...props} />;
+}
+
+function OpenSheet({ ticket: latest, sheet, onOpen, onClose, onMovedAway }: TicketSheetsProps) {
+  // The ticket as it was before the sheet covered it. A colleague's change since then becomes a conflict, rather than
+  // being overwritten unseen or moving the options under a finger.
+  const [ticket] = useState(latest);
   const { user } = useAccount();
   const actions = useTicketActions();
   const worked = useWorkedQueues().data?.items;
