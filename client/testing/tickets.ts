@@ -18,6 +18,7 @@ export function ticketWith(fields: Partial<TicketDetail> = {}): TicketDetail {
     requesterId: 'marisol',
     requesterName: 'Marisol Ortiz',
     requesterPersonId: null,
+    openedByName: null,
     assetId: null,
     asset: null,
     personId: null,

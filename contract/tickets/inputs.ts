@@ -47,6 +47,7 @@ export const newTicketInput = z.object({
   kind: z.enum(['it', 'facilities']).optional(),
   priority: z.enum(PRIORITIES).default('normal'),
   assetId: idInput.nullish(),
+  /** Null is the caller, also on a follow-up. */
   requesterId: idInput.nullish(),
   personId: idInput.nullish(),
   location: optionalText(TICKET_LIMITS.location),

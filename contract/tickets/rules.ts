@@ -44,14 +44,18 @@ export function statusAfterAssignment(status: TicketStatus, assigneeId: string |
   return status === 'new' && assigneeId ? 'open' : status;
 }
 
-/** Someone who works the queue counts as staff even on a ticket that they asked for. */
-export function statusAfterMessage(
-  status: TicketStatus,
-  message: { internal: boolean; byStaff: boolean },
-): TicketStatus {
-  if (message.internal) return status;
-  if (message.byStaff) return status === 'new' ? 'open' : status;
-  return status === 'pending' || status === 'resolved' ? 'open' : status;
+/** A ticket as the author of a message sees it. */
+type Addressed = { status: TicketStatus; canWork: boolean; requesterId: string | null; assigneeId: string | null };
+
+/** Staff ask for help too, and count as the requester of such a ticket unless they have taken it themselves. */
+export const writesAsRequester = ({ canWork, requesterId, assigneeId }: Addressed, authorId: string) =>
+  !canWork || (requesterId === authorId && assigneeId !== authorId);
+
+export function statusAfterMessage(ticket: Addressed, message: { internal: boolean; authorId: string }): TicketStatus {
+  const { status, canWork } = ticket;
+  if (message.internal || status === 'closed') return status;
+  const opens = status === 'new' ? canWork : writesAsRequester(ticket, message.authorId);
+  return opens ? 'open' : status;
 }
 
 export function isOverdue(ticket: { status: TicketStatus; dueAt: string | null }, now: number): boolean {

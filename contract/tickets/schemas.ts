@@ -85,6 +85,8 @@ export type TicketLink = z.infer<typeof ticketLinkSchema>;
 
 export const ticketDetailSchema = ticketSchema.extend({
   requesterPersonId: id.nullable(),
+  /** Who wrote the description. Without one, it is the requester's. */
+  openedByName: z.string().nullable(),
   /** Null also for a reader who may not see what `assetId` is. */
   asset: z.object({ id, tag: z.string(), name: z.string() }).nullable(),
   /** Only for those who work the ticket and may look that person up. */

@@ -79,7 +79,7 @@ export const t = defineStrings('ticket', {
   copyDraft: 'Copy your unsent draft',
   refused: { title: 'This ticket was not accepted', review: 'Review unsent changes' },
   thread: {
-    noDescription: 'No description was given.',
+    noDescription: 'No description.',
     earlier: 'Show earlier ({{count}} more)',
     newer: 'New messages',
     newest: 'Newest',

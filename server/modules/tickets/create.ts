@@ -69,17 +69,23 @@ async function findPredecessor(change: UserChange, id?: string | null) {
   return earlier;
 }
 
-export async function createTicket(change: UserChange, { kind, ...input }: NewTicket): Promise<string> {
+/** A follow-up keeps its requester, even one who has left since, unless the caller names another or sends null. */
+async function chooseRequester(change: UserChange, queueId: string, named?: string | null, earlier?: TicketRow) {
   const { db, actor } = change;
+  if (named === null || named === actor.id) return actor.id;
+  const works = worksQueue(actor, queueId);
+  if (!named) return (works && earlier?.requesterId) || actor.id;
+  if (!works) throw Problem.forbidden();
+  if (named !== earlier?.requesterId && (await loadActor(db, named))?.workspaceId !== actor.workspaceId) {
+    throw Problem.invalid('requesterId', 'Choose someone with an active account.');
+  }
+  return named;
+}
+
+export async function createTicket(change: UserChange, { kind, ...input }: NewTicket): Promise<string> {
   const earlier = await findPredecessor(change, input.followUpOfId);
   const queue = await chooseQueue(change, { queueId: input.queueId ?? (kind ? null : earlier?.queueId), kind });
-  const works = worksQueue(actor, queue.id);
-  if (input.requesterId && input.requesterId !== actor.id) {
-    if (!works) throw Problem.forbidden();
-    if ((await loadActor(db, input.requesterId))?.workspaceId !== actor.workspaceId) {
-      throw Problem.invalid('requesterId', 'Choose someone with an active account.');
-    }
-  }
+  const requesterId = await chooseRequester(change, queue.id, input.requesterId, earlier);
   await requireRecord(change, 'assets', 'assetId', input.assetId);
   await requireRecord(change, 'people', 'personId', input.personId);
   const givenOrEarlier = (field: 'assetId' | 'personId' | 'location') =>
@@ -87,8 +93,8 @@ export async function createTicket(change: UserChange, { kind, ...input }: NewTi
   const ticket = await insertTicket(change, {
     ...input,
     queueId: queue.id,
-    openedById: actor.id,
-    requesterId: input.requesterId ?? (works ? earlier?.requesterId : null) ?? actor.id,
+    openedById: change.actor.id,
+    requesterId,
     assetId: givenOrEarlier('assetId'),
     personId: givenOrEarlier('personId'),
     location: givenOrEarlier('location'),

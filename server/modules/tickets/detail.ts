@@ -65,7 +65,8 @@ async function readPerson({ db, actor }: Reading, personId: string | null) {
 
 const selectDetail = precompiled((db, { id, ...sight }: Sight & { id: string }) =>
   selectTickets(db, sight)
-    .select(['requester.personId as requesterPersonId', 'duplicateOfId', 'followUpOfId'])
+    .leftJoin('users as opener', 'opener.id', 'tickets.openedById')
+    .select(['requester.personId as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
     .where('tickets.id', '=', id)
     .where(visibleTickets(sight)),
 );

@@ -93,6 +93,18 @@ test("a follow-up takes over a closed ticket's queue, requester and place, and i
   expect((await open({ followUpOfId: id }, 'requester2')).errors).toHaveProperty('followUpOfId');
 });
 
+test("a follow-up whose requester was cleared is its author's own, and the earlier requester cannot see it", async () => {
+  const { id } = await open();
+  const followUp = await open({ followUpOfId: id, requesterId: null }, 'technician');
+  expect(followUp.requesterId).toBe(desk.userIds.technician);
+  expect((await read(id, 'requester')).links).toEqual([]);
+});
+
+test('a description is by whoever opened the ticket, also when they did so for someone else', async () => {
+  const { id } = await open({ requesterId: desk.userIds.requester }, 'technician');
+  expect(await read(id, 'requester')).toMatchObject({ requesterName: 'Marisol Ortiz', openedByName: 'Taylor Kim' });
+});
+
 describe('notifications', () => {
   test('a new ticket is announced to those who work its queue', async () => {
     const { id, number } = await open();

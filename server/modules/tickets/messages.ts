@@ -1,5 +1,5 @@
 import type { NewMessage } from '@schooldesk/contract/tickets/inputs';
-import { statusAfterMessage } from '@schooldesk/contract/tickets/rules';
+import { statusAfterMessage, writesAsRequester } from '@schooldesk/contract/tickets/rules';
 import type { UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
@@ -15,8 +15,9 @@ import { indexMessage } from './search/indexing';
 async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRow> {
   const patch = { version: ticket.version + 1, updatedAt: change.now };
   await change.db.updateTable('tickets').set(patch).where('id', '=', ticket.id).execute();
-  const to = statusAfterMessage(ticket.status, { internal: false, byStaff: ticket.canWork });
-  const moved = await setField(change, { ...ticket, ...patch }, { field: 'status', to, automatic: ticket.canWork });
+  const to = statusAfterMessage(ticket, { internal: false, authorId: change.actor.id });
+  const automatic = ticket.status === 'new';
+  const moved = await setField(change, { ...ticket, ...patch }, { field: 'status', to, automatic });
   return ticket.status === 'resolved' && to === 'open' ? afterReopening(change, moved) : moved;
 }
 
@@ -37,7 +38,7 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
   if (ticket.status === before.status) await indexMessage(change, ticket, { body, internal });
 
   const title = `${actor.name} ${internal ? 'added a note to' : 'replied on'} #${ticket.number}`;
-  if (!ticket.assigneeId && !before.canWork) await tellQueue(change, ticket, title);
+  if (!ticket.assigneeId && !internal && writesAsRequester(before, actor.id)) await tellQueue(change, ticket, title);
   else await tellUsers(change, ticket, [ticket.assigneeId, internal ? null : ticket.requesterId], { title, internal });
   return id;
 }

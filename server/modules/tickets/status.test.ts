@@ -40,6 +40,24 @@ describe('moves', () => {
     await say('requester', id, 'It is back');
     expect((await read(id)).status).toBe('open');
   });
+
+  test.each([
+    ['admin', 'open'],
+    ['technician', 'resolved'],
+  ])('a ticket that %s asked for and the technician resolved is %s after their reply', async (who, status) => {
+    const { id } = await bring((await open({}, who)).id, 'resolved');
+    await say(who, id, 'One more thing');
+    expect((await read(id)).status).toBe(status);
+  });
+
+  test('an admin who asked reopens a ticket that was resolved without an assignee, and its queue is told', async () => {
+    const { id, number, requesterName } = await open({}, 'admin');
+    await say('technician', id, 'Fixed');
+    await set('technician', id, 'status', 'resolved');
+    await say('admin', id, 'It is back');
+    expect((await read(id)).status).toBe('open');
+    expect(await inbox('technician', id)).toContain(`${requesterName} replied on #${number}`);
+  });
 });
 
 describe('conflicts', () => {

@@ -82,7 +82,7 @@ export function useNewTicket(params: NewTicketParams) {
     kind: works ? undefined : kind,
     priority: typed.priority ?? 'normal',
     assetId: typed.asset === undefined ? origin.linkedId : (typed.asset?.id ?? null),
-    requesterId: requester?.id,
+    requesterId: typed.requester === null ? null : requester?.id,
     personId: params.personId,
     location: typed.location ?? asset?.location ?? earlier?.location ?? requester?.location ?? person?.location ?? '',
     followUpOfId: params.followUpOf,

@@ -19,7 +19,7 @@ const take = change('assignee', me.id, { shown: { toName: me.name } });
 
 test('a ticket without pending writes of its own is the very same object', () => {
   const ticket = ticketWith();
-  expect(overlayTicket(ticket, [change('priority', 'high', { lane: 'another' })])).toBe(ticket);
+  expect(overlayTicket(ticket, [change('priority', 'high', { lane: 'another' })], me)).toBe(ticket);
   expect(overlayDetail(ticket, [message({}, { lane: 'another' })], me)).toBe(ticket);
 });
 
@@ -31,9 +31,15 @@ test.each([
   ['a move that the server would refuse is not shown', { status: 'new' }, [change('status', 'resolved')], 'new'],
   ['a staff reply leaves it pending', { status: 'pending' }, [message()], 'pending'],
   ["a requester's reply reopens it", { status: 'resolved', canWork: false }, [message()], 'open'],
+  [
+    'so does that of a worker who asked',
+    { status: 'pending', requesterId: me.id, assigneeId: 'robin' },
+    [message()],
+    'open',
+  ],
   ['nothing moves a closed ticket', { status: 'closed' }, [take, change('status', 'open')], 'closed'],
 ])('%s, in the row and the detail alike', (_, fields, pending, status) => {
-  expect(overlayTicket(ticketWith(fields), pending)).toMatchObject({ status, waiting: true });
+  expect(overlayTicket(ticketWith(fields), pending, me)).toMatchObject({ status, waiting: true });
   expect(overlayDetail(ticketWith(fields), pending, me)).toMatchObject({ status, waiting: true });
 });
 

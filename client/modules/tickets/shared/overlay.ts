@@ -49,18 +49,20 @@ function fieldsOf(ticket: Ticket, { body, shown }: PendingField): Partial<Ticket
   }
 }
 
-function after<T extends Ticket>(ticket: T, write: PendingWrite): Shown<T> {
+function after<T extends Ticket>(ticket: T, write: PendingWrite, author: Author): Shown<T> {
   const next = write.state === 'waiting' ? { ...ticket, waiting: true } : ticket;
   if (ticket.status === 'closed') return next;
   if (write.endpoint === 'POST /tickets/:id/status-changes') return { ...next, ...fieldsOf(ticket, write) };
   if (write.endpoint !== 'POST /tickets/:id/messages') return next;
-  const message = { internal: Boolean(write.body.internal), byStaff: ticket.canWork };
-  return { ...next, status: statusAfterMessage(ticket.status, message) };
+  const message = { internal: Boolean(write.body.internal), authorId: author.id };
+  return { ...next, status: statusAfterMessage(ticket, message) };
 }
 
 /** The ticket as it will be once its pending writes have arrived. Without any, it is the same object. */
-export function overlayTicket<T extends Ticket>(ticket: T, pending: readonly PendingWrite[]): Shown<T> {
-  return pending.filter(({ lane }) => lane === ticket.id).reduce<Shown<T>>(after, ticket);
+export function overlayTicket<T extends Ticket>(ticket: T, pending: readonly PendingWrite[], author: Author): Shown<T> {
+  return pending
+    .filter(({ lane }) => lane === ticket.id)
+    .reduce<Shown<T>>((shown, write) => after(shown, write, author), ticket);
 }
 
 function historyValue(ticket: TicketDetail, field: PendingField['body']['field']) {
@@ -72,7 +74,7 @@ function historyValue(ticket: TicketDetail, field: PendingField['body']['field']
 
 function withFieldChange(detail: ShownDetail, write: PendingField, author: Author): ShownDetail {
   const { body, shown } = write;
-  const next = { ...after(detail, write) };
+  const next = { ...after(detail, write, author) };
   if (body.field === 'asset' && next.assetId !== detail.assetId) {
     next.asset = body.to ? { id: body.to, tag: shown?.toName ?? '', name: shown?.assetName ?? '' } : null;
   }
@@ -99,7 +101,7 @@ function withFieldChange(detail: ShownDetail, write: PendingField, author: Autho
 }
 
 function withWrite(detail: ShownDetail, write: PendingWrite, author: Author): ShownDetail {
-  if (write.endpoint === 'POST /tickets') return after(detail, write);
+  if (write.endpoint === 'POST /tickets') return after(detail, write, author);
   if (write.endpoint === 'POST /tickets/:id/status-changes') return withFieldChange(detail, write, author);
 
   const id = write.body.id ?? write.id;
@@ -108,12 +110,12 @@ function withWrite(detail: ShownDetail, write: PendingWrite, author: Author): Sh
   if (write.endpoint === 'POST /tickets/:id/messages') {
     const { body, internal = false } = write.body;
     const message = { ...record, authorId: author.id, authorName: author.name, body, internal };
-    return { ...after(detail, write), messages: [...detail.messages, message] };
+    return { ...after(detail, write, author), messages: [...detail.messages, message] };
   }
   const { minutes, note = null, startedAt = null } = write.body;
   const entry = { ...record, userId: author.id, userName: author.name, minutes, note, startedAt };
   return {
-    ...after(detail, write),
+    ...after(detail, write, author),
     timeEntries: [...detail.timeEntries, entry],
     totalMinutes: detail.totalMinutes + minutes,
   };
@@ -129,7 +131,15 @@ export function overlayDetail(detail: TicketDetail, pending: readonly PendingWri
 /** A list's row as a detail that has no thread. */
 export function withoutThread(ticket: Ticket): TicketDetail {
   const records = { links: [], messages: [], attachments: [], timeEntries: [], statusChanges: [] };
-  return { ...ticket, ...records, requesterPersonId: null, asset: null, person: null, isDuplicate: false };
+  return {
+    ...ticket,
+    ...records,
+    requesterPersonId: null,
+    openedByName: null,
+    asset: null,
+    person: null,
+    isDuplicate: false,
+  };
 }
 
 /** A ticket that exists only in the outbox. Its item's `shown` may name its queue, requester, asset and person. */
@@ -162,6 +172,7 @@ export function unsentTicket(create: ItemOf<'POST /tickets'>, author: Author, ca
   });
   return {
     ...ticket,
+    openedByName: author.name,
     asset:
       body.assetId && shown.assetTag ? { id: body.assetId, tag: shown.assetTag, name: shown.assetName ?? '' } : null,
     person: body.personId && shown.personName ? { id: body.personId, name: shown.personName } : null,

@@ -7,8 +7,9 @@ import { useWorkedQueues } from './queues';
 
 /** Rows with their pending writes laid over them. A row without any keeps its identity. */
 export function useShownTickets(tickets: readonly Ticket[] | undefined): Shown<Ticket>[] | undefined {
+  const { user } = useAccount();
   const pending = usePending(TICKET_WRITES);
-  return useMemo(() => tickets?.map((ticket) => overlayTicket(ticket, pending)), [tickets, pending]);
+  return useMemo(() => tickets?.map((ticket) => overlayTicket(ticket, pending, user)), [tickets, pending, user]);
 }
 
 /** The tickets that this device has made and lists may not hold yet, newest first and without later writes. */

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 import { Icon, type IconName, Inline, Stack, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
@@ -49,7 +50,12 @@ export function History({ ticket }: { ticket: ShownDetail }) {
           <Step key={change.id} icon={ICONS[change.field]} what={describeChange(change)} when={`${who} · ${when}`} />
         );
       })}
-      <Step last icon="add" what={t('history.created')} when={formatDateTime(ticket.createdAt)} />
+      <Step
+        last
+        icon="add"
+        what={t('history.created')}
+        when={compact([ticket.openedByName, formatDateTime(ticket.createdAt)]).join(' · ')}
+      />
     </View>
   );
 }

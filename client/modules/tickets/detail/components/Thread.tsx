@@ -39,7 +39,8 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   const gutter = useGutter();
   const { user } = useAccount();
   const moderates = useAllows(MODERATES_TICKETS);
-  const { id, messages, statusChanges, attachments, description, requesterName, createdAt, number } = ticket;
+  const { id, messages, statusChanges, attachments, description, createdAt, number } = ticket;
+  const opener = ticket.openedByName ?? ticket.requesterName ?? t('someone');
   const entries = useMemo(() => threadEntries({ messages, statusChanges }), [messages, statusChanges]);
   const { folded, unfold } = useFolding(entries.length);
   const newest = messages.at(-1);
@@ -47,10 +48,11 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
     newest && { id: newest.id, own: newest.authorId === user.id },
   );
   const opening = useMemo(() => {
-    const author = { authorId: '', authorName: requesterName ?? t('someone') };
+    const author = { authorId: '', authorName: opener };
     return { ...author, id, ticketId: id, body: description, internal: false, createdAt, waiting: number === 0 };
-  }, [id, description, requesterName, createdAt, number]);
+  }, [id, description, opener, createdAt, number]);
 
+  const isChangeable = ({ waiting }: { waiting?: boolean }) => ticket.status !== 'closed' && !waiting;
   const showEarlier = () => {
     hold();
     unfold();
@@ -58,15 +60,14 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   const draw = (entry: Entry) => {
     const { message } = entry;
     if (!message) return <HistoryLine key={entry.id} entry={entry} />;
-    const changeable = ticket.status !== 'closed' && !message.waiting;
     return (
       <Message
         key={entry.id}
         message={message}
         attachments={attachments}
         fromStaff={message.authorId !== ticket.requesterId}
-        mayMakeInternal={changeable && ticket.canWork && message.authorId === user.id && !message.internal}
-        mayRemove={changeable && moderates}
+        mayMakeInternal={isChangeable(message) && ticket.canWork && message.authorId === user.id && !message.internal}
+        mayRemove={isChangeable(message) && moderates}
       />
     );
   };
@@ -85,7 +86,12 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
         {...scrolling}
       >
         {lead}
-        <Message testID="description" message={opening} attachments={attachments} />
+        <Message
+          testID="description"
+          message={opening}
+          attachments={attachments}
+          mayRemove={isChangeable(opening) && moderates && description !== ''}
+        />
         {missing}
         {folded > 0 && (
           <Button

@@ -38,7 +38,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   const last = useRef({ id: '', at: 0 });
   const { body, internal } = draft.value;
   const typed = useRef(body);
-  const status = statusAfterMessage(ticket.status, { internal, byStaff: ticket.canWork });
+  const status = statusAfterMessage(ticket, { internal, authorId: user.id });
   const moves: readonly TicketStatus[] = !ticket.canWork
     ? []
     : status === 'new'
