@@ -6,8 +6,8 @@ import { ErrorBoundary, ErrorState, toast } from '@/common/components';
 import { ConfirmHost } from '@/common/components/confirm';
 import { ToastHost } from '@/common/components/ToastHost';
 import { restoreSession, useSession } from '@/common/session/store';
+import { DisplayProvider } from '@/common/theme/DisplayProvider';
 import { loadFonts } from '@/common/theme/fonts';
-import { followMotionSetting } from '@/common/theme/reducedMotion';
 import { t } from '@/i18n/en/common';
 import { SyncProvider } from '@/sync/SyncProvider';
 import { Navigation } from './Navigation';
@@ -20,25 +20,26 @@ export function App() {
   const [started, setStarted] = useState(false);
   const start = () => Promise.allSettled([restoreSession(), loadFonts()]).then(() => setStarted(true));
   useEffect(() => {
-    void followMotionSetting();
     void start();
   }, []);
 
   return (
-    <Surface ready={started}>
-      <SafeAreaProvider>
-        <StatusBar style="auto" />
-        {started && status === 'loading' && <ErrorState onRetry={start} />}
-        {started && status !== 'loading' && (
-          <ErrorBoundary>
-            <SyncProvider>
-              <Navigation key={scope} />
-            </SyncProvider>
-          </ErrorBoundary>
-        )}
-        <ConfirmHost />
-        <ToastHost />
-      </SafeAreaProvider>
-    </Surface>
+    <DisplayProvider>
+      <Surface ready={started}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          {started && status === 'loading' && <ErrorState onRetry={start} />}
+          {started && status !== 'loading' && (
+            <ErrorBoundary>
+              <SyncProvider>
+                <Navigation key={scope} />
+              </SyncProvider>
+            </ErrorBoundary>
+          )}
+          <ConfirmHost />
+          <ToastHost />
+        </SafeAreaProvider>
+      </Surface>
+    </DisplayProvider>
   );
 }

@@ -2,6 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountContext } from '@/common/session/access';
 import { useSession } from '@/common/session/store';
+import { DisplayProvider } from '@/common/theme/DisplayProvider';
 import { accountOf, setWindow, windows } from '@/testing';
 import { openingPath } from './detour';
 import { Navigator } from './Navigator';
@@ -54,6 +55,7 @@ function open(path, account) {
         <Navigator path={path} />
       </AccountContext>
     </SafeAreaProvider>,
+    { wrapper: DisplayProvider },
   );
   return userEvent.setup();
 }

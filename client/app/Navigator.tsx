@@ -16,17 +16,7 @@ import { useReducedMotion, useTheme } from '@/common/theme';
 import { noteVisit, returnAfterSignIn } from './detour';
 import { linkPrefixes } from './location';
 import { NotFoundScreen } from './NotFoundScreen';
-import {
-  MAIN,
-  needsSignIn,
-  pathOf,
-  screenNamed,
-  SIGN_IN,
-  stateAt,
-  WORKSPACE_ENTRY,
-  type Place,
-  type RouteTable,
-} from './routes';
+import { MAIN, needsSignIn, pathOf, screenNamed, SIGN_IN, stateAt, WORKSPACE_ENTRY, type RouteTable } from './routes';
 import { screenLayout } from './ScreenHost';
 import { reachMainScreens } from './stackRouter';
 import { useFullApp } from './useFullApp';
@@ -61,7 +51,7 @@ export function Navigator({ path }: { path: string }) {
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [scope] = useState(() => useSession.getState().scope);
   const [initialState] = useState(() => resolve(path, table));
-  const [place, setPlace] = useState<Place | undefined>(() => findFocusedRoute(initialState));
+  const [current, setCurrent] = useState(() => findFocusedRoute(initialState)?.name);
   const linking = useMemo(() => linkingFor(table), [table]);
   const theme = useMemo(
     () => ({
@@ -75,7 +65,7 @@ export function Navigator({ path }: { path: string }) {
   const follow = () => {
     const route = navigation.getCurrentRoute();
     if (!route) return;
-    setPlace(route);
+    setCurrent(route.name);
     noteVisit({ path: pathOf(route, table.known), scope });
   };
 
@@ -130,7 +120,7 @@ export function Navigator({ path }: { path: string }) {
         onStateChange={follow}
         onUnhandledAction={handleMissing}
       >
-        {signedInApp ? <signedInApp.Frame current={place?.name}>{stack}</signedInApp.Frame> : stack}
+        {signedInApp ? <signedInApp.Frame current={current}>{stack}</signedInApp.Frame> : stack}
       </NavigationContainer>
     </RegistryContext>
   );

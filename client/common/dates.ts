@@ -3,13 +3,15 @@ import { t } from '@/i18n/en/common';
 
 /** "now", "25m", "3h", "2d", "4mo", "1y". */
 export function formatAge(instant: ConfigType, now: ConfigType = Date.now()): string {
-  const since = (unit: 'minute' | 'hour' | 'month' | 'year') => dayjs(now).diff(instant, unit);
-  const days = Math.floor(since('hour') / 24);
-  if (since('minute') < 1) return t('date.now');
-  if (since('hour') < 1) return t('date.minutes', { count: since('minute') });
-  if (days < 1) return t('date.hours', { count: since('hour') });
+  const minutes = dayjs(now).diff(instant, 'minute');
+  const hours = Math.floor(minutes / 60);
+  const days = Math.floor(hours / 24);
+  if (minutes < 1) return t('date.now');
+  if (hours < 1) return t('date.minutes', { count: minutes });
+  if (days < 1) return t('date.hours', { count: hours });
   if (days < 60) return t('date.days', { count: days });
-  return since('year') < 1 ? t('date.months', { count: since('month') }) : t('date.years', { count: since('year') });
+  const months = dayjs(now).diff(instant, 'month');
+  return months < 12 ? t('date.months', { count: months }) : t('date.years', { count: Math.floor(months / 12) });
 }
 
 /** "just now", "25m ago". */

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 
@@ -28,13 +29,16 @@ void i18n.init({
 /** Registers a feature's English strings, so that they load with its code, and returns its typed `t`. */
 export function defineStrings<Tree extends Strings>(namespace: string, english: Tree): Translate<KeyOf<Tree>> {
   i18n.addResourceBundle('en', namespace, english);
+  // The language is fixed at start-up.
+  const plain = memoize((key: string) => i18n.t<string, { ns: string }, string>(key, { ns: namespace }));
   return (key, values) => {
-    const count = typeof values?.count === 'number' ? values.count : undefined;
+    if (!values) return plain(key);
+    const count = typeof values.count === 'number' ? values.count : undefined;
     // Under `replace`, a value named like one of i18next's options stays a value.
     return i18n.t<string, { ns: string; count?: number; replace: object }, string>(key, {
       ns: namespace,
       count,
-      replace: values ?? {},
+      replace: values,
     });
   };
 }

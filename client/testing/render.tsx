@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/common/components/confirm';
 import { ToastHost } from '@/common/components/ToastHost';
 import { beginSession, useSession } from '@/common/session/store';
+import { DisplayProvider } from '@/common/theme/DisplayProvider';
 import { SyncProvider } from '@/sync/SyncProvider';
 import { accountOf } from './accounts';
 import { type Answers, answerApi } from './api';
@@ -32,19 +33,21 @@ export async function renderScreen(element: ReactElement, options: Options = {})
 
   function Providers({ children }: { children: ReactNode }) {
     return (
-      <SafeAreaProvider>
-        <SyncProvider>
-          <Content value={children}>
-            <NavigationContainer>
-              <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen name="Test" component={TestScreen} initialParams={params} />
-              </Stack.Navigator>
-            </NavigationContainer>
-          </Content>
-        </SyncProvider>
-        <ConfirmHost />
-        <ToastHost />
-      </SafeAreaProvider>
+      <DisplayProvider>
+        <SafeAreaProvider>
+          <SyncProvider>
+            <Content value={children}>
+              <NavigationContainer>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name="Test" component={TestScreen} initialParams={params} />
+                </Stack.Navigator>
+              </NavigationContainer>
+            </Content>
+          </SyncProvider>
+          <ConfirmHost />
+          <ToastHost />
+        </SafeAreaProvider>
+      </DisplayProvider>
     );
   }
 

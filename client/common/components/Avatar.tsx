@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { makeStyles } from '@/common/theme';
+import { makeStyles, styleBy } from '@/common/theme';
+import { square } from './shapes';
 import { Text } from './Text';
 
 function initialsOf(name: string): string {
@@ -10,16 +11,13 @@ function initialsOf(name: string): string {
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
+const lettering = styleBy((size: number) => ({ fontSize: size * 0.4, lineHeight: size }));
+
 export function Avatar({ name, size = 24, testID }: { name: string; size?: number; testID?: string }) {
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={name} testID={testID} style={[styles.disc, { width: size, height: size }]}>
-      <Text
-        variant="labelSmall"
-        tone="indigo"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.4, lineHeight: size }}
-      >
+    <View accessible role="img" aria-label={name} testID={testID} style={[styles.disc, square(size)]}>
+      <Text variant="labelSmall" tone="indigo" allowFontScaling={false} style={lettering(size)}>
         {initialsOf(name)}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '@/common/theme';
+import { makeStyles, size, styleBy, useTheme, type Tone } from '@/common/theme';
 import { currentPageProps } from './platform';
 import { Touchable } from './Touchable';
 
@@ -16,13 +16,15 @@ type CardProps = ViewProps & {
   ref?: Ref<View>;
 };
 
+const edged = styleBy((borderLeftColor: string) => ({ borderLeftWidth: size.edge, borderLeftColor }));
+
 export function Card({ edge, selected, flush, onPress, onLongPress, onHoverIn, style, ...rest }: CardProps) {
-  const { tones, size } = useTheme();
+  const { tones } = useTheme();
   const styles = useStyles();
   const look = [
     styles.card,
     flush && styles.flush,
-    edge && { borderLeftWidth: size.edge, borderLeftColor: tones[edge].solid },
+    edge && edged(tones[edge].solid),
     selected && styles.selected,
     style,
   ];
@@ -46,7 +48,7 @@ export function Row({ style, ...rest }: CardProps) {
   return <Card style={[styles.row, style]} {...rest} />;
 }
 
-const useStyles = makeStyles(({ colors, space, radius, shadows, size }) => ({
+const useStyles = makeStyles(({ colors, space, radius, shadows }) => ({
   card: { ...shadows.card, gap: space.sm, padding: space.lg, borderRadius: radius.card, backgroundColor: colors.card },
   flush: { gap: 0, padding: space.xs },
   row: { gap: space.xs, minHeight: size.touch, padding: space.md, borderRadius: radius.row },

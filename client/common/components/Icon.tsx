@@ -1,21 +1,25 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '@/common/theme';
+import { makeStyles, styleBy, useTheme, type Tone } from '@/common/theme';
+import { square } from './shapes';
 import { inkColor, type InkProps } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 type IconProps = InkProps & { name: IconName; size?: number; /** Without one, it is decoration. */ label?: string };
 
-export function Icon({ name, size = 20, label, color, tone }: IconProps) {
+const glyphLine = styleBy((lineHeight: number) => ({ lineHeight }));
+
+export const Icon = memo(function Icon({ name, size = 20, label, color, tone }: IconProps) {
   const theme = useTheme();
   const access = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
-    <View {...access} style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={inkColor(theme, { color, tone })} style={{ lineHeight: size }} />
+    <View {...access} style={square(size)}>
+      <Ionicons name={name} size={size} color={inkColor(theme, { color, tone })} style={glyphLine(size)} />
     </View>
   );
-}
+});
 
 type IconBadgeProps = { name: IconName; tone?: Tone; solid?: boolean; size?: number };
 
@@ -26,7 +30,7 @@ export function IconBadge({ name, tone = 'indigo', solid, size = 36 }: IconBadge
     ? { backgroundColor: tones[tone].solid, borderRadius: radius.well }
     : { backgroundColor: tones[tone].tint, borderRadius: radius.full };
   return (
-    <View style={[styles.badge, look, { width: size, height: size }]}>
+    <View style={[styles.badge, look, square(size)]}>
       <Icon name={name} size={Math.round(size / 2)} color="onSolid" tone={solid ? undefined : tone} />
     </View>
   );

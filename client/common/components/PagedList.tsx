@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/common';
@@ -8,7 +8,8 @@ import { useGutter } from './screenContext';
 import { Loading } from './Skeleton';
 import { canPullToRefresh, useRefreshControl } from './useRefreshControl';
 
-type InfiniteQueryLike<Item> = QueryLike<{ pages: { items: Item[] }[] }> & {
+type InfiniteQueryLike<Item> = QueryLike<unknown> & {
+  items: Item[] | undefined;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
@@ -37,8 +38,7 @@ export function PagedList<Item>({
   const styles = useStyles();
   const gutter = useGutter();
   const refreshControl = useRefreshControl(() => query.refetch());
-  const pages = usableData(query)?.pages;
-  const loaded = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  const loaded = usableData(query) ? query.items : undefined;
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   };

@@ -1,6 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, useLayout, useTheme, type Tone } from '@/common/theme';
 import { Icon, type IconName } from './Icon';
+import { filled } from './shapes';
 import { Text } from './Text';
 
 type PillProps = { label: string; tone?: Tone; icon?: IconName; testID?: string; style?: StyleProp<ViewStyle> };
@@ -10,7 +11,7 @@ export function Pill({ label, tone = 'grey', icon, testID, style }: PillProps) {
   const styles = useStyles();
   return (
     <View testID={testID} style={[styles.holder, style]}>
-      <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+      <View style={[styles.pill, filled(tones[tone].tint)]}>
         {icon && <Icon name={icon} size={12} tone={tone} />}
         <Text variant="labelSmall" tone={tone} numberOfLines={1}>
           {label}

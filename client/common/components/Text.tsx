@@ -1,7 +1,7 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles, useTheme, type TextVariant, type Theme, type Tone } from '@/common/theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { styleBy, useTheme, type TextVariant, type Theme, type Tone } from '@/common/theme';
 import { fontFaces } from '@/common/theme/fonts';
-import type { Weight } from '@/common/theme/typography';
+import { typeRoles, type Weight } from '@/common/theme/typography';
 
 export type InkProps = {
   color?: 'text' | 'secondary' | 'placeholder' | 'action' | 'danger' | 'onSolid';
@@ -15,23 +15,19 @@ export function inkColor(theme: Theme, { color = 'text', tone }: InkProps): stri
   return tone ? theme.tones[tone].text : theme.colors[color];
 }
 
+const roleStyle = styleBy((variant: TextVariant) => typeRoles[variant].style);
+const weightStyle = styleBy((weight: Weight) => fontFaces[weight]);
+const inkStyle = styleBy((color: string) => ({ color }));
+
 export function Text({ variant = 'body', weight, color, tone, center, style, ...rest }: TextProps) {
-  const theme = useTheme();
-  const styles = useStyles();
-  const role = theme.type[variant];
+  const ink = inkColor(useTheme(), { color, tone });
   return (
     <NativeText
-      maxFontSizeMultiplier={role.maxScale}
-      style={[
-        role.style,
-        weight && fontFaces[weight],
-        { color: inkColor(theme, { color, tone }) },
-        center && styles.center,
-        style,
-      ]}
+      maxFontSizeMultiplier={typeRoles[variant].maxScale}
+      style={[roleStyle(variant), weight && weightStyle(weight), inkStyle(ink), center && styles.center, style]}
       {...rest}
     />
   );
 }
 
-const useStyles = makeStyles(() => ({ center: { textAlign: 'center' } }));
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });

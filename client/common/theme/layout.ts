@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Dimensions } from 'react-native';
 import { create } from 'zustand';
 import { onTextScaleChange, textScale } from './textScale';
@@ -31,17 +32,17 @@ function currentLayout(): Layout {
   };
 }
 
-const useLayoutStore = create<Layout>(currentLayout);
+export const useWindowLayout = create<Layout>(currentLayout);
 
 function follow() {
   const next = currentLayout();
-  if (JSON.stringify(next) !== JSON.stringify(useLayoutStore.getState())) useLayoutStore.setState(next);
+  if (JSON.stringify(next) !== JSON.stringify(useWindowLayout.getState())) useWindowLayout.setState(next);
 }
 
 Dimensions.addEventListener('change', follow);
 onTextScaleChange(follow);
 
+export const LayoutContext = createContext(currentLayout());
+
 /** Renders again only when the window crosses a breakpoint or the text changes size. */
-export function useLayout(): Layout {
-  return useLayoutStore();
-}
+export const useLayout = (): Layout => use(LayoutContext);

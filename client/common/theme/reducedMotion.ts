@@ -1,17 +1,17 @@
+import { noop } from 'es-toolkit/function';
+import { createContext, use, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { create } from 'zustand';
 
-const useMotionStore = create(() => ({ reduced: false }));
-
-/** Called once, at start-up. */
-export async function followMotionSetting(): Promise<void> {
-  const apply = (reduced: boolean) => {
-    useMotionStore.setState({ reduced });
-  };
-  AccessibilityInfo.addEventListener('reduceMotionChanged', apply);
-  apply(await AccessibilityInfo.isReduceMotionEnabled());
+export function useMotionSetting(): boolean {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    const listener = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    AccessibilityInfo.isReduceMotionEnabled().then((enabled) => enabled && setReduced(true), noop);
+    return () => listener.remove();
+  }, []);
+  return reduced;
 }
 
-export function useReducedMotion(): boolean {
-  return useMotionStore((state) => state.reduced);
-}
+export const ReducedMotionContext = createContext(false);
+
+export const useReducedMotion = (): boolean => use(ReducedMotionContext);

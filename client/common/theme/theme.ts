@@ -1,36 +1,32 @@
-import { Appearance, StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import { memoize } from 'es-toolkit/function';
+import { createContext, use } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { darkColors, darkTones, lightColors, lightTones } from './colors';
 import { motion, radius, shadows, size, space } from './tokens';
 import { typeRoles } from './typography';
 
 const shared = { space, radius, size, motion, shadows, type: typeRoles };
-const light = { ...shared, dark: false, colors: lightColors, tones: lightTones };
-const dark = { ...shared, dark: true, colors: darkColors, tones: darkTones };
+export const lightTheme = { ...shared, dark: false, colors: lightColors, tones: lightTones };
+export const darkTheme = { ...shared, dark: true, colors: darkColors, tones: darkTones };
 
-export type Theme = typeof light;
+export type Theme = typeof lightTheme;
 
-const systemTheme = () => (Appearance.getColorScheme() === 'dark' ? dark : light);
+export const ThemeContext = createContext(lightTheme);
 
-// One listener serves every component; useColorScheme would add one for each.
-const useThemeStore = create<Theme>(systemTheme);
-Appearance.addChangeListener(() => {
-  useThemeStore.setState(systemTheme(), true);
-});
-
-export function useTheme(): Theme {
-  return useThemeStore();
-}
+export const useTheme = (): Theme => use(ThemeContext);
 
 /** Returns a hook for a style sheet that is built once for each theme. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {
-  const sheets = new Map<Theme, Styles>();
-  const sheetFor = (theme: Theme) => {
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
-  };
+  const sheetFor = memoize((theme: Theme) => StyleSheet.create(build(theme)));
   return function useStyles(): Styles {
     return sheetFor(useTheme());
   };
+}
+
+/**
+ * A style that follows one of a few values, such as a tone's colour. In a browser it becomes a class, whereas a plain
+ * object is translated on every render.
+ */
+export function styleBy<Value, Style extends TextStyle>(build: (value: Value) => Style): (value: Value) => Style {
+  return memoize((value: Value) => StyleSheet.create({ style: build(value) }).style);
 }
