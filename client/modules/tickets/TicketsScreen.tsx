@@ -1,5 +1,6 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { EmptyState, Pane, toast } from '@/common/components';
 import { useBackPress } from '@/common/components/platform';
 import { tapHaptic } from '@/common/device/haptics';
@@ -13,9 +14,8 @@ import { KeysSheet } from './keys/KeysSheet';
 import { useListKeys } from './keys/useListKeys';
 import { ListPane, type ListHandle } from './list/ListPane';
 import { BLANK_VIEW, paramsOf, type ListView } from './list/listView';
-import { createRowStore, MOST_MARKED, toggleMark } from './list/rowState';
+import { createRowStore, MOST_MARKED, rowOf, toggleMark } from './list/rowState';
 import { useListView } from './list/useListView';
-import { useTicketRows } from './list/useTicketRows';
 import { DrawerBar } from './panes/DrawerBar';
 import { OpenTicket, type PaneHandle } from './panes/OpenTicket';
 import { PaneLayout } from './panes/PaneLayout';
@@ -27,9 +27,8 @@ export function TicketsScreen() {
   const layout = useLayout();
   const works = useAllows(WORKS_TICKETS);
   const view = useListView();
-  const tickets = useTicketRows(view);
   const [store] = useState(createRowStore);
-  const panes = usePanes(view, tickets.rows, store);
+  const panes = usePanes(view, store);
   const { openId, pinnedId } = panes;
   const list = useRef<ListHandle>(null);
   const openPane = useRef<PaneHandle>(null);
@@ -38,11 +37,10 @@ export function TicketsScreen() {
   const [keysShown, setKeysShown] = useState(false);
   const slides = layout.panes === 2 && Boolean(pinnedId && openId);
 
-  const rowOf = (id?: string) => tickets.rows?.find((row) => row.id === id);
   const prefetch = usePrefetchTicket();
-  const approach = useLatestCallback((id?: string) => prefetch(rowOf(id)));
+  const approach = useLatestCallback((id?: string) => prefetch(rowOf(store, id)));
   const prefetchNext = useLatestCallback(() => approach(panes.neighbour(1)));
-  const loaded = Boolean(tickets.rows);
+  const loaded = useStore(store, ({ rows }) => Boolean(rows));
   useEffect(prefetchNext, [prefetchNext, openId, loaded]);
   useEffect(() => store.setState({ marked: undefined }), [store, view]);
 
@@ -57,8 +55,9 @@ export function TicketsScreen() {
     if (id === openId) openPane.current?.takeFocus();
     panes.open(id);
   });
-  const create = () => navigation.navigate('NewTicket', { queueId: view.queueId });
-  const showView = (next: ListView) => navigation.setParams({ ...BLANK_VIEW, ...paramsOf(next) });
+  const create = useLatestCallback(() => navigation.navigate('NewTicket', { queueId: view.queueId }));
+  const showView = useLatestCallback((next: ListView) => navigation.setParams({ ...BLANK_VIEW, ...paramsOf(next) }));
+  const showKeys = useLatestCallback(() => setKeysShown(true));
   const atCursor = (action: (id: string) => void) => () => {
     const id = store.getState().cursorId ?? panes.neighbour(1);
     if (id) action(id);
@@ -81,7 +80,7 @@ export function TicketsScreen() {
     actions: {
       create,
       open: atCursor(press),
-      help: () => setKeysShown(true),
+      help: showKeys,
       queue: () => list.current?.chooseQueue(),
       search() {
         setListShown(slides);
@@ -104,7 +103,7 @@ export function TicketsScreen() {
         icon="ticket-outline"
         title={t('panes.choose')}
         message={t('panes.chooseHint')}
-        action={{ label: t('keys.title'), icon: 'keypad-outline', onPress: () => setKeysShown(true) }}
+        action={{ label: t('keys.title'), icon: 'keypad-outline', onPress: showKeys }}
       />
     </Pane>
   );
@@ -115,25 +114,17 @@ export function TicketsScreen() {
         list={
           <ListPane
             ref={list}
-            {...{ view, tickets, store, pinnedId }}
-            handlers={{ onPress: press, onLongPress: works ? mark : undefined, onApproach: approach }}
+            {...{ view, store, pinnedId }}
+            onPress={press}
+            onLongPress={works ? mark : undefined}
+            onApproach={approach}
             onView={showView}
             onCreate={create}
-            onShowKeys={() => setKeysShown(true)}
+            onShowKeys={showKeys}
           />
         }
-        open={
-          openId ? (
-            <OpenTicket ref={openPane} name="open" id={openId} preview={rowOf(openId)} panes={panes} />
-          ) : (
-            placeholder
-          )
-        }
-        pinned={
-          pinnedId && (
-            <OpenTicket ref={pinnedPane} name="pinned" id={pinnedId} preview={rowOf(pinnedId)} panes={panes} />
-          )
-        }
+        open={openId ? <OpenTicket ref={openPane} name="open" id={openId} store={store} panes={panes} /> : placeholder}
+        pinned={pinnedId && <OpenTicket ref={pinnedPane} name="pinned" id={pinnedId} store={store} panes={panes} />}
       />
       <BulkResults />
       {keysShown && <KeysSheet onClose={() => setKeysShown(false)} />}

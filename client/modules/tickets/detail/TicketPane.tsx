@@ -1,11 +1,10 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { ActionMenu, IconButton, Screen, Stack } from '@/common/components';
+import { IconButton, Screen, Stack } from '@/common/components';
 import { t as common } from '@/i18n/en/common';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/ticket';
-import { TimerButton } from '@/modules/time/components/TimerButton';
 import { TimedTicketContext } from '@/modules/time/components/TimerStatus';
 import { useTimeActions } from '@/modules/time/hooks/useTimeActions';
 import { ticketName } from '../shared/looks';
@@ -14,6 +13,7 @@ import type { ComposerHandle, Cue } from './components/Composer';
 import { ComposingScreen } from './components/ComposingScreen';
 import { Heading } from './components/Heading';
 import { Summary } from './components/Summary';
+import { TicketActions } from './components/TicketActions';
 import { type SheetName, TicketSheets } from './components/TicketSheets';
 import { type Tab, TabBar, TabContent } from './components/TicketTabs';
 import { useCramped } from './hooks/useCramped';
@@ -50,7 +50,7 @@ export function TicketPane(props: TicketPaneProps) {
 }
 
 function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack, onMovedAway, ref }: TicketPaneProps) {
-  const { ticket, query, refusal, complete } = useTicket(ticketId, preview);
+  const { ticket, facts, query, refusal, complete } = useTicket(ticketId, preview);
   const timer = useTimeActions();
   const { cramped, measureHeader } = useCramped();
   const composer = useRef<ComposerHandle>(null);
@@ -84,7 +84,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   const close = onClose && !onBack && (
     <IconButton icon="close" label={pinned ? t('unpin') : common('close')} onPress={onClose} />
   );
-  if (!ticket) {
+  if (!ticket || !facts) {
     return (
       <Screen readable title={t('title')} onBack={onBack} actions={close}>
         <MissingTicket query={query} refused={refusal?.detail} />
@@ -92,31 +92,16 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
     );
   }
 
+  const openSheet = changeable ? setSheet : undefined;
   const header = (
     <Stack gap="xs" onLayout={measureHeader}>
-      <Summary ticket={ticket} onPick={changeable ? setSheet : undefined} />
+      <Summary ticket={facts} onPick={openSheet} />
       <TabBar ticket={ticket} tab={tab} onChange={showTab} />
     </Stack>
   );
   const actions = (
     <>
-      <TimerButton ticket={ticket} mayStart={timeable} />
-      {onPin && !pinned && <IconButton icon="pin-outline" label={t('pin')} onPress={onPin} />}
-      {changeable && (
-        <ActionMenu
-          testID="ticket-menu"
-          actions={[
-            { label: t('menu.edit'), icon: 'create-outline', onPress: () => setSheet('details') },
-            { label: t('menu.move'), icon: 'file-tray-outline', onPress: () => setSheet('move') },
-            { label: t('menu.logTime'), icon: 'time-outline', onPress: () => setSheet('time') },
-            !ticket.requestId && {
-              label: t('menu.duplicate'),
-              icon: 'copy-outline',
-              onPress: () => setSheet('duplicate'),
-            },
-          ]}
-        />
-      )}
+      <TicketActions ticket={facts} timeable={timeable} onPin={pinned ? undefined : onPin} onOpen={openSheet} />
       {close}
     </>
   );
@@ -128,7 +113,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
         scroll={false}
         testID={pinned ? 'pinned-ticket' : 'ticket'}
         title={`${ticketName(ticket)} ${ticket.subject}`}
-        titleContent={<Heading ticket={ticket} pinned={pinned} withSubject={cramped} />}
+        titleContent={<Heading ticket={facts} pinned={pinned} withSubject={cramped} />}
         onBack={onBack}
         actions={actions}
         toolbar={!cramped && header}

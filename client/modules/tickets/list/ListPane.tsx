@@ -1,15 +1,13 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { memo, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
-import { AddButton, Banner, Button, ChipRow, IconButton, Inline, Picker, Screen } from '@/common/components';
-import { errorMessage } from '@/common/errors';
+import { useShallow } from 'zustand/react/shallow';
+import { AddButton, Button, ChipRow, IconButton, Inline, Picker, Screen } from '@/common/components';
 import { useAllows } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
-import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/tickets';
-import { useRefresh } from '@/sync';
 import { BulkActions } from '../bulk/BulkActions';
 import { Filters } from './Filters';
 import { ListMenu } from './ListMenu';
@@ -20,44 +18,34 @@ import { useSources } from './sources';
 import { TicketList } from './TicketList';
 import type { RowHandlers } from './TicketRow';
 import { TicketSearch } from './TicketSearch';
-import type { TicketRows } from './useTicketRows';
 
 export type ListHandle = { search: () => void; chooseQueue: () => void };
 
-type ListPaneProps = {
+type ListPaneProps = RowHandlers & {
   view: ListView;
-  tickets: TicketRows;
   store: RowStore;
   pinnedId?: string;
-  handlers: RowHandlers;
   onView: (view: ListView) => void;
   onCreate: () => void;
   onShowKeys: () => void;
   ref: Ref<ListHandle>;
 };
 
-export function ListPane({
-  view,
-  tickets,
-  store,
-  pinnedId,
-  handlers,
-  onView,
-  onCreate,
-  onShowKeys,
-  ref,
-}: ListPaneProps) {
+export const ListPane = memo(function ListPane(props: ListPaneProps) {
+  const { view, store, pinnedId, onView, onCreate, onShowKeys, ref, ...handlers } = props;
   const styles = useStyles();
   const { split } = useLayout();
-  const refresh = useRefresh();
   const works = useAllows(WORKS_TICKETS);
-  const marked = useStore(store, (state) => state.marked);
+  const hasRows = useStore(store, ({ rows }) => Boolean(rows?.length));
+  const chosen = useStore(
+    store,
+    useShallow(({ rows = [], marked }) => marked && rows.filter(({ id }) => marked.has(id))),
+  );
   const { sources, current } = useSources(view);
   const field = useRef<TextInput>(null);
   const [choosing, setChoosing] = useState(false);
   const [searchOpened, setSearchOpened] = useState(false);
   const searching = split || searchOpened || Boolean(view.q);
-  const { rows = [], query } = tickets;
 
   const change = useLatestCallback((changed: Partial<ListView>) => onView({ ...view, ...changed }));
   const search = useLatestCallback((q: string) => change({ q: q || undefined }));
@@ -69,11 +57,15 @@ export function ListPane({
   const mark = (ids?: string[]) => store.setState({ marked: ids && new Set(ids.slice(0, MOST_MARKED)) });
   useImperativeHandle(ref, () => ({ search: openSearch, chooseQueue: () => setChoosing(true) }));
 
-  const chosen = marked && rows.filter(({ id }) => marked.has(id));
   const createLabel = t(works ? 'create.title' : 'create.report');
   const actions = chosen ? (
     <>
-      <Button compact variant="text" label={t('bulk.all')} onPress={() => mark(rows.map(({ id }) => id))} />
+      <Button
+        compact
+        variant="text"
+        label={t('bulk.all')}
+        onPress={() => mark(store.getState().rows?.map(({ id }) => id))}
+      />
       <IconButton icon="close" label={t('bulk.stop')} onPress={() => mark()} />
     </>
   ) : (
@@ -85,7 +77,7 @@ export function ListPane({
           onPress={searching ? closeSearch : openSearch}
         />
       )}
-      <ListMenu onSelect={works && rows.length > 0 && (() => mark([]))} onShowKeys={onShowKeys} />
+      <ListMenu onSelect={works && hasRows && (() => mark([]))} onShowKeys={onShowKeys} />
       {split && (
         <Button
           compact
@@ -118,13 +110,6 @@ export function ListPane({
           onPress={() => onView(readView({ view: 'all', q: view.q }))}
         />
       )}
-      {query.isRefetchError && rows.length > 0 && (
-        <Banner
-          tone="red"
-          message={errorMessage(query.error)}
-          action={{ label: common('tryAgain'), onPress: () => refresh('tickets') }}
-        />
-      )}
     </>
   );
 
@@ -139,9 +124,8 @@ export function ListPane({
       footer={chosen && <BulkActions tickets={chosen} onDone={() => mark()} />}
     >
       <TicketList
-        key={JSON.stringify(view)}
         empty={<NoTickets view={view} onChange={onView} onCreate={onCreate} />}
-        {...{ store, pinnedId, ...tickets, ...handlers }}
+        {...{ view, store, pinnedId, ...handlers }}
       />
       <Picker
         visible={choosing}
@@ -155,6 +139,6 @@ export function ListPane({
       />
     </Screen>
   );
-}
+});
 
 const useStyles = makeStyles(() => ({ chips: { rowGap: 0 } }));

@@ -1,19 +1,47 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { useCallback, type ReactElement } from 'react';
-import { PagedList } from '@/common/components';
+import { useCallback, useLayoutEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner, PagedList, useGutter } from '@/common/components';
+import { errorMessage } from '@/common/errors';
 import { makeStyles, useLayout } from '@/common/theme';
+import { t } from '@/i18n/en/common';
+import { useRefresh } from '@/sync';
+import type { ListView } from './listView';
 import type { RowStore } from './rowState';
 import { ROW_GAP, rowHeightAt, TicketRow, type RowHandlers } from './TicketRow';
 import { useListScroll } from './useListScroll';
-import type { TicketRows } from './useTicketRows';
+import { useTicketRows, type TicketRows } from './useTicketRows';
 
-type TicketListProps = RowHandlers & TicketRows & { store: RowStore; pinnedId?: string; empty: ReactElement };
+type RowsProps = RowHandlers & { store: RowStore; pinnedId?: string; empty: ReactElement };
 
-export function TicketList({ query, rows, store, pinnedId, empty, onPress, onLongPress, onApproach }: TicketListProps) {
+/** Reads the view's tickets, and shares them through the store. */
+export function TicketList({ view, ...list }: RowsProps & { view: ListView }) {
+  const gutter = useGutter();
+  const refresh = useRefresh();
+  const { query, rows } = useTicketRows(view);
+  const { store } = list;
+  useLayoutEffect(() => store.setState({ rows }), [store, rows]);
+  return (
+    <>
+      {query.isRefetchError && Boolean(rows?.length) && (
+        <View style={gutter}>
+          <Banner
+            tone="red"
+            message={errorMessage(query.error)}
+            action={{ label: t('tryAgain'), onPress: () => refresh('tickets') }}
+          />
+        </View>
+      )}
+      <Rows key={JSON.stringify(view)} {...{ query, rows, ...list }} />
+    </>
+  );
+}
+
+function Rows({ query, rows, store, pinnedId, empty, onPress, onLongPress, onApproach }: RowsProps & TicketRows) {
   const styles = useStyles();
   const height = rowHeightAt(useLayout());
   const pitch = height + ROW_GAP;
-  const scrolling = useListScroll<Ticket>(rows, store, pitch);
+  const scrolling = useListScroll<Ticket>(rows, store, pitch, query.showRows);
 
   const renderItem = useCallback(
     ({ item }: { item: Ticket }) => (

@@ -1,19 +1,24 @@
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { createStore } from 'zustand';
 
 /** The most tickets that one bulk action changes. */
 export const MOST_MARKED = 100;
 
 export interface RowState {
+  /** What the list shows, once it has loaded. */
+  rows?: readonly Ticket[];
   /** Where j and k stand. It runs ahead of the open ticket while a key is held. */
   cursorId?: string;
   /** Set while selecting several. */
   marked?: ReadonlySet<string>;
 }
 
-/** Each row watches its own part of this, so that moving the cursor renders two rows and nothing else. */
+/** Each component watches its own part of this: moving the cursor renders two rows, and a new page only the list. */
 export const createRowStore = () => createStore<RowState>(() => ({}));
 
 export type RowStore = ReturnType<typeof createRowStore>;
+
+export const rowOf = (store: RowStore, id?: string) => store.getState().rows?.find((row) => row.id === id);
 
 /** Deselecting the last one ends the selection. False when it is full. */
 export function toggleMark(store: RowStore, id: string): boolean {

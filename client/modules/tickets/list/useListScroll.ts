@@ -7,6 +7,7 @@ export function useListScroll<Row extends { id: string }>(
   rows: readonly Row[] | undefined,
   store: RowStore,
   pitch: number,
+  showRows: (first: number, last: number) => void,
 ) {
   const ref = useRef<FlatList<Row>>(null);
   const viewport = useRef({ offset: 0, height: 0 });
@@ -42,14 +43,16 @@ export function useListScroll<Row extends { id: string }>(
     [store, pitch],
   );
 
+  const moved = (change: Partial<typeof viewport.current>) => {
+    const { offset, height } = Object.assign(viewport.current, change);
+    showRows(Math.floor(offset / pitch), Math.ceil((offset + height) / pitch));
+  };
+
   return {
     ref,
     scrollEventThrottle: 16,
-    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-      viewport.current.offset = nativeEvent.contentOffset.y;
-    },
-    onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
-      viewport.current.height = nativeEvent.layout.height;
-    },
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      moved({ offset: nativeEvent.contentOffset.y }),
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => moved({ height: nativeEvent.layout.height }),
   };
 }

@@ -1,23 +1,21 @@
-import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { memo, useImperativeHandle, useRef, type Ref } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { View } from 'react-native';
-import { ErrorBoundary, Pane } from '@/common/components';
+import { Pane } from '@/common/components';
 import { offerFocus, releaseFocus } from '@/common/keyboard';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
 import { t } from '@/i18n/en/tickets';
-import { TicketPane, type TicketHandle } from '../detail/TicketPane';
+import type { TicketHandle } from '../detail/TicketPane';
+import type { RowStore } from '../list/rowState';
+import { ListedTicket } from './ListedTicket';
 import type { PaneName, Panes } from './usePanes';
 
 export type PaneHandle = { takeFocus: () => void; run: (command: keyof TicketHandle) => void };
 
-type OpenTicketProps = { name: PaneName; id: string; preview?: Ticket; panes: Panes; ref: Ref<PaneHandle> };
-
-/** The list's changes don't draw a long thread again. */
-const SteadyTicketPane = memo(TicketPane);
+type OpenTicketProps = { name: PaneName; id: string; store: RowStore; panes: Panes; ref: Ref<PaneHandle> };
 
 /** A ticket in its pane. Beside another, a ring shows which of the two the keys act on. */
-export function OpenTicket({ name, id, preview, panes, ref }: OpenTicketProps) {
+export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
   const styles = useStyles();
   const { split } = useLayout();
   const frame = useRef<View>(null);
@@ -51,19 +49,18 @@ export function OpenTicket({ name, id, preview, panes, ref }: OpenTicketProps) {
       onPointerDown={claim}
       onTouchStart={claim}
     >
-      <ErrorBoundary key={id}>
-        <SteadyTicketPane
-          ref={ticket}
-          ticketId={id}
-          preview={preview}
-          pinned={pinned}
-          focused={focused}
-          onPin={split && !pinned ? pin : undefined}
-          onClose={pinned ? close : undefined}
-          onBack={split ? undefined : close}
-          onMovedAway={close}
-        />
-      </ErrorBoundary>
+      <ListedTicket
+        key={id}
+        ref={ticket}
+        ticketId={id}
+        store={store}
+        pinned={pinned}
+        focused={focused}
+        onPin={split && !pinned ? pin : undefined}
+        onClose={pinned ? close : undefined}
+        onBack={split ? undefined : close}
+        onMovedAway={close}
+      />
     </Pane>
   );
 }

@@ -1,4 +1,3 @@
-import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { debounce } from 'es-toolkit';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { releaseFocus } from '@/common/keyboard';
@@ -13,12 +12,11 @@ export type PaneName = 'open' | 'pinned';
 const SETTLE_MS = 140;
 
 /** Which ticket is open and which is pinned. The URL holds both. */
-export function usePanes(view: ListView, rows: readonly Ticket[] | undefined, store: RowStore) {
+export function usePanes(view: ListView, store: RowStore) {
   const navigation = useAppNavigation<'Tickets'>();
   const params = useParams<'Tickets'>();
   const { split } = useLayout();
   const [wanted, setFocus] = useState<PaneName>('open');
-  const ids = useMemo(() => rows?.map(({ id }) => id) ?? [], [rows]);
   const lastIndex = useRef(0);
 
   const pinnedId = split ? textOf(params?.pinned) : undefined;
@@ -40,18 +38,19 @@ export function usePanes(view: ListView, rows: readonly Ticket[] | undefined, st
   useEffect(() => store.setState({ cursorId: wantedId }), [store, wantedId]);
   useEffect(() => {
     lastIndex.current = 0;
-  }, [view]);
-  useEffect(() => {
     const note = () => {
-      const at = ids.indexOf(store.getState().cursorId ?? '');
+      const { rows = [], cursorId } = store.getState();
+      const at = rows.findIndex(({ id }) => id === cursorId);
       if (at >= 0) lastIndex.current = at;
     };
     note();
     return store.subscribe(note);
-  }, [ids, store]);
+  }, [store, view]);
 
-  const neighbour = (step: 1 | -1, cursorId = store.getState().cursorId) =>
-    stepFrom(ids, { cursorId, pinnedId, lastIndex: lastIndex.current }, step);
+  const neighbour = (step: 1 | -1, cursorId = store.getState().cursorId) => {
+    const ids = store.getState().rows?.map(({ id }) => id) ?? [];
+    return stepFrom(ids, { cursorId, pinnedId, lastIndex: lastIndex.current }, step);
+  };
 
   const show = (change: { selected?: string; pinned?: string }) => {
     follow.cancel();

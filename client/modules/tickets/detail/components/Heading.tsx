@@ -1,4 +1,5 @@
 import { ACTIVE_STATUSES, isOverdue } from '@schooldesk/contract/tickets/rules';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Inline, Pill, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
@@ -6,9 +7,9 @@ import { makeStyles } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
 import { t } from '@/i18n/en/ticket';
 import { ticketName } from '../../shared/looks';
-import type { ShownDetail } from '../../shared/overlay';
+import type { TicketFacts } from '../hooks/useTicket';
 
-function Due({ ticket }: { ticket: ShownDetail }) {
+function Due({ ticket }: { ticket: TicketFacts }) {
   const now = useMinute();
   const { canWork, dueAt, status } = ticket;
   if (!canWork || !dueAt || !ACTIVE_STATUSES.includes(status)) return null;
@@ -26,13 +27,13 @@ function Due({ ticket }: { ticket: ShownDetail }) {
 }
 
 interface HeadingProps {
-  ticket: ShownDetail;
+  ticket: TicketFacts;
   pinned?: boolean;
   /** Takes the place of the due time, for when the subject scrolls out of sight. */
   withSubject?: boolean;
 }
 
-export function Heading({ ticket, pinned, withSubject }: HeadingProps) {
+export const Heading = memo(function Heading({ ticket, pinned, withSubject }: HeadingProps) {
   const styles = useStyles();
   return (
     <View style={styles.heading}>
@@ -54,6 +55,6 @@ export function Heading({ ticket, pinned, withSubject }: HeadingProps) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(() => ({ heading: { flex: 1 }, number: { flexShrink: 0 } }));

@@ -8,7 +8,7 @@ import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/ticket';
-import type { ShownDetail } from '../../shared/overlay';
+import type { TicketFacts } from '../hooks/useTicket';
 
 type Related = { icon: IconName; text: string; kind?: string; onPress?: () => void };
 
@@ -33,7 +33,7 @@ function RelatedItem({ icon, text, kind, onPress }: Related) {
 }
 
 /** Who and what the ticket is about. Each is a link only for a user who may open it. */
-export function RelatedLinks({ ticket }: { ticket: ShownDetail }) {
+export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const readsStaff = useAllows({ ...READS_PEOPLE, permission: 'people.read' });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Inline, Stack, Text, Touchable } from '@/common/components';
 import { makeStyles, type Tone } from '@/common/theme';
@@ -5,7 +6,7 @@ import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/ticket';
 import { PRIORITY_LOOKS, priorityLabel, statusLabel } from '../../shared/looks';
 import { StatusPill } from '../../shared/marks';
-import type { ShownDetail } from '../../shared/overlay';
+import type { TicketFacts } from '../hooks/useTicket';
 import { RelatedLinks } from './RelatedLinks';
 
 export type PickedField = 'status' | 'priority' | 'assignee';
@@ -38,7 +39,7 @@ function Well({ field, value, tone, onPick }: WellProps) {
 }
 
 /** Someone who only asked is told where things stand in a sentence. */
-function Standing({ ticket: { status, assigneeName } }: { ticket: ShownDetail }) {
+function Standing({ ticket: { status, assigneeName } }: { ticket: TicketFacts }) {
   const styles = useStyles();
   const sentence =
     status === 'open' && assigneeName ? t('standing.taken', { name: assigneeName }) : t(`standing.${status}`);
@@ -53,12 +54,12 @@ function Standing({ ticket: { status, assigneeName } }: { ticket: ShownDetail })
 }
 
 interface SummaryProps {
-  ticket: ShownDetail;
+  ticket: TicketFacts;
   /** Left out when the ticket cannot be changed. */
   onPick?: (field: PickedField) => void;
 }
 
-export function Summary({ ticket, onPick }: SummaryProps) {
+export const Summary = memo(function Summary({ ticket, onPick }: SummaryProps) {
   const styles = useStyles();
   const { subject, status, priority, assigneeName, canWork } = ticket;
   const pressing = priority === 'urgent' || priority === 'high';
@@ -86,7 +87,7 @@ export function Summary({ ticket, onPick }: SummaryProps) {
       </View>
     </Stack>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   summary: { paddingTop: space.xs },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 /** The title line, the composer and a few lines of the thread. */
@@ -12,7 +12,7 @@ const USUAL_HEADER = 170;
 export function useCramped() {
   const { height, fontScale } = useWindowDimensions();
   const [keyboard, setKeyboard] = useState(0);
-  const [header, setHeader] = useState(USUAL_HEADER);
+  const header = useRef(USUAL_HEADER);
   useEffect(() => {
     const listeners = [
       Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setKeyboard(endCoordinates.height)),
@@ -20,8 +20,15 @@ export function useCramped() {
     ];
     return () => listeners.forEach((listener) => listener.remove());
   }, []);
+  const room = height - keyboard - ROOM_NEEDED * Math.max(1, fontScale);
+  // The height itself is no state, or every ticket would be drawn a second time once it was measured.
+  const [cramped, setCramped] = useState(room < USUAL_HEADER);
+  useLayoutEffect(() => setCramped(room < header.current), [room]);
   return {
-    cramped: height - keyboard - header < ROOM_NEEDED * Math.max(1, fontScale),
-    measureHeader: ({ nativeEvent }: LayoutChangeEvent) => setHeader(nativeEvent.layout.height),
+    cramped,
+    measureHeader: ({ nativeEvent }: LayoutChangeEvent) => {
+      header.current = nativeEvent.layout.height;
+      setCramped(room < header.current);
+    },
   };
 }

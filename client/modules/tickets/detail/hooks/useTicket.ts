@@ -1,14 +1,22 @@
 import type { Page } from '@schooldesk/contract/api';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { maxBy } from 'es-toolkit';
+import { maxBy, omit } from 'es-toolkit';
 import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { hasStatus } from '@/common/api/errors';
 import { useAccount } from '@/common/session/access';
 import { useApiQuery, useParked, usePending } from '@/sync';
 import { readOf } from '@/sync/reading/keys';
-import { overlayDetail, TICKET_WRITES, withoutThread } from '../../shared/overlay';
+import { overlayDetail, type ShownDetail, TICKET_WRITES, withoutThread } from '../../shared/overlay';
 import { useUnsentTickets } from '../../shared/useShownTickets';
+
+const GROWS_WITH_THREAD = ['messages', 'statusChanges', 'waiting', 'version', 'updatedAt'] as const;
+
+/** What the header shows. It keeps its identity while only the thread changes. */
+export type TicketFacts = Omit<ShownDetail, (typeof GROWS_WITH_THREAD)[number]>;
+
+const factsOf = (ticket?: ShownDetail): TicketFacts | undefined => ticket && omit(ticket, GROWS_WITH_THREAD);
 
 function findListed(client: QueryClient, id: string): Ticket | undefined {
   const rows = client
@@ -45,5 +53,11 @@ export function useTicket(id: string, preview?: Ticket) {
     return base && overlayDetail(base, pending, user);
   }, [gone, data, listed, preview, unsent, pending, user]);
 
-  return { ticket, query, refusal: refused?.refusal, complete: Boolean(data ?? unsent) };
+  return {
+    ticket,
+    facts: useShallow(factsOf)(ticket),
+    query,
+    refusal: refused?.refusal,
+    complete: Boolean(data ?? unsent),
+  };
 }
