@@ -67,6 +67,11 @@ export const requestEndpoints = {
     body: oneAsset,
     response: requestDetailSchema,
   },
+  'POST /requests/:id/take-back': {
+    summary: 'Undo a hand-out',
+    body: oneAsset,
+    response: requestDetailSchema,
+  },
   'POST /requests/:id/record-change': {
     summary: "Make a fulfilled request's change to the person's record",
     body: recordChangeInput,

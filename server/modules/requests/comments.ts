@@ -4,6 +4,7 @@ import type { Reading, UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found } from '../../platform/problem';
+import { workersOf } from '../tickets/audience';
 import { askedIdsOf, tell } from './notices';
 import { findVisibleRequest } from './policy';
 
@@ -34,11 +35,12 @@ export async function addComment(change: UserChange, requestId: string, { id = n
 
   const ticket = await db
     .selectFrom('tickets')
-    .select('assigneeId')
+    .select(['assigneeId', 'queueId', 'hiddenFromPersonId'])
     .where('id', '=', request.linkedTicketId)
     .executeTakeFirst();
+  const workers = ticket && !ticket.assigneeId ? await workersOf(change, ticket) : [ticket?.assigneeId];
   const deciders = request.status === 'submitted' ? askedIdsOf(request) : [request.approverId];
   const authors = (await listComments(db, requestId)).map(({ authorId }) => authorId);
-  await tell(change, request, [request.requesterId, ticket?.assigneeId, ...deciders, ...authors], 'has a new comment');
+  await tell(change, request, [request.requesterId, ...workers, ...deciders, ...authors], 'has a new comment');
   return id;
 }

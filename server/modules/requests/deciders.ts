@@ -8,7 +8,7 @@ import { usersWith } from '../users/actors';
 
 const isRequester = sql<SqlBool>`users.id = requests."requesterId"`;
 const isImpartial = sql<SqlBool>`users.id != requests."requesterId"
-  and users."personId" != coalesce(requests."personId", '')`;
+  and users."personId" not in (coalesce(requests."personId", ''), coalesce(requests."hiddenFromPersonId", ''))`;
 
 export const approvingTeamId = sql<string | null>`(select "teamId" from "requestWorkflows" as workflow
   where workflow."workspaceId" = requests."workspaceId" and workflow.type = requests.type)`;

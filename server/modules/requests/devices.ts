@@ -7,7 +7,7 @@ import type { Reading, UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { assignAsset, returnAsset } from '../lookup/assets';
-import { hideInLog } from './history';
+import { hideInLog } from './confidentiality';
 import type { StoredRequest } from './policy';
 import { isLeaving, requestToWork } from './work';
 
@@ -50,7 +50,7 @@ export async function checkIn(change: UserChange, requestId: string, assetId: st
   if (!device) throw Problem.conflict('not_held', 'This person does not hold that device.');
   if (device.collected) return;
   await returnAsset(change, assetId);
-  await hideInLog(change, request.hiddenFromPersonId, [assetId], change.now);
+  await hideInLog(change, request.hiddenFromPersonId, change.now).where('recordId', '=', assetId).execute();
   await noteMove(change, requestId, assetId);
 }
 
@@ -72,6 +72,11 @@ export async function listSpares(reading: Reading, requestId: string, query: str
     .execute();
 }
 
+async function recipientOf(db: Db, { requesterId }: StoredRequest): Promise<string> {
+  const requester = db.selectFrom('users').select('personId').where('id', '=', requesterId);
+  return (await requester.executeTakeFirstOrThrow()).personId;
+}
+
 export async function handOut(change: UserChange, requestId: string, assetId: string): Promise<void> {
   const { db } = change;
   const request = await requestToWork(change, requestId, 'canHandOut');
@@ -83,11 +88,22 @@ export async function handOut(change: UserChange, requestId: string, assetId: st
   if (!(await selectSpares(change).where('id', '=', assetId).executeTakeFirst())) {
     throw Problem.conflict('not_spare', 'That asset is not a spare. Choose another.');
   }
-  const { personId } = await db
-    .selectFrom('users')
-    .select('personId')
-    .where('id', '=', request.requesterId)
-    .executeTakeFirstOrThrow();
-  await assignAsset(change, assetId, personId);
+  await assignAsset(change, assetId, await recipientOf(db, request));
   await noteMove(change, requestId, assetId);
+}
+
+/** Undoes a hand-out, so that the right spare can be given in its place. */
+export async function takeBack(change: UserChange, requestId: string, assetId: string): Promise<void> {
+  const { db } = change;
+  const request = await requestToWork(change, requestId, 'canHandOut');
+  const move = await db
+    .deleteFrom('requestAssets')
+    .where((eb) => eb.and({ requestId, assetId }))
+    .returning('assetId')
+    .executeTakeFirst();
+  if (!move) return;
+  change.touch('requests');
+  // It may have gone on to someone else since, who keeps it.
+  const held = selectDevices(db).where('assignedPersonId', '=', await recipientOf(db, request));
+  if (await held.where('id', '=', assetId).executeTakeFirst()) await returnAsset(change, assetId);
 }

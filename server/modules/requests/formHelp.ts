@@ -9,6 +9,8 @@ import { spendTry } from '../../platform/throttle';
 import { audit } from '../audit/service';
 import { knownLocations, knownModels } from '../lookup/commonValues';
 import { searchPeople } from '../lookup/search';
+import { usersWith } from '../users/actors';
+import { accountOf, selectAccounts } from './accounts';
 
 export const PICKER_ALLOWANCE = { tries: 60, windowMs: 10 * 60_000 };
 const MOST_SUGGESTIONS = 600;
@@ -28,6 +30,15 @@ function byNameOrId(found: PickedPerson[], query: string): Promise<PickedPerson[
   });
 }
 
+/** The best match who can read the audit log, and who may be about to have a change made about them. */
+async function firstAdminAmong({ db, actor: { workspaceId, id } }: Reading, people: PickedPerson[]) {
+  const admins = await selectAccounts(db, workspaceId)
+    .where('users.id', 'in', usersWith(db, workspaceId, 'workspace.administer').select('users.id'))
+    .where('users.id', '!=', id)
+    .execute();
+  return people.map((person) => accountOf(person, admins)).find(Boolean)?.personId;
+}
+
 export async function pickPeople(call: Reading & { platform: Platform }, type: RequestType, query: string) {
   const { db, actor, platform } = call;
   const { about } = REQUEST_DEFINITIONS[type];
@@ -36,8 +47,9 @@ export async function pickPeople(call: Reading & { platform: Platform }, type: R
   const people = await byNameOrId(await searchPeople(call, query, { kinds: [about], activeOnly: true }), query);
   // The log leaves out what was typed: it would name a student, or warn an admin of a change about them.
   const summary = `Searched ${about === 'student' ? 'students' : 'staff'} from a request form (${people.length} found)`;
+  const hiddenFromPersonId = about === 'staff' ? await firstAdminAmong(call, people) : null;
   await transact(platform, actor.workspaceId, (change) =>
-    audit({ ...change, actor }, { action: 'requestPicker.searched', summary }),
+    audit({ ...change, actor }, { action: `${about}Picker.searched`, summary, hiddenFromPersonId }),
   );
   return people;
 }

@@ -73,6 +73,16 @@ describe('the linked ticket', () => {
     ]);
   });
 
+  test("has its queue told of the request's comments until someone takes it", async () => {
+    const { id, linkedTicketId } = await approved(EQUIPMENT);
+    const comment = () => desk.post('requester', `/requests/${id}/comments`, { body: 'By Friday, please' });
+    await comment();
+    await desk.take(linkedTicketId);
+    await comment();
+    const told = async (who) => (await desk.inbox(who)).filter((title) => title.endsWith('comment')).length;
+    expect([await told('technician'), await told('technician2'), await told('facilities')]).toEqual([2, 1, 0]);
+  });
+
   test('cannot be resolved in bulk, as a duplicate, or as not carried out without a note', async () => {
     const { id, linkedTicketId } = await approved(EQUIPMENT);
     const other = await desk.post('technician', '/tickets', { subject: 'Chromebooks', description: '' });
@@ -189,5 +199,21 @@ describe('devices', () => {
       assignedPersonId: await desk.personIdOf('requester'),
     });
     expect((await read(id)).handedOut.map(({ tag }) => tag)).toEqual(['C-5101', 'C-5102']);
+  });
+
+  test('that were handed out by mistake are taken back, though not from whoever has them by now', async () => {
+    const { id } = await approved(EQUIPMENT);
+    for (const tag of ['C-5101', 'C-5102']) await move(id, 'hand-out', tag);
+    const personId = await desk.personIdOf('requester2');
+    await desk.post('technician', `/assets/${(await desk.asset('C-5102')).id}/assign`, { personId });
+    const unrelated = await desk.asset('C-5001');
+
+    expect(await move(id, 'take-back', 'C-5101', 'requester')).toBe(403);
+    for (const tag of ['C-5101', 'C-5102', 'C-5001']) await move(id, 'take-back', tag);
+    expect(await desk.asset('C-5101')).toMatchObject({ status: 'spare', assignedPersonId: null });
+    expect(await desk.asset('C-5102')).toMatchObject({ assignedPersonId: personId });
+    expect(await desk.asset('C-5001')).toEqual(unrelated);
+    await move(id, 'hand-out', 'C-5103');
+    expect((await read(id)).handedOut).toMatchObject([{ tag: 'C-5103' }]);
   });
 });

@@ -38,17 +38,6 @@ export async function addEvent(change: Change, request: Known, kind: RequestEven
   });
 }
 
-/** For entries that were written without knowing whom they would tell too much. */
-export async function hideInLog(change: Change, hiddenFromPersonId: string | null, recordIds: string[], since: string) {
-  await change.db
-    .updateTable('auditEntries')
-    .set({ hiddenFromPersonId })
-    .where('workspaceId', '=', change.workspaceId)
-    .where('at', '>=', since)
-    .where('recordId', 'in', recordIds)
-    .execute();
-}
-
 export async function saveRequest(change: Change, id: string, fields: Partial<Omit<RequestRow, 'status'>>) {
   await change.db.updateTable('requests').set(fields).where('id', '=', id).execute();
   change.touch('requests');

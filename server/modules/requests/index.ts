@@ -1,7 +1,7 @@
 import type { ServerModule } from '../../platform/module';
+import { recogniseAccount } from './confidentiality';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
 import { followTicket } from './linkedTicket';
-import { recogniseHire } from './newcomers';
 import { askDeciders } from './notices';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
@@ -13,7 +13,7 @@ export const requests: ServerModule = {
     'ticket.statusChanged': followTicket,
     'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     async 'access.changed'(change, { userId }) {
-      if (userId) await recogniseHire(change, userId);
+      if (userId) await recogniseAccount(change, userId);
       await askDeciders(change);
       await reviewHandOvers(change);
     },

@@ -30,7 +30,7 @@ export async function findLeaverAccount(db: Db, request: StoredRequest) {
   return db
     .selectFrom('users')
     .select(['id', 'name'])
-    .where('personId', '=', request.personId)
+    .where('personId', '=', request.hiddenFromPersonId ?? request.personId)
     .where('active', '=', 1)
     .executeTakeFirst();
 }

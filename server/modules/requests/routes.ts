@@ -5,7 +5,7 @@ import { read, write } from '../../platform/http/routes';
 import { addComment, readComment } from './comments';
 import { cancelRequest, decideRequest } from './decide';
 import { readRequest } from './detail';
-import { checkIn, handOut, listSpares } from './devices';
+import { checkIn, handOut, listSpares, takeBack } from './devices';
 import { listSuggestions, pickPeople } from './formHelp';
 import { countAwaiting, listRequests } from './list';
 import { changeRecord } from './records';
@@ -61,6 +61,11 @@ export const requestRoutes = [
 
   write('POST /requests/:id/hand-out', USES_REQUESTS, {
     apply: (change, { params, body }) => handOut(change, params.id, body.assetId),
+    ...answersWithRequest,
+  }),
+
+  write('POST /requests/:id/take-back', USES_REQUESTS, {
+    apply: (change, { params, body }) => takeBack(change, params.id, body.assetId),
     ...answersWithRequest,
   }),
 

@@ -4,6 +4,7 @@ import type { NewRequest } from '@schooldesk/contract/requests/inputs';
 import type { UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
+import { hideSearches, whomToKeepFrom } from './confidentiality';
 import { addEvent } from './history';
 import { askDeciders } from './notices';
 
@@ -21,7 +22,8 @@ export async function submitRequest(change: UserChange, { id = newId(), type, fo
   const { db, actor, workspaceId, now } = change;
   const answers = askedAnswers({ type, formData });
   const person = answers.personId ? await findSubject(change, type, answers.personId) : undefined;
-  const isConfidential = REQUEST_DEFINITIONS[type].about === 'staff' && person?.id !== actor.personId;
+  const isAboutStaff = REQUEST_DEFINITIONS[type].about === 'staff';
+  const subject = person ?? { name: answers.newPersonName ?? '' };
   const request = await db
     .insertInto('requests')
     .values({
@@ -32,12 +34,13 @@ export async function submitRequest(change: UserChange, { id = newId(), type, fo
       formData: JSON.stringify(answers),
       person: person && JSON.stringify(person),
       personId: person?.id,
-      hiddenFromPersonId: isConfidential ? person?.id : null,
+      hiddenFromPersonId: isAboutStaff ? await whomToKeepFrom(change, subject, actor.id) : null,
       requesterId: actor.id,
       createdAt: now,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (request.hiddenFromPersonId) await hideSearches(change, request);
   await addEvent(change, request, 'submitted');
   await askDeciders(change, id);
   return id;

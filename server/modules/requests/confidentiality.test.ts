@@ -1,0 +1,118 @@
+import { endpoints } from '@schooldesk/contract/endpoints';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { startRequestDesk } from './testing';
+
+let desk;
+beforeEach(async () => {
+  desk = await startRequestDesk();
+});
+afterEach(() => desk.close());
+
+const pick = async (q) => (await desk.get('requester', `/request-form/people?type=employee_change&q=${q}`)).items;
+const departureOf = ({ id }) =>
+  desk.submit({
+    type: 'employee_change',
+    formData: { personId: id, changeKind: 'departure', effectiveDate: '2027-03-01' },
+  });
+const addRecord = (name, fields) => desk.post('admin', '/people', { kind: 'staff', name, ...fields });
+const addAdmin = (name, email) => desk.post('admin', '/users', { name, email, roles: ['admin'] });
+const sees = async (who, path) => (await desk.as(who).get(path)).status === 200;
+const searchesSeenBy = async (who) =>
+  (await desk.get(who, '/audit')).items.filter(({ summary }) => summary.startsWith('Searched staff')).length;
+
+test('every list and export answers an admin as it did before a change about them was made', async () => {
+  const paths = Object.keys(endpoints).flatMap((key) => /^GET (\/(?!auth|changes|audit)[^:]*)$/.exec(key)?.[1] ?? []);
+  async function readAll() {
+    const seen = {};
+    for (const path of paths) seen[path] = String((await desk.as('admin').get(path)).bytes);
+    const log = (await desk.get('admin', '/audit')).items.filter(({ actorId }) => actorId !== desk.userIds.admin);
+    return { ...seen, log, lookup: await desk.get('admin', '/search?q=morgan') };
+  }
+  const before = await readAll();
+  expect(before['/exports/people']).toContain('Alex Morgan');
+
+  const [alex] = await pick('alex morgan');
+  expect(await readAll()).toEqual(before);
+  const { linkedTicketId } = await desk.approve((await departureOf(alex)).id);
+  await desk.take(linkedTicketId);
+  await desk.resolve(linkedTicketId);
+  expect(await readAll()).toEqual(before);
+});
+
+test('the searches that led to a change are logged for every admin but the one concerned', async () => {
+  const other = 'sam@demo.example';
+  const sam = await addAdmin('Sam Morgan', other);
+  await pick('mogran');
+  await pick('morgan');
+  await departureOf({ id: sam.personId });
+  expect([await searchesSeenBy(other), await searchesSeenBy('admin')]).toEqual([0, 2]);
+
+  await departureOf((await pick('alex morgan'))[0]);
+  expect([await searchesSeenBy(other), await searchesSeenBy('admin')]).toEqual([1, 2]);
+});
+
+describe("a directory record that is not an account's", () => {
+  const email = 'sam@demo.example';
+
+  test('keeps its change from the account of the same name, which does not decide it either', async () => {
+    await addAdmin('Sam Núñez', email);
+    await desk.administer('/request-workflows/employee_change', { teamId: null });
+    const { id } = await departureOf(await addRecord('Nunez, Sam', { externalId: 'E0900' }));
+    expect(await sees(email, `/requests/${id}`)).toBe(false);
+    expect(await desk.db.selectFrom('notifications').select('userId').execute()).toEqual([
+      { userId: desk.userIds.admin },
+    ]);
+    const { linkedTicketId } = await desk.approve(id, 'admin');
+    expect(await sees(email, `/tickets/${linkedTicketId}`)).toBe(false);
+  });
+
+  test('does so too when that account comes later, under another email', async () => {
+    const record = await addRecord('Sam Núñez', { externalId: 'E0900', email: 'snunez@demo.example' });
+    const { id, linkedTicketId } = await desk.approve((await departureOf(record)).id);
+    await addAdmin('Sam Núñez', email);
+    expect([await sees(email, `/requests/${id}`), await sees(email, `/tickets/${linkedTicketId}`)]).toEqual([
+      false,
+      false,
+    ]);
+    expect(JSON.stringify(await desk.get(email, '/audit'))).not.toContain(id);
+  });
+
+  test("takes the ticket from a technician once their account's name is corrected", async () => {
+    const { id } = await departureOf(await addRecord('Taylor Kim-Reyes'));
+    const { linkedTicketId } = await desk.approve(id);
+    await desk.take(linkedTicketId);
+    await desk.administer(`/users/${desk.userIds.technician}`, { name: 'Taylor Kim-Reyes' });
+    expect(await sees('technician', `/tickets/${linkedTicketId}`)).toBe(false);
+    expect((await desk.get('technician2', `/tickets/${linkedTicketId}`)).assigneeId).toBeNull();
+    expect((await desk.inbox('technician2')).at(-1)).toBe('#1 is back in its queue');
+  });
+
+  test('leads admins to that account once the leaving is carried out', async () => {
+    const account = await addAdmin('Sam Núñez', email);
+    const { id, linkedTicketId } = await desk.approve((await departureOf(await addRecord('Sam Núñez'))).id);
+    await desk.take(linkedTicketId);
+    await desk.resolve(linkedTicketId);
+    expect((await desk.get('admin', `/requests/${id}`)).accountToDeactivate).toMatchObject({ id: account.id });
+  });
+
+  test('hides nothing from a namesake with another ID', async () => {
+    const { id } = await departureOf(await addRecord('Alex Morgan', { externalId: 'E0900' }));
+    expect(await sees('admin', `/requests/${id}`)).toBe(true);
+  });
+
+  test('goes by its own account once it has one, and no longer by the name', async () => {
+    const { id } = await departureOf(await addRecord('Alex Morgan', { email }));
+    expect(await sees('admin', `/requests/${id}`)).toBe(false);
+    await addAdmin('A. J. Morgan', email);
+    expect([await sees(email, `/requests/${id}`), await sees('admin', `/requests/${id}`)]).toEqual([false, true]);
+  });
+});
+
+test('a hire is kept from an account that was made for them beforehand, also once their record is made', async () => {
+  const email = 'devon@demo.example';
+  await addAdmin('Devon Clarke', email);
+  const { id, linkedTicketId } = await desk.fulfil(desk.hire({ details: { note: 'Second choice' } }));
+  expect(await desk.listed(email, 'all')).toEqual([]);
+  await desk.post('technician', `/requests/${id}/record-change`, { externalId: 'E0300' });
+  expect([await desk.listed(email, 'all'), await sees(email, `/tickets/${linkedTicketId}`)]).toEqual([[], false]);
+});

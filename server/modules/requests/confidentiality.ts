@@ -1,0 +1,86 @@
+import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
+import type { Change, UserChange } from '../../platform/change';
+import { indexTicket } from '../tickets/search/indexing';
+import { accountOf, selectAccounts, type Subject } from './accounts';
+import { saveRequest } from './history';
+import { parseRequest, type StoredRequest } from './policy';
+import type { RequestRow } from './schema';
+
+const STAFF_TYPES = REQUEST_TYPES.filter((type) => REQUEST_DEFINITIONS[type].about === 'staff');
+
+/** The employee from whom a change is kept: nobody, when it is about its own requester. */
+export async function whomToKeepFrom({ db, workspaceId }: Change, subject: Subject, requesterId: string) {
+  const account = accountOf(subject, await selectAccounts(db, workspaceId).execute());
+  return account?.id === requesterId ? null : (account?.personId ?? subject.id ?? null);
+}
+
+/** For entries that were written without knowing whom they would tell too much. The caller says which. */
+export const hideInLog = ({ db, workspaceId }: Change, hiddenFromPersonId: string | null, since: string) =>
+  db
+    .updateTable('auditEntries')
+    .set({ hiddenFromPersonId })
+    .where('workspaceId', '=', workspaceId)
+    .where('at', '>=', since);
+
+/** Searches for staff that lead to no request in the log would tell an admin that the request is about them. */
+export async function hideSearches(change: UserChange, { id, hiddenFromPersonId }: RequestRow): Promise<void> {
+  const { db, actor } = change;
+  const { previous } = await db
+    .selectFrom('requests')
+    .select((eb) => eb.fn.max<string | null>('createdAt').as('previous'))
+    .where('requesterId', '=', actor.id)
+    .where('type', 'in', STAFF_TYPES)
+    .where('id', '!=', id)
+    .executeTakeFirstOrThrow();
+  await hideInLog(change, hiddenFromPersonId, previous ?? '')
+    .where((eb) => eb.and({ actorId: actor.id, action: 'staffPicker.searched' }))
+    .execute();
+}
+
+/** Sets whom a request and its tickets are about and kept from, when that turns out only after it was submitted. */
+export async function tieToPerson(
+  change: Change,
+  { id, linkedTicketId, createdAt }: StoredRequest,
+  tie: Pick<RequestRow, 'personId' | 'hiddenFromPersonId'>,
+): Promise<void> {
+  await saveRequest(change, id, tie);
+  const update = change.db.updateTable('tickets').returningAll();
+  const recordIds = [id];
+  let tickets = await update.set(tie).where('id', '=', linkedTicketId).execute();
+  while (tickets.length > 0) {
+    for (const ticket of tickets) await indexTicket(change, ticket);
+    const ids = tickets.map((ticket) => ticket.id);
+    recordIds.push(...ids);
+    tickets = await update.set('hiddenFromPersonId', tie.hiddenFromPersonId).where('followUpOfId', 'in', ids).execute();
+  }
+  await hideInLog(change, tie.hiddenFromPersonId, createdAt).where('recordId', 'in', recordIds).execute();
+  change.touch('tickets', 'access');
+}
+
+/** An account that is added or renamed may be that of an employee whom earlier requests are about. */
+export async function recogniseAccount(change: Change, userId: string): Promise<void> {
+  const { db, workspaceId } = change;
+  const account = await selectAccounts(db, workspaceId).where('users.id', '=', userId).executeTakeFirstOrThrow();
+  const { personId } = account;
+  const otherAccounts = db.selectFrom('users').select('personId').where('id', '!=', userId);
+  const candidates = await db
+    .selectFrom('requests')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('type', 'in', STAFF_TYPES)
+    .where('requesterId', '!=', userId)
+    .where((eb) => eb('hiddenFromPersonId', 'is', null).or('hiddenFromPersonId', '!=', personId))
+    .where((eb) => eb('personId', 'is', null).or('personId', 'not in', otherAccounts))
+    .execute();
+  for (const request of candidates.map(parseRequest)) {
+    const subject = request.person ?? { id: request.personId, name: request.formData.newPersonName ?? '' };
+    if (!accountOf(subject, [account])) continue;
+    if ((await whomToKeepFrom(change, subject, request.requesterId)) !== personId) continue;
+    // A hire often gets an account before their record is made. An older account may be a namesake's.
+    const isNewer = account.createdAt >= request.createdAt;
+    await tieToPerson(change, request, {
+      personId: request.personId ?? (isNewer ? personId : null),
+      hiddenFromPersonId: personId,
+    });
+  }
+}
