@@ -1,5 +1,6 @@
 import { MODULES } from '@schooldesk/contract/permissions';
 import { ADMINS } from '@schooldesk/contract/users/rules';
+import { emit } from '../../platform/change';
 import { write } from '../../platform/http/routes';
 import type { ServerModule } from '../../platform/module';
 import { found } from '../../platform/problem';
@@ -18,6 +19,7 @@ export const administration: ServerModule = {
           .execute();
         const summary = `Set the workspace to ${displayName}, in ${timeZone}, with ${modules.join(', ') || 'no modules'}`;
         await audit(change, { action: 'workspace.changed', summary });
+        await emit(change, 'access.changed', {});
         change.touch('access');
       },
       answer: async ({ db, actor }) => found(await findWorkspace(db, 'id', actor.workspaceId), 'Workspace'),

@@ -1,10 +1,12 @@
+import { allows } from '@schooldesk/contract/permissions';
+import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Change } from '../../platform/change';
 import { unindexed } from '../../platform/database/unindexed';
 import { delegateTicket, dropUnfitAssignee } from '../tickets/assignment';
 import { workersOf } from '../tickets/audience';
 import type { TicketRow } from '../tickets/schema';
 import { indexTicket } from '../tickets/search/indexing';
-import { usersWith } from '../users/actors';
+import { loadActor, usersWith } from '../users/actors';
 import { allApprovers } from './deciders';
 
 /** Nobody else can work the queue, or the employee concerned is its only member. */
@@ -18,24 +20,30 @@ async function isLeftWithNobody(change: Change, ticket: TicketRow): Promise<bool
   return (await workersOf(change, ticket)).length === 0;
 }
 
-/**
- * A ticket that is hidden from the only person who would work it goes to whoever approved its request. So does a
- * resolved one, which its requester can still reopen.
- */
-export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Promise<void> {
-  const { db, workspaceId } = change;
-  if (!ticket.hiddenFromPersonId || ticket.delegateId || ticket.status === 'closed') return;
-  if (!(await isLeftWithNobody(change, ticket))) return;
-  const unheld = await dropUnfitAssignee(change, ticket);
+/** Whoever approved the ticket's request, as long as they are an approver and could work it. */
+async function findFitApprover({ db, workspaceId }: Change, ticket: TicketRow): Promise<string | undefined> {
   const request = await db
     .selectFrom('requests')
     .select('approverId')
     .where('id', '=', ticket.requestId)
     .where('approverId', 'in', allApprovers(db, workspaceId))
     .executeTakeFirst();
-  if (unheld.assigneeId || !request?.approverId) return;
+  const approver = request?.approverId ? await loadActor(db, request.approverId) : undefined;
+  const fits = approver && allows(approver, USES_TICKETS) && approver.personId !== ticket.hiddenFromPersonId;
+  return fits ? approver.id : undefined;
+}
+
+/**
+ * A ticket that is hidden from the only person who would work it goes to whoever approved its request. So does a
+ * resolved one, which its requester can still reopen.
+ */
+export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Promise<void> {
+  if (!ticket.hiddenFromPersonId || ticket.delegateId || ticket.status === 'closed') return;
+  const approverId = (await isLeftWithNobody(change, ticket)) && (await findFitApprover(change, ticket));
+  if (!approverId) return;
+  const unheld = await dropUnfitAssignee(change, ticket);
   // Without an actor, so that the approver is told also when their own approval brought it about.
-  await delegateTicket({ ...change, actor: null }, unheld, request.approverId);
+  if (!unheld.assigneeId) await delegateTicket({ ...change, actor: null }, unheld, approverId);
 }
 
 /** After a change of access: someone who no longer approves loses what was handed to them, and a queue may have emptied. */

@@ -1,3 +1,4 @@
+import { MEASURES } from '@schooldesk/contract/reports/rules';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { upload } from '../../testing/uploads';
 import { startRequestDesk } from './testing';
@@ -10,15 +11,16 @@ afterEach(() => desk.close());
 
 const PLACES = [
   ...['mine', 'awaiting', 'decided', 'all'].map((view) => `/requests?view=${view}`),
-  ...['/request-counts', '/tickets', '/tickets?q=departure', '/ticket-counts', '/ticket-locations'],
-  ...['/notifications', '/timer'],
+  ...['/request-counts', '/tickets', '/ticket-counts', '/ticket-locations'],
+  ...['departure', 'withdrawal', 'nunez', '%231'].map((q) => `/tickets?q=${q}`),
+  ...['/notifications', '/notification-count', '/timer', '/search?q=nunez'],
   ...['my-open', 'unassigned', 'overdue', 'pending-approvals'].map((key) => `/widgets/${key}`),
 ];
 
 /** All that a user can find out by looking round. */
-async function lookRound(who) {
+async function lookRound(who, personId) {
   const seen = { inbox: await desk.inbox(who) };
-  for (const path of [...PLACES, `/tickets?personId=${await desk.personIdOf(who)}`, '/audit']) {
+  for (const path of [...PLACES, `/tickets?personId=${personId ?? (await desk.personIdOf(who))}`, '/audit']) {
     const { generatedAt: _generatedAt, ...body } = (await desk.as(who).get(path)).body;
     seen[path] = body;
   }
@@ -26,6 +28,20 @@ async function lookRound(who) {
     seen[name] = (await desk.post(who, `/reports/${id}/run`)).rows;
   }
   return seen;
+}
+
+async function saveEveryReport() {
+  for (const [measure, { groupings }] of Object.entries(MEASURES)) {
+    for (const groupBy of groupings) {
+      const definition = { measure, groupBy, period: 'all' };
+      await desk.post('admin', '/reports', { name: `${measure} by ${groupBy}`, definition });
+    }
+  }
+}
+
+async function changeRole(role, change) {
+  const { permissions } = (await desk.get('admin', '/roles')).items.find(({ name }) => name === role);
+  expect((await desk.as('admin').put(`/roles/${role}`, { permissions: change(permissions) })).status).toBe(200);
 }
 
 const setMembers = (queue, ...who) =>
@@ -36,6 +52,7 @@ const statusOf = async (who, path) => (await desk.as(who).get(path)).status;
 test.each(['technician2', 'dispatcher', 'admin', 'approver2'])(
   '%s learns nothing of a change about them, at any step',
   async (who) => {
+    await saveEveryReport();
     const before = await lookRound(who);
     const departure = await desk.departureOf(who);
     const { id } = await desk.submit({
@@ -66,6 +83,32 @@ test.each(['technician2', 'dispatcher', 'admin', 'approver2'])(
     }
   },
 );
+
+test.each(['student', 'employee'])('no outsider finds a trace of one %s change, even with reports', async (kind) => {
+  await saveEveryReport();
+  for (const role of ['requester', 'technician', 'approver'])
+    await changeRole(role, (held) => [...held, 'reports.read']);
+  await desk.administer(`/users/${desk.userIds.approver2}`, { teamIds: [] });
+  const change = await (kind === 'student' ? desk.studentChange() : desk.departureOf('dispatcher'));
+  const look = (who) => lookRound(who, change.formData.personId);
+  const outsiders = () => Promise.all(['facilities', 'requester2', 'approver2'].map(look));
+  const [before, queueBefore] = [await outsiders(), await look('technician2')];
+
+  const { id } = await desk.submit(change);
+  await desk.post('requester', `/requests/${id}/comments`, { body: 'Please be discreet' });
+  expect([await outsiders(), await look('technician2')]).toEqual([before, queueBefore]);
+  const { linkedTicketId } = await desk.approve(id);
+  expect(await outsiders()).toEqual(before);
+  await desk.take(linkedTicketId);
+  await desk.post('technician', `/tickets/${linkedTicketId}/time-entries`, { minutes: 15 });
+  await desk.resolve(linkedTicketId);
+  expect(await outsiders()).toEqual(before);
+  expect(await look('technician2')).toMatchObject({
+    '/tickets?q=%231': { items: [{ id: linkedTicketId }] },
+    'minutes by queue': [['IT Support', 15]],
+    'requests by status': [['Fulfilled', 1]],
+  });
+});
 
 test('an employee follows a change that they submitted about themselves, but does not decide it', async () => {
   const { id, canDecide, confidential } = await desk.submit(await desk.departureOf('approver2'), 'approver2');
@@ -183,6 +226,33 @@ describe('a ticket that is hidden from the only technician of its queue', () => 
       status: 'open',
       assigneeName: 'Priya Raman',
     });
+  });
+
+  test('goes back to a colleague who has joined, when the approver stops approving', async () => {
+    await setMembers('IT Support', 'technician');
+    const { linkedTicketId, ticket } = await approvedDeparture('technician');
+    await setMembers('IT Support', 'technician', 'technician2');
+    await desk.administer(`/users/${desk.userIds.approver}`, { roles: ['requester'] });
+    expect((await desk.get('technician2', `/tickets/${linkedTicketId}`)).assigneeId).toBeNull();
+    expect(await desk.inbox('technician2')).toEqual([`#${ticket.number} is back in its queue`]);
+    expect(await desk.inbox('technician')).toEqual([]);
+  });
+
+  test('holds up no deactivation while tickets are turned off, and is handed over once they are on', async () => {
+    const enable = (...enabledModules) =>
+      desk.as('admin').put('/workspace', { displayName: 'Demo', timeZone: 'UTC', enabledModules });
+    const { id } = await approvedDeparture('technician');
+    await enable('knowledge');
+    await desk.administer(`/users/${desk.userIds.technician2}`, { active: false });
+    await enable('tickets', 'requests');
+    expect((await desk.get('approver', `/requests/${id}`)).ticket.assigneeName).toBe('Priya Raman');
+  });
+
+  test('is left to dispatchers by an approver who may not use tickets', async () => {
+    await setMembers('IT Support', 'technician');
+    await changeRole('approver', (held) => held.filter((permission) => permission !== 'tickets.ask'));
+    const { linkedTicketId } = await approvedDeparture('technician');
+    expect(await desk.get('dispatcher', `/tickets/${linkedTicketId}`)).toMatchObject({ assigneeId: null });
   });
 
   test('is handed over when it is moved to that queue', async () => {

@@ -1,5 +1,5 @@
 export interface AccessChanged {
-  /** Absent when a role, a team or a queue changed, which can touch anyone. */
+  /** Absent when a role, a team, a queue or the workspace changed, which can touch anyone. */
   userId?: string;
 }
 
