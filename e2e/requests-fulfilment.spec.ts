@@ -28,6 +28,9 @@ const JOURNEYS: Journey[] = [
     },
     async work(page) {
       await button(page, 'Hand out a spare').click();
+      await page.getByRole('option', { name: /L-2102/ }).click();
+      await button(page, 'Take back L-2102').click();
+      await button(page, 'Hand out a spare').click();
       await page.getByRole('option', { name: /L-2101/ }).click();
       await expect(page.getByRole('group', { name: 'Handed out' })).toContainText('1 of 1');
     },
@@ -139,14 +142,17 @@ test('a change that was not carried out says so on the request, and offers nothi
   await expect(button(page, /^(Mark as left|Check in)/)).toBeHidden();
 });
 
-test("a departure's ticket says whose it is and shows its files, and then leads an admin to the account", async ({
+test("a departure's ticket shows what was said and attached, and then leads an admin to the account", async ({
   page,
   apiAs,
 }) => {
   const [requester, leaver] = [await apiAs('requester'), await apiAs('requester2')];
   const formData = { changeKind: 'departure', personId: leaver.user.personId, effectiveDate: '2099-03-02' };
   const { id } = await requester.post('/requests', { type: 'employee_change', formData });
-  const { linkedTicketId } = await (await apiAs('approver')).post(`/requests/${id}/decision`, { decision: 'approved' });
+  const { linkedTicketId } = await (
+    await apiAs('approver')
+  ).post(`/requests/${id}/decision`, { decision: 'approved', note: 'Keep the mailbox' });
+  await requester.post(`/requests/${id}/comments`, { body: 'Not before the meeting at three' });
   const file = { name: 'keys.txt', mimeType: 'text/plain', buffer: Buffer.from('Two keys') };
   await requester.request.post('/api/attachments', { multipart: { parentType: 'request', parentId: id, file } });
 
@@ -154,9 +160,38 @@ test("a departure's ticket says whose it is and shows its files, and then leads 
   const work = page.getByTestId('request-work');
   await expect(work).toContainText('Confidential: Jordan Wu cannot see this.');
   await expect(work).toContainText('keys.txt');
+  await expect(work.getByTestId('request-comment')).toContainText(['Keep the mailbox', 'Not before the meeting']);
   await ticketOn(page).pick('Status', 'Take and resolve');
   await button(page, 'Yes, it was done').click();
+  await expect(page.getByRole('dialog')).toContainText('This is not due until Mar 2, 2099.');
+  await expect(page.getByRole('dialog')).toContainText('Not checked in yet: L-');
   await button(page, 'Not now').click();
+  await expect(work).toContainText('Jordan Wu leaves on Mar 2, 2099.');
   await button(page, 'Deactivate').click();
   await expect(page).toHaveURL(`/administration/users/${leaver.user.id}`);
+});
+
+test("the departure of a queue's only technician is worked by its approver, out of the technician's sight", async ({
+  openPage,
+  apiAs,
+}) => {
+  const [admin, requester, leaver] = [await apiAs('admin'), await apiAs('requester'), await apiAs('technician')];
+  const queue = (await leaver.get('/queues')).items.find(({ name }: { name: string }) => name === 'IT Support');
+  await admin.patch(`/queues/${queue.id}`, { memberIds: [leaver.user.id] });
+  const lookRound = () => Promise.all(['/tickets', '/notifications'].map((path) => leaver.get(path)));
+  const before = await lookRound();
+  const formData = { changeKind: 'departure', personId: leaver.user.personId, effectiveDate: '2020-03-02' };
+  const { id } = await requester.post('/requests', { type: 'employee_change', formData });
+
+  const page = await openPage({ viewport: viewports.phone });
+  await signIn(page, 'approver', `/requests/${id}`);
+  await button(page, 'Approve').click();
+  await button(page, /^Ticket #.*Priya Raman/).click();
+  await ticketOn(page).note('Collected at the exit interview');
+  await button(page, /^Check in/).click();
+  await ticketOn(page).pick('Status', 'Resolved');
+  await button(page, 'Yes, it was done').click();
+  await button(page, 'Mark as left').click();
+  await expect(page.getByText('Record updated', { exact: true })).toBeVisible();
+  expect(await lookRound()).toEqual(before);
 });

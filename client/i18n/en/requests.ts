@@ -64,6 +64,7 @@ export const t = defineStrings('requests', {
     notCarriedOut: 'Not carried out: {{note}}',
     confidential: 'Confidential: {{name}} cannot see this.',
     deactivate: '{{name}} has left, but their account can still sign in.',
+    deactivateLater: '{{name}} leaves on {{date}}. Deactivate their account then.',
     deactivateAction: 'Deactivate',
   },
   decision: {
@@ -115,6 +116,8 @@ export const t = defineStrings('requests', {
   work: {
     ticket: 'Ticket #{{number}}',
     unassigned: 'Not assigned yet',
+    remarks: 'Said on the request',
+    onApproving: 'On approving',
     steps: 'Steps',
     stepsDone: '{{done}} of {{total}} done',
     stepDone: 'Done',
@@ -128,6 +131,8 @@ export const t = defineStrings('requests', {
     handedOutCount: '{{done}} of {{total}}',
     handOut: 'Hand out a spare',
     handedOutTo: 'Assigned to {{name}}',
+    takeBack: 'Take back',
+    takeBackNamed: 'Take back {{tag}}',
     noSpares: 'No spare matches. Check the tag, or mark an asset as spare in Lookup.',
   },
   record: {
@@ -146,6 +151,9 @@ export const t = defineStrings('requests', {
       changeRole: 'Change role',
       markLeft: 'Mark as left',
     },
+    early: 'This is not due until {{date}}, but the record changes at once.',
+    earlyAndSeen: 'This is not due until {{date}}. The record changes at once, where {{name}} may see it.',
+    uncollected: 'Not checked in yet: {{devices}}.',
     externalId: 'School ID',
     externalIdHint: 'If they have a record already, its ID brings that one back.',
     email: 'Email',

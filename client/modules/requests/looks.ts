@@ -3,6 +3,7 @@ import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requ
 import type { RequestStatus } from '@schooldesk/contract/requests/rules';
 import type { Device } from '@schooldesk/contract/requests/schemas';
 import type { IconName } from '@/common/components';
+import { formatDate, toCalendarDate } from '@/common/dates';
 import type { Tone } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import type { ShownRequest } from './hooks/unsent';
@@ -33,6 +34,11 @@ export const nameOf = (type: RequestType) => t('named', { type: REQUEST_DEFINITI
 export const joined = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
 
 export const titleOf = (form: FilledForm) => joined(headlineOf(form), personNameOf(form));
+
+/** The effective date in words, until that day comes. */
+export function dateAhead({ formData: { effectiveDate } }: FilledForm): string | undefined {
+  return effectiveDate && effectiveDate > toCalendarDate() ? formatDate(effectiveDate) : undefined;
+}
 
 export const deviceLabel = ({ tag, name }: Device) => `${tag} ${name}`;
 

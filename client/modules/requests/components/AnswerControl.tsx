@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Banner, Chip, ChipRow, Field, Inline } from '@/common/components';
 import { toCalendarDate } from '@/common/dates';
 import { DateControl, NumberControl, TextControl } from '@/common/forms';
-import { makeStyles } from '@/common/theme';
+import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import { useApiQuery } from '@/sync';
 import { PersonControl } from './PersonControl';
@@ -22,10 +22,11 @@ interface Bound {
 }
 
 function KindChips({ control, name, label, filled }: Bound & { filled: FilledForm }) {
+  const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <Inline wrap role="radiogroup" aria-label={label}>
+      <Inline wrap role="radiogroup" aria-label={label} style={styles.chips}>
         {Object.entries(REQUEST_DEFINITIONS[filled.type].kinds ?? {}).map(([value, kind]) => (
           <Chip
             key={value}
@@ -43,6 +44,7 @@ function KindChips({ control, name, label, filled }: Bound & { filled: FilledFor
 function Suggestions({ control, name, label, source }: Bound & { source: SuggestionSource }) {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
+  const { roomy } = useLayout();
   const { data } = useApiQuery('GET /request-form/suggestions', {
     topic: 'assets',
     save: true,
@@ -51,17 +53,25 @@ function Suggestions({ control, name, label, source }: Bound & { source: Suggest
   const words = foldedWords(typeof field.value === 'string' ? field.value : '');
   const matches = (data?.[source] ?? []).filter((known) => words.every((word) => foldText(known).includes(word)));
   if (matches.length === 0) return null;
+  const chips = matches
+    .slice(0, MOST_SUGGESTED)
+    .map((known) => (
+      <Chip key={known} label={known} selected={known === field.value} onPress={() => field.onChange(known)} />
+    ));
   return (
     <View
       role="group"
       aria-label={t('form.suggestions', { label })}
       style={[styles.follows, !fieldState.error && styles.overErrorLine]}
     >
-      <ChipRow>
-        {matches.slice(0, MOST_SUGGESTED).map((known) => (
-          <Chip key={known} label={known} selected={known === field.value} onPress={() => field.onChange(known)} />
-        ))}
-      </ChipRow>
+      {/* A mouse cannot scroll a row sideways. */}
+      {roomy ? (
+        <Inline wrap style={styles.chips}>
+          {chips}
+        </Inline>
+      ) : (
+        <ChipRow>{chips}</ChipRow>
+      )}
     </View>
   );
 }
@@ -119,6 +129,8 @@ export function AnswerControl({ control, field, filled, onPickPerson }: AnswerCo
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  // A chip's touch area is taller than the chip, which spaces the rows already.
+  chips: { rowGap: 0 },
   follows: { marginBottom: space.sm },
   overErrorLine: { marginTop: -space.page },
   afterDate: { marginTop: -space.xs },

@@ -1,8 +1,7 @@
 import { newCommentInput } from '@schooldesk/contract/requests/inputs';
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Avatar, Banner, Button, Card, Inline, Section, Text, TextField } from '@/common/components';
+import { Banner, Button, Card, Section, TextField } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
 import { useAppNavigation } from '@/common/navigation';
@@ -11,26 +10,9 @@ import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import { useDraft, useParked, usePending } from '@/sync';
 import { linkTo, nameOf } from '../looks';
+import { Comment } from './Comment';
 
 const ENDPOINT = 'POST /requests/:id/comments';
-
-function Comment({ author, when, body }: { author: string; when: string; body: string }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.comment} testID="request-comment">
-      <Inline>
-        <Avatar name={author} />
-        <Text variant="label" weight="semibold" numberOfLines={1} style={styles.author}>
-          {author}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {when}
-        </Text>
-      </Inline>
-      <Text selectable>{body}</Text>
-    </View>
-  );
-}
 
 function Composer({ request: { id, type } }: { request: RequestDetail }) {
   const styles = useStyles();
@@ -56,6 +38,11 @@ function Composer({ request: { id, type } }: { request: RequestDetail }) {
       .catch((failure: unknown) => setProblem(errorMessage(failure)));
   }
 
+  function edit(body: string) {
+    draft.set({ body });
+    setProblem(undefined);
+  }
+
   return (
     <>
       <TextField
@@ -66,7 +53,7 @@ function Composer({ request: { id, type } }: { request: RequestDetail }) {
         placeholder={t('comments.add')}
         value={draft.value.body}
         error={problem}
-        onChangeText={(body) => draft.set({ body })}
+        onChangeText={edit}
       />
       {draft.dirty && <Button compact label={t('comments.send')} style={styles.send} onPress={send} />}
     </>
@@ -101,8 +88,4 @@ export function Comments({ request }: { request: RequestDetail }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
-  comment: { gap: space.xs, padding: space.md, borderRadius: radius.row, backgroundColor: colors.well },
-  author: { flex: 1 },
-  send: { alignSelf: 'flex-end' },
-}));
+const useStyles = makeStyles(() => ({ send: { alignSelf: 'flex-end' } }));

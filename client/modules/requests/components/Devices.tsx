@@ -29,16 +29,18 @@ function DeviceLine({ device, children }: { device: Device; children?: ReactNode
   );
 }
 
-function CheckInButton({ id, device }: { id: string; device: Device }) {
-  const checkingIn = useRequestAction('POST /requests/:id/check-in');
+const RETURNS = { checkIn: 'POST /requests/:id/check-in', takeBack: 'POST /requests/:id/take-back' } as const;
+
+function ReturnButton({ id, device, how }: { id: string; device: Device; how: keyof typeof RETURNS }) {
+  const returning = useRequestAction(RETURNS[how]);
   return (
     <Button
       compact
       variant="tinted"
-      label={t('work.checkIn')}
-      aria-label={t('work.checkInNamed', { tag: device.tag })}
-      busy={checkingIn.isPending}
-      onPress={() => checkingIn.mutate({ params: { id }, body: { assetId: device.id } })}
+      label={t(`work.${how}`)}
+      aria-label={t(`work.${how}Named`, { tag: device.tag })}
+      busy={returning.isPending}
+      onPress={() => returning.mutate({ params: { id }, body: { assetId: device.id } })}
     />
   );
 }
@@ -58,7 +60,7 @@ export function DevicesToCollect({ request: { id, toCollect, canCollect } }: { r
           {device.collected ? (
             <Pill tone="green" icon="checkmark" label={t('work.collected')} />
           ) : (
-            canCollect && <CheckInButton id={id} device={device} />
+            canCollect && <ReturnButton how="checkIn" id={id} device={device} />
           )}
         </DeviceLine>
       ))}
@@ -93,7 +95,7 @@ function SparePicker({ id, onPick, onClose }: { id: string; onPick: (assetId: st
 
 export function DevicesHandedOut({ request }: { request: RequestDetail }) {
   const styles = useStyles();
-  const { id, handedOut, canHandOut, requesterName } = request;
+  const { id, handedOut, canHandOut, requesterName, ticket } = request;
   const total = request.formData.quantity ?? 1;
   const [picking, setPicking] = useState(false);
   const handingOut = useRequestAction('POST /requests/:id/hand-out', () =>
@@ -103,7 +105,9 @@ export function DevicesHandedOut({ request }: { request: RequestDetail }) {
   return (
     <WorkPart title={t('work.handedOut')} progress={t('work.handedOutCount', { done: handedOut.length, total })}>
       {handedOut.map((device) => (
-        <DeviceLine key={device.id} device={device} />
+        <DeviceLine key={device.id} device={device}>
+          {canHandOut && ticket?.status !== 'resolved' && <ReturnButton how="takeBack" id={id} device={device} />}
+        </DeviceLine>
       ))}
       {canHandOut && handedOut.length < total && (
         <Button

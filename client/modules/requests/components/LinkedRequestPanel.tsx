@@ -1,13 +1,35 @@
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
-import { Loading, QueryState } from '@/common/components';
+import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
+import { Loading, QueryState, Stack, Text } from '@/common/components';
+import { formatDateTime } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/requests';
 import { Gallery } from '@/modules/attachments';
 import { useRequest } from '../hooks/useRequest';
-import { iconOf, joined, nameOf, statusLook, titleOf } from '../looks';
+import { iconOf, joined, statusLook, titleOf } from '../looks';
+import { Comment } from './Comment';
 import { ConfidentialNote, DeactivationPrompt } from './RequestNotices';
 import { WorkCard } from './WorkCard';
+
+/** What was agreed on the request binds the work, and the technician should not have to go and look for it. */
+function Remarks({ request: { comments, approverName, decisionNote } }: { request: RequestDetail }) {
+  if (comments.length === 0 && !decisionNote) return null;
+  return (
+    <Stack gap="sm" role="group" aria-label={t('work.remarks')}>
+      <Text variant="overline" color="secondary">
+        {t('work.remarks')}
+      </Text>
+      {approverName && decisionNote ? (
+        <Comment author={approverName} when={t('work.onApproving')} body={decisionNote} />
+      ) : null}
+      {comments.map(({ id, authorName, createdAt, body }) => (
+        <Comment key={id} author={authorName} when={formatDateTime(createdAt)} body={body} />
+      ))}
+    </Stack>
+  );
+}
 
 function Panel({ id }: { id: string }) {
   const navigation = useAppNavigation();
@@ -20,18 +42,19 @@ function Panel({ id }: { id: string }) {
           link={{
             icon: iconOf(REQUEST_DEFINITIONS[request.type]),
             title: titleOf(request),
-            subtitle: joined(nameOf(request.type), statusLook(request).label),
+            subtitle: joined(t('request'), statusLook(request).label),
             onPress: () => navigation.navigate('Request', { id }),
           }}
         >
           <ConfidentialNote request={request} />
-          <DeactivationPrompt account={request.accountToDeactivate} />
+          <DeactivationPrompt request={request} />
           {/* The work needs the files that were added later as much as those that came with the form. */}
           <Gallery
             parentId={id}
             messageId={id}
             attachments={request.attachments.map((file) => ({ ...file, messageId: id }))}
           />
+          <Remarks request={request} />
         </WorkCard>
       )}
     </QueryState>

@@ -4,12 +4,13 @@ import type { RecordChange } from '@schooldesk/contract/requests/definition';
 import { recordChangeInput } from '@schooldesk/contract/requests/inputs';
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { useState } from 'react';
-import { Button, Sheet, Stack, Text, toast } from '@/common/components';
+import { Banner, Button, Sheet, Stack, Text, toast } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import { useApiMutation } from '@/sync';
+import { dateAhead, deviceLabel } from '../looks';
 
 function OfferForm({ request, change }: { request: RequestDetail; change: RecordChange }) {
   const form = useSchemaForm(recordChangeInput, { externalId: null, email: null });
@@ -18,11 +19,23 @@ function OfferForm({ request, change }: { request: RequestDetail; change: Record
     onSuccess: () => toast.success(t('record.done')),
   });
   const submit = submitWith(form, (body) => changing.mutateAsync({ params: { id: request.id }, body }));
+  const name = personNameOf(request);
+  // A newcomer's record is wanted before their first day.
+  const date = change !== 'create' && dateAhead(request);
+  const devices = request.toCollect
+    .filter(({ collected }) => !collected)
+    .map(deviceLabel)
+    .join(', ');
   return (
     <Stack gap="sm">
-      <Text variant="bodySmall">
-        {t(`record.offer.${change}`, { ...request.formData.details, name: personNameOf(request) })}
-      </Text>
+      <Text variant="bodySmall">{t(`record.offer.${change}`, { ...request.formData.details, name })}</Text>
+      {date ? (
+        <Banner
+          icon="calendar-outline"
+          message={t(request.confidential ? 'record.earlyAndSeen' : 'record.early', { date, name })}
+        />
+      ) : null}
+      {devices ? <Banner icon="laptop-outline" message={t('record.uncollected', { devices })} /> : null}
       {change === 'create' && (
         <Stack gap="xxs">
           <TextControl

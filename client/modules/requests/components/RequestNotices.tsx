@@ -4,15 +4,19 @@ import { Banner, Icon, Inline, Stack, Text } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { t } from '@/i18n/en/requests';
 import type { ShownDetail } from '../hooks/unsent';
+import { dateAhead } from '../looks';
 
-export function DeactivationPrompt({ account }: { account: ShownDetail['accountToDeactivate'] }) {
+export function DeactivationPrompt({ request }: { request: ShownDetail }) {
   const navigation = useAppNavigation();
+  const account = request.accountToDeactivate;
   if (!account) return null;
   const action = {
     label: t('notice.deactivateAction'),
     onPress: () => navigation.navigate('User', { id: account.id }),
   };
-  return <Banner icon="key-outline" message={t('notice.deactivate', { name: account.name })} action={action} />;
+  const date = dateAhead(request);
+  const message = t(date ? 'notice.deactivateLater' : 'notice.deactivate', { name: account.name, date });
+  return <Banner icon="key-outline" message={message} action={action} />;
 }
 
 /** So that a colleague does not give it away, or try to assign it to them. */
@@ -46,5 +50,5 @@ export function RequestNotices({ request }: { request: ShownDetail }) {
     return <Banner tone="red" message={t('notice.rejected', { note: request.decisionNote })} />;
   if (request.carriedOut === false)
     return <Banner message={t('notice.notCarriedOut', { note: request.outcomeNote })} />;
-  return <DeactivationPrompt account={request.accountToDeactivate} />;
+  return <DeactivationPrompt request={request} />;
 }

@@ -33,6 +33,7 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
   const definition = REQUEST_DEFINITIONS[request.type];
   const look = statusLook(request);
   const decidesHere = view === 'awaiting' && request.canDecide;
+  const externalId = request.person?.externalId;
   const context = view === 'mine' ? gistOf(request) : t('row.from', { name: request.requesterName });
   return (
     <Row edge={look.tone} selected={selected} testID="request-row" style={styles.row}>
@@ -58,7 +59,7 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
         </Inline>
         {decidesHere && (
           <Text variant="bodySmall" numberOfLines={2}>
-            {gistOf(request)}
+            {joined(externalId && t('picker.id', { id: externalId }), gistOf(request))}
           </Text>
         )}
         {request.waitingFor === 'nobody' && (

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { Avatar, Inline, Text } from '@/common/components';
+import { makeStyles } from '@/common/theme';
+
+export function Comment({ author, when, body }: { author: string; when: string; body: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.comment} testID="request-comment">
+      <Inline>
+        <Avatar name={author} />
+        <Text variant="label" weight="semibold" numberOfLines={1} style={styles.author}>
+          {author}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {when}
+        </Text>
+      </Inline>
+      <Text selectable>{body}</Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  comment: { gap: space.xs, padding: space.md, borderRadius: radius.row, backgroundColor: colors.well },
+  author: { flex: 1 },
+}));
