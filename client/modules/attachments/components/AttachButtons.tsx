@@ -1,6 +1,8 @@
 import { MAX_FILE_MEGABYTES, MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
+import { memo } from 'react';
 import { Button, IconButton, type IconName, Inline, Text } from '@/common/components';
 import { makeStyles } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
 import { t } from '@/i18n/en/attachments';
 import { t as common } from '@/i18n/en/common';
 import type { Attach } from '../hooks/useAttach';
@@ -17,11 +19,17 @@ const SOURCES: { source: FileSource; icon: IconName }[] = [
 
 /** One tap for each source: icons for a composer, or `labelled` buttons that fill their line. */
 export function AttachButtons({ attach, labelled }: { attach: FileIntake; labelled?: boolean }) {
+  return <SourceButtons onOpen={useLatestCallback(attach.open)} labelled={labelled} />;
+}
+
+type SourceButtonsProps = { onOpen: FileIntake['open']; labelled?: boolean };
+
+const SourceButtons = memo(function SourceButtons({ onOpen, labelled }: SourceButtonsProps) {
   const styles = useStyles();
   return (
     <Inline wrap={labelled} style={!labelled && styles.icons}>
       {SOURCES.map(({ source, icon }) => {
-        const shared = { icon, testID: `attach-${source}`, onPress: () => attach.open(source) };
+        const shared = { icon, testID: `attach-${source}`, onPress: () => onOpen(source) };
         return labelled ? (
           <Button
             key={source}
@@ -37,7 +45,7 @@ export function AttachButtons({ attach, labelled }: { attach: FileIntake; labell
       })}
     </Inline>
   );
-}
+});
 
 /** A form's whole field for files: label, buttons, chosen files and limits. */
 export function AttachField({ attach, label = t('field') }: { attach: Attach; label?: string }) {

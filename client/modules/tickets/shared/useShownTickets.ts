@@ -1,5 +1,5 @@
 import type { Ticket, TicketDetail } from '@schooldesk/contract/tickets/schemas';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useAccount } from '@/common/session/access';
 import { usePending } from '@/sync';
 import { overlayTicket, type Shown, TICKET_WRITES, unsentTicket } from './overlay';
@@ -8,7 +8,8 @@ import { useWorkedQueues } from './queues';
 /** Rows with their pending writes laid over them. A row without any keeps its identity. */
 export function useShownTickets(tickets: readonly Ticket[] | undefined): Shown<Ticket>[] | undefined {
   const { user } = useAccount();
-  const pending = usePending(TICKET_WRITES);
+  // The ticket that the user is looking at shows a change first, and its row a moment later.
+  const pending = useDeferredValue(usePending(TICKET_WRITES));
   return useMemo(() => tickets?.map((ticket) => overlayTicket(ticket, pending, user)), [tickets, pending, user]);
 }
 

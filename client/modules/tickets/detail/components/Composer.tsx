@@ -1,10 +1,11 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { type Ref, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
-import { Button, Chip, IconButton, Inline, Sheet, Stack } from '@/common/components';
+import { Button, Inline, Sheet, Stack } from '@/common/components';
 import { focusesSearchOnOpen } from '@/common/components/platform';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
 import { t } from '@/i18n/en/ticket';
 import { type Attach, AttachButtons, DraftFiles } from '@/modules/attachments';
 import { TICKET_KEYS } from '../../keys/keyMap';
@@ -13,6 +14,7 @@ import type { ShownDetail } from '../../shared/overlay';
 import { SavedReplyPicker, useSavedReplies } from '../../shared/SavedReplyPicker';
 import { type MessageDraft, useSending } from '../hooks/useSending';
 import type { Chord } from '../services/platform';
+import { ComposerModes } from './ComposerModes';
 import { Message } from './Message';
 import { MessageInput } from './MessageInput';
 import { SendButton } from './SendButton';
@@ -69,27 +71,20 @@ export function Composer({
     // The picker holds the focus until it has closed. A phone keeps its keyboard down, since Send is the likely next tap.
     if (focusesSearchOnOpen) setTimeout(() => input.current?.focus());
   };
-  const mode = (note: boolean) => ({
-    role: 'radio' as const,
-    selected: internal === note,
-    onPress() {
-      draft.set({ internal: note });
-      if (focusesSearchOnOpen) input.current?.focus();
-    },
+  const chooseMode = useLatestCallback((note: boolean) => {
+    draft.set({ internal: note });
+    if (focusesSearchOnOpen) input.current?.focus();
   });
+  const showSavedReplies = useLatestCallback(() => setPicking(true));
 
   return (
     <Stack gap="sm" style={styles.composer}>
       {(canWork || internal) && (
-        <Inline spread style={styles.modes}>
-          <Inline wrap role="radiogroup" aria-label={t('composer.mode')} style={styles.shrinks}>
-            <Chip label={t('composer.reply')} {...mode(false)} />
-            <Chip label={t('composer.note')} icon="lock-closed-outline" tone="amber" {...mode(true)} />
-          </Inline>
-          {hasSavedReplies && (
-            <IconButton icon="flash-outline" color="action" label={t('saved.title')} onPress={() => setPicking(true)} />
-          )}
-        </Inline>
+        <ComposerModes
+          internal={internal}
+          onChoose={chooseMode}
+          onSavedReplies={hasSavedReplies ? showSavedReplies : undefined}
+        />
       )}
       <MessageInput
         ref={input}
@@ -140,7 +135,5 @@ export function Composer({
 
 const useStyles = makeStyles(({ space }) => ({
   composer: { marginBottom: -space.xxs },
-  modes: { marginTop: -space.xs, marginBottom: -space.xs },
-  shrinks: { flexShrink: 1, rowGap: 0 },
   attach: { marginLeft: -space.sm },
 }));
