@@ -5,7 +5,7 @@ import { isUndefined, omitBy, uniq } from 'es-toolkit';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Tables } from '../../platform/database/tables';
-import { visibleTickets, workedTickets } from './policy';
+import { sightOf, type Viewer, visibleTickets, workedTickets } from './policy';
 
 export type TicketFilter = Partial<Omit<TicketListQuery, 'cursor' | 'limit'>>;
 export type Condition = Expression<SqlBool>;
@@ -16,32 +16,51 @@ export function withView(actor: Actor, { view = 'all', ...given }: TicketFilter)
   return { ...viewFilter(view, actor), ...omitBy(given, isUndefined) };
 }
 
-/** Whose tickets the filter is about. */
-export const inScope = (actor: Actor, { scope }: TicketFilter) =>
-  scope === 'worked' ? workedTickets(actor) : visibleTickets(actor);
-
 export const usersOfPerson = (personId: string) =>
   eb.selectFrom('users').select('users.id').where('users.personId', '=', personId);
 
 /** Whom a ticket is about is hidden from someone who only asked for it, so no filter may tell them. */
-const isAbout = (actor: Actor, personId: string) =>
-  eb.and([eb('tickets.personId', '=', personId), workedTickets(actor)]);
+const isAbout = (viewer: Viewer, personId: string) =>
+  eb.and([eb('tickets.personId', '=', personId), workedTickets(viewer)]);
+
+/** A filter as one user means it at this moment, in a form that a precompiled query can take. */
+export function criteriaOf(actor: Actor, filter: TicketFilter) {
+  const { queueId, status = STATUSES, priority, assigneeId, overdue, scope, assetId, personId, location } = filter;
+  return {
+    ...sightOf(actor),
+    workedOnly: scope === 'worked',
+    askedOnly: scope === 'asked',
+    statuses: uniq(status),
+    priorities: priority && uniq(priority),
+    unassigned: assigneeId === 'none',
+    assigneeId: assigneeId === 'none' ? undefined : assigneeId,
+    dueBefore: overdue ? new Date().toISOString() : undefined,
+    aboutId: personId,
+    queueId,
+    assetId,
+    location,
+  };
+}
+export type Criteria = ReturnType<typeof criteriaOf>;
+
+/** Whose tickets the filter is about. */
+export const inScope = (criteria: Criteria) =>
+  criteria.workedOnly ? workedTickets(criteria) : visibleTickets(criteria);
 
 /** The filter's own conditions, which guard nothing. Statuses are always named, since the indexes go by them. */
-export function narrowing(actor: Actor, filter: TicketFilter): Condition {
-  const { queueId, status = STATUSES, priority, assigneeId, overdue, scope, assetId, personId, location } = filter;
+export function narrowing(criteria: Criteria): Condition {
+  const { queueId, statuses, priorities, assigneeId, dueBefore, assetId, aboutId, location } = criteria;
   const conditions = [
-    eb('tickets.status', 'in', uniq(status)),
-    scope === 'asked' && eb('tickets.requesterId', '=', actor.id),
+    eb('tickets.status', 'in', statuses),
+    criteria.askedOnly && eb('tickets.requesterId', '=', criteria.userId),
     queueId && eb('tickets.queueId', '=', queueId),
-    priority && eb('tickets.priority', 'in', uniq(priority)),
-    assigneeId &&
-      (assigneeId === 'none' ? eb('tickets.assigneeId', 'is', null) : eb('tickets.assigneeId', '=', assigneeId)),
-    overdue &&
-      eb.and([eb('tickets.dueAt', '<', new Date().toISOString()), eb('tickets.status', 'in', ACTIVE_STATUSES)]),
+    priorities && eb('tickets.priority', 'in', priorities),
+    criteria.unassigned && eb('tickets.assigneeId', 'is', null),
+    assigneeId && eb('tickets.assigneeId', '=', assigneeId),
+    dueBefore && eb.and([eb('tickets.dueAt', '<', dueBefore), eb('tickets.status', 'in', ACTIVE_STATUSES)]),
     location && eb('tickets.location', '=', location),
     assetId && eb('tickets.assetId', '=', assetId),
-    personId && eb.or([isAbout(actor, personId), eb('tickets.requesterId', 'in', usersOfPerson(personId))]),
+    aboutId && eb.or([isAbout(criteria, aboutId), eb('tickets.requesterId', 'in', usersOfPerson(aboutId))]),
   ];
   return eb.and(conditions.filter((condition) => typeof condition === 'object'));
 }

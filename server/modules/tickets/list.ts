@@ -3,9 +3,10 @@ import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { compact, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Reading } from '../../platform/change';
+import { precompiled } from '../../platform/database/precompiled';
 import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
-import { inScope, narrowing, type TicketFilter, withView } from './filter';
+import { type Criteria, criteriaOf, inScope, narrowing, type TicketFilter, withView } from './filter';
 import { selectTickets, toTicket } from './rows';
 import { type Place, type Run, runsFor } from './runs';
 import { selectFromSource, sourcesFor } from './sources';
@@ -14,15 +15,17 @@ const cursorShape = z.object({ run: z.int().min(0).max(9), number: z.int32().min
 
 const MOST_CANDIDATES_AT_ONCE = 2000;
 
+const selectNumbered = precompiled((db, { numbers, ...criteria }: Criteria & { numbers: number[] }) =>
+  selectTickets(db, criteria)
+    .where('tickets.workspaceId', '=', criteria.workspaceId)
+    .where('tickets.number', 'in', numbers)
+    .where((eb) => unindexed(eb.and([inScope(criteria), narrowing(criteria)]))),
+);
+
 /** Those of the numbered tickets that the user may see and the filter lets through, in the given order. */
 export async function loadTickets(reading: Reading, numbers: number[], filter: TicketFilter = {}): Promise<Ticket[]> {
   if (numbers.length === 0) return [];
-  const { db, actor } = reading;
-  const rows = await selectTickets(db, actor)
-    .where('tickets.workspaceId', '=', actor.workspaceId)
-    .where('tickets.number', 'in', numbers)
-    .where((eb) => unindexed(eb.and([inScope(actor, filter), narrowing(actor, filter)])))
-    .execute();
+  const rows = await selectNumbered(reading.db, { numbers, ...criteriaOf(reading.actor, filter) });
   const byNumber = new Map(rows.map((row) => [row.number, row]));
   return compact(numbers.map((number) => byNumber.get(number))).map(toTicket);
 }

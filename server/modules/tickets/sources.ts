@@ -4,7 +4,7 @@ import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import { workedQueues, worksQueue } from '../queues/policy';
-import { type Condition, inScope, narrowing, type TicketFilter, usersOfPerson } from './filter';
+import { type Condition, criteriaOf, inScope, narrowing, type TicketFilter, usersOfPerson } from './filter';
 import { among, canWorkFlag } from './policy';
 import type { TicketIndex, TicketRow } from './schema';
 
@@ -42,7 +42,7 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
   const { scope, queueId, assetId, personId, location } = filter;
   const source = (index: TicketIndex, ...conditions: Condition[]) => ({
     index,
-    where: eb.and([inScope(actor, filter), ...conditions]),
+    where: eb.and([inScope(criteriaOf(actor, filter)), ...conditions]),
   });
   if (scope === 'asked') return [source('ticketsByRequester')];
   if (assetId) return [source('ticketsByAsset')];
@@ -73,5 +73,5 @@ export function selectFromSource({ db, dialect, actor }: Reading, { index, where
   return db
     .selectFrom((dialect === 'sqlite' ? hinted : sql<TicketRow>`tickets`).as('tickets'))
     .where(where)
-    .where(narrowing(actor, filter));
+    .where(narrowing(criteriaOf(actor, filter)));
 }

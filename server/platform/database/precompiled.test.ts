@@ -21,3 +21,16 @@ it('builds each shape once and binds the texts of every call afresh', async () =
   expect(await textOf({ first: 'a', rest: ['b', 'c'] })).toBe('a constant b c a');
   expect(await textOf({ first: 'a', rest: ['b'], reversed: true })).toBe('a b constant a');
 });
+
+it('binds numbers, zero too, and lets an empty text leave its condition out', async () => {
+  const desk = await startTestServer();
+  onTestFinished(() => desk.close());
+  const add = precompiled(
+    (_db, { start, text }) => sql`select cast(${start} as integer) + ${text ? sql`length(${text})` : sql`100`} as sum`,
+  );
+  const sumOf = async (input) => (await add(desk.platform.db, input))[0].sum;
+
+  expect(await sumOf({ start: 0, text: 'abc' })).toBe(3);
+  expect(await sumOf({ start: 7, text: 'ab' })).toBe(9);
+  expect(await sumOf({ start: 7, text: '' })).toBe(107);
+});

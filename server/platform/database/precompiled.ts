@@ -3,22 +3,26 @@ import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysel
 import { LRUCache } from 'lru-cache';
 import type { Db } from './tables';
 
-/** Texts are bound as parameters. Flags, gaps and the lengths of lists may shape the SQL. */
-type Input = Record<string, string | readonly string[] | boolean | undefined>;
+type Bound = string | number;
+
+/** Texts and numbers are bound as parameters. Flags, gaps, empty texts and the lengths of lists may shape the SQL. */
+type Input = Record<string, Bound | readonly Bound[] | boolean | undefined>;
 type Query<Row> = Compilable<Row> | RawBuilder<Row>;
 
 const MOST_SHAPES = 100;
 const ANY_PARAMETER = sql`${null}`;
 
-function replaceTexts<Given extends Input>(input: Given, replace: (text: string) => string): Given {
-  const replaceIn = (value: Input[string]) =>
-    typeof value === 'string' ? replace(value) : typeof value === 'object' ? value.map(replace) : value;
+function replaceBound<Given extends Input>(input: Given, replace: (value: Bound) => Bound): Given {
+  const replaceIn = (value: Input[string]) => {
+    if (typeof value === 'object') return value.map(replace);
+    return value === undefined || value === '' || typeof value === 'boolean' ? value : replace(value);
+  };
   return mapValues(input, replaceIn) as Given;
 }
 
 /**
  * For a query on a hot path, where building the SQL costs more than running it. `build` runs once for each shape of
- * input and gets stand-ins for the texts, so it must bind them and never look at them. No rows are remembered.
+ * input and gets stand-ins for the values, so it must bind them and never look at them. No rows are remembered.
  */
 export function precompiled<Given extends Input, Row>(build: (db: Db, input: Given) => Query<Row>) {
   const shapes = new LRUCache<string, { query: CompiledQuery<Row>; positions: number[] }>({ max: MOST_SHAPES });
@@ -31,19 +35,19 @@ export function precompiled<Given extends Input, Row>(build: (db: Db, input: Giv
       standIns.push(standIn);
       return standIn;
     };
-    const query = build(db, replaceTexts(input, nextStandIn)).compile(db);
+    const query = build(db, replaceBound(input, nextStandIn)).compile(db);
     return { query, positions: query.parameters.map((parameter) => standIns.indexOf(parameter)) };
   }
 
   return async (db: Db, input: Given): Promise<Row[]> => {
-    const texts: string[] = [];
-    const numbered = replaceTexts(input, (text) => String(texts.push(text)));
+    const values: Bound[] = [];
+    const numbered = replaceBound(input, (value) => values.push(value));
     // The two databases write a parameter differently.
     const shape = ANY_PARAMETER.compile(db).sql + JSON.stringify(numbered);
     let compiled = shapes.get(shape);
     if (!compiled) shapes.set(shape, (compiled = compile(db, input)));
     const { query, positions } = compiled;
-    const parameters = positions.map((position, at) => (position < 0 ? query.parameters[at] : texts[position]));
+    const parameters = positions.map((position, at) => (position < 0 ? query.parameters[at] : values[position]));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
