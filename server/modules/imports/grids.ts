@@ -1,7 +1,4 @@
-import { Readable } from 'node:stream';
-import { text as streamText } from 'node:stream/consumers';
 import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { maxBy } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
@@ -9,6 +6,7 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { unshielded } from '../../platform/csv';
 import { Problem } from '../../platform/problem';
+import { decode } from './decode';
 
 /** A row that is not empty. */
 export interface Line {
@@ -46,9 +44,8 @@ function parseText(text: string, delimiter: string, most: number): Line[] {
   return lines;
 }
 
-async function readText(bytes: Buffer, judge: Judge): Promise<Line[]> {
-  const decoder = new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252' });
-  const text = (await streamText(Readable.from([bytes]).pipe(decoder))).replace(/\r\n?/g, '\n');
+function readText(bytes: Buffer, judge: Judge): Line[] {
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
   const top = text.slice(0, 100_000);
   const separator = maxBy(SEPARATORS, (candidate) => judge(parseText(top, candidate, HEADER_WITHIN_LINES))) ?? ',';
   return parseText(text, separator, IMPORT_LIMITS.rows + HEADER_WITHIN_LINES + 1);
@@ -106,7 +103,7 @@ export async function readGrid(bytes: Buffer, judge: Judge): Promise<Line[]> {
     if (type === 'xlsx' || type === 'xlsm') return await readSheets(bytes, judge);
     if (type === 'cfb') throw unreadable('This is an old .xls workbook, or one with a password.');
     if (type && ['zip', 'ods', 'pdf', 'docx', 'gz'].includes(type)) throw unreadable(`This is a .${type} file.`);
-    return await readText(bytes, judge);
+    return readText(bytes, judge);
   } catch (error) {
     throw error instanceof Problem ? error : unreadable('This file is damaged, or is not a spreadsheet.');
   }
