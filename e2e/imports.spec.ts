@@ -36,7 +36,7 @@ test('an admin corrects a file, imports it, exports it again, and says who the p
   await expect(page.getByText('Everything in this file is here already.')).toBeVisible();
 
   await page.getByRole('tab', { name: 'People' }).click();
-  await choose(page, 'First name,Last name,Student ID\nLee,Park,0912');
+  await choose(page, 'First name,Last name,ID\nLee,Park,0912');
   await page.getByRole('button', { name: 'Who is in this file?' }).click();
   await page.getByRole('option', { name: 'Students' }).click();
   await page.getByRole('button', { name: 'Import 1 row' }).click();

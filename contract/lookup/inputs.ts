@@ -39,6 +39,6 @@ export const personFieldsInput = z.object({
 });
 export const newPersonInput = personFieldsInput.extend({ id: clientMadeId });
 export type NewPerson = z.output<typeof newPersonInput>;
-/** The kind decides who may see a record, so it never changes. */
+/** The kind decides who may see a record, so no edit changes it. */
 export const personEditInput = personFieldsInput.omit({ kind: true }).partial();
 export type PersonEdit = z.output<typeof personEditInput>;

@@ -51,6 +51,7 @@ export const t = defineStrings('imports', {
     warned: 'Warnings',
   },
   counted: '{{label}} {{total}}',
+  changes: 'Changes: {{fields}}.',
   unread: 'Not read',
   line: 'Line {{line}}',
   firstRows: 'The first {{shown}} of {{total}} are shown.',

@@ -100,7 +100,12 @@ export async function assetImporter(workspace: Workspace): Promise<Importer<Asse
       const name = given.name ?? before?.name ?? given.model ?? tag;
       const row = assetRow(workspace, { ...before, ...given, tag, name, status, assignedPersonId });
       const [twin] = before ? [] : bySerial(row.serial);
-      const warnings = compact([warning, twin && `${twin.tag} has the same serial number.`]);
+      const replacesSerial = before?.serial && before.serial.toLowerCase() !== row.serial?.toLowerCase();
+      const warnings = compact([
+        warning,
+        twin && `${twin.tag} has the same serial number.`,
+        replacesSerial && `Its serial number was ${before.serial}. Check that this is the same device.`,
+      ]);
       return { row, before, warning: warnings.join(' ') || undefined, claims: [['tag', tag.toLowerCase()]] };
     },
   };

@@ -123,3 +123,9 @@ it('does not take a serial for the tag of another asset, and points out a serial
     { outcome: 'added', warning: '0051 has the same serial number.' },
   ]);
 });
+
+it('points out a tag that now names another device', async () => {
+  await imports.run('assets', STOCK);
+  const { rows } = await imports.run('assets', 'Tag,Serial\n0051,X9\nM-2,m2', { dryRun: true });
+  expect(rows.map(({ warning }) => warning)).toEqual([expect.stringContaining('Its serial number was K1.'), undefined]);
+});

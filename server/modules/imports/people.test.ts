@@ -80,12 +80,47 @@ it('refuses to merge two people or to make a student staff', async () => {
 });
 
 it("takes students in Google Admin's export for students, whatever was chosen for the file", async () => {
-  const rows = ['Ann,a@s.example,/North/Students/7', 'Ben,b@s.example,/Staff/Student Services', 'Cy,c@s.example,/'];
+  const rows = [
+    'Ann,a@s.example,/North/Students/7',
+    'Ben,b@s.example,/Staff/Student Services',
+    'Cy,c@s.example,/',
+    'Di,d@s.example,/MS Students',
+    'Ed,e@s.example,/Student Accounts/2031',
+    'Flo,f@s.example,/Dean of Students',
+  ];
   const report = await imports.run('people', ['Name,Email,Org Unit Path [Required]', ...rows].join('\n'), {
     kind: 'staff',
   });
   expect(report.rows[0].label).toBe('Ann · student · a@s.example');
-  expect((await imports.people()).map(({ kind }) => kind)).toEqual(['student', 'staff', 'staff']);
+  expect((await imports.people()).map(({ kind }) => kind)).toEqual([
+    'student',
+    'staff',
+    'staff',
+    'student',
+    'student',
+    'staff',
+  ]);
+});
+
+it.each([undefined, 'staff'])('takes someone with a student number for a student, with %s chosen', async (kind) => {
+  await imports.run('people', 'Name,Student_Number\nAnn Roy,0912', { kind });
+  expect(await imports.people()).toMatchObject([{ kind: 'student', externalId: '0912' }]);
+});
+
+it('corrects students who came in as staff, but nobody with an account and no namesake', async () => {
+  const roster = 'Name,ID,Email\nAnn Roy,1,\nBen Orr,2,ben@s.example\nCy Tan,3,';
+  await imports.run('people', roster, { kind: 'staff' });
+  const [ann, ben, cy] = await imports.people();
+  expect((await imports.run('people', roster, { kind: 'student' })).applied).toBe(false);
+
+  const asStudents = (rows) =>
+    imports.run('people', ['Kind,Name,ID,Email', ...rows.map((row) => `Student,${row}`)].join('\n'));
+  expect((await asStudents(['Taylor Kim,,technician@demo.example'])).applied).toBe(false);
+  const { rows } = await asStudents(['Ann Roy,1,', 'Ben Orr,2,ben@s.example', 'Cy Tan,4,']);
+  expect(rows.map(({ outcome, cause }) => `${outcome} ${cause}`)).toEqual(['changed Kind', 'changed Kind', 'added ']);
+  expect(await imports.people()).toEqual(
+    expect.arrayContaining([{ ...ann, kind: 'student' }, { ...ben, kind: 'student' }, cy]),
+  );
 });
 
 it('does not take someone for the person whose school ID equals their OneRoster key', async () => {
@@ -105,4 +140,10 @@ it('never cuts a name down to one half', async () => {
   await run('First name,Last name,ID\n,Roy,1\nBen,,2\nCher,,3');
   await expect(run('Given,Last name,ID\nAnn,Roy,1')).rejects.toThrow(/A column is missing.*"First name"/);
   expect((await imports.people()).map(({ name }) => name)).toEqual(['Ann Roy', 'Ben Orr', 'Cher']);
+});
+
+it('points out an ID that now names someone else', async () => {
+  await imports.run('people', 'Name,Student ID\nAnn Roy,1\nBen Orr,2');
+  const { rows } = await imports.run('people', 'Name,Student ID\nCy Tan,1\nBenjamin Orr,2', { dryRun: true });
+  expect(rows.map(({ warning }) => warning)).toEqual([expect.stringContaining('Their name was Ann Roy.'), undefined]);
 });

@@ -6,7 +6,7 @@ const headings = {
   name: ['Name', 'Full name', 'Display name', 'Student name', 'Employee name'],
   givenName: ['First name', 'givenName', 'Forename', 'First'],
   familyName: ['Last name', 'familyName', 'Surname', 'Last'],
-  email: ['Email', 'Email address', 'Primary email', 'User principal name'],
+  email: ['Email', 'Email address', 'Primary email', 'User principal name', 'Student email', 'Work email'],
   externalId: [
     'School ID',
     'identifier',
@@ -20,6 +20,8 @@ const headings = {
   ],
   sourcedId: ['sourcedId'],
   kind: ['Kind', 'Person type'],
+  /** Only a list of students has these. */
+  studentMark: ['Student ID', 'Student number', 'Student name', 'Student email'],
   orgUnit: ['Org unit path', 'Organizational unit'],
   role: ['Role', 'Job title', 'Employee title', 'Position'],
   department: ['Department'],

@@ -6,7 +6,16 @@ import type { Rows } from '../lookup/bulk';
 import { personRow } from '../lookup/people';
 import { indexBy } from './indexBy';
 import type { PersonField, RoleField } from './personColumns';
-import { activeOf, departmentOf, kindOf, nameOf, namesPartOf, roleFinder, titleOf } from './personValues';
+import {
+  activeOf,
+  departmentOf,
+  kindOf,
+  nameOf,
+  namesPartOf,
+  renamingWarning,
+  roleFinder,
+  titleOf,
+} from './personValues';
 import {
   checked,
   type Importer,
@@ -23,6 +32,7 @@ type Person = Rows['people'];
 
 const NAMES = {
   name: 'Name',
+  kind: 'Kind',
   email: 'Email',
   externalId: 'School ID',
   role: 'Role',
@@ -39,7 +49,7 @@ export interface KindSources {
 export function requireKindSource(table: Table<PersonField>, { kind, roles }: KindSources): void {
   const flawed = roles?.rows.find(({ flaw }) => flaw);
   if (flawed) throw Problem.invalid('roles', `In the roles file, line ${flawed.line}: ${flawed.flaw}`);
-  if (kind || roles || table.has('kind') || table.has('role')) return;
+  if (kind || roles || table.has('kind') || table.has('role') || table.has('studentMark')) return;
   const choose = 'choose which it holds (--kind staff or --kind student)';
   const advice = table.has('sourcedId')
     ? `Add OneRoster's roles.csv (--roles FILE), or ${choose}`
@@ -83,20 +93,41 @@ function personFinder(people: Person[]) {
   };
 }
 
+/** Finds a student who came in as staff by mistake, and so lacks a student's protection. */
+function misfiledFinder(people: Person[], accountHolders: Set<string>) {
+  const byName = indexBy(
+    people.filter(({ id, kind }) => kind === 'staff' && !accountHolders.has(id)),
+    ({ name }) => name,
+  );
+  const students = people.filter(({ kind }) => kind === 'student');
+  const studentsById = indexBy(students, ({ externalId }) => externalId);
+  const studentsByEmail = indexBy(students, ({ email }) => email);
+  return ({ name, email, externalId }: PersonEdit) => {
+    if (studentsById(externalId)[0] ?? studentsByEmail(email)[0]) return undefined;
+    return byName(name).find((person) => (person.email ? person.email === email : person.externalId === externalId));
+  };
+}
+
 export async function personImporter(
   workspace: Workspace,
   sources: KindSources,
 ): Promise<Importer<PersonField, Person>> {
   const { db, workspaceId } = workspace;
-  const findExisting = personFinder(
-    await db.selectFrom('people').selectAll().where('workspaceId', '=', workspaceId).orderBy('id').execute(),
-  );
+  const people = await db
+    .selectFrom('people')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .orderBy('id')
+    .execute();
+  const users = await db.selectFrom('users').select('personId').where('workspaceId', '=', workspaceId).execute();
+  const findExisting = personFinder(people);
+  const findMisfiled = misfiledFinder(people, new Set(users.map(({ personId }) => personId)));
   const roleOf = roleFinder(sources.roles);
   const withRole = (read: Values<PersonField>) => ({ ...read, role: read.role ?? roleOf(read.sourcedId) });
 
   return {
     compared: NAMES,
-    // The kind decides who may see a record and never changes, so the preview shows it.
+    // The kind decides who may see a record, so the preview shows it.
     labelOf(values) {
       const kind = Object.keys(values).length > 0 ? kindOf(withRole(values), sources.kind) : undefined;
       return labelFrom(nameOf(values), kind instanceof LeftOut ? undefined : kind, values.externalId, values.email);
@@ -120,7 +151,9 @@ export async function personImporter(
         roundedIdentifier(externalId) ??
         checked(personEditInput, { ...fields, externalId: externalId ?? sourcedId }, NAMES);
       if (parsed instanceof LeftOut) return parsed;
-      const before = findExisting(kind, { ...parsed, externalId }, sourcedId);
+      // Only the row's own word makes a student of someone, since no import makes them staff again.
+      const misfiled = kindOf(values) === 'student' ? findMisfiled(parsed) : undefined;
+      const before = misfiled ?? findExisting(kind, { ...parsed, externalId }, sourcedId);
       if (before instanceof LeftOut) return before;
 
       const given = omitBy(parsed, isUndefined);
@@ -140,7 +173,7 @@ export async function personImporter(
         ['ID', row.externalId && `${kind} ${row.externalId.toLowerCase()}`],
         ['email', row.email && `${kind} ${row.email}`],
       ];
-      return { row, before, claims };
+      return { row, before, claims, warning: before && renamingWarning(before.name, name) };
     },
   };
 }

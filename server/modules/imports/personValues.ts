@@ -1,6 +1,6 @@
 import type { PersonKind } from '@schooldesk/contract/lookup/rules';
 import { foldedWords } from '@schooldesk/contract/text';
-import { compact, isSubset, upperFirst } from 'es-toolkit';
+import { compact, intersection, isSubset, upperFirst } from 'es-toolkit';
 import { keyword } from './headings';
 import { indexBy } from './indexBy';
 import { answerMeant, kindMeant, type PersonField, type RoleField, stateMeant } from './personColumns';
@@ -21,6 +21,12 @@ export function nameOf({ name, givenName, familyName }: Person): string | undefi
 export const namesPartOf = ({ name, givenName, familyName }: Person, known: string) =>
   !name && !(givenName && familyName) && holds(known, givenName ?? familyName ?? '');
 
+/** A wholly new name suggests that the ID is someone else's, as when a file's "ID" only numbers its rows. */
+export function renamingWarning(known: string, name: string): string | undefined {
+  if (known === name || intersection(foldedWords(known), foldedWords(name)).length > 0) return undefined;
+  return `Their name was ${known}. Check that this is the same person.`;
+}
+
 /** Gives a user's role in the school. Someone who also is a parent is there as staff, and a student is always a student. */
 export function roleFinder(roles: Table<RoleField> | undefined) {
   const current =
@@ -34,13 +40,15 @@ export function roleFinder(roles: Table<RoleField> | undefined) {
 /** Google Admin exports everyone in one file, and only a unit such as /Students/Middle tells them apart. */
 function kindOfUnit(path = ''): PersonKind | undefined {
   const kinds = path.split('/').map(kindMeant);
-  return (['student', 'staff'] as const).find((kind) => kinds.includes(kind));
+  const named = (['student', 'staff'] as const).find((kind) => kinds.includes(kind));
+  return named ?? (/\b(?<!of )students\b|\bstudent (accounts|users)\b/i.test(path) ? 'student' : undefined);
 }
 
 /** What the row says comes before what was chosen for the whole file. */
-export function kindOf({ kind, role, orgUnit }: Person, chosen: PersonKind | undefined): PersonKind | LeftOut {
+export function kindOf({ kind, role, orgUnit, studentMark }: Person, chosen?: PersonKind): PersonKind | LeftOut {
   const word = kind ?? role;
-  const meant = kindMeant(word ?? '') ?? (kind ? undefined : (kindOfUnit(orgUnit) ?? chosen));
+  const implied = kindOfUnit(orgUnit) ?? (studentMark ? 'student' : chosen);
+  const meant = kindMeant(word ?? '') ?? (kind ? undefined : implied);
   if (meant === 'family') return new LeftOut('skipped', 'Guardians and relatives are not imported.');
   if (meant) return meant;
   if (kind) return wrong(`The kind "${labelFrom(kind)}" is not known. Use Staff or Student.`);

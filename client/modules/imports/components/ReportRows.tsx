@@ -32,11 +32,11 @@ export function ReportRows({ report }: { report: ImportReport }) {
         ))}
       </Inline>
       <Card flush edge={chosen === 'wrong' ? 'red' : undefined}>
-        {shown.map(({ line, label, cause, warning }) => (
+        {shown.map(({ line, outcome, label, cause, warning }) => (
           <ListItem
             key={line}
             title={label || t('unread')}
-            subtitle={compact([cause, warning]).join('. ')}
+            subtitle={compact([outcome === 'changed' ? t('changes', { fields: cause }) : cause, warning]).join(' ')}
             value={t('line', { line })}
           />
         ))}
