@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, watch, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -6,6 +6,7 @@ import { createApp, modules } from '../app';
 import { openPlatform } from '../platform/platform';
 import { startTestServer } from '../testing';
 import { dumpFiles, dumpRecords } from '../testing/dump';
+import { runProgram, storageArguments } from '../testing/program';
 import { makeTestStorage } from '../testing/storage';
 import { writeBackup } from './backup';
 import { restoreBackup } from './restore';
@@ -109,4 +110,31 @@ test('a backup made amid writes is consistent', async () => {
   expect(tickets.find((ticket) => ticket.id === id).totalMinutes).toBe(
     timeEntries.filter(({ ticketId }) => ticketId === id).length,
   );
+});
+
+test('a backup replaces an earlier archive and nothing else', async () => {
+  const { storage, secret } = desk.platform;
+  const key = path.join(storage.dataDir, 'secret.key');
+  for (const taken of [key, folder]) await expect(writeBackup(storage, taken)).rejects.toThrow('is not an archive');
+  expect(readFileSync(key)).toEqual(secret);
+  await expect(writeBackup(storage, path.join(folder, 'absent/desk.tar.gz'))).rejects.toThrow('there is no folder');
+
+  const earlier = readFileSync(archive);
+  await writeBackup(storage, archive);
+  expect(readFileSync(archive).equals(earlier)).toBe(false);
+});
+
+test('an interrupted backup leaves no copy of the records behind', { timeout: 120_000 }, async () => {
+  const { storage } = desk.platform;
+  const program = runProgram(['backup', path.join(folder, 'cut.tar.gz'), ...storageArguments(storage)]);
+  const copies = () =>
+    [storage.dataDir, folder].flatMap((place) => readdirSync(place)).filter((name) => name.includes('backup-'));
+  const watcher = watch(storage.dataDir, (_event, name) => {
+    if (!name.startsWith('backup-')) return;
+    watcher.close();
+    void program.stop('SIGINT');
+  });
+  await program.ended;
+  expect(program.child.killed).toBe(true);
+  expect(copies()).toEqual([]);
 });

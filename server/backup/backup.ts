@@ -1,7 +1,8 @@
-import { createWriteStream } from 'node:fs';
-import { copyFile, link, mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { createWriteStream, existsSync, mkdtempSync } from 'node:fs';
+import { copyFile, link, mkdir, rename, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { fileTypeFromFile } from 'file-type';
 import { sql } from 'kysely';
 import { create } from 'tar';
 import type { Dialect } from '../platform/database/tables';
@@ -10,6 +11,7 @@ import { connect, dataLayout, type Storage } from '../platform/platform';
 import { listStoredFiles } from './files';
 import { ARCHIVE, type Manifest, tableFile } from './manifest';
 import { type AnyDb, listRecordTables, readRows } from './tables';
+import { temporary } from './temporary';
 
 /** Hard links take no space, and keep a file that the server removes while the archive is written. */
 async function holdFiles(filesDir: string, staging: string, held: Set<string>): Promise<void> {
@@ -61,11 +63,23 @@ async function snapshotTables(storage: Storage, staging: string) {
   return writeTables(copy.db as unknown as AnyDb, 'sqlite', staging).finally(() => copy.db.destroy());
 }
 
+/** `backup FILE` is easily taken to name what is backed up, such as the database itself. */
+async function requireReplaceable(file: string): Promise<void> {
+  if (!existsSync(path.dirname(file))) throw new Error(`there is no folder ${path.dirname(file)}.`);
+  if (!existsSync(file)) return;
+  const found = await stat(file);
+  if (found.isFile() && (found.size === 0 || (await fileTypeFromFile(file))?.mime === 'application/gzip')) return;
+  throw new Error(`${file} exists and is not an archive. Name the file to write, such as desk.tar.gz.`);
+}
+
 export async function writeBackup(storage: Storage, file: string): Promise<Manifest> {
   const layout = dataLayout(storage.dataDir);
-  const staging = await mkdtemp(path.join(storage.dataDir, 'backup-'));
-  const partial = `${file}.${path.basename(staging)}.part`;
+  let cleanUp: (() => void) | undefined;
   try {
+    await requireReplaceable(file);
+    const staging = mkdtempSync(path.join(storage.dataDir, 'backup-'));
+    const partial = `${file}.${path.basename(staging)}.part`;
+    cleanUp = temporary(staging, partial);
     await Promise.all([ARCHIVE.tables, ARCHIVE.files].map((name) => mkdir(path.join(staging, name))));
     // A file is stored before its row and removed after it, so a pass on each side of the snapshot finds them all.
     const held = new Set<string>();
@@ -88,6 +102,6 @@ export async function writeBackup(storage: Storage, file: string): Promise<Manif
   } catch (error) {
     throw new OperatorError(`No backup was made: ${reason(error)}`);
   } finally {
-    await Promise.all([staging, partial].map((name) => rm(name, { recursive: true, force: true })));
+    cleanUp?.();
   }
 }

@@ -1,5 +1,5 @@
-import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, mkdtemp, open, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { createReadStream, existsSync, mkdtempSync } from 'node:fs';
+import { mkdir, open, readdir, readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -14,6 +14,7 @@ import { connect, dataLayout, migrationsOf, type Storage } from '../platform/pla
 import { listStoredFiles } from './files';
 import { ARCHIVE, type Manifest, manifestSchema, tableFile } from './manifest';
 import { type AnyDb, listAllTables, listRecordTables, type Row } from './tables';
+import { temporary } from './temporary';
 
 // Keeps a statement under both databases' limits on bound values.
 const ROWS_PER_INSERT = 500;
@@ -111,10 +112,11 @@ async function loadInto(connection: Connection, load: () => Promise<void>): Prom
 
 export async function restoreBackup({ dataDir, databaseUrl }: Storage, file: string, modules: readonly ServerModule[]) {
   await refuseUsedFolder(dataDir);
-  let staging: string | undefined;
+  let cleanUp: (() => void) | undefined;
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
-    const folder = (staging = await mkdtemp(path.join(dataDir, 'restore-')));
+    const folder = mkdtempSync(path.join(dataDir, 'restore-'));
+    cleanUp = temporary(folder);
     const manifest = await unpack(file, folder);
     const connection = connect({ dataDir: folder, databaseUrl });
     await loadInto(connection, () => loadDatabase(connection, folder, manifest, modules)).finally(() =>
@@ -129,6 +131,6 @@ export async function restoreBackup({ dataDir, databaseUrl }: Storage, file: str
   } catch (error) {
     throw error instanceof OperatorError ? error : new OperatorError(`Nothing was restored: ${reason(error)}`);
   } finally {
-    if (staging) await rm(staging, { recursive: true, force: true });
+    cleanUp?.();
   }
 }

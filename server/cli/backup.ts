@@ -1,3 +1,4 @@
+import { constants } from 'node:os';
 import { Command } from 'commander';
 import { sum } from 'es-toolkit/math';
 import { modules } from '../app';
@@ -8,8 +9,17 @@ import { requireDesk } from './place';
 const contents = ({ rowCounts, fileCount }: Manifest) =>
   `${sum(Object.values(rowCounts))} records and ${fileCount} files`;
 
+/** Left alone, these signals end the process without its exit handlers, which remove the half-made copy. */
+function exitOnSignal(): void {
+  for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM'] as const) {
+    process.once(signal, () => process.exit(128 + constants.signals[signal]));
+  }
+}
+
+const copyingCommand = (name: string) => withStorageOptions(new Command(name)).hook('preAction', exitOnSignal);
+
 export const backupCommands = [
-  withStorageOptions(new Command('backup'))
+  copyingCommand('backup')
     .description('write the database, files and key to one archive; safe while the server runs')
     .argument('<file>', 'the archive to write')
     .action(async (file: string, options: StorageOptions) => {
@@ -19,7 +29,7 @@ export const backupCommands = [
       console.log(`Saved ${contents(manifest)} to ${file}. It is not encrypted: keep it as safe as the server.`);
     }),
 
-  withStorageOptions(new Command('restore'))
+  copyingCommand('restore')
     .description('fill an empty folder and database from a backup')
     .argument('<file>', 'the archive to read')
     .action(async (file: string, options: StorageOptions) => {
