@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { type Command, InvalidArgumentError, Option } from 'commander';
+import { z } from 'zod';
 import type { Storage } from '../platform/platform';
 
 export interface StorageOptions {
@@ -34,6 +35,13 @@ function parseOrigin(value: string): string {
   return url.origin;
 }
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0'));
+
+function parseProxies(value: string): string {
+  if (value.split(',').every((address) => proxyAddress.safeParse(address.trim()).success)) return value;
+  throw new InvalidArgumentError("Use your proxy's IP addresses or ranges, such as 127.0.0.1,10.0.0.0/24.");
+}
+
 export const publicUrlOption = () => option('--public-url <url>', 'the address that users open').argParser(parseOrigin);
 
 export const withStorageOptions = (command: Command) =>
@@ -46,7 +54,11 @@ export const withListenOptions = (command: Command) =>
     .addOption(option('--port <port>', 'the port to listen on').argParser(parsePort).default(8080))
     .addOption(option('--host <host>', 'the address to listen on').default('127.0.0.1'))
     .addOption(publicUrlOption())
-    .addOption(option('--trust-proxy <addresses>', 'proxies whose forwarding headers are believed, comma-separated'))
+    .addOption(
+      option('--trust-proxy <addresses>', 'proxies whose forwarding headers are believed, comma-separated').argParser(
+        parseProxies,
+      ),
+    )
     .addOption(
       option('--log-level <level>', 'how much to log').choices(['debug', 'info', 'warn', 'error']).default('info'),
     );

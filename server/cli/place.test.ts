@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { dataLayout } from '../platform/platform';
+import { connect, dataLayout } from '../platform/platform';
 import { makeTestStorage } from '../testing/storage';
-import { requireDesk, requireOneDesk, usingPlatform } from './place';
+import { inspect, requireDesk, requireOneDesk, usingPlatform } from './place';
 
 let place, layout;
 beforeEach(async () => {
@@ -34,4 +34,14 @@ test('a folder in use is not paired with a new database', () => {
   expect(start('postgres://')).toThrow('belongs to another database');
   writeFileSync(layout.database, '');
   expect(start('postgres://')).toThrow('back it up and restore it');
+});
+
+test("another program's database is refused", async () => {
+  const { db } = connect(place.storage);
+  await db.schema
+    .createTable('grades')
+    .addColumn('id', 'text')
+    .execute()
+    .finally(() => db.destroy());
+  await expect(inspect(place.storage)).rejects.toThrow("another program's tables");
 });

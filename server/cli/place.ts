@@ -24,7 +24,8 @@ export async function inspect(storage: Storage): Promise<Found> {
   try {
     const { db, dialect } = (connection = connect(storage));
     const tables = await listRecordTables(db as unknown as AnyDb, dialect);
-    if (!tables.includes('meta')) return { holds: 'nothing' };
+    if (tables.length === 0) return { holds: 'nothing' };
+    if (!tables.includes('meta')) throw new Error("it holds another program's tables. Choose an empty one.");
     return { holds: (await readMeta(db, 'demo')) ? 'demo' : 'records', keyPrint: await readMeta(db, KEY_PRINT) };
   } catch (error) {
     throw new OperatorError(`Cannot open the database: ${reason(error)}`);

@@ -33,7 +33,7 @@ describe('schooldesk', { timeout: 120_000 }, () => {
     expect(statSync(path.join(place.storage.dataDir, 'secret.key')).mode & 0o077).toBe(0);
   });
 
-  test('a taken port and a folder that cannot be written each get one clear line', async () => {
+  test('a taken port, a folder that cannot be written and a proxy without an address each get one clear line', async () => {
     const taken = createServer().listen(0, '127.0.0.1');
     onTestFinished(() => taken.close());
     await new Promise((resolve) => taken.on('listening', resolve));
@@ -43,6 +43,9 @@ describe('schooldesk', { timeout: 120_000 }, () => {
     const file = path.join(place.storage.dataDir, 'a-file');
     writeFileSync(file, '');
     expect(await runProgram(['serve', '--data', path.join(file, 'data')]).ended).toMatchObject(oneLine('Cannot write'));
+    expect(await runProgram(['serve', ...stored, '--trust-proxy', 'true']).ended).toMatchObject(
+      oneLine('IP addresses'),
+    );
   });
 
   test('demo ignores the storage variables and has a fault switch', async () => {
