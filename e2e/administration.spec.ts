@@ -65,6 +65,7 @@ test('an admin renames the workspace, turns a module off, staffs a queue and set
   await page.getByLabel('Last closed day').fill('2038-01-01');
   await page.getByRole('dialog').getByRole('button', { name: 'Add closed days' }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Remove Dec 30, 2037 to Jan 1, 2038' })).toBeVisible();
   await expectAccessible(page);
   await save();
   await expect(page.getByText('Saved')).toBeVisible();

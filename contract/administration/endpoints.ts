@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { requiredText } from '../fields';
 import { MODULES } from '../permissions';
-import { timeZoneInput, workspaceSchema } from '../workspaces/schemas';
+import { foundingInput } from '../workspaces/inputs';
+import { workspaceSchema } from '../workspaces/schemas';
 
-export const workspaceSettingsInput = z.object({
-  displayName: requiredText(100, 'Name your school or district.'),
-  timeZone: timeZoneInput,
+export const workspaceSettingsInput = foundingInput.pick({ displayName: true, timeZone: true }).extend({
   enabledModules: z
     .array(z.enum(MODULES))
     .max(MODULES.length)

@@ -46,6 +46,7 @@ export const t = defineStrings('administration', {
     closedHint: 'Holidays and breaks.',
     closedFrom: 'First closed day',
     closedTo: 'Last closed day',
+    closedRun: '{{first}} to {{last}}',
     addClosed: 'Add closed days',
     pickFirst: 'Choose a date.',
     badRange: 'Choose a last day that is at most a year after the first.',

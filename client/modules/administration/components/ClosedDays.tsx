@@ -1,12 +1,16 @@
 import dayjs from 'dayjs';
-import { range, union, without } from 'es-toolkit';
+import { range, union } from 'es-toolkit';
 import { useState } from 'react';
 import { Banner, Button, Card, Chip, Inline, Section, Sheet } from '@/common/components';
 import { formatDate, toCalendarDate } from '@/common/dates';
 import { DateField } from '@/common/forms';
 import { t } from '@/i18n/en/administration';
+import { type DateRun, dateRuns } from '../services/dateRuns';
 
 type ClosedDaysProps = { dates: string[]; error?: string; onChange: (dates: string[]) => void };
+
+const labelOf = ({ first, last }: DateRun) =>
+  first === last ? formatDate(first) : t('hours.closedRun', { first: formatDate(first), last: formatDate(last) });
 
 export function ClosedDays({ dates, error, onChange }: ClosedDaysProps) {
   const [adding, setAdding] = useState(false);
@@ -15,13 +19,13 @@ export function ClosedDays({ dates, error, onChange }: ClosedDaysProps) {
       {error && <Banner tone="red" message={error} />}
       <Card>
         <Inline wrap>
-          {dates.map((date) => (
+          {dateRuns(dates).map((run) => (
             <Chip
-              key={date}
+              key={run.first}
               icon="close"
-              label={formatDate(date)}
-              aria-label={t('hours.reopen', { date: formatDate(date) })}
-              onPress={() => onChange(without(dates, date))}
+              label={labelOf(run)}
+              aria-label={t('hours.reopen', { date: labelOf(run) })}
+              onPress={() => onChange(dates.filter((date) => date < run.first || date > run.last))}
             />
           ))}
           <Button compact variant="tinted" icon="add" label={t('hours.addClosed')} onPress={() => setAdding(true)} />

@@ -15,9 +15,10 @@ const dayOptions = range(7).map((day) => ({ value: String(day), label: dayjs().d
 
 export function SchoolHoursScreen() {
   const settings = useApiQuery('GET /ticket-settings', { topic: 'settings' });
+  if (settings.data) return <SchoolHoursForm settings={settings.data} />;
   return (
     <Screen readable title={t('hours.title')}>
-      <QueryState query={settings}>{(data) => <SchoolHoursForm settings={data} />}</QueryState>
+      <QueryState query={settings}>{() => null}</QueryState>
     </Screen>
   );
 }
@@ -37,8 +38,14 @@ function SchoolHoursForm({ settings }: { settings: TicketSettings }) {
     form.reset(await save.mutateAsync({ body }), { keepDirtyValues: false });
     toast.success(t('saved'));
   });
-  return (
+  const footer = (
     <>
+      <FormError control={control} />
+      <Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen readable title={t('hours.title')} footer={footer}>
       <Section title={t('hours.school')} description={t('hours.schoolHint', { timeZone })}>
         <Card>
           <Select<string>
@@ -75,8 +82,6 @@ function SchoolHoursForm({ settings }: { settings: TicketSettings }) {
           <NumberControl control={control} name="autoCloseDays" label={t('hours.autoCloseDays')} />
         </Card>
       </Section>
-      <FormError control={control} />
-      <Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />
-    </>
+    </Screen>
   );
 }
