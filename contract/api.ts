@@ -4,8 +4,14 @@ export interface Endpoint {
   summary: string;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** Without one the answer is 204, or bytes that the route sends itself. */
+  /** The parts of a multipart body, which the route reads and checks itself. */
+  parts?: z.ZodType;
+  /** Without this, `sends` or `redirects`, the answer is 204. */
   response?: z.ZodType;
+  /** The media type of bytes that the route sends itself. */
+  sends?: string;
+  /** Answers 303. */
+  redirects?: true;
   /** Answers 201. */
   creates?: true;
 }
@@ -25,6 +31,8 @@ export type ParamsOf<Key> = Record<ParamNames<Key>, string>;
 
 /** Marks every answer of the API, so that a captive portal or a proxy's error page is never taken for one. */
 export const API_HEADER = 'schooldesk-api';
+
+export const PROBLEM_TYPE = 'application/problem+json';
 
 export const PAGE_SIZE = { default: 50, max: 200 };
 

@@ -58,6 +58,20 @@ test('the OpenAPI document describes every route', async () => {
   expect(missing).toEqual([]);
 });
 
+test('the OpenAPI document names the media types of uploads, downloads and errors', async () => {
+  const { paths } = (await desk.visitor.get('/openapi.json')).body;
+  const upload = paths['/api/attachments'].post.requestBody.content['multipart/form-data'];
+  expect(upload.schema.required).toEqual(['parentType', 'parentId', 'file']);
+  const answers = (operation) =>
+    Object.entries(operation.responses).map(([status, { content = {} }]) =>
+      [status, ...Object.keys(content)].join(' '),
+    );
+  const problem = '4XX application/problem+json';
+  expect(answers(paths['/api/exports/assets'].get)).toEqual(['200 text/csv', problem]);
+  expect(answers(paths['/api/tickets'].post)).toEqual(['201 application/json', problem]);
+  expect(answers(paths['/api/auth/logout'].post)).toEqual(['204', problem]);
+});
+
 test('no other route answers without a token or with a made-up one', async () => {
   const answered = [];
   for (const { key } of guarded) {

@@ -4,19 +4,22 @@ import { queryFlag } from '../fields';
 import { PERSON_KINDS } from '../lookup/rules';
 import { importReportSchema } from './schemas';
 
+const importParts = z.object({ file: z.file() });
 const importQuery = z.object({ dryRun: queryFlag });
 
 export const importEndpoints = {
   'POST /imports/assets': {
-    summary: 'Import assets from the multipart part `file`',
+    summary: 'Import assets from a CSV, TSV or xlsx file',
+    parts: importParts,
     query: importQuery,
     response: importReportSchema,
   },
   'POST /imports/people': {
-    summary: 'Import people from the multipart part `file`, with OneRoster roles in the optional part `roles`',
+    summary: 'Import people from a CSV, TSV or xlsx file, with the roles file of OneRoster 1.2 if there is one',
+    parts: importParts.extend({ roles: z.file().optional() }),
     query: importQuery.extend({ kind: z.enum(PERSON_KINDS).optional() }),
     response: importReportSchema,
   },
-  'GET /exports/assets': { summary: 'All assets, as CSV that imports back' },
-  'GET /exports/people': { summary: 'All people that the user may see, as CSV that imports back' },
+  'GET /exports/assets': { summary: 'All assets, as CSV that imports back', sends: 'text/csv' },
+  'GET /exports/people': { summary: 'All people that the user may see, as CSV that imports back', sends: 'text/csv' },
 } satisfies EndpointTable;

@@ -18,5 +18,5 @@ export const reportEndpoints = {
     response: reportResultSchema,
   },
   'GET /reports/:id/result': { summary: 'The same run, as a read that an app can keep', response: reportResultSchema },
-  'GET /reports/:id/csv': { summary: 'Run a report and download the result as CSV' },
+  'GET /reports/:id/csv': { summary: 'Run a report and download the result as CSV', sends: 'text/csv' },
 } satisfies EndpointTable;

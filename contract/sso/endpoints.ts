@@ -6,7 +6,7 @@ import { ssoCheckSchema, ssoSettingsSchema, ssoStartSchema } from './schemas';
 
 export const ssoEndpoints = {
   'GET /auth/sso/start': { summary: 'Begin a single sign-on', query: ssoStartQuery, response: ssoStartSchema },
-  'GET /auth/sso/return': { summary: "Pass a provider's result on, with a 303, to the app that asked for it" },
+  'GET /auth/sso/return': { summary: "Pass a provider's result on to the app that asked for it", redirects: true },
   'POST /auth/sso/callback': {
     summary: "Trade a provider's result for a session",
     body: ssoCallbackInput,

@@ -7,6 +7,7 @@ import type { Db } from '../database/tables';
 import type { Platform } from '../platform';
 import { Problem } from '../problem';
 import { flawInInput } from './inputGuard';
+import { describeRoute } from './openApi';
 import type { Route } from './routes';
 
 export interface ApiOptions {
@@ -18,26 +19,13 @@ export interface ApiOptions {
 // Far above a whole school signing in from one address at once.
 const VISITOR_RATE = { max: 12_000, timeWindow: 60_000 };
 
-const problemSchema = z.object({
-  status: z.number(),
-  title: z.string(),
-  code: z.string(),
-  detail: z.string(),
-  errors: z.record(z.string(), z.string()).optional(),
-  current: z.unknown().optional(),
-});
-
-function schemaOf({ key, access }: Route, { summary, query, body, response, creates }: Endpoint) {
+function schemaOf(key: Route['key'], { query, body, response, creates }: Endpoint) {
   const names = [...key.matchAll(/:(\w+)/g)].map(([, name = '']) => [name, z.string()] as const);
-  const success = response ? { [creates ? 201 : 200]: response } : { 204: z.null() };
   return {
-    summary,
-    tags: key.split('/').slice(1, 2),
-    security: access === 'anyone' ? [] : [{ bearer: [] }],
     ...(names.length > 0 && { params: z.object(Object.fromEntries(names)) }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { ...success, '4xx': problemSchema },
+    ...(response && { response: { [creates ? 201 : 200]: response } }),
   };
 }
 
@@ -63,8 +51,8 @@ export function registerApi(app: FastifyInstance, { platform, authenticate, publ
     app.route({
       method,
       url: `/api${path}`,
-      schema: schemaOf(route, endpoint),
-      config: { rateLimit: isOpen && VISITOR_RATE },
+      schema: schemaOf(route.key, endpoint),
+      config: { rateLimit: isOpen && VISITOR_RATE, swaggerTransform: describeRoute(route, endpoint) },
       onRequest: isOpen ? [] : [requireSession],
       preValidation(request, _reply, done) {
         if (endpoint.body) request.body ??= {};

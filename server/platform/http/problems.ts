@@ -1,5 +1,5 @@
 import { STATUS_CODES } from 'node:http';
-import { API_HEADER, type ProblemDocument } from '@schooldesk/contract/api';
+import { API_HEADER, PROBLEM_TYPE, type ProblemDocument } from '@schooldesk/contract/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isDatabaseAway, isDiskFull } from '../database/errors';
@@ -39,5 +39,5 @@ export function sendProblem(error: FastifyError, request: FastifyRequest, reply:
   const { status, code, detail, errors, current } = toProblem(error);
   if (status >= 500 && !(error instanceof Problem)) request.log.error({ err: error }, 'request failed');
   const document: ProblemDocument = { status, title: STATUS_CODES[status] ?? 'Error', code, detail, errors, current };
-  void reply.code(status).header(API_HEADER, '1').type('application/problem+json').send(JSON.stringify(document));
+  void reply.code(status).header(API_HEADER, '1').type(PROBLEM_TYPE).send(JSON.stringify(document));
 }

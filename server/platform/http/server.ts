@@ -4,12 +4,12 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import { API_HEADER } from '@schooldesk/contract/api';
 import Fastify, { type FastifyError, type FastifyInstance, LogController } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { type ApiOptions, registerApi } from './api';
+import { registerOpenApi } from './openApi';
 import { sendProblem } from './problems';
 import { registerWebApp } from './webApp';
 
@@ -91,18 +91,10 @@ export async function createHttpServer(options: HttpOptions): Promise<FastifyIns
   await app.register(cookie);
   await app.register(multipart);
   await app.register(rateLimit, { global: false });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Schooldesk API', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await registerOpenApi(app);
 
   options.extend?.(app);
   registerApi(app, options);
-  app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
   await registerWebApp(app, options.webDir);
   return app;
 }
