@@ -8,6 +8,8 @@ type Schema = z.core.JSONSchema.JSONSchema;
 export interface Leaves {
   /** Values for path parameters and for fields whose names say that they hold ids. */
   ids: fc.Arbitrary<string>;
+  /** Likelier ones, by the field's name or by the path's segment before the parameter. */
+  idsFor?: (name: string) => fc.Arbitrary<string> | undefined;
   /** Mixed in at every level, in place of what the schema asks for. */
   hostile?: fc.Arbitrary<unknown>;
 }
@@ -18,12 +20,12 @@ const BY_FORMAT: Record<string, fc.Arbitrary<string>> = {
   uuid: fc.uuid(),
 };
 
-function textFor(schema: Schema, name: string, { ids }: Leaves): fc.Arbitrary<string> {
+function textFor(schema: Schema, name: string, { ids, idsFor }: Leaves): fc.Arbitrary<string> {
   // The server would call an issuer, so no generated one may be an address.
   if (name === 'issuer') return fc.constant('no address');
   const formatted = BY_FORMAT[schema.format ?? ''];
   if (formatted) return formatted;
-  if (/(?<!external|client)Ids?$|^to$/.test(name)) return ids;
+  if (/(?<!external|client)Ids?$|^to$/.test(name)) return idsFor?.(name) ?? ids;
   if (/email/i.test(name)) return fc.constant('someone@school.example');
   if (schema.pattern) return fc.stringMatching(new RegExp(schema.pattern));
   return fc
@@ -77,7 +79,8 @@ export function callsOf(key: EndpointKey, leaves: Leaves) {
     schema
       ? valueFor(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), '', leaves)
       : fc.constant(undefined);
-  const params = fc.array(leaves.ids, { minLength: 3, maxLength: 3 });
+  const segments = pattern.match(/[\w-]+(?=\/:)/g) ?? [];
+  const params = fc.tuple(...segments.map((segment) => leaves.idsFor?.(segment) ?? leaves.ids));
   return fc
     .record({ params, query: part(endpoint.query), body: part(endpoint.body) })
     .map(({ params, query, body }) => {
