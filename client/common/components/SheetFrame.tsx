@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '@/common/keyboard/useFieldInView';
 import { makeStyles, useLayout, useReducedMotion, useTheme } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { IconButton } from './Button';
-import { nativeDriver, useEscape, useReturnFocus } from './platform';
+import { Overlay } from './Overlay';
+import { nativeDriver } from './platform';
 import { Text } from './Text';
-import { ToastHost } from './ToastHost';
 
 export type SheetFrameProps = {
   title: string;
@@ -39,22 +39,13 @@ export function SheetFrame({
   const still = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
   const fieldInView = useFieldInView('sheet');
-  useReturnFocus();
-  useEscape(onClose);
   useEffect(() => {
     Animated.timing(shown, { toValue: 1, duration: motion.normal, useNativeDriver: nativeDriver }).start();
   }, [shown, motion]);
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [roomy ? space.sm : space.xxxl, 0] });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       {/* A responder rather than a button, so that the scrim takes no focus. */}
       <Animated.View
         aria-hidden
@@ -93,9 +84,8 @@ export function SheetFrame({
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
       {overlay}
-    </Modal>
+    </Overlay>
   );
 }
 

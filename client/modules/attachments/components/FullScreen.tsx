@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/common/components';
-import { useEscape, useReturnFocus } from '@/common/components/platform';
-import { ToastHost } from '@/common/components/ToastHost';
+import { Overlay } from '@/common/components/Overlay';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 
@@ -21,18 +20,8 @@ interface FullScreenProps {
 export function FullScreen({ title, subtitle, actions, controls, children, onClose }: FullScreenProps) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  useReturnFocus();
-  useEscape(onClose);
   return (
-    <Modal
-      // An opaque one takes the app's views off screen on iOS, and with them the listener for a tablet's keyboard.
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[styles.page, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}
@@ -54,8 +43,7 @@ export function FullScreen({ title, subtitle, actions, controls, children, onClo
         <View style={styles.stage}>{children}</View>
         <View style={[styles.bar, styles.controls]}>{controls}</View>
       </View>
-      <ToastHost />
-    </Modal>
+    </Overlay>
   );
 }
 
