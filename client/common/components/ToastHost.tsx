@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { makeStyles, size, space } from '@/common/theme';
+import { makeStyles, size, space, useReducedMotion } from '@/common/theme';
 import { Button } from './Button';
 import { IconBadge } from './Icon';
 import { toastLayers } from './layers';
@@ -19,6 +19,8 @@ const config: ToastConfig = {
   notice: ({ props, isVisible }: ToastConfigParams<Notice>) => isVisible && <NoticeCard {...props} />,
 };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost() {
   const styles = useStyles();
   const topmost = toastLayers.useIsTopmost();
@@ -32,10 +34,11 @@ export function ToastHost() {
 
 function ShownNotice({ notice }: { notice: Notice }) {
   const { top } = useSafeAreaInsets();
+  const still = useReducedMotion();
   useEffect(() => {
     Toast.show({ type: 'notice', props: notice, autoHide: false, onHide: toast.hide });
   }, [notice]);
-  return <Toast config={config} topOffset={top + space.sm} />;
+  return <Toast config={config} topOffset={top + space.sm} animationConfig={still ? AT_ONCE : undefined} />;
 }
 
 function NoticeCard({ kind, message, action }: Notice) {
