@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles, useTheme, type Tone } from '@/common/theme';
 import { Icon, type IconName } from './Icon';
+import { useSpokenAlert } from './platform';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,9 +18,11 @@ type BannerProps = {
 export function Banner({ message, tone = 'amber', icon, action, strip, testID }: BannerProps) {
   const { tones } = useTheme();
   const styles = useStyles();
+  const alert = tone === 'red';
+  useSpokenAlert(alert ? message : undefined);
   return (
     <View
-      role={tone === 'red' ? 'alert' : 'status'}
+      role={alert ? 'alert' : 'status'}
       testID={testID}
       style={[styles.banner, strip && styles.strip, { backgroundColor: tones[tone].tint }]}
     >

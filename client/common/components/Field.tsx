@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/common';
+import { useSpokenAlert } from './platform';
 import { Text } from './Text';
 
 export type FieldProps = {
@@ -26,6 +27,7 @@ export function Field({
   children,
 }: FieldProps & { noteId?: string; children: ReactNode }) {
   const styles = useStyles();
+  useSpokenAlert(error);
   return (
     <View style={[styles.field, style]}>
       {!bare && <Text variant="label">{optional ? t('field.optional', { label }) : label}</Text>}

@@ -22,6 +22,13 @@ export function announce(message: string): void {
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** A phone's screen reader says nothing when an element with the role `alert` appears. */
+export function useSpokenAlert(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+}
+
 /** The system returns a screen reader's focus when a modal closes, but not the hardware keyboard's. */
 export function useReturnFocus(): void {
   useEffect(() => resumeKeys, []);

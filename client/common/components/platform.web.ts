@@ -30,6 +30,9 @@ export function announce(): void {
   // The toast's live region does this in a browser.
 }
 
+/** In a browser, the role `alert` is enough. */
+export const useSpokenAlert = () => undefined;
+
 export function useReturnFocus(): void {
   // Read while rendering, before an autofocused field takes the focus.
   const [opener] = useState(() => document.activeElement);

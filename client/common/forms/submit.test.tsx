@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 import { ApiError, OfflineError } from '@/common/api/client';
 import { Button } from '@/common/components';
@@ -38,6 +39,20 @@ test("the server's complaints go to their fields, and the rest to the form's lin
   await user.press(saveButton());
   expect(await screen.findByHintText('Not stocked.')).toHaveDisplayValue('Lamp');
   expect(within(screen.getByTestId('form-error')).getByText('That queue is gone.')).toBeOnTheScreen();
+});
+
+test("a screen reader is told of a field's error and of the form's", async () => {
+  const spoken = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  const { user } = await renderScreen(<OrderForm save={() => Promise.reject(new OfflineError())} />);
+  await user.clear(screen.getByLabelText('Item'));
+  await user.press(saveButton());
+  await user.type(screen.getByLabelText('Item'), 'Lamp');
+  await user.press(saveButton());
+  await screen.findByTestId('form-error');
+  expect(spoken.mock.calls.map(([message]) => message)).toEqual([
+    'Name the item.',
+    expect.stringContaining('cannot be reached'),
+  ]);
 });
 
 test('a save that fails offline says so, and can be tried again', async () => {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { IconButton, Text, toast } from '@/common/components';
+import { useSpokenAlert } from '@/common/components/platform';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/attachments';
@@ -8,10 +9,12 @@ import { type UploadItem, useOutbox, useUploadProgress } from '@/sync';
 export function UploadStatus({ upload }: { upload: UploadItem }) {
   const styles = useStyles();
   const fraction = useUploadProgress(upload.id);
-  if (upload.refusal) {
+  const failure = upload.refusal && t('upload.failed', { reason: upload.refusal.detail });
+  useSpokenAlert(failure);
+  if (failure) {
     return (
       <Text variant="caption" color="danger" role="alert">
-        {t('upload.failed', { reason: upload.refusal.detail })}
+        {failure}
       </Text>
     );
   }

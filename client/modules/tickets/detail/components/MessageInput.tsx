@@ -1,7 +1,7 @@
 import { type Ref, useId, useRef, useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { KeyHint, Text } from '@/common/components';
-import { singleRowProps } from '@/common/components/platform';
+import { singleRowProps, useSpokenAlert } from '@/common/components/platform';
 import { resumeKeys } from '@/common/keyboard/keys';
 import { makeStyles, space, useLayout, useTheme } from '@/common/theme';
 import { type Chord, chordOf, growingStyle } from '../services/platform';
@@ -39,6 +39,7 @@ export function MessageInput({
   const tall = useWindowDimensions().height >= TALL;
   const { roomy } = useLayout();
   const errorId = useId();
+  useSpokenAlert(error);
   // iOS types the key that leaves the field, whatever the handler says.
   const leaving = useRef(false);
   const [focused, setFocused] = useState(false);
