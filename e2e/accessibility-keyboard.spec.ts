@@ -77,6 +77,17 @@ test('a request is submitted and decided by keyboard alone', async ({ page, open
   await expect(page.getByText('Rejected: That is the other Maya')).toBeVisible();
 });
 
+test("the focus goes to a new screen's title, and back to the button that opened it", async ({ page }) => {
+  await signIn(page, 'requester', '/requests');
+  const opener = button(page, 'New request').first();
+  await press(opener);
+  await expect(page.getByRole('heading', { name: 'New request' })).toBeFocused();
+
+  await tabTo(button(page, 'Back'), 'Shift+Tab');
+  await page.keyboard.press('Enter');
+  await expect(opener).toBeFocused();
+});
+
 test('a dialog, and a question on top of it, each keep the focus and give it back', async ({ page }) => {
   await signIn(page, 'admin', '/licenses');
   const opener = button(page, 'Add a license');

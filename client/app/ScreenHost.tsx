@@ -10,6 +10,7 @@ import { useSession } from '@/common/session/store';
 import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/common';
 import { screenNamed, SIGN_IN, WORKSPACE_ENTRY, type Place } from './routes';
+import { useScreenFocus } from './useScreenFocus';
 
 export function showsDetail(screen: ScreenEntry | undefined, { params = {} }: Place): boolean {
   return Object.entries(params).some(([name, value]) => name === screen?.detailParam && Boolean(value));
@@ -26,6 +27,7 @@ function ScreenHost({ route, children }: { route: Place; children: ReactNode }) 
   const navigation = useNavigation();
   const styles = useStyles();
   const focused = useIsFocused();
+  const frame = useScreenFocus(focused);
   const { wide, split } = useLayout();
   const { screens, menu } = useRegistry();
   const workspaceName = useSession(({ user, workspace }) => (user ? workspace?.displayName : undefined));
@@ -46,7 +48,7 @@ function ScreenHost({ route, children }: { route: Place; children: ReactNode }) 
 
   return (
     <ScreenPlaceContext value={place}>
-      <View style={[styles.fill, !focused && coveredStyle]}>
+      <View ref={frame} style={[styles.fill, !focused && coveredStyle]}>
         <ErrorBoundary fallback={failedScreen}>{children}</ErrorBoundary>
       </View>
     </ScreenPlaceContext>

@@ -34,9 +34,9 @@ export function releaseFocus(): void {
   if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
 }
 
-/** Focuses the view unless something else has the focus, so that Tab and a screen reader follow a shortcut. */
+/** Focuses the view unless a control has the focus, so that Tab and a screen reader follow a shortcut. */
 export function offerFocus(view: unknown): void {
-  if (view instanceof HTMLElement && document.activeElement === document.body) view.focus({ preventScroll: true });
+  if (view instanceof HTMLElement && isFocused('body, [role=heading]')) view.focus({ preventScroll: true });
 }
 
 export const isControlFocused = () => isFocused(CONTROLS);
