@@ -17,6 +17,8 @@ test('acceptance 12: a widget whose source fails shows an error card in its slot
     await expect(page.getByTestId(`widget-${key}`).getByTestId('widget-value')).toHaveText(/^\d+$/);
     await expect(page.getByTestId(`widget-${key}`)).toContainText('Updated just now');
   }
+  await expect(page.getByTestId('widget-latest-alerts')).toContainText('Gym access points offline');
+  await expect(page.getByTestId('widget-service-health')).toContainText('Updated just now');
   await expectAccessible(page);
 
   await server.setFault('normal');

@@ -19,7 +19,7 @@ test('acceptance 11: an acknowledged critical alert names its user and leaves th
 
   const api = await apiAs('technician');
   expect((await api.get('/alerts')).items).toContainEqual(
-    expect.objectContaining({ title, acknowledgedBy: api.user.id }),
+    expect.objectContaining({ title, severity: 'critical', acknowledgedBy: api.user.id }),
   );
   await page.getByTestId('menu-Dashboard').click();
   await expect(widget).toContainText('Print server disk');
