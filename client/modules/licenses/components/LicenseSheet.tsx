@@ -1,5 +1,6 @@
 import { type License, licenseInput } from '@schooldesk/contract/licenses/schemas';
 import { DateControl, FormSheet, NumberControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { changedFields } from '@/common/forms/changedFields';
 import { t } from '@/i18n/en/licenses';
 import { useApiMutation } from '@/sync';
 
@@ -11,7 +12,9 @@ export function LicenseSheet({ license, onClose }: { license?: License; onClose:
   const { control } = form;
 
   const submit = submitWith(form, async (body) => {
-    await (license ? edit.mutateAsync({ params: { id: license.id }, body }) : create.mutateAsync({ body }));
+    await (license
+      ? edit.mutateAsync({ params: { id: license.id }, body: changedFields(body, license) })
+      : create.mutateAsync({ body }));
     onClose();
   });
 

@@ -4,12 +4,12 @@ import type { Asset } from '@schooldesk/contract/lookup/schemas';
 import { useState } from 'react';
 import { Button, QueryState, Screen, Stack, toast } from '@/common/components';
 import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { changedFields } from '@/common/forms/changedFields';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/lookup';
 import { useApiMutation } from '@/sync';
 import { useAsset } from '../hooks/records';
-import { changedFields } from '../services/changedFields';
 
 const BLANK = { tag: '', name: '', serial: null, model: null, location: null, status: 'in_use' } as const;
 const CODE = { autoCapitalize: 'characters', autoCorrect: false } as const;

@@ -12,6 +12,7 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '@/common/forms';
+import { changedFields } from '@/common/forms/changedFields';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/lookup';
@@ -19,7 +20,6 @@ import { useApiMutation } from '@/sync';
 import { Note } from '../components/RecordTickets';
 import { usePerson } from '../hooks/records';
 import { useViewer } from '../hooks/useLookup';
-import { changedFields } from '../services/changedFields';
 
 const BLANK = { name: '', email: null, externalId: '', role: null, department: null, location: null, active: true };
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
