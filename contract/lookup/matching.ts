@@ -3,7 +3,7 @@ import { foldedWords } from '../text';
 
 /**
  * Lookup is substring search over one folded text a record, the same on the server and on a device. In that text a
- * space stands before each word and `#` around each whole field, so "is exactly" and "starts with" are substrings too.
+ * space stands around each word and `#` around each whole field, so "is exactly" and "starts with" are substrings too.
  */
 
 /** Every needle must occur in a record's search text. */
@@ -20,8 +20,8 @@ const keyOf = (words: string[]) => words.map(unpadded).join('');
 export function searchText(fields: Fields): string {
   const forms = fields.map((field) => {
     const words = foldedWords(field ?? '');
-    const [key, ...others] = uniq([keyOf(words), words.join(''), words.join(' ')]);
-    return key ? `# ${key}${others.length > 0 ? `# ${others.join(' ')} ` : ''}` : '';
+    const [key, ...others] = uniq([keyOf(words), words.join(''), ...words, ...words.map(unpadded)]);
+    return key ? `# ${key} ${others.length > 0 ? `# ${others.join(' ')} ` : ''}` : '';
   });
   return `${forms.join('')}#`;
 }
@@ -33,23 +33,29 @@ export const personFields = ({ name, email, externalId }: PersonLike): Fields =>
 export const assetSearchText = (asset: AssetLike) => searchText(assetFields(asset));
 export const personSearchText = (person: PersonLike) => searchText(personFields(person));
 
-const wholeField = (words: string[]) => `# ${keyOf(words)}#`;
+const wholeField = (words: string[]) => `# ${keyOf(words)} #`;
+const wholeWord = (word: string) => ` ${unpadded(word)} `;
 const atWordStart = (word: string) => ` ${word}`;
-// One or two letters occur inside nearly everything, so they count only where a word starts.
+// One or two letters occur inside nearly everything, so beside other words they count only where a word starts.
 const anywhere = (word: string) => (isIndexed(word) ? word : atWordStart(word));
+// A number is padded only once it is complete, so 000042 is not the start of 4218.
+const asScanned = (word: string) => (unpadded(word) === word ? anywhere(word) : `${anywhere(unpadded(word))} `);
 
 /** The ways to read what was typed or scanned, best first. */
 function readingsOf(query: string): Needles[] {
   const all = foldedWords(query);
   if (all.length === 0) return [];
   const words = all.slice(0, MAX_WORDS);
+  const joined = all.join('');
   const readings = [
     [wholeField(all)],
+    words.map(wholeWord),
     words.map(atWordStart),
-    words.map(unpadded).map(atWordStart),
     words.map(anywhere),
-    words.map(unpadded).map(anywhere),
-    [anywhere(all.join(''))],
+    words.map(asScanned),
+    [anywhere(joined)],
+    // The index finds one or two letters only together with the edge of a field or of a word.
+    ...(isIndexed(joined) ? [] : [[`# ${joined}`], [`${joined} `]]),
   ];
   return uniqBy(
     readings.filter((needles) => needles.some(isIndexed)),
@@ -67,54 +73,54 @@ export type Searchable<Match> = Match & { searchText: string };
 
 const holds = (text: string, needles: Needles) => needles.every((needle) => text.includes(needle));
 
-/** By reading; within one, a field that is just what was typed, then whole words, then by the first field. */
-function bestFirst<Match>(
-  matches: Searchable<Match>[],
-  query: string,
-  readings: Needles[],
-  fieldsOf: Source<Match>['fieldsOf'],
-) {
+/** The ranks up to this one are a field as typed, a whole field, and whole words. */
+const LAST_WHOLE_RANK = 2;
+
+/** How well a record answers a query, from 0 for a field that is just what was typed. */
+export function rankFor(query: string) {
   const typed = query.trim().toLowerCase();
-  const wholeWords = foldedWords(query).map((word) => ` ${unpadded(word)} `);
-  const ranked = matches.map((match) => {
-    const fields = fieldsOf(match).map((field) => field?.toLowerCase());
-    const closeness = fields.includes(typed) ? 0 : holds(match.searchText.replaceAll('#', ' '), wholeWords) ? 1 : 2;
-    return {
-      match,
-      reading: readings.findIndex((needles) => holds(match.searchText, needles)),
-      closeness,
-      label: fields[0],
-    };
-  });
-  return sortBy(ranked, ['reading', 'closeness', 'label']).map(({ match }) => match);
+  const readings = readingsOf(query);
+  return (fields: Fields, text = searchText(fields)) => {
+    if (fields.some((field) => field?.toLowerCase() === typed)) return 0;
+    const reading = readings.findIndex((needles) => holds(text, needles));
+    return reading < 0 ? Infinity : reading + 1;
+  };
 }
 
-/** The records that match a query, best first. */
+/** The records that match a query, best first, and then by their first field. */
 export async function findMatches<Match extends { id: string }>(
   query: string,
   { fieldsOf, find, limit }: Source<Match>,
 ) {
-  const readings = readingsOf(query);
-  const found: Searchable<Match>[] = [];
+  let found: Searchable<Match>[] = [];
   const exhausted: Needles[] = [];
   // The loosest reading goes first: once all of its matches are in hand, so are those of any stricter one.
-  for (const needles of sortBy(readings, [(reading) => Math.max(...reading.map(({ length }) => length))])) {
+  for (const needles of sortBy(readingsOf(query), [(reading) => Math.max(...reading.map(({ length }) => length))])) {
     if (exhausted.some((looser) => holds(needles.join('\n'), looser))) continue;
+    if (found.filter((match) => holds(match.searchText, needles)).length >= limit) continue;
     const matches = await find(needles);
     if (matches.length < limit) exhausted.push(needles);
-    found.push(...matches);
+    found = uniqBy([...found, ...matches], ({ id }) => id);
   }
-  return bestFirst(
-    uniqBy(found, ({ id }) => id),
-    query,
-    readings,
-    fieldsOf,
-  ).slice(0, limit);
+  const rankOf = rankFor(query);
+  const ranked = found.map((match) => {
+    const fields = fieldsOf(match);
+    return { match, rank: rankOf(fields, match.searchText), label: fields[0]?.toLowerCase() };
+  });
+  return sortBy(ranked, ['rank', 'label'])
+    .slice(0, limit)
+    .map(({ match }) => match);
 }
 
-/** What a scan or Enter may open unasked: the one record that was named in full, or else the only match. */
+/**
+ * What a scan or Enter may open unasked: the one record that was named best, in whole words. Part of a word will do
+ * for an only match, but never part of a number: an unknown tag is often the start of another asset's.
+ */
 export function certainMatch<Match>(query: string, matches: Match[], fieldsOf: Source<Match>['fieldsOf']) {
-  const named = matches.filter((match) => searchText(fieldsOf(match)).includes(wholeField(foldedWords(query))));
-  const [first, second] = named.length > 0 ? named : matches;
+  const rankOf = rankFor(query);
+  const ranks = matches.map((match) => rankOf(fieldsOf(match)));
+  const best = Math.min(...ranks);
+  if (best > LAST_WHOLE_RANK && /\d/.test(query)) return undefined;
+  const [first, second] = matches.filter((_, at) => best > LAST_WHOLE_RANK || ranks[at] === best);
   return second ? undefined : first;
 }

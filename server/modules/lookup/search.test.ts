@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { seedLookup } from '../../demo/records/lookup';
 import { startTestServer } from '../../testing';
@@ -34,7 +35,8 @@ it('puts the tag as typed before one that differs only in its zeros', async () =
 it.each([
   ['jose nunez', 'José Núñez'],
   ['NÚÑEZ, José', 'José Núñez'],
-  ['ez', undefined],
+  ['ez', 'José Núñez'],
+  ['z', 'Zoë Carter'],
   ['nu', 'José Núñez'],
   ['unez', 'José Núñez'],
   ['4218', 'José Núñez'],
@@ -44,6 +46,19 @@ it.each([
   ['o’brien', "Maeve O'Brien"],
 ])('answers %j with %j', async (q, name) => {
   expect((await names(q))[0]).toBe(name);
+});
+
+it('finds a short number whichever side is padded, and takes a padded one as complete', async () => {
+  await desk.as('admin').post('/assets', { tag: 'D-0042', name: 'Easel' });
+  expect((await tags('42'))[0]).toBe('D-0042');
+  expect(await tags('42')).toContain('A-1042');
+  expect(await search('000042')).toMatchObject({ assets: [{ tag: 'D-0042' }], people: [] });
+});
+
+it('finds a whole number among more partial matches than one answer holds', async () => {
+  for (const tag of [...range(10, 35).map((end) => `P-777${end}`), 'Q-777', 'R-000777'])
+    await desk.as('admin').post('/assets', { tag, name: 'Stand' });
+  expect((await tags('777')).slice(0, 2)).toEqual(['Q-777', 'R-000777']);
 });
 
 it('finds an asset by part of its serial', async () => {
@@ -67,7 +82,7 @@ it('follows an edit', async () => {
   await desk.as('admin').patch(`/people/${body.id}`, { name: '李小龙 Newname' });
   expect(await names('oldname')).toEqual([]);
   expect(await names('newname')).toEqual(['李小龙 Newname']);
-  expect(await names('李小')).toEqual(['李小龙 Newname']);
+  for (const part of ['李', '李小', '小龙']) expect(await names(part)).toEqual(['李小龙 Newname']);
 });
 
 it('stays within the workspace', async () => {

@@ -1,10 +1,12 @@
+import { assetFields, personFields, rankFor } from '@schooldesk/contract/lookup/matching';
 import { LOOKUP_LIMITS } from '@schooldesk/contract/lookup/rules';
+import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Banner, EmptyState, QueryState, Stack, Text, useGutter } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/lookup';
-import type { Lookup } from '../hooks/useLookup';
+import type { Lookup, Matches } from '../hooks/useLookup';
 import type { Match } from '../hooks/useScanToOpen';
 import { AssetRow, PersonRow } from './rows';
 
@@ -32,18 +34,38 @@ function Group({ label, rows }: { label: string; rows: ReactNode[] }) {
   );
 }
 
-type SearchResultsProps = {
-  lookup: Lookup;
-  text: string;
-  selectedId?: string;
-  onOpen: (match: Match) => void;
-  onScan: () => void;
-};
+type Choosing = { text: string; selectedId?: string; onOpen: (match: Match) => void };
+
+/** The group with the best match leads, so that Ada is not listed under twenty adapters. */
+function Groups({ assets, people, text, selectedId, onOpen }: Matches & Choosing) {
+  const behaviourOf = (match: Match) => ({ selected: match.id === selectedId, onPress: () => onOpen(match) });
+  const rankOf = rankFor(text);
+  const groups = [
+    {
+      label: t('assets'),
+      rank: Math.min(...assets.map((asset) => rankOf(assetFields(asset)))),
+      rows: assets.map((asset) => <AssetRow key={asset.id} asset={asset} {...behaviourOf(asset)} />),
+    },
+    {
+      label: t('people'),
+      rank: Math.min(...people.map((person) => rankOf(personFields(person)))),
+      rows: people.map((person) => <PersonRow key={person.id} person={person} {...behaviourOf(person)} />),
+    },
+  ];
+  return (
+    <Stack gap="lg" role="region" aria-label={t('found', { count: assets.length + people.length })}>
+      {sortBy(groups, ['rank']).map(({ label, rows }) => (
+        <Group key={label} label={label} rows={rows} />
+      ))}
+    </Stack>
+  );
+}
+
+type SearchResultsProps = Choosing & { lookup: Lookup; onScan: () => void };
 
 export function SearchResults({ lookup, text, selectedId, onOpen, onScan }: SearchResultsProps) {
   const styles = useStyles();
   const gutter = useGutter();
-  const behaviourOf = (match: Match) => ({ selected: match.id === selectedId, onPress: () => onOpen(match) });
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[gutter, styles.content]}>
       {lookup.offline && <Banner tone="blue" message={t(lookup.partial ? 'savedInPart' : 'savedOnly')} />}
@@ -57,20 +79,7 @@ export function SearchResults({ lookup, text, selectedId, onOpen, onScan }: Sear
               action={{ label: t('scan.action'), icon: 'barcode-outline', onPress: onScan }}
             />
           ) : (
-            <Stack gap="lg" role="region" aria-label={t('found', { count: assets.length + people.length })}>
-              <Group
-                label={t('assets')}
-                rows={assets.map((asset) => (
-                  <AssetRow key={asset.id} asset={asset} {...behaviourOf(asset)} />
-                ))}
-              />
-              <Group
-                label={t('people')}
-                rows={people.map((person) => (
-                  <PersonRow key={person.id} person={person} {...behaviourOf(person)} />
-                ))}
-              />
-            </Stack>
+            <Groups {...{ assets, people, text, selectedId, onOpen }} />
           )
         }
       </QueryState>

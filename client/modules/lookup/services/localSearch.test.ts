@@ -18,6 +18,7 @@ it.each([
   ['proj 1042', ['A-1042']],
   ['3 soren', ['000417']],
   ['417', ['000417']],
+  ['43', ['A-1043']],
   ['1044', []],
   ['!zq | ^a "', []],
 ])('answers %j with %j', async (query, tags) => {
@@ -29,6 +30,9 @@ it.each([
   ['1043', 'A-1043'],
   ['projector', undefined],
   ['104', undefined],
+  ['0001042', 'A-1042'],
+  ['ampli', 'A-10420'],
+  ['X-9104', undefined],
 ])('lets a scan of %j open %j', async (query, tag) => {
   expect(certainMatch(query, await search(query), assetFields)?.tag).toBe(tag);
 });
