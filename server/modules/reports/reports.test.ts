@@ -32,7 +32,7 @@ beforeAll(async () => {
   desk = await startTestServer({ onDisk: true });
   admin = desk.as('admin');
   await worked({ subject: '=1+1', location: 'Room 12' }, { ago: 2 * DAY, minutes: 30, hours: 2 });
-  await worked({ subject: '-projector dead', location: 'Room 12' }, { ago: 3 * DAY, minutes: 15, hours: 5 });
+  await worked({ subject: '-projector dead', location: 'room 12' }, { ago: 3 * DAY, minutes: 15, hours: 5 });
   await worked({ subject: 'Long ago', priority: 'low' }, { ago: 60 * DAY, minutes: 100, hours: 48 });
   await desk.as('requester').post('/tickets', { subject: 'Leak', kind: 'facilities' });
   await desk

@@ -17,13 +17,15 @@ interface Group {
   blank?: string;
   /** The key is a code such as `in_progress`. */
   coded?: true;
+  /** People type the key, so "Gym" and "gym" are one group. */
+  typed?: true;
 }
 
 const nameIn = (table: string) => sql<string>`(select name from ${sql.table(table)} where id = groups.key)`;
 
 const GROUPS: Record<Grouping, Group> = {
   queue: { column: 'queueId', name: nameIn('queues') },
-  location: { column: 'location', blank: 'No location' },
+  location: { column: 'location', blank: 'No location', typed: true },
   priority: { column: 'priority', coded: true },
   status: { column: 'status', coded: true },
   assignee: { column: 'assigneeId', name: nameIn('users'), blank: 'Unassigned' },
@@ -37,22 +39,25 @@ const GROUPS: Record<Grouping, Group> = {
 function measured({ db, dialect, actor }: Reading, { measure, groupBy, period }: ReportDefinition) {
   const { days } = PERIODS[period];
   const since = days ? dayjs().subtract(days, 'day').toISOString() : '';
-  const key = sql.ref<string | null>(GROUPS[groupBy].column).as('key');
+  const { column, typed } = GROUPS[groupBy];
+  const value = sql.ref(column);
+  const group = typed ? sql`lower(${value})` : value;
+  const key = (typed ? sql`min(${value})` : value).as('key');
   const count = sql<number>`count(*)`.as('figure');
-  const seconds = (column: string) =>
+  const seconds = (instant: string) =>
     dialect === 'postgres'
-      ? sql`extract(epoch from ${sql.ref(column)}::timestamptz)`
-      : sql`unixepoch(${sql.ref(column)})`;
+      ? sql`extract(epoch from ${sql.ref(instant)}::timestamptz)`
+      : sql`unixepoch(${sql.ref(instant)})`;
   const tickets = db.selectFrom('tickets').where(workedTickets(actor));
   switch (measure) {
     case 'tickets':
-      return tickets.where('createdAt', '>=', since).select([key, count]).groupBy('key');
+      return tickets.where('createdAt', '>=', since).select([key, count]).groupBy(group);
     case 'minutes':
       return tickets
         .innerJoin('timeEntries', 'timeEntries.ticketId', 'tickets.id')
         .where('timeEntries.createdAt', '>=', since)
         .select([key, sql<number>`sum(minutes)`.as('figure')])
-        .groupBy('key');
+        .groupBy(group);
     case 'hoursToResolve':
       return tickets
         .where('resolvedAt', '>=', since)
@@ -60,14 +65,14 @@ function measured({ db, dialect, actor }: Reading, { measure, groupBy, period }:
           key,
           sql<number>`round(avg(${seconds('resolvedAt')} - ${seconds('createdAt')}) / 3600, 1)`.as('figure'),
         ])
-        .groupBy('key');
+        .groupBy(group);
     case 'requests':
       return db
         .selectFrom('requests')
         .where(visibleRequests(actor))
         .where('createdAt', '>=', since)
         .select([key, count])
-        .groupBy('key');
+        .groupBy(group);
   }
 }
 
