@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { goOffline } from './offline-page.ts';
 import { expect, expectAccessible, signIn, test, viewports } from './support';
 
 const HOSTILE = [
@@ -70,4 +71,23 @@ test('an admin drafts an article with a picture, and a teacher finds it once it 
   await expect(reader.getByTestId('article').locator('img')).toBeVisible();
   await expect(reader.getByRole('listitem')).toContainText('Wait for the green light');
   await expectAccessible(reader);
+});
+
+test('offline, a search reads the titles and tags of the saved list', async ({ page, apiAs, guard }) => {
+  guard.allowFailedRequests('/api/', 'favicon');
+  const article = {
+    title: 'Laminator won’t heat',
+    bodyMarkdown: 'Check the fuse',
+    tags: ['workroom'],
+    published: true,
+  };
+  await (await apiAs('admin')).post('/articles', article);
+  await signIn(page, 'requester', '/knowledge');
+  const rows = page.getByTestId('article-row');
+  await expect(rows.nth(1)).toBeVisible();
+  await goOffline(page);
+  await page.getByRole('searchbox').fill('workroom wont');
+  await expect(rows).toHaveText([/Laminator/]);
+  await page.getByRole('searchbox').fill('fuse');
+  await expect(page.getByText('Offline, only titles and tags are searched.')).toBeVisible();
 });

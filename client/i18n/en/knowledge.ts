@@ -16,6 +16,7 @@ export const t = defineStrings('knowledge', {
   emptyHint: 'Answers to common questions are collected here.',
   noMatch: 'No articles match',
   noMatchHint: 'Try fewer words, or another tag.',
+  noMatchOffline: 'Offline, only titles and tags are searched.',
   showAll: 'Show all articles',
   choose: 'Choose an article',
   chooseHint: 'It opens here, beside the list.',

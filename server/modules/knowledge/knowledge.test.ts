@@ -29,6 +29,12 @@ test('a search ignores case, accents, hyphens and order, and pages through title
   expect(await titles(`q=wifi&cursor=${first.nextCursor}`)).toEqual(['Projectors', 'Printing']);
 });
 
+test('a search ignores apostrophes, and the addresses of links', async () => {
+  await write('Laptop won’t wake', { bodyMarkdown: 'See the [vendor guide](https://help.example/toner).' });
+  for (const q of ['wont wake', "won't", 'vendor']) expect(await titles(`q=${q}`)).toEqual(['Laptop won’t wake']);
+  expect(await titles('q=toner')).toEqual([]);
+});
+
 test('a draft, its tags and its pictures are hidden from others until it is published', async () => {
   const { id } = await write('Layoff checklist', { tags: ['confidential'], published: undefined });
   const parent = { parentType: 'article', parentId: id };

@@ -1,22 +1,21 @@
+import { searchableWords } from '@schooldesk/contract/knowledge/rules';
 import type { ArticleFields } from '@schooldesk/contract/knowledge/schemas';
-import { foldedWords } from '@schooldesk/contract/text';
-import { uniq } from 'es-toolkit';
 import type { UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { readArticle } from './queries';
 
-/** With hyphenated words both apart and joined, so that "wifi" finds "Wi-Fi". */
-const wordsOf = (text: string) => uniq(foldedWords(`${text} ${text.replaceAll('-', '')}`)).join(' ');
+/** A reader never sees the address of a link or a picture, so a search does not either. */
+const withoutAddresses = (markdown: string) => markdown.replace(/\]\([^\s()]*\)/g, ']');
 
 const columnsOf = ({ now }: UserChange, { title, bodyMarkdown, tags, published }: ArticleFields) => ({
   title,
   bodyMarkdown,
   published: flag(published),
   updatedAt: now,
-  titleWords: wordsOf(title),
-  allWords: wordsOf([title, ...tags, bodyMarkdown].join(' ')),
+  titleWords: searchableWords(title),
+  allWords: searchableWords([title, ...tags, withoutAddresses(bodyMarkdown)].join(' ')),
 });
 
 async function setTags({ db }: UserChange, articleId: string, tags: string[]): Promise<void> {

@@ -59,6 +59,7 @@ export function ArticleList({ selectedId, onOpen }: { selectedId?: string; onOpe
     >
       <PagedList
         query={articles}
+        items={articles.items}
         renderItem={({ item }) => (
           <Row
             testID="article-row"
@@ -75,7 +76,7 @@ export function ArticleList({ selectedId, onOpen }: { selectedId?: string; onOpe
             <EmptyState
               icon="search-outline"
               title={t('noMatch')}
-              message={t('noMatchHint')}
+              message={t(articles.online ? 'noMatchHint' : 'noMatchOffline')}
               action={{ label: t('showAll'), onPress: showAll }}
             />
           ) : (

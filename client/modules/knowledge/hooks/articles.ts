@@ -1,10 +1,26 @@
+import { searchableWords } from '@schooldesk/contract/knowledge/rules';
+import type { ArticleSummary } from '@schooldesk/contract/knowledge/schemas';
+import { foldedWords } from '@schooldesk/contract/text';
+import { useOnline } from '@/common/api/connection';
 import { useApiPages, useApiQuery } from '@/sync';
 
 const topic = 'articles';
 
-/** A search is not saved on the device, where each one would push out something worth keeping. */
-export const useArticles = (query: { q?: string; tag?: string }) =>
-  useApiPages('GET /articles', { topic, query: { ...query, brief: 'true' }, save: !query.q, keepPrevious: true });
+type Filter = { q?: string; tag?: string };
+
+function passes({ title, tags }: ArticleSummary, { q = '', tag }: Filter) {
+  const text = searchableWords([title, ...tags].join(' '));
+  return (!tag || tags.includes(tag)) && foldedWords(q).every((word) => text.includes(word));
+}
+
+/** Only the whole list is saved on the device. Offline, a filter sifts that by title and tags. */
+export function useArticles(filter: Filter) {
+  const online = useOnline();
+  const { q, tag }: Filter = online ? filter : {};
+  const query = { q, tag, brief: 'true' };
+  const list = useApiPages('GET /articles', { topic, query, save: !q && !tag, keepPrevious: true });
+  return { ...list, online, items: online ? list.items : list.items?.filter((item) => passes(item, filter)) };
+}
 
 export const useTags = () => useApiQuery('GET /article-tags', { topic, save: true }).data?.items ?? [];
 
