@@ -18,11 +18,12 @@ export const isWorse = (severity: Severity, than: Severity) => SEVERITIES.indexO
 
 export const MAX_SERVICES = 200;
 
-/** How long a state is trusted. Monitoring may name its own figure with each check. */
-export const FRESH_MINUTES = { monitored: 30, byHand: 24 * 60 };
+/** How long a check is trusted, unless it names its own figure. */
+export const FRESH_MINUTES = 30;
 
-export const isStale = ({ staleAt }: { staleAt: string }, now: number) => Date.parse(staleAt) <= now;
+export const isStale = ({ staleAt }: { staleAt: string | null }, now: number) =>
+  staleAt !== null && Date.parse(staleAt) <= now;
 
 /** Nobody knows the state of a service whose check is stale, so it never counts as well. */
-export const needsAttention = (service: { state: ServiceState; staleAt: string }, now: number) =>
+export const needsAttention = (service: { state: ServiceState; staleAt: string | null }, now: number) =>
   service.state !== 'operational' || isStale(service, now);

@@ -8,7 +8,8 @@ export const serviceSchema = z.object({
   state: z.enum(SERVICE_STATES),
   message: z.string().nullable(),
   lastCheckedAt: instant,
-  staleAt: instant,
+  /** Null for a state that was set by hand, which stands until it is changed. */
+  staleAt: instant.nullable(),
 });
 export type ServiceHealth = z.infer<typeof serviceSchema>;
 
@@ -44,7 +45,7 @@ export const serviceInput = z.object({
 export type ServiceFields = z.output<typeof serviceInput>;
 
 export const checkInput = serviceInput.extend({
-  freshMinutes: z.int().min(1).max(10_080).default(FRESH_MINUTES.monitored),
+  freshMinutes: z.int().min(1).max(10_080).default(FRESH_MINUTES),
 });
 
 const alertFields = z.object({

@@ -33,6 +33,7 @@ export const t = defineStrings('operations', {
     all: 'All',
     attention: 'Needs attention',
     checked: 'Checked {{ago}}',
+    setByHand: 'Set by hand {{ago}}',
     staleCheck: 'Last checked {{ago}} · {{state}} then',
     allWell: 'All services are operational',
     summary_one: '{{count}} of {{total}} services needs attention',

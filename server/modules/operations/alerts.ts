@@ -65,19 +65,25 @@ async function tellReaders(change: Change, id: string, { severity, title }: Rais
   );
 }
 
-/** An acknowledged alert takes a repeat only from monitoring, within the episode, and unless things got worse. */
+/**
+ * An acknowledged alert takes a repeat only from monitoring, within the episode, and unless things got worse. The episode
+ * ends when its service recovers, so that a second outage is told.
+ */
 async function findRepeated({ db, workspaceId, actor, now }: Change, fingerprint: string, { severity }: Raised) {
   const last = await db
     .selectFrom('alerts')
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
+    .leftJoin('services', 'services.id', 'alerts.serviceId')
+    .selectAll('alerts')
+    .select('recoveredAt')
+    .where('alerts.workspaceId', '=', workspaceId)
     .where('fingerprint', '=', fingerprint)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy('alerts.createdAt', 'desc')
+    .orderBy('alerts.id', 'desc')
     .limit(1)
     .executeTakeFirst();
   if (!last?.acknowledgedAt) return last;
-  const sameEpisode = Date.parse(now) - Date.parse(last.lastRaisedAt) < SAME_EPISODE_MS;
+  const recovered = last.recoveredAt !== null && last.recoveredAt > last.lastRaisedAt;
+  const sameEpisode = !recovered && Date.parse(now) - Date.parse(last.lastRaisedAt) < SAME_EPISODE_MS;
   return !actor && sameEpisode && !isWorse(severity, last.severity) ? last : undefined;
 }
 

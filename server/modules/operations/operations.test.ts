@@ -2,6 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing';
 import { dumpRecords } from '../../testing/dump';
 import { raiseAlert } from './alerts';
+import { addService, recordCheck } from './services';
 
 let desk;
 let admin;
@@ -128,6 +129,32 @@ test('an acknowledged problem that returns after a quiet hour is a new alert', a
   const { id } = await desk.act('admin', 61, (change) => raiseAlert(change, alert));
   await admin.post(`/alerts/${id}/ack`);
   expect((await (await newMonitor()).send('alerts', alert)).body.occurrences).toBe(1);
+});
+
+test('an acknowledged outage that returns after its service recovered is a new alert', async () => {
+  const monitor = await newMonitor();
+  const alert = { severity: 'critical', title: 'No answer' };
+  const check = (minutesAgo, state) =>
+    desk.act('admin', minutesAgo, (change) => recordCheck(change, { service: 'Library catalog', state }));
+  const serviceId = await check(20, 'outage');
+  const { id } = await desk.act('admin', 20, (change) => raiseAlert(change, { ...alert, serviceId }));
+  await check(10, 'operational');
+  await admin.post(`/alerts/${id}/ack`);
+  const raise = async () => (await monitor.send('alerts', { ...alert, service: 'Library catalog' })).body;
+  const second = await raise();
+  expect(second.occurrences).toBe(1);
+  await admin.post(`/alerts/${second.id}/ack`);
+  await check(0, 'operational');
+  expect(await raise()).toEqual({ id: second.id, occurrences: 2 });
+});
+
+test('a state that was set by hand needs no attention, however long it has stood', async () => {
+  const id = await desk.act('admin', 90 * 24 * 60, (change) =>
+    addService(change, { service: 'Intercom', state: 'operational' }),
+  );
+  expect(await itemsOf('requester', '/services?attention=false')).toContainEqual(
+    expect.objectContaining({ id, staleAt: null }),
+  );
 });
 
 test('a key is refused while the module is off', async () => {

@@ -3,7 +3,7 @@ import { belongsTo, type Migrations, primary, references, required } from '../..
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    services: ServiceHealth & { workspaceId: string; foldedName: string };
+    services: ServiceHealth & { workspaceId: string; foldedName: string; recoveredAt: string | null };
     /** Alerts with one fingerprint tell of the same problem. */
     alerts: Omit<Alert, 'serviceName' | 'acknowledgedByName'> & { workspaceId: string; fingerprint: string };
     monitoringKeys: MonitoringKey & { workspaceId: string; secretHash: string };
@@ -21,7 +21,8 @@ export const operationMigrations: Migrations = {
       .addColumn('state', text, required)
       .addColumn('message', text)
       .addColumn('lastCheckedAt', text, required)
-      .addColumn('staleAt', text, required)
+      .addColumn('staleAt', text)
+      .addColumn('recoveredAt', text)
       .addUniqueConstraint('servicesByName', ['workspaceId', 'foldedName'])
       .execute();
 

@@ -1,10 +1,10 @@
-import { FRESH_MINUTES, MAX_SERVICES, needsAttention } from '@schooldesk/contract/operations/rules';
+import { MAX_SERVICES, needsAttention } from '@schooldesk/contract/operations/rules';
 import type { ServiceFields } from '@schooldesk/contract/operations/schemas';
 import { foldText } from '@schooldesk/contract/text';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import type { Change, Reading, UserChange } from '../../platform/change';
-import type { Db } from '../../platform/database/tables';
+import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { readCursor, toPage } from '../../platform/paging';
 import { found, Problem } from '../../platform/problem';
@@ -46,16 +46,13 @@ async function requireFreeName(change: Change, name: string, ownId?: string): Pr
   if (holder && holder.id !== ownId) throw Problem.invalid('service', 'The board has a service of this name already.');
 }
 
-const columnsOf = (
-  { now }: Change,
-  { service, state, message = null, freshMinutes = FRESH_MINUTES.byHand }: Check,
-) => ({
+const columnsOf = ({ now }: Change, { service, state, message = null, freshMinutes }: Check) => ({
   service,
   foldedName: foldName(service),
   state,
   message,
   lastCheckedAt: now,
-  staleAt: dayjs(now).add(freshMinutes, 'minute').toISOString(),
+  staleAt: freshMinutes ? dayjs(now).add(freshMinutes, 'minute').toISOString() : null,
 });
 
 export async function addService(change: Change, { id = newId(), ...check }: Check & { id?: string }) {
@@ -72,22 +69,27 @@ export async function addService(change: Change, { id = newId(), ...check }: Che
   return id;
 }
 
-async function storeCheck(change: Change, id: string, check: Check) {
-  await change.db.updateTable('services').set(columnsOf(change, check)).where('id', '=', id).execute();
+async function storeCheck(change: Change, { id, state, recoveredAt }: Tables['services'], check: Check) {
+  const recovers = state !== 'operational' && check.state === 'operational';
+  await change.db
+    .updateTable('services')
+    .set({ ...columnsOf(change, check), recoveredAt: recovers ? change.now : recoveredAt })
+    .where('id', '=', id)
+    .execute();
   change.touch('operations');
   return id;
 }
 
 export async function setService(change: UserChange, id: string, fields: ServiceFields) {
-  await readService(change, id);
+  const service = await readService(change, id);
   await requireFreeName(change, fields.service, id);
-  return storeCheck(change, id, fields);
+  return storeCheck(change, service, fields);
 }
 
 /** Monitoring knows a service by its name, and its first check puts it on the board. */
 export async function recordCheck(change: Change, check: Check) {
   const known = await findServiceNamed(change, check.service);
-  return known ? storeCheck(change, known.id, { ...check, service: known.service }) : addService(change, check);
+  return known ? storeCheck(change, known, { ...check, service: known.service }) : addService(change, check);
 }
 
 export async function removeService(change: UserChange, id: string): Promise<void> {

@@ -28,7 +28,7 @@ function ServiceRow({ service, onPress }: { service: ServiceHealth; onPress?: ()
       <Text variant="caption" color="secondary">
         {state === 'stale'
           ? t('services.staleCheck', { ago, state: t(`state.${service.state}`) })
-          : t('services.checked', { ago })}
+          : t(service.staleAt ? 'services.checked' : 'services.setByHand', { ago })}
       </Text>
     </Row>
   );
