@@ -48,6 +48,14 @@ it.each([
   expect((await names(q))[0]).toBe(name);
 });
 
+it.each([
+  ['Kaʻiulani Kealoha', ['kaiulani', "ka'iulani", 'kealoha ka’iulani']],
+  ['Seán O’Brien-Đặng', ['obrien sean', "sean o'brien", 'dang']],
+])('finds %s however the marks are typed', async (name, queries) => {
+  await desk.as('admin').post('/people', { name, kind: 'student' });
+  for (const q of queries) expect(await names(q), q).toEqual([name]);
+});
+
 it('finds a short number whichever side is padded, and takes a padded one as complete', async () => {
   await desk.as('admin').post('/assets', { tag: 'D-0042', name: 'Easel' });
   expect((await tags('42'))[0]).toBe('D-0042');
