@@ -1,7 +1,9 @@
 import { MODULES } from '@schooldesk/contract/permissions';
+import { chunk, range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing';
 import { openTicket } from '../../testing/uploads';
+import { notify } from './notify';
 
 let desk;
 beforeAll(async () => {
@@ -91,4 +93,20 @@ test.each([
   expect(await kindsOf(who)).toContain(kind);
   await enable(MODULES.filter((name) => name !== module));
   expect(await kindsOf(who)).not.toContain(kind);
+});
+
+test('one event can reach ten thousand users', async () => {
+  const { db } = desk.platform;
+  const user = await db.selectFrom('users').selectAll().where('id', '=', desk.userIds.requester).executeTakeFirst();
+  const person = await db.selectFrom('people').selectAll().where('id', '=', user.personId).executeTakeFirst();
+  const ids = range(10_000).map((number) => `teacher-${number}`);
+  for (const some of chunk(ids, 1000)) {
+    const people = some.map((id) => ({ ...person, id, searchText: '' }));
+    const users = some.map((id) => ({ ...user, id, personId: id, email: `${id}@demo.example` }));
+    await db.insertInto('people').values(people).execute();
+    await db.insertInto('users').values(users).execute();
+  }
+  await desk.act('admin', 0, (change) => notify(change, ids, { kind: 'alert', recordId: 'outage', title: 'No power' }));
+  const told = await db.selectFrom('notifications').select('userId').where('recordId', '=', 'outage').execute();
+  expect(told).toHaveLength(ids.length);
 });
