@@ -133,5 +133,23 @@ test('on a phone, an admin fills an empty workspace, and assigns and returns an 
   await button(page, /T-1 · Tablet/).click();
   await button(page, 'Return').click();
   await expect(button(page, 'Assign')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, /Assigned to.*Ada Byron/)).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a person leads the assets that match less well, and stays open when a tablet is turned', async ({
+  page,
+  apiAs,
+}) => {
+  await (await apiAs('admin')).post('/assets', { tag: 'M-1', name: 'Mayan history kit' });
+  await page.setViewportSize(viewports.landscape);
+  await signIn(page, 'technician', '/lookup');
+  await expectFirst(page, 'maya', 'Maya Patel');
+  await matches(page).first().click();
+  await page.setViewportSize(viewports.tablet);
+  await expect(searchBox(page)).toBeHidden();
+  await expect(heading(page, 'Maya Patel')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(matches(page).last()).toContainText('Mayan history kit');
 });

@@ -66,6 +66,7 @@ export const t = defineStrings('lookup', {
     assigned: '{{tag}} is assigned to {{name}}',
     return: 'Return',
     returned: '{{tag}} is returned',
+    undo: 'Undo',
     choose: 'Choose an asset',
     partial: 'Reconnect to see its status, holder and tickets.',
   },

@@ -38,8 +38,10 @@ function AssetFacts({ asset, onOpenPerson }: { asset: AssetSummary; onOpenPerson
   );
 }
 
+type AssetViewProps = { id: string; onOpenPerson: OpenPerson; onBack?: () => void };
+
 /** An asset's record, as a screen or in a pane. */
-export function AssetView({ id, onOpenPerson }: { id: string; onOpenPerson: OpenPerson }) {
+export function AssetView({ id, onOpenPerson, onBack }: AssetViewProps) {
   const navigation = useAppNavigation();
   const query = useAsset(id);
   const { data: asset, summary } = query;
@@ -51,7 +53,7 @@ export function AssetView({ id, onOpenPerson }: { id: string; onOpenPerson: Open
     />
   );
   return (
-    <Screen readable title={t('asset.one')} actions={edit}>
+    <Screen readable title={t('asset.one')} actions={edit} onBack={onBack}>
       <QueryState query={{ ...query, data: summary }}>
         {(shown) => (
           <Stack gap="xl">

@@ -47,10 +47,15 @@ export function Assignment({ asset }: { asset: Asset }) {
     ...options,
     onSuccess: ({ assignedPersonName }) => toast.success(t('asset.assigned', { tag, name: assignedPersonName ?? '' })),
   });
-  const takeBack = useApiMutation('POST /assets/:id/return', {
-    ...options,
-    onSuccess: () => toast.success(t('asset.returned', { tag })),
-  });
+  const returning = useApiMutation('POST /assets/:id/return', options);
+  // Nothing else remembers who had the asset, so a slip of the thumb has to be easy to take back.
+  const takeBack = () => {
+    const personId = asset.assignedPersonId;
+    const undo = personId
+      ? { label: t('asset.undo'), onPress: () => assign.mutate({ params, body: { personId } }) }
+      : undefined;
+    returning.mutate({ params }, { onSuccess: () => toast.success(t('asset.returned', { tag }), undo) });
+  };
   if (!useAllows(EDITS_ASSETS) || !(mayAssign || asset.assigned)) return null;
   return (
     <Inline>
@@ -68,8 +73,8 @@ export function Assignment({ asset }: { asset: Asset }) {
           variant="tinted"
           style={styles.button}
           label={t('asset.return')}
-          busy={takeBack.isPending}
-          onPress={() => takeBack.mutate({ params })}
+          busy={returning.isPending}
+          onPress={takeBack}
         />
       )}
       {choosing && (

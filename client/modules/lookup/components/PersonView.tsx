@@ -32,8 +32,10 @@ function PersonFacts({ person }: { person: Person }) {
   );
 }
 
+type PersonViewProps = { id: string; onOpenAsset: (id: string) => void; onBack?: () => void };
+
 /** A person's record, as a screen or in a pane. */
-export function PersonView({ id, onOpenAsset }: { id: string; onOpenAsset: (id: string) => void }) {
+export function PersonView({ id, onOpenAsset, onBack }: PersonViewProps) {
   const navigation = useAppNavigation();
   const query = usePerson(id);
   const { refetch } = query;
@@ -48,7 +50,7 @@ export function PersonView({ id, onOpenAsset }: { id: string; onOpenAsset: (id: 
     />
   );
   return (
-    <Screen readable title={t('person.one')} actions={edit} onRefresh={refetch}>
+    <Screen readable title={t('person.one')} actions={edit} onBack={onBack} onRefresh={refetch}>
       <QueryState query={query}>
         {(person) => (
           <Stack gap="xl">

@@ -17,8 +17,7 @@ import { isAsset, useScanToOpen, type Match } from '../hooks/useScanToOpen';
 export function LookupScreen() {
   const navigation = useAppNavigation<'Lookup'>();
   const { wide } = useLayout();
-  const params = useParams<'Lookup'>();
-  const { assetId, personId } = (wide && params) || {};
+  const { assetId, personId } = useParams<'Lookup'>() ?? {};
   const [scanning, setScanning] = useState(false);
   const seesAssets = useAllows(READS_ASSETS);
   const createActions = useCreateActions();
@@ -49,10 +48,12 @@ export function LookupScreen() {
       {scanning && <ScanSheet onScan={submit} onClose={() => setScanning(false)} />}
     </Screen>
   );
+  // A tablet that is turned upright keeps the record that was in the second pane.
+  const onBack = wide ? undefined : () => navigation.setParams({ assetId: undefined, personId: undefined });
   const detail = assetId ? (
-    <AssetView key={assetId} id={assetId} onOpenPerson={openPerson} />
+    <AssetView key={assetId} id={assetId} onOpenPerson={openPerson} onBack={onBack} />
   ) : (
-    personId && <PersonView key={personId} id={personId} onOpenAsset={openAsset} />
+    personId && <PersonView key={personId} id={personId} onOpenAsset={openAsset} onBack={onBack} />
   );
   return <SplitView list={list} detail={detail} placeholder={invitation} />;
 }
