@@ -31,3 +31,15 @@ test('an admin saves a report, sees its chart and table, exports it and deletes 
   await expect(page.getByText('Choose a report')).toBeVisible();
   await expect(page.getByText('Longest jobs')).toHaveCount(0);
 });
+
+test('a run that fails says so, and leaves the last figures on show', async ({ page, server, guard }) => {
+  guard.allowFailedRequests('/api/reports');
+  await signIn(page, 'admin', '/reports');
+  await page.getByText('Tickets by queue').click();
+  await expect(page.getByTestId('report-chart')).toBeVisible();
+  await server.setFault('refusing', '/api/reports');
+  const refusal = page.waitForResponse((response) => response.status() === 503);
+  await page.getByRole('button', { name: 'Run again' }).click();
+  await expect(page.getByText((await (await refusal).json()).detail).first()).toBeVisible();
+  await expect(page.getByTestId('report-chart')).toBeVisible();
+});

@@ -75,7 +75,7 @@ export function ReportDetail({ id, onBack, onDeleted }: { id: string; onBack?: (
                 icon="refresh"
                 label={t('runAgain')}
                 busy={result.isFetching}
-                onPress={() => result.refetch()}
+                onPress={() => result.refetch({ throwOnError: true }).catch(showFailure)}
               />
               <Button
                 compact
