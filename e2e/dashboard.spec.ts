@@ -41,6 +41,26 @@ test.describe('without changes', () => {
     }
   });
 
+  test('the approvals tile opens exactly the requests that it counted, whatever was shown before', async ({ page }) => {
+    await signIn(page, 'approver', '/requests?view=decided');
+    await page.getByTestId('menu-Dashboard').click();
+    const figure = page.getByTestId('widget-pending-approvals').getByTestId('widget-value');
+    const counted = Number(await figure.innerText());
+    expect(counted).toBeGreaterThan(0);
+    await figure.click();
+    await expect(page).toHaveURL(/view=awaiting/);
+    await expect(page.getByTestId('request-row').filter({ visible: true })).toHaveCount(counted);
+  });
+
+  test('Refresh asks for all six widgets again', async ({ page }) => {
+    await signIn(page, 'admin');
+    await expect(page.getByText(/^Updated /)).toHaveCount(7);
+    const asked = new Set<string>();
+    page.on('request', (request) => request.url().includes('/api/widgets/') && asked.add(request.url()));
+    await page.getByRole('button', { name: 'Refresh' }).click();
+    await expect.poll(() => asked.size).toBe(6);
+  });
+
   test('a requester sees only their own widgets, and a way to report a problem', async ({ page }) => {
     await signIn(page, 'requester');
     await expect(page.getByRole('button', { name: 'Report a problem' })).toBeVisible();

@@ -25,6 +25,7 @@ test("a requester's open tickets are those that they asked for", async () => {
 
 test('pending approvals are the requests that await the user', async () => {
   const { items } = (await desk.as('approver').get('/requests?view=awaiting')).body;
+  expect(items.length).toBeGreaterThan(0);
   expect(await valueOf('approver', 'pending-approvals')).toBe(items.length);
 });
 
