@@ -13,15 +13,21 @@ import { describeDevice } from './devices';
 import { LIFETIME_MS } from './lifetimes';
 import { endSession, type SessionTokens, startSession } from './sessions';
 
-const COOKIE = 'schooldesk_refresh';
-const COOKIE_SCOPE = { path: '/api/auth', httpOnly: true, sameSite: 'strict' } as const;
-
 export interface SessionCall {
   platform: Platform;
   origin: string;
   request: FastifyRequest;
   reply: FastifyReply;
   body: { cookie?: boolean; refreshToken?: string };
+}
+
+/** The prefix stops other sites of the school's domain from planting a session here. Browsers allow it over https only. */
+function cookieOf({ origin }: SessionCall) {
+  const secure = origin.startsWith('https:');
+  return {
+    name: `${secure ? '__Host-' : ''}schooldesk_refresh`,
+    scope: { path: '/', httpOnly: true, sameSite: 'strict', secure } as const,
+  };
 }
 
 export async function describeAccount(db: Db, actor: Actor): Promise<Account> {
@@ -51,7 +57,7 @@ export async function signInUser(change: Change, userId: string, { method, share
 
 /** The answer of every route that starts or renews a session. Call it after the transaction. */
 export async function grantSession(call: SessionCall, tokens: SessionTokens): Promise<SessionGrant> {
-  const { platform, origin, reply, body } = call;
+  const { platform, reply, body } = call;
   const { accessToken, refreshToken, sharedDevice } = tokens;
   const actor = await loadActor(platform.db, tokens.userId);
   if (!actor) throw Problem.unauthenticated();
@@ -61,20 +67,18 @@ export async function grantSession(call: SessionCall, tokens: SessionTokens): Pr
   // A browser holds one cookie, and nobody could sign out of the session whose cookie this one replaces.
   const replaced = presentedRefreshToken(call);
   if (replaced) await endSession(platform, replaced, tokens.sessionId);
-  void reply.setCookie(COOKIE, refreshToken, {
-    ...COOKIE_SCOPE,
-    secure: origin.startsWith('https:'),
-    // Without an age, the cookie goes when the browser closes.
-    maxAge: sharedDevice ? undefined : LIFETIME_MS.session / 1000,
-  });
+  const { name, scope } = cookieOf(call);
+  // Without an age, the cookie goes when the browser closes.
+  void reply.setCookie(name, refreshToken, { ...scope, maxAge: sharedDevice ? undefined : LIFETIME_MS.session / 1000 });
   return grant;
 }
 
 /** The cookie counts only when a JSON body asks for it, which a form on another site cannot send. */
-export function presentedRefreshToken({ request, body }: SessionCall): string | undefined {
-  return body.cookie ? request.cookies[COOKIE] : body.refreshToken;
+export function presentedRefreshToken(call: SessionCall): string | undefined {
+  return call.body.cookie ? call.request.cookies[cookieOf(call).name] : call.body.refreshToken;
 }
 
-export function clearSessionCookie({ reply, body }: SessionCall): void {
-  if (body.cookie) void reply.clearCookie(COOKIE, COOKIE_SCOPE);
+export function clearSessionCookie(call: SessionCall): void {
+  const { name, scope } = cookieOf(call);
+  if (call.body.cookie) void call.reply.clearCookie(name, scope);
 }

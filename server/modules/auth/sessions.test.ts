@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { signInDeskForEachTest } from '../../testing/accounts';
 import { dumpRecords } from '../../testing/dump';
+import { startTestServer } from '../../testing/server';
 import { describeDevice } from './devices';
 import { expirySweep } from './sessions';
 
@@ -61,7 +62,22 @@ describe('the cookie', () => {
   test('is out of reach of scripts and other sites, and replaces the token in the body', async () => {
     const { body, headers } = await login('technician', { cookie: true });
     expect(body.refreshToken).toBeUndefined();
-    expect(headers['set-cookie']).toMatch(/Max-Age=2592000; Path=\/api\/auth; HttpOnly; SameSite=Strict/);
+    expect(headers['set-cookie']).toMatch(/Max-Age=2592000; Path=\/; HttpOnly; SameSite=Strict/);
+  });
+
+  test("over https has a name that no other site of the school's domain can set", async () => {
+    const { visitor, close } = await startTestServer({ publicUrl: 'https://desk.school.example' });
+    onTestFinished(close);
+    const credentials = { address: 'demo.example', email: 'requester@demo.example', password: 'demo-password' };
+    const signedIn = await visitor.post('/auth/login', { ...credentials, cookie: true });
+    const { cookie } = cookieOf(signedIn);
+    const statusWith = async (sent) => (await visitor.post('/auth/refresh', { cookie: true }, { cookie: sent })).status;
+    expect([await statusWith(cookie.replace('__Host-', '')), await statusWith(cookie)]).toEqual([401, 200]);
+
+    const signedOut = await visitor.post('/auth/logout', { cookie: true }, { cookie });
+    for (const { headers } of [signedIn, signedOut]) {
+      expect(headers['set-cookie']).toMatch(/^__Host-.*; Path=\/;.* Secure;/);
+    }
   });
 
   test('counts only beside a JSON body that asks for it', async () => {
