@@ -46,15 +46,21 @@ export function requireClaim(claims: Claims, { requiredClaim, requiredValues }: 
   throw new SsoFailure('refused', sent ? mismatch : absence(claims, requiredClaim));
 }
 
-/** Time for a second factor and a consent page between the password and the token. */
-const FRESH_SECONDS = 5 * 60;
+/** Tokens count in whole seconds, and a provider's own servers may differ by a few. */
+const CLOCK_SLACK_SECONDS = 5;
 
 /**
  * The request to ask again passes through the browser, where it can be removed, so the token has the last word. Google
  * cannot be made to ask, and a provider that sends no `auth_time` cannot be checked.
  */
-export function requireFreshSignIn({ auth_time: provedAt, iat }: Claims, { preset }: Settings): void {
-  if (preset === 'google' || typeof provedAt !== 'number' || Number(iat) - provedAt <= FRESH_SECONDS) return;
+export function requireFreshSignIn(
+  { auth_time: provedAt, iat }: Claims,
+  { preset }: Settings,
+  flowAgeMs: number,
+): void {
+  if (preset === 'google' || typeof provedAt !== 'number') return;
+  // Two durations are compared, so the provider's clock need not agree with this server's.
+  if (Number(iat) - provedAt <= flowAgeMs / 1000 + CLOCK_SLACK_SECONDS) return;
   throw new SsoFailure('unasked', 'The provider was told to ask who is there, and answered from an earlier sign-in.');
 }
 

@@ -89,6 +89,8 @@ export function takeFlow(db: Db, { verifier, ...proof }: Proof) {
     .executeTakeFirst();
 }
 
+export const ageOf = ({ expiresAt }: { expiresAt: string }) => Date.now() + FLOW_LIFETIME_MS - Date.parse(expiresAt);
+
 export const flowSweep: Job = {
   name: 'sweep-sso-flows',
   everyMs: FLOW_LIFETIME_MS,

@@ -9,7 +9,7 @@ import { findWorkspace } from '../workspaces/queries';
 import { requireClaim, requireFreshSignIn } from './claims';
 import { readStored } from './connection';
 import { SsoFailure } from './failure';
-import { takeFlow, withConnection } from './flows';
+import { ageOf, takeFlow, withConnection } from './flows';
 import { applyGroups } from './groups';
 import { auditRefusal, resolveUser } from './identities';
 import { fetchClaims } from './provider';
@@ -30,7 +30,7 @@ export async function completeSignIn(call: Call<'POST /auth/sso/callback'>): Pro
       if (!settings.enabled || !isSameClient(settings, connection)) {
         throw new SsoFailure('failed', 'The provider was changed or turned off during the sign-in.');
       }
-      if (flow.askAgain) requireFreshSignIn(claims, settings);
+      if (flow.askAgain) requireFreshSignIn(claims, settings, ageOf(flow));
       requireClaim(claims, settings);
       const userId = await resolveUser(change, settings, claims);
       // This comes before the groups, so that the guard on the last admin knows that this user can sign in.
