@@ -6,6 +6,7 @@ import { fetchWorkspace } from '@/modules/workspaces/services/config';
 import { signInOptions } from '../services/signIn';
 import { useAttempt } from './useAttempt';
 import { useNextStep } from './useNextStep';
+import { useSharedDevice } from './useSharedDevice';
 
 export type Credentials = { email: string; password: string };
 
@@ -13,7 +14,7 @@ export type Credentials = { email: string; password: string };
 export function useSignIn(stored: Workspace) {
   const { address } = stored;
   const [fresh, setFresh] = useState<Workspace>();
-  const [sharedDevice, setSharedDevice] = useState(false);
+  const [sharedDevice, setSharedDevice] = useSharedDevice();
   const { run, ...attempt } = useAttempt();
   const follow = useNextStep();
 

@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { signOut, useSession } from '@/common/session/store';
 import { accountOf, refusal, renderScreen } from '@/testing';
 import { secureItems } from '@/testing/secureStore';
+import { isSharedDevice, rememberDevice } from '../services/device';
+import { enterWith, signInOptions } from '../services/signIn';
 import { SignInScreen } from './SignInScreen';
 
 const account = accountOf('technician');
@@ -56,6 +58,23 @@ test('a phone keeps its refresh token in the keychain, and shows its device toke
     [undefined, []],
     [undefined, ['this-device']],
   ]);
+});
+
+test("a device token is not shown to another workspace's server", async () => {
+  await enterWith(grant);
+  const tokensFor = async (address) => (await signInOptions({ address, sharedDevice: false })).deviceTokens;
+  expect([await tokensFor('school.example'), await tokensFor('elsewhere.example')]).toEqual([['this-device'], []]);
+});
+
+test('a device stays shared for the next person, until someone signs in with the box unticked', async () => {
+  await rememberDevice({ ...grant, sharedDevice: true });
+  const { user, submit, logins } = await renderSignIn(({ body }) => ({ ...grant, sharedDevice: body.sharedDevice }));
+  await user.press(await screen.findByRole('checkbox', { name: 'This is a shared device', checked: true }));
+  expect(await isSharedDevice()).toBe(true);
+
+  await submit('robin@school.example', 'the right one');
+  await waitFor(() => expect(useSession.getState().status).toBe('signedIn'));
+  expect([logins()[0].sharedDevice, await isSharedDevice()]).toEqual([false, false]);
 });
 
 test('the password fields go when the server says that passwords are off', async () => {

@@ -1,6 +1,5 @@
 import { linkUseInput } from '@schooldesk/contract/auth/inputs';
 import type { LinkHolder } from '@schooldesk/contract/auth/schemas';
-import { useState } from 'react';
 import { api } from '@/common/api/client';
 import { Banner, Button, TextField } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
@@ -13,6 +12,7 @@ import { LinkGate } from '../components/LinkGate';
 import { newPasswordProps } from '../components/newPasswordProps';
 import { SharedDeviceChoice } from '../components/SharedDeviceChoice';
 import { useNextStep } from '../hooks/useNextStep';
+import { useSharedDevice } from '../hooks/useSharedDevice';
 import { signInOptions } from '../services/signIn';
 
 const passwordChoice = linkUseInput.pick({ password: true });
@@ -29,7 +29,7 @@ function WelcomeForm({ token, holder }: { token: string; holder: LinkHolder }) {
   const { purpose, name, email, workspace } = holder;
   const present = useSession((session) => session.user);
   const follow = useNextStep();
-  const [sharedDevice, setSharedDevice] = useState(false);
+  const [sharedDevice, setSharedDevice] = useSharedDevice();
   const form = useSchemaForm(passwordChoice, { password: '' });
   const submit = submitWith(form, async ({ password }) => {
     const door = { address: workspace.address, sharedDevice };

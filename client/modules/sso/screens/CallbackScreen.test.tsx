@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { launchPath } from '@/app/location';
 import { Navigator } from '@/app/Navigator';
 import { signOut, useSession } from '@/common/session/store';
+import { enterWith } from '@/modules/auth/services/signIn';
 import { accountOf, answerApi, refusal } from '@/testing';
 import { secureItems } from '@/testing/secureStore';
 import { followCallback, startSignOn } from '../services/signOn';
@@ -153,6 +154,12 @@ test("a portal's link to another workspace leaves a signed-in user where they ar
   useSession.setState({ user: account });
   expect(await followCallback('schooldesk://sso/callback?workspace=elsewhere.example')).toBe('cancelled');
   expect(calls).toEqual([]);
+});
+
+test("a portal's link keeps a device shared that was called so beside a password", async () => {
+  await enterWith({ ...grant, sharedDevice: true });
+  await followCallback(`schooldesk://sso/callback?workspace=${workspace.address}`);
+  expect(callsTo('GET /auth/sso/start')).toMatchObject([{ query: { sharedDevice: 'true', askAgain: 'true' } }]);
 });
 
 test('after a shared session the provider asks again, even with the box unticked', async () => {

@@ -5,6 +5,7 @@ import { hasStatus } from '@/common/api/errors';
 import { chooseWorkspace, sessionOptions, useSession } from '@/common/session/store';
 import { deviceStore } from '@/common/storage/deviceStore';
 import { t } from '@/i18n/en/signOn';
+import { isSharedDevice } from '@/modules/auth/services/device';
 import { type Door, enterWith } from '@/modules/auth/services/signIn';
 import { fetchHints, fetchWorkspace } from '@/modules/workspaces/services/config';
 import { flowStore, passOn, returnAddress, visitProvider } from './browser';
@@ -23,17 +24,16 @@ type Flow = Entry & Omit<SsoStart, 'url'>;
 
 const mismatch = () => new ApiError({ status: 400, code: 'sso_failed', detail: t('failed') });
 
-const whyAskAgain = () => deviceStore.get(ASK_AGAIN_KEY);
-const askAgainNextTime = (why: 'shared' | 'refused') => attemptAsync(() => deviceStore.set(ASK_AGAIN_KEY, why));
+const askAgainNextTime = () => attemptAsync(() => deviceStore.set(ASK_AGAIN_KEY, 'true'));
 
 export async function startSignOn(entry: Entry): Promise<Outcome> {
   const { address, sharedDevice } = entry;
-  const askAgain = sharedDevice || (await whyAskAgain()) !== null;
+  const askAgain = sharedDevice || (await deviceStore.get(ASK_AGAIN_KEY)) !== null;
   const query = { address, returnTo: returnAddress(), sharedDevice: String(sharedDevice), askAgain: String(askAgain) };
   const { url, ...secrets } = await api('GET /auth/sso/start', { address, query, quiet: true });
   await flowStore.write(JSON.stringify({ ...entry, ...secrets } satisfies Flow));
-  // Otherwise the next person could leave the box unticked and come in as this one.
-  if (sharedDevice) await askAgainNextTime('shared');
+  // Otherwise the next person could untick the box and come in as this one.
+  if (sharedDevice) await askAgainNextTime();
   // The flow stays stored after a dismissal, which Android can report just before it delivers the link.
   const visit = await visitProvider(url, sharedDevice);
   return typeof visit === 'string' ? visit : followCallback(visit.link);
@@ -51,7 +51,7 @@ async function launch(named: string | null): Promise<Outcome> {
   // Anyone can send such a link, so it does not move a signed-in user to another workspace.
   if (!address || (user && address !== chosen?.address)) return 'cancelled';
   if (!chosen) await chooseWorkspace(await fetchWorkspace(address));
-  return startSignOn({ address, sharedDevice: (await whyAskAgain()) === 'shared', launched: true });
+  return startSignOn({ address, sharedDevice: await isSharedDevice(), launched: true });
 }
 
 async function complete(link: string): Promise<Outcome> {
@@ -74,7 +74,7 @@ async function complete(link: string): Promise<Outcome> {
   const body = { ...sessionOptions, address, nonce, verifier, result: result.toString() };
   const grant = await api('POST /auth/sso/callback', { address, body, quiet: true, timeoutMs: TIMEOUT_MS }).catch(
     async (error: unknown) => {
-      if (hasStatus(error, 403) && !(await whyAskAgain())) await askAgainNextTime('refused');
+      if (hasStatus(error, 403)) await askAgainNextTime();
       throw error;
     },
   );
