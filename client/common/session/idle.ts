@@ -1,16 +1,13 @@
 import { SHARED_IDLE_MS } from '@schooldesk/contract/auth/rules';
 import { attemptAsync } from 'es-toolkit/util';
-import { deviceStore } from '../storage/deviceStore';
-
-/** Stored, so that a touch in one tab counts in all of them and idle time runs on while the app is closed. */
-const LAST_TOUCH_KEY = 'schooldesk/lastTouch';
+import { touchStore } from './touchStore';
 
 let lastTouch = 0;
 
 /** A clock that was set back must not buy time. */
 export const timeSince = (instant: number) => Math.abs(Date.now() - instant);
 
-const store = () => attemptAsync(() => deviceStore.set(LAST_TOUCH_KEY, String(lastTouch)));
+const store = () => attemptAsync(() => touchStore.write(String(lastTouch)));
 
 export async function startIdleClock(): Promise<void> {
   lastTouch = Date.now();
@@ -24,7 +21,7 @@ export function noteTouch(): void {
 
 /** The time of the latest touch in any tab. It also shares this tab's. */
 export async function readLastTouch(): Promise<number> {
-  const stored = Number(await deviceStore.get(LAST_TOUCH_KEY)) || 0;
+  const stored = Number(await touchStore.read()) || 0;
   if (stored < lastTouch) await store();
   else lastTouch = stored;
   return lastTouch;
