@@ -24,9 +24,12 @@ export class ApiError extends Error {
 /** No answer of our server came: a timeout, network loss, a captive portal or a proxy's page. A write may have applied. */
 export class OfflineError extends Error {
   override readonly name = 'OfflineError';
+  /** The status of a page that came in place of our server's answer. */
+  readonly foreignStatus?: number;
 
-  constructor(options?: ErrorOptions) {
+  constructor(options?: ErrorOptions & { foreignStatus?: number }) {
     super('The server could not be reached.', options);
+    this.foreignStatus = options?.foreignStatus;
   }
 }
 

@@ -44,7 +44,7 @@ function isProblem(body: unknown): body is ProblemDocument {
 
 /** The body of a success. Anything that is outside the contract counts as no answer at all. */
 export function readAnswer({ status, marked, text }: RawAnswer): unknown {
-  if (!marked) throw new OfflineError();
+  if (!marked) throw new OfflineError({ foreignStatus: status });
   if (status === 204) return undefined;
   const [cause, body] = attempt((): unknown => JSON.parse(text));
   if (cause) throw new OfflineError({ cause });

@@ -8,14 +8,18 @@ import { useAppNavigation } from '@/common/navigation';
 import { chooseWorkspace } from '@/common/session/store';
 import { t } from '@/i18n/en/workspaces';
 import { useAttempt } from '@/modules/auth/hooks/useAttempt';
-import { fetchHints, fetchWorkspace } from '../services/config';
+import { fetchHints, fetchWorkspace, ownHost } from '../services/config';
 import { forgetWorkspace, readRecentWorkspaces, rememberWorkspace, type RecentWorkspace } from '../services/recent';
 
 class InvalidAddress extends Error {}
 
+/** A phone that knows no server asks the address itself over HTTPS, so a page from there is that of some other site. */
+const isOtherSite = ({ foreignStatus }: OfflineError) =>
+  !ownHost() && foreignStatus !== undefined && foreignStatus < 500;
+
 function explain(error: unknown): string {
   if (error instanceof InvalidAddress) return t('invalid');
-  if (error instanceof OfflineError) return t('unreachable');
+  if (error instanceof OfflineError) return t(isOtherSite(error) ? 'notFound' : 'unreachable');
   return hasStatus(error, 404) ? t('notFound') : errorMessage(error);
 }
 
