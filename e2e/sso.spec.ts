@@ -77,7 +77,7 @@ test("a phone's result in the fragment is relayed to its app link", async ({ pag
   const start = await request.get('/api/auth/sso/start?address=demo.example&returnTo=schooldesk://sso/callback');
   const { url, state } = await start.json();
   // The last redirect is read and not followed, since this machine has no app to open.
-  const relayed = new Promise<string>((resolve) => {
+  const relayed = new Promise((resolve) => {
     void page.route(/\/api\/auth\/sso\/return\?/, async (route) => {
       resolve((await route.fetch({ maxRedirects: 0 })).headers().location);
       await route.fulfill({ status: 204 });
