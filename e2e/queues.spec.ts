@@ -149,6 +149,27 @@ test.describe('on a wide screen', () => {
     expect(statuses).toEqual(['resolved', 'resolved', 'resolved', 'new']);
   });
 
+  test('a bulk reply that no ticket could take is kept for the next try', async ({ page, apiAs }) => {
+    const api = await apiAs('dispatcher');
+    const { ids, path } = await fillEmptyQueue(api, ['Still open']);
+    const replyToFirst = async () => {
+      await ticketRows(page).first().click({ delay: 700 });
+      await button(page, 'Reply').click();
+    };
+    await signIn(page, 'dispatcher', '/tickets?view=all&status=closed');
+    await replyToFirst();
+    await page.getByRole('textbox', { name: 'Reply' }).fill('The Wi-Fi is back, {name}.');
+    await button(page, 'Send').click();
+    await expect(page.getByTestId('bulk-result')).toContainText('Skipped');
+
+    await page.goto(path);
+    await replyToFirst();
+    await button(page, 'Send').click();
+    await expect(page.getByTestId('bulk-result')).toContainText('Done');
+    const { messages } = await api.get(`/tickets/${ids[0]}`);
+    expect(messages).toMatchObject([{ body: `The Wi-Fi is back, ${api.user.name}.` }]);
+  });
+
   test('a jump to the end of the list loads the next page, and a refresh keeps the place and the open ticket', async ({
     page,
     apiAs,

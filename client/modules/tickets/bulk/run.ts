@@ -28,7 +28,7 @@ function resultOf(outcome: Outcome): Omit<Result, 'ticket'> {
   return { state: outcome.state === 'discarded' ? 'skipped' : outcome.state };
 }
 
-/** Resolves once every change is in the outbox, to false when the device had no room for one of them. */
+/** Resolves once every change is in the outbox, to false when there were none or the device had no room for one. */
 export async function runBulk(tickets: readonly Ticket[], { apply, obstacle }: BulkAction): Promise<boolean> {
   const results = tickets.map((ticket): Result => {
     const reason = obstacleToChanging(ticket) ?? obstacle?.(ticket);
@@ -42,8 +42,9 @@ export async function runBulk(tickets: readonly Ticket[], { apply, obstacle }: B
       results: now.results.map((each) => (each === result ? { ...each, ...change } : each)),
     }));
 
-  let stored = true;
-  for (const result of results.filter(({ state }) => state === 'sending')) {
+  const sending = results.filter(({ state }) => state === 'sending');
+  let stored = sending.length > 0;
+  for (const result of sending) {
     try {
       const { outcome } = await apply(result.ticket);
       void outcome.then((settled) => settle(result, resultOf(settled)));
