@@ -169,6 +169,20 @@ test('of two people who take a ticket at once, the second is told who has it', a
   expect(await colleague.get(`/tickets/${id}`)).toMatchObject({ status: 'open', assigneeName: 'Robin Ames' });
 });
 
+test('a draft can be copied after a colleague has moved its ticket out of sight', async ({ page, apiAs, guard }) => {
+  const dispatcher = await apiAs('dispatcher');
+  const { id } = await report(await apiAs('requester'));
+  guard.allowFailedRequests(`/api/tickets/${id}`);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn(page, 'technician', `/tickets/${id}`);
+  await ticketOn(page).write('Internal note', 'The socket is loose, not the lamp.');
+  const [facilities] = (await (await apiAs('facilities')).get('/queues')).items;
+  await dispatcher.post(`/tickets/${id}/status-changes`, { field: 'queue', to: facilities.id });
+
+  await page.getByRole('button', { name: 'Copy your unsent draft' }).click();
+  await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toBe('The socket is loose, not the lamp.');
+});
+
 test('details are edited, a duplicate is resolved and linked, and the history has it all', async ({ page, apiAs }) => {
   const requester = await apiAs('requester');
   const original = await report(requester, 'Ceiling speakers hum');
@@ -213,7 +227,7 @@ test('a closed ticket is read-only and leads to a follow-up', async ({ page, api
   await expect(page).toHaveURL(`/tickets/new?followUpOf=${id}`);
 });
 
-test('a saved reply is added and used, and an admin removes a message', async ({ page, apiAs }) => {
+test('a saved reply is added and used, and an admin removes it and the description', async ({ page, apiAs }) => {
   const { id } = await report(await apiAs('requester'));
   await signIn(page, 'admin', `/tickets/${id}`);
   const button = (name: string) => page.getByRole('button', { name, exact: true });
@@ -228,10 +242,13 @@ test('a saved reply is added and used, and an admin removes a message', async ({
   await page.keyboard.press('Control+Enter');
   await expect(page.getByTestId('reply')).toContainText('A loaner is ready, Marisol Ortiz.');
 
-  await button('Message from Alex Morgan').click();
-  await page.getByRole('menuitem', { name: 'Remove' }).click();
-  await page.getByTestId('confirm').getByRole('button', { name: 'Remove' }).click();
+  for (const author of ['Alex Morgan', 'Marisol Ortiz']) {
+    await button(`Message from ${author}`).click();
+    await page.getByRole('menuitem', { name: 'Remove' }).click();
+    await page.getByTestId('confirm').getByRole('button', { name: 'Remove' }).click();
+  }
   await expect(page.getByTestId('reply')).toHaveCount(0);
+  await expect(page.getByTestId('description')).toContainText('No description.');
 });
 
 test('offline, a ticket that was never opened can still be worked from its row', async ({

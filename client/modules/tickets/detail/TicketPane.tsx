@@ -11,6 +11,7 @@ import { ticketName } from '../shared/looks';
 import { MissingRecords, MissingTicket } from './components/Absence';
 import type { ComposerHandle, Cue } from './components/Composer';
 import { ComposingScreen } from './components/ComposingScreen';
+import { CopyDraft } from './components/CopyDraft';
 import { Heading } from './components/Heading';
 import { Summary } from './components/Summary';
 import { TicketActions } from './components/TicketActions';
@@ -88,6 +89,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
     return (
       <Screen readable title={t('title')} onBack={onBack} actions={close}>
         <MissingTicket query={query} refused={refusal?.detail} />
+        <CopyDraft ticketId={ticketId} />
       </Screen>
     );
   }

@@ -1,11 +1,11 @@
 import { Button, Icon, Inline, Text } from '@/common/components';
-import { copyText } from '@/common/device/clipboard';
 import { useAppNavigation } from '@/common/navigation';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/ticket';
+import { CopyDraft } from './CopyDraft';
 
-/** Takes the composer's place. A ticket can close over a draft, whose words must stay within reach. */
-export function ClosedFooter({ ticketId, unsentText }: { ticketId: string; unsentText: string }) {
+/** Takes the composer's place. */
+export function ClosedFooter({ ticketId }: { ticketId: string }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
@@ -16,9 +16,7 @@ export function ClosedFooter({ ticketId, unsentText }: { ticketId: string; unsen
           {t('closed')}
         </Text>
       </Inline>
-      {unsentText ? (
-        <Button variant="tinted" icon="copy-outline" label={t('copyDraft')} onPress={() => copyText(unsentText)} />
-      ) : null}
+      <CopyDraft ticketId={ticketId} />
       <Button
         icon="return-down-forward"
         label={t('menu.followUp')}

@@ -16,7 +16,7 @@ export function ComposingScreen({ composer, composing, ...screen }: ComposingScr
   const attach = useAttach(draft);
   const closed = status === 'closed';
   const footer = closed ? (
-    <ClosedFooter ticketId={id} unsentText={draft.value.body} />
+    <ClosedFooter ticketId={id} />
   ) : (
     composing && <Composer {...composer} draft={draft} attach={attach} />
   );
