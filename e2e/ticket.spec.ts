@@ -166,7 +166,12 @@ test('of two people who take a ticket at once, the second is told who has it', a
 
   await page.getByRole('option', { name: 'Take and resolve' }).click();
   await expect(page.getByTestId('conflict-server')).toContainText('Robin Ames');
-  expect(await colleague.get(`/tickets/${id}`)).toMatchObject({ status: 'open', assigneeName: 'Robin Ames' });
+  await page.getByRole('button', { name: 'Keep the server version' }).click();
+  // A ticket's changes go in order, so a resolve that was still queued would arrive before this note.
+  await ticketOn(page).note('All yours');
+  await expect
+    .poll(() => colleague.get(`/tickets/${id}`))
+    .toMatchObject({ status: 'open', assigneeName: 'Robin Ames', messages: [{ body: 'All yours' }] });
 });
 
 test('a draft can be copied after a colleague has moved its ticket out of sight', async ({ page, apiAs, guard }) => {

@@ -31,7 +31,8 @@ export function useUnsentActions() {
   return {
     open: linkTo,
     retry: (item: OutboxItem, text?: string) => reported(() => outbox.retry(item.id, text)),
-    keepServerVersion: (item: OutboxItem) => reported(() => outbox.discard(item.id)),
+    keepServerVersion: (item: OutboxItem) =>
+      reported(() => outbox.discard(item.id, ...dependentsOf(item, unsent()).map(({ id }) => id))),
 
     async discard(item: OutboxItem) {
       const dependents = dependentsOf(item, unsent());

@@ -20,7 +20,11 @@ export function holderOf(item: OutboxItem, all: readonly OutboxItem[]): OutboxIt
   return all.find((other) => other.state === 'parked' && other.id !== item.id && lanes.includes(laneOf(other)));
 }
 
-/** What has nowhere to go without this item: the changes to a record that it creates, or the files of its message. */
+/** "Take and resolve" is one choice, whose two changes have ids that differ only in their field. */
+const resolvesAfter = (item: OutboxItem, take: OutboxItem) =>
+  item.id !== take.id && item.id === take.id.replace(/:assignee$/, ':status');
+
+/** What falls with this item: the changes to a record that it creates, the files of its message, or its second half. */
 export function dependentsOf(item: OutboxItem, all: readonly OutboxItem[]): OutboxItem[] {
-  return all.filter((other) => dependsOn(other, item));
+  return all.filter((other) => dependsOn(other, item) || resolvesAfter(other, item));
 }
