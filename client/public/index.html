@@ -43,6 +43,12 @@
         scrollbar-width: thin;
         scrollbar-color: var(--scrollbar) transparent;
       }
+      /* Text takes its room as on a phone: it shrinks only where a style says so, and then breaks a long word. */
+      :where([dir='auto']:not(input, textarea)) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
       :where(:focus-visible, input[type='date']:focus-within) {
         outline: 2px solid var(--focus);
         outline-offset: 2px;
