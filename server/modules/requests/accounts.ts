@@ -1,5 +1,6 @@
 import { foldedWords } from '@schooldesk/contract/text';
 import type { Db } from '../../platform/database/tables';
+import type { RequestRow } from './schema';
 
 /** A directory record, or just the name that was typed for someone who is joining. */
 export interface Subject {
@@ -8,7 +9,7 @@ export interface Subject {
   externalId?: string;
 }
 
-type Account = { id: string; personId: string; name: string; externalId: string };
+type Account = { id: string; personId: string; name: string; externalId: string; createdAt: string };
 
 const spelling = (name: string) => foldedWords(name).sort().join(' ');
 
@@ -24,6 +25,9 @@ export const selectAccounts = (db: Db, workspaceId: string) =>
     .where('users.workspaceId', '=', workspaceId)
     .orderBy('users.createdAt', 'desc');
 
+export const listActiveAccounts = (db: Db, workspaceId: string) =>
+  selectAccounts(db, workspaceId).where('users.active', '=', 1).execute();
+
 /**
  * The subject's own account, or else the first of the same name that no ID tells apart from them: an import and an
  * invitation with different emails give one employee two records.
@@ -32,5 +36,21 @@ export function accountOf({ id, name, externalId }: Subject, accounts: Account[]
   return (
     accounts.find((account) => account.personId === id) ??
     accounts.find((account) => !(externalId && account.externalId) && isSameName(account.name, name))
+  );
+}
+
+/**
+ * The account to act on for a request. A name is reason enough to hide one, but counts here only when the record has no
+ * account of its own and the namesake's was there before the request.
+ */
+export async function findAccountConcerned(
+  db: Db,
+  { personId, hiddenFromPersonId, createdAt }: Pick<RequestRow, 'personId' | 'hiddenFromPersonId' | 'createdAt'>,
+) {
+  const accountFor = (id: string | null) =>
+    db.selectFrom('users').select(['id', 'name', 'personId', 'active']).where('personId', '=', id);
+  return (
+    (await accountFor(personId).executeTakeFirst()) ??
+    accountFor(hiddenFromPersonId).where('createdAt', '<=', createdAt).executeTakeFirst()
   );
 }

@@ -9,19 +9,24 @@ beforeEach(async () => {
 afterEach(() => desk.close());
 
 const pick = async (q) => (await desk.get('requester', `/request-form/people?type=employee_change&q=${q}`)).items;
-const departureOf = ({ id }) =>
-  desk.submit({
-    type: 'employee_change',
-    formData: { personId: id, changeKind: 'departure', effectiveDate: '2027-03-01' },
-  });
+const departure = (personId) => ({
+  type: 'employee_change',
+  formData: { personId, changeKind: 'departure', effectiveDate: '2027-03-01' },
+});
+const departureOf = ({ id }) => desk.submit(departure(id));
+const seeOff = ({ id }) => desk.fulfil(departure(id));
 const addRecord = (name, fields) => desk.post('admin', '/people', { kind: 'staff', name, ...fields });
 const addAdmin = (name, email) => desk.post('admin', '/users', { name, email, roles: ['admin'] });
+const deactivate = ({ id }) => desk.administer(`/users/${id}`, { active: false });
+const give = async (tag, personId) => desk.post('admin', `/assets/${(await desk.asset(tag)).id}/assign`, { personId });
 const sees = async (who, path) => (await desk.as(who).get(path)).status === 200;
 const searchesSeenBy = async (who) =>
   (await desk.get(who, '/audit')).items.filter(({ summary }) => summary.startsWith('Searched staff')).length;
 
 test('every list and export answers an admin as it did before a change about them was made', async () => {
   const paths = Object.keys(endpoints).flatMap((key) => /^GET (\/(?!auth|changes|audit)[^:]*)$/.exec(key)?.[1] ?? []);
+  paths.push(`/people/${await desk.personIdOf('admin')}`, `/people/${await desk.personIdOf('requester')}`);
+  paths.push(`/users/${desk.userIds.admin}`, `/users/${desk.userIds.technician}`);
   async function readAll() {
     const seen = {};
     for (const path of paths) seen[path] = String((await desk.as('admin').get(path)).bytes);
@@ -87,12 +92,27 @@ describe("a directory record that is not an account's", () => {
     expect((await desk.inbox('technician2')).at(-1)).toBe('#1 is back in its queue');
   });
 
-  test('leads admins to that account once the leaving is carried out', async () => {
-    const account = await addAdmin('Sam Núñez', email);
-    const { id, linkedTicketId } = await desk.approve((await departureOf(await addRecord('Sam Núñez'))).id);
-    await desk.take(linkedTicketId);
-    await desk.resolve(linkedTicketId);
-    expect((await desk.get('admin', `/requests/${id}`)).accountToDeactivate).toMatchObject({ id: account.id });
+  test('leads to that account, and to the devices of both records, once the leaving is carried out', async () => {
+    const [account, record] = [await addAdmin('Sam Núñez', email), await addRecord('Sam Núñez')];
+    await give('C-5101', record.id);
+    await give('C-5102', account.personId);
+    expect(await desk.get('admin', `/requests/${(await seeOff(record)).id}`)).toMatchObject({
+      accountToDeactivate: { id: account.id },
+      toCollect: [{ tag: 'C-5101' }, { tag: 'C-5102' }],
+    });
+  });
+
+  test('leads to neither for a namesake who joins afterwards', async () => {
+    const { id } = await seeOff(await addRecord('Sam Núñez'));
+    await give('C-5101', (await addAdmin('Sam Núñez', email)).personId);
+    expect(await desk.get('admin', `/requests/${id}`)).toMatchObject({ accountToDeactivate: null, toCollect: [] });
+  });
+
+  test('stays hidden from that account when another of the same name is invited', async () => {
+    await addAdmin('Sam Núñez', email);
+    const { id } = await departureOf(await addRecord('Sam Núñez'));
+    await addAdmin('Sam Núñez', 'snunez@demo.example');
+    expect(await sees(email, `/requests/${id}`)).toBe(false);
   });
 
   test('hides nothing from a namesake with another ID', async () => {
@@ -105,6 +125,41 @@ describe("a directory record that is not an account's", () => {
     expect(await sees('admin', `/requests/${id}`)).toBe(false);
     await addAdmin('A. J. Morgan', email);
     expect([await sees(email, `/requests/${id}`), await sees('admin', `/requests/${id}`)]).toEqual([false, true]);
+  });
+});
+
+describe('an employee whose account was replaced', () => {
+  const [oldEmail, email] = ['sam@old.example', 'sam@demo.example'];
+
+  test("does not see a change about the old account's record", async () => {
+    const old = await addAdmin('Sam Núñez', oldEmail);
+    await addAdmin('Sam Núñez', email);
+    await deactivate(old);
+    const { id } = await departureOf({ id: old.personId });
+    expect(await sees(email, `/requests/${id}`)).toBe(false);
+  });
+
+  test('does not find their departure on returning, whichever account they use', async () => {
+    const old = await addAdmin('Sam Núñez', oldEmail);
+    const { id, linkedTicketId } = await seeOff({ id: old.personId });
+    await deactivate(old);
+    const replacement = await addAdmin('Sam Núñez', email);
+    expect([await desk.listed(email, 'all'), await sees(email, `/tickets/${linkedTicketId}`)]).toEqual([[], false]);
+    expect((await desk.get('admin', `/requests/${id}`)).accountToDeactivate).toBeNull();
+
+    await deactivate(replacement);
+    await desk.administer(`/users/${old.id}`, { active: true });
+    expect(await desk.listed(oldEmail, 'all')).toEqual([]);
+  });
+
+  test('does not find their hire after a mistyped invitation, and the right record is completed', async () => {
+    const { id } = await desk.fulfil(desk.hire({ newPersonName: 'Sam Núñez' }));
+    const mistyped = await addAdmin('Sam Núñez', oldEmail);
+    const { personId } = await addAdmin('Sam Núñez', email);
+    await deactivate(mistyped);
+    expect(await desk.listed(email, 'all')).toEqual([]);
+    await desk.post('technician', `/requests/${id}/record-change`, { externalId: 'E0300' });
+    expect((await desk.person('E0300')).id).toBe(personId);
   });
 });
 

@@ -1,7 +1,7 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import type { Change, UserChange } from '../../platform/change';
 import { indexTicket } from '../tickets/search/indexing';
-import { accountOf, selectAccounts, type Subject } from './accounts';
+import { accountOf, listActiveAccounts, selectAccounts, type Subject } from './accounts';
 import { saveRequest } from './history';
 import { parseRequest, type StoredRequest } from './policy';
 import type { RequestRow } from './schema';
@@ -10,7 +10,7 @@ const STAFF_TYPES = REQUEST_TYPES.filter((type) => REQUEST_DEFINITIONS[type].abo
 
 /** The employee from whom a change is kept: nobody, when it is about its own requester. */
 export async function whomToKeepFrom({ db, workspaceId }: Change, subject: Subject, requesterId: string) {
-  const account = accountOf(subject, await selectAccounts(db, workspaceId).execute());
+  const account = accountOf(subject, await listActiveAccounts(db, workspaceId));
   return account?.id === requesterId ? null : (account?.personId ?? subject.id ?? null);
 }
 
@@ -57,30 +57,38 @@ export async function tieToPerson(
   change.touch('tickets', 'access');
 }
 
-/** An account that is added or renamed may be that of an employee whom earlier requests are about. */
+const subjectOf = ({ person, personId, formData }: StoredRequest): Subject =>
+  person ?? { id: personId, name: formData.newPersonName ?? '' };
+
+async function keepFromLikeliestAccount(change: Change, request: StoredRequest): Promise<void> {
+  const { person, personId, hiddenFromPersonId } = request;
+  const accounts = await listActiveAccounts(change.db, change.workspaceId);
+  const account = accountOf(subjectOf(request), accounts);
+  if (!account || account.id === request.requesterId || account.personId === hiddenFromPersonId) return;
+  // One more namesake is no reason to show a change to the first, unless it is a hire, whose account is expected.
+  const isKept = accounts.some((other) => other.personId === hiddenFromPersonId);
+  if (person && isKept && account.personId !== personId) return;
+  // A hire often gets an account before their record is made. An older account may be a namesake's.
+  const isHired = !person && !request.recordChangedAt && account.createdAt >= request.createdAt;
+  await tieToPerson(change, request, {
+    personId: isHired ? account.personId : personId,
+    hiddenFromPersonId: account.personId,
+  });
+}
+
+/** Adding, renaming or deactivating an account can change which one belongs to the employee of an earlier request. */
 export async function recogniseAccount(change: Change, userId: string): Promise<void> {
   const { db, workspaceId } = change;
   const account = await selectAccounts(db, workspaceId).where('users.id', '=', userId).executeTakeFirstOrThrow();
-  const { personId } = account;
-  const otherAccounts = db.selectFrom('users').select('personId').where('id', '!=', userId);
+  const otherAccounts = db.selectFrom('users').select('personId').where('id', '!=', userId).where('active', '=', 1);
   const candidates = await db
     .selectFrom('requests')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
     .where('type', 'in', STAFF_TYPES)
-    .where('requesterId', '!=', userId)
-    .where((eb) => eb('hiddenFromPersonId', 'is', null).or('hiddenFromPersonId', '!=', personId))
     .where((eb) => eb('personId', 'is', null).or('personId', 'not in', otherAccounts))
     .execute();
   for (const request of candidates.map(parseRequest)) {
-    const subject = request.person ?? { id: request.personId, name: request.formData.newPersonName ?? '' };
-    if (!accountOf(subject, [account])) continue;
-    if ((await whomToKeepFrom(change, subject, request.requesterId)) !== personId) continue;
-    // A hire often gets an account before their record is made. An older account may be a namesake's.
-    const isNewer = account.createdAt >= request.createdAt;
-    await tieToPerson(change, request, {
-      personId: request.personId ?? (isNewer ? personId : null),
-      hiddenFromPersonId: personId,
-    });
+    if (accountOf(subjectOf(request), [account])) await keepFromLikeliestAccount(change, request);
   }
 }

@@ -7,6 +7,7 @@ import type { Reading, UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { assignAsset, returnAsset } from '../lookup/assets';
+import { findAccountConcerned } from './accounts';
 import { hideInLog } from './confidentiality';
 import type { StoredRequest } from './policy';
 import { isLeaving, requestToWork } from './work';
@@ -25,11 +26,17 @@ export async function listHandedOut(db: Db, request: StoredRequest): Promise<Dev
   return REQUEST_DEFINITIONS[request.type].handsOutAssets ? movedFor(db, request.id) : [];
 }
 
+/** An employee with two records may hold devices under either. */
+async function listHeld(db: Db, request: StoredRequest): Promise<Device[]> {
+  const { personId } = (await findAccountConcerned(db, request)) ?? request;
+  return selectDevices(db).where('assignedPersonId', 'in', [request.personId, personId]).execute();
+}
+
 /** What a leaver still holds, and what has been checked in. */
 export async function listToCollect(db: Db, request: StoredRequest): Promise<RequestDetail['toCollect']> {
   if (!isLeaving(request)) return [];
   const isOff = request.status === 'rejected' || request.status === 'cancelled';
-  const held = isOff ? [] : await selectDevices(db).where('assignedPersonId', '=', request.personId).execute();
+  const held = isOff ? [] : await listHeld(db, request);
   const collected = (await movedFor(db, request.id)).filter(({ id }) => !held.some((device) => device.id === id));
   const devices = [...held, ...collected].map((device) => ({ ...device, collected: collected.includes(device) }));
   return sortBy(devices, ['tag']);

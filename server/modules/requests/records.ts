@@ -3,6 +3,7 @@ import type { RecordChangeInput } from '@schooldesk/contract/requests/inputs';
 import type { UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { updatePerson } from '../lookup/people';
+import { findAccountConcerned } from './accounts';
 import { addEvent, saveRequest } from './history';
 import { recordNewcomer } from './newcomers';
 import type { StoredRequest } from './policy';
@@ -27,10 +28,6 @@ export async function changeRecord(change: UserChange, requestId: string, input:
 /** The account of someone whose leaving has been carried out, while it can still sign in. */
 export async function findLeaverAccount(db: Db, request: StoredRequest) {
   if (!isLeaving(request) || request.carriedOut !== 1) return undefined;
-  return db
-    .selectFrom('users')
-    .select(['id', 'name'])
-    .where('personId', '=', request.hiddenFromPersonId ?? request.personId)
-    .where('active', '=', 1)
-    .executeTakeFirst();
+  const account = await findAccountConcerned(db, request);
+  return account?.active ? { id: account.id, name: account.name } : undefined;
 }
