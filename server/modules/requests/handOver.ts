@@ -1,6 +1,7 @@
 import { allows } from '@schooldesk/contract/permissions';
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Change } from '../../platform/change';
+import type { Db } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
 import { delegateTicket, dropUnfitAssignee } from '../tickets/assignment';
 import { workersOf } from '../tickets/audience';
@@ -20,12 +21,19 @@ async function isLeftWithNobody(change: Change, ticket: TicketRow): Promise<bool
   return (await workersOf(change, ticket)).length === 0;
 }
 
+/** A follow-up belongs to the request of the ticket that it continues. */
+async function requestIdOf(db: Db, ticket: TicketRow): Promise<string | null> {
+  if (!ticket.followUpOfId) return ticket.requestId;
+  const earlier = db.selectFrom('tickets').selectAll().where('id', '=', ticket.followUpOfId);
+  return requestIdOf(db, await earlier.executeTakeFirstOrThrow());
+}
+
 /** Whoever approved the ticket's request, as long as they are an approver and could work it. */
 async function findFitApprover({ db, workspaceId }: Change, ticket: TicketRow): Promise<string | undefined> {
   const request = await db
     .selectFrom('requests')
     .select('approverId')
-    .where('id', '=', ticket.requestId)
+    .where('id', '=', await requestIdOf(db, ticket))
     .where('approverId', 'in', allApprovers(db, workspaceId))
     .executeTakeFirst();
   const approver = request?.approverId ? await loadActor(db, request.approverId) : undefined;
@@ -38,7 +46,8 @@ async function findFitApprover({ db, workspaceId }: Change, ticket: TicketRow): 
  * resolved one, which its requester can still reopen.
  */
 export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Promise<void> {
-  if (!ticket.hiddenFromPersonId || ticket.delegateId || ticket.status === 'closed') return;
+  const isHandedOver = ticket.delegateId !== null && ticket.assigneeId !== null;
+  if (!ticket.hiddenFromPersonId || isHandedOver || ticket.status === 'closed') return;
   const approverId = (await isLeftWithNobody(change, ticket)) && (await findFitApprover(change, ticket));
   if (!approverId) return;
   const unheld = await dropUnfitAssignee(change, ticket);
@@ -60,13 +69,16 @@ export async function reviewHandOvers(change: Change): Promise<void> {
   for (const ticket of revoked) await indexTicket(change, ticket);
   if (revoked.length > 0) change.touch('tickets', 'requests');
 
-  const confidential = await db
-    .selectFrom('requests')
-    .innerJoin('tickets', 'tickets.id', 'requests.linkedTicketId')
-    .selectAll('tickets')
-    .where('requests.workspaceId', '=', workspaceId)
-    .where('requests.hiddenFromPersonId', 'is not', null)
-    .where('tickets.status', '!=', 'closed')
-    .execute();
-  for (const ticket of confidential) await handOverIfUnstaffed(change, ticket);
+  // One query for each kind of link, so that each has an index to go by.
+  for (const link of ['requestId', 'followUpOfId'] as const) {
+    const confidential = await db
+      .selectFrom('tickets')
+      .selectAll()
+      .where((eb) => unindexed(eb('workspaceId', '=', workspaceId)))
+      .where(link, 'is not', null)
+      .where('hiddenFromPersonId', 'is not', null)
+      .where('status', '!=', 'closed')
+      .execute();
+    for (const ticket of confidential) await handOverIfUnstaffed(change, ticket);
+  }
 }

@@ -12,6 +12,7 @@ export const requests: ServerModule = {
   listeners: {
     'ticket.statusChanged': followTicket,
     'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
+    'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     async 'access.changed'(change, { userId }) {
       if (userId) await recogniseAccount(change, userId);
       await askDeciders(change);

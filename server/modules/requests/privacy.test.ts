@@ -255,6 +255,17 @@ describe('a ticket that is hidden from the only technician of its queue', () => 
     expect(await desk.get('dispatcher', `/tickets/${linkedTicketId}`)).toMatchObject({ assigneeId: null });
   });
 
+  test('has its follow-ups handed over too, from before and after the last colleague left', async () => {
+    const followUp = (followUpOfId) => desk.post('requester', '/tickets', { subject: 'The keys', followUpOfId });
+    const before = await followUp((await approvedDeparture('technician')).linkedTicketId);
+    expect(before.assigneeId).toBeNull();
+    await setMembers('IT Support', 'technician');
+    for (const { id } of [before, await followUp(before.id)]) {
+      expect((await desk.get('approver', `/tickets/${id}`)).assigneeName).toBe('Priya Raman');
+      expect(await statusOf('technician', `/tickets/${id}`)).toBe(404);
+    }
+  });
+
   test('is handed over when it is moved to that queue', async () => {
     const { linkedTicketId } = await approvedDeparture('facilities');
     await desk.setTicket('dispatcher', linkedTicketId, { field: 'queue', to: desk.queueIds.Facilities });

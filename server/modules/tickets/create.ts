@@ -1,5 +1,5 @@
 import type { NewTicket } from '@schooldesk/contract/tickets/inputs';
-import type { Change, UserChange } from '../../platform/change';
+import { type Change, emit, type UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
@@ -102,5 +102,6 @@ export async function createTicket(change: UserChange, { kind, ...input }: NewTi
     hiddenFromPersonId: earlier?.hiddenFromPersonId,
     delegateId: earlier?.delegateId,
   });
+  if (earlier) await emit(change, 'ticket.followedUp', { ticket });
   return ticket.id;
 }

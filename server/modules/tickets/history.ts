@@ -12,6 +12,8 @@ declare module '../../platform/change' {
     'ticket.statusChanged': { ticket: TicketRow; from: TicketRow['status']; outcome?: Outcome };
     /** `ticket` is in its new queue, and has lost an assignee who does not work there. */
     'ticket.moved': { ticket: TicketRow };
+    /** `ticket` is the new follow-up. */
+    'ticket.followedUp': { ticket: TicketRow };
   }
 }
 
