@@ -16,8 +16,8 @@ async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRo
   const patch = { version: ticket.version + 1, updatedAt: change.now };
   await change.db.updateTable('tickets').set(patch).where('id', '=', ticket.id).execute();
   const to = statusAfterMessage(ticket, { internal: false, authorId: change.actor.id });
-  const automatic = ticket.status === 'new';
-  const moved = await setField(change, { ...ticket, ...patch }, { field: 'status', to, automatic });
+  // A worker may set the status right after their reply, and must not conflict with it.
+  const moved = await setField(change, { ...ticket, ...patch }, { field: 'status', to, automatic: ticket.canWork });
   return ticket.status === 'resolved' && to === 'open' ? afterReopening(change, moved) : moved;
 }
 

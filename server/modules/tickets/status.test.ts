@@ -63,6 +63,12 @@ describe('moves', () => {
 describe('conflicts', () => {
   const from = (outboxId, { version }) => ({ outboxId, seenVersion: version });
 
+  test('a worker who asked can send and resolve, although their reply reopens the ticket', async () => {
+    const seen = await bring((await open({}, 'admin')).id, 'pending');
+    await say('admin', seen.id, 'It works now');
+    expect((await set('admin', seen.id, 'status', 'resolved', from(randomUUID(), seen))).body.status).toBe('resolved');
+  });
+
   test("another outbox's later change to the same field conflicts, and says who made it", async () => {
     const seen = await ticketIn('open');
     await set('technician2', seen.id, 'priority', 'low', from('b', seen));
