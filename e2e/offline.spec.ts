@@ -219,6 +219,24 @@ test('Wi-Fi that answers nothing, or only a portal’s page, counts as offline u
   await expect(banner(page)).toBeHidden();
 });
 
+test('on a signal that loses some requests, a sent note stays in sight and a colleague’s still arrives', async ({
+  page,
+  apiAs,
+}) => {
+  const ticket = await ticketInHand(await apiAs('technician'));
+  await signIn(page, 'technician', ticket.path);
+  await expect.poll(() => savedKeys(page)).toContain(ticket.id);
+  await page.route(`**/api${ticket.path}`, (route) => route.abort());
+  await ticketOn(page).note('Mine');
+  await expect.poll(ticket.messages).toEqual(['Mine']);
+  await (await apiAs('technician2')).post(`${ticket.path}/messages`, { body: 'Theirs', internal: true });
+  for (let polls = 0; polls < 5; polls++) await page.waitForResponse('**/api/changes');
+  await expect(page.getByTestId('note')).toContainText(['Mine']);
+
+  await page.unrouteAll();
+  await expect(page.getByTestId('note')).toContainText(['Mine', 'Theirs']);
+});
+
 test.describe(() => {
   test.use({ serverKind: 'stored-demo' });
 

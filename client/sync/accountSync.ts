@@ -1,6 +1,6 @@
 import type { Account } from '@schooldesk/contract/auth/schemas';
 import type { Topic } from '@schooldesk/contract/live/topics';
-import { debounce, noop, throttle } from 'es-toolkit';
+import { debounce, delay, noop, throttle } from 'es-toolkit';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { call } from '@/common/api/client';
@@ -21,7 +21,7 @@ import { Outbox } from './outbox/engine';
 import { outboxPrefix } from './outbox/ledger';
 import { lullIn, pacedCopyOf } from './outbox/pacing';
 import { transportOf } from './outbox/transport';
-import { Reader } from './reading/reader';
+import { Reader, RETRY_MS } from './reading/reader';
 import { BUSY_TOPICS, reviewSavedData } from './reading/review';
 import { shapeCheck } from './reading/shapeCheck';
 import { SavedData, type Counters } from './reading/savedData';
@@ -81,11 +81,7 @@ export class AccountSync {
       newId,
       refresh: async ({ topic, lane }) => {
         await lull();
-        do {
-          await whenOnline();
-          await this.reader.refresh([topic].flat(), lane);
-          await this.live.settled();
-        } while (this.running && !isOnline());
+        await this.untilFresh([topic].flat(), lane);
       },
       released: ({ file }) => void releaseFiles(scope, file ? [file.id] : []).catch(noop),
     });
@@ -144,6 +140,17 @@ export class AccountSync {
     };
   }
 
+  /** A delivered change stays laid over its record until then, or it would seem to have vanished. */
+  private async untilFresh(topics: Topic[], recordId: string): Promise<void> {
+    while (this.running) {
+      await whenOnline();
+      const fresh = await this.reader.refreshRecord(topics, recordId);
+      await this.live.settled();
+      if (fresh && isOnline()) return;
+      await delay(RETRY_MS);
+    }
+  }
+
   private readonly checkSoon = throttle(() => void this.live.check(), 500);
 
   private follow(counters: Counters, changed: Topic[]): void {
@@ -153,6 +160,7 @@ export class AccountSync {
       call({ endpoint: 'GET /me', quiet: true }, this.scope).then((account) => updateAccount(account as Account), noop);
     }
     if (changed.length > 0) void this.reader.refresh(changed.includes('access') ? 'all' : changed);
+    void this.reader.retryLostFetches();
     if (first || changed.some((topic) => !BUSY_TOPICS.includes(topic))) this.reviewSoon();
   }
 

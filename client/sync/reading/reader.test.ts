@@ -3,13 +3,14 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { ApiError, OfflineError } from '@/common/api/errors';
 import { memoryStore, quiet } from '@/testing/outbox/fakes';
 import { queryKeyOf } from './keys';
-import { Reader } from './reader';
+import { Reader, RETRY_MS } from './reader';
 import { reviewSavedData } from './review';
 import { SavedData } from './savedData';
 
 const key = queryKeyOf('tickets', { endpoint: 'GET /tickets/:id', params: { id: 'a' } });
 const offline = () => Promise.reject(new OfflineError());
 const gone = () => Promise.reject(new ApiError({ status: 404, code: 'not_found', detail: 'Ticket not found' }));
+const busy = () => Promise.reject(new ApiError({ status: 503, code: 'busy', detail: 'Busy' }));
 
 afterEach(() => void vi.useRealTimers());
 
@@ -113,7 +114,33 @@ test('a burst of changes during a slow fetch is followed by one more fetch', asy
 
 test('a delivery renews the saved copy of its record, even one that was not opened since the app started', async () => {
   const reader = open(async () => 'after', await deviceThatSaw('before'));
-  await reader.refresh(['tickets'], 'a');
+  await reader.refreshRecord(['tickets'], 'a');
   await quiet();
   expect((await reader.saved.read(key)).data).toBe('after');
+});
+
+test.each([
+  ['lost', offline, 'after', 3],
+  ['answered with a 503', busy, 'after', 3],
+  ['refused', gone, undefined, 2],
+])('a refetch that is %s is tried again only if that can help, and not at once', async (_, fail, data, fetches) => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  const get = vi.fn().mockResolvedValueOnce('before').mockImplementationOnce(fail).mockResolvedValue('after');
+  const reader = open(get);
+  const result = await watch(reader);
+  await reader.refresh(['tickets']);
+  await reader.retryLostFetches();
+  expect(get).toHaveBeenCalledTimes(2);
+  for (let poll = 0; poll < 2; poll++) {
+    vi.advanceTimersByTime(RETRY_MS);
+    await reader.retryLostFetches();
+  }
+  expect([result().data, get.mock.calls.length]).toEqual([data, fetches]);
+});
+
+test('a delivery learns that the fetch of its record was lost, though the record is not on screen', async () => {
+  const get = vi.fn().mockImplementationOnce(offline).mockResolvedValue('after');
+  const reader = open(get, await deviceThatSaw('before'));
+  expect(await reader.refreshRecord(['tickets'], 'a')).toBe(false);
+  expect(await reader.refreshRecord(['tickets'], 'a')).toBe(true);
 });

@@ -2,7 +2,7 @@ import type { Page } from '@schooldesk/contract/api';
 import type { Topic } from '@schooldesk/contract/live/topics';
 import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { attemptAsync, delay, noop } from 'es-toolkit';
-import { hasStatus, OfflineError } from '@/common/api/errors';
+import { hasStatus, isRefusal, OfflineError } from '@/common/api/errors';
 import type { HttpRequest } from '@/common/api/http';
 import { readOf } from './keys';
 import { HEAD_PAGES, PageSource, sharePages, type Pages } from './pages';
@@ -10,8 +10,16 @@ import type { Counters, SavedData } from './savedData';
 
 /** Lets a burst of changes share one fetch, and a screen enable the query of a record that has just been created. */
 const REFRESH_GAP_MS = 60;
+export const RETRY_MS = 2000;
 
 export type Get = (request: HttpRequest & { quiet: boolean }) => Promise<unknown>;
+
+const follows = (queryKey: QueryKey, topics: readonly Topic[]) => topics.some((topic) => queryKey.includes(topic));
+
+/** Its last fetch got no verdict, and its screen shows no error that would make the user try again. */
+function lags({ state: { data, error } }: Query): boolean {
+  return error instanceof OfflineError || (error !== null && data !== undefined && !isRefusal(error));
+}
 
 /** The server data of one account: fetched, kept on the device where a query asks for that, and fetched again. */
 export class Reader {
@@ -92,21 +100,34 @@ export class Reader {
     return this.client.getQueryCache().get(this.client.defaultQueryOptions({ queryKey }).queryHash);
   }
 
-  /**
-   * Outdates the queries of these topics and resolves when those on screen have data that was asked for after this
-   * call. A record's saved copy is renewed even when it is not on screen.
-   */
-  async refresh(topics: readonly Topic[] | 'all', recordId?: string): Promise<void> {
+  /** Outdates the queries of these topics, and resolves when those on screen have been asked for after this call. */
+  async refresh(topics: readonly Topic[] | 'all'): Promise<void> {
     await delay(REFRESH_GAP_MS);
-    const outdated = ({ queryKey }: { queryKey: QueryKey }) =>
-      topics === 'all' || topics.some((topic) => queryKey.includes(topic));
-    const queries = this.client.getQueryCache().findAll({ predicate: outdated });
-    await Promise.all(queries.map((query) => this.refetch(query)));
-    if (!recordId) return;
-    const copies = (await this.saved.known()).filter(
-      (entry) => outdated(entry) && readOf(entry.queryKey).params?.id === recordId,
-    );
+    const outdated = this.queries.filter(({ queryKey }) => topics === 'all' || follows(queryKey, topics));
+    await Promise.all(outdated.map((query) => this.refetch(query)));
+  }
+
+  /** Like `refresh`, and renews a record's saved copy even when it is not on screen. False when a fetch of it was lost. */
+  async refreshRecord(topics: readonly Topic[], recordId: string): Promise<boolean> {
+    await this.refresh(topics);
+    const isOfRecord = ({ queryKey }: { queryKey: QueryKey }) =>
+      follows(queryKey, topics) && readOf(queryKey).params?.id === recordId;
+    const copies = (await this.saved.known()).filter(isOfRecord);
     await Promise.all(copies.map(({ queryKey }) => this.prefetch(queryKey, { save: true })));
+    const onScreen = this.queries.filter((query) => query.isActive() && isOfRecord(query));
+    return ![...onScreen, ...copies.flatMap(({ queryKey }) => this.find(queryKey) ?? [])].some(lags);
+  }
+
+  /** A counter tells of a change only once, and a weak signal can lose the fetch that follows while polls get through. */
+  async retryLostFetches(): Promise<void> {
+    const rested = ({ state }: Query) =>
+      state.fetchStatus === 'idle' && Math.abs(Date.now() - state.errorUpdatedAt) >= RETRY_MS;
+    const due = this.queries.filter((query) => query.isActive() && lags(query) && rested(query));
+    await Promise.all(due.map((query) => this.refetch(query)));
+  }
+
+  private get queries(): Query[] {
+    return this.client.getQueryCache().getAll();
   }
 
   /** A fetch that is under way may have missed the change, so another follows it. */
