@@ -19,6 +19,13 @@ export async function ticketInHand(technician: Api, subject = 'Projector dead Rm
   };
 }
 
+export async function attachLampFile(page: Page) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Attach a file').click();
+  await (await chooser).setFiles({ name: 'lamp.txt', mimeType: 'text/plain', buffer: Buffer.from('4,900 hours') });
+  await expect(button(page, 'Remove lamp.txt')).toBeVisible();
+}
+
 export async function goOffline(page: Page) {
   await page.context().setOffline(true);
   await expect(banner(page)).toContainText('Offline – showing saved data');

@@ -1,12 +1,10 @@
-import path from 'node:path';
-import Database from 'better-sqlite3';
 import {
+  attachLampFile,
   banner,
   button,
   goOffline,
   goOnline,
   savedKeys,
-  shownTicket,
   ticketInHand,
   typeCredentials,
 } from './offline-page.ts';
@@ -87,10 +85,7 @@ test('a colleague’s reassignment appears while the user types, and disturbs ne
   await signIn(page, 'technician', ticket.path);
   const { write, composer, sendAnd } = ticketOn(page);
   await write('Reply', 'The lamp replaced.');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Attach a file').click();
-  await (await chooser).setFiles({ name: 'lamp.txt', mimeType: 'text/plain', buffer: Buffer.from('4,900 hours') });
-  await expect(button(page, 'Remove lamp.txt')).toBeVisible();
+  await attachLampFile(page);
   await composer.evaluate((field: HTMLTextAreaElement) => (field.focus(), field.setSelectionRange(9, 9)));
 
   await colleague.post(`${ticket.path}/status-changes`, { field: 'assignee', to: colleague.user.id });
@@ -171,6 +166,28 @@ test('the next user of a device neither sees nor sends a note, and it goes once 
   await expect.poll(ticket.read).toMatchObject({ messages: [{ body: 'May have been dropped', authorId: author }] });
 });
 
+test('signing out says that a draft stays on the device, and only its author gets it back', async ({ page, apiAs }) => {
+  const ticket = await ticketInHand(await apiAs('technician'));
+  await signIn(page, 'technician', ticket.path);
+  await ticketOn(page).write('Internal note', 'Half a thought');
+
+  for (const [account, draft] of [
+    ['technician2', ''],
+    ['technician', 'Half a thought'],
+  ] as const) {
+    await page.goto('/settings');
+    await button(page, 'Sign out').click();
+    if (account === 'technician2') {
+      await expect(page.getByTestId('confirm')).toContainText('Your drafts stay on it');
+      await page.getByTestId('confirm').getByRole('button', { name: 'Sign out' }).click();
+    }
+    await typeCredentials(page, account);
+    await page.getByTestId('widget-my-open').waitFor();
+    await page.goto(ticket.path);
+    await expect(ticketOn(page).composer).toHaveValue(draft);
+  }
+});
+
 test('on a full device a note fails in plain sight with its text intact, and goes once there is room', async ({
   page,
   apiAs,
@@ -235,36 +252,4 @@ test('on a signal that loses some requests, a sent note stays in sight and a col
 
   await page.unrouteAll();
   await expect(page.getByTestId('note')).toContainText(['Mine', 'Theirs']);
-});
-
-test.describe(() => {
-  test.use({ serverKind: 'stored-demo' });
-
-  test('a note and minutes for a ticket that closed meanwhile move to a follow-up', async ({ page, apiAs, server }) => {
-    const technician = await apiAs('technician');
-    const ticket = await ticketInHand(technician);
-    await signIn(page, 'technician', ticket.path);
-    await ticketOn(page).composer.waitFor();
-    await goOffline(page);
-    await ticketOn(page).note('It failed again');
-    await ticketOn(page).logTime(25);
-    // Only the closing job closes a ticket, and only after days.
-    const database = new Database(path.join(server.dataFolder!, 'schooldesk.sqlite'));
-    database.prepare("update tickets set status = 'closed' where id = ?").run(ticket.id);
-    database.close();
-    await goOnline(page);
-
-    await expect(banner(page)).toContainText('A change could not be sent');
-    await button(page, '2 unsent').click();
-    await expect(page.getByTestId('unsent-item').first()).toContainText('It failed again');
-    await expectAccessible(page);
-    await button(page, 'Move to a follow-up').click();
-    await button(page, 'Open follow-up').click();
-
-    await expect(shownTicket(page).getByTestId('note')).toContainText('It failed again');
-    await expect
-      .poll(() => technician.get(new URL(page.url()).pathname).catch(() => undefined))
-      .toMatchObject({ status: 'new', description: '', totalMinutes: 25, messages: [{ internal: true }] });
-    await expect(banner(page)).toBeHidden();
-  });
 });

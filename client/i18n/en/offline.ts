@@ -22,7 +22,7 @@ export const t = defineStrings('offline', {
   state: { waiting: 'Waiting', held: 'On hold', refused: 'Not sent', conflict: 'Conflict', unreadable: 'Unreadable' },
   heldBy: 'Waits for “{{label}}”.',
   uploading: 'Uploading, {{percent}}%',
-  minutes: 'Time: {{duration}}',
+  setTo: 'Set to',
   unreadableTitle: 'A change that this version cannot read',
   unreadable: 'It is kept as it is. Update the app to send it, or copy what it holds.',
   action: {
@@ -30,6 +30,7 @@ export const t = defineStrings('offline', {
     retry: 'Retry',
     compare: 'Compare',
     copy: 'Copy',
+    save: 'Save the file',
     discard: 'Discard',
     followUp: 'Move to a follow-up',
   },
@@ -79,6 +80,9 @@ export const t = defineStrings('offline', {
   signOut: {
     title_one: 'Sign out with an unsent change?',
     title_other: 'Sign out with {{count}} unsent changes?',
+    drafts: 'Sign out with an unsent draft?',
+    draftsMessage:
+      'Saved records are removed from this device. Your drafts stay on it, hidden from other accounts, until you sign in here again.',
     message:
       'Saved records are removed from this device. What you wrote stays on it, hidden from other accounts, and is sent when you sign in here again.',
     confirm: 'Sign out',

@@ -47,6 +47,11 @@ export class Drafts {
     this.show(name, stored?.id && Array.isArray(stored.files) ? stored : this.blank());
   }
 
+  /** The names of the drafts that hold something. */
+  get begun(): string[] {
+    return [...this.records].flatMap(([name, record]) => (isBlank(record) ? [] : name));
+  }
+
   /** A draft has its id before anything is typed. */
   get(name: string): DraftRecord {
     const record = this.records.get(name) ?? this.blank();

@@ -31,6 +31,7 @@ export interface FileVault {
   keep(scope: string, id: string, file: PickedFile): Promise<void>;
   list(scope: string): Promise<string[]>;
   remove(scope: string, id: string): Promise<void>;
+  read(scope: string, file: StoredFile): Promise<ArrayBuffer>;
   /** An address for a preview, to be closed when it leaves the screen. */
   open(scope: string, file: StoredFile): Promise<{ uri: string; close: () => void }>;
   upload(scope: string, file: StoredFile, request: UploadRequest): Promise<RawAnswer>;

@@ -28,6 +28,8 @@ export const fileVault: FileVault = {
     return Promise.resolve();
   },
 
+  read: (scope, file) => fileOf(scope, file).arrayBuffer(),
+
   open: (scope, file) => Promise.resolve({ uri: fileOf(scope, file).uri, close: noop }),
 
   async upload(scope, file, { url, headers, fields, signal, onProgress }) {

@@ -4,11 +4,13 @@ import type { FileVault, StoredFile } from './types';
 
 const database = createStore('schooldesk-files', 'files');
 
-async function blobOf(scope: string, { id, mimeType }: StoredFile): Promise<Blob> {
+async function read(scope: string, { id }: StoredFile): Promise<ArrayBuffer> {
   const bytes = await get<ArrayBuffer>(`${scope}/${id}`, database);
   if (!bytes) throw new Error('The file is no longer on the device.');
-  return new Blob([bytes], { type: mimeType });
+  return bytes;
 }
+
+const blobOf = async (scope: string, file: StoredFile) => new Blob([await read(scope, file)], { type: file.mimeType });
 
 export const fileVault: FileVault = {
   async keep(scope, id, { uri, blob }) {
@@ -23,6 +25,8 @@ export const fileVault: FileVault = {
   },
 
   remove: (scope, id) => del(`${scope}/${id}`, database),
+
+  read,
 
   async open(scope, file) {
     const uri = URL.createObjectURL(await blobOf(scope, file));

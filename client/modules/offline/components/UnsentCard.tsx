@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, Card, IconButton, Inline, Pill, Stack, Text } from '@/common/components';
-import { formatDateTime, formatMinutes } from '@/common/dates';
+import { formatDateTime } from '@/common/dates';
 import { copyText } from '@/common/device/clipboard';
 import { makeStyles, type Tone } from '@/common/theme';
 import { t as common } from '@/i18n/en/common';
@@ -9,9 +9,10 @@ import { useApiQuery, useUploadProgress, type OutboxItem } from '@/sync';
 import { editableOf } from '@/sync/outbox/renewal';
 import type { UnreadableItem } from '@/sync/outbox/types';
 import { useUnsentActions } from '../hooks/useUnsentActions';
-import { isConflict, isOnClosedTicket } from '../services/items';
+import { isChoice, isConflict, isOnClosedTicket } from '../services/items';
 import { ConflictSheet } from './ConflictSheet';
 import { EditSheet } from './EditSheet';
+import { FieldValue } from './FieldValue';
 
 const TONES = { waiting: 'blue', held: 'grey', refused: 'red', conflict: 'amber', unreadable: 'red' } satisfies Record<
   string,
@@ -32,7 +33,9 @@ function Heading({ title, detail, state }: { title: string; detail: string; stat
   );
 }
 
-function Tools({ text, onOpen, onDiscard }: { text?: string; onOpen?: () => void; onDiscard: () => unknown }) {
+type ToolsProps = { text?: string; onOpen?: () => void; onSave?: () => unknown; onDiscard: () => unknown };
+
+function Tools({ text, onOpen, onSave, onDiscard }: ToolsProps) {
   const styles = useStyles();
   return (
     <Inline gap="xxs" style={styles.tools}>
@@ -40,6 +43,7 @@ function Tools({ text, onOpen, onDiscard }: { text?: string; onOpen?: () => void
       {text ? (
         <IconButton icon="copy-outline" color="action" label={t('action.copy')} onPress={() => copyText(text)} />
       ) : null}
+      {onSave && <IconButton icon="download-outline" color="action" label={t('action.save')} onPress={onSave} />}
       <IconButton icon="trash-outline" color="danger" label={t('action.discard')} onPress={onDiscard} />
     </Inline>
   );
@@ -61,13 +65,11 @@ export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: Outbox
   const actions = useUnsentActions();
   const progress = useUploadProgress(item.id);
   const [sheet, setSheet] = useState<'edit' | 'conflict'>();
-  const { text, link, refusal } = item;
-  const minutes = item.body?.minutes;
+  const { text, link, file, refusal } = item;
   const state = isConflict(item) ? 'conflict' : refusal ? 'refused' : holder ? 'held' : 'waiting';
   const canRetry = state === 'refused' && !isOnClosedTicket(item);
   const details = [
     formatDateTime(item.createdAt),
-    typeof minutes === 'number' && t('minutes', { duration: formatMinutes(minutes) }),
     progress !== undefined && t('uploading', { percent: Math.round(progress * 100) }),
   ];
   const closeSheet = () => setSheet(undefined);
@@ -75,6 +77,12 @@ export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: Outbox
   return (
     <Card testID="unsent-item" edge={TONES[state]}>
       <Heading title={item.label} detail={details.filter(Boolean).join(' · ')} state={state} />
+      {isChoice(item) && (
+        <Inline>
+          <Text color="secondary">{t('setTo')}</Text>
+          <FieldValue field={item.body.field} value={item.body.to} name={item.shown?.toName} />
+        </Inline>
+      )}
       {text ? (
         <Text selectable numberOfLines={8}>
           {text}
@@ -100,6 +108,7 @@ export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: Outbox
         <Tools
           text={text}
           onOpen={link ? () => actions.open(link) : undefined}
+          onSave={file && (() => actions.save(file))}
           onDiscard={() => actions.discard(item)}
         />
       </Inline>

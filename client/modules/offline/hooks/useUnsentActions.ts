@@ -1,9 +1,12 @@
 import { useLinkTo } from '@react-navigation/native';
 import { confirm, toast } from '@/common/components';
+import { saveFile } from '@/common/device/saveFile';
 import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
 import { t } from '@/i18n/en/offline';
-import { useOutbox, type OutboxItem } from '@/sync';
+import type { OutboxItem, StoredFile } from '@/sync';
+import { useSync } from '@/sync/context';
+import { fileVault } from '@/sync/files/vault';
 import { followUpItems } from '../services/followUp';
 import { dependentsOf } from '../services/items';
 
@@ -24,7 +27,7 @@ function confirmDiscard(...sentences: (string | false)[]): Promise<boolean> {
 }
 
 export function useUnsentActions() {
-  const outbox = useOutbox();
+  const { scope, outbox } = useSync();
   const linkTo = useLinkTo();
   const unsent = () => outbox.state.getState().items.filter(({ state }) => state !== 'sent');
 
@@ -33,6 +36,8 @@ export function useUnsentActions() {
     retry: (item: OutboxItem, text?: string) => reported(() => outbox.retry(item.id, text)),
     keepServerVersion: (item: OutboxItem) =>
       reported(() => outbox.discard(item.id, ...dependentsOf(item, unsent()).map(({ id }) => id))),
+    save: (file: StoredFile) =>
+      reported(async () => saveFile({ ...file, content: new Uint8Array(await fileVault.read(scope, file)) })),
 
     async discard(item: OutboxItem) {
       const dependents = dependentsOf(item, unsent());

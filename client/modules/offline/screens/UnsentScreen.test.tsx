@@ -64,6 +64,7 @@ test('a conflict shows both versions, and keeping the server’s lets the next c
     [CHANGES]: refusal(409, 'conflict', 'Robin Ames has this ticket.', { current }),
     [MESSAGES]: sendReply,
   });
+  expect((await screen.findAllByTestId('unsent-item'))[0]).toHaveTextContent(/Set toTaylor Kim/);
   await press('Compare');
 
   expect(screen.getByTestId('conflict-server')).toHaveTextContent(/Robin Ames.*Dana Cole/);

@@ -1,12 +1,14 @@
-import type { TicketField } from '@/sync/outbox/fieldChanges';
 import type { OutboxItem } from '@/sync';
+import { isFieldChange, type TicketField } from '@/sync/outbox/fieldChanges';
 import { dependsOn, laneOf } from '@/sync/outbox/lanes';
 import type { Refusal, ServerSide } from '@/sync/outbox/types';
 
-export type Conflict = OutboxItem & {
-  body: { field: TicketField; to: string | null; bulk?: boolean };
-  refusal: Refusal & { serverSide: ServerSide };
-};
+type FieldItem = OutboxItem & { body: { field: TicketField; to: string | null; bulk?: boolean } };
+
+export type Conflict = FieldItem & { refusal: Refusal & { serverSide: ServerSide } };
+
+/** A change of a field whose value was picked. A typed one is the item's text. */
+export const isChoice = (item: OutboxItem): item is FieldItem => isFieldChange(item) && item.body?.to !== item.text;
 
 export function isConflict(item: OutboxItem): item is Conflict {
   return item.refusal?.code === 'conflict' && item.refusal.serverSide !== undefined;

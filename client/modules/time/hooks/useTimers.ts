@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAllows } from '@/common/session/access';
 import { useApiQuery, useDraft, useOutbox } from '@/sync';
-import { bearsOnTimers, overlayTimers, type OwnStart } from '../services/timers';
+import { bearsOnTimers, overlayTimers, OWN_START_DRAFT, type OwnStart } from '../services/timers';
 
-export const useOwnStart = () => useDraft<OwnStart>('timer', { id: '', startedAt: '' });
+export const useOwnStart = () => useDraft<OwnStart>(OWN_START_DRAFT, { id: '', startedAt: '' });
 
 /** The user's running timer, and those that another device stopped without logging. */
 export function useTimers(): Timers {

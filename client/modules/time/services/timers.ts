@@ -2,6 +2,7 @@ import type { Timer, Timers } from '@schooldesk/contract/time/schemas';
 import type { OutboxItem } from '@/sync';
 
 export const TIMER_START = 'POST /tickets/:id/timer';
+export const OWN_START_DRAFT = 'timer';
 
 /** When this device started a timer, by its own clock. */
 export type OwnStart = Pick<Timer, 'id' | 'startedAt'>;
