@@ -118,7 +118,11 @@ export async function findMatches<Match extends { id: string }>(
  */
 export function certainMatch<Match>(query: string, matches: Match[], fieldsOf: Source<Match>['fieldsOf']) {
   const rankOf = rankFor(query);
-  const ranks = matches.map((match) => rankOf(fieldsOf(match)));
+  // A code names one field: an unknown A-3 is not A-77, "Cart 3".
+  const isCode = !/\s/.test(query.trim());
+  const ranks = matches
+    .map((match) => fieldsOf(match))
+    .map((fields) => (isCode ? Math.min(...fields.map((field) => rankOf([field]))) : rankOf(fields)));
   const best = Math.min(...ranks);
   if (best > LAST_WHOLE_RANK && /\d/.test(query)) return undefined;
   const [first, second] = matches.filter((_, at) => best > LAST_WHOLE_RANK || ranks[at] === best);

@@ -8,6 +8,7 @@ const assets = [
   ['A-1042', 'Projector'],
   ['A-1043', 'Projector'],
   ['000417', 'Søren’s cart 3'],
+  ['B-77', 'Display 12'],
 ].map(([tag, name]) => ({ id: tag, tag, name }));
 const search = localSearch(assets, assetFields);
 
@@ -33,6 +34,8 @@ it.each([
   ['0001042', 'A-1042'],
   ['ampli', 'A-10420'],
   ['X-9104', undefined],
+  ['B-12', undefined],
+  ['display 77', 'B-77'],
 ])('lets a scan of %j open %j', async (query, tag) => {
   expect(certainMatch(query, await search(query), assetFields)?.tag).toBe(tag);
 });
