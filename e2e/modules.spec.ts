@@ -89,3 +89,18 @@ test('a new workspace offers its admin a create button in each empty module, and
   await page.goto('/operations');
   for (const name of [/^Raise/, /^Add.*service/]) await expect(page.getByRole('button', { name })).toHaveCount(2);
 });
+
+test("editing a license keeps a colleague's change to another of its fields", async ({ page, apiAs }) => {
+  const colleague = await apiAs('admin');
+  const [{ id, product }] = (await colleague.get('/licenses')).items;
+  await signIn(page, 'admin', '/licenses');
+  await page.getByText(product).click();
+  await field(page, 'Product').fill('Screen casting');
+  await colleague.patch(`/licenses/${id}`, { seatsUsed: 7 });
+  await button(page, 'Save').click();
+  await expect(
+    shown(page, 'license')
+      .filter({ hasText: 'Screen casting' })
+      .getByText(/^7 of /),
+  ).toBeVisible();
+});
