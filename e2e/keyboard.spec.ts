@@ -86,6 +86,26 @@ test('when the open ticket leaves the list, j goes to the one that followed it',
   await expect(subjectIn(openPane(page))).toHaveText('Charlie');
 });
 
+test('the next ticket opens as it is by then, and one that was left opens afresh', async ({ page, apiAs }) => {
+  const colleague = await apiAs('admin');
+  const { path, ids } = await fillEmptyQueue(colleague, SUBJECTS);
+  await signIn(page, 'dispatcher', path);
+  await expect(ticketRows(page)).toHaveCount(4);
+  const fetchedAhead = page.waitForResponse(`**/api/tickets/${ids[1]}`);
+  await press(page, ['j']);
+  await fetchedAhead;
+  await page.getByTestId('composer').fill('For Alpha only');
+  await page.getByRole('tab', { name: 'History' }).click();
+  await colleague.post(`/tickets/${ids[1]}/status-changes`, { field: 'subject', to: 'Bravo, renamed' });
+  await expect(ticketRows(page).nth(1)).toContainText('Bravo, renamed');
+
+  await press(page, ['j']);
+  await expect(subjectIn(openPane(page))).toHaveText('Bravo, renamed');
+  await expect(page.getByTestId('composer')).toHaveValue('');
+  await press(page, ['k']);
+  await expect(page.getByTestId('composer')).toHaveValue('For Alpha only');
+});
+
 test('keys act on the focused pane, rest while typing or under a sheet, and can be turned off', async ({
   page,
   apiAs,

@@ -37,8 +37,10 @@ export function TicketsScreen() {
   const [keysShown, setKeysShown] = useState(false);
   const slides = layout.panes === 2 && Boolean(pinnedId && openId);
 
-  const prefetch = usePrefetchTicket();
-  const approach = useLatestCallback((id?: string) => prefetch(rowOf(store, id)));
+  const prefetch = usePrefetchTicket(store);
+  const approach = useLatestCallback((id?: string) => {
+    if (id !== openId && id !== pinnedId) prefetch(rowOf(store, id));
+  });
   const prefetchNext = useLatestCallback(() => approach(panes.neighbour(1)));
   const loaded = useStore(store, ({ rows }) => Boolean(rows));
   useEffect(prefetchNext, [prefetchNext, openId, loaded]);

@@ -9,6 +9,8 @@ export interface RowState {
   rows?: readonly Ticket[];
   /** Where j and k stand. It runs ahead of the open ticket while a key is held. */
   cursorId?: string;
+  /** The ticket that will probably be opened next, once it is fetched. Its pane is drawn ahead. */
+  likelyId?: string;
   /** Set while selecting several. */
   marked?: ReadonlySet<string>;
 }

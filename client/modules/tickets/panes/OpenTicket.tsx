@@ -1,5 +1,7 @@
-import { useImperativeHandle, useRef, type Ref } from 'react';
+import { compact, uniq } from 'es-toolkit';
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Pane } from '@/common/components';
 import { offerFocus, releaseFocus } from '@/common/keyboard';
 import { makeStyles, useLayout } from '@/common/theme';
@@ -8,6 +10,7 @@ import { t } from '@/i18n/en/tickets';
 import type { TicketHandle } from '../detail/TicketPane';
 import type { RowStore } from '../list/rowState';
 import { ListedTicket } from './ListedTicket';
+import { Stage } from './Stage';
 import type { PaneName, Panes } from './usePanes';
 
 export type PaneHandle = { takeFocus: () => void; run: (command: keyof TicketHandle) => void };
@@ -23,6 +26,13 @@ export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
   const pinned = name === 'pinned';
   const focused = panes.focus === name;
   const claim = () => panes.setFocus(name);
+
+  const likelyId = useStore(store, (state) => split && !pinned && state.likelyId);
+  const drawn = uniq(compact([id, likelyId]));
+  // Otherwise a ticket that was left would stay drawn, and open again with its old tab or sheet.
+  useEffect(() => {
+    if (likelyId === id) store.setState({ likelyId: undefined });
+  }, [store, likelyId, id]);
 
   const pin = useLatestCallback(() => panes.pin(id));
   const close = useLatestCallback(() => (pinned ? panes.unpin() : panes.close()));
@@ -49,18 +59,22 @@ export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
       onPointerDown={claim}
       onTouchStart={claim}
     >
-      <ListedTicket
-        key={id}
-        ref={ticket}
-        ticketId={id}
-        store={store}
-        pinned={pinned}
-        focused={focused}
-        onPin={split && !pinned ? pin : undefined}
-        onClose={pinned ? close : undefined}
-        onBack={split ? undefined : close}
-        onMovedAway={close}
-      />
+      {drawn.map((ticketId) => (
+        <Stage key={ticketId} shown={ticketId === id}>
+          <ListedTicket
+            ref={ticket}
+            ticketId={ticketId}
+            store={store}
+            pinned={pinned}
+            // This also draws it once more as it opens, so that no key acts on a draft or a ticket as it was.
+            focused={focused && ticketId === id}
+            onPin={split && !pinned ? pin : undefined}
+            onClose={pinned ? close : undefined}
+            onBack={split ? undefined : close}
+            onMovedAway={close}
+          />
+        </Stage>
+      ))}
     </Pane>
   );
 }
