@@ -1,4 +1,7 @@
+import { Readable } from 'node:stream';
+import { text as streamText } from 'node:stream/consumers';
 import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
+import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { maxBy } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
@@ -6,7 +9,6 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { unshielded } from '../../platform/csv';
 import { Problem } from '../../platform/problem';
-import { decode } from './decode';
 
 /** A row that is not empty. */
 export interface Line {
@@ -44,8 +46,9 @@ function parseText(text: string, delimiter: string, most: number): Line[] {
   return lines;
 }
 
-function readText(bytes: Buffer, judge: Judge): Line[] {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
+async function readText(bytes: Buffer, judge: Judge): Promise<Line[]> {
+  const decoder = new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252' });
+  const text = (await streamText(Readable.from([bytes]).pipe(decoder))).replace(/\r\n?/g, '\n');
   const top = text.slice(0, 100_000);
   const separator = maxBy(SEPARATORS, (candidate) => judge(parseText(top, candidate, HEADER_WITHIN_LINES))) ?? ',';
   return parseText(text, separator, IMPORT_LIMITS.rows + HEADER_WITHIN_LINES + 1);
@@ -103,7 +106,7 @@ export async function readGrid(bytes: Buffer, judge: Judge): Promise<Line[]> {
     if (type === 'xlsx' || type === 'xlsm') return await readSheets(bytes, judge);
     if (type === 'cfb') throw unreadable('This is an old .xls workbook, or one with a password.');
     if (type && ['zip', 'ods', 'pdf', 'docx', 'gz'].includes(type)) throw unreadable(`This is a .${type} file.`);
-    return readText(bytes, judge);
+    return await readText(bytes, judge);
   } catch (error) {
     throw error instanceof Problem ? error : unreadable('This file is damaged, or is not a spreadsheet.');
   }

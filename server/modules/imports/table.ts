@@ -22,8 +22,12 @@ export interface Table<Field extends string> {
 
 const PREVIEW = { accentedValues: 8, headings: 100, length: 200 };
 
-// Text from another encoding shows these: control codes, "Ã©", "JosŽ", or a whole word of accented letters.
-const GARBLED = /[\0\x80-\x9F\uFFFD]|Ã[¡-¿]|[a-z][ŽŠŸ‡‚ƒ¤]|[À-ÿ]{5}/u;
+// Text that was read in the wrong encoding shows these: control codes, "Ã©", or another alphabet inside a Latin word.
+const OTHER_LETTER = /[\p{sc=Cyrl}\p{sc=Hebr}\p{sc=Thai}\p{sc=Grek}]/u.source;
+const GARBLED = new RegExp(
+  `[\\0\\x80-\\x9F\\uFFFD]|Ã[¡-¿]|[a-z]${OTHER_LETTER}|(?<!\\d ?)${OTHER_LETTER}[A-Za-z]`,
+  'u',
+);
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/;
 
 function flawIn({ cells, flaw }: Line, header: string[], values: string[]): string | undefined {
