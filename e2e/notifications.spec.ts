@@ -41,6 +41,7 @@ test('with notification access denied, the inbox still gets an item, which opens
   await (await apiAs('requester')).post('/tickets', { subject: 'Speakers hum', kind: 'it' });
 
   await expect(page.getByText(/^New ticket #\d+ in IT Support$/)).toBeVisible();
+  await expect(page.getByTestId('toast')).toBeHidden();
   await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
   const item = page.getByTestId('notification').filter({ hasText: 'Speakers hum' });
   await expect(item.getByLabel('Unread')).toBeVisible();
