@@ -38,8 +38,10 @@ export function TicketsScreen() {
   const slides = layout.panes === 2 && Boolean(pinnedId && openId);
 
   const prefetch = usePrefetchTicket(store);
-  const approach = useLatestCallback((id?: string) => {
-    if (id !== openId && id !== pinnedId) prefetch(rowOf(store, id));
+  const approach = useLatestCallback((id?: string, pressing?: boolean) => {
+    if (id === openId || id === pinnedId) return;
+    prefetch(rowOf(store, id));
+    if (pressing) prefetch.flush();
   });
   const prefetchNext = useLatestCallback(() => approach(panes.neighbour(1)));
   const loaded = useStore(store, ({ rows }) => Boolean(rows));

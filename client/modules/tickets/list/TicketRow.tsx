@@ -14,8 +14,8 @@ export interface RowHandlers {
   onPress: (id: string) => void;
   /** Left out for someone who cannot change tickets. */
   onLongPress?: (id: string) => void;
-  /** The user is likely to open it next. */
-  onApproach: (id: string) => void;
+  /** The user is likely to open it next, or is `pressing` it already. */
+  onApproach: (id: string, pressing?: boolean) => void;
 }
 
 type TicketRowProps = RowHandlers & { ticket: Shown<Ticket>; store: RowStore; pinned: boolean; height: number };
@@ -36,6 +36,7 @@ export const TicketRow = memo(function TicketRow(props: TicketRowProps) {
   const view = useRef<View>(null);
   const atCursor = useStore(store, ({ cursorId }) => cursorId === id);
   const checked = useStore(store, ({ marked }) => marked?.has(id));
+  const beginPress = () => onApproach(id, true);
 
   useEffect(() => {
     if (atCursor) offerFocus(view.current);
@@ -51,7 +52,8 @@ export const TicketRow = memo(function TicketRow(props: TicketRowProps) {
       onPress={() => onPress(id)}
       onLongPress={onLongPress && (() => onLongPress(id))}
       onHoverIn={() => onApproach(id)}
-      onTouchStart={() => onApproach(id)}
+      onPointerDown={beginPress}
+      onTouchStart={beginPress}
       {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
     >
       {checked !== undefined && (
