@@ -1,9 +1,12 @@
-import { groupBy } from 'es-toolkit';
-
-/** Finds records by one field, whatever its case. */
+/** Finds records by one field, whatever its case. `groupBy` fills a plain object, which is slow with this many keys. */
 export function indexBy<Item>(items: Item[], valueOf: (item: Item) => string | null) {
-  // The prefix keeps a value such as "constructor" from finding what every object has.
-  const keyOf = (value: string | null) => `=${value?.toLowerCase()}`;
-  const groups = groupBy(items.filter(valueOf), (item) => keyOf(valueOf(item)));
-  return (value: string | null | undefined): Item[] => (value ? (groups[keyOf(value)] ?? []) : []);
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = valueOf(item)?.toLowerCase();
+    if (!key) continue;
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return (value: string | null | undefined): Item[] => (value ? (groups.get(value.toLowerCase()) ?? []) : []);
 }

@@ -14,9 +14,12 @@ export interface WorkerFailure {
   failure: { message: string; code?: string };
 }
 
+// Nearly all that an import allocates stays alive, so a small young heap would copy it again and again.
+const HEAP_FLAGS = ['--max-old-space-size=1536', '--max-semi-space-size=64'];
+
 function runInWorker({ storage, filesDir, secret }: Platform, job: ImportJob, onProgress?: OnProgress) {
   return new Promise<ImportReport>((resolve, reject) => {
-    const worker = forkWorker('import', import.meta.url, ['--max-old-space-size=1536']);
+    const worker = forkWorker('import', import.meta.url, HEAP_FLAGS);
     worker.on('message', (message: ImportEvent | WorkerFailure) => {
       if ('progress' in message) onProgress?.(message.progress);
       else if ('report' in message) resolve(message.report);

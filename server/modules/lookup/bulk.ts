@@ -19,7 +19,7 @@ function rowsFrom({ dialect }: Change, table: keyof Rows, columns: string[], bat
     return sql`select ${names} from json_populate_recordset(null::${sql.table(table)}, ${json}::json)`;
   }
   // Without a where clause, SQLite would read the `on conflict` that follows as part of a join.
-  return sql`select ${sql.join(columns.map((column) => sql`value ->> ${sql.lit(column)}`))} from json_each(${json}) where true`;
+  return sql`select ${sql.join(columns.map((column) => sql`value ->> ${sql.lit(column)}`))} from jsonb_each(${json}) where true`;
 }
 
 /** Adds rows, or replaces those whose id exists. The caller has checked them against each other and the workspace. */
