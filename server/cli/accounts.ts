@@ -3,7 +3,7 @@ import { type RoleName, ROLES } from '@schooldesk/contract/permissions';
 import { userNameInput } from '@schooldesk/contract/users/inputs';
 import { type Founding, foundingInput } from '@schooldesk/contract/workspaces/inputs';
 import { addressInput, timeZoneInput } from '@schooldesk/contract/workspaces/schemas';
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
 import { removeAuthenticator } from '../modules/auth/authenticators';
 import { issueLink, linkUrl } from '../modules/auth/links';
@@ -27,7 +27,7 @@ const parsedBy = (schema: z.ZodType<string>) => (typed: string) => {
 };
 
 const needed = (flags: string, description: string, schema: z.ZodType<string>) =>
-  new Option(flags, description).argParser(parsedBy(schema)).makeOptionMandatory();
+  option(flags, description).argParser(parsedBy(schema)).makeOptionMandatory();
 
 const linkCommand = (name: string) =>
   withStorageOptions(new Command(name)).addOption(publicUrlOption().default('http://127.0.0.1:8080'));
@@ -87,7 +87,7 @@ const create = linkCommand('create')
 const invite = userCommand('invite')
   .description('add a user, and print their invitation link')
   .addOption(needed('--name <name>', "the user's name", userNameInput))
-  .addOption(new Option('--role <roles...>', 'one or more roles').choices(ROLES).default(['requester']))
+  .addOption(option('--role <roles...>', 'one or more roles').choices(ROLES).default(['requester']))
   .action((email: string, options: UserOptions & { name: string; role: RoleName[] }) =>
     inWorkspace(options, async (change, localSignIn) => {
       const userId = await inviteUser(change, { name: options.name, email, roles: options.role });
@@ -98,6 +98,7 @@ const invite = userCommand('invite')
 
 const resetLink = userCommand('reset-link')
   .description('print a link with which a user chooses a new password')
+  // These two have no variable: one left in the environment would weaken every later reset.
   .option('--reset-second-factor', 'also remove their authenticator app')
   .option('--recover-admin', 'also remove that, make them an active admin and turn sign-in with a password on')
   .action((email: string, options: UserOptions & { resetSecondFactor?: boolean; recoverAdmin?: boolean }) =>
