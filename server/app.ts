@@ -21,6 +21,7 @@ import { users } from './modules/users';
 import { workspaces } from './modules/workspaces';
 import { createHttpServer, type HttpOptions } from './platform/http/server';
 import type { ServerModule } from './platform/module';
+import { throttleSweep } from './platform/throttle';
 
 export const modules: readonly ServerModule[] = [
   administration,
@@ -45,6 +46,9 @@ export const modules: readonly ServerModule[] = [
   workspaces,
 ];
 
-export type AppOptions = Omit<HttpOptions, 'authenticate'>;
+const routes = modules.flatMap((module) => module.routes ?? []);
+export const jobs = [throttleSweep, ...modules.flatMap((module) => module.jobs ?? [])];
 
-export const createApp = (options: AppOptions) => createHttpServer({ ...options, authenticate });
+export type AppOptions = Omit<HttpOptions, 'routes' | 'authenticate'>;
+
+export const createApp = (options: AppOptions) => createHttpServer({ ...options, routes, authenticate });

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import type { FastifyInstance } from 'fastify';
-import { type AppOptions, createApp } from '../app';
+import { type AppOptions, createApp, jobs } from '../app';
 import { scheduleJobs } from '../platform/jobs';
 import { OperatorError } from '../platform/operatorError';
 import type { ListenOptions } from './options';
@@ -51,7 +51,7 @@ export async function listen(appOptions: AppOptions, options: ListenOptions, hoo
   const address = await bind(app, options);
   const lines = await hooks.started(options.publicUrl ?? address);
   open();
-  const stopJobs = scheduleJobs(platform, app.log);
+  const stopJobs = scheduleJobs(platform, jobs, app.log);
   const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   console.log([`Schooldesk is running at ${address}`, ...lines].join('\n'));
 

@@ -4,7 +4,6 @@ import type { Actor } from './actor';
 import { precompiled } from './database/precompiled';
 import { withSharedCommit } from './database/sharedCommit';
 import type { Db, Dialect } from './database/tables';
-import type { Platform } from './platform';
 
 /** What modules tell each other inside a transaction. The module that emits an event declares it here. */
 export interface Events {
@@ -30,6 +29,20 @@ export interface Change {
   listeners: readonly Listeners[];
   /** Makes open apps fetch these topics again. */
   touch(...topics: Topic[]): void;
+  /**
+   * Runs `step` just before the commit, once for all the distinct items that it was given until then. A step is known by
+   * its identity, so pass a function that is declared once.
+   */
+  beforeCommit<Item>(step: CommitStep<Item>, ...items: Item[]): void;
+}
+
+export type CommitStep<Item> = (change: Change, items: Item[]) => Promise<unknown>;
+
+/** What a transaction is opened on. */
+export interface Store {
+  db: Db;
+  dialect: Dialect;
+  listeners: readonly Listeners[];
 }
 
 export interface UserChange extends Change {
@@ -45,27 +58,39 @@ export async function emit<Name extends keyof Events>(change: Change, name: Name
  * rows. It must use `change.db` alone and await nothing else: every other write waits for it.
  */
 export function transact<Result>(
-  { db, dialect, modules }: Platform,
+  { db, dialect, listeners }: Store,
   workspaceId: string,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   async function inTransaction(tx: Db): Promise<Result> {
     if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext(${workspaceId}))`.execute(tx);
-    const touched = new Set<Topic>();
-    const result = await work({
+    const steps = new Map<CommitStep<never>, Set<unknown>>();
+    const change: Change = {
       db: tx,
       dialect,
       workspaceId,
       actor: null,
       now: new Date().toISOString(),
-      listeners: modules.flatMap((module) => module.listeners ?? []),
-      touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
-    });
-    if (touched.size > 0) await bumpCounters(tx, { workspaceId, topics: [...touched] });
+      listeners,
+      touch: (...topics) => topics.forEach((topic) => change.beforeCommit(countChanges, topic)),
+      beforeCommit(step, ...items) {
+        const gathered = steps.get(step) ?? new Set();
+        for (const item of items) gathered.add(item);
+        steps.set(step, gathered);
+      },
+    };
+    const result = await work(change);
+    // A step may ask for further steps, which this loop reaches too.
+    for (const [step, items] of steps) {
+      steps.delete(step);
+      await step(change, [...items] as never[]);
+    }
     return result;
   }
   return dialect === 'sqlite' ? withSharedCommit(db, inTransaction) : db.transaction().execute(inTransaction);
 }
+
+const countChanges: CommitStep<Topic> = ({ db, workspaceId }, topics) => bumpCounters(db, { workspaceId, topics });
 
 const bumpCounters = precompiled((db, { workspaceId, topics }: { workspaceId: string; topics: Topic[] }) =>
   db

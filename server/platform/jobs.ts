@@ -1,6 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Platform } from './platform';
-import { throttleSweep } from './throttle';
 
 export interface Job {
   name: string;
@@ -26,8 +25,8 @@ async function claim({ db }: Platform, { name, everyMs }: Job): Promise<boolean>
   return claimed !== undefined;
 }
 
-export async function runDueJobs(platform: Platform, log: FastifyBaseLogger): Promise<void> {
-  for (const job of [throttleSweep, ...platform.modules.flatMap((module) => module.jobs ?? [])]) {
+export async function runDueJobs(platform: Platform, jobs: readonly Job[], log: FastifyBaseLogger): Promise<void> {
+  for (const job of jobs) {
     try {
       if (await claim(platform, job)) await job.run(platform);
     } catch (error) {
@@ -37,10 +36,10 @@ export async function runDueJobs(platform: Platform, log: FastifyBaseLogger): Pr
 }
 
 /** Returns a function that stops the schedule and waits for the job under way. */
-export function scheduleJobs(platform: Platform, log: FastifyBaseLogger): () => Promise<void> {
-  let running = runDueJobs(platform, log);
+export function scheduleJobs(platform: Platform, jobs: readonly Job[], log: FastifyBaseLogger): () => Promise<void> {
+  let running = runDueJobs(platform, jobs, log);
   const timer = setInterval(() => {
-    running = running.then(() => runDueJobs(platform, log));
+    running = running.then(() => runDueJobs(platform, jobs, log));
   }, TICK_MS);
   return () => {
     clearInterval(timer);

@@ -1,13 +1,10 @@
-import type { Listeners } from './change';
-import type { Migrations } from './database/migrate';
 import type { Db, Dialect } from './database/tables';
 import type { Route } from './http/routes';
 import type { Job } from './jobs';
+import type { DataModule } from './platform';
 
-export interface ServerModule {
-  migrations?: Migrations;
+export interface ServerModule extends DataModule {
   routes?: readonly Route[];
-  listeners?: Listeners;
   jobs?: readonly Job[];
   /** Refills the module's `search…` tables, which differ between the databases and so stay out of backups. */
   rebuildSearch?(db: Db, dialect: Dialect): Promise<void>;

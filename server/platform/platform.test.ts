@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { makeTestStorage } from '../testing/storage';
+import { transact } from './change';
 import { runDueJobs } from './jobs';
 import { connect, openPlatform } from './platform';
 
@@ -38,10 +39,40 @@ test('a migration that fails leaves nothing behind', async () => {
   await expect(sql`select * from half`.execute(opened[0].db)).rejects.toThrow();
 });
 
+test('a migration that was merged late runs after one with a later name', async () => {
+  await open(addsTable('0002_902_later', 'later'));
+  const { db } = await open(addsTable('0002_901_earlier', 'earlier'), addsTable('0002_902_later', 'later'));
+  expect((await sql`select id from earlier`.execute(db)).rows).toEqual([]);
+});
+
+test('two migrations of one name are refused', async () => {
+  const twins = [addsTable('0002_900_twin', 'one'), addsTable('0002_900_twin', 'other')];
+  await expect(open(...twins)).rejects.toThrow('Two migrations are named 0002_900_twin.');
+});
+
+test('a step before the commit runs once with every distinct item, and its failure undoes the write', async () => {
+  const platform = await open();
+  const last = vi.fn();
+  const step = vi.fn(async (change) => change.beforeCommit(last));
+  await transact(platform, 'school', async (change) => {
+    change.beforeCommit(step, 'a', 'b');
+    change.beforeCommit(step, 'a', 'c');
+  });
+  expect(step.mock.calls).toEqual([[expect.anything(), ['a', 'b', 'c']]]);
+  expect(last).toHaveBeenCalledOnce();
+
+  const failing = transact(platform, 'school', async (change) => {
+    await change.db.insertInto('meta').values({ key: 'undone', value: '' }).execute();
+    change.beforeCommit(() => Promise.reject(new Error('No good')));
+  });
+  await expect(failing).rejects.toThrow('No good');
+  expect(await platform.db.selectFrom('meta').selectAll().where('key', '=', 'undone').execute()).toEqual([]);
+});
+
 test('servers that share a place share one key, and a due job runs on only one of them', async () => {
   const module = { jobs: [{ name: 'count', everyMs: 60_000, run: vi.fn() }] };
   const servers = [await open(module), await open(module)];
-  await Promise.all(servers.map((platform) => runDueJobs(platform, console)));
+  await Promise.all(servers.map((platform) => runDueJobs(platform, module.jobs, console)));
   expect(module.jobs[0].run).toHaveBeenCalledTimes(1);
   expect(servers[0].secret).toEqual(servers[1].secret);
 });

@@ -1,12 +1,12 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely } from 'kysely';
-import { migrate } from './database/migrate';
+import type { Listeners, Store } from './change';
+import { joinMigrations, migrate, type Migrations } from './database/migrate';
 import { postgresDialect } from './database/postgres';
 import { platformMigrations } from './database/schema';
 import { sqliteDialect } from './database/sqlite';
-import type { Db, Dialect, Tables } from './database/tables';
-import type { ServerModule } from './module';
+import type { Tables } from './database/tables';
 import { OperatorError, reason } from './operatorError';
 import { readOrCreateSecret } from './secrets';
 
@@ -18,13 +18,16 @@ export interface Storage {
 }
 
 /** What a server, a command or a job works with. */
-export interface Platform {
-  db: Db;
-  dialect: Dialect;
+export interface Platform extends Store {
   storage: Storage;
   filesDir: string;
   secret: Buffer;
-  modules: readonly ServerModule[];
+}
+
+/** The part of a module that opening the data needs. */
+export interface DataModule {
+  migrations?: Migrations;
+  listeners?: Listeners;
 }
 
 export const dataLayout = (dataDir: string) => ({
@@ -39,8 +42,8 @@ export function connect({ dataDir, databaseUrl, inMemory }: Storage): Pick<Platf
   return { db: new Kysely<Tables>({ dialect: sqliteDialect(file) }), dialect: 'sqlite' };
 }
 
-export const migrationsOf = (modules: readonly ServerModule[]) =>
-  modules.reduce((all, module) => ({ ...all, ...module.migrations }), platformMigrations);
+export const migrationsOf = (modules: readonly DataModule[]) =>
+  joinMigrations([platformMigrations, ...modules.map((module) => module.migrations ?? {})]);
 
 function prepareFolder(dataDir: string): Buffer {
   const layout = dataLayout(dataDir);
@@ -53,7 +56,7 @@ function prepareFolder(dataDir: string): Buffer {
   }
 }
 
-export async function openPlatform(storage: Storage, modules: readonly ServerModule[]): Promise<Platform> {
+export async function openPlatform(storage: Storage, modules: readonly DataModule[]): Promise<Platform> {
   const secret = prepareFolder(storage.dataDir);
   let connection: ReturnType<typeof connect> | undefined;
   try {
@@ -63,5 +66,6 @@ export async function openPlatform(storage: Storage, modules: readonly ServerMod
     await connection?.db.destroy();
     throw error instanceof OperatorError ? error : new OperatorError(`Cannot open the database: ${reason(error)}`);
   }
-  return { ...connection, storage, filesDir: dataLayout(storage.dataDir).files, secret, modules };
+  const listeners = modules.flatMap((module) => module.listeners ?? []);
+  return { ...connection, storage, filesDir: dataLayout(storage.dataDir).files, secret, listeners };
 }

@@ -15,7 +15,7 @@ const connection = connect(platform.storage);
 let outcome: ImportEvent | WorkerFailure;
 try {
   outcome = {
-    report: await runImport({ ...platform, ...connection, modules: [] }, job, (progress) => void send({ progress })),
+    report: await runImport({ ...platform, ...connection, listeners: [] }, job, (progress) => void send({ progress })),
   };
 } catch (error) {
   const { message, code, status, detail, errors } = error as Problem;

@@ -24,14 +24,24 @@ export const deletedWith = (target: string) => (column: ColumnDefinitionBuilder)
 
 export const NEWER_RELEASE = 'This data was written by a newer release of Schooldesk. Upgrade to open it.';
 
-/** Applies what is missing in one transaction, under a lock that other servers wait for. */
+export function joinMigrations(parts: readonly Migrations[]): Migrations {
+  const names = parts.flatMap((part) => Object.keys(part));
+  const repeated = names.find((name, at) => names.indexOf(name) !== at);
+  if (repeated) throw new Error(`Two migrations are named ${repeated}.`);
+  return Object.assign({}, ...parts);
+}
+
+/**
+ * Applies what is missing in one transaction, under a lock that other servers wait for. Branches merge in any order, so
+ * a missing migration runs even when one with a later name has run.
+ */
 export async function migrate(db: Db, dialect: Dialect, migrations: Migrations): Promise<void> {
   const steps = Object.entries(migrations).map(
     ([name, step]) =>
       [name, { up: (tx: Kysely<unknown>) => step({ db: tx, dialect, ...columnTypes(dialect) }) }] as const,
   );
   const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
   if (!(error instanceof Error)) return;
   if (/previously executed migration .* is missing/.test(error.message)) {
     throw new OperatorError(NEWER_RELEASE);

@@ -12,6 +12,7 @@ import type { Route } from './routes';
 
 export interface ApiOptions {
   platform: Platform;
+  routes: readonly Route[];
   authenticate(platform: Platform, accessToken: string): Promise<Actor | undefined>;
   publicUrl?: string;
 }
@@ -29,7 +30,7 @@ function schemaOf(key: Route['key'], { query, body, response, creates }: Endpoin
   };
 }
 
-export function registerApi(app: FastifyInstance, { platform, authenticate, publicUrl }: ApiOptions): void {
+export function registerApi(app: FastifyInstance, { platform, routes, authenticate, publicUrl }: ApiOptions): void {
   const actors = new WeakMap<FastifyRequest, Actor>();
 
   async function actorOf(request: FastifyRequest, db: Db): Promise<Actor> {
@@ -44,7 +45,7 @@ export function registerApi(app: FastifyInstance, { platform, authenticate, publ
     actors.set(request, await actorOf(request, platform.db));
   }
 
-  for (const route of platform.modules.flatMap((module) => module.routes ?? [])) {
+  for (const route of routes) {
     const [method, path] = route.key.split(' ') as [Method, string];
     const endpoint: Endpoint = endpoints[route.key];
     const isOpen = route.access === 'anyone';
