@@ -4,7 +4,7 @@ import { useSession } from '@/common/session/store';
 import { startup } from '@/modules/auth/startup';
 import { openingPath } from './detour';
 import { Navigator } from './Navigator';
-import { isRootPath, placeAt } from './routes';
+import { isRootPath, routeAt } from './routes';
 import { useFullApp } from './useFullApp';
 
 /** Long enough for the sign-in screen to draw first, and far shorter than typing a password. */
@@ -15,7 +15,7 @@ export function Navigation() {
   const { app, failed, load } = useFullApp();
   const signedIn = useSession((session) => session.status === 'signedIn');
   const [path] = useState(openingPath);
-  const waiting = !app && (signedIn || !(isRootPath(path) || placeAt(path, startup.screens ?? [])));
+  const waiting = !app && (signedIn || !(isRootPath(path) || routeAt(path, startup.screens ?? [])));
 
   useEffect(() => {
     if (app) return;

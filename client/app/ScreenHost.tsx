@@ -3,16 +3,16 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorBoundary, ErrorState, Screen } from '@/common/components';
 import { coveredStyle } from '@/common/components/platform';
-import { ScreenPlaceContext } from '@/common/components/screenContext';
+import { ScreenFrameContext } from '@/common/components/screenContext';
 import { useRegistry } from '@/common/navigation';
 import type { ScreenEntry } from '@/common/navigation/feature';
 import { useSession } from '@/common/session/store';
 import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/common';
-import { screenNamed, SIGN_IN, WORKSPACE_ENTRY, type Place } from './routes';
+import { screenNamed, SIGN_IN, WORKSPACE_ENTRY, type ScreenRoute } from './routes';
 import { useScreenFocus } from './useScreenFocus';
 
-export function showsDetail(screen: ScreenEntry | undefined, { params = {} }: Place): boolean {
+export function showsDetail(screen: ScreenEntry | undefined, { params = {} }: ScreenRoute): boolean {
   return Object.entries(params).some(([name, value]) => name === screen?.detailParam && Boolean(value));
 }
 
@@ -23,7 +23,7 @@ const failedScreen = (retry: () => void) => (
 );
 
 /** Tells a screen where it sits in the frame, and confines its faults. */
-function ScreenHost({ route, children }: { route: Place; children: ReactNode }) {
+function ScreenHost({ route, children }: { route: ScreenRoute; children: ReactNode }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const focused = useIsFocused();
@@ -38,7 +38,7 @@ function ScreenHost({ route, children }: { route: Place; children: ReactNode }) 
   const inMenu = wide ? entry !== undefined : entry?.tab === true;
   const outermost = main ? inMenu || route.name === 'More' : [SIGN_IN, WORKSPACE_ENTRY].includes(route.name);
 
-  const place = useMemo(() => {
+  const screenFrame = useMemo(() => {
     const goBack = () =>
       navigation.canGoBack()
         ? navigation.goBack()
@@ -47,15 +47,15 @@ function ScreenHost({ route, children }: { route: Place; children: ReactNode }) 
   }, [navigation, screen, main, aboveTabBar, workspaceName, outermost]);
 
   return (
-    <ScreenPlaceContext value={place}>
+    <ScreenFrameContext value={screenFrame}>
       <View ref={frame} style={[styles.fill, !focused && coveredStyle]}>
         <ErrorBoundary fallback={failedScreen}>{children}</ErrorBoundary>
       </View>
-    </ScreenPlaceContext>
+    </ScreenFrameContext>
   );
 }
 
-export const screenLayout = ({ route, children }: { route: Place; children: ReactNode }) => (
+export const screenLayout = ({ route, children }: { route: ScreenRoute; children: ReactNode }) => (
   <ScreenHost route={route}>{children}</ScreenHost>
 );
 

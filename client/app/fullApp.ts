@@ -1,6 +1,8 @@
 import type { Feature } from '@/common/navigation';
 import { feature as administration } from '@/modules/administration/feature';
+import { feature as assets } from '@/modules/assets/feature';
 import { feature as attachments } from '@/modules/attachments/feature';
+import { feature as audit } from '@/modules/audit/feature';
 import { feature as auth } from '@/modules/auth/feature';
 import { feature as dashboard } from '@/modules/dashboard/feature';
 import { feature as imports } from '@/modules/imports/feature';
@@ -10,6 +12,8 @@ import { feature as lookup } from '@/modules/lookup/feature';
 import { feature as notifications } from '@/modules/notifications/feature';
 import { feature as offline } from '@/modules/offline/feature';
 import { feature as operations } from '@/modules/operations/feature';
+import { feature as people } from '@/modules/people/feature';
+import { feature as queues } from '@/modules/queues/feature';
 import { feature as reports } from '@/modules/reports/feature';
 import { feature as requests } from '@/modules/requests/feature';
 import { feature as settings } from '@/modules/settings/feature';
@@ -27,7 +31,9 @@ const frame: Feature = { screens: [{ name: 'More', path: 'more', component: More
 
 export const features: Feature[] = [
   administration,
+  assets,
   attachments,
+  audit,
   auth,
   dashboard,
   imports,
@@ -37,6 +43,8 @@ export const features: Feature[] = [
   notifications,
   offline,
   operations,
+  people,
+  queues,
   reports,
   requests,
   settings,

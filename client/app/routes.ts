@@ -7,7 +7,7 @@ export const HOME = 'Dashboard';
 export const SIGN_IN = 'SignIn';
 export const WORKSPACE_ENTRY = 'WorkspaceEntry';
 
-export type Place = { name: string; params?: object };
+export type ScreenRoute = { name: string; params?: object };
 
 export type RouteTable = {
   /** Every screen that is loaded, permitted or not. */
@@ -28,7 +28,7 @@ export const screenNamed = (screens: ScreenEntry[], name: string | undefined) =>
 
 export const isRootPath = (path: string) => /^\/?([?#]|$)/.test(path);
 
-export function placeAt(path: string, screens: ScreenEntry[]): Place | undefined {
+export function routeAt(path: string, screens: ScreenEntry[]): ScreenRoute | undefined {
   try {
     const route = findFocusedRoute(getStateFromPath(path.replace(/#.*/, ''), pathsOf(screens)) ?? { routes: [] });
     return route && { name: route.name, params: route.params };
@@ -38,24 +38,24 @@ export function placeAt(path: string, screens: ScreenEntry[]): Place | undefined
   }
 }
 
-export function pathOf({ name, params }: Place, screens: ScreenEntry[]): string {
+export function pathOf({ name, params }: ScreenRoute, screens: ScreenEntry[]): string {
   if (name === 'NotFound') return params && 'path' in params ? String(params.path) : '/not-found';
   return screenNamed(screens, name) ? getPathFromState({ routes: [{ name, params }] }, pathsOf(screens)) : '/';
 }
 
 /** The screen and its parents, outermost first. Parents share its params, so `tickets/:id/time` can go back to `:id`. */
-function lineage(place: Place, screens: ScreenEntry[]): Place[] {
-  const screen = screenNamed(screens, place.name);
+function lineage(route: ScreenRoute, screens: ScreenEntry[]): ScreenRoute[] {
+  const screen = screenNamed(screens, route.name);
   const parent = screen?.main ? undefined : screenNamed(screens, screen?.parent);
-  if (!parent) return [place];
+  if (!parent) return [route];
   const needed = [...parent.path.matchAll(/:(\w+)(\??)/g)]
     .filter(([, , optional]) => !optional)
     .map(([, name]) => name);
-  const params = Object.entries(place.params ?? {}).filter(([name]) => needed.includes(name));
-  if (params.length < needed.length) return [place];
+  const params = Object.entries(route.params ?? {}).filter(([name]) => needed.includes(name));
+  if (params.length < needed.length) return [route];
   return [
     ...lineage({ name: parent.name, params: params.length ? Object.fromEntries(params) : undefined }, screens),
-    place,
+    route,
   ];
 }
 
@@ -67,19 +67,19 @@ export function sectionOf(name: string | undefined, screens: ScreenEntry[]): str
 
 /** Whether a signed-out visitor has to sign in to see this path. */
 export function needsSignIn(path: string, table: RouteTable): boolean {
-  return !table.signedIn && !isRootPath(path) && !screenNamed(table.open, placeAt(path, table.known)?.name);
+  return !table.signedIn && !isRootPath(path) && !screenNamed(table.open, routeAt(path, table.known)?.name);
 }
 
 /** The navigation state for a URL, with something underneath for the back arrow to reveal. */
 export function stateAt(path: string, table: RouteTable): InitialState {
   const { known, open, signedIn } = table;
   const start = { name: (screenNamed(open, table.start) ?? open.find(({ main }) => main))?.name ?? 'NotFound' };
-  const asked = placeAt(path, known);
+  const asked = routeAt(path, known);
   const permitted = screenNamed(open, asked?.name) ? asked : undefined;
 
   if (!signedIn) {
-    const place = permitted ?? start;
-    return { routes: [start.name, SIGN_IN, WORKSPACE_ENTRY].includes(place.name) ? [place] : [start, place] };
+    const shown = permitted ?? start;
+    return { routes: [start.name, SIGN_IN, WORKSPACE_ENTRY].includes(shown.name) ? [shown] : [start, shown] };
   }
   const goesHome = isRootPath(path) || screenNamed(known, asked?.name)?.session === 'signedOut';
   const places = lineage(permitted ?? (goesHome ? start : { name: 'NotFound', params: { path } }), open);

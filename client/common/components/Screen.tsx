@@ -8,7 +8,7 @@ import { t } from '@/i18n/en/common';
 import { AddButton, Button, IconButton } from './Button';
 import { KeyboardClearance } from './KeyboardClearance';
 import { useDocumentTitle } from './platform';
-import { PaneContext, ReadableContext, ScreenPlaceContext, useGutter } from './screenContext';
+import { PaneContext, ReadableContext, ScreenFrameContext, useGutter } from './screenContext';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { canPullToRefresh, useRefreshControl } from './useRefreshControl';
 
@@ -59,7 +59,7 @@ function ScreenLayout({
   const focused = useIsFocused();
   const { wide } = useLayout();
   const pane = use(PaneContext);
-  const { aboveTabBar, workspaceName } = use(ScreenPlaceContext);
+  const { aboveTabBar, workspaceName } = use(ScreenFrameContext);
   const refreshControl = useRefreshControl(onRefresh);
   const fieldInView = useFieldInView('screen');
   useDocumentTitle(focused && pane !== 'detail' ? `${heading.title} · ${workspaceName ?? t('appName')}` : undefined);

@@ -6,7 +6,7 @@ import { t } from '@/i18n/en/common';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { useBackPress } from './platform';
-import { PaneContext, ScreenPlaceContext, useGutter } from './screenContext';
+import { PaneContext, ScreenFrameContext, useGutter } from './screenContext';
 import { Slots } from './Slots';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,7 +34,7 @@ export function ScreenHeader({
   const gutter = useGutter();
   const { wide } = useLayout();
   const pane = use(PaneContext);
-  const place = use(ScreenPlaceContext);
+  const place = use(ScreenFrameContext);
   const { statusItems, banners } = useRegistry();
   const goBack = onBack ?? (pane ? undefined : place.goBack);
   useBackPress(() => {
@@ -94,7 +94,7 @@ export function ScreenHeader({
 export function WorkspaceBar({ focused }: { focused: boolean }) {
   const styles = useStyles();
   const gutter = useGutter();
-  const { workspaceName } = use(ScreenPlaceContext);
+  const { workspaceName } = use(ScreenFrameContext);
   const { headerActions, statusItems, banners } = useRegistry();
   const carriesSlots = focused && workspaceName !== undefined;
   return (

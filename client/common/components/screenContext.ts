@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { size, space, useLayout } from '@/common/theme';
 
 /** Where the frame has put a screen. */
-export type ScreenPlace = {
+export type ScreenFrame = {
   /** Undefined for a screen that the tabs or the sidebar lead to. */
   goBack?: () => void;
   main: boolean;
@@ -12,7 +12,7 @@ export type ScreenPlace = {
   workspaceName?: string;
 };
 
-export const ScreenPlaceContext = createContext<ScreenPlace>({ main: false, aboveTabBar: false });
+export const ScreenFrameContext = createContext<ScreenFrame>({ main: false, aboveTabBar: false });
 
 /** Set inside a `SplitView` that shows more than one pane. */
 export const PaneContext = createContext<'list' | 'detail' | null>(null);

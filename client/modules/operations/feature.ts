@@ -6,7 +6,7 @@ import {
 } from '@schooldesk/contract/operations/rules';
 import type { Feature } from '@/common/navigation';
 import { t } from '@/i18n/en/operations';
-import { Pulse } from './components/Pulse';
+import { OperationsButton } from './components/OperationsButton';
 import { LatestAlertsWidget, ServiceHealthWidget } from './components/widgets';
 import { useOpenAlertCount } from './hooks/queries';
 import type { OperationsParams } from './hooks/useOpenOperations';
@@ -49,7 +49,7 @@ export const feature: Feature = {
       order: 60,
     },
   ],
-  headerActions: [{ key: 'operations', component: Pulse, access: USES_OPERATIONS, order: 10 }],
+  headerActions: [{ key: 'operations', component: OperationsButton, access: USES_OPERATIONS, order: 10 }],
   widgets: [
     { key: 'latest-alerts', size: 'card', component: LatestAlertsWidget, access: READS_ALERTS, order: 50 },
     { key: 'service-health', size: 'card', component: ServiceHealthWidget, access: READS_SERVICES, order: 60 },

@@ -4,6 +4,7 @@ import type { RequestStatus } from '@schooldesk/contract/requests/rules';
 import type { Device } from '@schooldesk/contract/requests/schemas';
 import type { IconName } from '@/common/components';
 import { formatDate, toCalendarDate } from '@/common/dates';
+import { joinWithDots } from '@/common/text';
 import type { Tone } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import type { ShownRequest } from './hooks/unsent';
@@ -29,11 +30,9 @@ export function statusLook({ status, carriedOut, unsent }: Pick<ShownRequest, 's
 /** The contract names icons without knowing the icon set; a test checks that each one exists. */
 export const iconOf = ({ icon }: { icon: string }) => icon as IconName;
 
-export const nameOf = (type: RequestType) => t('named', { type: REQUEST_DEFINITIONS[type].label });
+export const requestName = (type: RequestType) => t('named', { type: REQUEST_DEFINITIONS[type].label });
 
-export const joined = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
-
-export const titleOf = (form: FilledForm) => joined(headlineOf(form), personNameOf(form));
+export const titleOf = (form: FilledForm) => joinWithDots(headlineOf(form), personNameOf(form));
 
 /** The effective date in words, until that day comes. */
 export function dateAhead({ formData: { effectiveDate } }: FilledForm): string | undefined {
@@ -42,4 +41,4 @@ export function dateAhead({ formData: { effectiveDate } }: FilledForm): string |
 
 export const deviceLabel = ({ tag, name }: Device) => `${tag} ${name}`;
 
-export const linkTo = (id: string) => `/requests/${id}`;
+export const requestPath = (id: string) => `/requests/${id}`;

@@ -1,14 +1,16 @@
-import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { ADMINISTERS_TICKETS, USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Feature } from '@/common/navigation';
 import { t } from '@/i18n/en/tickets';
-import { NewTicketScreen } from './create/NewTicketScreen';
-import type { NewTicketParams } from './create/useNewTicket';
-import { TicketScreen } from './detail/TicketScreen';
-import { useTicketBadge } from './list/counts';
-import { ListsAhead } from './list/ListsAhead';
-import type { ListParams } from './list/listView';
-import { TicketsScreen } from './TicketsScreen';
-import { ticketWidgets } from './widgets';
+import { t as settings } from '@/i18n/en/tickets.settings';
+import { NewTicketScreen } from './screens/NewTicketScreen';
+import type { NewTicketParams } from './hooks/useNewTicket';
+import { TicketScreen } from './screens/TicketScreen';
+import { useTicketBadge } from './hooks/list/useTicketCounts';
+import { ListsAhead } from './components/list/ListsAhead';
+import type { ListParams } from './services/list/listView';
+import { SchoolHoursScreen } from './screens/SchoolHoursScreen';
+import { TicketsScreen } from './screens/TicketsScreen';
+import { ticketWidgets } from './components/widgets';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {
@@ -16,6 +18,7 @@ declare module '@/common/navigation/feature' {
     Tickets: (ListParams & { selected?: string; pinned?: string }) | undefined;
     Ticket: { id: string };
     NewTicket: NewTicketParams | undefined;
+    SchoolHours: undefined;
   }
 }
 
@@ -27,6 +30,13 @@ export const feature: Feature = {
     { name: 'Tickets', path: 'tickets', component: TicketsScreen, access, main: true, detailParam: 'selected' },
     { name: 'NewTicket', path: 'tickets/new', component: NewTicketScreen, access, parent },
     { name: 'Ticket', path: 'tickets/:id', component: TicketScreen, access, parent },
+    {
+      name: 'SchoolHours',
+      path: 'administration/hours',
+      component: SchoolHoursScreen,
+      access: ADMINISTERS_TICKETS,
+      parent: 'Administration',
+    },
   ],
   menu: [
     {
@@ -37,6 +47,14 @@ export const feature: Feature = {
       tab: true,
       order: 20,
       useBadge: useTicketBadge,
+    },
+    {
+      screen: 'SchoolHours',
+      label: settings('title'),
+      description: settings('description'),
+      icon: 'time-outline',
+      placement: 'administration',
+      order: 3,
     },
   ],
   widgets: ticketWidgets,

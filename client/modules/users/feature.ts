@@ -1,8 +1,6 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
-import { t as audit } from '@/i18n/en/audit';
 import { t } from '@/i18n/en/users';
-import { AuditLogScreen } from './screens/AuditLogScreen';
 import { RolesScreen } from './screens/RolesScreen';
 import { TeamsScreen } from './screens/TeamsScreen';
 import { UserScreen } from './screens/UserScreen';
@@ -14,7 +12,6 @@ declare module '@/common/navigation/feature' {
     User: { id: string };
     Teams: undefined;
     Roles: undefined;
-    AuditLog: { userId?: string } | undefined;
   }
 }
 
@@ -27,7 +24,6 @@ export const feature: Feature = {
     { ...page, name: 'User', path: 'administration/users/:id', component: UserScreen, parent: 'Users' },
     { ...page, name: 'Teams', path: 'administration/teams', component: TeamsScreen },
     { ...page, name: 'Roles', path: 'administration/roles', component: RolesScreen },
-    { ...page, name: 'AuditLog', path: 'administration/audit', component: AuditLogScreen },
   ],
   menu: [
     { screen: 'Users', label: t('title'), description: t('description'), icon: 'person-outline', placement, order: 10 },
@@ -46,14 +42,6 @@ export const feature: Feature = {
       icon: 'ribbon-outline',
       placement,
       order: 30,
-    },
-    {
-      screen: 'AuditLog',
-      label: audit('title'),
-      description: audit('description'),
-      icon: 'receipt-outline',
-      placement,
-      order: 90,
     },
   ],
 };

@@ -4,7 +4,7 @@ import { TextField, toast } from '@/common/components';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { t } from '@/i18n/en/auth';
-import { t as signIn } from '@/i18n/en/signIn';
+import { t as signIn } from '@/i18n/en/auth.startup';
 import { changePassword } from '../services/security';
 import { newPasswordProps } from './newPasswordProps';
 

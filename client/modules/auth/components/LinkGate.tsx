@@ -7,7 +7,7 @@ import { useSession } from '@/common/session/store';
 import { t } from '@/i18n/en/auth';
 import { t as common } from '@/i18n/en/common';
 import { useLinkToken } from '../hooks/useLinkToken';
-import { DoorPage } from './DoorPage';
+import { SignInLayout } from './SignInLayout';
 
 type LinkGateProps<Found> = {
   check: (token: string) => Promise<Found>;
@@ -38,17 +38,17 @@ function CheckedLink<Found>({
 
   if (!outcome) {
     return (
-      <DoorPage title={t('link.checking')}>
+      <SignInLayout title={t('link.checking')}>
         <Loading rows={2} />
-      </DoorPage>
+      </SignInLayout>
     );
   }
   if ('found' in outcome) return children(token, outcome.found);
   if (isRefusal(outcome.error)) return <DeadEnd title={t('link.broken')} lead={outcome.error.detail} />;
   return (
-    <DoorPage title={common('error.title')} lead={errorMessage(outcome.error)}>
+    <SignInLayout title={common('error.title')} lead={errorMessage(outcome.error)}>
       <Button label={common('tryAgain')} onPress={onRetry} />
-    </DoorPage>
+    </SignInLayout>
   );
 }
 
@@ -57,8 +57,8 @@ export function DeadEnd({ title, lead }: { title: string; lead: string }) {
   const navigation = useAppNavigation();
   const signedIn = useSession((session) => session.status === 'signedIn');
   return (
-    <DoorPage title={title} lead={lead}>
+    <SignInLayout title={title} lead={lead}>
       <Button label={signedIn ? common('frame.home') : t('goToSignIn')} onPress={() => navigation.popToTop()} />
-    </DoorPage>
+    </SignInLayout>
   );
 }

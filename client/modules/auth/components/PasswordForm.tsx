@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { Banner, Button, TextField } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/signIn';
+import { t } from '@/i18n/en/auth.startup';
 import type { Credentials } from '../hooks/useSignIn';
 
 type PasswordFormProps = {

@@ -1,6 +1,6 @@
 import { SHARED_IDLE_MS } from '@schooldesk/contract/auth/rules';
 import { Checkbox } from '@/common/components';
-import { t } from '@/i18n/en/signIn';
+import { t } from '@/i18n/en/auth.startup';
 
 export function SharedDeviceChoice(choice: { value: boolean; onChange: (shared: boolean) => void }) {
   return (

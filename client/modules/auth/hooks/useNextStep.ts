@@ -1,14 +1,14 @@
 import type { SignInAnswer } from '@schooldesk/contract/auth/schemas';
 import { useAppNavigation } from '@/common/navigation';
 import { currentScope } from '@/common/session/store';
-import { enterWith, holdSignIn, type Door } from '../services/signIn';
+import { enterWith, holdSignIn, type SignInTarget } from '../services/signIn';
 
 /** Follows the server's answer to a right password or code: into the app, or on to the code screen. */
 export function useNextStep() {
   const navigation = useAppNavigation();
-  return async (answer: SignInAnswer, door: Door) => {
+  return async (answer: SignInAnswer, target: SignInTarget) => {
     if ('challenge' in answer) {
-      holdSignIn({ ...door, ...answer });
+      holdSignIn({ ...target, ...answer });
       navigation.navigate('SecondFactor');
       return;
     }

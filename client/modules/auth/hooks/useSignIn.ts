@@ -26,9 +26,9 @@ export function useSignIn(stored: Workspace) {
 
   const signIn = ({ email, password }: Credentials) =>
     run(async () => {
-      const door = { address, sharedDevice };
-      const body = { address, email, password, ...(await signInOptions(door)) };
-      await follow(await api('POST /auth/login', { address, body, quiet: true }), door);
+      const target = { address, sharedDevice };
+      const body = { address, email, password, ...(await signInOptions(target)) };
+      await follow(await api('POST /auth/login', { address, body, quiet: true }), target);
     });
 
   return { workspace: fresh ?? stored, sharedDevice, setSharedDevice, signIn, ...attempt };

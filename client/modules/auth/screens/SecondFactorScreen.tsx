@@ -7,12 +7,12 @@ import { useAppNavigation } from '@/common/navigation';
 import { t } from '@/i18n/en/auth';
 import { t as common } from '@/i18n/en/common';
 import { CodeForm } from '../components/CodeForm';
-import { DoorPage } from '../components/DoorPage';
+import { SignInLayout } from '../components/SignInLayout';
 import { EnrolmentKey } from '../components/EnrolmentKey';
 import { DeadEnd } from '../components/LinkGate';
 import { RecoveryCodes } from '../components/RecoveryCodes';
 import { useNextStep } from '../hooks/useNextStep';
-import { holdSignIn, pendingSignIn, signInOptions, type Door } from '../services/signIn';
+import { holdSignIn, pendingSignIn, signInOptions, type SignInTarget } from '../services/signIn';
 
 export function SecondFactorScreen() {
   const [pending, setPending] = useState(pendingSignIn);
@@ -22,7 +22,7 @@ export function SecondFactorScreen() {
   return <CodeStep pending={pending} onExpired={() => setPending(undefined)} />;
 }
 
-function CodeStep({ pending, onExpired }: { pending: Door & Challenge; onExpired: () => void }) {
+function CodeStep({ pending, onExpired }: { pending: SignInTarget & Challenge; onExpired: () => void }) {
   const { address, challenge, enrolment } = pending;
   const navigation = useAppNavigation();
   const follow = useNextStep();
@@ -45,23 +45,23 @@ function CodeStep({ pending, onExpired }: { pending: Door & Challenge; onExpired
 
   if (enrolled?.recoveryCodes) {
     return (
-      <DoorPage title={t('recovery.title')}>
+      <SignInLayout title={t('recovery.title')}>
         <RecoveryCodes codes={enrolled.recoveryCodes} onSaved={() => follow(enrolled, pending)} />
-      </DoorPage>
+      </SignInLayout>
     );
   }
   const cancel = <Button compact variant="text" label={common('cancel')} onPress={() => navigation.popToTop()} />;
   if (enrolment) {
     return (
-      <DoorPage title={t('enrol.title')} lead={t('enrol.required')}>
+      <SignInLayout title={t('enrol.title')} lead={t('enrol.required')}>
         <EnrolmentKey enrolment={enrolment} />
         <CodeForm onSubmit={verify} />
         {cancel}
-      </DoorPage>
+      </SignInLayout>
     );
   }
   return (
-    <DoorPage title={t('code.title')} lead={t(recovery ? 'code.recoveryLead' : 'code.lead')}>
+    <SignInLayout title={t('code.title')} lead={t(recovery ? 'code.recoveryLead' : 'code.lead')}>
       <CodeForm key={String(recovery)} autoFocus recovery={recovery} onSubmit={verify} />
       <Button
         compact
@@ -75,6 +75,6 @@ function CodeStep({ pending, onExpired }: { pending: Door & Challenge; onExpired
           {t('code.lost')}
         </Text>
       )}
-    </DoorPage>
+    </SignInLayout>
   );
 }

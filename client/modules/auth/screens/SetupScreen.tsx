@@ -5,10 +5,10 @@ import { Button, Text } from '@/common/components';
 import { FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { sessionOptions } from '@/common/session/store';
 import { t } from '@/i18n/en/auth';
-import { t as signIn } from '@/i18n/en/signIn';
+import { t as signIn } from '@/i18n/en/auth.startup';
 import { ownHost } from '@/modules/workspaces/services/config';
 import { timeZoneOptions } from '@/modules/workspaces/services/timeZones';
-import { DoorPage } from '../components/DoorPage';
+import { SignInLayout } from '../components/SignInLayout';
 import { LinkGate } from '../components/LinkGate';
 import { newPasswordProps } from '../components/newPasswordProps';
 import { enterWith } from '../services/signIn';
@@ -43,7 +43,7 @@ function SetupForm({ token }: { token: string }) {
   });
   const plain = { autoCapitalize: 'none', autoCorrect: false } as const;
   return (
-    <DoorPage title={t('setup.title')} lead={t('setup.lead')} testID="setup">
+    <SignInLayout title={t('setup.title')} lead={t('setup.lead')} testID="setup">
       <Text variant="overline" color="secondary">
         {t('setup.workspace')}
       </Text>
@@ -83,6 +83,6 @@ function SetupForm({ token }: { token: string }) {
       />
       <FormError control={control} />
       <Button label={t('setup.submit')} busy={form.formState.isSubmitting} onPress={submit} />
-    </DoorPage>
+    </SignInLayout>
   );
 }

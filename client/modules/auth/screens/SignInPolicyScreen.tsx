@@ -4,7 +4,7 @@ import { Button, Card, confirm, QueryState, Screen, toast } from '@/common/compo
 import { FormError, submitWith, TextControl, ToggleControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
 import { t } from '@/i18n/en/auth';
 import { t as common } from '@/i18n/en/common';
-import { t as signIn } from '@/i18n/en/signIn';
+import { t as signIn } from '@/i18n/en/auth.startup';
 import { useApiMutation, useApiQuery } from '@/sync';
 
 export function SignInPolicyScreen() {

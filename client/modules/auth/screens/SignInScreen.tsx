@@ -4,10 +4,10 @@ import { Banner, Button, Inline, Sheet, Text } from '@/common/components';
 import { leaveWorkspace, useSession } from '@/common/session/store';
 import { makeStyles } from '@/common/theme';
 import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/signIn';
+import { t } from '@/i18n/en/auth.startup';
 import { OrganizationSignIn } from '@/modules/sso/components/OrganizationSignIn';
 import { DemoAccounts } from '../components/DemoAccounts';
-import { DoorPage } from '../components/DoorPage';
+import { SignInLayout } from '../components/SignInLayout';
 import { PasswordForm } from '../components/PasswordForm';
 import { SharedDeviceChoice } from '../components/SharedDeviceChoice';
 import { useSignIn } from '../hooks/useSignIn';
@@ -25,7 +25,7 @@ function SignIn({ stored }: { stored: Workspace }) {
   const [helping, setHelping] = useState(false);
   const sharedChoice = <SharedDeviceChoice value={sharedDevice} onChange={setSharedDevice} />;
   return (
-    <DoorPage title={t('title')} lead={workspace.displayName} testID="sign-in">
+    <SignInLayout title={t('title')} lead={workspace.displayName} testID="sign-in">
       {expired && <Banner message={t(`ended.${expired}`)} />}
       {workspace.localSignIn ? (
         <PasswordForm busy={busy} error={error} onSubmit={signIn}>
@@ -52,7 +52,7 @@ function SignIn({ stored }: { stored: Workspace }) {
       >
         <Text selectable>{workspace.signInHelp ?? t('forgotHelp')}</Text>
       </Sheet>
-    </DoorPage>
+    </SignInLayout>
   );
 }
 

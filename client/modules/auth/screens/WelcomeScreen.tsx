@@ -5,9 +5,9 @@ import { Banner, Button, TextField } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useSession } from '@/common/session/store';
 import { t } from '@/i18n/en/auth';
-import { t as signIn } from '@/i18n/en/signIn';
+import { t as signIn } from '@/i18n/en/auth.startup';
 import { ownHost } from '@/modules/workspaces/services/config';
-import { DoorPage } from '../components/DoorPage';
+import { SignInLayout } from '../components/SignInLayout';
 import { LinkGate } from '../components/LinkGate';
 import { newPasswordProps } from '../components/newPasswordProps';
 import { SharedDeviceChoice } from '../components/SharedDeviceChoice';
@@ -32,13 +32,13 @@ function WelcomeForm({ token, holder }: { token: string; holder: LinkHolder }) {
   const [sharedDevice, setSharedDevice] = useSharedDevice();
   const form = useSchemaForm(passwordChoice, { password: '' });
   const submit = submitWith(form, async ({ password }) => {
-    const door = { address: workspace.address, sharedDevice };
-    const body = { token, password, ...(await signInOptions(door)) };
-    await follow(await api('POST /auth/link', { address: door.address, body }), door);
+    const target = { address: workspace.address, sharedDevice };
+    const body = { token, password, ...(await signInOptions(target)) };
+    await follow(await api('POST /auth/link', { address: target.address, body }), target);
   });
   const words = { name, workspace: workspace.displayName };
   return (
-    <DoorPage title={t(`welcome.${purpose}`, words)} lead={t(`welcome.${purpose}Lead`, words)} testID="welcome">
+    <SignInLayout title={t(`welcome.${purpose}`, words)} lead={t(`welcome.${purpose}Lead`, words)} testID="welcome">
       {present && present.email !== email && <Banner message={t('welcome.replaces', { name: present.name })} />}
       <TextField readOnly icon="lock-closed-outline" label={signIn('email')} value={email} autoComplete="username" />
       <TextControl
@@ -51,6 +51,6 @@ function WelcomeForm({ token, holder }: { token: string; holder: LinkHolder }) {
       <FormError control={form.control} />
       <SharedDeviceChoice value={sharedDevice} onChange={setSharedDevice} />
       <Button label={t('welcome.submit')} busy={form.formState.isSubmitting} onPress={submit} />
-    </DoorPage>
+    </SignInLayout>
   );
 }

@@ -4,15 +4,15 @@ import { rememberWorkspace } from '@/modules/workspaces/services/recent';
 import { readDeviceTokens, rememberDevice } from './device';
 
 /** Where, and on what kind of device, someone is signing in. */
-export type Door = { address: string; sharedDevice: boolean };
+export type SignInTarget = { address: string; sharedDevice: boolean };
 
 /** Spread into the body of each step of a sign-in with a password. */
-export async function signInOptions({ address, sharedDevice }: Door) {
+export async function signInOptions({ address, sharedDevice }: SignInTarget) {
   return { ...sessionOptions, sharedDevice, deviceTokens: await readDeviceTokens(address) };
 }
 
 /** A sign-in that waits for its code. It stays in memory, out of URLs and storage. */
-let pending: (Door & Challenge) | undefined;
+let pending: (SignInTarget & Challenge) | undefined;
 
 export const pendingSignIn = () => pending;
 

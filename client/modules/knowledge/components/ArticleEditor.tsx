@@ -13,8 +13,8 @@ import { t } from '@/i18n/en/knowledge';
 import { FileList, markdownSourceOf } from '@/modules/attachments';
 import { useArticle } from '../hooks/articles';
 import { useArticleForm } from '../hooks/useArticleForm';
-import { ArticleBody } from '../markdown/ArticleBody';
-import { RivalSheet } from './RivalSheet';
+import { ArticleBody } from './markdown/ArticleBody';
+import { NewerVersionSheet } from './NewerVersionSheet';
 
 const TABS = (['write', 'preview'] as const).map((value) => ({ value, label: t(`editor.${value}`) }));
 const NO_FILES: Attachment[] = [];
@@ -140,7 +140,7 @@ export function ArticleEditor({ article }: { article?: Article }) {
           </Stack>
         )}
       </View>
-      {rival && <RivalSheet rival={rival} onReplace={submit} onClose={dismissRival} />}
+      {rival && <NewerVersionSheet rival={rival} onReplace={submit} onClose={dismissRival} />}
     </Screen>
   );
 }

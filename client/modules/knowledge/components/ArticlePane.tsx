@@ -8,7 +8,7 @@ import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/knowledge';
 import { FileList, markdownSourceOf } from '@/modules/attachments';
 import { useArticle } from '../hooks/articles';
-import { ArticleBody } from '../markdown/ArticleBody';
+import { ArticleBody } from './markdown/ArticleBody';
 import { Tags } from './Tags';
 
 function ArticleContent({ article }: { article: Article }) {

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useDiscardGuard, useSchemaForm } from '@/common/forms';
 import { useLatestCallback } from '@/common/useLatestCallback';
 import { useDraft } from '@/sync';
-import { type Base, useSaveArticle } from './useSaveArticle';
+import { type EditedVersion, useSaveArticle } from './useSaveArticle';
 
 const valuesOf = (article?: Article) => ({
   title: article?.title ?? '',
@@ -14,7 +14,7 @@ const valuesOf = (article?: Article) => ({
 });
 
 /** `base` is what the text was written on top of, so that restoring it overwrites nobody's later change unseen. */
-type Kept = { values?: ReturnType<typeof valuesOf>; base?: Base };
+type Kept = { values?: ReturnType<typeof valuesOf>; base?: EditedVersion };
 const NOTHING_KEPT: Kept = { values: undefined, base: undefined };
 
 /** The editor's form. What the server lacks of it stays on the device until it is saved or discarded. */
@@ -30,7 +30,7 @@ export function useArticleForm(article: Article | undefined) {
     return draft.clear();
   });
 
-  const keep = useLatestCallback((over: Base | undefined = base) => {
+  const keep = useLatestCallback((over: EditedVersion | undefined = base) => {
     const values = { ...form.getValues() };
     draft.set(
       isEqual(values, settled.current) ? NOTHING_KEPT : { values, base: over && pick(over, ['id', 'version']) },

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { hasStatus } from '@/common/api/errors';
 import { useApiMutation } from '@/sync';
 
-export type Base = Pick<Article, 'id' | 'version'>;
+export type EditedVersion = Pick<Article, 'id' | 'version'>;
 
 /** Saves on top of the version that the editor has seen. When that is outdated, `rival` holds the newer one. */
-export function useSaveArticle(opened: Base | undefined) {
+export function useSaveArticle(opened: EditedVersion | undefined) {
   const [base, setBase] = useState(opened);
   const [rival, setRival] = useState<Article>();
   const create = useApiMutation('POST /articles', { topic: 'articles' });

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { IconButton, isSheetOpen, SearchField } from '@/common/components';
 import { useKeyDown, useShortcuts } from '@/common/keyboard';
+import { t as assets } from '@/i18n/en/assets';
 import { t } from '@/i18n/en/lookup';
 
 type LookupFieldProps = {
@@ -50,7 +51,7 @@ export function LookupField({ value, onType, onSubmit, onScan }: LookupFieldProp
         setSelection({ start: 0, end: nativeEvent.text.length });
         onSubmit(nativeEvent.text);
       }}
-      trailing={<IconButton icon="barcode-outline" label={t('scan.action')} color="action" onPress={onScan} />}
+      trailing={<IconButton icon="barcode-outline" label={assets('scan.action')} color="action" onPress={onScan} />}
     />
   );
 }

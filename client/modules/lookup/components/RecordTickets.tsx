@@ -5,9 +5,9 @@ import { formatAgo } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/lookup';
-import { StatusPill } from '@/modules/tickets/shared/marks';
+import { StatusPill } from '@/modules/tickets/components/marks';
 import { useApiPages } from '@/sync';
-import { dotted } from '../looks';
+import { joinWithDots } from '@/common/text';
 
 type About = { assetId: string } | { personId: string };
 
@@ -35,7 +35,7 @@ export function RecordTickets({ about }: { about: About }) {
             key={id}
             title={subject}
             trailing={<StatusPill status={status} />}
-            subtitle={dotted(`#${number}`, formatAgo(createdAt))}
+            subtitle={joinWithDots(`#${number}`, formatAgo(createdAt))}
             onPress={() => navigation.navigate('Ticket', { id })}
           />
         ))}

@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Banner, EmptyState, QueryState, Stack, Text, useGutter } from '@/common/components';
 import { makeStyles } from '@/common/theme';
+import { t as assetText } from '@/i18n/en/assets';
 import { t } from '@/i18n/en/lookup';
 import type { Lookup, Matches } from '../hooks/useLookup';
 import type { Match } from '../hooks/useScanToOpen';
-import { AssetRow, PersonRow } from './rows';
+import { AssetRow } from '@/modules/assets/components/AssetRow';
+import { PersonRow } from '@/modules/people/components/PersonRow';
 
 export function GroupLabel({ label }: { label: string }) {
   const level = { 'aria-level': 2 };
@@ -76,7 +78,7 @@ export function SearchResults({ lookup, text, selectedId, onOpen, onScan }: Sear
               icon="search-outline"
               title={t('noMatch.title', { query: text.trim() })}
               message={t('noMatch.message')}
-              action={{ label: t('scan.action'), icon: 'barcode-outline', onPress: onScan }}
+              action={{ label: assetText('scan.action'), icon: 'barcode-outline', onPress: onScan }}
             />
           ) : (
             <Groups {...{ assets, people, text, selectedId, onOpen }} />

@@ -4,23 +4,24 @@ import { compact } from 'es-toolkit';
 import type { Action } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/lookup';
+import { t as assets } from '@/i18n/en/assets';
+import { t as people } from '@/i18n/en/people';
 
 export function useCreateActions(): Action[] {
   const navigation = useAppNavigation();
   return compact<Action | false>([
     useAllows(EDITS_ASSETS) && {
-      label: t('asset.add'),
+      label: assets('add'),
       icon: 'hardware-chip-outline',
       onPress: () => navigation.navigate('NewAsset'),
     },
     useAllows(EDITS_PEOPLE) && {
-      label: t('person.add'),
+      label: people('add'),
       icon: 'person-add-outline',
       onPress: () => navigation.navigate('NewPerson'),
     },
     useAllows(IMPORTS) && {
-      label: t('empty.import'),
+      label: assets('empty.import'),
       icon: 'cloud-upload-outline',
       onPress: () => navigation.navigate('Import'),
     },

@@ -3,7 +3,7 @@ import { Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/offline';
-import { PriorityMark, StatusPill } from '@/modules/tickets/shared/marks';
+import { PriorityMark, StatusPill } from '@/modules/tickets/components/marks';
 import type { TicketField } from '@/sync/outbox/fieldChanges';
 
 export type FieldValueProps = { field: TicketField; value: string | null; name?: string | null };

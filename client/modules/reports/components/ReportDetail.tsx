@@ -20,7 +20,7 @@ import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/reports';
 import { useApiMutation, useApiQuery } from '@/sync';
-import { summaryOf } from '../summary';
+import { summaryOf } from '../services/summary';
 import { BarChart } from './BarChart';
 import { ReportSheet } from './ReportSheet';
 import { ResultTable } from './ResultTable';

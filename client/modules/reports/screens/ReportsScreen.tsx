@@ -8,7 +8,7 @@ import { t } from '@/i18n/en/reports';
 import { useApiPages } from '@/sync';
 import { ReportDetail } from '../components/ReportDetail';
 import { ReportSheet } from '../components/ReportSheet';
-import { summaryOf } from '../summary';
+import { summaryOf } from '../services/summary';
 
 export function ReportsScreen() {
   const navigation = useAppNavigation<'Reports'>();

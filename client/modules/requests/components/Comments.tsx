@@ -9,7 +9,7 @@ import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import { useDraft, useParked, usePending } from '@/sync';
-import { linkTo, nameOf } from '../looks';
+import { requestPath, requestName } from '../looks';
 import { Comment } from './Comment';
 
 const ENDPOINT = 'POST /requests/:id/comments';
@@ -24,7 +24,7 @@ function Composer({ request: { id, type } }: { request: RequestDetail }) {
     setProblem(error?.issues[0]?.message);
     if (!data) return;
     const { body } = data;
-    const described = { label: t('comments.on', { request: nameOf(type) }), text: body, link: linkTo(id) };
+    const described = { label: t('comments.on', { request: requestName(type) }), text: body, link: requestPath(id) };
     await draft
       .send({
         key: draft.id,

@@ -8,7 +8,8 @@ import { useAllows } from '@/common/session/access';
 import { t } from '@/i18n/en/requests';
 import { Gallery } from '@/modules/attachments';
 import { useRequest } from '../hooks/useRequest';
-import { iconOf, joined, statusLook, titleOf } from '../looks';
+import { iconOf, statusLook, titleOf } from '../looks';
+import { joinWithDots } from '@/common/text';
 import { Comment } from './Comment';
 import { ConfidentialNote, DeactivationPrompt } from './RequestNotices';
 import { WorkCard } from './WorkCard';
@@ -42,7 +43,7 @@ function Panel({ id }: { id: string }) {
           link={{
             icon: iconOf(REQUEST_DEFINITIONS[request.type]),
             title: titleOf(request),
-            subtitle: joined(t('request'), statusLook(request).label),
+            subtitle: joinWithDots(t('request'), statusLook(request).label),
             onPress: () => navigation.navigate('Request', { id }),
           }}
         >

@@ -7,7 +7,7 @@ import { t } from '@/i18n/en/requests';
 import { AttachField } from '@/modules/attachments';
 import { useSimilarRequest } from '../hooks/lists';
 import { useRequestForm } from '../hooks/useRequestForm';
-import { nameOf, titleOf } from '../looks';
+import { requestName, titleOf } from '../looks';
 import { AnswerControl } from './AnswerControl';
 
 interface RequestFormProps {
@@ -39,7 +39,7 @@ export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
   return (
     <Screen
       readable
-      title={nameOf(type)}
+      title={requestName(type)}
       onBack={onBack}
       footer={footer}
       actions={

@@ -11,7 +11,7 @@ import { t } from '@/i18n/en/requests';
 import { FileList } from '@/modules/attachments';
 import type { ShownDetail } from '../hooks/unsent';
 import { useRequest } from '../hooks/useRequest';
-import { deviceLabel, iconOf, linkTo, statusLook } from '../looks';
+import { deviceLabel, iconOf, requestPath, statusLook } from '../looks';
 import { Comments } from './Comments';
 import { DecisionControls } from './DecisionControls';
 import { CancelButton, ResubmitButton } from './RequesterActions';
@@ -74,7 +74,7 @@ function RequestBody({ request }: { request: ShownDetail }) {
                 parentType="request"
                 parentId={id}
                 attachments={attachments}
-                link={linkTo(id)}
+                link={requestPath(id)}
                 moderates={moderates}
               />
             </Section>

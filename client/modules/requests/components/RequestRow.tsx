@@ -8,7 +8,8 @@ import { makeStyles } from '@/common/theme';
 import { t } from '@/i18n/en/requests';
 import type { ShownRequest } from '../hooks/unsent';
 import { usePrefetchRequest } from '../hooks/useRequest';
-import { iconOf, joined, statusLook, titleOf } from '../looks';
+import { iconOf, statusLook, titleOf } from '../looks';
+import { joinWithDots } from '@/common/text';
 import { DecisionControls } from './DecisionControls';
 
 /** Enough to decide on without opening it: the date and details of a change, or the reason. */
@@ -17,7 +18,7 @@ function gistOf(request: ShownRequest): string {
     if (control === 'date') return t('row.effective', { date: formatDate(request.formData.effectiveDate) });
     return control === 'paragraph' ? value : path.startsWith('details.') && `${label}: ${value}`;
   });
-  return joined(...lines);
+  return joinWithDots(...lines);
 }
 
 interface RequestRowProps {
@@ -51,7 +52,7 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
         <Inline gap="xs">
           <Icon name={iconOf(definition)} size={14} color="secondary" />
           <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>
-            {joined(definition.label, context)}
+            {joinWithDots(definition.label, context)}
           </Text>
           <Text variant="caption" color="secondary">
             {formatAge((view === 'decided' && request.decidedAt) || request.createdAt)}
@@ -59,7 +60,7 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
         </Inline>
         {decidesHere && (
           <Text variant="bodySmall" numberOfLines={2}>
-            {joined(externalId && t('picker.id', { id: externalId }), gistOf(request))}
+            {joinWithDots(externalId && t('picker.id', { id: externalId }), gistOf(request))}
           </Text>
         )}
         {request.waitingFor === 'nobody' && (

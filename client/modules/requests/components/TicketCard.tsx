@@ -1,7 +1,7 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { useAppNavigation } from '@/common/navigation';
 import { t } from '@/i18n/en/requests';
-import { joined } from '../looks';
+import { joinWithDots } from '@/common/text';
 import { WorkCard } from './WorkCard';
 
 export function TicketCard({ request }: { request: RequestDetail }) {
@@ -14,7 +14,7 @@ export function TicketCard({ request }: { request: RequestDetail }) {
       link={{
         icon: 'ticket-outline',
         title: t('work.ticket', { number: ticket.number }),
-        subtitle: joined(ticket.queueName, ticket.assigneeName ?? t('work.unassigned')),
+        subtitle: joinWithDots(ticket.queueName, ticket.assigneeName ?? t('work.unassigned')),
         onPress: ticket.canOpen ? () => navigation.navigate('Ticket', { id: ticket.id }) : undefined,
       }}
     />

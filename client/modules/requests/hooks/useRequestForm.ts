@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { confirmDiscard, submitWith, useSchemaForm } from '@/common/forms';
 import { t } from '@/i18n/en/requests';
 import { uploadsOf, useAttach } from '@/modules/attachments';
-import { linkTo, nameOf } from '../looks';
+import { requestPath, requestName } from '../looks';
 import { blankAnswers, useRequestDraft } from './useRequestDraft';
 
 /** A request's form, kept as a draft on every change and submitted through the outbox. */
@@ -21,7 +21,7 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
 
   const submit = submitWith(form, async (formData) => {
     if (attach.busy) return form.setError('root', { message: t('form.waitForFiles') });
-    const link = linkTo(id);
+    const link = requestPath(id);
     await draft.send(
       {
         key: id,
@@ -29,7 +29,7 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
         topic: 'requests',
         endpoint: 'POST /requests',
         body: { id, type, formData },
-        label: nameOf(type),
+        label: requestName(type),
         text: ticketTextOf({ type, formData, person }).description,
         shown: formData.personId && person ? { name: person.name, externalId: person.externalId } : undefined,
         link,

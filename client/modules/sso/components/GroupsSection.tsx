@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { Button, Card, IconButton, Inline, Section, Stack } from '@/common/components';
 import { SelectControl, TextControl } from '@/common/forms';
 import { t } from '@/i18n/en/sso';
-import { roleOptions } from '@/modules/users/components/labels';
+import { roleOptions } from '@/modules/users/looks';
 import type { SettingsForm } from '../hooks/useSettingsForm';
 import { FieldPair } from './FieldPair';
 import { exactText } from './fieldProps';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Banner, Button, Inline, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
-import { t as signIn } from '@/i18n/en/signIn';
-import { t } from '@/i18n/en/signOn';
+import { t as signIn } from '@/i18n/en/auth.startup';
+import { t } from '@/i18n/en/sso.startup';
 import { useAttempt } from '@/modules/auth/hooks/useAttempt';
 import { startSignOn } from '../services/signOn';
 

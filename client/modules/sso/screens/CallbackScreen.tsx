@@ -4,8 +4,8 @@ import { errorMessage } from '@/common/errors';
 import { useAppNavigation } from '@/common/navigation';
 import { currentScope, useSession } from '@/common/session/store';
 import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/signOn';
-import { DoorPage } from '@/modules/auth/components/DoorPage';
+import { t } from '@/i18n/en/sso.startup';
+import { SignInLayout } from '@/modules/auth/components/SignInLayout';
 import { useCallbackLink } from '../hooks/useCallbackLink';
 import { followCallback } from '../services/signOn';
 
@@ -33,14 +33,14 @@ function Completion({ link }: { link: string }) {
 
   if (!failure) {
     return (
-      <DoorPage title={t('working')}>
+      <SignInLayout title={t('working')}>
         <Loading rows={2} />
-      </DoorPage>
+      </SignInLayout>
     );
   }
   return (
-    <DoorPage title={t('failed')} lead={failure === t('failed') ? t('failedLead') : failure}>
+    <SignInLayout title={t('failed')} lead={failure === t('failed') ? t('failedLead') : failure}>
       <Button label={signedIn ? common('frame.home') : t('backToSignIn')} onPress={() => navigation.popToTop()} />
-    </DoorPage>
+    </SignInLayout>
   );
 }

@@ -4,9 +4,9 @@ import { api, ApiError } from '@/common/api/client';
 import { hasStatus } from '@/common/api/errors';
 import { chooseWorkspace, sessionOptions, useSession } from '@/common/session/store';
 import { deviceStore } from '@/common/storage/deviceStore';
-import { t } from '@/i18n/en/signOn';
+import { t } from '@/i18n/en/sso.startup';
 import { isSharedDevice } from '@/modules/auth/services/device';
-import { type Door, enterWith } from '@/modules/auth/services/signIn';
+import { type SignInTarget, enterWith } from '@/modules/auth/services/signIn';
 import { fetchHints, fetchWorkspace } from '@/modules/workspaces/services/config';
 import { flowStore, passOn, returnAddress, visitProvider } from './browser';
 import { isCancellation, isPortalLaunch, readCallback } from './callback';
@@ -19,7 +19,7 @@ const TIMEOUT_MS = 40_000;
 /** `away`: the page is being replaced. */
 export type Outcome = 'entered' | 'cancelled' | 'away';
 
-type Entry = Door & { launched?: boolean };
+type Entry = SignInTarget & { launched?: boolean };
 type Flow = Entry & Omit<SsoStart, 'url'>;
 
 const mismatch = () => new ApiError({ status: 400, code: 'sso_failed', detail: t('failed') });

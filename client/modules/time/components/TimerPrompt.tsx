@@ -7,7 +7,7 @@ import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/time';
-import { ticketName } from '@/modules/tickets/shared/looks';
+import { ticketName } from '@/modules/tickets/looks';
 import { ticketOf, useTimeActions } from '../hooks/useTimeActions';
 import { useTimers } from '../hooks/useTimers';
 import { ask, type Prompt, usePrompts } from '../services/prompts';

@@ -4,7 +4,7 @@ import { Icon, type IconName, Text, Touchable } from '@/common/components';
 import type { StatusItemProps } from '@/common/navigation/feature';
 import { makeStyles, type Tone, useTheme } from '@/common/theme';
 import { t } from '@/i18n/en/time';
-import { ticketName, ticketPath } from '@/modules/tickets/shared/looks';
+import { ticketName, ticketPath } from '@/modules/tickets/looks';
 import { ticketOf } from '../hooks/useTimeActions';
 import { useTimers } from '../hooks/useTimers';
 import { ask } from '../services/prompts';

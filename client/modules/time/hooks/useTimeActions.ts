@@ -6,8 +6,8 @@ import { formatMinutes } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
 import { t } from '@/i18n/en/time';
-import { placeOf } from '@/modules/tickets/shared/changes';
-import { ticketName } from '@/modules/tickets/shared/looks';
+import { outboxTargetOf } from '@/modules/tickets/services/changes';
+import { ticketName } from '@/modules/tickets/looks';
 import { useOutbox } from '@/sync';
 import { ask, type TimedTicket } from '../services/prompts';
 import { elapsedOf, TIMER_START } from '../services/timers';
@@ -33,7 +33,7 @@ export function useTimeActions() {
     const body = { id: newId(), startedAt: new Date().toISOString() };
     ownStart.set(body);
     await outbox.enqueue({
-      ...placeOf(ticket.id),
+      ...outboxTargetOf(ticket.id),
       topic: 'timer',
       key: `${body.id}:start`,
       endpoint: TIMER_START,
@@ -47,7 +47,7 @@ export function useTimeActions() {
   async function log(ticket: TimedTicket, entry: Entry) {
     const words = { time: formatMinutes(entry.minutes), ticket: ticketName(ticket) };
     await outbox.enqueue({
-      ...placeOf(ticket.id),
+      ...outboxTargetOf(ticket.id),
       topic: ['tickets', 'timer'],
       key: entry.id,
       endpoint: 'POST /tickets/:id/time-entries',
@@ -62,7 +62,7 @@ export function useTimeActions() {
     const refused = outbox.state.getState().items.find(({ id, refusal }) => refusal && id === `${timer.id}:start`);
     if (refused) return outbox.discard(refused.id);
     await outbox.enqueue({
-      ...placeOf(timer.ticketId),
+      ...outboxTargetOf(timer.ticketId),
       topic: 'timer',
       key: `${timer.id}:discard`,
       endpoint: 'DELETE /timer/:id',

@@ -23,7 +23,7 @@ import { t } from '@/i18n/en/users';
 import { useApiQuery } from '@/sync';
 import { useAccountActions } from '../hooks/useAccountActions';
 import { useGroupOptions } from '../hooks/useGroupOptions';
-import { roleNames, STATUS_TONES } from './labels';
+import { roleNames, STATUS_TONES } from '../looks';
 import { LinkSheet } from './LinkSheet';
 import { UserSheet } from './UserSheet';
 

@@ -8,7 +8,7 @@ import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/users';
 import { useApiMutation } from '@/sync';
 import { useGroupOptions } from '../hooks/useGroupOptions';
-import { roleOptions } from './labels';
+import { roleOptions } from '../looks';
 
 type UserSheetProps = {
   /** Without one, it invites. */ user?: ManagedUser;

@@ -7,7 +7,7 @@ import { confirmDiscard, useDiscardGuard } from '@/common/forms';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/users';
 import { useApiMutation, useApiQuery } from '@/sync';
-import { roleOptions } from '../components/labels';
+import { roleOptions } from '../looks';
 import { PermissionGroups } from '../components/PermissionGroups';
 
 export function RolesScreen() {

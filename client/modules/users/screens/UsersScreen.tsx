@@ -21,7 +21,7 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/users';
-import { roleNames, roleOptions, STATUS_TONES, statusOptions } from '../components/labels';
+import { roleNames, roleOptions, STATUS_TONES, statusOptions } from '../looks';
 import { LinkSheet } from '../components/LinkSheet';
 import { UserDetail } from '../components/UserDetail';
 import { UserSheet } from '../components/UserSheet';

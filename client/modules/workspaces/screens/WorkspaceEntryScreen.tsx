@@ -1,7 +1,7 @@
 import { Banner, Button, IconButton, Inline, ListItem, Stack, Text, TextField } from '@/common/components';
 import { makeStyles, useLayout } from '@/common/theme';
 import { t } from '@/i18n/en/workspaces';
-import { DoorPage } from '@/modules/auth/components/DoorPage';
+import { SignInLayout } from '@/modules/auth/components/SignInLayout';
 import { useWorkspaceEntry } from '../hooks/useWorkspaceEntry';
 import type { RecentWorkspace } from '../services/recent';
 
@@ -9,7 +9,7 @@ export function WorkspaceEntryScreen() {
   const { typed, type, open, busy, error, hints, recent, forget } = useWorkspaceEntry();
   const { wide } = useLayout();
   return (
-    <DoorPage title={t('title')} lead={t('lead')} testID="workspace-entry">
+    <SignInLayout title={t('title')} lead={t('lead')} testID="workspace-entry">
       {hints?.needsSetup && <Banner message={t('needsSetup')} />}
       <TextField
         label={t('address')}
@@ -29,7 +29,7 @@ export function WorkspaceEntryScreen() {
       <Button label={t('continue')} busy={busy} onPress={() => open(typed)} />
       {hints?.demo && <Shortcuts title={t('demo')} workspaces={[hints.demo]} onOpen={open} />}
       {recent.length > 0 && <Shortcuts title={t('recent')} workspaces={recent} onOpen={open} onForget={forget} />}
-    </DoorPage>
+    </SignInLayout>
   );
 }
 

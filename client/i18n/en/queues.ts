@@ -1,0 +1,14 @@
+import { defineStrings } from '@/i18n';
+
+export const t = defineStrings('queues', {
+  title: 'Queues',
+  description: 'Where tickets go, and who works them',
+  add: 'Add a queue',
+  edit: 'Edit queue',
+  name: 'Name',
+  kind: 'Kind',
+  kindHint: 'A reported problem goes to the first queue of its kind.',
+  kinds: { it: 'IT', facilities: 'Facilities', dispatch: 'Dispatch', other: 'Other' },
+  noMembers: 'No members: only dispatchers and admins work it',
+  membersHint: 'A member also needs the technician role. Dispatchers and admins work every queue.',
+});

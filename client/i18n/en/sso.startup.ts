@@ -1,0 +1,11 @@
+import { defineStrings } from '@/i18n';
+
+/** Apart from the settings' strings, since these are in the web app's first download. */
+export const t = defineStrings('sso.startup', {
+  button: 'Sign in with organization',
+  sharedHint: "When you finish, sign out of your organization's account too.",
+  working: 'Signing you in…',
+  failed: 'Sign-in could not be completed',
+  failedLead: "Start again. If it keeps happening, ask your school's IT office.",
+  backToSignIn: 'Back to sign in',
+});

@@ -1,0 +1,27 @@
+import { defineStrings } from '@/i18n';
+
+export const t = defineStrings('tickets.settings', {
+  title: 'Hours and due times',
+  description: 'School hours, closed days, due times and closing',
+  school: 'School hours',
+  schoolHint: 'Due times count only these hours, in {{timeZone}}.',
+  days: 'School days',
+  opensAt: 'Opens at',
+  closesAt: 'Closes at',
+  clockHint: '24-hour clock, such as 15:30',
+  closed: 'Closed days',
+  closedHint: 'Holidays and breaks.',
+  closedFrom: 'First closed day',
+  closedTo: 'Last closed day',
+  closedRun: '{{first}} to {{last}}',
+  addClosed: 'Add closed days',
+  pickFirst: 'Choose a date.',
+  badRange: 'Choose a last day that is at most a year after the first.',
+  reopen: 'Remove {{date}}',
+  due: 'Due times',
+  dueHint: 'School hours from when a ticket is opened until it is due. A change applies to new tickets.',
+  priorities: { urgent: 'Urgent', high: 'High', normal: 'Normal', low: 'Low' },
+  closing: 'Closing',
+  autoCloseDays: 'Days until a resolved ticket closes',
+  saved: 'Saved',
+});

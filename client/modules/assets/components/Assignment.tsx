@@ -1,0 +1,91 @@
+import { EDITS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import type { Asset } from '@schooldesk/contract/lookup/schemas';
+import { useState } from 'react';
+import { Button, Inline, Picker, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { useAllows } from '@/common/session/access';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/assets';
+import { useApiMutation } from '@/sync';
+import { useLookup } from '@/modules/lookup/hooks/useLookup';
+import { describePerson } from '@/modules/people/looks';
+
+function PersonPicker({
+  title,
+  onPick,
+  onClose,
+}: {
+  title: string;
+  onPick: (id: string) => void;
+  onClose: () => void;
+}) {
+  const [text, setText] = useState('');
+  const lookup = useLookup(text, 'people');
+  const people = lookup.data?.people.filter(({ active }) => active) ?? [];
+  return (
+    <Picker
+      title={title}
+      options={people.map((person) => ({ value: person.id, label: person.name, description: describePerson(person) }))}
+      onSearch={setText}
+      loading={lookup.loading}
+      emptyText={lookup.error ? errorMessage(lookup.error) : t(text.trim() ? 'noHolderMatch' : 'holderSearchHint')}
+      onChange={onPick}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The buttons that hand an asset out and take it back. */
+export function Assignment({ asset }: { asset: Asset }) {
+  const styles = useStyles();
+  const [choosing, setChoosing] = useState(false);
+  const mayAssign = useAllows(READS_PEOPLE) && asset.status !== 'retired';
+  const { tag } = asset;
+  const params = { id: asset.id };
+  const options = { topic: 'assets', onError: (error: Error) => toast.error(errorMessage(error)) } as const;
+  const assign = useApiMutation('POST /assets/:id/assign', {
+    ...options,
+    onSuccess: ({ assignedPersonName }) => toast.success(t('assigned', { tag, name: assignedPersonName ?? '' })),
+  });
+  const returning = useApiMutation('POST /assets/:id/return', options);
+  // Nothing else remembers who had the asset, so a slip of the thumb has to be easy to take back.
+  const takeBack = () => {
+    const personId = asset.assignedPersonId;
+    const undo = personId
+      ? { label: t('undo'), onPress: () => assign.mutate({ params, body: { personId } }) }
+      : undefined;
+    returning.mutate({ params }, { onSuccess: () => toast.success(t('returned', { tag }), undo) });
+  };
+  if (!useAllows(EDITS_ASSETS) || !(mayAssign || asset.assigned)) return null;
+  return (
+    <Inline>
+      {mayAssign && (
+        <Button
+          variant="tinted"
+          style={styles.button}
+          label={t(asset.assigned ? 'reassign' : 'assign')}
+          busy={assign.isPending}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {asset.assigned && (
+        <Button
+          variant="tinted"
+          style={styles.button}
+          label={t('return')}
+          busy={returning.isPending}
+          onPress={takeBack}
+        />
+      )}
+      {choosing && (
+        <PersonPicker
+          title={t('assignTitle', { tag })}
+          onPick={(personId) => assign.mutate({ params, body: { personId } })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles(() => ({ button: { flexGrow: 1 } }));

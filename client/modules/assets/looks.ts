@@ -1,0 +1,9 @@
+import type { AssetStatus } from '@schooldesk/contract/lookup/rules';
+import type { Tone } from '@/common/theme';
+
+export const STATUS_TONES: Record<AssetStatus, Tone> = {
+  in_use: 'green',
+  spare: 'blue',
+  repair: 'amber',
+  retired: 'grey',
+};

@@ -1,0 +1,68 @@
+import { assetFieldsInput } from '@schooldesk/contract/lookup/inputs';
+import { ASSET_STATUSES } from '@schooldesk/contract/lookup/rules';
+import type { Asset } from '@schooldesk/contract/lookup/schemas';
+import { useState } from 'react';
+import { Button, QueryState, Screen, Stack, toast } from '@/common/components';
+import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { changedFields } from '@/common/forms/changedFields';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/assets';
+import { useApiMutation } from '@/sync';
+import { useAsset } from '../hooks/useAsset';
+
+const BLANK = { tag: '', name: '', serial: null, model: null, location: null, status: 'in_use' } as const;
+const CODE = { autoCapitalize: 'characters', autoCorrect: false } as const;
+
+export function AssetForm({ asset }: { asset?: Asset }) {
+  const navigation = useAppNavigation();
+  const [opened] = useState(asset);
+  const form = useSchemaForm(assetFieldsInput, opened ?? BLANK);
+  const { control } = form;
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const create = useApiMutation('POST /assets', { topic: 'assets' });
+  const update = useApiMutation('PATCH /assets/:id', { topic: 'assets' });
+
+  const submit = submitWith(form, async (body) => {
+    const { id } = await (opened
+      ? update.mutateAsync({ params: { id: opened.id }, body: changedFields(body, opened) })
+      : create.mutateAsync({ body }));
+    allowLeaving();
+    toast.success(t('saved'));
+    if (opened) navigation.goBack();
+    else navigation.replace('Asset', { id });
+  });
+
+  return (
+    <Screen
+      readable
+      title={t(opened ? 'edit' : 'new')}
+      footer={<Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />}
+    >
+      <FormError control={control} />
+      <Stack gap="xs">
+        <TextControl control={control} name="tag" label={t('tag')} {...CODE} />
+        <TextControl control={control} name="name" label={t('name')} />
+        <SelectControl
+          control={control}
+          name="status"
+          label={t('status')}
+          options={ASSET_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }))}
+        />
+        <TextControl control={control} name="serial" label={t('serial')} optional emptyAs={null} {...CODE} />
+        <TextControl control={control} name="model" label={t('model')} optional emptyAs={null} />
+        <TextControl control={control} name="location" label={t('location')} optional emptyAs={null} />
+      </Stack>
+    </Screen>
+  );
+}
+
+export function EditAssetScreen() {
+  const query = useAsset(useParams<'EditAsset'>().id);
+  if (query.data) return <AssetForm asset={query.data} />;
+  return (
+    <Screen readable title={t('edit')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

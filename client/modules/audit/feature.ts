@@ -1,0 +1,32 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
+import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/audit';
+import { AuditLogScreen } from './screens/AuditLogScreen';
+
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    AuditLog: { userId?: string } | undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [
+    {
+      name: 'AuditLog',
+      path: 'administration/audit',
+      component: AuditLogScreen,
+      access: ADMINS,
+      parent: 'Administration',
+    },
+  ],
+  menu: [
+    {
+      screen: 'AuditLog',
+      label: t('title'),
+      description: t('description'),
+      icon: 'receipt-outline',
+      placement: 'administration',
+      order: 90,
+    },
+  ],
+};

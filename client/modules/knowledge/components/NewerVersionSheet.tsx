@@ -1,0 +1,29 @@
+import type { Article } from '@schooldesk/contract/knowledge/schemas';
+import { Banner, Button, Sheet, Stack, Text } from '@/common/components';
+import { t } from '@/i18n/en/knowledge';
+import { ArticleBody } from './markdown/ArticleBody';
+
+type RivalSheetProps = { rival: Article; onReplace: () => void; onClose: () => void };
+
+/** Shows what another editor saved meanwhile, before it is written over. */
+export function NewerVersionSheet({ rival, onReplace, onClose }: RivalSheetProps) {
+  return (
+    <Sheet
+      large
+      title={t('editor.theirs')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button variant="danger" label={t('editor.replace')} onPress={onReplace} />
+          <Button variant="tinted" label={t('editor.keep')} onPress={onClose} />
+        </>
+      }
+    >
+      <Stack>
+        <Banner message={t('editor.conflict')} />
+        <Text variant="heading">{rival.title}</Text>
+        <ArticleBody source={rival.bodyMarkdown} attachments={rival.attachments} />
+      </Stack>
+    </Sheet>
+  );
+}

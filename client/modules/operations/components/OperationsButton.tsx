@@ -1,0 +1,29 @@
+import { needsAttention } from '@schooldesk/contract/operations/rules';
+import { IconButton } from '@/common/components';
+import { useMinute } from '@/common/useMinute';
+import { t } from '@/i18n/en/operations';
+import { useOpenAlertCount, useServices } from '../hooks/queries';
+import { useOpenOperations } from '../hooks/useOpenOperations';
+
+/** Keeps Operations one tap from every main screen of a phone. */
+export function OperationsButton() {
+  const open = useOpenOperations();
+  const now = useMinute();
+  const count = useOpenAlertCount();
+  const troubled = useServices().items?.some((service) => needsAttention(service, now));
+  const [label, tone] = count
+    ? ([t('pulse', { count }), 'red'] as const)
+    : troubled
+      ? ([t('pulseTroubled'), 'amber'] as const)
+      : [t('title')];
+  return (
+    <IconButton
+      testID="pulse"
+      icon="pulse-outline"
+      label={label}
+      tone={tone}
+      badge={count}
+      onPress={() => open({ tab: count ? 'alerts' : 'services' })}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { Person } from '@schooldesk/contract/lookup/schemas';
+import { Avatar, Pill } from '@/common/components';
+import { t } from '@/i18n/en/people';
+import { RecordRow, type RowProps } from '@/modules/lookup/components/RecordRow';
+import { describePerson } from '../looks';
+
+export function PersonRow({ person, ...row }: RowProps & { person: Person }) {
+  return (
+    <RecordRow
+      {...row}
+      leading={<Avatar name={person.name} size={36} />}
+      title={person.name}
+      subtitle={describePerson(person)}
+      pill={!person.active && <Pill label={t('inactive')} />}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import { useAllows } from '@/common/session/access';
+import { useApiQuery } from '@/sync';
+
+/** Fetching a student counts as opening their record, so no topic renews the saved copy behind the user's back. */
+export function usePerson(id: string | null | undefined) {
+  const enabled = useAllows(READS_PEOPLE) && Boolean(id);
+  return useApiQuery('GET /people/:id', { topic: [], params: { id: id ?? '' }, save: true, staleTime: 0, enabled });
+}

@@ -1,0 +1,7 @@
+import type { Person } from '@schooldesk/contract/lookup/schemas';
+import { joinWithDots } from '@/common/text';
+import { t } from '@/i18n/en/people';
+
+/** Enough to tell namesakes apart. */
+export const describePerson = ({ kind, role, externalId, department }: Person) =>
+  joinWithDots(role ?? t(`kinds.${kind}`), department, externalId && t('withId', { id: externalId }));

@@ -1,0 +1,95 @@
+import { personFieldsInput } from '@schooldesk/contract/lookup/inputs';
+import { visibleKinds } from '@schooldesk/contract/lookup/rules';
+import type { Person } from '@schooldesk/contract/lookup/schemas';
+import { useState } from 'react';
+import { Button, QueryState, Screen, Stack, toast } from '@/common/components';
+import {
+  FormError,
+  SelectControl,
+  submitWith,
+  TextControl,
+  ToggleControl,
+  useDiscardGuard,
+  useSchemaForm,
+} from '@/common/forms';
+import { changedFields } from '@/common/forms/changedFields';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/people';
+import { useApiMutation } from '@/sync';
+import { Note } from '@/modules/lookup/components/RecordTickets';
+import { usePerson } from '../hooks/usePerson';
+import { useViewer } from '@/modules/lookup/hooks/useLookup';
+
+const BLANK = { name: '', email: null, externalId: '', role: null, department: null, location: null, active: true };
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function PersonForm({ person }: { person?: Person }) {
+  const navigation = useAppNavigation();
+  const kinds = visibleKinds(useViewer());
+  const [opened] = useState(person);
+  const form = useSchemaForm(personFieldsInput, opened ?? { ...BLANK, kind: kinds[0] });
+  const { control } = form;
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const create = useApiMutation('POST /people', { topic: 'people' });
+  const update = useApiMutation('PATCH /people/:id', { topic: ['people', 'assets'] });
+
+  const submit = submitWith(form, async (body) => {
+    const { id } = await (opened
+      ? update.mutateAsync({ params: { id: opened.id }, body: changedFields(body, opened) })
+      : create.mutateAsync({ body }));
+    allowLeaving();
+    toast.success(t('saved'));
+    if (opened) navigation.goBack();
+    else navigation.replace('Person', { id });
+  });
+
+  return (
+    <Screen
+      readable
+      title={t(opened ? 'edit' : 'new')}
+      footer={<Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />}
+    >
+      <FormError control={control} />
+      <Stack gap="xs">
+        <TextControl control={control} name="name" label={t('name')} autoCapitalize="words" />
+        {!opened && (
+          <SelectControl
+            control={control}
+            name="kind"
+            label={t('kind')}
+            options={kinds.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+          />
+        )}
+        <TextControl control={control} name="externalId" label={t('id')} optional {...AS_TYPED} />
+        <TextControl
+          control={control}
+          name="email"
+          label={t('email')}
+          optional
+          emptyAs={null}
+          inputMode="email"
+          {...AS_TYPED}
+        />
+        <TextControl control={control} name="role" label={t('role')} optional emptyAs={null} />
+        <TextControl control={control} name="department" label={t('department')} optional emptyAs={null} />
+        <TextControl control={control} name="location" label={t('location')} optional emptyAs={null} />
+        {opened ? (
+          <ToggleControl control={control} name="active" label={t('active')} hint={t('activeHint')} />
+        ) : (
+          <Note>{t('noSignIn')}</Note>
+        )}
+      </Stack>
+    </Screen>
+  );
+}
+
+export function EditPersonScreen() {
+  const query = usePerson(useParams<'EditPerson'>().id);
+  if (query.data) return <PersonForm person={query.data} />;
+  return (
+    <Screen readable title={t('edit')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { ADMINISTERS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import type { Feature } from '@/common/navigation';
+import { t } from '@/i18n/en/queues';
+import { QueuesScreen } from './screens/QueuesScreen';
+
+declare module '@/common/navigation/feature' {
+  interface ScreenParams {
+    Queues: undefined;
+  }
+}
+
+export const feature: Feature = {
+  screens: [
+    {
+      name: 'Queues',
+      path: 'administration/queues',
+      component: QueuesScreen,
+      access: ADMINISTERS_TICKETS,
+      parent: 'Administration',
+    },
+  ],
+  menu: [
+    {
+      screen: 'Queues',
+      label: t('title'),
+      description: t('description'),
+      icon: 'file-tray-stacked-outline',
+      placement: 'administration',
+      order: 2,
+    },
+  ],
+};

@@ -1,0 +1,33 @@
+import type { Queue } from '@schooldesk/contract/queues/schemas';
+import { useState } from 'react';
+import { Card, ListItem, QueryState, Screen } from '@/common/components';
+import { t } from '@/i18n/en/queues';
+import { useApiQuery } from '@/sync';
+import { QueueSheet } from '../components/QueueSheet';
+
+export function QueuesScreen() {
+  const queues = useApiQuery('GET /all-queues', { topic: 'access' });
+  const [editing, setEditing] = useState<{ queue?: Queue }>();
+  const add = { label: t('add'), onPress: () => setEditing({}) };
+  return (
+    <Screen readable title={t('title')} add={add}>
+      <QueryState query={queues}>
+        {({ items }) => (
+          <Card flush>
+            {items.map((queue) => (
+              <ListItem
+                key={queue.id}
+                icon="file-tray-outline"
+                title={queue.name}
+                subtitle={queue.members.map(({ name }) => name).join(', ') || t('noMembers')}
+                value={t(`kinds.${queue.kind}`)}
+                onPress={() => setEditing({ queue })}
+              />
+            ))}
+          </Card>
+        )}
+      </QueryState>
+      {editing && <QueueSheet queue={editing.queue} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}

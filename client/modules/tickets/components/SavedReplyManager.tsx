@@ -1,0 +1,66 @@
+import { NAME_PLACEHOLDERS } from '@schooldesk/contract/tickets/placeholders';
+import { type SavedReply, savedReplyInput } from '@schooldesk/contract/tickets/savedReplies';
+import { useState } from 'react';
+import { Button, ListItem, Sheet, Stack } from '@/common/components';
+import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/tickets.detail';
+import { useApiMutation } from '@/sync';
+
+export function SavedReplyManager({ replies, onClose }: { replies: SavedReply[]; onClose: () => void }) {
+  const [editing, setEditing] = useState<SavedReply | 'new' | null>(replies.length === 0 ? 'new' : null);
+  if (editing) {
+    return <SavedReplyForm reply={editing === 'new' ? undefined : editing} onClose={() => setEditing(null)} />;
+  }
+  return (
+    <Sheet
+      title={t('saved.manage')}
+      onClose={onClose}
+      footer={<Button icon="add" label={t('saved.add')} onPress={() => setEditing('new')} />}
+    >
+      <Stack gap="xxs">
+        {replies.map((reply) => (
+          <ListItem key={reply.id} icon="flash-outline" title={reply.title} onPress={() => setEditing(reply)} />
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}
+
+function SavedReplyForm({ reply, onClose }: { reply?: SavedReply; onClose: () => void }) {
+  const topic = 'savedReplies';
+  const create = useApiMutation('POST /saved-replies', { topic });
+  const update = useApiMutation('PUT /saved-replies/:id', { topic });
+  const remove = useApiMutation('DELETE /saved-replies/:id', { topic });
+  const form = useSchemaForm(savedReplyInput, { title: reply?.title ?? '', body: reply?.body ?? '' });
+
+  const save = submitWith(form, async (body) => {
+    await (reply ? update.mutateAsync({ params: { id: reply.id }, body }) : create.mutateAsync({ body }));
+    onClose();
+  });
+  const removal = reply && {
+    label: common('delete'),
+    title: t('saved.deleteTitle', { title: reply.title }),
+    message: t('saved.deleteMessage'),
+    remove: () => remove.mutateAsync({ params: { id: reply.id } }),
+  };
+
+  return (
+    <FormSheet
+      title={t(reply ? 'saved.edit' : 'saved.add')}
+      form={form}
+      removal={removal}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <TextControl control={form.control} name="title" label={t('saved.name')} />
+      <TextControl
+        control={form.control}
+        name="body"
+        multiline
+        label={t('saved.body')}
+        hint={t('saved.hint', NAME_PLACEHOLDERS)}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { uniq } from 'es-toolkit';
+import { useState } from 'react';
+import { confirm, Icon, Inline, Text, Touchable, type IconName } from '@/common/components';
+import { useShortcuts } from '@/common/keyboard';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/tickets';
+import { bindKeys, BULK_KEYS, namesOf } from '../../services/keyMap';
+import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
+import { useTicketActions } from '../../hooks/useTicketActions';
+import { BulkReply } from './BulkReply';
+import { obstacleToResolving } from '../../services/bulk/obstacles';
+import { runBulk, type BulkAction } from '../../services/bulk/run';
+
+type ActionName = keyof typeof BULK_KEYS;
+
+const ICONS: Record<ActionName, IconName> = {
+  assign: 'person-add-outline',
+  priority: 'flag-outline',
+  move: 'arrow-redo-outline',
+  reply: 'chatbubble-outline',
+  resolve: 'checkmark-done-outline',
+};
+
+const bulk = true;
+
+/** The bar under the list while several tickets are selected. */
+export function BulkActions({ tickets: selected, onDone }: { tickets: Ticket[]; onDone: () => void }) {
+  const styles = useStyles();
+  const actions = useTicketActions();
+  // A sheet acts on the tickets as they were when it opened, so that a colleague's change under it is a conflict.
+  const [sheet, setSheet] = useState<{ open: ActionName; tickets: Ticket[] } | null>(null);
+  const { open, tickets = selected } = sheet ?? {};
+  const close = () => setSheet(null);
+  const none = tickets.length === 0;
+
+  const run = (action: BulkAction) => {
+    onDone();
+    return runBulk(tickets, action);
+  };
+  const resolve = async () => {
+    const question = { title: t('bulk.resolveTitle', { count: tickets.length }), message: t('bulk.resolveHint') };
+    if (!(await confirm({ ...question, confirmLabel: t('bulk.resolve'), byEnter: true }))) return;
+    await run({
+      apply: (ticket) => actions.setStatus(ticket, { to: 'resolved', bulk }),
+      obstacle: obstacleToResolving,
+    });
+  };
+  const start = (name: ActionName) => (name === 'resolve' ? resolve() : setSheet({ open: name, tickets }));
+  useShortcuts(bindKeys(BULK_KEYS, (name) => !none && (() => start(name))));
+
+  return (
+    <Inline gap="xxs" role="toolbar" aria-label={t('bulk.count', { count: tickets.length })}>
+      {namesOf(BULK_KEYS).map((name) => (
+        <Touchable key={name} disabled={none} style={styles.action} onPress={() => start(name)}>
+          <Icon name={ICONS[name]} size={22} color="action" />
+          <Text variant="labelSmall" color="action" maxFontSizeMultiplier={1.2}>
+            {t(`bulk.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+      {open === 'assign' && (
+        <AssigneePicker
+          queueIds={uniq(tickets.filter(({ canWork }) => canWork).map(({ queueId }) => queueId))}
+          onPick={(assignee) => run({ apply: (ticket) => actions.assign(ticket, assignee, { bulk }) })}
+          onClose={close}
+        />
+      )}
+      {open === 'priority' && (
+        <PriorityPicker
+          onPick={(to) => run({ apply: (ticket) => actions.setPriority(ticket, to, { bulk }) })}
+          onClose={close}
+        />
+      )}
+      {open === 'move' && (
+        <MovePicker
+          onPick={(queue) => run({ apply: (ticket) => actions.move(ticket, queue, { bulk }) })}
+          onClose={close}
+        />
+      )}
+      {open === 'reply' && <BulkReply count={tickets.length} run={run} onClose={close} />}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius, size }) => ({
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    minHeight: size.input,
+    borderRadius: radius.well,
+  },
+}));

@@ -1,0 +1,68 @@
+import { sortBy } from 'es-toolkit';
+import { useEffect } from 'react';
+import { Button, Inline, Pill, Sheet, Stack, Text } from '@/common/components';
+import { useKeyDown } from '@/common/keyboard';
+import { useAppNavigation } from '@/common/navigation';
+import type { Tone } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/tickets';
+import { ticketName } from '../../looks';
+import { clearResults, useResults, type Result, type ResultState } from '../../services/bulk/run';
+
+const TONES: Record<ResultState, Tone> = {
+  sending: 'grey',
+  sent: 'green',
+  waiting: 'amber',
+  parked: 'red',
+  skipped: 'amber',
+};
+
+/** How the latest bulk action went for each ticket. */
+export function BulkResults() {
+  const results = useResults((state) => state.results);
+  // The next account on this device must not see them.
+  useEffect(() => clearResults, []);
+  return results.length > 0 && <ResultsSheet results={results} />;
+}
+
+function ResultsSheet({ results }: { results: Result[] }) {
+  const navigation = useAppNavigation();
+  const count = (wanted: ResultState) => results.filter(({ state }) => state === wanted).length;
+  const review = () => {
+    clearResults();
+    navigation.navigate('Unsent');
+  };
+  useKeyDown((key) => {
+    if (key === 'Enter') clearResults();
+    return key === 'Enter';
+  });
+  return (
+    <Sheet
+      testID="bulk-results"
+      title={t('bulk.results', { done: count('sent'), count: results.length })}
+      onClose={clearResults}
+      footer={
+        <>
+          {count('parked') > 0 && <Button variant="tinted" label={t('bulk.review')} onPress={review} />}
+          <Button label={common('done')} onPress={clearResults} />
+        </>
+      }
+    >
+      {sortBy(results, [({ reason }) => (reason ? 0 : 1)]).map(({ ticket, state, reason }) => (
+        <Inline key={ticket.id} testID="bulk-result">
+          <Stack grow gap="xxs">
+            <Text variant="label" numberOfLines={1}>
+              {t('named', { name: ticketName(ticket), subject: ticket.subject })}
+            </Text>
+            {(reason !== undefined || state === 'waiting') && (
+              <Text variant="caption" color="secondary">
+                {reason ?? t('bulk.waitingHint')}
+              </Text>
+            )}
+          </Stack>
+          <Pill label={t(`bulk.result.${state}`)} tone={TONES[state]} />
+        </Inline>
+      ))}
+    </Sheet>
+  );
+}

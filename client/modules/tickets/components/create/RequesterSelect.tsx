@@ -1,0 +1,43 @@
+import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
+import { useState } from 'react';
+import { Avatar, Select } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { t } from '@/i18n/en/tickets';
+import { useApiQuery } from '@/sync';
+import type { PickedRequester } from '../../hooks/useNewTicket';
+
+type RequesterSelectProps = { value: PickedRequester | null; onChange: (requester: PickedRequester | null) => void };
+
+export function RequesterSelect({ value, onChange }: RequesterSelectProps) {
+  const [typed, setTyped] = useState<string>();
+  const { data, error, isLoading, isPlaceholderData } = useApiQuery('GET /requesters', {
+    topic: [],
+    query: { q: typed?.slice(0, TICKET_LIMITS.search) },
+    enabled: typed !== undefined,
+    keepPrevious: true,
+  });
+  const found = data?.items ?? [];
+  const pick = (chosen: string) =>
+    found.filter(({ id }) => id === chosen).forEach(({ id, name, location }) => onChange({ id, name, location }));
+  return (
+    <Select
+      optional
+      label={t('create.requester')}
+      placeholder={t('create.requesterDefault')}
+      options={found.map(({ id, name, email }) => ({
+        value: id,
+        label: name,
+        description: email,
+        leading: <Avatar name={name} size={28} />,
+      }))}
+      value={value?.id}
+      valueLabel={value?.name}
+      loading={isLoading || isPlaceholderData}
+      emptyText={error ? errorMessage(error) : t('create.noRequester')}
+      onOpen={() => setTyped('')}
+      onSearch={setTyped}
+      onChange={pick}
+      onClear={() => onChange(null)}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { TicketDetail } from '@schooldesk/contract/tickets/schemas';
+import { useState } from 'react';
+import { Inline } from '@/common/components';
+import { DateControl, FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/tickets.detail';
+import { AssetPicker, type PickedAsset } from '@/modules/assets/components/AssetPicker';
+import { useTicketActions } from '../../hooks/useTicketActions';
+import { detailEdits, detailsForm, detailsOf } from '../../services/detail/details';
+
+export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClose: () => void }) {
+  const styles = useStyles();
+  const { edit } = useTicketActions();
+  const [asset, setAsset] = useState<PickedAsset | null>(ticket.asset && { ...ticket.asset, location: null });
+  const form = useSchemaForm(detailsForm, detailsOf(ticket));
+  const { control } = form;
+
+  const save = submitWith(form, async (details) => {
+    await edit(ticket, detailEdits(ticket, details, asset));
+    onClose();
+  });
+  const pickAsset = (picked: PickedAsset | null) => {
+    setAsset(picked);
+    if (picked?.location && !form.getValues('location')) form.setValue('location', picked.location);
+  };
+
+  return (
+    <FormSheet
+      title={t('menu.edit')}
+      form={form}
+      alsoChanged={asset?.id !== ticket.asset?.id}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <TextControl control={control} name="subject" label={t('field.subject')} onSubmitEditing={save} />
+      <AssetPicker optional label={t('field.asset')} value={asset} onChange={pickAsset} />
+      <TextControl optional control={control} name="location" label={t('field.location')} onSubmitEditing={save} />
+      <Inline wrap style={styles.due}>
+        <DateControl optional control={control} name="dueDate" label={t('field.dueAt')} style={styles.date} />
+        <TextControl
+          control={control}
+          name="dueTime"
+          label={t('field.dueTime')}
+          placeholder={t('edit.timeHint')}
+          autoCorrect={false}
+          style={styles.time}
+          onSubmitEditing={save}
+        />
+      </Inline>
+    </FormSheet>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  due: { alignItems: 'flex-start' },
+  date: { flexGrow: 3, flexBasis: 180 },
+  time: { flexGrow: 2, flexBasis: 120 },
+}));

@@ -1,0 +1,45 @@
+import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { compact } from 'es-toolkit';
+import { useState } from 'react';
+import { confirm, Picker } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { t } from '@/i18n/en/tickets.detail';
+import { useApiQuery } from '@/sync';
+import { statusLabel, ticketName } from '../../looks';
+
+type DuplicatePickerProps = { ticket: Ticket; onPick: (originalId: string) => void; onClose: () => void };
+
+/** Before anything is typed, it offers the newest tickets of the same queue. */
+export function DuplicatePicker({ ticket, onPick, onClose }: DuplicatePickerProps) {
+  const [typed, setTyped] = useState('');
+  const q = typed.trim().slice(0, TICKET_LIMITS.search);
+  const query = { limit: 20, ...(q ? { q } : { queueId: ticket.queueId }) };
+  const { data, error, isLoading, isPlaceholderData } = useApiQuery('GET /tickets', {
+    topic: 'tickets',
+    query,
+    keepPrevious: true,
+  });
+  const others = data?.items.filter(({ id }) => id !== ticket.id) ?? [];
+
+  const choose = async (id: string) => {
+    const number = others.find((other) => other.id === id)?.number;
+    const question = { title: t('duplicate.confirmTitle', { number }), message: t('duplicate.confirmMessage') };
+    if (await confirm({ ...question, confirmLabel: t('menu.duplicate') })) onPick(id);
+  };
+  return (
+    <Picker
+      title={t('duplicate.title')}
+      options={others.map((other) => ({
+        value: other.id,
+        label: other.subject,
+        description: compact([ticketName(other), statusLabel(other.status), other.requesterName]).join(' · '),
+      }))}
+      loading={isLoading || isPlaceholderData}
+      emptyText={error ? errorMessage(error) : t('duplicate.none')}
+      onSearch={setTyped}
+      onChange={choose}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import type { Attachment } from '@schooldesk/contract/attachments/schemas';
+import type { TicketMessage } from '@schooldesk/contract/tickets/schemas';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Avatar, Inline, Pill, Text } from '@/common/components';
+import { formatDateTime } from '@/common/dates';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/tickets.detail';
+import { Gallery } from '@/modules/attachments';
+import { PendingMark } from '../marks';
+import type { Shown } from '../../services/overlay';
+import { LinkedText } from './LinkedText';
+import { MessageMenu } from './MessageMenu';
+
+interface MessageProps {
+  message: Shown<TicketMessage>;
+  attachments: readonly Attachment[];
+  /** Written by someone other than the requester. */
+  fromStaff?: boolean;
+  mayMakeInternal?: boolean;
+  mayRemove?: boolean;
+  testID?: string;
+}
+
+/** A note differs from a reply in colour, edge and words, so that it is never told apart by colour alone. */
+export const Message = memo(function Message({
+  message,
+  attachments,
+  fromStaff,
+  mayMakeInternal,
+  mayRemove,
+  testID,
+}: MessageProps) {
+  const styles = useStyles();
+  const { id, ticketId, authorName, body, internal, createdAt, waiting } = message;
+  return (
+    <View
+      role="article"
+      testID={testID ?? (internal ? 'note' : 'reply')}
+      style={[styles.bubble, fromStaff && styles.staff, internal && styles.note]}
+    >
+      <Inline style={styles.head}>
+        <Inline wrap grow style={styles.byline}>
+          <Inline style={styles.shrinks}>
+            <View aria-hidden>
+              <Avatar name={authorName} />
+            </View>
+            <Text variant="label" weight="semibold" numberOfLines={1} style={styles.shrinks}>
+              {authorName}
+            </Text>
+          </Inline>
+          {internal && <Pill tone="amber" icon="lock-closed" label={t('thread.note')} style={styles.pill} />}
+          <View style={styles.time}>
+            {waiting ? (
+              <PendingMark />
+            ) : (
+              <Text variant="caption" color="secondary">
+                {formatDateTime(createdAt)}
+              </Text>
+            )}
+          </View>
+        </Inline>
+        {(mayMakeInternal || mayRemove) && (
+          <View style={styles.menu}>
+            <MessageMenu message={message} mayMakeInternal={mayMakeInternal} mayRemove={mayRemove} />
+          </View>
+        )}
+      </Inline>
+      {body ? (
+        <LinkedText text={body} />
+      ) : (
+        <Text variant="bodySmall" color="secondary">
+          {t('thread.noDescription')}
+        </Text>
+      )}
+      <Gallery parentId={ticketId} messageId={id} attachments={attachments} />
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, tones, space, radius }) => ({
+  bubble: {
+    gap: space.xs,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.well,
+    borderRadius: radius.row,
+    backgroundColor: colors.well,
+  },
+  staff: { borderColor: colors.divider, backgroundColor: colors.card },
+  note: { borderStyle: 'dashed', borderColor: tones.amber.solid, backgroundColor: tones.amber.tint },
+  head: { alignItems: 'flex-start', gap: 0 },
+  byline: { rowGap: space.xs },
+  shrinks: { flexShrink: 1, maxWidth: '100%' },
+  pill: { marginHorizontal: -space.xs },
+  time: { marginLeft: 'auto' },
+  menu: { marginVertical: -space.sm - space.xxs, marginRight: -space.sm },
+}));

@@ -1,0 +1,39 @@
+import type { TicketMessage } from '@schooldesk/contract/tickets/schemas';
+import { ActionMenu, confirm, toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { t } from '@/i18n/en/tickets.detail';
+import { useApiMutation } from '@/sync';
+
+type MessageMenuProps = { message: TicketMessage; mayMakeInternal?: boolean; mayRemove?: boolean };
+
+/** For what was posted by mistake. Both need a connection: a retraction that waits would only seem to have happened. */
+export function MessageMenu({ message, mayMakeInternal, mayRemove }: MessageMenuProps) {
+  const options = { topic: 'tickets', onError: (error: Error) => toast.error(errorMessage(error)) } as const;
+  const mutations = {
+    makeInternal: useApiMutation('POST /tickets/:id/messages/:messageId/make-internal', options),
+    remove: useApiMutation('DELETE /tickets/:id/messages/:messageId', options),
+  };
+  const retract = async (how: keyof typeof mutations) => {
+    const question = { title: t(`thread.${how}Title`), message: t(`thread.${how}Message`) };
+    if (!(await confirm({ ...question, confirmLabel: t(`thread.${how}`), danger: how === 'remove' }))) return;
+    mutations[how].mutate({ params: { id: message.ticketId, messageId: message.id } });
+  };
+  return (
+    <ActionMenu
+      label={t('thread.actions', { name: message.authorName })}
+      actions={[
+        mayMakeInternal && {
+          label: t('thread.makeInternal'),
+          icon: 'lock-closed-outline',
+          onPress: () => retract('makeInternal'),
+        },
+        mayRemove && {
+          label: t('thread.remove'),
+          icon: 'trash-outline',
+          danger: true,
+          onPress: () => retract('remove'),
+        },
+      ]}
+    />
+  );
+}

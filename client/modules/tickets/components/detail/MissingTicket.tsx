@@ -1,0 +1,28 @@
+import { OfflineError } from '@/common/api/errors';
+import { Banner, EmptyState, Loading, QueryState } from '@/common/components';
+import type { QueryLike } from '@/common/components/QueryState';
+import { errorMessage } from '@/common/errors';
+import { useAppNavigation } from '@/common/navigation';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/tickets.detail';
+
+/** Fills the screen while there is no ticket to show. `refused` is why the server would not create it. */
+export function MissingTicket({ query, refused }: { query: QueryLike<unknown>; refused?: string }) {
+  const navigation = useAppNavigation();
+  if (refused === undefined) return <QueryState query={query}>{() => null}</QueryState>;
+  const action = { label: t('refused.review'), onPress: () => navigation.navigate('Unsent') };
+  return (
+    <EmptyState icon="alert-circle-outline" tone="red" title={t('refused.title')} message={refused} action={action} />
+  );
+}
+
+/** Stands under a ticket of which only the list's row is known. */
+export function MissingRecords({ query: { error, fetchStatus, refetch } }: { query: QueryLike<unknown> }) {
+  if (fetchStatus === 'paused' || error instanceof OfflineError) {
+    return <Banner tone="grey" icon="cloud-offline-outline" testID="not-saved" message={t('thread.notSaved')} />;
+  }
+  if (!error) return <Loading rows={1} />;
+  return (
+    <Banner tone="red" message={errorMessage(error)} action={{ label: common('tryAgain'), onPress: () => refetch() }} />
+  );
+}

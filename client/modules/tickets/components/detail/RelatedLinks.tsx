@@ -1,0 +1,117 @@
+import { READS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import { compact } from 'es-toolkit';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ActionSheet, Icon, type IconName, Text, Touchable } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { makeStyles } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/tickets.detail';
+import type { TicketFacts } from '../../hooks/detail/useTicket';
+
+type Related = { icon: IconName; text: string; kind?: string; onPress?: () => void };
+
+function RelatedItem({ icon, text, kind, onPress }: Related) {
+  const styles = useStyles();
+  const color = onPress ? 'action' : 'secondary';
+  const content = (
+    <>
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="label" color={color} numberOfLines={2} style={styles.shrinks}>
+        {text}
+      </Text>
+    </>
+  );
+  if (!onPress) return <View style={styles.item}>{content}</View>;
+  const label = kind ? common('labelled', { label: kind, value: text }) : text;
+  return (
+    <Touchable role="link" aria-label={label} style={styles.item} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Who and what the ticket is about. Each is a link only for a user who may open it. */
+export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const readsStaff = useAllows({ ...READS_PEOPLE, permission: 'people.read' });
+  const readsPeople = useAllows(READS_PEOPLE);
+  const readsAssets = useAllows(READS_ASSETS);
+  const { requesterName, requesterPersonId, person, asset, location, links, canWork } = ticket;
+  // An outage can have dozens of duplicates, and the header is pinned.
+  const [listing, setListing] = useState(false);
+  const opens = (screen: 'Person' | 'Asset', id: string | null, permitted: boolean) =>
+    id && permitted ? () => navigation.navigate(screen, { id }) : undefined;
+
+  const linked = links.map(({ id, kind, number, subject }) => ({
+    icon: 'link-outline' as const,
+    text: t(`link.${kind}`, { number }),
+    description: subject,
+    onPress: () => navigation.navigate('Ticket', { id }),
+  }));
+
+  const items = compact<Related | null | false>([
+    canWork && requesterName
+      ? {
+          icon: 'person-outline',
+          kind: t('field.requester'),
+          text: requesterName,
+          onPress: opens('Person', requesterPersonId, readsStaff),
+        }
+      : null,
+    person && {
+      icon: 'id-card-outline',
+      kind: t('field.person'),
+      text: person.name,
+      onPress: opens('Person', person.id, readsPeople),
+    },
+    asset && {
+      icon: 'hardware-chip-outline',
+      kind: t('field.asset'),
+      text: asset.tag,
+      onPress: opens('Asset', asset.id, readsAssets),
+    },
+    location ? { icon: 'location-outline', text: location } : null,
+    links.length > 1
+      ? { icon: 'link-outline', text: t('link.several', { count: links.length }), onPress: () => setListing(true) }
+      : (linked[0] ?? null),
+    ticket.isDuplicate &&
+      !links.some(({ kind }) => kind === 'duplicateOf') && { icon: 'copy-outline', text: t('link.hiddenOriginal') },
+  ]);
+  if (items.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {items.map((item) => (
+        <RelatedItem key={item.icon + item.text} {...item} />
+      ))}
+      <ActionSheet
+        visible={listing}
+        title={t('link.several', { count: links.length })}
+        actions={linked.map(({ text, ...link }) => ({ ...link, label: text }))}
+        onClose={() => setListing(false)}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius, size }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginHorizontal: -space.xs,
+    marginBottom: -space.sm,
+  },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    minHeight: size.touch,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
+  shrinks: { flexShrink: 1 },
+}));

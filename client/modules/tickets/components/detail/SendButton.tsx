@@ -1,0 +1,74 @@
+import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton, Picker } from '@/common/components';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/tickets.detail';
+import { STATUS_LOOKS } from '../../looks';
+import { digitFor } from '../pickers';
+
+interface SendButtonProps {
+  internal: boolean;
+  /** The status that the message itself leaves, and the moves that are legal from there. */
+  status: TicketStatus;
+  moves: readonly TicketStatus[];
+  onSend: (then?: TicketStatus) => unknown;
+}
+
+function labelOf(from: TicketStatus, to: TicketStatus): string {
+  if (to === 'resolved') return t(from === 'new' ? 'composer.sendTakeAndResolve' : 'composer.sendAndResolve');
+  return t(to === 'pending' ? 'composer.sendAndPend' : 'composer.sendAndReopen');
+}
+
+export function SendButton({ internal, status, moves, onSend }: SendButtonProps) {
+  const styles = useStyles();
+  const [choosing, setChoosing] = useState(false);
+  const split = moves.length > 0;
+  return (
+    <View style={styles.pair}>
+      <Button
+        compact
+        testID="send"
+        label={t(internal ? 'composer.addNote' : 'composer.send')}
+        style={[styles.main, internal && styles.amber, split && styles.left]}
+        onPress={() => onSend()}
+      />
+      {split && (
+        <IconButton
+          icon="chevron-down"
+          color="onSolid"
+          label={t('composer.sendOptions')}
+          aria-expanded={choosing}
+          style={[styles.right, internal && styles.amber]}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      <Picker
+        visible={choosing}
+        title={t('composer.sendOptions')}
+        options={moves.map((to, index) => ({
+          ...STATUS_LOOKS[to],
+          value: to,
+          label: labelOf(status, to),
+          shortcut: digitFor(index),
+        }))}
+        onChange={onSend}
+        onClose={() => setChoosing(false)}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones, space, radius, size }) => ({
+  pair: { flexDirection: 'row', flexShrink: 1, gap: space.xxs },
+  main: { flexShrink: 1, minWidth: size.rail + space.md, paddingHorizontal: space.md },
+  left: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  right: {
+    height: 'auto',
+    borderRadius: 0,
+    borderTopRightRadius: radius.control,
+    borderBottomRightRadius: radius.control,
+    backgroundColor: colors.action,
+  },
+  amber: { backgroundColor: tones.amber.solid },
+}));

@@ -1,0 +1,31 @@
+import { statusMovesFrom, type TicketStatus } from '@schooldesk/contract/tickets/rules';
+import { type Option, Picker } from '@/common/components';
+import { t } from '@/i18n/en/tickets.detail';
+import { STATUS_LOOKS, statusLabel } from '../../looks';
+import { digitFor } from '../pickers';
+
+function movesFrom(status: TicketStatus): Option<TicketStatus>[] {
+  if (status === 'new') {
+    return [
+      { value: 'open', label: t('move.take'), description: t('move.takeHint') },
+      { value: 'resolved', label: t('move.takeAndResolve'), description: t('move.takeAndResolveHint') },
+    ];
+  }
+  return statusMovesFrom(status).map((to) => ({
+    value: to,
+    label: status === 'resolved' ? t('move.reopen') : statusLabel(to),
+    description: t(to === 'pending' || to === 'resolved' ? `move.${to}` : 'move.open'),
+  }));
+}
+
+type StatusPickerProps = { status: TicketStatus; onPick: (to: TicketStatus) => void; onClose: () => void };
+
+/** Offers only the legal moves. */
+export function StatusPicker({ status, onPick, onClose }: StatusPickerProps) {
+  const options = movesFrom(status).map((move, index) => ({
+    ...move,
+    ...STATUS_LOOKS[move.value],
+    shortcut: digitFor(index),
+  }));
+  return <Picker title={t('field.status')} options={options} onChange={onPick} onClose={onClose} />;
+}

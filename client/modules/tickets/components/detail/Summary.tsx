@@ -1,0 +1,105 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Icon, Inline, Stack, Text, Touchable } from '@/common/components';
+import { makeStyles, type Tone } from '@/common/theme';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/tickets.detail';
+import { PRIORITY_LOOKS, priorityLabel, statusLabel } from '../../looks';
+import { StatusPill } from '../marks';
+import type { TicketFacts } from '../../hooks/detail/useTicket';
+import { RelatedLinks } from './RelatedLinks';
+
+export type PickedField = 'status' | 'priority' | 'assignee';
+
+type WellProps = { field: PickedField; value: string; tone?: Tone; onPick?: (field: PickedField) => void };
+
+function Well({ field, value, tone, onPick }: WellProps) {
+  const styles = useStyles();
+  const label = t(`field.${field}`);
+  const look = { testID: `ticket-${field}`, style: [styles.well, field === 'assignee' && styles.wider] };
+  const content = (
+    <>
+      <Inline spread gap="xxs">
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrinks}>
+          {label}
+        </Text>
+        {onPick && <Icon name="chevron-down" size={14} color="secondary" />}
+      </Inline>
+      <Text variant="label" weight="semibold" tone={tone} numberOfLines={1}>
+        {value}
+      </Text>
+    </>
+  );
+  if (!onPick) return <View {...look}>{content}</View>;
+  return (
+    <Touchable aria-label={common('labelled', { label, value })} onPress={() => onPick(field)} {...look}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Someone who only asked is told where things stand in a sentence. */
+function Standing({ ticket: { status, assigneeName } }: { ticket: TicketFacts }) {
+  const styles = useStyles();
+  const sentence =
+    status === 'open' && assigneeName ? t('standing.taken', { name: assigneeName }) : t(`standing.${status}`);
+  return (
+    <Inline style={styles.standing}>
+      <StatusPill status={status} testID="ticket-status" />
+      <Text variant="bodySmall" color="secondary" style={styles.shrinks}>
+        {sentence}
+      </Text>
+    </Inline>
+  );
+}
+
+interface SummaryProps {
+  ticket: TicketFacts;
+  /** Left out when the ticket cannot be changed. */
+  onPick?: (field: PickedField) => void;
+}
+
+export const Summary = memo(function Summary({ ticket, onPick }: SummaryProps) {
+  const styles = useStyles();
+  const { subject, status, priority, assigneeName, canWork } = ticket;
+  const pressing = priority === 'urgent' || priority === 'high';
+  return (
+    <Stack gap="sm" style={styles.summary}>
+      <Text selectable variant={subject.length > 70 ? 'rowTitle' : 'heading'} role="heading" testID="ticket-subject">
+        {subject}
+      </Text>
+      <View>
+        {canWork ? (
+          <Inline style={styles.wells}>
+            <Well field="status" value={statusLabel(status)} onPick={onPick} />
+            <Well
+              field="priority"
+              value={priorityLabel(priority)}
+              tone={pressing ? PRIORITY_LOOKS[priority].tone : undefined}
+              onPick={onPick}
+            />
+            <Well field="assignee" value={assigneeName ?? t('unassigned')} onPick={onPick} />
+          </Inline>
+        ) : (
+          <Standing ticket={ticket} />
+        )}
+        <RelatedLinks ticket={ticket} />
+      </View>
+    </Stack>
+  );
+});
+
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  summary: { paddingTop: space.xs },
+  wells: { alignItems: 'stretch' },
+  well: {
+    flex: 3,
+    minHeight: size.touch,
+    padding: space.sm,
+    borderRadius: radius.well,
+    backgroundColor: colors.well,
+  },
+  wider: { flex: 4 },
+  standing: { paddingVertical: space.xs },
+  shrinks: { flexShrink: 1 },
+}));

@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { ActionMenu, IconButton } from '@/common/components';
+import { t } from '@/i18n/en/tickets.detail';
+import { TimerButton } from '@/modules/time/components/TimerButton';
+import type { TicketFacts } from '../../hooks/detail/useTicket';
+import type { SheetName } from './TicketSheets';
+
+interface TicketActionsProps {
+  ticket: TicketFacts;
+  timeable: boolean;
+  onPin?: () => void;
+  /** Left out when the ticket cannot be changed. */
+  onOpen?: (sheet: SheetName) => void;
+}
+
+export const TicketActions = memo(function TicketActions({ ticket, timeable, onPin, onOpen }: TicketActionsProps) {
+  return (
+    <>
+      <TimerButton ticket={ticket} mayStart={timeable} />
+      {onPin && <IconButton icon="pin-outline" label={t('pin')} onPress={onPin} />}
+      {onOpen && (
+        <ActionMenu
+          testID="ticket-menu"
+          actions={[
+            { label: t('menu.edit'), icon: 'create-outline', onPress: () => onOpen('details') },
+            { label: t('menu.move'), icon: 'file-tray-outline', onPress: () => onOpen('move') },
+            { label: t('menu.logTime'), icon: 'time-outline', onPress: () => onOpen('time') },
+            !ticket.requestId && {
+              label: t('menu.duplicate'),
+              icon: 'copy-outline',
+              onPress: () => onOpen('duplicate'),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+});

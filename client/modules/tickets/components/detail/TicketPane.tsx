@@ -1,0 +1,145 @@
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { IconButton, Screen, Stack } from '@/common/components';
+import { t as common } from '@/i18n/en/common';
+import { useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/tickets.detail';
+import { TimedTicketContext } from '@/modules/time/components/TimerStatus';
+import { useTimeActions } from '@/modules/time/hooks/useTimeActions';
+import { ticketName } from '../../looks';
+import { MissingRecords, MissingTicket } from './MissingTicket';
+import type { ComposerHandle, FocusRequest } from './Composer';
+import { ComposingScreen } from './ComposingScreen';
+import { CopyDraft } from './CopyDraft';
+import { Heading } from './Heading';
+import { Summary } from './Summary';
+import { TicketActions } from './TicketActions';
+import { type SheetName, TicketSheets } from './TicketSheets';
+import { type Tab, TabBar, TabContent } from './TicketTabs';
+import { useCramped } from '../../hooks/detail/useCramped';
+import { useTicket } from '../../hooks/detail/useTicket';
+
+/** What keys can do to a ticket. Each does nothing where the user could not do it by hand. */
+export interface TicketHandle extends ComposerHandle {
+  reply: () => void;
+  note: () => void;
+  pickStatus: () => void;
+  pickPriority: () => void;
+  pickAssignee: () => void;
+  toggleTimer: () => void;
+}
+
+export interface TicketPaneProps {
+  ticketId: string;
+  /** Its row from a list, which is drawn until the rest arrives. */
+  preview?: Ticket;
+  pinned?: boolean;
+  /** Keys act on this pane. */
+  focused?: boolean;
+  onPin?: () => void;
+  onClose?: () => void;
+  onBack?: () => void;
+  /** The user has moved it to a queue that they cannot see. It defaults to going back or closing. */
+  onMovedAway?: () => void;
+  ref?: Ref<TicketHandle>;
+}
+
+/** One ticket, whole: a screen on a phone and a pane on a wide one. */
+export function TicketPane(props: TicketPaneProps) {
+  return <OneTicket key={props.ticketId} {...props} />;
+}
+
+function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack, onMovedAway, ref }: TicketPaneProps) {
+  const { ticket, facts, query, refusal, complete } = useTicket(ticketId, preview);
+  const timer = useTimeActions();
+  const { cramped, measureHeader } = useCramped();
+  const composer = useRef<ComposerHandle>(null);
+  const [tab, setTab] = useState<Tab>('conversation');
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
+  const changeable = Boolean(ticket?.canWork) && ticket?.status !== 'closed';
+  // A delegate works this ticket alone, and has no timer that follows them round the app.
+  const timeable = useAllows(WORKS_TICKETS) && changeable;
+
+  const write = (internal: boolean) => {
+    setTab('conversation');
+    setFocusRequest({ internal });
+  };
+  const showTab = (next: Tab) => {
+    setFocusRequest(null);
+    setTab(next);
+  };
+  const open = (name: SheetName) => (changeable || !ticket) && setSheet(name);
+  useImperativeHandle(ref, () => ({
+    reply: () => write(false),
+    note: () => ticket?.canWork !== false && write(true),
+    send: () => composer.current?.send(),
+    pickSavedReply: () => composer.current?.pickSavedReply(),
+    pickStatus: () => open('status'),
+    pickPriority: () => open('priority'),
+    pickAssignee: () => open('assignee'),
+    toggleTimer: () => void (ticket && timeable && timer.toggle(ticket)),
+  }));
+
+  const close = onClose && !onBack && (
+    <IconButton icon="close" label={pinned ? t('unpin') : common('close')} onPress={onClose} />
+  );
+  if (!ticket || !facts) {
+    return (
+      <Screen readable title={t('title')} onBack={onBack} actions={close}>
+        <MissingTicket query={query} refused={refusal?.detail} />
+        <CopyDraft ticketId={ticketId} />
+      </Screen>
+    );
+  }
+
+  const openSheet = changeable ? setSheet : undefined;
+  const header = (
+    <Stack gap="xs" onLayout={measureHeader}>
+      <Summary ticket={facts} onPick={openSheet} />
+      <TabBar ticket={ticket} tab={tab} onChange={showTab} />
+    </Stack>
+  );
+  const actions = (
+    <>
+      <TicketActions ticket={facts} timeable={timeable} onPin={pinned ? undefined : onPin} onOpen={openSheet} />
+      {close}
+    </>
+  );
+
+  return (
+    <TimedTicketContext value={ticketId}>
+      <ComposingScreen
+        readable
+        scroll={false}
+        testID={pinned ? 'pinned-ticket' : 'ticket'}
+        title={`${ticketName(ticket)} ${ticket.subject}`}
+        titleContent={<Heading ticket={facts} pinned={pinned} withSubject={cramped} />}
+        onBack={onBack}
+        actions={actions}
+        toolbar={!cramped && header}
+        composing={tab === 'conversation'}
+        composer={{ ticket, focusRequest, hintsKeys: focused, ref: composer }}
+      >
+        <TabContent
+          ticket={ticket}
+          tab={tab}
+          lead={cramped && header}
+          missing={!complete && <MissingRecords query={query} />}
+          onLogTime={changeable ? () => setSheet('time') : undefined}
+        />
+      </ComposingScreen>
+      {sheet && ticket.canWork && (
+        <TicketSheets
+          ticket={ticket}
+          sheet={sheet}
+          onOpen={setSheet}
+          // A pick may have opened the next sheet by the time that its own closes.
+          onClose={() => setSheet((current) => (current === sheet ? null : current))}
+          onMovedAway={onMovedAway ?? onBack ?? onClose}
+        />
+      )}
+    </TimedTicketContext>
+  );
+}

@@ -1,0 +1,97 @@
+import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
+import { useState } from 'react';
+import { toast } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { useAccount } from '@/common/session/access';
+import { t } from '@/i18n/en/tickets.detail';
+import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
+import { LogTimeSheet } from '@/modules/time/components/EntrySheets';
+import type { Named } from '../../services/changes';
+import { ticketName } from '../../looks';
+import type { ShownDetail } from '../../services/overlay';
+import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
+import { useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+import { useTicketActions } from '../../hooks/useTicketActions';
+import { DetailsSheet } from './DetailsSheet';
+import { DuplicatePicker } from './DuplicatePicker';
+import { StatusPicker } from './StatusPicker';
+
+export type SheetName = 'status' | 'priority' | 'assignee' | 'outcome' | 'details' | 'move' | 'duplicate' | 'time';
+
+interface TicketSheetsProps {
+  ticket: ShownDetail;
+  sheet: SheetName;
+  onOpen: (sheet: SheetName) => void;
+  onClose: () => void;
+  /** The ticket has gone to a queue where the user cannot see it. */
+  onMovedAway?: () => void;
+}
+
+const reported = (action: Promise<unknown>) => void action.catch((error) => toast.error(errorMessage(error)));
+
+/** Whichever sheet is open over a ticket that the user may change. */
+export function TicketSheets(props: TicketSheetsProps) {
+  return <OpenSheet key={props.sheet} {...props} />;
+}
+
+function OpenSheet({ ticket: latest, sheet, onOpen, onClose, onMovedAway }: TicketSheetsProps) {
+  // The ticket as it was before the sheet covered it. A colleague's change since then becomes a conflict, rather than
+  // being overwritten unseen or moving the options under a finger.
+  const [ticket] = useState(latest);
+  const { user } = useAccount();
+  const actions = useTicketActions();
+  const worked = useWorkedQueues().data?.items;
+
+  const setStatus = (to: TicketStatus) =>
+    to === 'resolved' && ticket.requestId ? onOpen('outcome') : reported(actions.setStatus(ticket, { to }));
+  const move = async (queue: Named) => {
+    if (queue.id === ticket.queueId) return;
+    await actions.move(ticket, queue);
+    toast.success(t('menu.moved', { ticket: ticketName(ticket), queue: queue.name }));
+    if (ticket.requesterId !== user.id && !worked?.some(({ id }) => id === queue.id)) onMovedAway?.();
+  };
+
+  switch (sheet) {
+    case 'status':
+      return <StatusPicker status={ticket.status} onPick={setStatus} onClose={onClose} />;
+    case 'priority':
+      return (
+        <PriorityPicker
+          value={ticket.priority}
+          onPick={(to) => to !== ticket.priority && reported(actions.setPriority(ticket, to))}
+          onClose={onClose}
+        />
+      );
+    case 'assignee':
+      return (
+        <AssigneePicker
+          queueIds={[ticket.queueId]}
+          value={ticket.assigneeId}
+          onPick={(to) => (to?.id ?? null) !== ticket.assigneeId && reported(actions.assign(ticket, to))}
+          onClose={onClose}
+        />
+      );
+    case 'outcome':
+      return (
+        <OutcomeSheet
+          visible
+          onAnswer={(outcome) => actions.setStatus(ticket, { to: 'resolved', outcome })}
+          onClose={onClose}
+        />
+      );
+    case 'details':
+      return <DetailsSheet ticket={ticket} onClose={onClose} />;
+    case 'move':
+      return <MovePicker value={ticket.queueId} onPick={(queue) => reported(move(queue))} onClose={onClose} />;
+    case 'duplicate':
+      return (
+        <DuplicatePicker
+          ticket={ticket}
+          onPick={(duplicateOfId) => reported(actions.setStatus(ticket, { to: 'resolved', duplicateOfId }))}
+          onClose={onClose}
+        />
+      );
+    case 'time':
+      return <LogTimeSheet ticket={ticket} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,113 @@
+import { PRIORITIES, type Priority, STATUSES, TICKET_LIMITS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { TICKET_SORTS } from '@schooldesk/contract/tickets/views';
+import { uniqBy } from 'es-toolkit';
+import { memo, useState } from 'react';
+import { Avatar, FilterChip, type Option } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { useAccount, useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/tickets';
+import { useApiQuery } from '@/sync';
+import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../../looks';
+import { useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+import type { ListView, StatusFilter } from '../../services/list/listView';
+
+type FilterProps = { view: ListView; onChange: (change: Partial<ListView>) => void };
+
+const STATUS_OPTIONS: Option<StatusFilter>[] = [
+  { value: 'active', label: t('filter.active'), description: t('filter.activeHint'), icon: 'pulse-outline' },
+  ...STATUSES.map((status) => ({ ...STATUS_LOOKS[status], value: status, label: statusLabel(status) })),
+  { value: 'any', label: t('filter.anyStatus'), icon: 'layers-outline' },
+];
+
+const PRIORITY_OPTIONS = [...PRIORITIES]
+  .reverse()
+  .map((priority) => ({ ...PRIORITY_LOOKS[priority], value: priority, label: priorityLabel(priority) }));
+
+const SORT_OPTIONS = TICKET_SORTS.map((sort) => ({ value: sort, label: t(`sort.${sort}`) }));
+
+/** The chips over the list. Someone who only reports problems has just the status. */
+export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
+  const works = useAllows(WORKS_TICKETS);
+  return (
+    <>
+      <FilterChip
+        label={t('filter.status')}
+        options={STATUS_OPTIONS}
+        value={view.status}
+        active={view.status !== 'any'}
+        onChange={(status) => onChange({ status })}
+      />
+      {works && (
+        <>
+          <FilterChip<Priority>
+            multiple
+            label={t('filter.priority')}
+            options={PRIORITY_OPTIONS}
+            value={view.priorities}
+            onChange={(priorities) => onChange({ priorities })}
+            onClear={() => onChange({ priorities: [] })}
+          />
+          {view.view !== 'mine' && view.view !== 'unassigned' && <AssigneeFilter view={view} onChange={onChange} />}
+          <LocationFilter view={view} onChange={onChange} />
+          {/* The server lists what a search finds newest first. */}
+          {!view.q && (
+            <FilterChip
+              label={t('filter.sort')}
+              options={SORT_OPTIONS}
+              value={view.sort}
+              active={view.sort !== 'newest'}
+              onChange={(sort) => onChange({ sort })}
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+});
+
+function AssigneeFilter({ view: { queueId, assigneeId }, onChange }: FilterProps) {
+  const { user } = useAccount();
+  const queues = useWorkedQueues().data?.items ?? [];
+  const workers = queues.filter(({ id }) => !queueId || id === queueId).flatMap((queue) => queue.workers);
+  const people = uniqBy([user, ...workers], ({ id }) => id).map(({ id, name }) => ({
+    value: id,
+    label: id === user.id ? t('filter.me') : name,
+    leading: <Avatar name={name} />,
+  }));
+  const options: Option[] = [{ value: 'none', label: t('unassigned'), icon: 'file-tray-outline' }, ...people];
+  const known = !assigneeId || options.some(({ value }) => value === assigneeId);
+  return (
+    <FilterChip
+      label={t('filter.assignee')}
+      options={options}
+      value={assigneeId}
+      valueLabel={known ? undefined : t('filter.someoneElse')}
+      onChange={(chosen) => onChange({ assigneeId: chosen })}
+      onClear={() => onChange({ assigneeId: undefined })}
+    />
+  );
+}
+
+function LocationFilter({ view: { location }, onChange }: FilterProps) {
+  const [typed, setTyped] = useState<string>();
+  const { data, error, isLoading, isPlaceholderData } = useApiQuery('GET /ticket-locations', {
+    topic: [],
+    query: { q: typed?.slice(0, TICKET_LIMITS.search) },
+    enabled: typed !== undefined,
+    keepPrevious: true,
+  });
+  return (
+    <FilterChip
+      label={t('filter.location')}
+      options={(data?.items ?? []).map((name) => ({ value: name, label: name }))}
+      value={location}
+      valueLabel={location}
+      loading={isLoading || isPlaceholderData}
+      emptyText={error ? errorMessage(error) : undefined}
+      onOpen={() => setTyped('')}
+      onSearch={setTyped}
+      onChange={(chosen) => onChange({ location: chosen })}
+      onClear={() => onChange({ location: undefined })}
+    />
+  );
+}

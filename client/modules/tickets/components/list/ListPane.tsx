@@ -1,0 +1,144 @@
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { memo, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import type { TextInput } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { AddButton, Button, ChipRow, IconButton, Inline, Picker, Screen } from '@/common/components';
+import { useAllows } from '@/common/session/access';
+import { makeStyles, useLayout } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
+import { t } from '@/i18n/en/tickets';
+import { BulkActions } from '../bulk/BulkActions';
+import { Filters } from './Filters';
+import { ListMenu } from './ListMenu';
+import { readView, type ListView } from '../../services/list/listView';
+import { NoTickets } from './NoTickets';
+import { MOST_MARKED, type RowStore } from '../../services/list/rowState';
+import { useSources } from '../../hooks/list/useSources';
+import { TicketList } from './TicketList';
+import type { RowHandlers } from './TicketRow';
+import { TicketSearch } from './TicketSearch';
+
+export type ListHandle = { search: () => void; chooseQueue: () => void };
+
+type ListPaneProps = RowHandlers & {
+  view: ListView;
+  store: RowStore;
+  pinnedId?: string;
+  onView: (view: ListView) => void;
+  onCreate: () => void;
+  onShowKeys: () => void;
+  ref: Ref<ListHandle>;
+};
+
+export const ListPane = memo(function ListPane(props: ListPaneProps) {
+  const { view, store, pinnedId, onView, onCreate, onShowKeys, ref, ...handlers } = props;
+  const styles = useStyles();
+  const { split } = useLayout();
+  const works = useAllows(WORKS_TICKETS);
+  const hasRows = useStore(store, ({ rows }) => Boolean(rows?.length));
+  const chosen = useStore(
+    store,
+    useShallow(({ rows = [], marked }) => marked && rows.filter(({ id }) => marked.has(id))),
+  );
+  const { sources, current } = useSources(view);
+  const field = useRef<TextInput>(null);
+  const [choosing, setChoosing] = useState(false);
+  const [searchOpened, setSearchOpened] = useState(false);
+  const searching = split || searchOpened || Boolean(view.q);
+
+  const change = useLatestCallback((changed: Partial<ListView>) => onView({ ...view, ...changed }));
+  const search = useLatestCallback((q: string) => change({ q: q || undefined }));
+  const openSearch = () => (field.current ? field.current.focus() : setSearchOpened(true));
+  const closeSearch = () => {
+    setSearchOpened(false);
+    search('');
+  };
+  const mark = (ids?: string[]) => store.setState({ marked: ids && new Set(ids.slice(0, MOST_MARKED)) });
+  useImperativeHandle(ref, () => ({ search: openSearch, chooseQueue: () => setChoosing(true) }));
+
+  const createLabel = t(works ? 'create.title' : 'create.report');
+  const actions = chosen ? (
+    <>
+      <Button
+        compact
+        variant="text"
+        label={t('bulk.all')}
+        onPress={() => mark(store.getState().rows?.map(({ id }) => id))}
+      />
+      <IconButton icon="close" label={t('bulk.stop')} onPress={() => mark()} />
+    </>
+  ) : (
+    <>
+      {!split && (
+        <IconButton
+          icon={searching ? 'close' : 'search-outline'}
+          label={t(searching ? 'search.close' : 'search.label')}
+          onPress={searching ? closeSearch : openSearch}
+        />
+      )}
+      <ListMenu onSelect={works && hasRows && (() => mark([]))} onShowKeys={onShowKeys} />
+      {split && (
+        <Button
+          compact
+          icon="add"
+          label={t(works ? 'create.short' : 'create.reportShort')}
+          aria-label={createLabel}
+          onPress={onCreate}
+        />
+      )}
+    </>
+  );
+  const filters = <Filters view={view} onChange={change} />;
+  const searchesPart = works && Boolean(view.q) && view.view !== 'all';
+  const toolbar = (
+    <>
+      {searching && <TicketSearch ref={field} q={view.q ?? ''} autoFocus={searchOpened} onSearch={search} />}
+      {/* A mouse cannot swipe, so beside a ticket the chips wrap. */}
+      {split ? (
+        <Inline wrap style={styles.chips}>
+          {filters}
+        </Inline>
+      ) : (
+        <ChipRow bleed>{filters}</ChipRow>
+      )}
+      {searchesPart && (
+        <Button
+          compact
+          variant="tinted"
+          label={t('search.everywhere')}
+          onPress={() => onView(readView({ view: 'all', q: view.q }))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={chosen ? t('bulk.count', { count: chosen.length }) : (current?.label ?? t('title'))}
+      onTitlePress={chosen ? undefined : () => setChoosing(true)}
+      scroll={false}
+      actions={actions}
+      toolbar={toolbar}
+      floating={!split && !chosen && <AddButton label={createLabel} onPress={onCreate} />}
+      footer={chosen && <BulkActions tickets={chosen} onDone={() => mark()} />}
+    >
+      <TicketList
+        empty={<NoTickets view={view} onChange={onView} onCreate={onCreate} />}
+        {...{ view, store, pinnedId, ...handlers }}
+      />
+      <Picker
+        visible={choosing}
+        title={t('view.choose')}
+        options={sources}
+        value={current?.value}
+        onChange={(value) =>
+          onView(readView({ ...sources.find((each) => each.value === value)?.params, sort: view.sort }))
+        }
+        onClose={() => setChoosing(false)}
+      />
+    </Screen>
+  );
+});
+
+const useStyles = makeStyles(() => ({ chips: { rowGap: 0 } }));

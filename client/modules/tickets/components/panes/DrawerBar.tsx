@@ -1,0 +1,34 @@
+import { Button, IconButton, Inline } from '@/common/components';
+import { makeStyles } from '@/common/theme';
+import { t } from '@/i18n/en/tickets';
+import type { ListView } from '../../services/list/listView';
+import { useSources } from '../../hooks/list/useSources';
+
+type DrawerBarProps = { view: ListView; shown: boolean; onToggle: () => void; onStep: (direction: 1 | -1) => void };
+
+/** Stands in for the list while two tickets fill the screen. */
+export function DrawerBar({ view, shown, onToggle, onStep }: DrawerBarProps) {
+  const styles = useStyles();
+  const title = useSources(view).current?.label ?? t('title');
+  return (
+    <Inline gap="xs" style={styles.bar}>
+      <Button
+        compact
+        variant="tinted"
+        icon="list"
+        label={title}
+        aria-label={t('panes.showList', { title })}
+        aria-expanded={shown}
+        style={styles.toggle}
+        onPress={onToggle}
+      />
+      <IconButton icon="chevron-up" label={t('panes.previous')} onPress={() => onStep(-1)} />
+      <IconButton icon="chevron-down" label={t('panes.next')} onPress={() => onStep(1)} />
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  bar: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  toggle: { flexShrink: 1 },
+}));

@@ -1,0 +1,76 @@
+import type { Priority } from '@schooldesk/contract/tickets/rules';
+import { intersectionBy, uniqBy } from 'es-toolkit';
+import { Avatar, type Option, Picker } from '@/common/components';
+import { errorMessage } from '@/common/errors';
+import { useAccount } from '@/common/session/access';
+import { t } from '@/i18n/en/tickets.detail';
+import type { Named } from '../services/changes';
+import { PRIORITY_LOOKS, priorityLabel } from '../looks';
+import { useQueueNames, useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+
+type PickerProps<Value, Picked = Value> = { value?: Value; onPick: (picked: Picked) => unknown; onClose: () => void };
+
+const MOST_URGENT_FIRST: Priority[] = ['urgent', 'high', 'normal', 'low'];
+const NOBODY = 'nobody';
+const DIGITS = 9;
+
+/** Digits pick among the first options, which leaves the letters for searching. */
+export const digitFor = (index: number) => (index < DIGITS ? String(index + 1) : undefined);
+
+export function PriorityPicker({ value, onPick, onClose }: PickerProps<Priority>) {
+  const options = MOST_URGENT_FIRST.map((priority, index) => ({
+    ...PRIORITY_LOOKS[priority],
+    value: priority,
+    label: priorityLabel(priority),
+    shortcut: digitFor(index),
+  }));
+  return <Picker title={t('field.priority')} options={options} value={value} onChange={onPick} onClose={onClose} />;
+}
+
+/** Offers the user first, and then those who work every one of the queues. */
+export function AssigneePicker({
+  queueIds,
+  value,
+  onPick,
+  onClose,
+}: PickerProps<string | null, Named | null> & { queueIds: readonly string[] }) {
+  const { user } = useAccount();
+  const queues = useWorkedQueues().data?.items ?? [];
+  const [first = [], ...others] = queueIds.map((id) => queues.find((queue) => queue.id === id)?.workers ?? []);
+  const shared = others.reduce((kept, workers) => intersectionBy(kept, workers, ({ id }) => id), first);
+  const people = uniqBy<Named, string>([{ id: user.id, name: user.name }, ...shared], ({ id }) => id);
+
+  const options: Option[] = people.map(({ id, name }, index) => ({
+    value: id,
+    label: id === user.id ? t('me', { name }) : name,
+    leading: <Avatar name={name} size={28} />,
+    shortcut: digitFor(index),
+  }));
+  if (value !== null)
+    options.push({ value: NOBODY, label: t('unassigned'), icon: 'person-remove-outline', shortcut: '0' });
+  return (
+    <Picker
+      title={t('field.assignee')}
+      options={options}
+      value={value}
+      onChange={(id) => onPick(people.find((person) => person.id === id) ?? null)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function MovePicker({ value, onPick, onClose }: PickerProps<string, Named>) {
+  const { data, error, isLoading } = useQueueNames();
+  const queues = data?.items ?? [];
+  return (
+    <Picker
+      title={t('menu.move')}
+      options={queues.map(({ id, name }, index) => ({ value: id, label: name, shortcut: digitFor(index) }))}
+      value={value}
+      loading={isLoading}
+      emptyText={error ? errorMessage(error) : undefined}
+      onChange={(id) => queues.filter((queue) => queue.id === id).forEach(onPick)}
+      onClose={onClose}
+    />
+  );
+}

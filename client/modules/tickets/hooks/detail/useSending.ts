@@ -1,0 +1,109 @@
+import type { Outcome } from '@schooldesk/contract/tickets/inputs';
+import {
+  statusAfterMessage,
+  statusMovesFrom,
+  TICKET_LIMITS,
+  type TicketStatus,
+} from '@schooldesk/contract/tickets/rules';
+
+import { useRef, useState } from 'react';
+import { errorMessage } from '@/common/errors';
+import { useAccount } from '@/common/session/access';
+import { t } from '@/i18n/en/tickets.detail';
+import { type Attach, uploadsOf } from '@/modules/attachments';
+import { offerToStopTimer } from '@/modules/time/services/prompts';
+import { type Draft, useDraft, useOutbox } from '@/sync';
+import { fieldItems, messageItem, statusEdits } from '../../services/changes';
+import { ticketPath } from '../../looks';
+import type { ShownDetail } from '../../services/overlay';
+import { arrivedSince, readUpTo } from '../../services/detail/entries';
+
+/** `readUpTo` is how far the thread had got when the user began to write. */
+const BLANK = { body: '', internal: false, readUpTo: '' };
+export type MessageDraft = Draft<typeof BLANK>;
+
+export const useMessageDraft = (ticketId: string): MessageDraft => useDraft(`reply:${ticketId}`, BLANK);
+
+/** A press this soon after a send is a stray repeat, and no reason to complain of the emptied field. */
+const REPEAT_MS = 1500;
+
+/** What stands between the press and the outbox. `then` is the status to set after the message. */
+type Hold = { ask: 'arrived' | 'outcome'; then?: TicketStatus };
+
+export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Attach) {
+  const { user } = useAccount();
+  const outbox = useOutbox();
+  const [problem, setProblem] = useState<string>();
+  const [hold, setHold] = useState<Hold | null>(null);
+  const last = useRef({ id: '', at: 0 });
+  const { body, internal } = draft.value;
+  const typed = useRef(body);
+  const status = statusAfterMessage(ticket, { internal, authorId: user.id });
+  const moves: readonly TicketStatus[] = !ticket.canWork
+    ? []
+    : status === 'new'
+      ? ['resolved']
+      : statusMovesFrom(status);
+  const arrived = arrivedSince(ticket.messages, draft.value.readUpTo, user.id);
+  const excess = body.trim().length - TICKET_LIMITS.body;
+
+  /** Throws when the device is full, with the draft intact. */
+  async function store(then?: TicketStatus, outcome?: Outcome) {
+    if (last.current.id === draft.id) return;
+    last.current = { id: draft.id, at: Date.now() };
+    typed.current = body;
+    const text = body.trim() || t('composer.onlyFiles', { count: draft.files.length });
+    const edits = then && moves.includes(then) ? statusEdits(status, { to: then, outcome }, user) : [];
+    try {
+      await outbox.enqueue(
+        messageItem(ticket, { id: draft.id, body: text, internal }),
+        ...fieldItems(ticket, edits, draft.id),
+        ...uploadsOf(draft, { parentType: 'ticket', parentId: ticket.id, link: ticketPath(ticket.id) }),
+      );
+    } catch (error) {
+      last.current = { id: '', at: 0 };
+      throw error;
+    }
+    // In one step, so that the field never shows Reply between a note and its afterthought, or drops keys typed meanwhile.
+    const cleared = draft.clear();
+    const afterthought = typed.current.startsWith(body) ? typed.current.slice(body.length) : typed.current;
+    draft.set({ internal, body: afterthought, readUpTo: afterthought && readUpTo(ticket) });
+    await cleared;
+    if (then === 'resolved') offerToStopTimer(ticket.id);
+  }
+
+  async function proceed(then?: TicketStatus) {
+    const needsOutcome = then === 'resolved' && moves.includes(then) && ticket.requestId;
+    setHold(needsOutcome ? { ask: 'outcome', then } : null);
+    if (!needsOutcome) await store(then).catch((error) => setProblem(errorMessage(error)));
+  }
+
+  async function send(then?: TicketStatus) {
+    setProblem(undefined);
+    if (excess > 0) return;
+    if (attach.busy) return setProblem(t('composer.preparing'));
+    if (!body.trim() && draft.files.length === 0) {
+      return Date.now() - last.current.at > REPEAT_MS ? setProblem(t('composer.empty')) : undefined;
+    }
+    if (arrived.length === 0) return proceed(then);
+    setHold({ ask: 'arrived', then });
+  }
+
+  /** Only an answer marks the new messages as read: a double click also closes their sheet. */
+  async function answerArrived(sendNow: boolean) {
+    draft.set({ readUpTo: readUpTo(ticket) });
+    if (sendNow) await proceed(hold?.then);
+    else setHold(null);
+  }
+
+  function write(text: string) {
+    setProblem(undefined);
+    typed.current = text;
+    draft.set({ body: text, readUpTo: text ? draft.value.readUpTo || readUpTo(ticket) : '' });
+  }
+
+  const limit =
+    excess > 0 ? t('composer.tooLong', { count: excess, limit: TICKET_LIMITS.body.toLocaleString() }) : undefined;
+  const error = limit ?? problem ?? (draft.unsaved ? t('composer.unsaved') : undefined);
+  return { status, moves, arrived, hold, error, write, send, answerArrived, store, release: () => setHold(null) };
+}

@@ -1,0 +1,63 @@
+import type { Page } from '@schooldesk/contract/api';
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { maxBy, omit } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { hasStatus } from '@/common/api/errors';
+import { useAccount } from '@/common/session/access';
+import { useApiQuery, useParked, usePending } from '@/sync';
+import { readOf } from '@/sync/reading/keys';
+import { overlayDetail, type ShownDetail, TICKET_WRITES, withoutThread } from '../../services/overlay';
+import { useUnsentTickets } from '../useShownTickets';
+
+const GROWS_WITH_THREAD = ['messages', 'statusChanges', 'waiting', 'version', 'updatedAt'] as const;
+
+/** What the header shows. It keeps its identity while only the thread changes. */
+export type TicketFacts = Omit<ShownDetail, (typeof GROWS_WITH_THREAD)[number]>;
+
+const factsOf = (ticket?: ShownDetail): TicketFacts | undefined => ticket && omit(ticket, GROWS_WITH_THREAD);
+
+function findListed(client: QueryClient, id: string): Ticket | undefined {
+  const rows = client
+    .getQueriesData<Page<Ticket> | InfiniteData<Page<Ticket>>>({
+      predicate: ({ queryKey }) => readOf(queryKey).endpoint === 'GET /tickets',
+    })
+    .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
+    .flatMap((page) => page.items.filter((row) => row.id === id));
+  return maxBy(rows, ({ version }) => version);
+}
+
+/**
+ * A ticket with its pending writes. Until its thread arrives, or offline without a copy, its row from a list stands in,
+ * so it can be worked at once; `complete` is then false.
+ */
+export function useTicket(id: string, preview?: Ticket) {
+  const { user } = useAccount();
+  const client = useQueryClient();
+  const pending = usePending(TICKET_WRITES, id);
+  const refused = useParked(id).find(({ endpoint }) => endpoint === 'POST /tickets');
+  const [unsent] = useUnsentTickets(id);
+  const onServer =
+    !refused && !pending.some(({ endpoint, state }) => endpoint === 'POST /tickets' && state === 'waiting');
+  const query = useApiQuery('GET /tickets/:id', { topic: 'tickets', params: { id }, save: true, enabled: onServer });
+  const [listed] = useState(() => unsent ?? findListed(client, id));
+  const gone = Boolean(refused) || hasStatus(query.error, 403) || hasStatus(query.error, 404);
+  const { data } = query;
+
+  const ticket = useMemo(() => {
+    if (gone) return undefined;
+    const row = listed ?? preview;
+    const known = data && listed && listed.version > data.version ? { ...data, ...listed } : data;
+    const base = known ?? unsent ?? (row && withoutThread(row));
+    return base && overlayDetail(base, pending, user);
+  }, [gone, data, listed, preview, unsent, pending, user]);
+
+  return {
+    ticket,
+    facts: useShallow(factsOf)(ticket),
+    query,
+    refusal: refused?.refusal,
+    complete: Boolean(data ?? unsent),
+  };
+}

@@ -1,0 +1,58 @@
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import type { FlatList, LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { RowStore } from '../../services/list/rowState';
+
+/** Keeps the cursor's row in sight, and keeps the rows on screen still when a refresh adds or removes some above. */
+export function useListScroll<Row extends { id: string }>(
+  rows: readonly Row[] | undefined,
+  store: RowStore,
+  pitch: number,
+  showRows: (first: number, last: number) => void,
+) {
+  const ref = useRef<FlatList<Row>>(null);
+  const viewport = useRef({ offset: 0, height: 0 });
+  const shown = useRef(rows);
+
+  useLayoutEffect(() => {
+    const before = shown.current;
+    shown.current = rows;
+    const { offset } = viewport.current;
+    if (!before || !rows || offset <= 0) return;
+    const topIndex = Math.floor(offset / pitch);
+    const shift = rows.findIndex(({ id }) => id === before[topIndex]?.id) - topIndex;
+    const stillListed = topIndex + shift >= 0;
+    // When the next row has not moved alike, the top one alone was reordered, and following it would lose the place.
+    if (shift === 0 || !stillListed || rows[topIndex + shift + 1]?.id !== before[topIndex + 1]?.id) return;
+    viewport.current.offset += shift * pitch;
+    ref.current?.scrollToOffset({ offset: viewport.current.offset, animated: false });
+  }, [rows, pitch]);
+
+  useEffect(
+    () =>
+      store.subscribe(({ cursorId }, previous) => {
+        if (cursorId === previous.cursorId) return;
+        const index = shown.current?.findIndex(({ id }) => id === cursorId) ?? -1;
+        const { offset, height } = viewport.current;
+        if (index < 0 || height === 0) return;
+        // Half a row of margin shows that more follows.
+        const wanted = Math.max(Math.min(offset, (index - 0.5) * pitch), (index + 1.5) * pitch - height, 0);
+        if (wanted === offset) return;
+        viewport.current.offset = wanted;
+        ref.current?.scrollToOffset({ offset: wanted, animated: false });
+      }),
+    [store, pitch],
+  );
+
+  const moved = (change: Partial<typeof viewport.current>) => {
+    const { offset, height } = Object.assign(viewport.current, change);
+    showRows(Math.floor(offset / pitch), Math.ceil((offset + height) / pitch));
+  };
+
+  return {
+    ref,
+    scrollEventThrottle: 16,
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      moved({ offset: nativeEvent.contentOffset.y }),
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => moved({ height: nativeEvent.layout.height }),
+  };
+}

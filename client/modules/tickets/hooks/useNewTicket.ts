@@ -1,0 +1,94 @@
+import { TICKET_LIMITS, WORKS_TICKETS, type Priority } from '@schooldesk/contract/tickets/rules';
+import type { Requester } from '@schooldesk/contract/tickets/schemas';
+import { useAllows } from '@/common/session/access';
+import { t } from '@/i18n/en/tickets';
+import type { PickedAsset } from '@/modules/assets/components/AssetPicker';
+import { useAsset } from '@/modules/assets/hooks/useAsset';
+import { usePerson } from '@/modules/people/hooks/usePerson';
+import { useApiQuery, useDraft } from '@/sync';
+import { useQueueNames, useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+
+export type NewTicketParams = { assetId?: string; personId?: string; followUpOf?: string; queueId?: string };
+
+export type PickedRequester = Pick<Requester, 'id' | 'name'> & { location?: string | null };
+
+/** Only what the user has touched. The rest follows the record that the form was opened from, which may load late. */
+export interface Typed {
+  subject?: string;
+  description?: string;
+  queueId?: string;
+  kind?: 'it' | 'facilities';
+  priority?: Priority;
+  asset?: PickedAsset | null;
+  requester?: PickedRequester | null;
+  location?: string;
+}
+
+const UNTOUCHED: Typed = {};
+
+const orElse = <Value>(typed: Value | undefined, prefilled: Value) => (typed === undefined ? prefilled : typed);
+
+function useOrigin({ assetId, personId, followUpOf }: NewTicketParams, works: boolean) {
+  const earlier = useApiQuery('GET /tickets/:id', {
+    topic: 'tickets',
+    params: { id: followUpOf ?? '' },
+    save: true,
+    enabled: Boolean(followUpOf),
+  }).data;
+  const linkedId = assetId ?? earlier?.assetId;
+  const summary = useAsset(linkedId).summary;
+  const person = usePerson(personId).data;
+  const accounts = useApiQuery('GET /requesters', {
+    topic: [],
+    query: { q: person?.email ?? '' },
+    enabled: works && person?.kind === 'staff' && Boolean(person.email),
+  }).data?.items;
+  const earlierRequester = earlier?.requesterId ? { id: earlier.requesterId, name: earlier.requesterName ?? '' } : null;
+  return {
+    earlier,
+    person,
+    linkedId,
+    asset: summary ? { id: summary.id, tag: summary.tag, name: summary.name, location: summary.location } : null,
+    requester: accounts?.find((account) => account.personId === personId) ?? earlierRequester,
+  };
+}
+
+/** The form's values: the draft laid over what the asset, person or earlier ticket suggests. */
+export function useNewTicket(params: NewTicketParams) {
+  const works = useAllows(WORKS_TICKETS);
+  const draft = useDraft(`newTicket:${params.followUpOf ?? params.assetId ?? params.personId ?? ''}`, UNTOUCHED);
+  const typed = draft.value;
+  const origin = useOrigin(params, works);
+  const { earlier, person } = origin;
+  const queues = useQueueNames().data?.items ?? [];
+  const worked = useWorkedQueues().data?.items ?? [];
+
+  const queueOf = (id?: string) => queues.find((queue) => queue.id === id);
+  const ownQueue = worked.find(({ kind }) => kind === 'it') ?? worked[0];
+  const kind = typed.kind ?? (earlier ? undefined : 'it');
+  const queue = works
+    ? (queueOf(typed.queueId) ?? queueOf(earlier?.queueId) ?? queueOf(params.queueId) ?? ownQueue)
+    : (queues.find((each) => each.kind === kind) ?? queueOf(earlier?.queueId));
+  /** Only those who work a queue may open a ticket there in someone else's name. */
+  const worksQueue = worked.some(({ id }) => id === queue?.id);
+  const asset = orElse(typed.asset, origin.asset);
+  const requester: PickedRequester | null = worksQueue ? orElse(typed.requester, origin.requester) : null;
+  const followUpSubject = earlier && t('create.followUpSubject', { subject: earlier.subject });
+
+  const body = {
+    id: draft.id,
+    subject: typed.subject ?? followUpSubject?.slice(0, TICKET_LIMITS.subject) ?? '',
+    description: typed.description ?? '',
+    queueId: queue?.id,
+    kind: works ? undefined : kind,
+    priority: typed.priority ?? 'normal',
+    assetId: typed.asset === undefined ? origin.linkedId : (typed.asset?.id ?? null),
+    requesterId: typed.requester === null ? null : requester?.id,
+    personId: params.personId,
+    location: typed.location ?? asset?.location ?? earlier?.location ?? requester?.location ?? person?.location ?? '',
+    followUpOfId: params.followUpOf,
+  };
+  return { draft, body, works, worksQueue, queues, queue, asset, requester, person, earlier };
+}
+
+export type NewTicketState = ReturnType<typeof useNewTicket>;

@@ -1,7 +1,0 @@
-import { useShortcuts } from '@/common/keyboard';
-import { bind, TICKET_KEYS } from './keyMap';
-
-/** The ticket's keys, for a ticket on a screen of its own. */
-export function useTicketKeys(ticket: { readonly current: Record<keyof typeof TICKET_KEYS, () => unknown> | null }) {
-  useShortcuts(bind(TICKET_KEYS, (name) => () => ticket.current?.[name]()));
-}

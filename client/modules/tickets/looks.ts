@@ -1,0 +1,29 @@
+import type { Priority, TicketStatus } from '@schooldesk/contract/tickets/rules';
+import type { IconName } from '@/common/components';
+import type { Tone } from '@/common/theme';
+import { t } from '@/i18n/en/tickets.detail';
+
+type Look = { tone: Tone; icon: IconName };
+
+export const STATUS_LOOKS: Record<TicketStatus, Look> = {
+  new: { tone: 'indigo', icon: 'sparkles-outline' },
+  open: { tone: 'blue', icon: 'ellipse-outline' },
+  pending: { tone: 'amber', icon: 'pause-circle-outline' },
+  resolved: { tone: 'green', icon: 'checkmark-circle-outline' },
+  closed: { tone: 'grey', icon: 'lock-closed-outline' },
+};
+
+export const PRIORITY_LOOKS: Record<Priority, Look> = {
+  urgent: { tone: 'red', icon: 'alert-circle' },
+  high: { tone: 'amber', icon: 'arrow-up' },
+  normal: { tone: 'indigo', icon: 'remove' },
+  low: { tone: 'grey', icon: 'arrow-down' },
+};
+
+export const statusLabel = (status: TicketStatus) => t(`status.${status}`);
+export const priorityLabel = (priority: Priority) => t(`priority.${priority}`);
+
+/** "#1286". A ticket has no number until the server has it. */
+export const ticketName = ({ number }: { number: number }) => (number ? `#${number}` : t('unnumbered'));
+
+export const ticketPath = (id: string) => `/tickets/${id}`;

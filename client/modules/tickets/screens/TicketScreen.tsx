@@ -1,0 +1,13 @@
+import { useRef } from 'react';
+import { useAppNavigation, useParams } from '@/common/navigation';
+import { useTicketKeys } from '../hooks/useTicketKeys';
+import { type TicketHandle, TicketPane } from '../components/detail/TicketPane';
+
+export function TicketScreen() {
+  const { id } = useParams<'Ticket'>();
+  const navigation = useAppNavigation();
+  const ticket = useRef<TicketHandle>(null);
+  useTicketKeys(ticket);
+  const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tickets'));
+  return <TicketPane ref={ticket} focused ticketId={id} onMovedAway={leave} />;
+}

@@ -1,0 +1,137 @@
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { EmptyState, Pane, toast } from '@/common/components';
+import { useBackPress } from '@/common/components/platform';
+import { tapHaptic } from '@/common/device/haptics';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
+import { useLayout } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
+import { t } from '@/i18n/en/tickets';
+import { BulkResults } from '../components/bulk/BulkResults';
+import { KeysSheet } from '../components/KeysSheet';
+import { useListKeys } from '../hooks/useListKeys';
+import { ListPane, type ListHandle } from '../components/list/ListPane';
+import { BLANK_VIEW, paramsOf, type ListView } from '../services/list/listView';
+import { createRowStore, MOST_MARKED, rowOf, toggleMark } from '../services/list/rowState';
+import { useListView } from '../hooks/list/useListView';
+import { DrawerBar } from '../components/panes/DrawerBar';
+import { OpenTicket, type PaneHandle } from '../components/panes/OpenTicket';
+import { PaneLayout } from '../components/panes/PaneLayout';
+import { usePanes } from '../hooks/panes/usePanes';
+import { usePrefetchTicket } from '../hooks/panes/usePrefetchTicket';
+
+export function TicketsScreen() {
+  const navigation = useAppNavigation<'Tickets'>();
+  const layout = useLayout();
+  const works = useAllows(WORKS_TICKETS);
+  const view = useListView();
+  const [store] = useState(createRowStore);
+  const panes = usePanes(view, store);
+  const { openId, pinnedId } = panes;
+  const list = useRef<ListHandle>(null);
+  const openPane = useRef<PaneHandle>(null);
+  const pinnedPane = useRef<PaneHandle>(null);
+  const [listShown, setListShown] = useState(false);
+  const [keysShown, setKeysShown] = useState(false);
+  const slides = layout.panes === 2 && Boolean(pinnedId && openId);
+
+  const prefetch = usePrefetchTicket(store);
+  const approach = useLatestCallback((id?: string, pressing?: boolean) => {
+    if (id === openId || id === pinnedId) return;
+    prefetch(rowOf(store, id));
+    if (pressing) prefetch.flush();
+  });
+  const prefetchNext = useLatestCallback(() => approach(panes.neighbour(1)));
+  const loaded = useStore(store, ({ rows }) => Boolean(rows));
+  useEffect(prefetchNext, [prefetchNext, openId, loaded]);
+  useEffect(() => store.setState({ marked: undefined }), [store, view]);
+
+  const mark = useLatestCallback((id: string) => {
+    if (toggleMark(store, id)) tapHaptic();
+    else toast.info(t('bulk.limit', { count: MOST_MARKED }));
+  });
+  const press = useLatestCallback((id: string) => {
+    if (store.getState().marked) return mark(id);
+    if (!layout.split) return navigation.navigate('Ticket', { id });
+    setListShown(false);
+    if (id === openId) openPane.current?.takeFocus();
+    panes.open(id);
+  });
+  const create = useLatestCallback(() => navigation.navigate('NewTicket', { queueId: view.queueId }));
+  const showView = useLatestCallback((next: ListView) => navigation.setParams({ ...BLANK_VIEW, ...paramsOf(next) }));
+  const showKeys = useLatestCallback(() => setKeysShown(true));
+  const atCursor = (action: (id: string) => void) => () => {
+    const id = store.getState().cursorId ?? panes.neighbour(1);
+    if (id) action(id);
+  };
+
+  const leave = () => {
+    if (store.getState().marked) store.setState({ marked: undefined });
+    else if (slides && listShown) setListShown(false);
+    else if (!layout.split && openId) panes.close();
+    else return false;
+    return true;
+  };
+
+  useBackPress(leave);
+  useListKeys({
+    panes,
+    store,
+    openPane,
+    pinnedPane,
+    actions: {
+      create,
+      open: atCursor(press),
+      help: showKeys,
+      queue: () => list.current?.chooseQueue(),
+      search() {
+        setListShown(slides);
+        list.current?.search();
+      },
+      mark:
+        works &&
+        atCursor((id) => {
+          setListShown(slides);
+          mark(id);
+        }),
+      leave,
+    },
+  });
+
+  const bar = <DrawerBar view={view} shown={listShown} onToggle={() => setListShown(!listShown)} onStep={panes.step} />;
+  const placeholder = layout.split && !(pinnedId && layout.panes === 2) && (
+    <Pane>
+      <EmptyState
+        icon="ticket-outline"
+        title={t('panes.choose')}
+        message={t('panes.chooseHint')}
+        action={{ label: t('keys.title'), icon: 'keypad-outline', onPress: showKeys }}
+      />
+    </Pane>
+  );
+  return (
+    <>
+      <PaneLayout
+        drawer={slides ? { bar, shown: listShown, onClose: () => setListShown(false) } : undefined}
+        list={
+          <ListPane
+            ref={list}
+            {...{ view, store, pinnedId }}
+            onPress={press}
+            onLongPress={works ? mark : undefined}
+            onApproach={approach}
+            onView={showView}
+            onCreate={create}
+            onShowKeys={showKeys}
+          />
+        }
+        open={openId ? <OpenTicket ref={openPane} name="open" id={openId} store={store} panes={panes} /> : placeholder}
+        pinned={pinnedId && <OpenTicket ref={pinnedPane} name="pinned" id={pinnedId} store={store} panes={panes} />}
+      />
+      <BulkResults />
+      {keysShown && <KeysSheet onClose={() => setKeysShown(false)} />}
+    </>
+  );
+}

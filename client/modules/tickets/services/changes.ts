@@ -1,0 +1,58 @@
+import type { Sent } from '@schooldesk/contract/endpoints';
+import type { Outcome as WorkOutcome } from '@schooldesk/contract/tickets/inputs';
+import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { t } from '@/i18n/en/tickets.detail';
+import type { NewItem } from '@/sync';
+import { ticketName, ticketPath } from '../looks';
+
+export type TicketRef = Pick<Ticket, 'id' | 'number' | 'version' | 'status' | 'requestId'>;
+export type Named = { id: string; name: string };
+export type FieldEdit = Sent<'POST /tickets/:id/status-changes', 'body'> & { shown?: Record<string, string | null> };
+export type StatusChoice = { to: TicketStatus; outcome?: WorkOutcome; duplicateOfId?: string; bulk?: boolean };
+
+/** Where any write to a ticket goes in the outbox. */
+export const outboxTargetOf = (id: string) =>
+  ({ lane: id, topic: 'tickets', params: { id }, link: ticketPath(id) }) as const;
+
+export function messageItem(ticket: TicketRef, message: { id: string; body: string; internal: boolean }): NewItem {
+  return {
+    ...outboxTargetOf(ticket.id),
+    key: message.id,
+    endpoint: 'POST /tickets/:id/messages',
+    body: message,
+    label: t(message.internal ? 'unsent.note' : 'unsent.reply', { ticket: ticketName(ticket) }),
+    text: message.body,
+  };
+}
+
+function typedWords(edit: FieldEdit): string | undefined {
+  if (edit.field === 'subject' || edit.field === 'location') return edit.to ?? undefined;
+  return edit.field === 'status' ? (edit.outcome?.note ?? undefined) : undefined;
+}
+
+/** Each edit takes a key made from `key`, so that sending the same ones twice adds nothing. */
+export function fieldItems(ticket: TicketRef, edits: readonly FieldEdit[], key: string): NewItem[] {
+  return edits.map(({ shown, ...change }) => ({
+    ...outboxTargetOf(ticket.id),
+    topic: ticket.requestId ? ['tickets', 'requests'] : 'tickets',
+    key: `${key}:${change.field}`,
+    endpoint: 'POST /tickets/:id/status-changes',
+    body: { ...change, seenVersion: ticket.version },
+    label: t('unsent.field', { field: t(`field.${change.field}`), ticket: ticketName(ticket) }),
+    text: typedWords(change),
+    shown,
+  }));
+}
+
+export function assigneeEdit(assignee: Named | null): FieldEdit {
+  return { field: 'assignee', to: assignee?.id ?? null, shown: { toName: assignee?.name ?? null } };
+}
+
+/** Nothing leaves `new` by choice, so a new ticket is taken first, which opens it. */
+export function statusEdits(from: TicketStatus, wish: StatusChoice, me: Named): FieldEdit[] {
+  const move: FieldEdit = { field: 'status', ...wish };
+  if (from !== 'new') return [move];
+  const take = { ...assigneeEdit(me), bulk: wish.bulk };
+  return wish.to === 'open' ? [take] : [take, move];
+}

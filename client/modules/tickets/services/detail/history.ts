@@ -1,0 +1,41 @@
+import { PRIORITIES, STATUSES } from '@schooldesk/contract/tickets/rules';
+import type { StatusChange } from '@schooldesk/contract/tickets/schemas';
+import { formatDateTime } from '@/common/dates';
+import { t as common } from '@/i18n/en/common';
+import { t } from '@/i18n/en/tickets.detail';
+import { priorityLabel, statusLabel } from '../../looks';
+
+function valueOf(field: StatusChange['field'], value: string | null, name: string | null): string {
+  if (value === null) return common('none');
+  const status = field === 'status' && STATUSES.find((each) => each === value);
+  if (status) return statusLabel(status);
+  const priority = field === 'priority' && PRIORITIES.find((each) => each === value);
+  if (priority) return priorityLabel(priority);
+  if (field === 'dueAt') return formatDateTime(value);
+  return field === 'subject' ? `“${value}”` : (name ?? value);
+}
+
+/** What changed, without who changed it. */
+export function describeChange({ field, ...change }: StatusChange): string {
+  const from = valueOf(field, change.from, change.fromName);
+  const to = valueOf(field, change.to, change.toName);
+  if (field === 'duplicateOf') return t(change.to ? 'history.duplicate' : 'history.notDuplicate', { to });
+  if (field === 'status') return t('history.moved', { from, to });
+  if (field === 'queue') return t('history.requeued', { from, to });
+  if (field === 'assignee') return change.to ? t('history.given', { to }) : t('history.released', { from });
+  const kind = change.to === null ? 'cleared' : change.from === null ? 'set' : 'changed';
+  return t(`history.${kind}`, { field: t(`field.${field}`), from, to });
+}
+
+/** One line for what one person did at one time: "Taylor Kim took this ticket · New to Open". */
+export function describeChanges([first, ...others]: readonly StatusChange[]): string {
+  if (!first) return '';
+  const { byId, byName: name, automatic, field, to, toName } = first;
+  const change = describeChange(first);
+  const assigning = to === byId ? 'history.took' : 'history.assigned';
+  const opening =
+    automatic || !name
+      ? change
+      : t(field === 'assignee' && to ? assigning : 'history.by', { name, change, to: toName });
+  return [opening, ...others.map(describeChange)].join(' · ');
+}
