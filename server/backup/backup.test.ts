@@ -1,8 +1,11 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync, watch, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { range } from 'es-toolkit';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createApp, modules } from '../app';
+import { primary, references } from '../platform/database/migrate';
 import { openPlatform } from '../platform/platform';
 import { startTestServer } from '../testing';
 import { dumpFiles, dumpRecords } from '../testing/dump';
@@ -72,6 +75,47 @@ test('a backup of an earlier format is migrated after its rows are in', async ()
   const newer = path.join(folder, 'newer.tar.gz');
   await writeBackup(later.storage, newer);
   await expect(restoreBackup(await emptyPlace(), newer, modules)).rejects.toThrow('newer release');
+});
+
+const tangled = {
+  migrations: {
+    '9999_000_tangled': async ({ db, text }) => {
+      await db.schema
+        .createTable('rooms')
+        .addColumn('id', text, primary)
+        .addColumn('insideId', text, references('rooms.id'))
+        .addColumn('queueId', text, references('queues.id'))
+        .execute();
+      await db.schema.alterTable('queues').addColumn('roomId', text, references('rooms.id')).execute();
+      await db.insertInto('rooms').values({ id: 'office' }).execute();
+    },
+  },
+};
+
+test('rows restore whichever way they refer: to a newer table, in a circle, or to a later row', async () => {
+  const source = await restored(archive, {}, [...modules, tangled]);
+  const { id: queueId } = await source.db.selectFrom('queues').select('id').executeTakeFirst();
+  // More than one insert holds, so that the first rooms go in long before the one that they are inside.
+  const rooms = [...range(600).map((at) => ({ id: `room-${at}`, insideId: 'wing' })), { id: 'wing', queueId }];
+  await source.db.insertInto('rooms').values(rooms).execute();
+  await source.db.updateTable('queues').set({ roomId: 'wing' }).execute();
+  const file = path.join(folder, 'tangled.tar.gz');
+  await writeBackup(source.storage, file);
+
+  const copy = await restored(file, {}, [...modules, tangled]);
+  expect(await dumpRecords(copy)).toEqual(await dumpRecords(source));
+  await expect(copy.db.updateTable('queues').set({ roomId: 'nowhere' }).execute()).rejects.toThrow(/foreign key/i);
+});
+
+test('a backup with a row that refers to nothing is refused', async () => {
+  const source = await restored(archive, { adminUrl: '' });
+  await sql`pragma foreign_keys = off`.execute(source.db);
+  await source.db.updateTable('ticketMessages').set({ authorId: 'nobody' }).execute();
+  const file = path.join(folder, 'dangling.tar.gz');
+  await writeBackup(source.storage, file);
+  await expect(restoreBackup(await emptyPlace(), file, modules)).rejects.toThrow(
+    /Nothing was restored.*ticketMessages/,
+  );
 });
 
 test('a place that is in use is refused and left alone', async () => {

@@ -13,6 +13,7 @@ import { OperatorError, reason } from '../platform/operatorError';
 import { connect, dataLayout, migrationsOf, type Storage } from '../platform/platform';
 import { listStoredFiles } from './files';
 import { ARCHIVE, type Manifest, manifestSchema, tableFile } from './manifest';
+import { checkingReferencesLast } from './references';
 import { type AnyDb, listAllTables, listRecordTables, type Row } from './tables';
 import { temporary } from './temporary';
 
@@ -82,8 +83,10 @@ async function loadDatabase(
   const migrations = migrationsOf(modules);
   if (manifest.migrations.some((name) => !(name in migrations))) throw new OperatorError(NEWER_RELEASE);
   await migrate(db, dialect, pick(migrations, manifest.migrations as (keyof Migrations)[]));
-  await (db as unknown as AnyDb).transaction().execute(async (tx) => {
+  await checkingReferencesLast[dialect](db as unknown as AnyDb, async (tx) => {
     for (const table of await listRecordTables(tx, dialect)) {
+      // The backup holds any rows that a migration has just added, as they were by then.
+      await tx.deleteFrom(table).execute();
       const count = await loadTable(tx, table, tableFile(staging, table));
       if (count !== manifest.rowCounts[table]) throw new Error(`rows of ${table} are missing`);
     }

@@ -12,7 +12,6 @@ const LISTINGS = {
     where relkind = 'r' and relnamespace = current_schema()::regnamespace order by oid`,
 };
 
-/** Every table in the order of creation, which puts each after those that it refers to. */
 export async function listAllTables(db: AnyDb, dialect: Dialect): Promise<string[]> {
   return (await LISTINGS[dialect].execute(db)).rows.map(({ name }) => name);
 }
