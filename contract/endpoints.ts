@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { administrationEndpoints } from './administration/endpoints';
+import { assetEndpoints } from './assets/endpoints';
 import { attachmentEndpoints } from './attachments/endpoints';
 import { auditEndpoints } from './audit/endpoints';
 import { authEndpoints } from './auth/endpoints';
@@ -12,9 +13,11 @@ import { liveEndpoints } from './live/endpoints';
 import { lookupEndpoints } from './lookup/endpoints';
 import { notificationEndpoints } from './notifications/endpoints';
 import { operationEndpoints } from './operations/endpoints';
+import { personEndpoints } from './people/endpoints';
 import { queueEndpoints } from './queues/endpoints';
 import { reportEndpoints } from './reports/endpoints';
 import { requestEndpoints } from './requests/endpoints';
+import { setupEndpoints } from './setup/endpoints';
 import { ssoEndpoints } from './sso/endpoints';
 import { ticketEndpoints } from './tickets/endpoints';
 import { timeEndpoints } from './time/endpoints';
@@ -23,6 +26,7 @@ import { workspaceEndpoints } from './workspaces/endpoints';
 
 export const endpoints = {
   ...administrationEndpoints,
+  ...assetEndpoints,
   ...attachmentEndpoints,
   ...auditEndpoints,
   ...authEndpoints,
@@ -35,9 +39,11 @@ export const endpoints = {
   ...lookupEndpoints,
   ...notificationEndpoints,
   ...operationEndpoints,
+  ...personEndpoints,
   ...queueEndpoints,
   ...reportEndpoints,
   ...requestEndpoints,
+  ...setupEndpoints,
   ...ssoEndpoints,
   ...ticketEndpoints,
   ...timeEndpoints,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { queryFlag } from '../fields';
-import { PERSON_KINDS } from '../lookup/rules';
+import { PERSON_KINDS } from '../people/rules';
 import { importReportSchema } from './schemas';
 
 const importParts = z.object({ file: z.file() });

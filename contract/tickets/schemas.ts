@@ -57,7 +57,7 @@ export const HISTORY_FIELDS = [
 ] as const;
 export type HistoryField = (typeof HISTORY_FIELDS)[number];
 
-export const statusChangeSchema = z.object({
+export const historyEntrySchema = z.object({
   id,
   ticketId: id,
   field: z.enum(HISTORY_FIELDS),
@@ -73,7 +73,7 @@ export const statusChangeSchema = z.object({
   version: z.number(),
   automatic: z.boolean(),
 });
-export type StatusChange = z.infer<typeof statusChangeSchema>;
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 /** `duplicateOf` and `followUpOf` lead from this ticket to an earlier one; the other two lead back. */
 export const LINK_KINDS = ['duplicateOf', 'duplicate', 'followUpOf', 'followUp'] as const;
@@ -97,7 +97,7 @@ export const ticketDetailSchema = ticketSchema.extend({
   messages: z.array(ticketMessageSchema),
   attachments: z.array(attachmentSchema),
   timeEntries: z.array(timeEntrySchema),
-  statusChanges: z.array(statusChangeSchema),
+  statusChanges: z.array(historyEntrySchema),
 });
 export type TicketDetail = z.infer<typeof ticketDetailSchema>;
 

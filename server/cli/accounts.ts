@@ -5,11 +5,9 @@ import { type Founding, foundingInput } from '@schooldesk/contract/workspaces/in
 import { addressInput, timeZoneInput } from '@schooldesk/contract/workspaces/schemas';
 import { Command, InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
-import { removeAuthenticator } from '../modules/auth/authenticators';
-import { issueLink, linkUrl } from '../modules/auth/links';
-import { recoverAdmin } from '../modules/users/recovery';
-import { findUserByEmail, inviteUser } from '../modules/users/service';
-import { foundWorkspace } from '../modules/workspaces/setup';
+import { issueLink, linkUrl, recoverAdmin, removeAuthenticator } from '../modules/auth';
+import { findUserByEmail, inviteUser } from '../modules/users';
+import { foundWorkspace } from '../modules/setup';
 import { type Change, transact } from '../platform/change';
 import { newId } from '../platform/ids';
 import { OperatorError } from '../platform/operatorError';

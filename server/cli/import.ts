@@ -7,9 +7,10 @@ import {
   TOO_LARGE,
 } from '@schooldesk/contract/imports/rules';
 import type { ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
-import { PERSON_KINDS, type PersonKind } from '@schooldesk/contract/lookup/rules';
+import { PERSON_KINDS, type PersonKind } from '@schooldesk/contract/people/rules';
 import { Argument, Command } from 'commander';
 import { compact } from 'es-toolkit';
+import { runInThisProcess } from '../modules/imports';
 import { OperatorError } from '../platform/operatorError';
 import { option, storageOf, type StorageOptions, withStorageOptions } from './options';
 import { usingWorkspace } from './place';
@@ -72,9 +73,8 @@ async function importFile(subject: ImportSubject, path: string, options: ImportO
     throw new OperatorError('--kind and --roles are for people only.');
   const file = await readInput(path);
   const roles = options.roles ? await readInput(options.roles) : undefined;
-  const { runImport } = await import('../modules/imports/run');
   const report = await usingWorkspace(storageOf(options), options.workspace, (platform, { id: workspaceId }) =>
-    runImport(platform, { workspaceId, subject, file, roles, kind, dryRun }, showProgress),
+    runInThisProcess(platform, { workspaceId, subject, file, roles, kind, dryRun }, showProgress),
   );
   console.log(describeReport(report, dryRun));
   if (report.counts.wrong > 0) process.exitCode = 1;

@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import type { Workspace } from '@schooldesk/contract/workspaces/schemas';
 import { modules } from '../app';
 import { type AnyDb, listRecordTables } from '../backup/tables';
-import { findWorkspace } from '../modules/workspaces/queries';
+import { findWorkspace } from '../modules/workspaces';
 import { readMeta, writeMeta } from '../platform/meta';
 import { OperatorError, reason } from '../platform/operatorError';
 import { connect, dataLayout, openPlatform, type Platform, type Storage } from '../platform/platform';

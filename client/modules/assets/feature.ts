@@ -1,4 +1,4 @@
-import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/lookup/rules';
+import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import type { Feature } from '@/common/navigation';
 import { AssetIndexKeeper } from './components/AssetIndexKeeper';
 import { AssetForm, EditAssetScreen } from './screens/AssetFormScreens';

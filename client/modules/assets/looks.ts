@@ -1,4 +1,4 @@
-import type { AssetStatus } from '@schooldesk/contract/lookup/rules';
+import type { AssetStatus } from '@schooldesk/contract/assets/rules';
 import type { Tone } from '@/common/theme';
 
 export const STATUS_TONES: Record<AssetStatus, Tone> = {

@@ -1,4 +1,4 @@
-import { EDITS_PEOPLE, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import { EDITS_PEOPLE, READS_PEOPLE } from '@schooldesk/contract/people/rules';
 import type { Feature } from '@/common/navigation';
 import { EditPersonScreen, PersonForm } from './screens/PersonFormScreens';
 import { PersonScreen } from './screens/PersonScreen';

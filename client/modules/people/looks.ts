@@ -1,4 +1,4 @@
-import type { Person } from '@schooldesk/contract/lookup/schemas';
+import type { Person } from '@schooldesk/contract/people/schemas';
 import { joinWithDots } from '@/common/text';
 import { t } from '@/i18n/en/people';
 

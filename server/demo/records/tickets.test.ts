@@ -1,7 +1,7 @@
 import { STATUSES } from '@schooldesk/contract/tickets/rules';
 import { expect, test } from 'vitest';
 import { ticketDesk } from '../../testing/tickets';
-import { createPerson } from '../../modules/lookup/people';
+import { createPerson } from '../../modules/people/service';
 import { seedDistrictTickets } from './ticketsDistrict';
 
 const { desk, list, read } = ticketDesk({ seeded: true });

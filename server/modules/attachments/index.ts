@@ -1,10 +1,7 @@
-import type { ServerModule } from '../../platform/module';
-import { sweepLooseFiles } from './looseFiles';
-import { attachmentRoutes } from './routes';
-import { attachmentMigrations } from './schema';
-
-export const attachments: ServerModule = {
-  migrations: attachmentMigrations,
-  routes: attachmentRoutes,
-  jobs: [sweepLooseFiles],
-};
+export { contentPath, writePart } from './disk';
+export { makeMessageFilesInternal, removeMessageFiles } from './messageFiles';
+export { attachmentsModule } from './module';
+export type { FileRule } from './parent';
+export { listAttachments } from './queries';
+export { addAttachment } from './service';
+export { finishContent, reserveStorage } from './store';

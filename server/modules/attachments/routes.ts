@@ -3,27 +3,29 @@ import { Problem } from '../../platform/problem';
 import { contentPath, thumbnailPath } from './disk';
 import { sendDownload } from './download';
 import { eraseIfLoose } from './looseFiles';
+import type { FileRules } from './parent';
 import { visibleAttachment } from './policy';
 import { receiveUpload } from './receive';
 import { addAttachment, removeAttachment } from './service';
 import { reserveStorage } from './store';
 
-const uploadTo = (storageKey: string) =>
+const uploadTo = (rules: FileRules, storageKey: string) =>
   write('POST /attachments', SIGNED_IN, {
     prepare: ({ platform, request }) => receiveUpload(platform, request, storageKey),
     payload: ({ fields, content, digest }) => ({ ...fields, fileName: content.fileName, digest }),
-    apply: (change, { prepared }) => addAttachment(change, prepared.fields, prepared.content),
-    answer: async (call, id: string) => (await visibleAttachment(call, id)).attachment,
+    apply: (change, { prepared: { fields, content } }) =>
+      addAttachment(change, rules[fields.parentType], fields, content),
+    answer: async (call, id: string) => (await visibleAttachment(call, rules, id)).attachment,
   });
 
 /** A repeat or a refusal leaves no bytes behind. After any other failure the row may exist, so the sweep decides. */
-const upload: Route = {
+const upload = (rules: FileRules): Route => ({
   key: 'POST /attachments',
   access: SIGNED_IN,
   async handle(call) {
     const storageKey = await reserveStorage(call.platform);
     try {
-      const answer = await uploadTo(storageKey).handle(call);
+      const answer = await uploadTo(rules, storageKey).handle(call);
       await eraseIfLoose(call.platform, storageKey);
       return answer;
     } catch (error) {
@@ -31,23 +33,25 @@ const upload: Route = {
       throw error;
     }
   },
-};
+});
 
 // Each file's parent decides who may reach it.
-export const attachmentRoutes = [
-  upload,
+export const attachmentRoutes = (rules: FileRules) => [
+  upload(rules),
 
   read('GET /attachments/:id/content', SIGNED_IN, async (call) => {
-    const { attachment } = await visibleAttachment(call, call.params.id);
+    const { attachment } = await visibleAttachment(call, rules, call.params.id);
     return sendDownload(call.reply, contentPath(call.platform.filesDir, attachment.storageKey), attachment);
   }),
 
   read('GET /attachments/:id/thumbnail', SIGNED_IN, async (call) => {
-    const { attachment } = await visibleAttachment(call, call.params.id);
+    const { attachment } = await visibleAttachment(call, rules, call.params.id);
     if (attachment.width === null) throw Problem.notFound('Thumbnail');
     const file = thumbnailPath(call.platform.filesDir, attachment.storageKey);
     return sendDownload(call.reply, file, { fileName: 'thumbnail.webp', mimeType: 'image/webp' });
   }),
 
-  write('DELETE /attachments/:id', SIGNED_IN, { apply: (change, { params }) => removeAttachment(change, params.id) }),
+  write('DELETE /attachments/:id', SIGNED_IN, {
+    apply: (change, { params }) => removeAttachment(change, rules, params.id),
+  }),
 ];

@@ -4,8 +4,9 @@ import type { UserChange } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 import { claimLoose, markLoose } from './looseFiles';
+import type { FileRule, FileRules } from './parent';
 import { findParent, visibleAttachment } from './policy';
 import type { StoredContent } from './store';
 
@@ -22,10 +23,15 @@ async function requireRoom(db: Db, parentId: string, messageId: string): Promise
 }
 
 /** Gives a row to bytes that are on disk already. */
-export async function addAttachment(change: UserChange, fields: UploadFields, content: StoredContent): Promise<string> {
+export async function addAttachment(
+  change: UserChange,
+  rule: FileRule,
+  fields: UploadFields,
+  content: StoredContent,
+): Promise<string> {
   const { db, actor, workspaceId, now } = change;
   const { id = newId(), parentType, parentId, messageId } = fields;
-  const parent = found(await findParent(change, fields), 'Record');
+  const parent = found(await findParent(change, rule, parentId), 'Record');
   parent.requireEditable();
   const message = messageId ? await parent.findOwnMessage(messageId) : { internal: parent.seesInternal };
   if (!message || (message.internal && !parent.seesInternal)) {
@@ -52,8 +58,8 @@ export async function addAttachment(change: UserChange, fields: UploadFields, co
   return id;
 }
 
-export async function removeAttachment(change: UserChange, id: string): Promise<void> {
-  const { attachment, parent } = await visibleAttachment(change, id);
+export async function removeAttachment(change: UserChange, rules: FileRules, id: string): Promise<void> {
+  const { attachment, parent } = await visibleAttachment(change, rules, id);
   if (attachment.uploadedBy !== change.actor.id && !parent.moderates) throw Problem.forbidden();
   parent.requireEditable();
   await change.db.deleteFrom('attachments').where('id', '=', id).execute();

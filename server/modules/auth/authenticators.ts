@@ -4,8 +4,9 @@ import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { keyedHash } from '../../platform/secrets';
-import { audit } from '../audit/service';
-import { findWorkspace } from '../workspaces/queries';
+import { audit } from '../audit';
+import { withAuthenticator } from '../users';
+import { findWorkspace } from '../workspaces';
 import { seal, unseal } from './seal';
 import { endOtherSessions } from './sessions';
 
@@ -15,9 +16,6 @@ const sealContext = (userId: string) => `authenticator:${userId}`;
 const tidy = (code: string) => code.toUpperCase().replace(/[\s-]/g, '');
 const recoveryHash = (secret: Buffer, userId: string, code: string) =>
   keyedHash(secret, 'recovery', `${userId}:${tidy(code)}`);
-
-export const withAuthenticator = (db: Db) =>
-  db.selectFrom('authenticators').select('userId').where('secret', 'is not', null);
 
 export async function hasAuthenticator(db: Db, userId: string): Promise<boolean> {
   return (await withAuthenticator(db).where('userId', '=', userId).executeTakeFirst()) !== undefined;

@@ -1,12 +1,10 @@
-import type { ServerModule } from '../../platform/module';
-import { authRoutes } from './routes';
-import { authMigrations } from './schema';
-import { securityRoutes } from './securityRoutes';
-import { sessionRoutes } from './sessionRoutes';
-import { expirySweep } from './sessions';
-
-export const auth: ServerModule = {
-  migrations: authMigrations,
-  routes: [...authRoutes, ...securityRoutes, ...sessionRoutes],
-  jobs: [expirySweep],
-};
+export { removeAuthenticator } from './authenticators';
+export { grantSession, signInUser } from './grants';
+export { issueLink, linkUrl } from './links';
+export { grantLocalSession, startPasswordSession } from './localSignIn';
+export { authModule } from './module';
+export { hashNewPassword, hashPassword } from './passwords';
+export { recoverAdmin } from './recovery';
+export { seal, unseal } from './seal';
+export { authenticate, deleteSessionsBy } from './sessions';
+export { shownOnce } from './shownOnce';

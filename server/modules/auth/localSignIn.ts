@@ -5,8 +5,8 @@ import { type Change, transact } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import type { Call } from '../../platform/http/routes';
 import { found, Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { findWorkspace } from '../workspaces/queries';
+import { audit } from '../audit';
+import { findWorkspace } from '../workspaces';
 import {
   beginEnrolment,
   confirmEnrolment,

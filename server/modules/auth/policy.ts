@@ -4,10 +4,9 @@ import type { Change } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
 import { defineSettings } from '../../platform/settings';
-import { audit } from '../audit/service';
-import { isAdministrable } from '../users/administrable';
-import { findWorkspace } from '../workspaces/queries';
-import { withAuthenticator } from './authenticators';
+import { audit } from '../audit';
+import { isAdministrable, withAuthenticator } from '../users';
+import { findWorkspace } from '../workspaces';
 import { deleteSessionsBy } from './sessions';
 
 export const signInSettings = defineSettings(

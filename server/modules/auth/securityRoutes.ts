@@ -3,9 +3,9 @@ import type { Reading } from '../../platform/change';
 import { read, SIGNED_IN, write } from '../../platform/http/routes';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { findUserRow } from '../users/queries';
-import { findWorkspace } from '../workspaces/queries';
+import { audit } from '../audit';
+import { findUserRow } from '../users';
+import { findWorkspace } from '../workspaces';
 import {
   beginEnrolment,
   confirmEnrolment,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { read, SIGNED_IN, write } from '../../platform/http/routes';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 import { endOtherSessions, noteActivity } from './sessions';
 
 export const sessionRoutes = [

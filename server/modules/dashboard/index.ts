@@ -1,4 +1,1 @@
-import type { ServerModule } from '../../platform/module';
-import { dashboardRoutes } from './routes';
-
-export const dashboard: ServerModule = { routes: dashboardRoutes };
+export { dashboardModule } from './module';

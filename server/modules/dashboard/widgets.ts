@@ -5,10 +5,9 @@ import type { Access } from '@schooldesk/contract/permissions';
 import { DECIDES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { USES_TICKETS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Reading } from '../../platform/change';
-import { countOpenAlerts, listAlerts } from '../operations/alerts';
-import { listServices } from '../operations/services';
-import { countAwaiting } from '../requests/list';
-import { countTickets } from '../tickets/list';
+import { countOpenAlerts, listAlerts, listServices } from '../operations';
+import { countAwaiting } from '../requests';
+import { countTickets } from '../tickets';
 
 const LATEST_ALERTS = 5;
 

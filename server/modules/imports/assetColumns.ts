@@ -1,4 +1,4 @@
-import type { AssetStatus } from '@schooldesk/contract/lookup/rules';
+import type { AssetStatus } from '@schooldesk/contract/assets/rules';
 import { type Layout, meanings } from './headings';
 
 /** Besides our own, these are the headings of Google Admin (ChromeOS devices), Intune and Snipe-IT. */

@@ -1,8 +1,7 @@
-import { assetEditInput } from '@schooldesk/contract/lookup/inputs';
-import type { AssetStatus } from '@schooldesk/contract/lookup/rules';
+import { assetEditInput } from '@schooldesk/contract/assets/inputs';
+import type { AssetStatus } from '@schooldesk/contract/assets/rules';
 import { compact } from 'es-toolkit';
-import { assetRow } from '../lookup/assets';
-import type { Rows } from '../lookup/bulk';
+import { assetRow } from '../assets';
 import { type AssetField, readStatus } from './assetColumns';
 import {
   checked,
@@ -17,7 +16,7 @@ import {
 import { indexBy } from './indexBy';
 import type { Values } from './table';
 
-type Asset = Rows['assets'];
+type Asset = ReturnType<typeof assetRow>;
 
 const NAMES = {
   tag: 'Asset tag',

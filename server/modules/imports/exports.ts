@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { type AssetStatus, visibleKinds } from '@schooldesk/contract/lookup/rules';
+import type { AssetStatus } from '@schooldesk/contract/assets/rules';
+import { visibleKinds } from '@schooldesk/contract/people/rules';
 import type { Reading } from '../../platform/change';
 import { type CsvCell, csvLines, toCsv } from '../../platform/csv';
 import { unindexed } from '../../platform/database/unindexed';

@@ -3,7 +3,7 @@ import type { ImportEvent } from '@schooldesk/contract/imports/schemas';
 import { connect } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { runImport } from './run';
-import type { WorkerFailure, WorkerTask } from './runApart';
+import type { WorkerFailure, WorkerTask } from './runInBackground';
 
 const send = (message: ImportEvent | WorkerFailure) => new Promise((sent) => process.send?.(message, sent));
 

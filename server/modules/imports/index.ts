@@ -1,4 +1,2 @@
-import type { ServerModule } from '../../platform/module';
-import { importRoutes } from './routes';
-
-export const imports: ServerModule = { routes: importRoutes };
+export { importsModule } from './module';
+export { runInThisProcess } from './runInBackground';

@@ -1,4 +1,4 @@
-import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { type Layout, meanings } from './headings';
 
 /** Besides our own, these are the headings of Google Admin (users) and OneRoster 1.1 and 1.2. */

@@ -1,16 +1,15 @@
-import { type PersonEdit, personEditInput } from '@schooldesk/contract/lookup/inputs';
-import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import { type PersonEdit, personEditInput } from '@schooldesk/contract/people/inputs';
+import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { isUndefined, omitBy } from 'es-toolkit';
 import { Problem } from '../../platform/problem';
-import type { Rows } from '../lookup/bulk';
-import { personRow } from '../lookup/people';
+import { personRow } from '../people';
 import { indexBy } from './indexBy';
 import type { PersonField, RoleField } from './personColumns';
 import {
   activeOf,
   departmentOf,
+  fullName,
   kindOf,
-  nameOf,
   namesPartOf,
   renamingWarning,
   roleFinder,
@@ -28,7 +27,7 @@ import {
 } from './plan';
 import type { Table, Values } from './table';
 
-type Person = Rows['people'];
+type Person = ReturnType<typeof personRow>;
 
 const NAMES = {
   name: 'Name',
@@ -130,7 +129,7 @@ export async function personImporter(
     // The kind decides who may see a record, so the preview shows it.
     labelOf(values) {
       const kind = Object.keys(values).length > 0 ? kindOf(withRole(values), sources.kind) : undefined;
-      return labelFrom(nameOf(values), kind instanceof LeftOut ? undefined : kind, values.externalId, values.email);
+      return labelFrom(fullName(values), kind instanceof LeftOut ? undefined : kind, values.externalId, values.email);
     },
     propose(read) {
       const values = withRole(read);
@@ -140,7 +139,7 @@ export async function personImporter(
       const active = activeOf(values);
       if (active instanceof LeftOut) return active;
       const fields = {
-        name: nameOf(values),
+        name: fullName(values),
         role: titleOf(values),
         department: departmentOf(values),
         email,

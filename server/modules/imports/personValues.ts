@@ -1,4 +1,4 @@
-import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { foldedWords } from '@schooldesk/contract/text';
 import { compact, intersection, isSubset, upperFirst } from 'es-toolkit';
 import { keyword } from './headings';
@@ -11,7 +11,7 @@ type Person = Values<PersonField>;
 
 const holds = (whole: string, part: string) => isSubset(foldedWords(whole), foldedWords(part));
 
-export function nameOf({ name, givenName, familyName }: Person): string | undefined {
+export function fullName({ name, givenName, familyName }: Person): string | undefined {
   // Beside a surname and no first name, "Name" is the first name.
   if (name) return familyName && !givenName && !holds(name, familyName) ? `${name} ${familyName}` : name;
   return compact([givenName, familyName]).join(' ') || undefined;

@@ -1,16 +1,17 @@
 import { PassThrough, Readable } from 'node:stream';
 import { IMPORTS, type ImportSubject, PROGRESS_TYPE } from '@schooldesk/contract/imports/rules';
 import type { ImportEvent } from '@schooldesk/contract/imports/schemas';
-import { EDITS_ASSETS, EDITS_PEOPLE, READS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
+import { EDITS_PEOPLE, READS_PEOPLE } from '@schooldesk/contract/people/rules';
 import type { FastifyError } from 'fastify';
 import { requireAccess } from '../../platform/actor';
 import { transact } from '../../platform/change';
 import { CSV_TYPE } from '../../platform/csv';
 import { toProblem } from '../../platform/http/problems';
 import { read, type UserCall } from '../../platform/http/routes';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 import { exportAssets, exportPeople } from './exports';
-import { runApart } from './runApart';
+import { runInBackground } from './runInBackground';
 import { receiveFiles } from './upload';
 
 async function upload(call: UserCall<'POST /imports/people'>, subject: ImportSubject) {
@@ -23,12 +24,12 @@ async function upload(call: UserCall<'POST /imports/people'>, subject: ImportSub
     workspaceId: actor.workspaceId,
     actorId: actor.id,
   };
-  if (request.headers.accept !== PROGRESS_TYPE) return runApart(platform, job);
+  if (request.headers.accept !== PROGRESS_TYPE) return runInBackground(platform, job);
 
   // Progress travels in the answer itself, so no server has to remember a running import.
   const events = new PassThrough();
   const send = (event: ImportEvent) => void events.write(`${JSON.stringify(event)}\n`);
-  void runApart(platform, job, (progress) => send({ progress }))
+  void runInBackground(platform, job, (progress) => send({ progress }))
     .then((report) => send({ report }))
     .catch((error: FastifyError) => {
       const { status, code, detail, errors } = toProblem(error);

@@ -1,12 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ImportSubject } from '@schooldesk/contract/imports/rules';
 import type { ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
-import type { PersonKind } from '@schooldesk/contract/lookup/rules';
-import { transact } from '../../platform/change';
+import type { PersonKind } from '@schooldesk/contract/people/rules';
+import { type Change, transact } from '../../platform/change';
+import type { OnSaved } from '../../platform/database/upsertRows';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { type Rows, saveRows } from '../lookup/bulk';
+import { saveAssets } from '../assets';
+import { audit } from '../audit';
+import { savePeople } from '../people';
 import { assetLayout } from './assetColumns';
 import { assetImporter } from './assetImporter';
 import { personLayout, roleLayout } from './personColumns';
@@ -27,7 +29,12 @@ export interface ImportJob {
 
 export type OnProgress = (progress: ImportProgress) => void;
 
-type Planner = (workspace: Workspace) => Promise<Plan<Rows[ImportSubject]>>;
+/** A file that has been read, and what to do with its rows. */
+interface ReadFile<Row> {
+  total: number;
+  plan: (workspace: Workspace) => Promise<Plan<Row>>;
+  save: (change: Change, rows: Row[], onSaved: OnSaved) => Promise<void>;
+}
 
 async function readRoles(bytes: Buffer) {
   try {
@@ -37,45 +44,53 @@ async function readRoles(bytes: Buffer) {
   }
 }
 
-async function readFiles({ subject, file, roles, kind }: ImportJob): Promise<{ total: number; plan: Planner }> {
-  if (subject === 'assets') {
-    const table = await readTable(file, assetLayout);
-    return { total: table.rows.length, plan: async (workspace) => planRows(table, await assetImporter(workspace)) };
-  }
+async function readAssets({ file }: ImportJob) {
+  const table = await readTable(file, assetLayout);
+  const plan = async (workspace: Workspace) => planRows(table, await assetImporter(workspace));
+  return { total: table.rows.length, plan, save: saveAssets };
+}
+
+async function readPeople({ file, roles, kind }: ImportJob) {
   const table = await readTable(file, personLayout);
   const sources = { kind, roles: roles && (await readRoles(roles)) };
   requireKindSource(table, sources);
-  return {
-    total: table.rows.length,
-    plan: async (workspace) => planRows(table, await personImporter(workspace, sources)),
-  };
+  const plan = async (workspace: Workspace) => planRows(table, await personImporter(workspace, sources));
+  return { total: table.rows.length, plan, save: savePeople };
 }
 
-/** The one way in, for the command and the upload. It saves every row, or none when one of them is wrong. */
-export async function runImport(platform: Platform, job: ImportJob, onProgress?: OnProgress): Promise<ImportReport> {
+async function importRows<Row>(
+  platform: Platform,
+  job: ImportJob,
+  read: (job: ImportJob) => Promise<ReadFile<Row>>,
+  onProgress?: OnProgress,
+): Promise<ImportReport> {
   const { workspaceId, actorId, subject } = job;
   const announce = async (progress: ImportProgress) => {
     onProgress?.(progress);
     await nextTurn();
   };
   await announce({ stage: 'reading', done: 0, total: 0 });
-  const { total, plan } = await readFiles(job);
+  const { total, plan, save } = await read(job);
   if (total === 0) throw Problem.invalid('file', 'This file has headings, but no rows under them.');
   await announce({ stage: 'checking', done: 0, total });
 
-  const reportOf = ({ changes: _changes, ...report }: Awaited<ReturnType<Planner>>, applied: boolean) => ({
-    ...report,
-    applied,
-  });
+  const reportOf = ({ changes: _changes, ...report }: Plan<Row>, applied: boolean) => ({ ...report, applied });
   if (job.dryRun) return reportOf(await plan({ db: platform.db, workspaceId, now: new Date().toISOString() }), false);
 
   return transact(platform, workspaceId, async (change) => {
     const planned = await plan(change);
     const { changes, counts } = planned;
     if (counts.wrong > 0) return reportOf(planned, false);
-    await saveRows(change, subject, changes, (done) => announce({ stage: 'saving', done, total: changes.length }));
+    await save(change, changes, (done) => announce({ stage: 'saving', done, total: changes.length }));
     const summary = `Imported ${subject}: ${counts.added} added, ${counts.changed} changed`;
     await audit(change, { action: `${subject}.imported`, summary, actorId });
     return reportOf(planned, true);
   });
+}
+
+/** The one way in, for the command and the upload. It saves every row, or none when one of them is wrong. */
+export function runImport(platform: Platform, job: ImportJob, onProgress?: OnProgress): Promise<ImportReport> {
+  return job.subject === 'assets'
+    ? importRows(platform, job, readAssets, onProgress)
+    : importRows(platform, job, readPeople, onProgress);
 }

@@ -1,5 +1,3 @@
-import type { ServerModule } from '../../platform/module';
-import { knowledgeRoutes } from './routes';
-import { knowledgeMigrations } from './schema';
-
-export const knowledge: ServerModule = { migrations: knowledgeMigrations, routes: knowledgeRoutes };
+export { articleFileRule } from './files';
+export { knowledgeModule } from './module';
+export { addArticle } from './service';

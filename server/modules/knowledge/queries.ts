@@ -7,7 +7,7 @@ import type { Reading } from '../../platform/change';
 import type { Db, Flag, Tables } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
-import { listAttachments } from '../attachments/queries';
+import { listAttachments } from '../attachments';
 import { visibleArticles } from './policy';
 
 const eb = expressionBuilder<Tables, 'articles'>();

@@ -1,5 +1,2 @@
-import type { ServerModule } from '../../platform/module';
-import { licenseRoutes } from './routes';
-import { licenseMigrations } from './schema';
-
-export const licenses: ServerModule = { migrations: licenseMigrations, routes: licenseRoutes };
+export { licensesModule } from './module';
+export { addLicense } from './service';

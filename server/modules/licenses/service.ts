@@ -4,7 +4,7 @@ import type { Reading, UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 
 const selectLicenses = ({ db, actor }: Reading) =>
   db.selectFrom('licenses').selectAll().where('workspaceId', '=', actor.workspaceId);

@@ -1,5 +1,3 @@
-import type { ServerModule } from '../../platform/module';
-import { lookupRoutes } from './routes';
-import { lookupMigrations } from './schema';
-
-export const lookup: ServerModule = { migrations: lookupMigrations, routes: lookupRoutes };
+export { knownLocations, knownModels } from './commonValues';
+export { lookupModule } from './module';
+export { searchPeople } from './search';

@@ -1,44 +1,9 @@
-import type { AssetStatus, PersonKind } from '@schooldesk/contract/lookup/rules';
-import { type Generated, sql } from 'kysely';
+import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
-import type { Flag } from '../../platform/database/tables';
 import { createSearchIndexes } from './searchIndex';
 
-declare module '../../platform/database/tables' {
-  interface Tables {
-    people: {
-      id: string;
-      workspaceId: string;
-      name: string;
-      kind: PersonKind;
-      /** Lower case. */
-      email: string | null;
-      /** The school's own ID for them; empty until it is known. */
-      externalId: string;
-      role: string | null;
-      department: string | null;
-      location: string | null;
-      active: Flag;
-      searchText: Generated<string>;
-      createdAt: string;
-    };
-    assets: {
-      id: string;
-      workspaceId: string;
-      tag: string;
-      serial: string | null;
-      name: string;
-      model: string | null;
-      location: string | null;
-      assignedPersonId: string | null;
-      status: AssetStatus;
-      searchText: Generated<string>;
-      createdAt: string;
-    };
-  }
-}
-
 export const lookupMigrations: Migrations = {
+  // It also makes the tables that `people` and `assets` own.
   '0001_020_lookup': async (tools) => {
     const { db, text } = tools;
     await db.schema

@@ -1,11 +1,14 @@
 import { assetFields, findMatches, personFields } from '@schooldesk/contract/lookup/matching';
-import { LOOKUP_LIMITS, type PersonKind } from '@schooldesk/contract/lookup/rules';
-import type { Asset, Person } from '@schooldesk/contract/lookup/schemas';
+import { LOOKUP_LIMITS } from '@schooldesk/contract/lookup/rules';
+import type { PersonKind } from '@schooldesk/contract/people/rules';
+import type { Asset } from '@schooldesk/contract/assets/schemas';
+import type { Person } from '@schooldesk/contract/people/schemas';
 import { memoize } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Reading } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
-import { type AssetRow, type PersonRow, selectAssets, selectPeople, toAsset, toPerson } from './queries';
+import { type AssetRow, selectAssets, toAsset } from '../assets';
+import { type PersonRow, selectPeople, toPerson } from '../people';
 import { indexedSearch } from './searchIndex';
 
 const findAssets = indexedSearch({

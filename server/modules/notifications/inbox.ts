@@ -8,8 +8,8 @@ import { z } from 'zod';
 import type { Reading, UserChange } from '../../platform/change';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
-import { visibleRequests } from '../requests/policy';
-import { visibleTickets } from '../tickets/policy';
+import { visibleRequests } from '../requests';
+import { visibleTickets } from '../tickets';
 
 /**
  * Access is judged when the inbox is read, since a user may have lost sight of a record after being told of it. Each

@@ -9,7 +9,7 @@ import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
 import { hashToken } from '../../platform/secrets';
 import { notify } from '../notifications/notify';
-import { usersWith } from '../users/actors';
+import { usersWith } from '../users';
 
 /** Monitoring repeats itself until a problem is fixed, which is often long after it was acknowledged. */
 const SAME_EPISODE_MS = 3_600_000;

@@ -1,5 +1,3 @@
-import type { ServerModule } from '../../platform/module';
-import { operationRoutes } from './routes';
-import { operationMigrations } from './schema';
-
-export const operations: ServerModule = { migrations: operationMigrations, routes: operationRoutes };
+export { acknowledgeAlert, countOpenAlerts, listAlerts, raiseAlert } from './alerts';
+export { operationsModule } from './module';
+export { findServiceNamed, listServices, recordCheck } from './services';

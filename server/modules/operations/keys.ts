@@ -6,8 +6,8 @@ import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
 import { hashToken, newToken } from '../../platform/secrets';
 import { spendTry } from '../../platform/throttle';
-import { audit } from '../audit/service';
-import { parseModules } from '../workspaces/queries';
+import { audit } from '../audit';
+import { parseModules } from '../workspaces';
 
 const MAX_KEYS = 20;
 const CALLS = { tries: 600, windowMs: 60_000 };

@@ -6,7 +6,7 @@ import {
 } from '@schooldesk/contract/operations/rules';
 import { open, read, write } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
-import { shownOnce } from '../auth/shownOnce';
+import { shownOnce } from '../auth';
 import { acknowledgeAlert, listAlerts, raiseAlert, readAlert } from './alerts';
 import { addKey, listKeys, newSecret, revokeKey, withKey } from './keys';
 import {

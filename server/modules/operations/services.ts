@@ -8,7 +8,7 @@ import type { Db, Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { readCursor, toPage } from '../../platform/paging';
 import { found, Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 
 type Check = ServiceFields & { freshMinutes?: number };
 

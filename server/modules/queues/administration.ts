@@ -5,7 +5,7 @@ import { foldText } from '@schooldesk/contract/text';
 import { uniq } from 'es-toolkit';
 import { emit, type UserChange } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 import { listQueueNames } from './queries';
 import { createQueue } from './service';
 

@@ -1,10 +1,4 @@
-import type { ServerModule } from '../../platform/module';
-import { queueRoutes } from './routes';
-import { queueMigrations } from './schema';
-import { createDefaultQueues } from './service';
-
-export const queues: ServerModule = {
-  migrations: queueMigrations,
-  routes: queueRoutes,
-  listeners: { 'workspace.created': createDefaultQueues },
-};
+export { queuesModule } from './module';
+export { workedQueues, worksQueue } from './policy';
+export { listQueueNames } from './queries';
+export { chooseQueue, createQueue } from './service';

@@ -1,7 +1,7 @@
 import type { Queue, QueueName } from '@schooldesk/contract/queues/schemas';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Db } from '../../platform/database/tables';
-import { usersWith } from '../users/actors';
+import { usersWith } from '../users';
 
 export function listQueueNames(db: Db, workspaceId: string): Promise<QueueName[]> {
   return db

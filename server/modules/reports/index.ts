@@ -1,10 +1,1 @@
-import type { ServerModule } from '../../platform/module';
-import { reportRoutes } from './routes';
-import { reportMigrations } from './schema';
-import { addStarterReports } from './service';
-
-export const reports: ServerModule = {
-  migrations: reportMigrations,
-  routes: reportRoutes,
-  listeners: { 'workspace.created': addStarterReports },
-};
+export { reportsModule } from './module';

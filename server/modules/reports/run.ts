@@ -6,8 +6,8 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
 import { slowRead } from '../../platform/database/slowRead';
 import type { Platform } from '../../platform/platform';
-import { visibleRequests } from '../requests/policy';
-import { workedTickets } from '../tickets/policy';
+import { visibleRequests } from '../requests';
+import { workedTickets } from '../tickets';
 
 interface Group {
   column: string;

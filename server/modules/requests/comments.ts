@@ -4,7 +4,7 @@ import type { Reading, UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found } from '../../platform/problem';
-import { workersOf } from '../tickets/audience';
+import { workersOf } from '../tickets';
 import { askedIdsOf, tell } from './notices';
 import { findVisibleRequest } from './policy';
 

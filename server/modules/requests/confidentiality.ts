@@ -1,6 +1,6 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import type { Change, UserChange } from '../../platform/change';
-import { indexTicket } from '../tickets/search/indexing';
+import { indexTicket } from '../tickets';
 import { accountOf, listActiveAccounts, selectAccounts, type Subject } from './accounts';
 import { saveRequest } from './history';
 import { parseRequest, type StoredRequest } from './policy';

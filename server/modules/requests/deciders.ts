@@ -2,7 +2,7 @@ import type { Permission } from '@schooldesk/contract/permissions';
 import type { Deciders } from '@schooldesk/contract/requests/schemas';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/database/tables';
-import { usersWith } from '../users/actors';
+import { usersWith } from '../users';
 
 // The conditions here are about the rows of `requests` and `users` in the query that holds them.
 

@@ -3,7 +3,7 @@ import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
-import { listAttachments } from '../attachments/queries';
+import { listAttachments } from '../attachments';
 import { listComments } from './comments';
 import { approvingTeamId } from './deciders';
 import { listHandedOut, listToCollect } from './devices';

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Reading, UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
-import { assignAsset, returnAsset } from '../lookup/assets';
+import { assignAsset, returnAsset } from '../assets';
 import { findAccountConcerned } from './accounts';
 import { hideInLog } from './confidentiality';
 import type { StoredRequest } from './policy';

@@ -6,10 +6,9 @@ import { type Reading, transact } from '../../platform/change';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { spendTry } from '../../platform/throttle';
-import { audit } from '../audit/service';
-import { knownLocations, knownModels } from '../lookup/commonValues';
-import { searchPeople } from '../lookup/search';
-import { usersWith } from '../users/actors';
+import { audit } from '../audit';
+import { knownLocations, knownModels, searchPeople } from '../lookup';
+import { usersWith } from '../users';
 import { accountOf, selectAccounts } from './accounts';
 
 export const PICKER_ALLOWANCE = { tries: 60, windowMs: 10 * 60_000 };

@@ -3,11 +3,8 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Change } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
-import { delegateTicket, dropUnfitAssignee } from '../tickets/assignment';
-import { workersOf } from '../tickets/audience';
-import type { TicketRow } from '../tickets/schema';
-import { indexTicket } from '../tickets/search/indexing';
-import { loadActor, usersWith } from '../users/actors';
+import { delegateTicket, dropUnfitAssignee, indexTicket, type TicketRow, workersOf } from '../tickets';
+import { loadActor, usersWith } from '../users';
 import { allApprovers } from './deciders';
 
 /** Nobody else can work the queue, or the employee concerned is its only member. */

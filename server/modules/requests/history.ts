@@ -4,13 +4,13 @@ import type { RequestEvent } from '@schooldesk/contract/requests/schemas';
 import type { Change } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 import type { RequestRow } from './schema';
 
 type Known = Pick<RequestRow, 'id' | 'type' | 'status' | 'hiddenFromPersonId'>;
 
 /** All that a notification or the audit log says about which request it is. */
-export const nameOf = ({ type }: Pick<RequestRow, 'type'>) => `${REQUEST_DEFINITIONS[type].label} request`;
+export const requestLabel = ({ type }: Pick<RequestRow, 'type'>) => `${REQUEST_DEFINITIONS[type].label} request`;
 
 const AUDITED: Partial<Record<RequestEvent['kind'], string>> = {
   submitted: 'submitted',
@@ -33,7 +33,7 @@ export async function addEvent(change: Change, request: Known, kind: RequestEven
   await audit(change, {
     action: `request.${kind}`,
     recordId: request.id,
-    summary: `${nameOf(request)} ${AUDITED[kind]}`,
+    summary: `${requestLabel(request)} ${AUDITED[kind]}`,
     hiddenFromPersonId: request.hiddenFromPersonId,
   });
 }

@@ -1,22 +1,8 @@
-import type { ServerModule } from '../../platform/module';
-import { recogniseAccount } from './confidentiality';
-import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
-import { followTicket } from './linkedTicket';
-import { askDeciders } from './notices';
-import { requestRoutes } from './routes';
-import { requestMigrations } from './schema';
-
-export const requests: ServerModule = {
-  migrations: requestMigrations,
-  routes: requestRoutes,
-  listeners: {
-    'ticket.statusChanged': followTicket,
-    'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
-    'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
-    async 'access.changed'(change, { userId }) {
-      if (userId) await recogniseAccount(change, userId);
-      await askDeciders(change);
-      await reviewHandOvers(change);
-    },
-  },
-};
+export { addComment } from './comments';
+export { cancelRequest, decideRequest } from './decide';
+export { requestFileRule } from './files';
+export { countAwaiting } from './list';
+export { requestsModule } from './module';
+export { visibleRequests } from './policy';
+export { submitRequest } from './submit';
+export { changeWorkflow } from './workflows';

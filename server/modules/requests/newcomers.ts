@@ -2,7 +2,7 @@ import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import type { RecordChangeInput } from '@schooldesk/contract/requests/inputs';
 import { compact } from 'es-toolkit';
 import type { Change, UserChange } from '../../platform/change';
-import { createPerson, updatePerson } from '../lookup/people';
+import { createPerson, updatePerson } from '../people';
 import { isSameName } from './accounts';
 import { tieToPerson, whomToKeepFrom } from './confidentiality';
 import type { StoredRequest } from './policy';

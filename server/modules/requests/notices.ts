@@ -1,9 +1,9 @@
 import { groupBy, isEqual, uniq } from 'es-toolkit';
 import type { Change } from '../../platform/change';
 import { notify } from '../notifications/notify';
-import { loadActor } from '../users/actors';
+import { loadActor } from '../users';
 import { listDeciders } from './deciders';
-import { nameOf, saveRequest } from './history';
+import { requestLabel, saveRequest } from './history';
 import { findVisibleRequest } from './policy';
 import type { RequestRow } from './schema';
 
@@ -12,7 +12,7 @@ type Known = Pick<RequestRow, 'id' | 'type'>;
 const AWAITS = 'awaits your approval';
 
 const notice = (request: Known, news: string) =>
-  ({ kind: 'request', recordId: request.id, title: `${nameOf(request)} ${news}` }) as const;
+  ({ kind: 'request', recordId: request.id, title: `${requestLabel(request)} ${news}` }) as const;
 
 /** Tells those of the users who may see the request today. `news` finishes "Equipment request …" and names nobody. */
 export async function tell(change: Change, request: Known, userIds: (string | null | undefined)[], news: string) {

@@ -6,7 +6,7 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { type Actor, can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
-import { workedTickets } from '../tickets/policy';
+import { workedTickets } from '../tickets';
 import type { RequestRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'requests'>();

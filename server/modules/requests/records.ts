@@ -2,7 +2,7 @@ import { recordChangeOf } from '@schooldesk/contract/requests/answers';
 import type { RecordChangeInput } from '@schooldesk/contract/requests/inputs';
 import type { UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
-import { updatePerson } from '../lookup/people';
+import { updatePerson } from '../people';
 import { findAccountConcerned } from './accounts';
 import { addEvent, saveRequest } from './history';
 import { recordNewcomer } from './newcomers';

@@ -4,7 +4,7 @@ import { can } from '../../platform/actor';
 import type { Reading, UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
-import { findVisibleTicket } from '../tickets/policy';
+import { findVisibleTicket } from '../tickets';
 import { findVisibleRequest, type StoredRequest } from './policy';
 
 export const isLeaving = (request: StoredRequest) => recordChangeOf(request) === 'markLeft';

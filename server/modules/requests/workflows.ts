@@ -4,11 +4,11 @@ import type { WorkflowInput } from '@schooldesk/contract/requests/inputs';
 import type { Workflow } from '@schooldesk/contract/requests/schemas';
 import type { Change } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { chooseQueue } from '../queues/service';
+import { audit } from '../audit';
+import { chooseQueue } from '../queues';
 import { askDeciders } from './notices';
 
-type Place = Pick<Change, 'db' | 'workspaceId'>;
+type InWorkspace = Pick<Change, 'db' | 'workspaceId'>;
 
 export const typeNamed = (name: string) =>
   found(
@@ -16,7 +16,7 @@ export const typeNamed = (name: string) =>
     'Request type',
   );
 
-async function readChoices({ db, workspaceId }: Place, type: RequestType) {
+async function readChoices({ db, workspaceId }: InWorkspace, type: RequestType) {
   const row = await db
     .selectFrom('requestWorkflows')
     .select(['teamId', 'queueId', 'steps'])
@@ -26,9 +26,9 @@ async function readChoices({ db, workspaceId }: Place, type: RequestType) {
 }
 
 /** What an admin chose, with the type's defaults for the rest. */
-export async function readWorkflow(place: Place, type: RequestType): Promise<Workflow> {
-  const { teamId, queueId, steps } = await readChoices(place, type);
-  const queue = await chooseQueue(place, { queueId, kind: REQUEST_DEFINITIONS[type].queueKind });
+export async function readWorkflow(workspace: InWorkspace, type: RequestType): Promise<Workflow> {
+  const { teamId, queueId, steps } = await readChoices(workspace, type);
+  const queue = await chooseQueue(workspace, { queueId, kind: REQUEST_DEFINITIONS[type].queueKind });
   return { type, teamId, queueId: queue.id, steps: { ...defaultSteps(type), ...steps } };
 }
 

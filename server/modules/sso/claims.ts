@@ -81,7 +81,7 @@ export function trustedEmail(claims: Claims, { emailClaim, requireVerifiedEmail 
   throw new SsoFailure('refused', `The provider ${verdict} ${email}. Its ID for that account is ${claims.sub}.`);
 }
 
-export function nameOf(claims: Claims): string | undefined {
+export function claimedName(claims: Claims): string | undefined {
   const parts = [...valuesOf(claims, 'given_name'), ...valuesOf(claims, 'family_name')];
   return userNameInput.safeParse(valuesOf(claims, 'name')[0] ?? parts.join(' ')).data;
 }

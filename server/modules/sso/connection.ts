@@ -8,10 +8,9 @@ import type { Change, Reading } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import type { Call } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { seal, unseal } from '../auth/seal';
-import { deleteSessionsBy } from '../auth/sessions';
-import { forgetSingleSignOns, isAdministrable } from '../users/administrable';
+import { audit } from '../audit';
+import { deleteSessionsBy, seal, unseal } from '../auth';
+import { forgetSingleSignOns, isAdministrable } from '../users';
 
 export type Settings = Omit<SsoSettingsInput, 'clientSecret'>;
 export type Connection = Settings & { clientSecret: string };

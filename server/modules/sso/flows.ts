@@ -6,7 +6,7 @@ import type { Job } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
 import { hashToken, newToken } from '../../platform/secrets';
-import { findWorkspace } from '../workspaces/queries';
+import { findWorkspace } from '../workspaces';
 import { type Connection, readConnection, siteOf } from './connection';
 import { keepFailure, SsoFailure } from './failure';
 import { askAgainParameters, authorizationUrl, connect } from './provider';

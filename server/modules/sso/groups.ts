@@ -2,10 +2,8 @@ import type { RoleName } from '@schooldesk/contract/permissions';
 import { difference, union, xor } from 'es-toolkit/array';
 import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { setMemberships } from '../users/memberships';
-import { readUser } from '../users/queries';
-import { editUser } from '../users/service';
+import { audit } from '../audit';
+import { editUser, readUser, setMemberships } from '../users';
 import { type Claims, valuesOf } from './claims';
 import type { Settings } from './connection';
 

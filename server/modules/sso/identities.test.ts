@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { transact } from '../../platform/change';
 import { signOnDeskForEachTest } from '../../testing/signOn';
-import { createPerson } from '../lookup/people';
+import { createPerson } from '../people/service';
 
 let desk;
 let provider;

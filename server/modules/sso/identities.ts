@@ -1,11 +1,10 @@
 import type { Received } from '@schooldesk/contract/endpoints';
 import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { deleteSessionsBy } from '../auth/sessions';
-import { requireAdministrable } from '../users/administrable';
-import { createUser, findUserByEmail } from '../users/service';
-import { type Claims, hasValue, nameOf, trustedEmail } from './claims';
+import { audit } from '../audit';
+import { deleteSessionsBy } from '../auth';
+import { createUser, findUserByEmail, requireAdministrable } from '../users';
+import { claimedName, type Claims, hasValue, trustedEmail } from './claims';
 import { readStored, type Settings } from './connection';
 import { SsoFailure } from './failure';
 
@@ -52,7 +51,7 @@ async function admit(change: Change, settings: Settings, claims: Claims, email: 
   if (settings.admission === 'claim' && !hasValue(claims, settings.admitClaim, settings.admitValues)) {
     throw refusal(`, and their "${settings.admitClaim}" claim is not ${settings.admitValues}`);
   }
-  const name = staff?.name ?? nameOf(claims) ?? email;
+  const name = staff?.name ?? claimedName(claims) ?? email;
   const id = await createUser(change, { name, email, roles: ['requester'] });
   await audit(change, { action: 'user.admitted', recordId: id, summary: `Admitted ${name} (${email}) as a requester` });
   return { id, name, active: 1 };

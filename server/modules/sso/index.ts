@@ -1,6 +1,2 @@
-import type { ServerModule } from '../../platform/module';
-import { flowSweep } from './flows';
-import { ssoRoutes } from './routes';
-import { ssoMigrations } from './schema';
-
-export const sso: ServerModule = { migrations: ssoMigrations, routes: ssoRoutes, jobs: [flowSweep] };
+export { BLANK_SETTINGS, readStored, storeConnection } from './connection';
+export { ssoModule } from './module';

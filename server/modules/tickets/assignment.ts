@@ -1,12 +1,11 @@
 import { ACTIVE_STATUSES, statusAfterAssignment } from '@schooldesk/contract/tickets/rules';
 import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
-import { loadActor } from '../users/actors';
-import type { AccessChanged } from '../users/events';
+import { type AccessChanged, loadActor } from '../users';
 import { tellQueue, tellUsers, ticketSeenBy } from './audience';
 import { setField } from './history';
 import { workedTickets } from './policy';
-import { nameOf } from './references';
+import { recordName } from './references';
 import type { TicketRow } from './schema';
 import { indexTicket } from './search/indexing';
 import { queuesOf } from './sources';
@@ -26,8 +25,8 @@ export async function assignTicket(
     ...how,
     field: 'assignee',
     to: assigneeId,
-    fromName: await nameOf(change, 'users', ticket.assigneeId),
-    toName: await nameOf(change, 'users', assigneeId),
+    fromName: await recordName(change, 'users', ticket.assigneeId),
+    toName: await recordName(change, 'users', assigneeId),
   });
   await tellUsers(change, assigned, [assigneeId], { title: `#${ticket.number} was assigned to you` });
   const to = statusAfterAssignment(ticket.status, assigneeId);

@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import type { Change } from '../../platform/change';
 import { notify } from '../notifications/notify';
-import { loadActor, usersWith } from '../users/actors';
+import { loadActor, usersWith } from '../users';
 import { findVisibleTicket } from './policy';
 import type { TicketRow } from './schema';
 

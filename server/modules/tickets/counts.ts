@@ -1,8 +1,7 @@
 import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import type { TicketCounts } from '@schooldesk/contract/tickets/schemas';
 import type { Reading } from '../../platform/change';
-import { worksQueue } from '../queues/policy';
-import { listQueueNames } from '../queues/queries';
+import { listQueueNames, worksQueue } from '../queues';
 import { countTickets } from './list';
 import { queueSource, selectFromSource } from './sources';
 

@@ -3,13 +3,12 @@ import { type Change, emit, type UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
-import { worksQueue } from '../queues/policy';
-import { chooseQueue } from '../queues/service';
-import { loadActor } from '../users/actors';
+import { chooseQueue, worksQueue } from '../queues';
+import { loadActor } from '../users';
 import { tellQueue } from './audience';
 import { defaultDueAt } from './dueDates';
 import { findVisibleTicket } from './policy';
-import { nameOf, requireRecord } from './references';
+import { recordName, requireRecord } from './references';
 import type { TicketRow } from './schema';
 import { indexTicket } from './search/indexing';
 
@@ -59,7 +58,11 @@ export async function insertTicket(change: Change, { id = newId(), ...fields }: 
     .executeTakeFirstOrThrow();
   change.touch('tickets');
   await indexTicket(change, ticket);
-  await tellQueue(change, ticket, `New ticket #${ticket.number} in ${await nameOf(change, 'queues', ticket.queueId)}`);
+  await tellQueue(
+    change,
+    ticket,
+    `New ticket #${ticket.number} in ${await recordName(change, 'queues', ticket.queueId)}`,
+  );
   return ticket;
 }
 

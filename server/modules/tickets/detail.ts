@@ -4,10 +4,10 @@ import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
-import { listAttachments } from '../attachments/queries';
-import { listTimeEntries } from '../time/queries';
+import { listAttachments } from '../attachments';
+import { listTimeEntries } from './timeEntries';
 import { listLinks } from './links';
-import { findVisibleTicket, type Sight, sightOf, visibleTickets } from './policy';
+import { findVisibleTicket, type TicketRights, ticketRightsOf, visibleTickets } from './policy';
 import { selectTickets, toTicket } from './rows';
 
 /** History that would name records of the directory or other people's tickets. */
@@ -63,17 +63,17 @@ async function readPerson({ db, actor }: Reading, personId: string | null) {
   return can(actor, person.kind === 'student' ? 'students.read' : 'people.read') ? person : null;
 }
 
-const selectDetail = precompiled((db, { id, ...sight }: Sight & { id: string }) =>
-  selectTickets(db, sight)
+const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: string }) =>
+  selectTickets(db, rights)
     .leftJoin('users as opener', 'opener.id', 'tickets.openedById')
     .select(['requester.personId as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
     .where('tickets.id', '=', id)
-    .where(visibleTickets(sight)),
+    .where(visibleTickets(rights)),
 );
 
 export async function readTicket(reading: Reading, id: string): Promise<TicketDetail> {
   const { db, actor } = reading;
-  const [row] = await selectDetail(db, { id, ...sightOf(actor) });
+  const [row] = await selectDetail(db, { id, ...ticketRightsOf(actor) });
   const ticket = toTicket(found(row, 'Ticket'));
   return {
     ...ticket,

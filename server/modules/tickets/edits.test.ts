@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createAsset } from '../lookup/assets';
+import { createAsset } from '../assets/service';
 import { endOfSchoolDay } from './dueDates';
 import { ticketDesk } from '../../testing/tickets';
 
@@ -48,7 +48,7 @@ describe('edits', () => {
 describe('duplicates', () => {
   const mark = (id, duplicateOfId) => set('technician', id, 'status', 'resolved', { duplicateOfId });
 
-  test("are resolved and linked both ways, and no requester gains sight of the other's", async () => {
+  test("are resolved and linked both ways, and no requester gains rights of the other's", async () => {
     const [original, copy] = [await taken('requester'), await taken('requester2')];
     expect((await mark(copy.id, original.id)).body).toMatchObject({
       status: 'resolved',
@@ -64,7 +64,7 @@ describe('duplicates', () => {
     expect((await mark((await open()).id, (await open()).id)).body.code).toBe('illegal_move');
   });
 
-  test('cannot point at themselves, in a circle or out of sight', async () => {
+  test('cannot point at themselves, in a circle or out of rights', async () => {
     const [first, second] = [await taken(), await taken()];
     await mark(second.id, first.id);
     for (const { id } of [first, second, await open({ kind: 'facilities' })]) {

@@ -7,7 +7,7 @@ import { tellQueue } from './audience';
 import { defaultDueAt } from './dueDates';
 import { FIELD_COLUMNS, setField } from './history';
 import { ticketToWork } from './policy';
-import { nameOf, requireRecord } from './references';
+import { recordName, requireRecord } from './references';
 import type { TicketRow } from './schema';
 import { changeStatus } from './status';
 
@@ -26,9 +26,9 @@ async function refuseUnseenChange(
     .limit(1)
     .executeTakeFirst();
   if (!latest || latest.version <= seenVersion || (outboxId && latest.outboxId === outboxId)) return;
-  const holder = field === 'assignee' && (await nameOf(change, 'users', ticket.assigneeId));
+  const holder = field === 'assignee' && (await recordName(change, 'users', ticket.assigneeId));
   if (holder) throw Problem.conflict('conflict', `${holder} has this ticket.`);
-  const editor = (await nameOf(change, 'users', latest.byId)) ?? 'Someone else';
+  const editor = (await recordName(change, 'users', latest.byId)) ?? 'Someone else';
   throw Problem.conflict('conflict', `${editor} changed the ${field === 'dueAt' ? 'due date' : field} first.`);
 }
 
@@ -41,7 +41,7 @@ async function prioritize(change: UserChange, ticket: TicketRow, to: Priority, o
 
 async function move(change: UserChange, ticket: TicketRow, to: string, outboxId?: string) {
   const toName = await requireRecord(change, 'queues', 'to', to);
-  const fromName = await nameOf(change, 'queues', ticket.queueId);
+  const fromName = await recordName(change, 'queues', ticket.queueId);
   const moved = await setField(change, ticket, { field: 'queue', to, fromName, toName, outboxId });
   const settled = await dropUnfitAssignee(change, moved);
   if (!settled.assigneeId) await tellQueue(change, settled, `#${ticket.number} was moved to ${toName}`);
@@ -61,7 +61,7 @@ async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange)
       return move(change, ticket, wanted.to, outboxId);
     case 'asset': {
       const toName = await requireRecord(change, 'assets', 'to', wanted.to);
-      const fromName = await nameOf(change, 'assets', ticket.assetId);
+      const fromName = await recordName(change, 'assets', ticket.assetId);
       return setField(change, ticket, { field: 'asset', to: wanted.to, fromName, toName, outboxId });
     }
     case 'dueAt':

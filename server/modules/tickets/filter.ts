@@ -5,7 +5,7 @@ import { isUndefined, omitBy, uniq } from 'es-toolkit';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Tables } from '../../platform/database/tables';
-import { sightOf, type Viewer, visibleTickets, workedTickets } from './policy';
+import { ticketRightsOf, type Viewer, visibleTickets, workedTickets } from './policy';
 
 export type TicketFilter = Partial<Omit<TicketListQuery, 'cursor' | 'limit'>>;
 export type Condition = Expression<SqlBool>;
@@ -27,7 +27,7 @@ const isAbout = (viewer: Viewer, personId: string) =>
 export function criteriaOf(actor: Actor, filter: TicketFilter) {
   const { queueId, status = STATUSES, priority, assigneeId, overdue, scope, assetId, personId, location } = filter;
   return {
-    ...sightOf(actor),
+    ...ticketRightsOf(actor),
     workedOnly: scope === 'worked',
     askedOnly: scope === 'asked',
     statuses: uniq(status),

@@ -1,15 +1,16 @@
-import type { ServerModule } from '../../platform/module';
-import { handBackTickets } from './assignment';
-import { closeResolvedTickets } from './closing';
-import { ticketRoutes } from './routes';
-import { savedReplyRoutes } from './savedReplies';
-import { ticketMigrations } from './schema';
-import { rebuildTicketSearch } from './search/indexing';
-
-export const tickets: ServerModule = {
-  migrations: ticketMigrations,
-  routes: [...ticketRoutes, ...savedReplyRoutes],
-  listeners: { 'access.changed': handBackTickets },
-  jobs: [closeResolvedTickets],
-  rebuildSearch: rebuildTicketSearch,
-};
+export { assignTicket, delegateTicket, dropUnfitAssignee } from './assignment';
+export { ticketSeenBy, workersOf } from './audience';
+export { closeDueTickets } from './closing';
+export { insertTicket, nextTicketNumber } from './create';
+export { ticketInPath } from './detail';
+export { endOfSchoolDay } from './dueDates';
+export { changeField } from './fieldChanges';
+export { ticketFileRule } from './files';
+export { countTickets } from './list';
+export { postMessage } from './messages';
+export { ticketsModule } from './module';
+export { findVisibleTicket, refuseIfClosed, ticketToWork, visibleTickets, workedTickets } from './policy';
+export { createSavedReply } from './savedReplies';
+export type { TicketRow } from './schema';
+export { indexTicket, rebuildTicketSearch } from './search/indexing';
+export { listTimeEntries } from './timeEntries';

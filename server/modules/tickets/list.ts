@@ -8,7 +8,7 @@ import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
 import { type Criteria, criteriaOf, inScope, narrowing, type TicketFilter, withView } from './filter';
 import { selectTickets, toTicket } from './rows';
-import { type Place, type Run, runsFor } from './runs';
+import { type SortPosition, type Run, runsFor } from './runs';
 import { selectFromSource, sourcesFor } from './sources';
 
 const cursorShape = z.object({ run: z.int().min(0).max(9), number: z.int32().min(0), dueAt: z.string().nullable() });
@@ -30,7 +30,13 @@ export async function loadTickets(reading: Reading, numbers: number[], filter: T
   return compact(numbers.map((number) => byNumber.get(number))).map(toTicket);
 }
 
-async function readRun(reading: Reading, filter: TicketFilter, run: Run, start: Place | undefined, wanted: number) {
+async function readRun(
+  reading: Reading,
+  filter: TicketFilter,
+  run: Run,
+  start: SortPosition | undefined,
+  wanted: number,
+) {
   const tickets: Ticket[] = [];
   let after = start;
   for (let take = wanted; tickets.length < wanted; take = Math.min(take * 4, MOST_CANDIDATES_AT_ONCE)) {

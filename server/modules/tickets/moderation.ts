@@ -1,7 +1,7 @@
 import type { UserChange } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
-import { makeMessageFilesInternal, removeMessageFiles } from '../attachments/messageFiles';
-import { audit } from '../audit/service';
+import { makeMessageFilesInternal, removeMessageFiles } from '../attachments';
+import { audit } from '../audit';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
 import { indexTicket } from './search/indexing';
 

@@ -6,13 +6,13 @@ import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
-import { workedQueues } from '../queues/policy';
+import { workedQueues } from '../queues';
 import type { TicketRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'tickets'>();
 
 /** All that the predicates ask of a user, in a form that a precompiled query can take. */
-export const sightOf = (actor: Actor) => {
+export const ticketRightsOf = (actor: Actor) => {
   const queues = workedQueues(actor);
   return {
     userId: actor.id,
@@ -23,21 +23,21 @@ export const sightOf = (actor: Actor) => {
     workedQueueIds: queues === 'all' ? [] : queues,
   };
 };
-export type Sight = ReturnType<typeof sightOf>;
-export type Viewer = Actor | Sight;
+export type TicketRights = ReturnType<typeof ticketRightsOf>;
+export type Viewer = Actor | TicketRights;
 
-const toSight = (viewer: Viewer) => ('worksAll' in viewer ? viewer : sightOf(viewer));
+const toRights = (viewer: Viewer) => ('worksAll' in viewer ? viewer : ticketRightsOf(viewer));
 
 function inWorkedQueueOrDelegated(viewer: Viewer): Expression<SqlBool> {
-  const { worksAll, workedQueueIds, userId } = toSight(viewer);
+  const { worksAll, workedQueueIds, userId } = toRights(viewer);
   if (worksAll) return eb.lit(true);
   const delegated = eb('tickets.delegateId', '=', userId);
   return workedQueueIds.length === 0 ? delegated : eb.or([eb('tickets.queueId', 'in', workedQueueIds), delegated]);
 }
 
 /** Adds what holds for every ticket that a user may see to a `condition` that says why they may see it. */
-export function among(viewer: Viewer, condition: Expression<SqlBool>): Expression<SqlBool> {
-  const { usesTickets, workspaceId, personId } = toSight(viewer);
+export function visibleBecause(viewer: Viewer, condition: Expression<SqlBool>): Expression<SqlBool> {
+  const { usesTickets, workspaceId, personId } = toRights(viewer);
   return eb.and([
     eb.lit(usesTickets),
     eb('tickets.workspaceId', '=', workspaceId),
@@ -47,9 +47,12 @@ export function among(viewer: Viewer, condition: Expression<SqlBool>): Expressio
 }
 
 /** These two predicates guard every read, list, count, search and file of a ticket. */
-export const workedTickets = (viewer: Viewer) => among(viewer, inWorkedQueueOrDelegated(viewer));
+export const workedTickets = (viewer: Viewer) => visibleBecause(viewer, inWorkedQueueOrDelegated(viewer));
 export const visibleTickets = (viewer: Viewer) =>
-  among(viewer, eb.or([inWorkedQueueOrDelegated(viewer), eb('tickets.requesterId', '=', toSight(viewer).userId)]));
+  visibleBecause(
+    viewer,
+    eb.or([inWorkedQueueOrDelegated(viewer), eb('tickets.requesterId', '=', toRights(viewer).userId)]),
+  );
 
 export const canWorkFlag = (viewer: Viewer) =>
   eb.case().when(inWorkedQueueOrDelegated(viewer)).then(eb.lit(1)).else(eb.lit(0)).end();
@@ -57,12 +60,12 @@ export const canWorkColumn = (viewer: Viewer) => canWorkFlag(viewer).as('canWork
 
 export type SeenTicket = TicketRow & { canWork: boolean };
 
-const selectVisibleTicket = precompiled((db, { id, ...sight }: Sight & { id: string }) =>
-  db.selectFrom('tickets').selectAll().select(canWorkColumn(sight)).where('id', '=', id).where(visibleTickets(sight)),
+const selectVisibleTicket = precompiled((db, { id, ...rights }: TicketRights & { id: string }) =>
+  db.selectFrom('tickets').selectAll().select(canWorkColumn(rights)).where('id', '=', id).where(visibleTickets(rights)),
 );
 
 export async function findVisibleTicket({ db, actor }: Reading, id: string): Promise<SeenTicket | undefined> {
-  const [row] = await selectVisibleTicket(db, { id, ...sightOf(actor) });
+  const [row] = await selectVisibleTicket(db, { id, ...ticketRightsOf(actor) });
   return row && { ...row, canWork: Boolean(row.canWork) };
 }
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { upload } from '../../testing/uploads';
-import { createAsset } from '../lookup/assets';
-import { createPerson } from '../lookup/people';
+import { createAsset } from '../assets/service';
+import { createPerson } from '../people/service';
 import { delegateTicket } from './assignment';
 import { ticketDesk } from '../../testing/tickets';
 

@@ -4,7 +4,7 @@ import { Problem } from '../../platform/problem';
 type NamedTable = 'assets' | 'people' | 'queues' | 'users';
 
 /** What history calls a record of this workspace: an asset by its tag, the rest by name. */
-export async function nameOf(
+export async function recordName(
   { db, workspaceId }: Change,
   table: NamedTable,
   id?: string | null,
@@ -21,7 +21,7 @@ export async function nameOf(
 
 /** The same, for an id that a caller sent in `field`. */
 export async function requireRecord(change: Change, table: NamedTable, field: string, id?: string | null) {
-  const name = await nameOf(change, table, id);
+  const name = await recordName(change, table, id);
   if (id && name === null) throw Problem.invalid(field, 'That record was not found.');
   return name;
 }

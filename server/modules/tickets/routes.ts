@@ -6,7 +6,7 @@ import {
 } from '@schooldesk/contract/tickets/rules';
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 import { readCounts } from './counts';
 import { createTicket } from './create';
 import { readMessage, readTicket, ticketInPath } from './detail';

@@ -8,7 +8,7 @@ import { searchEngines } from './search/engines';
 import { matchFor } from './search/matching';
 import { selectFromSource, sourcesFor } from './sources';
 
-export interface Place {
+export interface SortPosition {
   number: number;
   dueAt?: string | null;
 }
@@ -19,7 +19,7 @@ export interface Place {
  */
 export interface Run {
   /** The next `take` candidates. The list loads them under its guard, which may drop some. */
-  next(after: Place | undefined, take: number): Promise<Place[]>;
+  next(after: SortPosition | undefined, take: number): Promise<SortPosition[]>;
   /** A ticket that an earlier run has given already. */
   skips?: number;
 }

@@ -4,7 +4,7 @@ import type { Reading, UserChange } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 
 const selectReplies = ({ db, actor }: Reading) =>
   db.selectFrom('savedReplies').selectAll().where('workspaceId', '=', actor.workspaceId);

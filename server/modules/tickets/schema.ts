@@ -1,5 +1,5 @@
 import type { SavedReply } from '@schooldesk/contract/tickets/savedReplies';
-import type { StatusChange, Ticket } from '@schooldesk/contract/tickets/schemas';
+import type { HistoryEntry, Ticket } from '@schooldesk/contract/tickets/schemas';
 import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
@@ -24,7 +24,7 @@ declare module '../../platform/database/tables' {
   interface Tables {
     tickets: TicketRow;
     ticketMessages: { id: string; ticketId: string; authorId: string; body: string; internal: Flag; createdAt: string };
-    statusChanges: Omit<StatusChange, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
+    statusChanges: Omit<HistoryEntry, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
     searchTicketWords: { workspaceId: string; token: string };
     savedReplies: SavedReply & { workspaceId: string };
   }

@@ -3,9 +3,9 @@ import { expressionBuilder, sql } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
-import { workedQueues, worksQueue } from '../queues/policy';
+import { workedQueues, worksQueue } from '../queues';
 import { type Condition, criteriaOf, inScope, narrowing, type TicketFilter, usersOfPerson } from './filter';
-import { among, canWorkFlag } from './policy';
+import { canWorkFlag, visibleBecause } from './policy';
 import type { TicketIndex, TicketRow } from './schema';
 
 /**
@@ -34,7 +34,7 @@ export function queueSource(actor: Actor, filter: TicketFilter): Source | undefi
   if (queueId ? !worksQueue(actor, queueId) : worked.length === 0) return undefined;
   const queues = queueId ? [queueId] : worked;
   const inQueues = eb('tickets.queueId', 'in', queues === 'all' ? queuesOf(actor.workspaceId) : queues);
-  return { index: queueIndex(filter), where: among(actor, inQueues) };
+  return { index: queueIndex(filter), where: visibleBecause(actor, inQueues) };
 }
 
 /** Sources that together hold the filter's tickets, each ticket once. */

@@ -3,7 +3,7 @@ import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import type { Requester } from '@schooldesk/contract/tickets/schemas';
 import { compact, uniq } from 'es-toolkit';
 import type { Reading } from '../../platform/change';
-import { knownLocations } from '../lookup/commonValues';
+import { knownLocations } from '../lookup';
 import { selectFromSource, sourcesFor } from './sources';
 
 const MOST_LOCATIONS = 50;

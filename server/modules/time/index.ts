@@ -1,13 +1,2 @@
-import type { ServerModule } from '../../platform/module';
-import { timeRoutes } from './routes';
-import { timeMigrations } from './schema';
-import { stopStrandedTimers } from './timers';
-
-export const time: ServerModule = {
-  migrations: timeMigrations,
-  routes: timeRoutes,
-  listeners: {
-    'ticket.moved': (change, { ticket }) => stopStrandedTimers(change, { ticketId: ticket.id }),
-    'access.changed': stopStrandedTimers,
-  },
-};
+export { timeModule } from './module';
+export { logTime } from './service';

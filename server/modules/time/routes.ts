@@ -2,9 +2,7 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { found } from '../../platform/problem';
-import { ticketInPath } from '../tickets/detail';
-import { findVisibleTicket } from '../tickets/policy';
-import { listTimeEntries } from './queries';
+import { findVisibleTicket, listTimeEntries, ticketInPath } from '../tickets';
 import { correctTime, logTime, removeTime } from './service';
 import { endTimer, readTimers, startTimer } from './timers';
 

@@ -2,8 +2,8 @@ import type { NewTimeEntry, TimeEntryEdit } from '@schooldesk/contract/time/inpu
 import type { UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { refuseIfClosed, ticketToWork } from '../tickets/policy';
+import { audit } from '../audit';
+import { refuseIfClosed, ticketToWork } from '../tickets';
 import { endTimer, ticketOfStoppedTimer } from './timers';
 
 async function sumMinutes(change: UserChange, ticketId: string): Promise<void> {

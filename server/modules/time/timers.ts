@@ -2,8 +2,7 @@ import type { NewTimer } from '@schooldesk/contract/time/inputs';
 import type { Timers } from '@schooldesk/contract/time/schemas';
 import type { Change, Reading, UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
-import { ticketSeenBy } from '../tickets/audience';
-import { ticketToWork, workedTickets } from '../tickets/policy';
+import { ticketSeenBy, ticketToWork, workedTickets } from '../tickets';
 
 export async function readTimers({ db, actor }: Reading): Promise<Timers> {
   const timers = await db

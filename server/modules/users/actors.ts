@@ -4,7 +4,7 @@ import type { Actor } from '../../platform/actor';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
-import { parseModules } from '../workspaces/queries';
+import { parseModules } from '../workspaces';
 
 export const parsePermissions = (json: string) => JSON.parse(json) as Permission[];
 

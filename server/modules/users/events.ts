@@ -7,5 +7,7 @@ declare module '../../platform/change' {
   interface Events {
     /** After an account is added or deactivated, or roles, permissions or members change, so that work can follow. */
     'access.changed': AccessChanged;
+    'user.deactivated': { userId: string };
+    'user.emailChanged': { userId: string };
   }
 }

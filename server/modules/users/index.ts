@@ -1,10 +1,8 @@
-import type { ServerModule } from '../../platform/module';
-import { createDefaultRoles } from './roles';
-import { userRoutes } from './routes';
-import { userMigrations } from './schema';
-
-export const users: ServerModule = {
-  migrations: userMigrations,
-  routes: userRoutes,
-  listeners: { 'workspace.created': createDefaultRoles },
-};
+export { loadActor, usersWith } from './actors';
+export { forgetSingleSignOns, isAdministrable, requireAdministrable } from './administrable';
+export type { AccessChanged } from './events';
+export { setMemberships } from './memberships';
+export { usersModule } from './module';
+export { findUserRow, readUser, searchTextOf, withAuthenticator } from './queries';
+export { readRole, setRolePermissions } from './roles';
+export { createUser, editUser, findUserByEmail, inviteUser } from './service';

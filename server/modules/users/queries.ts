@@ -9,7 +9,6 @@ import { z } from 'zod';
 import type { Db, Tables } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
-import { withAuthenticator } from '../auth/authenticators';
 
 export const searchTextOf = (user: { name: string; email: string }) =>
   foldedWords(`${user.name} ${user.email}`).join(' ');
@@ -22,6 +21,10 @@ export async function findUserRow(db: Db, workspaceId: string, id: string): Prom
     .executeTakeFirst();
   return found(user, 'User');
 }
+
+/** Selects the users who have finished setting up an authenticator app. */
+export const withAuthenticator = (db: Db) =>
+  db.selectFrom('authenticators').select('userId').where('secret', 'is not', null);
 
 const status = sql<UserStatus>`case when active = 0 then 'deactivated'
   when "passwordHash" is null and "lastSignInAt" is null then 'invited' else 'active' end`;

@@ -4,7 +4,7 @@ import { difference, sortBy } from 'es-toolkit/array';
 import { type Change, emit } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 import { parsePermissions } from './actors';
 import { isAdministrable, requireAdministrable } from './administrable';
 

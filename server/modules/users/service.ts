@@ -6,9 +6,8 @@ import { type Change, emit } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
-import { voidOneTimeTokens } from '../auth/oneTimeTokens';
-import { createPerson, updatePerson } from '../lookup/people';
+import { audit } from '../audit';
+import { createPerson, updatePerson } from '../people';
 import { isAdministrable, requireAdministrable } from './administrable';
 import { type Memberships, setMemberships } from './memberships';
 import { readUser, searchTextOf } from './queries';
@@ -114,9 +113,8 @@ export async function editUser(change: Change, userId: string, edit: UserEdit): 
   if (name !== before.name || email !== before.email) await updatePerson(change, before.personId, { name, email });
   await setMemberships(change, userId, edit);
   if (wasAdministrable) await requireAdministrable(change);
-  if (!active) await db.deleteFrom('sessions').where('userId', '=', userId).execute();
-  // A link that went to a mistyped address must not outlive the correction.
-  if (!active || email !== before.email) await voidOneTimeTokens(change, userId);
+  if (!active) await emit(change, 'user.deactivated', { userId });
+  if (email !== before.email) await emit(change, 'user.emailChanged', { userId });
 
   const after = await readUser(db, workspaceId, userId);
   if (isEqual(before, after)) return;

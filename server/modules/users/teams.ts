@@ -5,7 +5,7 @@ import { type Change, emit } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
-import { audit } from '../audit/service';
+import { audit } from '../audit';
 import { allBelong } from './queries';
 
 const MAX_TEAMS = 200;

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { signInDeskForEachTest } from '../../testing/accounts';
-import { createPerson } from '../lookup/people';
+import { createPerson } from '../people/service';
 
 let desk;
 const { login, isSignedIn } = signInDeskForEachTest((started) => (desk = started));

@@ -1,5 +1,3 @@
-import type { ServerModule } from '../../platform/module';
-import { workspaceRoutes } from './routes';
-import { workspaceMigrations } from './schema';
-
-export const workspaces: ServerModule = { migrations: workspaceMigrations, routes: workspaceRoutes };
+export { workspacesModule } from './module';
+export { findWorkspace, hasWorkspaces, parseModules } from './queries';
+export { createWorkspace } from './service';

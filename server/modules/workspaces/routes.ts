@@ -1,17 +1,8 @@
 import { open } from '../../platform/http/routes';
 import { readMeta } from '../../platform/meta';
-import { found } from '../../platform/problem';
-import { signInSettings } from '../auth/policy';
 import { findWorkspace } from './queries';
-import { completeSetup, requireSetupToken } from './setup';
 
 export const workspaceRoutes = [
-  open('GET /workspace-config', async ({ db, query }) => {
-    const workspace = found(await findWorkspace(db, 'address', query.address), 'Workspace');
-    const { help } = await signInSettings.read(db, workspace.id);
-    return { ...workspace, signInHelp: help || undefined };
-  }),
-
   open('GET /workspace-hints', async ({ db, query: { host } }) => {
     const first = await db
       .selectFrom('workspaces')
@@ -25,7 +16,4 @@ export const workspaceRoutes = [
       demo: (await readMeta(db, 'demo')) ? first : undefined,
     };
   }),
-
-  open('POST /setup/check', ({ db, body }) => requireSetupToken(db, body.token)),
-  open('POST /setup', completeSetup),
 ];

@@ -14,7 +14,7 @@ const lines = new WeakMap<Db, Waiting[]>();
 const run = (tx: Db, statement: string) => tx.executeQuery(CompiledQuery.raw(statement));
 
 /** Undoes a write that fails and leaves the others standing. Gives the function that tells its caller. */
-async function runApart(tx: Db, waiting: Waiting): Promise<() => void> {
+async function runUnderSavepoint(tx: Db, waiting: Waiting): Promise<() => void> {
   await run(tx, 'savepoint one_write');
   const tell = await waiting.work(tx).then(
     (result) => () => waiting.resolve(result),
@@ -36,7 +36,7 @@ async function commitTogether(db: Db, group: Waiting[]): Promise<void> {
       const tells = [];
       for (const waiting of group) {
         const alone = () => waiting.work(tx).then((result) => () => waiting.resolve(result));
-        tells.push(await (group.length === 1 ? alone() : runApart(tx, waiting)));
+        tells.push(await (group.length === 1 ? alone() : runUnderSavepoint(tx, waiting)));
       }
       return tells;
     });

@@ -1,5 +1,5 @@
-import { READS_ASSETS } from '@schooldesk/contract/lookup/rules';
-import type { Asset } from '@schooldesk/contract/lookup/schemas';
+import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
+import type { Asset } from '@schooldesk/contract/assets/schemas';
 import { useState } from 'react';
 import { Button, Field, Icon, Picker, Text, Touchable } from '@/common/components';
 import { useInputStyles, type FieldProps } from '@/common/components/Field';

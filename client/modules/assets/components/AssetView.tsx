@@ -1,4 +1,4 @@
-import { EDITS_ASSETS } from '@schooldesk/contract/lookup/rules';
+import { EDITS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { Banner, Card, Facts, IconButton, QueryState, Screen, Stack } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';

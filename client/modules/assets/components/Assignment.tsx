@@ -1,5 +1,6 @@
-import { EDITS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
-import type { Asset } from '@schooldesk/contract/lookup/schemas';
+import { EDITS_ASSETS } from '@schooldesk/contract/assets/rules';
+import { READS_PEOPLE } from '@schooldesk/contract/people/rules';
+import type { Asset } from '@schooldesk/contract/assets/schemas';
 import { useState } from 'react';
 import { Button, Inline, Picker, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';

@@ -1,4 +1,4 @@
-import { READS_ASSETS } from '@schooldesk/contract/lookup/rules';
+import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { OfflineError } from '@/common/api/errors';
 import { useAllows } from '@/common/session/access';
 import { useApiQuery } from '@/sync';

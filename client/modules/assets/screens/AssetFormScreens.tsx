@@ -1,6 +1,6 @@
-import { assetFieldsInput } from '@schooldesk/contract/lookup/inputs';
-import { ASSET_STATUSES } from '@schooldesk/contract/lookup/rules';
-import type { Asset } from '@schooldesk/contract/lookup/schemas';
+import { assetFieldsInput } from '@schooldesk/contract/assets/inputs';
+import { ASSET_STATUSES } from '@schooldesk/contract/assets/rules';
+import type { Asset } from '@schooldesk/contract/assets/schemas';
 import { useState } from 'react';
 import { Button, QueryState, Screen, Stack, toast } from '@/common/components';
 import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';

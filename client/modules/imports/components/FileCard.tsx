@@ -1,5 +1,5 @@
 import { IMPORT_LIMITS, type ImportSubject } from '@schooldesk/contract/imports/rules';
-import { PERSON_KINDS } from '@schooldesk/contract/lookup/rules';
+import { PERSON_KINDS } from '@schooldesk/contract/people/rules';
 import { ApiError, OfflineError } from '@/common/api/client';
 import { Banner, Button, Card, IconBadge, Inline, Select, Stack, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';

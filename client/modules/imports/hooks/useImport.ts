@@ -1,6 +1,6 @@
 import type { ImportSubject } from '@schooldesk/contract/imports/rules';
 import type { ImportProgress } from '@schooldesk/contract/imports/schemas';
-import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { toast } from '@/common/components';

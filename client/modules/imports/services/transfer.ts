@@ -1,6 +1,6 @@
-import { IMPORT_LIMITS, PROGRESS_TYPE, TOO_LARGE, type ImportSubject } from '@schooldesk/contract/imports/rules';
+import { IMPORT_LIMITS, type ImportSubject, PROGRESS_TYPE, TOO_LARGE } from '@schooldesk/contract/imports/rules';
 import type { ImportEvent, ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
-import type { PersonKind } from '@schooldesk/contract/lookup/rules';
+import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ApiError, OfflineError, serverUrl } from '@/common/api/client';
 import { downloadCsv, fetchRaw, unreachable } from '@/common/api/download';

@@ -1,5 +1,6 @@
 import { IMPORTS } from '@schooldesk/contract/imports/rules';
-import { EDITS_ASSETS, EDITS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import { EDITS_ASSETS } from '@schooldesk/contract/assets/rules';
+import { EDITS_PEOPLE } from '@schooldesk/contract/people/rules';
 import { compact } from 'es-toolkit';
 import type { Action } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';

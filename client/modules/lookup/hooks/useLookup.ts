@@ -1,5 +1,7 @@
-import { LOOKUP_LIMITS, READS_ASSETS, visibleKinds } from '@schooldesk/contract/lookup/rules';
-import type { Person } from '@schooldesk/contract/lookup/schemas';
+import { LOOKUP_LIMITS } from '@schooldesk/contract/lookup/rules';
+import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
+import { visibleKinds } from '@schooldesk/contract/people/rules';
+import type { Person } from '@schooldesk/contract/people/schemas';
 import { allows } from '@schooldesk/contract/permissions';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/common/api/connection';

@@ -1,5 +1,5 @@
 import { assetFields, certainMatch, personFields } from '@schooldesk/contract/lookup/matching';
-import type { Person } from '@schooldesk/contract/lookup/schemas';
+import type { Person } from '@schooldesk/contract/people/schemas';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { AssetSummary } from '../services/savedRecords';
 import { useLookup } from './useLookup';

@@ -1,4 +1,4 @@
-import { READS_ASSETS } from '@schooldesk/contract/lookup/rules';
+import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { useState } from 'react';
 import { ActionMenu, EmptyState, Screen, SplitView } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';

@@ -1,6 +1,7 @@
 import { assetFields, personFields } from '@schooldesk/contract/lookup/matching';
-import { LOOKUP_LIMITS } from '@schooldesk/contract/lookup/rules';
-import type { Asset, AssetIndex, Person } from '@schooldesk/contract/lookup/schemas';
+import { ASSET_LIMITS } from '@schooldesk/contract/assets/rules';
+import type { Asset, AssetIndex } from '@schooldesk/contract/assets/schemas';
+import type { Person } from '@schooldesk/contract/people/schemas';
 import { hashKey } from '@tanstack/react-query';
 import { compact, once, uniqBy } from 'es-toolkit';
 import { CACHE_BUDGET } from '@/common/storage/cacheStore';
@@ -15,7 +16,7 @@ const ENVELOPE = 1000;
 // It has no topic, because a district's index is too large to fetch again after each change.
 const INDEX_KEY = queryKeyOf([], {
   endpoint: 'GET /asset-index',
-  query: { bytes: Math.min(CACHE_BUDGET.entry, LOOKUP_LIMITS.indexBytes) - ENVELOPE },
+  query: { bytes: Math.min(CACHE_BUDGET.entry, ASSET_LIMITS.indexBytes) - ENVELOPE },
 });
 /** A school's index is renewed within seconds of a change, and one of 50,000 assets about twice an hour. */
 const REST_MS_A_CHARACTER = 0.4;

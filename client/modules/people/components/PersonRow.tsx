@@ -1,4 +1,4 @@
-import type { Person } from '@schooldesk/contract/lookup/schemas';
+import type { Person } from '@schooldesk/contract/people/schemas';
 import { Avatar, Pill } from '@/common/components';
 import { t } from '@/i18n/en/people';
 import { RecordRow, type RowProps } from '@/modules/lookup/components/RecordRow';

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { EDITS_PEOPLE, READS_ASSETS } from '@schooldesk/contract/lookup/rules';
-import type { Person } from '@schooldesk/contract/lookup/schemas';
+import { EDITS_PEOPLE } from '@schooldesk/contract/people/rules';
+import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
+import type { Person } from '@schooldesk/contract/people/schemas';
 import { useCallback } from 'react';
 import { Card, Facts, IconButton, Pill, QueryState, Screen, Section, Stack } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';

@@ -1,4 +1,4 @@
-import { READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import { READS_PEOPLE } from '@schooldesk/contract/people/rules';
 import { useAllows } from '@/common/session/access';
 import { useApiQuery } from '@/sync';
 

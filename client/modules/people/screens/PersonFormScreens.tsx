@@ -1,6 +1,6 @@
-import { personFieldsInput } from '@schooldesk/contract/lookup/inputs';
-import { visibleKinds } from '@schooldesk/contract/lookup/rules';
-import type { Person } from '@schooldesk/contract/lookup/schemas';
+import { personFieldsInput } from '@schooldesk/contract/people/inputs';
+import { visibleKinds } from '@schooldesk/contract/people/rules';
+import type { Person } from '@schooldesk/contract/people/schemas';
 import { useState } from 'react';
 import { Button, QueryState, Screen, Stack, toast } from '@/common/components';
 import {

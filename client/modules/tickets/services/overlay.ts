@@ -1,5 +1,5 @@
 import { statusAfterAssignment, statusAfterMessage, statusMovesFrom } from '@schooldesk/contract/tickets/rules';
-import type { StatusChange, Ticket, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
+import type { HistoryEntry, Ticket, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import type { TimeEntry } from '@schooldesk/contract/time/schemas';
 import type { ItemOf } from '@/sync';
 
@@ -19,7 +19,7 @@ export type Shown<Item> = Item & { waiting?: boolean };
 export interface ShownDetail extends Shown<TicketDetail> {
   messages: Shown<TicketMessage>[];
   timeEntries: Shown<TimeEntry>[];
-  statusChanges: Shown<StatusChange>[];
+  statusChanges: Shown<HistoryEntry>[];
 }
 
 export type Author = { id: string; name: string };
@@ -82,7 +82,7 @@ function withFieldChange(detail: ShownDetail, write: PendingField, author: Autho
   const to = historyValue(next, body.field);
   // Several changes that the server has applied would replay over its data and add lines that never happened.
   if (from.id === to.id || write.state !== 'waiting') return next;
-  const line: Shown<StatusChange> = {
+  const line: Shown<HistoryEntry> = {
     id: write.id,
     ticketId: detail.id,
     field: body.field,

@@ -22,7 +22,7 @@ function withinBudget(tokens: string[]): string[] {
   return tokens.filter((token) => (bytes += token.length * 3) <= MAX_BYTES_PER_AUDIENCE);
 }
 
-type Place = Pick<Change, 'db' | 'dialect' | 'workspaceId'>;
+type WorkspaceIndex = Pick<Change, 'db' | 'dialect' | 'workspaceId'>;
 
 /** The words of notes are marked apart, so that they can count for some readers only. */
 function wordsOf(ticket: IndexedTicket, messages: { body: string; internal: Flag }[]): string[] {
@@ -35,7 +35,11 @@ function wordsOf(ticket: IndexedTicket, messages: { body: string; internal: Flag
 }
 
 /** Writes the tickets' documents, and adds their words to `vocabulary`. */
-async function writeDocuments({ db, dialect, workspaceId }: Place, tickets: IndexedTicket[], vocabulary: Set<string>) {
+async function writeDocuments(
+  { db, dialect, workspaceId }: WorkspaceIndex,
+  tickets: IndexedTicket[],
+  vocabulary: Set<string>,
+) {
   const ids = tickets.map(({ id }) => id);
   const messages = await db
     .selectFrom('ticketMessages')
@@ -70,21 +74,21 @@ export async function indexMessage(
   await addToVocabulary(change, new Set(words.filter((word) => indexed.has(word))));
 }
 
-async function indexWorkspace(place: Place): Promise<void> {
+async function indexWorkspace(index: WorkspaceIndex): Promise<void> {
   const vocabulary = new Set<string>();
   let after = 0;
   for (;;) {
-    const tickets = await place.db
+    const tickets = await index.db
       .selectFrom('tickets')
       .select(['id', 'number', 'subject', 'description', ...FACETS])
-      .where('workspaceId', '=', place.workspaceId)
+      .where('workspaceId', '=', index.workspaceId)
       .where('number', '>', after)
       .orderBy('number')
       .limit(REBUILD_BATCH)
       .execute();
     const last = tickets.at(-1);
-    if (!last) return addToVocabulary(place, vocabulary);
-    await writeDocuments(place, tickets, vocabulary);
+    if (!last) return addToVocabulary(index, vocabulary);
+    await writeDocuments(index, tickets, vocabulary);
     after = last.number;
   }
 }

@@ -4,7 +4,7 @@ import type { Actor } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
 import { precompiled } from '../../../platform/database/precompiled';
 import type { Db } from '../../../platform/database/tables';
-import { workedQueues } from '../../queues/policy';
+import { workedQueues } from '../../queues';
 import type { TicketFilter } from '../filter';
 import type { Match } from './engine';
 import { type Audience, type Facet, facetToken, typedWords, wordToken } from './tokens';

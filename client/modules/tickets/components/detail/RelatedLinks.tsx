@@ -1,4 +1,5 @@
-import { READS_ASSETS, READS_PEOPLE } from '@schooldesk/contract/lookup/rules';
+import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
+import { READS_PEOPLE } from '@schooldesk/contract/people/rules';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';

@@ -1,12 +1,12 @@
-import type { StatusChange, TicketMessage } from '@schooldesk/contract/tickets/schemas';
+import type { HistoryEntry, TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import { sortBy } from 'es-toolkit';
 import type { Shown, ShownDetail } from '../overlay';
 
-export type ThreadEntry = { id: string; at: string; message?: Shown<TicketMessage>; changes: Shown<StatusChange>[] };
+export type ThreadEntry = { id: string; at: string; message?: Shown<TicketMessage>; changes: Shown<HistoryEntry>[] };
 
 const TOGETHER_MS = 60_000;
 
-const belongsWith = (earlier: Shown<StatusChange> | undefined, change: Shown<StatusChange>) =>
+const belongsWith = (earlier: Shown<HistoryEntry> | undefined, change: Shown<HistoryEntry>) =>
   earlier?.byId === change.byId &&
   earlier.waiting === change.waiting &&
   Date.parse(change.at) - Date.parse(earlier.at) < TOGETHER_MS;

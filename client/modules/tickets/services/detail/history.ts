@@ -1,11 +1,11 @@
 import { PRIORITIES, STATUSES } from '@schooldesk/contract/tickets/rules';
-import type { StatusChange } from '@schooldesk/contract/tickets/schemas';
+import type { HistoryEntry } from '@schooldesk/contract/tickets/schemas';
 import { formatDateTime } from '@/common/dates';
 import { t as common } from '@/i18n/en/common';
 import { t } from '@/i18n/en/tickets.detail';
 import { priorityLabel, statusLabel } from '../../looks';
 
-function valueOf(field: StatusChange['field'], value: string | null, name: string | null): string {
+function valueOf(field: HistoryEntry['field'], value: string | null, name: string | null): string {
   if (value === null) return common('none');
   const status = field === 'status' && STATUSES.find((each) => each === value);
   if (status) return statusLabel(status);
@@ -16,7 +16,7 @@ function valueOf(field: StatusChange['field'], value: string | null, name: strin
 }
 
 /** What changed, without who changed it. */
-export function describeChange({ field, ...change }: StatusChange): string {
+export function describeChange({ field, ...change }: HistoryEntry): string {
   const from = valueOf(field, change.from, change.fromName);
   const to = valueOf(field, change.to, change.toName);
   if (field === 'duplicateOf') return t(change.to ? 'history.duplicate' : 'history.notDuplicate', { to });
@@ -28,7 +28,7 @@ export function describeChange({ field, ...change }: StatusChange): string {
 }
 
 /** One line for what one person did at one time: "Taylor Kim took this ticket · New to Open". */
-export function describeChanges([first, ...others]: readonly StatusChange[]): string {
+export function describeChanges([first, ...others]: readonly HistoryEntry[]): string {
   if (!first) return '';
   const { byId, byName: name, automatic, field, to, toName } = first;
   const change = describeChange(first);

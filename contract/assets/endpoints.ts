@@ -1,0 +1,18 @@
+import type { EndpointTable } from '../api';
+import { pageOf, pageQuery } from '../fields';
+import { assetEditInput, assetIndexQuery, assignmentInput, newAssetInput } from './inputs';
+import { assetIndexSchema, assetSchema } from './schemas';
+
+export const assetEndpoints = {
+  'GET /assets': { summary: 'All assets, by tag', query: pageQuery, response: pageOf(assetSchema) },
+  'GET /asset-index': {
+    summary: 'The assets that are not retired, in the compact form that devices keep',
+    query: assetIndexQuery,
+    response: assetIndexSchema,
+  },
+  'POST /assets': { summary: 'Add an asset', body: newAssetInput, response: assetSchema, creates: true },
+  'GET /assets/:id': { summary: 'An asset', response: assetSchema },
+  'PATCH /assets/:id': { summary: 'Edit an asset', body: assetEditInput, response: assetSchema },
+  'POST /assets/:id/assign': { summary: 'Hand an asset to a person', body: assignmentInput, response: assetSchema },
+  'POST /assets/:id/return': { summary: 'Take an asset back', response: assetSchema },
+} satisfies EndpointTable;

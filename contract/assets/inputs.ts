@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { clientMadeId, idInput, optionalText, requiredText } from '../fields';
+import { ASSET_LIMITS, ASSET_STATUSES } from './rules';
+
+export const assetIndexQuery = z.object({
+  /** How much JSON the device has room for. */
+  bytes: z.coerce.number<number>().int().min(1).max(ASSET_LIMITS.indexBytes).default(ASSET_LIMITS.indexBytes),
+});
+
+export const assetFieldsInput = z.object({
+  tag: requiredText(ASSET_LIMITS.identifier, 'Enter the asset tag.'),
+  name: requiredText(ASSET_LIMITS.text, 'Enter a name.'),
+  serial: optionalText(ASSET_LIMITS.identifier),
+  model: optionalText(ASSET_LIMITS.text),
+  location: optionalText(ASSET_LIMITS.text),
+  status: z.enum(ASSET_STATUSES).optional(),
+});
+export const newAssetInput = assetFieldsInput.extend({ id: clientMadeId });
+export type NewAsset = z.output<typeof newAssetInput>;
+export const assetEditInput = assetFieldsInput.partial();
+export type AssetEdit = z.output<typeof assetEditInput>;
+
+export const assignmentInput = z.object({ personId: idInput });

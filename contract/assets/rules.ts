@@ -1,0 +1,9 @@
+import type { Access } from '../permissions';
+
+export const ASSET_STATUSES = ['in_use', 'spare', 'repair', 'retired'] as const;
+export type AssetStatus = (typeof ASSET_STATUSES)[number];
+
+export const ASSET_LIMITS = { identifier: 100, text: 200, indexBytes: 8_000_000, shownPerHolder: 200 };
+
+export const READS_ASSETS: Access = { module: 'lookup', permission: 'assets.read' };
+export const EDITS_ASSETS: Access = { module: 'lookup', permission: 'assets.edit' };

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { id } from '../fields';
+import { ASSET_STATUSES } from './rules';
+
+export const assetSchema = z.object({
+  id,
+  tag: z.string(),
+  serial: z.string().nullable(),
+  name: z.string(),
+  model: z.string().nullable(),
+  location: z.string().nullable(),
+  status: z.enum(ASSET_STATUSES),
+  /** True also when the user may not see who has it. */
+  assigned: z.boolean(),
+  assignedPersonId: id.nullable(),
+  assignedPersonName: z.string().nullable(),
+});
+export type Asset = z.output<typeof assetSchema>;
+
+/** It says nothing about people, since devices keep it. */
+export const assetIndexSchema = z.object({
+  /** id, tag, serial, name, location */
+  rows: z.array(z.tuple([id, z.string(), z.string().nullable(), z.string(), z.string().nullable()])),
+  /** False when the rest did not fit. */
+  complete: z.boolean(),
+});
+export type AssetIndex = z.output<typeof assetIndexSchema>;

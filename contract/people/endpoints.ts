@@ -1,0 +1,12 @@
+import type { EndpointTable } from '../api';
+import { newPersonInput, personEditInput } from './inputs';
+import { personDetailSchema } from './schemas';
+
+export const personEndpoints = {
+  'POST /people': { summary: 'Add a person', body: newPersonInput, response: personDetailSchema, creates: true },
+  'GET /people/:id': {
+    summary: 'A person and their assets. Opening a student is audited.',
+    response: personDetailSchema,
+  },
+  'PATCH /people/:id': { summary: 'Edit a person', body: personEditInput, response: personDetailSchema },
+} satisfies EndpointTable;

@@ -1,0 +1,28 @@
+import { MODULES } from '@schooldesk/contract/permissions';
+import { ADMINS } from '@schooldesk/contract/users/rules';
+import { emit } from '../../platform/change';
+import { write } from '../../platform/http/routes';
+import type { ServerModule } from '../../platform/module';
+import { found } from '../../platform/problem';
+import { audit } from '../audit';
+import { findWorkspace } from '../workspaces';
+
+export const administrationModule: ServerModule = {
+  routes: [
+    write('PUT /workspace', ADMINS, {
+      async apply(change, { body: { displayName, timeZone, enabledModules } }) {
+        const modules = MODULES.filter((name) => enabledModules.includes(name));
+        await change.db
+          .updateTable('workspaces')
+          .set({ displayName, timeZone, enabledModules: JSON.stringify(modules) })
+          .where('id', '=', change.workspaceId)
+          .execute();
+        const summary = `Set the workspace to ${displayName}, in ${timeZone}, with ${modules.join(', ') || 'no modules'}`;
+        await audit(change, { action: 'workspace.changed', summary });
+        await emit(change, 'access.changed', {});
+        change.touch('access');
+      },
+      answer: async ({ db, actor }) => found(await findWorkspace(db, 'id', actor.workspaceId), 'Workspace'),
+    }),
+  ],
+};

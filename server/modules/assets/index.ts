@@ -1,0 +1,3 @@
+export { assetsModule } from './module';
+export { type AssetRow, listHeldAssets, selectAssets, toAsset } from './queries';
+export { assetRow, assignAsset, returnAsset, saveAssets } from './service';

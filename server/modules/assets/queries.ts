@@ -1,0 +1,59 @@
+import { ASSET_LIMITS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
+import { visibleKinds } from '@schooldesk/contract/people/rules';
+import type { Asset } from '@schooldesk/contract/assets/schemas';
+import { allows } from '@schooldesk/contract/permissions';
+import type { InferResult } from 'kysely';
+import { z } from 'zod';
+import type { Actor } from '../../platform/actor';
+import type { Reading } from '../../platform/change';
+import type { Db } from '../../platform/database/tables';
+import { readCursor, toPage } from '../../platform/paging';
+import { found } from '../../platform/problem';
+
+export const selectAssets = (db: Db) =>
+  db
+    .selectFrom('assets')
+    .leftJoin('people as holder', 'holder.id', 'assets.assignedPersonId')
+    .select(['assets.id', 'tag', 'serial', 'assets.name', 'model', 'assets.location', 'status', 'assignedPersonId'])
+    .select(['holder.name as holderName', 'holder.kind as holderKind']);
+
+export type AssetRow = InferResult<ReturnType<typeof selectAssets>>[number];
+
+export function toAsset(actor: Actor, { holderName, holderKind, assignedPersonId, ...asset }: AssetRow): Asset {
+  const shown = holderKind !== null && visibleKinds(actor).includes(holderKind);
+  return {
+    ...asset,
+    assigned: assignedPersonId !== null,
+    assignedPersonId: shown ? assignedPersonId : null,
+    assignedPersonName: shown ? holderName : null,
+  };
+}
+
+const ownAssets = ({ db, actor }: Reading) => selectAssets(db).where('assets.workspaceId', '=', actor.workspaceId);
+
+export async function readAsset(reading: Reading, id: string): Promise<Asset> {
+  return toAsset(
+    reading.actor,
+    found(await ownAssets(reading).where('assets.id', '=', id).executeTakeFirst(), 'Asset'),
+  );
+}
+
+export async function listAssets(reading: Reading, { cursor, limit }: { cursor?: string; limit: number }) {
+  const rows = await ownAssets(reading)
+    .where('tag', '>', readCursor(cursor, z.string()) ?? '')
+    .orderBy('tag')
+    .limit(limit + 1)
+    .execute();
+  const assets = rows.map((row) => toAsset(reading.actor, row));
+  return toPage(assets, limit, (asset) => asset.tag);
+}
+
+export async function listHeldAssets({ db, actor }: Reading, personId: string): Promise<Asset[]> {
+  if (!allows(actor, READS_ASSETS)) return [];
+  const held = await selectAssets(db)
+    .where('assignedPersonId', '=', personId)
+    .orderBy('tag')
+    .limit(ASSET_LIMITS.shownPerHolder)
+    .execute();
+  return held.map((row) => toAsset(actor, row));
+}

@@ -1,0 +1,40 @@
+import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
+import type { Reading } from '../../platform/change';
+import { read, write } from '../../platform/http/routes';
+import { Problem } from '../../platform/problem';
+import { findVisiblePerson } from '../people';
+import { readAssetIndex } from './deviceIndex';
+import { listAssets, readAsset } from './queries';
+import { assignAsset, createAsset, returnAsset, updateAsset } from './service';
+
+type ById = Reading & { params: { id: string } };
+const assetInPath = (call: ById) => readAsset(call, call.params.id);
+
+export const assetRoutes = [
+  read('GET /assets', READS_ASSETS, (call) => listAssets(call, call.query)),
+
+  read('GET /asset-index', READS_ASSETS, (call) => readAssetIndex(call, call.query.bytes)),
+
+  read('GET /assets/:id', READS_ASSETS, assetInPath),
+
+  write('POST /assets', EDITS_ASSETS, { apply: (change, { body }) => createAsset(change, body), answer: readAsset }),
+
+  write('PATCH /assets/:id', EDITS_ASSETS, {
+    apply: (change, { params, body }) => updateAsset(change, params.id, body),
+    answer: assetInPath,
+  }),
+
+  write('POST /assets/:id/assign', EDITS_ASSETS, {
+    async apply(change, { params, body }) {
+      if (!(await findVisiblePerson(change, body.personId))) throw Problem.invalid('personId', 'Choose a person.');
+      await assignAsset(change, params.id, body.personId);
+    },
+    answer: assetInPath,
+    current: assetInPath,
+  }),
+
+  write('POST /assets/:id/return', EDITS_ASSETS, {
+    apply: (change, { params }) => returnAsset(change, params.id),
+    answer: assetInPath,
+  }),
+];

@@ -1,0 +1,27 @@
+import type { AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
+import type { Access } from '@schooldesk/contract/permissions';
+import type { Reading } from '../../platform/change';
+
+/** A record that holds files, as one user sees it. */
+export interface Parent {
+  /** Names it in the audit log, such as "ticket #1286". */
+  label: string;
+  hiddenFromPersonId?: string | null;
+  /** The user sees its internal files, and a file that they add without a message is internal. */
+  seesInternal: boolean;
+  /** The user may remove other people's files. */
+  moderates: boolean;
+  /** Throws unless the user may add or remove a file now. */
+  requireEditable(): void;
+  /** Finds a message that the user wrote on this record. */
+  findOwnMessage(messageId: string): Promise<{ internal: boolean } | undefined>;
+}
+
+/** Says who may see and change the files of one kind of record. That record's module writes it. */
+export interface FileRule {
+  access: Access;
+  /** Gives nothing when the record is absent or not the user's to see. */
+  find(reading: Reading, id: string): Promise<Parent | undefined>;
+}
+
+export type FileRules = Record<AttachmentParentType, FileRule>;

@@ -1,0 +1,23 @@
+import type { ServerModule } from '../../platform/module';
+import { accountRoutes } from './accountRoutes';
+import { voidOneTimeTokens } from './oneTimeTokens';
+import { authRoutes } from './routes';
+import { authMigrations } from './schema';
+import { securityRoutes } from './securityRoutes';
+import { sessionRoutes } from './sessionRoutes';
+import { expirySweep } from './sessions';
+import { workspaceConfigRoute } from './workspaceConfig';
+
+export const authModule: ServerModule = {
+  migrations: authMigrations,
+  routes: [...authRoutes, ...securityRoutes, ...sessionRoutes, ...accountRoutes, workspaceConfigRoute],
+  listeners: {
+    async 'user.deactivated'(change, { userId }) {
+      await change.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+      await voidOneTimeTokens(change, userId);
+    },
+    // A link that went to a mistyped address must not outlive the correction.
+    'user.emailChanged': (change, { userId }) => voidOneTimeTokens(change, userId),
+  },
+  jobs: [expirySweep],
+};

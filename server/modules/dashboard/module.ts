@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../platform/module';
+import { dashboardRoutes } from './routes';
+
+export const dashboardModule: ServerModule = { routes: dashboardRoutes };

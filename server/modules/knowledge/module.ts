@@ -1,0 +1,5 @@
+import type { ServerModule } from '../../platform/module';
+import { knowledgeRoutes } from './routes';
+import { knowledgeMigrations } from './schema';
+
+export const knowledgeModule: ServerModule = { migrations: knowledgeMigrations, routes: knowledgeRoutes };

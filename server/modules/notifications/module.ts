@@ -1,0 +1,5 @@
+import type { ServerModule } from '../../platform/module';
+import { notificationRoutes } from './routes';
+import { notificationMigrations } from './schema';
+
+export const notificationsModule: ServerModule = { migrations: notificationMigrations, routes: notificationRoutes };

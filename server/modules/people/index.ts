@@ -1,0 +1,3 @@
+export { peopleModule } from './module';
+export { findVisiblePerson, type PersonRow, selectPeople, toPerson } from './queries';
+export { createPerson, personRow, savePeople, updatePerson } from './service';

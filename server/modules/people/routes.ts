@@ -1,0 +1,40 @@
+import type { Asset } from '@schooldesk/contract/assets/schemas';
+import { EDITS_PEOPLE, READS_PEOPLE, visibleKinds } from '@schooldesk/contract/people/rules';
+import type { PersonDetail } from '@schooldesk/contract/people/schemas';
+import type { Reading } from '../../platform/change';
+import { read, write } from '../../platform/http/routes';
+import type { Platform } from '../../platform/platform';
+import { found, Problem } from '../../platform/problem';
+import { findVisiblePerson } from './queries';
+import { createPerson, updatePerson } from './service';
+import { auditOpening } from './studentAudit';
+
+export type ListHeldAssets = (reading: Reading, personId: string) => Promise<Asset[]>;
+
+export function personRoutes(listHeldAssets: ListHeldAssets) {
+  async function openPerson(call: Reading & { platform: Platform }, id: string): Promise<PersonDetail> {
+    const person = found(await findVisiblePerson(call, id), 'Person');
+    await auditOpening(call.platform, call.actor, person);
+    return { ...person, assets: await listHeldAssets(call, id) };
+  }
+
+  return [
+    read('GET /people/:id', READS_PEOPLE, (call) => openPerson(call, call.params.id)),
+
+    write('POST /people', EDITS_PEOPLE, {
+      apply(change, { body }) {
+        if (!visibleKinds(change.actor).includes(body.kind)) throw Problem.forbidden();
+        return createPerson(change, body);
+      },
+      answer: openPerson,
+    }),
+
+    write('PATCH /people/:id', EDITS_PEOPLE, {
+      async apply(change, { params, body }) {
+        found(await findVisiblePerson(change, params.id), 'Person');
+        await updatePerson(change, params.id, body);
+      },
+      answer: (call) => openPerson(call, call.params.id),
+    }),
+  ];
+}

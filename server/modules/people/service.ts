@@ -1,0 +1,82 @@
+import type { NewPerson, PersonEdit } from '@schooldesk/contract/people/inputs';
+import { personSearchText } from '@schooldesk/contract/lookup/matching';
+import type { PersonKind } from '@schooldesk/contract/people/rules';
+import { isUndefined, omitBy } from 'es-toolkit';
+import type { Change } from '../../platform/change';
+import { flag } from '../../platform/database/tables';
+import { type OnSaved, upsertRows } from '../../platform/database/upsertRows';
+import { newId } from '../../platform/ids';
+import { found, Problem } from '../../platform/problem';
+
+const TAKEN = { externalId: 'Someone else has this ID.', email: 'Someone else has this email address.' };
+
+/** Imports and invitations recognise people by these two fields. */
+async function refuseTaken({ db, workspaceId }: Change, kind: PersonKind, id: string, fields: PersonEdit) {
+  for (const field of ['externalId', 'email'] as const) {
+    const value = fields[field];
+    if (!value) continue;
+    const other = await db
+      .selectFrom('people')
+      .select('id')
+      .where((eb) => eb.and({ workspaceId, kind, [field]: value }))
+      .where('id', '!=', id)
+      .executeTakeFirst();
+    if (other) throw Problem.invalid(field, TAKEN[field]);
+  }
+}
+
+export function personRow({ workspaceId, now }: Pick<Change, 'workspaceId' | 'now'>, person: NewPerson) {
+  return {
+    id: person.id ?? newId(),
+    workspaceId,
+    name: person.name,
+    kind: person.kind,
+    email: person.email ?? null,
+    externalId: person.externalId ?? '',
+    role: person.role ?? null,
+    department: person.department ?? null,
+    location: person.location ?? null,
+    active: flag(person.active ?? true),
+    searchText: personSearchText(person),
+    createdAt: now,
+  };
+}
+
+/** Makes a directory record, which never grants sign-in. */
+export async function createPerson(change: Change, person: NewPerson): Promise<string> {
+  const row = personRow(change, person);
+  await refuseTaken(change, row.kind, row.id, person);
+  await change.db.insertInto('people').values(row).execute();
+  change.touch('people');
+  return row.id;
+}
+
+/** Changes the fields that are given. The person's account, if any, keeps its own name, address and state. */
+export async function updatePerson(change: Change, id: string, { active, ...edit }: PersonEdit): Promise<void> {
+  const { db, workspaceId } = change;
+  const own = db.selectFrom('people').selectAll().where('workspaceId', '=', workspaceId);
+  const person = found(await own.where('id', '=', id).executeTakeFirst(), 'Person');
+  await refuseTaken(change, person.kind, id, edit);
+  const given = omitBy(edit, isUndefined);
+  await db
+    .updateTable('people')
+    .set({
+      ...given,
+      active: flag(active ?? person.active === 1),
+      searchText: personSearchText({ ...person, ...given }),
+    })
+    .where('id', '=', id)
+    .execute();
+  // Assets show the name of their holder.
+  change.touch('people', 'assets');
+}
+
+/** Adds rows, or replaces those whose id exists. The caller has checked them against each other and the workspace. */
+export async function savePeople(
+  change: Change,
+  rows: ReturnType<typeof personRow>[],
+  onSaved?: OnSaved,
+): Promise<void> {
+  await upsertRows(change, 'people', rows, onSaved);
+  if (rows.length > 0) change.touch('assets', 'people');
+}

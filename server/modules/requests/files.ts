@@ -1,0 +1,33 @@
+import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
+import { noop } from 'es-toolkit';
+import { can } from '../../platform/actor';
+import { findVisibleRequest } from './policy';
+import type { FileRule } from '../attachments';
+
+/** Whoever sees a request sees all of its files and may add one, in any status, as with its comments. */
+export const requestFileRule: FileRule = {
+  access: USES_REQUESTS,
+  async find(reading, id) {
+    const { db, actor } = reading;
+    const request = await findVisibleRequest(reading, id);
+    if (!request) return undefined;
+    return {
+      label: 'a request',
+      hiddenFromPersonId: request.hiddenFromPersonId,
+      seesInternal: false,
+      moderates: can(actor, 'requests.oversee'),
+      requireEditable: noop,
+      async findOwnMessage(messageId) {
+        if (messageId === id) return request.requesterId === actor.id ? { internal: false } : undefined;
+        const comment = await db
+          .selectFrom('requestComments')
+          .select('id')
+          .where('id', '=', messageId)
+          .where('requestId', '=', id)
+          .where('authorId', '=', actor.id)
+          .executeTakeFirst();
+        return comment && { internal: false };
+      },
+    };
+  },
+};

@@ -1,0 +1,22 @@
+import type { ServerModule } from '../../platform/module';
+import { recogniseAccount } from './confidentiality';
+import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
+import { followTicket } from './linkedTicket';
+import { askDeciders } from './notices';
+import { requestRoutes } from './routes';
+import { requestMigrations } from './schema';
+
+export const requestsModule: ServerModule = {
+  migrations: requestMigrations,
+  routes: requestRoutes,
+  listeners: {
+    'ticket.statusChanged': followTicket,
+    'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
+    'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
+    async 'access.changed'(change, { userId }) {
+      if (userId) await recogniseAccount(change, userId);
+      await askDeciders(change);
+      await reviewHandOvers(change);
+    },
+  },
+};

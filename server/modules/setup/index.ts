@@ -1,0 +1,2 @@
+export { setupModule } from './module';
+export { foundWorkspace, issueSetupToken } from './service';

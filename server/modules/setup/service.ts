@@ -1,0 +1,61 @@
+import type { SessionGrant } from '@schooldesk/contract/auth/schemas';
+import type { Founding } from '@schooldesk/contract/workspaces/inputs';
+import { type Change, transact } from '../../platform/change';
+import type { Db } from '../../platform/database/tables';
+import type { Call } from '../../platform/http/routes';
+import { newId } from '../../platform/ids';
+import { readMeta, writeMeta } from '../../platform/meta';
+import { Problem } from '../../platform/problem';
+import { hashToken, newToken } from '../../platform/secrets';
+import { audit } from '../audit';
+import { grantLocalSession, hashNewPassword, startPasswordSession } from '../auth';
+import { createUser } from '../users';
+import { createWorkspace, hasWorkspaces } from '../workspaces';
+
+const TOKEN_KEY = 'setupTokenHash';
+
+/** While there is no workspace, makes a fresh one-time token for setting one up. Earlier tokens stop working. */
+export async function issueSetupToken(db: Db): Promise<string | undefined> {
+  if (await hasWorkspaces(db)) return undefined;
+  const token = newToken();
+  await writeMeta(db, TOKEN_KEY, hashToken(token));
+  return token;
+}
+
+const alreadySetUp = () => Problem.conflict('already_set_up', 'This server has been set up already. Sign in instead.');
+
+export async function requireSetupToken(db: Db, token: string): Promise<void> {
+  const expected = await readMeta(db, TOKEN_KEY);
+  if (await hasWorkspaces(db)) throw alreadySetUp();
+  if (expected === hashToken(token)) return;
+  throw new Problem(
+    404,
+    'link_expired',
+    'This link no longer works. Open the one that the server printed when it last started.',
+  );
+}
+
+/** Creates the workspace that `change` is on and its first admin, whose id it returns. */
+export async function foundWorkspace(change: Change, founding: Founding, passwordHash?: string): Promise<string> {
+  const { displayName, address, timeZone, name, email } = founding;
+  await createWorkspace(change, { displayName, address, timeZone });
+  const adminId = await createUser(change, { name, email, roles: ['admin'], passwordHash });
+  const summary = `Created ${displayName}, with ${name} as its admin`;
+  await audit(change, { action: 'workspace.created', recordId: adminId, summary });
+  return adminId;
+}
+
+export async function completeSetup(call: Call<'POST /setup'>): Promise<SessionGrant> {
+  const { db, platform, body } = call;
+  await requireSetupToken(db, body.token);
+  const passwordHash = await hashNewPassword('password', body.password, [body.name, body.email, body.displayName]);
+  const workspaceId = newId();
+  const tokens = await transact(platform, workspaceId, async (change) => {
+    await requireSetupToken(change.db, body.token);
+    // Racing calls lock different workspaces, so this row decides: only one of them gets to delete it.
+    const spent = await change.db.deleteFrom('meta').where('key', '=', TOKEN_KEY).returning('key').executeTakeFirst();
+    if (!spent) throw alreadySetUp();
+    return startPasswordSession(change, call, await foundWorkspace(change, body, passwordHash));
+  });
+  return grantLocalSession(call, { workspaceId, email: body.email }, tokens);
+}

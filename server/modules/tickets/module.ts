@@ -1,0 +1,15 @@
+import type { ServerModule } from '../../platform/module';
+import { handBackTickets } from './assignment';
+import { closeResolvedTickets } from './closing';
+import { ticketRoutes } from './routes';
+import { savedReplyRoutes } from './savedReplies';
+import { ticketMigrations } from './schema';
+import { rebuildTicketSearch } from './search/indexing';
+
+export const ticketsModule: ServerModule = {
+  migrations: ticketMigrations,
+  routes: [...ticketRoutes, ...savedReplyRoutes],
+  listeners: { 'access.changed': handBackTickets },
+  jobs: [closeResolvedTickets],
+  rebuildSearch: rebuildTicketSearch,
+};
