@@ -8,12 +8,12 @@ import { ToastHost } from '@/common/components/ToastHost';
 import { restoreSession, useSession } from '@/common/session/store';
 import { DisplayProvider } from '@/common/theme/DisplayProvider';
 import { loadFonts } from '@/common/theme/fonts';
-import { t } from '@/i18n/en/common';
+import { commonStrings } from '@/i18n/en/common';
 import { SyncProvider } from '@/sync/SyncProvider';
 import { Navigation } from './Navigation';
 import { Surface } from './Surface';
 
-onForbidden(() => toast.error(t('error.forbidden')));
+onForbidden(() => toast.error(commonStrings.t('error.forbidden')));
 
 export function App() {
   const { status, scope } = useSession();

@@ -1,10 +1,12 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { EmptyState, Screen } from '@/common/components';
 import { useRegistry } from '@/common/navigation';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { HOME, screenNamed } from './routes';
 
 export function NotFoundScreen() {
+  const { t } = useTranslation(commonStrings);
   const navigation = useNavigation();
   const home = screenNamed(useRegistry().screens, HOME);
   return (

@@ -8,7 +8,7 @@ import { useRegistry } from '@/common/navigation';
 import type { ScreenEntry } from '@/common/navigation/feature';
 import { useSession } from '@/common/session/store';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { commonStrings } from '@/i18n/en/common';
 import { screenNamed, SIGN_IN, WORKSPACE_ENTRY, type ScreenRoute } from './routes';
 import { useScreenFocus } from './useScreenFocus';
 
@@ -17,7 +17,7 @@ export function showsDetail(screen: ScreenEntry | undefined, { params = {} }: Sc
 }
 
 const failedScreen = (retry: () => void) => (
-  <Screen title={t('appName')}>
+  <Screen title={commonStrings.t('appName')}>
     <ErrorState onRetry={retry} />
   </Screen>
 );

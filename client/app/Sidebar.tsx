@@ -8,10 +8,12 @@ import { useRegistry, type MenuEntry, type StatusItemProps } from '@/common/navi
 import type { Placement } from '@/common/navigation/feature';
 import { useAccount } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { activeEntry, iconFor, sidebarEntries, useOpenEntry } from './menu';
 
 export function Sidebar({ current }: { current: string | undefined }) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const { rail } = useLayout();
   const insets = useSafeAreaInsets();
@@ -69,6 +71,7 @@ export function Sidebar({ current }: { current: string | undefined }) {
 }
 
 function SidebarLink({ entry, active }: { entry: MenuEntry; active: boolean }) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const { rail } = useLayout();
   const open = useOpenEntry(entry, active);

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/common/components';
 import { useRegistry, type MenuEntry } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { activeEntry, iconFor, tabEntries, useOpenEntry } from './menu';
 import { screenNamed } from './routes';
 import { showsDetail } from './ScreenHost';
 
 export function TabBar({ state, insets }: BottomTabBarProps) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const { wide, split } = useLayout();
   const { menu, screens } = useRegistry();

@@ -3,7 +3,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/common/components';
 import type { MenuEntry } from '@/common/navigation';
 import type { Placement, ScreenEntry } from '@/common/navigation/feature';
-import { t } from '@/i18n/en/common';
+import { commonStrings } from '@/i18n/en/common';
 import { sectionOf } from './routes';
 
 const SIDEBAR_PLACEMENTS: Placement[] = ['top', 'work', 'oversight', 'footer'];
@@ -16,7 +16,7 @@ export const entriesUnderMore = (menu: MenuEntry[]) => sidebarEntries(menu).filt
 export function tabEntries(menu: MenuEntry[]): MenuEntry[] {
   const more: MenuEntry = {
     screen: 'More',
-    label: t('frame.more'),
+    label: commonStrings.t('frame.more'),
     icon: 'ellipsis-horizontal-circle-outline',
     placement: 'footer',
     order: Infinity,

@@ -21,6 +21,16 @@ test('a calendar date keeps its day, and shows its year only when that differs',
   expect(formatDate('2026-12-31', now)).toBe('Dec 31, 2026');
 });
 
+test.each([
+  ['en-US', 'Dec 31, 2026, 3:05 PM'],
+  ['en-GB', '31 Dec 2026, 15:05'],
+])('in %s, dates and times follow the locale', (languageTag, text) => {
+  jest.resetModules();
+  jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageTag }] }));
+  const { formatDateTime } = require('./dates');
+  expect(formatDateTime(new Date(2026, 11, 31, 15, 5), now).replace(/\s/g, ' ')).toBe(text);
+});
+
 test('neighbouring days have names', () => {
   expect(['2027-01-05', '2027-01-06', '2027-01-07'].map((day) => formatDay(day, now))).toEqual([
     'Yesterday',

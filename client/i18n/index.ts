@@ -1,8 +1,9 @@
-import { memoize } from 'es-toolkit/function';
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { initReactI18next, useTranslation as useNamespace } from 'react-i18next';
 
-type Strings = { [key: string]: string | Strings };
+type StringTree = { [key: string]: string | StringTree };
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'zero' | 'one' | 'other'}` ? Stem : Key;
 
 /** Keys are worked out once for each namespace, which keeps the type check quick. */
@@ -10,15 +11,18 @@ type KeyOf<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string ? WithoutPlural<Key> : `${Key}.${KeyOf<Tree[Key]>}`;
 }[keyof Tree & string];
 
-export type Translate<Key extends string> = (
-  key: Key,
-  values?: Record<string, string | number | null | undefined>,
-) => string;
+type Translate<Key extends string> = (key: Key, values?: Record<string, string | number | null | undefined>) => string;
+
+/** A namespace of strings. Components and hooks pass it to `useTranslation`; other code calls its `t`. */
+type Strings<Key extends string> = { namespace: string; t: Translate<Key> };
+
+/** The device's language and region, such as `en-GB`. */
+export const locale = getLocales()[0].languageTag;
 
 const i18n = createInstance();
 
-void i18n.init({
-  lng: getLocales()[0].languageTag,
+void i18n.use(initReactI18next).init({
+  lng: locale,
   fallbackLng: 'en',
   resources: {},
   initAsync: false,
@@ -26,19 +30,22 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Registers a feature's English strings, so that they load with its code, and returns its typed `t`. */
-export function defineStrings<Tree extends Strings>(namespace: string, english: Tree): Translate<KeyOf<Tree>> {
-  i18n.addResourceBundle('en', namespace, english);
-  // The language is fixed at start-up.
-  const plain = memoize((key: string) => i18n.t<string, { ns: string }, string>(key, { ns: namespace }));
+function translateWith(t: TFunction<string>): Translate<string> {
   return (key, values) => {
-    if (!values) return plain(key);
-    const count = typeof values.count === 'number' ? values.count : undefined;
+    const count = typeof values?.count === 'number' ? values.count : undefined;
     // Under `replace`, a value named like one of i18next's options stays a value.
-    return i18n.t<string, { ns: string; count?: number; replace: object }, string>(key, {
-      ns: namespace,
-      count,
-      replace: values,
-    });
+    return t<string, { count?: number; replace?: object }, string>(key, { count, replace: values });
   };
+}
+
+/** Registers a feature's English strings when its code loads. */
+export function defineStrings<Tree extends StringTree>(namespace: string, english: Tree): Strings<KeyOf<Tree>> {
+  i18n.addResourceBundle('en', namespace, english);
+  return { namespace, t: translateWith(i18n.getFixedT(null, namespace)) };
+}
+
+/** react-i18next's hook. It takes the strings in place of their name, so they are always loaded and keys are checked. */
+export function useTranslation<Key extends string>({ namespace }: Strings<Key>): { t: Translate<Key> } {
+  const { t } = useNamespace(namespace);
+  return useMemo(() => ({ t: translateWith(t) }), [t]);
 }

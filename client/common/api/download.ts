@@ -1,7 +1,7 @@
 import { API_HEADER } from '@schooldesk/contract/api';
 import type { EndpointKey } from '@schooldesk/contract/endpoints';
 import { saveFile } from '@/common/device/saveFile';
-import { t } from '@/i18n/en/imports';
+import { importStrings } from '@/i18n/en/imports';
 import { ApiError, authorized, OfflineError, serverUrl } from './client';
 import { headersOf, readAnswer, urlOf } from './http';
 import type { LooseInput } from './types';
@@ -20,7 +20,7 @@ export function fetchRaw(url: string, { headers, ...init }: RawRequest = {}): Pr
     );
     const marked = response.headers.has(API_HEADER);
     if (response.status === 413 && !marked)
-      throw new ApiError({ status: 413, code: 'too_large', detail: t('proxyLimit') });
+      throw new ApiError({ status: 413, code: 'too_large', detail: importStrings.t('proxyLimit') });
     if (!marked || !response.ok) readAnswer({ status: response.status, marked, text: await response.text() });
     return response;
   });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { commonStrings } from '@/i18n/en/common';
 import { IconButton } from './Button';
 import type { IconName } from './Icon';
 import { OptionLine, type OptionLook } from './OptionLine';
@@ -14,7 +14,7 @@ type Actions = readonly (Action | false | null | undefined)[];
 
 type ActionSheetProps = { title?: string; actions: Actions; visible?: boolean; onClose: () => void };
 
-export function ActionSheet({ title = t('moreActions'), actions, visible, onClose }: ActionSheetProps) {
+export function ActionSheet({ title = commonStrings.t('moreActions'), actions, visible, onClose }: ActionSheetProps) {
   const styles = useStyles();
   return (
     <Sheet visible={visible} title={title} onClose={onClose}>
@@ -44,7 +44,7 @@ type ActionMenuProps = { actions: Actions; label?: string; icon?: IconName; test
 /** The "…" button with its sheet. It draws nothing when there is no action. */
 export function ActionMenu({
   actions,
-  label = t('moreActions'),
+  label = commonStrings.t('moreActions'),
   icon = 'ellipsis-horizontal',
   testID,
 }: ActionMenuProps) {

@@ -1,10 +1,12 @@
 import { Component, type ReactNode } from 'react';
 import { ApiError, OfflineError } from '@/common/api/client';
 import { errorMessage } from '@/common/errors';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }: { error?: unknown; onRetry?: () => unknown }) {
+  const { t } = useTranslation(commonStrings);
   const action = onRetry && { label: t('tryAgain'), onPress: onRetry };
   if (error instanceof OfflineError) return <NotSavedState onRetry={onRetry} />;
   if (error instanceof ApiError && error.status === 404) {
@@ -30,6 +32,7 @@ export function ErrorState({ error, onRetry }: { error?: unknown; onRetry?: () =
 }
 
 export function NotSavedState({ onRetry }: { onRetry?: () => unknown }) {
+  const { t } = useTranslation(commonStrings);
   const action = onRetry && { label: t('tryAgain'), onPress: onRetry };
   return (
     <EmptyState

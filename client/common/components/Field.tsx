@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { useSpokenAlert } from './platform';
 import { Text } from './Text';
 
@@ -26,6 +27,7 @@ export function Field({
   noteId,
   children,
 }: FieldProps & { noteId?: string; children: ReactNode }) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   useSpokenAlert(error);
   return (

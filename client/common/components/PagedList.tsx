@@ -1,7 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { Button } from './Button';
 import { QueryState, usableData, type QueryLike } from './QueryState';
 import { useGutter } from './screenContext';
@@ -35,6 +36,7 @@ export function PagedList<Item>({
   onScroll,
   ...list
 }: PagedListProps<Item>) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const gutter = useGutter();
   const refreshControl = useRefreshControl(() => query.refetch());

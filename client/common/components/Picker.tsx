@@ -2,7 +2,8 @@ import { foldText } from '@schooldesk/contract/text';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { Button } from './Button';
 import { OptionLine, type OptionLook } from './OptionLine';
 import { focusesSearchOnOpen, listboxProps } from './platform';
@@ -47,6 +48,7 @@ export function Picker<Value>({ visible = true, ...picker }: PickerProps<Value>)
 }
 
 function OpenPicker<Value>(props: PickerProps<Value>) {
+  const { t } = useTranslation(commonStrings);
   const { title, options, onSearch, loading, emptyText, onClose, footer, testID } = props;
   const styles = useStyles();
   const list = useRef<ScrollView>(null);

@@ -4,7 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '@/common/keyboard/useFieldInView';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { AddButton, Button, IconButton } from './Button';
 import { KeyboardClearance } from './KeyboardClearance';
 import { useDocumentTitle } from './platform';
@@ -53,6 +54,7 @@ function ScreenLayout({
   actions,
   ...heading
 }: ScreenProps) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();

@@ -2,7 +2,8 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRegistry } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { useBackPress } from './platform';
@@ -30,6 +31,7 @@ export function ScreenHeader({
   onBack,
   focused,
 }: HeaderProps & { focused: boolean }) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const gutter = useGutter();
   const { wide } = useLayout();

@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import type { View } from 'react-native';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { Field, useInputStyles, type FieldProps } from './Field';
@@ -20,6 +21,7 @@ export type ChoiceProps<Value> = OptionSource<Value> & {
 };
 
 function useChoice<Value>(props: Selection<Value> & ChoiceProps<Value> & { label: string }) {
+  const { t } = useTranslation(commonStrings);
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   const chosen = props.options.filter(({ value }) =>
@@ -64,6 +66,7 @@ export type SelectLook = FieldProps & { placeholder?: string; ref?: Ref<View> };
 
 /** A field that opens a `Picker`. */
 export function Select<Value>(props: Selection<Value> & ChoiceProps<Value> & SelectLook) {
+  const { t } = useTranslation(commonStrings);
   const { label, error, hint, optional, bare, style, placeholder = t('field.choose'), ref } = props;
   const outline = useInputStyles();
   const { labels, trigger, picker } = useChoice(props);

@@ -3,7 +3,8 @@ import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '@/common/keyboard/useFieldInView';
 import { makeStyles, useLayout, useReducedMotion, useTheme } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { nativeDriver } from './platform';
@@ -32,6 +33,7 @@ export function SheetFrame({
   testID,
   overlay,
 }: SheetFrameProps & { overlay?: ReactNode }) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const { space, motion } = useTheme();
   const { roomy } = useLayout();

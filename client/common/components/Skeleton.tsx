@@ -1,6 +1,7 @@
 import { View, type DimensionValue } from 'react-native';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { Row } from './Card';
 
 export function Bone({ width = '100%', height = 12 }: { width?: DimensionValue; height?: number }) {
@@ -12,6 +13,7 @@ const TITLE_WIDTHS = ['72%', '55%', '84%'] as const;
 
 /** Stands in for rows while they load. */
 export function Loading({ rows = 6 }: { rows?: number }) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={t('loading')} testID="loading" style={styles.list}>

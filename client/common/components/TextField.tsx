@@ -2,7 +2,8 @@ import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { resumeKeys } from '@/common/keyboard/keys';
 import { makeStyles, useTheme } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { IconButton } from './Button';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -22,6 +23,7 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'secureTextEntry'> &
 const MAX_LINES = 12;
 
 export function TextField(props: TextFieldProps) {
+  const { t } = useTranslation(commonStrings);
   const {
     label,
     error,
@@ -104,6 +106,7 @@ type SearchFieldProps = Omit<TextFieldProps, 'value' | 'onChangeText'> & {
 };
 
 export function SearchField({ shortcut, trailing, ...field }: SearchFieldProps) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   return (
     <TextField

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { useKeyDown } from '@/common/keyboard/keys';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { Button } from './Button';
 import { createLayers } from './layers';
 import { SheetFrame } from './SheetFrame';
@@ -40,6 +41,7 @@ function ConfirmByEnter() {
 }
 
 export function ConfirmHost() {
+  const { t } = useTranslation(commonStrings);
   const topmost = layers.useIsTopmost();
   const asked = useAsked((state) => state.asked);
   if (!topmost || !asked) return null;

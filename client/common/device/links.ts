@@ -1,8 +1,8 @@
 import { Linking, type TextProps } from 'react-native';
 import { toast } from '@/common/components';
-import { t } from '@/i18n/en/common';
+import { commonStrings } from '@/i18n/en/common';
 
 /** Makes a piece of text open an outside address. */
 export const linkProps = (url: string): TextProps => ({
-  onPress: () => void Linking.openURL(url).catch(() => toast.error(t('linkFailed'))),
+  onPress: () => void Linking.openURL(url).catch(() => toast.error(commonStrings.t('linkFailed'))),
 });

@@ -7,7 +7,8 @@ import { Field, useInputStyles, type FieldProps } from '@/common/components/Fiel
 import { formatDate, toCalendarDate } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 
 /** Dates are `YYYY-MM-DD`, and the empty string is no date. */
 export type DateFieldProps = FieldProps & {
@@ -21,6 +22,7 @@ export type DateFieldProps = FieldProps & {
 const toDate = (date: string | undefined) => (date ? dayjs(date).toDate() : undefined);
 
 export function DateField({ value, onChange, min, max, testID, ...field }: DateFieldProps) {
+  const { t } = useTranslation(commonStrings);
   const outline = useInputStyles();
   const styles = useStyles();
   const [draft, setDraft] = useState<Date | null>(null);

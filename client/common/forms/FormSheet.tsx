@@ -3,7 +3,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { Button, confirm, Sheet } from '@/common/components';
 import { useUnloadWarning } from '@/common/components/platform';
 import type { SheetFrameProps } from '@/common/components/SheetFrame';
-import { t } from '@/i18n/en/common';
+import { commonStrings } from '@/i18n/en/common';
 import { confirmDiscard } from './discard';
 import { FormError } from './fields';
 import { showFormError } from './submit';
@@ -25,7 +25,7 @@ type FormSheetProps<Values extends FieldValues, Output> = Omit<SheetFrameProps, 
 export function FormSheet<Values extends FieldValues, Output>({
   form,
   onSubmit,
-  submitLabel = t('save'),
+  submitLabel = commonStrings.t('save'),
   alsoChanged = false,
   removal,
   onClose,

@@ -2,14 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { confirm } from '@/common/components';
 import { useUnloadWarning } from '@/common/components/platform';
-import { t } from '@/i18n/en/common';
+import { commonStrings } from '@/i18n/en/common';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
-    title: t('discard.title'),
-    message: t('discard.message'),
-    confirmLabel: t('discard.confirm'),
-    cancelLabel: t('discard.keep'),
+    title: commonStrings.t('discard.title'),
+    message: commonStrings.t('discard.message'),
+    confirmLabel: commonStrings.t('discard.confirm'),
+    cancelLabel: commonStrings.t('discard.keep'),
     danger: true,
   });
 }

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('administration', {
+export const administrationStrings = defineStrings('administration', {
   title: 'Administration',
   saved: 'Saved',
   workspace: {

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('assets', {
+export const assetStrings = defineStrings('assets', {
   one: 'Asset',
   add: 'Add an asset',
   new: 'New asset',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('attachments', {
+export const attachmentStrings = defineStrings('attachments', {
   field: 'Photos and files',
   limits: 'Up to {{files}} files of {{megabytes}} MB each.',
   drop: 'Drop files to attach them',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('audit', {
+export const auditStrings = defineStrings('audit', {
   title: 'Audit log',
   description: 'Sign-ins, and who changed what',
   kind: { all: 'Everything', signIns: 'Sign-ins', changes: 'Other activity' },

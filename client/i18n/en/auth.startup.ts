@@ -1,7 +1,7 @@
 import { defineStrings } from '@/i18n';
 
 /** Apart from the feature's other strings, since these are in the web app's first download. */
-export const t = defineStrings('auth.startup', {
+export const authStartupStrings = defineStrings('auth.startup', {
   pitch: 'Keep the school running.',
   pitchTickets: 'Report a problem and follow it to the fix',
   pitchRequests: 'Ask for equipment, repairs and changes',

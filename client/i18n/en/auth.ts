@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('auth', {
+export const authStrings = defineStrings('auth', {
   newPassword: 'New password',
   passwordHint: 'At least {{count}} characters. A few unrelated words work well.',
   goToSignIn: 'Go to sign-in',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('common', {
+export const commonStrings = defineStrings('common', {
   appName: 'Schooldesk',
   back: 'Back',
   cancel: 'Cancel',
@@ -49,6 +49,7 @@ export const t = defineStrings('common', {
     hoursAndMinutes: '{{hours}}h {{minutes}}m',
     justNow: 'just now',
     ago: '{{age}} ago',
+    dayAndTime: '{{day}}, {{time}}',
     today: 'Today',
     yesterday: 'Yesterday',
     tomorrow: 'Tomorrow',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('dashboard', {
+export const dashboardStrings = defineStrings('dashboard', {
   title: 'Dashboard',
   updated: 'Updated {{ago}}',
   failed: 'This could not be loaded.',

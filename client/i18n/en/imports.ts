@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('imports', {
+export const importStrings = defineStrings('imports', {
   title: 'Import and export',
   menuHint: 'Assets and people, from a spreadsheet',
   subject: { assets: 'Assets', people: 'People' },

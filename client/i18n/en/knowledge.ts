@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('knowledge', {
+export const knowledgeStrings = defineStrings('knowledge', {
   title: 'Knowledge',
   article: 'Article',
   search: 'Search articles',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('licenses', {
+export const licenseStrings = defineStrings('licenses', {
   title: 'Licenses',
   add: 'Add a license',
   edit: 'Edit license',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('lookup', {
+export const lookupStrings = defineStrings('lookup', {
   title: 'Lookup',
   search: 'Search assets and people',
   searchHint: 'Tag, serial, name or ID',

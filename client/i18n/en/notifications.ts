@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('notifications', {
+export const notificationStrings = defineStrings('notifications', {
   title: 'Notifications',
   bell: 'Notifications, {{count}} unread',
   unread: 'Unread',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('offline', {
+export const offlineStrings = defineStrings('offline', {
   banner: {
     offline: 'Offline – showing saved data',
     stuck_one: 'A change could not be sent',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('operations', {
+export const operationsStrings = defineStrings('operations', {
   title: 'Operations',
   pulse_one: 'Operations, {{count}} open alert',
   pulse_other: 'Operations, {{count}} open alerts',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('people', {
+export const peopleStrings = defineStrings('people', {
   one: 'Person',
   add: 'Add a person',
   new: 'New person',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('queues', {
+export const queueStrings = defineStrings('queues', {
   title: 'Queues',
   description: 'Where tickets go, and who works them',
   add: 'Add a queue',

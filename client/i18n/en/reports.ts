@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('reports', {
+export const reportStrings = defineStrings('reports', {
   title: 'Reports',
   add: 'New report',
   edit: 'Edit report',

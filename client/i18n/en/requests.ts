@@ -1,7 +1,7 @@
 import { defineStrings } from '@/i18n';
 
 /** The names of types, kinds and fields come with their definitions, in `contract/requests`. */
-export const t = defineStrings('requests', {
+export const requestStrings = defineStrings('requests', {
   title: 'Requests',
   request: 'Request',
   named: '{{type}} request',

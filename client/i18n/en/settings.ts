@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('settings', {
+export const settingsStrings = defineStrings('settings', {
   title: 'Settings',
   signOut: 'Sign out',
   switchWorkspace: 'Switch workspace',

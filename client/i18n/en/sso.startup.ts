@@ -1,7 +1,7 @@
 import { defineStrings } from '@/i18n';
 
 /** Apart from the settings' strings, since these are in the web app's first download. */
-export const t = defineStrings('sso.startup', {
+export const ssoStartupStrings = defineStrings('sso.startup', {
   button: 'Sign in with organization',
   sharedHint: "When you finish, sign out of your organization's account too.",
   working: 'Signing you in…',

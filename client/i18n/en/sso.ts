@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('sso', {
+export const ssoStrings = defineStrings('sso', {
   title: 'Single sign-on',
   description: 'Google, Microsoft, Okta, ClassLink, Clever or another provider',
   enabled: 'Offer "Sign in with organization"',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('tickets.detail', {
+export const ticketDetailStrings = defineStrings('tickets.detail', {
   title: 'Ticket',
   unnumbered: 'New ticket',
   unassigned: 'Unassigned',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('tickets.settings', {
+export const ticketSettingsStrings = defineStrings('tickets.settings', {
   title: 'Hours and due times',
   description: 'School hours, closed days, due times and closing',
   school: 'School hours',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('tickets', {
+export const ticketStrings = defineStrings('tickets', {
   title: 'Tickets',
   named: '{{name}} · {{subject}}',
   menu: 'List options',

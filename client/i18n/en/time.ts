@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('time', {
+export const timeStrings = defineStrings('time', {
   start: 'Start timer',
   stop: 'Stop timer',
   running: 'Timer running',

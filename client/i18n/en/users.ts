@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('users', {
+export const userStrings = defineStrings('users', {
   title: 'Users',
   description: 'Invite people, and set their roles, queues and teams',
   search: 'Search by name or email',

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/i18n';
 
-export const t = defineStrings('workspaces', {
+export const workspaceStrings = defineStrings('workspaces', {
   title: 'Find your workspace',
   lead: 'Enter the address that your school gave you.',
   address: 'Workspace address',

@@ -1,6 +1,6 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/administration';
+import { administrationStrings } from '@/i18n/en/administration';
 import { AdministrationScreen } from './screens/AdministrationScreen';
 import { WorkspaceScreen } from './screens/WorkspaceScreen';
 
@@ -23,11 +23,17 @@ export const feature: Feature = {
     },
   ],
   menu: [
-    { screen: 'Administration', label: t('title'), icon: 'construct-outline', placement: 'oversight', order: 85 },
+    {
+      screen: 'Administration',
+      label: administrationStrings.t('title'),
+      icon: 'construct-outline',
+      placement: 'oversight',
+      order: 85,
+    },
     {
       screen: 'WorkspaceSettings',
-      label: t('workspace.title'),
-      description: t('workspace.description'),
+      label: administrationStrings.t('workspace.title'),
+      description: administrationStrings.t('workspace.description'),
       icon: 'business-outline',
       placement: 'administration',
       order: 1,

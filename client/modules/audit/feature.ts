@@ -1,6 +1,6 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/audit';
+import { auditStrings } from '@/i18n/en/audit';
 import { AuditLogScreen } from './screens/AuditLogScreen';
 
 declare module '@/common/navigation/feature' {
@@ -22,8 +22,8 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'AuditLog',
-      label: t('title'),
-      description: t('description'),
+      label: auditStrings.t('title'),
+      description: auditStrings.t('description'),
       icon: 'receipt-outline',
       placement: 'administration',
       order: 90,

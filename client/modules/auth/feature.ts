@@ -1,6 +1,6 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/auth';
+import { authStrings } from '@/i18n/en/auth';
 import { IdleWatch } from './components/IdleWatch';
 import { SecondFactorScreen } from './screens/SecondFactorScreen';
 import { SecurityScreen } from './screens/SecurityScreen';
@@ -36,16 +36,16 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'Security',
-      label: t('security.title'),
-      description: t('security.description'),
+      label: authStrings.t('security.title'),
+      description: authStrings.t('security.description'),
       icon: 'shield-checkmark-outline',
       placement: 'settings',
       order: 10,
     },
     {
       screen: 'SignInPolicy',
-      label: t('policy.title'),
-      description: t('policy.description'),
+      label: authStrings.t('policy.title'),
+      description: authStrings.t('policy.description'),
       icon: 'lock-closed-outline',
       placement: 'administration',
       order: 40,

@@ -1,5 +1,5 @@
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/dashboard';
+import { dashboardStrings } from '@/i18n/en/dashboard';
 import { DashboardScreen } from './screens/DashboardScreen';
 
 declare module '@/common/navigation/feature' {
@@ -10,5 +10,14 @@ declare module '@/common/navigation/feature' {
 
 export const feature: Feature = {
   screens: [{ name: 'Dashboard', path: '', component: DashboardScreen, main: true }],
-  menu: [{ screen: 'Dashboard', label: t('title'), icon: 'grid-outline', placement: 'top', tab: true, order: 10 }],
+  menu: [
+    {
+      screen: 'Dashboard',
+      label: dashboardStrings.t('title'),
+      icon: 'grid-outline',
+      placement: 'top',
+      tab: true,
+      order: 10,
+    },
+  ],
 };

@@ -1,6 +1,6 @@
 import { IMPORTS, type ImportSubject } from '@schooldesk/contract/imports/rules';
 import type { Feature } from '@/common/navigation/feature';
-import { t } from '@/i18n/en/imports';
+import { importStrings } from '@/i18n/en/imports';
 import { ImportScreen } from './screens/ImportScreen';
 
 declare module '@/common/navigation/feature' {
@@ -22,8 +22,8 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'Import',
-      label: t('title'),
-      description: t('menuHint'),
+      label: importStrings.t('title'),
+      description: importStrings.t('menuHint'),
       icon: 'swap-vertical-outline',
       placement: 'administration',
       order: 70,

@@ -1,6 +1,6 @@
 import { EDITS_ARTICLES, READS_ARTICLES } from '@schooldesk/contract/knowledge/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/knowledge';
+import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { EditArticleScreen, NewArticleScreen } from './screens/EditorScreens';
 import { ArticleScreen, KnowledgeScreen } from './screens/KnowledgeScreen';
 
@@ -31,5 +31,7 @@ export const feature: Feature = {
     { name: 'Article', path: 'knowledge/:id', component: ArticleScreen, ...reading },
     { name: 'EditArticle', path: 'knowledge/:id/edit', component: EditArticleScreen, ...editing },
   ],
-  menu: [{ screen: 'Knowledge', label: t('title'), icon: 'book-outline', placement: 'work', order: 50 }],
+  menu: [
+    { screen: 'Knowledge', label: knowledgeStrings.t('title'), icon: 'book-outline', placement: 'work', order: 50 },
+  ],
 };

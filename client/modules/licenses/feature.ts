@@ -1,6 +1,6 @@
 import { READS_LICENSES } from '@schooldesk/contract/licenses/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/licenses';
+import { licenseStrings } from '@/i18n/en/licenses';
 import { LicensesScreen } from './screens/LicensesScreen';
 
 declare module '@/common/navigation/feature' {
@@ -11,5 +11,7 @@ declare module '@/common/navigation/feature' {
 
 export const feature: Feature = {
   screens: [{ name: 'Licenses', path: 'licenses', component: LicensesScreen, access: READS_LICENSES, main: true }],
-  menu: [{ screen: 'Licenses', label: t('title'), icon: 'key-outline', placement: 'oversight', order: 70 }],
+  menu: [
+    { screen: 'Licenses', label: licenseStrings.t('title'), icon: 'key-outline', placement: 'oversight', order: 70 },
+  ],
 };

@@ -1,6 +1,6 @@
 import { USES_LOOKUP } from '@schooldesk/contract/lookup/rules';
 import type { Feature } from '@/common/navigation/feature';
-import { t } from '@/i18n/en/lookup';
+import { lookupStrings } from '@/i18n/en/lookup';
 import { LookupScreen } from './screens/LookupScreen';
 
 declare module '@/common/navigation/feature' {
@@ -12,5 +12,14 @@ declare module '@/common/navigation/feature' {
 
 export const feature: Feature = {
   screens: [{ name: 'Lookup', path: 'lookup', component: LookupScreen, access: USES_LOOKUP, main: true }],
-  menu: [{ screen: 'Lookup', label: t('title'), icon: 'search-outline', placement: 'work', tab: true, order: 40 }],
+  menu: [
+    {
+      screen: 'Lookup',
+      label: lookupStrings.t('title'),
+      icon: 'search-outline',
+      placement: 'work',
+      tab: true,
+      order: 40,
+    },
+  ],
 };

@@ -1,6 +1,6 @@
 import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/notifications';
+import { notificationStrings } from '@/i18n/en/notifications';
 import { Bell } from './components/Bell';
 import { PushListener } from './components/PushListener';
 import { useUnreadCount } from './hooks/inbox';
@@ -19,7 +19,7 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'Notifications',
-      label: t('title'),
+      label: notificationStrings.t('title'),
       icon: 'notifications-outline',
       placement: 'footer',
       order: 90,

@@ -1,6 +1,6 @@
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/offline';
+import { offlineStrings } from '@/i18n/en/offline';
 import { useUnsentCount } from '@/sync';
 import { ConflictPrompt } from './components/ConflictPrompt';
 import { FetchAhead } from './components/FetchAhead';
@@ -19,8 +19,8 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'Unsent',
-      label: t('title'),
-      description: t('description'),
+      label: offlineStrings.t('title'),
+      description: offlineStrings.t('description'),
       icon: 'cloud-upload-outline',
       placement: 'settings',
       order: 80,

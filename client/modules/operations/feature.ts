@@ -5,7 +5,7 @@ import {
   USES_OPERATIONS,
 } from '@schooldesk/contract/operations/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/operations';
+import { operationsStrings } from '@/i18n/en/operations';
 import { OperationsButton } from './components/OperationsButton';
 import { LatestAlertsWidget, ServiceHealthWidget } from './components/widgets';
 import { useOpenAlertCount } from './hooks/queries';
@@ -34,7 +34,7 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'Operations',
-      label: t('title'),
+      label: operationsStrings.t('title'),
       icon: 'pulse-outline',
       placement: 'oversight',
       order: 60,
@@ -42,8 +42,8 @@ export const feature: Feature = {
     },
     {
       screen: 'MonitoringKeys',
-      label: t('keys.title'),
-      description: t('keys.description'),
+      label: operationsStrings.t('keys.title'),
+      description: operationsStrings.t('keys.description'),
       icon: 'pulse-outline',
       placement: 'administration',
       order: 60,

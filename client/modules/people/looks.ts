@@ -1,7 +1,11 @@
 import type { Person } from '@schooldesk/contract/people/schemas';
 import { joinWithDots } from '@/common/text';
-import { t } from '@/i18n/en/people';
+import { peopleStrings } from '@/i18n/en/people';
 
 /** Enough to tell namesakes apart. */
 export const describePerson = ({ kind, role, externalId, department }: Person) =>
-  joinWithDots(role ?? t(`kinds.${kind}`), department, externalId && t('withId', { id: externalId }));
+  joinWithDots(
+    role ?? peopleStrings.t(`kinds.${kind}`),
+    department,
+    externalId && peopleStrings.t('withId', { id: externalId }),
+  );

@@ -1,6 +1,6 @@
 import { ADMINISTERS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/queues';
+import { queueStrings } from '@/i18n/en/queues';
 import { QueuesScreen } from './screens/QueuesScreen';
 
 declare module '@/common/navigation/feature' {
@@ -22,8 +22,8 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'Queues',
-      label: t('title'),
-      description: t('description'),
+      label: queueStrings.t('title'),
+      description: queueStrings.t('description'),
       icon: 'file-tray-stacked-outline',
       placement: 'administration',
       order: 2,

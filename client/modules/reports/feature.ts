@@ -1,6 +1,6 @@
 import { READS_REPORTS } from '@schooldesk/contract/reports/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/reports';
+import { reportStrings } from '@/i18n/en/reports';
 import { ReportScreen } from './screens/ReportScreen';
 import { ReportsScreen } from './screens/ReportsScreen';
 
@@ -18,5 +18,13 @@ export const feature: Feature = {
     { name: 'Reports', path: 'reports', component: ReportsScreen, access, main: true, detailParam: 'selected' },
     { name: 'Report', path: 'reports/:id', component: ReportScreen, access, parent: 'Reports' },
   ],
-  menu: [{ screen: 'Reports', label: t('title'), icon: 'bar-chart-outline', placement: 'oversight', order: 80 }],
+  menu: [
+    {
+      screen: 'Reports',
+      label: reportStrings.t('title'),
+      icon: 'bar-chart-outline',
+      placement: 'oversight',
+      order: 80,
+    },
+  ],
 };

@@ -5,7 +5,7 @@ import {
   USES_REQUESTS,
 } from '@schooldesk/contract/requests/rules';
 import type { Feature } from '@/common/navigation/feature';
-import { t } from '@/i18n/en/requests';
+import { requestStrings } from '@/i18n/en/requests';
 import { PendingApprovalsTile } from './components/PendingApprovalsTile';
 import { useAwaitingCount } from './hooks/lists';
 import { NewRequestScreen } from './screens/NewRequestScreen';
@@ -56,7 +56,7 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'Requests',
-      label: t('title'),
+      label: requestStrings.t('title'),
       icon: 'checkmark-done-circle-outline',
       placement: 'work',
       tab: true,
@@ -65,8 +65,8 @@ export const feature: Feature = {
     },
     {
       screen: 'RequestWorkflows',
-      label: t('workflows.title'),
-      description: t('workflows.description'),
+      label: requestStrings.t('workflows.title'),
+      description: requestStrings.t('workflows.description'),
       icon: 'git-branch-outline',
       placement: 'administration',
       order: 50,

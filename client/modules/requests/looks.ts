@@ -6,7 +6,7 @@ import type { IconName } from '@/common/components';
 import { formatDate, toCalendarDate } from '@/common/dates';
 import { joinWithDots } from '@/common/text';
 import type { Tone } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { requestStrings } from '@/i18n/en/requests';
 import type { ShownRequest } from './hooks/unsent';
 
 const TONES: Record<RequestStatus | 'not_carried_out' | 'unsent' | 'refused', Tone> = {
@@ -24,13 +24,13 @@ const TONES: Record<RequestStatus | 'not_carried_out' | 'unsent' | 'refused', To
 export function statusLook({ status, carriedOut, unsent }: Pick<ShownRequest, 'status' | 'carriedOut' | 'unsent'>) {
   const delivered = carriedOut === false ? 'not_carried_out' : status;
   const name = unsent ? (unsent.refusal ? 'refused' : 'unsent') : delivered;
-  return { label: t(`status.${name}`), tone: TONES[name] };
+  return { label: requestStrings.t(`status.${name}`), tone: TONES[name] };
 }
 
 /** The contract names icons without knowing the icon set; a test checks that each one exists. */
 export const iconOf = ({ icon }: { icon: string }) => icon as IconName;
 
-export const requestName = (type: RequestType) => t('named', { type: REQUEST_DEFINITIONS[type].label });
+export const requestName = (type: RequestType) => requestStrings.t('named', { type: REQUEST_DEFINITIONS[type].label });
 
 export const titleOf = (form: FilledForm) => joinWithDots(headlineOf(form), personNameOf(form));
 

@@ -1,5 +1,5 @@
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/settings';
+import { settingsStrings } from '@/i18n/en/settings';
 import { SettingsScreen } from './screens/SettingsScreen';
 
 declare module '@/common/navigation/feature' {
@@ -10,5 +10,13 @@ declare module '@/common/navigation/feature' {
 
 export const feature: Feature = {
   screens: [{ name: 'Settings', path: 'settings', component: SettingsScreen, main: true }],
-  menu: [{ screen: 'Settings', label: t('title'), icon: 'settings-outline', placement: 'footer', order: 100 }],
+  menu: [
+    {
+      screen: 'Settings',
+      label: settingsStrings.t('title'),
+      icon: 'settings-outline',
+      placement: 'footer',
+      order: 100,
+    },
+  ],
 };

@@ -1,6 +1,6 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/sso';
+import { ssoStrings } from '@/i18n/en/sso';
 import { CallbackScreen } from './screens/CallbackScreen';
 import { SingleSignOnScreen } from './screens/SingleSignOnScreen';
 
@@ -25,8 +25,8 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'SingleSignOn',
-      label: t('title'),
-      description: t('description'),
+      label: ssoStrings.t('title'),
+      description: ssoStrings.t('description'),
       icon: 'business-outline',
       placement: 'administration',
       order: 45,

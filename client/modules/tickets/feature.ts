@@ -1,7 +1,7 @@
 import { ADMINISTERS_TICKETS, USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/tickets';
-import { t as settings } from '@/i18n/en/tickets.settings';
+import { ticketStrings } from '@/i18n/en/tickets';
+import { ticketSettingsStrings } from '@/i18n/en/tickets.settings';
 import { NewTicketScreen } from './screens/NewTicketScreen';
 import type { NewTicketParams } from './hooks/useNewTicket';
 import { TicketScreen } from './screens/TicketScreen';
@@ -41,7 +41,7 @@ export const feature: Feature = {
   menu: [
     {
       screen: 'Tickets',
-      label: t('title'),
+      label: ticketStrings.t('title'),
       icon: 'ticket-outline',
       placement: 'work',
       tab: true,
@@ -50,8 +50,8 @@ export const feature: Feature = {
     },
     {
       screen: 'SchoolHours',
-      label: settings('title'),
-      description: settings('description'),
+      label: ticketSettingsStrings.t('title'),
+      description: ticketSettingsStrings.t('description'),
       icon: 'time-outline',
       placement: 'administration',
       order: 3,

@@ -1,7 +1,7 @@
 import type { Priority, TicketStatus } from '@schooldesk/contract/tickets/rules';
 import type { IconName } from '@/common/components';
 import type { Tone } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 
 type Look = { tone: Tone; icon: IconName };
 
@@ -20,10 +20,11 @@ export const PRIORITY_LOOKS: Record<Priority, Look> = {
   low: { tone: 'grey', icon: 'arrow-down' },
 };
 
-export const statusLabel = (status: TicketStatus) => t(`status.${status}`);
-export const priorityLabel = (priority: Priority) => t(`priority.${priority}`);
+export const statusLabel = (status: TicketStatus) => ticketDetailStrings.t(`status.${status}`);
+export const priorityLabel = (priority: Priority) => ticketDetailStrings.t(`priority.${priority}`);
 
 /** "#1286". A ticket has no number until the server has it. */
-export const ticketName = ({ number }: { number: number }) => (number ? `#${number}` : t('unnumbered'));
+export const ticketName = ({ number }: { number: number }) =>
+  number ? `#${number}` : ticketDetailStrings.t('unnumbered');
 
 export const ticketPath = (id: string) => `/tickets/${id}`;

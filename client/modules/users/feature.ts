@@ -1,6 +1,6 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
-import { t } from '@/i18n/en/users';
+import { userStrings } from '@/i18n/en/users';
 import { RolesScreen } from './screens/RolesScreen';
 import { TeamsScreen } from './screens/TeamsScreen';
 import { UserScreen } from './screens/UserScreen';
@@ -26,19 +26,26 @@ export const feature: Feature = {
     { ...page, name: 'Roles', path: 'administration/roles', component: RolesScreen },
   ],
   menu: [
-    { screen: 'Users', label: t('title'), description: t('description'), icon: 'person-outline', placement, order: 10 },
+    {
+      screen: 'Users',
+      label: userStrings.t('title'),
+      description: userStrings.t('description'),
+      icon: 'person-outline',
+      placement,
+      order: 10,
+    },
     {
       screen: 'Teams',
-      label: t('teams.title'),
-      description: t('teams.description'),
+      label: userStrings.t('teams.title'),
+      description: userStrings.t('teams.description'),
       icon: 'people-outline',
       placement,
       order: 20,
     },
     {
       screen: 'Roles',
-      label: t('roles.title'),
-      description: t('roles.description'),
+      label: userStrings.t('roles.title'),
+      description: userStrings.t('roles.description'),
       icon: 'ribbon-outline',
       placement,
       order: 30,

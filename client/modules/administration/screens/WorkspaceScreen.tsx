@@ -4,12 +4,15 @@ import { useController } from 'react-hook-form';
 import { Banner, Button, Card, Screen, Section, toast, Toggle } from '@/common/components';
 import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
-import { t } from '@/i18n/en/administration';
-import { t as common } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { administrationStrings } from '@/i18n/en/administration';
+import { commonStrings } from '@/i18n/en/common';
 import { timeZoneOptions } from '@/modules/workspaces/services/timeZones';
 import { useApiMutation } from '@/sync';
 
 export function WorkspaceScreen() {
+  const { t } = useTranslation(administrationStrings);
+  const { t: common } = useTranslation(commonStrings);
   const { displayName, timeZone, enabledModules } = useAccount().workspace;
   const values = { displayName, timeZone, enabledModules };
   const save = useApiMutation('PUT /workspace', { topic: 'access' });

@@ -1,6 +1,7 @@
 import { Button, EmptyState, PagedList, Stack } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/assets';
+import { useTranslation } from '@/i18n';
+import { assetStrings } from '@/i18n/en/assets';
 import { useApiPages } from '@/sync';
 import { useCreateActions } from '@/modules/lookup/hooks/useCreateActions';
 import type { Match } from '@/modules/lookup/hooks/useScanToOpen';
@@ -8,6 +9,7 @@ import { AssetRow } from './AssetRow';
 import { GroupLabel } from '@/modules/lookup/components/SearchResults';
 
 function NoAssets() {
+  const { t } = useTranslation(assetStrings);
   const styles = useStyles();
   return (
     <Stack gap="sm" style={styles.empty}>
@@ -21,6 +23,7 @@ function NoAssets() {
 
 /** What Lookup shows before a search. It is not saved, because it names whoever holds each asset. */
 export function AssetList({ selectedId, onOpen }: { selectedId?: string; onOpen: (match: Match) => void }) {
+  const { t } = useTranslation(assetStrings);
   const styles = useStyles();
   const assets = useApiPages('GET /assets', { topic: 'assets' });
   return (

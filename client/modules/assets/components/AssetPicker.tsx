@@ -6,8 +6,9 @@ import { useInputStyles, type FieldProps } from '@/common/components/Field';
 import { useKeyDown } from '@/common/keyboard';
 import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/assets';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { assetStrings } from '@/i18n/en/assets';
 import { isAsset, useScanToOpen } from '@/modules/lookup/hooks/useScanToOpen';
 import { joinWithDots } from '@/common/text';
 import { ScanSheet } from './ScanSheet';
@@ -27,7 +28,9 @@ export function AssetPickerSheet({ visible = true, ...sheet }: SheetProps & { vi
   return visible ? <OpenSheet {...sheet} /> : null;
 }
 
-function OpenSheet({ onPick, onClose, onClear, title = t('choose') }: SheetProps) {
+function OpenSheet({ onPick, onClose, onClear, title = assetStrings.t('choose') }: SheetProps) {
+  const { t } = useTranslation(assetStrings);
+  const { t: common } = useTranslation(commonStrings);
   const [scanning, setScanning] = useState(false);
   const pick = ({ id, tag, name, location }: PickedAsset) => onPick({ id, tag, name, location });
   const { lookup, text, type, submit } = useScanToOpen((match) => {
@@ -77,6 +80,8 @@ type AssetPickerProps = FieldProps & {
 
 /** A form field for an asset. It draws nothing for a user who may not look up assets. */
 export function AssetPicker({ value, onChange, testID, ...field }: AssetPickerProps) {
+  const { t } = useTranslation(assetStrings);
+  const { t: common } = useTranslation(commonStrings);
   const outline = useInputStyles();
   const [open, setOpen] = useState(false);
   if (!useAllows(READS_ASSETS)) return null;

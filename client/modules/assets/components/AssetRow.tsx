@@ -1,12 +1,15 @@
 import { IconBadge, Pill } from '@/common/components';
 import { joinWithDots } from '@/common/text';
-import { t } from '@/i18n/en/assets';
+import { useTranslation } from '@/i18n';
+import { assetStrings } from '@/i18n/en/assets';
 import { RecordRow, type RowProps } from '@/modules/lookup/components/RecordRow';
 import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
 import { STATUS_TONES } from '../looks';
 
-export const StatusPill = ({ status }: Pick<AssetSummary, 'status'>) =>
-  status ? <Pill label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} /> : null;
+export const StatusPill = ({ status }: Pick<AssetSummary, 'status'>) => {
+  const { t } = useTranslation(assetStrings);
+  return status ? <Pill label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} /> : null;
+};
 
 export function AssetRow({ asset, ...row }: RowProps & { asset: AssetSummary }) {
   return (

@@ -2,7 +2,8 @@ import { EDITS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { Banner, Card, Facts, IconButton, QueryState, Screen, Stack } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/assets';
+import { useTranslation } from '@/i18n';
+import { assetStrings } from '@/i18n/en/assets';
 import { useAsset } from '../hooks/useAsset';
 import { STATUS_TONES } from '../looks';
 import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
@@ -15,6 +16,7 @@ import { StatusPill } from './AssetRow';
 type OpenPerson = (id: string) => void;
 
 function AssetFacts({ asset, onOpenPerson }: { asset: AssetSummary; onOpenPerson: OpenPerson }) {
+  const { t } = useTranslation(assetStrings);
   const { assigned, assignedPersonId, status } = asset;
   const holder = asset.assignedPersonName ?? (assigned !== undefined && t(assigned ? 'hiddenHolder' : 'nobody'));
   return (
@@ -41,6 +43,7 @@ type AssetViewProps = { id: string; onOpenPerson: OpenPerson; onBack?: () => voi
 
 /** An asset's record, as a screen or in a pane. */
 export function AssetView({ id, onOpenPerson, onBack }: AssetViewProps) {
+  const { t } = useTranslation(assetStrings);
   const navigation = useAppNavigation();
   const query = useAsset(id);
   const { data: asset, summary } = query;

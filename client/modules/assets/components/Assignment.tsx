@@ -6,7 +6,8 @@ import { Button, Inline, Picker, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/assets';
+import { useTranslation } from '@/i18n';
+import { assetStrings } from '@/i18n/en/assets';
 import { useApiMutation } from '@/sync';
 import { useLookup } from '@/modules/lookup/hooks/useLookup';
 import { describePerson } from '@/modules/people/looks';
@@ -20,6 +21,7 @@ function PersonPicker({
   onPick: (id: string) => void;
   onClose: () => void;
 }) {
+  const { t } = useTranslation(assetStrings);
   const [text, setText] = useState('');
   const lookup = useLookup(text, 'people');
   const people = lookup.data?.people.filter(({ active }) => active) ?? [];
@@ -38,6 +40,7 @@ function PersonPicker({
 
 /** The buttons that hand an asset out and take it back. */
 export function Assignment({ asset }: { asset: Asset }) {
+  const { t } = useTranslation(assetStrings);
   const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
   const mayAssign = useAllows(READS_PEOPLE) && asset.status !== 'retired';

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { EmptyState, Sheet, Text } from '@/common/components';
 import { tapHaptic } from '@/common/device/haptics';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/assets';
+import { useTranslation } from '@/i18n';
+import { assetStrings } from '@/i18n/en/assets';
 import { prepareDecoder } from '../services/decoder';
 
 const BARCODES: BarcodeSettings = { barcodeTypes: ['qr', 'code128', 'code39'] };
@@ -23,6 +24,7 @@ async function startCamera(): Promise<CameraState> {
 
 /** Asks for the camera when it opens, and reports the first code that it reads. */
 export function ScanSheet({ onScan, onClose }: { onScan: (code: string) => void; onClose: () => void }) {
+  const { t } = useTranslation(assetStrings);
   const styles = useStyles();
   const [state, setState] = useState<CameraState>('starting');
   const scanned = useRef(false);

@@ -6,8 +6,9 @@ import { Button, QueryState, Screen, Stack, toast } from '@/common/components';
 import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
 import { changedFields } from '@/common/forms/changedFields';
 import { useAppNavigation, useParams } from '@/common/navigation';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/assets';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { assetStrings } from '@/i18n/en/assets';
 import { useApiMutation } from '@/sync';
 import { useAsset } from '../hooks/useAsset';
 
@@ -15,6 +16,8 @@ const BLANK = { tag: '', name: '', serial: null, model: null, location: null, st
 const CODE = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
 export function AssetForm({ asset }: { asset?: Asset }) {
+  const { t } = useTranslation(assetStrings);
+  const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const [opened] = useState(asset);
   const form = useSchemaForm(assetFieldsInput, opened ?? BLANK);
@@ -58,6 +61,7 @@ export function AssetForm({ asset }: { asset?: Asset }) {
 }
 
 export function EditAssetScreen() {
+  const { t } = useTranslation(assetStrings);
   const query = useAsset(useParams<'EditAsset'>().id);
   if (query.data) return <AssetForm asset={query.data} />;
   return (

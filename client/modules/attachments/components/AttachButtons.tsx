@@ -3,8 +3,9 @@ import { memo } from 'react';
 import { Button, IconButton, type IconName, Inline, Text } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
-import { t } from '@/i18n/en/attachments';
-import { t as common } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
+import { commonStrings } from '@/i18n/en/common';
 import type { Attach } from '../hooks/useAttach';
 import type { FileIntake } from '../hooks/useFileIntake';
 import type { FileSource } from '../services/pickers';
@@ -25,6 +26,7 @@ export function AttachButtons({ attach, labelled }: { attach: FileIntake; labell
 type SourceButtonsProps = { onOpen: FileIntake['open']; labelled?: boolean };
 
 const SourceButtons = memo(function SourceButtons({ onOpen, labelled }: SourceButtonsProps) {
+  const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   return (
     <Inline wrap={labelled} style={!labelled && styles.icons}>
@@ -48,7 +50,9 @@ const SourceButtons = memo(function SourceButtons({ onOpen, labelled }: SourceBu
 });
 
 /** A form's whole field for files: label, buttons, chosen files and limits. */
-export function AttachField({ attach, label = t('field') }: { attach: Attach; label?: string }) {
+export function AttachField({ attach, label = attachmentStrings.t('field') }: { attach: Attach; label?: string }) {
+  const { t } = useTranslation(attachmentStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   return (
     <DropZone attach={attach} role="group" aria-label={label} style={styles.field}>

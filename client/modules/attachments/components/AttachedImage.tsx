@@ -1,7 +1,8 @@
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import { Icon, Text, Touchable } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import { toShownFile } from '../hooks/useRecordFiles';
 import { Picture } from './Picture';
 import { useViewer } from './Viewer';
@@ -17,6 +18,7 @@ interface AttachedImageProps {
 
 /** An image in Markdown. Only a picture among the record's own files is loaded; any other address gives its text. */
 export function AttachedImage({ src, alt, attachments }: AttachedImageProps) {
+  const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   const files = attachments.filter(({ id }) => markdownSourceOf(id) === src).map(toShownFile);
   const { view, viewer } = useViewer(files);

@@ -3,12 +3,14 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, toast } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import type { FileIntake } from '../hooks/useFileIntake';
 import { toPickedFile } from '../services/pickers';
 import { FullScreen } from './FullScreen';
 
 export function CameraScreen({ intake }: { intake: FileIntake }) {
+  const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   const camera = useRef<CameraView>(null);
   const [facing, setFacing] = useState<CameraType>('back');

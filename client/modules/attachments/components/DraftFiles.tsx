@@ -1,7 +1,8 @@
 import { ScrollView } from 'react-native';
 import { IconButton, Stack } from '@/common/components';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import type { Attach } from '../hooks/useAttach';
 import { FileRow } from './FileRow';
 import { IntakeStatus } from './IntakeStatus';
@@ -15,6 +16,7 @@ interface DraftFilesProps {
 
 /** The tray of a draft's files. Keep it mounted, since it holds the camera; it takes no room while it is empty. */
 export function DraftFiles({ attach, stacked }: DraftFilesProps) {
+  const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   const { roomy } = useLayout();
   const { view, viewer } = useViewer(attach.files);

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import { toPickedFile } from '../services/pickers';
 import type { DropZoneProps } from './DropZone';
 
@@ -12,6 +13,7 @@ const carriesFiles = (data: DataTransfer | null): data is DataTransfer => data?.
 const isRichText = ({ types }: DataTransfer) => types.includes('text/html') && types.includes('text/plain');
 
 export function DropZone({ attach, children, ...view }: DropZoneProps) {
+  const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   const zone = useRef<View>(null);
   const [hovered, setHovered] = useState(false);

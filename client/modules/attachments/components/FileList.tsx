@@ -7,7 +7,8 @@ import { formatDateTime } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import { uploadOf, useApiMutation, useKeepFile, useOutbox } from '@/sync';
 import { useFileIntake } from '../hooks/useFileIntake';
 import { useRecordFiles } from '../hooks/useRecordFiles';
@@ -36,6 +37,7 @@ interface FileListProps {
 }
 
 function Origin({ attachment }: { attachment: Attachment }) {
+  const { t } = useTranslation(attachmentStrings);
   return (
     <Inline wrap gap="xs">
       <Text variant="caption" color="secondary">
@@ -47,6 +49,7 @@ function Origin({ attachment }: { attachment: Attachment }) {
 }
 
 function RemoveButton({ attachment: { id, fileName: name, parentType } }: { attachment: Attachment }) {
+  const { t } = useTranslation(attachmentStrings);
   const removal = useApiMutation('DELETE /attachments/:id', {
     topic: PARENT_TOPICS[parentType],
     onSuccess: () => toast.success(t('list.removed')),
@@ -70,6 +73,7 @@ function RemoveButton({ attachment: { id, fileName: name, parentType } }: { atta
 
 /** Every file of a record, with buttons that add more outside any message. It does not scroll by itself. */
 export function FileList(props: FileListProps) {
+  const { t } = useTranslation(attachmentStrings);
   const { parentType, parentId, attachments, link, readOnly, moderates, addsInternal, compact, renderAction } = props;
   const styles = useStyles();
   const { user } = useAccount();

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon, Text, Touchable } from '@/common/components';
 import { makeStyles, useTheme } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import type { ShownFile } from '../hooks/useRecordFiles';
 import { useSaveFile } from '../hooks/useSaveFile';
 import { describeFile } from '../services/labels';
@@ -21,6 +22,7 @@ interface FileRowProps {
 
 /** Pressing it views a picture, and downloads or shares anything else that the server has. */
 export function FileRow({ file, onView, detail, action, style }: FileRowProps) {
+  const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   const { colors } = useTheme();
   const { save, saving, label, icon } = useSaveFile(file);

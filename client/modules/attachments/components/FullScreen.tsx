@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/common/components';
 import { Overlay } from '@/common/components/Overlay';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 
 interface FullScreenProps {
   title: string;
@@ -18,6 +19,7 @@ interface FullScreenProps {
 
 /** The frame of the viewer and the camera. */
 export function FullScreen({ title, subtitle, actions, controls, children, onClose }: FullScreenProps) {
+  const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (

@@ -3,7 +3,8 @@ import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import { partition } from 'es-toolkit';
 import { Inline, Stack, Touchable } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import { type ShownFile, useRecordFiles } from '../hooks/useRecordFiles';
 import { FileRow } from './FileRow';
 import { Thumbnail } from './Thumbnail';
@@ -25,6 +26,7 @@ const isDeliveredPicture = ({ mimeType, upload }: ShownFile) =>
 
 /** The files of one message, with its unsent uploads. It draws nothing when there are none. */
 export function Gallery({ parentId, messageId, attachments }: GalleryProps) {
+  const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   const files = useRecordFiles(parentId, attachments)
     .filter((file) => file.messageId === messageId)

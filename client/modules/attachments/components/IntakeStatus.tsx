@@ -1,10 +1,12 @@
 import { Banner } from '@/common/components';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import type { FileIntake } from '../hooks/useFileIntake';
 import { CameraScreen } from './CameraScreen';
 
 /** What is being prepared, what was left out and why, and the camera while it is open. */
 export function IntakeStatus({ intake }: { intake: FileIntake }) {
+  const { t } = useTranslation(attachmentStrings);
   const { preparing, problems, blocked, cameraOpen } = intake;
   return (
     <>

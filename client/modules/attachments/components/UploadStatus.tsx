@@ -3,10 +3,12 @@ import { IconButton, Text, toast } from '@/common/components';
 import { useSpokenAlert } from '@/common/components/platform';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import { type UploadItem, useOutbox, useUploadProgress } from '@/sync';
 
 export function UploadStatus({ upload }: { upload: UploadItem }) {
+  const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   const fraction = useUploadProgress(upload.id);
   const failure = upload.refusal && t('upload.failed', { reason: upload.refusal.detail });
@@ -41,6 +43,7 @@ export function UploadStatus({ upload }: { upload: UploadItem }) {
 const tell = (error: unknown) => toast.error(errorMessage(error));
 
 export function UploadActions({ upload }: { upload: UploadItem }) {
+  const { t } = useTranslation(attachmentStrings);
   const outbox = useOutbox();
   const running = useUploadProgress(upload.id) !== undefined;
   const { name } = upload.file;

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { IconButton, Text } from '@/common/components';
 import { useKeyDown } from '@/common/components/platform';
 import { formatDateTime } from '@/common/dates';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import type { ShownFile } from '../hooks/useRecordFiles';
 import { useSaveFile } from '../hooks/useSaveFile';
 import { formatSize } from '../services/labels';
@@ -19,6 +20,7 @@ interface ViewerProps {
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1, k: -1, j: 1 };
 
 function Viewer({ pictures, file, onView }: ViewerProps) {
+  const { t } = useTranslation(attachmentStrings);
   const { save, saving, label, icon } = useSaveFile(file);
   const [zoomedId, setZoomedId] = useState<string>();
   const zoomed = zoomedId === file.id;

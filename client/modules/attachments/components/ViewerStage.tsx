@@ -2,8 +2,9 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, type GestureResponderEvent, ScrollView, View } from 'react-native';
 import { EmptyState } from '@/common/components';
 import { makeStyles, useTheme } from '@/common/theme';
-import { t } from '@/i18n/en/attachments';
-import { t as common } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
+import { commonStrings } from '@/i18n/en/common';
 import type { ShownFile } from '../hooks/useRecordFiles';
 import { Picture } from './Picture';
 
@@ -17,6 +18,8 @@ interface ViewerStageProps {
 }
 
 export function ViewerStage({ file, zoomed, onSwipe }: ViewerStageProps) {
+  const { t } = useTranslation(attachmentStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const { colors } = useTheme();
   const [stage, setStage] = useState({ width: 0, height: 0 });

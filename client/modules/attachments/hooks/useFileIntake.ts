@@ -1,7 +1,8 @@
 import { MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
 import { Camera } from 'expo-camera';
 import { useState } from 'react';
-import { t } from '@/i18n/en/attachments';
+import { useTranslation } from '@/i18n';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import type { PickedFile } from '@/sync';
 import { admitFile, type KeepFile, releaseCopies } from '../services/intake';
 import { type FileSource, pickFiles } from '../services/pickers';
@@ -23,6 +24,7 @@ export interface FileIntake {
 
 /** Takes files from the camera, the pickers, a drop or a paste, and hands the acceptable ones to `keep`. */
 export function useFileIntake(keep: KeepFile, room = Infinity): FileIntake {
+  const { t } = useTranslation(attachmentStrings);
   const [preparing, setPreparing] = useState(0);
   const [problems, setProblems] = useState<string[]>([]);
   const [blocked, setBlocked] = useState<FileSource>();

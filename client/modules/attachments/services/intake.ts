@@ -1,7 +1,7 @@
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@schooldesk/contract/attachments/rules';
 import { attempt, uniq } from 'es-toolkit';
 import { StorageFullError } from '@/common/storage/room';
-import { t } from '@/i18n/en/attachments';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import type { PickedFile } from '@/sync';
 import { formatSize } from './labels';
 import { preparePhoto } from './photos';
@@ -18,14 +18,18 @@ export async function admitFile(picked: PickedFile, keep: KeepFile): Promise<str
   const file = await preparePhoto(picked);
   const { name, sizeBytes } = file;
   try {
-    if (sizeBytes === 0) return t('problem.empty', { name });
+    if (sizeBytes === 0) return attachmentStrings.t('problem.empty', { name });
     if (sizeBytes > MAX_FILE_BYTES) {
-      return t('problem.tooLarge', { name, size: formatSize(sizeBytes), megabytes: MAX_FILE_MEGABYTES });
+      return attachmentStrings.t('problem.tooLarge', {
+        name,
+        size: formatSize(sizeBytes),
+        megabytes: MAX_FILE_MEGABYTES,
+      });
     }
     await keep(file);
     return undefined;
   } catch (error) {
-    return t(error instanceof StorageFullError ? 'problem.noRoom' : 'problem.unreadable', { name });
+    return attachmentStrings.t(error instanceof StorageFullError ? 'problem.noRoom' : 'problem.unreadable', { name });
   } finally {
     releaseCopies([picked, file]);
   }

@@ -2,7 +2,7 @@ import { extensionOf } from '@schooldesk/contract/attachments/rules';
 import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { type ImagePickerResult, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { t } from '@/i18n/en/attachments';
+import { attachmentStrings } from '@/i18n/en/attachments';
 import type { PickedFile } from '@/sync';
 import { readLocal } from './platform';
 
@@ -16,7 +16,7 @@ interface Found {
 }
 
 export async function toPickedFile({ uri, name, mimeType, blob }: Found): Promise<PickedFile> {
-  const fileName = name || t('photoName', { time: dayjs().format('YYYY-MM-DD HH.mm.ss') });
+  const fileName = name || attachmentStrings.t('photoName', { time: dayjs().format('YYYY-MM-DD HH.mm.ss') });
   // Browsers on Windows and Linux give a HEIC photo no type.
   const fallbackType = extensionOf(fileName).toLowerCase() === '.heic' ? 'image/heic' : 'application/octet-stream';
   const content = blob ? { blob, sizeBytes: blob.size } : await readLocal(uri);

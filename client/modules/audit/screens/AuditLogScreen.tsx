@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { Chip, ChipRow, EmptyState, PagedList, Row, Screen, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { useAppNavigation, useParams } from '@/common/navigation';
-import { t } from '@/i18n/en/audit';
+import { useTranslation } from '@/i18n';
+import { auditStrings } from '@/i18n/en/audit';
 import { useApiPages, useApiQuery } from '@/sync';
 
 const KINDS = [undefined, 'signIns', 'changes'] as const;
 const WARNINGS = ['signIn.failed', 'signIn.tokenReused'];
 
 export function AuditLogScreen() {
+  const { t } = useTranslation(auditStrings);
   const navigation = useAppNavigation<'AuditLog'>();
   const userId = useParams<'AuditLog'>()?.userId;
   const [kind, setKind] = useState<(typeof KINDS)[number]>();
@@ -60,6 +62,7 @@ export function AuditLogScreen() {
 }
 
 function Entry({ entry: { action, actorName, summary, at } }: { entry: AuditRecord }) {
+  const { t } = useTranslation(auditStrings);
   const isSignIn = action.startsWith('signIn.');
   return (
     <Row edge={WARNINGS.includes(action) ? 'red' : isSignIn ? 'grey' : 'indigo'} testID="audit-entry">

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet, Text, toast } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/auth';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
 import { beginEnrolment, confirmEnrolment, removeAuthenticator, replaceRecoveryCodes } from '../services/security';
 import { CodeForm } from './CodeForm';
 import { EnrolmentKey } from './EnrolmentKey';
@@ -13,13 +14,14 @@ import { RecoveryCodes } from './RecoveryCodes';
 export type AuthenticatorTask = 'enrol' | 'replaceCodes' | 'remove';
 
 const TITLES: Record<AuthenticatorTask, string> = {
-  enrol: t('enrol.title'),
-  replaceCodes: t('security.recoveryCodes'),
-  remove: t('security.remove'),
+  enrol: authStrings.t('enrol.title'),
+  replaceCodes: authStrings.t('security.recoveryCodes'),
+  remove: authStrings.t('security.remove'),
 };
 
 /** Every task starts with the password. Setting up then asks for a first code, and ends with recovery codes. */
 export function AuthenticatorSheet({ task, onClose }: { task: AuthenticatorTask; onClose: () => void }) {
+  const { t } = useTranslation(authStrings);
   const [enrolment, setEnrolment] = useState<Enrolment>();
   const [codes, setCodes] = useState<string[]>();
 
@@ -50,6 +52,7 @@ export function AuthenticatorSheet({ task, onClose }: { task: AuthenticatorTask;
 }
 
 function PasswordCheck({ onSubmit }: { onSubmit: (password: string) => Promise<void> }) {
+  const { t } = useTranslation(authStrings);
   const form = useSchemaForm(passwordCheckInput, { password: '' });
   const submit = submitWith(form, ({ password }) => onSubmit(password));
   return (

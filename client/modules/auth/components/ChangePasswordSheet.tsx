@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import { TextField, toast } from '@/common/components';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
-import { t } from '@/i18n/en/auth';
-import { t as signIn } from '@/i18n/en/auth.startup';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
 import { changePassword } from '../services/security';
 import { newPasswordProps } from './newPasswordProps';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(authStrings);
+  const { t: signIn } = useTranslation(authStartupStrings);
   const { email } = useAccount().user;
   const form = useSchemaForm(passwordChangeInput, { password: '', newPassword: '' });
   const submit = submitWith(form, async (values) => {

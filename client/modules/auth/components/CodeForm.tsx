@@ -1,13 +1,15 @@
 import { secondFactorInput } from '@schooldesk/contract/auth/inputs';
 import { Button } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/auth';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
 
 const codeOnly = secondFactorInput.pick({ code: true });
 
 type CodeFormProps = { recovery?: boolean; autoFocus?: boolean; onSubmit: (code: string) => Promise<void> };
 
 export function CodeForm({ recovery, autoFocus, onSubmit }: CodeFormProps) {
+  const { t } = useTranslation(authStrings);
   const form = useSchemaForm(codeOnly, { code: '' });
   const submit = submitWith(form, ({ code }) => onSubmit(code));
   return (

@@ -6,7 +6,8 @@ import { IconButton, Inline, Stack, Text } from '@/common/components';
 import { copyText } from '@/common/device/clipboard';
 import { makeStyles } from '@/common/theme';
 import { lightColors } from '@/common/theme/colors';
-import { t } from '@/i18n/en/auth';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
 
 const PICTURE_SIZE = 200;
 
@@ -23,6 +24,7 @@ function QrCode({ text }: { text: string }) {
 }
 
 export function EnrolmentKey({ enrolment: { secret, uri } }: { enrolment: Enrolment }) {
+  const { t } = useTranslation(authStrings);
   const styles = useStyles();
   return (
     <Stack>

@@ -4,7 +4,8 @@ import { api } from '@/common/api/client';
 import { Button, Sheet, Text } from '@/common/components';
 import { noteTouch, readLastTouch, timeSince } from '@/common/session/idle';
 import { signOutAsIdle, useSession } from '@/common/session/store';
-import { t } from '@/i18n/en/auth';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
 import { watchDevice } from '../services/touches';
 
 const CHECK_EVERY_MS = 2000;
@@ -16,6 +17,7 @@ export function IdleWatch() {
 }
 
 function Countdown() {
+  const { t } = useTranslation(authStrings);
   const [warning, setWarning] = useState(false);
 
   useEffect(() => {

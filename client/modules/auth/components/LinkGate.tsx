@@ -4,8 +4,9 @@ import { Button, Loading } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAppNavigation } from '@/common/navigation';
 import { useSession } from '@/common/session/store';
-import { t } from '@/i18n/en/auth';
-import { t as common } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
+import { commonStrings } from '@/i18n/en/common';
 import { useLinkToken } from '../hooks/useLinkToken';
 import { SignInLayout } from './SignInLayout';
 
@@ -16,6 +17,7 @@ type LinkGateProps<Found> = {
 
 /** Checks a one-time link before its form shows, so that nobody fills in a form that cannot be sent. */
 export function LinkGate<Found>(gate: LinkGateProps<Found>) {
+  const { t } = useTranslation(authStrings);
   const token = useLinkToken();
   const [tries, setTries] = useState(0);
   if (!token) return <DeadEnd title={t('link.broken')} lead={t('link.incomplete')} />;
@@ -28,6 +30,8 @@ function CheckedLink<Found>({
   onRetry,
   children,
 }: LinkGateProps<Found> & { token: string; onRetry: () => void }) {
+  const { t } = useTranslation(authStrings);
+  const { t: common } = useTranslation(commonStrings);
   const [outcome, setOutcome] = useState<{ found: Found } | { error: unknown }>();
   useEffect(() => {
     check(token).then(
@@ -54,6 +58,8 @@ function CheckedLink<Found>({
 
 /** A step that cannot go on, and the way back to where the app starts. */
 export function DeadEnd({ title, lead }: { title: string; lead: string }) {
+  const { t } = useTranslation(authStrings);
+  const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const signedIn = useSession((session) => session.status === 'signedIn');
   return (

@@ -4,7 +4,8 @@ import type { TextInput } from 'react-native';
 import { Banner, Button, TextField } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/auth.startup';
+import { useTranslation } from '@/i18n';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
 import type { Credentials } from '../hooks/useSignIn';
 
 type PasswordFormProps = {
@@ -16,6 +17,7 @@ type PasswordFormProps = {
 };
 
 export function PasswordForm({ busy, error, onSubmit, children }: PasswordFormProps) {
+  const { t } = useTranslation(authStartupStrings);
   const { wide } = useLayout();
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');

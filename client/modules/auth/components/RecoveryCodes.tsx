@@ -4,9 +4,11 @@ import { copyText } from '@/common/device/clipboard';
 import { saveFile } from '@/common/device/saveFile';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/auth';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
 
 export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: () => unknown }) {
+  const { t } = useTranslation(authStrings);
   const styles = useStyles();
   const content = `${codes.join('\n')}\n`;
   const download = () =>

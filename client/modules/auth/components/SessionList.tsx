@@ -3,26 +3,28 @@ import { partition } from 'es-toolkit/array';
 import { Button, Card, IconButton, ListItem, Pill, QueryState, Section, toast } from '@/common/components';
 import { formatAgo, formatDateTime } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
-import { t } from '@/i18n/en/auth';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
 import { useApiMutation, useApiPages } from '@/sync';
 
 const ending = {
   topic: 'access',
-  onSuccess: () => toast.success(t('sessions.ended')),
+  onSuccess: () => toast.success(authStrings.t('sessions.ended')),
   onError: (error: Error) => toast.error(errorMessage(error)),
 } as const;
 
 function describe({ current, method, sharedDevice, createdAt, lastSeenAt }: SessionSummary): string {
   return [
-    !current && t('sessions.seen', { when: formatAgo(lastSeenAt) }),
-    sharedDevice && t('sessions.shared'),
-    `${t(`sessions.${method}`)}, ${t('sessions.since', { when: formatDateTime(createdAt) })}`,
+    !current && authStrings.t('sessions.seen', { when: formatAgo(lastSeenAt) }),
+    sharedDevice && authStrings.t('sessions.shared'),
+    `${authStrings.t(`sessions.${method}`)}, ${authStrings.t('sessions.since', { when: formatDateTime(createdAt) })}`,
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
 export function SessionList() {
+  const { t } = useTranslation(authStrings);
   const sessions = useApiPages('GET /me/sessions', { topic: 'access', staleTime: 0 });
   const endOne = useApiMutation('DELETE /me/sessions/:id', ending);
   const endOthers = useApiMutation('DELETE /me/sessions', ending);

@@ -1,8 +1,10 @@
 import { SHARED_IDLE_MS } from '@schooldesk/contract/auth/rules';
 import { Checkbox } from '@/common/components';
-import { t } from '@/i18n/en/auth.startup';
+import { useTranslation } from '@/i18n';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
 
 export function SharedDeviceChoice(choice: { value: boolean; onChange: (shared: boolean) => void }) {
+  const { t } = useTranslation(authStartupStrings);
   return (
     <Checkbox
       label={t('sharedDevice')}

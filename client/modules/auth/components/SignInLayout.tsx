@@ -4,8 +4,9 @@ import appIcon from '@/assets/splash.png';
 import { Icon, Inline, Screen, Stack, Text, type IconName } from '@/common/components';
 import { useSession } from '@/common/session/store';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/auth.startup';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
 
 type SignInLayoutProps = { title: string; lead?: string; children?: ReactNode; testID?: string };
 
@@ -46,12 +47,14 @@ export function SignInLayout({ title, lead, children, testID }: SignInLayoutProp
 }
 
 const POINTS: { icon: IconName; text: string }[] = [
-  { icon: 'ticket-outline', text: t('pitchTickets') },
-  { icon: 'checkmark-done-circle-outline', text: t('pitchRequests') },
-  { icon: 'cloud-offline-outline', text: t('pitchOffline') },
+  { icon: 'ticket-outline', text: authStartupStrings.t('pitchTickets') },
+  { icon: 'checkmark-done-circle-outline', text: authStartupStrings.t('pitchRequests') },
+  { icon: 'cloud-offline-outline', text: authStartupStrings.t('pitchOffline') },
 ];
 
 function ProductPanel() {
+  const { t } = useTranslation(authStartupStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   return (
     <View style={styles.panel}>

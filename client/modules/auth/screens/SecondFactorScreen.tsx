@@ -4,8 +4,9 @@ import { api } from '@/common/api/client';
 import { hasStatus } from '@/common/api/errors';
 import { Button, Text } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/auth';
-import { t as common } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
+import { commonStrings } from '@/i18n/en/common';
 import { CodeForm } from '../components/CodeForm';
 import { SignInLayout } from '../components/SignInLayout';
 import { EnrolmentKey } from '../components/EnrolmentKey';
@@ -15,6 +16,7 @@ import { useNextStep } from '../hooks/useNextStep';
 import { holdSignIn, pendingSignIn, signInOptions, type SignInTarget } from '../services/signIn';
 
 export function SecondFactorScreen() {
+  const { t } = useTranslation(authStrings);
   const [pending, setPending] = useState(pendingSignIn);
   // From here on it lasts only as long as this screen.
   useEffect(() => holdSignIn(undefined), []);
@@ -23,6 +25,8 @@ export function SecondFactorScreen() {
 }
 
 function CodeStep({ pending, onExpired }: { pending: SignInTarget & Challenge; onExpired: () => void }) {
+  const { t } = useTranslation(authStrings);
+  const { t: common } = useTranslation(commonStrings);
   const { address, challenge, enrolment } = pending;
   const navigation = useAppNavigation();
   const follow = useNextStep();

@@ -1,7 +1,8 @@
 import type { Security } from '@schooldesk/contract/auth/schemas';
 import { useState } from 'react';
 import { Banner, Card, ListItem, Pill, QueryState, Screen, Section, Stack } from '@/common/components';
-import { t } from '@/i18n/en/auth';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
 import { useApiQuery, useRefresh } from '@/sync';
 import { AuthenticatorSheet, type AuthenticatorTask } from '../components/AuthenticatorSheet';
 import { ChangePasswordSheet } from '../components/ChangePasswordSheet';
@@ -10,6 +11,7 @@ import { SessionList } from '../components/SessionList';
 type Task = AuthenticatorTask | 'password';
 
 export function SecurityScreen() {
+  const { t } = useTranslation(authStrings);
   const security = useApiQuery('GET /me/security', { topic: 'access', staleTime: 0 });
   const refresh = useRefresh();
   const [task, setTask] = useState<Task>();
@@ -35,6 +37,7 @@ export function SecurityScreen() {
 }
 
 function Tasks({ security, onStart }: { security: Security; onStart: (task: Task) => void }) {
+  const { t } = useTranslation(authStrings);
   const { usesPassword, hasAuthenticator, recoveryCodesLeft, secondFactorRequired } = security;
   if (!usesPassword) return <Banner tone="blue" message={t('security.byProvider')} />;
   return (

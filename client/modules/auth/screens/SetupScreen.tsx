@@ -4,8 +4,9 @@ import { api } from '@/common/api/client';
 import { Button, Text } from '@/common/components';
 import { FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { sessionOptions } from '@/common/session/store';
-import { t } from '@/i18n/en/auth';
-import { t as signIn } from '@/i18n/en/auth.startup';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
 import { ownHost } from '@/modules/workspaces/services/config';
 import { timeZoneOptions } from '@/modules/workspaces/services/timeZones';
 import { SignInLayout } from '../components/SignInLayout';
@@ -26,6 +27,8 @@ function suggestedAddress(): string {
 }
 
 function SetupForm({ token }: { token: string }) {
+  const { t } = useTranslation(authStrings);
+  const { t: signIn } = useTranslation(authStartupStrings);
   const timeZone = getCalendars()[0].timeZone ?? 'UTC';
   const form = useSchemaForm(setupInput, {
     displayName: '',

@@ -2,12 +2,14 @@ import { signInPolicyInput } from '@schooldesk/contract/auth/inputs';
 import type { SignInPolicy } from '@schooldesk/contract/auth/schemas';
 import { Button, Card, confirm, QueryState, Screen, toast } from '@/common/components';
 import { FormError, submitWith, TextControl, ToggleControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/auth';
-import { t as common } from '@/i18n/en/common';
-import { t as signIn } from '@/i18n/en/auth.startup';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
+import { commonStrings } from '@/i18n/en/common';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
 import { useApiMutation, useApiQuery } from '@/sync';
 
 export function SignInPolicyScreen() {
+  const { t } = useTranslation(authStrings);
   const policy = useApiQuery('GET /sign-in-policy', { topic: 'settings' });
   return (
     <Screen readable title={t('policy.title')}>
@@ -18,11 +20,14 @@ export function SignInPolicyScreen() {
 
 /** Whom a change signs out, if anyone. */
 function warningFor(before: SignInPolicy, after: SignInPolicy): string | undefined {
-  if (before.localSignIn && !after.localSignIn) return t('policy.localOff');
-  return !before.requireSecondFactor && after.requireSecondFactor ? t('policy.secondFactorOn') : undefined;
+  if (before.localSignIn && !after.localSignIn) return authStrings.t('policy.localOff');
+  return !before.requireSecondFactor && after.requireSecondFactor ? authStrings.t('policy.secondFactorOn') : undefined;
 }
 
 function PolicyForm({ policy }: { policy: SignInPolicy }) {
+  const { t } = useTranslation(authStrings);
+  const { t: common } = useTranslation(commonStrings);
+  const { t: signIn } = useTranslation(authStartupStrings);
   const save = useApiMutation('PUT /sign-in-policy', { topic: 'settings' });
   const form = useSchemaForm(signInPolicyInput, policy, { values: policy, resetOptions: { keepDirtyValues: true } });
   const { control } = form;

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { Banner, Button, Inline, Sheet, Text } from '@/common/components';
 import { leaveWorkspace, useSession } from '@/common/session/store';
 import { makeStyles } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/auth.startup';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
 import { OrganizationSignIn } from '@/modules/sso/components/OrganizationSignIn';
 import { DemoAccounts } from '../components/DemoAccounts';
 import { SignInLayout } from '../components/SignInLayout';
@@ -19,6 +20,8 @@ export function SignInScreen() {
 }
 
 function SignIn({ stored }: { stored: Workspace }) {
+  const { t } = useTranslation(authStartupStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const expired = useSession((session) => session.expired);
   const { workspace, sharedDevice, setSharedDevice, signIn, busy, error } = useSignIn(stored);

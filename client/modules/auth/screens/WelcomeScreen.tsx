@@ -4,8 +4,9 @@ import { api } from '@/common/api/client';
 import { Banner, Button, TextField } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useSession } from '@/common/session/store';
-import { t } from '@/i18n/en/auth';
-import { t as signIn } from '@/i18n/en/auth.startup';
+import { useTranslation } from '@/i18n';
+import { authStrings } from '@/i18n/en/auth';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
 import { ownHost } from '@/modules/workspaces/services/config';
 import { SignInLayout } from '../components/SignInLayout';
 import { LinkGate } from '../components/LinkGate';
@@ -26,6 +27,8 @@ export function WelcomeScreen() {
 }
 
 function WelcomeForm({ token, holder }: { token: string; holder: LinkHolder }) {
+  const { t } = useTranslation(authStrings);
+  const { t: signIn } = useTranslation(authStartupStrings);
   const { purpose, name, email, workspace } = holder;
   const present = useSession((session) => session.user);
   const follow = useNextStep();

@@ -1,9 +1,11 @@
 import { Text } from '@/common/components';
 import { formatAgo } from '@/common/dates';
 import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/dashboard';
+import { useTranslation } from '@/i18n';
+import { dashboardStrings } from '@/i18n/en/dashboard';
 
 export function Updated({ at }: { at: string | number }) {
+  const { t } = useTranslation(dashboardStrings);
   return (
     <Text variant="caption" color="secondary">
       {t('updated', { ago: formatAgo(at, useMinute()) })}

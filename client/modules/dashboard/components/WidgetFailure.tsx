@@ -1,7 +1,8 @@
 import { Button, Card, Inline, Text } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/dashboard';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { dashboardStrings } from '@/i18n/en/dashboard';
 
 type WidgetFailureProps = {
   widgetKey: string;
@@ -12,6 +13,8 @@ type WidgetFailureProps = {
 };
 
 export function WidgetFailure({ widgetKey, title, offline, busy, onRetry }: WidgetFailureProps) {
+  const { t } = useTranslation(dashboardStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   return (
     <Card edge={offline ? 'amber' : 'red'} testID={`widget-${widgetKey}`} style={styles.card}>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Bone, Card, Icon, Inline, Text, Touchable } from '@/common/components';
 import { makeStyles, space } from '@/common/theme';
-import { t } from '@/i18n/en/dashboard';
+import { useTranslation } from '@/i18n';
+import { dashboardStrings } from '@/i18n/en/dashboard';
 import { Updated } from './Updated';
 
 type WidgetFrameProps = {
@@ -15,6 +16,7 @@ type WidgetFrameProps = {
 
 /** A card whose heading opens the list behind it. */
 export function WidgetFrame({ widgetKey, title, updatedAt, onPress, children }: WidgetFrameProps) {
+  const { t } = useTranslation(dashboardStrings);
   const styles = useStyles();
   return (
     <Card testID={`widget-${widgetKey}`} aria-busy={!updatedAt} style={styles.card}>

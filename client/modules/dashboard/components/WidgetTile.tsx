@@ -1,6 +1,7 @@
 import { Bone, Card, IconBadge, Inline, Text, type IconName } from '@/common/components';
 import { makeStyles, space, type Tone } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { Updated } from './Updated';
 import { WidgetData, type WidgetSource } from './WidgetData';
 
@@ -8,6 +9,7 @@ type WidgetTileProps = WidgetSource & { icon: IconName; tone: Tone; onPress: () 
 
 /** A figure that opens the list behind it. */
 export function WidgetTile({ icon, tone, onPress, ...source }: WidgetTileProps) {
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const { title, widgetKey } = source;
   const look = { edge: tone, style: styles.tile, testID: `widget-${widgetKey}` };

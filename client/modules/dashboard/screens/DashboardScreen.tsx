@@ -2,11 +2,13 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { EmptyState, ErrorBoundary, Screen } from '@/common/components';
 import { useRegistry, type Widget } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/dashboard';
+import { useTranslation } from '@/i18n';
+import { dashboardStrings } from '@/i18n/en/dashboard';
 import { useRefresh } from '@/sync';
 import { WidgetFailure } from '../components/WidgetFailure';
 
 export function DashboardScreen() {
+  const { t } = useTranslation(dashboardStrings);
   const styles = useStyles();
   const { widgets } = useRegistry();
   const { split, largeText } = useLayout();

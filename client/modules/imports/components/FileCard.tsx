@@ -3,11 +3,14 @@ import { PERSON_KINDS } from '@schooldesk/contract/people/rules';
 import { ApiError, OfflineError } from '@/common/api/client';
 import { Banner, Button, Card, IconBadge, Inline, Select, Stack, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/imports';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { importStrings } from '@/i18n/en/imports';
 import type { Import } from '../hooks/useImport';
 
 function Failure({ job: { error, retry } }: { job: Import }) {
+  const { t } = useTranslation(importStrings);
+  const { t: common } = useTranslation(commonStrings);
   if (error instanceof ApiError && error.code === 'kind_needed') return <Banner message={t('kindNeeded')} />;
   if (error instanceof OfflineError)
     return <Banner tone="red" message={t('lost')} action={{ label: common('tryAgain'), onPress: retry }} />;
@@ -15,6 +18,7 @@ function Failure({ job: { error, retry } }: { job: Import }) {
 }
 
 function KindChoice({ job }: { job: Import }) {
+  const { t } = useTranslation(importStrings);
   const { kind, roles } = job.input ?? {};
   return (
     <Stack gap="xs">
@@ -40,6 +44,7 @@ function KindChoice({ job }: { job: Import }) {
 }
 
 export function FileCard({ subject, job }: { subject: ImportSubject; job: Import }) {
+  const { t } = useTranslation(importStrings);
   const { input, report, error, running } = job;
   const settled = Boolean(report?.applied) || (report?.counts.wrong === 0 && !input?.kind && !input?.roles);
   const asksKind =

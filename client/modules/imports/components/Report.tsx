@@ -1,9 +1,11 @@
 import type { ImportReport } from '@schooldesk/contract/imports/schemas';
 import { Banner, Card, ListItem, Section, Text } from '@/common/components';
-import { t } from '@/i18n/en/imports';
+import { useTranslation } from '@/i18n';
+import { importStrings } from '@/i18n/en/imports';
 import { ReportRows } from './ReportRows';
 
 function Verdict({ report: { applied, counts } }: { report: ImportReport }) {
+  const { t } = useTranslation(importStrings);
   const { added, changed, wrong } = counts;
   if (wrong > 0) return <Banner tone="red" message={t('verdict.wrong', { count: wrong })} />;
   if (!applied && added + changed > 0) return <Banner tone="blue" message={t('verdict.ready')} />;
@@ -14,6 +16,7 @@ function Verdict({ report: { applied, counts } }: { report: ImportReport }) {
 }
 
 export function Report({ report }: { report: ImportReport }) {
+  const { t } = useTranslation(importStrings);
   const { applied, columns, ignoredHeadings, accentedValues } = report;
   return (
     <>

@@ -3,7 +3,8 @@ import type { ImportReport } from '@schooldesk/contract/imports/schemas';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { Button, Card, Chip, Inline, ListItem, Text } from '@/common/components';
-import { t } from '@/i18n/en/imports';
+import { useTranslation } from '@/i18n';
+import { importStrings } from '@/i18n/en/imports';
 
 type Group = RowOutcome | 'warned';
 
@@ -13,6 +14,7 @@ const SHOWN_AT_FIRST = 5;
 
 /** The count of each outcome, and the rows of the chosen one. */
 export function ReportRows({ report }: { report: ImportReport }) {
+  const { t } = useTranslation(importStrings);
   const totals = { ...report.counts, warned: report.warnings };
   const groups = GROUPS.filter((group) => totals[group] > 0);
   const [chosen = 'added', setChosen] = useState(groups[0]);

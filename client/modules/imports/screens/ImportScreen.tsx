@@ -3,8 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { Button, Card, ListItem, Screen, Stack, Tabs, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAppNavigation, useParams } from '@/common/navigation';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/imports';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { importStrings } from '@/i18n/en/imports';
 import { FileCard } from '../components/FileCard';
 import { ProgressCard } from '../components/ProgressCard';
 import { Report } from '../components/Report';
@@ -12,6 +13,8 @@ import { useImport } from '../hooks/useImport';
 import { saveExport } from '../services/transfer';
 
 function ExportCard({ subject }: { subject: ImportSubject }) {
+  const { t } = useTranslation(importStrings);
+  const { t: common } = useTranslation(commonStrings);
   const { mutate, isPending } = useMutation({
     mutationFn: saveExport,
     onError: (error) => toast.error(errorMessage(error)),
@@ -30,6 +33,7 @@ function ExportCard({ subject }: { subject: ImportSubject }) {
 }
 
 export function ImportScreen() {
+  const { t } = useTranslation(importStrings);
   const navigation = useAppNavigation<'Import'>();
   const subject = useParams<'Import'>()?.subject === 'people' ? 'people' : 'assets';
   // Each tab keeps its own file and report.

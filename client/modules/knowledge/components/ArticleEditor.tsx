@@ -8,19 +8,21 @@ import { FormError, submitWith, TextControl, ToggleControl } from '@/common/form
 import { useAppNavigation } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useAfterPause } from '@/common/useAfterPause';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/knowledge';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { FileList, markdownSourceOf } from '@/modules/attachments';
 import { useArticle } from '../hooks/articles';
 import { useArticleForm } from '../hooks/useArticleForm';
 import { ArticleBody } from './markdown/ArticleBody';
 import { NewerVersionSheet } from './NewerVersionSheet';
 
-const TABS = (['write', 'preview'] as const).map((value) => ({ value, label: t(`editor.${value}`) }));
+const TABS = (['write', 'preview'] as const).map((value) => ({ value, label: knowledgeStrings.t(`editor.${value}`) }));
 const NO_FILES: Attachment[] = [];
 const PREVIEW_PAUSE_MS = 250;
 
 function Preview({ source, attachments }: { source: string; attachments: Attachment[] }) {
+  const { t } = useTranslation(knowledgeStrings);
   const settled = useAfterPause(source, PREVIEW_PAUSE_MS);
   return (
     <Card testID="preview">
@@ -34,6 +36,8 @@ function Preview({ source, attachments }: { source: string; attachments: Attachm
 }
 
 export function ArticleEditor({ article }: { article?: Article }) {
+  const { t } = useTranslation(knowledgeStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { split, wide } = useLayout();

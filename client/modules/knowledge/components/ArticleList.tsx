@@ -6,13 +6,15 @@ import { useShortcuts } from '@/common/keyboard';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useAfterPause } from '@/common/useAfterPause';
-import { t } from '@/i18n/en/knowledge';
+import { useTranslation } from '@/i18n';
+import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { useArticles, useTags } from '../hooks/articles';
 import { Tags } from './Tags';
 
 const TYPING_PAUSE_MS = 150;
 
 export function ArticleList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
+  const { t } = useTranslation(knowledgeStrings);
   const navigation = useAppNavigation();
   const search = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');

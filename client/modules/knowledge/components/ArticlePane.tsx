@@ -4,14 +4,16 @@ import { Banner, Button, QueryState, Screen, Section, Stack, Text } from '@/comm
 import { formatAgo } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/knowledge';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { FileList, markdownSourceOf } from '@/modules/attachments';
 import { useArticle } from '../hooks/articles';
 import { ArticleBody } from './markdown/ArticleBody';
 import { Tags } from './Tags';
 
 function ArticleContent({ article }: { article: Article }) {
+  const { t } = useTranslation(knowledgeStrings);
   const { id, title, bodyMarkdown, attachments } = article;
   const unshown = attachments.filter((file) => !file.width || !bodyMarkdown.includes(markdownSourceOf(file.id)));
   return (
@@ -37,6 +39,8 @@ function ArticleContent({ article }: { article: Article }) {
 }
 
 export function ArticlePane({ id, onBack }: { id: string; onBack?: () => void }) {
+  const { t } = useTranslation(knowledgeStrings);
+  const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const query = useArticle(id);
   const editable = useAllows(EDITS_ARTICLES) && query.data !== undefined;

@@ -1,12 +1,14 @@
 import type { Article } from '@schooldesk/contract/knowledge/schemas';
 import { Banner, Button, Sheet, Stack, Text } from '@/common/components';
-import { t } from '@/i18n/en/knowledge';
+import { useTranslation } from '@/i18n';
+import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { ArticleBody } from './markdown/ArticleBody';
 
 type RivalSheetProps = { rival: Article; onReplace: () => void; onClose: () => void };
 
 /** Shows what another editor saved meanwhile, before it is written over. */
 export function NewerVersionSheet({ rival, onReplace, onClose }: RivalSheetProps) {
+  const { t } = useTranslation(knowledgeStrings);
   return (
     <Sheet
       large

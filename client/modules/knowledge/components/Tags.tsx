@@ -1,8 +1,10 @@
 import type { ArticleSummary } from '@schooldesk/contract/knowledge/schemas';
 import { Inline, Pill } from '@/common/components';
-import { t } from '@/i18n/en/knowledge';
+import { useTranslation } from '@/i18n';
+import { knowledgeStrings } from '@/i18n/en/knowledge';
 
 export function Tags({ article: { tags, published } }: { article: ArticleSummary }) {
+  const { t } = useTranslation(knowledgeStrings);
   if (published && tags.length === 0) return null;
   return (
     <Inline wrap gap="xs">

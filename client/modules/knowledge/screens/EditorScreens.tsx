@@ -1,6 +1,7 @@
 import { QueryState, Screen } from '@/common/components';
 import { useParams } from '@/common/navigation';
-import { t } from '@/i18n/en/knowledge';
+import { useTranslation } from '@/i18n';
+import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { ArticleEditor } from '../components/ArticleEditor';
 import { useArticle } from '../hooks/articles';
 
@@ -9,6 +10,7 @@ export function NewArticleScreen() {
 }
 
 export function EditArticleScreen() {
+  const { t } = useTranslation(knowledgeStrings);
   const query = useArticle(useParams<'EditArticle'>().id);
   if (query.data) return <ArticleEditor key={query.data.id} article={query.data} />;
   return (

@@ -1,11 +1,13 @@
 import { EmptyState, SplitView } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/knowledge';
+import { useTranslation } from '@/i18n';
+import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { ArticleList } from '../components/ArticleList';
 import { ArticlePane } from '../components/ArticlePane';
 
 export function KnowledgeScreen() {
+  const { t } = useTranslation(knowledgeStrings);
   const navigation = useAppNavigation<'Knowledge'>();
   const { wide } = useLayout();
   const selected = useParams<'Knowledge'>()?.selected;

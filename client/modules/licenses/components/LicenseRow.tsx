@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { Inline, Pill, Row, Stack, Text } from '@/common/components';
 import { formatDate, toCalendarDate } from '@/common/dates';
 import { makeStyles, type Tone, useLayout, useTheme } from '@/common/theme';
-import { t } from '@/i18n/en/licenses';
+import { useTranslation } from '@/i18n';
+import { licenseStrings } from '@/i18n/en/licenses';
 
 const BADGE_TONES: Record<LicenseBadge, Tone> = { expired: 'red', expiringSoon: 'amber', overAllocation: 'red' };
 
 export function LicenseRow({ license, onPress }: { license: License; onPress?: () => void }) {
+  const { t } = useTranslation(licenseStrings);
   const styles = useStyles();
   const { tones } = useTheme();
   const { roomy } = useLayout();

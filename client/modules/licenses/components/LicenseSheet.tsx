@@ -1,10 +1,12 @@
 import { type License, licenseInput } from '@schooldesk/contract/licenses/schemas';
 import { DateControl, FormSheet, NumberControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { changedFields } from '@/common/forms/changedFields';
-import { t } from '@/i18n/en/licenses';
+import { useTranslation } from '@/i18n';
+import { licenseStrings } from '@/i18n/en/licenses';
 import { useApiMutation } from '@/sync';
 
 export function LicenseSheet({ license, onClose }: { license?: License; onClose: () => void }) {
+  const { t } = useTranslation(licenseStrings);
   const create = useApiMutation('POST /licenses', { topic: 'licenses' });
   const edit = useApiMutation('PATCH /licenses/:id', { topic: 'licenses' });
   const remove = useApiMutation('DELETE /licenses/:id', { topic: 'licenses' });

@@ -3,12 +3,14 @@ import type { License } from '@schooldesk/contract/licenses/schemas';
 import { useState } from 'react';
 import { EmptyState, PagedList, Screen } from '@/common/components';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/licenses';
+import { useTranslation } from '@/i18n';
+import { licenseStrings } from '@/i18n/en/licenses';
 import { useApiPages } from '@/sync';
 import { LicenseRow } from '../components/LicenseRow';
 import { LicenseSheet } from '../components/LicenseSheet';
 
 export function LicensesScreen() {
+  const { t } = useTranslation(licenseStrings);
   const licenses = useApiPages('GET /licenses', { topic: 'licenses', save: true });
   const [editing, setEditing] = useState<{ license?: License }>();
   const add = useAllows(EDITS_LICENSES) ? { label: t('add'), onPress: () => setEditing({}) } : undefined;

@@ -4,8 +4,9 @@ import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { IconButton, isSheetOpen, SearchField } from '@/common/components';
 import { useKeyDown, useShortcuts } from '@/common/keyboard';
-import { t as assets } from '@/i18n/en/assets';
-import { t } from '@/i18n/en/lookup';
+import { useTranslation } from '@/i18n';
+import { assetStrings } from '@/i18n/en/assets';
+import { lookupStrings } from '@/i18n/en/lookup';
 
 type LookupFieldProps = {
   value: string;
@@ -16,6 +17,8 @@ type LookupFieldProps = {
 
 /** The search box. A USB scanner is a keyboard, so what it types lands here, and each scan replaces the last. */
 export function LookupField({ value, onType, onSubmit, onScan }: LookupFieldProps) {
+  const { t } = useTranslation(lookupStrings);
+  const { t: assets } = useTranslation(assetStrings);
   const field = useRef<TextInput>(null);
   const onScreen = useIsFocused();
   const [selection, setSelection] = useState<{ start: number; end: number }>();

@@ -4,7 +4,8 @@ import { Button, Card, ListItem, Loading, QueryState, Section, Text } from '@/co
 import { formatAgo } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/lookup';
+import { useTranslation } from '@/i18n';
+import { lookupStrings } from '@/i18n/en/lookup';
 import { StatusPill } from '@/modules/tickets/components/marks';
 import { useApiPages } from '@/sync';
 import { joinWithDots } from '@/common/text';
@@ -21,6 +22,7 @@ export const Note = ({ children }: { children: string }) => (
 
 /** Every ticket of an asset, or the open ones of a person. */
 export function RecordTickets({ about }: { about: About }) {
+  const { t } = useTranslation(lookupStrings);
   const navigation = useAppNavigation();
   const enabled = useAllows(USES_TICKETS);
   const ofAsset = 'assetId' in about;
@@ -65,6 +67,7 @@ export function RecordTickets({ about }: { about: About }) {
 }
 
 export function NewTicketButton({ about }: { about: About }) {
+  const { t } = useTranslation(lookupStrings);
   const navigation = useAppNavigation();
   if (!useAllows(USES_TICKETS)) return null;
   return <Button icon="add" label={t('newTicket')} onPress={() => navigation.navigate('NewTicket', about)} />;

@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Banner, EmptyState, QueryState, Stack, Text, useGutter } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t as assetText } from '@/i18n/en/assets';
-import { t } from '@/i18n/en/lookup';
+import { useTranslation } from '@/i18n';
+import { assetStrings } from '@/i18n/en/assets';
+import { lookupStrings } from '@/i18n/en/lookup';
 import type { Lookup, Matches } from '../hooks/useLookup';
 import type { Match } from '../hooks/useScanToOpen';
 import { AssetRow } from '@/modules/assets/components/AssetRow';
@@ -22,6 +23,7 @@ export function GroupLabel({ label }: { label: string }) {
 }
 
 function Group({ label, rows }: { label: string; rows: ReactNode[] }) {
+  const { t } = useTranslation(lookupStrings);
   if (rows.length === 0) return null;
   return (
     <Stack gap="sm">
@@ -40,6 +42,7 @@ type Choosing = { text: string; selectedId?: string; onOpen: (match: Match) => v
 
 /** The group with the best match leads, so that Ada is not listed under twenty adapters. */
 function Groups({ assets, people, text, selectedId, onOpen }: Matches & Choosing) {
+  const { t } = useTranslation(lookupStrings);
   const behaviourOf = (match: Match) => ({ selected: match.id === selectedId, onPress: () => onOpen(match) });
   const rankOf = rankFor(text);
   const groups = [
@@ -66,6 +69,8 @@ function Groups({ assets, people, text, selectedId, onOpen }: Matches & Choosing
 type SearchResultsProps = Choosing & { lookup: Lookup; onScan: () => void };
 
 export function SearchResults({ lookup, text, selectedId, onOpen, onScan }: SearchResultsProps) {
+  const { t } = useTranslation(lookupStrings);
+  const { t: assetText } = useTranslation(assetStrings);
   const styles = useStyles();
   const gutter = useGutter();
   return (

@@ -5,10 +5,13 @@ import { compact } from 'es-toolkit';
 import type { Action } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t as assets } from '@/i18n/en/assets';
-import { t as people } from '@/i18n/en/people';
+import { useTranslation } from '@/i18n';
+import { assetStrings } from '@/i18n/en/assets';
+import { peopleStrings } from '@/i18n/en/people';
 
 export function useCreateActions(): Action[] {
+  const { t: assets } = useTranslation(assetStrings);
+  const { t: people } = useTranslation(peopleStrings);
   const navigation = useAppNavigation();
   return compact<Action | false>([
     useAllows(EDITS_ASSETS) && {

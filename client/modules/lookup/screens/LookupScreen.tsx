@@ -4,7 +4,8 @@ import { ActionMenu, EmptyState, Screen, SplitView } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/lookup';
+import { useTranslation } from '@/i18n';
+import { lookupStrings } from '@/i18n/en/lookup';
 import { AssetList } from '@/modules/assets/components/AssetList';
 import { AssetView } from '@/modules/assets/components/AssetView';
 import { LookupField } from '../components/LookupField';
@@ -15,6 +16,7 @@ import { useCreateActions } from '../hooks/useCreateActions';
 import { isAsset, useScanToOpen, type Match } from '../hooks/useScanToOpen';
 
 export function LookupScreen() {
+  const { t } = useTranslation(lookupStrings);
   const navigation = useAppNavigation<'Lookup'>();
   const { wide } = useLayout();
   const { assetId, personId } = useParams<'Lookup'>() ?? {};

@@ -1,9 +1,11 @@
 import { IconButton } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/notifications';
+import { useTranslation } from '@/i18n';
+import { notificationStrings } from '@/i18n/en/notifications';
 import { useUnreadCount } from '../hooks/inbox';
 
 export function Bell() {
+  const { t } = useTranslation(notificationStrings);
   const navigation = useAppNavigation();
   const count = useUnreadCount();
   return (

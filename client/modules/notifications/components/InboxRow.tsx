@@ -3,7 +3,8 @@ import { compact } from 'es-toolkit';
 import { Icon, IconBadge, type IconName, Inline, Row, Stack, Text } from '@/common/components';
 import { formatTime } from '@/common/dates';
 import { makeStyles, type Tone } from '@/common/theme';
-import { t } from '@/i18n/en/notifications';
+import { useTranslation } from '@/i18n';
+import { notificationStrings } from '@/i18n/en/notifications';
 
 const LOOKS: Record<InboxItem['kind'], { icon: IconName; tone: Tone }> = {
   ticket: { icon: 'ticket-outline', tone: 'indigo' },
@@ -12,6 +13,7 @@ const LOOKS: Record<InboxItem['kind'], { icon: IconName; tone: Tone }> = {
 };
 
 export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => void }) {
+  const { t } = useTranslation(notificationStrings);
   const styles = useStyles();
   const { title, subject, read, createdAt } = item;
   const { icon, tone } = LOOKS[item.kind];

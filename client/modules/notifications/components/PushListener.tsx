@@ -2,7 +2,8 @@ import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { toast } from '@/common/components';
 import { useLatestCallback } from '@/common/useLatestCallback';
-import { t } from '@/i18n/en/notifications';
+import { useTranslation } from '@/i18n';
+import { notificationStrings } from '@/i18n/en/notifications';
 import { useApiQuery } from '@/sync';
 import { useOpenItem } from '../hooks/inbox';
 import { usePushChoice } from '../hooks/usePushChoice';
@@ -11,6 +12,7 @@ import { tray } from '../push/tray';
 import type { PushChannel } from '../push/types';
 
 function useChannel(channel: PushChannel): void {
+  const { t } = useTranslation(notificationStrings);
   const open = useLatestCallback(useOpenItem());
   useEffect(() => {
     const stop = channel.onMessage(({ notice, state }) => {
@@ -22,7 +24,7 @@ function useChannel(channel: PushChannel): void {
       stop();
       channel.unregister().catch(noop);
     };
-  }, [channel, open]);
+  }, [channel, open, t]);
 }
 
 function LocalPush() {

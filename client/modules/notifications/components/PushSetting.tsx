@@ -4,12 +4,14 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Banner, Card, Toggle } from '@/common/components';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/notifications';
+import { useTranslation } from '@/i18n';
+import { notificationStrings } from '@/i18n/en/notifications';
 import { usePushChoice } from '../hooks/usePushChoice';
 import { tray } from '../push/tray';
 
 /** Looks again whenever the user comes back, as from the system's settings. */
 function DeniedNote() {
+  const { t } = useTranslation(notificationStrings);
   const [allowed, setAllowed] = useState(true);
   useEffect(() => {
     const look = () => void tray.isAllowed().then(setAllowed, noop);
@@ -21,6 +23,7 @@ function DeniedNote() {
 }
 
 export function PushSetting() {
+  const { t } = useTranslation(notificationStrings);
   const [on, choose] = usePushChoice();
   const [asking, setAsking] = useState(false);
   if (!useAllows(READS_NOTIFICATIONS)) return null;

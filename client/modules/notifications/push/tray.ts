@@ -11,13 +11,13 @@ import {
   setNotificationChannelAsync,
   setNotificationHandler,
 } from 'expo-notifications';
-import { t } from '@/i18n/en/notifications';
+import { notificationStrings } from '@/i18n/en/notifications';
 import type { Notice, Tray } from './types';
 
 const channelId = 'inbox';
 
 const ensureAndroidChannel = () =>
-  setNotificationChannelAsync(channelId, { name: t('title'), importance: AndroidImportance.HIGH });
+  setNotificationChannelAsync(channelId, { name: notificationStrings.t('title'), importance: AndroidImportance.HIGH });
 
 // The system would otherwise drop what arrives while the app is in front.
 setNotificationHandler({

@@ -4,12 +4,14 @@ import { formatDay } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/notifications';
+import { useTranslation } from '@/i18n';
+import { notificationStrings } from '@/i18n/en/notifications';
 import { useApiMutation } from '@/sync';
 import { InboxRow } from '../components/InboxRow';
 import { useInbox, useOpenItem, useUnreadCount } from '../hooks/inbox';
 
 function MarkAllRead({ until }: { until: string }) {
+  const { t } = useTranslation(notificationStrings);
   const { roomy } = useLayout();
   const marking = useApiMutation('POST /notifications/read', {
     topic: 'notifications',
@@ -28,6 +30,7 @@ function MarkAllRead({ until }: { until: string }) {
 }
 
 export function NotificationsScreen() {
+  const { t } = useTranslation(notificationStrings);
   const styles = useStyles();
   const now = useMinute();
   const inbox = useInbox();

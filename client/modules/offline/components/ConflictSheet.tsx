@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { Button, Sheet, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/offline';
+import { useTranslation } from '@/i18n';
+import { offlineStrings } from '@/i18n/en/offline';
 import { useUnsentActions } from '../hooks/useUnsentActions';
 import type { Conflict } from '../services/items';
 import { FieldValue, type FieldValueProps } from './FieldValue';
@@ -10,6 +11,7 @@ import { FieldValue, type FieldValueProps } from './FieldValue';
 type SideProps = FieldValueProps & { title: string; by: string; at: string | null; testID: string };
 
 function Side({ title, by, at, testID, ...value }: SideProps) {
+  const { t } = useTranslation(offlineStrings);
   const styles = useStyles();
   return (
     <View testID={testID} style={styles.side}>
@@ -28,6 +30,7 @@ function Side({ title, by, at, testID, ...value }: SideProps) {
 
 /** Both versions of a field, with who and when. Either choice ends the conflict, and with it the sheet. */
 export function ConflictSheet({ conflict, onClose }: { conflict: Conflict; onClose: () => void }) {
+  const { t } = useTranslation(offlineStrings);
   const styles = useStyles();
   const actions = useUnsentActions();
   const { field, to } = conflict.body;

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { Button, Sheet, TextField } from '@/common/components';
 import { confirmDiscard } from '@/common/forms';
-import { t } from '@/i18n/en/offline';
+import { useTranslation } from '@/i18n';
+import { offlineStrings } from '@/i18n/en/offline';
 import type { OutboxItem } from '@/sync';
 import { editableOf } from '@/sync/outbox/renewal';
 import { useUnsentActions } from '../hooks/useUnsentActions';
 
 export function EditSheet({ item, onClose }: { item: OutboxItem; onClose: () => void }) {
+  const { t } = useTranslation(offlineStrings);
   const actions = useUnsentActions();
   const original = editableOf(item)?.words ?? '';
   const [text, setText] = useState(original);

@@ -1,17 +1,17 @@
 import type { Priority, TicketStatus } from '@schooldesk/contract/tickets/rules';
 import { Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/offline';
+import { commonStrings } from '@/i18n/en/common';
+import { offlineStrings } from '@/i18n/en/offline';
 import { PriorityMark, StatusPill } from '@/modules/tickets/components/marks';
 import type { TicketField } from '@/sync/outbox/fieldChanges';
 
 export type FieldValueProps = { field: TicketField; value: string | null; name?: string | null };
 
 function wordsFor({ field, value, name }: FieldValueProps): string {
-  if (value === null) return field === 'assignee' ? t('conflict.unassigned') : common('none');
+  if (value === null) return field === 'assignee' ? offlineStrings.t('conflict.unassigned') : commonStrings.t('none');
   if (field === 'dueAt') return formatDateTime(value);
-  return field === 'subject' || field === 'location' ? value : (name ?? t('conflict.other'));
+  return field === 'subject' || field === 'location' ? value : (name ?? offlineStrings.t('conflict.other'));
 }
 
 export function FieldValue(props: FieldValueProps) {

@@ -1,7 +1,8 @@
 import { useOnline } from '@/common/api/connection';
 import { Banner } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/offline';
+import { useTranslation } from '@/i18n';
+import { offlineStrings } from '@/i18n/en/offline';
 import { useUnsent } from '@/sync';
 import { useLingering } from '../hooks/useLingering';
 import { useNewRelease } from '../services/release';
@@ -11,6 +12,7 @@ const SLOW_AFTER_MS = 8000;
 
 /** The one strip that says how this device stands with the server. */
 export function SyncBanner() {
+  const { t } = useTranslation(offlineStrings);
   const navigation = useAppNavigation();
   const online = useOnline();
   const { items, unreadable } = useUnsent();

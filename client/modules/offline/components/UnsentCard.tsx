@@ -3,8 +3,9 @@ import { Button, Card, IconButton, Inline, Pill, Stack, Text } from '@/common/co
 import { formatDateTime } from '@/common/dates';
 import { copyText } from '@/common/device/clipboard';
 import { makeStyles, type Tone } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/offline';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { offlineStrings } from '@/i18n/en/offline';
 import { useApiQuery, useUploadProgress, type OutboxItem } from '@/sync';
 import { editableOf } from '@/sync/outbox/renewal';
 import type { UnreadableItem } from '@/sync/outbox/types';
@@ -20,6 +21,7 @@ const TONES = { waiting: 'blue', held: 'grey', refused: 'red', conflict: 'amber'
 >;
 
 function Heading({ title, detail, state }: { title: string; detail: string; state: keyof typeof TONES }) {
+  const { t } = useTranslation(offlineStrings);
   return (
     <Inline>
       <Stack grow gap="xxs">
@@ -36,6 +38,7 @@ function Heading({ title, detail, state }: { title: string; detail: string; stat
 type ToolsProps = { text?: string; onOpen?: () => void; onSave?: () => unknown; onDiscard: () => unknown };
 
 function Tools({ text, onOpen, onSave, onDiscard }: ToolsProps) {
+  const { t } = useTranslation(offlineStrings);
   const styles = useStyles();
   return (
     <Inline gap="xxs" style={styles.tools}>
@@ -50,6 +53,7 @@ function Tools({ text, onOpen, onSave, onDiscard }: ToolsProps) {
 }
 
 function FollowUpButton({ ticketId }: { ticketId: string }) {
+  const { t } = useTranslation(offlineStrings);
   const actions = useUnsentActions();
   const closed = useApiQuery('GET /tickets/:id', { topic: 'tickets', params: { id: ticketId }, save: true });
   return (
@@ -62,6 +66,8 @@ function FollowUpButton({ ticketId }: { ticketId: string }) {
 }
 
 export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: OutboxItem }) {
+  const { t } = useTranslation(offlineStrings);
+  const { t: common } = useTranslation(commonStrings);
   const actions = useUnsentActions();
   const progress = useUploadProgress(item.id);
   const [sheet, setSheet] = useState<'edit' | 'conflict'>();
@@ -119,6 +125,7 @@ export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: Outbox
 }
 
 export function UnreadableCard({ item }: { item: UnreadableItem }) {
+  const { t } = useTranslation(offlineStrings);
   const actions = useUnsentActions();
   return (
     <Card testID="unsent-item" edge={TONES.unreadable}>

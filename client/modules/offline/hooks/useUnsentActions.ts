@@ -3,7 +3,8 @@ import { confirm, toast } from '@/common/components';
 import { saveFile } from '@/common/device/saveFile';
 import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
-import { t } from '@/i18n/en/offline';
+import { useTranslation } from '@/i18n';
+import { offlineStrings } from '@/i18n/en/offline';
 import type { OutboxItem, StoredFile } from '@/sync';
 import { useSync } from '@/sync/context';
 import { fileVault } from '@/sync/files/vault';
@@ -22,11 +23,17 @@ async function reported(action: () => Promise<unknown>): Promise<boolean> {
 }
 
 function confirmDiscard(...sentences: (string | false)[]): Promise<boolean> {
-  const message = [t('discard.message'), ...sentences].filter(Boolean).join(' ');
-  return confirm({ title: t('discard.title'), message, confirmLabel: t('action.discard'), danger: true });
+  const message = [offlineStrings.t('discard.message'), ...sentences].filter(Boolean).join(' ');
+  return confirm({
+    title: offlineStrings.t('discard.title'),
+    message,
+    confirmLabel: offlineStrings.t('action.discard'),
+    danger: true,
+  });
 }
 
 export function useUnsentActions() {
+  const { t } = useTranslation(offlineStrings);
   const { scope, outbox } = useSync();
   const linkTo = useLinkTo();
   const unsent = () => outbox.state.getState().items.filter(({ state }) => state !== 'sent');

@@ -1,12 +1,14 @@
 import { partition } from 'es-toolkit';
 import { useOnline } from '@/common/api/connection';
 import { Button, EmptyState, Screen, Section } from '@/common/components';
-import { t } from '@/i18n/en/offline';
+import { useTranslation } from '@/i18n';
+import { offlineStrings } from '@/i18n/en/offline';
 import { useOutbox, useRefresh, useUnsent } from '@/sync';
 import { UnreadableCard, UnsentCard } from '../components/UnsentCard';
 import { holderOf } from '../services/items';
 
 export function UnsentScreen() {
+  const { t } = useTranslation(offlineStrings);
   const online = useOnline();
   const outbox = useOutbox();
   const refresh = useRefresh();

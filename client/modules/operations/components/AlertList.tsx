@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { EmptyState, PagedList } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { useAlert, useAlerts } from '../hooks/queries';
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { Column } from './Column';
 
 export function AlertList({ titled }: { titled: boolean }) {
+  const { t } = useTranslation(operationsStrings);
   const navigation = useAppNavigation<'Operations'>();
   const { alerts: view, alert: linkedId } = useParams<'Operations'>() ?? {};
   const acknowledged = view === 'acknowledged';

@@ -8,11 +8,13 @@ import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { useApiMutation } from '@/sync';
 import { SEVERITY_TONES } from '../looks';
 
 function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }) {
+  const { t } = useTranslation(operationsStrings);
   const acknowledge = useApiMutation('POST /alerts/:id/ack', {
     topic: 'operations',
     onSuccess: () => toast.success(t('alerts.done')),
@@ -31,6 +33,7 @@ function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }) {
 }
 
 export function AlertRow({ alert, selected }: { alert: Alert; selected: boolean }) {
+  const { t } = useTranslation(operationsStrings);
   const styles = useStyles();
   const now = useMinute();
   const acknowledges = useAllows(ACKNOWLEDGES_ALERTS);

@@ -1,11 +1,13 @@
 import { SEVERITIES } from '@schooldesk/contract/operations/rules';
 import { alertInput } from '@schooldesk/contract/operations/schemas';
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { useApiMutation } from '@/sync';
 import { useServices } from '../hooks/queries';
 
 export function AlertSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(operationsStrings);
   const { items: services = [] } = useServices();
   const raise = useApiMutation('POST /alerts', { topic: 'operations' });
   const form = useSchemaForm(alertInput, { title: '', severity: 'warning', serviceId: null });

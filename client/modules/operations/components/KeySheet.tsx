@@ -4,13 +4,16 @@ import { Banner, Button, Stack, Text, Sheet } from '@/common/components';
 import { copyText } from '@/common/device/clipboard';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { makeStyles } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { operationsStrings } from '@/i18n/en/operations';
 import { useApiMutation } from '@/sync';
 
 const PATHS = ['/api/monitoring/checks', '/api/monitoring/alerts'];
 
 function NewSecret({ secret, onClose }: { secret: string; onClose: () => void }) {
+  const { t } = useTranslation(operationsStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   return (
     <Sheet title={t('keys.made')} onClose={onClose} footer={<Button label={common('done')} onPress={onClose} />}>
@@ -32,6 +35,7 @@ function NewSecret({ secret, onClose }: { secret: string; onClose: () => void })
 }
 
 export function KeySheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(operationsStrings);
   const make = useApiMutation('POST /monitoring-keys', { topic: 'operations' });
   const form = useSchemaForm(monitoringKeyInput, { name: '' });
   const { control } = form;

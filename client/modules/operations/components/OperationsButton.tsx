@@ -1,12 +1,14 @@
 import { needsAttention } from '@schooldesk/contract/operations/rules';
 import { IconButton } from '@/common/components';
 import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { useOpenAlertCount, useServices } from '../hooks/queries';
 import { useOpenOperations } from '../hooks/useOpenOperations';
 
 /** Keeps Operations one tap from every main screen of a phone. */
 export function OperationsButton() {
+  const { t } = useTranslation(operationsStrings);
   const open = useOpenOperations();
   const now = useMinute();
   const count = useOpenAlertCount();

@@ -6,13 +6,15 @@ import { formatAgo } from '@/common/dates';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { useServices } from '../hooks/queries';
 import { shownStateOf, STATE_LOOKS, worstFirst } from '../looks';
 import { Column } from './Column';
 import { ServiceSheet } from './ServiceSheet';
 
 function ServiceRow({ service, onPress }: { service: ServiceHealth; onPress?: () => void }) {
+  const { t } = useTranslation(operationsStrings);
   const now = useMinute();
   const state = shownStateOf(service, now);
   const ago = formatAgo(service.lastCheckedAt, now);
@@ -35,6 +37,7 @@ function ServiceRow({ service, onPress }: { service: ServiceHealth; onPress?: ()
 }
 
 export function ServiceBoard({ titled }: { titled: boolean }) {
+  const { t } = useTranslation(operationsStrings);
   const navigation = useAppNavigation<'Operations'>();
   const troubledOnly = useParams<'Operations'>()?.services === 'attention';
   const now = useMinute();

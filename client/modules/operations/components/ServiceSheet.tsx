@@ -1,13 +1,19 @@
 import { SERVICE_STATES } from '@schooldesk/contract/operations/rules';
 import { type ServiceHealth, serviceInput } from '@schooldesk/contract/operations/schemas';
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { useApiMutation } from '@/sync';
 import { STATE_LOOKS } from '../looks';
 
-const STATE_OPTIONS = SERVICE_STATES.map((value) => ({ value, label: t(`state.${value}`), ...STATE_LOOKS[value] }));
+const STATE_OPTIONS = SERVICE_STATES.map((value) => ({
+  value,
+  label: operationsStrings.t(`state.${value}`),
+  ...STATE_LOOKS[value],
+}));
 
 export function ServiceSheet({ service, onClose }: { service?: ServiceHealth; onClose: () => void }) {
+  const { t } = useTranslation(operationsStrings);
   const create = useApiMutation('POST /services', { topic: 'operations' });
   const update = useApiMutation('PUT /services/:id', { topic: 'operations' });
   const removal = useApiMutation('DELETE /services/:id', { topic: 'operations' });

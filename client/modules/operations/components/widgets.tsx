@@ -3,7 +3,8 @@ import type { ServiceHealth } from '@schooldesk/contract/operations/schemas';
 import { Icon, Inline, Pill, Text, Touchable } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { WidgetCard } from '@/modules/dashboard';
 import { useServices } from '../hooks/queries';
 import { useOpenOperations } from '../hooks/useOpenOperations';
@@ -20,6 +21,7 @@ function Note({ text }: { text: string }) {
 }
 
 export function LatestAlertsWidget() {
+  const { t } = useTranslation(operationsStrings);
   const styles = useStyles();
   const open = useOpenOperations();
   return (
@@ -44,6 +46,7 @@ export function LatestAlertsWidget() {
 }
 
 function HealthSummary({ services }: { services: ServiceHealth[] }) {
+  const { t } = useTranslation(operationsStrings);
   const styles = useStyles();
   const now = useMinute();
   const troubled = worstFirst(services, now).filter((service) => needsAttention(service, now));
@@ -67,6 +70,7 @@ function HealthSummary({ services }: { services: ServiceHealth[] }) {
 }
 
 export function ServiceHealthWidget() {
+  const { t } = useTranslation(operationsStrings);
   const open = useOpenOperations();
   const { items: board } = useServices();
   const openCounted = () => {

@@ -4,11 +4,13 @@ import { hasStatus } from '@/common/api/errors';
 import { Button, Card, confirm, EmptyState, ListItem, QueryState, Screen, Text, toast } from '@/common/components';
 import { formatAgo } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { useApiMutation, useApiQuery } from '@/sync';
 import { KeySheet } from '../components/KeySheet';
 
 function KeyLine({ id, name, lastUsedAt }: MonitoringKey) {
+  const { t } = useTranslation(operationsStrings);
   const revocation = useApiMutation('DELETE /monitoring-keys/:id', {
     topic: 'operations',
     onError: (error) => hasStatus(error, 403) || toast.error(errorMessage(error)),
@@ -38,6 +40,7 @@ function KeyLine({ id, name, lastUsedAt }: MonitoringKey) {
 }
 
 export function MonitoringKeysScreen() {
+  const { t } = useTranslation(operationsStrings);
   const keys = useApiQuery('GET /monitoring-keys', { topic: 'operations' });
   const [making, setMaking] = useState(false);
   const add = { label: t('keys.add'), onPress: () => setMaking(true) };

@@ -4,16 +4,18 @@ import { IconButton, Screen, Tabs } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/operations';
+import { useTranslation } from '@/i18n';
+import { operationsStrings } from '@/i18n/en/operations';
 import { AlertList } from '../components/AlertList';
 import { ServiceBoard } from '../components/ServiceBoard';
 
 const TABS = [
-  { value: 'alerts', label: t('alerts.title') },
-  { value: 'services', label: t('services.title') },
+  { value: 'alerts', label: operationsStrings.t('alerts.title') },
+  { value: 'services', label: operationsStrings.t('services.title') },
 ];
 
 export function OperationsScreen() {
+  const { t } = useTranslation(operationsStrings);
   const styles = useStyles();
   const navigation = useAppNavigation<'Operations'>();
   const tab = useParams<'Operations'>()?.tab === 'services' ? 'services' : 'alerts';

@@ -1,10 +1,12 @@
 import type { Person } from '@schooldesk/contract/people/schemas';
 import { Avatar, Pill } from '@/common/components';
-import { t } from '@/i18n/en/people';
+import { useTranslation } from '@/i18n';
+import { peopleStrings } from '@/i18n/en/people';
 import { RecordRow, type RowProps } from '@/modules/lookup/components/RecordRow';
 import { describePerson } from '../looks';
 
 export function PersonRow({ person, ...row }: RowProps & { person: Person }) {
+  const { t } = useTranslation(peopleStrings);
   return (
     <RecordRow
       {...row}

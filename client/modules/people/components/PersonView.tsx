@@ -6,7 +6,8 @@ import { useCallback } from 'react';
 import { Card, Facts, IconButton, Pill, QueryState, Screen, Section, Stack } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/people';
+import { useTranslation } from '@/i18n';
+import { peopleStrings } from '@/i18n/en/people';
 import { usePerson } from '../hooks/usePerson';
 import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
@@ -14,6 +15,7 @@ import { NewTicketButton, Note, RecordTickets } from '@/modules/lookup/component
 import { AssetRow } from '@/modules/assets/components/AssetRow';
 
 function PersonFacts({ person }: { person: Person }) {
+  const { t } = useTranslation(peopleStrings);
   return (
     <Card edge={person.active ? 'indigo' : 'grey'}>
       <Facts
@@ -37,6 +39,7 @@ type PersonViewProps = { id: string; onOpenAsset: (id: string) => void; onBack?:
 
 /** A person's record, as a screen or in a pane. */
 export function PersonView({ id, onOpenAsset, onBack }: PersonViewProps) {
+  const { t } = useTranslation(peopleStrings);
   const navigation = useAppNavigation();
   const query = usePerson(id);
   const { refetch } = query;

@@ -14,8 +14,9 @@ import {
 } from '@/common/forms';
 import { changedFields } from '@/common/forms/changedFields';
 import { useAppNavigation, useParams } from '@/common/navigation';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/people';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { peopleStrings } from '@/i18n/en/people';
 import { useApiMutation } from '@/sync';
 import { Note } from '@/modules/lookup/components/RecordTickets';
 import { usePerson } from '../hooks/usePerson';
@@ -25,6 +26,8 @@ const BLANK = { name: '', email: null, externalId: '', role: null, department: n
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function PersonForm({ person }: { person?: Person }) {
+  const { t } = useTranslation(peopleStrings);
+  const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const kinds = visibleKinds(useViewer());
   const [opened] = useState(person);
@@ -85,6 +88,7 @@ export function PersonForm({ person }: { person?: Person }) {
 }
 
 export function EditPersonScreen() {
+  const { t } = useTranslation(peopleStrings);
   const query = usePerson(useParams<'EditPerson'>().id);
   if (query.data) return <PersonForm person={query.data} />;
   return (

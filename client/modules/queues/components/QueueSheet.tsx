@@ -4,13 +4,15 @@ import type { Queue } from '@schooldesk/contract/queues/schemas';
 import { useState } from 'react';
 import { Text } from '@/common/components';
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/queues';
+import { useTranslation } from '@/i18n';
+import { queueStrings } from '@/i18n/en/queues';
 import { MemberList } from '@/modules/users/components/MemberList';
 import { useApiMutation } from '@/sync';
 
-const kindOptions = QUEUE_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }));
+const kindOptions = QUEUE_KINDS.map((value) => ({ value, label: queueStrings.t(`kinds.${value}`) }));
 
 export function QueueSheet({ queue, onClose }: { queue?: Queue; onClose: () => void }) {
+  const { t } = useTranslation(queueStrings);
   const create = useApiMutation('POST /queues', { topic: 'access' });
   const edit = useApiMutation('PATCH /queues/:id', { topic: 'access' });
   const [newMembers, setNewMembers] = useState<Queue['members']>();

@@ -1,11 +1,13 @@
 import type { Queue } from '@schooldesk/contract/queues/schemas';
 import { useState } from 'react';
 import { Card, ListItem, QueryState, Screen } from '@/common/components';
-import { t } from '@/i18n/en/queues';
+import { useTranslation } from '@/i18n';
+import { queueStrings } from '@/i18n/en/queues';
 import { useApiQuery } from '@/sync';
 import { QueueSheet } from '../components/QueueSheet';
 
 export function QueuesScreen() {
+  const { t } = useTranslation(queueStrings);
   const queues = useApiQuery('GET /all-queues', { topic: 'access' });
   const [editing, setEditing] = useState<{ queue?: Queue }>();
   const add = { label: t('add'), onPress: () => setEditing({}) };

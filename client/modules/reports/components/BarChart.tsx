@@ -2,11 +2,13 @@ import type { ReportResult } from '@schooldesk/contract/reports/schemas';
 import Svg, { Rect } from 'react-native-svg';
 import { Card, Inline, Stack, Text } from '@/common/components';
 import { useTheme } from '@/common/theme';
-import { t } from '@/i18n/en/reports';
+import { useTranslation } from '@/i18n';
+import { reportStrings } from '@/i18n/en/reports';
 
 const MOST_BARS = 10;
 
 export function BarChart({ result: { columns, rows } }: { result: ReportResult }) {
+  const { t } = useTranslation(reportStrings);
   const { colors, tones, space } = useTheme();
   const [group, figure] = columns;
   const bars = rows.slice(0, MOST_BARS);

@@ -18,7 +18,8 @@ import {
 import { formatDateTime } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/reports';
+import { useTranslation } from '@/i18n';
+import { reportStrings } from '@/i18n/en/reports';
 import { useApiMutation, useApiQuery } from '@/sync';
 import { summaryOf } from '../services/summary';
 import { BarChart } from './BarChart';
@@ -28,6 +29,7 @@ import { ResultTable } from './ResultTable';
 const showFailure = (error: unknown) => toast.error(errorMessage(error));
 
 export function ReportDetail({ id, onBack, onDeleted }: { id: string; onBack?: () => void; onDeleted: () => void }) {
+  const { t } = useTranslation(reportStrings);
   const source = { topic: 'reports', params: { id }, save: true } as const;
   const { data: report } = useApiQuery('GET /reports/:id', source);
   // Opening a report runs it. It does not follow every ticket change, since a run reads whole tables.
@@ -97,6 +99,7 @@ export function ReportDetail({ id, onBack, onDeleted }: { id: string; onBack?: (
 }
 
 function Figures({ result }: { result: ReportResult }) {
+  const { t } = useTranslation(reportStrings);
   if (result.rows.length === 0)
     return <EmptyState icon="calendar-outline" title={t('noRows')} message={t('noRowsHint')} />;
   return (

@@ -2,7 +2,8 @@ import { GROUPINGS, groupingsOf, type Measure, MEASURES, PERIODS } from '@school
 import { type Report, type ReportFields, reportInput } from '@schooldesk/contract/reports/schemas';
 import { useWatch } from 'react-hook-form';
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/reports';
+import { useTranslation } from '@/i18n';
+import { reportStrings } from '@/i18n/en/reports';
 import { useApiMutation } from '@/sync';
 
 const BLANK: ReportFields = { name: '', definition: { measure: 'tickets', groupBy: 'queue', period: 'month' } };
@@ -13,6 +14,7 @@ const optionsOf = (table: Record<string, { label: string }>) =>
 type ReportSheetProps = { report?: Report; onSaved?: (id: string) => void; onClose: () => void };
 
 export function ReportSheet({ report, onSaved, onClose }: ReportSheetProps) {
+  const { t } = useTranslation(reportStrings);
   const create = useApiMutation('POST /reports', { topic: 'reports' });
   const edit = useApiMutation('PUT /reports/:id', { topic: 'reports' });
   const form = useSchemaForm(reportInput, report ?? BLANK);

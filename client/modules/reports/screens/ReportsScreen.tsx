@@ -4,13 +4,15 @@ import { EmptyState, PagedList, Row, Screen, SplitView, Stack, Text } from '@/co
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/reports';
+import { useTranslation } from '@/i18n';
+import { reportStrings } from '@/i18n/en/reports';
 import { useApiPages } from '@/sync';
 import { ReportDetail } from '../components/ReportDetail';
 import { ReportSheet } from '../components/ReportSheet';
 import { summaryOf } from '../services/summary';
 
 export function ReportsScreen() {
+  const { t } = useTranslation(reportStrings);
   const navigation = useAppNavigation<'Reports'>();
   const selectedId = useParams<'Reports'>()?.selected;
   const { wide } = useLayout();
@@ -30,6 +32,7 @@ export function ReportsScreen() {
 }
 
 function ReportList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
+  const { t } = useTranslation(reportStrings);
   const reports = useApiPages('GET /reports', { topic: 'reports', save: true });
   const [adding, setAdding] = useState(false);
   const add = useAllows(EDITS_REPORTS) ? { label: t('add'), onPress: () => setAdding(true) } : undefined;

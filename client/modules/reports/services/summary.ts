@@ -1,9 +1,9 @@
 import { GROUPINGS, MEASURES, PERIODS } from '@schooldesk/contract/reports/rules';
 import type { ReportDefinition } from '@schooldesk/contract/reports/schemas';
-import { t } from '@/i18n/en/reports';
+import { reportStrings } from '@/i18n/en/reports';
 
 export const summaryOf = ({ measure, groupBy, period }: ReportDefinition) =>
-  t('summary', {
+  reportStrings.t('summary', {
     measure: MEASURES[measure].label,
     grouping: GROUPINGS[groupBy].toLowerCase(),
     period: PERIODS[period].label,

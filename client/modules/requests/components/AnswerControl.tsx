@@ -8,7 +8,8 @@ import { Banner, Chip, ChipRow, Field, Inline } from '@/common/components';
 import { toCalendarDate } from '@/common/dates';
 import { DateControl, NumberControl, TextControl } from '@/common/forms';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { useApiQuery } from '@/sync';
 import { PersonControl } from './PersonControl';
 
@@ -42,6 +43,7 @@ function KindChips({ control, name, label, filled }: Bound & { filled: FilledFor
 }
 
 function Suggestions({ control, name, label, source }: Bound & { source: SuggestionSource }) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   const { roomy } = useLayout();
@@ -85,6 +87,7 @@ interface AnswerControlProps {
 
 /** The input for one field of a request's definition. */
 export function AnswerControl({ control, field, filled, onPickPerson }: AnswerControlProps) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   const bound = { control, name: field.path, label: field.label };
   const optional = !field.whenMissing;

@@ -7,7 +7,8 @@ import { errorMessage } from '@/common/errors';
 import { useAppNavigation } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { useDraft, useParked, usePending } from '@/sync';
 import { requestPath, requestName } from '../looks';
 import { Comment } from './Comment';
@@ -15,6 +16,7 @@ import { Comment } from './Comment';
 const ENDPOINT = 'POST /requests/:id/comments';
 
 function Composer({ request: { id, type } }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   const draft = useDraft(`comment:${id}`, { body: '' });
   const [problem, setProblem] = useState<string>();
@@ -61,6 +63,7 @@ function Composer({ request: { id, type } }: { request: RequestDetail }) {
 }
 
 export function Comments({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const { user } = useAccount();
   const { comments } = request;

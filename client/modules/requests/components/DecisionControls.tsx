@@ -3,8 +3,9 @@ import type { ServiceRequest } from '@schooldesk/contract/requests/schemas';
 import { useState } from 'react';
 import { Button, Inline, Stack, TextField, toast } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { requestStrings } from '@/i18n/en/requests';
 import { useDraft } from '@/sync';
 import { useRequestAction } from '../hooks/useRequestAction';
 import { titleOf } from '../looks';
@@ -22,6 +23,8 @@ function isSecondTap(): boolean {
 
 /** Approve and Reject, in a list's row or under the detail. Reject opens its reason in their place. */
 export function DecisionControls({ request, inList }: { request: ServiceRequest; inList?: boolean }) {
+  const { t } = useTranslation(requestStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const reason = useDraft(`rejection:${request.id}`, { note: '' });
   const [rejecting, setRejecting] = useState(reason.dirty);

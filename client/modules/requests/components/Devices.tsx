@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Button, Icon, Inline, Picker, Pill, Text, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { useApiQuery } from '@/sync';
 import { useRequestAction } from '../hooks/useRequestAction';
 import { deviceLabel } from '../looks';
@@ -32,6 +33,7 @@ function DeviceLine({ device, children }: { device: Device; children?: ReactNode
 const RETURNS = { checkIn: 'POST /requests/:id/check-in', takeBack: 'POST /requests/:id/take-back' } as const;
 
 function ReturnButton({ id, device, how }: { id: string; device: Device; how: keyof typeof RETURNS }) {
+  const { t } = useTranslation(requestStrings);
   const returning = useRequestAction(RETURNS[how]);
   return (
     <Button
@@ -46,6 +48,7 @@ function ReturnButton({ id, device, how }: { id: string; device: Device; how: ke
 }
 
 export function DevicesToCollect({ request: { id, toCollect, canCollect } }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   if (toCollect.length === 0 && !canCollect) return null;
   return (
@@ -69,6 +72,7 @@ export function DevicesToCollect({ request: { id, toCollect, canCollect } }: { r
 }
 
 function SparePicker({ id, onPick, onClose }: { id: string; onPick: (assetId: string) => void; onClose: () => void }) {
+  const { t } = useTranslation(requestStrings);
   const [q, setQ] = useState('');
   const { data, error, isFetching } = useApiQuery('GET /requests/:id/spares', {
     topic: 'assets',
@@ -94,6 +98,7 @@ function SparePicker({ id, onPick, onClose }: { id: string; onPick: (assetId: st
 }
 
 export function DevicesHandedOut({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   const { id, handedOut, canHandOut, requesterName, ticket } = request;
   const total = request.formData.quantity ?? 1;

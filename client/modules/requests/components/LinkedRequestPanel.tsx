@@ -5,7 +5,8 @@ import { Loading, QueryState, Stack, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { Gallery } from '@/modules/attachments';
 import { useRequest } from '../hooks/useRequest';
 import { iconOf, statusLook, titleOf } from '../looks';
@@ -16,6 +17,7 @@ import { WorkCard } from './WorkCard';
 
 /** What was agreed on the request binds the work, and the technician should not have to go and look for it. */
 function Remarks({ request: { comments, approverName, decisionNote } }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   if (comments.length === 0 && !decisionNote) return null;
   return (
     <Stack gap="sm" role="group" aria-label={t('work.remarks')}>
@@ -33,6 +35,7 @@ function Remarks({ request: { comments, approverName, decisionNote } }: { reques
 }
 
 function Panel({ id }: { id: string }) {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   return (
     <QueryState query={useRequest(id)} loading={<Loading rows={1} />}>

@@ -2,8 +2,9 @@ import { type Outcome, outcomeInput } from '@schooldesk/contract/tickets/inputs'
 import { useState } from 'react';
 import { Button, Sheet, Text } from '@/common/components';
 import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { requestStrings } from '@/i18n/en/requests';
 
 interface OutcomeSheetProps {
   visible: boolean;
@@ -13,6 +14,8 @@ interface OutcomeSheetProps {
 }
 
 function Question({ onClose, onAnswer }: Omit<OutcomeSheetProps, 'visible'>) {
+  const { t } = useTranslation(requestStrings);
+  const { t: common } = useTranslation(commonStrings);
   const [explaining, setExplaining] = useState(false);
   const form = useSchemaForm(outcomeInput, { carriedOut: true, note: '' });
   const submit = submitWith(form, async ({ carriedOut, note }) => {

@@ -1,9 +1,11 @@
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { WidgetTile } from '@/modules/dashboard';
 import { REQUEST_TOPICS } from '../hooks/lists';
 
 export function PendingApprovalsTile() {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   return (
     <WidgetTile

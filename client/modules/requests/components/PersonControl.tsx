@@ -9,7 +9,8 @@ import { useOnline } from '@/common/api/connection';
 import { errorMessage } from '@/common/errors';
 import { SelectControl } from '@/common/forms';
 import { useAfterPause } from '@/common/useAfterPause';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { useApiQuery } from '@/sync';
 
 /** Each search is counted and audited, so it waits for a pause in typing. */
@@ -24,6 +25,7 @@ interface PersonControlProps {
 }
 
 export function PersonControl({ control, type, label, person, onPick }: PersonControlProps) {
+  const { t } = useTranslation(requestStrings);
   const [typed, setTyped] = useState('');
   const online = useOnline();
   const q = useAfterPause(typed, PAUSE_MS);

@@ -8,11 +8,13 @@ import { Banner, Button, Sheet, Stack, Text, toast } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { useApiMutation } from '@/sync';
 import { dateAhead, deviceLabel } from '../looks';
 
 function OfferForm({ request, change }: { request: RequestDetail; change: RecordChange }) {
+  const { t } = useTranslation(requestStrings);
   const form = useSchemaForm(recordChangeInput, { externalId: null, email: null });
   const changing = useApiMutation('POST /requests/:id/record-change', {
     topic: ['requests', 'people', 'tickets'],
@@ -70,6 +72,7 @@ function OfferForm({ request, change }: { request: RequestDetail; change: Record
  * has just fulfilled the request, and then stays on the card until it is taken up.
  */
 export function RecordOffer({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   const { user } = useAccount();
   const onScreen = useIsFocused();

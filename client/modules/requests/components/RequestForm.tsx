@@ -3,7 +3,8 @@ import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requ
 import { Banner, Button, Card, IconButton, Screen, Section, Stack } from '@/common/components';
 import { FormError } from '@/common/forms';
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { AttachField } from '@/modules/attachments';
 import { useSimilarRequest } from '../hooks/lists';
 import { useRequestForm } from '../hooks/useRequestForm';
@@ -17,6 +18,7 @@ interface RequestFormProps {
 }
 
 export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const { asksForPhotos } = REQUEST_DEFINITIONS[type];
   const { form, draft, attach, submit, discard } = useRequestForm(type, onSubmitted);

@@ -3,7 +3,8 @@ import { REQUEST_STATUSES, type RequestView, SUBMITS_REQUESTS } from '@schooldes
 import { ChipRow, EmptyState, FilterChip, PagedList, Screen, Tabs } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { type RequestFilter, useAwaitingCount, useRequestList } from '../hooks/lists';
 import { useListKeys } from '../hooks/useListKeys';
 import { iconOf } from '../looks';
@@ -13,7 +14,7 @@ const TYPE_OPTIONS = REQUEST_TYPES.map((value) => {
   const definition = REQUEST_DEFINITIONS[value];
   return { value, label: definition.label, icon: iconOf(definition) };
 });
-const STATUS_OPTIONS = REQUEST_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }));
+const STATUS_OPTIONS = REQUEST_STATUSES.map((value) => ({ value, label: requestStrings.t(`status.${value}`) }));
 const UNFILTERED = { type: undefined, status: undefined };
 
 interface RequestListProps {
@@ -25,6 +26,7 @@ interface RequestListProps {
 }
 
 export function RequestList({ views, filter, selectedId, onFilter, onOpen }: RequestListProps) {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const submits = useAllows(SUBMITS_REQUESTS);
   const count = useAwaitingCount();

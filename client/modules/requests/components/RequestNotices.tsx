@@ -2,11 +2,13 @@ import { personNameOf } from '@schooldesk/contract/requests/answers';
 import { useOnline } from '@/common/api/connection';
 import { Banner, Icon, Inline, Stack, Text } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import type { ShownDetail } from '../hooks/unsent';
 import { dateAhead } from '../looks';
 
 export function DeactivationPrompt({ request }: { request: ShownDetail }) {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const account = request.accountToDeactivate;
   if (!account) return null;
@@ -21,6 +23,7 @@ export function DeactivationPrompt({ request }: { request: ShownDetail }) {
 
 /** So that a colleague does not give it away, or try to assign it to them. */
 export function ConfidentialNote({ request }: { request: ShownDetail }) {
+  const { t } = useTranslation(requestStrings);
   if (!request.confidential) return null;
   return (
     <Inline gap="xs">
@@ -36,6 +39,7 @@ export function ConfidentialNote({ request }: { request: ShownDetail }) {
 
 /** Whatever the reader must know before the details. */
 export function RequestNotices({ request }: { request: ShownDetail }) {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const online = useOnline();
   const { unsent, waitingFor } = request;

@@ -7,7 +7,8 @@ import { Card, Facts, Inline, Pill, QueryState, Screen, Section, Stack, Text } f
 import { usableData } from '@/common/components/QueryState';
 import { useAccount, useAllows } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { FileList } from '@/modules/attachments';
 import type { ShownDetail } from '../hooks/unsent';
 import { useRequest } from '../hooks/useRequest';
@@ -22,6 +23,7 @@ import { Timeline } from './Timeline';
 const TWO_COLUMNS_FROM = 720;
 
 function Answers({ request }: { request: ShownDetail }) {
+  const { t } = useTranslation(requestStrings);
   const answers = summaryOf(request).map((answer) => ({
     label: answer.label,
     value: answer.value,
@@ -49,6 +51,7 @@ function Heading({ request }: { request: ShownDetail }) {
 }
 
 function RequestBody({ request }: { request: ShownDetail }) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   const { wide } = useLayout();
   const moderates = useAllows(OVERSEES_REQUESTS);
@@ -105,6 +108,7 @@ function useActions(request: ShownDetail | undefined) {
 
 /** One request, as a screen of its own or beside the list. */
 export function RequestPane({ id, onBack }: { id: string; onBack?: () => void }) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   const { wide, roomy } = useLayout();
   const query = useRequest(id);

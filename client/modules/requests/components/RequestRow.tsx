@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Icon, Inline, Pill, Row, Text, Touchable } from '@/common/components';
 import { formatAge, formatDate } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import type { ShownRequest } from '../hooks/unsent';
 import { usePrefetchRequest } from '../hooks/useRequest';
 import { iconOf, statusLook, titleOf } from '../looks';
@@ -15,7 +16,8 @@ import { DecisionControls } from './DecisionControls';
 /** Enough to decide on without opening it: the date and details of a change, or the reason. */
 function gistOf(request: ShownRequest): string {
   const lines = summaryOf(request).map(({ control, path, label, value }) => {
-    if (control === 'date') return t('row.effective', { date: formatDate(request.formData.effectiveDate) });
+    if (control === 'date')
+      return requestStrings.t('row.effective', { date: formatDate(request.formData.effectiveDate) });
     return control === 'paragraph' ? value : path.startsWith('details.') && `${label}: ${value}`;
   });
   return joinWithDots(...lines);
@@ -29,6 +31,7 @@ interface RequestRowProps {
 }
 
 export function RequestRow({ request, view, selected, onOpen }: RequestRowProps) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   const prefetch = usePrefetchRequest();
   const definition = REQUEST_DEFINITIONS[request.type];

@@ -1,11 +1,13 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { Button, confirm, toast } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { useRequestAction } from '../hooks/useRequestAction';
 import { useRequestDraft } from '../hooks/useRequestDraft';
 
 export function CancelButton({ id }: { id: string }) {
+  const { t } = useTranslation(requestStrings);
   const cancelling = useRequestAction('POST /requests/:id/cancel', () => toast.success(t('cancel.done')));
   async function cancel() {
     const question = { title: t('cancel.title'), message: t('cancel.message'), cancelLabel: t('cancel.keep') };
@@ -16,6 +18,7 @@ export function CancelButton({ id }: { id: string }) {
 }
 
 export function ResubmitButton({ request: { type, formData, person, attachments } }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const draft = useRequestDraft(type);
   async function copy() {

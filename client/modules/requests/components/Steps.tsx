@@ -1,7 +1,8 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { Checkbox, Icon, Inline, Text } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { useRequestAction } from '../hooks/useRequestAction';
 import { WorkPart } from './WorkPart';
 
@@ -19,6 +20,7 @@ function StepBox({ requestId, step }: { requestId: string; step: Step }) {
 }
 
 function StepLine({ step: { label, done } }: { step: Step }) {
+  const { t } = useTranslation(requestStrings);
   return (
     <Inline style={useStyles().line}>
       <Icon
@@ -32,6 +34,7 @@ function StepLine({ step: { label, done } }: { step: Step }) {
 }
 
 export function Steps({ request: { id, steps, canWork } }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   if (steps.length === 0) return null;
   const progress = t('work.stepsDone', { done: steps.filter(({ done }) => done).length, total: steps.length });
   return (

@@ -1,10 +1,12 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { joinWithDots } from '@/common/text';
 import { WorkCard } from './WorkCard';
 
 export function TicketCard({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const { ticket } = request;
   if (!ticket) return null;

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Card, Icon, type IconName, Section, Stack, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { makeStyles, type Tone } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import type { ShownDetail } from '../hooks/unsent';
 
 type Mark = { name: IconName; tone: Tone };
@@ -23,18 +24,22 @@ const AHEAD: Partial<Record<RequestStatus, RequestStatus[]>> = {
 };
 
 function waitingWords({ unsent, status, waitingFor, ticket, ...request }: ShownDetail): string | undefined {
-  if (unsent) return unsent.refusal ? undefined : t('timeline.sending');
-  if (waitingFor === 'nobody') return t('timeline.stranded');
-  const deciders = { team: request.approvingTeamName, admins: t('timeline.admins'), requester: request.requesterName };
+  if (unsent) return unsent.refusal ? undefined : requestStrings.t('timeline.sending');
+  if (waitingFor === 'nobody') return requestStrings.t('timeline.stranded');
+  const deciders = {
+    team: request.approvingTeamName,
+    admins: requestStrings.t('timeline.admins'),
+    requester: request.requesterName,
+  };
   const workers = status !== 'fulfilled' && (ticket?.assigneeName ?? ticket?.queueName);
   const name = waitingFor ? deciders[waitingFor] : workers;
-  return name ? t('timeline.waitingFor', { name }) : undefined;
+  return name ? requestStrings.t('timeline.waitingFor', { name }) : undefined;
 }
 
 function momentsOf(request: ShownDetail): Moment[] {
   const past = request.timeline.map(({ kind, byName, at, note }) => ({
-    words: t(`timeline.${kind === 'approved' && request.selfApproved ? 'selfApproved' : kind}`, {
-      name: byName ?? t('timeline.someone'),
+    words: requestStrings.t(`timeline.${kind === 'approved' && request.selfApproved ? 'selfApproved' : kind}`, {
+      name: byName ?? requestStrings.t('timeline.someone'),
     }),
     mark: MARKS[kind] ?? DONE,
     when: formatDateTime(at),
@@ -42,10 +47,10 @@ function momentsOf(request: ShownDetail): Moment[] {
   }));
   const words = waitingWords(request);
   const present: Moment[] = words
-    ? [{ words, mark: { name: 'radio-button-on', tone: 'indigo' }, when: t('timeline.now') }]
+    ? [{ words, mark: { name: 'radio-button-on', tone: 'indigo' }, when: requestStrings.t('timeline.now') }]
     : [];
   const future = (AHEAD[request.status] ?? []).map((status): Moment => ({
-    words: t(`status.${status}`),
+    words: requestStrings.t(`status.${status}`),
     mark: { name: 'ellipse-outline', tone: 'grey' },
     ahead: true,
   }));
@@ -53,6 +58,7 @@ function momentsOf(request: ShownDetail): Moment[] {
 }
 
 export function Timeline({ request }: { request: ShownDetail }) {
+  const { t } = useTranslation(requestStrings);
   const styles = useStyles();
   return (
     <Card testID="request-timeline">

@@ -3,13 +3,15 @@ import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import { formSchema } from '@schooldesk/contract/requests/forms';
 import { useEffect, useEffectEvent } from 'react';
 import { confirmDiscard, submitWith, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { uploadsOf, useAttach } from '@/modules/attachments';
 import { requestPath, requestName } from '../looks';
 import { blankAnswers, useRequestDraft } from './useRequestDraft';
 
 /** A request's form, kept as a draft on every change and submitted through the outbox. */
 export function useRequestForm(type: RequestType, onSubmitted: (id: string) => void) {
+  const { t } = useTranslation(requestStrings);
   const draft = useRequestDraft(type);
   const attach = useAttach(draft);
   const form = useSchemaForm(formSchema(type), draft.value.formData);

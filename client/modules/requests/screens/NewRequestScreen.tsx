@@ -1,12 +1,14 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
 import { Card, ListItem, Pill, Screen, Section } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { RequestForm } from '../components/RequestForm';
 import { useRequestDraft } from '../hooks/useRequestDraft';
 import { iconOf } from '../looks';
 
 function TypeChoice({ type, onPress }: { type: RequestType; onPress: () => void }) {
+  const { t } = useTranslation(requestStrings);
   const definition = REQUEST_DEFINITIONS[type];
   const { dirty } = useRequestDraft(type);
   return (
@@ -23,6 +25,7 @@ function TypeChoice({ type, onPress }: { type: RequestType; onPress: () => void 
 }
 
 export function NewRequestScreen() {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation<'NewRequest'>();
   const wanted = useParams<'NewRequest'>()?.type;
   const chosen = REQUEST_TYPES.find((type) => type === wanted);

@@ -9,7 +9,8 @@ import { EmptyState, SplitView } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { RequestList } from '../components/RequestList';
 import { RequestPane } from '../components/RequestPane';
 
@@ -21,6 +22,7 @@ function useViews(): [RequestView, ...RequestView[]] {
 }
 
 export function RequestsScreen() {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation<'Requests'>();
   const { wide } = useLayout();
   const { view, type, status, selected } = useParams<'Requests'>() ?? {};

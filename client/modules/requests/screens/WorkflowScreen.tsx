@@ -5,8 +5,9 @@ import { mapValues } from 'es-toolkit';
 import { Button, Card, EmptyState, QueryState, Screen, Section, toast } from '@/common/components';
 import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
 import { useAppNavigation, useParams } from '@/common/navigation';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { requestStrings } from '@/i18n/en/requests';
 import { useApiMutation } from '@/sync';
 import { useWorkflows } from '../hooks/useWorkflows';
 
@@ -14,6 +15,8 @@ type Named = { id: string; name: string };
 const optionsOf = (records: Named[]) => records.map(({ id, name }) => ({ value: id, label: name }));
 
 function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: Named[]; queues: Named[] }) {
+  const { t } = useTranslation(requestStrings);
+  const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const { type, teamId, queueId, steps } = workflow;
   const { label, kinds } = REQUEST_DEFINITIONS[type];
@@ -74,6 +77,8 @@ function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: 
 }
 
 export function WorkflowScreen() {
+  const { t } = useTranslation(requestStrings);
+  const { t: common } = useTranslation(commonStrings);
   const { type } = useParams<'RequestWorkflow'>();
   const query = useWorkflows();
   const workflow = query.data?.workflows.find((known) => known.type === type);

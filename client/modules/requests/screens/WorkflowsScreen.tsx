@@ -1,11 +1,13 @@
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import { Card, ListItem, QueryState, Screen } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
-import { t } from '@/i18n/en/requests';
+import { useTranslation } from '@/i18n';
+import { requestStrings } from '@/i18n/en/requests';
 import { useWorkflows } from '../hooks/useWorkflows';
 import { iconOf } from '../looks';
 
 export function WorkflowsScreen() {
+  const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   return (
     <Screen readable title={t('workflows.title')}>

@@ -2,12 +2,15 @@ import { Avatar, Card, Inline, ListItem, MenuList, Pill, Screen, Stack, Text } f
 import { useMenu } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
 import { leaveWorkspace, signOut } from '@/common/session/store';
-import { t } from '@/i18n/en/settings';
-import { t as users } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { settingsStrings } from '@/i18n/en/settings';
+import { userStrings } from '@/i18n/en/users';
 import { PushSetting } from '@/modules/notifications/components/PushSetting';
 import { useConfirmSignOut } from '@/modules/offline/hooks/useConfirmSignOut';
 
 export function SettingsScreen() {
+  const { t } = useTranslation(settingsStrings);
+  const { t: users } = useTranslation(userStrings);
   const { user, workspace } = useAccount();
   const entries = useMenu('settings');
   const confirmSignOut = useConfirmSignOut();

@@ -2,14 +2,16 @@ import { PRESETS } from '@schooldesk/contract/sso/presets';
 import { ADMISSIONS } from '@schooldesk/contract/sso/rules';
 import { Card, Section } from '@/common/components';
 import { SelectControl, TextControl } from '@/common/forms';
-import { t } from '@/i18n/en/sso';
+import { useTranslation } from '@/i18n';
+import { ssoStrings } from '@/i18n/en/sso';
 import type { SettingsForm } from '../hooks/useSettingsForm';
 import { FieldPair } from './FieldPair';
 import { exactText } from './fieldProps';
 
-const admissionOptions = ADMISSIONS.map((value) => ({ value, label: t(`admission.${value}`) }));
+const admissionOptions = ADMISSIONS.map((value) => ({ value, label: ssoStrings.t(`admission.${value}`) }));
 
 export function AccessSection({ form: { control, current } }: { form: SettingsForm }) {
+  const { t } = useTranslation(ssoStrings);
   const optional = !PRESETS[current.preset].requiredClaim;
   return (
     <Section title={t('access.title')} description={t('access.admissionHint')}>

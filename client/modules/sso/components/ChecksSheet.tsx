@@ -1,8 +1,9 @@
 import type { SsoCheck } from '@schooldesk/contract/sso/schemas';
 import { Button, Inline, Pill, Sheet, Stack, Text, type IconName } from '@/common/components';
 import type { Tone } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/sso';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ssoStrings } from '@/i18n/en/sso';
 
 const MARKS: Record<SsoCheck['outcome'], { tone: Tone; icon: IconName }> = {
   passed: { tone: 'green', icon: 'checkmark' },
@@ -11,6 +12,8 @@ const MARKS: Record<SsoCheck['outcome'], { tone: Tone; icon: IconName }> = {
 };
 
 export function ChecksSheet({ checks, onClose }: { checks: SsoCheck[]; onClose: () => void }) {
+  const { t } = useTranslation(ssoStrings);
+  const { t: common } = useTranslation(commonStrings);
   return (
     <Sheet title={t('test.title')} onClose={onClose} footer={<Button label={common('done')} onPress={onClose} />}>
       <Stack gap="lg">

@@ -1,14 +1,16 @@
 import { CLIENT_AUTH_METHODS } from '@schooldesk/contract/sso/rules';
 import { Card, Section } from '@/common/components';
 import { SelectControl, TextControl, ToggleControl } from '@/common/forms';
-import { t } from '@/i18n/en/sso';
+import { useTranslation } from '@/i18n';
+import { ssoStrings } from '@/i18n/en/sso';
 import type { SettingsForm } from '../hooks/useSettingsForm';
 import { FieldPair } from './FieldPair';
 import { exactText } from './fieldProps';
 
-const authOptions = CLIENT_AUTH_METHODS.map((value) => ({ value, label: t(`clientAuth.${value}`) }));
+const authOptions = CLIENT_AUTH_METHODS.map((value) => ({ value, label: ssoStrings.t(`clientAuth.${value}`) }));
 
 export function DetailsSection({ form: { control } }: { form: SettingsForm }) {
+  const { t } = useTranslation(ssoStrings);
   return (
     <Section title={t('details.title')} description={t('details.description')}>
       <Card>

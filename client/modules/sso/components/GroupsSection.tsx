@@ -2,13 +2,15 @@ import { MAX_GROUP_ROLES } from '@schooldesk/contract/sso/rules';
 import { useFieldArray } from 'react-hook-form';
 import { Button, Card, IconButton, Inline, Section, Stack } from '@/common/components';
 import { SelectControl, TextControl } from '@/common/forms';
-import { t } from '@/i18n/en/sso';
+import { useTranslation } from '@/i18n';
+import { ssoStrings } from '@/i18n/en/sso';
 import { roleOptions } from '@/modules/users/looks';
 import type { SettingsForm } from '../hooks/useSettingsForm';
 import { FieldPair } from './FieldPair';
 import { exactText } from './fieldProps';
 
 export function GroupsSection({ form: { control } }: { form: SettingsForm }) {
+  const { t } = useTranslation(ssoStrings);
   const { fields, append, remove } = useFieldArray({ control, name: 'groupRoles' });
   return (
     <Section title={t('groups.title')} description={t('groups.description')}>

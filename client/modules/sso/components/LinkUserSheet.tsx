@@ -1,11 +1,13 @@
 import { ssoLinkInput } from '@schooldesk/contract/sso/inputs';
 import { toast } from '@/common/components';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/sso';
+import { useTranslation } from '@/i18n';
+import { ssoStrings } from '@/i18n/en/sso';
 import { useApiMutation } from '@/sync';
 import { exactText } from './fieldProps';
 
 export function LinkUserSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(ssoStrings);
   const link = useApiMutation('PUT /sso-links');
   const form = useSchemaForm(ssoLinkInput, { email: '', subject: '' });
   const submit = submitWith(form, async (body) => {

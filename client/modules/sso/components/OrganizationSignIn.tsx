@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import { Banner, Button, Inline, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
-import { t as signIn } from '@/i18n/en/auth.startup';
-import { t } from '@/i18n/en/sso.startup';
+import { useTranslation } from '@/i18n';
+import { authStartupStrings } from '@/i18n/en/auth.startup';
+import { ssoStartupStrings } from '@/i18n/en/sso.startup';
 import { useAttempt } from '@/modules/auth/hooks/useAttempt';
 import { startSignOn } from '../services/signOn';
 
 export function OrganizationSignIn({ workspace, sharedDevice }: { workspace: Workspace; sharedDevice: boolean }) {
+  const { t } = useTranslation(ssoStartupStrings);
+  const { t: signIn } = useTranslation(authStartupStrings);
   const styles = useStyles();
   const { run, busy, error } = useAttempt();
   const { address, ssoEnabled, localSignIn } = workspace;

@@ -5,13 +5,15 @@ import { Card, IconButton, Inline, Section, Stack, Text } from '@/common/compone
 import { copyText } from '@/common/device/clipboard';
 import { SelectControl, TextControl } from '@/common/forms';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/sso';
+import { useTranslation } from '@/i18n';
+import { ssoStrings } from '@/i18n/en/sso';
 import type { SettingsForm } from '../hooks/useSettingsForm';
 import { exactText } from './fieldProps';
 
-const presetOptions = PRESET_NAMES.map((value) => ({ value, label: t(`preset.${value}`) }));
+const presetOptions = PRESET_NAMES.map((value) => ({ value, label: ssoStrings.t(`preset.${value}`) }));
 
 function Address({ label, url }: { label: string; url: string }) {
+  const { t } = useTranslation(ssoStrings);
   const styles = useStyles();
   return (
     <Inline style={styles.address}>
@@ -34,6 +36,7 @@ function Address({ label, url }: { label: string; url: string }) {
 }
 
 export function ProviderSection({ form, saved }: { form: SettingsForm; saved: SsoSettings }) {
+  const { t } = useTranslation(ssoStrings);
   const styles = useStyles();
   const { control, current } = form;
   const keepsSecret = saved.hasSecret && isSameClient(saved, current);

@@ -7,8 +7,9 @@ import { useState } from 'react';
 import { api } from '@/common/api/client';
 import { confirm, toast } from '@/common/components';
 import { submitWith, useDiscardGuard, useSchemaForm } from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/sso';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ssoStrings } from '@/i18n/en/sso';
 import { useApiMutation } from '@/sync';
 
 /** A provider that is slow at every step still gets its verdict. */
@@ -20,6 +21,8 @@ const fieldsOf = (settings: SsoSettings) => ({
 });
 
 export function useSettingsForm(saved: SsoSettings) {
+  const { t } = useTranslation(ssoStrings);
+  const { t: common } = useTranslation(commonStrings);
   const put = useApiMutation('PUT /sso-settings', { topic: 'settings' });
   const values = fieldsOf(saved);
   const form = useSchemaForm(ssoSettingsInput, values, { values, resetOptions: { keepDirtyValues: true } });

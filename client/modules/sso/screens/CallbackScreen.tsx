@@ -3,8 +3,9 @@ import { Button, Loading } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAppNavigation } from '@/common/navigation';
 import { currentScope, useSession } from '@/common/session/store';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/sso.startup';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ssoStartupStrings } from '@/i18n/en/sso.startup';
 import { SignInLayout } from '@/modules/auth/components/SignInLayout';
 import { useCallbackLink } from '../hooks/useCallbackLink';
 import { followCallback } from '../services/signOn';
@@ -16,6 +17,8 @@ export function CallbackScreen() {
 }
 
 function Completion({ link }: { link: string }) {
+  const { t } = useTranslation(ssoStartupStrings);
+  const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const signedIn = useSession((session) => session.status === 'signedIn');
   const [failure, setFailure] = useState<string>();

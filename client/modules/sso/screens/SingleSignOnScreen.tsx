@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { Banner, Button, Card, Inline, ListItem, QueryState, Screen, Stack } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { FormError, ToggleControl } from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/sso';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ssoStrings } from '@/i18n/en/sso';
 import { useApiQuery } from '@/sync';
 import { AccessSection } from '../components/AccessSection';
 import { ChecksSheet } from '../components/ChecksSheet';
@@ -18,6 +19,7 @@ import { useSettingsForm } from '../hooks/useSettingsForm';
 const FAILURE_POLL_MS = 5000;
 
 export function SingleSignOnScreen() {
+  const { t } = useTranslation(ssoStrings);
   const settings = useApiQuery('GET /sso-settings', { topic: 'settings', refetchInterval: FAILURE_POLL_MS });
   if (settings.data) return <SettingsForm saved={settings.data} />;
   return (
@@ -28,6 +30,8 @@ export function SingleSignOnScreen() {
 }
 
 function SettingsForm({ saved }: { saved: SsoSettings }) {
+  const { t } = useTranslation(ssoStrings);
+  const { t: common } = useTranslation(commonStrings);
   const form = useSettingsForm(saved);
   const [linking, setLinking] = useState(false);
   const { lastFailure } = saved;

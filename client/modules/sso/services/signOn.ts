@@ -4,7 +4,7 @@ import { api, ApiError } from '@/common/api/client';
 import { hasStatus } from '@/common/api/errors';
 import { chooseWorkspace, sessionOptions, useSession } from '@/common/session/store';
 import { deviceStore } from '@/common/storage/deviceStore';
-import { t } from '@/i18n/en/sso.startup';
+import { ssoStartupStrings } from '@/i18n/en/sso.startup';
 import { isSharedDevice } from '@/modules/auth/services/device';
 import { type SignInTarget, enterWith } from '@/modules/auth/services/signIn';
 import { fetchHints, fetchWorkspace } from '@/modules/workspaces/services/config';
@@ -22,7 +22,7 @@ export type Outcome = 'entered' | 'cancelled' | 'away';
 type Entry = SignInTarget & { launched?: boolean };
 type Flow = Entry & Omit<SsoStart, 'url'>;
 
-const mismatch = () => new ApiError({ status: 400, code: 'sso_failed', detail: t('failed') });
+const mismatch = () => new ApiError({ status: 400, code: 'sso_failed', detail: ssoStartupStrings.t('failed') });
 
 const askAgainNextTime = () => attemptAsync(() => deviceStore.set(ASK_AGAIN_KEY, 'true'));
 

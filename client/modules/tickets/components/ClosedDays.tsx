@@ -4,15 +4,19 @@ import { useState } from 'react';
 import { Banner, Button, Card, Chip, Inline, Section, Sheet } from '@/common/components';
 import { formatDate, toCalendarDate } from '@/common/dates';
 import { DateField } from '@/common/forms';
-import { t } from '@/i18n/en/tickets.settings';
+import { useTranslation } from '@/i18n';
+import { ticketSettingsStrings } from '@/i18n/en/tickets.settings';
 import { type DateRun, dateRuns } from '../services/dateRuns';
 
 type ClosedDaysProps = { dates: string[]; error?: string; onChange: (dates: string[]) => void };
 
 const labelOf = ({ first, last }: DateRun) =>
-  first === last ? formatDate(first) : t('closedRun', { first: formatDate(first), last: formatDate(last) });
+  first === last
+    ? formatDate(first)
+    : ticketSettingsStrings.t('closedRun', { first: formatDate(first), last: formatDate(last) });
 
 export function ClosedDays({ dates, error, onChange }: ClosedDaysProps) {
+  const { t } = useTranslation(ticketSettingsStrings);
   const [adding, setAdding] = useState(false);
   return (
     <Section title={t('closed')} description={t('closedHint')}>
@@ -39,6 +43,7 @@ export function ClosedDays({ dates, error, onChange }: ClosedDaysProps) {
 }
 
 function RangeSheet({ onAdd, onClose }: { onAdd: (dates: string[]) => void; onClose: () => void }) {
+  const { t } = useTranslation(ticketSettingsStrings);
   const [first, setFirst] = useState('');
   const [last, setLast] = useState('');
   const [errors, setErrors] = useState<{ first?: string; last?: string }>({});

@@ -5,10 +5,11 @@ import { Inline, Sheet, Stack, Text, Toggle } from '@/common/components';
 import { useShortcutsEnabled } from '@/common/keyboard';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { BULK_KEYS, LIST_KEYS, namesOf, PANE_KEYS, TICKET_KEYS } from '../services/keyMap';
 
-const COMPOSER_KEYS = { sendAndResolve: t('keys.sendAndResolveKey') };
+const COMPOSER_KEYS = { sendAndResolve: ticketStrings.t('keys.sendAndResolveKey') };
 
 type KeyName = keyof (typeof LIST_KEYS &
   typeof TICKET_KEYS &
@@ -16,7 +17,7 @@ type KeyName = keyof (typeof LIST_KEYS &
   typeof BULK_KEYS &
   typeof COMPOSER_KEYS);
 
-const meaningOf = (name: KeyName) => t(`keys.does.${name}`);
+const meaningOf = (name: KeyName) => ticketStrings.t(`keys.does.${name}`);
 
 function Group<Name extends KeyName>({ title, keys }: { title: string; keys: Record<Name, string> }) {
   const styles = useStyles();
@@ -40,6 +41,7 @@ function Group<Name extends KeyName>({ title, keys }: { title: string; keys: Rec
 }
 
 export function KeysSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const works = useAllows(WORKS_TICKETS);
   const [enabled, setEnabled] = useShortcutsEnabled();

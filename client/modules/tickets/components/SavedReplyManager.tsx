@@ -3,11 +3,13 @@ import { type SavedReply, savedReplyInput } from '@schooldesk/contract/tickets/s
 import { useState } from 'react';
 import { Button, ListItem, Sheet, Stack } from '@/common/components';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { useApiMutation } from '@/sync';
 
 export function SavedReplyManager({ replies, onClose }: { replies: SavedReply[]; onClose: () => void }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const [editing, setEditing] = useState<SavedReply | 'new' | null>(replies.length === 0 ? 'new' : null);
   if (editing) {
     return <SavedReplyForm reply={editing === 'new' ? undefined : editing} onClose={() => setEditing(null)} />;
@@ -28,6 +30,8 @@ export function SavedReplyManager({ replies, onClose }: { replies: SavedReply[];
 }
 
 function SavedReplyForm({ reply, onClose }: { reply?: SavedReply; onClose: () => void }) {
+  const { t } = useTranslation(ticketDetailStrings);
+  const { t: common } = useTranslation(commonStrings);
   const topic = 'savedReplies';
   const create = useApiMutation('POST /saved-replies', { topic });
   const update = useApiMutation('PUT /saved-replies/:id', { topic });

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { Button, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { useApiQuery } from '@/sync';
 import { digitFor } from './pickers';
 import { SavedReplyManager } from './SavedReplyManager';
@@ -21,6 +22,7 @@ interface SavedReplyPickerProps {
 }
 
 export function SavedReplyPicker({ requesterName, onPick, onClose }: SavedReplyPickerProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const { data, error, isLoading } = useSavedReplies();
   const [managing, setManaging] = useState(false);
   const replies = data?.items ?? [];

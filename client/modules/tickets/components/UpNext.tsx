@@ -4,7 +4,8 @@ import { Button, Text, Touchable } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { WidgetFailure, WidgetFrame } from '@/modules/dashboard';
 import { useApiQuery } from '@/sync';
 import { DISPATCHES_TICKETS } from '../hooks/list/useTicketCounts';
@@ -15,6 +16,7 @@ const MOST_SHOWN = 7;
 
 /** The dashboard's way into the work: what is due first of the user's or of the unassigned, or a requester's latest. */
 export function UpNext() {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { split } = useLayout();

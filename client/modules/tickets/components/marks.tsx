@@ -1,6 +1,7 @@
 import type { Priority, TicketStatus } from '@schooldesk/contract/tickets/rules';
 import { Icon, Inline, Pill, Text } from '@/common/components';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../looks';
 
 export function StatusPill({ status, testID }: { status: TicketStatus; testID?: string }) {
@@ -21,6 +22,7 @@ export function PriorityMark({ priority }: { priority: Priority }) {
 
 /** Stands in for the time of something that the server does not have yet. */
 export function PendingMark() {
+  const { t } = useTranslation(ticketDetailStrings);
   return (
     <Inline gap="xs">
       <Icon name="time-outline" size={14} color="secondary" />

@@ -3,7 +3,8 @@ import { intersectionBy, uniqBy } from 'es-toolkit';
 import { Avatar, type Option, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import type { Named } from '../services/changes';
 import { PRIORITY_LOOKS, priorityLabel } from '../looks';
 import { useQueueNames, useWorkedQueues } from '@/modules/queues/hooks/useQueues';
@@ -18,6 +19,7 @@ const DIGITS = 9;
 export const digitFor = (index: number) => (index < DIGITS ? String(index + 1) : undefined);
 
 export function PriorityPicker({ value, onPick, onClose }: PickerProps<Priority>) {
+  const { t } = useTranslation(ticketDetailStrings);
   const options = MOST_URGENT_FIRST.map((priority, index) => ({
     ...PRIORITY_LOOKS[priority],
     value: priority,
@@ -34,6 +36,7 @@ export function AssigneePicker({
   onPick,
   onClose,
 }: PickerProps<string | null, Named | null> & { queueIds: readonly string[] }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const { user } = useAccount();
   const queues = useWorkedQueues().data?.items ?? [];
   const [first = [], ...others] = queueIds.map((id) => queues.find((queue) => queue.id === id)?.workers ?? []);
@@ -60,6 +63,7 @@ export function AssigneePicker({
 }
 
 export function MovePicker({ value, onPick, onClose }: PickerProps<string, Named>) {
+  const { t } = useTranslation(ticketDetailStrings);
   const { data, error, isLoading } = useQueueNames();
   const queues = data?.items ?? [];
   return (

@@ -3,7 +3,7 @@ import { USES_TICKETS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules'
 import type { IconName } from '@/common/components';
 import { useAppNavigation, type Widget } from '@/common/navigation';
 import type { Tone } from '@/common/theme';
-import { t } from '@/i18n/en/tickets';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { WidgetTile } from '@/modules/dashboard';
 import { UpNext } from './UpNext';
 
@@ -18,15 +18,19 @@ function tile(key: keyof typeof TICKET_WIDGET_VIEWS, look: { title: string; icon
 
 export const ticketWidgets: Widget[] = [
   {
-    ...tile('my-open', { title: t('widget.mine'), icon: 'ticket-outline', tone: 'indigo' }),
+    ...tile('my-open', { title: ticketStrings.t('widget.mine'), icon: 'ticket-outline', tone: 'indigo' }),
     access: USES_TICKETS,
     order: 10,
   },
   {
-    ...tile('unassigned', { title: t('unassigned'), icon: 'file-tray-outline', tone: 'violet' }),
+    ...tile('unassigned', { title: ticketStrings.t('unassigned'), icon: 'file-tray-outline', tone: 'violet' }),
     access: WORKS_TICKETS,
     order: 20,
   },
-  { ...tile('overdue', { title: t('overdue'), icon: 'alarm-outline', tone: 'red' }), access: WORKS_TICKETS, order: 30 },
+  {
+    ...tile('overdue', { title: ticketStrings.t('overdue'), icon: 'alarm-outline', tone: 'red' }),
+    access: WORKS_TICKETS,
+    order: 30,
+  },
   { key: 'up-next', size: 'list', component: UpNext, access: USES_TICKETS, order: 100 },
 ];

@@ -1,7 +1,8 @@
 import { TICKET_LIMITS, WORKS_TICKETS, type Priority } from '@schooldesk/contract/tickets/rules';
 import type { Requester } from '@schooldesk/contract/tickets/schemas';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import type { PickedAsset } from '@/modules/assets/components/AssetPicker';
 import { useAsset } from '@/modules/assets/hooks/useAsset';
 import { usePerson } from '@/modules/people/hooks/usePerson';
@@ -55,6 +56,7 @@ function useOrigin({ assetId, personId, followUpOf }: NewTicketParams, works: bo
 
 /** The form's values: the draft laid over what the asset, person or earlier ticket suggests. */
 export function useNewTicket(params: NewTicketParams) {
+  const { t } = useTranslation(ticketStrings);
   const works = useAllows(WORKS_TICKETS);
   const draft = useDraft(`newTicket:${params.followUpOf ?? params.assetId ?? params.personId ?? ''}`, UNTOUCHED);
   const typed = draft.value;

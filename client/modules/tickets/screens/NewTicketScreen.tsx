@@ -3,7 +3,8 @@ import { Banner, Button, IconButton, Screen, Stack } from '@/common/components';
 import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { AttachField, uploadsOf, useAttach } from '@/modules/attachments';
 import { BLANK_VIEW } from '../services/list/listView';
 import { ticketPath } from '../looks';
@@ -12,6 +13,7 @@ import { OpenOnAsset } from '../components/create/OpenOnAsset';
 import { useNewTicket } from '../hooks/useNewTicket';
 
 export function NewTicketScreen() {
+  const { t } = useTranslation(ticketStrings);
   const navigation = useAppNavigation();
   const { split } = useLayout();
   const ticket = useNewTicket(useParams<'NewTicket'>() ?? {});

@@ -4,16 +4,19 @@ import dayjs from 'dayjs';
 import { range } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { Button, Card, QueryState, Screen, Section, Select, toast } from '@/common/components';
+import { formatWeekday } from '@/common/dates';
 import { FormError, NumberControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets.settings';
-import { t as common } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { ticketSettingsStrings } from '@/i18n/en/tickets.settings';
+import { commonStrings } from '@/i18n/en/common';
 import { useApiMutation, useApiQuery } from '@/sync';
 import { ClosedDays } from '../components/ClosedDays';
 
-const dayOptions = range(7).map((day) => ({ value: String(day), label: dayjs().day(day).format('ddd') }));
+const dayOptions = range(7).map((day) => ({ value: String(day), label: formatWeekday(dayjs().day(day)) }));
 
 export function SchoolHoursScreen() {
+  const { t } = useTranslation(ticketSettingsStrings);
   const settings = useApiQuery('GET /ticket-settings', { topic: 'settings' });
   if (settings.data) return <SchoolHoursForm settings={settings.data} />;
   return (
@@ -24,6 +27,8 @@ export function SchoolHoursScreen() {
 }
 
 function SchoolHoursForm({ settings }: { settings: TicketSettings }) {
+  const { t } = useTranslation(ticketSettingsStrings);
+  const { t: common } = useTranslation(commonStrings);
   const { timeZone } = useAccount().workspace;
   const save = useApiMutation('PUT /ticket-settings', { topic: 'settings' });
   const form = useSchemaForm(ticketSettingsSchema, settings, {

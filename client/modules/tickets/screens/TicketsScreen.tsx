@@ -8,7 +8,8 @@ import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { BulkResults } from '../components/bulk/BulkResults';
 import { KeysSheet } from '../components/KeysSheet';
 import { useListKeys } from '../hooks/useListKeys';
@@ -23,6 +24,7 @@ import { usePanes } from '../hooks/panes/usePanes';
 import { usePrefetchTicket } from '../hooks/panes/usePrefetchTicket';
 
 export function TicketsScreen() {
+  const { t } = useTranslation(ticketStrings);
   const navigation = useAppNavigation<'Tickets'>();
   const layout = useLayout();
   const works = useAllows(WORKS_TICKETS);

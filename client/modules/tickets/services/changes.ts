@@ -2,7 +2,7 @@ import type { Sent } from '@schooldesk/contract/endpoints';
 import type { Outcome as WorkOutcome } from '@schooldesk/contract/tickets/inputs';
 import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { t } from '@/i18n/en/tickets.detail';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import type { NewItem } from '@/sync';
 import { ticketName, ticketPath } from '../looks';
 
@@ -21,7 +21,7 @@ export function messageItem(ticket: TicketRef, message: { id: string; body: stri
     key: message.id,
     endpoint: 'POST /tickets/:id/messages',
     body: message,
-    label: t(message.internal ? 'unsent.note' : 'unsent.reply', { ticket: ticketName(ticket) }),
+    label: ticketDetailStrings.t(message.internal ? 'unsent.note' : 'unsent.reply', { ticket: ticketName(ticket) }),
     text: message.body,
   };
 }
@@ -39,7 +39,10 @@ export function fieldItems(ticket: TicketRef, edits: readonly FieldEdit[], key: 
     key: `${key}:${change.field}`,
     endpoint: 'POST /tickets/:id/status-changes',
     body: { ...change, seenVersion: ticket.version },
-    label: t('unsent.field', { field: t(`field.${change.field}`), ticket: ticketName(ticket) }),
+    label: ticketDetailStrings.t('unsent.field', {
+      field: ticketDetailStrings.t(`field.${change.field}`),
+      ticket: ticketName(ticket),
+    }),
     text: typedWords(change),
     shown,
   }));

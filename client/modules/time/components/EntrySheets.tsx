@@ -4,14 +4,17 @@ import { Button, confirm, toast } from '@/common/components';
 import { formatMinutes } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/time';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { timeStrings } from '@/i18n/en/time';
 import { useApiMutation } from '@/sync';
 import { useTimeActions } from '../hooks/useTimeActions';
 import type { TimedTicket } from '../services/prompts';
 import { MinutesSheet } from './MinutesSheet';
 
 export function LogTimeSheet({ ticket, onClose }: { ticket: TimedTicket; onClose: () => void }) {
+  const { t } = useTranslation(timeStrings);
+  const { t: common } = useTranslation(commonStrings);
   const { log } = useTimeActions();
   const [id] = useState(newId);
   return (
@@ -25,6 +28,8 @@ export function LogTimeSheet({ ticket, onClose }: { ticket: TimedTicket; onClose
 }
 
 export function CorrectTimeSheet({ entry, onClose }: { entry: TimeEntry; onClose: () => void }) {
+  const { t } = useTranslation(timeStrings);
+  const { t: common } = useTranslation(commonStrings);
   const params = { id: entry.ticketId, entryId: entry.id };
   const correction = useApiMutation('PATCH /tickets/:id/time-entries/:entryId', { topic: 'tickets' });
   const removal = useApiMutation('DELETE /tickets/:id/time-entries/:entryId', {

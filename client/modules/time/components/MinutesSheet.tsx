@@ -5,7 +5,8 @@ import { Button, Chip, ChipRow, Sheet, Text } from '@/common/components';
 import { focusesSearchOnOpen } from '@/common/components/platform';
 import { formatMinutes } from '@/common/dates';
 import { confirmDiscard, FormError, NumberControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/time';
+import { useTranslation } from '@/i18n';
+import { timeStrings } from '@/i18n/en/time';
 
 const USUAL_MINUTES = [5, 15, 30, 60];
 
@@ -23,6 +24,7 @@ interface MinutesSheetProps {
 
 /** The one form for minutes: a manual entry, a correction, or the end of a timer. */
 export function MinutesSheet({ title, message, initial, saveLabel, onSave, onClose, children }: MinutesSheetProps) {
+  const { t } = useTranslation(timeStrings);
   const form = useSchemaForm(timeEntryInput, { minutes: initial?.minutes, note: initial?.note ?? '' });
   const { dirtyFields, isSubmitting } = form.formState;
   const save = submitWith(form, async (entry) => {

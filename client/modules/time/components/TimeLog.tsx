@@ -5,7 +5,8 @@ import { Avatar, Button, EmptyState, IconButton, Inline, ListItem, Stack, Text }
 import { formatDateTime, formatMinutes } from '@/common/dates';
 import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/time';
+import { useTranslation } from '@/i18n';
+import { timeStrings } from '@/i18n/en/time';
 import { PendingMark } from '@/modules/tickets/components/marks';
 import type { Shown, ShownDetail } from '@/modules/tickets/services/overlay';
 import { useTimers } from '../hooks/useTimers';
@@ -14,6 +15,7 @@ import { Clock } from './Clock';
 import { CorrectTimeSheet } from './EntrySheets';
 
 function EntryLine({ entry, onCorrect }: { entry: Shown<TimeEntry>; onCorrect?: () => void }) {
+  const { t } = useTranslation(timeStrings);
   const styles = useStyles();
   const time = formatMinutes(entry.minutes);
   return (
@@ -40,6 +42,7 @@ function EntryLine({ entry, onCorrect }: { entry: Shown<TimeEntry>; onCorrect?: 
 
 /** A ticket's total and its entries, newest first. Without `onLog` it is read-only. */
 export function TimeLog({ ticket, onLog }: { ticket: ShownDetail; onLog?: () => void }) {
+  const { t } = useTranslation(timeStrings);
   const styles = useStyles();
   const { user } = useAccount();
   const { running } = useTimers();

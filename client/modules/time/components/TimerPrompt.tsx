@@ -5,8 +5,9 @@ import { Button, confirm, Inline, toast } from '@/common/components';
 import { formatDateTime, formatMinutes } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/time';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { timeStrings } from '@/i18n/en/time';
 import { ticketName } from '@/modules/tickets/looks';
 import { ticketOf, useTimeActions } from '../hooks/useTimeActions';
 import { useTimers } from '../hooks/useTimers';
@@ -29,6 +30,8 @@ export function TimerPrompt() {
 }
 
 function Question({ timer, prompt: { reason, next } }: { timer: Timer; prompt: Prompt }) {
+  const { t } = useTranslation(timeStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const actions = useTimeActions();
   const [measured] = useState(() => timerMinutes(elapsedOf(timer, Date.now())));

@@ -3,7 +3,8 @@ import { createContext, type ReactNode, use } from 'react';
 import { Icon, type IconName, Text, Touchable } from '@/common/components';
 import type { StatusItemProps } from '@/common/navigation/feature';
 import { makeStyles, type Tone, useTheme } from '@/common/theme';
-import { t } from '@/i18n/en/time';
+import { useTranslation } from '@/i18n';
+import { timeStrings } from '@/i18n/en/time';
 import { ticketName, ticketPath } from '@/modules/tickets/looks';
 import { ticketOf } from '../hooks/useTimeActions';
 import { useTimers } from '../hooks/useTimers';
@@ -54,6 +55,7 @@ function Item({ placement, icon, tone, name, label, children, ...press }: ItemPr
 
 /** On every screen: the running timer, which leads to its ticket, and any time that waits to be logged. */
 export function TimerStatus({ placement }: StatusItemProps) {
+  const { t } = useTranslation(timeStrings);
   const linkTo = useLinkTo();
   const shownAlready = use(TimedTicketContext);
   const { running, unlogged } = useTimers();

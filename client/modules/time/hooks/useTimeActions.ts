@@ -5,7 +5,8 @@ import { toast } from '@/common/components';
 import { formatMinutes } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
-import { t } from '@/i18n/en/time';
+import { useTranslation } from '@/i18n';
+import { timeStrings } from '@/i18n/en/time';
 import { outboxTargetOf } from '@/modules/tickets/services/changes';
 import { ticketName } from '@/modules/tickets/looks';
 import { useOutbox } from '@/sync';
@@ -25,6 +26,7 @@ let toggling = false;
 
 /** Each action goes through the outbox, so all of them work offline. */
 export function useTimeActions() {
+  const { t } = useTranslation(timeStrings);
   const outbox = useOutbox();
   const ownStart = useOwnStart();
   const { running } = useTimers();

@@ -5,12 +5,15 @@ import { formatDateTime } from '@/common/dates';
 import { copyText } from '@/common/device/clipboard';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { userStrings } from '@/i18n/en/users';
 import { useApiMutation } from '@/sync';
 
 /** Makes a new link for the user as it opens. */
 export function LinkSheet({ user: { id, name, hasPassword }, onClose }: { user: ManagedUser; onClose: () => void }) {
+  const { t } = useTranslation(userStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const { mutate, data: link, error } = useApiMutation('POST /users/:id/links');
   useEffect(() => mutate({ params: { id } }), [mutate, id]);

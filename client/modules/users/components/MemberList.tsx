@@ -2,7 +2,8 @@ import type { Team } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
 import { Avatar, Button, IconButton, Inline, Picker, Stack, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { userStrings } from '@/i18n/en/users';
 import { useUserSearch } from '../hooks/useUserSearch';
 
 type Members = Team['members'];
@@ -10,6 +11,7 @@ type MemberListProps = { members: Members; onChange: (members: Members) => void 
 
 /** Chooses users by search, since a district has too many to list. */
 export function MemberList({ members, onChange }: MemberListProps) {
+  const { t } = useTranslation(userStrings);
   const [adding, setAdding] = useState(false);
   return (
     <Stack gap="xs">
@@ -41,6 +43,7 @@ export function MemberList({ members, onChange }: MemberListProps) {
 }
 
 function MemberPicker({ members, onChange, onClose }: MemberListProps & { onClose: () => void }) {
+  const { t } = useTranslation(userStrings);
   const [q, setQ] = useState('');
   const found = useUserSearch(q);
   const candidates = (found.items ?? []).filter(

@@ -3,7 +3,8 @@ import { uniq } from 'es-toolkit/array';
 import { View } from 'react-native';
 import { Card, Text, Toggle } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { userStrings } from '@/i18n/en/users';
 
 type Subject = Permission extends `${infer Name}.${string}` ? Name : never;
 
@@ -28,6 +29,7 @@ const groupOf = (permission: Permission) => GROUPS[permission.split('.')[0] as S
 type PermissionGroupsProps = { granted: readonly Permission[]; onChange: (granted: Permission[]) => void };
 
 export function PermissionGroups({ granted, onChange }: PermissionGroupsProps) {
+  const { t } = useTranslation(userStrings);
   const styles = useStyles();
   return (
     <View style={styles.grid}>

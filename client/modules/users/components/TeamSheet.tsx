@@ -2,11 +2,13 @@ import { teamInput } from '@schooldesk/contract/users/inputs';
 import type { Team } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { userStrings } from '@/i18n/en/users';
 import { useApiMutation } from '@/sync';
 import { MemberList } from './MemberList';
 
 export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void }) {
+  const { t } = useTranslation(userStrings);
   const create = useApiMutation('POST /teams', { topic: 'access' });
   const edit = useApiMutation('PATCH /teams/:id', { topic: 'access' });
   const remove = useApiMutation('DELETE /teams/:id', { topic: 'access' });

@@ -18,8 +18,9 @@ import {
 import { formatDateTime } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { userStrings } from '@/i18n/en/users';
 import { useApiQuery } from '@/sync';
 import { useAccountActions } from '../hooks/useAccountActions';
 import { useGroupOptions } from '../hooks/useGroupOptions';
@@ -28,6 +29,8 @@ import { LinkSheet } from './LinkSheet';
 import { UserSheet } from './UserSheet';
 
 export function UserDetail({ id, onBack }: { id: string; onBack?: () => void }) {
+  const { t } = useTranslation(userStrings);
+  const { t: common } = useTranslation(commonStrings);
   const query = useApiQuery('GET /users/:id', { topic: 'access', params: { id }, staleTime: 0 });
   const [editing, setEditing] = useState(false);
   const saved = () => {
@@ -72,6 +75,7 @@ const chosen = (options: Option[], ids: string[]) =>
     .join(', ');
 
 function Profile({ user }: { user: ManagedUser }) {
+  const { t } = useTranslation(userStrings);
   const { teams, queues } = useGroupOptions();
   const protection = user.hasAuthenticator ? 'passwordAndCode' : user.hasPassword ? 'passwordOnly' : 'noPassword';
   return (
@@ -103,6 +107,7 @@ function Profile({ user }: { user: ManagedUser }) {
 }
 
 function Actions({ user }: { user: ManagedUser }) {
+  const { t } = useTranslation(userStrings);
   const navigation = useAppNavigation();
   const account = useAccount();
   const act = useAccountActions(user);

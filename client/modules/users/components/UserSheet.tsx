@@ -4,8 +4,9 @@ import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { Stack } from '@/common/components';
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { userStrings } from '@/i18n/en/users';
 import { useApiMutation } from '@/sync';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { roleOptions } from '../looks';
@@ -17,6 +18,8 @@ type UserSheetProps = {
 };
 
 export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
+  const { t } = useTranslation(userStrings);
+  const { t: common } = useTranslation(commonStrings);
   const [opened] = useState(user);
   const { teams, queues } = useGroupOptions();
   const invite = useApiMutation('POST /users', { topic: 'access' });

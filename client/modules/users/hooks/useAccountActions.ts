@@ -1,13 +1,15 @@
 import type { ManagedUser } from '@schooldesk/contract/users/schemas';
 import { confirm, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { userStrings } from '@/i18n/en/users';
 import { useApiMutation } from '@/sync';
 
 export type AccountAction = 'resetAuthenticator' | 'signOut' | 'deactivate' | 'reactivate';
 
 /** Each action asks first, and says how it went. */
 export function useAccountActions({ id, name }: ManagedUser): (action: AccountAction) => Promise<void> {
+  const { t } = useTranslation(userStrings);
   const params = { id };
   const edit = useApiMutation('PATCH /users/:id', { topic: 'access' });
   const removeAuthenticator = useApiMutation('DELETE /users/:id/authenticator', { topic: 'access' });

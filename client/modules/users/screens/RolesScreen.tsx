@@ -4,13 +4,16 @@ import { useState } from 'react';
 import { Banner, Button, Chip, ChipRow, Inline, QueryState, Screen, Text, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { confirmDiscard, useDiscardGuard } from '@/common/forms';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { userStrings } from '@/i18n/en/users';
 import { useApiMutation, useApiQuery } from '@/sync';
 import { roleOptions } from '../looks';
 import { PermissionGroups } from '../components/PermissionGroups';
 
 export function RolesScreen() {
+  const { t } = useTranslation(userStrings);
+  const { t: common } = useTranslation(commonStrings);
   const roles = useApiQuery('GET /roles', { topic: 'access' });
   const [name, setName] = useState<RoleName>('requester');
   // The switches that were flipped, rather than the whole list, so that another admin's change to the rest stands.

@@ -1,11 +1,13 @@
 import type { Team } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
 import { Card, EmptyState, ListItem, QueryState, Screen } from '@/common/components';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { userStrings } from '@/i18n/en/users';
 import { useApiQuery } from '@/sync';
 import { TeamSheet } from '../components/TeamSheet';
 
 export function TeamsScreen() {
+  const { t } = useTranslation(userStrings);
   const teams = useApiQuery('GET /teams', { topic: 'access' });
   const [editing, setEditing] = useState<{ team?: Team }>();
   const add = { label: t('teams.add'), onPress: () => setEditing({}) };

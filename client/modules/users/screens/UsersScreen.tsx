@@ -20,7 +20,8 @@ import {
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/users';
+import { useTranslation } from '@/i18n';
+import { userStrings } from '@/i18n/en/users';
 import { roleNames, roleOptions, STATUS_TONES, statusOptions } from '../looks';
 import { LinkSheet } from '../components/LinkSheet';
 import { UserDetail } from '../components/UserDetail';
@@ -28,6 +29,7 @@ import { UserSheet } from '../components/UserSheet';
 import { useUserSearch } from '../hooks/useUserSearch';
 
 export function UsersScreen() {
+  const { t } = useTranslation(userStrings);
   const navigation = useAppNavigation<'Users'>();
   const selectedId = useParams<'Users'>()?.selected;
   const { wide } = useLayout();
@@ -43,6 +45,7 @@ export function UsersScreen() {
 }
 
 function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
+  const { t } = useTranslation(userStrings);
   const { localSignIn } = useAccount().workspace;
   const navigation = useAppNavigation();
   const [q, setQ] = useState('');
@@ -100,6 +103,7 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
 }
 
 function UserRow({ user, ...row }: { user: ManagedUser; selected: boolean; onPress: () => void }) {
+  const { t } = useTranslation(userStrings);
   return (
     <Row edge={user.status === 'active' ? 'indigo' : STATUS_TONES[user.status]} testID="user-row" {...row}>
       <Inline gap="md">

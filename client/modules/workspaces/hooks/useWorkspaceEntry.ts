@@ -6,7 +6,7 @@ import { hasStatus, OfflineError } from '@/common/api/errors';
 import { errorMessage } from '@/common/errors';
 import { useAppNavigation } from '@/common/navigation';
 import { chooseWorkspace } from '@/common/session/store';
-import { t } from '@/i18n/en/workspaces';
+import { workspaceStrings } from '@/i18n/en/workspaces';
 import { useAttempt } from '@/modules/auth/hooks/useAttempt';
 import { fetchHints, fetchWorkspace, ownHost } from '../services/config';
 import { forgetWorkspace, readRecentWorkspaces, rememberWorkspace, type RecentWorkspace } from '../services/recent';
@@ -18,9 +18,9 @@ const isOtherSite = ({ foreignStatus }: OfflineError) =>
   !ownHost() && foreignStatus !== undefined && foreignStatus < 500;
 
 function explain(error: unknown): string {
-  if (error instanceof InvalidAddress) return t('invalid');
-  if (error instanceof OfflineError) return t(isOtherSite(error) ? 'notFound' : 'unreachable');
-  return hasStatus(error, 404) ? t('notFound') : errorMessage(error);
+  if (error instanceof InvalidAddress) return workspaceStrings.t('invalid');
+  if (error instanceof OfflineError) return workspaceStrings.t(isOtherSite(error) ? 'notFound' : 'unreachable');
+  return hasStatus(error, 404) ? workspaceStrings.t('notFound') : errorMessage(error);
 }
 
 export function useWorkspaceEntry() {

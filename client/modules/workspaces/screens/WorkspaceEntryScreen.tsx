@@ -1,11 +1,13 @@
 import { Banner, Button, IconButton, Inline, ListItem, Stack, Text, TextField } from '@/common/components';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/workspaces';
+import { useTranslation } from '@/i18n';
+import { workspaceStrings } from '@/i18n/en/workspaces';
 import { SignInLayout } from '@/modules/auth/components/SignInLayout';
 import { useWorkspaceEntry } from '../hooks/useWorkspaceEntry';
 import type { RecentWorkspace } from '../services/recent';
 
 export function WorkspaceEntryScreen() {
+  const { t } = useTranslation(workspaceStrings);
   const { typed, type, open, busy, error, hints, recent, forget } = useWorkspaceEntry();
   const { wide } = useLayout();
   return (
@@ -41,6 +43,7 @@ type ShortcutsProps = {
 };
 
 function Shortcuts({ title, workspaces, onOpen, onForget }: ShortcutsProps) {
+  const { t } = useTranslation(workspaceStrings);
   const styles = useStyles();
   return (
     <Stack gap="sm" style={styles.group}>

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { confirm, Icon, Inline, Text, Touchable, type IconName } from '@/common/components';
 import { useShortcuts } from '@/common/keyboard';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { bindKeys, BULK_KEYS, namesOf } from '../../services/keyMap';
 import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
 import { useTicketActions } from '../../hooks/useTicketActions';
@@ -26,6 +27,7 @@ const bulk = true;
 
 /** The bar under the list while several tickets are selected. */
 export function BulkActions({ tickets: selected, onDone }: { tickets: Ticket[]; onDone: () => void }) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const actions = useTicketActions();
   // A sheet acts on the tickets as they were when it opened, so that a colleague's change under it is a conflict.

@@ -2,7 +2,8 @@ import { fillSavedReply, NAME_PLACEHOLDERS } from '@schooldesk/contract/tickets/
 import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
 import { useState } from 'react';
 import { Button, Sheet, TextField } from '@/common/components';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { useDraft } from '@/sync';
 import { SavedReplyPicker } from '../SavedReplyPicker';
 import { useTicketActions } from '../../hooks/useTicketActions';
@@ -12,6 +13,7 @@ type BulkReplyProps = { count: number; run: (action: BulkAction) => Promise<bool
 
 /** One reply to several tickets. Its text is a draft, so closing the sheet loses nothing. */
 export function BulkReply({ count, run, onClose }: BulkReplyProps) {
+  const { t } = useTranslation(ticketStrings);
   const actions = useTicketActions();
   const draft = useDraft('bulkReply', { body: '' });
   const [error, setError] = useState<string>();

@@ -4,8 +4,9 @@ import { Button, Inline, Pill, Sheet, Stack, Text } from '@/common/components';
 import { useKeyDown } from '@/common/keyboard';
 import { useAppNavigation } from '@/common/navigation';
 import type { Tone } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketName } from '../../looks';
 import { clearResults, useResults, type Result, type ResultState } from '../../services/bulk/run';
 
@@ -26,6 +27,8 @@ export function BulkResults() {
 }
 
 function ResultsSheet({ results }: { results: Result[] }) {
+  const { t } = useTranslation(ticketStrings);
+  const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const count = (wanted: ResultState) => results.filter(({ state }) => state === wanted).length;
   const review = () => {

@@ -3,7 +3,8 @@ import { Card, ListItem, Text } from '@/common/components';
 import { formatAgo } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { useApiQuery } from '@/sync';
 import { StatusPill } from '../marks';
 import { ticketName } from '../../looks';
@@ -12,6 +13,7 @@ const MOST_SHOWN = 5;
 
 /** Someone may have reported it already. The draft waits while the user has a look. */
 export function OpenOnAsset({ assetId }: { assetId: string }) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const query = { assetId, status: ACTIVE_STATUSES.join(','), limit: MOST_SHOWN };

@@ -2,13 +2,15 @@ import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
 import { useState } from 'react';
 import { Avatar, Select } from '@/common/components';
 import { errorMessage } from '@/common/errors';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { useApiQuery } from '@/sync';
 import type { PickedRequester } from '../../hooks/useNewTicket';
 
 type RequesterSelectProps = { value: PickedRequester | null; onChange: (requester: PickedRequester | null) => void };
 
 export function RequesterSelect({ value, onChange }: RequesterSelectProps) {
+  const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string>();
   const { data, error, isLoading, isPlaceholderData } = useApiQuery('GET /requesters', {
     topic: [],

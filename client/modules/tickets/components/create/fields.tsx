@@ -1,7 +1,8 @@
 import { PRIORITIES } from '@schooldesk/contract/tickets/rules';
 import { Chip, Field, Inline, Select } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { AssetPicker } from '@/modules/assets/components/AssetPicker';
 import { PRIORITY_LOOKS, priorityLabel } from '../../looks';
 import { OpenOnAsset } from './OpenOnAsset';
@@ -15,6 +16,7 @@ const KINDS = [
 
 /** What staff add to a ticket: where it goes, how urgent it is, and what and whom it is about. */
 export function StaffFields({ ticket }: { ticket: NewTicketState }) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const { draft, body, queues, queue, asset, requester, worksQueue } = ticket;
   return (
@@ -54,6 +56,7 @@ export function StaffFields({ ticket }: { ticket: NewTicketState }) {
 
 /** A requester says IT or facilities, and the server finds the queue. */
 export function KindField({ ticket: { draft, body, queue } }: { ticket: NewTicketState }) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const chosen = KINDS.find(({ kind }) => kind === (body.kind ?? queue?.kind))?.kind;
   return (

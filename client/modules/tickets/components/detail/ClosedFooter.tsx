@@ -1,11 +1,13 @@
 import { Button, Icon, Inline, Text } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { CopyDraft } from './CopyDraft';
 
 /** Takes the composer's place. */
 export function ClosedFooter({ ticketId }: { ticketId: string }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (

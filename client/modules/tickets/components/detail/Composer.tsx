@@ -6,7 +6,8 @@ import { focusesSearchOnOpen } from '@/common/components/platform';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { type Attach, AttachButtons, DraftFiles } from '@/modules/attachments';
 import { TICKET_KEYS } from '../../services/keyMap';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
@@ -39,6 +40,7 @@ export function Composer({
   hintsKeys,
   ref,
 }: ComposerProps & { draft: MessageDraft; attach: Attach }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [picking, setPicking] = useState(false);

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { Chip, IconButton, Inline } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 
 interface ComposerModesProps {
   internal: boolean;
@@ -11,6 +12,7 @@ interface ComposerModesProps {
 }
 
 export const ComposerModes = memo(function ComposerModes({ internal, onChoose, onSavedReplies }: ComposerModesProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const mode = (note: boolean) => ({
     role: 'radio' as const,

@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { Inline } from '@/common/components';
 import { DateControl, FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { AssetPicker, type PickedAsset } from '@/modules/assets/components/AssetPicker';
 import { useTicketActions } from '../../hooks/useTicketActions';
 import { detailEdits, detailsForm, detailsOf } from '../../services/detail/details';
 
 export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClose: () => void }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const { edit } = useTicketActions();
   const [asset, setAsset] = useState<PickedAsset | null>(ticket.asset && { ...ticket.asset, location: null });

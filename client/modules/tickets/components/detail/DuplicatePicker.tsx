@@ -4,7 +4,8 @@ import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { confirm, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { useApiQuery } from '@/sync';
 import { statusLabel, ticketName } from '../../looks';
 
@@ -12,6 +13,7 @@ type DuplicatePickerProps = { ticket: Ticket; onPick: (originalId: string) => vo
 
 /** Before anything is typed, it offers the newest tickets of the same queue. */
 export function DuplicatePicker({ ticket, onPick, onClose }: DuplicatePickerProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const [typed, setTyped] = useState('');
   const q = typed.trim().slice(0, TICKET_LIMITS.search);
   const query = { limit: 20, ...(q ? { q } : { queueId: ticket.queueId }) };

@@ -5,11 +5,13 @@ import { Inline, Pill, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { ticketName } from '../../looks';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
 
 function Due({ ticket }: { ticket: TicketFacts }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const now = useMinute();
   const { canWork, dueAt, status } = ticket;
   if (!canWork || !dueAt || !ACTIVE_STATUSES.includes(status)) return null;
@@ -34,6 +36,7 @@ interface HeadingProps {
 }
 
 export const Heading = memo(function Heading({ ticket, pinned, withSubject }: HeadingProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   return (
     <View style={styles.heading}>

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Icon, type IconName, Inline, Stack, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import type { ShownDetail } from '../../services/overlay';
 import { describeChange } from '../../services/detail/history';
 
@@ -41,6 +42,7 @@ function Step({ icon, what, when, last }: { icon: IconName; what: string; when: 
 
 /** Every change with who made it and when, newest first. */
 export function History({ ticket }: { ticket: ShownDetail }) {
+  const { t } = useTranslation(ticketDetailStrings);
   return (
     <View role="list" testID="history">
       {[...ticket.statusChanges].reverse().map((change) => {

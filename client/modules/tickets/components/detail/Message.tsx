@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Avatar, Inline, Pill, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { Gallery } from '@/modules/attachments';
 import { PendingMark } from '../marks';
 import type { Shown } from '../../services/overlay';
@@ -31,6 +32,7 @@ export const Message = memo(function Message({
   mayRemove,
   testID,
 }: MessageProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const { id, ticketId, authorName, body, internal, createdAt, waiting } = message;
   return (

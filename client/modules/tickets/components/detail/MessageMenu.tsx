@@ -1,13 +1,15 @@
 import type { TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import { ActionMenu, confirm, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { useApiMutation } from '@/sync';
 
 type MessageMenuProps = { message: TicketMessage; mayMakeInternal?: boolean; mayRemove?: boolean };
 
 /** For what was posted by mistake. Both need a connection: a retraction that waits would only seem to have happened. */
 export function MessageMenu({ message, mayMakeInternal, mayRemove }: MessageMenuProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const options = { topic: 'tickets', onError: (error: Error) => toast.error(errorMessage(error)) } as const;
   const mutations = {
     makeInternal: useApiMutation('POST /tickets/:id/messages/:messageId/make-internal', options),

@@ -3,11 +3,13 @@ import { Banner, EmptyState, Loading, QueryState } from '@/common/components';
 import type { QueryLike } from '@/common/components/QueryState';
 import { errorMessage } from '@/common/errors';
 import { useAppNavigation } from '@/common/navigation';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 
 /** Fills the screen while there is no ticket to show. `refused` is why the server would not create it. */
 export function MissingTicket({ query, refused }: { query: QueryLike<unknown>; refused?: string }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const navigation = useAppNavigation();
   if (refused === undefined) return <QueryState query={query}>{() => null}</QueryState>;
   const action = { label: t('refused.review'), onPress: () => navigation.navigate('Unsent') };
@@ -18,6 +20,8 @@ export function MissingTicket({ query, refused }: { query: QueryLike<unknown>; r
 
 /** Stands under a ticket of which only the list's row is known. */
 export function MissingRecords({ query: { error, fetchStatus, refetch } }: { query: QueryLike<unknown> }) {
+  const { t } = useTranslation(ticketDetailStrings);
+  const { t: common } = useTranslation(commonStrings);
   if (fetchStatus === 'paused' || error instanceof OfflineError) {
     return <Banner tone="grey" icon="cloud-offline-outline" testID="not-saved" message={t('thread.notSaved')} />;
   }

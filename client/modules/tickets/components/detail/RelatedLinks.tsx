@@ -7,13 +7,15 @@ import { ActionSheet, Icon, type IconName, Text, Touchable } from '@/common/comp
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
 
 type Related = { icon: IconName; text: string; kind?: string; onPress?: () => void };
 
 function RelatedItem({ icon, text, kind, onPress }: Related) {
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const color = onPress ? 'action' : 'secondary';
   const content = (
@@ -35,6 +37,7 @@ function RelatedItem({ icon, text, kind, onPress }: Related) {
 
 /** Who and what the ticket is about. Each is a link only for a user who may open it. */
 export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const readsStaff = useAllows({ ...READS_PEOPLE, permission: 'people.read' });

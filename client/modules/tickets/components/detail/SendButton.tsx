@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, Picker } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { STATUS_LOOKS } from '../../looks';
 import { digitFor } from '../pickers';
 
@@ -16,11 +17,13 @@ interface SendButtonProps {
 }
 
 function labelOf(from: TicketStatus, to: TicketStatus): string {
-  if (to === 'resolved') return t(from === 'new' ? 'composer.sendTakeAndResolve' : 'composer.sendAndResolve');
-  return t(to === 'pending' ? 'composer.sendAndPend' : 'composer.sendAndReopen');
+  if (to === 'resolved')
+    return ticketDetailStrings.t(from === 'new' ? 'composer.sendTakeAndResolve' : 'composer.sendAndResolve');
+  return ticketDetailStrings.t(to === 'pending' ? 'composer.sendAndPend' : 'composer.sendAndReopen');
 }
 
 export function SendButton({ internal, status, moves, onSend }: SendButtonProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
   const split = moves.length > 0;

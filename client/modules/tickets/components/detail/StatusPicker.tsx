@@ -1,20 +1,25 @@
 import { statusMovesFrom, type TicketStatus } from '@schooldesk/contract/tickets/rules';
 import { type Option, Picker } from '@/common/components';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { STATUS_LOOKS, statusLabel } from '../../looks';
 import { digitFor } from '../pickers';
 
 function movesFrom(status: TicketStatus): Option<TicketStatus>[] {
   if (status === 'new') {
     return [
-      { value: 'open', label: t('move.take'), description: t('move.takeHint') },
-      { value: 'resolved', label: t('move.takeAndResolve'), description: t('move.takeAndResolveHint') },
+      { value: 'open', label: ticketDetailStrings.t('move.take'), description: ticketDetailStrings.t('move.takeHint') },
+      {
+        value: 'resolved',
+        label: ticketDetailStrings.t('move.takeAndResolve'),
+        description: ticketDetailStrings.t('move.takeAndResolveHint'),
+      },
     ];
   }
   return statusMovesFrom(status).map((to) => ({
     value: to,
-    label: status === 'resolved' ? t('move.reopen') : statusLabel(to),
-    description: t(to === 'pending' || to === 'resolved' ? `move.${to}` : 'move.open'),
+    label: status === 'resolved' ? ticketDetailStrings.t('move.reopen') : statusLabel(to),
+    description: ticketDetailStrings.t(to === 'pending' || to === 'resolved' ? `move.${to}` : 'move.open'),
   }));
 }
 
@@ -22,6 +27,7 @@ type StatusPickerProps = { status: TicketStatus; onPick: (to: TicketStatus) => v
 
 /** Offers only the legal moves. */
 export function StatusPicker({ status, onPick, onClose }: StatusPickerProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const options = movesFrom(status).map((move, index) => ({
     ...move,
     ...STATUS_LOOKS[move.value],

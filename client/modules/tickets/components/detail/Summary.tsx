@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Inline, Stack, Text, Touchable } from '@/common/components';
 import { makeStyles, type Tone } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { PRIORITY_LOOKS, priorityLabel, statusLabel } from '../../looks';
 import { StatusPill } from '../marks';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
@@ -14,6 +15,8 @@ export type PickedField = 'status' | 'priority' | 'assignee';
 type WellProps = { field: PickedField; value: string; tone?: Tone; onPick?: (field: PickedField) => void };
 
 function Well({ field, value, tone, onPick }: WellProps) {
+  const { t } = useTranslation(ticketDetailStrings);
+  const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const label = t(`field.${field}`);
   const look = { testID: `ticket-${field}`, style: [styles.well, field === 'assignee' && styles.wider] };
@@ -40,6 +43,7 @@ function Well({ field, value, tone, onPick }: WellProps) {
 
 /** Someone who only asked is told where things stand in a sentence. */
 function Standing({ ticket: { status, assigneeName } }: { ticket: TicketFacts }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const sentence =
     status === 'open' && assigneeName ? t('standing.taken', { name: assigneeName }) : t(`standing.${status}`);
@@ -60,6 +64,7 @@ interface SummaryProps {
 }
 
 export const Summary = memo(function Summary({ ticket, onPick }: SummaryProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const { subject, status, priority, assigneeName, canWork } = ticket;
   const pressing = priority === 'urgent' || priority === 'high';

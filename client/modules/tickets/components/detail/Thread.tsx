@@ -5,7 +5,8 @@ import { Button, Chip, Icon, Inline, Text, useGutter } from '@/common/components
 import { formatDateTime } from '@/common/dates';
 import { useAccount, useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import type { ShownDetail } from '../../services/overlay';
 import { useFolding } from '../../hooks/detail/useFolding';
 import { useFollowEnd } from '../../hooks/detail/useFollowEnd';
@@ -14,6 +15,7 @@ import { describeChanges } from '../../services/detail/history';
 import { Message } from './Message';
 
 function HistoryLine({ entry: { changes, at } }: { entry: ThreadEntry }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const waiting = changes[0]?.waiting;
   return (
@@ -35,6 +37,7 @@ interface ThreadProps {
 }
 
 export function Thread({ ticket, lead, missing }: ThreadProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const gutter = useGutter();
   const { user } = useAccount();

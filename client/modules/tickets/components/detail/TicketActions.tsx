@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { ActionMenu, IconButton } from '@/common/components';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { TimerButton } from '@/modules/time/components/TimerButton';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
 import type { SheetName } from './TicketSheets';
@@ -14,6 +15,7 @@ interface TicketActionsProps {
 }
 
 export const TicketActions = memo(function TicketActions({ ticket, timeable, onPin, onOpen }: TicketActionsProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   return (
     <>
       <TimerButton ticket={ticket} mayStart={timeable} />

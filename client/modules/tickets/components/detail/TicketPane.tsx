@@ -2,9 +2,10 @@ import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { IconButton, Screen, Stack } from '@/common/components';
-import { t as common } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets.detail';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { TimedTicketContext } from '@/modules/time/components/TimerStatus';
 import { useTimeActions } from '@/modules/time/hooks/useTimeActions';
 import { ticketName } from '../../looks';
@@ -51,6 +52,8 @@ export function TicketPane(props: TicketPaneProps) {
 }
 
 function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack, onMovedAway, ref }: TicketPaneProps) {
+  const { t } = useTranslation(ticketDetailStrings);
+  const { t: common } = useTranslation(commonStrings);
   const { ticket, facts, query, refusal, complete } = useTicket(ticketId, preview);
   const timer = useTimeActions();
   const { cramped, measureHeader } = useCramped();

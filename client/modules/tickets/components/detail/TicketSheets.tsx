@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
 import { LogTimeSheet } from '@/modules/time/components/EntrySheets';
 import type { Named } from '../../services/changes';
@@ -35,6 +36,7 @@ export function TicketSheets(props: TicketSheetsProps) {
 }
 
 function OpenSheet({ ticket: latest, sheet, onOpen, onClose, onMovedAway }: TicketSheetsProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   // The ticket as it was before the sheet covered it. A colleague's change since then becomes a conflict, rather than
   // being overwritten unseen or moving the options under a finger.
   const [ticket] = useState(latest);

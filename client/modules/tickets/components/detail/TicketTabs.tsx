@@ -6,7 +6,8 @@ import { Tabs, useGutter } from '@/common/components';
 import { formatMinutes } from '@/common/dates';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { FileList, useRecordFiles } from '@/modules/attachments';
 import { LinkedRequestPanel } from '@/modules/requests/components/LinkedRequestPanel';
 import { TimeLog } from '@/modules/time/components/TimeLog';
@@ -18,6 +19,7 @@ import { Thread } from './Thread';
 export type Tab = 'conversation' | 'files' | 'time' | 'history';
 
 export function TabBar({ ticket, tab, onChange }: { ticket: ShownDetail; tab: Tab; onChange: (tab: Tab) => void }) {
+  const { t } = useTranslation(ticketDetailStrings);
   const files = useRecordFiles(ticket.id, ticket.attachments).length;
   const named = (value: Tab, figure?: string | number) => ({
     value,
@@ -40,6 +42,7 @@ interface TabContentProps {
 }
 
 export function TabContent({ ticket, tab, lead, missing, onLogTime }: TabContentProps) {
+  const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const gutter = useGutter();
   const moderates = useAllows(MODERATES_TICKETS);

@@ -5,7 +5,8 @@ import { memo, useState } from 'react';
 import { Avatar, FilterChip, type Option } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAccount, useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { useApiQuery } from '@/sync';
 import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../../looks';
 import { useWorkedQueues } from '@/modules/queues/hooks/useQueues';
@@ -14,19 +15,25 @@ import type { ListView, StatusFilter } from '../../services/list/listView';
 type FilterProps = { view: ListView; onChange: (change: Partial<ListView>) => void };
 
 const STATUS_OPTIONS: Option<StatusFilter>[] = [
-  { value: 'active', label: t('filter.active'), description: t('filter.activeHint'), icon: 'pulse-outline' },
+  {
+    value: 'active',
+    label: ticketStrings.t('filter.active'),
+    description: ticketStrings.t('filter.activeHint'),
+    icon: 'pulse-outline',
+  },
   ...STATUSES.map((status) => ({ ...STATUS_LOOKS[status], value: status, label: statusLabel(status) })),
-  { value: 'any', label: t('filter.anyStatus'), icon: 'layers-outline' },
+  { value: 'any', label: ticketStrings.t('filter.anyStatus'), icon: 'layers-outline' },
 ];
 
 const PRIORITY_OPTIONS = [...PRIORITIES]
   .reverse()
   .map((priority) => ({ ...PRIORITY_LOOKS[priority], value: priority, label: priorityLabel(priority) }));
 
-const SORT_OPTIONS = TICKET_SORTS.map((sort) => ({ value: sort, label: t(`sort.${sort}`) }));
+const SORT_OPTIONS = TICKET_SORTS.map((sort) => ({ value: sort, label: ticketStrings.t(`sort.${sort}`) }));
 
 /** The chips over the list. Someone who only reports problems has just the status. */
 export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
+  const { t } = useTranslation(ticketStrings);
   const works = useAllows(WORKS_TICKETS);
   return (
     <>
@@ -66,6 +73,7 @@ export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
 });
 
 function AssigneeFilter({ view: { queueId, assigneeId }, onChange }: FilterProps) {
+  const { t } = useTranslation(ticketStrings);
   const { user } = useAccount();
   const queues = useWorkedQueues().data?.items ?? [];
   const workers = queues.filter(({ id }) => !queueId || id === queueId).flatMap((queue) => queue.workers);
@@ -89,6 +97,7 @@ function AssigneeFilter({ view: { queueId, assigneeId }, onChange }: FilterProps
 }
 
 function LocationFilter({ view: { location }, onChange }: FilterProps) {
+  const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string>();
   const { data, error, isLoading, isPlaceholderData } = useApiQuery('GET /ticket-locations', {
     topic: [],

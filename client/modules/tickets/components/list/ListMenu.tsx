@@ -1,10 +1,13 @@
 import { ActionMenu } from '@/common/components';
 import { useLayout } from '@/common/theme';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { useRefresh } from '@/sync';
 
 export function ListMenu({ onSelect, onShowKeys }: { onSelect: (() => void) | false; onShowKeys: () => void }) {
+  const { t } = useTranslation(ticketStrings);
+  const { t: common } = useTranslation(commonStrings);
   const refresh = useRefresh();
   const { roomy } = useLayout();
   return (

@@ -7,7 +7,8 @@ import { AddButton, Button, ChipRow, IconButton, Inline, Picker, Screen } from '
 import { useAllows } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { BulkActions } from '../bulk/BulkActions';
 import { Filters } from './Filters';
 import { ListMenu } from './ListMenu';
@@ -32,6 +33,7 @@ type ListPaneProps = RowHandlers & {
 };
 
 export const ListPane = memo(function ListPane(props: ListPaneProps) {
+  const { t } = useTranslation(ticketStrings);
   const { view, store, pinnedId, onView, onCreate, onShowKeys, ref, ...handlers } = props;
   const styles = useStyles();
   const { split } = useLayout();

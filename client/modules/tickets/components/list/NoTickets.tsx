@@ -1,12 +1,14 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { EmptyState } from '@/common/components';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { isFiltered, unfiltered, type ListView } from '../../services/list/listView';
 
 type NoTicketsProps = { view: ListView; onChange: (view: ListView) => void; onCreate: () => void };
 
 export function NoTickets({ view, onChange, onCreate }: NoTicketsProps) {
+  const { t } = useTranslation(ticketStrings);
   const works = useAllows(WORKS_TICKETS);
   if (view.q || isFiltered(view)) {
     return (

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Banner, PagedList, useGutter } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { makeStyles, useLayout } from '@/common/theme';
-import { t } from '@/i18n/en/common';
+import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { useRefresh } from '@/sync';
 import type { ListView } from '../../services/list/listView';
 import type { RowStore } from '../../services/list/rowState';
@@ -16,6 +17,7 @@ type RowsProps = RowHandlers & { store: RowStore; pinnedId?: string; empty: Reac
 
 /** Reads the view's tickets, and shares them through the store. */
 export function TicketList({ view, ...list }: RowsProps & { view: ListView }) {
+  const { t } = useTranslation(commonStrings);
   const gutter = useGutter();
   const refresh = useRefresh();
   const { query, rows } = useTicketRows(view);

@@ -3,7 +3,8 @@ import { useEffect, useState, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { SearchField } from '@/common/components';
 import { releaseFocus } from '@/common/keyboard';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 
 const PAUSE_MS = 180;
 
@@ -17,6 +18,7 @@ type TicketSearchProps = {
 
 /** Holds the text while it is typed, and hands it on at each pause. */
 export function TicketSearch({ q, onSearch, autoFocus, ref }: TicketSearchProps) {
+  const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string | null>(null);
 
   useEffect(() => {

@@ -6,7 +6,8 @@ import { Avatar, Icon, Text } from '@/common/components';
 import { formatAge } from '@/common/dates';
 import { makeStyles, space, useLayout } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { PriorityMark, StatusPill } from '../marks';
 import { ticketName } from '../../looks';
 import type { Shown } from '../../services/overlay';
@@ -19,6 +20,7 @@ export const TicketSummary = memo(function TicketSummary({
   ticket: Shown<Ticket>;
   pinned?: boolean;
 }) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const { largeText } = useLayout();
   const now = useMinute();

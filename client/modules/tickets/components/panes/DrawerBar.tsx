@@ -1,6 +1,7 @@
 import { Button, IconButton, Inline } from '@/common/components';
 import { makeStyles } from '@/common/theme';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import type { ListView } from '../../services/list/listView';
 import { useSources } from '../../hooks/list/useSources';
 
@@ -8,6 +9,7 @@ type DrawerBarProps = { view: ListView; shown: boolean; onToggle: () => void; on
 
 /** Stands in for the list while two tickets fill the screen. */
 export function DrawerBar({ view, shown, onToggle, onStep }: DrawerBarProps) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const title = useSources(view).current?.label ?? t('title');
   return (

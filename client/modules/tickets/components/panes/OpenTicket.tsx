@@ -6,7 +6,8 @@ import { Pane } from '@/common/components';
 import { offerFocus, releaseFocus } from '@/common/keyboard';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import type { TicketHandle } from '../detail/TicketPane';
 import type { RowStore } from '../../services/list/rowState';
 import { ListedTicket } from './ListedTicket';
@@ -19,6 +20,7 @@ type OpenTicketProps = { name: PaneName; id: string; store: RowStore; panes: Pan
 
 /** A ticket in its pane. Beside another, a ring shows which of the two the keys act on. */
 export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const { split } = useLayout();
   const frame = useRef<View>(null);

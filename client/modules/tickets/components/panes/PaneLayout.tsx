@@ -7,7 +7,8 @@ import { PaneContext } from '@/common/components/screenContext';
 import { WorkspaceBar } from '@/common/components/ScreenHeader';
 import { makeStyles, useLayout } from '@/common/theme';
 import { size } from '@/common/theme/tokens';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 
 type PaneLayoutProps = {
   list: ReactNode;
@@ -22,6 +23,7 @@ const LIST_WIDTH = { tight: 344, roomy: 424 };
 
 /** One, two or three panes. Each keeps its place in the tree at every width, so a rotation loses nothing. */
 export function PaneLayout({ list, open, pinned, drawer }: PaneLayoutProps) {
+  const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const { split, wide, rail, panes } = useLayout();
   const focused = useIsFocused();

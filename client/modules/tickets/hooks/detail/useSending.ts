@@ -9,7 +9,8 @@ import {
 import { useRef, useState } from 'react';
 import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets.detail';
+import { useTranslation } from '@/i18n';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { type Attach, uploadsOf } from '@/modules/attachments';
 import { offerToStopTimer } from '@/modules/time/services/prompts';
 import { type Draft, useDraft, useOutbox } from '@/sync';
@@ -31,6 +32,7 @@ const REPEAT_MS = 1500;
 type Hold = { ask: 'arrived' | 'outcome'; then?: TicketStatus };
 
 export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Attach) {
+  const { t } = useTranslation(ticketDetailStrings);
   const { user } = useAccount();
   const outbox = useOutbox();
   const [problem, setProblem] = useState<string>();

@@ -2,7 +2,8 @@ import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { TicketView } from '@schooldesk/contract/tickets/views';
 import type { IconName, Option } from '@/common/components';
 import { useAllows } from '@/common/session/access';
-import { t } from '@/i18n/en/tickets';
+import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { digitFor } from '../../components/pickers';
 import { useTicketCounts } from './useTicketCounts';
 import type { ListView } from '../../services/list/listView';
@@ -18,6 +19,7 @@ const QUEUE_ICONS = {
 } as const;
 
 export function useSources({ view, queueId }: ListView): { sources: Source[]; current?: Source } {
+  const { t } = useTranslation(ticketStrings);
   const works = useAllows(WORKS_TICKETS);
   const counts = useTicketCounts().data;
   const named = (value: TicketView, label: string, icon: IconName, count?: number): Source => ({

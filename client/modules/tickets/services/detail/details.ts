@@ -5,7 +5,7 @@ import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
 import { z } from 'zod';
 import { formatTime, toCalendarDate } from '@/common/dates';
-import { t } from '@/i18n/en/tickets.detail';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import type { FieldEdit } from '../changes';
 
 dayjs.extend(customParseFormat);
@@ -19,14 +19,14 @@ const dueMoment = (date: string, time: string) =>
 
 export const detailsForm = z
   .object({
-    subject: requiredText(TICKET_LIMITS.subject, t('edit.noSubject')),
+    subject: requiredText(TICKET_LIMITS.subject, ticketDetailStrings.t('edit.noSubject')),
     location: text(TICKET_LIMITS.location),
     dueDate: z.string(),
     dueTime: z.string(),
   })
   .refine(({ dueDate, dueTime }) => !dueDate || dueMoment(dueDate, dueTime).isValid(), {
     path: ['dueTime'],
-    error: t('edit.badTime'),
+    error: ticketDetailStrings.t('edit.badTime'),
   });
 
 type Details = z.output<typeof detailsForm>;

@@ -1,12 +1,12 @@
 import { PRIORITIES, STATUSES } from '@schooldesk/contract/tickets/rules';
 import type { HistoryEntry } from '@schooldesk/contract/tickets/schemas';
 import { formatDateTime } from '@/common/dates';
-import { t as common } from '@/i18n/en/common';
-import { t } from '@/i18n/en/tickets.detail';
+import { commonStrings } from '@/i18n/en/common';
+import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { priorityLabel, statusLabel } from '../../looks';
 
 function valueOf(field: HistoryEntry['field'], value: string | null, name: string | null): string {
-  if (value === null) return common('none');
+  if (value === null) return commonStrings.t('none');
   const status = field === 'status' && STATUSES.find((each) => each === value);
   if (status) return statusLabel(status);
   const priority = field === 'priority' && PRIORITIES.find((each) => each === value);
@@ -19,12 +19,16 @@ function valueOf(field: HistoryEntry['field'], value: string | null, name: strin
 export function describeChange({ field, ...change }: HistoryEntry): string {
   const from = valueOf(field, change.from, change.fromName);
   const to = valueOf(field, change.to, change.toName);
-  if (field === 'duplicateOf') return t(change.to ? 'history.duplicate' : 'history.notDuplicate', { to });
-  if (field === 'status') return t('history.moved', { from, to });
-  if (field === 'queue') return t('history.requeued', { from, to });
-  if (field === 'assignee') return change.to ? t('history.given', { to }) : t('history.released', { from });
+  if (field === 'duplicateOf')
+    return ticketDetailStrings.t(change.to ? 'history.duplicate' : 'history.notDuplicate', { to });
+  if (field === 'status') return ticketDetailStrings.t('history.moved', { from, to });
+  if (field === 'queue') return ticketDetailStrings.t('history.requeued', { from, to });
+  if (field === 'assignee')
+    return change.to
+      ? ticketDetailStrings.t('history.given', { to })
+      : ticketDetailStrings.t('history.released', { from });
   const kind = change.to === null ? 'cleared' : change.from === null ? 'set' : 'changed';
-  return t(`history.${kind}`, { field: t(`field.${field}`), from, to });
+  return ticketDetailStrings.t(`history.${kind}`, { field: ticketDetailStrings.t(`field.${field}`), from, to });
 }
 
 /** One line for what one person did at one time: "Taylor Kim took this ticket · New to Open". */
@@ -36,6 +40,6 @@ export function describeChanges([first, ...others]: readonly HistoryEntry[]): st
   const opening =
     automatic || !name
       ? change
-      : t(field === 'assignee' && to ? assigning : 'history.by', { name, change, to: toName });
+      : ticketDetailStrings.t(field === 'assignee' && to ? assigning : 'history.by', { name, change, to: toName });
   return [opening, ...others.map(describeChange)].join(' · ');
 }
