@@ -1,9 +1,8 @@
 import type { Topic } from '@schooldesk/contract/live/topics';
-import { sql } from 'kysely';
 import type { Actor } from './actor';
 import { precompiled } from './database/precompiled';
-import { withSharedCommit } from './database/sharedCommit';
 import type { Db, Dialect } from './database/tables';
+import { withWriteLock } from './database/writeLock';
 
 /** What modules tell each other inside a transaction. The module that emits an event declares it here. */
 export interface Events {
@@ -62,8 +61,7 @@ export function transact<Result>(
   workspaceId: string,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
-  async function inTransaction(tx: Db): Promise<Result> {
-    if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(hashtext(${workspaceId}))`.execute(tx);
+  return withWriteLock(db, dialect, workspaceId, async (tx) => {
     const steps = new Map<CommitStep<never>, Set<unknown>>();
     const change: Change = {
       db: tx,
@@ -86,8 +84,7 @@ export function transact<Result>(
       await step(change, [...items] as never[]);
     }
     return result;
-  }
-  return dialect === 'sqlite' ? withSharedCommit(db, inTransaction) : db.transaction().execute(inTransaction);
+  });
 }
 
 const countChanges: CommitStep<Topic> = ({ db, workspaceId }, topics) => bumpCounters(db, { workspaceId, topics });

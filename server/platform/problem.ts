@@ -29,6 +29,10 @@ export class Problem extends Error {
     return new Problem(404, 'not_found', `${what} not found`);
   }
 
+  static busy(): Problem {
+    return new Problem(503, 'unavailable', 'The server is too busy. Try again soon.');
+  }
+
   static conflict(code: string, detail: string): Problem {
     return new Problem(409, code, detail);
   }

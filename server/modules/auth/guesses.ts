@@ -2,7 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import type { Platform } from '../../platform/platform';
 import { keyedHash, newToken } from '../../platform/secrets';
 import { forgetTries, spendTry } from '../../platform/throttle';
-import { slots } from './slots';
+import { slots } from '../../platform/slots';
 
 const windowMs = 15 * 60_000;
 const EACH = { tries: 10, windowMs };

@@ -2,7 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { once } from 'es-toolkit/function';
 import { Problem } from '../../platform/problem';
 import { newToken } from '../../platform/secrets';
-import { slots } from './slots';
+import { slots } from '../../platform/slots';
 
 // Hashing shares Node's four worker threads with file access, which stalls when hashes take them all.
 const inSlot = slots(2);

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
+import { isLockTimeout } from './errors';
 import type { Db } from './tables';
 
 interface Waiting {
@@ -30,7 +31,8 @@ async function runUnderSavepoint(tx: Db, waiting: Waiting): Promise<() => void> 
   return tell;
 }
 
-async function commitTogether(db: Db, group: Waiting[]): Promise<void> {
+async function commitTogether(db: Db, line: Waiting[]): Promise<void> {
+  const group = line.splice(0, MOST_IN_ONE_COMMIT);
   try {
     const outcomes = await db.transaction().execute(async (tx) => {
       const tells = [];
@@ -42,6 +44,8 @@ async function commitTogether(db: Db, group: Waiting[]): Promise<void> {
     });
     for (const tell of outcomes) tell();
   } catch (error) {
+    // Otherwise each later group would add a whole wait of its own for a lock that is not given back.
+    if (isLockTimeout(error)) group.push(...line.splice(0));
     for (const waiting of group) waiting.reject(error);
   }
 }
@@ -49,7 +53,7 @@ async function commitTogether(db: Db, group: Waiting[]): Promise<void> {
 async function drain(db: Db, line: Waiting[]): Promise<void> {
   while (line.length > 0) {
     await nextTurn();
-    await commitTogether(db, line.splice(0, MOST_IN_ONE_COMMIT));
+    await commitTogether(db, line);
   }
   lines.delete(db);
 }

@@ -1,6 +1,6 @@
-import { Semaphore } from 'es-toolkit/promise';
 import type { SelectQueryBuilder } from 'kysely';
 import { dataLayout, type Platform } from '../platform';
+import { slots } from '../slots';
 import { forkWorker } from '../workers';
 
 export interface SlowRead {
@@ -9,7 +9,7 @@ export interface SlowRead {
   parameters: readonly unknown[];
 }
 
-const slots = new Semaphore(2);
+const inSlot = slots(2);
 
 function readInWorker<Row>(task: SlowRead): Promise<Row[]> {
   return new Promise((resolve, reject) => {
@@ -22,16 +22,13 @@ function readInWorker<Row>(task: SlowRead): Promise<Row[]> {
 }
 
 /** For a query that reads whole tables. SQLite would run it on the thread that answers everyone else. */
-export async function slowRead<Row>(
+export function slowRead<Row>(
   { dialect, storage }: Platform,
   query: Pick<SelectQueryBuilder<never, never, Row>, 'compile' | 'execute'>,
 ) {
-  await slots.acquire();
-  try {
-    if (dialect === 'postgres' || storage.inMemory) return await query.execute();
+  return inSlot(() => {
+    if (dialect === 'postgres' || storage.inMemory) return query.execute();
     const { sql, parameters } = query.compile();
-    return await readInWorker<Row>({ file: dataLayout(storage.dataDir).database, sql, parameters });
-  } finally {
-    slots.release();
-  }
+    return readInWorker<Row>({ file: dataLayout(storage.dataDir).database, sql, parameters });
+  });
 }

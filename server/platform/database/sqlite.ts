@@ -11,8 +11,10 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { isLockTimeout } from './errors';
+import { WRITE_LIMITS } from './limits';
 
-const LOCK_WAIT_MS = { total: 60_000, betweenTries: 4 };
+const BETWEEN_TRIES_MS = 4;
 
 /** The library builds a row's object more slowly than JavaScript does, so rows are fetched as arrays. */
 function withQuickRows(statement: Sqlite.Statement) {
@@ -34,7 +36,7 @@ function withQuickRows(statement: Sqlite.Statement) {
 }
 
 function open(file: string) {
-  const connection = new Sqlite(file, { timeout: LOCK_WAIT_MS.total });
+  const connection = new Sqlite(file, { timeout: WRITE_LIMITS.waitMs });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
@@ -55,15 +57,13 @@ function open(file: string) {
 }
 
 /** Another process, such as an import, may hold the write lock for seconds. */
-async function whenUnlocked<Result>(run: () => Result | Promise<Result>): Promise<Result> {
-  const deadline = performance.now() + LOCK_WAIT_MS.total;
+async function whenUnlocked<Result>(run: () => Result | Promise<Result>, since = performance.now()): Promise<Result> {
   for (;;) {
     try {
       return await run();
     } catch (error) {
-      const locked = error instanceof Sqlite.SqliteError && /^SQLITE_BUSY(_RECOVERY)?$/.test(error.code);
-      if (!locked || performance.now() > deadline) throw error;
-      await sleep(LOCK_WAIT_MS.betweenTries);
+      if (!isLockTimeout(error) || performance.now() - since > WRITE_LIMITS.waitMs) throw error;
+      await sleep(BETWEEN_TRIES_MS);
     }
   }
 }
@@ -91,8 +91,9 @@ class Driver extends SqliteDriver {
           const statement = await whenUnlocked(() => reader.prepare(query.sql));
           if (statement.readonly) return { rows: (await whenUnlocked(() => statement.all(query.parameters))) as Row[] };
         }
+        const since = performance.now();
         const connection = await takeTurn();
-        return whenUnlocked(() => connection.executeQuery<Row>(query));
+        return whenUnlocked(() => connection.executeQuery<Row>(query), since);
       },
       async *streamQuery<Row>(query: CompiledQuery, chunkSize?: number) {
         yield* (await takeTurn()).streamQuery<Row>(query, chunkSize);

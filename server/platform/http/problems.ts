@@ -2,7 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import { API_HEADER, PROBLEM_TYPE, type ProblemDocument } from '@schooldesk/contract/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { isDatabaseAway, isDiskFull } from '../database/errors';
+import { isDatabaseAway, isDatabaseBusy, isDiskFull } from '../database/errors';
 import { Problem } from '../problem';
 
 const CODES_BY_STATUS: Record<number, string> = { 404: 'not_found', 413: 'too_large', 429: 'throttled' };
@@ -28,6 +28,7 @@ export function toProblem(error: FastifyError): Problem {
   }
   if (isDiskFull(error))
     return new Problem(507, 'storage_full', 'The server has run out of disk space. Nothing was saved.');
+  if (isDatabaseBusy(error)) return Problem.busy();
   if (isDatabaseAway(error))
     return new Problem(503, 'unavailable', 'The server cannot reach its database. Try again soon.');
   const status = error.statusCode ?? 500;
