@@ -3,6 +3,7 @@ import type { ImportReport, ReportedRow } from '@schooldesk/contract/imports/sch
 import { compact, isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Change } from '../../platform/change';
+import { showSignOfLife } from '../../platform/database/writeLock';
 import type { Table, Values } from './table';
 
 export type Workspace = Pick<Change, 'db' | 'workspaceId' | 'now'>;
@@ -65,11 +66,14 @@ export function lostZerosCheck(known: Iterable<string>) {
   };
 }
 
+const ROWS_BETWEEN_SIGNS_OF_LIFE = 5000;
+
 /** Works out what each row would do, and changes nothing. */
-export function planRows<Field extends string, Row extends { id: string }>(
+export async function planRows<Field extends string, Row extends { id: string }>(
+  { db }: Workspace,
   table: Table<Field>,
   importer: Importer<Field, Row>,
-): Plan<Row> {
+): Promise<Plan<Row>> {
   const counts: Record<RowOutcome, number> = { added: 0, changed: 0, unchanged: 0, skipped: 0, wrong: 0 };
   const plan: Plan<Row> = { ...table.preview, counts, warnings: 0, rows: [], changes: [] };
   const claimed = new Map<string, { line: number; values: Values<Field> }>();
@@ -93,7 +97,8 @@ export function planRows<Field extends string, Row extends { id: string }>(
     return { outcome: before ? 'changed' : 'added', cause: changed.join(', '), warning };
   }
 
-  for (const { line, values, flaw } of table.rows) {
+  for (const [at, { line, values, flaw }] of table.rows.entries()) {
+    if (at % ROWS_BETWEEN_SIGNS_OF_LIFE === 0) await showSignOfLife(db);
     const { outcome, cause, warning } = flaw ? { outcome: 'wrong' as const, cause: flaw } : judge(line, values);
     const listed = ++counts[outcome] <= IMPORT_LIMITS.listedRows;
     const warned = warning !== undefined && ++plan.warnings <= IMPORT_LIMITS.listedRows;

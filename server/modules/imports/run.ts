@@ -46,7 +46,7 @@ async function readRoles(bytes: Buffer) {
 
 async function readAssets({ file }: ImportJob) {
   const table = await readTable(file, assetLayout);
-  const plan = async (workspace: Workspace) => planRows(table, await assetImporter(workspace));
+  const plan = async (workspace: Workspace) => planRows(workspace, table, await assetImporter(workspace));
   return { total: table.rows.length, plan, save: saveAssets };
 }
 
@@ -54,7 +54,7 @@ async function readPeople({ file, roles, kind }: ImportJob) {
   const table = await readTable(file, personLayout);
   const sources = { kind, roles: roles && (await readRoles(roles)) };
   requireKindSource(table, sources);
-  const plan = async (workspace: Workspace) => planRows(table, await personImporter(workspace, sources));
+  const plan = async (workspace: Workspace) => planRows(workspace, table, await personImporter(workspace, sources));
   return { total: table.rows.length, plan, save: savePeople };
 }
 
