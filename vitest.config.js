@@ -6,7 +6,8 @@ const withPostgres = Boolean(findPostgres() ?? process.env.CI);
 if (!withPostgres) console.warn('PostgreSQL is not installed, so the API tests run on SQLite only.');
 
 const project = (test) => ({ extends: true, test });
-const apiTests = ['server/**/*.test.ts'];
+const apiProject = (name, ...setups) =>
+  project({ name, include: ['server/**/*.test.ts'], globalSetup: ['scripts/vitest/build-server.js', ...setups] });
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('client', import.meta.url)) } },
@@ -14,12 +15,14 @@ export default defineConfig({
     // Generous, because the limit is there to end a hang and not to measure speed.
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    setupFiles: ['scripts/postgres/choose-database.js'],
+    // A worker loads the server once for all its files.
+    isolate: false,
+    setupFiles: ['scripts/postgres/choose-database.js', 'scripts/vitest/restore-globals.js'],
     projects: [
       project({ name: 'unit', include: ['{contract,client,bench}/**/*.test.ts', 'scripts/**/*.test.js'] }),
-      project({ name: 'sqlite', include: apiTests }),
+      apiProject('sqlite'),
       ...(withPostgres
-        ? [project({ name: 'postgres', include: apiTests, globalSetup: 'scripts/postgres/global-setup.js' })]
+        ? [apiProject('postgres', 'scripts/postgres/global-setup.js')]
         : []),
     ],
   },

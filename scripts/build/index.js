@@ -25,19 +25,23 @@ async function buildPart({ name, title, output, build, stamp, acceptedStamps = [
   return true;
 }
 
-/**
- * Installs and builds whatever is missing or stale, and tells whether anything was built. A `quick` build compresses
- * less, so a full build replaces a quick one but never the reverse.
- */
-export async function buildIfStale({ quick = process.env.SCHOOLDESK_QUICK_BUILD === '1' } = {}) {
-  await installIfStale();
-  const builtServer = await buildPart({
+export function buildServerIfStale() {
+  return buildPart({
     name: 'server',
     title: 'the server',
     output: builtProgram,
     build: buildServer,
     stamp: fingerprint(['server', ...sharedInputs]),
   });
+}
+
+/**
+ * Installs and builds whatever is missing or stale, and tells whether anything was built. A `quick` build compresses
+ * less, so a full build replaces a quick one but never the reverse.
+ */
+export async function buildIfStale({ quick = process.env.SCHOOLDESK_QUICK_BUILD === '1' } = {}) {
+  await installIfStale();
+  const builtServer = await buildServerIfStale();
 
   const fullStamp = fingerprint(['client', ...sharedInputs], { settings: publicSettings() });
   const stamp = quick ? `${fullStamp} quick` : fullStamp;

@@ -1,19 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
+import { builtProgram } from '../../scripts/lib/paths.js';
 import type { Storage } from '../platform/platform';
-
-const MAIN = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
 
 export const storageArguments = ({ dataDir, databaseUrl }: Storage) => [
   ...['--data', dataDir],
   ...(databaseUrl ? ['--database-url', databaseUrl] : []),
 ];
 
-/** Runs `schooldesk` from source as a process of its own, which ends with the test at the latest. */
+/** Runs the built `schooldesk` as a process of its own, which ends with the test at the latest. */
 export function runProgram(args: string[], env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], { env: { ...process.env, ...env } });
+  const child = spawn(process.execPath, [builtProgram, ...args], { env: { ...process.env, ...env } });
   const printed = { stdout: '', stderr: '' };
   child.stdout.on('data', (chunk) => (printed.stdout += chunk));
   child.stderr.on('data', (chunk) => (printed.stderr += chunk));

@@ -6,7 +6,7 @@ import { seedDemo } from '../demo/seed';
 import { startSession } from '../modules/auth/sessions';
 import { transact } from '../platform/change';
 import { openPlatform } from '../platform/platform';
-import { makeTestStorage } from './storage';
+import { makeServerStorage } from './storage';
 
 interface TestServerOptions extends Partial<AppOptions> {
   /** Adds the small demo's records to its accounts and queues. */
@@ -18,7 +18,7 @@ type Headers = Record<string, string>;
 
 /** The real server with the demo's two workspaces and accounts, called without a network. */
 export async function startTestServer({ seeded = false, onDisk, ...options }: TestServerOptions = {}) {
-  const place = await makeTestStorage({ onDisk });
+  const place = await makeServerStorage({ onDisk });
   const platform = await openPlatform(place.storage, modules);
   const school = seeded ? await seedDemo(platform, 'small') : await foundDemoSchool(platform);
   const app = await createApp({ platform, logLevel: 'error', ...options });
