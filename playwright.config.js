@@ -1,15 +1,15 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { viewports } from './e2e/support/viewports.ts';
-import { chromiumLaunchOptions } from './scripts/lib/chromium.js';
+import { chromiumLaunchOptions, headlessShell } from './scripts/lib/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
-  // Each worker drives a browser and a server.
-  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  // A test spends part of its time waiting, so one worker more than there are cores keeps them all busy.
+  workers: availableParallelism() + 1,
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
@@ -18,7 +18,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: await chromiumLaunchOptions(),
+    launchOptions: await chromiumLaunchOptions(headlessShell),
     viewport: viewports.desktop,
     locale: 'en-US',
     timezoneId: 'America/Chicago',

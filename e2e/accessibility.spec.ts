@@ -62,7 +62,7 @@ test.describe('signed in', () => {
   });
 
   for (const { name, account, visits } of TOURS) {
-    test(`the screens of ${name} meet WCAG 2.2 AA, and fit a small phone and large text`, async ({ page, apiAs }) => {
+    test(`the screens of ${name} meet WCAG 2.2 AA, and fit a small phone and large text`, { tag: '@tour' }, async ({ page, apiAs }) => {
       const api = await apiAs(account);
       for (const [index, { route, url = `/${route}`, sheets = [] }] of visits.entries()) {
         const address = typeof url === 'string' ? url : await url(api);

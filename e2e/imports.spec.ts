@@ -2,9 +2,6 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, signIn, test } from './support';
 
-// On disk, an import runs in a process of its own, as it does on a real server.
-test.use({ serverKind: 'stored-demo' });
-
 async function choose(page: Page, content: string | Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^Choose (a|another) file$/ }).click();

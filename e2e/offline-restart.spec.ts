@@ -16,7 +16,7 @@ import {
 import { expect, signIn, test, viewports } from './support/index.ts';
 import { ticketOn } from './ticket-page.ts';
 
-test.use({ viewport: viewports.phone, serviceWorkers: 'allow', serverKind: 'stored-demo' });
+test.use({ viewport: viewports.phone, serviceWorkers: 'allow' });
 test.beforeEach(({ guard }) => guard.allowFailedRequests('/api/', '/favicon.ico'));
 
 test('a ticket made and worked offline survives closing the browser and an expired session', async ({

@@ -32,8 +32,6 @@ test('a file that is stuck behind a refused note can be saved, and is discarded 
   await expect(page.getByText('Everything has been sent')).toBeVisible();
 });
 
-test.describe(() => {
-  test.use({ serverKind: 'stored-demo' });
 
   test('a note and minutes for a ticket that closed meanwhile move to a follow-up', async ({ page, apiAs, server }) => {
     const technician = await apiAs('technician');
@@ -44,7 +42,7 @@ test.describe(() => {
     await ticketOn(page).note('It failed again');
     await ticketOn(page).logTime(25);
     // Only the closing job closes a ticket, and only after days.
-    const database = new Database(path.join(server.dataFolder!, 'schooldesk.sqlite'));
+    const database = new Database(path.join(server.dataFolder, 'schooldesk.sqlite'));
     database.prepare("update tickets set status = 'closed' where id = ?").run(ticket.id);
     database.close();
     await goOnline(page);
@@ -62,4 +60,3 @@ test.describe(() => {
       .toMatchObject({ status: 'new', description: '', totalMinutes: 25, messages: [{ internal: true }] });
     await expect(banner(page)).toBeHidden();
   });
-});

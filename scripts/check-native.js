@@ -4,7 +4,7 @@ import { cp, mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expo } from './build/expo.js';
-import { installIfStale } from './lib/install.js';
+import { installPackagesIfStale } from './lib/install.js';
 import { inRoot, readJson } from './lib/paths.js';
 import { main, say, secondsSince } from './lib/run.js';
 
@@ -61,7 +61,7 @@ async function checkIos(folder) {
 
 // Generates the iOS and Android projects, which needs neither SDK, and checks what they ask of a device.
 await main(async () => {
-  await installIfStale();
+  await installPackagesIfStale();
   const start = performance.now();
   const project = await mkdtemp(path.join(tmpdir(), 'schooldesk-prebuild-'));
   try {

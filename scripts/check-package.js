@@ -3,12 +3,18 @@ import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { builtWebApp, readJson, root } from './lib/paths.js';
+import { sqliteBinary, sqlitePackage } from './lib/install.js';
+import { builtWebApp, inRoot, readJson, root } from './lib/paths.js';
 import { main, npm, run, say, secondsSince } from './lib/run.js';
 import { startServerProcess } from './lib/server-process.js';
 
-/** Where no prebuilt SQLite can be fetched it is compiled, and unoptimised that takes a fraction of the time. */
-const quickCompile = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
+/** Hands this checkout's SQLite to the installs as a prebuilt one, and gives the setting that points them at it. */
+async function offerCompiledSqlite(folder) {
+  const { version } = readJson(`${sqlitePackage}/package.json`);
+  const name = `better-sqlite3-v${version}-node-v${process.versions.modules}-${process.platform}-${process.arch}.tar.gz`;
+  await run(['tar', '-czf', path.join(folder, name), sqliteBinary], { cwd: inRoot(sqlitePackage) });
+  return { npm_config_better_sqlite3_local_prebuilds: folder };
+}
 
 async function get(url, init) {
   const response = await fetch(url, init);
@@ -33,13 +39,13 @@ async function checkDemoSignIn(url) {
   await get(`${url}/api/auth/login`, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
 }
 
-async function checkInstall(title, source, folder) {
+async function checkInstall(title, source, folder, env) {
   const start = performance.now();
   say(`Installing from ${title}.`);
   await mkdir(folder);
   const { allowScripts } = readJson('package.json');
   await writeFile(path.join(folder, 'package.json'), JSON.stringify({ private: true, allowScripts }));
-  await run([...npm, 'install', '--no-audit', '--no-fund', source], { cwd: folder, env: quickCompile, quiet: true });
+  await run([...npm, 'install', '--no-audit', '--no-fund', '--prefer-offline', source], { cwd: folder, env, quiet: true });
 
   const command = [path.join(folder, 'node_modules/.bin/schooldesk')];
   for (const [args, check] of [
@@ -63,11 +69,12 @@ await main(async () => {
   try {
     await run([...npm, 'pack', '--pack-destination', scratch], { quiet: true });
     const [tarball] = await readdir(scratch);
-    await checkInstall('a tarball', path.join(scratch, tarball), path.join(scratch, 'from-tarball'));
+    const env = { ...(await offerCompiledSqlite(scratch)), SCHOOLDESK_QUICK_BUILD: '1' };
+    await checkInstall('a tarball', path.join(scratch, tarball), path.join(scratch, 'from-tarball'), env);
     await checkNothingIsLeftOut(path.join(scratch, 'from-tarball'));
 
     const commit = (await run(['git', 'rev-parse', 'HEAD'], { quiet: true })).trim();
-    await checkInstall('a git URL', `git+${pathToFileURL(root)}#${commit}`, path.join(scratch, 'from-git'));
+    await checkInstall('a git URL', `git+${pathToFileURL(root)}#${commit}`, path.join(scratch, 'from-git'), env);
   } finally {
     await rm(scratch, { recursive: true, force: true });
   }

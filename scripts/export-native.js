@@ -1,14 +1,14 @@
 import { expo } from './build/expo.js';
-import { installIfStale } from './lib/install.js';
+import { installPackagesIfStale } from './lib/install.js';
 import { inRoot } from './lib/paths.js';
 import { main, say, secondsSince } from './lib/run.js';
 
 // Bundling for the phones catches imports that only the web accepts. Hermes has no compiler for Linux on Arm, and
-// bytecode would prove nothing more.
+// bytecode or minifying would prove nothing more.
 await main(async () => {
-  await installIfStale();
+  await installPackagesIfStale();
   const start = performance.now();
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  await expo(['export', ...platforms, '--no-bytecode', '--output-dir', inRoot('client/dist/native')], { quiet: true });
+  await expo(['export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', inRoot('client/dist/native')], { quiet: true });
   say(`Exported the iOS and Android bundles to client/dist/native in ${secondsSince(start)}.`);
 });

@@ -10,4 +10,4 @@ const { npm_command: command, npm_config_global: isGlobal, INIT_CWD: startedIn =
 const isPacking = command === 'pack' || command === 'publish';
 const isInCheckout = isGlobal !== 'true' && (realpathSync(startedIn) + path.sep).startsWith(root + path.sep);
 
-if (isPacking || !isInCheckout) await main(() => buildIfStale({ quick: false }));
+if (isPacking || !isInCheckout) await main(() => buildIfStale(isPacking ? { quick: false } : {}));

@@ -1,68 +1,74 @@
-import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { ensureChromium } from './lib/chromium.js';
-import { installIfStale } from './lib/install.js';
-import { inRoot } from './lib/paths.js';
-import { isStopping, main, run, ScriptError, secondsSince, tool } from './lib/run.js';
+import { buildServerIfStale, buildWebAppIfStale } from './build/index.js';
+import { ensureChromium, headlessShell } from './lib/chromium.js';
+import { installPackagesIfStale, installSqliteIfMissing } from './lib/install.js';
+import { main, run, ScriptError, tool } from './lib/run.js';
+import { runSteps } from './lib/steps.js';
 
 const cores = availableParallelism();
-const typedFolders = ['server', 'client', 'bench'].filter((folder) => existsSync(inRoot(folder, 'tsconfig.json')));
+const all = process.argv.includes('--all');
+const named = process.argv.slice(2).filter((word) => word !== '--all');
 
-/** Steps that use one core each run side by side. Their output is held back, so that it does not interleave. */
-const checks = () => ({
-  lint: [[...tool('eslint'), '--max-warnings=0', '.']],
-  build: [[process.execPath, 'scripts/build.js']],
-  types: typedFolders.map((folder) => [...tool('typescript', 'tsc'), '--project', folder]),
-  format: [[...tool('prettier'), '--check', '--log-level=warn', '.']],
-});
+/** Its output is held back, so that it does not interleave with a test runner's. */
+const quietly = (...command) => run(command, { quiet: true });
+const script = (name) => quietly(process.execPath, `scripts/${name}.js`);
 
-/** Each test runner fills the cores by itself, so they take turns. */
-const suites = () => ({
-  api: [[...tool('vitest'), 'run', `--maxWorkers=${cores}`]],
-  components: [[...tool('jest'), '--config=client/jest.config.js', `--maxWorkers=${cores}`]],
-  browser: [[...tool('@playwright/test', 'playwright'), 'test']],
-});
-
-const results = [];
-
-async function runStep([name, commands], { quiet }) {
-  const start = performance.now();
-  let passed = true;
-  for (const command of commands) {
-    await run(command, { quiet }).catch((error) => {
-      console.error(error.message);
-      passed = false;
-    });
-    if (isStopping()) throw new ScriptError('Stopped.');
-  }
-  const line = `${passed ? 'ok    ' : 'FAILED'} ${name.padEnd(10)} ${secondsSince(start).padStart(8)}`;
-  results.push({ name, passed, line });
-  console.log(line);
+async function checkTypes() {
+  for (const folder of ['server', 'client', 'bench'])
+    await quietly(...tool('@typescript/native-preview', 'tsgo'), '--project', folder);
 }
 
-async function runSideBySide(steps) {
-  const waiting = [...steps];
-  async function runLane() {
-    while (waiting.length > 0) await runStep(waiting.shift(), { quiet: true });
-  }
-  await Promise.all(Array.from({ length: cores }, runLane));
+async function testInBrowser() {
+  await ensureChromium(headlessShell);
+  await run([...tool('@playwright/test', 'playwright'), 'test', ...(all ? [] : ['--grep-invert=@tour'])]);
+}
+
+const projects = ['unit', 'sqlite', ...(all ? ['postgres'] : [])].map((name) => `--project=${name}`);
+const wholeProgram = ['sqlite', 'bundle', 'build'];
+
+/** Each uses about one core. */
+const checks = {
+  sqlite: { work: installSqliteIfMissing },
+  bundle: { work: buildServerIfStale },
+  build: { work: () => buildWebAppIfStale({ quick: false }), needs: ['bundle'] },
+  lint: { work: () => quietly(...tool('eslint'), '--max-warnings=0', '.') },
+  package: { work: () => script('check-package'), needs: wholeProgram },
+  native: { work: () => script('export-native').then(() => script('check-native')) },
+  format: { work: () => quietly(...tool('prettier'), '--check', '--log-level=warn', '.') },
+  types: { work: checkTypes },
+};
+
+/** Each fills the cores. The first needs nothing built, so it starts at once. */
+const suites = {
+  components: { work: () => run([...tool('jest'), '--config=client/jest.config.js', `--maxWorkers=${cores}`]) },
+  api: { work: () => run([...tool('vitest'), 'run', ...projects, `--maxWorkers=${cores}`]), needs: ['sqlite', 'bundle'] },
+  browser: { work: testInBrowser, needs: wholeProgram },
+};
+
+const steps = { ...checks, ...suites };
+
+function chooseSteps() {
+  const names = Object.keys(steps);
+  const unknown = named.find((name) => !names.includes(name));
+  if (unknown) throw new ScriptError(`There is no step "${unknown}". The steps are ${names.join(', ')}.`);
+  const asked = named.length > 0 ? named : names.filter((name) => all || !['package', 'native'].includes(name));
+  return new Set(asked.flatMap((name) => [...(steps[name].needs ?? []), name]));
 }
 
 await main(async () => {
-  await installIfStale();
-  const names = Object.keys({ ...checks(), ...suites() });
-  const asked = process.argv.length > 2 ? process.argv.slice(2) : names;
-  const unknown = asked.find((name) => !names.includes(name));
-  if (unknown) throw new ScriptError(`There is no step "${unknown}". The steps are ${names.join(', ')}.`);
-  const askedOf = (steps) => Object.entries(steps).filter(([name]) => asked.includes(name));
+  const chosen = chooseSteps();
+  const chosenOf = (group) => Object.entries(group).filter(([name]) => chosen.has(name));
+  await installPackagesIfStale();
 
-  if (asked.includes('browser')) await ensureChromium();
-  console.log(`Running ${asked.join(', ')}.`);
-  await runSideBySide(askedOf(checks()));
-  for (const suite of askedOf(suites())) await runStep(suite, { quiet: false });
-
-  console.log(`\n${results.map(({ line }) => line).join('\n')}`);
-  const failed = results.filter(({ passed }) => !passed).map(({ name }) => name);
-  if (failed.length > 0)
-    throw new ScriptError(`\nFailed: ${failed.join(', ')}. Repeat with: npm test -- ${failed.join(' ')}`);
+  console.log(`Running ${[...chosen].join(', ')}.`);
+  const failed = await runSteps([
+    { steps: chosenOf(checks), atOnce: Math.max(2, Math.floor(cores / 2)) },
+    { steps: chosenOf(suites), atOnce: 1 },
+  ]);
+  if (!all)
+    console.log('\n"npm test -- --all" adds PostgreSQL, the accessibility tour, and the package and native checks.');
+  if (failed.length > 0) {
+    const again = [...(all ? ['--all'] : []), ...failed].join(' ');
+    throw new ScriptError(`\nFailed: ${failed.join(', ')}. Repeat with: npm test -- ${again}`);
+  }
 });

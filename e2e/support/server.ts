@@ -1,16 +1,29 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startServerProcess } from '../../scripts/lib/server-process.js';
 
-export type ServerKind = 'demo' | 'stored-demo' | 'empty';
+export type ServerKind = 'demo' | 'empty';
 export type FaultMode = 'normal' | 'slow' | 'refusing' | 'unreachable';
 export type DeskServer = Awaited<ReturnType<typeof startDeskServer>>;
 
-/** Runs the built program on a free port: a demo in memory, a demo on disk, or `serve` on an empty folder. */
+const newFolder = () => mkdtemp(path.join(tmpdir(), 'schooldesk-e2e-'));
+
+/** Seeds the demo that each test's server starts from a copy of, and returns what deletes it. */
+export async function seedDemoOnce() {
+  const folder = await newFolder();
+  const server = await startServerProcess(['demo', '--data', folder, '--port', '0']);
+  await server.stop();
+  // Playwright's workers inherit the environment.
+  process.env.SEEDED_DEMO_FOLDER = folder;
+  return () => rm(folder, { recursive: true, force: true });
+}
+
+/** Runs the built program on a free port: a fresh demo, or `serve` on an empty folder. */
 export async function startDeskServer(kind: ServerKind) {
-  const dataFolder = kind === 'demo' ? undefined : await mkdtemp(path.join(tmpdir(), 'schooldesk-e2e-'));
-  const args = [kind === 'empty' ? 'serve' : 'demo', ...(dataFolder ? ['--data', dataFolder] : [])];
+  const dataFolder = await newFolder();
+  if (kind !== 'empty') await cp(process.env.SEEDED_DEMO_FOLDER!, dataFolder, { recursive: true });
+  const args = [kind === 'empty' ? 'serve' : 'demo', '--data', dataFolder];
   const startOn = (port: string) => startServerProcess([...args, '--port', port]);
 
   let running = await startOn('0');
@@ -51,7 +64,7 @@ export async function startDeskServer(kind: ServerKind) {
     },
     async dispose() {
       await stop('SIGKILL');
-      if (dataFolder) await rm(dataFolder, { recursive: true, force: true });
+      await rm(dataFolder, { recursive: true, force: true });
     },
   };
 }

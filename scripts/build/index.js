@@ -35,17 +35,11 @@ export function buildServerIfStale() {
   });
 }
 
-/**
- * Installs and builds whatever is missing or stale, and tells whether anything was built. A `quick` build compresses
- * less, so a full build replaces a quick one but never the reverse.
- */
-export async function buildIfStale({ quick = process.env.SCHOOLDESK_QUICK_BUILD === '1' } = {}) {
-  await installIfStale();
-  const builtServer = await buildServerIfStale();
-
+/** A `quick` build compresses less, so a full build replaces a quick one but never the reverse. */
+export function buildWebAppIfStale({ quick = process.env.SCHOOLDESK_QUICK_BUILD === '1' } = {}) {
   const fullStamp = fingerprint(['client', ...sharedInputs], { settings: publicSettings() });
   const stamp = quick ? `${fullStamp} quick` : fullStamp;
-  const builtWeb = await buildPart({
+  return buildPart({
     name: 'web',
     title: 'the web app',
     output: path.join(builtWebApp, 'index.html'),
@@ -53,5 +47,12 @@ export async function buildIfStale({ quick = process.env.SCHOOLDESK_QUICK_BUILD 
     stamp,
     acceptedStamps: [stamp, fullStamp],
   });
+}
+
+/** Installs and builds whatever is missing or stale, and tells whether anything was built. */
+export async function buildIfStale(options) {
+  await installIfStale();
+  const builtServer = await buildServerIfStale();
+  const builtWeb = await buildWebAppIfStale(options);
   return builtServer || builtWeb;
 }

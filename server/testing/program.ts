@@ -4,6 +4,9 @@ import { onTestFinished } from 'vitest';
 import { builtProgram } from '../../scripts/lib/paths.js';
 import type { Storage } from '../platform/platform';
 
+/** It may be in the middle of its build. */
+const withoutWebApp = { SCHOOLDESK_WEB_DIR: '' };
+
 export const storageArguments = ({ dataDir, databaseUrl }: Storage) => [
   ...['--data', dataDir],
   ...(databaseUrl ? ['--database-url', databaseUrl] : []),
@@ -11,7 +14,7 @@ export const storageArguments = ({ dataDir, databaseUrl }: Storage) => [
 
 /** Runs the built `schooldesk` as a process of its own, which ends with the test at the latest. */
 export function runProgram(args: string[], env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [builtProgram, ...args], { env: { ...process.env, ...env } });
+  const child = spawn(process.execPath, [builtProgram, ...args], { env: { ...process.env, ...withoutWebApp, ...env } });
   const printed = { stdout: '', stderr: '' };
   child.stdout.on('data', (chunk) => (printed.stdout += chunk));
   child.stderr.on('data', (chunk) => (printed.stderr += chunk));
