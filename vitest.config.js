@@ -21,9 +21,7 @@ export default defineConfig({
     projects: [
       project({ name: 'unit', include: ['{contract,client,bench}/**/*.test.ts', 'scripts/**/*.test.js'] }),
       apiProject('sqlite'),
-      ...(withPostgres
-        ? [apiProject('postgres', 'scripts/postgres/global-setup.js')]
-        : []),
+      ...(withPostgres ? [apiProject('postgres', 'scripts/postgres/global-setup.js')] : []),
     ],
   },
 });

@@ -62,24 +62,28 @@ test.describe('signed in', () => {
   });
 
   for (const { name, account, visits } of TOURS) {
-    test(`the screens of ${name} meet WCAG 2.2 AA, and fit a small phone and large text`, { tag: '@tour' }, async ({ page, apiAs }) => {
-      const api = await apiAs(account);
-      for (const [index, { route, url = `/${route}`, sheets = [] }] of visits.entries()) {
-        const address = typeof url === 'string' ? url : await url(api);
-        const label = `${account} ${route || 'dashboard'} ${index}`;
-        await (index === 0 ? signIn(page, account, address) : page.goto(address));
-        await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
-        await inspect(page, label);
+    test(
+      `the screens of ${name} meet WCAG 2.2 AA, and fit a small phone and large text`,
+      { tag: '@tour' },
+      async ({ page, apiAs }) => {
+        const api = await apiAs(account);
+        for (const [index, { route, url = `/${route}`, sheets = [] }] of visits.entries()) {
+          const address = typeof url === 'string' ? url : await url(api);
+          const label = `${account} ${route || 'dashboard'} ${index}`;
+          await (index === 0 ? signIn(page, account, address) : page.goto(address));
+          await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
+          await inspect(page, label);
 
-        for (const opener of sheets) {
-          await page.getByRole('button', { name: opener, exact: true }).first().click();
-          await expect(page.getByRole('dialog')).toBeVisible();
-          await inspect(page, `${label} sheet ${opener}`);
-          await expect(page.getByRole('dialog'), 'A sheet stays open as the window changes').toBeVisible();
-          await page.keyboard.press('Escape');
+          for (const opener of sheets) {
+            await page.getByRole('button', { name: opener, exact: true }).first().click();
+            await expect(page.getByRole('dialog')).toBeVisible();
+            await inspect(page, `${label} sheet ${opener}`);
+            await expect(page.getByRole('dialog'), 'A sheet stays open as the window changes').toBeVisible();
+            await page.keyboard.press('Escape');
+          }
         }
-      }
-    });
+      },
+    );
   }
 });
 

@@ -32,31 +32,30 @@ test('a file that is stuck behind a refused note can be saved, and is discarded 
   await expect(page.getByText('Everything has been sent')).toBeVisible();
 });
 
+test('a note and minutes for a ticket that closed meanwhile move to a follow-up', async ({ page, apiAs, server }) => {
+  const technician = await apiAs('technician');
+  const ticket = await ticketInHand(technician);
+  await signIn(page, 'technician', ticket.path);
+  await ticketOn(page).composer.waitFor();
+  await goOffline(page);
+  await ticketOn(page).note('It failed again');
+  await ticketOn(page).logTime(25);
+  // Only the closing job closes a ticket, and only after days.
+  const database = new Database(path.join(server.dataFolder, 'schooldesk.sqlite'));
+  database.prepare("update tickets set status = 'closed' where id = ?").run(ticket.id);
+  database.close();
+  await goOnline(page);
 
-  test('a note and minutes for a ticket that closed meanwhile move to a follow-up', async ({ page, apiAs, server }) => {
-    const technician = await apiAs('technician');
-    const ticket = await ticketInHand(technician);
-    await signIn(page, 'technician', ticket.path);
-    await ticketOn(page).composer.waitFor();
-    await goOffline(page);
-    await ticketOn(page).note('It failed again');
-    await ticketOn(page).logTime(25);
-    // Only the closing job closes a ticket, and only after days.
-    const database = new Database(path.join(server.dataFolder, 'schooldesk.sqlite'));
-    database.prepare("update tickets set status = 'closed' where id = ?").run(ticket.id);
-    database.close();
-    await goOnline(page);
+  await expect(banner(page)).toContainText('A change could not be sent');
+  await button(page, '2 unsent').click();
+  await expect(page.getByTestId('unsent-item').first()).toContainText('It failed again');
+  await expectAccessible(page);
+  await button(page, 'Move to a follow-up').click();
+  await button(page, 'Open follow-up').click();
 
-    await expect(banner(page)).toContainText('A change could not be sent');
-    await button(page, '2 unsent').click();
-    await expect(page.getByTestId('unsent-item').first()).toContainText('It failed again');
-    await expectAccessible(page);
-    await button(page, 'Move to a follow-up').click();
-    await button(page, 'Open follow-up').click();
-
-    await expect(shownTicket(page).getByTestId('note')).toContainText('It failed again');
-    await expect
-      .poll(() => technician.get(new URL(page.url()).pathname).catch(() => undefined))
-      .toMatchObject({ status: 'new', description: '', totalMinutes: 25, messages: [{ internal: true }] });
-    await expect(banner(page)).toBeHidden();
-  });
+  await expect(shownTicket(page).getByTestId('note')).toContainText('It failed again');
+  await expect
+    .poll(() => technician.get(new URL(page.url()).pathname).catch(() => undefined))
+    .toMatchObject({ status: 'new', description: '', totalMinutes: 25, messages: [{ internal: true }] });
+  await expect(banner(page)).toBeHidden();
+});

@@ -45,7 +45,11 @@ async function checkInstall(title, source, folder, env) {
   await mkdir(folder);
   const { allowScripts } = readJson('package.json');
   await writeFile(path.join(folder, 'package.json'), JSON.stringify({ private: true, allowScripts }));
-  await run([...npm, 'install', '--no-audit', '--no-fund', '--prefer-offline', source], { cwd: folder, env, quiet: true });
+  await run([...npm, 'install', '--no-audit', '--no-fund', '--prefer-offline', source], {
+    cwd: folder,
+    env,
+    quiet: true,
+  });
 
   const command = [path.join(folder, 'node_modules/.bin/schooldesk')];
   for (const [args, check] of [

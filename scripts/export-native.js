@@ -9,6 +9,8 @@ await main(async () => {
   await installPackagesIfStale();
   const start = performance.now();
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  await expo(['export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', inRoot('client/dist/native')], { quiet: true });
+  await expo(['export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', inRoot('client/dist/native')], {
+    quiet: true,
+  });
   say(`Exported the iOS and Android bundles to client/dist/native in ${secondsSince(start)}.`);
 });

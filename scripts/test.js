@@ -41,7 +41,10 @@ const checks = {
 /** Each fills the cores. The first needs nothing built, so it starts at once. */
 const suites = {
   components: { work: () => run([...tool('jest'), '--config=client/jest.config.js', `--maxWorkers=${cores}`]) },
-  api: { work: () => run([...tool('vitest'), 'run', ...projects, `--maxWorkers=${cores}`]), needs: ['sqlite', 'bundle'] },
+  api: {
+    work: () => run([...tool('vitest'), 'run', ...projects, `--maxWorkers=${cores}`]),
+    needs: ['sqlite', 'bundle'],
+  },
   browser: { work: testInBrowser, needs: wholeProgram },
 };
 

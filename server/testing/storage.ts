@@ -14,7 +14,11 @@ async function administer(adminUrl: string, statement: string) {
 }
 
 /** An empty place: a new PostgreSQL database when TEST_DATABASE_URL is set, and SQLite otherwise. */
-export async function makeTestStorage({ onDisk = false, adminUrl = process.env.TEST_DATABASE_URL, template = 'template1' } = {}) {
+export async function makeTestStorage({
+  onDisk = false,
+  adminUrl = process.env.TEST_DATABASE_URL,
+  template = 'template1',
+} = {}) {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'schooldesk-test-'));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (adminUrl) await administer(adminUrl, `create database ${name} template ${template}`);
