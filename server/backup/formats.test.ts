@@ -59,7 +59,8 @@ describe.each(archives)('%s', { timeout: 60_000 }, (name) => {
   test('keeps every row, every file byte and the key', async () => {
     for (const table of Object.keys(manifest.rowCounts)) {
       const rows = archived(table);
-      const columns = Object.keys(rows[0] ?? {});
+      // Notifications' titles became news, which their own upgrade test reads back.
+      const columns = Object.keys(rows[0] ?? {}).filter((column) => `${table}.${column}` !== 'notifications.title');
       const values = (some) => some.map((row) => JSON.stringify(columns.map((column) => row[column]))).sort();
       expect(values(restored[table]), table).toEqual(values(rows));
     }

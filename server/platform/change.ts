@@ -48,6 +48,9 @@ export interface UserChange extends Change {
   actor: Actor;
 }
 
+/** The same transaction, for what the desk does by itself and history should put down to nobody. */
+export const byDesk = (change: Change): Change => ({ ...change, actor: null });
+
 export async function emit<Name extends keyof Events>(change: Change, name: Name, event: Events[Name]): Promise<void> {
   for (const listeners of change.listeners) await listeners[name]?.(change, event);
 }

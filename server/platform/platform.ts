@@ -27,7 +27,7 @@ export interface Platform extends Store {
 /** The part of a module that opening the data needs. */
 export interface DataModule {
   migrations?: Migrations;
-  listeners?: Listeners;
+  listeners?: Listeners | readonly Listeners[];
 }
 
 export const dataLayout = (dataDir: string) => ({

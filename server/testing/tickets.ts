@@ -2,6 +2,8 @@ import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
 import type { Ticket, TicketDetail } from '@schooldesk/contract/tickets/schemas';
 import { afterAll, beforeAll } from 'vitest';
 import type { CastKey } from '../demo/cast';
+import { byDesk } from '../platform/change';
+import { storedTitles } from './inbox';
 import { startTestServer, type TestServer } from './server';
 import { closeDueTickets } from '../modules/tickets/closing';
 import { insertTicket, type TicketFields } from '../modules/tickets/create';
@@ -45,8 +47,7 @@ export function ticketDesk(options?: Parameters<typeof startTestServer>[0]) {
   async function bring(id: string, status: TicketStatus): Promise<TicketDetail> {
     if (status !== 'new') await set('technician', id, 'assignee', desk.userIds.technician);
     if (status !== 'new') await set('technician', id, 'status', status === 'closed' ? 'resolved' : status);
-    if (status === 'closed')
-      await desk.act('admin', -8 * DAY_MINUTES, (change) => closeDueTickets({ ...change, actor: null }));
+    if (status === 'closed') await desk.act('admin', -8 * DAY_MINUTES, (change) => closeDueTickets(byDesk(change)));
     return read(id);
   }
 
@@ -69,15 +70,8 @@ export function ticketDesk(options?: Parameters<typeof startTestServer>[0]) {
 
   const finds = async (who: Who, q: string, id: string) => (await list(who, { q })).some((ticket) => ticket.id === id);
 
-  async function inbox(who: CastKey, recordId: string): Promise<string[]> {
-    const rows = await desk.platform.db
-      .selectFrom('notifications')
-      .select('title')
-      .where((eb) => eb.and({ userId: desk.userIds[who], recordId }))
-      .orderBy('id')
-      .execute();
-    return rows.map(({ title }) => title);
-  }
+  const inbox = (who: CastKey, recordId: string) =>
+    storedTitles(desk.platform.db, { userId: desk.userIds[who], recordId });
 
   async function auditOf(recordId: string): Promise<string[]> {
     const entries = desk.platform.db.selectFrom('auditEntries').select('action').where('recordId', '=', recordId);

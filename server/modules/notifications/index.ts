@@ -1,1 +1,3 @@
 export { notificationsModule } from './module';
+export type { News } from './news';
+export { titleOf } from './titles';

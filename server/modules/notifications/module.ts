@@ -1,5 +1,15 @@
 import type { ServerModule } from '../../platform/module';
+import { alertAudience } from './audience/alerts';
+import { requestAudience } from './audience/requests';
+import { ticketAudience } from './audience/tickets';
+import { inboxDelivery } from './inbox/delivery';
+import { inboxRetention } from './inbox/retention';
 import { notificationRoutes } from './routes';
 import { notificationMigrations } from './schema';
 
-export const notificationsModule: ServerModule = { migrations: notificationMigrations, routes: notificationRoutes };
+export const notificationsModule: ServerModule = {
+  migrations: notificationMigrations,
+  routes: notificationRoutes,
+  listeners: [ticketAudience, requestAudience, alertAudience, inboxDelivery],
+  jobs: [inboxRetention],
+};

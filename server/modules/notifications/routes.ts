@@ -1,15 +1,14 @@
 import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
 import { read, write } from '../../platform/http/routes';
-import { countUnread, listInbox, markAllRead, markRead, readItem } from './inbox';
+import { markOneRead, markRead } from './inbox/marking';
+import { countUnread, listInbox, readItem } from './inbox/queries';
 
 export const notificationRoutes = [
   read('GET /notifications', READS_NOTIFICATIONS, (call) => listInbox(call, call.query)),
   read('GET /notification-count', READS_NOTIFICATIONS, countUnread),
   write('POST /notifications/:id/read', READS_NOTIFICATIONS, {
-    apply: (change, { params }) => markRead(change, params.id),
+    apply: (change, { params }) => markOneRead(change, params.id),
     answer: readItem,
   }),
-  write('POST /notifications/read', READS_NOTIFICATIONS, {
-    apply: (change, { body }) => markAllRead(change, body.until),
-  }),
+  write('POST /notifications/read', READS_NOTIFICATIONS, { apply: (change, { body }) => markRead(change, body) }),
 ];

@@ -1,10 +1,20 @@
 import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
 import { deletedWith, type Migrations, primary, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
+import type { NewsType } from './news';
+import { turnSentencesIntoNews } from './upgrade';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    notifications: Omit<InboxItem, 'read' | 'subject'> & { read: Flag };
+    notifications: Pick<InboxItem, 'id' | 'userId' | 'kind' | 'recordId' | 'createdAt'> & {
+      type: NewsType;
+      /** JSON. */
+      details: string;
+      messageId: string | null;
+      /** The ticket's queue, for what reached the user because they work it. Otherwise the same as `kind`. */
+      scope: string;
+      read: Flag;
+    };
   }
 }
 
@@ -27,4 +37,5 @@ export const notificationMigrations: Migrations = {
       .execute();
     await db.schema.createIndex('notificationsUnread').on('notifications').columns(['userId', 'read']).execute();
   },
+  '0002_060_notifications_as_news': turnSentencesIntoNews,
 };

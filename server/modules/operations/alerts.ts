@@ -1,15 +1,12 @@
-import { ALERT_READERS, isWorse } from '@schooldesk/contract/operations/rules';
+import { isWorse } from '@schooldesk/contract/operations/rules';
 import type { Alert } from '@schooldesk/contract/operations/schemas';
 import { foldText } from '@schooldesk/contract/text';
-import { capitalize } from 'es-toolkit';
 import { z } from 'zod';
-import type { Change, Reading, UserChange } from '../../platform/change';
+import { type Change, emit, type Reading, type UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
 import { hashToken } from '../../platform/secrets';
-import { notify } from '../notifications/notify';
-import { usersWith } from '../users';
 
 /** Monitoring repeats itself until a problem is fixed, which is often long after it was acknowledged. */
 const SAME_EPISODE_MS = 3_600_000;
@@ -52,19 +49,6 @@ type Raised = Pick<Alert, 'severity' | 'title'> & {
   fingerprint?: string | null;
 };
 
-async function tellReaders(change: Change, id: string, { severity, title }: Raised): Promise<void> {
-  const readers = [];
-  for (const permission of ALERT_READERS) {
-    readers.push(...(await usersWith(change.db, change.workspaceId, permission).select('id').execute()));
-  }
-  const notice = { kind: 'alert' as const, recordId: id, title: `${capitalize(severity)}: ${title}` };
-  await notify(
-    change,
-    readers.map((reader) => reader.id),
-    notice,
-  );
-}
-
 /**
  * An acknowledged alert takes a repeat only from monitoring, within the episode, and unless things got worse. The episode
  * ends when its service recovers, so that a second outage is told.
@@ -100,7 +84,7 @@ export async function raiseAlert(change: Change, raised: Raised): Promise<Pick<A
       .insertInto('alerts')
       .values({ ...alert, lastRaisedAt: now, createdAt: now })
       .execute();
-    await tellReaders(change, id, raised);
+    await emit(change, 'alert.raised', { alertId: id, severity, title });
     return { id, occurrences: 1 };
   }
   const worse = isWorse(severity, repeated.severity);
@@ -110,7 +94,7 @@ export async function raiseAlert(change: Change, raised: Raised): Promise<Pick<A
     .set({ title, occurrences, lastRaisedAt: now, severity: worse ? severity : repeated.severity })
     .where('id', '=', repeated.id)
     .execute();
-  if (worse) await tellReaders(change, repeated.id, raised);
+  if (worse) await emit(change, 'alert.raised', { alertId: repeated.id, severity, title });
   return { id: repeated.id, occurrences };
 }
 

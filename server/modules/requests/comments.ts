@@ -1,11 +1,10 @@
 import type { NewComment } from '@schooldesk/contract/requests/inputs';
 import type { RequestComment } from '@schooldesk/contract/requests/schemas';
-import type { Reading, UserChange } from '../../platform/change';
+import { emit, type Reading, type UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found } from '../../platform/problem';
-import { workersOf } from '../tickets';
-import { askedIdsOf, tell } from './notices';
+import { askedIdsOf } from './asking';
 import { findVisibleRequest } from './policy';
 
 export function listComments(db: Db, requestId: string): Promise<RequestComment[]> {
@@ -32,15 +31,6 @@ export async function addComment(change: UserChange, requestId: string, { id = n
   const request = found(await findVisibleRequest(change, requestId), 'Request');
   await db.insertInto('requestComments').values({ id, requestId, authorId: actor.id, body, createdAt: now }).execute();
   change.touch('requests');
-
-  const ticket = await db
-    .selectFrom('tickets')
-    .select(['assigneeId', 'queueId', 'hiddenFromPersonId'])
-    .where('id', '=', request.linkedTicketId)
-    .executeTakeFirst();
-  const workers = ticket && !ticket.assigneeId ? await workersOf(change, ticket) : [ticket?.assigneeId];
-  const deciders = request.status === 'submitted' ? askedIdsOf(request) : [request.approverId];
-  const authors = (await listComments(db, requestId)).map(({ authorId }) => authorId);
-  await tell(change, request, [request.requesterId, ...workers, ...deciders, ...authors], 'has a new comment');
+  await emit(change, 'request.commented', { request, commentId: id, deciderIds: askedIdsOf(request) });
   return id;
 }

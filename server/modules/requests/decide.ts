@@ -1,10 +1,10 @@
 import type { Decision } from '@schooldesk/contract/requests/inputs';
-import type { UserChange } from '../../platform/change';
+import { emit, type UserChange } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
 import { isDecider } from './deciders';
 import { addEvent, moveRequest, saveRequest } from './history';
 import { openLinkedTicket } from './linkedTicket';
-import { askedIdsOf, stopAsking, tell } from './notices';
+import { askedIdsOf } from './asking';
 import { findVisibleRequest, type StoredRequest } from './policy';
 
 /** The first decision or cancellation wins, and whoever comes second is told whose it was. */
@@ -34,8 +34,7 @@ export async function decideRequest(change: UserChange, id: string, { decision, 
   await moveRequest(change, request, decision);
   await saveRequest(change, id, { approverId: actor.id, decidedAt: now, decisionNote: note ?? null });
   await addEvent(change, request, decision, note);
-  await stopAsking(change, request);
-  await tell(change, request, [request.requesterId], `was ${decision}`);
+  await emit(change, 'request.decided', { request, decision, deciderIds: askedIdsOf(request) });
   if (decision === 'approved') await openLinkedTicket(change, request);
 }
 
@@ -45,6 +44,5 @@ export async function cancelRequest(change: UserChange, id: string): Promise<voi
   await refuseIfSettled(change, request);
   await moveRequest(change, request, 'cancelled');
   await addEvent(change, request, 'cancelled');
-  await stopAsking(change, request);
-  await tell(change, request, askedIdsOf(request), 'was cancelled');
+  await emit(change, 'request.cancelled', { request, deciderIds: askedIdsOf(request) });
 }

@@ -1,6 +1,6 @@
 import { allows } from '@schooldesk/contract/permissions';
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
-import type { Change } from '../../platform/change';
+import { byDesk, type Change } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
 import { delegateTicket, dropUnfitAssignee, indexTicket, type TicketRow, workersOf } from '../tickets';
@@ -48,8 +48,7 @@ export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Pr
   const approverId = (await isLeftWithNobody(change, ticket)) && (await findFitApprover(change, ticket));
   if (!approverId) return;
   const unheld = await dropUnfitAssignee(change, ticket);
-  // Without an actor, so that the approver is told also when their own approval brought it about.
-  if (!unheld.assigneeId) await delegateTicket({ ...change, actor: null }, unheld, approverId);
+  if (!unheld.assigneeId) await delegateTicket(byDesk(change), unheld, approverId);
 }
 
 /** After a change of access: someone who no longer approves loses what was handed to them, and a queue may have emptied. */

@@ -9,7 +9,7 @@ import type { RequestRow } from './schema';
 
 type Known = Pick<RequestRow, 'id' | 'type' | 'status' | 'hiddenFromPersonId'>;
 
-/** All that a notification or the audit log says about which request it is. */
+/** All that the audit log says about which request it is. */
 export const requestLabel = ({ type }: Pick<RequestRow, 'type'>) => `${REQUEST_DEFINITIONS[type].label} request`;
 
 const AUDITED: Partial<Record<RequestEvent['kind'], string>> = {

@@ -1,8 +1,8 @@
-export { addComment } from './comments';
+export { addComment, listComments } from './comments';
 export { cancelRequest, decideRequest } from './decide';
 export { requestFileRule } from './files';
 export { countAwaiting } from './list';
 export { requestsModule } from './module';
-export { visibleRequests } from './policy';
+export { findVisibleRequest, visibleRequests } from './policy';
 export { submitRequest } from './submit';
 export { changeWorkflow } from './workflows';

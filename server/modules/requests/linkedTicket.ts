@@ -1,12 +1,10 @@
 import { ONLY_KIND, ticketTextOf } from '@schooldesk/contract/requests/answers';
-import type { Change, Events } from '../../platform/change';
+import { type Change, emit, type Events } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { endOfSchoolDay, insertTicket } from '../tickets';
-import { usersWith } from '../users';
 import { handOverIfUnstaffed } from './handOver';
 import { addEvent, moveRequest, saveRequest } from './history';
-import { tell } from './notices';
 import { parseRequest, type StoredRequest } from './policy';
 import { findLeaverAccount } from './records';
 import { readWorkflow } from './workflows';
@@ -41,18 +39,8 @@ async function finish(change: Change, request: StoredRequest, outcome: Events['t
   if (request.status !== 'fulfilled') await moveRequest(change, request, 'fulfilled');
   await saveRequest(change, request.id, result);
   await addEvent(change, request, carriedOut ? 'fulfilled' : 'not_carried_out', note);
-  await tell(
-    change,
-    request,
-    [request.requesterId, request.approverId],
-    carriedOut ? 'was fulfilled' : 'was not carried out',
-  );
-
-  if (!(await findLeaverAccount(change.db, { ...request, ...result }))) return;
-  const admins = await usersWith(change.db, change.workspaceId, 'workspace.administer').select('id').execute();
-  // Without an actor, so that an admin who resolved the ticket is reminded too.
-  const adminIds = admins.map(({ id }) => id);
-  await tell({ ...change, actor: null }, request, adminIds, "is done: deactivate the leaver's account");
+  const leaverStillActive = Boolean(await findLeaverAccount(change.db, { ...request, ...result }));
+  await emit(change, 'request.finished', { request, carriedOut, leaverStillActive });
 }
 
 /** A request is in progress once its ticket opens, and fulfilled for good once that is first resolved. */
@@ -66,10 +54,10 @@ export async function followTicket(change: Change, { ticket, from, outcome }: Ev
   if (ticket.status !== 'open') return;
   if (from === 'resolved') {
     await addEvent(change, request, 'reopened');
-    await tell(change, request, [request.requesterId], 'had its ticket reopened');
+    await emit(change, 'request.reopened', { request });
   } else if (request.status === 'approved') {
     await moveRequest(change, request, 'in_progress');
     await addEvent(change, request, 'in_progress');
-    await tell(change, request, [request.requesterId], 'is in progress');
+    await emit(change, 'request.started', { request });
   }
 }

@@ -2,7 +2,7 @@ import type { ServerModule } from '../../platform/module';
 import { recogniseAccount } from './confidentiality';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
 import { followTicket } from './linkedTicket';
-import { askDeciders } from './notices';
+import { askDeciders } from './asking';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
 

@@ -155,7 +155,7 @@ test("no notification, ticket subject or log entry carries a student's name", as
   await desk.post('requester', `/requests/${id}/comments`, { body: 'Thanks from the Núñez family' });
   await desk.post('technician', `/requests/${id}/record-change`);
   for (const [table, column] of [
-    ['notifications', 'title'],
+    ['notifications', 'details'],
     ['tickets', 'subject'],
     ['auditEntries', 'summary'],
   ]) {

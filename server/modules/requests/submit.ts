@@ -6,7 +6,7 @@ import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { hideSearches, whomToKeepFrom } from './confidentiality';
 import { addEvent } from './history';
-import { askDeciders } from './notices';
+import { askDeciders } from './asking';
 
 async function findSubject({ db, workspaceId }: UserChange, type: RequestType, id: string) {
   const person = await db

@@ -2,6 +2,7 @@ import type { CastKey } from '../../demo/cast';
 import { seedLookup } from '../../demo/records/lookup';
 import { routeRequests } from '../../demo/records/requests';
 import { startTestServer } from '../../testing';
+import { storedTitles } from '../../testing/inbox';
 
 export const EQUIPMENT = { type: 'equipment', formData: { item: 'Chromebook', quantity: 2, reason: 'Lab loaners' } };
 export const FACILITIES = { type: 'facilities', formData: { location: 'Room 12', issue: 'The sink leaks' } };
@@ -50,15 +51,7 @@ export async function startRequestDesk() {
       change('employee_change', { newPersonName: 'Devon Clarke', changeKind: 'hire', ...formData }),
     listed: async (who: CastKey, view: string): Promise<string[]> =>
       (await get(who, `/requests?view=${view}`)).items.map(({ id }: { id: string }) => id),
-    inbox: async (who: CastKey) => {
-      const rows = await db
-        .selectFrom('notifications')
-        .select('title')
-        .where('userId', '=', desk.userIds[who])
-        .orderBy('id')
-        .execute();
-      return rows.map(({ title }) => title);
-    },
+    inbox: (who: CastKey) => storedTitles(db, { userId: desk.userIds[who] }),
     async fulfil(request: object, outcome?: object) {
       const { id, linkedTicketId } = await approve((await post('requester', '/requests', request)).id);
       await take(linkedTicketId);

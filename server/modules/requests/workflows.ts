@@ -6,7 +6,7 @@ import type { Change } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { chooseQueue } from '../queues';
-import { askDeciders } from './notices';
+import { askDeciders } from './asking';
 
 type InWorkspace = Pick<Change, 'db' | 'workspaceId'>;
 

@@ -1,8 +1,8 @@
 import { ACTIVE_STATUSES, statusAfterAssignment } from '@schooldesk/contract/tickets/rules';
-import type { Change } from '../../platform/change';
+import { type Change, emit } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { type AccessChanged, loadActor } from '../users';
-import { tellQueue, tellUsers, ticketSeenBy } from './audience';
+import { ticketSeenBy } from './audience';
 import { setField } from './history';
 import { workedTickets } from './policy';
 import { recordName } from './references';
@@ -28,7 +28,7 @@ export async function assignTicket(
     fromName: await recordName(change, 'users', ticket.assigneeId),
     toName: await recordName(change, 'users', assigneeId),
   });
-  await tellUsers(change, assigned, [assigneeId], { title: `#${ticket.number} was assigned to you` });
+  if (assigneeId) await emit(change, 'ticket.assigned', { ticket: assigned });
   const to = statusAfterAssignment(ticket.status, assigneeId);
   return setField(change, assigned, { field: 'status', to, automatic: true });
 }
@@ -66,8 +66,8 @@ export async function handBackTickets(change: Change, { userId }: AccessChanged)
         eb(eb.parens(workedTickets({ ...holder, enabledModules: ['tickets'] })), 'is not', true),
       );
     for (const ticket of await held.execute()) {
-      await assignTicket(change, ticket, null, { automatic: true });
-      await tellQueue(change, ticket, `#${ticket.number} is back in its queue`);
+      const handedBack = await assignTicket(change, ticket, null, { automatic: true });
+      await emit(change, 'ticket.handedBack', { ticket: handedBack });
     }
   }
 }

@@ -1,6 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
 import type { Change } from '../../platform/change';
-import { notify } from '../notifications/notify';
 import { loadActor, usersWith } from '../users';
 import { findVisibleTicket } from './policy';
 import type { TicketRow } from './schema';
@@ -23,26 +21,4 @@ export async function workersOf(
     .union(usersWith(db, workspaceId, 'tickets.workAll').select(['id', 'personId']))
     .execute();
   return workers.filter(({ personId }) => personId !== hiddenFromPersonId).map(({ id }) => id);
-}
-
-// A subject is free text and may name a student, so titles go by the number.
-const notice = (ticket: TicketRow, title: string) => ({ kind: 'ticket' as const, recordId: ticket.id, title });
-
-export async function tellQueue(change: Change, ticket: TicketRow, title: string): Promise<void> {
-  await notify(change, [...(await workersOf(change, ticket)), ticket.delegateId], notice(ticket, title));
-}
-
-/** Tells those of the users who can still see the ticket, or with `internal` still work it. */
-export async function tellUsers(
-  change: Change,
-  ticket: TicketRow,
-  userIds: (string | null)[],
-  { title, internal = false }: { title: string; internal?: boolean },
-): Promise<void> {
-  const allowed = [];
-  for (const userId of uniq(compact(userIds)).filter((id) => id !== change.actor?.id)) {
-    const seen = await ticketSeenBy(change, userId, ticket.id);
-    if (seen && (seen.canWork || !internal)) allowed.push(userId);
-  }
-  await notify(change, allowed, notice(ticket, title));
 }

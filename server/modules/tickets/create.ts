@@ -5,7 +5,6 @@ import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { chooseQueue, worksQueue } from '../queues';
 import { loadActor } from '../users';
-import { tellQueue } from './audience';
 import { defaultDueAt } from './dueDates';
 import { findVisibleTicket } from './policy';
 import { recordName, requireRecord } from './references';
@@ -58,11 +57,8 @@ export async function insertTicket(change: Change, { id = newId(), ...fields }: 
     .executeTakeFirstOrThrow();
   change.touch('tickets');
   await indexTicket(change, ticket);
-  await tellQueue(
-    change,
-    ticket,
-    `New ticket #${ticket.number} in ${await recordName(change, 'queues', ticket.queueId)}`,
-  );
+  const queueName = (await recordName(change, 'queues', ticket.queueId)) ?? '';
+  await emit(change, 'ticket.created', { ticket, queueName });
   return ticket;
 }
 

@@ -3,7 +3,6 @@ import type { Priority } from '@schooldesk/contract/tickets/rules';
 import { emit, type UserChange } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { assignTicket, dropUnfitAssignee } from './assignment';
-import { tellQueue } from './audience';
 import { defaultDueAt } from './dueDates';
 import { FIELD_COLUMNS, setField } from './history';
 import { ticketToWork } from './policy';
@@ -44,8 +43,7 @@ async function move(change: UserChange, ticket: TicketRow, to: string, outboxId?
   const fromName = await recordName(change, 'queues', ticket.queueId);
   const moved = await setField(change, ticket, { field: 'queue', to, fromName, toName, outboxId });
   const settled = await dropUnfitAssignee(change, moved);
-  if (!settled.assigneeId) await tellQueue(change, settled, `#${ticket.number} was moved to ${toName}`);
-  await emit(change, 'ticket.moved', { ticket: settled });
+  await emit(change, 'ticket.moved', { ticket: settled, queueName: toName ?? '' });
 }
 
 async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange): Promise<unknown> {

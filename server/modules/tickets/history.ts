@@ -6,17 +6,6 @@ import { newId } from '../../platform/ids';
 import type { TicketRow } from './schema';
 import { indexTicket } from './search/indexing';
 
-declare module '../../platform/change' {
-  interface Events {
-    /** `ticket` has its new status already. A listener that throws a Problem undoes the change. */
-    'ticket.statusChanged': { ticket: TicketRow; from: TicketRow['status']; outcome?: Outcome };
-    /** `ticket` is in its new queue, and has lost an assignee who does not work there. */
-    'ticket.moved': { ticket: TicketRow };
-    /** `ticket` is the new follow-up. */
-    'ticket.followedUp': { ticket: TicketRow };
-  }
-}
-
 export const FIELD_COLUMNS = {
   status: 'status',
   priority: 'priority',

@@ -1,11 +1,10 @@
 import type { NewMessage } from '@schooldesk/contract/tickets/inputs';
 import { statusAfterMessage, writesAsRequester } from '@schooldesk/contract/tickets/rules';
-import type { UserChange } from '../../platform/change';
+import { emit, type UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { afterReopening } from './status';
-import { tellQueue, tellUsers } from './audience';
 import { setField } from './history';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
 import type { TicketRow } from './schema';
@@ -37,8 +36,7 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
   // A change of status has indexed the ticket already.
   if (ticket.status === before.status) await indexMessage(change, ticket, { body, internal });
 
-  const title = `${actor.name} ${internal ? 'added a note to' : 'replied on'} #${ticket.number}`;
-  if (!ticket.assigneeId && !internal && writesAsRequester(before, actor.id)) await tellQueue(change, ticket, title);
-  else await tellUsers(change, ticket, [ticket.assigneeId, internal ? null : ticket.requesterId], { title, internal });
+  const fromRequester = writesAsRequester(before, actor.id);
+  await emit(change, 'ticket.messagePosted', { ticket, messageId: id, internal, fromRequester, byName: actor.name });
   return id;
 }

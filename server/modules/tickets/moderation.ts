@@ -1,4 +1,4 @@
-import type { UserChange } from '../../platform/change';
+import { emit, type UserChange } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
 import { makeMessageFilesInternal, removeMessageFiles } from '../attachments';
 import { audit } from '../audit';
@@ -24,13 +24,8 @@ async function forget(change: UserChange, ticket: SeenTicket, trace: Trace) {
   change.touch('tickets', 'access');
 }
 
-/** Also takes back the notifications that a message caused, which carry its time. */
-async function withdraw(change: UserChange, ticket: SeenTicket, postedAt: string, trace: Trace) {
-  await change.db
-    .deleteFrom('notifications')
-    .where((eb) => eb.and({ kind: 'ticket', recordId: ticket.id, createdAt: postedAt }))
-    .execute();
-  change.touch('notifications');
+async function withdraw(change: UserChange, ticket: SeenTicket, messageId: string, trace: Trace) {
+  await emit(change, 'ticket.messageWithdrawn', { ticket, messageId });
   await forget(change, ticket, trace);
 }
 
@@ -42,7 +37,7 @@ export async function makeInternal(change: UserChange, ticketId: string, message
   if (message.internal) return;
   await db.updateTable('ticketMessages').set({ internal: 1 }).where('id', '=', messageId).execute();
   await makeMessageFilesInternal(change, { parentId: ticketId, messageId });
-  await withdraw(change, ticket, message.createdAt, {
+  await withdraw(change, ticket, messageId, {
     action: 'ticket.messageMadeInternal',
     summary: `Made a reply on #${ticket.number} internal`,
   });
@@ -65,7 +60,7 @@ export async function removeMessage(change: UserChange, ticketId: string, messag
   refuseIfClosed(ticket);
   await removeMessageFiles(change, { parentId: ticketId, messageId });
   await db.deleteFrom('ticketMessages').where('id', '=', messageId).execute();
-  await withdraw(change, ticket, message.createdAt, {
+  await withdraw(change, ticket, messageId, {
     action: 'ticket.messageRemoved',
     summary: `Removed a ${message.internal ? 'note' : 'reply'} of ${message.createdAt.slice(0, 10)} from #${ticket.number}`,
   });

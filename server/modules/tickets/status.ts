@@ -1,9 +1,8 @@
 import type { FieldChange } from '@schooldesk/contract/tickets/inputs';
 import { statusMovesFrom } from '@schooldesk/contract/tickets/rules';
-import type { Change, UserChange } from '../../platform/change';
+import { type Change, emit, type UserChange } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { dropUnfitAssignee } from './assignment';
-import { tellUsers } from './audience';
 import { setField } from './history';
 import { findVisibleTicket } from './policy';
 import type { TicketRow } from './schema';
@@ -52,7 +51,6 @@ export async function changeStatus(change: UserChange, ticket: TicketRow, wish: 
 
   const outcome = resolves ? (wish.outcome ?? { carriedOut: true }) : undefined;
   const moved = await setField(change, linked, { field: 'status', to, outboxId, outcome });
-  if (ticket.status === 'resolved') await afterReopening(change, moved);
-  const title = `${change.actor.name} set #${ticket.number} to ${to}`;
-  await tellUsers(change, moved, [moved.requesterId, moved.assigneeId], { title });
+  const settled = ticket.status === 'resolved' ? await afterReopening(change, moved) : moved;
+  await emit(change, 'ticket.statusChosen', { ticket: settled, from: ticket.status, byName: change.actor.name });
 }

@@ -1,9 +1,9 @@
 import { MODULES } from '@schooldesk/contract/permissions';
 import { chunk, range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer } from '../../testing';
-import { openTicket } from '../../testing/uploads';
-import { notify } from './notify';
+import { startTestServer } from '../../../testing';
+import { openTicket } from '../../../testing/uploads';
+import { inRole, tell } from '../news';
 
 let desk;
 beforeAll(async () => {
@@ -106,7 +106,8 @@ test('one event can reach ten thousand users', async () => {
     await db.insertInto('people').values(people).execute();
     await db.insertInto('users').values(users).execute();
   }
-  await desk.act('admin', 0, (change) => notify(change, ids, { kind: 'alert', recordId: 'outage', title: 'No power' }));
+  const news = { kind: 'alert', recordId: 'outage', type: 'sentence', details: { text: 'No power' } };
+  await desk.act('admin', 0, (change) => tell(change, news, inRole('alertReader', ...ids)));
   const told = await db.selectFrom('notifications').select('userId').where('recordId', '=', 'outage').execute();
   expect(told).toHaveLength(ids.length);
 });

@@ -1,0 +1,85 @@
+import { uniqBy } from 'es-toolkit';
+import { type Change, emit, type Listeners } from '../../../platform/change';
+import { findVisibleRequest, listComments } from '../../requests';
+import { workersOf } from '../../tickets';
+import { loadActor, usersWith } from '../../users';
+import { inRole, type NewsType, type Recipient, tell, type Telling } from '../news';
+
+/** Tells those of the candidates who may see the request today. */
+async function tellOfRequest(
+  change: Change,
+  requestId: string,
+  type: Extract<NewsType, `request.${string}`>,
+  candidates: Recipient[],
+  { messageId, ...telling }: Telling & { messageId?: string } = {},
+) {
+  const readers = [];
+  for (const candidate of uniqBy(candidates, ({ userId }) => userId)) {
+    const actor = await loadActor(change.db, candidate.userId);
+    if (actor && (await findVisibleRequest({ ...change, actor }, requestId))) readers.push(candidate);
+  }
+  await tell(change, { kind: 'request', recordId: requestId, type, details: {}, messageId }, readers, telling);
+}
+
+const requesterOf = ({ requesterId }: { requesterId: string }) => inRole('requester', requesterId);
+
+const stopAsking = (change: Change, recordId: string, userIds: string[]) =>
+  emit(change, 'news.outdated', { type: 'request.awaiting', recordId, userIds });
+
+async function workersOfTicket(change: Change, ticketId: string | null): Promise<Recipient[]> {
+  const ticket = await change.db
+    .selectFrom('tickets')
+    .select(['assigneeId', 'queueId', 'hiddenFromPersonId'])
+    .where('id', '=', ticketId)
+    .executeTakeFirst();
+  if (!ticket || ticket.assigneeId) return inRole('assignee', ticket?.assigneeId);
+  return inRole('queue', ...(await workersOf(change, ticket)));
+}
+
+export const requestAudience: Listeners = {
+  async 'request.decidersChanged'(change, { request, added, removed, remaining }) {
+    await stopAsking(change, request.id, removed);
+    const news = { kind: 'request', recordId: request.id, type: 'request.awaiting', details: {} } as const;
+    // An admin's change of a team can bring requests to that admin, who would not expect it.
+    const includeActor = change.actor?.id !== request.requesterId;
+    await tell(change, news, inRole('approver', ...added), { includeActor });
+    if (remaining > 0) return;
+    await tellOfRequest(change, request.id, 'request.withoutDecider', requesterOf(request), { includeActor: true });
+  },
+
+  async 'request.decided'(change, { request, decision, deciderIds }) {
+    await stopAsking(change, request.id, deciderIds);
+    await tellOfRequest(change, request.id, `request.${decision}`, requesterOf(request));
+  },
+
+  async 'request.cancelled'(change, { request, deciderIds }) {
+    await stopAsking(change, request.id, deciderIds);
+    await tellOfRequest(change, request.id, 'request.cancelled', inRole('approver', ...deciderIds));
+  },
+
+  async 'request.commented'(change, { request, commentId, deciderIds }) {
+    const comments = await listComments(change.db, request.id);
+    const candidates = [
+      ...requesterOf(request),
+      ...inRole('approver', ...(request.status === 'submitted' ? deciderIds : [request.approverId])),
+      ...inRole('commenter', ...comments.map(({ authorId }) => authorId)),
+      ...(await workersOfTicket(change, request.linkedTicketId)),
+    ];
+    await tellOfRequest(change, request.id, 'request.commented', candidates, { messageId: commentId });
+  },
+
+  'request.started': (change, { request }) =>
+    tellOfRequest(change, request.id, 'request.started', requesterOf(request)),
+
+  'request.reopened': (change, { request }) =>
+    tellOfRequest(change, request.id, 'request.reopened', requesterOf(request)),
+
+  async 'request.finished'(change, { request, carriedOut, leaverStillActive }) {
+    const candidates = [...requesterOf(request), ...inRole('approver', request.approverId)];
+    await tellOfRequest(change, request.id, carriedOut ? 'request.fulfilled' : 'request.notCarriedOut', candidates);
+    if (!leaverStillActive) return;
+    const rows = await usersWith(change.db, change.workspaceId, 'workspace.administer').select('id').execute();
+    const admins = inRole('admin', ...rows.map(({ id }) => id));
+    await tellOfRequest(change, request.id, 'request.leaverStillActive', admins, { includeActor: true });
+  },
+};

@@ -1,0 +1,66 @@
+import { type Change, emit, type Listeners } from '../../../platform/change';
+import { type TicketRow, ticketSeenBy, workersOf } from '../../tickets';
+import { inRole, type News, type Recipient, type Story, tell } from '../news';
+
+const newsOf = (ticket: TicketRow, story: Story): News => ({ ...story, kind: 'ticket', recordId: ticket.id });
+
+const asWorker = ({ queueId, delegateId }: TicketRow, recipient: Recipient): Recipient =>
+  recipient.userId === delegateId ? recipient : { ...recipient, viaQueueId: queueId };
+
+async function queueOf(change: Change, ticket: TicketRow): Promise<Recipient[]> {
+  const workers = inRole('queue', ...(await workersOf(change, ticket)));
+  const delegate = await thoseWhoSee(change, ticket, inRole('queue', ticket.delegateId));
+  return [...workers.map((worker) => asWorker(ticket, worker)), ...delegate];
+}
+
+/** Leaves out a requester who can no longer see the ticket, and anyone else who can no longer work it. */
+async function thoseWhoSee(change: Change, ticket: TicketRow, candidates: Recipient[]): Promise<Recipient[]> {
+  const recipients = [];
+  for (const candidate of candidates.filter(({ userId }) => userId !== change.actor?.id)) {
+    const seen = await ticketSeenBy(change, candidate.userId, ticket.id);
+    if (seen && candidate.role === 'requester') recipients.push(candidate);
+    else if (seen?.canWork) recipients.push(asWorker(ticket, candidate));
+  }
+  return recipients;
+}
+
+const assigneeOf = (change: Change, ticket: TicketRow) =>
+  thoseWhoSee(change, ticket, inRole('assignee', ticket.assigneeId));
+
+const bothSidesOf = (change: Change, ticket: TicketRow) =>
+  thoseWhoSee(change, ticket, [...inRole('requester', ticket.requesterId), ...inRole('assignee', ticket.assigneeId)]);
+
+async function tellQueue(change: Change, ticket: TicketRow, story: Story) {
+  await tell(change, newsOf(ticket, story), await queueOf(change, ticket));
+}
+
+export const ticketAudience: Listeners = {
+  'ticket.created': (change, { ticket, queueName }) =>
+    tellQueue(change, ticket, { type: 'ticket.created', details: { queueName } }),
+
+  async 'ticket.moved'(change, { ticket, queueName }) {
+    if (!ticket.assigneeId) await tellQueue(change, ticket, { type: 'ticket.moved', details: { queueName } });
+  },
+
+  'ticket.handedBack': (change, { ticket }) => tellQueue(change, ticket, { type: 'ticket.backInQueue', details: {} }),
+
+  async 'ticket.assigned'(change, { ticket }) {
+    await tell(change, newsOf(ticket, { type: 'ticket.assigned', details: {} }), await assigneeOf(change, ticket));
+  },
+
+  async 'ticket.statusChosen'(change, { ticket, from, byName }) {
+    const news = newsOf(ticket, { type: 'ticket.statusChosen', details: { byName, status: ticket.status } });
+    await tell(change, news, await bothSidesOf(change, ticket));
+    const isReopenedForNobody = from === 'resolved' && !ticket.assigneeId;
+    if (isReopenedForNobody) await tellQueue(change, ticket, { type: 'ticket.backInQueue', details: {} });
+  },
+
+  async 'ticket.messagePosted'(change, { ticket, messageId, internal, fromRequester, byName }) {
+    const news = newsOf(ticket, { type: internal ? 'ticket.noted' : 'ticket.replied', details: { byName } });
+    const audienceOf = internal ? assigneeOf : fromRequester && !ticket.assigneeId ? queueOf : bothSidesOf;
+    await tell(change, { ...news, messageId }, await audienceOf(change, ticket));
+  },
+
+  'ticket.messageWithdrawn': (change, { ticket, messageId }) =>
+    emit(change, 'news.withdrawn', { recordId: ticket.id, messageId }),
+};

@@ -1,0 +1,50 @@
+import { chunk } from 'es-toolkit';
+import type { Listeners } from '../../../platform/change';
+import { newId } from '../../../platform/ids';
+
+// A statement takes only so many parameters, and an alert may go to a whole district.
+const ROWS_A_STATEMENT = 1000;
+
+export const inboxDelivery: Listeners = {
+  async 'news.told'(change, { news, recipients }) {
+    const shared = { ...news, details: JSON.stringify(news.details), read: 0 as const, createdAt: change.now };
+    for (const batch of chunk(recipients, ROWS_A_STATEMENT)) {
+      const rows = batch.map(({ userId, viaQueueId }) => ({
+        ...shared,
+        id: newId(),
+        userId,
+        scope: viaQueueId ?? news.kind,
+      }));
+      await change.db.insertInto('notifications').values(rows).execute();
+    }
+    change.touch('notifications');
+  },
+
+  async 'news.outdated'(change, { type, recordId, userIds }) {
+    if (userIds.length === 0) return;
+    await change.db
+      .updateTable('notifications')
+      .set({ read: 1 })
+      .where((eb) => eb.and({ recordId, type, read: 0 }))
+      .where('userId', 'in', userIds)
+      .execute();
+    change.touch('notifications');
+  },
+
+  async 'news.withdrawn'(change, { recordId, messageId }) {
+    await change.db
+      .deleteFrom('notifications')
+      .where((eb) => eb.and({ kind: 'ticket', recordId, messageId }))
+      .execute();
+    change.touch('notifications');
+  },
+
+  async 'ticket.moved'(change, { ticket }) {
+    await change.db
+      .updateTable('notifications')
+      .set({ scope: ticket.queueId })
+      .where((eb) => eb.and({ kind: 'ticket', recordId: ticket.id }))
+      .where('scope', '!=', 'ticket')
+      .execute();
+  },
+};
