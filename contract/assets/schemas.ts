@@ -23,5 +23,7 @@ export const assetIndexSchema = z.object({
   rows: z.array(z.tuple([id, z.string(), z.string().nullable(), z.string(), z.string().nullable()])),
   /** False when the rest did not fit. */
   complete: z.boolean(),
+  /** Sent back as `If-None-Match`, it gets a 304 while these rows hold. A copy that 0.1.0 saved has none. */
+  etag: z.string().optional(),
 });
 export type AssetIndex = z.output<typeof assetIndexSchema>;

@@ -3,7 +3,7 @@ import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
 import { findVisiblePerson } from '../people';
-import { readAssetIndex } from './deviceIndex';
+import { sendAssetIndex } from './deviceIndex';
 import { listAssets, readAsset } from './queries';
 import { assignAsset, createAsset, returnAsset, updateAsset } from './service';
 
@@ -13,7 +13,7 @@ const assetInPath = (call: ById) => readAsset(call, call.params.id);
 export const assetRoutes = [
   read('GET /assets', READS_ASSETS, (call) => listAssets(call, call.query)),
 
-  read('GET /asset-index', READS_ASSETS, (call) => readAssetIndex(call, call.query.bytes)),
+  read('GET /asset-index', READS_ASSETS, sendAssetIndex),
 
   read('GET /assets/:id', READS_ASSETS, assetInPath),
 

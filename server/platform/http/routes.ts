@@ -27,9 +27,9 @@ export interface Call<Key extends EndpointKey> {
 
 export type UserCall<Key extends EndpointKey> = Call<Key> & Reading;
 
-/** A route without a response schema answers 204, or returns `reply` after sending bytes itself. */
+/** A route without a response schema answers 204. Any route may return `reply` after sending bytes itself. */
 type Answer<Key extends EndpointKey> =
-  Sent<Key, 'response'> extends undefined ? void | FastifyReply : Sent<Key, 'response'>;
+  FastifyReply | (Sent<Key, 'response'> extends undefined ? void : Sent<Key, 'response'>);
 
 export interface Route {
   key: EndpointKey;
