@@ -56,7 +56,7 @@ export const modules: readonly ServerModule[] = [
 ];
 
 const routes = modules.flatMap((module) => module.routes ?? []);
-export const jobs = [throttleSweep, ...modules.flatMap((module) => module.jobs ?? [])];
+export const tasks = [throttleSweep, ...modules.flatMap(({ tasks = [], jobs = [] }) => [...tasks, ...jobs])];
 
 export type AppOptions = Omit<HttpOptions, 'routes' | 'authenticate'>;
 

@@ -2,19 +2,20 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { uniq } from 'es-toolkit';
+import { difference, mapValues, uniq } from 'es-toolkit';
 import { extract } from 'tar';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApp, modules } from '../app';
 import { DEMO_ADDRESS, DEMO_PASSWORD } from '../demo/cast';
-import { migrationsOf, openPlatform } from '../platform/platform';
+import { connect, dataLayout, migrationsOf, openPlatform } from '../platform/platform';
 import { dumpFiles, dumpRecords } from '../testing/dump';
+import { makeReleasedDesk } from '../testing/releasedDesk';
 import { makeTestStorage } from '../testing/storage';
 import { ARCHIVE, tableFile } from './manifest';
 import { restoreBackup } from './restore';
 
 const FORMATS = fileURLToPath(new URL('formats', import.meta.url));
-const archives = readdirSync(FORMATS).filter((name) => name.endsWith('.tar.gz'));
+const archives = readdirSync(FORMATS).filter((name) => /^\d+\.tar\.gz$/.test(name));
 
 test('each format before the newest has an archive', () => {
   const formats = uniq(Object.keys(migrationsOf(modules)).map((name) => name.split('_')[0]));
@@ -22,14 +23,40 @@ test('each format before the newest has an archive', () => {
   expect(archives).toEqual(expect.arrayContaining(released.map((format) => `${format}.tar.gz`)));
 });
 
-describe.each(archives)('%s', { timeout: 60_000 }, (name) => {
-  let place, unpacked, manifest, platform, restored, app, accessToken;
+async function fromBackup(name) {
+  const file = path.join(FORMATS, name);
+  const unpacked = mkdtempSync(path.join(tmpdir(), 'schooldesk-format-'));
+  await extract({ file, cwd: unpacked });
+  const place = await makeTestStorage({ onDisk: true });
+  const { rowCounts } = await restoreBackup(place.storage, file, modules);
+  const lines = (table) => readFileSync(tableFile(unpacked, table), 'utf8').split('\n').filter(Boolean);
+  const records = mapValues(rowCounts, (_count, table) => lines(table).map((line) => JSON.parse(line)));
+  const files = await dumpFiles(path.join(unpacked, ARCHIVE.files));
+  const secret = readFileSync(path.join(unpacked, ARCHIVE.secret));
+  rmSync(unpacked, { recursive: true });
+  return { place, records, files, secret };
+}
+
+async function fromDatabase() {
+  const place = await makeReleasedDesk();
+  const connection = connect(place.storage);
+  const records = await dumpRecords(connection).finally(() => connection.db.destroy());
+  const layout = dataLayout(place.storage.dataDir);
+  return { place, records, files: await dumpFiles(layout.files), secret: readFileSync(layout.secret) };
+}
+
+const sources = [
+  ...archives.map((name) => [`the backup ${name}`, () => fromBackup(name)]),
+  ['a database of format 0001', fromDatabase],
+];
+
+/** Tables that held no one's records. */
+const DROPPED = ['jobRuns'];
+
+describe.each(sources)('%s', { timeout: 60_000 }, (_name, load) => {
+  let place, before, platform, restored, app, accessToken;
   beforeAll(async () => {
-    const file = path.join(FORMATS, name);
-    unpacked = mkdtempSync(path.join(tmpdir(), 'schooldesk-format-'));
-    await extract({ file, cwd: unpacked });
-    place = await makeTestStorage({ onDisk: true });
-    manifest = await restoreBackup(place.storage, file, modules);
+    ({ place, ...before } = await load());
     platform = await openPlatform(place.storage, modules);
     restored = await dumpRecords(platform);
     app = await createApp({ platform, logLevel: 'error' });
@@ -40,14 +67,9 @@ describe.each(archives)('%s', { timeout: 60_000 }, (name) => {
     await app?.close();
     await platform?.db.destroy();
     await place.remove();
-    rmSync(unpacked, { recursive: true });
   });
 
-  const archived = (table) =>
-    readFileSync(tableFile(unpacked, table), 'utf8')
-      .split('\n')
-      .filter(Boolean)
-      .map((line) => JSON.parse(line));
+  const archived = (table) => before.records[table];
 
   async function get(route) {
     const response = await app.inject({ url: `/api${route}`, headers: { authorization: `Bearer ${accessToken}` } });
@@ -55,17 +77,17 @@ describe.each(archives)('%s', { timeout: 60_000 }, (name) => {
     return response;
   }
 
-  // A later format may add columns. One that moves or rewrites a value says so here.
+  // A later format may add columns and rows. One that moves or rewrites a value says so here.
   test('keeps every row, every file byte and the key', async () => {
-    for (const table of Object.keys(manifest.rowCounts)) {
+    for (const table of difference(Object.keys(before.records), DROPPED)) {
       const rows = archived(table);
       // Notifications' titles became news, which their own upgrade test reads back.
       const columns = Object.keys(rows[0] ?? {}).filter((column) => `${table}.${column}` !== 'notifications.title');
-      const values = (some) => some.map((row) => JSON.stringify(columns.map((column) => row[column]))).sort();
-      expect(values(restored[table]), table).toEqual(values(rows));
+      const values = (some) => some.map((row) => JSON.stringify(columns.map((column) => row[column])));
+      expect(difference(values(rows), values(restored[table])), table).toEqual([]);
     }
-    expect(await dumpFiles(platform.filesDir)).toEqual(await dumpFiles(path.join(unpacked, ARCHIVE.files)));
-    expect(platform.secret).toEqual(readFileSync(path.join(unpacked, ARCHIVE.secret)));
+    expect(await dumpFiles(platform.filesDir)).toEqual(before.files);
+    expect(platform.secret).toEqual(before.secret);
   });
 
   test.each(['tickets', 'requests', 'articles', 'assets', 'people'])('opens each of its %s', async (table) => {

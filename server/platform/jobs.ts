@@ -1,48 +1,28 @@
-import type { FastifyBaseLogger } from 'fastify';
-import type { Platform } from './platform';
+import type { Db } from './database/tables';
+import { dueIn } from './tasks/queue';
+import type { Task } from './tasks/task';
 
-export interface Job {
-  name: string;
+/** A task that nobody queues: it comes round by itself, on one server at a time, and never gives up. */
+export interface Job extends Omit<Task, 'maxAttempts'> {
   everyMs: number;
-  /** Must be safe to run again after a crash halfway. */
-  run(platform: Platform): Promise<void>;
+  /** Gives each workspace a run of its own. */
+  perWorkspace?: boolean;
 }
 
-const TICK_MS = 60_000;
+export const isJob = (task: Task): task is Job => 'everyMs' in task;
 
-/** Only the server whose update finds the last run old enough gets the job. */
-async function claim({ db }: Platform, { name, everyMs }: Job): Promise<boolean> {
-  const startedAt = new Date().toISOString();
-  const dueSince = new Date(Date.now() - everyMs).toISOString();
-  const claimed = await db
-    .insertInto('jobRuns')
-    .values({ name, startedAt })
-    .onConflict((conflict) =>
-      conflict.column('name').doUpdateSet({ startedAt }).where('jobRuns.startedAt', '<=', dueSince),
-    )
-    .returning('name')
-    .executeTakeFirst();
-  return claimed !== undefined;
-}
-
-export async function runDueJobs(platform: Platform, jobs: readonly Job[], log: FastifyBaseLogger): Promise<void> {
-  for (const job of jobs) {
-    try {
-      if (await claim(platform, job)) await job.run(platform);
-    } catch (error) {
-      log.error({ err: error, job: job.name }, 'job failed');
+/** A job keeps one row, or one for each workspace. */
+export async function addMissingJobs(db: Db, jobs: readonly Job[]): Promise<void> {
+  for (const { name, perWorkspace } of jobs) {
+    const owners = perWorkspace ? await db.selectFrom('workspaces').select('id').execute() : [{ id: '' }];
+    const rows = await db.selectFrom('tasks').select('workspaceId').where('name', '=', name).execute();
+    const present = new Set(rows.map((row) => row.workspaceId));
+    for (const { id: workspaceId } of owners.filter(({ id }) => !present.has(id))) {
+      await db
+        .insertInto('tasks')
+        .values({ id: `${name}:${workspaceId}`, name, workspaceId, payload: '{}', attempts: 0, ...dueIn(0) })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     }
   }
-}
-
-/** Returns a function that stops the schedule and waits for the job under way. */
-export function scheduleJobs(platform: Platform, jobs: readonly Job[], log: FastifyBaseLogger): () => Promise<void> {
-  let running = runDueJobs(platform, jobs, log);
-  const timer = setInterval(() => {
-    running = running.then(() => runDueJobs(platform, jobs, log));
-  }, TICK_MS);
-  return () => {
-    clearInterval(timer);
-    return running;
-  };
 }

@@ -1,3 +1,4 @@
+import { surelyAgo } from './clock';
 import type { Db } from './database/tables';
 import type { Job } from './jobs';
 import { Problem } from './problem';
@@ -11,7 +12,13 @@ export interface Allowance {
 export async function spendTry(db: Db, key: string, { tries, windowMs }: Allowance): Promise<void> {
   const now = new Date().toISOString();
   const fresh = { count: 1, resetAt: new Date(Date.now() + windowMs).toISOString() };
-  await db.deleteFrom('throttles').where('key', '=', key).where('resetAt', '<=', now).execute();
+  // Only a clock that was ahead can have set an end this far off.
+  const beyond = new Date(Date.now() + 2 * windowMs).toISOString();
+  await db
+    .deleteFrom('throttles')
+    .where('key', '=', key)
+    .where((eb) => eb('resetAt', '<=', now).or('resetAt', '>', beyond))
+    .execute();
   const { count, resetAt } = await db
     .insertInto('throttles')
     .values({ key, ...fresh })
@@ -31,6 +38,9 @@ export const throttleSweep: Job = {
   name: 'sweep-throttles',
   everyMs: 3_600_000,
   async run({ db }) {
-    await db.deleteFrom('throttles').where('resetAt', '<', new Date().toISOString()).execute();
+    await db
+      .deleteFrom('throttles')
+      .where('resetAt', '<', await surelyAgo(db))
+      .execute();
   },
 };

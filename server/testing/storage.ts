@@ -7,7 +7,7 @@ import pg from 'pg';
 import { modules } from '../app';
 import { openPlatform, type Storage } from '../platform/platform';
 
-async function administer(adminUrl: string, statement: string) {
+export async function administer(adminUrl: string, statement: string) {
   const client = new pg.Client(adminUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -1,6 +1,9 @@
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { tasks } from '../../app';
+import { TaskRunner } from '../../platform/tasks/runner';
 import { startTestServer, type TestServer } from '../../testing';
 import { contentPath, writePart } from './disk';
+import { ERASE_DELAY_MS } from './erasing';
 import { LOOSE_FOR_MS, sweepLooseFiles } from './looseFiles';
 import { reserveStorage } from './store';
 import { filesOnDisk, openTicket, plainPicture, upload } from '../../testing/uploads';
@@ -19,12 +22,10 @@ async function startUpload() {
   return key;
 }
 
-it('sweeps crashed uploads and removed files, on two servers at once, and nothing else', async () => {
+it('sweeps crashed uploads, on two servers at once, and nothing else', async () => {
   const requester = desk.as('requester');
   const parentId = await openTicket(desk);
   const kept = (await upload(requester, { parentId })).body;
-  const removed = (await upload(requester, { parentId }, { bytes: await plainPicture(8, 8).png().toBuffer() })).body;
-  await requester.delete(`/attachments/${removed.id}`);
   await startUpload();
   const since = new Date(Date.now() - LOOSE_FOR_MS - 1000).toISOString();
   await desk.platform.db.updateTable('looseFiles').set({ since }).execute();
@@ -37,4 +38,20 @@ it('sweeps crashed uploads and removed files, on two servers at once, and nothin
   expect(await desk.platform.db.selectFrom('looseFiles').select('storageKey').execute()).toEqual([
     { storageKey: running },
   ]);
+});
+
+it('erases a removed picture and its thumbnail once no backup can need them', async () => {
+  const requester = desk.as('requester');
+  const bytes = await plainPicture(8, 8).png().toBuffer();
+  const removed = (await upload(requester, { parentId: await openTicket(desk) }, { bytes })).body;
+  await requester.delete(`/attachments/${removed.id}`);
+  const runner = new TaskRunner(desk.platform, tasks, console);
+
+  await runner.runDue();
+  expect(filesOnDisk(desk)).toHaveLength(2);
+
+  onTestFinished(() => vi.useRealTimers());
+  vi.setSystemTime(Date.now() + ERASE_DELAY_MS);
+  await runner.runDue();
+  expect(filesOnDisk(desk)).toEqual([]);
 });

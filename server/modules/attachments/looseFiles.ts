@@ -1,3 +1,4 @@
+import { surelyAgo } from '../../platform/clock';
 import type { Db } from '../../platform/database/tables';
 import type { Job } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
@@ -7,13 +8,8 @@ import { eraseFiles } from './disk';
 export const LOOSE_FOR_MS = 60 * 60_000;
 
 /** Only listed bytes are ever erased, so a server started on the wrong database cannot empty the folder. */
-export async function markLoose(db: Db, storageKeys: string[]): Promise<void> {
-  if (storageKeys.length === 0) return;
-  const since = new Date().toISOString();
-  await db
-    .insertInto('looseFiles')
-    .values(storageKeys.map((storageKey) => ({ storageKey, since })))
-    .execute();
+export async function markLoose(db: Db, storageKey: string): Promise<void> {
+  await db.insertInto('looseFiles').values({ storageKey, since: new Date().toISOString() }).execute();
 }
 
 /** Call it in the transaction that gives the bytes their row. */
@@ -42,7 +38,7 @@ export const sweepLooseFiles: Job = {
   name: 'sweep-loose-files',
   everyMs: 15 * 60_000,
   async run(platform) {
-    const before = new Date(Date.now() - LOOSE_FOR_MS).toISOString();
+    const before = await surelyAgo(platform.db, LOOSE_FOR_MS);
     await erase(platform, await selectLoose(platform).where('since', '<', before).execute());
   },
 };

@@ -1,5 +1,5 @@
 import type { Change } from '../../platform/change';
-import { markLoose } from './looseFiles';
+import { eraseLater } from './erasing';
 
 interface MessageRef {
   parentId: string;
@@ -17,16 +17,13 @@ export async function makeMessageFilesInternal({ db }: Change, { parentId, messa
 }
 
 /** For the transaction that removes a message. Gives the number of files removed. */
-export async function removeMessageFiles({ db }: Change, { parentId, messageId }: MessageRef): Promise<number> {
-  const removed = await db
+export async function removeMessageFiles(change: Change, { parentId, messageId }: MessageRef): Promise<number> {
+  const removed = await change.db
     .deleteFrom('attachments')
     .where('parentId', '=', parentId)
     .where('messageId', '=', messageId)
     .returning('storageKey')
     .execute();
-  await markLoose(
-    db,
-    removed.map(({ storageKey }) => storageKey),
-  );
+  for (const { storageKey } of removed) await eraseLater(change, storageKey);
   return removed.length;
 }

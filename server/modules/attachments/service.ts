@@ -5,7 +5,8 @@ import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
-import { claimLoose, markLoose } from './looseFiles';
+import { eraseLater } from './erasing';
+import { claimLoose } from './looseFiles';
 import type { FileRule, FileRules } from './parent';
 import { findParent, visibleAttachment } from './policy';
 import type { StoredContent } from './store';
@@ -63,7 +64,7 @@ export async function removeAttachment(change: UserChange, rules: FileRules, id:
   if (attachment.uploadedBy !== change.actor.id && !parent.moderates) throw Problem.forbidden();
   parent.requireEditable();
   await change.db.deleteFrom('attachments').where('id', '=', id).execute();
-  await markLoose(change.db, [attachment.storageKey]);
+  await eraseLater(change, attachment.storageKey);
   // A file's name can hold a student's, so it stays out of the log.
   await audit(change, {
     action: 'attachment.removed',

@@ -27,7 +27,7 @@ async function sniffType(file: string, fileName: string): Promise<string> {
 /** A key to write bytes under. They are swept unless `addAttachment` claims them. */
 export async function reserveStorage({ db }: Platform): Promise<string> {
   const storageKey = newId();
-  await markLoose(db, [storageKey]);
+  await markLoose(db, storageKey);
   return storageKey;
 }
 

@@ -1,6 +1,7 @@
 import type { SignInMethod } from '@schooldesk/contract/auth/rules';
 import type { Actor } from '../../platform/actor';
 import { type Change, transact, type UserChange } from '../../platform/change';
+import { surelyAgo } from '../../platform/clock';
 import { precompiled } from '../../platform/database/precompiled';
 import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
@@ -169,8 +170,9 @@ export const expirySweep: Job = {
   name: 'sweep-sessions',
   everyMs: 3_600_000,
   async run({ db }) {
+    const before = await surelyAgo(db);
     for (const table of ['sessions', 'accessTokens', 'oneTimeTokens'] as const) {
-      await db.deleteFrom(table).where('expiresAt', '<', new Date().toISOString()).execute();
+      await db.deleteFrom(table).where('expiresAt', '<', before).execute();
     }
   },
 };

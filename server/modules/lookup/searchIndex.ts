@@ -2,55 +2,12 @@ import { isIndexed, type Needles } from '@schooldesk/contract/lookup/matching';
 import { range, rangeRight, uniq } from 'es-toolkit';
 import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
-import type { MigrationTools } from '../../platform/database/migrate';
 import type { Db, Dialect } from '../../platform/database/tables';
 
 /** A trigram index over `searchText`, which each database keeps up to date by itself. */
 
-const SEARCHED = ['assets', 'people'] as const;
-type Searched = (typeof SEARCHED)[number];
 const INDEX_NAMES = { assets: 'searchAssets', people: 'searchPeople' };
-
-// The random end of a workspace's id is indexed as one more trigram, so that a tenant skips most of another's matches.
-const scopeOf = (workspace: string) => `'|' || substr(${workspace}, -2)`;
-
-function sqliteStatements(table: Searched): string[] {
-  const index = INDEX_NAMES[table];
-  const add = `insert into ${index} (rowid, text) values (new.rowid, ${scopeOf('new.workspaceId')} || new.searchText);`;
-  const remove = `delete from ${index} where rowid = old.rowid;`;
-  return [
-    `create virtual table ${index} using
-      fts5(text, content='', contentless_delete=1, detail=none, tokenize='trigram case_sensitive 1')`,
-    // Small pages let a search leap through the list of a trigram that every record has.
-    `insert into ${index} (${index}, rank) values ('pgsz', 256)`,
-    `create trigger ${index}Add after insert on ${table} begin ${add} end`,
-    `create trigger ${index}Remove after delete on ${table} begin ${remove} end`,
-    `create trigger ${index}Edit after update of searchText on ${table}
-      when old.searchText <> new.searchText begin ${remove} ${add} end`,
-  ];
-}
-
-// pg_trgm would need an extension that a hosted database may not allow. The high cost keeps the planner on the index.
-const POSTGRES_TRIGRAMS = `create function lookup_trigrams(workspace text, words text) returns text[]
-  language plpgsql immutable parallel safe cost 100000 as $$
-  declare
-    letters text[] := string_to_array(words, null);
-    trigrams text[] := array[workspace];
-  begin
-    for at in 1 .. cardinality(letters) - 2 loop
-      trigrams[at + 1] := letters[at] || letters[at + 1] || letters[at + 2];
-    end loop;
-    return trigrams;
-  end $$`;
-
-const postgresIndex = (table: Searched) =>
-  `create index "${INDEX_NAMES[table]}" on ${table} using gin (lookup_trigrams("workspaceId", "searchText"))`;
-
-export async function createSearchIndexes({ db, dialect }: MigrationTools): Promise<void> {
-  const statements =
-    dialect === 'sqlite' ? SEARCHED.flatMap(sqliteStatements) : [POSTGRES_TRIGRAMS, ...SEARCHED.map(postgresIndex)];
-  for (const statement of statements) await sql.raw(statement).execute(db);
-}
+type Searched = keyof typeof INDEX_NAMES;
 
 /** Enough trigrams to cover each needle. The few records that hold them in another order are then weeded out by `like`. */
 function coveringTrigrams(needles: Needles): string[] {

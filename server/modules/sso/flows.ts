@@ -2,6 +2,7 @@ import { APP_RETURN_URL, REDIRECT_PATH, WEB_RETURN_PATH } from '@schooldesk/cont
 import type { SsoStart } from '@schooldesk/contract/sso/schemas';
 import { type Db, flag } from '../../platform/database/tables';
 import type { Call } from '../../platform/http/routes';
+import { surelyAgo } from '../../platform/clock';
 import type { Job } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
@@ -95,6 +96,9 @@ export const flowSweep: Job = {
   name: 'sweep-sso-flows',
   everyMs: FLOW_LIFETIME_MS,
   async run({ db }) {
-    await db.deleteFrom('ssoFlows').where('expiresAt', '<', new Date().toISOString()).execute();
+    await db
+      .deleteFrom('ssoFlows')
+      .where('expiresAt', '<', await surelyAgo(db))
+      .execute();
   },
 };

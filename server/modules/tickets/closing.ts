@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { type Change, transact } from '../../platform/change';
+import { surelyAgo } from '../../platform/clock';
 import type { Job } from '../../platform/jobs';
 import { ticketSettings } from './dueDates';
 import { setField } from './history';
@@ -9,15 +10,15 @@ const DAY_MS = 86_400_000;
 /** Other writes wait for each batch. */
 const BATCH = 100;
 
-export async function closeDueTickets(change: Change): Promise<number> {
-  const { db, workspaceId, now } = change;
+export async function closeDueTickets(change: Change, asOf = change.now): Promise<number> {
+  const { db, workspaceId } = change;
   const { autoCloseDays } = await ticketSettings.read(db, workspaceId);
   const tickets = await db
     .selectFrom('tickets')
     .selectAll()
     .where((eb) => eb.and({ workspaceId, status: 'resolved' }))
     .where('queueId', 'in', queuesOf(workspaceId))
-    .where('resolvedAt', '<=', new Date(Date.parse(now) - autoCloseDays * DAY_MS).toISOString())
+    .where('resolvedAt', '<=', new Date(Date.parse(asOf) - autoCloseDays * DAY_MS).toISOString())
     .limit(BATCH)
     .execute();
   for (const ticket of tickets) await setField(change, ticket, { field: 'status', to: 'closed', automatic: true });
@@ -27,9 +28,9 @@ export async function closeDueTickets(change: Change): Promise<number> {
 export const closeResolvedTickets: Job = {
   name: 'close-resolved-tickets',
   everyMs: 15 * 60_000,
-  async run(platform) {
-    for (const { id } of await platform.db.selectFrom('workspaces').select('id').execute()) {
-      while ((await transact(platform, id, closeDueTickets)) === BATCH) await setImmediate();
-    }
+  perWorkspace: true,
+  async run(platform, { workspaceId, signal }) {
+    const closeBatch = async (change: Change) => closeDueTickets(change, await surelyAgo(change.db));
+    while ((await transact(platform, workspaceId, closeBatch)) === BATCH) await setImmediate(undefined, { signal });
   },
 };

@@ -3,7 +3,6 @@ import type { HistoryEntry, Ticket } from '@schooldesk/contract/tickets/schemas'
 import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
-import { searchEngines } from './search/engines';
 
 export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
   workspaceId: string;
@@ -29,30 +28,6 @@ declare module '../../platform/database/tables' {
     savedReplies: SavedReply & { workspaceId: string };
   }
 }
-
-const IN_QUEUE = ['workspaceId', 'queueId', 'status'] as const;
-
-/** The first four hold every column that their lists and counts test, so those never read a row that they skip. */
-const LIST_INDEXES = {
-  ticketsByStatus: [...IN_QUEUE, 'number', 'dueAt', 'location', 'hiddenFromPersonId'],
-  ticketsByPriority: [...IN_QUEUE, 'priority', 'number', 'hiddenFromPersonId'],
-  ticketsByAssignee: [...IN_QUEUE, 'assigneeId', 'number', 'hiddenFromPersonId'],
-  ticketsByDue: [...IN_QUEUE, 'dueAt', 'number', 'hiddenFromPersonId'],
-  ticketsByLocation: ['workspaceId', 'location', 'number'],
-} as const;
-
-/** Columns that point at another record and are often empty. */
-const LINK_INDEXES = {
-  ticketsByRequester: 'requesterId',
-  ticketsByDelegate: 'delegateId',
-  ticketsByAsset: 'assetId',
-  ticketsByPerson: 'personId',
-  ticketsByRequest: 'requestId',
-  ticketsByOriginal: 'duplicateOfId',
-  ticketsByPredecessor: 'followUpOfId',
-} as const;
-
-export type TicketIndex = keyof typeof LIST_INDEXES | keyof typeof LINK_INDEXES;
 
 export const ticketMigrations: Migrations = {
   '0001_090_tickets': async ({ db, dialect, text }) => {
@@ -86,12 +61,17 @@ export const ticketMigrations: Migrations = {
       .addColumn('version', 'integer', required)
       .addUniqueConstraint('ticketsNumber', ['workspaceId', 'number'])
       .execute();
-    for (const [name, columns] of Object.entries(LIST_INDEXES)) {
-      await db.schema
-        .createIndex(name)
-        .on('tickets')
-        .columns([...columns])
-        .execute();
+    const inQueue = ['workspaceId', 'queueId', 'status'];
+    // The first four hold every column that their lists and counts test, so those never read a row that they skip.
+    const listIndexes = {
+      ticketsByStatus: [...inQueue, 'number', 'dueAt', 'location', 'hiddenFromPersonId'],
+      ticketsByPriority: [...inQueue, 'priority', 'number', 'hiddenFromPersonId'],
+      ticketsByAssignee: [...inQueue, 'assigneeId', 'number', 'hiddenFromPersonId'],
+      ticketsByDue: [...inQueue, 'dueAt', 'number', 'hiddenFromPersonId'],
+      ticketsByLocation: ['workspaceId', 'location', 'number'],
+    };
+    for (const [name, columns] of Object.entries(listIndexes)) {
+      await db.schema.createIndex(name).on('tickets').columns(columns).execute();
     }
     // SQLite merges the ranges of several queues and statuses in order. PostgreSQL would sort them whole.
     if (dialect === 'postgres') {
@@ -101,7 +81,17 @@ export const ticketMigrations: Migrations = {
         .columns(['workspaceId', 'dueAt', 'number'])
         .execute();
     }
-    for (const [name, column] of Object.entries(LINK_INDEXES)) {
+    // Columns that point at another record and are often empty.
+    const linkIndexes = {
+      ticketsByRequester: 'requesterId',
+      ticketsByDelegate: 'delegateId',
+      ticketsByAsset: 'assetId',
+      ticketsByPerson: 'personId',
+      ticketsByRequest: 'requestId',
+      ticketsByOriginal: 'duplicateOfId',
+      ticketsByPredecessor: 'followUpOfId',
+    };
+    for (const [name, column] of Object.entries(linkIndexes)) {
       await db.schema
         .createIndex(name)
         .on('tickets')
@@ -151,7 +141,20 @@ export const ticketMigrations: Migrations = {
     await db.schema.createIndex('savedRepliesByWorkspace').on('savedReplies').column('workspaceId').execute();
   },
   '0001_094_ticket_search': async ({ db, dialect, text }) => {
-    await searchEngines[dialect].create(db);
+    const statements = {
+      sqlite: [
+        sql`create table "searchTicketSlots" (slot integer primary key, "workspaceId" text not null unique)`,
+        sql`create virtual table "searchTickets" using fts5(
+          tokens, content='', contentless_delete=1, detail=none, tokenize='ascii', prefix='2 3')`,
+      ],
+      postgres: [
+        sql`create table "searchTickets" (
+          "workspaceId" text collate "C", number integer, tokens tsvector not null, primary key ("workspaceId", number))`,
+        // Every search reads the whole list of pending entries, so it is kept short.
+        sql`create index "searchTicketsByToken" on "searchTickets" using gin (tokens) with (gin_pending_list_limit = 256)`,
+      ],
+    };
+    for (const statement of statements[dialect]) await statement.execute(db);
     await db.schema
       .createTable('searchTicketWords')
       .addColumn('workspaceId', text, required)

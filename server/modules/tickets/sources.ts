@@ -6,7 +6,10 @@ import type { Tables } from '../../platform/database/tables';
 import { workedQueues, worksQueue } from '../queues';
 import { type Condition, criteriaOf, inScope, narrowing, type TicketFilter, usersOfPerson } from './filter';
 import { canWorkFlag, visibleBecause } from './policy';
-import type { TicketIndex, TicketRow } from './schema';
+import type { TicketRow } from './schema';
+
+type QueueIndex = 'Status' | 'Priority' | 'Assignee' | 'Due';
+type TicketIndex = `ticketsBy${QueueIndex | 'Location' | 'Requester' | 'Delegate' | 'Asset' | 'Person'}`;
 
 /**
  * A part of a list that one index can give in order. "In my queues or asked by me" as one condition would make the

@@ -187,6 +187,8 @@ describe("a request's ticket", () => {
 });
 
 describe('closing', () => {
+  const close = () => closeResolvedTickets.run(desk.platform, { workspaceId: desk.workspaceId });
+
   async function resolvedDaysAgo(days) {
     const { id } = await ticketIn('open');
     await desk.act('technician', days * 24 * 60, (change) =>
@@ -202,7 +204,7 @@ describe('closing', () => {
       await resolvedDaysAgo(8),
     ];
     await say('requester', reopened, 'It is back');
-    await Promise.all([closeResolvedTickets.run(desk.platform), closeResolvedTickets.run(desk.platform)]);
+    await Promise.all([close(), close()]);
     expect((await read(old)).statusChanges.filter(({ to }) => to === 'closed')).toMatchObject([{ byId: null }]);
     expect([(await read(recent)).status, (await read(reopened)).status]).toEqual(['resolved', 'open']);
   });
@@ -210,7 +212,7 @@ describe('closing', () => {
   test("follows the workspace's number of days", async () => {
     const id = await resolvedDaysAgo(2.5);
     await desk.as('admin').put('/ticket-settings', { autoCloseDays: 2 });
-    await closeResolvedTickets.run(desk.platform);
+    await close();
     expect((await read(id)).status).toBe('closed');
   });
 });

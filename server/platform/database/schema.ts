@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { type Migrations, primary, required } from './migrate';
 
 export const platformMigrations: Migrations = {
@@ -37,5 +38,28 @@ export const platformMigrations: Migrations = {
       .addColumn('name', text, primary)
       .addColumn('startedAt', text, required)
       .execute();
+  },
+  '0002_000_tasks': async ({ db, text }) => {
+    await db.schema
+      .createTable('tasks')
+      .addColumn('id', text, primary)
+      .addColumn('name', text, required)
+      .addColumn('workspaceId', text, required)
+      .addColumn('payload', text, required)
+      .addColumn('attempts', 'integer', required)
+      .addColumn('scheduledAt', text, required)
+      .addColumn('dueAt', text)
+      .addColumn('leaseId', text)
+      .addColumn('lastError', text)
+      .execute();
+    await db.schema.createIndex('tasksByLane').on('tasks').columns(['name', 'workspaceId', 'dueAt']).execute();
+    await db.schema.createIndex('tasksByDue').on('tasks').columns(['dueAt', 'name', 'workspaceId']).execute();
+    // The last job tells when the desk last ran, so a wrong clock is noticed at the very first start.
+    const { rows } = await sql<{ at: string | null }>`select max("startedAt") as at from "jobRuns"`.execute(db);
+    if (rows[0]?.at) {
+      const clock = JSON.stringify({ seenAt: Date.parse(rows[0].at), jumps: [] });
+      await sql`insert into meta (key, value) values ('clock', ${clock})`.execute(db);
+    }
+    await db.schema.dropTable('jobRuns').execute();
   },
 };

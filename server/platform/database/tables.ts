@@ -11,7 +11,19 @@ export interface Tables {
   changeCounters: { workspaceId: string; topic: string; counter: number };
   settings: { workspaceId: string; key: string; value: string };
   throttles: { key: string; count: number; resetAt: string };
-  jobRuns: { name: string; startedAt: string };
+  tasks: {
+    id: string;
+    name: string;
+    workspaceId: string;
+    payload: string;
+    attempts: number;
+    /** When `dueAt` was set. */
+    scheduledAt: string;
+    /** While it runs, the end of its lease. Null once it is given up. */
+    dueAt: string | null;
+    leaseId: string | null;
+    lastError: string | null;
+  };
 }
 
 export type Db = Kysely<Tables>;

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { type Change, transact } from '../../../platform/change';
+import { surelyAgo } from '../../../platform/clock';
 import type { Job } from '../../../platform/jobs';
 
 const DAY_MS = 86_400_000;
@@ -8,9 +9,9 @@ const KEPT_DAYS = { read: 90, unread: 365 };
 const BATCH = 1000;
 
 /** Returns whether more may be left. */
-export async function removeOldItems(change: Change): Promise<boolean> {
-  const { db, workspaceId, now } = change;
-  const daysAgo = (days: number) => new Date(Date.parse(now) - days * DAY_MS).toISOString();
+export async function removeOldItems(change: Change, asOf = change.now): Promise<boolean> {
+  const { db, workspaceId } = change;
+  const daysAgo = (days: number) => new Date(Date.parse(asOf) - days * DAY_MS).toISOString();
   const old = db
     .selectFrom('notifications')
     .select('id')
@@ -26,9 +27,9 @@ export async function removeOldItems(change: Change): Promise<boolean> {
 export const inboxRetention: Job = {
   name: 'remove-old-notifications',
   everyMs: DAY_MS,
-  async run(platform) {
-    for (const { id } of await platform.db.selectFrom('workspaces').select('id').execute()) {
-      while (await transact(platform, id, removeOldItems)) await setImmediate();
-    }
+  perWorkspace: true,
+  async run(platform, { workspaceId, signal }) {
+    const removeBatch = async (change: Change) => removeOldItems(change, await surelyAgo(change.db));
+    while (await transact(platform, workspaceId, removeBatch)) await setImmediate(undefined, { signal });
   },
 };

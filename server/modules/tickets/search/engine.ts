@@ -1,4 +1,4 @@
-import type { Kysely, RawBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Db } from '../../../platform/database/tables';
 
 /** A ticket as the index knows it. Tokens hold only letters and digits, so none can act as an operator. */
@@ -11,7 +11,6 @@ export type Match = { token: string; prefix?: boolean } | { all: Match[] } | { a
 
 /** The little that differs between the databases. */
 export interface SearchEngine {
-  create(db: Kysely<unknown>): Promise<void>;
   /** Adds or replaces documents. */
   write(db: Db, workspaceId: string, documents: SearchDocument[]): Promise<void>;
   /** A table whose column `value` lists the tokens. */

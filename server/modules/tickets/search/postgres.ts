@@ -8,19 +8,7 @@ const RECENT = 3000;
 
 const workspaceToken = (workspaceId: string) => `w${workspaceId.replaceAll('-', '')}`;
 
-// Every search reads the whole list of pending entries, so it is kept short.
-const createWordIndex = sql`
-  create index "searchTicketsByToken" on "searchTickets" using gin (tokens) with (gin_pending_list_limit = 256)`;
-
 export const postgresSearch: SearchEngine = {
-  async create(db) {
-    await sql`create table "searchTickets" (
-      "workspaceId" text collate "C", number integer, tokens tsvector not null, primary key ("workspaceId", number))`.execute(
-      db,
-    );
-    await createWordIndex.execute(db);
-  },
-
   async write(db, workspaceId, documents) {
     const rows = documents.map(({ number, tokens }) => {
       const text = [workspaceToken(workspaceId), ...tokens].join(' ');
@@ -34,11 +22,14 @@ export const postgresSearch: SearchEngine = {
 
   async refill(db, fill) {
     await sql`truncate "searchTickets"`.execute(db);
-    await sql`drop index if exists "searchTicketsByToken"`.execute(db);
+    // Building the word index once is far quicker than keeping it up to date row by row.
+    const { rows: indexes } = await sql<{ definition: string }>`
+      select pg_get_indexdef('"searchTicketsByToken"'::regclass) as definition`.execute(db);
+    await sql`drop index "searchTicketsByToken"`.execute(db);
     // After a bulk load the planner knows nothing of these yet, and would read every message for each batch.
     await sql`analyze tickets, "ticketMessages"`.execute(db);
     await fill();
-    await createWordIndex.execute(db);
+    for (const { definition } of indexes) await sql.raw(definition).execute(db);
     await sql`analyze "searchTickets"`.execute(db);
   },
 

@@ -12,14 +12,6 @@ const rowId = (workspaceId: string, number: number) =>
   sql`((select slot from "searchTicketSlots" where "workspaceId" = ${workspaceId}) << 32) + cast(${number} as integer)`;
 
 export const sqliteSearch: SearchEngine = {
-  async create(db) {
-    await sql`create table "searchTicketSlots" (slot integer primary key, "workspaceId" text not null unique)`.execute(
-      db,
-    );
-    await sql`create virtual table "searchTickets" using fts5(
-      tokens, content='', contentless_delete=1, detail=none, tokenize='ascii', prefix='2 3')`.execute(db);
-  },
-
   async write(db, workspaceId, documents) {
     await sql`insert or ignore into "searchTicketSlots" ("workspaceId") values (${workspaceId})`.execute(db);
     const rows = documents.map(({ number, tokens }) => sql`(${rowId(workspaceId, number)}, ${tokens.join(' ')})`);

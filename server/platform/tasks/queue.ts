@@ -1,0 +1,88 @@
+import type { Change } from '../change';
+import type { Db, Tables } from '../database/tables';
+import { newId } from '../ids';
+import type { Task } from './task';
+
+export type TaskRow = Tables['tasks'];
+
+/** One workspace's tasks of one name. */
+export type Lane = Pick<TaskRow, 'name' | 'workspaceId'>;
+
+/** How far the clocks of two servers may differ. */
+const CLOCK_SLACK_MS = 60_000;
+
+const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();
+export const dueIn = (ms: number) => ({ scheduledAt: fromNow(0), dueAt: fromNow(ms) });
+
+/** The task exists only if the change commits. Its payload is JSON, and holds ids rather than records or secrets. */
+export async function queueTask<Payload extends object>(
+  { db, workspaceId }: Change,
+  { name }: Task<Payload>,
+  payload: Payload,
+  { delayMs = 0 } = {},
+): Promise<void> {
+  await db
+    .insertInto('tasks')
+    .values({ id: newId(), name, workspaceId, payload: JSON.stringify(payload), attempts: 0, ...dueIn(delayMs) })
+    .execute();
+}
+
+/** A wait that began in the future was set by a clock that has gone back since, so it begins again now. */
+export async function restartFutureWaits(db: Db): Promise<void> {
+  const rows = await db
+    .selectFrom('tasks')
+    .select(['id', 'scheduledAt', 'dueAt'])
+    .where('scheduledAt', '>', fromNow(CLOCK_SLACK_MS))
+    .execute();
+  for (const { id, scheduledAt, dueAt } of rows) {
+    if (dueAt === null) continue;
+    await db
+      .updateTable('tasks')
+      .set(dueIn(Date.parse(dueAt) - Date.parse(scheduledAt)))
+      .where((eb) => eb.and({ id, scheduledAt }))
+      .execute();
+  }
+}
+
+export const listDueLanes = (db: Db): Promise<Lane[]> =>
+  db.selectFrom('tasks').select(['name', 'workspaceId']).distinct().where('dueAt', '<=', fromNow(0)).execute();
+
+/** Takes the lane's oldest due task. It falls due again when the lease ends, which is how it outlives a crash. */
+export function leaseNext(db: Db, lane: Lane, leaseMs: number): Promise<TaskRow | undefined> {
+  const now = fromNow(0);
+  const oldest = db
+    .selectFrom('tasks')
+    .select('id')
+    .where((eb) => eb.and(lane))
+    .where('dueAt', '<=', now)
+    .orderBy('dueAt')
+    .limit(1);
+  return (
+    db
+      .updateTable('tasks')
+      .set((eb) => ({ leaseId: newId(), attempts: eb('attempts', '+', 1), ...dueIn(leaseMs) }))
+      .where('id', '=', oldest)
+      // PostgreSQL checks this again after waiting for another server that chose the same row.
+      .where('dueAt', '<=', now)
+      .returningAll()
+      .executeTakeFirst()
+  );
+}
+
+export async function removeTask(db: Db, { id }: TaskRow): Promise<void> {
+  await db.deleteFrom('tasks').where('id', '=', id).execute();
+}
+
+/** Without a wait the task is given up, and its row stays. Does nothing once another attempt holds the lease. */
+export async function releaseTask(db: Db, row: TaskRow, { waitMs, error }: { waitMs?: number; error?: string }) {
+  await db
+    .updateTable('tasks')
+    .set({
+      ...(waitMs === undefined ? { dueAt: null } : dueIn(waitMs)),
+      leaseId: null,
+      attempts: error === undefined ? 0 : row.attempts,
+      lastError: error ?? null,
+    })
+    .where((eb) => eb.and({ id: row.id, leaseId: row.leaseId }))
+    .execute();
+}
