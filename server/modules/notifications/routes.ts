@@ -1,7 +1,8 @@
 import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
 import { read, write } from '../../platform/http/routes';
+import { countUnread } from './inbox/count';
 import { markOneRead, markRead } from './inbox/marking';
-import { countUnread, listInbox, readItem } from './inbox/queries';
+import { listInbox, readItem } from './inbox/queries';
 
 export const notificationRoutes = [
   read('GET /notifications', READS_NOTIFICATIONS, (call) => listInbox(call, call.query)),

@@ -113,6 +113,6 @@ export async function turnSentencesIntoNews({ db, text }: MigrationTools): Promi
   const index = (name: string, ...columns: string[]) =>
     db.schema.createIndex(name).on('notifications').columns(columns);
   await index('notificationsByUser', 'userId', 'createdAt', 'id', 'scope').execute();
-  await index('notificationsUnread', 'userId', 'scope').where(sql.ref('read'), '=', 0).execute();
+  await index('notificationsUnread', 'userId', 'scope', 'createdAt').where(sql.ref('read'), '=', 0).execute();
   await index('notificationsByRecord', 'recordId').execute();
 }

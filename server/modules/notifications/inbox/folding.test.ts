@@ -56,7 +56,7 @@ test('a burst follows its tickets as they move or turn urgent', async () => {
   ]);
 });
 
-test('the count stops at 100, and finds a few items behind any number that are out of sight', async () => {
+test('the count stops at 100, and finds a few items behind many that are out of sight', async () => {
   await emptyInboxes();
   await insert({ queueId: desk.queueIds.Facilities }, 60);
   const [{ id, ...item }] = await desk.platform.db

@@ -1,4 +1,4 @@
-import { BURST, MOST_COUNTED } from '@schooldesk/contract/notifications/rules';
+import { BURST } from '@schooldesk/contract/notifications/rules';
 import type { InboxItem, InboxQuery } from '@schooldesk/contract/notifications/schemas';
 import { headlineOf } from '@schooldesk/contract/requests/answers';
 import type { Answers } from '@schooldesk/contract/requests/definition';
@@ -85,19 +85,6 @@ export async function listInbox(reading: Reading, { cursor, limit, fold }: Inbox
   const page = await readPage(limit);
   const hasRoomLeft = page.nextCursor !== null && page.items.length < limit;
   return hasRoomLeft ? readPage(BURST.most) : page;
-}
-
-export async function countUnread(reading: Reading) {
-  const unread = reading.db
-    .selectFrom('notifications')
-    .select('notifications.kind')
-    .where(await visibleItems(reading))
-    .where((eb) => eb('notifications.read', '=', eb.lit(0)))
-    .limit(MOST_COUNTED);
-  return reading.db
-    .selectFrom(unread.as('unread'))
-    .select((eb) => eb.fn.countAll<number>().as('unread'))
-    .executeTakeFirstOrThrow();
 }
 
 export async function readItem(reading: Reading, id: string) {

@@ -4,6 +4,7 @@ import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { compact } from 'es-toolkit';
 import { expressionBuilder } from 'kysely';
+import type { Actor } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
 import type { Tables } from '../../../platform/database/tables';
 import { listQueueNames, workedQueues } from '../../queues';
@@ -17,7 +18,8 @@ async function workedQueueIds({ db, actor }: Reading): Promise<string[]> {
   return worked === 'all' ? (await listQueueNames(db, actor.workspaceId)).map(({ id }) => id) : worked;
 }
 
-async function scopesOf(reading: Reading): Promise<string[]> {
+/** Testing these first lets an index pass over all that came from a queue which the user has left. */
+export async function scopesOf(reading: Reading): Promise<string[]> {
   const { actor } = reading;
   return compact([
     ...(allows(actor, USES_TICKETS) ? ['ticket', ...(await workedQueueIds(reading))] : []),
@@ -26,30 +28,28 @@ async function scopesOf(reading: Reading): Promise<string[]> {
   ]);
 }
 
-/**
- * The user's items, less those whose record they have lost sight of since. The scopes let an index pass over a whole
- * queue that they have left; each record then decides. Callers choose ids, so records of two kinds may share one.
- */
-export async function visibleItems(reading: Reading) {
-  const { actor } = reading;
-  const scopes = await scopesOf(reading);
-  if (scopes.length === 0) return eb.lit(false);
+export const ownItemsIn = (actor: Actor, scopes: string[]) =>
+  scopes.length === 0
+    ? eb.lit(false)
+    : eb('notifications.userId', '=', actor.id).and('notifications.scope', 'in', scopes);
+
+/** A user may have lost sight of a record since they were told. Callers choose ids, so two kinds may share one. */
+export function recordIsVisible(actor: Actor) {
   const ticket = eb.selectFrom('tickets').select('tickets.id').whereRef('tickets.id', '=', 'notifications.recordId');
   const request = eb
     .selectFrom('requests')
     .select('requests.id')
     .whereRef('requests.id', '=', 'notifications.recordId');
-  return eb.and([
-    eb('notifications.userId', '=', actor.id),
-    eb('notifications.scope', 'in', scopes),
-    // As `exists`, PostgreSQL would first collect every record that the user may see.
-    eb
-      .case('notifications.kind')
-      .when('ticket')
-      .then(eb(ticket.where(visibleTickets(actor)), 'is not', null))
-      .when('request')
-      .then(eb(request.where(visibleRequests(actor)), 'is not', null))
-      .else(eb.lit(true))
-      .end(),
-  ]);
+  // With `exists`, PostgreSQL might first collect every record that the user may see.
+  return eb
+    .case('notifications.kind')
+    .when('ticket')
+    .then(eb(ticket.where(visibleTickets(actor)), 'is not', null))
+    .when('request')
+    .then(eb(request.where(visibleRequests(actor)), 'is not', null))
+    .else(eb.lit(allows(actor, READS_ALERTS)))
+    .end();
 }
+
+export const visibleItems = async (reading: Reading) =>
+  eb.and([ownItemsIn(reading.actor, await scopesOf(reading)), recordIsVisible(reading.actor)]);
