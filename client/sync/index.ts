@@ -15,4 +15,5 @@ export {
 export type { NewChange, NewItem, OutboxItem, Outcome } from './outbox/types';
 export { uploadOf } from './outbox/uploads';
 export { useApiPages, useApiQuery, usePrefetch, useRefresh } from './reading/hooks';
+export { mutationHook } from './reading/mutationHook';
 export { useApiMutation } from './reading/useApiMutation';

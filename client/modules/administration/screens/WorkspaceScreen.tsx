@@ -8,14 +8,14 @@ import { useTranslation } from '@/i18n';
 import { administrationStrings } from '@/i18n/en/administration';
 import { commonStrings } from '@/i18n/en/common';
 import { timeZoneOptions } from '@/modules/workspaces/services/timeZones';
-import { useApiMutation } from '@/sync';
+import { useSaveWorkspace } from '../services/api';
 
 export function WorkspaceScreen() {
   const { t } = useTranslation(administrationStrings);
   const { t: common } = useTranslation(commonStrings);
   const { displayName, timeZone, enabledModules } = useAccount().workspace;
   const values = { displayName, timeZone, enabledModules };
-  const save = useApiMutation('PUT /workspace', { topic: 'access' });
+  const save = useSaveWorkspace();
   const form = useSchemaForm(workspaceSettingsInput, values, { values, resetOptions: { keepDirtyValues: true } });
   const { control } = form;
   const { field: modules, fieldState } = useController({ control, name: 'enabledModules' });

@@ -2,9 +2,9 @@ import { Button, EmptyState, PagedList, Stack } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
-import { useApiPages } from '@/sync';
 import { useCreateActions } from '@/modules/lookup/hooks/useCreateActions';
 import type { Match } from '@/modules/lookup/hooks/useScanToOpen';
+import { useAssets } from '../services/api';
 import { AssetRow } from './AssetRow';
 import { GroupLabel } from '@/modules/lookup/components/SearchResults';
 
@@ -25,7 +25,7 @@ function NoAssets() {
 export function AssetList({ selectedId, onOpen }: { selectedId?: string; onOpen: (match: Match) => void }) {
   const { t } = useTranslation(assetStrings);
   const styles = useStyles();
-  const assets = useApiPages('GET /assets', { topic: 'assets' });
+  const assets = useAssets();
   return (
     <PagedList
       query={assets}

@@ -6,11 +6,12 @@ import { Button, Inline, Picker, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
-import { useApiMutation } from '@/sync';
 import { useLookup } from '@/modules/lookup/hooks/useLookup';
 import { describePerson } from '@/modules/people/looks';
+import { useAssignAsset, useReturnAsset } from '../services/api';
 
 function PersonPicker({
   title,
@@ -46,12 +47,12 @@ export function Assignment({ asset }: { asset: Asset }) {
   const mayAssign = useAllows(READS_PEOPLE) && asset.status !== 'retired';
   const { tag } = asset;
   const params = { id: asset.id };
-  const options = { topic: 'assets', onError: (error: Error) => toast.error(errorMessage(error)) } as const;
-  const assign = useApiMutation('POST /assets/:id/assign', {
+  const options = { onError: toastFailure };
+  const assign = useAssignAsset({
     ...options,
     onSuccess: ({ assignedPersonName }) => toast.success(t('assigned', { tag, name: assignedPersonName ?? '' })),
   });
-  const returning = useApiMutation('POST /assets/:id/return', options);
+  const returning = useReturnAsset(options);
   // Nothing else remembers who had the asset, so a slip of the thumb has to be easy to take back.
   const takeBack = () => {
     const personId = asset.assignedPersonId;

@@ -1,14 +1,14 @@
 import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { OfflineError } from '@/common/api/errors';
 import { useAllows } from '@/common/session/access';
-import { useApiQuery } from '@/sync';
 import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
 import { useSavedRecords } from '@/modules/lookup/hooks/useSavedRecords';
+import { useAssetRecord } from '../services/api';
 
 /** Offline, `summary` is also there for an asset that was never opened. Without an id or permission, nothing is fetched. */
 export function useAsset(id: string | null | undefined) {
   const enabled = useAllows(READS_ASSETS) && Boolean(id);
-  const query = useApiQuery('GET /assets/:id', { topic: 'assets', params: { id: id ?? '' }, save: true, enabled });
+  const query = useAssetRecord(id, enabled);
   const saved = useSavedRecords(query.error instanceof OfflineError).data;
   const summary: AssetSummary | undefined = query.data ?? saved?.asset(id ?? '');
   return { ...query, summary };

@@ -9,8 +9,8 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { assetStrings } from '@/i18n/en/assets';
-import { useApiMutation } from '@/sync';
 import { useAsset } from '../hooks/useAsset';
+import { useCreateAsset, useUpdateAsset } from '../services/api';
 
 const BLANK = { tag: '', name: '', serial: null, model: null, location: null, status: 'in_use' } as const;
 const CODE = { autoCapitalize: 'characters', autoCorrect: false } as const;
@@ -23,8 +23,8 @@ export function AssetForm({ asset }: { asset?: Asset }) {
   const form = useSchemaForm(assetFieldsInput, opened ?? BLANK);
   const { control } = form;
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const create = useApiMutation('POST /assets', { topic: 'assets' });
-  const update = useApiMutation('PATCH /assets/:id', { topic: 'assets' });
+  const create = useCreateAsset();
+  const update = useUpdateAsset();
 
   const submit = submitWith(form, async (body) => {
     const { id } = await (opened

@@ -1,17 +1,17 @@
 import { type AttachmentParentType, PARENT_TOPICS } from '@schooldesk/contract/attachments/rules';
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import type { ReactNode } from 'react';
-import { hasStatus } from '@/common/api/errors';
 import { confirm, EmptyState, IconButton, Inline, Pill, Text, toast } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
-import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
-import { uploadOf, useApiMutation, useKeepFile, useOutbox } from '@/sync';
+import { uploadOf, useKeepFile, useOutbox } from '@/sync';
 import { useFileIntake } from '../hooks/useFileIntake';
 import { useRecordFiles } from '../hooks/useRecordFiles';
+import { useRemoveAttachment } from '../services/api';
 import { AttachButtons } from './AttachButtons';
 import { DropZone } from './DropZone';
 import { FileRow } from './FileRow';
@@ -50,10 +50,10 @@ function Origin({ attachment }: { attachment: Attachment }) {
 
 function RemoveButton({ attachment: { id, fileName: name, parentType } }: { attachment: Attachment }) {
   const { t } = useTranslation(attachmentStrings);
-  const removal = useApiMutation('DELETE /attachments/:id', {
+  const removal = useRemoveAttachment({
     topic: PARENT_TOPICS[parentType],
     onSuccess: () => toast.success(t('list.removed')),
-    onError: (error) => hasStatus(error, 403) || toast.error(errorMessage(error)),
+    onError: toastFailure,
   });
   async function remove() {
     const question = { title: t('list.removeTitle'), message: t('list.removeMessage', { name }) };

@@ -5,7 +5,7 @@ import { formatDateTime } from '@/common/dates';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { auditStrings } from '@/i18n/en/audit';
-import { useApiPages, useApiQuery } from '@/sync';
+import { useAuditLog, useFilteredUser } from '../services/api';
 
 const KINDS = [undefined, 'signIns', 'changes'] as const;
 const WARNINGS = ['signIn.failed', 'signIn.tokenReused'];
@@ -15,12 +15,8 @@ export function AuditLogScreen() {
   const navigation = useAppNavigation<'AuditLog'>();
   const userId = useParams<'AuditLog'>()?.userId;
   const [kind, setKind] = useState<(typeof KINDS)[number]>();
-  const entries = useApiPages('GET /audit', { topic: 'access', query: { kind, userId }, staleTime: 0 });
-  const user = useApiQuery('GET /users/:id', {
-    topic: 'access',
-    params: { id: userId ?? '' },
-    enabled: Boolean(userId),
-  });
+  const entries = useAuditLog({ kind, userId });
+  const user = useFilteredUser(userId);
   const name = user.data?.name ?? t('oneUser');
   return (
     <Screen

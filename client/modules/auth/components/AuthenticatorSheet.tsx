@@ -1,17 +1,13 @@
 import { passwordCheckInput } from '@schooldesk/contract/auth/inputs';
-import type { Enrolment } from '@schooldesk/contract/auth/schemas';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Sheet, Text, toast } from '@/common/components';
+import { Button, Sheet, Text } from '@/common/components';
 import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
-import { beginEnrolment, confirmEnrolment, removeAuthenticator, replaceRecoveryCodes } from '../services/security';
+import { type AuthenticatorTask, useAuthenticatorTask } from '../hooks/useAuthenticatorTask';
 import { CodeForm } from './CodeForm';
 import { EnrolmentKey } from './EnrolmentKey';
 import { RecoveryCodes } from './RecoveryCodes';
-
-export type AuthenticatorTask = 'enrol' | 'replaceCodes' | 'remove';
 
 const TITLES: Record<AuthenticatorTask, string> = {
   enrol: authStrings.t('enrol.title'),
@@ -22,18 +18,7 @@ const TITLES: Record<AuthenticatorTask, string> = {
 /** Every task starts with the password. Setting up then asks for a first code, and ends with recovery codes. */
 export function AuthenticatorSheet({ task, onClose }: { task: AuthenticatorTask; onClose: () => void }) {
   const { t } = useTranslation(authStrings);
-  const [enrolment, setEnrolment] = useState<Enrolment>();
-  const [codes, setCodes] = useState<string[]>();
-
-  async function begin(password: string) {
-    if (task === 'enrol') setEnrolment(await beginEnrolment(password));
-    else if (task === 'replaceCodes') setCodes((await replaceRecoveryCodes(password)).recoveryCodes);
-    else {
-      await removeAuthenticator(password);
-      toast.success(t('security.removed'));
-      onClose();
-    }
-  }
+  const { enrolment, codes, begin, confirmCode } = useAuthenticatorTask(task, onClose);
 
   return (
     <Sheet title={codes ? t('recovery.title') : TITLES[task]} onClose={onClose}>
@@ -42,7 +27,7 @@ export function AuthenticatorSheet({ task, onClose }: { task: AuthenticatorTask;
       ) : enrolment ? (
         <>
           <EnrolmentKey enrolment={enrolment} />
-          <CodeForm onSubmit={async (code) => setCodes((await confirmEnrolment(code)).recoveryCodes)} />
+          <CodeForm onSubmit={confirmCode} />
         </>
       ) : (
         <PasswordCheck onSubmit={begin} />

@@ -1,24 +1,18 @@
-import { passwordChangeInput } from '@schooldesk/contract/auth/inputs';
 import { View } from 'react-native';
-import { TextField, toast } from '@/common/components';
-import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { TextField } from '@/common/components';
+import { FormSheet, TextControl } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
 import { authStartupStrings } from '@/i18n/en/auth.startup';
-import { changePassword } from '../services/security';
+import { usePasswordChangeForm } from '../hooks/usePasswordChangeForm';
 import { newPasswordProps } from './newPasswordProps';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(authStrings);
   const { t: signIn } = useTranslation(authStartupStrings);
   const { email } = useAccount().user;
-  const form = useSchemaForm(passwordChangeInput, { password: '', newPassword: '' });
-  const submit = submitWith(form, async (values) => {
-    await changePassword(values);
-    toast.success(t('security.passwordChanged'));
-    onClose();
-  });
+  const { form, submit } = usePasswordChangeForm(onClose);
   return (
     <FormSheet
       title={t('security.changePassword')}

@@ -6,7 +6,7 @@ import { errorMessage } from '@/common/errors';
 import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { authStartupStrings } from '@/i18n/en/auth.startup';
-import type { Credentials } from '../hooks/useSignIn';
+import type { Credentials } from '../services/signIn';
 
 type PasswordFormProps = {
   busy: boolean;

@@ -2,16 +2,15 @@ import type { SessionSummary } from '@schooldesk/contract/auth/schemas';
 import { partition } from 'es-toolkit/array';
 import { Button, Card, IconButton, ListItem, Pill, QueryState, Section, toast } from '@/common/components';
 import { formatAgo, formatDateTime } from '@/common/dates';
-import { errorMessage } from '@/common/errors';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
-import { useApiMutation, useApiPages } from '@/sync';
+import { useEndOtherSessions, useEndSession, useSessions } from '../services/api';
 
 const ending = {
-  topic: 'access',
   onSuccess: () => toast.success(authStrings.t('sessions.ended')),
-  onError: (error: Error) => toast.error(errorMessage(error)),
-} as const;
+  onError: toastFailure,
+};
 
 function describe({ current, method, sharedDevice, createdAt, lastSeenAt }: SessionSummary): string {
   return [
@@ -25,9 +24,9 @@ function describe({ current, method, sharedDevice, createdAt, lastSeenAt }: Sess
 
 export function SessionList() {
   const { t } = useTranslation(authStrings);
-  const sessions = useApiPages('GET /me/sessions', { topic: 'access', staleTime: 0 });
-  const endOne = useApiMutation('DELETE /me/sessions/:id', ending);
-  const endOthers = useApiMutation('DELETE /me/sessions', ending);
+  const sessions = useSessions();
+  const endOne = useEndSession(ending);
+  const endOthers = useEndOtherSessions(ending);
   const [own, others] = partition(sessions.items ?? [], ({ current }) => current);
   return (
     <Section title={t('sessions.title')}>

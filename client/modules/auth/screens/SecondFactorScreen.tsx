@@ -1,7 +1,5 @@
-import type { Challenge, SessionGrant } from '@schooldesk/contract/auth/schemas';
+import type { Challenge } from '@schooldesk/contract/auth/schemas';
 import { useEffect, useState } from 'react';
-import { api } from '@/common/api/client';
-import { hasStatus } from '@/common/api/errors';
 import { Button, Text } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
@@ -12,8 +10,8 @@ import { SignInLayout } from '../components/SignInLayout';
 import { EnrolmentKey } from '../components/EnrolmentKey';
 import { DeadEnd } from '../components/LinkGate';
 import { RecoveryCodes } from '../components/RecoveryCodes';
-import { useNextStep } from '../hooks/useNextStep';
-import { holdSignIn, pendingSignIn, signInOptions, type SignInTarget } from '../services/signIn';
+import { useSecondFactor } from '../hooks/useSecondFactor';
+import { holdSignIn, pendingSignIn, type SignInTarget } from '../services/signIn';
 
 export function SecondFactorScreen() {
   const { t } = useTranslation(authStrings);
@@ -27,30 +25,15 @@ export function SecondFactorScreen() {
 function CodeStep({ pending, onExpired }: { pending: SignInTarget & Challenge; onExpired: () => void }) {
   const { t } = useTranslation(authStrings);
   const { t: common } = useTranslation(commonStrings);
-  const { address, challenge, enrolment } = pending;
+  const { enrolment } = pending;
   const navigation = useAppNavigation();
-  const follow = useNextStep();
   const [recovery, setRecovery] = useState(false);
-  const [enrolled, setEnrolled] = useState<SessionGrant>();
+  const { verify, recoveryCodes, finish } = useSecondFactor(pending, onExpired);
 
-  async function verify(code: string) {
-    try {
-      const grant = await api('POST /auth/second-factor', {
-        address,
-        body: { challenge, code, ...(await signInOptions(pending)) },
-      });
-      if (grant.recoveryCodes) setEnrolled(grant);
-      else await follow(grant, pending);
-    } catch (error) {
-      if (!hasStatus(error, 401)) throw error;
-      onExpired();
-    }
-  }
-
-  if (enrolled?.recoveryCodes) {
+  if (recoveryCodes) {
     return (
       <SignInLayout title={t('recovery.title')}>
-        <RecoveryCodes codes={enrolled.recoveryCodes} onSaved={() => follow(enrolled, pending)} />
+        <RecoveryCodes codes={recoveryCodes} onSaved={finish} />
       </SignInLayout>
     );
   }

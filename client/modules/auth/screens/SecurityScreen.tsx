@@ -3,16 +3,18 @@ import { useState } from 'react';
 import { Banner, Card, ListItem, Pill, QueryState, Screen, Section, Stack } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
-import { useApiQuery, useRefresh } from '@/sync';
-import { AuthenticatorSheet, type AuthenticatorTask } from '../components/AuthenticatorSheet';
+import { useRefresh } from '@/sync';
+import { AuthenticatorSheet } from '../components/AuthenticatorSheet';
+import type { AuthenticatorTask } from '../hooks/useAuthenticatorTask';
 import { ChangePasswordSheet } from '../components/ChangePasswordSheet';
 import { SessionList } from '../components/SessionList';
+import { useSecurity } from '../services/api';
 
 type Task = AuthenticatorTask | 'password';
 
 export function SecurityScreen() {
   const { t } = useTranslation(authStrings);
-  const security = useApiQuery('GET /me/security', { topic: 'access', staleTime: 0 });
+  const security = useSecurity();
   const refresh = useRefresh();
   const [task, setTask] = useState<Task>();
   const close = () => {

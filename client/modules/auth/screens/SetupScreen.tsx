@@ -1,49 +1,24 @@
-import { setupInput } from '@schooldesk/contract/workspaces/inputs';
-import { getCalendars } from 'expo-localization';
-import { api } from '@/common/api/client';
 import { Button, Text } from '@/common/components';
-import { FormError, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { sessionOptions } from '@/common/session/store';
+import { FormError, SelectControl, TextControl } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
 import { authStartupStrings } from '@/i18n/en/auth.startup';
-import { ownHost } from '@/modules/workspaces/services/config';
 import { timeZoneOptions } from '@/modules/workspaces/services/timeZones';
 import { SignInLayout } from '../components/SignInLayout';
 import { LinkGate } from '../components/LinkGate';
 import { newPasswordProps } from '../components/newPasswordProps';
-import { enterWith } from '../services/signIn';
-
-const checkLink = (token: string) => api('POST /setup/check', { body: { token } });
+import { useSetupForm } from '../hooks/useSetupForm';
+import { checkSetupLink } from '../services/links';
 
 export function SetupScreen() {
-  return <LinkGate check={checkLink}>{(token) => <SetupForm token={token} />}</LinkGate>;
-}
-
-/** A trial on one's own machine starts at an address that is no name for a workspace. */
-function suggestedAddress(): string {
-  const host = ownHost() ?? '';
-  return /^(localhost|[\d.]+)$/.test(host) ? '' : host;
+  return <LinkGate check={checkSetupLink}>{(token) => <SetupForm token={token} />}</LinkGate>;
 }
 
 function SetupForm({ token }: { token: string }) {
   const { t } = useTranslation(authStrings);
   const { t: signIn } = useTranslation(authStartupStrings);
-  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
-  const form = useSchemaForm(setupInput, {
-    displayName: '',
-    address: suggestedAddress(),
-    timeZone,
-    name: '',
-    email: '',
-    password: '',
-  });
+  const { form, submit, timeZone } = useSetupForm(token);
   const { control } = form;
-  const submit = submitWith(form, async (values) => {
-    await enterWith(
-      await api('POST /setup', { address: values.address, body: { ...values, token, ...sessionOptions } }),
-    );
-  });
   const plain = { autoCapitalize: 'none', autoCorrect: false } as const;
   return (
     <SignInLayout title={t('setup.title')} lead={t('setup.lead')} testID="setup">

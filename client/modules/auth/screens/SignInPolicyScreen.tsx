@@ -6,11 +6,11 @@ import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
 import { commonStrings } from '@/i18n/en/common';
 import { authStartupStrings } from '@/i18n/en/auth.startup';
-import { useApiMutation, useApiQuery } from '@/sync';
+import { useSaveSignInPolicy, useSignInPolicy } from '../services/api';
 
 export function SignInPolicyScreen() {
   const { t } = useTranslation(authStrings);
-  const policy = useApiQuery('GET /sign-in-policy', { topic: 'settings' });
+  const policy = useSignInPolicy();
   return (
     <Screen readable title={t('policy.title')}>
       <QueryState query={policy}>{(data) => <PolicyForm policy={data} />}</QueryState>
@@ -28,7 +28,7 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
   const { t } = useTranslation(authStrings);
   const { t: common } = useTranslation(commonStrings);
   const { t: signIn } = useTranslation(authStartupStrings);
-  const save = useApiMutation('PUT /sign-in-policy', { topic: 'settings' });
+  const save = useSaveSignInPolicy();
   const form = useSchemaForm(signInPolicyInput, policy, { values: policy, resetOptions: { keepDirtyValues: true } });
   const { control } = form;
   useDiscardGuard(form.formState.isDirty);

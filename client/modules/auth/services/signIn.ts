@@ -1,4 +1,5 @@
 import type { Challenge, SessionGrant } from '@schooldesk/contract/auth/schemas';
+import { api } from '@/common/api/client';
 import { beginSession, sessionOptions } from '@/common/session/store';
 import { rememberWorkspace } from '@/modules/workspaces/services/recent';
 import { readDeviceTokens, rememberDevice } from './device';
@@ -25,4 +26,17 @@ export async function enterWith(grant: SessionGrant): Promise<void> {
   await rememberDevice(grant);
   await rememberWorkspace(grant.workspace);
   await beginSession(grant);
+}
+
+export type Credentials = { email: string; password: string };
+
+export async function signInWithPassword(target: SignInTarget, { email, password }: Credentials) {
+  const { address } = target;
+  const body = { address, email, password, ...(await signInOptions(target)) };
+  return api('POST /auth/login', { address, body, quiet: true });
+}
+
+export async function answerChallenge(waiting: SignInTarget & Challenge, code: string) {
+  const { address, challenge } = waiting;
+  return api('POST /auth/second-factor', { address, body: { challenge, code, ...(await signInOptions(waiting)) } });
 }

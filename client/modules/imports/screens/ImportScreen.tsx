@@ -1,8 +1,8 @@
 import { IMPORT_SUBJECTS, type ImportSubject } from '@schooldesk/contract/imports/rules';
 import { useMutation } from '@tanstack/react-query';
-import { Button, Card, ListItem, Screen, Stack, Tabs, toast } from '@/common/components';
-import { errorMessage } from '@/common/errors';
+import { Button, Card, ListItem, Screen, Stack, Tabs } from '@/common/components';
 import { useAppNavigation, useParams } from '@/common/navigation';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { importStrings } from '@/i18n/en/imports';
@@ -17,7 +17,7 @@ function ExportCard({ subject }: { subject: ImportSubject }) {
   const { t: common } = useTranslation(commonStrings);
   const { mutate, isPending } = useMutation({
     mutationFn: saveExport,
-    onError: (error) => toast.error(errorMessage(error)),
+    onError: toastFailure,
   });
   return (
     <Card flush>

@@ -12,7 +12,7 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { FileList, markdownSourceOf } from '@/modules/attachments';
-import { useArticle } from '../hooks/articles';
+import { useArticle } from '../services/api';
 import { useArticleForm } from '../hooks/useArticleForm';
 import { ArticleBody } from './markdown/ArticleBody';
 import { NewerVersionSheet } from './NewerVersionSheet';

@@ -8,7 +8,8 @@ import { useAllows } from '@/common/session/access';
 import { useAfterPause } from '@/common/useAfterPause';
 import { useTranslation } from '@/i18n';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
-import { useArticles, useTags } from '../hooks/articles';
+import { useArticles } from '../hooks/articles';
+import { useTags } from '../services/api';
 import { Tags } from './Tags';
 
 const TYPING_PAUSE_MS = 150;

@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { FileList, markdownSourceOf } from '@/modules/attachments';
-import { useArticle } from '../hooks/articles';
+import { useArticle } from '../services/api';
 import { ArticleBody } from './markdown/ArticleBody';
 import { Tags } from './Tags';
 

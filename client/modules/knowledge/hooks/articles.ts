@@ -2,9 +2,7 @@ import { searchableWords } from '@schooldesk/contract/knowledge/rules';
 import type { ArticleSummary } from '@schooldesk/contract/knowledge/schemas';
 import { foldedWords } from '@schooldesk/contract/text';
 import { useOnline } from '@/common/api/connection';
-import { useApiPages, useApiQuery } from '@/sync';
-
-const topic = 'articles';
+import { useArticlePages } from '../services/api';
 
 type Filter = { q?: string; tag?: string };
 
@@ -13,16 +11,9 @@ function passes({ title, tags }: ArticleSummary, { q = '', tag }: Filter) {
   return (!tag || tags.includes(tag)) && foldedWords(q).every((word) => text.includes(word));
 }
 
-/** Only the whole list is saved on the device. Offline, a filter sifts that by title and tags. */
+/** Offline, the saved list is filtered by title and tags. */
 export function useArticles(filter: Filter) {
   const online = useOnline();
-  const { q, tag }: Filter = online ? filter : {};
-  const query = { q, tag, brief: 'true' };
-  const list = useApiPages('GET /articles', { topic, query, save: !q && !tag, keepPrevious: true });
+  const list = useArticlePages(online ? filter : {});
   return { ...list, online, items: online ? list.items : list.items?.filter((item) => passes(item, filter)) };
 }
-
-export const useTags = () => useApiQuery('GET /article-tags', { topic, save: true }).data?.items ?? [];
-
-export const useArticle = (id: string | undefined) =>
-  useApiQuery('GET /articles/:id', { topic, params: { id: id ?? '' }, save: true, enabled: Boolean(id) });

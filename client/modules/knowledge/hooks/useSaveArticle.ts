@@ -1,7 +1,7 @@
 import type { Article, ArticleFields } from '@schooldesk/contract/knowledge/schemas';
 import { useState } from 'react';
 import { hasStatus } from '@/common/api/errors';
-import { useApiMutation } from '@/sync';
+import { useCreateArticle, useUpdateArticle } from '../services/api';
 
 export type EditedVersion = Pick<Article, 'id' | 'version'>;
 
@@ -9,8 +9,8 @@ export type EditedVersion = Pick<Article, 'id' | 'version'>;
 export function useSaveArticle(opened: EditedVersion | undefined) {
   const [base, setBase] = useState(opened);
   const [rival, setRival] = useState<Article>();
-  const create = useApiMutation('POST /articles', { topic: 'articles' });
-  const update = useApiMutation('PATCH /articles/:id', { topic: 'articles' });
+  const create = useCreateArticle();
+  const update = useUpdateArticle();
 
   /** Gives nothing after a conflict. Saving while the rival is shown replaces it. */
   async function save(body: ArticleFields): Promise<Article | undefined> {

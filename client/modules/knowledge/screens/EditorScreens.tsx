@@ -3,7 +3,7 @@ import { useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { ArticleEditor } from '../components/ArticleEditor';
-import { useArticle } from '../hooks/articles';
+import { useArticle } from '../services/api';
 
 export function NewArticleScreen() {
   return <ArticleEditor />;

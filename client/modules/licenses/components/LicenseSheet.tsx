@@ -3,13 +3,13 @@ import { DateControl, FormSheet, NumberControl, submitWith, TextControl, useSche
 import { changedFields } from '@/common/forms/changedFields';
 import { useTranslation } from '@/i18n';
 import { licenseStrings } from '@/i18n/en/licenses';
-import { useApiMutation } from '@/sync';
+import { useCreateLicense, useDeleteLicense, useUpdateLicense } from '../services/api';
 
 export function LicenseSheet({ license, onClose }: { license?: License; onClose: () => void }) {
   const { t } = useTranslation(licenseStrings);
-  const create = useApiMutation('POST /licenses', { topic: 'licenses' });
-  const edit = useApiMutation('PATCH /licenses/:id', { topic: 'licenses' });
-  const remove = useApiMutation('DELETE /licenses/:id', { topic: 'licenses' });
+  const create = useCreateLicense();
+  const edit = useUpdateLicense();
+  const remove = useDeleteLicense();
   const form = useSchemaForm(licenseInput, license ?? { product: '', seatsUsed: 0, expiresOn: '' });
   const { control } = form;
 

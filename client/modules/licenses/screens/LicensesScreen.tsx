@@ -5,13 +5,13 @@ import { EmptyState, PagedList, Screen } from '@/common/components';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { licenseStrings } from '@/i18n/en/licenses';
-import { useApiPages } from '@/sync';
 import { LicenseRow } from '../components/LicenseRow';
 import { LicenseSheet } from '../components/LicenseSheet';
+import { useLicenses } from '../services/api';
 
 export function LicensesScreen() {
   const { t } = useTranslation(licenseStrings);
-  const licenses = useApiPages('GET /licenses', { topic: 'licenses', save: true });
+  const licenses = useLicenses();
   const [editing, setEditing] = useState<{ license?: License }>();
   const add = useAllows(EDITS_LICENSES) ? { label: t('add'), onPress: () => setEditing({}) } : undefined;
   return (

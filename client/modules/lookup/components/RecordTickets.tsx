@@ -7,8 +7,8 @@ import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { lookupStrings } from '@/i18n/en/lookup';
 import { StatusPill } from '@/modules/tickets/components/marks';
-import { useApiPages } from '@/sync';
 import { joinWithDots } from '@/common/text';
+import { useTicketPages } from '@/modules/tickets/services/api';
 
 type About = { assetId: string } | { personId: string };
 
@@ -27,7 +27,7 @@ export function RecordTickets({ about }: { about: About }) {
   const enabled = useAllows(USES_TICKETS);
   const ofAsset = 'assetId' in about;
   const query = { ...about, limit: PAGE, status: ofAsset ? undefined : ACTIVE_STATUSES.join(',') };
-  const tickets = useApiPages('GET /tickets', { topic: 'tickets', query, save: true, enabled });
+  const tickets = useTicketPages(query, enabled);
   if (!enabled) return null;
   const list = () =>
     tickets.items?.length ? (

@@ -8,7 +8,7 @@ import { useOnline } from '@/common/api/connection';
 import { OfflineError } from '@/common/api/errors';
 import { useAccount } from '@/common/session/access';
 import { useAfterPause } from '@/common/useAfterPause';
-import { useApiQuery } from '@/sync';
+import { useServerSearch } from '../services/api';
 import type { AssetSummary } from '../services/savedRecords';
 import { useSavedRecords } from './useSavedRecords';
 
@@ -28,12 +28,7 @@ export function useLookup(typed: string, only?: 'assets' | 'people') {
   const q = useAfterPause(wanted, PAUSE_MS);
   const viewer = useViewer();
   const online = useOnline();
-  const remote = useApiQuery('GET /search', {
-    topic: ['assets', 'people'],
-    query: { q, only },
-    enabled: online && q !== '',
-    keepPrevious: true,
-  });
+  const remote = useServerSearch({ q, only }, online && q !== '');
   const offline = !online || remote.error instanceof OfflineError;
 
   const { data: saved, dataUpdatedAt } = useSavedRecords(offline);

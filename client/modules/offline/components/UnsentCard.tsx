@@ -6,7 +6,8 @@ import { makeStyles, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { offlineStrings } from '@/i18n/en/offline';
-import { useApiQuery, useUploadProgress, type OutboxItem } from '@/sync';
+import { useTicketRecord } from '@/modules/tickets/services/api';
+import { useUploadProgress, type OutboxItem } from '@/sync';
 import { editableOf } from '@/sync/outbox/renewal';
 import type { UnreadableItem } from '@/sync/outbox/types';
 import { useUnsentActions } from '../hooks/useUnsentActions';
@@ -55,7 +56,7 @@ function Tools({ text, onOpen, onSave, onDiscard }: ToolsProps) {
 function FollowUpButton({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation(offlineStrings);
   const actions = useUnsentActions();
-  const closed = useApiQuery('GET /tickets/:id', { topic: 'tickets', params: { id: ticketId }, save: true });
+  const closed = useTicketRecord(ticketId);
   return (
     <Button
       compact

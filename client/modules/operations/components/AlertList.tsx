@@ -5,7 +5,7 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useAlert, useAlerts } from '../hooks/queries';
+import { useAlert, useAlerts } from '../services/api';
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { Column } from './Column';

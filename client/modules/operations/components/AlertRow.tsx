@@ -1,24 +1,22 @@
 import { ACKNOWLEDGES_ALERTS } from '@schooldesk/contract/operations/rules';
 import type { Alert } from '@schooldesk/contract/operations/schemas';
 import { compact } from 'es-toolkit';
-import { hasStatus } from '@/common/api/errors';
 import { Button, Icon, Inline, Pill, Row, Stack, Text, toast } from '@/common/components';
 import { formatAgo, formatDateTime } from '@/common/dates';
-import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
+import { toastFailure } from '@/common/toastFailure';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useApiMutation } from '@/sync';
 import { SEVERITY_TONES } from '../looks';
+import { useAcknowledgeAlert } from '../services/api';
 
 function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }) {
   const { t } = useTranslation(operationsStrings);
-  const acknowledge = useApiMutation('POST /alerts/:id/ack', {
-    topic: 'operations',
+  const acknowledge = useAcknowledgeAlert({
     onSuccess: () => toast.success(t('alerts.done')),
-    onError: (error) => hasStatus(error, 403) || toast.error(errorMessage(error)),
+    onError: toastFailure,
   });
   return (
     <Button

@@ -3,13 +3,12 @@ import { alertInput } from '@schooldesk/contract/operations/schemas';
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useApiMutation } from '@/sync';
-import { useServices } from '../hooks/queries';
+import { useRaiseAlert, useServices } from '../services/api';
 
 export function AlertSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(operationsStrings);
   const { items: services = [] } = useServices();
-  const raise = useApiMutation('POST /alerts', { topic: 'operations' });
+  const raise = useRaiseAlert();
   const form = useSchemaForm(alertInput, { title: '', severity: 'warning', serviceId: null });
   const { control } = form;
   const submit = submitWith(form, (body) => raise.mutateAsync({ body }).then(onClose));

@@ -7,7 +7,7 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useApiMutation } from '@/sync';
+import { useCreateMonitoringKey } from '../services/api';
 
 const PATHS = ['/api/monitoring/checks', '/api/monitoring/alerts'];
 
@@ -36,7 +36,7 @@ function NewSecret({ secret, onClose }: { secret: string; onClose: () => void })
 
 export function KeySheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(operationsStrings);
-  const make = useApiMutation('POST /monitoring-keys', { topic: 'operations' });
+  const make = useCreateMonitoringKey();
   const form = useSchemaForm(monitoringKeyInput, { name: '' });
   const { control } = form;
   const submit = submitWith(form, (body) => make.mutateAsync({ body }));

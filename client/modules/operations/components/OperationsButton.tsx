@@ -3,7 +3,7 @@ import { IconButton } from '@/common/components';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useOpenAlertCount, useServices } from '../hooks/queries';
+import { useOpenAlertCount, useServices } from '../services/api';
 import { useOpenOperations } from '../hooks/useOpenOperations';
 
 /** Keeps Operations one tap from every main screen of a phone. */

@@ -3,8 +3,8 @@ import { type ServiceHealth, serviceInput } from '@schooldesk/contract/operation
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useApiMutation } from '@/sync';
 import { STATE_LOOKS } from '../looks';
+import { useCreateService, useDeleteService, useUpdateService } from '../services/api';
 
 const STATE_OPTIONS = SERVICE_STATES.map((value) => ({
   value,
@@ -14,9 +14,9 @@ const STATE_OPTIONS = SERVICE_STATES.map((value) => ({
 
 export function ServiceSheet({ service, onClose }: { service?: ServiceHealth; onClose: () => void }) {
   const { t } = useTranslation(operationsStrings);
-  const create = useApiMutation('POST /services', { topic: 'operations' });
-  const update = useApiMutation('PUT /services/:id', { topic: 'operations' });
-  const removal = useApiMutation('DELETE /services/:id', { topic: 'operations' });
+  const create = useCreateService();
+  const update = useUpdateService();
+  const removal = useDeleteService();
   const form = useSchemaForm(serviceInput, service ?? { service: '', state: 'operational', message: null });
   const { control } = form;
 

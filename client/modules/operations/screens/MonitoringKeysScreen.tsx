@@ -1,19 +1,17 @@
 import type { MonitoringKey } from '@schooldesk/contract/operations/schemas';
 import { useState } from 'react';
-import { hasStatus } from '@/common/api/errors';
-import { Button, Card, confirm, EmptyState, ListItem, QueryState, Screen, Text, toast } from '@/common/components';
+import { Button, Card, confirm, EmptyState, ListItem, QueryState, Screen, Text } from '@/common/components';
 import { formatAgo } from '@/common/dates';
-import { errorMessage } from '@/common/errors';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useApiMutation, useApiQuery } from '@/sync';
 import { KeySheet } from '../components/KeySheet';
+import { useMonitoringKeys, useRevokeMonitoringKey } from '../services/api';
 
 function KeyLine({ id, name, lastUsedAt }: MonitoringKey) {
   const { t } = useTranslation(operationsStrings);
-  const revocation = useApiMutation('DELETE /monitoring-keys/:id', {
-    topic: 'operations',
-    onError: (error) => hasStatus(error, 403) || toast.error(errorMessage(error)),
+  const revocation = useRevokeMonitoringKey({
+    onError: toastFailure,
   });
   const revoke = async () => {
     const question = { title: t('keys.revokeTitle', { name }), message: t('keys.revokeMessage') };
@@ -41,7 +39,7 @@ function KeyLine({ id, name, lastUsedAt }: MonitoringKey) {
 
 export function MonitoringKeysScreen() {
   const { t } = useTranslation(operationsStrings);
-  const keys = useApiQuery('GET /monitoring-keys', { topic: 'operations' });
+  const keys = useMonitoringKeys();
   const [making, setMaking] = useState(false);
   const add = { label: t('keys.add'), onPress: () => setMaking(true) };
   return (

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { peopleStrings } from '@/i18n/en/people';
-import { usePerson } from '../hooks/usePerson';
+import { usePerson } from '../services/api';
 import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
 import { NewTicketButton, Note, RecordTickets } from '@/modules/lookup/components/RecordTickets';

@@ -17,9 +17,8 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { peopleStrings } from '@/i18n/en/people';
-import { useApiMutation } from '@/sync';
 import { Note } from '@/modules/lookup/components/RecordTickets';
-import { usePerson } from '../hooks/usePerson';
+import { useCreatePerson, usePerson, useUpdatePerson } from '../services/api';
 import { useViewer } from '@/modules/lookup/hooks/useLookup';
 
 const BLANK = { name: '', email: null, externalId: '', role: null, department: null, location: null, active: true };
@@ -34,8 +33,8 @@ export function PersonForm({ person }: { person?: Person }) {
   const form = useSchemaForm(personFieldsInput, opened ?? { ...BLANK, kind: kinds[0] });
   const { control } = form;
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const create = useApiMutation('POST /people', { topic: 'people' });
-  const update = useApiMutation('PATCH /people/:id', { topic: ['people', 'assets'] });
+  const create = useCreatePerson();
+  const update = useUpdatePerson();
 
   const submit = submitWith(form, async (body) => {
     const { id } = await (opened

@@ -7,14 +7,14 @@ import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from
 import { useTranslation } from '@/i18n';
 import { queueStrings } from '@/i18n/en/queues';
 import { MemberList } from '@/modules/users/components/MemberList';
-import { useApiMutation } from '@/sync';
+import { useCreateQueue, useUpdateQueue } from '../services/api';
 
 const kindOptions = QUEUE_KINDS.map((value) => ({ value, label: queueStrings.t(`kinds.${value}`) }));
 
 export function QueueSheet({ queue, onClose }: { queue?: Queue; onClose: () => void }) {
   const { t } = useTranslation(queueStrings);
-  const create = useApiMutation('POST /queues', { topic: 'access' });
-  const edit = useApiMutation('PATCH /queues/:id', { topic: 'access' });
+  const create = useCreateQueue();
+  const edit = useUpdateQueue();
   const [newMembers, setNewMembers] = useState<Queue['members']>();
   const form = useSchemaForm(newQueueInput, { name: queue?.name ?? '', kind: queue?.kind ?? 'it' });
   const { control } = form;

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { Card, ListItem, QueryState, Screen } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { queueStrings } from '@/i18n/en/queues';
-import { useApiQuery } from '@/sync';
 import { QueueSheet } from '../components/QueueSheet';
+import { useAllQueues } from '../services/api';
 
 export function QueuesScreen() {
   const { t } = useTranslation(queueStrings);
-  const queues = useApiQuery('GET /all-queues', { topic: 'access' });
+  const queues = useAllQueues();
   const [editing, setEditing] = useState<{ queue?: Queue }>();
   const add = { label: t('add'), onPress: () => setEditing({}) };
   return (

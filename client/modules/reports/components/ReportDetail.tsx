@@ -1,7 +1,6 @@
 import { EDITS_REPORTS } from '@schooldesk/contract/reports/rules';
 import type { Report, ReportResult } from '@schooldesk/contract/reports/schemas';
 import { useState } from 'react';
-import { downloadCsv } from '@/common/api/download';
 import {
   ActionMenu,
   Banner,
@@ -13,32 +12,27 @@ import {
   Screen,
   Stack,
   Text,
-  toast,
 } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
-import { errorMessage } from '@/common/errors';
 import { useAllows } from '@/common/session/access';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { reportStrings } from '@/i18n/en/reports';
-import { useApiMutation, useApiQuery } from '@/sync';
+import { useDeleteReport, useDownloadReport, useReport, useReportResult } from '../services/api';
 import { summaryOf } from '../services/summary';
 import { BarChart } from './BarChart';
 import { ReportSheet } from './ReportSheet';
 import { ResultTable } from './ResultTable';
 
-const showFailure = (error: unknown) => toast.error(errorMessage(error));
-
 export function ReportDetail({ id, onBack, onDeleted }: { id: string; onBack?: () => void; onDeleted: () => void }) {
   const { t } = useTranslation(reportStrings);
-  const source = { topic: 'reports', params: { id }, save: true } as const;
-  const { data: report } = useApiQuery('GET /reports/:id', source);
-  // Opening a report runs it. It does not follow every ticket change, since a run reads whole tables.
-  const result = useApiQuery('GET /reports/:id/result', { ...source, staleTime: 0 });
-  const remove = useApiMutation('DELETE /reports/:id', {
-    topic: 'reports',
+  const { data: report } = useReport(id);
+  const result = useReportResult(id);
+  const remove = useDeleteReport({
     onSuccess: onDeleted,
-    onError: showFailure,
+    onError: toastFailure,
   });
+  const download = useDownloadReport();
   const [editing, setEditing] = useState(false);
   const mayEdit = useAllows(EDITS_REPORTS);
 
@@ -77,16 +71,14 @@ export function ReportDetail({ id, onBack, onDeleted }: { id: string; onBack?: (
                 icon="refresh"
                 label={t('runAgain')}
                 busy={result.isFetching}
-                onPress={() => result.refetch({ throwOnError: true }).catch(showFailure)}
+                onPress={() => result.refetch({ throwOnError: true }).catch(toastFailure)}
               />
               <Button
                 compact
                 variant="tinted"
                 icon="download-outline"
                 label={t('export')}
-                onPress={() =>
-                  downloadCsv('GET /reports/:id/csv', report?.name ?? t('title'), { params: { id } }).catch(showFailure)
-                }
+                onPress={() => download.mutate({ id, name: report?.name ?? t('title') })}
               />
             </Inline>
             <Figures result={data} />

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { reportStrings } from '@/i18n/en/reports';
-import { useApiMutation } from '@/sync';
+import { useCreateReport, useUpdateReport } from '../services/api';
 
 const BLANK: ReportFields = { name: '', definition: { measure: 'tickets', groupBy: 'queue', period: 'month' } };
 
@@ -15,8 +15,8 @@ type ReportSheetProps = { report?: Report; onSaved?: (id: string) => void; onClo
 
 export function ReportSheet({ report, onSaved, onClose }: ReportSheetProps) {
   const { t } = useTranslation(reportStrings);
-  const create = useApiMutation('POST /reports', { topic: 'reports' });
-  const edit = useApiMutation('PUT /reports/:id', { topic: 'reports' });
+  const create = useCreateReport();
+  const edit = useUpdateReport();
   const form = useSchemaForm(reportInput, report ?? BLANK);
   const { control } = form;
   const { measure, groupBy } = useWatch({ control, name: 'definition' });

@@ -6,9 +6,9 @@ import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { reportStrings } from '@/i18n/en/reports';
-import { useApiPages } from '@/sync';
 import { ReportDetail } from '../components/ReportDetail';
 import { ReportSheet } from '../components/ReportSheet';
+import { useReports } from '../services/api';
 import { summaryOf } from '../services/summary';
 
 export function ReportsScreen() {
@@ -33,7 +33,7 @@ export function ReportsScreen() {
 
 function ReportList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: string) => void }) {
   const { t } = useTranslation(reportStrings);
-  const reports = useApiPages('GET /reports', { topic: 'reports', save: true });
+  const reports = useReports();
   const [adding, setAdding] = useState(false);
   const add = useAllows(EDITS_REPORTS) ? { label: t('add'), onPress: () => setAdding(true) } : undefined;
   return (

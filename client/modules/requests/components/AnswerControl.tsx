@@ -10,11 +10,10 @@ import { DateControl, NumberControl, TextControl } from '@/common/forms';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { useApiQuery } from '@/sync';
+import { useFormSuggestions } from '../services/api';
 import { PersonControl } from './PersonControl';
 
 const MOST_SUGGESTED = 6;
-const SUGGESTIONS_KEEP_MS = 10 * 60_000;
 
 interface Bound {
   control: Control<Answers, unknown, Answers>;
@@ -47,11 +46,7 @@ function Suggestions({ control, name, label, source }: Bound & { source: Suggest
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   const { roomy } = useLayout();
-  const { data } = useApiQuery('GET /request-form/suggestions', {
-    topic: 'assets',
-    save: true,
-    staleTime: SUGGESTIONS_KEEP_MS,
-  });
+  const { data } = useFormSuggestions();
   const words = foldedWords(typeof field.value === 'string' ? field.value : '');
   const matches = (data?.[source] ?? []).filter((known) => words.every((word) => foldText(known).includes(word)));
   if (matches.length === 0) return null;

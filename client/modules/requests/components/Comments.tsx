@@ -9,34 +9,22 @@ import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { useDraft, useParked, usePending } from '@/sync';
-import { requestPath, requestName } from '../looks';
+import { useDraft } from '@/sync';
+import { commentItem, useUnsentComments } from '../services/comments';
 import { Comment } from './Comment';
 
-const ENDPOINT = 'POST /requests/:id/comments';
-
-function Composer({ request: { id, type } }: { request: RequestDetail }) {
+function Composer({ request }: { request: RequestDetail }) {
   const { t } = useTranslation(requestStrings);
   const styles = useStyles();
-  const draft = useDraft(`comment:${id}`, { body: '' });
+  const draft = useDraft(`comment:${request.id}`, { body: '' });
   const [problem, setProblem] = useState<string>();
 
   async function send() {
     const { data, error } = newCommentInput.safeParse(draft.value);
     setProblem(error?.issues[0]?.message);
     if (!data) return;
-    const { body } = data;
-    const described = { label: t('comments.on', { request: requestName(type) }), text: body, link: requestPath(id) };
     await draft
-      .send({
-        key: draft.id,
-        lane: id,
-        topic: 'requests',
-        endpoint: ENDPOINT,
-        params: { id },
-        body: { id: draft.id, body },
-        ...described,
-      })
+      .send(commentItem(request, { id: draft.id, body: data.body }))
       .catch((failure: unknown) => setProblem(errorMessage(failure)));
   }
 
@@ -67,8 +55,7 @@ export function Comments({ request }: { request: RequestDetail }) {
   const navigation = useAppNavigation();
   const { user } = useAccount();
   const { comments } = request;
-  const pending = usePending(ENDPOINT, request.id).filter(({ body }) => !comments.some(({ id }) => id === body.id));
-  const refused = useParked(request.id).find(({ endpoint }) => endpoint === ENDPOINT);
+  const { pending, refused } = useUnsentComments(request);
   return (
     <Card>
       <Section title={t('comments.title')}>

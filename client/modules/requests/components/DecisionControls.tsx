@@ -7,8 +7,8 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { requestStrings } from '@/i18n/en/requests';
 import { useDraft } from '@/sync';
-import { useRequestAction } from '../hooks/useRequestAction';
 import { titleOf } from '../looks';
+import { useDecideRequest } from '../services/api';
 
 const DOUBLE_TAP_MS = 600;
 let lastApprovalAt = -Infinity;
@@ -29,9 +29,11 @@ export function DecisionControls({ request, inList }: { request: ServiceRequest;
   const reason = useDraft(`rejection:${request.id}`, { note: '' });
   const [rejecting, setRejecting] = useState(reason.dirty);
   const [error, setError] = useState<string>();
-  const deciding = useRequestAction('POST /requests/:id/decision', ({ body }) => {
-    toast.success(t(`decision.${body.decision}`));
-    return reason.clear();
+  const deciding = useDecideRequest({
+    onSuccess(_request, { body }) {
+      toast.success(t(`decision.${body.decision}`));
+      return reason.clear();
+    },
   });
   const busy = deciding.isPending;
   const decide = (body: Decision) => deciding.mutate({ params: { id: request.id }, body });

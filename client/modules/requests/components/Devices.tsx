@@ -7,9 +7,8 @@ import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { useApiQuery } from '@/sync';
-import { useRequestAction } from '../hooks/useRequestAction';
 import { deviceLabel } from '../looks';
+import { type DeviceReturn, useHandOutDevice, useReturnDevice, useSpares } from '../services/api';
 import { WorkPart } from './WorkPart';
 
 function DeviceLine({ device, children }: { device: Device; children?: ReactNode }) {
@@ -30,11 +29,9 @@ function DeviceLine({ device, children }: { device: Device; children?: ReactNode
   );
 }
 
-const RETURNS = { checkIn: 'POST /requests/:id/check-in', takeBack: 'POST /requests/:id/take-back' } as const;
-
-function ReturnButton({ id, device, how }: { id: string; device: Device; how: keyof typeof RETURNS }) {
+function ReturnButton({ id, device, how }: { id: string; device: Device; how: DeviceReturn }) {
   const { t } = useTranslation(requestStrings);
-  const returning = useRequestAction(RETURNS[how]);
+  const returning = useReturnDevice(how);
   return (
     <Button
       compact
@@ -74,12 +71,7 @@ export function DevicesToCollect({ request: { id, toCollect, canCollect } }: { r
 function SparePicker({ id, onPick, onClose }: { id: string; onPick: (assetId: string) => void; onClose: () => void }) {
   const { t } = useTranslation(requestStrings);
   const [q, setQ] = useState('');
-  const { data, error, isFetching } = useApiQuery('GET /requests/:id/spares', {
-    topic: 'assets',
-    params: { id },
-    query: { q },
-    keepPrevious: true,
-  });
+  const { data, error, isFetching } = useSpares(id, q);
   return (
     <Picker
       title={t('work.handOut')}
@@ -103,9 +95,9 @@ export function DevicesHandedOut({ request }: { request: RequestDetail }) {
   const { id, handedOut, canHandOut, requesterName, ticket } = request;
   const total = request.formData.quantity ?? 1;
   const [picking, setPicking] = useState(false);
-  const handingOut = useRequestAction('POST /requests/:id/hand-out', () =>
-    toast.success(t('work.handedOutTo', { name: requesterName })),
-  );
+  const handingOut = useHandOutDevice({
+    onSuccess: () => toast.success(t('work.handedOutTo', { name: requesterName })),
+  });
   if (handedOut.length === 0 && !canHandOut) return null;
   return (
     <WorkPart title={t('work.handedOut')} progress={t('work.handedOutCount', { done: handedOut.length, total })}>

@@ -2,7 +2,6 @@ import { useAppNavigation } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { WidgetTile } from '@/modules/dashboard';
-import { REQUEST_TOPICS } from '../hooks/lists';
 
 export function PendingApprovalsTile() {
   const { t } = useTranslation(requestStrings);
@@ -10,7 +9,7 @@ export function PendingApprovalsTile() {
   return (
     <WidgetTile
       widgetKey="pending-approvals"
-      topic={REQUEST_TOPICS}
+      topic={['requests', 'access']}
       title={t('pendingApprovals')}
       icon="checkmark-done-outline"
       tone="blue"

@@ -11,7 +11,7 @@ import { SelectControl } from '@/common/forms';
 import { useAfterPause } from '@/common/useAfterPause';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { useApiQuery } from '@/sync';
+import { useFormPeople } from '../services/api';
 
 /** Each search is counted and audited, so it waits for a pause in typing. */
 const PAUSE_MS = 250;
@@ -30,12 +30,7 @@ export function PersonControl({ control, type, label, person, onPick }: PersonCo
   const online = useOnline();
   const q = useAfterPause(typed, PAUSE_MS);
   const searching = online && isPickerQuery(typed);
-  const { data, error, isPlaceholderData } = useApiQuery('GET /request-form/people', {
-    topic: 'people',
-    query: { type, q },
-    enabled: searching && isPickerQuery(q),
-    keepPrevious: true,
-  });
+  const { data, error, isPlaceholderData } = useFormPeople(type, q, searching);
   const people = (searching && !error && data?.items) || [];
 
   function explanation() {

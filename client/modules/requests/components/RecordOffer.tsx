@@ -10,14 +10,13 @@ import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { useApiMutation } from '@/sync';
 import { dateAhead, deviceLabel } from '../looks';
+import { useChangeRecord } from '../services/api';
 
 function OfferForm({ request, change }: { request: RequestDetail; change: RecordChange }) {
   const { t } = useTranslation(requestStrings);
   const form = useSchemaForm(recordChangeInput, { externalId: null, email: null });
-  const changing = useApiMutation('POST /requests/:id/record-change', {
-    topic: ['requests', 'people', 'tickets'],
+  const changing = useChangeRecord({
     onSuccess: () => toast.success(t('record.done')),
   });
   const submit = submitWith(form, (body) => changing.mutateAsync({ params: { id: request.id }, body }));

@@ -8,7 +8,7 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import type { ShownRequest } from '../hooks/unsent';
-import { usePrefetchRequest } from '../hooks/useRequest';
+import { usePrefetchRequest } from '../services/api';
 import { iconOf, statusLook, titleOf } from '../looks';
 import { joinWithDots } from '@/common/text';
 import { DecisionControls } from './DecisionControls';

@@ -3,12 +3,12 @@ import { Button, confirm, toast } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { useRequestAction } from '../hooks/useRequestAction';
 import { useRequestDraft } from '../hooks/useRequestDraft';
+import { useCancelRequest } from '../services/api';
 
 export function CancelButton({ id }: { id: string }) {
   const { t } = useTranslation(requestStrings);
-  const cancelling = useRequestAction('POST /requests/:id/cancel', () => toast.success(t('cancel.done')));
+  const cancelling = useCancelRequest({ onSuccess: () => toast.success(t('cancel.done')) });
   async function cancel() {
     const question = { title: t('cancel.title'), message: t('cancel.message'), cancelLabel: t('cancel.keep') };
     if (await confirm({ ...question, confirmLabel: t('cancel.action'), danger: true }))

@@ -3,13 +3,13 @@ import { Checkbox, Icon, Inline, Text } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { useRequestAction } from '../hooks/useRequestAction';
+import { useTickStep } from '../services/api';
 import { WorkPart } from './WorkPart';
 
 type Step = RequestDetail['steps'][number];
 
 function StepBox({ requestId, step }: { requestId: string; step: Step }) {
-  const ticking = useRequestAction('PUT /requests/:id/steps/:stepId');
+  const ticking = useTickStep();
   return (
     <Checkbox
       label={step.label}

@@ -1,27 +1,11 @@
 import { areAlike, type FilledForm } from '@schooldesk/contract/requests/answers';
-import type { RequestType } from '@schooldesk/contract/requests/catalog';
-import {
-  DECIDES_REQUESTS,
-  OPEN_STATUSES,
-  type RequestStatus,
-  type RequestView,
-} from '@schooldesk/contract/requests/rules';
-import { useAllows } from '@/common/session/access';
-import { useApiPages, useApiQuery } from '@/sync';
+import { OPEN_STATUSES } from '@schooldesk/contract/requests/rules';
+import { type RequestFilter, useRequestPages } from '../services/api';
 import { type ShownRequest, useUnsentRequests } from './unsent';
-
-/** Who may see or decide a request also follows teams and roles. */
-export const REQUEST_TOPICS = ['requests', 'access'] as const;
-
-export interface RequestFilter {
-  view: RequestView;
-  type?: RequestType;
-  status?: RequestStatus;
-}
 
 export function useRequestList(filter: RequestFilter) {
   const { view, type, status } = filter;
-  const query = useApiPages('GET /requests', { topic: REQUEST_TOPICS, query: filter, save: true });
+  const query = useRequestPages(filter);
   const unsent = useUnsentRequests().filter(
     (request) =>
       view === 'mine' &&
@@ -31,12 +15,6 @@ export function useRequestList(filter: RequestFilter) {
   );
   const items: ShownRequest[] = [...unsent, ...(query.items ?? [])];
   return { query, items };
-}
-
-export function useAwaitingCount(): number | undefined {
-  const enabled = useAllows(DECIDES_REQUESTS);
-  const { data } = useApiQuery('GET /request-counts', { topic: REQUEST_TOPICS, save: true, enabled });
-  return enabled ? data?.awaiting : undefined;
 }
 
 /** Looks among the user's latest requests, which the device has even without a connection. */

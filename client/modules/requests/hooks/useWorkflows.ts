@@ -1,11 +1,11 @@
-import { PAGE_SIZE } from '@schooldesk/contract/api';
-import { useApiQuery } from '@/sync';
+import { useTeams } from '@/modules/users/services/api';
+import { useWorkflowList, useWorkflowQueues } from '../services/api';
 
 /** The workflows, with the teams and queues that they can name, as one query. */
 export function useWorkflows() {
-  const workflows = useApiQuery('GET /request-workflows', { topic: ['settings', 'access'] });
-  const teams = useApiQuery('GET /teams', { topic: 'access' });
-  const queues = useApiQuery('GET /queues', { topic: 'access', query: { limit: PAGE_SIZE.max } });
+  const workflows = useWorkflowList();
+  const teams = useTeams();
+  const queues = useWorkflowQueues();
   const all = [workflows, teams, queues];
   return {
     data: workflows.data &&

@@ -8,8 +8,8 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { requestStrings } from '@/i18n/en/requests';
-import { useApiMutation } from '@/sync';
 import { useWorkflows } from '../hooks/useWorkflows';
+import { useSaveWorkflow } from '../services/api';
 
 type Named = { id: string; name: string };
 const optionsOf = (records: Named[]) => records.map(({ id, name }) => ({ value: id, label: name }));
@@ -23,7 +23,7 @@ function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: 
   const form = useSchemaForm(workflowForm, { teamId, queueId, steps: mapValues(steps, (lines) => lines.join('\n')) });
   const { control, formState } = form;
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const saving = useApiMutation('PATCH /request-workflows/:type', { topic: ['settings', 'requests'] });
+  const saving = useSaveWorkflow();
   const submit = submitWith(form, async (body) => {
     await saving.mutateAsync({ params: { type }, body });
     toast.success(t('workflows.saved'));

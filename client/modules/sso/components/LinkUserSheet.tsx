@@ -3,12 +3,12 @@ import { toast } from '@/common/components';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { ssoStrings } from '@/i18n/en/sso';
-import { useApiMutation } from '@/sync';
+import { useLinkSsoUser } from '../services/api';
 import { exactText } from './fieldProps';
 
 export function LinkUserSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(ssoStrings);
-  const link = useApiMutation('PUT /sso-links');
+  const link = useLinkSsoUser();
   const form = useSchemaForm(ssoLinkInput, { email: '', subject: '' });
   const submit = submitWith(form, async (body) => {
     await link.mutateAsync({ body });

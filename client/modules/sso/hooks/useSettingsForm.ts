@@ -4,16 +4,12 @@ import { endsSessions, isSameClient } from '@schooldesk/contract/sso/rules';
 import type { SsoCheck, SsoSettings } from '@schooldesk/contract/sso/schemas';
 import { omit } from 'es-toolkit/object';
 import { useState } from 'react';
-import { api } from '@/common/api/client';
 import { confirm, toast } from '@/common/components';
 import { submitWith, useDiscardGuard, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ssoStrings } from '@/i18n/en/sso';
-import { useApiMutation } from '@/sync';
-
-/** A provider that is slow at every step still gets its verdict. */
-const TEST_TIMEOUT_MS = 40_000;
+import { testSsoSettings, useSaveSsoSettings } from '../services/api';
 
 const fieldsOf = (settings: SsoSettings) => ({
   ...omit(settings, ['hasSecret', 'redirectUri', 'launchUrl', 'lastFailure']),
@@ -23,7 +19,7 @@ const fieldsOf = (settings: SsoSettings) => ({
 export function useSettingsForm(saved: SsoSettings) {
   const { t } = useTranslation(ssoStrings);
   const { t: common } = useTranslation(commonStrings);
-  const put = useApiMutation('PUT /sso-settings', { topic: 'settings' });
+  const put = useSaveSsoSettings();
   const values = fieldsOf(saved);
   const form = useSchemaForm(ssoSettingsInput, values, { values, resetOptions: { keepDirtyValues: true } });
   const [checks, setChecks] = useState<SsoCheck[]>();
@@ -42,7 +38,7 @@ export function useSettingsForm(saved: SsoSettings) {
 
   const test = submitWith(form, async (body) => {
     setTesting(true);
-    const asked = api('POST /sso-settings/test', { body, timeoutMs: TEST_TIMEOUT_MS });
+    const asked = testSsoSettings(body);
     setChecks((await asked.finally(() => setTesting(false))).checks);
   });
 

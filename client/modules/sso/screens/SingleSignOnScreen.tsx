@@ -6,7 +6,6 @@ import { FormError, ToggleControl } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ssoStrings } from '@/i18n/en/sso';
-import { useApiQuery } from '@/sync';
 import { AccessSection } from '../components/AccessSection';
 import { ChecksSheet } from '../components/ChecksSheet';
 import { DetailsSection } from '../components/DetailsSection';
@@ -14,13 +13,11 @@ import { GroupsSection } from '../components/GroupsSection';
 import { LinkUserSheet } from '../components/LinkUserSheet';
 import { ProviderSection } from '../components/ProviderSection';
 import { useSettingsForm } from '../hooks/useSettingsForm';
-
-/** Failed sign-ins change no topic, and an admin often waits here while trying one in another window. */
-const FAILURE_POLL_MS = 5000;
+import { useSsoSettings } from '../services/api';
 
 export function SingleSignOnScreen() {
   const { t } = useTranslation(ssoStrings);
-  const settings = useApiQuery('GET /sso-settings', { topic: 'settings', refetchInterval: FAILURE_POLL_MS });
+  const settings = useSsoSettings();
   if (settings.data) return <SettingsForm saved={settings.data} />;
   return (
     <Screen readable title={t('title')}>

@@ -6,7 +6,7 @@ import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/form
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import { useApiMutation } from '@/sync';
+import { useCreateSavedReply, useDeleteSavedReply, useUpdateSavedReply } from '../services/api';
 
 export function SavedReplyManager({ replies, onClose }: { replies: SavedReply[]; onClose: () => void }) {
   const { t } = useTranslation(ticketDetailStrings);
@@ -32,10 +32,9 @@ export function SavedReplyManager({ replies, onClose }: { replies: SavedReply[];
 function SavedReplyForm({ reply, onClose }: { reply?: SavedReply; onClose: () => void }) {
   const { t } = useTranslation(ticketDetailStrings);
   const { t: common } = useTranslation(commonStrings);
-  const topic = 'savedReplies';
-  const create = useApiMutation('POST /saved-replies', { topic });
-  const update = useApiMutation('PUT /saved-replies/:id', { topic });
-  const remove = useApiMutation('DELETE /saved-replies/:id', { topic });
+  const create = useCreateSavedReply();
+  const update = useUpdateSavedReply();
+  const remove = useDeleteSavedReply();
   const form = useSchemaForm(savedReplyInput, { title: reply?.title ?? '', body: reply?.body ?? '' });
 
   const save = submitWith(form, async (body) => {

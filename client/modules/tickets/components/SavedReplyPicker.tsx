@@ -1,18 +1,12 @@
 import { fillSavedReply } from '@schooldesk/contract/tickets/placeholders';
-import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { useState } from 'react';
 import { Button, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
-import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import { useApiQuery } from '@/sync';
+import { useSavedReplies } from '../services/api';
 import { digitFor } from './pickers';
 import { SavedReplyManager } from './SavedReplyManager';
-
-export function useSavedReplies() {
-  return useApiQuery('GET /saved-replies', { topic: 'savedReplies', save: true, enabled: useAllows(WORKS_TICKETS) });
-}
 
 interface SavedReplyPickerProps {
   /** Fills in the name. Left out, as for several tickets at once, the text keeps its placeholders. */

@@ -7,8 +7,8 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { WidgetFailure, WidgetFrame } from '@/modules/dashboard';
-import { useApiQuery } from '@/sync';
 import { DISPATCHES_TICKETS } from '../hooks/list/useTicketCounts';
+import { useFirstTickets } from '../services/api';
 import { TicketSummary } from './list/TicketSummary';
 import { useShownTickets } from '../hooks/useShownTickets';
 
@@ -24,7 +24,7 @@ export function UpNext() {
   const dispatches = useAllows(DISPATCHES_TICKETS);
   const view = dispatches ? 'unassigned' : works ? 'mine' : 'asked';
   const list = { view, sort: works ? 'due' : undefined } as const;
-  const query = useApiQuery('GET /tickets', { topic: 'tickets', query: { ...list, limit: MOST_SHOWN }, save: true });
+  const query = useFirstTickets({ ...list, limit: MOST_SHOWN }, { save: true });
   const tickets = useShownTickets(query.data?.items);
   const widget = { widgetKey: 'up-next', title: t(`upNext.${view}`) };
   if (query.error) {

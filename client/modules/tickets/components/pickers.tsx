@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import type { Named } from '../services/changes';
 import { PRIORITY_LOOKS, priorityLabel } from '../looks';
-import { useQueueNames, useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+import { useQueueNames, useWorkedQueues } from '@/modules/queues/services/api';
 
 type PickerProps<Value, Picked = Value> = { value?: Value; onPick: (picked: Picked) => unknown; onClose: () => void };
 

@@ -5,9 +5,10 @@ import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import type { PickedAsset } from '@/modules/assets/components/AssetPicker';
 import { useAsset } from '@/modules/assets/hooks/useAsset';
-import { usePerson } from '@/modules/people/hooks/usePerson';
-import { useApiQuery, useDraft } from '@/sync';
-import { useQueueNames, useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+import { usePerson } from '@/modules/people/services/api';
+import { useDraft } from '@/sync';
+import { useQueueNames, useWorkedQueues } from '@/modules/queues/services/api';
+import { useRequestersByEmail, useTicketRecord } from '../services/api';
 
 export type NewTicketParams = { assetId?: string; personId?: string; followUpOf?: string; queueId?: string };
 
@@ -30,20 +31,11 @@ const UNTOUCHED: Typed = {};
 const orElse = <Value>(typed: Value | undefined, prefilled: Value) => (typed === undefined ? prefilled : typed);
 
 function useOrigin({ assetId, personId, followUpOf }: NewTicketParams, works: boolean) {
-  const earlier = useApiQuery('GET /tickets/:id', {
-    topic: 'tickets',
-    params: { id: followUpOf ?? '' },
-    save: true,
-    enabled: Boolean(followUpOf),
-  }).data;
+  const earlier = useTicketRecord(followUpOf).data;
   const linkedId = assetId ?? earlier?.assetId;
   const summary = useAsset(linkedId).summary;
   const person = usePerson(personId).data;
-  const accounts = useApiQuery('GET /requesters', {
-    topic: [],
-    query: { q: person?.email ?? '' },
-    enabled: works && person?.kind === 'staff' && Boolean(person.email),
-  }).data?.items;
+  const accounts = useRequestersByEmail(person?.email, works && person?.kind === 'staff').data?.items;
   const earlierRequester = earlier?.requesterId ? { id: earlier.requesterId, name: earlier.requesterName ?? '' } : null;
   return {
     earlier,

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useAccount } from '@/common/session/access';
 import { usePending } from '@/sync';
 import { overlayTicket, type Shown, TICKET_WRITES, unsentTicket } from '../services/overlay';
-import { useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+import { useWorkedQueues } from '@/modules/queues/services/api';
 
 /** Rows with their pending writes laid over them. A row without any keeps its identity. */
 export function useShownTickets(tickets: readonly Ticket[] | undefined): Shown<Ticket>[] | undefined {

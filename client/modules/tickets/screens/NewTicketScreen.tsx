@@ -6,6 +6,7 @@ import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { AttachField, uploadsOf, useAttach } from '@/modules/attachments';
+import { newTicketItem } from '../services/changes';
 import { BLANK_VIEW } from '../services/list/listView';
 import { ticketPath } from '../looks';
 import { KindField, StaffFields } from '../components/create/fields';
@@ -25,25 +26,17 @@ export function NewTicketScreen() {
   const { id } = draft;
 
   const save = submitWith(form, async (checked) => {
-    const link = ticketPath(id);
     await draft.send(
-      {
-        key: id,
-        lane: id,
-        topic: 'tickets',
-        endpoint: 'POST /tickets',
-        body: { ...checked, id },
-        label: t('create.title'),
-        text: [checked.subject, checked.description, checked.location].filter(Boolean).join('\n\n'),
-        link,
-        shown: {
+      newTicketItem(
+        { ...checked, id },
+        {
           queueName: queue?.name ?? null,
           requesterName: requester?.name ?? null,
           assetTag: asset?.tag ?? null,
           assetName: asset?.name ?? null,
         },
-      },
-      ...uploadsOf(draft, { parentType: 'ticket', link }),
+      ),
+      ...uploadsOf(draft, { parentType: 'ticket', link: ticketPath(id) }),
     );
     if (!split) return navigation.replace('Ticket', { id });
     const source = worksQueue ? { queueId: queue?.id } : { view: 'asked' };

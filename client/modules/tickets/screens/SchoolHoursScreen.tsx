@@ -10,14 +10,14 @@ import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketSettingsStrings } from '@/i18n/en/tickets.settings';
 import { commonStrings } from '@/i18n/en/common';
-import { useApiMutation, useApiQuery } from '@/sync';
 import { ClosedDays } from '../components/ClosedDays';
+import { useSaveTicketSettings, useTicketSettings } from '../services/api';
 
 const dayOptions = range(7).map((day) => ({ value: String(day), label: formatWeekday(dayjs().day(day)) }));
 
 export function SchoolHoursScreen() {
   const { t } = useTranslation(ticketSettingsStrings);
-  const settings = useApiQuery('GET /ticket-settings', { topic: 'settings' });
+  const settings = useTicketSettings();
   if (settings.data) return <SchoolHoursForm settings={settings.data} />;
   return (
     <Screen readable title={t('title')}>
@@ -30,7 +30,7 @@ function SchoolHoursForm({ settings }: { settings: TicketSettings }) {
   const { t } = useTranslation(ticketSettingsStrings);
   const { t: common } = useTranslation(commonStrings);
   const { timeZone } = useAccount().workspace;
-  const save = useApiMutation('PUT /ticket-settings', { topic: 'settings' });
+  const save = useSaveTicketSettings();
   const form = useSchemaForm(ticketSettingsSchema, settings, {
     values: settings,
     resetOptions: { keepDirtyValues: true },

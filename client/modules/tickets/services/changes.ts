@@ -2,6 +2,7 @@ import type { Sent } from '@schooldesk/contract/endpoints';
 import type { Outcome as WorkOutcome } from '@schooldesk/contract/tickets/inputs';
 import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import type { NewItem } from '@/sync';
 import { ticketName, ticketPath } from '../looks';
@@ -58,4 +59,19 @@ export function statusEdits(from: TicketStatus, wish: StatusChoice, me: Named): 
   if (from !== 'new') return [move];
   const take = { ...assigneeEdit(me), bulk: wish.bulk };
   return wish.to === 'open' ? [take] : [take, move];
+}
+
+/** `shown` holds the names to show in place of the ids until the server has the ticket. */
+export function newTicketItem(body: Sent<'POST /tickets', 'body'> & { id: string }, shown: NewItem['shown']): NewItem {
+  return {
+    key: body.id,
+    lane: body.id,
+    topic: 'tickets',
+    endpoint: 'POST /tickets',
+    body,
+    label: ticketStrings.t('create.title'),
+    text: [body.subject, body.description, body.location].filter(Boolean).join('\n\n'),
+    link: ticketPath(body.id),
+    shown,
+  };
 }

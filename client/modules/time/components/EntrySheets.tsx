@@ -1,14 +1,14 @@
 import type { TimeEntry } from '@schooldesk/contract/time/schemas';
 import { useState } from 'react';
-import { Button, confirm, toast } from '@/common/components';
+import { Button, confirm } from '@/common/components';
 import { formatMinutes } from '@/common/dates';
-import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { timeStrings } from '@/i18n/en/time';
-import { useApiMutation } from '@/sync';
 import { useTimeActions } from '../hooks/useTimeActions';
+import { useCorrectTimeEntry, useDeleteTimeEntry } from '../services/api';
 import type { TimedTicket } from '../services/prompts';
 import { MinutesSheet } from './MinutesSheet';
 
@@ -31,11 +31,10 @@ export function CorrectTimeSheet({ entry, onClose }: { entry: TimeEntry; onClose
   const { t } = useTranslation(timeStrings);
   const { t: common } = useTranslation(commonStrings);
   const params = { id: entry.ticketId, entryId: entry.id };
-  const correction = useApiMutation('PATCH /tickets/:id/time-entries/:entryId', { topic: 'tickets' });
-  const removal = useApiMutation('DELETE /tickets/:id/time-entries/:entryId', {
-    topic: 'tickets',
+  const correction = useCorrectTimeEntry();
+  const removal = useDeleteTimeEntry({
     onSuccess: onClose,
-    onError: (error) => toast.error(errorMessage(error)),
+    onError: toastFailure,
   });
   const remove = async () => {
     const question = { title: t('removeTitle'), message: t('removeMessage', { time: formatMinutes(entry.minutes) }) };

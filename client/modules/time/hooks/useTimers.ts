@@ -3,7 +3,8 @@ import type { Timers } from '@schooldesk/contract/time/schemas';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAllows } from '@/common/session/access';
-import { useApiQuery, useDraft, useOutbox } from '@/sync';
+import { useDraft, useOutbox } from '@/sync';
+import { useServerTimer } from '../services/api';
 import { bearsOnTimers, overlayTimers, OWN_START_DRAFT, type OwnStart } from '../services/timers';
 
 export const useOwnStart = () => useDraft<OwnStart>(OWN_START_DRAFT, { id: '', startedAt: '' });
@@ -11,7 +12,7 @@ export const useOwnStart = () => useDraft<OwnStart>(OWN_START_DRAFT, { id: '', s
 /** The user's running timer, and those that another device stopped without logging. */
 export function useTimers(): Timers {
   const enabled = useAllows(WORKS_TICKETS);
-  const { data } = useApiQuery('GET /timer', { topic: 'timer', save: true, enabled });
+  const { data } = useServerTimer(enabled);
   // The ticket's whole pane redraws with these, so other deliveries must leave them as they are.
   const items = useStore(
     useOutbox().state,

@@ -8,14 +8,14 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { userStrings } from '@/i18n/en/users';
-import { useApiMutation } from '@/sync';
+import { useCreatePasswordLink } from '../services/api';
 
 /** Makes a new link for the user as it opens. */
 export function LinkSheet({ user: { id, name, hasPassword }, onClose }: { user: ManagedUser; onClose: () => void }) {
   const { t } = useTranslation(userStrings);
   const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
-  const { mutate, data: link, error } = useApiMutation('POST /users/:id/links');
+  const { mutate, data: link, error } = useCreatePasswordLink();
   useEffect(() => mutate({ params: { id } }), [mutate, id]);
   return (
     <Sheet

@@ -4,14 +4,14 @@ import { useState } from 'react';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
-import { useApiMutation } from '@/sync';
+import { useCreateTeam, useDeleteTeam, useUpdateTeam } from '../services/api';
 import { MemberList } from './MemberList';
 
 export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void }) {
   const { t } = useTranslation(userStrings);
-  const create = useApiMutation('POST /teams', { topic: 'access' });
-  const edit = useApiMutation('PATCH /teams/:id', { topic: 'access' });
-  const remove = useApiMutation('DELETE /teams/:id', { topic: 'access' });
+  const create = useCreateTeam();
+  const edit = useUpdateTeam();
+  const remove = useDeleteTeam();
   const [newMembers, setNewMembers] = useState<Team['members']>();
   const form = useSchemaForm(teamInput, { name: team?.name ?? '' });
 

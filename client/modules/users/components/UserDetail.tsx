@@ -21,17 +21,17 @@ import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { userStrings } from '@/i18n/en/users';
-import { useApiQuery } from '@/sync';
 import { useAccountActions } from '../hooks/useAccountActions';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { roleNames, STATUS_TONES } from '../looks';
+import { useUser } from '../services/api';
 import { LinkSheet } from './LinkSheet';
 import { UserSheet } from './UserSheet';
 
 export function UserDetail({ id, onBack }: { id: string; onBack?: () => void }) {
   const { t } = useTranslation(userStrings);
   const { t: common } = useTranslation(commonStrings);
-  const query = useApiQuery('GET /users/:id', { topic: 'access', params: { id }, staleTime: 0 });
+  const query = useUser(id);
   const [editing, setEditing] = useState(false);
   const saved = () => {
     setEditing(false);

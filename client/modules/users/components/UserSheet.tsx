@@ -7,9 +7,9 @@ import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { userStrings } from '@/i18n/en/users';
-import { useApiMutation } from '@/sync';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { roleOptions } from '../looks';
+import { useInviteUser, useUpdateUser } from '../services/api';
 
 type UserSheetProps = {
   /** Without one, it invites. */ user?: ManagedUser;
@@ -22,8 +22,8 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
   const { t: common } = useTranslation(commonStrings);
   const [opened] = useState(user);
   const { teams, queues } = useGroupOptions();
-  const invite = useApiMutation('POST /users', { topic: 'access' });
-  const edit = useApiMutation('PATCH /users/:id', { topic: 'access' });
+  const invite = useInviteUser();
+  const edit = useUpdateUser();
   const form = useSchemaForm(
     userInput,
     opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] },

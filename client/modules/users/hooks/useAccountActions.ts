@@ -3,7 +3,7 @@ import { confirm, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
-import { useApiMutation } from '@/sync';
+import { useEndUserSessions, useRemoveUserAuthenticator, useUpdateUser } from '../services/api';
 
 export type AccountAction = 'resetAuthenticator' | 'signOut' | 'deactivate' | 'reactivate';
 
@@ -11,9 +11,9 @@ export type AccountAction = 'resetAuthenticator' | 'signOut' | 'deactivate' | 'r
 export function useAccountActions({ id, name }: ManagedUser): (action: AccountAction) => Promise<void> {
   const { t } = useTranslation(userStrings);
   const params = { id };
-  const edit = useApiMutation('PATCH /users/:id', { topic: 'access' });
-  const removeAuthenticator = useApiMutation('DELETE /users/:id/authenticator', { topic: 'access' });
-  const endSessions = useApiMutation('DELETE /users/:id/sessions');
+  const edit = useUpdateUser();
+  const removeAuthenticator = useRemoveUserAuthenticator();
+  const endSessions = useEndUserSessions();
   const calls: Record<AccountAction, () => Promise<unknown>> = {
     resetAuthenticator: () => removeAuthenticator.mutateAsync({ params }),
     signOut: () => endSessions.mutateAsync({ params }),

@@ -1,12 +1,12 @@
-import { useAllows } from '@/common/session/access';
-import { useApiQuery } from '@/sync';
+import { useAllQueues } from '@/modules/queues/services/api';
+import { useTeams } from '../services/api';
 
 const asOptions = (groups: { id: string; name: string }[] = []) =>
   groups.map(({ id, name }) => ({ value: id, label: name }));
 
 /** The teams and queues that a user can be put in. */
 export function useGroupOptions() {
-  const teams = useApiQuery('GET /teams', { topic: 'access' });
-  const queues = useApiQuery('GET /all-queues', { topic: 'access', enabled: useAllows({ module: 'tickets' }) });
+  const teams = useTeams();
+  const queues = useAllQueues();
   return { teams: asOptions(teams.data?.items), queues: asOptions(queues.data?.items) };
 }

@@ -1,11 +1,11 @@
 import type { RoleName } from '@schooldesk/contract/permissions';
 import type { UserStatus } from '@schooldesk/contract/users/schemas';
 import { useAfterPause } from '@/common/useAfterPause';
-import { useApiPages } from '@/sync';
+import { useUsers } from '../services/api';
 
 const TYPING_PAUSE_MS = 150;
 
 export function useUserSearch(typed: string, filters: { role?: RoleName; status?: UserStatus } = {}) {
   const q = useAfterPause(typed.trim(), TYPING_PAUSE_MS);
-  return useApiPages('GET /users', { topic: 'access', query: { q, ...filters }, keepPrevious: true });
+  return useUsers({ q, ...filters });
 }

@@ -7,19 +7,18 @@ import { confirmDiscard, useDiscardGuard } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { userStrings } from '@/i18n/en/users';
-import { useApiMutation, useApiQuery } from '@/sync';
 import { roleOptions } from '../looks';
 import { PermissionGroups } from '../components/PermissionGroups';
+import { useRoles, useSaveRole } from '../services/api';
 
 export function RolesScreen() {
   const { t } = useTranslation(userStrings);
   const { t: common } = useTranslation(commonStrings);
-  const roles = useApiQuery('GET /roles', { topic: 'access' });
+  const roles = useRoles();
   const [name, setName] = useState<RoleName>('requester');
   // The switches that were flipped, rather than the whole list, so that another admin's change to the rest stands.
   const [flipped, setFlipped] = useState<Permission[]>([]);
-  const save = useApiMutation('PUT /roles/:id', {
-    topic: 'access',
+  const save = useSaveRole({
     onSuccess() {
       setFlipped([]);
       toast.success(t('roles.saved'));

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { Card, EmptyState, ListItem, QueryState, Screen } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
-import { useApiQuery } from '@/sync';
 import { TeamSheet } from '../components/TeamSheet';
+import { useTeams } from '../services/api';
 
 export function TeamsScreen() {
   const { t } = useTranslation(userStrings);
-  const teams = useApiQuery('GET /teams', { topic: 'access' });
+  const teams = useTeams();
   const [editing, setEditing] = useState<{ team?: Team }>();
   const add = { label: t('teams.add'), onPress: () => setEditing({}) };
   return (

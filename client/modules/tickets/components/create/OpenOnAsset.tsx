@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/common/navigation';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { useApiQuery } from '@/sync';
+import { useFirstTickets } from '../../services/api';
 import { StatusPill } from '../marks';
 import { ticketName } from '../../looks';
 
@@ -17,7 +17,7 @@ export function OpenOnAsset({ assetId }: { assetId: string }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const query = { assetId, status: ACTIVE_STATUSES.join(','), limit: MOST_SHOWN };
-  const tickets = useApiQuery('GET /tickets', { topic: 'tickets', query }).data?.items ?? [];
+  const tickets = useFirstTickets(query).data?.items ?? [];
   if (tickets.length === 0) return null;
   return (
     <Card flush edge="amber" role="status" testID="open-on-asset" style={styles.card}>

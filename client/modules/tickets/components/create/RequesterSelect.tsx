@@ -1,23 +1,17 @@
-import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
 import { useState } from 'react';
 import { Avatar, Select } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { useApiQuery } from '@/sync';
 import type { PickedRequester } from '../../hooks/useNewTicket';
+import { useRequesterSearch } from '../../services/api';
 
 type RequesterSelectProps = { value: PickedRequester | null; onChange: (requester: PickedRequester | null) => void };
 
 export function RequesterSelect({ value, onChange }: RequesterSelectProps) {
   const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string>();
-  const { data, error, isLoading, isPlaceholderData } = useApiQuery('GET /requesters', {
-    topic: [],
-    query: { q: typed?.slice(0, TICKET_LIMITS.search) },
-    enabled: typed !== undefined,
-    keepPrevious: true,
-  });
+  const { data, error, isLoading, isPlaceholderData } = useRequesterSearch(typed);
   const found = data?.items ?? [];
   const pick = (chosen: string) =>
     found.filter(({ id }) => id === chosen).forEach(({ id, name, location }) => onChange({ id, name, location }));

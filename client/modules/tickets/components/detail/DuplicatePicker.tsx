@@ -6,8 +6,8 @@ import { confirm, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import { useApiQuery } from '@/sync';
 import { statusLabel, ticketName } from '../../looks';
+import { useFirstTickets } from '../../services/api';
 
 type DuplicatePickerProps = { ticket: Ticket; onPick: (originalId: string) => void; onClose: () => void };
 
@@ -17,11 +17,7 @@ export function DuplicatePicker({ ticket, onPick, onClose }: DuplicatePickerProp
   const [typed, setTyped] = useState('');
   const q = typed.trim().slice(0, TICKET_LIMITS.search);
   const query = { limit: 20, ...(q ? { q } : { queueId: ticket.queueId }) };
-  const { data, error, isLoading, isPlaceholderData } = useApiQuery('GET /tickets', {
-    topic: 'tickets',
-    query,
-    keepPrevious: true,
-  });
+  const { data, error, isLoading, isPlaceholderData } = useFirstTickets(query, { keepPrevious: true });
   const others = data?.items.filter(({ id }) => id !== ticket.id) ?? [];
 
   const choose = async (id: string) => {

@@ -1,19 +1,19 @@
 import type { TicketMessage } from '@schooldesk/contract/tickets/schemas';
-import { ActionMenu, confirm, toast } from '@/common/components';
-import { errorMessage } from '@/common/errors';
+import { ActionMenu, confirm } from '@/common/components';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import { useApiMutation } from '@/sync';
+import { useMakeMessageInternal, useRemoveMessage } from '../../services/api';
 
 type MessageMenuProps = { message: TicketMessage; mayMakeInternal?: boolean; mayRemove?: boolean };
 
 /** For what was posted by mistake. Both need a connection: a retraction that waits would only seem to have happened. */
 export function MessageMenu({ message, mayMakeInternal, mayRemove }: MessageMenuProps) {
   const { t } = useTranslation(ticketDetailStrings);
-  const options = { topic: 'tickets', onError: (error: Error) => toast.error(errorMessage(error)) } as const;
+  const options = { onError: toastFailure };
   const mutations = {
-    makeInternal: useApiMutation('POST /tickets/:id/messages/:messageId/make-internal', options),
-    remove: useApiMutation('DELETE /tickets/:id/messages/:messageId', options),
+    makeInternal: useMakeMessageInternal(options),
+    remove: useRemoveMessage(options),
   };
   const retract = async (how: keyof typeof mutations) => {
     const question = { title: t(`thread.${how}Title`), message: t(`thread.${how}Message`) };

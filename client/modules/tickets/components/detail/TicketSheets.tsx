@@ -11,7 +11,7 @@ import type { Named } from '../../services/changes';
 import { ticketName } from '../../looks';
 import type { ShownDetail } from '../../services/overlay';
 import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
-import { useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+import { useWorkedQueues } from '@/modules/queues/services/api';
 import { useTicketActions } from '../../hooks/useTicketActions';
 import { DetailsSheet } from './DetailsSheet';
 import { DuplicatePicker } from './DuplicatePicker';

@@ -1,4 +1,4 @@
-import { PRIORITIES, type Priority, STATUSES, TICKET_LIMITS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { PRIORITIES, type Priority, STATUSES, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { TICKET_SORTS } from '@schooldesk/contract/tickets/views';
 import { uniqBy } from 'es-toolkit';
 import { memo, useState } from 'react';
@@ -7,9 +7,9 @@ import { errorMessage } from '@/common/errors';
 import { useAccount, useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { useApiQuery } from '@/sync';
 import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../../looks';
-import { useWorkedQueues } from '@/modules/queues/hooks/useQueues';
+import { useWorkedQueues } from '@/modules/queues/services/api';
+import { useLocationSearch } from '../../services/api';
 import type { ListView, StatusFilter } from '../../services/list/listView';
 
 type FilterProps = { view: ListView; onChange: (change: Partial<ListView>) => void };
@@ -99,12 +99,7 @@ function AssigneeFilter({ view: { queueId, assigneeId }, onChange }: FilterProps
 function LocationFilter({ view: { location }, onChange }: FilterProps) {
   const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string>();
-  const { data, error, isLoading, isPlaceholderData } = useApiQuery('GET /ticket-locations', {
-    topic: [],
-    query: { q: typed?.slice(0, TICKET_LIMITS.search) },
-    enabled: typed !== undefined,
-    keepPrevious: true,
-  });
+  const { data, error, isLoading, isPlaceholderData } = useLocationSearch(typed);
   return (
     <FilterChip
       label={t('filter.location')}

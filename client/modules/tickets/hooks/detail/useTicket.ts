@@ -6,8 +6,9 @@ import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { hasStatus } from '@/common/api/errors';
 import { useAccount } from '@/common/session/access';
-import { useApiQuery, useParked, usePending } from '@/sync';
+import { useParked, usePending } from '@/sync';
 import { readOf } from '@/sync/reading/keys';
+import { useTicketRecord } from '../../services/api';
 import { overlayDetail, type ShownDetail, TICKET_WRITES, withoutThread } from '../../services/overlay';
 import { useUnsentTickets } from '../useShownTickets';
 
@@ -40,7 +41,7 @@ export function useTicket(id: string, preview?: Ticket) {
   const [unsent] = useUnsentTickets(id);
   const onServer =
     !refused && !pending.some(({ endpoint, state }) => endpoint === 'POST /tickets' && state === 'waiting');
-  const query = useApiQuery('GET /tickets/:id', { topic: 'tickets', params: { id }, save: true, enabled: onServer });
+  const query = useTicketRecord(id, onServer);
   const [listed] = useState(() => unsent ?? findListed(client, id));
   const gone = Boolean(refused) || hasStatus(query.error, 403) || hasStatus(query.error, 404);
   const { data } = query;

@@ -5,7 +5,7 @@ import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { digitFor } from '../../components/pickers';
-import { useTicketCounts } from './useTicketCounts';
+import { useTicketCounts } from '../../services/api';
 import type { ListView } from '../../services/list/listView';
 
 /** Somewhere that tickets come from: a queue, or a view across queues. */

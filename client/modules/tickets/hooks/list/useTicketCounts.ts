@@ -1,12 +1,8 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { useAllows } from '@/common/session/access';
-import { useApiQuery } from '@/sync';
+import { useTicketCounts } from '../../services/api';
 
 export const DISPATCHES_TICKETS = { permission: 'tickets.workAll' } as const;
-
-export function useTicketCounts() {
-  return useApiQuery('GET /ticket-counts', { topic: ['tickets', 'access'], save: true });
-}
 
 /** The active tickets of the queues that the user works, or else those that they reported. */
 export function useTicketBadge(): number | undefined {

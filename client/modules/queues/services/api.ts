@@ -1,6 +1,6 @@
 import { USES_TICKETS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { useAllows } from '@/common/session/access';
-import { useApiQuery } from '@/sync';
+import { mutationHook, useApiQuery } from '@/sync';
 
 /** The queues that the user works, with who can be assigned in each. */
 export function useWorkedQueues() {
@@ -12,3 +12,9 @@ export function useWorkedQueues() {
 export function useQueueNames() {
   return useApiQuery('GET /queue-names', { topic: 'access', save: true, enabled: useAllows(USES_TICKETS) });
 }
+
+export const useAllQueues = () =>
+  useApiQuery('GET /all-queues', { topic: 'access', enabled: useAllows({ module: 'tickets' }) });
+
+export const useCreateQueue = mutationHook('POST /queues', { topic: 'access' });
+export const useUpdateQueue = mutationHook('PATCH /queues/:id', { topic: 'access' });

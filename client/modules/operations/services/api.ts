@@ -1,6 +1,6 @@
 import { MAX_SERVICES, READS_ALERTS, READS_SERVICES } from '@schooldesk/contract/operations/rules';
 import { useAllows } from '@/common/session/access';
-import { useApiPages, useApiQuery } from '@/sync';
+import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
 const source = { topic: 'operations', save: true } as const;
 
@@ -20,3 +20,13 @@ export function useOpenAlertCount(): number | undefined {
   const { data } = useApiQuery('GET /widgets/:key', { ...source, params: { key: 'latest-alerts' }, enabled });
   return enabled && data ? Number(data.value) : undefined;
 }
+
+export const useMonitoringKeys = () => useApiQuery('GET /monitoring-keys', { topic: 'operations' });
+
+export const useRaiseAlert = mutationHook('POST /alerts', { topic: 'operations' });
+export const useAcknowledgeAlert = mutationHook('POST /alerts/:id/ack', { topic: 'operations' });
+export const useCreateService = mutationHook('POST /services', { topic: 'operations' });
+export const useUpdateService = mutationHook('PUT /services/:id', { topic: 'operations' });
+export const useDeleteService = mutationHook('DELETE /services/:id', { topic: 'operations' });
+export const useCreateMonitoringKey = mutationHook('POST /monitoring-keys', { topic: 'operations' });
+export const useRevokeMonitoringKey = mutationHook('DELETE /monitoring-keys/:id', { topic: 'operations' });

@@ -1,0 +1,3 @@
+import { mutationHook } from '@/sync';
+
+export const useRemoveAttachment = mutationHook('DELETE /attachments/:id');
