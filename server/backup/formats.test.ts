@@ -52,6 +52,7 @@ const sources = [
 
 /** Tables that held no one's records. */
 const DROPPED = ['jobRuns'];
+const RENAMED = { statusChanges: 'ticketHistory' };
 
 describe.each(sources)('%s', { timeout: 60_000 }, (_name, load) => {
   let place, before, platform, restored, app, accessToken;
@@ -84,7 +85,7 @@ describe.each(sources)('%s', { timeout: 60_000 }, (_name, load) => {
       // Notifications' titles became news, which their own upgrade test reads back.
       const columns = Object.keys(rows[0] ?? {}).filter((column) => `${table}.${column}` !== 'notifications.title');
       const values = (some) => some.map((row) => JSON.stringify(columns.map((column) => row[column])));
-      expect(difference(values(rows), values(restored[table])), table).toEqual([]);
+      expect(difference(values(rows), values(restored[RENAMED[table] ?? table])), table).toEqual([]);
     }
     expect(await dumpFiles(platform.filesDir)).toEqual(before.files);
     expect(platform.secret).toEqual(before.secret);

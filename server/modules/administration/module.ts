@@ -5,18 +5,14 @@ import { write } from '../../platform/http/routes';
 import type { ServerModule } from '../../platform/module';
 import { found } from '../../platform/problem';
 import { audit } from '../audit';
-import { findWorkspace } from '../workspaces';
+import { findWorkspace, updateWorkspace } from '../workspaces';
 
 export const administrationModule: ServerModule = {
   routes: [
     write('PUT /workspace', ADMINS, {
       async apply(change, { body: { displayName, timeZone, enabledModules } }) {
         const modules = MODULES.filter((name) => enabledModules.includes(name));
-        await change.db
-          .updateTable('workspaces')
-          .set({ displayName, timeZone, enabledModules: JSON.stringify(modules) })
-          .where('id', '=', change.workspaceId)
-          .execute();
+        await updateWorkspace(change, { displayName, timeZone, enabledModules: JSON.stringify(modules) });
         const summary = `Set the workspace to ${displayName}, in ${timeZone}, with ${modules.join(', ') || 'no modules'}`;
         await audit(change, { action: 'workspace.changed', summary });
         await emit(change, 'access.changed', {});

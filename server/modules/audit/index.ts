@@ -1,2 +1,2 @@
 export { auditModule } from './module';
-export { audit } from './service';
+export { audit, hideAuditEntries } from './service';

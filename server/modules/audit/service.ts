@@ -19,3 +19,20 @@ export async function audit({ db, workspaceId, actor, now }: Change, entry: Audi
     .values({ id: newId(), workspaceId, actorId: actor?.id, at: now, ...entry })
     .execute();
 }
+
+type EntryFilter = { since: string } & ({ recordIds: string[] } | Required<Pick<AuditEntry, 'actorId' | 'action'>>);
+
+/** Hides earlier entries from an employee whom they turn out to concern. */
+export async function hideAuditEntries(
+  { db, workspaceId }: Change,
+  hiddenFromPersonId: string | null,
+  { since, ...which }: EntryFilter,
+): Promise<void> {
+  await db
+    .updateTable('auditEntries')
+    .set({ hiddenFromPersonId })
+    .where('workspaceId', '=', workspaceId)
+    .where('at', '>=', since)
+    .where((eb) => ('recordIds' in which ? eb('recordId', 'in', which.recordIds) : eb.and(which)))
+    .execute();
+}

@@ -7,7 +7,7 @@ import type { Db } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
-import { loadActor } from '../users';
+import { loadActor, updateCredentials } from '../users';
 import { findWorkspace } from '../workspaces';
 import { describeDevice } from './devices';
 import { LIFETIME_MS } from './lifetimes';
@@ -45,11 +45,10 @@ const PROOFS: Record<SignInMethod, string> = { password: 'a password', sso: 'sin
 /** For a user who has proved who they are: starts their session and records the sign-in. */
 export async function signInUser(change: Change, userId: string, { method, sharedDevice, request }: SignIn) {
   const userAgent = request.headers['user-agent'];
-  await change.db
-    .updateTable('users')
-    .set({ lastSignInAt: change.now, ...(method === 'sso' && { lastSingleSignOnAt: change.now }) })
-    .where('id', '=', userId)
-    .execute();
+  await updateCredentials(change, userId, {
+    lastSignInAt: change.now,
+    ...(method === 'sso' && { lastSingleSignOnAt: change.now }),
+  });
   const summary = `Signed in with ${PROOFS[method]} (${describeDevice(userAgent)}, ${request.ip})`;
   await audit(change, { action: 'signIn.succeeded', actorId: userId, recordId: userId, summary });
   return startSession(change, userId, { method, sharedDevice, userAgent });

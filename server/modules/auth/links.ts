@@ -5,7 +5,7 @@ import type { Db } from '../../platform/database/tables';
 import type { Call } from '../../platform/http/routes';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
-import { findUserRow } from '../users';
+import { findUserRow, updateCredentials } from '../users';
 import { findWorkspace } from '../workspaces';
 import { afterPassword, answerSignIn } from './localSignIn';
 import { findTokenHolder, issueOneTimeToken, LINK_PURPOSES, voidOneTimeTokens } from './oneTimeTokens';
@@ -45,7 +45,7 @@ export async function setPassword(
   passwordHash: string,
   summary: string,
 ): Promise<void> {
-  await change.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+  await updateCredentials(change, userId, { passwordHash });
   await endOtherSessions(change, userId);
   await voidOneTimeTokens(change, userId);
   await audit(change, { action: 'user.passwordSet', actorId: userId, recordId: userId, summary });

@@ -6,7 +6,7 @@ import { found, Problem } from '../../platform/problem';
 import { defineSettings } from '../../platform/settings';
 import { audit } from '../audit';
 import { isAdministrable, withAuthenticator } from '../users';
-import { findWorkspace } from '../workspaces';
+import { findWorkspace, updateWorkspace } from '../workspaces';
 import { deleteSessionsBy } from './sessions';
 
 export const signInSettings = defineSettings(
@@ -25,11 +25,7 @@ export async function requireLocalSignIn(db: Db, workspaceId: string): Promise<v
 }
 
 export async function setLocalSignIn(change: Change, on: boolean): Promise<void> {
-  await change.db
-    .updateTable('workspaces')
-    .set({ localSignIn: flag(on) })
-    .where('id', '=', change.workspaceId)
-    .execute();
+  await updateWorkspace(change, { localSignIn: flag(on) });
   if (!on) {
     if (!(await isAdministrable(change))) {
       const detail = 'Passwords can be turned off once single sign-on is on and an admin has signed in with it.';

@@ -6,6 +6,7 @@ import { uniq } from 'es-toolkit';
 import { emit, type UserChange } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
+import { setQueueMembers } from '../users';
 import { listQueueNames } from './queries';
 import { createQueue } from './service';
 
@@ -16,21 +17,7 @@ function refuseTakenName(others: QueueName[], name: string): void {
 }
 
 async function setMembers(change: UserChange, queueId: string, memberIds: string[]): Promise<void> {
-  const { db, workspaceId } = change;
-  await db.deleteFrom('queueMembers').where('queueId', '=', queueId).execute();
-  if (memberIds.length > 0) {
-    const users = await db
-      .selectFrom('users')
-      .select('id')
-      .where('workspaceId', '=', workspaceId)
-      .where('id', 'in', memberIds)
-      .execute();
-    if (users.length < uniq(memberIds).length) throw Problem.invalid('memberIds', 'One of these users was not found.');
-    await db
-      .insertInto('queueMembers')
-      .values(users.map(({ id }) => ({ queueId, userId: id })))
-      .execute();
-  }
+  await setQueueMembers(change, queueId, memberIds);
   await emit(change, 'access.changed', {});
 }
 

@@ -5,7 +5,6 @@ declare module '../../platform/database/tables' {
   interface Tables {
     /** Ids grow with time, so ordering by id gives the order of creation. */
     queues: { id: string; workspaceId: string; name: string; kind: QueueKind };
-    queueMembers: { queueId: string; userId: string };
   }
 }
 

@@ -1,6 +1,7 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import type { Change, UserChange } from '../../platform/change';
-import { indexTicket } from '../tickets';
+import { hideAuditEntries } from '../audit';
+import { tieTicketToPerson } from '../tickets';
 import { accountOf, listActiveAccounts, selectAccounts, type Subject } from './accounts';
 import { saveRequest } from './history';
 import { parseRequest, type StoredRequest } from './policy';
@@ -14,14 +15,6 @@ export async function whomToKeepFrom({ db, workspaceId }: Change, subject: Subje
   return account?.id === requesterId ? null : (account?.personId ?? subject.id ?? null);
 }
 
-/** For entries that were written without knowing whom they would tell too much. The caller says which. */
-export const hideInLog = ({ db, workspaceId }: Change, hiddenFromPersonId: string | null, since: string) =>
-  db
-    .updateTable('auditEntries')
-    .set({ hiddenFromPersonId })
-    .where('workspaceId', '=', workspaceId)
-    .where('at', '>=', since);
-
 /** Searches for staff that lead to no request in the log would tell an admin that the request is about them. */
 export async function hideSearches(change: UserChange, { id, hiddenFromPersonId }: RequestRow): Promise<void> {
   const { db, actor } = change;
@@ -32,9 +25,11 @@ export async function hideSearches(change: UserChange, { id, hiddenFromPersonId 
     .where('type', 'in', STAFF_TYPES)
     .where('id', '!=', id)
     .executeTakeFirstOrThrow();
-  await hideInLog(change, hiddenFromPersonId, previous ?? '')
-    .where((eb) => eb.and({ actorId: actor.id, action: 'staffPicker.searched' }))
-    .execute();
+  await hideAuditEntries(change, hiddenFromPersonId, {
+    since: previous ?? '',
+    actorId: actor.id,
+    action: 'staffPicker.searched',
+  });
 }
 
 /** Sets whom a request and its tickets are about and kept from, when that turns out only after it was submitted. */
@@ -44,16 +39,8 @@ export async function tieToPerson(
   tie: Pick<RequestRow, 'personId' | 'hiddenFromPersonId'>,
 ): Promise<void> {
   await saveRequest(change, id, tie);
-  const update = change.db.updateTable('tickets').returningAll();
-  const recordIds = [id];
-  let tickets = await update.set(tie).where('id', '=', linkedTicketId).execute();
-  while (tickets.length > 0) {
-    for (const ticket of tickets) await indexTicket(change, ticket);
-    const ids = tickets.map((ticket) => ticket.id);
-    recordIds.push(...ids);
-    tickets = await update.set('hiddenFromPersonId', tie.hiddenFromPersonId).where('followUpOfId', 'in', ids).execute();
-  }
-  await hideInLog(change, tie.hiddenFromPersonId, createdAt).where('recordId', 'in', recordIds).execute();
+  const ticketIds = linkedTicketId ? await tieTicketToPerson(change, linkedTicketId, tie) : [];
+  await hideAuditEntries(change, tie.hiddenFromPersonId, { since: createdAt, recordIds: [id, ...ticketIds] });
   change.touch('tickets', 'access');
 }
 

@@ -7,8 +7,8 @@ import type { Reading, UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { assignAsset, returnAsset } from '../assets';
+import { hideAuditEntries } from '../audit';
 import { findAccountConcerned } from './accounts';
-import { hideInLog } from './confidentiality';
 import type { StoredRequest } from './policy';
 import { isLeaving, requestToWork } from './work';
 
@@ -57,7 +57,7 @@ export async function checkIn(change: UserChange, requestId: string, assetId: st
   if (!device) throw Problem.conflict('not_held', 'This person does not hold that device.');
   if (device.collected) return;
   await returnAsset(change, assetId);
-  await hideInLog(change, request.hiddenFromPersonId, change.now).where('recordId', '=', assetId).execute();
+  await hideAuditEntries(change, request.hiddenFromPersonId, { since: change.now, recordIds: [assetId] });
   await noteMove(change, requestId, assetId);
 }
 

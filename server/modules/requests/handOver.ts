@@ -3,7 +3,7 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { byDesk, type Change } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
-import { delegateTicket, dropUnfitAssignee, indexTicket, type TicketRow, workersOf } from '../tickets';
+import { delegateTicket, dropUnfitAssignee, revokeDelegationsExcept, type TicketRow, workersOf } from '../tickets';
 import { loadActor, usersWith } from '../users';
 import { allApprovers } from './deciders';
 
@@ -54,15 +54,7 @@ export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Pr
 /** After a change of access: someone who no longer approves loses what was handed to them, and a queue may have emptied. */
 export async function reviewHandOvers(change: Change): Promise<void> {
   const { db, workspaceId } = change;
-  const revoked = await db
-    .updateTable('tickets')
-    .set({ delegateId: null })
-    .where((eb) => unindexed(eb('workspaceId', '=', workspaceId)))
-    .where('delegateId', 'is not', null)
-    .where('delegateId', 'not in', allApprovers(db, workspaceId))
-    .returningAll()
-    .execute();
-  for (const ticket of revoked) await indexTicket(change, ticket);
+  const revoked = await revokeDelegationsExcept(change, allApprovers(db, workspaceId));
   if (revoked.length > 0) change.touch('tickets', 'requests');
 
   // One query for each kind of link, so that each has an index to go by.

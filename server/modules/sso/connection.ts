@@ -11,6 +11,7 @@ import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { deleteSessionsBy, seal, unseal } from '../auth';
 import { forgetSingleSignOns, isAdministrable } from '../users';
+import { updateWorkspace } from '../workspaces';
 
 export type Settings = Omit<SsoSettingsInput, 'clientSecret'>;
 export type Connection = Settings & { clientSecret: string };
@@ -87,13 +88,10 @@ export async function withSecret(
   return { ...input, clientSecret };
 }
 
-export async function storeConnection({ db, workspaceId }: Change, key: Buffer, connection: Connection) {
+export async function storeConnection(change: Change, key: Buffer, connection: Connection) {
+  const { db, workspaceId } = change;
   const { enabled, issuer, clientId, clientSecret, ...options } = connection;
-  await db
-    .updateTable('workspaces')
-    .set({ ssoEnabled: flag(enabled), ssoIssuer: issuer, ssoClientId: clientId })
-    .where('id', '=', workspaceId)
-    .execute();
+  await updateWorkspace(change, { ssoEnabled: flag(enabled), ssoIssuer: issuer, ssoClientId: clientId });
   const sealedSecret = seal(key, sealContext(workspaceId), clientSecret);
   const row = { sealedSecret, options: JSON.stringify(options), failure: null, failedAt: null };
   await db

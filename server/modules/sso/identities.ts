@@ -3,7 +3,7 @@ import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { deleteSessionsBy } from '../auth';
-import { createUser, findUserByEmail, requireAdministrable } from '../users';
+import { createUser, findUserByEmail, requireAdministrable, updateCredentials } from '../users';
 import { claimedName, type Claims, hasValue, trustedEmail } from './claims';
 import { readStored, type Settings } from './connection';
 import { SsoFailure } from './failure';
@@ -93,7 +93,7 @@ export async function linkByHand(
     .returning('subject')
     .executeTakeFirst();
   if (undone) {
-    await db.updateTable('users').set({ lastSingleSignOnAt: null }).where('id', '=', user.id).execute();
+    await updateCredentials(change, user.id, { lastSingleSignOnAt: null });
     await deleteSessionsBy(change, 'sso').where('userId', '=', user.id).execute();
     await requireAdministrable(change);
     const summary = `Unlinked ${user.name} from the account ${undone.subject} at ${issuer}`;

@@ -7,8 +7,8 @@ import { setField } from './history';
 import { workedTickets } from './policy';
 import { recordName } from './references';
 import type { TicketRow } from './schema';
-import { indexTicket } from './search/indexing';
 import { queuesOf } from './sources';
+import { updateTicketRow } from './store';
 
 /** Gives a ticket to someone who works it, through its queue or as its delegate, or with null to nobody. */
 export async function assignTicket(
@@ -35,10 +35,8 @@ export async function assignTicket(
 
 /** Lets one user work this ticket alone, whatever their queues, and assigns it to them. */
 export async function delegateTicket(change: Change, ticket: TicketRow, delegateId: string): Promise<TicketRow> {
-  await change.db.updateTable('tickets').set({ delegateId }).where('id', '=', ticket.id).execute();
-  const delegated = { ...ticket, delegateId };
-  await indexTicket(change, delegated);
-  return assignTicket(change, delegated, delegateId, { automatic: true });
+  await updateTicketRow(change, ticket.id, { delegateId });
+  return assignTicket(change, { ...ticket, delegateId }, delegateId, { automatic: true });
 }
 
 /** For after a move or a reopening, either of which can leave a ticket with someone who cannot work it. */

@@ -9,7 +9,7 @@ import { defaultDueAt } from './dueDates';
 import { findVisibleTicket } from './policy';
 import { recordName, requireRecord } from './references';
 import type { TicketRow } from './schema';
-import { indexTicket } from './search/indexing';
+import { insertTicketRow } from './store';
 
 type Needed = 'queueId' | 'subject' | 'description' | 'priority' | 'requesterId';
 type Optional =
@@ -37,26 +37,21 @@ export async function nextTicketNumber({ db, workspaceId }: Change): Promise<num
 
 /** Numbers, stores and announces a ticket whose fields the caller has checked. Without `dueAt`, priority decides. */
 export async function insertTicket(change: Change, { id = newId(), ...fields }: TicketFields): Promise<TicketRow> {
-  const { db, workspaceId, now } = change;
-  const ticket = await db
-    .insertInto('tickets')
-    .values({
-      ...fields,
-      id,
-      workspaceId,
-      number: fields.number ?? (await nextTicketNumber(change)),
-      dueAt: fields.dueAt ?? (await defaultDueAt(change, fields.priority, now)),
-      dueByHand: flag(Boolean(fields.dueAt)),
-      status: 'new',
-      version: 1,
-      totalMinutes: 0,
-      createdAt: now,
-      updatedAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const { workspaceId, now } = change;
+  const ticket = await insertTicketRow(change, {
+    ...fields,
+    id,
+    workspaceId,
+    number: fields.number ?? (await nextTicketNumber(change)),
+    dueAt: fields.dueAt ?? (await defaultDueAt(change, fields.priority, now)),
+    dueByHand: flag(Boolean(fields.dueAt)),
+    status: 'new',
+    version: 1,
+    totalMinutes: 0,
+    createdAt: now,
+    updatedAt: now,
+  });
   change.touch('tickets');
-  await indexTicket(change, ticket);
   const queueName = (await recordName(change, 'queues', ticket.queueId)) ?? '';
   await emit(change, 'ticket.created', { ticket, queueName });
   return ticket;

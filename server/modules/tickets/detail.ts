@@ -34,9 +34,9 @@ async function listMessages(db: Db, { id, canWork }: Thread, onlyId?: string): P
 
 const selectHistory = precompiled((db, { id, canWork }: Thread) =>
   db
-    .selectFrom('statusChanges')
+    .selectFrom('ticketHistory')
     .leftJoin('users', 'users.id', 'byId')
-    .selectAll('statusChanges')
+    .selectAll('ticketHistory')
     .select('users.name as byName')
     .where('ticketId', '=', id)
     .$if(!canWork, (query) => query.where('field', 'not in', STAFF_ONLY_HISTORY))

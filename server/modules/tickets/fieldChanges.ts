@@ -9,6 +9,7 @@ import { ticketToWork } from './policy';
 import { recordName, requireRecord } from './references';
 import type { TicketRow } from './schema';
 import { changeStatus } from './status';
+import { updateTicketRow } from './store';
 
 /** Only another outbox's deliberate change to the same field, made after the user looked, is a conflict. */
 async function refuseUnseenChange(
@@ -18,7 +19,7 @@ async function refuseUnseenChange(
 ) {
   if (seenVersion === undefined) return;
   const latest = await change.db
-    .selectFrom('statusChanges')
+    .selectFrom('ticketHistory')
     .select(['version', 'outboxId', 'byId'])
     .where((eb) => eb.and({ ticketId: ticket.id, field, automatic: 0 }))
     .orderBy('version', 'desc')
@@ -63,7 +64,7 @@ async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange)
       return setField(change, ticket, { field: 'asset', to: wanted.to, fromName, toName, outboxId });
     }
     case 'dueAt':
-      await change.db.updateTable('tickets').set({ dueByHand: 1 }).where('id', '=', ticket.id).execute();
+      await updateTicketRow(change, ticket.id, { dueByHand: 1 });
       return setField(change, ticket, { field: 'dueAt', to: wanted.to, outboxId });
     case 'subject':
     case 'location':

@@ -4,7 +4,7 @@ import { type Change, emit } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import type { TicketRow } from './schema';
-import { indexTicket } from './search/indexing';
+import { updateTicketRow } from './store';
 
 export const FIELD_COLUMNS = {
   status: 'status',
@@ -44,9 +44,9 @@ export async function setField<Field extends HistoryField>(
   const resolvedAt =
     edit.field === 'status' && edit.to !== 'closed' ? (edit.to === 'resolved' ? now : null) : ticket.resolvedAt;
   const patch = { [column]: edit.to, version, updatedAt: now, resolvedAt };
-  await db.updateTable('tickets').set(patch).where('id', '=', ticket.id).execute();
+  await updateTicketRow(change, ticket.id, patch);
   await db
-    .insertInto('statusChanges')
+    .insertInto('ticketHistory')
     .values({
       ...edit,
       id: newId(),
@@ -62,7 +62,6 @@ export async function setField<Field extends HistoryField>(
   // A move can take the ticket out of someone's sight, and their devices must give it up.
   if (edit.field === 'queue') change.touch('access');
   const changed = { ...ticket, ...patch };
-  await indexTicket(change, changed);
   if (edit.field === 'status')
     await emit(change, 'ticket.statusChanged', { ticket: changed, from: ticket.status, outcome });
   return changed;

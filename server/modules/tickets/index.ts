@@ -1,6 +1,7 @@
 export { assignTicket, delegateTicket, dropUnfitAssignee } from './assignment';
 export { ticketSeenBy, workersOf } from './audience';
 export { closeDueTickets } from './closing';
+export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
 export { insertTicket, nextTicketNumber } from './create';
 export { ticketInPath } from './detail';
 export { endOfSchoolDay } from './dueDates';
@@ -12,5 +13,5 @@ export { ticketsModule } from './module';
 export { findVisibleTicket, refuseIfClosed, ticketToWork, visibleTickets, workedTickets } from './policy';
 export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';
-export { indexTicket, rebuildTicketSearch } from './search/indexing';
-export { listTimeEntries } from './timeEntries';
+export { rebuildTicketSearch } from './search/rebuild';
+export { listTimeEntries, updateTotalMinutes } from './timeEntries';

@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { delegateTicket } from './assignment';
-import { rebuildTicketSearch } from './search/indexing';
+import { rebuildTicketSearch } from './search/rebuild';
 import { ticketDesk } from '../../testing/tickets';
 
 const { desk, open, insert, read, set, say, list, finds, personOf } = ticketDesk({ seeded: true });

@@ -8,12 +8,12 @@ import { afterReopening } from './status';
 import { setField } from './history';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
 import type { TicketRow } from './schema';
-import { indexMessage } from './search/indexing';
+import { insertMessageRow, updateTicketRow } from './store';
 
 /** A note never comes here: a new version or time would tell the requester that it exists. */
 async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRow> {
   const patch = { version: ticket.version + 1, updatedAt: change.now };
-  await change.db.updateTable('tickets').set(patch).where('id', '=', ticket.id).execute();
+  await updateTicketRow(change, ticket.id, patch);
   const to = statusAfterMessage(ticket, { internal: false, authorId: change.actor.id });
   // A worker may set the status right after their reply, and must not conflict with it.
   const moved = await setField(change, { ...ticket, ...patch }, { field: 'status', to, automatic: ticket.canWork });
@@ -21,20 +21,15 @@ async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRo
 }
 
 export async function postMessage(change: UserChange, ticketId: string, { id = newId(), body, internal }: NewMessage) {
-  const { db, actor, now } = change;
+  const { actor, now } = change;
   const before = found(await findVisibleTicket(change, ticketId), 'Ticket');
   if (internal && !before.canWork) throw Problem.forbidden();
   refuseIfClosed(before);
   // Files that name the ticket's own id as their message belong to its description, and are public.
   if (id === ticketId) throw Problem.invalid('id', 'Give the message an id of its own.');
-  await db
-    .insertInto('ticketMessages')
-    .values({ id, ticketId, authorId: actor.id, body, internal: flag(internal), createdAt: now })
-    .execute();
+  await insertMessageRow(change, { id, ticketId, authorId: actor.id, body, internal: flag(internal), createdAt: now });
   change.touch('tickets');
   const ticket = internal ? before : await advance(change, before);
-  // A change of status has indexed the ticket already.
-  if (ticket.status === before.status) await indexMessage(change, ticket, { body, internal });
 
   const fromRequester = writesAsRequester(before, actor.id);
   await emit(change, 'ticket.messagePosted', { ticket, messageId: id, internal, fromRequester, byName: actor.name });

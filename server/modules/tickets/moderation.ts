@@ -3,7 +3,7 @@ import { found, Problem } from '../../platform/problem';
 import { makeMessageFilesInternal, removeMessageFiles } from '../attachments';
 import { audit } from '../audit';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
-import { indexTicket } from './search/indexing';
+import { deleteMessageRow, makeMessageRowInternal, updateTicketRow } from './store';
 
 async function findMessage(change: UserChange, ticketId: string, messageId: string) {
   const ticket = found(await findVisibleTicket(change, ticketId), 'Ticket');
@@ -17,9 +17,8 @@ async function findMessage(change: UserChange, ticketId: string, messageId: stri
 
 type Trace = { action: `ticket.${string}`; summary: string };
 
-/** Takes withdrawn words out of search and off the devices that saved them, and leaves a trace for admins. */
+/** Takes withdrawn words off the devices that saved them, and leaves a trace for admins. */
 async function forget(change: UserChange, ticket: SeenTicket, trace: Trace) {
-  await indexTicket(change, ticket);
   await audit(change, { ...trace, recordId: ticket.id, hiddenFromPersonId: ticket.hiddenFromPersonId });
   change.touch('tickets', 'access');
 }
@@ -30,12 +29,12 @@ async function withdraw(change: UserChange, ticket: SeenTicket, messageId: strin
 }
 
 export async function makeInternal(change: UserChange, ticketId: string, messageId: string): Promise<void> {
-  const { db, actor } = change;
+  const { actor } = change;
   const { ticket, message } = await findMessage(change, ticketId, messageId);
   if (!ticket.canWork || message.authorId !== actor.id) throw Problem.forbidden();
   refuseIfClosed(ticket);
   if (message.internal) return;
-  await db.updateTable('ticketMessages').set({ internal: 1 }).where('id', '=', messageId).execute();
+  await makeMessageRowInternal(change, message);
   await makeMessageFilesInternal(change, { parentId: ticketId, messageId });
   await withdraw(change, ticket, messageId, {
     action: 'ticket.messageMadeInternal',
@@ -47,19 +46,18 @@ async function removeDescription(change: UserChange, ticketId: string): Promise<
   const ticket = found(await findVisibleTicket(change, ticketId), 'Ticket');
   refuseIfClosed(ticket);
   await removeMessageFiles(change, { parentId: ticketId, messageId: ticketId });
-  await change.db.updateTable('tickets').set({ description: '' }).where('id', '=', ticketId).execute();
+  await updateTicketRow(change, ticketId, { description: '' });
   const summary = `Removed the description of #${ticket.number}`;
-  await forget(change, { ...ticket, description: '' }, { action: 'ticket.messageRemoved', summary });
+  await forget(change, ticket, { action: 'ticket.messageRemoved', summary });
 }
 
 /** The description is the first message, and has the ticket's own id. */
 export async function removeMessage(change: UserChange, ticketId: string, messageId: string): Promise<void> {
   if (messageId === ticketId) return removeDescription(change, ticketId);
-  const { db } = change;
   const { ticket, message } = await findMessage(change, ticketId, messageId);
   refuseIfClosed(ticket);
   await removeMessageFiles(change, { parentId: ticketId, messageId });
-  await db.deleteFrom('ticketMessages').where('id', '=', messageId).execute();
+  await deleteMessageRow(change, message);
   await withdraw(change, ticket, messageId, {
     action: 'ticket.messageRemoved',
     summary: `Removed a ${message.internal ? 'note' : 'reply'} of ${message.createdAt.slice(0, 10)} from #${ticket.number}`,

@@ -4,7 +4,7 @@ import { closeResolvedTickets } from './closing';
 import { ticketRoutes } from './routes';
 import { savedReplyRoutes } from './savedReplies';
 import { ticketMigrations } from './schema';
-import { rebuildTicketSearch } from './search/indexing';
+import { rebuildTicketSearch } from './search/rebuild';
 
 export const ticketsModule: ServerModule = {
   migrations: ticketMigrations,

@@ -23,7 +23,8 @@ declare module '../../platform/database/tables' {
   interface Tables {
     tickets: TicketRow;
     ticketMessages: { id: string; ticketId: string; authorId: string; body: string; internal: Flag; createdAt: string };
-    statusChanges: Omit<HistoryEntry, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
+    /** A line for each change of a field. The API calls these `statusChanges`. */
+    ticketHistory: Omit<HistoryEntry, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
     searchTicketWords: { workspaceId: string; token: string };
     savedReplies: SavedReply & { workspaceId: string };
   }
@@ -165,5 +166,8 @@ export const ticketMigrations: Migrations = {
   '0001_096_known_locations': async ({ db }) => {
     await db.schema.createIndex('assetsByLocation').on('assets').columns(['workspaceId', 'location']).execute();
     await db.schema.createIndex('peopleByLocation').on('people').columns(['workspaceId', 'kind', 'location']).execute();
+  },
+  '0002_090_ticket_history': async ({ db }) => {
+    await db.schema.alterTable('statusChanges').renameTo('ticketHistory').execute();
   },
 };

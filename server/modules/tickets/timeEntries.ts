@@ -1,6 +1,11 @@
 import type { TimeEntry } from '@schooldesk/contract/time/schemas';
+import { sumBy } from 'es-toolkit';
+import type { Change } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
+import { updateTicketRow } from './store';
+
+/** A ticket shows its time entries and their total. The `time` module writes the entries. */
 
 const selectOfTicket = precompiled((db, { ticketId }: { ticketId: string }) =>
   db
@@ -13,3 +18,12 @@ const selectOfTicket = precompiled((db, { ticketId }: { ticketId: string }) =>
 );
 
 export const listTimeEntries = (db: Db, ticketId: string): Promise<TimeEntry[]> => selectOfTicket(db, { ticketId });
+
+export async function updateTotalMinutes(change: Change, ticketId: string): Promise<void> {
+  const entries = await change.db
+    .selectFrom('timeEntries')
+    .select('minutes')
+    .where('ticketId', '=', ticketId)
+    .execute();
+  await updateTicketRow(change, ticketId, { totalMinutes: sumBy(entries, ({ minutes }) => minutes) });
+}

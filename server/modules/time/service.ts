@@ -3,15 +3,11 @@ import type { UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
-import { refuseIfClosed, ticketToWork } from '../tickets';
+import { refuseIfClosed, ticketToWork, updateTotalMinutes } from '../tickets';
 import { endTimer, ticketOfStoppedTimer } from './timers';
 
 async function sumMinutes(change: UserChange, ticketId: string): Promise<void> {
-  const sum = change.db
-    .selectFrom('timeEntries')
-    .select((eb) => eb.fn.coalesce(eb.fn.sum<number>('minutes'), eb.lit(0)).as('sum'))
-    .where('ticketId', '=', ticketId);
-  await change.db.updateTable('tickets').set({ totalMinutes: sum }).where('id', '=', ticketId).execute();
+  await updateTotalMinutes(change, ticketId);
   change.touch('tickets');
 }
 

@@ -36,3 +36,11 @@ export async function setMemberships(
     if (rows.length > 0) await db.insertInto('queueMembers').values(rows).execute();
   }
 }
+
+export async function setQueueMembers({ db, workspaceId }: Change, queueId: string, userIds: string[]): Promise<void> {
+  if (!(await allBelong(db, workspaceId, 'users', userIds)))
+    throw Problem.invalid('memberIds', 'One of these users was not found.');
+  await db.deleteFrom('queueMembers').where('queueId', '=', queueId).execute();
+  const rows = uniq(userIds).map((userId) => ({ userId, queueId }));
+  if (rows.length > 0) await db.insertInto('queueMembers').values(rows).execute();
+}

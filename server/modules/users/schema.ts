@@ -24,6 +24,7 @@ declare module '../../platform/database/tables' {
     userRoles: { userId: string; role: RoleName };
     teams: { id: string; workspaceId: string; name: string };
     teamMembers: { teamId: string; userId: string };
+    queueMembers: { queueId: string; userId: string };
   }
 }
 

@@ -1,3 +1,3 @@
 export { workspacesModule } from './module';
 export { findWorkspace, hasWorkspaces, parseModules } from './queries';
-export { createWorkspace } from './service';
+export { createWorkspace, updateWorkspace } from './service';

@@ -1,5 +1,6 @@
 import { type ModuleName, MODULES } from '@schooldesk/contract/permissions';
 import { type Change, emit } from '../../platform/change';
+import type { Tables } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { findWorkspace } from './queries';
 
@@ -29,4 +30,10 @@ export async function createWorkspace(change: Change, { enabledModules = MODULES
     })
     .execute();
   await emit(change, 'workspace.created', undefined);
+}
+
+type WorkspaceEdit = Partial<Omit<Tables['workspaces'], 'id' | 'address' | 'createdAt'>>;
+
+export async function updateWorkspace({ db, workspaceId }: Change, edit: WorkspaceEdit): Promise<void> {
+  await db.updateTable('workspaces').set(edit).where('id', '=', workspaceId).execute();
 }

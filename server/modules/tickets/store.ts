@@ -1,0 +1,43 @@
+import type { Insertable } from 'kysely';
+import type { Change } from '../../platform/change';
+import { flag, type Tables } from '../../platform/database/tables';
+import type { TicketRow } from './schema';
+import { indexAtCommit } from './search/atCommit';
+import { FACETS, wordTokens } from './search/tokens';
+
+/** Every write to a ticket or its messages passes through this file, which keeps the search index in step. */
+
+export async function insertTicketRow(change: Change, row: Insertable<TicketRow>): Promise<TicketRow> {
+  const ticket = await change.db.insertInto('tickets').values(row).returningAll().executeTakeFirstOrThrow();
+  indexAtCommit(change, { ticketId: ticket.id, newWords: 'unknown' });
+  return ticket;
+}
+
+export async function updateTicketRow(change: Change, ticketId: string, patch: Partial<TicketRow>): Promise<void> {
+  await change.db.updateTable('tickets').set(patch).where('id', '=', ticketId).execute();
+  if ('subject' in patch || 'description' in patch) indexAtCommit(change, { ticketId, newWords: 'unknown' });
+  else if (FACETS.some((facet) => facet in patch)) indexAtCommit(change, { ticketId, newWords: [] });
+}
+
+type MessageRow = Tables['ticketMessages'];
+type MessageKey = Pick<MessageRow, 'id' | 'ticketId'>;
+
+export async function insertMessageRow(change: Change, message: MessageRow): Promise<void> {
+  const { ticketId, internal, body } = message;
+  await change.db.insertInto('ticketMessages').values(message).execute();
+  indexAtCommit(change, { ticketId, newWords: wordTokens(internal ? 'internal' : 'public', [body]) });
+}
+
+export async function makeMessageRowInternal(change: Change, { id, ticketId }: MessageKey): Promise<void> {
+  await change.db
+    .updateTable('ticketMessages')
+    .set({ internal: flag(true) })
+    .where('id', '=', id)
+    .execute();
+  indexAtCommit(change, { ticketId, newWords: 'unknown' });
+}
+
+export async function deleteMessageRow(change: Change, { id, ticketId }: MessageKey): Promise<void> {
+  await change.db.deleteFrom('ticketMessages').where('id', '=', id).execute();
+  indexAtCommit(change, { ticketId, newWords: 'unknown' });
+}
