@@ -61,6 +61,7 @@ export default defineConfig([
     },
     rules: {
       'desk/boundaries': 'error',
+      'desk/own-tables': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
       // The type checker makes these checks, much faster.
       ...Object.fromEntries(

@@ -1,9 +1,9 @@
 import path from 'node:path';
-import { root } from '../lib/paths.js';
+import { repositoryPath, testCode } from './files.js';
+import { moduleOrder, serverModuleOf } from './server-modules.js';
 
 const workspaces = ['client', 'server', 'contract'];
 const contractPackages = /^(zod|dayjs|es-toolkit)(\/|$)/;
-const testCode = /\.test\.tsx?$|\/testing(\/|\.tsx?$|$)/;
 
 /** Folders that features build on, and what they must therefore not import. */
 const foundations = [
@@ -22,6 +22,17 @@ function targetOf(file, source) {
   if (source.startsWith('@schooldesk/')) return source.replace('@schooldesk/', '');
 }
 
+function moduleBreachOf(file, target) {
+  const importer = serverModuleOf(file);
+  const imported = serverModuleOf(target);
+  if (importer === imported || !isIn(target, 'server') || isIn(target, 'server/platform')) return;
+  if (!imported) return 'outsideModules';
+  if (target !== `server/modules/${imported}`) return 'moduleEntry';
+  if (!importer) return;
+  if (![importer, imported].every((module) => moduleOrder.includes(module))) return 'unlistedModule';
+  if (moduleOrder.indexOf(imported) > moduleOrder.indexOf(importer)) return 'moduleOrder';
+}
+
 function breachOf(file, source) {
   if (testCode.test(file)) return;
   const workspace = workspaceOf(file);
@@ -34,6 +45,7 @@ function breachOf(file, source) {
   if (![undefined, workspace, 'contract'].includes(workspaceOf(target))) return 'workspace';
   const foundation = foundations.find(({ folder }) => isIn(file, folder));
   if (foundation?.above.some((folder) => isIn(target, folder))) return 'foundation';
+  return moduleBreachOf(file, target);
 }
 
 export const boundaries = {
@@ -43,11 +55,16 @@ export const boundaries = {
       workspace: 'The client and the server meet only in contract/, which imports neither. Move what they share there.',
       contractPackage: 'contract/ runs everywhere, so it imports only zod, dayjs and es-toolkit.',
       foundation: 'Features build on this folder, so it cannot import them. Take what it needs as an argument.',
+      moduleEntry: 'Import a server module by its folder, and export what you need from its index.ts.',
+      moduleOrder:
+        'A module imports only those before it in server/app.ts. Emit an event, or have app.ts hand over what it needs.',
+      unlistedModule: 'List both modules in server/app.ts, whose order says which may import the other.',
+      outsideModules: 'Of the server, a module imports only platform/ and other modules.',
       testCode: 'Only tests may import test helpers.',
     },
   },
   create(context) {
-    const file = path.relative(root, context.filename).replaceAll(path.sep, '/');
+    const file = repositoryPath(context);
     function check(source) {
       const messageId = typeof source?.value === 'string' && breachOf(file, source.value);
       if (messageId) context.report({ node: source, messageId });

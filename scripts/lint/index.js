@@ -1,5 +1,6 @@
 import { boundaries } from './boundaries.js';
 import { gridSpacing, themeColours, themeType } from './design.js';
+import { ownTables } from './own-tables.js';
 import { translatedText } from './translated-text.js';
 
 /** The project's own ESLint rules. */
@@ -8,6 +9,7 @@ export const desk = {
   rules: {
     boundaries,
     'grid-spacing': gridSpacing,
+    'own-tables': ownTables,
     'theme-colours': themeColours,
     'theme-type': themeType,
     'translated-text': translatedText,

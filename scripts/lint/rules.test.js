@@ -1,7 +1,9 @@
+import { readdirSync } from 'node:fs';
 import { Linter } from 'eslint';
 import { describe, expect, test } from 'vitest';
 import { inRoot, root } from '../lib/paths.js';
 import { desk } from './index.js';
+import { moduleOrder } from './server-modules.js';
 
 function breaches(rule, code, file = 'client/modules/tickets/Row.tsx') {
   const config = {
@@ -24,6 +26,11 @@ describe('import boundaries', () => {
     ['server/platform/http/a.ts', '../../modules/auth/service', 'foundation'],
     ['server/modules/auth/a.ts', '../../testing', 'testCode'],
     ['server/modules/auth/a.ts', './testing', 'testCode'],
+    ['server/modules/requests/a.ts', '../tickets/policy', 'moduleEntry'],
+    ['server/cli/a.ts', '../modules/users/service', 'moduleEntry'],
+    ['server/modules/tickets/search/a.ts', '../../requests', 'moduleOrder'],
+    ['server/modules/unheard/a.ts', '../audit', 'unlistedModule'],
+    ['server/modules/audit/a.ts', '../../app', 'outsideModules'],
   ])('%s may not import %s, in any form', (file, source, breach) => {
     const forms = `import '${source}'; export * from '${source}'; import('${source}'); require('${source}');`;
     expect(breaches('boundaries', forms, file)).toEqual(Array(4).fill(breach));
@@ -34,10 +41,32 @@ describe('import boundaries', () => {
     ['client/modules/tickets/a.ts', '@/common/theme'],
     ['contract/tickets/a.ts', 'dayjs/plugin/utc'],
     ['server/modules/tickets/testing.ts', '../../testing'],
+    ['server/modules/requests/a.ts', '../tickets'],
+    ['server/modules/tickets/search/a.ts', '../policy'],
+    ['server/modules/tickets/a.test.ts', '../requests/submit'],
+    ['server/cli/a.ts', '../modules/users'],
     ['client/sync/outbox.test.ts', '../../server/testing'],
   ])('%s may import %s', (file, source) => {
     expect(breaches('boundaries', `import '${source}';`, file)).toEqual([]);
   });
+});
+
+describe('writes to tables', () => {
+  test.each([
+    ['requests/a.ts', "db.updateTable('tickets')", ['foreign']],
+    ['requests/a.ts', "db.deleteFrom('auditEntries as entry')", ['foreign']],
+    ['auth/a.ts', "change.db.insertInto('users')", ['foreign']],
+    ['tickets/a.ts', "db.insertInto('ticketMessages')", ['unindexed']],
+    ['tickets/store.ts', "db.updateTable('tickets')", []],
+    ['requests/a.ts', "db.updateTable('requests'); db.selectFrom('tickets')", []],
+    ['requests/a.test.ts', "db.updateTable('tickets')", []],
+  ])('in %s, %s breaks %j', (file, code, expected) => {
+    expect(breaches('own-tables', code, `server/modules/${file}`)).toEqual(expected);
+  });
+});
+
+test('server/app.ts gives every module a place in the order', () => {
+  expect(moduleOrder.toSorted()).toEqual(readdirSync(inRoot('server/modules')).toSorted());
 });
 
 describe('design and text rules', () => {
