@@ -1,9 +1,11 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { extract } from 'tar';
+import { inRoot } from '../../scripts/lib/paths.js';
 import { startServerProcess } from '../../scripts/lib/server-process.js';
 
-export type ServerKind = 'demo' | 'empty';
+export type ServerKind = 'demo' | 'released' | 'empty';
 export type FaultMode = 'normal' | 'slow' | 'refusing' | 'unreachable';
 export type DeskServer = Awaited<ReturnType<typeof startDeskServer>>;
 
@@ -19,10 +21,11 @@ export async function seedDemoOnce() {
   return () => rm(folder, { recursive: true, force: true });
 }
 
-/** Runs the built program on a free port: a fresh demo, or `serve` on an empty folder. */
+/** Runs the built program on a free port: a fresh demo, one that release 0.1.0 left, or `serve` on an empty folder. */
 export async function startDeskServer(kind: ServerKind) {
   const dataFolder = await newFolder();
-  if (kind !== 'empty') await cp(process.env.SEEDED_DEMO_FOLDER!, dataFolder, { recursive: true });
+  if (kind === 'demo') await cp(process.env.SEEDED_DEMO_FOLDER!, dataFolder, { recursive: true });
+  if (kind === 'released') await extract({ file: inRoot('server/backup/formats/0001.desk.tar.gz'), cwd: dataFolder });
   const args = [kind === 'empty' ? 'serve' : 'demo', '--data', dataFolder];
   const startOn = (port: string) => startServerProcess([...args, '--port', port]);
 

@@ -1,5 +1,4 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { extract } from 'tar';
@@ -20,19 +19,13 @@ interface Caller {
  * archive: its data folder, a dump of the same records in PostgreSQL, and the storage of a browser that was offline.
  */
 export async function makeReleasedDesk() {
-  const unpacked = mkdtempSync(path.join(tmpdir(), 'schooldesk-released-'));
-  const read = (name: string) => readFileSync(path.join(unpacked, name), 'utf8');
-  try {
-    await extract({ file: ARCHIVE, cwd: unpacked });
-    const place = await makeTestStorage({ onDisk: true });
-    const { dataDir, databaseUrl } = place.storage;
-    cpSync(path.join(unpacked, 'data'), dataDir, { recursive: true });
-    if (databaseUrl) {
-      rmSync(dataLayout(dataDir).database);
-      await administer(databaseUrl, read('postgres.sql'));
-    }
-    return { ...place, caller: JSON.parse(read('caller.json')) as Caller };
-  } finally {
-    rmSync(unpacked, { recursive: true });
+  const place = await makeTestStorage({ onDisk: true });
+  const { dataDir, databaseUrl } = place.storage;
+  const read = (name: string) => readFileSync(path.join(dataDir, name), 'utf8');
+  await extract({ file: ARCHIVE, cwd: dataDir });
+  if (databaseUrl) {
+    rmSync(dataLayout(dataDir).database);
+    await administer(databaseUrl, read('postgres.sql'));
   }
+  return { ...place, caller: JSON.parse(read('caller.json')) as Caller };
 }
