@@ -71,3 +71,14 @@ test("an approver's item opens its request", async ({ page }) => {
   await expect(page).toHaveURL(/\/requests\/[\w-]+$/);
   await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
 });
+
+test('a burst of tickets is one row, which opens their queue and reads them all', async ({ page, apiAs }) => {
+  const requester = await apiAs('requester');
+  await (await apiAs('facilities')).post('/notifications/read', {});
+  for (const room of [1, 2, 3]) await requester.post('/tickets', { subject: `No heat in ${room}`, kind: 'facilities' });
+  await signIn(page, 'facilities', '/notifications');
+  await page.getByTestId('notification').filter({ hasText: '3 new tickets in Facilities' }).click();
+  await expect(page).toHaveURL(/\/tickets\?queueId=/);
+  await expect(page.getByText('No heat in 1').filter({ visible: true })).toBeVisible();
+  await expect(page.getByTestId('menu-Notifications')).toHaveAccessibleName('Notifications');
+});

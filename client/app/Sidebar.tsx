@@ -75,13 +75,13 @@ function SidebarLink({ entry, active }: { entry: MenuEntry; active: boolean }) {
   const styles = useStyles();
   const { rail } = useLayout();
   const open = useOpenEntry(entry, active);
-  const count = useMenuBadge(entry);
+  const badge = useMenuBadge(entry);
   const color = active ? 'onSolid' : 'text';
   return (
     <Touchable
       ref={tooltipRef(rail ? entry.label : '')}
       role="link"
-      aria-label={count ? t('frame.withCount', { label: entry.label, count }) : entry.label}
+      aria-label={badge ? t('frame.withBadge', { label: entry.label, badge: badge.text }) : entry.label}
       testID={`menu-${entry.screen}`}
       onPress={open}
       style={[styles.link, rail && styles.centred, active && styles.active]}
@@ -89,14 +89,14 @@ function SidebarLink({ entry, active }: { entry: MenuEntry; active: boolean }) {
     >
       <Icon name={iconFor(entry, active)} color={color} />
       {rail ? (
-        <CountBadge count={count} tone="indigo" />
+        <CountBadge count={badge?.count} tone="indigo" />
       ) : (
         <>
           <Text variant="label" color={color} style={styles.label}>
             {entry.label}
           </Text>
           <Text variant="labelSmall" color={color}>
-            {count ? count.toLocaleString() : null}
+            {badge?.text}
           </Text>
         </>
       )}

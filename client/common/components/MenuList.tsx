@@ -17,8 +17,10 @@ export function MenuList({ entries }: { entries: MenuEntry[] }) {
 
 const useNoBadge = () => undefined;
 
-export function useMenuBadge({ useBadge = useNoBadge }: MenuEntry): number | undefined {
-  return useBadge();
+export function useMenuBadge({ useBadge = useNoBadge, badgeStopsAt = Infinity }: MenuEntry) {
+  const count = useBadge();
+  if (!count) return undefined;
+  return { count, text: count < badgeStopsAt ? count.toLocaleString() : `${badgeStopsAt - 1}+` };
 }
 
 function MenuLine({ entry }: { entry: MenuEntry }) {
@@ -29,7 +31,7 @@ function MenuLine({ entry }: { entry: MenuEntry }) {
       icon={entry.icon}
       title={entry.label}
       subtitle={entry.description}
-      value={badge ? String(badge) : undefined}
+      value={badge?.text}
       testID={`menu-${entry.screen}`}
       onPress={() => navigation.dispatch(CommonActions.navigate(entry.screen))}
     />

@@ -43,6 +43,8 @@ export type MenuEntry = {
   /** Applies on top of the screen's own access. */
   access?: Access;
   useBadge?: () => number | undefined;
+  /** Where `useBadge` stops counting, if it does. */
+  badgeStopsAt?: number;
 };
 
 export type Slot<Props = object> = { key: string; component: ComponentType<Props>; access?: Access; order?: number };

@@ -60,7 +60,7 @@ export const commonStrings = defineStrings('common', {
     work: 'Work',
     oversight: 'Oversight',
     account: 'Account',
-    withCount: '{{label}}, {{count}}',
+    withBadge: '{{label}}, {{badge}}',
     notFoundTitle: 'Page not found',
     nothingHere: 'There is nothing here',
     notFound: 'This address does not exist, or your account cannot open it.',

@@ -3,6 +3,7 @@ import { defineStrings } from '@/i18n';
 export const notificationStrings = defineStrings('notifications', {
   title: 'Notifications',
   bell: 'Notifications, {{count}} unread',
+  bellAtLeast: 'Notifications, {{count}} or more unread',
   unread: 'Unread',
   markAllRead: 'Mark all read',
   open: 'Open',

@@ -1,10 +1,10 @@
-import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
+import { MOST_COUNTED, READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
 import type { Feature } from '@/common/navigation';
 import { notificationStrings } from '@/i18n/en/notifications';
 import { Bell } from './components/Bell';
 import { PushListener } from './components/PushListener';
-import { useUnreadCount } from './hooks/inbox';
 import { NotificationsScreen } from './screens/NotificationsScreen';
+import { useUnreadCount } from './services/api';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {
@@ -24,6 +24,7 @@ export const feature: Feature = {
       placement: 'footer',
       order: 90,
       useBadge: useUnreadCount,
+      badgeStopsAt: MOST_COUNTED,
     },
   ],
   headerActions: [{ key: 'notifications', component: Bell, access, order: 20 }],

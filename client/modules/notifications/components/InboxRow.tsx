@@ -1,22 +1,17 @@
 import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
 import { compact } from 'es-toolkit';
-import { Icon, IconBadge, type IconName, Inline, Row, Stack, Text } from '@/common/components';
+import { Icon, IconBadge, Inline, Row, Stack, Text } from '@/common/components';
 import { formatTime } from '@/common/dates';
-import { makeStyles, type Tone } from '@/common/theme';
+import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { notificationStrings } from '@/i18n/en/notifications';
-
-const LOOKS: Record<InboxItem['kind'], { icon: IconName; tone: Tone }> = {
-  ticket: { icon: 'ticket-outline', tone: 'indigo' },
-  request: { icon: 'checkmark-done-outline', tone: 'blue' },
-  alert: { icon: 'pulse-outline', tone: 'red' },
-};
+import { lookOf } from '../looks';
 
 export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => void }) {
   const { t } = useTranslation(notificationStrings);
   const styles = useStyles();
   const { title, subject, read, createdAt } = item;
-  const { icon, tone } = LOOKS[item.kind];
+  const { icon, tone } = lookOf(item);
   return (
     <Row testID="notification" role="link" edge={read ? undefined : tone} style={read && styles.read} onPress={onPress}>
       <Inline gap="md">

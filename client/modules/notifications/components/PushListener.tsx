@@ -4,12 +4,12 @@ import { toast } from '@/common/components';
 import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { notificationStrings } from '@/i18n/en/notifications';
-import { useApiQuery } from '@/sync';
-import { useOpenItem } from '../hooks/inbox';
+import { useOpenItem } from '../hooks/useOpenItem';
 import { usePushChoice } from '../hooks/usePushChoice';
-import { LocalPushChannel } from '../push/localChannel';
-import { tray } from '../push/tray';
-import type { PushChannel } from '../push/types';
+import { useLatestItems } from '../services/api';
+import { LocalPushChannel } from '../services/push/localChannel';
+import { tray } from '../services/push/tray';
+import type { PushChannel } from '../services/push/types';
 
 function useChannel(channel: PushChannel): void {
   const { t } = useTranslation(notificationStrings);
@@ -30,12 +30,7 @@ function useChannel(channel: PushChannel): void {
 function LocalPush() {
   const [channel] = useState(() => new LocalPushChannel(tray));
   useChannel(channel);
-  // An answer left over from the last time that push was on would make everything since then look new.
-  const { data, isFetchedAfterMount } = useApiQuery('GET /notifications', {
-    topic: 'notifications',
-    query: { limit: 20 },
-    staleTime: 0,
-  });
+  const { data, isFetchedAfterMount } = useLatestItems();
   useEffect(() => {
     if (data && isFetchedAfterMount) void channel.receive(data.items);
   }, [channel, data, isFetchedAfterMount]);

@@ -7,7 +7,7 @@ import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { notificationStrings } from '@/i18n/en/notifications';
 import { usePushChoice } from '../hooks/usePushChoice';
-import { tray } from '../push/tray';
+import { tray } from '../services/push/tray';
 
 /** Looks again whenever the user comes back, as from the system's settings. */
 function DeniedNote() {

@@ -1,33 +1,13 @@
-import { hasStatus } from '@/common/api/errors';
-import { Button, EmptyState, IconButton, PagedList, Screen, Text, toast } from '@/common/components';
+import { EmptyState, PagedList, Screen, Text } from '@/common/components';
 import { formatDay } from '@/common/dates';
-import { errorMessage } from '@/common/errors';
-import { makeStyles, useLayout } from '@/common/theme';
+import { makeStyles } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { notificationStrings } from '@/i18n/en/notifications';
-import { useApiMutation } from '@/sync';
 import { InboxRow } from '../components/InboxRow';
-import { useInbox, useOpenItem, useUnreadCount } from '../hooks/inbox';
-
-function MarkAllRead({ until }: { until: string }) {
-  const { t } = useTranslation(notificationStrings);
-  const { roomy } = useLayout();
-  const marking = useApiMutation('POST /notifications/read', {
-    topic: 'notifications',
-    onError: (error) => hasStatus(error, 403) || toast.error(errorMessage(error)),
-  });
-  const action = {
-    label: t('markAllRead'),
-    icon: 'checkmark-done',
-    onPress: () => marking.mutate({ body: { until } }),
-  } as const;
-  return roomy ? (
-    <Button compact variant="text" busy={marking.isPending} {...action} />
-  ) : (
-    <IconButton color="action" {...action} />
-  );
-}
+import { MarkAllRead } from '../components/MarkAllRead';
+import { useOpenItem } from '../hooks/useOpenItem';
+import { useInbox, useUnreadCount } from '../services/api';
 
 export function NotificationsScreen() {
   const { t } = useTranslation(notificationStrings);

@@ -42,7 +42,7 @@ export class LocalPushChannel implements PushChannel {
       ({ id, read, createdAt }) => !read && createdAt >= since && !previous.some((item) => item.id === id),
     );
     for (const item of news.slice(0, MOST_AT_ONCE).reverse()) {
-      const notice = pick(item, ['id', 'kind', 'recordId', 'title']);
+      const notice = pick(item, ['id', 'kind', 'recordId', 'title', 'burst']);
       const shown = await this.show(notice).catch(() => false);
       this.emit({ notice, state: shown ? 'shown' : 'blocked' });
     }

@@ -1,7 +1,7 @@
 import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
 
 /** What may leave the app for a lock screen. */
-export type Notice = Pick<InboxItem, 'id' | 'kind' | 'recordId' | 'title'>;
+export type Notice = Pick<InboxItem, 'id' | 'kind' | 'recordId' | 'title' | 'burst'>;
 
 export interface PushMessage {
   notice: Notice;
