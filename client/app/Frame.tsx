@@ -7,7 +7,10 @@ import { useRegistry } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
 import { Sidebar } from './Sidebar';
 
-/** What surrounds the signed-in screens. They keep their place in the tree at every width, and so their state. */
+/**
+ * The sidebar and banners around the signed-in screens. The screens stay mounted at every width, so they keep their
+ * state.
+ */
 export function Frame({ current, children }: { current: string | undefined; children: ReactNode }) {
   const styles = useStyles();
   const { wide, roomy } = useLayout();

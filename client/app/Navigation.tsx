@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { ErrorState } from '@/common/components';
 import { useSession } from '@/common/session/store';
 import { startup } from '@/modules/auth/startup';
-import { openingPath } from './detour';
+import { openingPath } from './returnPath';
 import { Navigator } from './Navigator';
 import { isRootPath, routeAt } from './routes';
 import { useFullApp } from './useFullApp';

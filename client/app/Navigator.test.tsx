@@ -4,7 +4,7 @@ import { AccountContext } from '@/common/session/access';
 import { useSession } from '@/common/session/store';
 import { DisplayProvider } from '@/common/theme/DisplayProvider';
 import { accountOf, setWindow, windows } from '@/testing';
-import { openingPath } from './detour';
+import { openingPath } from './returnPath';
 import { Navigator } from './Navigator';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'schooldesk://', getLinkingURL: () => null }));

@@ -13,7 +13,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { RegistryContext } from '@/common/navigation/registry';
 import { useSession } from '@/common/session/store';
 import { useReducedMotion, useTheme } from '@/common/theme';
-import { noteVisit, returnAfterSignIn } from './detour';
+import { noteVisit, returnAfterSignIn } from './returnPath';
 import { linkPrefixes } from './location';
 import { NotFoundScreen } from './NotFoundScreen';
 import { MAIN, needsSignIn, pathOf, screenNamed, SIGN_IN, stateAt, WORKSPACE_ENTRY, type RouteTable } from './routes';

@@ -22,7 +22,7 @@ const failedScreen = (retry: () => void) => (
   </Screen>
 );
 
-/** Tells a screen where it sits in the frame, and confines its faults. */
+/** Tells a screen where it sits in the frame, and catches its rendering errors. */
 function ScreenHost({ route, children }: { route: ScreenRoute; children: ReactNode }) {
   const navigation = useNavigation();
   const styles = useStyles();

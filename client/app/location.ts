@@ -12,7 +12,7 @@ export function launchPath(): string {
 let kept: string | null = null;
 
 /** Holds a value across sign-in. */
-export const detourStore = {
+export const returnPathStore = {
   read: () => kept,
   write(value: string | null): void {
     kept = value;

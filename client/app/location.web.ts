@@ -7,7 +7,7 @@ export const linkPrefixes = (): string[] => [];
 export const launchPath = () => location.pathname + location.search;
 
 /** Survives a reload and single sign-on's redirect. A browser that blocks storage lands on the dashboard. */
-export const detourStore = {
+export const returnPathStore = {
   read: () => attempt(() => sessionStorage.getItem(KEY))[1],
   write(value: string | null): void {
     attempt(() => (value === null ? sessionStorage.removeItem(KEY) : sessionStorage.setItem(KEY, value)));

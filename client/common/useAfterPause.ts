@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** The value as it stood when it last held still for `pauseMs`, so that a search does not run on every key. */
+/** Debounces a value by `pauseMs`, so that a search does not run on every key. */
 export function useAfterPause<Value>(value: Value, pauseMs: number): Value {
   const [paused, setPaused] = useState(value);
   useEffect(() => {

@@ -1,6 +1,6 @@
 import type { EndpointKey } from '@schooldesk/contract/endpoints';
 import { currentScope, finishSignOut, tokensOf, useSession } from '../session/store';
-import { observed } from './connection';
+import { trackConnection } from './connection';
 import { hasStatus } from './errors';
 import { exchange, type HttpRequest } from './http';
 import { serverUrlFor } from './serverUrl';
@@ -32,13 +32,16 @@ export function freshAccessToken(): Promise<string> {
   return tokensOf(currentScope()).get();
 }
 
-/** Runs a request of its own kind under the account's token, and once more after a refresh if it throws a 401 ApiError. */
+/**
+ * Runs a hand-made request, such as an upload, with the account's token. After a 401 it refreshes the token and retries
+ * once.
+ */
 export async function authorized<Result>(
   send: (accessToken: string) => Promise<Result>,
   { scope = currentScope(), quiet = false } = {},
 ): Promise<Result> {
   try {
-    return await tokensOf(scope).use((accessToken) => observed(send(accessToken)));
+    return await tokensOf(scope).use((accessToken) => trackConnection(send(accessToken)));
   } catch (error) {
     if (hasStatus(error, 403) && !quiet) reportForbidden();
     throw error;
@@ -53,7 +56,7 @@ export async function call(request: HttpRequest & ApiOptions, scope = currentSco
   }
   // A sign-in replaces the cookie, so the one that an offline sign-out left behind is revoked first.
   if (!request.endpoint.startsWith('GET ')) await finishSignOut();
-  return observed(exchange(url, request));
+  return trackConnection(exchange(url, request));
 }
 
 /** Calls an endpoint of the contract. Throws ApiError for a refusal and OfflineError when no answer came. */

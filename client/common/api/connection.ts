@@ -13,7 +13,10 @@ export function setOnline(online: boolean): void {
 
 let confirmDoubt: (() => void) | undefined;
 
-/** Hands the verdict on an unanswered request to a check, so that one blocked route does not put the app offline. */
+/**
+ * Registers a check to run when a request gets no answer. The check decides whether the app is offline, so that one
+ * blocked route does not.
+ */
 export function onDoubt(check: () => void): () => void {
   confirmDoubt = check;
   return () => {
@@ -22,7 +25,7 @@ export function onDoubt(check: () => void): () => void {
 }
 
 /** Learns the state of the connection from a request. */
-export async function observed<Result>(request: Promise<Result>): Promise<Result> {
+export async function trackConnection<Result>(request: Promise<Result>): Promise<Result> {
   try {
     const result = await request;
     setOnline(true);

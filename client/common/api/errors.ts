@@ -37,7 +37,7 @@ export function hasStatus(error: unknown, ...statuses: number[]): error is ApiEr
   return error instanceof ApiError && statuses.includes(error.status);
 }
 
-/** Whether the server judged the request itself, so that sending it again cannot help. */
+/** Whether the server refused the request, so that sending it again cannot help. */
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500 && !hasStatus(error, 401, 408, 429);
 }

@@ -42,7 +42,7 @@ function isProblem(body: unknown): body is ProblemDocument {
   return isPlainObject(body) && typeof body.code === 'string' && typeof body.detail === 'string';
 }
 
-/** The body of a success. Anything that is outside the contract counts as no answer at all. */
+/** Returns the body of a success. An answer that is not from our API, such as a proxy's page, counts as no answer. */
 export function readAnswer({ status, marked, text }: RawAnswer): unknown {
   if (!marked) throw new OfflineError({ foreignStatus: status });
   if (status === 204) return undefined;

@@ -48,7 +48,7 @@ export function NotSavedState({ onRetry }: { onRetry?: () => unknown }) {
 
 type ErrorBoundaryProps = { children: ReactNode; fallback?: (retry: () => void) => ReactNode };
 
-/** Confines a rendering fault to its part of the screen. */
+/** Catches a rendering error, so that the rest of the screen still works. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boolean }> {
   override state = { failed: false };
 

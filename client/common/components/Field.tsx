@@ -52,7 +52,7 @@ export function Field({
 const useStyles = makeStyles(({ space }) => ({
   field: { gap: space.xs },
   note: { minHeight: space.lg },
-  // Without it, a hint is as near to the next field's label as to its own field.
+  // This gap keeps a hint closer to its own field than to the next label.
   hinted: { marginBottom: space.sm },
 }));
 

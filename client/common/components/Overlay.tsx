@@ -9,7 +9,8 @@ export function Overlay({ title, onClose, children }: { title: string; onClose: 
   useEscape(onClose);
   return (
     <Modal
-      // An opaque one takes the app's views off screen on iOS, and with them the listener for a tablet's keyboard.
+      // The modal is transparent because iOS removes the views behind an opaque one, including the hardware keyboard's
+      // listener.
       transparent
       statusBarTranslucent
       navigationBarTranslucent

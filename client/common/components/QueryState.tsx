@@ -13,7 +13,7 @@ export type QueryLike<Data> = {
 
 type QueryStateProps<Data> = { query: QueryLike<Data>; loading?: ReactNode; children: (data: Data) => ReactNode };
 
-/** Saved data outlives a failed refresh, unless the server says that the record is no longer the user's to see. */
+/** Saved data still shows after a failed refresh, unless the server says that the user may no longer see the record. */
 export function usableData<Data>({ data, error }: QueryLike<Data>): Data | undefined {
   return error instanceof ApiError && [403, 404].includes(error.status) ? undefined : data;
 }

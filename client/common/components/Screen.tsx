@@ -25,7 +25,7 @@ type ScreenProps = HeaderProps & {
   toolbar?: ReactNode;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** Makes a record: a button beside the title on wide screens, and a round one over the content on others. */
+  /** The add action: a button beside the title on wide screens, and a round floating one on others. */
   add?: { label: string; shortLabel?: string; onPress: () => unknown } | false;
   floating?: ReactNode;
   /** Pull to refresh on phones, a button in browsers. */

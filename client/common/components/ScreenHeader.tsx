@@ -46,7 +46,7 @@ export function ScreenHeader({
   });
   const carriesSlots = !wide && !pane && focused && place.workspaceName !== undefined;
   const large = place.main && !goBack && pane !== 'detail';
-  // Also on a main screen that More leads to, but not on a record shown in its place.
+  // The workspace bar tops every main screen, even one opened from More, unless a record is showing in its place.
   const underBar = place.main && !onBack && !wide && !pane;
 
   const status = carriesSlots && <Slots slots={statusItems} props={{ placement: 'header' as const }} />;
@@ -92,7 +92,7 @@ export function ScreenHeader({
   );
 }
 
-/** What stands in for the sidebar above a main screen: the workspace's name and the frame's slots. */
+/** Without a sidebar, this bar above a main screen shows the workspace's name and the frame's slots. */
 export function WorkspaceBar({ focused }: { focused: boolean }) {
   const styles = useStyles();
   const gutter = useGutter();

@@ -4,7 +4,7 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { Row } from './Card';
 
-export function Bone({ width = '100%', height = 12 }: { width?: DimensionValue; height?: number }) {
+export function SkeletonBlock({ width = '100%', height = 12 }: { width?: DimensionValue; height?: number }) {
   const styles = useStyles();
   return <View style={[styles.bone, { width, height }]} />;
 }
@@ -19,8 +19,8 @@ export function Loading({ rows = 6 }: { rows?: number }) {
     <View accessible role="progressbar" aria-label={t('loading')} testID="loading" style={styles.list}>
       {Array.from({ length: rows }, (_, index) => (
         <Row key={index} style={[styles.row, { opacity: 1 - index / (rows + 1) }]}>
-          <Bone width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={16} />
-          <Bone width="36%" />
+          <SkeletonBlock width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={16} />
+          <SkeletonBlock width="36%" />
         </Row>
       ))}
     </View>

@@ -22,7 +22,7 @@ export { useGutter } from './screenContext';
 export { Inline, Section, Stack } from './Section';
 export { FilterChip, Select } from './Select';
 export { Sheet } from './Sheet';
-export { Bone, Loading } from './Skeleton';
+export { SkeletonBlock, Loading } from './Skeleton';
 export { SlideOver } from './SlideOver';
 export { Pane, SplitView } from './SplitView';
 export { Tabs } from './Tabs';

@@ -22,5 +22,5 @@ export function createLayers() {
 
 export const toastLayers = createLayers();
 
-/** For keyboard shortcuts, which rest while a sheet or dialog is open. */
+/** Keyboard shortcuts are off while a sheet or dialog is open. */
 export const isSheetOpen = (): boolean => toastLayers.depth() > 1;

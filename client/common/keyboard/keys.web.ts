@@ -25,7 +25,7 @@ export function useKeyDown(handler: (key: string, typing: boolean) => boolean): 
   }, []);
 }
 
-/** A browser needs no listener of its own, and never loses it. */
+/** Only phones need a view that listens for keys. */
 export const HardwareKeys = () => null;
 
 export const resumeKeys = () => undefined;

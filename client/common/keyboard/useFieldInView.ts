@@ -8,7 +8,7 @@ const MARGIN = space.xxl;
 
 function revealFocusedField(scroller: ScrollView, content: View): void {
   const field = TextInput.State.currentlyFocusedInput();
-  // No answer comes for a field outside the content, such as one in a footer.
+  // Measuring never calls back for a field outside the scrolling content, such as one in a footer.
   field?.measureLayout(content, (_left, offset, _width, height) => {
     field.measureInWindow((_x, fieldTop) => {
       scroller.getNativeScrollRef()?.measureInWindow((_x, top, _width, room) => {

@@ -12,7 +12,10 @@ export function useShortcutsEnabled(): [boolean, (enabled: boolean) => void] {
   return [choice !== 'off', (enabled) => choose(enabled ? 'on' : 'off')];
 }
 
-/** A screen's shortcuts. They rest while it is covered, while a sheet is open and while typing, which Escape ends. */
+/**
+ * A screen's shortcuts. They are off while it is covered, while a sheet is open and while a field has the focus. Escape
+ * leaves the field.
+ */
 export function useShortcuts(shortcuts: Shortcuts): void {
   const onScreen = useIsFocused();
   const [enabled] = useShortcutsEnabled();

@@ -14,12 +14,14 @@ export async function startIdleClock(): Promise<void> {
   await store();
 }
 
-/** Timers stop while a device sleeps, so the touch that wakes it can be the next person's. That one does not count. */
+/**
+ * A touch after the idle limit is ignored: timers stop while a device sleeps, so it could be the next person waking it.
+ */
 export function noteTouch(): void {
   if (timeSince(lastTouch) < SHARED_IDLE_MS) lastTouch = Date.now();
 }
 
-/** The time of the latest touch in any tab. It also shares this tab's. */
+/** The time of the latest touch in any tab. It also stores this tab's latest touch for the others to read. */
 export async function readLastTouch(): Promise<number> {
   const stored = Number(await touchStore.read()) || 0;
   if (stored < lastTouch) await store();

@@ -4,7 +4,7 @@ import type { User } from '@schooldesk/contract/users/schemas';
 import type { Workspace } from '@schooldesk/contract/workspaces/schemas';
 import { attemptAsync, isEqual, once } from 'es-toolkit';
 import { create } from 'zustand';
-import { observed } from '../api/connection';
+import { trackConnection } from '../api/connection';
 import { hasStatus, isRefusal, sessionEnded } from '../api/errors';
 import { exchange } from '../api/http';
 import { serverUrlFor } from '../api/serverUrl';
@@ -25,7 +25,7 @@ const REVOKE_RETRY_MS = 10_000;
 interface StoredSession {
   workspace: Workspace | null;
   user: User | null;
-  /** The signed-out mark: the workspace address of a session that the server has yet to be told is over. */
+  /** Holds the workspace's address after a sign-out that has not reached the server yet. */
   revokeAt?: string;
   /** The session ends when the device is left idle. */
   sharedDevice?: boolean;
@@ -70,7 +70,9 @@ async function readStored(): Promise<StoredSession> {
   return (await readJson<StoredSession>(deviceStore, SESSION_KEY)) ?? { workspace: null, user: null };
 }
 
-/** A full device must neither block a sign-in nor keep a session that has ended, so then nothing is remembered. */
+/**
+ * If storage is full, the stored session is removed, so that sign-in still works and an ended session cannot come back.
+ */
 async function commit(session: StoredSession): Promise<void> {
   show(session);
   const [failure] = await attemptAsync(() => durableStore.set(SESSION_KEY, JSON.stringify(session)));
@@ -91,7 +93,7 @@ function refresh(scope: string): Promise<string> {
     if (!workspace || currentScope() !== scope) throw sessionEnded();
     const request = { endpoint: 'POST /auth/refresh', body: await readCredential() };
     const [error, grant] = await attemptAsync(
-      () => observed(exchange(serverUrlFor(workspace.address), request)) as Promise<SessionGrant>,
+      () => trackConnection(exchange(serverUrlFor(workspace.address), request)) as Promise<SessionGrant>,
     );
     if (currentScope() !== scope) throw sessionEnded();
     if (!grant) {
@@ -103,7 +105,8 @@ function refresh(scope: string): Promise<string> {
       throw sessionEnded();
     }
     await keepRefreshToken(grant.refreshToken);
-    // The cookie is another user's when someone signed in from another tab. This tab follows; this call does not.
+    // Someone else has signed in from another tab and replaced the cookie. This tab switches to them, and the call
+    // fails.
     if (scopeOf(grant) !== scope) {
       await commit({ user: grant.user, workspace: grant.workspace, sharedDevice: grant.sharedDevice });
       throw sessionEnded();
@@ -120,15 +123,16 @@ export function tokensOf(scope: string | null): Tokens {
   return keeper.tokens;
 }
 
-/** Revokes the session that the signed-out mark names, if there is one. Throws while the server cannot be reached. */
+/** Sends the server any sign-out that it has not had yet. Throws while the server cannot be reached. */
 export async function finishSignOut(): Promise<void> {
   if (!useSession.getState().revokeAt) return;
   await withLock(SESSION_KEY, async () => {
     const { revokeAt } = useSession.getState();
     if (!revokeAt) return;
     const request = { endpoint: 'POST /auth/logout', body: await readCredential() };
-    const [error] = await attemptAsync(() => observed(exchange(serverUrlFor(revokeAt), request)));
-    // Script cannot clear a cookie, so its mark stays until the server has heard. A phone forgets its token regardless.
+    const [error] = await attemptAsync(() => trackConnection(exchange(serverUrlFor(revokeAt), request)));
+    // Script cannot clear the cookie, so a browser keeps the sign-out pending until the server answers. A phone deletes
+    // its token either way.
     if (error && sessionOptions.cookie && !hasStatus(error, 401) && !isRefusal(error)) throw error;
     const { workspace, user, expired } = useSession.getState();
     if (user) return;
@@ -164,7 +168,7 @@ export async function beginSession(grant: SessionGrant): Promise<void> {
   const scope = scopeOf(grant);
   if (!scope) throw sessionEnded();
   const { user, workspace, sharedDevice } = grant;
-  // A refresh of the last session may be under way, and its answer must not land on this one.
+  // A token refresh for the previous session may still be running, and must not overwrite the new session.
   await withLock(SESSION_KEY, async () => {
     await keepRefreshToken(grant.refreshToken);
     if (sharedDevice) await startIdleClock();

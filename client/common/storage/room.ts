@@ -15,7 +15,9 @@ export async function wipeSavedData(exceptScope?: string): Promise<void> {
   await cacheStore.remove(keys.filter((key) => !exceptScope || !key.startsWith(`${SAVED_DATA_PREFIX}${exceptScope}/`)));
 }
 
-/** Runs a write that must not be lost. If it fails, saved data gives way and it runs once more. */
+/**
+ * Runs a write that must not be lost. If it fails, saved data is deleted to make room and the write is retried once.
+ */
 export async function withRoom<Result>(write: () => Promise<Result>): Promise<Result> {
   try {
     return await write();

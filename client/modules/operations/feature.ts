@@ -8,10 +8,10 @@ import type { Feature } from '@/common/navigation';
 import { operationsStrings } from '@/i18n/en/operations';
 import { OperationsButton } from './components/OperationsButton';
 import { LatestAlertsWidget, ServiceHealthWidget } from './components/widgets';
-import { useOpenAlertCount } from './services/api';
 import type { OperationsParams } from './hooks/useOpenOperations';
 import { MonitoringKeysScreen } from './screens/MonitoringKeysScreen';
 import { OperationsScreen } from './screens/OperationsScreen';
+import { useOpenAlertCount } from './services/api';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {

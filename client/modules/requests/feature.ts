@@ -7,11 +7,11 @@ import {
 import type { Feature } from '@/common/navigation/feature';
 import { requestStrings } from '@/i18n/en/requests';
 import { PendingApprovalsTile } from './components/PendingApprovalsTile';
-import { useAwaitingCount } from './services/api';
 import { NewRequestScreen } from './screens/NewRequestScreen';
 import { RequestScreen, RequestsScreen } from './screens/RequestsScreen';
 import { WorkflowScreen } from './screens/WorkflowScreen';
 import { WorkflowsScreen } from './screens/WorkflowsScreen';
+import { useAwaitingCount } from './services/api';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {

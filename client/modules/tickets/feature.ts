@@ -2,15 +2,15 @@ import { ADMINISTERS_TICKETS, USES_TICKETS } from '@schooldesk/contract/tickets/
 import type { Feature } from '@/common/navigation';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketSettingsStrings } from '@/i18n/en/tickets.settings';
-import { NewTicketScreen } from './screens/NewTicketScreen';
-import type { NewTicketParams } from './hooks/useNewTicket';
-import { TicketScreen } from './screens/TicketScreen';
-import { useTicketBadge } from './hooks/list/useTicketCounts';
 import { ListsAhead } from './components/list/ListsAhead';
-import type { ListParams } from './services/list/listView';
-import { SchoolHoursScreen } from './screens/SchoolHoursScreen';
-import { TicketsScreen } from './screens/TicketsScreen';
 import { ticketWidgets } from './components/widgets';
+import { useTicketBadge } from './hooks/list/useTicketCounts';
+import type { NewTicketParams } from './hooks/useNewTicket';
+import { NewTicketScreen } from './screens/NewTicketScreen';
+import { SchoolHoursScreen } from './screens/SchoolHoursScreen';
+import { TicketScreen } from './screens/TicketScreen';
+import { TicketsScreen } from './screens/TicketsScreen';
+import type { ListParams } from './services/list/listView';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useOnline } from '@/common/api/connection';
-import { useSync } from '@/sync/context';
 import { renewAssetIndex } from '@/modules/lookup/services/savedRecords';
+import { useSync } from '@/sync/context';
 
 const CHECK_MS = { first: 1000, every: 30_000 };
 

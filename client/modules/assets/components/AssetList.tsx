@@ -2,11 +2,11 @@ import { Button, EmptyState, PagedList, Stack } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
+import { GroupLabel } from '@/modules/lookup/components/SearchResults';
 import { useCreateActions } from '@/modules/lookup/hooks/useCreateActions';
 import type { Match } from '@/modules/lookup/hooks/useScanToOpen';
 import { useAssets } from '../services/api';
 import { AssetRow } from './AssetRow';
-import { GroupLabel } from '@/modules/lookup/components/SearchResults';
 
 function NoAssets() {
   const { t } = useTranslation(assetStrings);

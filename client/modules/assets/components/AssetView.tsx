@@ -4,14 +4,14 @@ import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
-import { useAsset } from '../hooks/useAsset';
-import { STATUS_TONES } from '../looks';
-import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
-import { Assignment } from './Assignment';
 import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
 import { NewTicketButton, RecordTickets } from '@/modules/lookup/components/RecordTickets';
+import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
+import { useAsset } from '../hooks/useAsset';
+import { STATUS_TONES } from '../looks';
 import { StatusPill } from './AssetRow';
+import { Assignment } from './Assignment';
 
 type OpenPerson = (id: string) => void;
 

@@ -53,7 +53,7 @@ export function Assignment({ asset }: { asset: Asset }) {
     onSuccess: ({ assignedPersonName }) => toast.success(t('assigned', { tag, name: assignedPersonName ?? '' })),
   });
   const returning = useReturnAsset(options);
-  // Nothing else remembers who had the asset, so a slip of the thumb has to be easy to take back.
+  // The previous holder is not recorded anywhere else, so the toast offers Undo.
   const takeBack = () => {
     const personId = asset.assignedPersonId;
     const undo = personId

@@ -1,8 +1,8 @@
 import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { OfflineError } from '@/common/api/errors';
 import { useAllows } from '@/common/session/access';
-import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
 import { useSavedRecords } from '@/modules/lookup/hooks/useSavedRecords';
+import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
 import { useAssetRecord } from '../services/api';
 
 /** Offline, `summary` is also there for an asset that was never opened. Without an id or permission, nothing is fetched. */

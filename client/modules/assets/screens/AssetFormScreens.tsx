@@ -7,8 +7,8 @@ import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, use
 import { changedFields } from '@/common/forms/changedFields';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
-import { commonStrings } from '@/i18n/en/common';
 import { assetStrings } from '@/i18n/en/assets';
+import { commonStrings } from '@/i18n/en/common';
 import { useAsset } from '../hooks/useAsset';
 import { useCreateAsset, useUpdateAsset } from '../services/api';
 

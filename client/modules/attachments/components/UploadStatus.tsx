@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { IconButton, Text, toast } from '@/common/components';
+import { IconButton, Text } from '@/common/components';
 import { useSpokenAlert } from '@/common/components/platform';
-import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
+import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
 import { type UploadItem, useOutbox, useUploadProgress } from '@/sync';
@@ -40,8 +40,6 @@ export function UploadStatus({ upload }: { upload: UploadItem }) {
   );
 }
 
-const tell = (error: unknown) => toast.error(errorMessage(error));
-
 export function UploadActions({ upload }: { upload: UploadItem }) {
   const { t } = useTranslation(attachmentStrings);
   const outbox = useOutbox();
@@ -54,14 +52,14 @@ export function UploadActions({ upload }: { upload: UploadItem }) {
           icon="refresh"
           color="action"
           label={t('upload.retry', { name })}
-          onPress={() => outbox.retry(upload.id).catch(tell)}
+          onPress={() => outbox.retry(upload.id).catch(toastFailure)}
         />
       )}
       <IconButton
         icon="close"
         color="secondary"
         label={t('upload.cancel', { name })}
-        onPress={() => outbox.discard(upload.id).catch(tell)}
+        onPress={() => outbox.discard(upload.id).catch(toastFailure)}
       />
     </>
   );

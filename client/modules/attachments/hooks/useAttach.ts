@@ -15,7 +15,7 @@ export interface Attach extends FileIntake {
 /** The files of a draft. Draw them with `DraftFiles` or `AttachField`. */
 export function useAttach({ id, files, addFile, removeFile }: FileDraft): Attach {
   const intake = useFileIntake(addFile, MAX_FILES_PER_MESSAGE - files.length);
-  // What was said about one draft's files does not carry over to the next draft.
+  // Messages about refused files belong to one draft, and are cleared for the next.
   const [draftId, setDraftId] = useState(id);
   if (draftId !== id) {
     setDraftId(id);

@@ -14,7 +14,8 @@ export function useNextStep() {
     }
     const before = currentScope();
     await enterWith(answer);
-    // The frame starts afresh only for another account, and an admin may have opened their own reset link.
+    // Navigation resets only when the account changes, and an admin who used their own reset link is still the same
+    // account.
     if (currentScope() === before) navigation.popToTop();
   };
 }

@@ -5,7 +5,7 @@ import { ownHost } from '@/modules/workspaces/services/config';
 import { setUpWorkspace } from '../services/links';
 import { enterWith } from '../services/signIn';
 
-/** A trial on one's own machine starts at an address that is no name for a workspace. */
+/** Suggests the page's host, except localhost or an IP address, which make poor workspace addresses. */
 function suggestedAddress(): string {
   const host = ownHost() ?? '';
   return /^(localhost|[\d.]+)$/.test(host) ? '' : host;

@@ -16,7 +16,7 @@ import { holdSignIn, pendingSignIn, type SignInTarget } from '../services/signIn
 export function SecondFactorScreen() {
   const { t } = useTranslation(authStrings);
   const [pending, setPending] = useState(pendingSignIn);
-  // From here on it lasts only as long as this screen.
+  // The challenge is now in this screen's state, so leaving the screen forgets it.
   useEffect(() => holdSignIn(undefined), []);
   if (!pending) return <DeadEnd title={t('code.expired')} lead={t('code.expiredLead')} />;
   return <CodeStep pending={pending} onExpired={() => setPending(undefined)} />;

@@ -13,7 +13,7 @@ import { PasswordForm } from '../components/PasswordForm';
 import { SharedDeviceChoice } from '../components/SharedDeviceChoice';
 import { useSignIn } from '../hooks/useSignIn';
 
-/** Without a workspace, the frame is on its way to the entry screen. */
+/** Without a workspace, the navigator is about to show the workspace entry screen. */
 export function SignInScreen() {
   const workspace = useSession((session) => session.workspace);
   return workspace && <SignIn key={workspace.id} stored={workspace} />;

@@ -7,13 +7,16 @@ import { readJson } from '@/common/storage/json';
 
 const SHARED_KEY = 'schooldesk/sharedDevice';
 
-/** They outlive sign-out, name nobody and open nothing: each only gives this device its own count of wrong guesses. */
+/**
+ * A device token gives this device its own limit on wrong passwords. It grants no access and names nobody, so it is
+ * kept after sign-out.
+ */
 const tokensKey = (address: string) => `schooldesk/deviceTokens/${address}`;
 
 export const readDeviceTokens = async (address: string) =>
   (await readJson<string[]>(deviceStore, tokensKey(address))) ?? [];
 
-/** What the last person to sign in here said. */
+/** Whether the last person to sign in here marked the device as shared. */
 export const isSharedDevice = async () => (await readJson<boolean>(deviceStore, SHARED_KEY)) ?? false;
 
 /** Keeps what the next sign-in needs to know. A full device signs in without it. */

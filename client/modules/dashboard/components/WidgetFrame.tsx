@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Bone, Card, Icon, Inline, Text, Touchable } from '@/common/components';
+import { SkeletonBlock, Card, Icon, Inline, Text, Touchable } from '@/common/components';
 import { makeStyles, space } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { dashboardStrings } from '@/i18n/en/dashboard';
@@ -31,8 +31,8 @@ export function WidgetFrame({ widgetKey, title, updatedAt, onPress, children }: 
         children
       ) : (
         <>
-          <Bone width="80%" height={space.xl} />
-          <Bone width="60%" height={space.xl} />
+          <SkeletonBlock width="80%" height={space.xl} />
+          <SkeletonBlock width="60%" height={space.xl} />
         </>
       )}
     </Card>

@@ -1,4 +1,4 @@
-import { Bone, Card, IconBadge, Inline, Text, type IconName } from '@/common/components';
+import { SkeletonBlock, Card, IconBadge, Inline, Text, type IconName } from '@/common/components';
 import { makeStyles, space, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -29,8 +29,8 @@ export function WidgetTile({ icon, tone, onPress, ...source }: WidgetTileProps) 
       onPress={onPress}
     >
       {heading}
-      <Bone width={space.xxxl} height={space.xxl} />
-      <Bone width="70%" height={space.lg} />
+      <SkeletonBlock width={space.xxxl} height={space.xxl} />
+      <SkeletonBlock width="70%" height={space.lg} />
     </Card>
   );
   return (

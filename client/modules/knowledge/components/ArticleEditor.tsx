@@ -12,8 +12,8 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { FileList, markdownSourceOf } from '@/modules/attachments';
-import { useArticle } from '../services/api';
 import { useArticleForm } from '../hooks/useArticleForm';
+import { useArticle } from '../services/api';
 import { ArticleBody } from './markdown/ArticleBody';
 import { NewerVersionSheet } from './NewerVersionSheet';
 
@@ -42,7 +42,8 @@ export function ArticleEditor({ article }: { article?: Article }) {
   const navigation = useAppNavigation();
   const { split, wide } = useLayout();
   const [tab, setTab] = useState<'write' | 'preview'>('write');
-  const { form, id, save, rival, dismissRival, allowLeaving, restored, deviceFull } = useArticleForm(article);
+  const { form, id, save, newerVersion, dismissNewerVersion, allowLeaving, restored, deviceFull } =
+    useArticleForm(article);
   const { control, formState } = form;
   const attachments = useArticle(id).data?.attachments ?? NO_FILES;
   const source = useWatch({ control, name: 'bodyMarkdown' });
@@ -144,7 +145,9 @@ export function ArticleEditor({ article }: { article?: Article }) {
           </Stack>
         )}
       </View>
-      {rival && <NewerVersionSheet rival={rival} onReplace={submit} onClose={dismissRival} />}
+      {newerVersion && (
+        <NewerVersionSheet newerVersion={newerVersion} onReplace={submit} onClose={dismissNewerVersion} />
+      )}
     </Screen>
   );
 }

@@ -4,10 +4,10 @@ import { useTranslation } from '@/i18n';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { ArticleBody } from './markdown/ArticleBody';
 
-type RivalSheetProps = { rival: Article; onReplace: () => void; onClose: () => void };
+type NewerVersionSheetProps = { newerVersion: Article; onReplace: () => void; onClose: () => void };
 
 /** Shows what another editor saved meanwhile, before it is written over. */
-export function NewerVersionSheet({ rival, onReplace, onClose }: RivalSheetProps) {
+export function NewerVersionSheet({ newerVersion, onReplace, onClose }: NewerVersionSheetProps) {
   const { t } = useTranslation(knowledgeStrings);
   return (
     <Sheet
@@ -23,8 +23,8 @@ export function NewerVersionSheet({ rival, onReplace, onClose }: RivalSheetProps
     >
       <Stack>
         <Banner message={t('editor.conflict')} />
-        <Text variant="heading">{rival.title}</Text>
-        <ArticleBody source={rival.bodyMarkdown} attachments={rival.attachments} />
+        <Text variant="heading">{newerVersion.title}</Text>
+        <ArticleBody source={newerVersion.bodyMarkdown} attachments={newerVersion.attachments} />
       </Stack>
     </Sheet>
   );

@@ -22,8 +22,8 @@ export function useArticleForm(article: Article | undefined) {
   const draft = useDraft(`article:${article?.id ?? 'new'}`, NOTHING_KEPT);
   const [found] = useState(draft.value);
   const form = useSchemaForm(articleForm, found.values ?? valuesOf(article));
-  const { base, save, rival, dismissRival } = useSaveArticle(found.base ?? article);
-  // The values that need no keeping: the server has them, or their author has discarded them.
+  const { base, save, newerVersion, dismissNewerVersion } = useSaveArticle(found.base ?? article);
+  // Values that need no draft, because they were saved or discarded.
   const settled = useRef(valuesOf(article));
   const allowLeaving = useDiscardGuard(draft.dirty, () => {
     settled.current = { ...form.getValues() };
@@ -43,8 +43,8 @@ export function useArticleForm(article: Article | undefined) {
     id: base?.id,
     restored: found.values !== undefined && draft.dirty,
     deviceFull: draft.unsaved,
-    rival,
-    dismissRival,
+    newerVersion,
+    dismissNewerVersion,
     allowLeaving,
     async save(fields: ArticleFields) {
       const sent = { ...form.getValues(), published: fields.published };

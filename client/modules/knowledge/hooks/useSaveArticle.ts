@@ -5,17 +5,17 @@ import { useCreateArticle, useUpdateArticle } from '../services/api';
 
 export type EditedVersion = Pick<Article, 'id' | 'version'>;
 
-/** Saves on top of the version that the editor has seen. When that is outdated, `rival` holds the newer one. */
+/** Saves on top of the version that the editor has seen. When that is outdated, `newerVersion` holds the newer one. */
 export function useSaveArticle(opened: EditedVersion | undefined) {
   const [base, setBase] = useState(opened);
-  const [rival, setRival] = useState<Article>();
+  const [newerVersion, setNewerVersion] = useState<Article>();
   const create = useCreateArticle();
   const update = useUpdateArticle();
 
-  /** Gives nothing after a conflict. Saving while the rival is shown replaces it. */
+  /** Returns undefined after a conflict. Saving again overwrites the newer version. */
   async function save(body: ArticleFields): Promise<Article | undefined> {
-    const seen = rival ?? base;
-    setRival(undefined);
+    const seen = newerVersion ?? base;
+    setNewerVersion(undefined);
     try {
       const saved = await (seen
         ? update.mutateAsync({ params: { id: seen.id }, body: { ...body, seenVersion: seen.version } })
@@ -24,9 +24,9 @@ export function useSaveArticle(opened: EditedVersion | undefined) {
       return saved;
     } catch (error) {
       if (!hasStatus(error, 409) || !error.current) throw error;
-      setRival(error.current as Article);
+      setNewerVersion(error.current as Article);
       return undefined;
     }
   }
-  return { base, save, rival, dismissRival: () => setRival(undefined) };
+  return { base, save, newerVersion, dismissNewerVersion: () => setNewerVersion(undefined) };
 }

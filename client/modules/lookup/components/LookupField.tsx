@@ -41,7 +41,8 @@ export function LookupField({ value, onType, onSubmit, onScan }: LookupFieldProp
       value={value}
       selection={selection}
       onSelectionChange={({ nativeEvent: { selection: shown } }) => {
-        // Once the text is selected, the caret is the user's again. A report of the last keystroke can arrive before that.
+        // Stops controlling the selection once all the text is selected. An event from the last keystroke can arrive
+        // before that.
         if (shown.start !== shown.end) setSelection(undefined);
       }}
       onChangeText={(text) => {

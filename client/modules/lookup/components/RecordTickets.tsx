@@ -4,10 +4,10 @@ import { Button, Card, ListItem, Loading, QueryState, Section, Text } from '@/co
 import { formatAgo } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
+import { joinWithDots } from '@/common/text';
 import { useTranslation } from '@/i18n';
 import { lookupStrings } from '@/i18n/en/lookup';
 import { StatusPill } from '@/modules/tickets/components/marks';
-import { joinWithDots } from '@/common/text';
 import { useTicketPages } from '@/modules/tickets/services/api';
 
 type About = { assetId: string } | { personId: string };

@@ -8,10 +8,10 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
 import { lookupStrings } from '@/i18n/en/lookup';
-import type { Lookup, Matches } from '../hooks/useLookup';
-import type { Match } from '../hooks/useScanToOpen';
 import { AssetRow } from '@/modules/assets/components/AssetRow';
 import { PersonRow } from '@/modules/people/components/PersonRow';
+import type { Lookup, Matches } from '../hooks/useLookup';
+import type { Match } from '../hooks/useScanToOpen';
 
 export function GroupLabel({ label }: { label: string }) {
   const level = { 'aria-level': 2 };

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSync } from '@/sync/context';
 import { readSavedRecords } from '../services/savedRecords';
 
-/** Reads the device afresh each time it is needed, and lets go of it afterwards. */
+/** Reads the records saved on the device whenever they are needed, and frees the memory afterwards. */
 export function useSavedRecords(needed: boolean) {
   const { reader } = useSync();
   return useQuery({

@@ -9,8 +9,8 @@ export const isAsset = (match: Match): match is AssetSummary => 'tag' in match;
 const fieldsOf = (match: Match) => (isAsset(match) ? assetFields(match) : personFields(match));
 
 /**
- * A search whose `submit` opens the match if there is no doubt which is meant. A scanner presses Enter before the
- * answer to its text has come, so that waits for the answer.
+ * A search whose `submit` opens the match when only one can be meant. A scanner presses Enter before the results
+ * arrive, so `submit` waits for them.
  */
 export function useScanToOpen(open: (match: Match) => void, only?: 'assets' | 'people') {
   const [text, setText] = useState('');

@@ -10,7 +10,7 @@ import { useNewRelease } from '../services/release';
 /** An ordinary send is over before this, so the page does not jump for it. */
 const SLOW_AFTER_MS = 8000;
 
-/** The one strip that says how this device stands with the server. */
+/** The banner for being offline and for changes that are unsent or refused. */
 export function SyncBanner() {
   const { t } = useTranslation(offlineStrings);
   const navigation = useAppNavigation();

@@ -52,7 +52,8 @@ export function useUnsentActions() {
         dependents.length > 0 && t('discard.dependents', { count: dependents.length }),
         item.state === 'waiting' && t('discard.inDoubt'),
       );
-      // If it was delivered while the question was open, what belongs to it has somewhere to go after all.
+      // The item may have been sent while the user was confirming. Its dependent items can then still be sent, so they
+      // are kept.
       if (!confirmed || !unsent().some(({ id }) => id === item.id)) return;
       await reported(() => outbox.discard(item.id, ...dependents.map(({ id }) => id)));
     },

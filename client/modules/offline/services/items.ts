@@ -26,7 +26,10 @@ export function holderOf(item: OutboxItem, all: readonly OutboxItem[]): OutboxIt
 const resolvesAfter = (item: OutboxItem, take: OutboxItem) =>
   item.id !== take.id && item.id === take.id.replace(/:assignee$/, ':status');
 
-/** What falls with this item: the changes to a record that it creates, the files of its message, or its second half. */
+/**
+ * The items to discard with this one: changes to a record that it creates, its message's files, or the other half of
+ * "Take and resolve".
+ */
 export function dependentsOf(item: OutboxItem, all: readonly OutboxItem[]): OutboxItem[] {
   return all.filter((other) => dependsOn(other, item) || resolvesAfter(other, item));
 }

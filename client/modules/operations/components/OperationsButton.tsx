@@ -3,8 +3,8 @@ import { IconButton } from '@/common/components';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useOpenAlertCount, useServices } from '../services/api';
 import { useOpenOperations } from '../hooks/useOpenOperations';
+import { useOpenAlertCount, useServices } from '../services/api';
 
 /** Keeps Operations one tap from every main screen of a phone. */
 export function OperationsButton() {

@@ -8,8 +8,8 @@ import { useAllows } from '@/common/session/access';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
-import { useServices } from '../services/api';
 import { shownStateOf, STATE_LOOKS, worstFirst } from '../looks';
+import { useServices } from '../services/api';
 import { Column } from './Column';
 import { ServiceSheet } from './ServiceSheet';
 

@@ -8,11 +8,11 @@ import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { peopleStrings } from '@/i18n/en/people';
-import { usePerson } from '../services/api';
+import { AssetRow } from '@/modules/assets/components/AssetRow';
 import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
 import { NewTicketButton, Note, RecordTickets } from '@/modules/lookup/components/RecordTickets';
-import { AssetRow } from '@/modules/assets/components/AssetRow';
+import { usePerson } from '../services/api';
 
 function PersonFacts({ person }: { person: Person }) {
   const { t } = useTranslation(peopleStrings);

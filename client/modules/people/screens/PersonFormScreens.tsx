@@ -18,8 +18,8 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { peopleStrings } from '@/i18n/en/people';
 import { Note } from '@/modules/lookup/components/RecordTickets';
-import { useCreatePerson, usePerson, useUpdatePerson } from '../services/api';
 import { useViewer } from '@/modules/lookup/hooks/useLookup';
+import { useCreatePerson, usePerson, useUpdatePerson } from '../services/api';
 
 const BLANK = { name: '', email: null, externalId: '', role: null, department: null, location: null, active: true };
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;

@@ -5,17 +5,17 @@ import { Loading, QueryState, Stack, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
+import { joinWithDots } from '@/common/text';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { Gallery } from '@/modules/attachments';
 import { useRequest } from '../hooks/useRequest';
 import { iconOf, statusLook, titleOf } from '../looks';
-import { joinWithDots } from '@/common/text';
 import { Comment } from './Comment';
 import { ConfidentialNote, DeactivationPrompt } from './RequestNotices';
 import { WorkCard } from './WorkCard';
 
-/** What was agreed on the request binds the work, and the technician should not have to go and look for it. */
+/** Shows what was agreed on the request, so that the technician need not open it. */
 function Remarks({ request: { comments, approverName, decisionNote } }: { request: RequestDetail }) {
   const { t } = useTranslation(requestStrings);
   if (comments.length === 0 && !decisionNote) return null;

@@ -21,7 +21,7 @@ function OfferForm({ request, change }: { request: RequestDetail; change: Record
   });
   const submit = submitWith(form, (body) => changing.mutateAsync({ params: { id: request.id }, body }));
   const name = personNameOf(request);
-  // A newcomer's record is wanted before their first day.
+  // A new person's record is needed before their first day.
   const date = change !== 'create' && dateAhead(request);
   const devices = request.toCollect
     .filter(({ collected }) => !collected)

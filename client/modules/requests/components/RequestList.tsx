@@ -5,10 +5,10 @@ import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { type RequestFilter, useAwaitingCount } from '../services/api';
 import { useRequestList } from '../hooks/lists';
 import { useListKeys } from '../hooks/useListKeys';
 import { iconOf } from '../looks';
+import { type RequestFilter, useAwaitingCount } from '../services/api';
 import { RequestRow } from './RequestRow';
 
 const TYPE_OPTIONS = REQUEST_TYPES.map((value) => {

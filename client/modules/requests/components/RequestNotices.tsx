@@ -21,7 +21,7 @@ export function DeactivationPrompt({ request }: { request: ShownDetail }) {
   return <Banner icon="key-outline" message={message} action={action} />;
 }
 
-/** So that a colleague does not give it away, or try to assign it to them. */
+/** Warns staff that the request is confidential, so that nobody mentions it or assigns it to the person concerned. */
 export function ConfidentialNote({ request }: { request: ShownDetail }) {
   const { t } = useTranslation(requestStrings);
   if (!request.confidential) return null;

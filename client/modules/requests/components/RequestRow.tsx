@@ -4,13 +4,13 @@ import type { RequestView } from '@schooldesk/contract/requests/rules';
 import { View } from 'react-native';
 import { Icon, Inline, Pill, Row, Text, Touchable } from '@/common/components';
 import { formatAge, formatDate } from '@/common/dates';
+import { joinWithDots } from '@/common/text';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import type { ShownRequest } from '../hooks/unsent';
-import { usePrefetchRequest } from '../services/api';
 import { iconOf, statusLook, titleOf } from '../looks';
-import { joinWithDots } from '@/common/text';
+import { usePrefetchRequest } from '../services/api';
 import { DecisionControls } from './DecisionControls';
 
 /** Enough to decide on without opening it: the date and details of a change, or the reason. */

@@ -1,8 +1,8 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { useAppNavigation } from '@/common/navigation';
+import { joinWithDots } from '@/common/text';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { joinWithDots } from '@/common/text';
 import { WorkCard } from './WorkCard';
 
 export function TicketCard({ request }: { request: RequestDetail }) {

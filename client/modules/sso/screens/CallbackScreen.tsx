@@ -27,7 +27,7 @@ function Completion({ link }: { link: string }) {
     const before = currentScope();
     followCallback(link).then(
       (outcome) => {
-        // For another account the frame starts afresh by itself.
+        // Navigation resets by itself when the account changes.
         if (outcome !== 'away' && currentScope() === before) navigation.popToTop();
       },
       (error: unknown) => setFailure(errorMessage(error)),

@@ -4,7 +4,7 @@ import { mutationHook, useApiQuery } from '@/sync';
 
 /** Failed sign-ins change no topic, and an admin often waits here while trying one in another window. */
 const FAILURE_POLL_MS = 5000;
-/** A provider that is slow at every step still gets its verdict. */
+/** Long enough for the test to finish even if the provider is slow at every step. */
 const TEST_TIMEOUT_MS = 40_000;
 
 export const useSsoSettings = () =>

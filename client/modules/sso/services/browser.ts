@@ -21,5 +21,5 @@ export async function visitProvider(url: string, sharedDevice: boolean): Promise
   return visit.type === 'success' ? { link: visit.url } : 'cancelled';
 }
 
-/** A result that has reached the phone app has nowhere further to go. */
+/** Only the web page forwards a result to the phone app. */
 export const passOn: (result: URLSearchParams) => boolean = () => false;

@@ -13,7 +13,7 @@ export const flowStore = {
   clear: () => Promise.resolve(sessionStorage.removeItem(KEY)),
 };
 
-/** The whole page goes, since a provider's opener policy cuts a popup off from it. */
+/** Redirects the whole page, because a provider's opener policy would cut a popup off from the app. */
 export function visitProvider(url: string): Promise<Visit> {
   location.assign(url);
   return Promise.resolve('away');

@@ -32,7 +32,8 @@ export async function startSignOn(entry: Entry): Promise<Outcome> {
   const query = { address, returnTo: returnAddress(), sharedDevice: String(sharedDevice), askAgain: String(askAgain) };
   const { url, ...secrets } = await api('GET /auth/sso/start', { address, query, quiet: true });
   await flowStore.write(JSON.stringify({ ...entry, ...secrets } satisfies Flow));
-  // Otherwise the next person could untick the box and come in as this one.
+  // Forces a fresh login next time. Otherwise the next person could untick "shared device" and be signed in as this
+  // user.
   if (sharedDevice) await askAgainNextTime();
   // The flow stays stored after a dismissal, which Android can report just before it delivers the link.
   const visit = await visitProvider(url, sharedDevice);
@@ -60,7 +61,7 @@ async function complete(link: string): Promise<Outcome> {
   const [, flow] = attempt(() => JSON.parse(stored ?? 'null') as Flow | null);
   if (isPortalLaunch(result)) {
     if (!(flow?.launched && result.has('code'))) return launch(result.get('workspace'));
-    // A provider that drops the state would otherwise be visited for ever.
+    // Without this check, a provider that drops `state` would cause an endless redirect loop.
     await flowStore.clear();
     throw mismatch();
   }

@@ -8,9 +8,9 @@ import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { WidgetFailure, WidgetFrame } from '@/modules/dashboard';
 import { DISPATCHES_TICKETS } from '../hooks/list/useTicketCounts';
+import { useShownTickets } from '../hooks/useShownTickets';
 import { useFirstTickets } from '../services/api';
 import { TicketSummary } from './list/TicketSummary';
-import { useShownTickets } from '../hooks/useShownTickets';
 
 const MOST_SHOWN = 7;
 

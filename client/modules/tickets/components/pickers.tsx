@@ -5,9 +5,9 @@ import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import type { Named } from '../services/changes';
-import { PRIORITY_LOOKS, priorityLabel } from '../looks';
 import { useQueueNames, useWorkedQueues } from '@/modules/queues/services/api';
+import { PRIORITY_LOOKS, priorityLabel } from '../looks';
+import type { Named } from '../services/changes';
 
 type PickerProps<Value, Picked = Value> = { value?: Value; onPick: (picked: Picked) => unknown; onClose: () => void };
 

@@ -2,10 +2,10 @@ import { useLayoutEffect, useRef, type RefObject } from 'react';
 import { useStore } from 'zustand';
 import { useShortcuts, type Shortcuts } from '@/common/keyboard';
 import { useLayout } from '@/common/theme';
-import type { RowStore } from '../services/list/rowState';
 import type { PaneHandle } from '../components/panes/OpenTicket';
-import type { Panes } from './panes/usePanes';
 import { bindKeys, LIST_KEYS, PANE_KEYS, TICKET_KEYS } from '../services/keyMap';
+import type { RowStore } from '../services/list/rowState';
+import type { Panes } from './panes/usePanes';
 
 type Command = (pane: PaneHandle) => void;
 

@@ -6,15 +6,18 @@ import { ticketStrings } from '@/i18n/en/tickets';
 import type { PickedAsset } from '@/modules/assets/components/AssetPicker';
 import { useAsset } from '@/modules/assets/hooks/useAsset';
 import { usePerson } from '@/modules/people/services/api';
-import { useDraft } from '@/sync';
 import { useQueueNames, useWorkedQueues } from '@/modules/queues/services/api';
+import { useDraft } from '@/sync';
 import { useRequestersByEmail, useTicketRecord } from '../services/api';
 
 export type NewTicketParams = { assetId?: string; personId?: string; followUpOf?: string; queueId?: string };
 
 export type PickedRequester = Pick<Requester, 'id' | 'name'> & { location?: string | null };
 
-/** Only what the user has touched. The rest follows the record that the form was opened from, which may load late. */
+/**
+ * The fields that the user has edited. The others default from the record that the form was opened from, which may load
+ * late.
+ */
 export interface Typed {
   subject?: string;
   description?: string;

@@ -1,9 +1,9 @@
 import type { Ticket, TicketDetail } from '@schooldesk/contract/tickets/schemas';
 import { useDeferredValue, useMemo } from 'react';
 import { useAccount } from '@/common/session/access';
+import { useWorkedQueues } from '@/modules/queues/services/api';
 import { usePending } from '@/sync';
 import { overlayTicket, type Shown, TICKET_WRITES, unsentTicket } from '../services/overlay';
-import { useWorkedQueues } from '@/modules/queues/services/api';
 
 /** Rows with their pending writes laid over them. A row without any keeps its identity. */
 export function useShownTickets(tickets: readonly Ticket[] | undefined): Shown<Ticket>[] | undefined {

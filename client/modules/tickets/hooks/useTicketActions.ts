@@ -17,7 +17,10 @@ import {
 
 type Bulk = { bulk?: boolean };
 
-/** `outcome` tells how the action fared at its first chance to go: the first of its changes that was not sent. */
+/**
+ * `outcome` is the result of the first attempt to send the action. If any of its changes was not sent, it is that
+ * change's result.
+ */
 export type QueuedAction = { outcome: Promise<Outcome> };
 
 const overall = (outcomes: Outcome[]): Outcome =>

@@ -6,12 +6,12 @@ import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { AttachField, uploadsOf, useAttach } from '@/modules/attachments';
-import { newTicketItem } from '../services/changes';
-import { BLANK_VIEW } from '../services/list/listView';
-import { ticketPath } from '../looks';
 import { KindField, StaffFields } from '../components/create/fields';
 import { OpenOnAsset } from '../components/create/OpenOnAsset';
 import { useNewTicket } from '../hooks/useNewTicket';
+import { ticketPath } from '../looks';
+import { newTicketItem } from '../services/changes';
+import { BLANK_VIEW } from '../services/list/listView';
 
 export function NewTicketScreen() {
   const { t } = useTranslation(ticketStrings);

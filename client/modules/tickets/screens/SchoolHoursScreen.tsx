@@ -8,8 +8,8 @@ import { formatWeekday } from '@/common/dates';
 import { FormError, NumberControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
-import { ticketSettingsStrings } from '@/i18n/en/tickets.settings';
 import { commonStrings } from '@/i18n/en/common';
+import { ticketSettingsStrings } from '@/i18n/en/tickets.settings';
 import { ClosedDays } from '../components/ClosedDays';
 import { useSaveTicketSettings, useTicketSettings } from '../services/api';
 

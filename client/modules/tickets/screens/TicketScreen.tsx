@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useAppNavigation, useParams } from '@/common/navigation';
-import { useTicketKeys } from '../hooks/useTicketKeys';
 import { type TicketHandle, TicketPane } from '../components/detail/TicketPane';
+import { useTicketKeys } from '../hooks/useTicketKeys';
 
 export function TicketScreen() {
   const { id } = useParams<'Ticket'>();

@@ -12,16 +12,16 @@ import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { BulkResults } from '../components/bulk/BulkResults';
 import { KeysSheet } from '../components/KeysSheet';
-import { useListKeys } from '../hooks/useListKeys';
 import { ListPane, type ListHandle } from '../components/list/ListPane';
-import { BLANK_VIEW, paramsOf, type ListView } from '../services/list/listView';
-import { createRowStore, MOST_MARKED, rowOf, toggleMark } from '../services/list/rowState';
-import { useListView } from '../hooks/list/useListView';
 import { DrawerBar } from '../components/panes/DrawerBar';
 import { OpenTicket, type PaneHandle } from '../components/panes/OpenTicket';
 import { PaneLayout } from '../components/panes/PaneLayout';
+import { useListView } from '../hooks/list/useListView';
 import { usePanes } from '../hooks/panes/usePanes';
 import { usePrefetchTicket } from '../hooks/panes/usePrefetchTicket';
+import { useListKeys } from '../hooks/useListKeys';
+import { BLANK_VIEW, paramsOf, type ListView } from '../services/list/listView';
+import { createRowStore, MOST_MARKED, rowOf, toggleMark } from '../services/list/rowState';
 
 export function TicketsScreen() {
   const { t } = useTranslation(ticketStrings);

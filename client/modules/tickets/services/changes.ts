@@ -53,7 +53,7 @@ export function assigneeEdit(assignee: Named | null): FieldEdit {
   return { field: 'assignee', to: assignee?.id ?? null, shown: { toName: assignee?.name ?? null } };
 }
 
-/** Nothing leaves `new` by choice, so a new ticket is taken first, which opens it. */
+/** A ticket cannot be moved out of `new` directly, so it is first assigned to the user, which opens it. */
 export function statusEdits(from: TicketStatus, wish: StatusChoice, me: Named): FieldEdit[] {
   const move: FieldEdit = { field: 'status', ...wish };
   if (from !== 'new') return [move];

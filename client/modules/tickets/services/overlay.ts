@@ -80,7 +80,7 @@ function withFieldChange(detail: ShownDetail, write: PendingField, author: Autho
   }
   const from = historyValue(detail, body.field);
   const to = historyValue(next, body.field);
-  // Several changes that the server has applied would replay over its data and add lines that never happened.
+  // Changes that the server has already applied are skipped, or they would add history lines twice.
   if (from.id === to.id || write.state !== 'waiting') return next;
   const line: Shown<HistoryEntry> = {
     id: write.id,

@@ -10,7 +10,7 @@ import { timeStrings } from '@/i18n/en/time';
 import { PendingMark } from '@/modules/tickets/components/marks';
 import type { Shown, ShownDetail } from '@/modules/tickets/services/overlay';
 import { useTimers } from '../hooks/useTimers';
-import { ask } from '../services/prompts';
+import { showTimerPrompt } from '../services/prompts';
 import { Clock } from './Clock';
 import { CorrectTimeSheet } from './EntrySheets';
 
@@ -70,7 +70,7 @@ export function TimeLog({ ticket, onLog }: { ticket: ShownDetail; onLog?: () => 
           subtitle={t('runningSince', { time: formatDateTime(timer.startedAt) })}
           trailing={<Clock timer={timer} />}
           style={styles.running}
-          onPress={() => ask({ timerId: timer.id, reason: 'stop' })}
+          onPress={() => showTimerPrompt({ timerId: timer.id, reason: 'stop' })}
         />
       )}
       {ticket.totalMinutes === 0 && !timer && (

@@ -11,7 +11,7 @@ import { timeStrings } from '@/i18n/en/time';
 import { ticketName } from '@/modules/tickets/looks';
 import { ticketOf, useTimeActions } from '../hooks/useTimeActions';
 import { useTimers } from '../hooks/useTimers';
-import { ask, type Prompt, usePrompts } from '../services/prompts';
+import { showTimerPrompt, type Prompt, usePrompts } from '../services/prompts';
 import { elapsedOf } from '../services/timers';
 import { MinutesSheet } from './MinutesSheet';
 
@@ -44,7 +44,7 @@ function Question({ timer, prompt: { reason, next } }: { timer: Timer; prompt: P
     next && t('oneAtATime'),
   ];
 
-  const close = () => ask(null);
+  const close = () => showTimerPrompt(null);
   const report = (error: unknown) => toast.error(errorMessage(error));
   const startNext = () => next && actions.start(next).catch(report);
   const discard = async () => {

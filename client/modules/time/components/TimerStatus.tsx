@@ -8,11 +8,11 @@ import { timeStrings } from '@/i18n/en/time';
 import { ticketName, ticketPath } from '@/modules/tickets/looks';
 import { ticketOf } from '../hooks/useTimeActions';
 import { useTimers } from '../hooks/useTimers';
-import { ask } from '../services/prompts';
+import { showTimerPrompt } from '../services/prompts';
 import { Clock } from './Clock';
 import { TimerPill } from './TimerPill';
 
-/** The ticket whose own timer button is in this header already. */
+/** The ticket on screen. Its header has its own timer button, so the status is not repeated there. */
 export const TimedTicketContext = createContext<string | null>(null);
 
 type ItemProps = StatusItemProps & {
@@ -71,7 +71,7 @@ export function TimerStatus({ placement }: StatusItemProps) {
           name={ticketName(ticketOf(waiting))}
           label={t('unloggedOn', { ticket: ticketName(ticketOf(waiting)) })}
           testID="unlogged-timer"
-          onPress={() => ask({ timerId: waiting.id, reason: 'unlogged' })}
+          onPress={() => showTimerPrompt({ timerId: waiting.id, reason: 'unlogged' })}
         >
           <Text variant="labelSmall" tone="amber">
             {t(placement === 'sidebar' ? 'log' : 'unlogged')}

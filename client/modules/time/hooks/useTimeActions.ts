@@ -7,10 +7,10 @@ import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
 import { useTranslation } from '@/i18n';
 import { timeStrings } from '@/i18n/en/time';
-import { outboxTargetOf } from '@/modules/tickets/services/changes';
 import { ticketName } from '@/modules/tickets/looks';
+import { outboxTargetOf } from '@/modules/tickets/services/changes';
 import { useOutbox } from '@/sync';
-import { ask, type TimedTicket } from '../services/prompts';
+import { showTimerPrompt, type TimedTicket } from '../services/prompts';
 import { elapsedOf, TIMER_START } from '../services/timers';
 import { useOwnStart, useTimers } from './useTimers';
 
@@ -75,9 +75,9 @@ export function useTimeActions() {
 
   async function startOrStop(ticket: TimedTicket) {
     if (!running) return start(ticket);
-    if (running.ticketId !== ticket.id) return ask({ timerId: running.id, reason: 'switch', next: ticket });
+    if (running.ticketId !== ticket.id) return showTimerPrompt({ timerId: running.id, reason: 'switch', next: ticket });
     const minutes = timerMinutes(elapsedOf(running, Date.now()));
-    if (minutes > MAX_ENTRY_MINUTES) return ask({ timerId: running.id, reason: 'stop' });
+    if (minutes > MAX_ENTRY_MINUTES) return showTimerPrompt({ timerId: running.id, reason: 'stop' });
     return log(ticket, { id: running.id, minutes, startedAt: running.startedAt });
   }
 

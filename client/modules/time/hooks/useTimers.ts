@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAllows } from '@/common/session/access';
 import { useDraft, useOutbox } from '@/sync';
 import { useServerTimer } from '../services/api';
-import { bearsOnTimers, overlayTimers, OWN_START_DRAFT, type OwnStart } from '../services/timers';
+import { affectsTimers, overlayTimers, OWN_START_DRAFT, type OwnStart } from '../services/timers';
 
 export const useOwnStart = () => useDraft<OwnStart>(OWN_START_DRAFT, { id: '', startedAt: '' });
 
@@ -16,7 +16,7 @@ export function useTimers(): Timers {
   // The ticket's whole pane redraws with these, so other deliveries must leave them as they are.
   const items = useStore(
     useOutbox().state,
-    useShallow((state) => state.items.filter(bearsOnTimers)),
+    useShallow((state) => state.items.filter(affectsTimers)),
   );
   return overlayTimers(data, items, useOwnStart().value);
 }

@@ -10,10 +10,10 @@ export const usePrompts = create<{ prompt: Prompt | null; running: { id: string;
   running: null,
 }));
 
-export const ask = (prompt: Prompt | null) => usePrompts.setState({ prompt });
+export const showTimerPrompt = (prompt: Prompt | null) => usePrompts.setState({ prompt });
 
 /** For when a ticket is resolved. It does nothing unless the user's timer runs on that ticket. */
 export function offerToStopTimer(ticketId: string): void {
   const { running } = usePrompts.getState();
-  if (running?.ticketId === ticketId) ask({ timerId: running.id, reason: 'resolved' });
+  if (running?.ticketId === ticketId) showTimerPrompt({ timerId: running.id, reason: 'resolved' });
 }

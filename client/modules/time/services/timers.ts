@@ -12,7 +12,7 @@ function endedBy({ endpoint, body, params }: OutboxItem): unknown {
   return endpoint === 'DELETE /timer/:id' ? params?.id : undefined;
 }
 
-export const bearsOnTimers = (item: OutboxItem) => item.endpoint === TIMER_START || endedBy(item) !== undefined;
+export const affectsTimers = (item: OutboxItem) => item.endpoint === TIMER_START || endedBy(item) !== undefined;
 
 const startedBy = ({ body, lane, shown }: OutboxItem): Timer => ({
   id: String(body?.id),
@@ -22,8 +22,9 @@ const startedBy = ({ body, lane, shown }: OutboxItem): Timer => ({
 });
 
 /**
- * The server's timers with the outbox laid over them. A timer ends by the very item that logs it, so no crash can
- * lose one or log it twice. Parked items count too: a refused start still has minutes to log, and a refused entry holds them.
+ * The server's timers with unsent changes applied. One outbox item both ends a timer and logs it, so a crash cannot
+ * lose it or log it twice. Refused items count too: a refused start still has minutes to log, and a refused entry holds
+ * them.
  */
 export function overlayTimers(server: Timers | undefined, items: readonly OutboxItem[], own: OwnStart): Timers {
   const ended = new Set(items.map(endedBy));
@@ -32,7 +33,8 @@ export function overlayTimers(server: Timers | undefined, items: readonly Outbox
   const latest = [...(server?.running ? [server.running] : []), ...started].findLast(
     ({ id }) => !ended.has(id) && !unlogged.some((timer) => timer.id === id),
   );
-  // The server moves a start that lies in its future, which would add a fast clock's error to the minutes.
+  // Uses this device's own start time. The server corrects a start that is in its future, so on a fast clock its time
+  // would add minutes.
   const running = latest?.id === own.id ? { ...latest, ...own } : latest;
   return { running: running ?? null, unlogged: unlogged.filter(({ id }) => !ended.has(id)) };
 }

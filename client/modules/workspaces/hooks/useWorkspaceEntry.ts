@@ -13,7 +13,10 @@ import { forgetWorkspace, readRecentWorkspaces, rememberWorkspace, type RecentWo
 
 class InvalidAddress extends Error {}
 
-/** A phone that knows no server asks the address itself over HTTPS, so a page from there is that of some other site. */
+/**
+ * A phone app with no server configured calls the typed address over HTTPS. If a web page answers, the address is not a
+ * workspace.
+ */
 const isOtherSite = ({ foreignStatus }: OfflineError) =>
   !ownHost() && foreignStatus !== undefined && foreignStatus < 500;
 
@@ -31,7 +34,7 @@ export function useWorkspaceEntry() {
   const [recent, setRecent] = useState<RecentWorkspace[]>([]);
   const showRecent = () => readRecentWorkspaces().then(setRecent, noop);
 
-  // Hints only save typing, so the screen does without them when the server is away.
+  // Hints are optional, so a failure to load them is ignored.
   useEffect(() => {
     const leaving = new AbortController();
     readRecentWorkspaces().then(setRecent, noop);

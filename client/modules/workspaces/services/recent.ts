@@ -12,7 +12,7 @@ export async function readRecentWorkspaces(): Promise<RecentWorkspace[]> {
   return (await readJson<RecentWorkspace[]>(deviceStore, KEY)) ?? [];
 }
 
-/** The list is a convenience, so a full device goes without it. */
+/** The list is optional, so a failure to store it is ignored. */
 async function replace(address: string, newest: RecentWorkspace[]): Promise<void> {
   await attemptAsync(async () => {
     const others = (await readRecentWorkspaces()).filter((recent) => recent.address !== address);

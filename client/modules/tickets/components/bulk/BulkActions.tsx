@@ -6,12 +6,12 @@ import { useShortcuts } from '@/common/keyboard';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { bindKeys, BULK_KEYS, namesOf } from '../../services/keyMap';
-import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
 import { useTicketActions } from '../../hooks/useTicketActions';
-import { BulkReply } from './BulkReply';
 import { obstacleToResolving } from '../../services/bulk/obstacles';
 import { runBulk, type BulkAction } from '../../services/bulk/run';
+import { bindKeys, BULK_KEYS, namesOf } from '../../services/keyMap';
+import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
+import { BulkReply } from './BulkReply';
 
 type ActionName = keyof typeof BULK_KEYS;
 

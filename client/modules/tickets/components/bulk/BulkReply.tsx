@@ -5,9 +5,9 @@ import { Button, Sheet, TextField } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { useDraft } from '@/sync';
-import { SavedReplyPicker } from '../SavedReplyPicker';
 import { useTicketActions } from '../../hooks/useTicketActions';
 import type { BulkAction } from '../../services/bulk/run';
+import { SavedReplyPicker } from '../SavedReplyPicker';
 
 type BulkReplyProps = { count: number; run: (action: BulkAction) => Promise<boolean>; onClose: () => void };
 

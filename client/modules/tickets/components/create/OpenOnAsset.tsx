@@ -5,9 +5,9 @@ import { useAppNavigation } from '@/common/navigation';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
+import { ticketName } from '../../looks';
 import { useFirstTickets } from '../../services/api';
 import { StatusPill } from '../marks';
-import { ticketName } from '../../looks';
 
 const MOST_SHOWN = 5;
 

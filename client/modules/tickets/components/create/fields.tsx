@@ -4,10 +4,10 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { AssetPicker } from '@/modules/assets/components/AssetPicker';
+import type { NewTicketState } from '../../hooks/useNewTicket';
 import { PRIORITY_LOOKS, priorityLabel } from '../../looks';
 import { OpenOnAsset } from './OpenOnAsset';
 import { RequesterSelect } from './RequesterSelect';
-import type { NewTicketState } from '../../hooks/useNewTicket';
 
 const KINDS = [
   { kind: 'it', icon: 'laptop-outline' },

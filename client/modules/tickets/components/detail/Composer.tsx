@@ -9,13 +9,13 @@ import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { type Attach, AttachButtons, DraftFiles } from '@/modules/attachments';
-import { TICKET_KEYS } from '../../services/keyMap';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
+import { type MessageDraft, useSending } from '../../hooks/detail/useSending';
+import { useSavedReplies } from '../../services/api';
+import type { Chord } from '../../services/detail/platform';
+import { TICKET_KEYS } from '../../services/keyMap';
 import type { ShownDetail } from '../../services/overlay';
 import { SavedReplyPicker } from '../SavedReplyPicker';
-import { useSavedReplies } from '../../services/api';
-import { type MessageDraft, useSending } from '../../hooks/detail/useSending';
-import type { Chord } from '../../services/detail/platform';
 import { ComposerModes } from './ComposerModes';
 import { Message } from './Message';
 import { MessageInput } from './MessageInput';
@@ -46,14 +46,15 @@ export function Composer({
   const input = useRef<TextInput>(null);
   const [picking, setPicking] = useState(false);
   const sending = useSending(ticket, draft, attach);
-  const { hold, arrived, send } = sending;
+  const { question, arrived, send } = sending;
   const { body, internal } = draft.value;
   const { canWork } = ticket;
   const hasSavedReplies = useAllows(WORKS_TICKETS) && canWork;
   // Read ahead, so that they are on the device before the connection goes.
   useSavedReplies();
 
-  // Only its own chip turns a half-written note into something that the requester reads.
+  // Only the Reply chip turns a half-written note into a reply, so that a key or saved reply cannot make it public by
+  // accident.
   const keepsNote = internal && (body !== '' || draft.files.length > 0 || attach.busy);
   const focusInput = useEffectEvent((request: FocusRequest) => {
     if (canWork && !keepsNote) draft.set({ internal: request.internal });
@@ -110,11 +111,11 @@ export function Composer({
       {picking && (
         <SavedReplyPicker requesterName={ticket.requesterName} onPick={insert} onClose={() => setPicking(false)} />
       )}
-      {hold?.ask === 'arrived' && (
+      {question?.about === 'arrived' && (
         <Sheet
           testID="arrived"
           title={t('composer.arrived', { count: arrived.length })}
-          onClose={sending.release}
+          onClose={sending.dismissQuestion}
           footer={
             <>
               <Button label={t('composer.sendAnyway')} onPress={() => sending.answerArrived(true)} />
@@ -128,9 +129,9 @@ export function Composer({
         </Sheet>
       )}
       <OutcomeSheet
-        visible={hold?.ask === 'outcome'}
+        visible={question?.about === 'outcome'}
         onAnswer={(outcome) => sending.store('resolved', outcome)}
-        onClose={sending.release}
+        onClose={sending.dismissQuestion}
       />
     </Stack>
   );

@@ -8,7 +8,7 @@ import { Composer, type ComposerProps } from './Composer';
 
 type ComposingScreenProps = ComponentProps<typeof Screen> & { composer: ComposerProps; composing: boolean };
 
-/** Holds the draft below the thread's owner, so that typing draws none of the thread again. */
+/** The draft's state lives here, below `TicketPane`, so that typing does not render the thread again. */
 export function ComposingScreen({ composer, composing, ...screen }: ComposingScreenProps) {
   const styles = useStyles();
   const { id, status } = composer.ticket;

@@ -4,7 +4,7 @@ import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { useMessageDraft } from '../../hooks/detail/useSending';
 
-/** A ticket can close or leave the user's sight over a draft, whose words must stay within reach. */
+/** Lets the user copy their draft when the ticket has closed or is no longer visible to them. */
 export function CopyDraft({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation(ticketDetailStrings);
   const { body } = useMessageDraft(ticketId).value;

@@ -7,8 +7,8 @@ import { makeStyles } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import { ticketName } from '../../looks';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
+import { ticketName } from '../../looks';
 
 function Due({ ticket }: { ticket: TicketFacts }) {
   const { t } = useTranslation(ticketDetailStrings);

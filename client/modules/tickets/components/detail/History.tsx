@@ -5,8 +5,8 @@ import { formatDateTime } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import type { ShownDetail } from '../../services/overlay';
 import { describeChange } from '../../services/detail/history';
+import type { ShownDetail } from '../../services/overlay';
 
 const ICONS: Record<ShownDetail['statusChanges'][number]['field'], IconName> = {
   status: 'swap-horizontal',

@@ -8,8 +8,8 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { Gallery } from '@/modules/attachments';
-import { PendingMark } from '../marks';
 import type { Shown } from '../../services/overlay';
+import { PendingMark } from '../marks';
 import { LinkedText } from './LinkedText';
 import { MessageMenu } from './MessageMenu';
 

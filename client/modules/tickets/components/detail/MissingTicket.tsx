@@ -18,7 +18,7 @@ export function MissingTicket({ query, refused }: { query: QueryLike<unknown>; r
   );
 }
 
-/** Stands under a ticket of which only the list's row is known. */
+/** Shown in place of the thread while only the ticket's list row is loaded. */
 export function MissingRecords({ query: { error, fetchStatus, refetch } }: { query: QueryLike<unknown> }) {
   const { t } = useTranslation(ticketDetailStrings);
   const { t: common } = useTranslation(commonStrings);

@@ -10,7 +10,7 @@ import { digitFor } from '../pickers';
 
 interface SendButtonProps {
   internal: boolean;
-  /** The status that the message itself leaves, and the moves that are legal from there. */
+  /** The ticket's status after the message, and the statuses that it can move to from there. */
   status: TicketStatus;
   moves: readonly TicketStatus[];
   onSend: (then?: TicketStatus) => unknown;

@@ -5,9 +5,9 @@ import { makeStyles, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import type { TicketFacts } from '../../hooks/detail/useTicket';
 import { PRIORITY_LOOKS, priorityLabel, statusLabel } from '../../looks';
 import { StatusPill } from '../marks';
-import type { TicketFacts } from '../../hooks/detail/useTicket';
 import { RelatedLinks } from './RelatedLinks';
 
 export type PickedField = 'status' | 'priority' | 'assignee';
@@ -41,7 +41,7 @@ function Well({ field, value, tone, onPick }: WellProps) {
   );
 }
 
-/** Someone who only asked is told where things stand in a sentence. */
+/** A requester sees the status as a sentence. */
 function Standing({ ticket: { status, assigneeName } }: { ticket: TicketFacts }) {
   const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();

@@ -7,11 +7,11 @@ import { useAccount, useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import type { ShownDetail } from '../../services/overlay';
 import { useFolding } from '../../hooks/detail/useFolding';
 import { useFollowEnd } from '../../hooks/detail/useFollowEnd';
 import { type ThreadEntry, threadEntries } from '../../services/detail/entries';
 import { describeChanges } from '../../services/detail/history';
+import type { ShownDetail } from '../../services/overlay';
 import { Message } from './Message';
 
 function HistoryLine({ entry: { changes, at } }: { entry: ThreadEntry }) {
@@ -47,7 +47,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   const entries = useMemo(() => threadEntries({ messages, statusChanges }), [messages, statusChanges]);
   const { folded, unfold } = useFolding(entries.length);
   const newest = messages.at(-1);
-  const { scroller, scrolling, away, missed, jump, hold } = useFollowEnd(
+  const { scroller, scrolling, away, missed, jump, keepPosition } = useFollowEnd(
     newest && { id: newest.id, own: newest.authorId === user.id },
   );
   const opening = useMemo(() => {
@@ -57,7 +57,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
 
   const isChangeable = ({ waiting }: { waiting?: boolean }) => ticket.status !== 'closed' && !waiting;
   const showEarlier = () => {
-    hold();
+    keepPosition();
     unfold();
   };
   const draw = (entry: ThreadEntry) => {

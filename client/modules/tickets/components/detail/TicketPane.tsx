@@ -2,24 +2,24 @@ import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { IconButton, Screen, Stack } from '@/common/components';
+import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
-import { useAllows } from '@/common/session/access';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { TimedTicketContext } from '@/modules/time/components/TimerStatus';
 import { useTimeActions } from '@/modules/time/hooks/useTimeActions';
+import { useCramped } from '../../hooks/detail/useCramped';
+import { useTicket } from '../../hooks/detail/useTicket';
 import { ticketName } from '../../looks';
-import { MissingRecords, MissingTicket } from './MissingTicket';
 import type { ComposerHandle, FocusRequest } from './Composer';
 import { ComposingScreen } from './ComposingScreen';
 import { CopyDraft } from './CopyDraft';
 import { Heading } from './Heading';
+import { MissingRecords, MissingTicket } from './MissingTicket';
 import { Summary } from './Summary';
 import { TicketActions } from './TicketActions';
 import { type SheetName, TicketSheets } from './TicketSheets';
 import { type Tab, TabBar, TabContent } from './TicketTabs';
-import { useCramped } from '../../hooks/detail/useCramped';
-import { useTicket } from '../../hooks/detail/useTicket';
 
 /** What keys can do to a ticket. Each does nothing where the user could not do it by hand. */
 export interface TicketHandle extends ComposerHandle {
@@ -62,7 +62,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
   const changeable = Boolean(ticket?.canWork) && ticket?.status !== 'closed';
-  // A delegate works this ticket alone, and has no timer that follows them round the app.
+  // A delegate may work only this ticket, and cannot use the app-wide timer.
   const timeable = useAllows(WORKS_TICKETS) && changeable;
 
   const write = (internal: boolean) => {
@@ -138,7 +138,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
           ticket={ticket}
           sheet={sheet}
           onOpen={setSheet}
-          // A pick may have opened the next sheet by the time that its own closes.
+          // Picking an option can open another sheet before this one closes, and that sheet must stay open.
           onClose={() => setSheet((current) => (current === sheet ? null : current))}
           onMovedAway={onMovedAway ?? onBack ?? onClose}
         />

@@ -53,7 +53,7 @@ export function TabContent({ ticket, tab, lead, missing, onLogTime }: TabContent
         <LinkedRequestPanel ticket={ticket} />
       </>
     );
-    // It starts afresh when the messages arrive, which opens it at the newest.
+    // The key remounts the thread when its messages load, so that it opens at the newest.
     return <Thread key={missing ? 'row' : 'whole'} ticket={ticket} lead={above} missing={missing} />;
   }
   return (

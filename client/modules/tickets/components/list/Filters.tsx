@@ -7,8 +7,8 @@ import { errorMessage } from '@/common/errors';
 import { useAccount, useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../../looks';
 import { useWorkedQueues } from '@/modules/queues/services/api';
+import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../../looks';
 import { useLocationSearch } from '../../services/api';
 import type { ListView, StatusFilter } from '../../services/list/listView';
 

@@ -7,8 +7,8 @@ import { Icon, Row } from '@/common/components';
 import { offerFocus } from '@/common/keyboard';
 import { makeStyles, space } from '@/common/theme';
 import { PRIORITY_LOOKS } from '../../looks';
-import type { Shown } from '../../services/overlay';
 import type { RowStore } from '../../services/list/rowState';
+import type { Shown } from '../../services/overlay';
 import { TicketSummary } from './TicketSummary';
 
 export interface RowHandlers {

@@ -8,9 +8,9 @@ import { makeStyles, space, useLayout } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { PriorityMark, StatusPill } from '../marks';
 import { ticketName } from '../../looks';
 import type { Shown } from '../../services/overlay';
+import { PriorityMark, StatusPill } from '../marks';
 
 /** A ticket in two lines, or three with large text. */
 export const TicketSummary = memo(function TicketSummary({

@@ -2,8 +2,8 @@ import { Button, IconButton, Inline } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import type { ListView } from '../../services/list/listView';
 import { useSources } from '../../hooks/list/useSources';
+import type { ListView } from '../../services/list/listView';
 
 type DrawerBarProps = { view: ListView; shown: boolean; onToggle: () => void; onStep: (direction: 1 | -1) => void };
 

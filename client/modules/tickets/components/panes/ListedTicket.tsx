@@ -1,10 +1,13 @@
 import { memo, useState } from 'react';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from '@/common/components';
-import { TicketPane, type TicketPaneProps } from '../detail/TicketPane';
 import { rowOf, type RowStore } from '../../services/list/rowState';
+import { TicketPane, type TicketPaneProps } from '../detail/TicketPane';
 
-/** A ticket beside the list. It borrows its row once, so the list's later changes don't draw a long thread again. */
+/**
+ * A ticket beside the list. It reads its row only once, so that later changes to the list do not render a long thread
+ * again.
+ */
 export const ListedTicket = memo(function ListedTicket({ store, ...pane }: TicketPaneProps & { store: RowStore }) {
   const [borrowed, borrow] = useState(() => rowOf(store, pane.ticketId));
   const row = useStore(store, () => borrowed ?? rowOf(store, pane.ticketId));

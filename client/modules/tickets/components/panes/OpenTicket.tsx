@@ -8,11 +8,11 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import type { TicketHandle } from '../detail/TicketPane';
-import type { RowStore } from '../../services/list/rowState';
-import { ListedTicket } from './ListedTicket';
-import { Stage } from './Stage';
 import type { PaneName, Panes } from '../../hooks/panes/usePanes';
+import type { RowStore } from '../../services/list/rowState';
+import type { TicketHandle } from '../detail/TicketPane';
+import { ListedTicket } from './ListedTicket';
+import { Prerender } from './Prerender';
 
 export type PaneHandle = { takeFocus: () => void; run: (command: keyof TicketHandle) => void };
 
@@ -31,7 +31,8 @@ export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
 
   const likelyId = useStore(store, (state) => split && !pinned && state.likelyId);
   const drawn = uniq(compact([id, likelyId]));
-  // Otherwise a ticket that was left would stay drawn, and open again with its old tab or sheet.
+  // Clears the prediction once that ticket opens. Otherwise it would stay mounted after closing, and reopen with its
+  // old tab or sheet.
   useEffect(() => {
     if (likelyId === id) store.setState({ likelyId: undefined });
   }, [store, likelyId, id]);
@@ -62,20 +63,21 @@ export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
       onTouchStart={claim}
     >
       {drawn.map((ticketId) => (
-        <Stage key={ticketId} shown={ticketId === id}>
+        <Prerender key={ticketId} shown={ticketId === id}>
           <ListedTicket
             ref={ticket}
             ticketId={ticketId}
             store={store}
             pinned={pinned}
-            // This also draws it once more as it opens, so that no key acts on a draft or a ticket as it was.
+            // This prop changes as a prerendered ticket opens, which renders it again, so keys never act on stale
+            // state.
             focused={focused && ticketId === id}
             onPin={split && !pinned ? pin : undefined}
             onClose={pinned ? close : undefined}
             onBack={split ? undefined : close}
             onMovedAway={close}
           />
-        </Stage>
+        </Prerender>
       ))}
     </Pane>
   );

@@ -21,7 +21,7 @@ export function useCramped() {
     return () => listeners.forEach((listener) => listener.remove());
   }, []);
   const room = height - keyboard - ROOM_NEEDED * Math.max(1, fontScale);
-  // The height itself is no state, or every ticket would be drawn a second time once it was measured.
+  // The height is kept out of state, or measuring it would render every ticket twice.
   const [cramped, setCramped] = useState(room < USUAL_HEADER);
   useLayoutEffect(() => setCramped(room < header.current), [room]);
   return {

@@ -6,8 +6,8 @@ const SHOWN_EACH_TIME = 60;
 const atEnd = (total: number) => ({ total, folded: Math.max(0, total - SHOWN_AT_FIRST) });
 
 /**
- * How many of a thread's entries are left undrawn. Only the end is drawn, and more when asked: a virtual list would have
- * to guess the heights above it. The fold stays put as messages arrive, unless an old saved copy catches up with many.
+ * How many older entries of a thread are folded away. Folding replaces a virtual list, which would have to guess their
+ * heights. The fold stays put as messages arrive, unless many arrive at once.
  */
 export function useFolding(total: number) {
   const [fold, setFold] = useState(() => atEnd(total));

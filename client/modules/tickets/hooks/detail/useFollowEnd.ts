@@ -55,7 +55,7 @@ export function useFollowEnd(newest: { id: string; own: boolean } | undefined) {
     away: leftAt !== null && id !== '',
     missed: leftAt !== null && leftAt !== id,
     /** Call before adding content above, so that what is on screen stays put. */
-    hold() {
+    keepPosition() {
       const { content, offset } = place.current;
       Object.assign(place.current, { following: false, heldFromEnd: content - offset });
     },

@@ -25,18 +25,18 @@ export type MessageDraft = Draft<typeof BLANK>;
 
 export const useMessageDraft = (ticketId: string): MessageDraft => useDraft(`reply:${ticketId}`, BLANK);
 
-/** A press this soon after a send is a stray repeat, and no reason to complain of the emptied field. */
+/** A press this soon after a send is a double press, so the empty field shows no error. */
 const REPEAT_MS = 1500;
 
-/** What stands between the press and the outbox. `then` is the status to set after the message. */
-type Hold = { ask: 'arrived' | 'outcome'; then?: TicketStatus };
+/** A question that the user must answer before the message is sent. `then` is the status to set after the message. */
+type SendQuestion = { about: 'arrived' | 'outcome'; then?: TicketStatus };
 
 export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Attach) {
   const { t } = useTranslation(ticketDetailStrings);
   const { user } = useAccount();
   const outbox = useOutbox();
   const [problem, setProblem] = useState<string>();
-  const [hold, setHold] = useState<Hold | null>(null);
+  const [question, setQuestion] = useState<SendQuestion | null>(null);
   const last = useRef({ id: '', at: 0 });
   const { body, internal } = draft.value;
   const typed = useRef(body);
@@ -66,7 +66,8 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
       last.current = { id: '', at: 0 };
       throw error;
     }
-    // In one step, so that the field never shows Reply between a note and its afterthought, or drops keys typed meanwhile.
+    // Sends and resets the draft in one step, so that note mode carries over without a flicker and keys typed meanwhile
+    // are kept.
     const cleared = draft.clear();
     const afterthought = typed.current.startsWith(body) ? typed.current.slice(body.length) : typed.current;
     draft.set({ internal, body: afterthought, readUpTo: afterthought && readUpTo(ticket) });
@@ -76,7 +77,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
 
   async function proceed(then?: TicketStatus) {
     const needsOutcome = then === 'resolved' && moves.includes(then) && ticket.requestId;
-    setHold(needsOutcome ? { ask: 'outcome', then } : null);
+    setQuestion(needsOutcome ? { about: 'outcome', then } : null);
     if (!needsOutcome) await store(then).catch((error) => setProblem(errorMessage(error)));
   }
 
@@ -88,14 +89,17 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
       return Date.now() - last.current.at > REPEAT_MS ? setProblem(t('composer.empty')) : undefined;
     }
     if (arrived.length === 0) return proceed(then);
-    setHold({ ask: 'arrived', then });
+    setQuestion({ about: 'arrived', then });
   }
 
-  /** Only an answer marks the new messages as read: a double click also closes their sheet. */
+  /**
+   * Only the sheet's buttons mark the new messages as read, because a double click on Send can dismiss the sheet
+   * unseen.
+   */
   async function answerArrived(sendNow: boolean) {
     draft.set({ readUpTo: readUpTo(ticket) });
-    if (sendNow) await proceed(hold?.then);
-    else setHold(null);
+    if (sendNow) await proceed(question?.then);
+    else setQuestion(null);
   }
 
   function write(text: string) {
@@ -107,5 +111,16 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   const limit =
     excess > 0 ? t('composer.tooLong', { count: excess, limit: TICKET_LIMITS.body.toLocaleString() }) : undefined;
   const error = limit ?? problem ?? (draft.unsaved ? t('composer.unsaved') : undefined);
-  return { status, moves, arrived, hold, error, write, send, answerArrived, store, release: () => setHold(null) };
+  return {
+    status,
+    moves,
+    arrived,
+    question,
+    error,
+    write,
+    send,
+    answerArrived,
+    store,
+    dismissQuestion: () => setQuestion(null),
+  };
 }

@@ -4,9 +4,9 @@ import { useEffect, useMemo } from 'react';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { usePreference } from '@/common/usePreference';
+import { useTicketCounts } from '../../services/api';
 import { hasSource, paramsOf, readView, type ListParams, type ListView } from '../../services/list/listView';
 import { DISPATCHES_TICKETS } from './useTicketCounts';
-import { useTicketCounts } from '../../services/api';
 
 /** The view to start from when the URL names none: the last one, or what suits the user's job. */
 function useStartingView(remembered: string | null | undefined): ListParams | undefined {

@@ -36,7 +36,7 @@ export async function runBulk(tickets: readonly Ticket[], { apply, obstacle }: B
   });
   useResults.setState({ results });
 
-  // Matching by identity leaves a later action's results alone.
+  // Results are matched by identity, so that a slow action cannot overwrite those of a later one.
   const settle = (result: Result, change: Omit<Result, 'ticket'>) =>
     useResults.setState((now) => ({
       results: now.results.map((each) => (each === result ? { ...each, ...change } : each)),

@@ -11,7 +11,7 @@ const belongsWith = (earlier: Shown<HistoryEntry> | undefined, change: Shown<His
   earlier.waiting === change.waiting &&
   Date.parse(change.at) - Date.parse(earlier.at) < TOGETHER_MS;
 
-/** Only the device's clock has stamped it, and that clock may be wrong. */
+/** An unsent entry has only the device's time, which may be wrong. */
 const isLocal = ({ message, changes }: ThreadEntry) => (message ?? changes[0])?.waiting !== undefined;
 
 /** Messages in order, with history lines between them. A due date that follows the priority is left to History. */

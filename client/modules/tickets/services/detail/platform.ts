@@ -7,7 +7,10 @@ export const growingStyle: TextStyle = {};
 
 export type Chord = 'send' | 'sendAndResolve' | 'leave';
 
-/** A field here is not told of modifier keys, so a tablet's keyboard leaves it first and sends from the pane. */
+/**
+ * A native text field reports no modifier keys, so on a tablet the user leaves the field and then sends with the pane's
+ * shortcut.
+ */
 export function chordOf({ nativeEvent: { key } }: TextInputKeyPressEvent): Chord | undefined {
   return key === 'Tab' || key === 'Escape' ? 'leave' : undefined;
 }

@@ -28,7 +28,7 @@ export interface ListView {
   q?: string;
 }
 
-/** Spread under new params, it clears what `setParams` would otherwise keep. The sort order stays. */
+/** Clears every filter when spread before new params, since `setParams` merges. The sort order stays. */
 export const BLANK_VIEW: ListParams = {
   view: undefined,
   queueId: undefined,

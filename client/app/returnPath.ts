@@ -1,5 +1,5 @@
 import { useSession } from '@/common/session/store';
-import { detourStore, launchPath, replaceAddress } from './location';
+import { returnPathStore, launchPath, replaceAddress } from './location';
 
 type Visit = { path: string; scope: string | null };
 
@@ -9,14 +9,14 @@ export function noteVisit(visit: Visit): void {
   lastVisit = visit;
 }
 
-/** With a scope, only that account returns there. */
+/** Remembers the page to open after sign-in. With a `scope`, only that account is sent there. */
 export function returnAfterSignIn(path: string, scope: string | null = null): void {
-  detourStore.write(JSON.stringify({ path, scope }));
+  returnPathStore.write(JSON.stringify({ path, scope }));
 }
 
 function takeDestination(scope: string): string {
-  const visit = JSON.parse(detourStore.read() ?? 'null') as Visit | null;
-  detourStore.write(null);
+  const visit = JSON.parse(returnPathStore.read() ?? 'null') as Visit | null;
+  returnPathStore.write(null);
   return visit && (visit.scope ?? scope) === scope ? visit.path : '/';
 }
 

@@ -10,10 +10,10 @@ function createContainer() {
 }
 
 /**
- * Until it is `shown`, its content is drawn in idle moments and without effects. It stays out of the document, so that
- * the page never holds a second composer or heading.
+ * Renders its content in idle time, without effects, until it is `shown`. Until then the content is outside the
+ * document, so the page never holds a second composer or heading.
  */
-export function Stage({ shown, children }: { shown: boolean; children: ReactNode }) {
+export function Prerender({ shown, children }: { shown: boolean; children: ReactNode }) {
   const [container] = useState(createContainer);
   const attach = useCallback((place: HTMLElement | null) => place?.append(container), [container]);
   return (
