@@ -1,9 +1,5 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { findPostgres } from './scripts/postgres/find.js';
-
-const withPostgres = Boolean(findPostgres() ?? process.env.CI);
-if (!withPostgres) console.warn('PostgreSQL is not installed, so the API tests run on SQLite only.');
 
 const project = (test) => ({ extends: true, test });
 const apiProject = (name, ...setups) =>
@@ -21,7 +17,7 @@ export default defineConfig({
     projects: [
       project({ name: 'unit', include: ['{contract,client,bench}/**/*.test.ts', 'scripts/**/*.test.js'] }),
       apiProject('sqlite'),
-      ...(withPostgres ? [apiProject('postgres', 'scripts/postgres/global-setup.js')] : []),
+      apiProject('postgres', 'scripts/postgres/global-setup.js'),
     ],
   },
 });

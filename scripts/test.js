@@ -6,6 +6,7 @@ import { main, run, ScriptError, tool } from './lib/run.js';
 import { runSteps } from './lib/steps.js';
 
 const cores = availableParallelism();
+const halfTheCores = Math.max(2, Math.floor(cores / 2));
 const all = process.argv.includes('--all');
 const named = process.argv.slice(2).filter((word) => word !== '--all');
 
@@ -38,9 +39,9 @@ const checks = {
   types: { work: checkTypes },
 };
 
-/** Each fills the cores. The first needs nothing built, so it starts at once. */
+/** They take turns. Jest needs nothing built, so it goes first, with few workers: each compiles React Native anew. */
 const suites = {
-  components: { work: () => run([...tool('jest'), '--config=client/jest.config.js', `--maxWorkers=${cores}`]) },
+  components: { work: () => run([...tool('jest'), '--config=client/jest.config.js', `--maxWorkers=${halfTheCores}`]) },
   api: {
     work: () => run([...tool('vitest'), 'run', ...projects, `--maxWorkers=${cores}`]),
     needs: ['sqlite', 'bundle'],
@@ -65,7 +66,7 @@ await main(async () => {
 
   console.log(`Running ${[...chosen].join(', ')}.`);
   const failed = await runSteps([
-    { steps: chosenOf(checks), atOnce: Math.max(2, Math.floor(cores / 2)) },
+    { steps: chosenOf(checks), atOnce: halfTheCores },
     { steps: chosenOf(suites), atOnce: 1 },
   ]);
   if (!all)
