@@ -3,6 +3,7 @@ import type { EndpointTable } from '../api';
 import { pageOf, pageQuery } from '../fields';
 import {
   codeInput,
+  confirmationInput,
   linkUseInput,
   loginInput,
   passwordChangeInput,
@@ -54,6 +55,10 @@ export const authEndpoints = {
   'GET /me': { summary: 'The signed-in user and their workspace', response: accountSchema },
   'POST /me/activity': { summary: 'Keep a session on a shared device from ending as idle' },
   'GET /me/security': { summary: 'How the user signs in', response: securitySchema },
+  'POST /me/confirmation': {
+    summary: 'Sign in again within this session, with the password and any code',
+    body: confirmationInput,
+  },
   'POST /me/password': { summary: 'Change the password and end the other sessions', body: passwordChangeInput },
   'POST /me/authenticator': {
     summary: 'Begin to set up an authenticator app',

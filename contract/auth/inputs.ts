@@ -26,6 +26,7 @@ export const secondFactorInput = signInOptions.extend({ challenge: tokenInput, c
 export const linkUseInput = signInOptions.extend({ token: tokenInput, password: newPasswordInput });
 
 export const passwordCheckInput = z.object({ password: passwordInput });
+export const confirmationInput = passwordCheckInput.extend({ code: z.string().trim().max(64).optional() });
 export const passwordChangeInput = z.object({ password: passwordInput, newPassword: newPasswordInput });
 
 export const signInPolicyInput = z.object({

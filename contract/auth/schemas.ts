@@ -53,6 +53,7 @@ export type LinkHolder = z.infer<typeof linkHolderSchema>;
 export const securitySchema = z.object({
   /** False for someone who comes in by single sign-on alone. */
   usesPassword: z.boolean(),
+  usesSingleSignOn: z.boolean(),
   hasAuthenticator: z.boolean(),
   recoveryCodesLeft: z.number(),
   secondFactorRequired: z.boolean(),

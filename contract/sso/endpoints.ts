@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { sessionGrantSchema } from '../auth/schemas';
-import { ssoCallbackInput, ssoLinkInput, ssoSettingsInput, ssoStartQuery } from './inputs';
+import { ssoCallbackInput, ssoLinkInput, ssoResultInput, ssoSettingsInput, ssoStartQuery } from './inputs';
 import { ssoCheckSchema, ssoSettingsSchema, ssoStartSchema } from './schemas';
 
 export const ssoEndpoints = {
@@ -11,6 +11,10 @@ export const ssoEndpoints = {
     summary: "Trade a provider's result for a session",
     body: ssoCallbackInput,
     response: sessionGrantSchema,
+  },
+  'POST /me/sso-confirmation': {
+    summary: "Sign in again within this session, with a provider's result",
+    body: ssoResultInput,
   },
 
   'GET /sso-settings': { summary: "The workspace's single sign-on, less its secret", response: ssoSettingsSchema },

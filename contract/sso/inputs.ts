@@ -47,8 +47,10 @@ export const ssoFields = z.object({
   clientAuth: z.enum(CLIENT_AUTH_METHODS),
   scopes: text(500).refine((scopes) => scopes.split(/\s+/).includes('openid'), 'Include openid.'),
   emailClaim: requiredText(200, 'Enter the name of a claim.'),
-  /** Whether `email_verified` must be there. A false one never matches an account, whatever this says. */
+  /** Whether `email_verified` must be there. This alone does not let a false one match an account. */
   requireVerifiedEmail: z.boolean(),
+  /** Ignores `email_verified`, for an issuer whose emails only the district can set. */
+  trustEmails: z.boolean().default(false),
   requiredClaim: claimName,
   requiredValues: claimValues,
   /** Who gets an account, as a requester, without an invitation. */
@@ -74,6 +76,7 @@ export const ssoSettingsInput = ssoFields.superRefine((settings, context) => {
       'requiredClaim',
       `Other schools share this issuer, so require ${tenantClaim}.`,
     );
+    demand(!settings.trustEmails, 'trustEmails', 'Other schools share this issuer, so it must verify each email.');
   }
   const [noClaim, noValue] = ['Enter the name of a claim.', 'Enter the value that the claim must have.'];
   if (requiredClaim) demand(listedValues(settings.requiredValues).length, 'requiredValues', noValue);
@@ -99,12 +102,18 @@ export const ssoStartQuery = z.object({
   sharedDevice: queryFlag,
   /** Makes the provider ask who is there, as a shared device does. */
   askAgain: queryFlag,
+  /** Settles for the account chooser of a provider that would not ask. Ignored where it has to ask. */
+  chooseAccount: queryFlag,
+  /** For `POST /me/sso-confirmation`. The provider has to ask. */
+  confirm: queryFlag,
 });
 
-export const ssoCallbackInput = sessionOptions.pick({ cookie: true }).extend({
-  address: addressInput,
+export const ssoResultInput = z.object({
   /** Every parameter that the provider returned, as a query string. */
   result: z.string().max(16_000),
   nonce: tokenInput,
   verifier: tokenInput,
 });
+export type SsoResult = z.output<typeof ssoResultInput>;
+
+export const ssoCallbackInput = ssoResultInput.extend({ address: addressInput, cookie: sessionOptions.shape.cookie });

@@ -7,6 +7,7 @@ const USUAL = {
   scopes: 'openid email profile',
   emailClaim: 'email',
   requireVerifiedEmail: true,
+  trustEmails: false,
   requiredClaim: '',
   groupsClaim: 'groups',
 } as const;

@@ -4,6 +4,8 @@ import { attempt } from 'es-toolkit/util';
 export const REDIRECT_PATH = '/api/auth/sso/return';
 export const WEB_RETURN_PATH = '/sso/callback';
 export const APP_RETURN_URL = 'schooldesk://sso/callback';
+/** Starts the state of a flow that confirms a session, so that the page where it ends knows to hand the result back. */
+export const CONFIRMATION_MARK = 'confirm.';
 
 export const ADMISSIONS = ['invited', 'directory', 'claim'] as const;
 export const CLIENT_AUTH_METHODS = ['client_secret_basic', 'client_secret_post'] as const;

@@ -1,7 +1,7 @@
 import type { EndpointTable } from '../api';
 import { pageOf } from '../fields';
 import { newTeamInput, newUserInput, roleInput, teamInput, userEditInput, userListQuery } from './inputs';
-import { accountLinkSchema, managedUserSchema, roleSchema, teamSchema } from './schemas';
+import { accountLinkSchema, lockoutSchema, managedUserSchema, roleSchema, teamSchema } from './schemas';
 
 export const userEndpoints = {
   'GET /users': { summary: 'Users by name', query: userListQuery, response: pageOf(managedUserSchema) },
@@ -18,6 +18,8 @@ export const userEndpoints = {
     creates: true,
   },
   'DELETE /users/:id/authenticator': { summary: "Remove a user's authenticator and recovery codes" },
+  'GET /users/:id/lockout': { summary: 'Whether wrong passwords or codes hold a user up', response: lockoutSchema },
+  'DELETE /users/:id/lockout': { summary: "Forget a user's wrong passwords and codes" },
   'DELETE /users/:id/sessions': { summary: 'Sign a user out everywhere' },
 
   'GET /teams': { summary: 'Every team with its members', response: pageOf(teamSchema) },

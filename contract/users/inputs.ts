@@ -17,7 +17,13 @@ export const userInput = z.object({
 });
 export const newUserInput = userInput.extend({ id: clientMadeId });
 
-export const userEditInput = userInput.extend({ active: z.boolean() }).partial();
+export const userEditInput = userInput
+  .extend({
+    active: z.boolean(),
+    /** With a new email. Unless true, the provider's link ends. False also ends the password and the authenticator. */
+    samePerson: z.boolean(),
+  })
+  .partial();
 export type UserEdit = z.output<typeof userEditInput>;
 
 export const userListQuery = pageQuery.extend({

@@ -24,10 +24,14 @@ export const managedUserSchema = userSchema.omit({ permissions: true }).extend({
   status: z.enum(USER_STATUSES),
   hasPassword: z.boolean(),
   hasAuthenticator: z.boolean(),
+  /** The provider's ID for the account that is linked to this user. */
+  ssoSubject: z.string().nullable(),
   lastSignInAt: instant.nullable(),
   createdAt: instant,
 });
 export type ManagedUser = z.infer<typeof managedUserSchema>;
+
+export const lockoutSchema = z.object({ until: instant.nullable() });
 
 export const linkPurpose = z.enum(['invitation', 'reset']);
 export type LinkPurpose = z.infer<typeof linkPurpose>;

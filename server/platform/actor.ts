@@ -1,3 +1,4 @@
+import { RECENT_SIGN_IN_HOURS, SIGN_IN_AGAIN } from '@schooldesk/contract/auth/rules';
 import { type Access, allows, type Permission, type Viewer } from '@schooldesk/contract/permissions';
 import type { User } from '@schooldesk/contract/users/schemas';
 import { Problem } from './problem';
@@ -8,6 +9,8 @@ export interface Actor extends User, Viewer {
   timeZone: string;
   /** Null when a command or the demo acts for the user. */
   sessionId: string | null;
+  /** When the user last proved who they are in this session. */
+  provedAt?: string;
 }
 
 export const can = (actor: Actor, permission: Permission) => actor.permissions.includes(permission);
@@ -17,4 +20,10 @@ export function requireAccess(actor: Actor, access: Access): void {
     throw new Problem(403, 'module_disabled', 'This part of the desk is turned off for your workspace.');
   }
   if (!allows(actor, access)) throw Problem.forbidden();
+}
+
+/** For a change that could hand an account to someone else. No receipt keeps a 401, so the same call can follow. */
+export function requireRecentSignIn({ actor }: { actor: Actor | null }): void {
+  if (!actor?.provedAt || Date.now() - Date.parse(actor.provedAt) <= RECENT_SIGN_IN_HOURS * 3_600_000) return;
+  throw new Problem(401, SIGN_IN_AGAIN, 'Sign in again to make this change.');
 }

@@ -1,5 +1,6 @@
+import type { ExpressionBuilder } from 'kysely';
 import { surelyAgo } from './clock';
-import type { Db } from './database/tables';
+import type { Db, Tables } from './database/tables';
 import type { Job } from './jobs';
 import { Problem } from './problem';
 
@@ -32,6 +33,26 @@ export async function spendTry(db: Db, key: string, { tries, windowMs }: Allowan
 
 export async function forgetTries(db: Db, key: string): Promise<void> {
   await db.deleteFrom('throttles').where('key', '=', key).execute();
+}
+
+/** Keys that start with `group:` belong together. A semicolon is what sorts next after a colon. */
+const inGroup = (group: string) => (eb: ExpressionBuilder<Tables, 'throttles'>) =>
+  eb('key', '>=', `${group}:`).and('key', '<', `${group};`);
+
+export async function forgetGroup(db: Db, group: string): Promise<void> {
+  await db.deleteFrom('throttles').where(inGroup(group)).execute();
+}
+
+/** When each of a group's keys that has no tries left gets them back. */
+export async function exhaustedUntil(db: Db, group: string, { tries }: Allowance): Promise<string[]> {
+  const rows = await db
+    .selectFrom('throttles')
+    .select('resetAt')
+    .where(inGroup(group))
+    .where('count', '>=', tries)
+    .where('resetAt', '>', new Date().toISOString())
+    .execute();
+  return rows.map(({ resetAt }) => resetAt);
 }
 
 export const throttleSweep: Job = {

@@ -35,6 +35,19 @@ describe('setting up an authenticator', () => {
     expect(await isSignedIn((await login('technician')).body)).toBe(true);
   });
 
+  test('shows the same key after a reload, until an hour has passed or the password has changed', async () => {
+    await requireForAll();
+    const keyShown = async (more) => (await login('technician', more)).body.enrolment.secret;
+    const first = await keyShown();
+    expect(await keyShown()).toBe(first);
+    expect((await loginWith('abcdef')).body.detail).toContain('not from this key');
+    pass(61);
+    const second = await keyShown();
+    expect(second).not.toBe(first);
+    await desk.visitor.post('/auth/link', { token: await linkFor(desk.userIds.technician), password: GOOD_PASSWORD });
+    expect(await keyShown({ password: GOOD_PASSWORD })).not.toBe(second);
+  });
+
   test('ends the other sessions, and stores neither the key nor the recovery codes', async () => {
     const other = await desk.signIn('technician');
     const { secret, recoveryCodes } = await enrol();
@@ -68,6 +81,17 @@ describe('with an authenticator', () => {
     expect(await isSignedIn((await answer(body, codeFor(secret))).body)).toBe(true);
     pass(0.5);
     expect((await answer(body, codeFor(secret))).status).toBe(401);
+  });
+
+  test('wrong codes outlast a password reset, and not an admin', async () => {
+    const { secret } = await enrol();
+    const { body: challenge } = await login('technician');
+    for (let guesses = 0; guesses < 10; guesses += 1) await answer(challenge, 'abcdef');
+    const token = await linkFor(desk.userIds.technician);
+    const { body: next } = await desk.visitor.post('/auth/link', { token, password: GOOD_PASSWORD });
+    expect((await answer(next, codeFor(secret))).status).toBe(429);
+    await desk.as('admin').delete(`/users/${desk.userIds.technician}/lockout`);
+    expect((await answer(next, codeFor(secret))).status).toBe(200);
   });
 
   test('a code works once, even when sent twice at the same moment, and not when it is a minute old', async () => {

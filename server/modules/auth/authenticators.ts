@@ -7,6 +7,8 @@ import { keyedHash } from '../../platform/secrets';
 import { audit } from '../audit';
 import { withAuthenticator } from '../users';
 import { findWorkspace } from '../workspaces';
+import { liftLockout } from './guesses';
+import { expiryOf } from './lifetimes';
 import { seal, unseal } from './seal';
 import { endOtherSessions } from './sessions';
 
@@ -21,20 +23,40 @@ export async function hasAuthenticator(db: Db, userId: string): Promise<boolean>
   return (await withAuthenticator(db).where('userId', '=', userId).executeTakeFirst()) !== undefined;
 }
 
-export async function newEnrolment(db: Db, user: { workspaceId: string; email: string }): Promise<Enrolment> {
-  const { displayName } = found(await findWorkspace(db, 'id', user.workspaceId), 'Workspace');
-  // Authenticator apps read a colon as the end of the issuer.
-  const app = new TOTP({ issuer: displayName.replaceAll(':', ' '), label: user.email });
-  return { secret: app.secret.base32, uri: app.toString() };
-}
+const findAuthenticator = (db: Db, userId: string) =>
+  db.selectFrom('authenticators').selectAll().where('userId', '=', userId).executeTakeFirst();
 
-export async function beginEnrolment({ db }: Change, secret: Buffer, userId: string, enrolment: Enrolment) {
-  const pendingSecret = seal(secret, sealContext(userId), enrolment.secret);
+/** A key that is waiting stays, since it may be in the user's app by the time that a reload brings them back here. */
+export async function beginEnrolment({ db, now }: Change, secret: Buffer, userId: string): Promise<void> {
+  const { pendingSecret, pendingUntil } = (await findAuthenticator(db, userId)) ?? {};
+  if (pendingSecret && pendingUntil && pendingUntil > now && unseal(secret, sealContext(userId), pendingSecret)) return;
+  const pending = {
+    pendingSecret: seal(secret, sealContext(userId), new Secret().base32),
+    pendingUntil: expiryOf('enrolment', now),
+  };
   await db
     .insertInto('authenticators')
-    .values({ userId, pendingSecret, usedStep: 0 })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ pendingSecret }))
+    .values({ userId, ...pending, usedStep: 0 })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(pending))
     .execute();
+}
+
+export async function readEnrolment(
+  db: Db,
+  secret: Buffer,
+  user: { id: string; workspaceId: string; email: string },
+): Promise<Enrolment> {
+  const { displayName } = found(await findWorkspace(db, 'id', user.workspaceId), 'Workspace');
+  const sealed = (await findAuthenticator(db, user.id))?.pendingSecret ?? '';
+  const key = found(unseal(secret, sealContext(user.id), sealed), 'Key');
+  // Authenticator apps read a colon as the end of the issuer.
+  const app = new TOTP({ issuer: displayName.replaceAll(':', ' '), label: user.email, secret: key });
+  return { secret: key, uri: app.toString() };
+}
+
+/** Whoever knew the old password may have seen the waiting key. */
+export async function dropEnrolment({ db }: Change, userId: string): Promise<void> {
+  await db.updateTable('authenticators').set({ pendingSecret: null }).where('userId', '=', userId).execute();
 }
 
 interface Code {
@@ -50,9 +72,6 @@ function stepOf(secret: Buffer, sealed: string | null | undefined, { userId, cod
   const drift = new TOTP({ secret: key }).validate({ token: tidy(code), timestamp, window: 1 });
   return drift === null ? undefined : TOTP.counter({ timestamp }) + drift;
 }
-
-const findAuthenticator = (db: Db, userId: string) =>
-  db.selectFrom('authenticators').selectAll().where('userId', '=', userId).executeTakeFirst();
 
 export async function fitsPendingKey(db: Db, secret: Buffer, given: Code): Promise<boolean> {
   return stepOf(secret, (await findAuthenticator(db, given.userId))?.pendingSecret, given) !== undefined;
@@ -113,6 +132,7 @@ export async function removeAuthenticator(change: Change, user: { id: string; na
   const had = await hasAuthenticator(change.db, user.id);
   await change.db.deleteFrom('authenticators').where('userId', '=', user.id).execute();
   await change.db.deleteFrom('recoveryCodes').where('userId', '=', user.id).execute();
+  await liftLockout(change.db, user.id, 'code');
   if (!had) return;
   // The usual cause is a lost phone, which may well be signed in.
   await endOtherSessions(change, user.id);

@@ -2,7 +2,7 @@ import type { SignInMethod } from '@schooldesk/contract/auth/rules';
 import type { Account, SessionGrant } from '@schooldesk/contract/auth/schemas';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Actor } from '../../platform/actor';
-import type { Change } from '../../platform/change';
+import type { Change, UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
@@ -11,7 +11,7 @@ import { loadActor, updateCredentials } from '../users';
 import { findWorkspace } from '../workspaces';
 import { describeDevice } from './devices';
 import { LIFETIME_MS } from './lifetimes';
-import { endSession, type SessionTokens, startSession } from './sessions';
+import { endSession, type SessionStart, type SessionTokens, startSession } from './sessions';
 
 export interface SessionCall {
   platform: Platform;
@@ -34,16 +34,15 @@ export async function describeAccount(db: Db, actor: Actor): Promise<Account> {
   return { user: actor, workspace: found(await findWorkspace(db, 'id', actor.workspaceId), 'Workspace') };
 }
 
-interface SignIn {
+interface SignIn extends Pick<SessionStart, 'sharedDevice' | 'provedAt'> {
   method: SignInMethod;
-  sharedDevice?: boolean;
   request: FastifyRequest;
 }
 
 const PROOFS: Record<SignInMethod, string> = { password: 'a password', sso: 'single sign-on' };
 
 /** For a user who has proved who they are: starts their session and records the sign-in. */
-export async function signInUser(change: Change, userId: string, { method, sharedDevice, request }: SignIn) {
+export async function signInUser(change: Change, userId: string, { method, request, ...start }: SignIn) {
   const userAgent = request.headers['user-agent'];
   await updateCredentials(change, userId, {
     lastSignInAt: change.now,
@@ -51,7 +50,15 @@ export async function signInUser(change: Change, userId: string, { method, share
   });
   const summary = `Signed in with ${PROOFS[method]} (${describeDevice(userAgent)}, ${request.ip})`;
   await audit(change, { action: 'signIn.succeeded', actorId: userId, recordId: userId, summary });
-  return startSession(change, userId, { method, sharedDevice, userAgent });
+  return startSession(change, userId, { ...start, method, userAgent });
+}
+
+/** For a signed-in user who has proved again who they are. */
+export async function confirmSession(change: UserChange, method: SignInMethod): Promise<void> {
+  const { db, now, actor } = change;
+  await db.updateTable('sessions').set({ provedAt: now }).where('id', '=', actor.sessionId).execute();
+  const summary = `Signed in again with ${PROOFS[method]}`;
+  await audit(change, { action: 'signIn.confirmed', recordId: actor.id, summary });
 }
 
 /** The answer of every route that starts or renews a session. Call it after the transaction. */

@@ -1,8 +1,9 @@
 import { timingSafeEqual } from 'node:crypto';
+import type { Db } from '../../platform/database/tables';
 import type { Platform } from '../../platform/platform';
 import { keyedHash, newToken } from '../../platform/secrets';
-import { forgetTries, spendTry } from '../../platform/throttle';
 import { slots } from '../../platform/slots';
+import { exhaustedUntil, forgetGroup, forgetTries, spendTry } from '../../platform/throttle';
 
 const windowMs = 15 * 60_000;
 const EACH = { tries: 10, windowMs };
@@ -13,6 +14,8 @@ const SHARED_MARK = 'shared~';
 
 /** An email in a workspace, whether or not it has an account. */
 export interface Claimant {
+  /** The user's, where there is one. */
+  id?: string;
   workspaceId: string;
   email: string;
 }
@@ -39,8 +42,10 @@ export function ownDeviceToken(secret: Buffer, claimant: Claimant, tokens: strin
 // A try counts from its start until it proves right. Few run at once, so a rush of right ones never reaches the limit.
 const inTurn = slots(4);
 
+const SECRETS = ['password', 'code'] as const;
+
 interface Guess {
-  at: 'password' | 'code';
+  at: (typeof SECRETS)[number];
   claimant: Claimant;
   /** A device token or a session id. Each has an allowance of its own; all other callers share one. */
   knownAs: string | null | undefined;
@@ -52,19 +57,34 @@ export function guess<Result>(
   { at, claimant, knownAs }: Guess,
   check: () => Promise<Result>,
 ) {
-  // People type passwords into the email field, so the key is a hash.
-  const keyOf = (who: string) =>
-    keyedHash(secret, 'guess', JSON.stringify([at, claimant.workspaceId, claimant.email, who]));
+  const hashOf = (...parts: string[]) => keyedHash(secret, 'guess', JSON.stringify(parts));
+  // People type passwords into the email field, so an unknown email is hashed.
+  const group = `${claimant.id ?? hashOf(claimant.workspaceId, claimant.email)}:${at}`;
   const allowances = knownAs
     ? [
-        { key: keyOf(knownAs), limit: EACH },
-        { key: keyOf(knownAs.startsWith(SHARED_MARK) ? 'shared' : 'own'), limit: ALL_KNOWN_DEVICES },
+        { key: `${group}:each:${hashOf(knownAs)}`, limit: EACH },
+        { key: `${group}:all:${knownAs.startsWith(SHARED_MARK) ? 'shared' : 'own'}`, limit: ALL_KNOWN_DEVICES },
       ]
-    : [{ key: keyOf('strangers'), limit: EACH }];
+    : [{ key: `${group}:each:strangers`, limit: EACH }];
   return inTurn(async () => {
     for (const { key, limit } of allowances) await spendTry(db, key, limit);
     const result = await check();
     if (result) for (const { key } of allowances) await forgetTries(db, key);
     return result;
   });
+}
+
+/** Forgets the wrong guesses at one of a user's secrets, or at both. */
+export const liftLockout = (db: Db, userId: string, at?: Guess['at']) =>
+  forgetGroup(db, at ? `${userId}:${at}` : userId);
+
+/** When the last of the locks on a user's devices opens by itself. */
+export async function lockedUntil(db: Db, userId: string): Promise<string | null> {
+  const ends = await Promise.all(
+    SECRETS.flatMap((at) => [
+      exhaustedUntil(db, `${userId}:${at}:each`, EACH),
+      exhaustedUntil(db, `${userId}:${at}:all`, ALL_KNOWN_DEVICES),
+    ]),
+  );
+  return ends.flat().sort().at(-1) ?? null;
 }

@@ -1,5 +1,5 @@
 export { removeAuthenticator } from './authenticators';
-export { grantSession, signInUser } from './grants';
+export { confirmSession, grantSession, signInUser } from './grants';
 export { issueLink, linkUrl } from './links';
 export { grantLocalSession, startPasswordSession } from './localSignIn';
 export { authModule } from './module';

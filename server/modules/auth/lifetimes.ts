@@ -11,6 +11,7 @@ export const LIFETIME_MS = {
   /** The server hears of the last touch late, and must not end the session before the device does. */
   sharedIdle: SHARED_IDLE_MS + ACTIVITY_REPORT_MS,
   challenge: 15 * MINUTE,
+  enrolment: HOUR,
   invitation: 7 * DAY,
   reset: DAY,
 };

@@ -1,5 +1,6 @@
 import type { LinkHolder, SignInAnswer } from '@schooldesk/contract/auth/schemas';
 import type { AccountLink } from '@schooldesk/contract/users/schemas';
+import { requireRecentSignIn } from '../../platform/actor';
 import { type Change, transact } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import type { Call } from '../../platform/http/routes';
@@ -7,6 +8,8 @@ import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { findUserRow, updateCredentials } from '../users';
 import { findWorkspace } from '../workspaces';
+import { dropEnrolment } from './authenticators';
+import { liftLockout } from './guesses';
 import { afterPassword, answerSignIn } from './localSignIn';
 import { findTokenHolder, issueOneTimeToken, LINK_PURPOSES, voidOneTimeTokens } from './oneTimeTokens';
 import { hashNewPassword } from './passwords';
@@ -18,6 +21,7 @@ export const linkUrl = (origin: string, token: string) => `${origin}/welcome#${t
 
 /** Makes `token` the user's one link: an invitation until they have a password, and a reset after. */
 export async function issueLink(change: Change, userId: string, token: string): Promise<Omit<AccountLink, 'url'>> {
+  requireRecentSignIn(change);
   const user = await findUserRow(change.db, change.workspaceId, userId);
   if (!user.active) throw Problem.conflict('deactivated', `${user.name} is deactivated. Reactivate them first.`);
   if (!(await findWorkspace(change.db, 'id', change.workspaceId))?.localSignIn) {
@@ -48,6 +52,9 @@ export async function setPassword(
   await updateCredentials(change, userId, { passwordHash });
   await endOtherSessions(change, userId);
   await voidOneTimeTokens(change, userId);
+  await dropEnrolment(change, userId);
+  // Wrong codes go on counting, or each reset would buy more guesses at them.
+  await liftLockout(change.db, userId, 'password');
   await audit(change, { action: 'user.passwordSet', actorId: userId, recordId: userId, summary });
   change.touch('access');
 }

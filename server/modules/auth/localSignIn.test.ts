@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import { signInDeskForEachTest } from '../../testing/accounts';
+import { GOOD_PASSWORD, signInDeskForEachTest } from '../../testing/accounts';
 import { dumpRecords } from '../../testing/dump';
 
 let desk;
-const { login, pass, isSignedIn } = signInDeskForEachTest((started) => (desk = started));
+const { login, pass, isSignedIn, linkFor } = signInDeskForEachTest((started) => (desk = started));
 
 const statusesOf = async (count, send) =>
   (await Promise.all(range(count).map(send))).map(({ status }) => status).sort();
@@ -101,5 +101,23 @@ describe('the throttle', () => {
       expect(await guessWrong('requester', 11, { deviceTokens: [token] })).toEqual([...times(10, 401), 429]);
     }
     expect((await login('requester', { deviceTokens: [last] })).status).toBe(429);
+  });
+});
+
+describe('a lockout', () => {
+  test('ends with a password reset', async () => {
+    await guessWrong('technician', 10);
+    await desk.visitor.post('/auth/link', { token: await linkFor(desk.userIds.technician), password: GOOD_PASSWORD });
+    expect((await login('technician', { password: GOOD_PASSWORD })).status).toBe(200);
+  });
+
+  test("shows to an admin, who can lift it without lifting anyone else's", async () => {
+    const path = `/users/${desk.userIds.technician}/lockout`;
+    await guessWrong('technician', 9);
+    expect((await desk.as('admin').get(path)).body).toEqual({ until: null });
+    await Promise.all([guessWrong('technician', 1), guessWrong('requester', 10)]);
+    expect((await desk.as('admin').get(path)).body.until).toBe(new Date(Date.now() + 15 * 60_000).toISOString());
+    await desk.as('admin').delete(path);
+    expect([(await login('technician')).status, (await login('requester')).status]).toEqual([200, 429]);
   });
 });

@@ -11,8 +11,8 @@ import {
   beginEnrolment,
   confirmEnrolment,
   hasAuthenticator,
-  newEnrolment,
   newRecoveryCodes,
+  readEnrolment,
   spendCode,
 } from './authenticators';
 import { grantSession, type SessionCall, signInUser } from './grants';
@@ -34,6 +34,12 @@ const wrongCredentials = () => new Problem(401, 'wrong_credentials', 'That email
 export const wrongCode = () =>
   Problem.invalid('code', 'That code is not right, or has been used. Wait for the next one and try again.');
 
+export const wrongFirstCode = () =>
+  Problem.invalid(
+    'code',
+    "That code is not from this key. Add the key to your app again, and check your phone's clock.",
+  );
+
 export const startPasswordSession = (change: Change, { body, request }: SignInCall, userId: string) =>
   signInUser(change, userId, { method: 'password', sharedDevice: body.sharedDevice, request });
 
@@ -51,9 +57,8 @@ export async function afterPassword(
   }
   const { token: challenge } = await issueOneTimeToken(change, user.id, 'challenge');
   if (enrolled) return { challenge };
-  const enrolment = await newEnrolment(db, user);
-  await beginEnrolment(change, call.platform.secret, user.id, enrolment);
-  return { challenge, enrolment };
+  await beginEnrolment(change, call.platform.secret, user.id);
+  return { challenge, enrolment: await readEnrolment(db, call.platform.secret, user) };
 }
 
 /** Adds the token by which this device is known the next time. */
@@ -100,7 +105,7 @@ export async function signInWithPassword(call: Call<'POST /auth/login'>): Promis
   const claimant = { workspaceId: workspace.id, email: body.email };
   const user = await findLocalUser(db, claimant);
   const knownAs = ownDeviceToken(platform.secret, claimant, body.deviceTokens);
-  const matches = await guess(platform, { at: 'password', claimant, knownAs }, () =>
+  const matches = await guess(platform, { at: 'password', claimant: user ?? claimant, knownAs }, () =>
     passwordMatches(body.password, user?.passwordHash),
   );
   if (!user || !matches) {
@@ -142,7 +147,7 @@ export async function signInWithCode(call: Call<'POST /auth/second-factor'>): Pr
   );
   if (!passed) {
     await recordFailure(call, user.workspaceId, user, 'code');
-    throw wrongCode();
+    throw (await hasAuthenticator(db, user.id)) ? wrongCode() : wrongFirstCode();
   }
   return { ...(await grantLocalSession(call, user, passed.tokens)), recoveryCodes: passed.recoveryCodes };
 }

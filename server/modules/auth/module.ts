@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../platform/module';
 import { accountRoutes } from './accountRoutes';
+import { followEmail } from './emailChange';
 import { voidOneTimeTokens } from './oneTimeTokens';
 import { authRoutes } from './routes';
 import { authMigrations } from './schema';
@@ -16,8 +17,7 @@ export const authModule: ServerModule = {
       await change.db.deleteFrom('sessions').where('userId', '=', userId).execute();
       await voidOneTimeTokens(change, userId);
     },
-    // A link that went to a mistyped address must not outlive the correction.
-    'user.emailChanged': (change, { userId }) => voidOneTimeTokens(change, userId),
+    'user.emailChanged': followEmail,
   },
   jobs: [expirySweep],
 };

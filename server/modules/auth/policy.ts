@@ -1,5 +1,6 @@
 import type { SignInPolicy } from '@schooldesk/contract/auth/schemas';
 import { z } from 'zod';
+import { requireRecentSignIn } from '../../platform/actor';
 import type { Change } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
@@ -38,6 +39,7 @@ export async function setLocalSignIn(change: Change, on: boolean): Promise<void>
 }
 
 export async function writeSignInPolicy(change: Change, { localSignIn, ...settings }: SignInPolicy): Promise<void> {
+  requireRecentSignIn(change);
   const before = await readSignInPolicy(change.db, change.workspaceId);
   await signInSettings.write(change, settings);
   if (localSignIn !== before.localSignIn) await setLocalSignIn(change, localSignIn);

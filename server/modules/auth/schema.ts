@@ -16,6 +16,8 @@ declare module '../../platform/database/tables' {
       /** That of the newest refresh token that has been presented. */
       usedGeneration: number;
       createdAt: string;
+      /** When the user last proved who they are, unless that was as the session began. */
+      provedAt: string | null;
       lastSeenAt: string;
       /** On a shared device, activity moves it on. */
       expiresAt: string;
@@ -29,6 +31,7 @@ declare module '../../platform/database/tables' {
       secret: string | null;
       /** Sealed. A new key that waits for its first code; the old one works until then. */
       pendingSecret: string | null;
+      pendingUntil: string | null;
       /** The time step of the latest accepted code. */
       usedStep: number;
     };
@@ -86,5 +89,9 @@ export const authMigrations: Migrations = {
       .addColumn('hash', text, required)
       .addPrimaryKeyConstraint('recoveryCodesKey', ['userId', 'hash'])
       .execute();
+  },
+  '0002_040_signing_in_again': async ({ db, text }) => {
+    await db.schema.alterTable('sessions').addColumn('provedAt', text).execute();
+    await db.schema.alterTable('authenticators').addColumn('pendingUntil', text).execute();
   },
 };

@@ -1,10 +1,10 @@
 import type { Security } from '@schooldesk/contract/auth/schemas';
-import type { Reading } from '../../platform/change';
+import { type Reading, transact } from '../../platform/change';
 import { read, SIGNED_IN, write } from '../../platform/http/routes';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
-import { findUserRow } from '../users';
+import { findUserRow, readUser } from '../users';
 import { findWorkspace } from '../workspaces';
 import {
   beginEnrolment,
@@ -12,23 +12,26 @@ import {
   fitsPendingKey,
   hasAuthenticator,
   keepRecoveryCodes,
-  newEnrolment,
   newRecoveryCodes,
+  readEnrolment,
   removeAuthenticator,
+  spendCode,
 } from './authenticators';
+import { confirmSession } from './grants';
 import { guess } from './guesses';
 import { setPassword } from './links';
-import { wrongCode } from './localSignIn';
+import { wrongCode, wrongFirstCode } from './localSignIn';
 import { hashNewPassword, passwordMatches } from './passwords';
-import { readSignInPolicy, signInSettings } from './policy';
+import { readSignInPolicy, requireLocalSignIn, signInSettings } from './policy';
 import { shownOnce } from './shownOnce';
 
 async function describeSecurity({ db, actor }: Reading): Promise<Security> {
-  const { passwordHash } = await findUserRow(db, actor.workspaceId, actor.id);
+  const { hasPassword, ssoSubject } = await readUser(db, actor.workspaceId, actor.id);
   const policy = await readSignInPolicy(db, actor.workspaceId);
   const codes = await db.selectFrom('recoveryCodes').select('userId').where('userId', '=', actor.id).execute();
   return {
-    usesPassword: policy.localSignIn && passwordHash !== null,
+    usesPassword: policy.localSignIn && hasPassword,
+    usesSingleSignOn: ssoSubject !== null,
     hasAuthenticator: await hasAuthenticator(db, actor.id),
     recoveryCodesLeft: codes.length,
     secondFactorRequired: policy.requireSecondFactor,
@@ -55,6 +58,25 @@ const withoutPasswords = () => null;
 export const securityRoutes = [
   read('GET /me/security', SIGNED_IN, describeSecurity),
 
+  write('POST /me/confirmation', SIGNED_IN, {
+    async prepare(call) {
+      const { platform, db, actor, body } = call;
+      await requireLocalSignIn(db, actor.workspaceId);
+      await requirePassword(call);
+      if (!(await hasAuthenticator(db, actor.id))) return;
+      const { code } = body;
+      if (!code) throw Problem.invalid('code', 'Enter the code.');
+      const passed = await guess(platform, { at: 'code', claimant: actor, knownAs: actor.sessionId }, () =>
+        transact(platform, actor.workspaceId, (change) =>
+          spendCode(change, platform.secret, { userId: actor.id, code }),
+        ),
+      );
+      if (!passed) throw wrongCode();
+    },
+    payload: withoutPasswords,
+    apply: (change) => confirmSession(change, 'password'),
+  }),
+
   write('POST /me/password', SIGNED_IN, {
     async prepare(call) {
       const { db, actor, body } = call;
@@ -69,11 +91,11 @@ export const securityRoutes = [
   write('POST /me/authenticator', SIGNED_IN, {
     async prepare(call) {
       await requirePassword(call);
-      return { secret: call.platform.secret, enrolment: await newEnrolment(call.db, call.actor) };
+      return call.platform.secret;
     },
     payload: withoutPasswords,
-    apply: (change, { prepared }) => beginEnrolment(change, prepared.secret, change.actor.id, prepared.enrolment),
-    answer: (call) => Promise.resolve(shownOnce(call, call.prepared.enrolment)),
+    apply: (change, { prepared }) => beginEnrolment(change, prepared, change.actor.id),
+    answer: (call) => readEnrolment(call.db, shownOnce(call, call.prepared), call.actor),
   }),
 
   write('POST /me/authenticator/confirm', SIGNED_IN, {
@@ -86,7 +108,7 @@ export const securityRoutes = [
     },
     async apply(change, { body, prepared }) {
       const given = { userId: change.actor.id, code: body.code };
-      if (!(await confirmEnrolment(change, prepared.secret, given, prepared.recoveryCodes))) throw wrongCode();
+      if (!(await confirmEnrolment(change, prepared.secret, given, prepared.recoveryCodes))) throw wrongFirstCode();
     },
     answer: (call) => Promise.resolve(shownOnce(call, { recoveryCodes: call.prepared.recoveryCodes })),
   }),

@@ -26,6 +26,8 @@ export interface SessionStart {
   method?: SignInMethod;
   sharedDevice?: boolean;
   userAgent?: string;
+  /** Given by a provider that answered from an earlier sign-in. */
+  provedAt?: string;
 }
 
 async function issueTokens({ db, now }: Change, sessionId: string, refreshToken: string, generation: number) {
@@ -45,7 +47,7 @@ async function issueTokens({ db, now }: Change, sessionId: string, refreshToken:
 /** The session alone. A route calls `signInUser`, which also records the sign-in. */
 export async function startSession(change: Change, userId: string, start: SessionStart = {}): Promise<SessionTokens> {
   const { db, now } = change;
-  const { method = 'password', sharedDevice = false, userAgent } = start;
+  const { method = 'password', sharedDevice = false, userAgent, provedAt } = start;
   const id = newId();
   await db
     .insertInto('sessions')
@@ -57,6 +59,7 @@ export async function startSession(change: Change, userId: string, start: Sessio
       device: describeDevice(userAgent),
       usedGeneration: 0,
       createdAt: now,
+      provedAt,
       lastSeenAt: now,
       expiresAt: expiryOf(sharedDevice ? 'sharedIdle' : 'session', now),
     })
@@ -155,7 +158,7 @@ const selectLiveSession = precompiled((db, { hash, now }: { hash: string; now: s
   db
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
-    .select(['sessions.id', 'userId'])
+    .select(['sessions.id', 'userId', 'sessions.createdAt', 'provedAt'])
     .where('hash', '=', hash)
     .where('accessTokens.expiresAt', '>', now)
     .where('sessions.expiresAt', '>', now),
@@ -163,7 +166,8 @@ const selectLiveSession = precompiled((db, { hash, now }: { hash: string; now: s
 
 export async function authenticate({ db }: Platform, accessToken: string): Promise<Actor | undefined> {
   const [session] = await selectLiveSession(db, { hash: hashToken(accessToken), now: new Date().toISOString() });
-  return session && loadActor(db, session.userId, session.id);
+  const actor = session && (await loadActor(db, session.userId, session.id));
+  return actor && Object.assign(actor, { provedAt: session.provedAt ?? session.createdAt });
 }
 
 export const expirySweep: Job = {

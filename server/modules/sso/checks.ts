@@ -1,4 +1,4 @@
-import { CLIENT_AUTH_METHODS, REDIRECT_PATH } from '@schooldesk/contract/sso/rules';
+import { CLIENT_AUTH_METHODS, isLoopback, REDIRECT_PATH } from '@schooldesk/contract/sso/rules';
 import type { SsoCheck } from '@schooldesk/contract/sso/schemas';
 import { attemptAsync } from 'es-toolkit/util';
 import * as oidc from 'openid-client';
@@ -33,25 +33,38 @@ const checkKeys = ({ metadata, connection }: Trial) =>
     return failed(`${response.url} answered ${response.status} with no signing key.`);
   });
 
-/** A provider checks the client before the code, so its complaint about a made-up code shows that the client is right. */
-async function offerMadeUpCode({ metadata, connection, redirectUri }: Trial) {
+/** The second is glewlwyd's word for the first. */
+const CODE_REFUSED = ['invalid_grant', 'invalid_code'];
+const CLIENT_REFUSED = ['invalid_client', 'unauthorized_client'];
+
+/** Most providers check the client before the code, so a complaint about a made-up code shows that the client is right. */
+async function offerMadeUpCode({ metadata, connection, redirectUri }: Trial, instead?: Partial<Connection>) {
   const grant = { code: newToken(), code_verifier: newToken(), redirect_uri: redirectUri };
   const [thrown] = await attemptAsync(() =>
-    oidc.genericGrantRequest(clientFor(metadata, connection), 'authorization_code', grant),
+    oidc.genericGrantRequest(clientFor(metadata, { ...connection, ...instead }), 'authorization_code', grant),
   );
-  return { thrown, error: oauthErrorOf(thrown).error };
+  const { error = '' } = oauthErrorOf(thrown);
+  return { thrown, error, clientPassed: CODE_REFUSED.includes(error) };
 }
 
-async function checkClient(trial: Trial): Promise<Verdict> {
-  const { thrown, error } = await offerMadeUpCode(trial);
-  if (error === 'invalid_grant') return passed('The provider raised no objection to the client ID and secret.');
+async function checkClient(trial: Trial, redirect: Verdict): Promise<Verdict> {
+  const { thrown, error, clientPassed } = await offerMadeUpCode(trial);
+  if (clientPassed) {
+    const passesAny = (await offerMadeUpCode(trial, { clientSecret: newToken() })).clientPassed;
+    return passesAny
+      ? unknown('The provider answers a wrong secret in the same way.')
+      : passed('The provider accepts the client ID and secret.');
+  }
   const { reason } = explain('Presenting the client ID and secret', thrown);
   if (!error) return failed(reason);
-  if (!['invalid_client', 'unauthorized_client'].includes(error)) return unknown(reason);
+  if (!CLIENT_REFUSED.includes(error)) return unknown(reason);
   for (const clientAuth of CLIENT_AUTH_METHODS.filter((method) => method !== trial.connection.clientAuth)) {
-    const other = await offerMadeUpCode({ ...trial, connection: { ...trial.connection, clientAuth } });
-    if (other.error === 'invalid_grant') return failed(`The provider wants the secret sent as ${clientAuth}.`);
+    if ((await offerMadeUpCode(trial, { clientAuth })).clientPassed)
+      return failed(`The provider wants the secret sent as ${clientAuth}.`);
   }
+  // A provider may give this same answer to a right secret with an unknown redirect address.
+  if (redirect.outcome === 'failed')
+    return { outcome: 'unknown', detail: 'The secret cannot be checked until the provider starts a sign-in.' };
   return failed(`${reason} Copy both from the provider again, and see that the secret has not expired.`);
 }
 
@@ -64,9 +77,9 @@ const checkRedirect = ({ metadata, connection, redirectUri }: Trial) =>
     const url = authorizationUrl(clientFor(metadata, connection), connection, flow, { prompt: 'none' });
     const response = await askProvider(connection.issuer, url);
     await response.body?.cancel();
-    if (response.status === 400) {
+    if ([400, 401, 403].includes(response.status)) {
       return failed(
-        `The provider refused to start a sign-in. Register ${redirectUri} for this client ID, exactly as written.`,
+        `The provider refused to start a sign-in. Register ${redirectUri} for this client ID, exactly as written, and check the ID.`,
       );
     }
     const location = response.headers.get('location');
@@ -79,17 +92,34 @@ const checkRedirect = ({ metadata, connection, redirectUri }: Trial) =>
     return failed(`The provider answered ${error} (${result.get('error_description') ?? 'no description'}).`);
   });
 
+/** Google and Entra show this refusal only in their own consoles, so it is told from their rules. */
+function checkPublicAddress({ preset }: Connection, redirectUri: string): Verdict | undefined {
+  const url = new URL(redirectUri);
+  if (!['google', 'entra'].includes(preset) || isLoopback(url)) return undefined;
+  if (url.protocol === 'https:' && !/^[\d.]+$|^[^.]+$|\.local$/.test(url.hostname)) return undefined;
+  return failed(
+    `This provider wants https and a public domain name, which ${url.origin} lacks. Give the desk such an address with --public-url.`,
+  );
+}
+
 /** Everything that can be tried without a person signing in. */
 export async function runChecks(connection: Connection, origin: string): Promise<SsoCheck[]> {
+  const redirectUri = origin + REDIRECT_PATH;
+  const unfit = checkPublicAddress(connection, redirectUri);
   const [error, metadata] = await attemptAsync(() => discover(connection.issuer));
-  if (!metadata) return [{ name: 'discovery', ...failedWith(error) }];
-  const trial = { metadata, connection, redirectUri: origin + REDIRECT_PATH };
-  const run = async (name: SsoCheck['name'], check: (trial: Trial) => Promise<Verdict>) => ({
-    name,
-    ...(await check(trial).catch(failedWith)),
-  });
+  if (!metadata) {
+    const discovery: SsoCheck = { name: 'discovery', ...failedWith(error) };
+    return unfit ? [discovery, { name: 'redirect', ...unfit }] : [discovery];
+  }
+  const trial = { metadata, connection, redirectUri };
+  const [keys, redirect] = await Promise.all([
+    checkKeys(trial).catch(failedWith),
+    unfit ?? checkRedirect(trial).catch(failedWith),
+  ]);
   return [
     { name: 'discovery', ...passed(`${metadata.issuer} is an OpenID Connect provider.`) },
-    ...(await Promise.all([run('keys', checkKeys), run('client', checkClient), run('redirect', checkRedirect)])),
+    { name: 'keys', ...keys },
+    { name: 'client', ...(await checkClient(trial, redirect)) },
+    { name: 'redirect', ...redirect },
   ];
 }

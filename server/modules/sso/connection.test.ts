@@ -90,6 +90,26 @@ describe('a change of settings', () => {
     expect((await signOn('admin')).status).toBe(200);
   });
 
+  test('that the provider does not accept is refused once passwords are off, and a right one is saved', async () => {
+    await signOn('admin');
+    await turnPasswordsOff();
+    expect((await configure({ clientSecret: 'mistyped' })).body).toMatchObject({
+      code: 'no_admin_left',
+      detail: expect.stringContaining('invalid_client'),
+    });
+    provider.faults.status = { '/token': 502 };
+    expect((await configure({ clientAuth: 'client_secret_post' })).status).toBe(409);
+    provider.faults.status = {};
+    expect((await configure({ clientAuth: 'client_secret_post' })).status).toBe(200);
+    expect((await signOn('admin')).status).toBe(200);
+  });
+
+  test('to a mistyped secret keeps passwords on until a sign-on has worked again', async () => {
+    await signOn('admin');
+    await configure({ clientSecret: 'mistyped' });
+    expect((await turnPasswordsOff()).body.code).toBe('no_admin_left');
+  });
+
   test('is audited', async () => {
     await configure({ admission: 'directory', groupRoles: [{ group: 'IT', role: 'admin' }] });
     expect(await desk.platform.db.selectFrom('auditEntries').select('summary').execute()).toContainEqual({

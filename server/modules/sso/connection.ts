@@ -1,16 +1,13 @@
 import type { EndpointKey } from '@schooldesk/contract/endpoints';
 import type { SsoSettingsInput } from '@schooldesk/contract/sso/inputs';
 import { PRESETS } from '@schooldesk/contract/sso/presets';
-import { endsSessions, isSameClient, REDIRECT_PATH, WEB_RETURN_PATH } from '@schooldesk/contract/sso/rules';
+import { isSameClient, REDIRECT_PATH, WEB_RETURN_PATH } from '@schooldesk/contract/sso/rules';
 import type { SsoSettings } from '@schooldesk/contract/sso/schemas';
-import { isEqual } from 'es-toolkit/predicate';
 import type { Change, Reading } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import type { Call } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
-import { audit } from '../audit';
-import { deleteSessionsBy, seal, unseal } from '../auth';
-import { forgetSingleSignOns, isAdministrable } from '../users';
+import { seal, unseal } from '../auth';
 import { updateWorkspace } from '../workspaces';
 
 export type Settings = Omit<SsoSettingsInput, 'clientSecret'>;
@@ -99,41 +96,4 @@ export async function storeConnection(change: Change, key: Buffer, connection: C
     .values({ workspaceId, ...row })
     .onConflict((conflict) => conflict.column('workspaceId').doUpdateSet(row))
     .execute();
-}
-
-function summaryOf(before: Settings, after: Connection, hasNewSecret: boolean): string | undefined {
-  const fields = Object.keys(BLANK_SETTINGS) as (keyof Settings)[];
-  const changes = fields
-    .filter((field) => !isEqual(before[field], after[field]))
-    .map((field) => {
-      const value = after[field];
-      const shown = Array.isArray(value) ? value.map(({ group, role }) => `${group} as ${role}`).join(', ') : value;
-      return `${field.replace(/[A-Z]/g, ' $&').toLowerCase()}: ${shown === '' ? 'none' : shown}`;
-    });
-  if (hasNewSecret) changes.push('a new client secret');
-  return changes.length > 0 ? `Changed single sign-on (${changes.join('; ')})` : undefined;
-}
-
-export async function saveSettings(change: Change, key: Buffer, input: SsoSettingsInput): Promise<void> {
-  const { db, workspaceId } = change;
-  const { settings: before } = await readStored(db, workspaceId);
-  const after = await withSecret(db, key, workspaceId, input);
-  const wasAdministrable = await isAdministrable(change);
-  await storeConnection(change, key, after);
-
-  // Some providers give each client its own subjects, so links do not carry over to a new one.
-  if (!isSameClient(before, after))
-    await db.deleteFrom('ssoIdentities').where('workspaceId', '=', workspaceId).execute();
-  if (endsSessions(before, after)) {
-    await forgetSingleSignOns(change);
-    await deleteSessionsBy(change, 'sso').execute();
-    await db.deleteFrom('ssoFlows').where('workspaceId', '=', workspaceId).execute();
-  }
-  if (wasAdministrable && !(await isAdministrable(change))) {
-    const detail = 'That could leave no admin who can sign in. First turn passwords on, and have an admin set one.';
-    throw Problem.conflict('no_admin_left', detail);
-  }
-  const summary = summaryOf(before, after, Boolean(input.clientSecret));
-  if (summary) await audit(change, { action: 'policy.singleSignOn', summary });
-  change.touch('access', 'settings');
 }

@@ -68,6 +68,17 @@ describe('a sign-on', () => {
     expect((await signOn('technician')).status).toBe(200);
   });
 
+  test('that was to ask again takes an auth_time of 0 as unknown', async () => {
+    provider.faults.claims = { auth_time: 0 };
+    expect((await signOn('technician', { sharedDevice: 'true' })).status).toBe(200);
+  });
+
+  test('may settle for the account chooser, except on a shared device', async () => {
+    const promptOf = async (query) => new URL((await start(query)).body.url).searchParams.get('prompt');
+    expect(await promptOf({ chooseAccount: 'true' })).toBe('select_account');
+    expect(await promptOf({ chooseAccount: 'true', sharedDevice: 'true' })).toBe('login');
+  });
+
   test('that was to ask again may take its time after the password', async () => {
     provider.faults.claims = { auth_time: Math.floor(Date.now() / 1000) };
     const { url, nonce, verifier } = (await start({ sharedDevice: 'true' })).body;

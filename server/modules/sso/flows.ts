@@ -1,6 +1,8 @@
-import { APP_RETURN_URL, REDIRECT_PATH, WEB_RETURN_PATH } from '@schooldesk/contract/sso/rules';
+import type { SsoResult } from '@schooldesk/contract/sso/inputs';
+import { APP_RETURN_URL, CONFIRMATION_MARK, REDIRECT_PATH, WEB_RETURN_PATH } from '@schooldesk/contract/sso/rules';
 import type { SsoStart } from '@schooldesk/contract/sso/schemas';
 import { type Db, flag } from '../../platform/database/tables';
+import { flawInInput } from '../../platform/http/inputGuard';
 import type { Call } from '../../platform/http/routes';
 import { surelyAgo } from '../../platform/clock';
 import type { Job } from '../../platform/jobs';
@@ -10,7 +12,7 @@ import { hashToken, newToken } from '../../platform/secrets';
 import { findWorkspace } from '../workspaces';
 import { type Connection, readConnection, siteOf } from './connection';
 import { keepFailure, SsoFailure } from './failure';
-import { askAgainParameters, authorizationUrl, connect } from './provider';
+import { ACCOUNT_CHOOSER, askAgainParameters, authorizationUrl, connect } from './provider';
 
 const FLOW_LIFETIME_MS = 15 * 60_000;
 
@@ -52,17 +54,17 @@ export async function startFlow(call: Call<'GET /auth/sso/start'>): Promise<SsoS
     const verifier = newToken();
     const flow = {
       workspaceId,
-      state: newToken(),
+      state: (query.confirm ? CONFIRMATION_MARK : '') + newToken(),
       nonce: newToken(),
       challenge: hashToken(verifier),
       redirectUri: site + REDIRECT_PATH,
       returnTo,
       sharedDevice: flag(query.sharedDevice ?? false),
-      askAgain: flag([query.sharedDevice, query.askAgain].includes(true)),
+      askAgain: flag([query.sharedDevice, query.askAgain, query.confirm].includes(true)),
       expiresAt: new Date(Date.now() + FLOW_LIFETIME_MS).toISOString(),
     };
     await db.insertInto('ssoFlows').values(flow).execute();
-    const prompts = flow.askAgain ? askAgainParameters(connection) : undefined;
+    const prompts = flow.askAgain ? askAgainParameters(connection) : query.chooseAccount ? ACCOUNT_CHOOSER : undefined;
     return { url: authorizationUrl(client, connection, flow, prompts), state: flow.state, nonce: flow.nonce, verifier };
   });
 }
@@ -78,16 +80,19 @@ export async function relayResult({ db, request, reply }: Call<'GET /auth/sso/re
   return reply.redirect((flow?.returnTo ?? WEB_RETURN_PATH) + (result.size > 0 ? `?${result.toString()}` : ''), 303);
 }
 
-type Proof = { workspaceId: string; state: string; nonce: string; verifier: string };
-
 /** One statement finds and removes the flow, so it completes once however many servers are asked at a time. */
-export function takeFlow(db: Db, { verifier, ...proof }: Proof) {
-  return db
-    .deleteFrom('ssoFlows')
-    .where((eb) => eb.and({ ...proof, challenge: hashToken(verifier) }))
-    .where('expiresAt', '>', new Date().toISOString())
-    .returningAll()
-    .executeTakeFirst();
+export async function takeFlow(db: Db, workspaceId: string, { result, nonce, verifier }: SsoResult) {
+  const state = new URLSearchParams(result).get('state') ?? '';
+  const flow =
+    !flawInInput(state) &&
+    (await db
+      .deleteFrom('ssoFlows')
+      .where((eb) => eb.and({ workspaceId, state, nonce, challenge: hashToken(verifier) }))
+      .where('expiresAt', '>', new Date().toISOString())
+      .returningAll()
+      .executeTakeFirst());
+  if (!flow) throw new SsoFailure('failed', 'No open flow matches.');
+  return flow;
 }
 
 export const ageOf = ({ expiresAt }: { expiresAt: string }) => Date.now() + FLOW_LIFETIME_MS - Date.parse(expiresAt);

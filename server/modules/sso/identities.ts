@@ -1,9 +1,17 @@
 import type { Received } from '@schooldesk/contract/endpoints';
+import { requireRecentSignIn } from '../../platform/actor';
 import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { deleteSessionsBy } from '../auth';
-import { createUser, findUserByEmail, requireAdministrable, updateCredentials } from '../users';
+import {
+  createUser,
+  type EmailChanged,
+  findUserByEmail,
+  findUserRow,
+  requireAdministrable,
+  updateCredentials,
+} from '../users';
 import { claimedName, type Claims, hasValue, trustedEmail } from './claims';
 import { readStored, type Settings } from './connection';
 import { SsoFailure } from './failure';
@@ -29,6 +37,25 @@ async function link(change: Change, user: { id: string; name: string }, issuer: 
   await db.insertInto('ssoIdentities').values({ userId: user.id, workspaceId, issuer, subject }).execute();
   const summary = `Linked ${user.name} to the account ${subject} at ${issuer}`;
   await audit(change, { action: 'user.ssoLinked', recordId: user.id, summary });
+  change.touch('access');
+}
+
+/** Also ends the sessions that came of the link. Tells whether there was one. */
+async function unlink(change: Change, user: { id: string; name: string }): Promise<boolean> {
+  const { db } = change;
+  const undone = await db.deleteFrom('ssoIdentities').where('userId', '=', user.id).returningAll().executeTakeFirst();
+  if (!undone) return false;
+  await updateCredentials(change, user.id, { lastSingleSignOnAt: null });
+  await deleteSessionsBy(change, 'sso').where('userId', '=', user.id).execute();
+  const summary = `Unlinked ${user.name} from the account ${undone.subject} at ${undone.issuer}`;
+  await audit(change, { action: 'user.ssoUnlinked', recordId: user.id, summary });
+  change.touch('access');
+  return true;
+}
+
+/** The link was made by the old email, which may have been someone else's. */
+export async function unlinkOnNewEmail(change: Change, { userId, samePerson }: EmailChanged): Promise<void> {
+  if (!samePerson) await unlink(change, await findUserRow(change.db, change.workspaceId, userId));
 }
 
 /** Makes a requester of someone who was not invited, if the settings let them in. */
@@ -78,6 +105,7 @@ export async function linkByHand(
   change: Change,
   { email, subject }: Received<'PUT /sso-links', 'body'>,
 ): Promise<void> {
+  requireRecentSignIn(change);
   const { db, workspaceId } = change;
   const { issuer } = (await readStored(db, workspaceId)).settings;
   if (!issuer) throw Problem.conflict('sso_off', 'Set up single sign-on first.');
@@ -87,17 +115,6 @@ export async function linkByHand(
   if (holder?.id === user.id) return;
   if (holder) throw Problem.invalid('subject', `${holder.name} is linked to this ID.`);
 
-  const undone = await db
-    .deleteFrom('ssoIdentities')
-    .where('userId', '=', user.id)
-    .returning('subject')
-    .executeTakeFirst();
-  if (undone) {
-    await updateCredentials(change, user.id, { lastSingleSignOnAt: null });
-    await deleteSessionsBy(change, 'sso').where('userId', '=', user.id).execute();
-    await requireAdministrable(change);
-    const summary = `Unlinked ${user.name} from the account ${undone.subject} at ${issuer}`;
-    await audit(change, { action: 'user.ssoUnlinked', recordId: user.id, summary });
-  }
+  if (await unlink(change, user)) await requireAdministrable(change);
   if (subject) await link(change, user, issuer, subject);
 }

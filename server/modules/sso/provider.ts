@@ -1,3 +1,4 @@
+import type { SsoResult } from '@schooldesk/contract/sso/inputs';
 import { isLoopback, MAX_SUBJECT_LENGTH } from '@schooldesk/contract/sso/rules';
 import { LRUCache } from 'lru-cache';
 import * as oidc from 'openid-client';
@@ -56,11 +57,21 @@ export function discover(issuer: string): Promise<oidc.ServerMetadata> {
 /** Long enough to spare the provider a morning rush, and short enough to notice that it is down. */
 const recentMetadata = new LRUCache<string, oidc.ServerMetadata>({ max: 100, ttl: 10_000, fetchMethod: discover });
 
+/**
+ * The library also escapes `-`, `_` and `.`, which the standard leaves as they are. Some providers decode nothing, and
+ * so refuse a right secret.
+ */
+const basicAuthentication =
+  ({ clientId, clientSecret }: Connection): oidc.ClientAuth =>
+  (_server, _client, _body, headers) =>
+    headers.set('authorization', `Basic ${btoa([clientId, clientSecret].map(encodeURIComponent).join(':'))}`);
+
 /** A new client has no cached keys, so a provider can rotate them at any moment. */
 export function clientFor(metadata: oidc.ServerMetadata, connection: Connection): oidc.Configuration {
   const { issuer, clientId, clientSecret, clientAuth } = connection;
-  const authenticate = clientAuth === 'client_secret_post' ? oidc.ClientSecretPost : oidc.ClientSecretBasic;
-  const client = new oidc.Configuration(metadata, clientId, undefined, authenticate(clientSecret));
+  const authentication =
+    clientAuth === 'client_secret_post' ? oidc.ClientSecretPost(clientSecret) : basicAuthentication(connection);
+  const client = new oidc.Configuration(metadata, clientId, undefined, authentication);
   client.timeout = TIMEOUT_SECONDS;
   client[oidc.customFetch] = fetcherFor(issuer);
   // `askProvider` applies a stricter rule in its place.
@@ -75,10 +86,13 @@ export const connect = async (connection: Connection) =>
 
 type Flow = Pick<Tables['ssoFlows'], 'state' | 'nonce' | 'challenge' | 'redirectUri'>;
 
-/** Google has no `login` prompt. Its account chooser is the most that can be asked for. */
+export const ACCOUNT_CHOOSER = { prompt: 'select_account' };
+
 export const askAgainParameters = ({ preset }: Settings) => ({
-  prompt: preset === 'google' ? 'select_account' : 'login',
-  max_age: '0',
+  // Google has no `login` prompt.
+  ...(preset === 'google' ? ACCOUNT_CHOOSER : { prompt: 'login' }),
+  // This makes the token say when they signed in. glewlwyd refuses 0, and asks anew if its last page takes longer.
+  max_age: '60',
 });
 
 export function authorizationUrl(
@@ -102,13 +116,16 @@ export function authorizationUrl(
 export async function fetchClaims(
   connection: Connection,
   flow: Flow,
-  result: URLSearchParams,
-  verifier: string,
+  { result, verifier }: SsoResult,
 ): Promise<Claims> {
   const client = await connect(connection);
   const checks = { expectedState: flow.state, expectedNonce: flow.nonce, pkceCodeVerifier: verifier };
   const tokens = await step('Trading the code for an ID token', () =>
-    oidc.authorizationCodeGrant(client, new URL(`${flow.redirectUri}?${result.toString()}`), checks),
+    oidc.authorizationCodeGrant(
+      client,
+      new URL(`${flow.redirectUri}?${new URLSearchParams(result).toString()}`),
+      checks,
+    ),
   );
   const claims = tokens.claims();
   if (!claims?.sub || claims.sub.length > MAX_SUBJECT_LENGTH || flawInInput(claims.sub))

@@ -3,6 +3,11 @@ import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { usersWith } from './actors';
 
+export async function isAdmin({ db, workspaceId }: Change, userId: string): Promise<boolean> {
+  const admins = usersWith(db, workspaceId, ADMINS.permission);
+  return (await admins.select('users.id').where('users.id', '=', userId).executeTakeFirst()) !== undefined;
+}
+
 /** An admin counts only by a way in that is open and known to work for them, so an unanswered invitation does not. */
 export async function isAdministrable({ db, workspaceId }: Change): Promise<boolean> {
   const admin = await usersWith(db, workspaceId, ADMINS.permission)

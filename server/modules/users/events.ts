@@ -3,11 +3,17 @@ export interface AccessChanged {
   userId?: string;
 }
 
+export interface EmailChanged {
+  userId: string;
+  /** What the admin said of the two addresses' owners, if anything. */
+  samePerson?: boolean;
+}
+
 declare module '../../platform/change' {
   interface Events {
     /** After an account is added or deactivated, or roles, permissions or members change, so that work can follow. */
     'access.changed': AccessChanged;
     'user.deactivated': { userId: string };
-    'user.emailChanged': { userId: string };
+    'user.emailChanged': EmailChanged;
   }
 }

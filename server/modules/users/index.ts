@@ -1,7 +1,7 @@
 export { loadActor, usersWith } from './actors';
 export { forgetSingleSignOns, isAdministrable, requireAdministrable } from './administrable';
 export { updateCredentials } from './credentials';
-export type { AccessChanged } from './events';
+export type { AccessChanged, EmailChanged } from './events';
 export { setMemberships, setQueueMembers } from './memberships';
 export { usersModule } from './module';
 export { findUserRow, readUser, searchTextOf, withAuthenticator } from './queries';

@@ -32,7 +32,7 @@ const status = sql<UserStatus>`case when active = 0 then 'deactivated'
 const usersOf = (db: Db, workspaceId: string) =>
   db.selectFrom('users').selectAll().select(status.as('status')).where('workspaceId', '=', workspaceId);
 
-/** Makes the function that describes any of these users, in four queries however many they are. */
+/** Makes the function that describes any of these users, in five queries however many they are. */
 async function describerOf(db: Db, userIds: string[]) {
   const ids = userIds.length > 0 ? userIds : [''];
   const roles = await db.selectFrom('userRoles').selectAll().where('userId', 'in', ids).execute();
@@ -44,6 +44,7 @@ async function describerOf(db: Db, userIds: string[]) {
     .orderBy('queueId')
     .execute();
   const enrolled = await withAuthenticator(db).where('userId', 'in', ids).execute();
+  const links = await db.selectFrom('ssoIdentities').select(['userId', 'subject']).where('userId', 'in', ids).execute();
   return (user: Tables['users'] & { status: UserStatus }): ManagedUser => {
     const own = ({ userId }: { userId: string }) => userId === user.id;
     return {
@@ -53,6 +54,7 @@ async function describerOf(db: Db, userIds: string[]) {
       queueIds: queues.filter(own).map(({ queueId }) => queueId),
       hasPassword: user.passwordHash !== null,
       hasAuthenticator: enrolled.some(own),
+      ssoSubject: links.find(own)?.subject ?? null,
     };
   };
 }

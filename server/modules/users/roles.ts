@@ -1,6 +1,8 @@
 import { DEFAULT_ROLE_PERMISSIONS, type Permission, PERMISSIONS, ROLES } from '@schooldesk/contract/permissions';
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Role } from '@schooldesk/contract/users/schemas';
 import { difference, sortBy } from 'es-toolkit/array';
+import { requireRecentSignIn } from '../../platform/actor';
 import { type Change, emit } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
@@ -47,6 +49,7 @@ export async function setRolePermissions(change: Change, name: string, wanted: r
     .filter(([, moved]) => moved.length > 0)
     .map(([verb, moved]) => `${verb} ${moved.join(', ')}`);
   if (moves.length === 0) return;
+  if (difference(permissions, role.permissions).includes(ADMINS.permission)) requireRecentSignIn(change);
   const wasAdministrable = await isAdministrable(change);
   await db
     .updateTable('roles')

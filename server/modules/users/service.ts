@@ -2,13 +2,14 @@ import type { RoleName } from '@schooldesk/contract/permissions';
 import type { UserEdit } from '@schooldesk/contract/users/inputs';
 import type { ManagedUser } from '@schooldesk/contract/users/schemas';
 import { isEqual } from 'es-toolkit/predicate';
+import { requireRecentSignIn } from '../../platform/actor';
 import { type Change, emit } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { createPerson, updatePerson } from '../people';
-import { isAdministrable, requireAdministrable } from './administrable';
+import { isAdmin, isAdministrable, requireAdministrable } from './administrable';
 import { type Memberships, setMemberships } from './memberships';
 import { readUser, searchTextOf } from './queries';
 
@@ -61,6 +62,7 @@ export async function createUser(change: Change, { id = newId(), name, email, pa
 
 export async function inviteUser(change: Change, user: Omit<NewUser, 'passwordHash'>): Promise<string> {
   const id = await createUser(change, user);
+  if (await isAdmin(change, id)) requireRecentSignIn(change);
   const summary = `Invited ${user.name} (${user.email}) as ${user.roles.join(', ')}`;
   await audit(change, { action: 'user.invited', recordId: id, summary });
   return id;
@@ -90,7 +92,7 @@ async function auditEdit(change: Change, before: ManagedUser, after: ManagedUser
     await record('teamsChanged', `Set the teams of ${name} to ${await namesOf(change, 'teams', after.teamIds)}`);
   if (differs('queueIds'))
     await record('queuesChanged', `Set the queues of ${name} to ${await namesOf(change, 'queues', after.queueIds)}`);
-  if (differs('status')) {
+  if (differs('status') && [before.status, after.status].includes('deactivated')) {
     await (after.status === 'deactivated'
       ? record('deactivated', `Deactivated ${name}`)
       : record('reactivated', `Reactivated ${name}`));
@@ -103,6 +105,7 @@ export async function editUser(change: Change, userId: string, edit: UserEdit): 
   const before = await readUser(db, workspaceId, userId);
   // Before the first admin has accepted their invitation, the command line must still be able to change them.
   const wasAdministrable = await isAdministrable(change);
+  const wasAdmin = await isAdmin(change, userId);
   const { name = before.name, email = before.email, active = before.status !== 'deactivated' } = edit;
   if (email !== before.email) await requireUnusedEmail(change, email);
   await db
@@ -112,9 +115,11 @@ export async function editUser(change: Change, userId: string, edit: UserEdit): 
     .execute();
   if (name !== before.name || email !== before.email) await updatePerson(change, before.personId, { name, email });
   await setMemberships(change, userId, edit);
-  if (wasAdministrable) await requireAdministrable(change);
+  // Whoever holds the email can come in by single sign-on.
+  if (email !== before.email || (!wasAdmin && (await isAdmin(change, userId)))) requireRecentSignIn(change);
   if (!active) await emit(change, 'user.deactivated', { userId });
-  if (email !== before.email) await emit(change, 'user.emailChanged', { userId });
+  if (email !== before.email) await emit(change, 'user.emailChanged', { userId, samePerson: edit.samePerson });
+  if (wasAdministrable) await requireAdministrable(change);
 
   const after = await readUser(db, workspaceId, userId);
   if (isEqual(before, after)) return;
