@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import type { Db } from './database/tables';
 import { readMeta, writeMeta } from './meta';
 
@@ -51,4 +51,9 @@ export async function noteClock(db: Db): Promise<void> {
 export async function surelyAgo(db: Db, ms = 0): Promise<string> {
   const { seenAt, jumps } = await readClock(db);
   return new Date(seenAt - sumBy(jumps, (jump) => jump.ms) - ms).toISOString();
+}
+
+/** `now`, or just after the latest of `earlier` if that is not past, so that a thread keeps its order on any clock. */
+export function stampAfter(now: string, ...earlier: (string | null | undefined)[]): string {
+  return new Date(Math.max(Date.parse(now), ...compact(earlier).map((at) => Date.parse(at) + 1))).toISOString();
 }

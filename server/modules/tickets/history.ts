@@ -5,6 +5,7 @@ import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import type { TicketRow } from './schema';
 import { updateTicketRow } from './store';
+import { nextThreadTime } from './threadOrder';
 
 export const FIELD_COLUMNS = {
   status: 'status',
@@ -53,7 +54,7 @@ export async function setField<Field extends HistoryField>(
       ticketId: ticket.id,
       from,
       byId: actor?.id,
-      at: now,
+      at: await nextThreadTime(change, ticket),
       version,
       automatic: flag(automatic),
     })

@@ -9,6 +9,7 @@ import { setField } from './history';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
 import type { TicketRow } from './schema';
 import { insertMessageRow, updateTicketRow } from './store';
+import { nextThreadTime } from './threadOrder';
 
 /** A note never comes here: a new version or time would tell the requester that it exists. */
 async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRow> {
@@ -21,13 +22,14 @@ async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRo
 }
 
 export async function postMessage(change: UserChange, ticketId: string, { id = newId(), body, internal }: NewMessage) {
-  const { actor, now } = change;
+  const { actor } = change;
   const before = found(await findVisibleTicket(change, ticketId), 'Ticket');
   if (internal && !before.canWork) throw Problem.forbidden();
   refuseIfClosed(before);
   // Files that name the ticket's own id as their message belong to its description, and are public.
   if (id === ticketId) throw Problem.invalid('id', 'Give the message an id of its own.');
-  await insertMessageRow(change, { id, ticketId, authorId: actor.id, body, internal: flag(internal), createdAt: now });
+  const createdAt = await nextThreadTime(change, before);
+  await insertMessageRow(change, { id, ticketId, authorId: actor.id, body, internal: flag(internal), createdAt });
   change.touch('tickets');
   const ticket = internal ? before : await advance(change, before);
 
