@@ -63,7 +63,7 @@ async function snapshotTables(storage: Storage, staging: string) {
   return writeTables(copy.db as unknown as AnyDb, 'sqlite', staging).finally(() => copy.db.destroy());
 }
 
-/** `backup FILE` is easily taken to name what is backed up, such as the database itself. */
+/** Users can mistake the FILE of `backup FILE` for its source, and would then overwrite the database itself. */
 async function requireReplaceable(file: string): Promise<void> {
   if (!existsSync(path.dirname(file))) throw new Error(`there is no folder ${path.dirname(file)}.`);
   if (!existsSync(file)) return;

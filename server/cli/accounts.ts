@@ -13,7 +13,7 @@ import { newId } from '../platform/ids';
 import { OperatorError } from '../platform/operatorError';
 import { newToken } from '../platform/secrets';
 import { option, publicUrlOption, storageOf, type StorageOptions, withStorageOptions } from './options';
-import { inspect, requireOneDesk, usingPlatform, usingWorkspace } from './place';
+import { inspect, requireOneDesk, usingPlatform, usingWorkspace } from './openDesk';
 
 type LinkOptions = StorageOptions & { publicUrl: string };
 type UserOptions = LinkOptions & { workspace: string };

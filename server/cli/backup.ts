@@ -4,7 +4,7 @@ import { sum } from 'es-toolkit/math';
 import { modules } from '../app';
 import type { Manifest } from '../backup/manifest';
 import { storageOf, type StorageOptions, withStorageOptions } from './options';
-import { requireDesk } from './place';
+import { requireDesk } from './openDesk';
 
 const contents = ({ rowCounts, fileCount }: Manifest) =>
   `${sum(Object.values(rowCounts))} records and ${fileCount} files`;

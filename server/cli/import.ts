@@ -13,7 +13,7 @@ import { compact } from 'es-toolkit';
 import { runInThisProcess } from '../modules/imports';
 import { OperatorError } from '../platform/operatorError';
 import { option, storageOf, type StorageOptions, withStorageOptions } from './options';
-import { usingWorkspace } from './place';
+import { usingWorkspace } from './openDesk';
 
 interface ImportOptions extends StorageOptions {
   workspace: string;

@@ -6,7 +6,7 @@ import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'v
 import { connect } from '../platform/platform';
 import { runProgram, startProgram, storageArguments } from '../testing/program';
 import { makeTestStorage } from '../testing/storage';
-import { requireDesk } from './place';
+import { requireDesk } from './openDesk';
 
 let place;
 let stored;

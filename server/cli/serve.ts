@@ -3,7 +3,7 @@ import { issueSetupToken } from '../modules/setup';
 import { OperatorError } from '../platform/operatorError';
 import { listen } from './listen';
 import { type ListenOptions, storageOf, type StorageOptions, withListenOptions, withStorageOptions } from './options';
-import { inspect, requireOneDesk, usingPlatform } from './place';
+import { inspect, requireOneDesk, usingPlatform } from './openDesk';
 
 export const serveCommand = withStorageOptions(withListenOptions(new Command('serve')))
   .description('serve the API and the web app')

@@ -7,7 +7,10 @@ import { Problem } from './problem';
 export interface Receipt {
   key: string;
   payloadHash: string;
-  /** False for a key that the caller cannot renew, such as a record's own id. */
+  /**
+   * Whether a refusal is recorded too. False when the key is a record's own id, since the caller could never retry
+   * under a new one.
+   */
   keepsRefusals: boolean;
 }
 

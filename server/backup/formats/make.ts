@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { modules } from '../../app';
-import { usingPlatform } from '../../cli/place';
+import { usingPlatform } from '../../cli/openDesk';
 import { seedDemo } from '../../demo/seed';
 import { migrationsOf } from '../../platform/platform';
 import { writeBackup } from '../backup';

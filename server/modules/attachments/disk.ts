@@ -3,19 +3,19 @@ import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-/** Keys are made by the server, so nothing that a caller sends reaches a path. Their random end spreads the folders. */
+/** The server makes every key, so no caller's text reaches a path. A key's last, random characters pick its folder. */
 export const contentPath = (filesDir: string, storageKey: string) =>
   path.join(filesDir, storageKey.slice(-2), storageKey);
 
 export const thumbnailPath = (filesDir: string, storageKey: string) => `${contentPath(filesDir, storageKey)}.thumbnail`;
 
-/** A backup skips these, and relies on a file never changing once it has its final name. */
+/** The name of a file that is still being written. Backups skip it, and rely on finished files never changing. */
 export const partPath = (file: string) => `${file}.part`;
 
 type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 async function syncFolder(folder: string): Promise<void> {
-  // Windows cannot open a folder, and journals its entries itself.
+  // Windows cannot open a folder to flush it, and has no need to.
   if (process.platform === 'win32') return;
   const handle = await open(folder, 'r');
   await handle.sync().finally(() => handle.close());

@@ -4,7 +4,7 @@ const ENTRY_BYTES = 12;
 const MOST_ENTRIES = 256;
 /** A photo holds a few EXIF blocks at most, so this only bounds the work on a file of nothing else. */
 const MOST_BLOCKS = 1000;
-/** By TIFF type. */
+/** The size of one value, indexed by its TIFF type. */
 const VALUE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8];
 const MOST_VALUE_BYTES = 1024;
 

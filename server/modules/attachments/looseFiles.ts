@@ -7,12 +7,14 @@ import { eraseFiles } from './disk';
 /** Four times as long as a request may take, so that an upload under way on any server is left alone. */
 export const LOOSE_FOR_MS = 60 * 60_000;
 
-/** Only listed bytes are ever erased, so a server started on the wrong database cannot empty the folder. */
+/**
+ * Lists files for the sweep. It erases only listed files, so a server on the wrong database cannot empty the folder.
+ */
 export async function markLoose(db: Db, storageKey: string): Promise<void> {
   await db.insertInto('looseFiles').values({ storageKey, since: new Date().toISOString() }).execute();
 }
 
-/** Call it in the transaction that gives the bytes their row. */
+/** Takes a file off the sweep's list. Call it in the transaction that inserts the file's attachment. */
 export async function claimLoose(db: Db, storageKey: string): Promise<void> {
   await db
     .deleteFrom('looseFiles')

@@ -6,7 +6,7 @@ interface MessageRef {
   messageId: string;
 }
 
-/** For the transaction that makes a message internal. */
+/** Makes a message's files internal. Call it in the transaction that does the same to the message. */
 export async function makeMessageFilesInternal({ db }: Change, { parentId, messageId }: MessageRef): Promise<void> {
   await db
     .updateTable('attachments')
@@ -16,7 +16,7 @@ export async function makeMessageFilesInternal({ db }: Change, { parentId, messa
     .execute();
 }
 
-/** For the transaction that removes a message. Gives the number of files removed. */
+/** Removes a message's files and returns their number. Call it in the transaction that removes the message. */
 export async function removeMessageFiles(change: Change, { parentId, messageId }: MessageRef): Promise<number> {
   const removed = await change.db
     .deleteFrom('attachments')

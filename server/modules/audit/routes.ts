@@ -13,7 +13,8 @@ export const auditRoutes = [
       .where((eb) => eb('hiddenFromPersonId', 'is', null).or('hiddenFromPersonId', '!=', actor.personId));
     if (kind) entries = entries.where('action', kind === 'signIns' ? 'like' : 'not like', 'signIn.%');
     if (userId) {
-      // Two lookups by index, where an "or" would walk the whole log for someone with few entries.
+      // Each column is searched by its own index. One query with "or" would read the whole log for a user with few
+      // entries.
       const naming = (column: 'actorId' | 'recordId') =>
         db.selectFrom('auditEntries').select('id').where(column, '=', userId);
       entries = entries.where('entry.id', 'in', naming('actorId').unionAll(naming('recordId')));

@@ -1,4 +1,4 @@
-// Most browsers also name the ones that they descend from, so the first match wins.
+// Order matters: Edge's user agent also names Chrome, and Chrome's also names Safari.
 const BROWSERS = {
   Edge: /Edg(A|iOS)?\//,
   Firefox: /Firefox|FxiOS/,

@@ -7,7 +7,7 @@ const TAG_BYTES = 16;
 
 const keyFor = (secret: Buffer, context: string) => Buffer.from(hkdfSync('sha256', secret, 'seal', context, 32));
 
-/** Encrypts a value for the database. `context` names its place, so that it opens nowhere else. */
+/** Encrypts a value for the database. `context` names its record, so a copy in another record cannot be decrypted. */
 export function seal(secret: Buffer, context: string, text: string): string {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(CIPHER, keyFor(secret, context), nonce);

@@ -2,7 +2,7 @@ import { foldedWords } from '@schooldesk/contract/text';
 import { ZxcvbnFactory } from '@zxcvbn-ts/core';
 import { adjacencyGraphs, dictionary } from '@zxcvbn-ts/language-common';
 
-/** zxcvbn's score for at least a million guesses, which the throttle stretches over years. */
+/** zxcvbn's score for a password that takes a million guesses or more. Under the throttle that is years. */
 const LEAST_SCORE = 2;
 
 // The estimate's cost grows steeply with length, and it blocks the server while it runs.

@@ -68,7 +68,7 @@ export async function assetImporter(workspace: Workspace): Promise<Importer<Asse
   function findExisting({ tag, serial }: Values<AssetField>): Asset | LeftOut | undefined {
     if (tag) {
       const tagged = byTag(tag);
-      // An asset that came in without a tag took its serial for one, and may have been labelled since.
+      // An asset imported without a tag got its serial as its tag. This row may bring its real tag.
       const unlabelled = bySerial(serial).find((asset) => asset.tag === asset.serial);
       return tagged.find((asset) => asset.tag === tag) ?? tagged[0] ?? unlabelled ?? lostZeros(tag);
     }

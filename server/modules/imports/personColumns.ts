@@ -20,7 +20,7 @@ const headings = {
   ],
   sourcedId: ['sourcedId'],
   kind: ['Kind', 'Person type'],
-  /** Only a list of students has these. */
+  /** A value under one of these headings shows that the row is a student's. */
   studentMark: ['Student ID', 'Student number', 'Student name', 'Student email'],
   orgUnit: ['Org unit path', 'Organizational unit'],
   role: ['Role', 'Job title', 'Employee title', 'Position'],

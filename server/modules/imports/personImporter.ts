@@ -74,7 +74,8 @@ function personFinder(people: Person[]) {
       if (namesake) matchedByName.add(namesake);
       return namesake;
     }
-    // Someone who came in under OneRoster's key may have an ID by now. That key may also be another person's ID.
+    // A person first imported under OneRoster's key may now have a school ID, and the key may equal another person's
+    // ID.
     const isSame = (person: Person) => !externalId || person.name === name || person.email === email;
     const withId = byId(externalId).find(ofKind) ?? byId(sourcedId).filter(ofKind).find(isSame);
     const withEmail = byEmail(email).find(ofKind);
@@ -150,7 +151,7 @@ export async function personImporter(
         roundedIdentifier(externalId) ??
         checked(personEditInput, { ...fields, externalId: externalId ?? sourcedId }, NAMES);
       if (parsed instanceof LeftOut) return parsed;
-      // Only the row's own word makes a student of someone, since no import makes them staff again.
+      // No import turns a student back into staff, so staff become students only when the row itself says so.
       const misfiled = kindOf(values) === 'student' ? findMisfiled(parsed) : undefined;
       const before = misfiled ?? findExisting(kind, { ...parsed, externalId }, sourcedId);
       if (before instanceof LeftOut) return before;

@@ -17,7 +17,7 @@ export function fullName({ name, givenName, familyName }: Person): string | unde
   return compact([givenName, familyName]).join(' ') || undefined;
 }
 
-/** A blank first or last name must not cut down the name that is here. */
+/** Whether the row gives only part of the stored name, which must then not replace it. */
 export const namesPartOf = ({ name, givenName, familyName }: Person, known: string) =>
   !name && !(givenName && familyName) && holds(known, givenName ?? familyName ?? '');
 
@@ -44,7 +44,7 @@ function kindOfUnit(path = ''): PersonKind | undefined {
   return named ?? (/\b(?<!of )students\b|\bstudent (accounts|users)\b/i.test(path) ? 'student' : undefined);
 }
 
-/** What the row says comes before what was chosen for the whole file. */
+/** The row's own kind wins over the kind chosen for the whole file. */
 export function kindOf({ kind, role, orgUnit, studentMark }: Person, chosen?: PersonKind): PersonKind | LeftOut {
   const word = kind ?? role;
   const implied = kindOfUnit(orgUnit) ?? (studentMark ? 'student' : chosen);

@@ -21,7 +21,7 @@ export const wrong = (cause: string) => new LeftOut('wrong', cause);
 export interface Proposal<Row> {
   row: Row;
   before?: Row;
-  /** What no two rows may share, each with the words for it, such as `tag`. */
+  /** Values that must be unique in the file, each with its name for the error message, such as `tag`. */
   claims: [what: string, value: string | null | undefined][];
   warning?: string;
 }
@@ -29,7 +29,7 @@ export interface Proposal<Row> {
 export interface Importer<Field extends string, Row> {
   propose(values: Values<Field>): Proposal<Row> | LeftOut;
   labelOf(values: Values<Field>): string;
-  /** The fields of a record that an import may change, with the words for them. */
+  /** The fields that an import may change, each with its name in the report. */
   compared: Partial<Record<keyof Row, string>>;
 }
 
@@ -38,7 +38,7 @@ export type Plan<Row> = Omit<ImportReport, 'applied'> & { changes: Row[] };
 const LABEL_LENGTH = 160;
 export const labelFrom = (...parts: (string | undefined)[]) => compact(parts).join(' · ').slice(0, LABEL_LENGTH);
 
-/** Holds a row to the rules of the app's own form. */
+/** Validates a row with the schema of the app's own form. */
 export function checked<Shape extends z.ZodType>(shape: Shape, fields: unknown, names: Record<string, string>) {
   const { data, error } = shape.safeParse(fields);
   const issue = error?.issues[0];
@@ -53,7 +53,7 @@ export function roundedIdentifier(...identifiers: (string | undefined)[]): LeftO
     : undefined;
 }
 
-/** They also drop leading zeros, which would make a second record of one that is here. */
+/** Spreadsheets drop leading zeros, so 42 would be added beside the stored 0042. This detects that. */
 export function lostZerosCheck(known: Iterable<string>) {
   const padded = new Map(
     [...known].filter((value) => /^0\d+$/.test(value)).map((value) => [value.replace(/^0+/, ''), value]),

@@ -17,7 +17,7 @@ async function commonestFirst({ db, actor }: Reading, table: 'assets' | 'people'
 
 export const knownModels = (reading: Reading) => commonestFirst(reading, 'assets', 'model');
 
-/** Where assets and staff are. Anyone may be offered these, so where students are is left out. */
+/** The locations of assets and staff. Any user may get these as suggestions, so students' locations are left out. */
 export async function knownLocations(reading: Reading): Promise<string[]> {
   const ofAssets = await commonestFirst(reading, 'assets', 'location');
   return uniq([...ofAssets, ...(await commonestFirst(reading, 'people', 'location'))]);

@@ -44,7 +44,7 @@ function idsHolding(dialect: Dialect, { table, where, limit }: IndexedSearch<unk
     return sql<string>`(select found.id from ${index} cross join ${sql.table(table)} as found on found.rowid = ${index}.rowid
       where ${index} match ${SLOT} and ${conditions} limit ${sql.lit(limit)})`;
   }
-  // The offset keeps the other conditions from tempting the planner into reading the whole workspace.
+  // `offset 0` makes PostgreSQL run the trigram search first. Otherwise it may choose to read the whole workspace.
   return sql<string>`(select found.id from (
       select * from ${sql.table(table)} where lookup_trigrams("workspaceId", "searchText") @> ${SLOT}::text[] offset 0
     ) as found where ${conditions} limit ${sql.lit(limit)})`;

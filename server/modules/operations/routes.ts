@@ -67,7 +67,7 @@ export const operationRoutes = [
     withKey(call, async (change) => {
       const { service, ...alert } = call.body;
       const known = service ? await findServiceNamed(change, service) : undefined;
-      // An alert about a service that is not on the board is still worth having, so its title takes the name.
+      // An alert about an unknown service is kept, with the service's name in its title.
       const title = service && !known ? `${service}: ${alert.title}` : alert.title;
       return raiseAlert(change, { ...alert, title, serviceId: known?.id });
     }),

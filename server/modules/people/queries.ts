@@ -13,7 +13,7 @@ export type PersonRow = InferResult<ReturnType<typeof selectPeople>>[number];
 
 export const toPerson = (row: PersonRow): Person => ({ ...row, active: row.active === 1 });
 
-/** A person of a kind that the user may not see is as good as absent. */
+/** Finds nothing when the user may not see people of that kind. */
 export async function findVisiblePerson({ db, actor }: Pick<Reading, 'db' | 'actor'>, id: string) {
   const row = await selectPeople(db)
     .where('workspaceId', '=', actor.workspaceId)

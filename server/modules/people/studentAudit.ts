@@ -4,7 +4,7 @@ import { transact } from '../../platform/change';
 import type { Platform } from '../../platform/platform';
 import { audit } from '../audit';
 
-// An open screen fetches its record again after every change, and that is still one look.
+// An open screen refetches its record, so reads within this time are audited as one.
 const SAME_LOOK_MS = 10 * 60_000;
 const action = 'student.opened';
 

@@ -17,7 +17,7 @@ interface Group {
   blank?: string;
   /** The key is a code such as `in_progress`. */
   coded?: true;
-  /** People type the key, so "Gym" and "gym" are one group. */
+  /** The key is free text, so "Gym" and "gym" form one group. */
   typed?: true;
 }
 

@@ -29,8 +29,8 @@ export const listActiveAccounts = (db: Db, workspaceId: string) =>
   selectAccounts(db, workspaceId).where('users.active', '=', 1).execute();
 
 /**
- * The subject's own account, or else the first of the same name that no ID tells apart from them: an import and an
- * invitation with different emails give one employee two records.
+ * The subject's own account, or else the first namesake's, unless their IDs differ. A namesake counts because an import
+ * and an invitation with different emails give one employee two records.
  */
 export function accountOf({ id, name, externalId }: Subject, accounts: Account[]): Account | undefined {
   return (
@@ -40,8 +40,8 @@ export function accountOf({ id, name, externalId }: Subject, accounts: Account[]
 }
 
 /**
- * The account to act on for a request. A name is reason enough to hide one, but counts here only when the record has no
- * account of its own and the namesake's was there before the request.
+ * The account to act on for a request. This is stricter than hiding, where a matching name is enough: a namesake's
+ * account counts only if the record has none of its own and it is older than the request.
  */
 export async function findAccountConcerned(
   db: Db,

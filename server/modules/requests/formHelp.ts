@@ -29,7 +29,9 @@ function byNameOrId(found: PickedPerson[], query: string): Promise<PickedPerson[
   });
 }
 
-/** The best match who can read the audit log, and who may be about to have a change made about them. */
+/**
+ * The first match who can read the audit log. The search is hidden from them, since a request about them may follow.
+ */
 async function firstAdminAmong({ db, actor: { workspaceId, id } }: Reading, people: PickedPerson[]) {
   const admins = await selectAccounts(db, workspaceId)
     .where('users.id', 'in', usersWith(db, workspaceId, 'workspace.administer').select('users.id'))
@@ -44,7 +46,7 @@ export async function pickPeople(call: Reading & { platform: Platform }, type: R
   if (!about) throw Problem.invalid('type', 'This type of request is not about a person.');
   await spendTry(db, `request-picker:${actor.id}`, PICKER_ALLOWANCE);
   const people = await byNameOrId(await searchPeople(call, query, { kinds: [about], activeOnly: true }), query);
-  // The log leaves out what was typed: it would name a student, or warn an admin of a change about them.
+  // The log leaves out what was typed, which could name a student or reveal to an admin a request about them.
   const summary = `Searched ${about === 'student' ? 'students' : 'staff'} from a request form (${people.length} found)`;
   const hiddenFromPersonId = about === 'staff' ? await firstAdminAmong(call, people) : null;
   await transact(platform, actor.workspaceId, (change) =>

@@ -42,7 +42,7 @@ export async function recordNewcomer(change: UserChange, request: StoredRequest,
   if (known) await updatePerson(change, known.id, facts);
   const personId = known?.id ?? (await createPerson(change, { name, kind, ...facts }));
   const keptFrom = kind === 'staff' ? await whomToKeepFrom(change, { id: personId, name }, request.requesterId) : null;
-  // Someone who has just made their own record knows of the request already.
+  // A technician who has just made their own record already knows of the request, so it is not hidden from them.
   await tieToPerson(change, request, {
     personId,
     hiddenFromPersonId: keptFrom === change.actor.personId ? null : keptFrom,

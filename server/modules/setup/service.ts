@@ -52,7 +52,7 @@ export async function completeSetup(call: Call<'POST /setup'>): Promise<SessionG
   const workspaceId = newId();
   const tokens = await transact(platform, workspaceId, async (change) => {
     await requireSetupToken(change.db, body.token);
-    // Racing calls lock different workspaces, so this row decides: only one of them gets to delete it.
+    // Two racing calls hold different workspaces' locks. Only one can delete the token's row, and that one wins.
     const spent = await change.db.deleteFrom('meta').where('key', '=', TOKEN_KEY).returning('key').executeTakeFirst();
     if (!spent) throw alreadySetUp();
     return startPasswordSession(change, call, await foundWorkspace(change, body, passwordHash));

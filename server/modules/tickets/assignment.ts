@@ -39,7 +39,7 @@ export async function delegateTicket(change: Change, ticket: TicketRow, delegate
   return assignTicket(change, { ...ticket, delegateId }, delegateId, { automatic: true });
 }
 
-/** For after a move or a reopening, either of which can leave a ticket with someone who cannot work it. */
+/** Unassigns a ticket whose assignee cannot work it, as can happen after a move or a reopening. */
 export async function dropUnfitAssignee(change: Change, ticket: TicketRow): Promise<TicketRow> {
   if (!ticket.assigneeId || (await ticketSeenBy(change, ticket.assigneeId, ticket.id))?.canWork) return ticket;
   return assignTicket(change, ticket, null, { automatic: true });

@@ -7,7 +7,7 @@ import { setField } from './history';
 import { queuesOf } from './sources';
 
 const DAY_MS = 86_400_000;
-/** Other writes wait for each batch. */
+/** Kept small, because the workspace's other writes wait while a batch closes. */
 const BATCH = 100;
 
 export async function closeDueTickets(change: Change, asOf = change.now): Promise<number> {

@@ -10,7 +10,7 @@ import { listLinks } from './links';
 import { findVisibleTicket, type TicketRights, ticketRightsOf, visibleTickets } from './policy';
 import { selectTickets, toTicket } from './rows';
 
-/** History that would name records of the directory or other people's tickets. */
+/** Requesters do not see these changes, which name assets or other people's tickets. */
 const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'duplicateOf'];
 
 type Thread = { id: string; canWork: boolean };

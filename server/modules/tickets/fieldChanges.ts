@@ -11,7 +11,7 @@ import type { TicketRow } from './schema';
 import { changeStatus } from './status';
 import { updateTicketRow } from './store';
 
-/** Only another outbox's deliberate change to the same field, made after the user looked, is a conflict. */
+/** Refuses an edit when the same field was changed by hand, from another device, after the user last saw the ticket. */
 async function refuseUnseenChange(
   change: UserChange,
   ticket: TicketRow,

@@ -19,7 +19,7 @@ export function withView(actor: Actor, { view = 'all', ...given }: TicketFilter)
 export const usersOfPerson = (personId: string) =>
   eb.selectFrom('users').select('users.id').where('users.personId', '=', personId);
 
-/** Whom a ticket is about is hidden from someone who only asked for it, so no filter may tell them. */
+/** Matches only tickets that the user works, since a requester must not learn whom staff linked to a ticket. */
 const isAbout = (viewer: Viewer, personId: string) =>
   eb.and([eb('tickets.personId', '=', personId), workedTickets(viewer)]);
 
@@ -47,8 +47,8 @@ export type Criteria = ReturnType<typeof criteriaOf>;
 export const inScope = (criteria: Criteria) =>
   criteria.workedOnly ? workedTickets(criteria) : visibleTickets(criteria);
 
-/** The filter's own conditions, which guard nothing. Statuses are always named, since the indexes go by them. */
-export function narrowing(criteria: Criteria): Condition {
+/** The filter's conditions, without any access check. It always lists statuses, because the indexes need them. */
+export function filterConditions(criteria: Criteria): Condition {
   const { queueId, statuses, priorities, assigneeId, dueBefore, assetId, aboutId, location } = criteria;
   const conditions = [
     eb('tickets.status', 'in', statuses),

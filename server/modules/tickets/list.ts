@@ -6,7 +6,7 @@ import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
-import { type Criteria, criteriaOf, inScope, narrowing, type TicketFilter, withView } from './filter';
+import { type Criteria, criteriaOf, inScope, filterConditions, type TicketFilter, withView } from './filter';
 import { selectTickets, toTicket } from './rows';
 import { type SortPosition, type Run, runsFor } from './runs';
 import { selectFromSource, sourcesFor } from './sources';
@@ -19,7 +19,7 @@ const selectNumbered = precompiled((db, { numbers, ...criteria }: Criteria & { n
   selectTickets(db, criteria)
     .where('tickets.workspaceId', '=', criteria.workspaceId)
     .where('tickets.number', 'in', numbers)
-    .where((eb) => unindexed(eb.and([inScope(criteria), narrowing(criteria)]))),
+    .where((eb) => unindexed(eb.and([inScope(criteria), filterConditions(criteria)]))),
 );
 
 /** Those of the numbered tickets that the user may see and the filter lets through, in the given order. */

@@ -19,7 +19,7 @@ export async function recordName(
   return row?.name ?? null;
 }
 
-/** The same, for an id that a caller sent in `field`. */
+/** Like `recordName`, but refuses an unknown id as an error in `field`. */
 export async function requireRecord(change: Change, table: NamedTable, field: string, id?: string | null) {
   const name = await recordName(change, table, id);
   if (id && name === null) throw Problem.invalid(field, 'That record was not found.');

@@ -1,7 +1,7 @@
 import type { Db } from '../../platform/database/tables';
 import { canWorkColumn, type Viewer } from './policy';
 
-/** Tickets with the names that go with them. The caller adds the guard. */
+/** Selects tickets with the names of their queue and users. The caller must add the visibility predicate. */
 export function selectTickets(db: Db, viewer: Viewer) {
   return db
     .selectFrom('tickets')

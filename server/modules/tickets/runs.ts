@@ -18,7 +18,7 @@ export interface SortPosition {
  * one after another, so every sort is read straight from an index.
  */
 export interface Run {
-  /** The next `take` candidates. The list loads them under its guard, which may drop some. */
+  /** The next `take` candidates. The list then applies the visibility predicate, which may drop some. */
   next(after: SortPosition | undefined, take: number): Promise<SortPosition[]>;
   /** A ticket that an earlier run has given already. */
   skips?: number;

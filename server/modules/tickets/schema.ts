@@ -63,7 +63,7 @@ export const ticketMigrations: Migrations = {
       .addUniqueConstraint('ticketsNumber', ['workspaceId', 'number'])
       .execute();
     const inQueue = ['workspaceId', 'queueId', 'status'];
-    // The first four hold every column that their lists and counts test, so those never read a row that they skip.
+    // The first four cover every column that their lists and counts filter by, so filtering needs no table rows.
     const listIndexes = {
       ticketsByStatus: [...inQueue, 'number', 'dueAt', 'location', 'hiddenFromPersonId'],
       ticketsByPriority: [...inQueue, 'priority', 'number', 'hiddenFromPersonId'],

@@ -4,7 +4,7 @@ import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import { workedQueues, worksQueue } from '../queues';
-import { type Condition, criteriaOf, inScope, narrowing, type TicketFilter, usersOfPerson } from './filter';
+import { type Condition, criteriaOf, inScope, filterConditions, type TicketFilter, usersOfPerson } from './filter';
 import { canWorkFlag, visibleBecause } from './policy';
 import type { TicketRow } from './schema';
 
@@ -70,11 +70,13 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
   ]);
 }
 
-/** SQLite plans without knowing how large a queue is, so it is told the index. PostgreSQL has its statistics. */
+/**
+ * SQLite does not know how large a queue is, so the query names the index. PostgreSQL chooses well from its statistics.
+ */
 export function selectFromSource({ db, dialect, actor }: Reading, { index, where }: Source, filter: TicketFilter) {
   const hinted = sql<TicketRow>`(select * from tickets indexed by ${sql.id(index)})`;
   return db
     .selectFrom((dialect === 'sqlite' ? hinted : sql<TicketRow>`tickets`).as('tickets'))
     .where(where)
-    .where(narrowing(criteriaOf(actor, filter)));
+    .where(filterConditions(criteriaOf(actor, filter)));
 }

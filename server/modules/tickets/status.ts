@@ -20,12 +20,12 @@ async function findOriginal(change: UserChange, ticket: TicketRow, id: string): 
   if (!original) throw refuse('That ticket was not found.');
   if (original.id === ticket.id) throw refuse('Choose another ticket.');
   if (original.duplicateOfId) throw refuse('That ticket is itself a duplicate. Choose its original.');
-  // The link would show in the history of a ticket that the person concerned may read.
+  // The link would reveal the confidential ticket in the history of one that the employee concerned may read.
   if (original.hiddenFromPersonId) throw refuse('That ticket is confidential, so nothing can be linked to it.');
   return original;
 }
 
-/** A reopened ticket stands by itself again, and must not wait on someone who has left meanwhile. */
+/** A reopened ticket stops being a duplicate, and loses an assignee who can no longer work it. */
 export async function afterReopening(change: Change, ticket: TicketRow): Promise<TicketRow> {
   return dropUnfitAssignee(change, await linkToOriginal(change, ticket, null));
 }

@@ -1,4 +1,4 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-/** The same condition, wrapped so that it cannot tempt a planner away from a better index. */
+/** Wraps a condition so that the planner uses no index for it, and picks a better one for the rest of the query. */
 export const unindexed = (condition: Expression<SqlBool>) => sql<SqlBool>`(${condition}) is true`;

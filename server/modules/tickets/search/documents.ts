@@ -11,7 +11,7 @@ export type IndexedTicket = Record<Facet, string | null> & {
   description: string;
 };
 
-/** PostgreSQL refuses a document of a megabyte. This leaves room for some 12,000 distinct words on each side. */
+/** PostgreSQL refuses a document of a megabyte. This allows some 12,000 distinct public words, and as many in notes. */
 const MAX_BYTES_PER_AUDIENCE = 300_000;
 
 type IndexedMessage = { body: string; internal: Flag };

@@ -18,7 +18,9 @@ const selectQueueIds = precompiled((db, { workspaceId }: { workspaceId: string }
   db.selectFrom('queues').select('id').where('workspaceId', '=', workspaceId),
 );
 
-/** Undefined for someone who works every ticket, which spares the index a walk through the list of each queue. */
+/**
+ * Matches the tickets that the user works. Undefined when they work all, so that the index need not filter by queue.
+ */
 async function workedBy(db: Db, actor: Actor): Promise<Match | undefined> {
   const queues = workedQueues(actor);
   if (queues === 'all') return undefined;

@@ -34,8 +34,9 @@ export const postgresSearch: SearchEngine = {
   },
 
   /**
-   * The word index gives matches unordered, which is slow for a common word, and reading in order is slow for a rare
-   * one. The planner cannot tell them apart by a prefix, so the latest tickets decide.
+   * A common word is found fastest by reading tickets newest first, and a rare one through the index. The planner
+   * cannot tell which a prefix is, so this reads the latest tickets first and uses the index if they hold too few
+   * matches.
    */
   async find(db, workspaceId, { match, before, take }) {
     const query = spell({ all: [{ token: workspaceToken(workspaceId) }, match] }, SYNTAX);

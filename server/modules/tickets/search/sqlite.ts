@@ -7,7 +7,10 @@ const SYNTAX = {
   or: ' OR ',
 };
 
-/** A row's id is its workspace's slot above its ticket's number, so a workspace is one range, in order of age. */
+/**
+ * A row id has the workspace's slot in its high 32 bits and the ticket's number in the low, so each workspace is one
+ * ordered range.
+ */
 const rowId = (workspaceId: string, number: number) =>
   sql`((select slot from "searchTicketSlots" where "workspaceId" = ${workspaceId}) << 32) + cast(${number} as integer)`;
 

@@ -28,8 +28,8 @@ const selectWords = precompiled((db, { workspaceId, from, below }: Record<'works
 );
 
 /**
- * Matches the words that begin with `token`, or is undefined when there are none. Both databases gather every ticket
- * for a prefix before they give the first, but stop early for whole words, so a few completions are spelled out.
+ * Matches the words that begin with `token`, or is undefined when there are none. A prefix query reads every match
+ * before it returns one, while whole words stop early, so a prefix with few completions becomes a list of words.
  */
 export async function completionsOf(db: Db, workspaceId: string, token: string): Promise<Match | undefined> {
   const words = await selectWords(db, { workspaceId, from: token, below: token + LAST_CHARACTER });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { connect, dataLayout } from '../platform/platform';
 import { makeTestStorage } from '../testing/storage';
-import { inspect, requireDesk, requireOneDesk, usingPlatform } from './place';
+import { inspect, requireDesk, requireOneDesk, usingPlatform } from './openDesk';
 
 let place, layout;
 beforeEach(async () => {

@@ -11,14 +11,14 @@ import { keyedHash } from '../platform/secrets';
 const KEY_PRINT = 'keyPrint';
 const printOf = (secret: Buffer) => keyedHash(secret, 'print', '');
 
-interface Found {
+interface Contents {
   holds: 'nothing' | 'demo' | 'records';
-  /** Tells which key the database was written with. */
+  /** A fingerprint of the key that the database was written with. */
   keyPrint?: string;
 }
 
 /** Looks at a database without creating, migrating or changing anything. */
-export async function inspect(storage: Storage): Promise<Found> {
+export async function inspect(storage: Storage): Promise<Contents> {
   if (!storage.databaseUrl && !existsSync(dataLayout(storage.dataDir).database)) return { holds: 'nothing' };
   let connection: ReturnType<typeof connect> | undefined;
   try {
@@ -40,8 +40,14 @@ const otherKey = (dataDir: string) =>
       'If the key is lost for good, run "serve" once with --accept-new-key.',
   );
 
-/** A desk's database, files and key belong together. Opened apart, they would become two broken desks. */
-export function requireOneDesk({ dataDir, databaseUrl }: Storage, found: Found, { acceptNewKey = false } = {}): void {
+/**
+ * Refuses a database whose files and key are not in this folder, or the reverse. Using them apart would damage both.
+ */
+export function requireOneDesk(
+  { dataDir, databaseUrl }: Storage,
+  found: Contents,
+  { acceptNewKey = false } = {},
+): void {
   const { database, files, secret } = dataLayout(dataDir);
   if (databaseUrl && existsSync(database)) {
     throw new OperatorError(
@@ -71,7 +77,7 @@ export async function requireDesk(storage: Storage): Promise<void> {
   requireOneDesk(storage, found);
 }
 
-/** Opens the data for one task, and closes it after. Opening creates and migrates, so check the place first. */
+/** Opens the data for one task, and closes it after. Opening creates and migrates, so call `requireOneDesk` first. */
 export async function usingPlatform<Result>(storage: Storage, task: (platform: Platform) => Promise<Result>) {
   const platform = await openPlatform(storage, modules);
   try {
