@@ -80,5 +80,6 @@ test('a burst of tickets is one row, which opens their queue and reads them all'
   await page.getByTestId('notification').filter({ hasText: '3 new tickets in Facilities' }).click();
   await expect(page).toHaveURL(/\/tickets\?queueId=/);
   await expect(page.getByText('No heat in 1').filter({ visible: true })).toBeVisible();
-  await expect(page.getByTestId('menu-Notifications')).toHaveAccessibleName('Notifications');
+  await page.getByTestId('menu-Dashboard').click();
+  await expect(page.getByTestId('bell')).toHaveAccessibleName('Notifications');
 });
