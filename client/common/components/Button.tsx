@@ -83,7 +83,7 @@ export function CountBadge({ count, tone = 'red' }: { count: number | undefined;
   const styles = useStyles();
   if (!count) return null;
   return (
-    <View aria-hidden style={[styles.count, { backgroundColor: tones[tone].solid }]}>
+    <View aria-hidden style={[styles.count, count > 99 && styles.longCount, { backgroundColor: tones[tone].solid }]}>
       <Text variant="labelSmall" color="onSolid" maxFontSizeMultiplier={1.2}>
         {count > 99 ? '99+' : count}
       </Text>
@@ -130,6 +130,8 @@ const useStyles = makeStyles(({ colors, tones, space, radius, size, shadows }) =
       paddingHorizontal: space.xs,
       borderRadius: radius.full,
     },
+    // Keeps "99+" off the edge of a phone.
+    longCount: { marginLeft: -space.xs },
     add: {
       ...centred,
       ...shadows.floating,

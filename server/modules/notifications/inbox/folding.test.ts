@@ -12,7 +12,7 @@ const unread = async (who = 'technician') => (await desk.as(who).get('/notificat
 
 async function report(count, fields = {}, minutesAgo = 0) {
   const tickets = [];
-  for (const _each of range(count)) tickets.push(await insert(fields, minutesAgo));
+  while (tickets.length < count) tickets.push(await insert(fields, minutesAgo));
   return tickets;
 }
 const emptyInboxes = () => desk.platform.db.deleteFrom('notifications').execute();
