@@ -17,7 +17,6 @@ import { personEndpoints } from './people/endpoints';
 import { queueEndpoints } from './queues/endpoints';
 import { reportEndpoints } from './reports/endpoints';
 import { requestEndpoints } from './requests/endpoints';
-import { setupEndpoints } from './setup/endpoints';
 import { ssoEndpoints } from './sso/endpoints';
 import { ticketEndpoints } from './tickets/endpoints';
 import { timeEndpoints } from './time/endpoints';
@@ -43,7 +42,6 @@ export const endpoints = {
   ...queueEndpoints,
   ...reportEndpoints,
   ...requestEndpoints,
-  ...setupEndpoints,
   ...ssoEndpoints,
   ...ticketEndpoints,
   ...timeEndpoints,

@@ -1,26 +1,30 @@
-import { administrationModule } from './modules/administration';
-import { assetsModule, listHeldAssets } from './modules/assets';
-import { attachmentsModule } from './modules/attachments';
-import { auditModule } from './modules/audit';
-import { authModule, authenticate } from './modules/auth';
-import { dashboardModule } from './modules/dashboard';
-import { importsModule } from './modules/imports';
-import { articleFileRule, knowledgeModule } from './modules/knowledge';
-import { licensesModule } from './modules/licenses';
-import { liveModule } from './modules/live';
-import { lookupModule } from './modules/lookup';
-import { notificationsModule } from './modules/notifications';
-import { operationsModule } from './modules/operations';
-import { peopleModule } from './modules/people';
-import { queuesModule } from './modules/queues';
-import { reportsModule } from './modules/reports';
-import { requestFileRule, requestsModule } from './modules/requests';
-import { setupModule } from './modules/setup';
-import { ssoModule } from './modules/sso';
-import { ticketFileRule, ticketsModule } from './modules/tickets';
-import { timeModule } from './modules/time';
-import { usersModule } from './modules/users';
-import { workspacesModule } from './modules/workspaces';
+import { administrationModule } from './modules/administration/module';
+import { listHeldAssets } from './modules/assets';
+import { assetsModule } from './modules/assets/module';
+import { attachmentsModule } from './modules/attachments/module';
+import { auditModule } from './modules/audit/module';
+import { authenticate, signInSettings } from './modules/auth';
+import { authModule } from './modules/auth/module';
+import { dashboardModule } from './modules/dashboard/module';
+import { importsModule } from './modules/imports/module';
+import { articleFileRule } from './modules/knowledge';
+import { knowledgeModule } from './modules/knowledge/module';
+import { licensesModule } from './modules/licenses/module';
+import { liveModule } from './modules/live/module';
+import { lookupModule } from './modules/lookup/module';
+import { notificationsModule } from './modules/notifications/module';
+import { operationsModule } from './modules/operations/module';
+import { peopleModule } from './modules/people/module';
+import { queuesModule } from './modules/queues/module';
+import { reportsModule } from './modules/reports/module';
+import { requestFileRule } from './modules/requests';
+import { requestsModule } from './modules/requests/module';
+import { ssoModule } from './modules/sso/module';
+import { ticketFileRule } from './modules/tickets';
+import { ticketsModule } from './modules/tickets/module';
+import { timeModule } from './modules/time/module';
+import { usersModule } from './modules/users/module';
+import { workspacesModule } from './modules/workspaces/module';
 import { createHttpServer, type HttpOptions } from './platform/http/server';
 import type { ServerModule } from './platform/module';
 import { throttleSweep } from './platform/throttle';
@@ -31,14 +35,13 @@ import { throttleSweep } from './platform/throttle';
  */
 export const modules: readonly ServerModule[] = [
   auditModule,
-  workspacesModule,
+  workspacesModule(signInSettings.read),
   peopleModule(listHeldAssets),
   assetsModule,
   lookupModule,
   usersModule,
   authModule,
   ssoModule,
-  setupModule,
   administrationModule,
   queuesModule,
   attachmentsModule({ ticket: ticketFileRule, request: requestFileRule, article: articleFileRule }),

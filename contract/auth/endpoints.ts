@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { pageOf, pageQuery } from '../fields';
+import { setupInput } from '../workspaces/inputs';
 import {
   codeInput,
   confirmationInput,
@@ -85,5 +86,13 @@ export const authEndpoints = {
     summary: 'Change the rules for signing in',
     body: signInPolicyInput,
     response: signInPolicySchema,
+  },
+
+  'POST /setup/check': { summary: 'Whether a set-up link still works', body: z.object({ token: tokenInput }) },
+  'POST /setup': {
+    summary: 'Create the first workspace and its admin, and sign in',
+    body: setupInput.extend({ token: tokenInput, ...sessionOptions.shape }),
+    response: sessionGrantSchema,
+    creates: true,
   },
 } satisfies EndpointTable;

@@ -27,6 +27,7 @@ function moduleBreachOf(file, target) {
   const imported = serverModuleOf(target);
   if (importer === imported || !isIn(target, 'server') || isIn(target, 'server/platform')) return;
   if (!imported) return 'outsideModules';
+  if (file === 'server/app.ts' && target === `server/modules/${imported}/module`) return;
   if (target !== `server/modules/${imported}`) return 'moduleEntry';
   if (!importer) return;
   if (![importer, imported].every((module) => moduleOrder.includes(module))) return 'unlistedModule';

@@ -27,6 +27,7 @@ describe('import boundaries', () => {
     ['server/modules/auth/a.ts', '../../testing', 'testCode'],
     ['server/modules/auth/a.ts', './testing', 'testCode'],
     ['server/modules/requests/a.ts', '../tickets/policy', 'moduleEntry'],
+    ['server/modules/time/a.ts', '../tickets/module', 'moduleEntry'],
     ['server/cli/a.ts', '../modules/users/service', 'moduleEntry'],
     ['server/modules/tickets/search/a.ts', '../../requests', 'moduleOrder'],
     ['server/modules/unheard/a.ts', '../audit', 'unlistedModule'],
@@ -45,6 +46,7 @@ describe('import boundaries', () => {
     ['server/modules/tickets/search/a.ts', '../policy'],
     ['server/modules/tickets/a.test.ts', '../requests/submit'],
     ['server/cli/a.ts', '../modules/users'],
+    ['server/app.ts', './modules/users/module'],
     ['client/sync/outbox.test.ts', '../../server/testing'],
   ])('%s may import %s', (file, source) => {
     expect(breaches('boundaries', `import '${source}';`, file)).toEqual([]);

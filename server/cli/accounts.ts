@@ -5,9 +5,8 @@ import { type Founding, foundingInput } from '@schooldesk/contract/workspaces/in
 import { addressInput, timeZoneInput } from '@schooldesk/contract/workspaces/schemas';
 import { Command, InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
-import { issueLink, linkUrl, recoverAdmin, removeAuthenticator } from '../modules/auth';
+import { createWorkspaceWithAdmin, issueLink, linkUrl, recoverAdmin, removeAuthenticator } from '../modules/auth';
 import { findUserByEmail, inviteUser } from '../modules/users';
-import { foundWorkspace } from '../modules/setup';
 import { type Change, transact } from '../platform/change';
 import { newId } from '../platform/ids';
 import { OperatorError } from '../platform/operatorError';
@@ -75,7 +74,7 @@ const create = linkCommand('create')
       requireOneDesk(storage, await inspect(storage));
       const lines = await usingPlatform(storage, (platform) =>
         transact(platform, newId(), async (change) =>
-          linkLines(change, await foundWorkspace(change, founding), options),
+          linkLines(change, await createWorkspaceWithAdmin(change, founding), options),
         ),
       );
       console.log([`Created ${displayName} at ${address}, and invited ${email} as its admin.`, ...lines].join('\n'));

@@ -1,5 +1,5 @@
 import { Command, Option } from 'commander';
-import { issueSetupToken } from '../modules/setup';
+import { issueSetupToken } from '../modules/auth';
 import { OperatorError } from '../platform/operatorError';
 import { listen } from './listen';
 import { type ListenOptions, storageOf, type StorageOptions, withListenOptions, withStorageOptions } from './options';

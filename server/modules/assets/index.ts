@@ -1,3 +1,2 @@
-export { assetsModule } from './module';
 export { type AssetRow, listHeldAssets, selectAssets, toAsset } from './queries';
 export { assetRow, assignAsset, returnAsset, saveAssets } from './service';

@@ -1,2 +1,1 @@
-export { auditModule } from './module';
 export { audit, hideAuditEntries } from './service';

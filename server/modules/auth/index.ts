@@ -1,10 +1,10 @@
 export { removeAuthenticator } from './authenticators';
 export { confirmSession, grantSession, signInUser } from './grants';
 export { issueLink, linkUrl } from './links';
-export { grantLocalSession, startPasswordSession } from './localSignIn';
-export { authModule } from './module';
-export { hashNewPassword, hashPassword } from './passwords';
+export { hashPassword } from './passwords';
+export { signInSettings } from './policy';
 export { recoverAdmin } from './recovery';
 export { seal, unseal } from './seal';
 export { authenticate, deleteSessionsBy } from './sessions';
+export { createWorkspaceWithAdmin, issueSetupToken } from './setup';
 export { shownOnce } from './shownOnce';

@@ -7,11 +7,11 @@ import { authMigrations } from './schema';
 import { securityRoutes } from './securityRoutes';
 import { sessionRoutes } from './sessionRoutes';
 import { expirySweep } from './sessions';
-import { workspaceConfigRoute } from './workspaceConfig';
+import { setupRoutes } from './setup';
 
 export const authModule: ServerModule = {
   migrations: authMigrations,
-  routes: [...authRoutes, ...securityRoutes, ...sessionRoutes, ...accountRoutes, workspaceConfigRoute],
+  routes: [...authRoutes, ...securityRoutes, ...sessionRoutes, ...accountRoutes, ...setupRoutes],
   listeners: {
     async 'user.deactivated'(change, { userId }) {
       await change.db.deleteFrom('sessions').where('userId', '=', userId).execute();

@@ -1,2 +1,1 @@
-export { importsModule } from './module';
 export { runInThisProcess } from './runInBackground';

@@ -1,3 +1,2 @@
 export { articleFileRule } from './files';
-export { knowledgeModule } from './module';
 export { addArticle } from './service';

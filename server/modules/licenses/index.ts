@@ -1,2 +1,1 @@
-export { licensesModule } from './module';
 export { addLicense } from './service';

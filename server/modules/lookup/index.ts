@@ -1,3 +1,2 @@
 export { knownLocations, knownModels } from './commonValues';
-export { lookupModule } from './module';
 export { searchPeople } from './search';

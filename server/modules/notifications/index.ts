@@ -1,3 +1,2 @@
-export { notificationsModule } from './module';
 export type { News } from './news';
 export { titleOf } from './titles';

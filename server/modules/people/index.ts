@@ -1,3 +1,2 @@
-export { peopleModule } from './module';
 export { findVisiblePerson, type PersonRow, selectPeople, toPerson } from './queries';
 export { createPerson, personRow, savePeople, updatePerson } from './service';

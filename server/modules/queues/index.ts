@@ -1,4 +1,3 @@
-export { queuesModule } from './module';
 export { workedQueues, worksQueue } from './policy';
 export { listQueueNames } from './queries';
 export { chooseQueue, createQueue } from './service';

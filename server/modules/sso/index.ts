@@ -1,2 +1,1 @@
 export { BLANK_SETTINGS, readStored, storeConnection } from './connection';
-export { ssoModule } from './module';

@@ -9,7 +9,6 @@ export { changeField } from './fieldChanges';
 export { ticketFileRule } from './files';
 export { countTickets } from './list';
 export { postMessage } from './messages';
-export { ticketsModule } from './module';
 export { findVisibleTicket, refuseIfClosed, ticketToWork, visibleTickets, workedTickets } from './policy';
 export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';

@@ -1,2 +1,1 @@
-export { timeModule } from './module';
 export { logTime } from './service';

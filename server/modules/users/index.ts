@@ -3,7 +3,6 @@ export { forgetSingleSignOns, isAdministrable, requireAdministrable } from './ad
 export { updateCredentials } from './credentials';
 export type { AccessChanged, EmailChanged } from './events';
 export { setMemberships, setQueueMembers } from './memberships';
-export { usersModule } from './module';
 export { findUserRow, readUser, searchTextOf, withAuthenticator } from './queries';
 export { readRole, setRolePermissions } from './roles';
 export { createUser, editUser, findUserByEmail, inviteUser } from './service';

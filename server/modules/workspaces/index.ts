@@ -1,3 +1,2 @@
-export { workspacesModule } from './module';
 export { findWorkspace, hasWorkspaces, parseModules } from './queries';
 export { createWorkspace, updateWorkspace } from './service';

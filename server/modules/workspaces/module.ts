@@ -1,5 +1,8 @@
 import type { ServerModule } from '../../platform/module';
-import { workspaceRoutes } from './routes';
+import { type ReadSignInSettings, workspaceRoutes } from './routes';
 import { workspaceMigrations } from './schema';
 
-export const workspacesModule: ServerModule = { migrations: workspaceMigrations, routes: workspaceRoutes };
+export const workspacesModule = (readSignInSettings: ReadSignInSettings): ServerModule => ({
+  migrations: workspaceMigrations,
+  routes: workspaceRoutes(readSignInSettings),
+});

@@ -1,8 +1,18 @@
+import type { Db } from '../../platform/database/tables';
 import { open } from '../../platform/http/routes';
 import { readMeta } from '../../platform/meta';
+import { found } from '../../platform/problem';
 import { findWorkspace } from './queries';
 
-export const workspaceRoutes = [
+export type ReadSignInSettings = (db: Db, workspaceId: string) => Promise<{ help: string }>;
+
+export const workspaceRoutes = (readSignInSettings: ReadSignInSettings) => [
+  open('GET /workspace-config', async ({ db, query }) => {
+    const workspace = found(await findWorkspace(db, 'address', query.address), 'Workspace');
+    const { help } = await readSignInSettings(db, workspace.id);
+    return { ...workspace, signInHelp: help || undefined };
+  }),
+
   open('GET /workspace-hints', async ({ db, query: { host } }) => {
     const first = await db
       .selectFrom('workspaces')

@@ -2,15 +2,16 @@ import type { SessionGrant } from '@schooldesk/contract/auth/schemas';
 import type { Founding } from '@schooldesk/contract/workspaces/inputs';
 import { type Change, transact } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
-import type { Call } from '../../platform/http/routes';
+import { type Call, open } from '../../platform/http/routes';
 import { newId } from '../../platform/ids';
 import { readMeta, writeMeta } from '../../platform/meta';
 import { Problem } from '../../platform/problem';
 import { hashToken, newToken } from '../../platform/secrets';
 import { audit } from '../audit';
-import { grantLocalSession, hashNewPassword, startPasswordSession } from '../auth';
 import { createUser } from '../users';
 import { createWorkspace, hasWorkspaces } from '../workspaces';
+import { grantLocalSession, startPasswordSession } from './localSignIn';
+import { hashNewPassword } from './passwords';
 
 const TOKEN_KEY = 'setupTokenHash';
 
@@ -24,7 +25,7 @@ export async function issueSetupToken(db: Db): Promise<string | undefined> {
 
 const alreadySetUp = () => Problem.conflict('already_set_up', 'This server has been set up already. Sign in instead.');
 
-export async function requireSetupToken(db: Db, token: string): Promise<void> {
+async function requireSetupToken(db: Db, token: string): Promise<void> {
   const expected = await readMeta(db, TOKEN_KEY);
   if (await hasWorkspaces(db)) throw alreadySetUp();
   if (expected === hashToken(token)) return;
@@ -35,8 +36,12 @@ export async function requireSetupToken(db: Db, token: string): Promise<void> {
   );
 }
 
-/** Creates the workspace that `change` is on and its first admin, whose id it returns. */
-export async function foundWorkspace(change: Change, founding: Founding, passwordHash?: string): Promise<string> {
+/** The workspace is the one that `change` is on. Returns the admin's id. */
+export async function createWorkspaceWithAdmin(
+  change: Change,
+  founding: Founding,
+  passwordHash?: string,
+): Promise<string> {
   const { displayName, address, timeZone, name, email } = founding;
   await createWorkspace(change, { displayName, address, timeZone });
   const adminId = await createUser(change, { name, email, roles: ['admin'], passwordHash });
@@ -45,7 +50,7 @@ export async function foundWorkspace(change: Change, founding: Founding, passwor
   return adminId;
 }
 
-export async function completeSetup(call: Call<'POST /setup'>): Promise<SessionGrant> {
+async function completeSetup(call: Call<'POST /setup'>): Promise<SessionGrant> {
   const { db, platform, body } = call;
   await requireSetupToken(db, body.token);
   const passwordHash = await hashNewPassword('password', body.password, [body.name, body.email, body.displayName]);
@@ -55,7 +60,12 @@ export async function completeSetup(call: Call<'POST /setup'>): Promise<SessionG
     // Two racing calls hold different workspaces' locks. Only one can delete the token's row, and that one wins.
     const spent = await change.db.deleteFrom('meta').where('key', '=', TOKEN_KEY).returning('key').executeTakeFirst();
     if (!spent) throw alreadySetUp();
-    return startPasswordSession(change, call, await foundWorkspace(change, body, passwordHash));
+    return startPasswordSession(change, call, await createWorkspaceWithAdmin(change, body, passwordHash));
   });
   return grantLocalSession(call, { workspaceId, email: body.email }, tokens);
 }
+
+export const setupRoutes = [
+  open('POST /setup/check', ({ db, body }) => requireSetupToken(db, body.token)),
+  open('POST /setup', completeSetup),
+];

@@ -3,7 +3,7 @@ import { createApp, modules } from '../../app';
 import { openPlatform } from '../../platform/platform';
 import { GOOD_PASSWORD } from '../../testing/accounts';
 import { makeTestStorage } from '../../testing/storage';
-import { issueSetupToken } from './service';
+import { issueSetupToken } from './setup';
 
 let place, platform, app;
 beforeEach(async () => {

@@ -1,1 +1,0 @@
-export { administrationModule } from './module';

@@ -1,1 +1,0 @@
-export { liveModule } from './module';

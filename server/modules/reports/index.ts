@@ -1,1 +1,0 @@
-export { reportsModule } from './module';

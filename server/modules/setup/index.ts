@@ -1,2 +1,0 @@
-export { setupModule } from './module';
-export { foundWorkspace, issueSetupToken } from './service';
