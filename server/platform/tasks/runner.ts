@@ -9,6 +9,8 @@ import type { Task } from './task';
 
 const POLL_MS = 1000;
 const UPKEEP_MS = 60_000;
+/** Keeps a database that is away from filling the log. */
+const REST_MS = 15_000;
 /** Lanes take turns at these few slots, which leaves most database connections to requests. */
 const SLOTS = 3;
 /** A task that takes longer runs on without its slot, so that it holds up no other. */
@@ -20,6 +22,7 @@ export class TaskRunner {
   private readonly busyLanes = new Set<string>();
   private readonly underWay = new Set<Promise<void>>();
   private readonly stopping = new AbortController();
+  private restsUntil = 0;
 
   constructor(
     private readonly platform: Platform,
@@ -51,7 +54,10 @@ export class TaskRunner {
 
   private track(work: Promise<void>): Promise<void> {
     const tracked = work
-      .catch((error: unknown) => this.log.error({ err: error }, 'tasks are unavailable'))
+      .catch((error: unknown) => {
+        this.restsUntil = performance.now() + REST_MS;
+        this.log.error({ err: error }, 'tasks are unavailable');
+      })
       .finally(() => this.underWay.delete(tracked));
     this.underWay.add(tracked);
     return tracked;
@@ -73,6 +79,7 @@ export class TaskRunner {
   }
 
   private async openDueLanes(): Promise<void> {
+    if (performance.now() < this.restsUntil) return;
     for (const lane of await listDueLanes(this.platform.db)) this.openLane(lane);
   }
 
