@@ -228,7 +228,7 @@ test('Wi-Fi that answers nothing, or only a portal’s page, counts as offline u
   await expect(banner(page)).toContainText('Offline – showing saved data');
 
   await page.route('**/api/**', (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Guest Wi-Fi</h1>' }));
-  await page.waitForResponse('**/api/changes');
+  await page.waitForResponse('**/api/updates*');
   await expect(banner(page)).toContainText('Offline – showing saved data1 unsent');
 
   await page.route('**/api/**', (route) => route.continue());
@@ -247,7 +247,7 @@ test('on a signal that loses some requests, a sent note stays in sight and a col
   await ticketOn(page).note('Mine');
   await expect.poll(ticket.messages).toEqual(['Mine']);
   await (await apiAs('technician2')).post(`${ticket.path}/messages`, { body: 'Theirs', internal: true });
-  for (let polls = 0; polls < 5; polls++) await page.waitForResponse('**/api/changes');
+  for (let polls = 0; polls < 5; polls++) await page.waitForResponse('**/api/updates*');
   await expect(page.getByTestId('note')).toContainText(['Mine']);
 
   await page.unrouteAll();

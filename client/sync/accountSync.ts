@@ -1,12 +1,12 @@
 import type { Account } from '@schooldesk/contract/auth/schemas';
-import type { Topic } from '@schooldesk/contract/live/topics';
-import { debounce, delay, noop, throttle } from 'es-toolkit';
+import type { Updates } from '@schooldesk/contract/live/schemas';
+import { delay, noop, throttle } from 'es-toolkit';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { call } from '@/common/api/client';
 import { isOnline, onDoubt, untilOffline, useConnection, whenOnline } from '@/common/api/connection';
 import { OfflineError } from '@/common/api/errors';
-import { currentScope, updateAccount, useSession } from '@/common/session/store';
+import { currentScope, updateAccount } from '@/common/session/store';
 import { CACHE_BUDGET, cacheStore } from '@/common/storage/cacheStore';
 import { newId } from '@/common/storage/ids';
 import { withLock } from '@/common/storage/lock';
@@ -15,25 +15,24 @@ import { durableStore, SAVED_DATA_PREFIX } from '@/common/storage/room';
 import { draftPrefix, Drafts } from './drafts/drafts';
 import { releaseFiles, unownedFiles } from './files/keptFiles';
 import { fileVault } from './files/vault';
+import { Follower } from './live/follower';
 import { Live } from './live/live';
+import { isOutdated } from './live/outdatedBy';
 import { systemClock } from './outbox/clock';
 import { Outbox } from './outbox/engine';
 import { outboxPrefix } from './outbox/ledger';
 import { lullIn, pacedCopyOf } from './outbox/pacing';
 import { transportOf } from './outbox/transport';
 import { Reader, RETRY_MS } from './reading/reader';
-import { BUSY_TOPICS, reviewSavedData } from './reading/review';
 import { shapeCheck } from './reading/shapeCheck';
-import { SavedData, type Counters } from './reading/savedData';
+import { SavedData } from './reading/savedData';
 
-const REVIEW_MS = { afterContact: 1500, every: 30_000 };
+/** A ticket becomes overdue without anything being written. */
+const CLOCK_MS = 60_000;
 /** Long enough for another tab to give a file that it has just kept to its draft. */
 const ORPHAN_GRACE_MS = 60_000;
 
-function grants(): string {
-  const { user, workspace } = useSession.getState();
-  return [...(user?.permissions ?? []), ...(workspace?.enabledModules ?? [])].sort().join();
-}
+const inForeground = () => AppState.currentState !== 'background';
 
 /** Everything that moves one account's data between the server, the device and the screens. */
 export class AccountSync {
@@ -44,15 +43,14 @@ export class AccountSync {
   readonly live: Live;
 
   private running = false;
-  private reviewTimer: ReturnType<typeof setInterval> | undefined;
-  private reviewing: Promise<void> | undefined;
+  private accountOutdated = false;
+  private readonly follower: Follower;
 
   constructor(readonly scope: string) {
     const saved = new SavedData({
       store: cacheStore,
       prefix: `${SAVED_DATA_PREFIX}${scope}/`,
       fits: (queryKey, data) => shapeCheck.fits?.(queryKey, data),
-      grants,
       budget: CACHE_BUDGET,
       allowed: () => currentScope() === scope,
     });
@@ -62,13 +60,17 @@ export class AccountSync {
       return Promise.reject(new OfflineError());
     }, saved);
     this.drafts = new Drafts(scope, durableStore, newId);
+    this.follower = new Follower(this.reader, () => this.running && isOnline());
     this.live = new Live({
-      fetchCounters: async (timeoutMs) => {
-        const answer = await call({ endpoint: 'GET /changes', timeoutMs, quiet: true }, scope);
-        return (answer as { counters: Counters }).counters;
+      savedCursor: () => saved.readCursor(),
+      fetchUpdates: (since, timeoutMs) =>
+        call({ endpoint: 'GET /updates', query: { since }, timeoutMs, quiet: true }, scope) as Promise<Updates>,
+      inForeground,
+      onAnswer: (answer, isFirst) => {
+        this.follower.follow(answer, isFirst);
+        this.accountOutdated ||= !isFirst && isOutdated(answer.updates, { endpoint: 'GET /me' });
+        if (this.accountOutdated) this.fetchAccount();
       },
-      inForeground: () => AppState.currentState !== 'background',
-      onCounters: (counters, changed) => this.follow(counters, changed),
     });
     const lull = lullIn(() => this.outbox.sending);
     this.outbox = new Outbox({
@@ -79,9 +81,9 @@ export class AccountSync {
       reachable: isOnline,
       clock: systemClock,
       newId,
-      refresh: async ({ topic, lane }) => {
+      refresh: async ({ lane }) => {
         await lull();
-        await this.untilFresh([topic].flat(), lane);
+        await this.untilFresh(lane);
       },
       released: ({ file }) => void releaseFiles(scope, file ? [file.id] : []).catch(noop),
     });
@@ -108,17 +110,16 @@ export class AccountSync {
       onDoubt(this.checkSoon),
       useConnection.subscribe(({ online }) => {
         outbox.wake();
-        if (!online) return;
-        void reader.refresh('all');
-        this.reviewSoon();
+        if (online) void reader.refreshScreens();
       }),
-      useSession.subscribe(this.reviewSoon),
       onChangeInOtherTab(outboxPrefix(scope), (key) => {
         void outbox.reread(key ? [key.slice(outboxPrefix(scope).length)] : 'all');
       }),
       onChangeInOtherTab(draftPrefix(scope), (key) => void (key && drafts.reread(key))),
     ];
-    this.reviewTimer = setInterval(this.reviewSoon, REVIEW_MS.every);
+    const clock = setInterval(() => {
+      if (isOnline() && inForeground()) void this.follower.refreshScreens([{ topic: 'clock' }]);
+    }, CLOCK_MS);
     live.start();
 
     return {
@@ -129,8 +130,7 @@ export class AccountSync {
         appState.remove();
         network.remove();
         clearTimeout(orphanTimer);
-        clearInterval(this.reviewTimer);
-        this.reviewSoon.cancel();
+        clearInterval(clock);
         this.checkSoon.cancel();
         live.stop();
         outbox.stop();
@@ -140,37 +140,31 @@ export class AccountSync {
     };
   }
 
+  /** Resolves when the screens show a write that the server has just answered, or when the poll has failed. */
+  async showOwnWrite(): Promise<void> {
+    await this.live.checkAfresh();
+    void this.follower.refreshScreens([{ topic: 'ownWrite' }]);
+    await this.follower.screensSettled();
+  }
+
   /** A delivered change stays laid over its record until then, or it would seem to have vanished. */
-  private async untilFresh(topics: Topic[], recordId: string): Promise<void> {
+  private async untilFresh(recordId: string): Promise<void> {
     while (this.running) {
       await whenOnline();
-      const fresh = await this.reader.refreshRecord(topics, recordId);
-      await this.live.settled();
-      if (fresh && isOnline()) return;
+      const answered = await this.live.checkAfresh();
+      await this.follower.screensSettled();
+      if (answered && (await this.reader.settleRecord(recordId))) return;
       await delay(RETRY_MS);
     }
   }
 
   private readonly checkSoon = throttle(() => void this.live.check(), 500);
 
-  private follow(counters: Counters, changed: Topic[]): void {
-    const first = !this.reader.counters;
-    this.reader.counters = counters;
-    if (changed.includes('access') || changed.includes('settings')) {
-      call({ endpoint: 'GET /me', quiet: true }, this.scope).then((account) => updateAccount(account as Account), noop);
-    }
-    if (changed.length > 0) void this.reader.refresh(changed.includes('access') ? 'all' : changed);
-    void this.reader.retryLostFetches();
-    if (first || changed.some((topic) => !BUSY_TOPICS.includes(topic))) this.reviewSoon();
-  }
-
-  private readonly reviewSoon = debounce(() => this.review(), REVIEW_MS.afterContact);
-
-  /** One under way is left to finish, or frequent changes would keep it from ever reaching the last answers. */
-  private review(): void {
-    if (this.reviewing) return this.reviewSoon();
-    this.reviewing = reviewSavedData(this.reader, grants(), () => this.running && isOnline()).finally(() => {
-      this.reviewing = undefined;
-    });
+  private fetchAccount(): void {
+    this.accountOutdated = false;
+    call({ endpoint: 'GET /me', quiet: true }, this.scope).then(
+      (account) => updateAccount(account as Account),
+      () => (this.accountOutdated = true),
+    );
   }
 }

@@ -17,3 +17,4 @@ export { uploadOf } from './outbox/uploads';
 export { useApiPages, useApiQuery, usePrefetch, useRefresh } from './reading/hooks';
 export { mutationHook } from './reading/mutationHook';
 export { useApiMutation } from './reading/useApiMutation';
+export { useKeepSaved } from './reading/useKeepSaved';

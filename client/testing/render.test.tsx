@@ -5,7 +5,7 @@ import { useApiQuery } from '@/sync';
 import { accountOf, refusal, renderScreen } from '.';
 
 function Subject() {
-  const { data, error } = useApiQuery('GET /tickets/:id', { topic: 'tickets', params: { id: 'seven' } });
+  const { data, error } = useApiQuery('GET /tickets/:id', { params: { id: 'seven' } });
   return (
     <Text>
       {useAccount().user.roles[0]}: {error?.message ?? data?.subject}

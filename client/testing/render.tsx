@@ -11,7 +11,7 @@ import { beginSession, useSession } from '@/common/session/store';
 import { DisplayProvider } from '@/common/theme/DisplayProvider';
 import { SyncProvider } from '@/sync/SyncProvider';
 import { accountOf } from './accounts';
-import { type Answers, answerApi } from './api';
+import { type Answers, answerApi, type Call } from './api';
 
 interface Options {
   params?: object;
@@ -27,7 +27,12 @@ const TestScreen = () => <View testID="test-screen">{use(Content)}</View>;
 /** Renders `element` as a screen inside the app's real providers. Only the network and native modules are stand-ins. */
 export async function renderScreen(element: ReactElement, options: Options = {}) {
   const { params, account = accountOf('technician'), answers } = options;
-  const calls = answerApi({ 'GET /changes': { counters: {} }, 'GET /me': account, ...answers });
+  // This server cannot tell what a write changed, so each write outdates everything.
+  const poll = ({ query }: Call) => {
+    const cursor = String(calls.filter(({ endpoint }) => !endpoint.startsWith('GET ')).length);
+    return { cursor, updates: cursor === query.since ? [] : [{ topic: 'everything' }] };
+  };
+  const calls: Call[] = answerApi({ 'GET /updates': poll, 'GET /me': account, ...answers });
   if (account) await beginSession({ ...account, accessToken: 'access', refreshToken: 'refresh' });
   else useSession.setState({ status: 'signedOut', scope: null, user: null });
 

@@ -1,13 +1,5 @@
-import type { Topic } from '../live/topics';
-
 export const ATTACHMENT_PARENTS = ['ticket', 'request', 'article'] as const;
 export type AttachmentParentType = (typeof ATTACHMENT_PARENTS)[number];
-
-export const PARENT_TOPICS: Record<AttachmentParentType, Topic> = {
-  ticket: 'tickets',
-  request: 'requests',
-  article: 'articles',
-};
 
 export const MAX_FILE_MEGABYTES = 25;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;

@@ -1,5 +1,5 @@
-/** Each write bumps the counters of its topics. A query key in the app starts with the topic that outdates it. */
-export const TOPICS = [
+/** The counters of `GET /changes`. */
+export const COUNTERS = [
   'access',
   'settings',
   'tickets',
@@ -13,5 +13,21 @@ export const TOPICS = [
   'reports',
   'notifications',
   'operations',
+] as const;
+export type Counter = (typeof COUNTERS)[number];
+
+/** What an update can be about. `server/platform/updates.ts` says what each means and who hears of it. */
+export const TOPICS = [
+  ...COUNTERS,
+  'everything',
+  'workspace',
+  'queues',
+  'queueMembers',
+  'ticketLists',
+  'ownTickets',
+  'ticketCounts',
+  'approvals',
+  'services',
+  'alerts',
 ] as const;
 export type Topic = (typeof TOPICS)[number];

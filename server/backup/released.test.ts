@@ -81,7 +81,7 @@ test('a first start with the clock a year ahead closes and deletes nothing', asy
   const platform = await openPlatform(released.storage, modules);
   try {
     const everything = async () => {
-      const { meta: _meta, tasks: _tasks, ...records } = await dumpRecords(platform);
+      const { meta: _meta, tasks: _tasks, updateLog: _log, ...records } = await dumpRecords(platform);
       return { records, files: await dumpFiles(platform.filesDir) };
     };
     const before = await everything();

@@ -1,8 +1,8 @@
 import type { Topic } from '@schooldesk/contract/live/topics';
 import type { Actor } from './actor';
-import { precompiled } from './database/precompiled';
 import type { Db, Dialect } from './database/tables';
 import { withWriteLock } from './database/writeLock';
+import { logTouches, type Touch } from './updates';
 
 /** What modules tell each other inside a transaction. The module that emits an event declares it here. */
 export interface Events {
@@ -26,8 +26,8 @@ export interface Change {
   actor: Actor | null;
   now: string;
   listeners: readonly Listeners[];
-  /** Makes open apps fetch these topics again. */
-  touch(...topics: Topic[]): void;
+  /** Tells open apps what has changed. A bare topic reaches all who may hear of it. */
+  touch(...touches: (Topic | Touch)[]): void;
   /**
    * Runs `step` just before the commit, once for all the distinct items that it was given until then. A step is known by
    * its identity, so pass a function that is declared once.
@@ -66,6 +66,7 @@ export function transact<Result>(
 ): Promise<Result> {
   return withWriteLock(db, dialect, workspaceId, async (tx) => {
     const steps = new Map<CommitStep<never>, Set<unknown>>();
+    const touches: Touch[] = [];
     const change: Change = {
       db: tx,
       dialect,
@@ -73,7 +74,7 @@ export function transact<Result>(
       actor: null,
       now: new Date().toISOString(),
       listeners,
-      touch: (...topics) => topics.forEach((topic) => change.beforeCommit(countChanges, topic)),
+      touch: (...more) => touches.push(...more.map((touch) => (typeof touch === 'string' ? { topic: touch } : touch))),
       beforeCommit(step, ...items) {
         const gathered = steps.get(step) ?? new Set();
         for (const item of items) gathered.add(item);
@@ -86,19 +87,7 @@ export function transact<Result>(
       steps.delete(step);
       await step(change, [...items] as never[]);
     }
+    if (touches.length > 0) await logTouches(tx, workspaceId, touches);
     return result;
   });
 }
-
-const countChanges: CommitStep<Topic> = ({ db, workspaceId }, topics) => bumpCounters(db, { workspaceId, topics });
-
-const bumpCounters = precompiled((db, { workspaceId, topics }: { workspaceId: string; topics: Topic[] }) =>
-  db
-    .insertInto('changeCounters')
-    .values(topics.map((topic) => ({ workspaceId, topic, counter: 1 })))
-    .onConflict((conflict) =>
-      conflict
-        .columns(['workspaceId', 'topic'])
-        .doUpdateSet((eb) => ({ counter: eb('changeCounters.counter', '+', 1) })),
-    ),
-);

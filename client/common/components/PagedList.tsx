@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { FlatList, type FlatListProps, type ViewToken } from 'react-native';
 import { makeStyles } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { Button } from './Button';
@@ -15,6 +16,7 @@ type InfiniteQueryLike<Item> = QueryLike<unknown> & {
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;
+  showRows?: (first: number, last: number) => void;
 };
 
 type PagedListProps<Item> = Omit<FlatListProps<Item>, 'data'> & {
@@ -51,6 +53,10 @@ export function PagedList<Item>({
     if (contentSize.height - contentOffset.y < layoutMeasurement.height * (1 + SCREENS_AHEAD)) nearEnd();
     onScroll?.(event);
   };
+  const tellShownRows = useLatestCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    const [first, last] = [viewableItems[0]?.index, viewableItems.at(-1)?.index];
+    if (typeof first === 'number' && typeof last === 'number') query.showRows?.(first, last);
+  });
   const footer = query.isFetchingNextPage ? (
     <Loading rows={2} />
   ) : query.isFetchNextPageError ? (
@@ -60,6 +66,7 @@ export function PagedList<Item>({
     <FlatList
       data={items ?? loaded}
       onScroll={watchScroll}
+      onViewableItemsChanged={tellShownRows}
       onEndReached={nearEnd}
       onEndReachedThreshold={SCREENS_AHEAD}
       initialNumToRender={14}

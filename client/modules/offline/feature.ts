@@ -1,9 +1,7 @@
-import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Feature } from '@/common/navigation';
 import { offlineStrings } from '@/i18n/en/offline';
 import { useUnsentCount } from '@/sync';
 import { ConflictPrompt } from './components/ConflictPrompt';
-import { FetchAhead } from './components/FetchAhead';
 import { InstalledApp } from './components/InstalledApp';
 import { SyncBanner } from './components/SyncBanner';
 import { UnsentScreen } from './screens/UnsentScreen';
@@ -30,7 +28,6 @@ export const feature: Feature = {
   banners: [{ key: 'sync', component: SyncBanner }],
   background: [
     { key: 'conflicts', component: ConflictPrompt },
-    { key: 'fetch-ahead', component: FetchAhead, access: USES_TICKETS },
     { key: 'installed-app', component: InstalledApp },
   ],
 };

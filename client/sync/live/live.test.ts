@@ -9,18 +9,22 @@ beforeEach(() => {
 });
 afterEach(() => void vi.useRealTimers());
 
-async function start(fetchCounters, foreground = true) {
-  const changes = [];
-  new Live({ fetchCounters, inForeground: () => foreground, onCounters: (_, moved) => changes.push(moved) }).start();
+const NOTHING = { cursor: 'c', updates: [] };
+
+async function start(fetchUpdates, foreground = true) {
+  const firsts = [];
+  const onAnswer = (_, isFirst) => firsts.push(isFirst);
+  new Live({ fetchUpdates, savedCursor: async () => 'saved', inForeground: () => foreground, onAnswer }).start();
   await vi.advanceTimersByTimeAsync(0);
-  return changes;
+  return firsts;
 }
 
-test('only the topics whose counters moved are reported', async () => {
-  const counters = vi.fn().mockResolvedValueOnce({ tickets: 1, assets: 4 });
-  const changes = await start(counters.mockResolvedValue({ tickets: 2, assets: 4, requests: 1 }));
+test('polling goes on from the saved cursor, and then from the last answer', async () => {
+  const poll = vi.fn().mockResolvedValueOnce({ cursor: 'b', updates: [] }).mockResolvedValue(NOTHING);
+  const firsts = await start(poll);
   await vi.advanceTimersByTimeAsync(2 * POLL_MS.foreground);
-  expect(changes).toEqual([[], ['tickets', 'requests'], []]);
+  expect(poll.mock.calls.map(([since]) => since)).toEqual(['saved', 'b', 'c']);
+  expect(firsts).toEqual([true, false, false]);
 });
 
 test('Wi-Fi that leads nowhere counts as offline, and recovery needs no help', async () => {
@@ -41,10 +45,10 @@ test('a server that answers with an error is not offline', async () => {
   expect(isOnline()).toBe(true);
 });
 
-test('after a start without counters, everything counts as changed', async () => {
-  const changes = await start(vi.fn().mockRejectedValueOnce(new OfflineError()).mockResolvedValue({}));
+test('an answer that comes after a failed start is not the first, since screens may show saved data by then', async () => {
+  const firsts = await start(vi.fn().mockRejectedValueOnce(new OfflineError()).mockResolvedValue(NOTHING));
   await vi.advanceTimersByTimeAsync(POLL_MS.offline);
-  expect(changes[0]).toEqual(expect.arrayContaining(['access', 'tickets', 'operations']));
+  expect(firsts).toEqual([false]);
 });
 
 test('a background tab polls once a minute', async () => {

@@ -1,24 +1,25 @@
-import { TOPICS, type Topic } from '@schooldesk/contract/live/topics';
+import type { Updates } from '@schooldesk/contract/live/schemas';
 import { attemptAsync, withTimeout } from 'es-toolkit';
 import { isOnline, setOnline } from '@/common/api/connection';
 import { ApiError, OfflineError } from '@/common/api/errors';
-import type { Counters } from '../reading/savedData';
 
 export const POLL_MS = { foreground: 3000, offline: 2000, background: 60_000, timeout: 7000 };
 
 interface Dependencies {
-  fetchCounters: (timeoutMs: number) => Promise<Counters>;
+  /** The cursor up to which the device's saved data has taken in the updates. */
+  savedCursor: () => Promise<string | undefined>;
+  fetchUpdates: (since: string | undefined, timeoutMs: number) => Promise<Updates>;
   inForeground: () => boolean;
-  /** `changed` is empty on the first answer and when nothing moved. */
-  onCounters: (counters: Counters, changed: Topic[]) => void;
+  /** `isFirst` when it answers the poll that the app started with. */
+  onAnswer: (answer: Updates, isFirst: boolean) => void;
 }
 
-/** Polls the change counters. Being the smallest request there is, it also decides whether the app is offline. */
+/** Polls for updates. Being the smallest request there is, it also decides whether the app is offline. */
 export class Live {
-  private counters: Counters | undefined;
-  private missedStart = false;
+  private cursor: string | undefined;
+  private isFirst = true;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private checking: Promise<void> | undefined;
+  private checking: Promise<boolean> | undefined;
   private running = false;
 
   constructor(private readonly dependencies: Dependencies) {}
@@ -33,9 +34,9 @@ export class Live {
     clearTimeout(this.timer);
   }
 
-  /** Polls now, or joins the poll that is under way. Never throws. */
-  check(): Promise<void> {
-    if (!this.running) return Promise.resolve();
+  /** Polls now, or joins the poll that is under way. Never throws, and gives false when no updates came. */
+  check(): Promise<boolean> {
+    if (!this.running) return Promise.resolve(false);
     clearTimeout(this.timer);
     return (this.checking ??= this.poll().finally(() => {
       this.checking = undefined;
@@ -44,9 +45,10 @@ export class Live {
     }));
   }
 
-  /** Resolves when no poll is under way, so that the state of the connection is known. */
-  async settled(): Promise<void> {
+  /** For after a write, which a poll that is under way may have missed. */
+  async checkAfresh(): Promise<boolean> {
     await this.checking;
+    return this.check();
   }
 
   /** Gives a connection that has just come back a moment to show itself. */
@@ -55,23 +57,20 @@ export class Live {
     if (!isOnline()) throw new OfflineError();
   }
 
-  private async poll(): Promise<void> {
-    const { fetchCounters, onCounters } = this.dependencies;
+  private async poll(): Promise<boolean> {
+    const { savedCursor, fetchUpdates, onAnswer } = this.dependencies;
+    const { isFirst } = this;
+    this.isFirst = false;
+    if (isFirst) this.cursor = await savedCursor();
     // The limit is round the whole call, because a token refresh may come first.
-    const [error, counters] = await attemptAsync(() =>
-      withTimeout(() => fetchCounters(POLL_MS.timeout), POLL_MS.timeout),
+    const [error, answer] = await attemptAsync(() =>
+      withTimeout(() => fetchUpdates(this.cursor, POLL_MS.timeout), POLL_MS.timeout),
     );
-    if (!this.running) return;
-    setOnline(counters !== null || error instanceof ApiError);
-    if (!counters) {
-      this.missedStart = true;
-      return;
-    }
-    const before = this.counters;
-    this.counters = counters;
-    onCounters(
-      counters,
-      TOPICS.filter((topic) => (before ? before[topic] !== counters[topic] : this.missedStart)),
-    );
+    if (!this.running) return false;
+    setOnline(answer !== null || error instanceof ApiError);
+    if (!answer) return false;
+    this.cursor = answer.cursor;
+    onAnswer(answer, isFirst);
+    return true;
   }
 }

@@ -15,7 +15,6 @@ function note(key, lane = 'ticket', text = key) {
   return {
     key,
     lane,
-    topic: 'tickets',
     endpoint,
     params: { id: lane },
     body: { id: key, body: text },

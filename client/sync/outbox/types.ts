@@ -1,5 +1,4 @@
 import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
-import type { Topic } from '@schooldesk/contract/live/topics';
 import type { Input, WriteKey } from '@/common/api/types';
 import type { KeyValueStore, Lock } from '@/common/storage/types';
 import type { StoredFile } from '../files/types';
@@ -21,8 +20,7 @@ interface Envelope extends Description {
   key: string;
   /** The id of the record. Its changes are sent one at a time, in order. */
   lane: string;
-  /** What is fetched again once it is delivered. */
-  topic: Topic | readonly Topic[];
+  topic?: unknown;
 }
 
 export type NewChange<Key extends WriteKey = WriteKey> = Key extends WriteKey

@@ -1,4 +1,3 @@
-import { PARENT_TOPICS } from '@schooldesk/contract/attachments/rules';
 import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
 import type { StoredFile } from '../files/types';
 import type { NewUpload } from './types';
@@ -8,7 +7,6 @@ export function uploadOf(file: StoredFile, target: Omit<UploadFields, 'id' | 'fi
   return {
     key: file.id,
     lane: target.parentId,
-    topic: PARENT_TOPICS[target.parentType],
     endpoint: 'POST /attachments',
     body: { id: file.id, fileName: file.name, ...target },
     file,

@@ -1,19 +1,20 @@
 import type { Page } from '@schooldesk/contract/api';
-import type { Topic } from '@schooldesk/contract/live/topics';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
 import { OfflineError } from '@/common/api/errors';
 import type { Answer, Input, LooseInput, ReadKey } from '@/common/api/types';
 import { useSync } from '../context';
 import { queryKeyOf } from './keys';
+import type { Pages } from './pages';
 import { shapeCheck } from './shapeCheck';
 import { fitsContract } from './shapes';
 
 shapeCheck.fits = fitsContract;
 
 interface Source {
-  /** The topics whose changes outdate this answer. */
-  topic: Topic | readonly Topic[];
+  topic?: unknown;
   /** Keeps the answer on the device for use offline. Never for searches of people, rosters or secrets. */
   save?: boolean;
 }
@@ -28,15 +29,21 @@ interface Watching {
 
 export type ReadOptions<Key extends ReadKey> = Input<Key> & Source;
 
+/** The options may be left out when the endpoint needs no input. */
+type OptionsArgument<Key extends ReadKey> =
+  object extends Input<Key> ? [options?: ReadOptions<Key> & Watching] : [options: ReadOptions<Key> & Watching];
+
 export type PagedKey = { [Key in ReadKey]: Answer<Key> extends Page<unknown> ? Key : never }[ReadKey];
 type ItemOf<Key extends ReadKey> = Answer<Key> extends Page<infer Item> ? Item : never;
 
-const keyOf = (endpoint: string, { topic, params, query }: LooseInput & Source, paged?: true) =>
-  queryKeyOf(topic, { endpoint, params, query, paged });
+const keyOf = (endpoint: string, { params, query }: LooseInput, paged?: true) =>
+  queryKeyOf({ endpoint, params, query, paged });
 
-function watching({ enabled = true, keepPrevious, staleTime, refetchInterval }: Watching) {
+/** A screen that another covers stays mounted. It fetches nothing until it shows again. */
+function useWatching({ enabled = true, keepPrevious, staleTime, refetchInterval }: Watching) {
+  const inSight = useIsFocused();
   return {
-    enabled,
+    enabled: enabled && inSight,
     refetchInterval,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...(staleTime === undefined ? {} : { staleTime }),
@@ -50,33 +57,37 @@ function forgivingOffline<Result extends { data: unknown; error: unknown }>(resu
 }
 
 /** Reads an endpoint and keeps it current. An OfflineError means that there is no copy on the device. */
-export function useApiQuery<Key extends ReadKey>(endpoint: Key, options: ReadOptions<Key> & Watching) {
+export function useApiQuery<Key extends ReadKey>(endpoint: Key, ...[given]: OptionsArgument<Key>) {
+  const options: LooseInput & Source & Watching = given ?? {};
   const { reader } = useSync();
   return forgivingOffline(
-    useQuery<Answer<Key>>({ ...reader.optionsOf(keyOf(endpoint, options), options.save), ...watching(options) }),
+    useQuery<Answer<Key>>({ ...reader.optionsOf(keyOf(endpoint, options), options.save), ...useWatching(options) }),
   );
 }
 
 /**
  * Reads a list by cursor, for `PagedList`. `items` holds those of every page so far. A list that tells `showRows` which
- * of them are on screen is refreshed there and at its start, and elsewhere as it scrolls.
+ * of them are on screen is refreshed there, and elsewhere as it scrolls.
  */
-export function useApiPages<Key extends PagedKey>(endpoint: Key, options: ReadOptions<Key> & Watching) {
+export function useApiPages<Key extends PagedKey>(endpoint: Key, ...[given]: OptionsArgument<Key>) {
+  const options: LooseInput & Source & Watching = given ?? {};
   const { reader } = useSync();
   const queryKey = keyOf(endpoint, options, true);
-  const result = useInfiniteQuery({
-    ...reader.pageOptionsOf<Page<ItemOf<Key>>>(queryKey, options.save),
-    ...watching(options),
-  });
-  const { data, isRefetching, fetchNextPage: fetchPage } = result;
+  const result = useQuery<Pages<ItemOf<Key>>>({ ...reader.optionsOf(queryKey, options.save), ...useWatching(options) });
+  const list = reader.listOf(queryKey);
+  const extending = useStore(list.latest, (errand) => errand === 'nextPage');
+  const { data, isFetching, isError, isRefetchError } = result;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
-  const fetchNextPage = useCallback(async () => {
-    // Cancelling a refresh would lose the change that caused it, so the first call only joins it.
-    if (isRefetching) await fetchPage({ cancelRefetch: false });
-    return fetchPage({ cancelRefetch: false });
-  }, [isRefetching, fetchPage]);
-  const showRows = (first: number, last: number) => reader.pagesOf(queryKey)?.show(first, last);
-  return { ...forgivingOffline(result), items, fetchNextPage, showRows };
+  const shown = forgivingOffline({ ...result, isRefetchError: isRefetchError && !extending });
+  return {
+    ...shown,
+    items,
+    hasNextPage: Boolean(data?.pages.at(-1)?.nextCursor),
+    isFetchingNextPage: isFetching && extending,
+    isFetchNextPageError: isError && extending,
+    fetchNextPage: useCallback(() => list.fetchNextPage(), [list]),
+    showRows: useCallback((first: number, last: number) => list.show({ first, last }), [list]),
+  };
 }
 
 interface Prefetching {
@@ -95,14 +106,11 @@ export function usePrefetch() {
   );
 }
 
-/** Fetches again what is on screen of these topics, or of all. */
+/** Fetches again what is on screen. */
 export function useRefresh() {
   const { reader, live } = useSync();
-  return useCallback(
-    async (...topics: Topic[]) => {
-      await live.check();
-      await reader.refresh(topics.length > 0 ? topics : 'all');
-    },
-    [reader, live],
-  );
+  return useCallback(async () => {
+    await live.check();
+    await reader.refreshScreens();
+  }, [reader, live]);
 }

@@ -1,4 +1,3 @@
-import type { Topic } from '@schooldesk/contract/live/topics';
 import type { QueryKey } from '@tanstack/react-query';
 import type { LooseInput } from '@/common/api/types';
 
@@ -8,13 +7,7 @@ export interface Read extends Omit<LooseInput, 'body'> {
   paged?: true;
 }
 
-/** A key starts with the topics that outdate it and ends with its request, so that it alone can fetch its data. */
-export type ReadKeyParts = readonly [...Topic[], Read];
+/** A key is its request, so that it alone can fetch its data. */
+export const queryKeyOf = (read: Read): readonly [Read] => [read];
 
-export function queryKeyOf(topic: Topic | readonly Topic[], read: Read): ReadKeyParts {
-  return [...[topic].flat(), read];
-}
-
-export function readOf(queryKey: QueryKey): Read {
-  return queryKey.at(-1) as Read;
-}
+export const readOf = (queryKey: QueryKey) => queryKey.at(-1) as Read;

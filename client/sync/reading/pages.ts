@@ -1,21 +1,44 @@
 import type { Page } from '@schooldesk/contract/api';
-import { replaceEqualDeep, type InfiniteData, type Query } from '@tanstack/react-query';
-import { isEqual, noop } from 'es-toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 
-/** The start of a list, which is saved on the device and therefore always kept current. */
-export const HEAD_PAGES = 4;
-const MARGIN_ROWS = 25;
+/** Small enough that a screenful and its margins lie on two pages at most. */
+const MARGIN_ROWS = 10;
 
-interface HeldPage extends Page<unknown> {
-  /** The `access` counter as it stood before the page was fetched. */
-  access?: number;
+export interface HeldPage<Row = unknown> extends Page<Row> {
+  cursor: string | null;
   /** It only holds its rows' place, and is fetched again when they come near the screen. */
   stale?: boolean;
 }
 
-export type Pages = InfiniteData<HeldPage>;
+export interface Pages<Row = unknown> {
+  pages: HeldPage<Row>[];
+}
+
+/** The positions of the first and last row on screen. */
+export interface RowRange {
+  first: number;
+  last: number;
+}
+export const EVERY_ROW: RowRange = { first: 0, last: Infinity };
+
+export type GetPage = (cursor: string | null) => Promise<Page<unknown>>;
 
 const idOf = (row: unknown) => (row as { id?: string }).id ?? row;
+
+const isNear = ({ first, last }: RowRange, start: number, length: number) =>
+  start <= last + MARGIN_ROWS && start + length >= first - MARGIN_ROWS;
+
+export function showsStaleRows(pages: HeldPage[], shown: RowRange): boolean {
+  let start = 0;
+  for (const { items, stale } of pages) {
+    if (stale && isNear(shown, start, items.length)) return true;
+    start += items.length;
+  }
+  return false;
+}
+
+export const markStale = (pages: HeldPage[]): HeldPage[] => pages.map((page) => ({ ...page, stale: true }));
 
 /** The rows that newer ones have pushed off the end of a page. */
 function pushedOut(before: unknown[], now: unknown[]): unknown[] {
@@ -24,9 +47,36 @@ function pushedOut(before: unknown[], now: unknown[]): unknown[] {
   return before.slice(lastShared + 1);
 }
 
+/** Adds the page that follows, which for an empty list is the first. */
+export async function withNextPage(pages: HeldPage[], get: GetPage): Promise<HeldPage[]> {
+  const cursor = pages.at(-1)?.nextCursor ?? null;
+  if (pages.length > 0 && cursor === null) return pages;
+  return [...pages, { ...(await get(cursor)), cursor }];
+}
+
+/** Fetches the stale pages near the screen, so that a refresh costs the same however long the list has grown. */
+export async function renewShown(held: HeldPage[], shown: RowRange, get: GetPage): Promise<HeldPage[]> {
+  const pages: HeldPage[] = [];
+  let start = 0;
+  let spill: unknown[] = [];
+  for (const old of held) {
+    const cursor = pages.at(-1)?.nextCursor ?? null;
+    if (pages.length > 0 && cursor === null) break;
+    // The page before may end elsewhere now, and have handed on its last rows.
+    const shifted = cursor !== old.cursor || spill.length > 0;
+    const kept = shifted ? { ...old, cursor, items: [...spill, ...old.items], stale: true } : old;
+    const due = kept.stale && isNear(shown, start, kept.items.length);
+    const page = due ? { ...(await get(cursor)), cursor } : kept;
+    spill = due ? pushedOut(kept.items, page.items) : [];
+    start += page.items.length;
+    pages.push(page);
+  }
+  return pages;
+}
+
 /**
- * Structural sharing for a list. It compares the pages that were just fetched only, and by id, so that a new first row
- * leaves the others as they are. A record that has moved stays where it was last seen, and nowhere else.
+ * Keeps the objects of rows that did not change, matched by id, so that a new first row redraws no other. A record
+ * that has moved stays where it was last seen, and nowhere else.
  */
 export function sharePages(before: Pages | undefined, next: Pages): Pages {
   const held = new Set(before?.pages);
@@ -38,70 +88,14 @@ export function sharePages(before: Pages | undefined, next: Pages): Pages {
   );
 
   const pages = next.pages.map((page, index) => {
-    if (!page.items.some(wasFetched)) return page;
-    const items = page.items
-      .filter((row) => (homes.get(idOf(row)) ?? page) === page)
-      .map((row) => replaceEqualDeep(earlier.get(idOf(row)), row));
+    const items = page.items.some(wasFetched)
+      ? page.items
+          .filter((row) => (homes.get(idOf(row)) ?? page) === page)
+          .map((row) => replaceEqualDeep(earlier.get(idOf(row)), row))
+      : page.items;
     const [old, shared] = [before?.pages[index], { ...page, items }];
-    return isEqual(old, shared) ? old! : shared;
+    return old && isEqual(old, shared) ? old : shared;
   });
   const unchanged = pages.length === before?.pages.length && pages.every((page, index) => page === before.pages[index]);
-  return unchanged ? before : { ...next, pages };
-}
-
-/**
- * TanStack Query refreshes a list by asking for each of its pages in turn. This answers for those far from the screen
- * with the rows it holds, so that a refresh takes the same few requests however long the list has grown.
- */
-export class PageSource {
-  /** Until a screen says otherwise, it shows every row. */
-  private view = { first: 0, last: Infinity };
-  private catchingUp = false;
-  private walk = { outdated: true, index: 0, row: 0, spill: [] as unknown[] };
-
-  constructor(private readonly query: Query) {}
-
-  show(first: number, last: number): void {
-    this.view = { first, last };
-    this.catchUp();
-  }
-
-  /** Fetches the stale pages that have come near the screen. */
-  catchUp(): void {
-    const { status, fetchStatus } = this.query.state;
-    if (status !== 'success' || fetchStatus !== 'idle' || !this.query.isActive()) return;
-    let row = 0;
-    this.catchingUp = this.held.pages.some(({ items, stale }) => this.isNear(row, (row += items.length)) && stale);
-    if (this.catchingUp) this.query.fetch().catch(noop);
-  }
-
-  async page(cursor: unknown, access: number | undefined, get: () => Promise<Page<unknown>>): Promise<HeldPage> {
-    const fetchPage = async () => ({ ...(await get()), access });
-    if (this.query.state.fetchMeta?.fetchMore) return fetchPage();
-    if (cursor === null) this.walk = { outdated: !this.catchingUp, index: 0, row: 0, spill: [] };
-    this.catchingUp = false;
-
-    const { walk } = this;
-    const { outdated, index, row, spill } = walk;
-    const held = this.held.pages[index];
-    if (!held) return fetchPage();
-    const items = spill.length > 0 ? [...spill, ...held.items] : held.items;
-    const stale = outdated || held.stale || cursor !== this.held.pageParams[index];
-    // After a change of access any page may hold a record that the user must give up.
-    const due = held.access !== access || (stale && (index < HEAD_PAGES || this.isNear(row, row + items.length)));
-    const untouched = !stale || (held.stale && items === held.items);
-    const page = due ? await fetchPage() : untouched ? held : { ...held, items, stale };
-    walk.index++;
-    walk.row += page.items.length;
-    walk.spill = due ? pushedOut(items, page.items) : [];
-    return page;
-  }
-
-  private get held(): Pages {
-    return (this.query.state.data as Pages | undefined) ?? { pages: [], pageParams: [] };
-  }
-
-  private isNear(start: number, end: number): boolean {
-    return start <= this.view.last + MARGIN_ROWS && end >= this.view.first - MARGIN_ROWS;
-  }
+  return unchanged ? before : { pages };
 }

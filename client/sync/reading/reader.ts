@@ -1,20 +1,20 @@
 import type { Page } from '@schooldesk/contract/api';
-import type { Topic } from '@schooldesk/contract/live/topics';
 import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { attemptAsync, delay, noop } from 'es-toolkit';
 import { hasStatus, isRefusal, OfflineError } from '@/common/api/errors';
 import type { HttpRequest } from '@/common/api/http';
+import { isFetchedOnlyWhenAsked } from '../live/outdatedBy';
 import { readOf } from './keys';
-import { HEAD_PAGES, PageSource, sharePages, type Pages } from './pages';
-import type { Counters, SavedData } from './savedData';
+import { ListLoader } from './listLoader';
+import { sharePages, type Pages } from './pages';
+import type { SavedData } from './savedData';
 
+const SAVED_PAGES = 4;
 /** Lets a burst of changes share one fetch, and a screen enable the query of a record that has just been created. */
 const REFRESH_GAP_MS = 60;
 export const RETRY_MS = 2000;
 
 export type Get = (request: HttpRequest & { quiet: boolean }) => Promise<unknown>;
-
-const follows = (queryKey: QueryKey, topics: readonly Topic[]) => topics.some((topic) => queryKey.includes(topic));
 
 /** Its last fetch got no verdict, and its screen shows no error that would make the user try again. */
 function lags({ state: { data, error } }: Query): boolean {
@@ -25,17 +25,14 @@ function lags({ state: { data, error } }: Query): boolean {
 export class Reader {
   readonly client = new QueryClient({
     defaultOptions: {
-      // Requests find out about the connection, and the change counters say when to fetch again.
+      // Requests find out about the connection, and the poll's updates say when to fetch again.
       queries: { networkMode: 'always', retry: false, staleTime: 30_000, refetchOnReconnect: false },
       mutations: { networkMode: 'always' },
     },
   });
 
-  counters: Counters | undefined;
-
   private readonly queued = new WeakMap<Query, Promise<void>>();
-  private readonly countersAtFetch = new WeakMap<Query, Counters | undefined>();
-  private readonly pageSources = new WeakMap<Query, PageSource>();
+  private readonly lists = new WeakMap<Query, ListLoader>();
 
   constructor(
     private readonly get: Get,
@@ -45,80 +42,94 @@ export class Reader {
       const query = event.query as Query;
       if (event.type !== 'updated') return;
       // The user may have scrolled on while the list was fetching.
-      if (event.action.type === 'success') setTimeout(() => this.pageSources.get(query)?.catchUp());
+      if (event.action.type === 'success') setTimeout(() => this.lists.get(query)?.renewShown());
       if (!query.meta?.save) return;
-      if (event.action.type === 'fetch') {
-        this.countersAtFetch.set(query, this.counters);
-        void this.restore(query);
-      }
+      if (event.action.type === 'fetch') void this.restore(query);
       if (event.action.type === 'success' && !event.action.manual) void this.save(query);
     });
   }
 
   optionsOf<Data>(queryKey: QueryKey, save = false) {
+    const { paged } = readOf(queryKey);
+    const load = (signal: AbortSignal) =>
+      paged
+        ? this.listOf(queryKey).load((cursor) => this.fetch(queryKey, signal, cursor) as Promise<Page<unknown>>)
+        : this.fetch(queryKey, signal);
     return {
       queryKey,
       meta: { save },
-      queryFn: ({ signal }: { signal: AbortSignal }) => this.fetch(queryKey, signal) as Promise<Data>,
+      queryFn: ({ signal }: { signal: AbortSignal }) => load(signal) as Promise<Data>,
+      structuralSharing: paged ? (sharePages as (before: unknown, next: unknown) => unknown) : true,
     };
   }
 
-  pageOptionsOf<Data extends Page<unknown>>(queryKey: QueryKey, save = false) {
-    return {
-      ...this.optionsOf<Data>(queryKey, save),
-      queryFn: (context: { signal: AbortSignal; pageParam: unknown }) => {
-        const get = () => this.fetch(queryKey, context.signal, context.pageParam) as Promise<Data>;
-        return this.pagesOf(queryKey)?.page(context.pageParam, this.counters?.access, get) as Promise<Data>;
-      },
-      initialPageParam: null as string | null,
-      getNextPageParam: (page: Data) => page.nextCursor,
-      structuralSharing: sharePages as (before: unknown, next: unknown) => unknown,
-    };
+  /** The loader of a paged list, which lives as long as its query. */
+  listOf(queryKey: QueryKey): ListLoader {
+    const query = this.client.getQueryCache().build(this.client, { queryKey });
+    const list = this.lists.get(query) ?? new ListLoader(this.client, queryKey);
+    this.lists.set(query, list);
+    return list;
   }
 
-  pagesOf(queryKey: QueryKey): PageSource | undefined {
-    const query = this.find(queryKey);
-    if (query && !this.pageSources.has(query)) this.pageSources.set(query, new PageSource(query));
-    return query && this.pageSources.get(query);
+  findList(queryKey: QueryKey): ListLoader | undefined {
+    return readOf(queryKey).paged && this.listOf(queryKey);
   }
 
   /** Never throws. */
   prefetch(queryKey: QueryKey, { save = false, force = false } = {}): Promise<void> {
-    const freshness = force ? { staleTime: 0 } : {};
-    return readOf(queryKey).paged
-      ? this.client.prefetchInfiniteQuery({ ...this.pageOptionsOf(queryKey, save), ...freshness })
-      : this.client.prefetchQuery({ ...this.optionsOf(queryKey, save), ...freshness });
+    return this.client.prefetchQuery({ ...this.optionsOf(queryKey, save), ...(force ? { staleTime: 0 } : {}) });
+  }
+
+  /** Fetches a saved answer again. False when that got no verdict. */
+  async renewCopy(queryKey: QueryKey): Promise<boolean> {
+    await this.prefetch(queryKey, { save: true, force: true });
+    const error = this.find(queryKey)?.state.error;
+    if (isRefusal(error) && error.status !== 401) await this.forget(queryKey);
+    return !error || isRefusal(error);
   }
 
   /** Takes an answer off the device and out of memory. */
   async forget(queryKey: QueryKey): Promise<void> {
     await this.saved.remove(queryKey);
-    this.find(queryKey)?.setState({ data: undefined, dataUpdatedAt: 0 });
+    const query = this.find(queryKey);
+    if (query) this.clear(query);
+  }
+
+  clear(query: Query): void {
+    query.setState({ data: undefined, dataUpdatedAt: 0, ...(query.state.error ? {} : { status: 'pending' }) });
   }
 
   find(queryKey: QueryKey): Query | undefined {
     return this.client.getQueryCache().get(this.client.defaultQueryOptions({ queryKey }).queryHash);
   }
 
-  /** Outdates the queries of these topics, and resolves when those on screen have been asked for after this call. */
-  async refresh(topics: readonly Topic[] | 'all'): Promise<void> {
-    await delay(REFRESH_GAP_MS);
-    const outdated = this.queries.filter(({ queryKey }) => topics === 'all' || follows(queryKey, topics));
-    await Promise.all(outdated.map((query) => this.refetch(query)));
+  /** A screen holds it, and is out of sight. */
+  isCovered(query: Query): boolean {
+    const held = query.getObserversCount() > 0 && query.state.data !== undefined;
+    return held && !query.isActive() && !isFetchedOnlyWhenAsked(readOf(query.queryKey));
   }
 
-  /** Like `refresh`, and renews a record's saved copy even when it is not on screen. False when a fetch of it was lost. */
-  async refreshRecord(topics: readonly Topic[], recordId: string): Promise<boolean> {
-    await this.refresh(topics);
-    const isOfRecord = ({ queryKey }: { queryKey: QueryKey }) =>
-      follows(queryKey, topics) && readOf(queryKey).params?.id === recordId;
+  async queriesSoon(wanted: (query: Query) => boolean): Promise<Query[]> {
+    await delay(REFRESH_GAP_MS);
+    return this.queries.filter(wanted);
+  }
+
+  /** Fetches again all that is on screen. */
+  async refreshScreens(): Promise<void> {
+    const onScreen = await this.queriesSoon((query) => query.isActive());
+    await Promise.all(onScreen.map((query) => this.refetch(query)));
+  }
+
+  /** Brings a record's saved copies up to date, whether or not it is on screen. False when a fetch of it was lost. */
+  async settleRecord(recordId: string): Promise<boolean> {
+    const isOfRecord = ({ queryKey }: { queryKey: QueryKey }) => readOf(queryKey).params?.id === recordId;
     const copies = (await this.saved.known()).filter(isOfRecord);
     await Promise.all(copies.map(({ queryKey }) => this.prefetch(queryKey, { save: true })));
     const onScreen = this.queries.filter((query) => query.isActive() && isOfRecord(query));
     return ![...onScreen, ...copies.flatMap(({ queryKey }) => this.find(queryKey) ?? [])].some(lags);
   }
 
-  /** A counter tells of a change only once, and a weak signal can lose the fetch that follows while polls get through. */
+  /** A poll tells of a change only once, and a weak signal can lose the fetch that follows while polls get through. */
   async retryLostFetches(): Promise<void> {
     const rested = ({ state }: Query) =>
       state.fetchStatus === 'idle' && Math.abs(Date.now() - state.errorUpdatedAt) >= RETRY_MS;
@@ -130,8 +141,8 @@ export class Reader {
     return this.client.getQueryCache().getAll();
   }
 
-  /** A fetch that is under way may have missed the change, so another follows it. */
-  private refetch(query: Query): Promise<void> {
+  /** Outdates an answer, and fetches it if it is on screen. A fetch under way may have missed the change, so it waits. */
+  refetch(query: Query, { evenIfCovered = false } = {}): Promise<void> {
     const queued = this.queued.get(query);
     if (queued) return queued;
     const run = async () => {
@@ -139,14 +150,14 @@ export class Reader {
       while (await delay(0).then(() => query.state.fetchStatus === 'fetching'));
       this.queued.delete(query);
       query.invalidate();
-      if (query.isActive()) await query.fetch().catch(noop);
+      if (query.isActive() || evenIfCovered) await query.fetch().catch(noop);
     };
     const next = run();
     this.queued.set(query, next);
     return next;
   }
 
-  private async fetch(queryKey: QueryKey, signal: AbortSignal, cursor?: unknown): Promise<unknown> {
+  private async fetch(queryKey: QueryKey, signal: AbortSignal, cursor?: string | null): Promise<unknown> {
     const { endpoint, params, query: filters } = readOf(queryKey);
     const query = this.find(queryKey);
     const quiet = !query?.isActive() || query.state.data !== undefined;
@@ -171,15 +182,11 @@ export class Reader {
   }
 
   private async save(query: Query): Promise<void> {
-    let { data } = query.state;
-    if (readOf(query.queryKey).paged) {
-      const { pages, pageParams } = data as Pages;
-      if (query.state.fetchMeta?.fetchMore && pages.length > HEAD_PAGES) return;
-      data = { pages: pages.slice(0, HEAD_PAGES), pageParams: pageParams.slice(0, HEAD_PAGES) };
-    }
-    await this.saved.write(query.queryKey, data, {
-      used: query.isActive(),
-      counters: this.countersAtFetch.get(query),
-    });
+    const { queryKey, state } = query;
+    const list = this.findList(queryKey);
+    const pages = list && (state.data as Pages).pages;
+    if (pages && pages.length > SAVED_PAGES && list.latest.getState() === 'nextPage') return;
+    const data = pages ? { pages: pages.slice(0, SAVED_PAGES) } : state.data;
+    await this.saved.write(queryKey, data, { used: query.isActive() });
   }
 }

@@ -8,7 +8,6 @@ afterEach(() => void vi.useRealTimers());
 const settings = {
   prefix: 'me/',
   fits: () => true,
-  grants: () => '',
   budget: { total: 500, entry: 300 },
   allowed: () => true,
 };

@@ -1,13 +1,10 @@
-import type { Topic } from '@schooldesk/contract/live/topics';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
-import { attemptAsync, once, orderBy } from 'es-toolkit';
+import { attemptAsync, noop, once, orderBy } from 'es-toolkit';
 import { readJson } from '@/common/storage/json';
 import type { KeyValueStore } from '@/common/storage/types';
 
 const MAX_ENTRIES = 300;
 const KEPT_FOR_MS = 30 * 24 * 60 * 60_000;
-
-export type Counters = Partial<Record<Topic, number>>;
 
 export interface SavedEntry {
   queryKey: QueryKey;
@@ -15,10 +12,13 @@ export interface SavedEntry {
   fetchedAt: number;
   /** When a screen last showed it, or when it was fetched ahead. */
   usedAt: number;
-  /** The change counters as they stood before it was fetched. */
-  counters?: Counters;
-  /** What the account was allowed then. */
-  grants: string;
+  /** An update has outdated it, and it is to be fetched again `now`, or `later` when calls are left over. */
+  due?: 'now' | 'later';
+}
+
+interface Copy {
+  data: unknown;
+  fetchedAt: number;
 }
 
 interface Settings {
@@ -27,7 +27,6 @@ interface Settings {
   prefix: string;
   /** Judges the shape of an answer. While it cannot tell, the answer is neither shown nor dropped. */
   fits: (queryKey: QueryKey, data: unknown) => boolean | undefined;
-  grants: () => string;
   budget: { total: number; entry: number };
   /** False once the account has signed out, so that a late answer does not undo the wipe. */
   allowed: () => boolean;
@@ -38,14 +37,16 @@ export class SavedData {
   private readonly index = new Map<string, SavedEntry>();
   /** Entries of the index that are known to have reached the store. */
   private readonly stored = new WeakSet<SavedEntry>();
+  private writing = Promise.resolve();
   private preferred = new Set<string>();
 
   constructor(private readonly settings: Settings) {}
 
   private readonly loaded = once(() => this.loadIndex());
 
-  /** Read afresh, because other tabs save too and a full device wipes it all. */
+  /** Listed afresh, because other tabs save too and a full device wipes it all. */
   async entries(): Promise<SavedEntry[]> {
+    await this.writing;
     await this.loadIndex();
     await this.evict(this.settings.budget.total);
     return this.ranked();
@@ -66,17 +67,21 @@ export class SavedData {
     return this.preferred.has(hashKey(queryKey));
   }
 
-  async read(queryKey: QueryKey): Promise<{ data: unknown; fetchedAt: number } | null> {
-    const [, saved] = await attemptAsync(() =>
-      readJson<{ data: unknown; fetchedAt: number }>(this.settings.store, this.keyOf('data', hashKey(queryKey))),
-    );
+  async read(queryKey: QueryKey): Promise<Copy | null> {
+    const saved = await this.readUnchecked(queryKey);
     const fits = saved ? this.settings.fits(queryKey, saved.data) : undefined;
     if (fits === false) await this.remove(queryKey);
     return fits ? saved : null;
   }
 
-  async write(queryKey: QueryKey, data: unknown, { used, counters }: { used: boolean; counters?: Counters }) {
-    const { store, budget, allowed, grants } = this.settings;
+  write(queryKey: QueryKey, data: unknown, { used }: { used: boolean }): Promise<void> {
+    const written = this.store(queryKey, data, used);
+    this.writing = Promise.all([this.writing, written]).then(noop, noop);
+    return written;
+  }
+
+  private async store(queryKey: QueryKey, data: unknown, used: boolean): Promise<void> {
+    const { store, budget, allowed } = this.settings;
     const hash = hashKey(queryKey);
     const fetchedAt = Date.now();
     const text = JSON.stringify({ data, fetchedAt });
@@ -84,7 +89,7 @@ export class SavedData {
 
     await this.loaded();
     const usedAt = (used ? undefined : this.index.get(hash)?.usedAt) ?? fetchedAt;
-    const entry = { queryKey, size: text.length, fetchedAt, usedAt, counters, grants: grants() };
+    const entry = { queryKey, size: text.length, fetchedAt, usedAt };
     this.index.set(hash, entry);
     await this.evict(budget.total);
     const [error] = await attemptAsync(async () => {
@@ -98,11 +103,53 @@ export class SavedData {
     await this.evict([...this.index.values()].reduce((sum, { size }) => sum + size, 0) / 2);
   }
 
+  async mark(queryKey: QueryKey, due: 'now' | 'later'): Promise<void> {
+    const hash = hashKey(queryKey);
+    const entry = this.index.get(hash);
+    if (!entry || entry.due === 'now' || entry.due === due) return;
+    entry.due = due;
+    await this.put(queryKey, 'index', entry);
+  }
+
+  /** Changes a copy, which then waits to be fetched again. It goes when `change` gives undefined. */
+  async edit(queryKey: QueryKey, change: (data: unknown) => unknown): Promise<void> {
+    const saved = await this.readUnchecked(queryKey);
+    const data = saved && change(saved.data);
+    if (!saved || data === saved.data) return;
+    if (data === undefined) return this.remove(queryKey);
+    await this.put(queryKey, 'data', { ...saved, data });
+    await this.mark(queryKey, 'later');
+  }
+
+  /** The cursor of the last update that the copies have taken in. */
+  async readCursor(): Promise<string | undefined> {
+    const [, cursor] = await attemptAsync(() => this.settings.store.get(`${this.settings.prefix}cursor`));
+    return cursor ?? undefined;
+  }
+
+  async writeCursor(cursor: string): Promise<void> {
+    const { store, prefix, allowed } = this.settings;
+    if (allowed()) await attemptAsync(() => store.set(`${prefix}cursor`, cursor));
+  }
+
   async remove(queryKey: QueryKey): Promise<void> {
     const hash = hashKey(queryKey);
     await this.loaded();
     this.index.delete(hash);
     await attemptAsync(() => this.settings.store.remove([this.keyOf('data', hash), this.keyOf('index', hash)]));
+  }
+
+  private async readUnchecked(queryKey: QueryKey): Promise<Copy | null> {
+    const key = this.keyOf('data', hashKey(queryKey));
+    return (await attemptAsync(() => readJson<Copy>(this.settings.store, key)))[1];
+  }
+
+  /** A copy that cannot be corrected must not stay. */
+  private async put(queryKey: QueryKey, part: 'data' | 'index', value: Copy | SavedEntry): Promise<void> {
+    const { store, allowed } = this.settings;
+    if (!allowed()) return;
+    const [error] = await attemptAsync(() => store.set(this.keyOf(part, hashKey(queryKey)), JSON.stringify(value)));
+    if (error) await this.remove(queryKey);
   }
 
   private keyOf(part: 'data' | 'index', hash: string): string {
@@ -113,12 +160,13 @@ export class SavedData {
     const { store } = this.settings;
     await attemptAsync(async () => {
       const known = [...this.index].filter(([, entry]) => this.stored.has(entry));
-      const keys = await store.keys(this.keyOf('index', ''));
+      const keys = new Set(await store.keys(this.keyOf('index', '')));
       for (const [hash, entry] of known) {
-        if (this.index.get(hash) === entry && !keys.includes(this.keyOf('index', hash))) this.index.delete(hash);
+        if (this.index.get(hash) === entry && !keys.has(this.keyOf('index', hash))) this.index.delete(hash);
       }
-      for (const entry of await Promise.all(keys.map((key) => readJson<SavedEntry>(store, key)))) {
-        if (!entry) continue;
+      for (const hash of this.index.keys()) keys.delete(this.keyOf('index', hash));
+      for (const entry of await Promise.all([...keys].map((key) => readJson<SavedEntry>(store, key)))) {
+        if (!entry || this.index.has(hashKey(entry.queryKey))) continue;
         this.index.set(hashKey(entry.queryKey), entry);
         this.stored.add(entry);
       }
@@ -141,6 +189,8 @@ export class SavedData {
       ({ queryKey, size, usedAt }, rank) =>
         (total += size) > room ||
         rank >= MAX_ENTRIES ||
+        // The first release filed its copies under longer keys, which no screen asks for.
+        queryKey.length > 1 ||
         (Date.now() - usedAt > KEPT_FOR_MS && !this.isPreferred(queryKey)),
     );
     await Promise.all(surplus.map(({ queryKey }) => this.remove(queryKey)));

@@ -3,8 +3,8 @@ import { queryKeyOf } from './keys';
 import { fitsContract } from './shapes';
 
 const queue = { id: 'a', name: 'IT', kind: 'it' };
-const names = queryKeyOf('access', { endpoint: 'GET /queue-names' });
-const pages = queryKeyOf('licenses', { endpoint: 'GET /licenses', paged: true });
+const names = queryKeyOf({ endpoint: 'GET /queue-names' });
+const pages = queryKeyOf({ endpoint: 'GET /licenses', paged: true });
 const pageOf = (...items) => ({ items, nextCursor: null });
 
 test.each([
@@ -15,7 +15,7 @@ test.each([
   ['a list of good pages', true, pages, { pages: [pageOf()], pageParams: [null] }],
   ['a list with one bad page', false, pages, { pages: [pageOf(), pageOf({})], pageParams: [null, 'b'] }],
   ['a list that was not paged then', false, pages, pageOf()],
-  ['an answer of an endpoint that is gone', false, queryKeyOf([], { endpoint: 'GET /gone' }), {}],
+  ['an answer of an endpoint that is gone', false, queryKeyOf({ endpoint: 'GET /gone' }), {}],
 ])('%s fits: %s', (_, fits, queryKey, data) => {
   expect(fitsContract(queryKey, data)).toBe(fits);
 });

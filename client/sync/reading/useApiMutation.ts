@@ -1,4 +1,3 @@
-import type { Topic } from '@schooldesk/contract/live/topics';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { call } from '@/common/api/client';
@@ -8,17 +7,20 @@ import { newId } from '@/common/storage/ids';
 import { useSync } from '../context';
 
 interface MutationOptions<Key extends WriteKey> {
-  /** What the write changes. It counts as pending until screens show that. */
-  topic?: Topic | readonly Topic[];
+  topic?: unknown;
   timeoutMs?: number;
   onSuccess?: (answer: Answer<Key>, input: Input<Key>) => unknown;
   onError?: (error: Error, input: Input<Key>) => unknown;
 }
 
-/** A write that needs a connection. Without one it fails at once with OfflineError, and nothing is queued. */
+/**
+ * A write that needs a connection. Without one it fails at once with OfflineError, and nothing is queued. It counts as
+ * pending until the screens show what it changed.
+ */
 export function useApiMutation<Key extends WriteKey>(endpoint: Key, options: MutationOptions<Key> = {}) {
-  const { scope, reader, live } = useSync();
-  const { topic = [], timeoutMs, onSuccess, onError } = options;
+  const sync = useSync();
+  const { scope, reader, live } = sync;
+  const { timeoutMs, onSuccess, onError } = options;
   /** A write whose answer never came keeps its key, so that trying it again cannot apply it twice. */
   const keysInDoubt = useRef(new Map<string, string>());
 
@@ -32,13 +34,13 @@ export function useApiMutation<Key extends WriteKey>(endpoint: Key, options: Mut
       try {
         const answer = await call({ endpoint, params, query, body, idempotencyKey, timeoutMs }, scope);
         keysInDoubt.current.delete(payload);
-        const refreshed = reader.refresh([topic].flat());
+        const refreshed = sync.showOwnWrite();
         // A screen that shows a deleted record must be free to leave before its refetch finds nothing.
         if (!endpoint.startsWith('DELETE ')) await refreshed;
         return answer as Answer<Key>;
       } catch (error) {
         if (isRefusal(error)) keysInDoubt.current.delete(payload);
-        if (isRefusal(error) && error.status === 409) void reader.refresh([topic].flat());
+        if (isRefusal(error) && error.status === 409) void reader.refreshScreens();
         throw error;
       }
     },

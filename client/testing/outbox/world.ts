@@ -148,7 +148,7 @@ export class World {
     }[step.what];
 
     const endpoint = `POST /tickets${path}`;
-    const item = { key: id, lane: ticketId, topic: 'tickets', label: kind, endpoint, params: { id: ticketId }, body };
+    const item = { key: id, lane: ticketId, label: kind, endpoint, params: { id: ticketId }, body };
     const taps = await Promise.allSettled(
       (step.doubleTap ? [item, item] : [item]).map((each) => outbox.enqueue(each as NewItem)),
     );

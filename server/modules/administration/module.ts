@@ -16,7 +16,7 @@ export const administrationModule: ServerModule = {
         const summary = `Set the workspace to ${displayName}, in ${timeZone}, with ${modules.join(', ') || 'no modules'}`;
         await audit(change, { action: 'workspace.changed', summary });
         await emit(change, 'access.changed', {});
-        change.touch('access');
+        change.touch('workspace');
       },
       answer: async ({ db, actor }) => found(await findWorkspace(db, 'id', actor.workspaceId), 'Workspace'),
     }),

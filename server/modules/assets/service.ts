@@ -47,14 +47,14 @@ export async function createAsset(change: Change, asset: NewAsset): Promise<stri
   const row = assetRow(change, asset);
   await refuseTakenTag(change, row.id, row.tag);
   await change.db.insertInto('assets').values(row).execute();
-  change.touch('assets');
+  change.touch({ topic: 'assets', id: row.id });
   return row.id;
 }
 
 async function save(change: Change, id: string, fields: Partial<ReturnType<typeof assetRow>>) {
   await change.db.updateTable('assets').set(fields).where('id', '=', id).execute();
   // A person's record lists their assets.
-  change.touch('assets', 'people');
+  change.touch({ topic: 'assets', id }, 'people');
 }
 
 export async function updateAsset(change: Change, id: string, edit: AssetEdit): Promise<void> {

@@ -1,6 +1,6 @@
 import type { AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
 import type { Access } from '@schooldesk/contract/permissions';
-import type { Reading } from '../../platform/change';
+import type { Change, Reading } from '../../platform/change';
 
 /** A record that holds files, as one user sees it. */
 export interface Parent {
@@ -11,6 +11,8 @@ export interface Parent {
   seesInternal: boolean;
   /** The user may remove other people's files. */
   moderates: boolean;
+  /** Tells open apps that a file came or went. */
+  touch(change: Change, file: { internal: boolean }): void;
   /** Throws unless the user may add or remove a file now. */
   requireEditable(): void;
   /** Finds a message that the user wrote on this record. */

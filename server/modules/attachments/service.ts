@@ -1,4 +1,4 @@
-import { MAX_FILES_PER_MESSAGE, PARENT_TOPICS } from '@schooldesk/contract/attachments/rules';
+import { MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
 import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
 import type { UserChange } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
@@ -55,7 +55,7 @@ export async function addAttachment(
       createdAt: now,
     })
     .execute();
-  change.touch(PARENT_TOPICS[parentType]);
+  parent.touch(change, message);
   return id;
 }
 
@@ -72,5 +72,5 @@ export async function removeAttachment(change: UserChange, rules: FileRules, id:
     summary: `Removed a file that ${attachment.uploadedByName} added to ${parent.label}`,
     hiddenFromPersonId: parent.hiddenFromPersonId,
   });
-  change.touch(PARENT_TOPICS[attachment.parentType]);
+  parent.touch(change, attachment);
 }

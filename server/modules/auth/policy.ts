@@ -35,7 +35,7 @@ export async function setLocalSignIn(change: Change, on: boolean): Promise<void>
     await deleteSessionsBy(change, 'password').execute();
   }
   await audit(change, { action: 'policy.localSignIn', summary: `Turned sign-in with a password ${on ? 'on' : 'off'}` });
-  change.touch('access', 'settings');
+  change.touch('workspace', 'settings');
 }
 
 export async function writeSignInPolicy(change: Change, { localSignIn, ...settings }: SignInPolicy): Promise<void> {

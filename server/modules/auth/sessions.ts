@@ -154,14 +154,17 @@ export async function endOtherSessions(change: Change, userId: string): Promise<
   await voidOneTimeTokens(change, userId, ['challenge']);
 }
 
-const selectLiveSession = precompiled((db, { hash, now }: { hash: string; now: string }) =>
+/** A query for the session of an access token's hash, while both hold. */
+export const liveSessions = (db: Db, { hash, now }: { hash: string; now: string }) =>
   db
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
-    .select(['sessions.id', 'userId', 'sessions.createdAt', 'provedAt'])
     .where('hash', '=', hash)
     .where('accessTokens.expiresAt', '>', now)
-    .where('sessions.expiresAt', '>', now),
+    .where('sessions.expiresAt', '>', now);
+
+const selectLiveSession = precompiled((db, token: { hash: string; now: string }) =>
+  liveSessions(db, token).select(['sessions.id', 'userId', 'sessions.createdAt', 'provedAt']),
 );
 
 export async function authenticate({ db }: Platform, accessToken: string): Promise<Actor | undefined> {

@@ -4,6 +4,7 @@ import type { UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
+import { whoSeesArticle } from './policy';
 import { readArticle } from './queries';
 
 /** A reader never sees the address of a link or a picture, so a search does not either. */
@@ -34,7 +35,7 @@ export async function addArticle(change: UserChange, { id = newId(), ...fields }
     .values({ ...columnsOf(change, fields), id, workspaceId, authorId: actor.id, version: 1 })
     .execute();
   await setTags(change, id, fields.tags);
-  change.touch('articles');
+  change.touch({ topic: 'articles', id, ...whoSeesArticle(fields) });
   return id;
 }
 
@@ -54,6 +55,7 @@ export async function editArticle(
     .where('id', '=', id)
     .execute();
   await setTags(change, id, fields.tags);
-  change.touch('articles');
+  if (article.published && !fields.published) change.touch({ topic: 'articles', id, withdrawn: true });
+  change.touch({ topic: 'articles', id, ...whoSeesArticle(fields) });
   return id;
 }

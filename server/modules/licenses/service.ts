@@ -48,5 +48,5 @@ export async function removeLicense(change: UserChange, id: string): Promise<voi
   const { product } = await readLicense(change, id);
   await change.db.deleteFrom('licenses').where('id', '=', id).execute();
   await audit(change, { action: 'license.removed', recordId: id, summary: `Removed the license for ${product}` });
-  change.touch('licenses');
+  change.touch({ topic: 'licenses', id, withdrawn: true });
 }

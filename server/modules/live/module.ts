@@ -1,6 +1,8 @@
 import { precompiled } from '../../platform/database/precompiled';
-import { open, read, SIGNED_IN } from '../../platform/http/routes';
+import { open, polled, read, SIGNED_IN } from '../../platform/http/routes';
 import type { ServerModule } from '../../platform/module';
+import { addMilestone, logTrimming } from './log';
+import { readUpdates } from './poll';
 
 const selectCounters = precompiled((db, { workspaceId }: { workspaceId: string }) =>
   db.selectFrom('changeCounters').select(['topic', 'counter']).where('workspaceId', '=', workspaceId),
@@ -17,5 +19,9 @@ export const liveModule: ServerModule = {
       const rows = await selectCounters(db, { workspaceId: actor.workspaceId });
       return { counters: Object.fromEntries(rows.map(({ topic, counter }) => [topic, counter])) };
     }),
+
+    polled('GET /updates', (call) => readUpdates({ ...call, since: call.query.since })),
   ],
+  listeners: { 'workspace.created': addMilestone },
+  jobs: [logTrimming],
 };

@@ -76,7 +76,7 @@ export async function raiseAlert(change: Change, raised: Raised): Promise<Pick<A
   const { id = newId(), severity, title, serviceId = null } = raised;
   const fingerprint = hashToken(JSON.stringify(raised.fingerprint ?? [serviceId, foldText(title)]));
   const repeated = await findRepeated(change, fingerprint, raised);
-  change.touch('operations');
+  change.touch({ topic: 'alerts', id: repeated?.id ?? id });
 
   if (!repeated) {
     const alert = { id, workspaceId, severity, title, serviceId, fingerprint, occurrences: 1 };
@@ -105,6 +105,6 @@ export async function acknowledgeAlert(change: UserChange, id: string): Promise<
     .set({ acknowledgedBy: change.actor.id, acknowledgedAt: change.now })
     .where('id', '=', id)
     .execute();
-  change.touch('operations');
+  change.touch({ topic: 'alerts', id });
   return id;
 }

@@ -65,7 +65,7 @@ export async function addService(change: Change, { id = newId(), ...check }: Che
     .insertInto('services')
     .values({ ...columnsOf(change, check), id, workspaceId })
     .execute();
-  change.touch('operations');
+  change.touch('services');
   return id;
 }
 
@@ -76,7 +76,7 @@ async function storeCheck(change: Change, { id, state, recoveredAt }: Tables['se
     .set({ ...columnsOf(change, check), recoveredAt: recovers ? change.now : recoveredAt })
     .where('id', '=', id)
     .execute();
-  change.touch('operations');
+  change.touch('services');
   return id;
 }
 
@@ -96,5 +96,5 @@ export async function removeService(change: UserChange, id: string): Promise<voi
   const { service } = await readService(change, id);
   await change.db.deleteFrom('services').where('id', '=', id).execute();
   await audit(change, { action: 'service.removed', recordId: id, summary: `Took ${service} off the health board` });
-  change.touch('operations');
+  change.touch({ topic: 'services', id, withdrawn: true });
 }

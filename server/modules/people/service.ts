@@ -7,6 +7,7 @@ import { flag } from '../../platform/database/tables';
 import { type OnSaved, upsertRows } from '../../platform/database/upsertRows';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
+import { toHoldersOf } from '../../platform/updates';
 
 const TAKEN = { externalId: 'Someone else has this ID.', email: 'Someone else has this email address.' };
 
@@ -42,12 +43,15 @@ export function personRow({ workspaceId, now }: Pick<Change, 'workspaceId' | 'no
   };
 }
 
+const touchPerson = (change: Change, kind: PersonKind) =>
+  change.touch({ topic: 'people', to: [toHoldersOf(kind === 'student' ? 'students.read' : 'people.read')] });
+
 /** Makes a directory record, which never grants sign-in. */
 export async function createPerson(change: Change, person: NewPerson): Promise<string> {
   const row = personRow(change, person);
   await refuseTaken(change, row.kind, row.id, person);
   await change.db.insertInto('people').values(row).execute();
-  change.touch('people');
+  touchPerson(change, row.kind);
   return row.id;
 }
 
@@ -67,8 +71,10 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
     })
     .where('id', '=', id)
     .execute();
+  touchPerson(change, person.kind);
   // Assets show the name of their holder.
-  change.touch('people', 'assets');
+  const held = await db.selectFrom('assets').select('id').where('assignedPersonId', '=', id).execute();
+  for (const asset of held) change.touch({ topic: 'assets', id: asset.id });
 }
 
 /** Adds rows, or replaces those whose id exists. The caller has checked them against each other and the workspace. */

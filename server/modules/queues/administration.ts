@@ -19,6 +19,7 @@ function refuseTakenName(others: QueueName[], name: string): void {
 async function setMembers(change: UserChange, queueId: string, memberIds: string[]): Promise<void> {
   await setQueueMembers(change, queueId, memberIds);
   await emit(change, 'access.changed', {});
+  change.touch('access', 'queueMembers');
 }
 
 export async function addQueue(change: UserChange, { memberIds, ...queue }: NewQueue): Promise<string> {
@@ -48,6 +49,6 @@ export async function editQueue(change: UserChange, id: string, edit: QueueEdit)
   if (memberIds) await setMembers(change, id, memberIds);
   const summary = `Changed the queue ${name}${memberIds ? ` and set its ${uniq(memberIds).length} members` : ''}`;
   await audit(change, { action: 'queue.changed', recordId: id, summary });
-  change.touch('access', 'tickets');
+  if (name !== before.name || kind !== before.kind) change.touch('queues');
   return id;
 }

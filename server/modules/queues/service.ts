@@ -10,7 +10,7 @@ export async function createQueue(change: Change, queue: { name: string; kind: Q
     .insertInto('queues')
     .values({ id, workspaceId: change.workspaceId, name: queue.name, kind: queue.kind })
     .execute();
-  change.touch('access');
+  change.touch('queues');
   return id;
 }
 

@@ -43,7 +43,7 @@ export async function addReport(change: Change, { id = newId(), name, definition
     .insertInto('reports')
     .values({ ...definition, id, name, workspaceId: change.workspaceId })
     .execute();
-  change.touch('reports');
+  change.touch({ topic: 'reports', id });
   return id;
 }
 
@@ -58,12 +58,12 @@ export async function editReport(change: UserChange, id: string, { name, definit
     .set({ ...definition, name })
     .where('id', '=', id)
     .execute();
-  change.touch('reports');
+  change.touch({ topic: 'reports', id });
   return id;
 }
 
 export async function deleteReport(change: UserChange, id: string): Promise<void> {
   await readReport(change, id);
   await change.db.deleteFrom('reports').where('id', '=', id).execute();
-  change.touch('reports');
+  change.touch({ topic: 'reports', id, withdrawn: true });
 }

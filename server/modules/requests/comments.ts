@@ -6,6 +6,7 @@ import { newId } from '../../platform/ids';
 import { found } from '../../platform/problem';
 import { askedIdsOf } from './asking';
 import { findVisibleRequest } from './policy';
+import { touchRequest } from './updates';
 
 export function listComments(db: Db, requestId: string): Promise<RequestComment[]> {
   return db
@@ -30,7 +31,7 @@ export async function addComment(change: UserChange, requestId: string, { id = n
   const { db, actor, now } = change;
   const request = found(await findVisibleRequest(change, requestId), 'Request');
   await db.insertInto('requestComments').values({ id, requestId, authorId: actor.id, body, createdAt: now }).execute();
-  change.touch('requests');
+  touchRequest(change, requestId);
   await emit(change, 'request.commented', { request, commentId: id, deciderIds: askedIdsOf(request) });
   return id;
 }

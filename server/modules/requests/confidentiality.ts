@@ -6,6 +6,7 @@ import { accountOf, listActiveAccounts, selectAccounts, type Subject } from './a
 import { saveRequest } from './history';
 import { parseRequest, type StoredRequest } from './policy';
 import type { RequestRow } from './schema';
+import { recallRequest } from './updates';
 
 const STAFF_TYPES = REQUEST_TYPES.filter((type) => REQUEST_DEFINITIONS[type].about === 'staff');
 
@@ -38,10 +39,10 @@ export async function tieToPerson(
   { id, linkedTicketId, createdAt }: StoredRequest,
   tie: Pick<RequestRow, 'personId' | 'hiddenFromPersonId'>,
 ): Promise<void> {
+  await recallRequest(change, id);
   await saveRequest(change, id, tie);
   const ticketIds = linkedTicketId ? await tieTicketToPerson(change, linkedTicketId, tie) : [];
   await hideAuditEntries(change, tie.hiddenFromPersonId, { since: createdAt, recordIds: [id, ...ticketIds] });
-  change.touch('tickets', 'access');
 }
 
 const subjectOf = ({ person, personId, formData }: StoredRequest): Subject =>

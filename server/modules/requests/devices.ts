@@ -10,6 +10,7 @@ import { assignAsset, returnAsset } from '../assets';
 import { hideAuditEntries } from '../audit';
 import { findAccountConcerned } from './accounts';
 import type { StoredRequest } from './policy';
+import { touchRequest } from './updates';
 import { isLeaving, requestToWork } from './work';
 
 const MOST_SPARES = 50;
@@ -48,7 +49,7 @@ async function noteMove(change: UserChange, requestId: string, assetId: string):
     .values({ requestId, assetId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  change.touch('requests');
+  touchRequest(change, requestId);
 }
 
 export async function checkIn(change: UserChange, requestId: string, assetId: string): Promise<void> {
@@ -109,7 +110,7 @@ export async function takeBack(change: UserChange, requestId: string, assetId: s
     .returning('assetId')
     .executeTakeFirst();
   if (!move) return;
-  change.touch('requests');
+  touchRequest(change, requestId);
   // It may have gone on to someone else since, who keeps it.
   const held = selectDevices(db).where('assignedPersonId', '=', await recipientOf(db, request));
   if (await held.where('id', '=', assetId).executeTakeFirst()) await returnAsset(change, assetId);

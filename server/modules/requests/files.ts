@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { can } from '../../platform/actor';
 import { findVisibleRequest } from './policy';
 import type { FileRule } from '../attachments';
+import { touchRequest } from './updates';
 
 /** Whoever sees a request sees all of its files and may add one, in any status, as with its comments. */
 export const requestFileRule: FileRule = {
@@ -16,6 +17,7 @@ export const requestFileRule: FileRule = {
       hiddenFromPersonId: request.hiddenFromPersonId,
       seesInternal: false,
       moderates: can(actor, 'requests.oversee'),
+      touch: (change) => touchRequest(change, id),
       requireEditable: noop,
       async findOwnMessage(messageId) {
         if (messageId === id) return request.requesterId === actor.id ? { internal: false } : undefined;

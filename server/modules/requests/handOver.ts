@@ -54,8 +54,7 @@ export async function handOverIfUnstaffed(change: Change, ticket: TicketRow): Pr
 /** After a change of access: someone who no longer approves loses what was handed to them, and a queue may have emptied. */
 export async function reviewHandOvers(change: Change): Promise<void> {
   const { db, workspaceId } = change;
-  const revoked = await revokeDelegationsExcept(change, allApprovers(db, workspaceId));
-  if (revoked.length > 0) change.touch('tickets', 'requests');
+  await revokeDelegationsExcept(change, allApprovers(db, workspaceId));
 
   // One query for each kind of link, so that each has an index to go by.
   for (const link of ['requestId', 'followUpOfId'] as const) {

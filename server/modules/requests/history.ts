@@ -6,6 +6,7 @@ import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import type { RequestRow } from './schema';
+import { touchRequest } from './updates';
 
 type Known = Pick<RequestRow, 'id' | 'type' | 'status' | 'hiddenFromPersonId'>;
 
@@ -28,7 +29,7 @@ export async function addEvent(change: Change, request: Known, kind: RequestEven
     .insertInto('requestEvents')
     .values({ id: newId(), requestId: request.id, kind, byId: actor?.id, note, at: now })
     .execute();
-  change.touch('requests');
+  touchRequest(change, request.id);
   if (!AUDITED[kind]) return;
   await audit(change, {
     action: `request.${kind}`,
@@ -40,7 +41,7 @@ export async function addEvent(change: Change, request: Known, kind: RequestEven
 
 export async function saveRequest(change: Change, id: string, fields: Partial<Omit<RequestRow, 'status'>>) {
   await change.db.updateTable('requests').set(fields).where('id', '=', id).execute();
-  change.touch('requests');
+  touchRequest(change, id);
 }
 
 /** The one way that a request's status changes. */
@@ -49,5 +50,5 @@ export async function moveRequest(change: Change, request: Known, to: RequestSta
     throw Problem.conflict('illegal_move', `A request cannot go from ${request.status} to ${to}.`);
   }
   await change.db.updateTable('requests').set({ status: to }).where('id', '=', request.id).execute();
-  change.touch('requests');
+  touchRequest(change, request.id);
 }

@@ -49,7 +49,6 @@ export async function followTicket(change: Change, { ticket, from, outcome }: Ev
   const request = parseRequest(
     await change.db.selectFrom('requests').selectAll().where('id', '=', ticket.requestId).executeTakeFirstOrThrow(),
   );
-  change.touch('requests');
   if (ticket.status === 'resolved') return finish(change, request, outcome);
   if (ticket.status !== 'open') return;
   if (from === 'resolved') {

@@ -5,12 +5,14 @@ import { followTicket } from './linkedTicket';
 import { askDeciders } from './asking';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
+import { followTicketEdit } from './updates';
 
 export const requestsModule: ServerModule = {
   migrations: requestMigrations,
   routes: requestRoutes,
   listeners: {
     'ticket.statusChanged': followTicket,
+    'ticket.edited': followTicketEdit,
     'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     async 'access.changed'(change, { userId }) {

@@ -6,7 +6,8 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { type Actor, can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
-import { workedTickets } from '../tickets';
+import { type Audience, toHoldersOf, toTeamApprovers, toUser } from '../../platform/updates';
+import { whoSeesTicket, type TicketRow, workedTickets } from '../tickets';
 import type { RequestRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'requests'>();
@@ -36,6 +37,19 @@ export function visibleRequests(actor: Actor): Expression<SqlBool> {
     eb.or([eb('requests.hiddenFromPersonId', 'is', null), eb('requests.hiddenFromPersonId', '!=', actor.personId)]),
     eb.or([eb('requests.requesterId', '=', actor.id), overseenRequests(actor), worksItsTicket(actor)]),
   ]);
+}
+
+/** The same rule turned round, for telling open apps of a change: who sees this request. */
+export function whoSeesRequest(
+  request: Pick<RequestRow, 'requesterId' | 'hiddenFromPersonId'> & { teamId: string | null },
+  ticket?: TicketRow,
+): Audience {
+  const approvers = request.teamId ? [toTeamApprovers(request.teamId)] : [];
+  const workers = ticket ? whoSeesTicket(ticket, { workersOnly: true }).to : [];
+  return {
+    to: [toUser(request.requesterId), toHoldersOf('requests.oversee'), ...approvers, ...workers],
+    hiddenFromPersonId: request.hiddenFromPersonId,
+  };
 }
 
 export type StoredRequest = Omit<RequestRow, 'formData' | 'person'> & Required<FilledForm>;

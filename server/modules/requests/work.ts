@@ -6,6 +6,7 @@ import { flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
 import { findVisibleTicket } from '../tickets';
 import { findVisibleRequest, type StoredRequest } from './policy';
+import { touchRequest } from './updates';
 
 export const isLeaving = (request: StoredRequest) => recordChangeOf(request) === 'markLeft';
 
@@ -56,5 +57,5 @@ export async function tickStep(change: UserChange, requestId: string, stepId: st
     .returning('id')
     .executeTakeFirst();
   found(step, 'Step');
-  change.touch('requests');
+  touchRequest(change, requestId);
 }

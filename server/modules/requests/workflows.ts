@@ -2,8 +2,10 @@ import { defaultSteps } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { WorkflowInput } from '@schooldesk/contract/requests/inputs';
 import type { Workflow } from '@schooldesk/contract/requests/schemas';
+import { compact } from 'es-toolkit';
 import type { Change } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
+import { toHoldersOf, toTeamApprovers } from '../../platform/updates';
 import { audit } from '../audit';
 import { chooseQueue } from '../queues';
 import { askDeciders } from './asking';
@@ -55,7 +57,11 @@ export async function changeWorkflow(change: Change, type: RequestType, input: W
     .values({ workspaceId: change.workspaceId, type, ...choices })
     .onConflict((conflict) => conflict.columns(['workspaceId', 'type']).doUpdateSet(choices))
     .execute();
-  change.touch('settings', 'requests');
+  change.touch('settings');
+  if (choices.teamId !== before.teamId) {
+    const teams = compact([before.teamId, choices.teamId]).map(toTeamApprovers);
+    change.touch({ topic: 'everything', to: teams }, { topic: 'requests', to: [toHoldersOf('requests.oversee')] });
+  }
   const summary = `Changed the workflow of ${REQUEST_DEFINITIONS[type].label.toLowerCase()} requests`;
   await audit(change, { action: 'requestWorkflow.changed', summary });
   await askDeciders(change);

@@ -91,5 +91,5 @@ export async function saveSettings(change: Change, { key, checks }: Tried, input
   }
   const summary = summaryOf(before, after, Boolean(input.clientSecret));
   if (summary) await audit(change, { action: 'policy.singleSignOn', summary });
-  change.touch('access', 'settings');
+  change.touch('workspace', 'settings');
 }

@@ -39,11 +39,11 @@ export async function tieTicketToPerson(
   return tickets.map(({ id }) => id);
 }
 
-/** Takes back the tickets that were delegated to anyone but these users. Gives them as they were. */
+/** Takes back the tickets that were delegated to anyone but these users. */
 export async function revokeDelegationsExcept(
   change: Change,
   userIds: SelectQueryBuilder<Tables, 'users', { id: string }>,
-): Promise<TicketRow[]> {
+): Promise<void> {
   const revoked = await change.db
     .selectFrom('tickets')
     .selectAll()
@@ -52,5 +52,4 @@ export async function revokeDelegationsExcept(
     .where('delegateId', 'not in', userIds)
     .execute();
   await restrict(change, revoked, { delegateId: null });
-  return revoked;
 }

@@ -51,7 +51,6 @@ export async function insertTicket(change: Change, { id = newId(), ...fields }: 
     createdAt: now,
     updatedAt: now,
   });
-  change.touch('tickets');
   const queueName = (await recordName(change, 'queues', ticket.queueId)) ?? '';
   await emit(change, 'ticket.created', { ticket, queueName });
   return ticket;

@@ -2,6 +2,7 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { can } from '../../platform/actor';
 import { findVisibleTicket, refuseIfClosed } from './policy';
 import type { FileRule } from '../attachments';
+import { touchTicket } from './updates';
 
 export const ticketFileRule: FileRule = {
   access: USES_TICKETS,
@@ -14,6 +15,7 @@ export const ticketFileRule: FileRule = {
       hiddenFromPersonId: ticket.hiddenFromPersonId,
       seesInternal: ticket.canWork,
       moderates: can(actor, 'tickets.moderate'),
+      touch: (change, file) => touchTicket(change, ticket, file),
       requireEditable: () => refuseIfClosed(ticket),
       async findOwnMessage(messageId) {
         // The description is the first message, and its requester always reads it.

@@ -59,9 +59,6 @@ export async function setField<Field extends HistoryField>(
       automatic: flag(automatic),
     })
     .execute();
-  change.touch('tickets');
-  // A move can take the ticket out of someone's sight, and their devices must give it up.
-  if (edit.field === 'queue') change.touch('access');
   const changed = { ...ticket, ...patch };
   if (edit.field === 'status')
     await emit(change, 'ticket.statusChanged', { ticket: changed, from: ticket.status, outcome });

@@ -9,7 +9,14 @@ export { changeField } from './fieldChanges';
 export { ticketFileRule } from './files';
 export { countTickets } from './list';
 export { postMessage } from './messages';
-export { findVisibleTicket, refuseIfClosed, ticketToWork, visibleTickets, workedTickets } from './policy';
+export {
+  findVisibleTicket,
+  refuseIfClosed,
+  ticketToWork,
+  visibleTickets,
+  whoSeesTicket,
+  workedTickets,
+} from './policy';
 export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';
 export { rebuildTicketSearch } from './search/rebuild';

@@ -10,6 +10,7 @@ import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
 import type { TicketRow } from './schema';
 import { insertMessageRow, updateTicketRow } from './store';
 import { nextThreadTime } from './threadOrder';
+import { touchTicket } from './updates';
 
 /** A note never comes here: a new version or time would tell the requester that it exists. */
 async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRow> {
@@ -30,7 +31,7 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
   if (id === ticketId) throw Problem.invalid('id', 'Give the message an id of its own.');
   const createdAt = await nextThreadTime(change, before);
   await insertMessageRow(change, { id, ticketId, authorId: actor.id, body, internal: flag(internal), createdAt });
-  change.touch('tickets');
+  touchTicket(change, before, { internal });
   const ticket = internal ? before : await advance(change, before);
 
   const fromRequester = writesAsRequester(before, actor.id);

@@ -1,9 +1,11 @@
 import { emit, type UserChange } from '../../platform/change';
+import type { Flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
 import { makeMessageFilesInternal, removeMessageFiles } from '../attachments';
 import { audit } from '../audit';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
 import { deleteMessageRow, makeMessageRowInternal, updateTicketRow } from './store';
+import { recallTicket, touchTicket } from './updates';
 
 async function findMessage(change: UserChange, ticketId: string, messageId: string) {
   const ticket = found(await findVisibleTicket(change, ticketId), 'Ticket');
@@ -17,15 +19,13 @@ async function findMessage(change: UserChange, ticketId: string, messageId: stri
 
 type Trace = { action: `ticket.${string}`; summary: string };
 
-/** Takes withdrawn words off the devices that saved them, and leaves a trace for admins. */
-async function forget(change: UserChange, ticket: SeenTicket, trace: Trace) {
-  await audit(change, { ...trace, recordId: ticket.id, hiddenFromPersonId: ticket.hiddenFromPersonId });
-  change.touch('tickets', 'access');
-}
+const leaveTrace = (change: UserChange, ticket: SeenTicket, trace: Trace) =>
+  audit(change, { ...trace, recordId: ticket.id, hiddenFromPersonId: ticket.hiddenFromPersonId });
 
-async function withdraw(change: UserChange, ticket: SeenTicket, messageId: string, trace: Trace) {
-  await emit(change, 'ticket.messageWithdrawn', { ticket, messageId });
-  await forget(change, ticket, trace);
+async function withdraw(change: UserChange, ticket: SeenTicket, message: { id: string; internal: Flag }, trace: Trace) {
+  await emit(change, 'ticket.messageWithdrawn', { ticket, messageId: message.id });
+  touchTicket(change, ticket, { internal: Boolean(message.internal) });
+  await leaveTrace(change, ticket, trace);
 }
 
 export async function makeInternal(change: UserChange, ticketId: string, messageId: string): Promise<void> {
@@ -36,7 +36,7 @@ export async function makeInternal(change: UserChange, ticketId: string, message
   if (message.internal) return;
   await makeMessageRowInternal(change, message);
   await makeMessageFilesInternal(change, { parentId: ticketId, messageId });
-  await withdraw(change, ticket, messageId, {
+  await withdraw(change, ticket, message, {
     action: 'ticket.messageMadeInternal',
     summary: `Made a reply on #${ticket.number} internal`,
   });
@@ -47,8 +47,10 @@ async function removeDescription(change: UserChange, ticketId: string): Promise<
   refuseIfClosed(ticket);
   await removeMessageFiles(change, { parentId: ticketId, messageId: ticketId });
   await updateTicketRow(change, ticketId, { description: '' });
+  // Every list that holds the ticket holds its description too.
+  recallTicket(change, ticket);
   const summary = `Removed the description of #${ticket.number}`;
-  await forget(change, ticket, { action: 'ticket.messageRemoved', summary });
+  await leaveTrace(change, ticket, { action: 'ticket.messageRemoved', summary });
 }
 
 /** The description is the first message, and has the ticket's own id. */
@@ -58,7 +60,7 @@ export async function removeMessage(change: UserChange, ticketId: string, messag
   refuseIfClosed(ticket);
   await removeMessageFiles(change, { parentId: ticketId, messageId });
   await deleteMessageRow(change, message);
-  await withdraw(change, ticket, messageId, {
+  await withdraw(change, ticket, message, {
     action: 'ticket.messageRemoved',
     summary: `Removed a ${message.internal ? 'note' : 'reply'} of ${message.createdAt.slice(0, 10)} from #${ticket.number}`,
   });

@@ -1,11 +1,13 @@
 import { allows } from '@schooldesk/contract/permissions';
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { compact } from 'es-toolkit';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
+import { type Audience, toHoldersOf, toQueueWorkers, toUser } from '../../platform/updates';
 import { workedQueues } from '../queues';
 import type { TicketRow } from './schema';
 
@@ -53,6 +55,15 @@ export const visibleTickets = (viewer: Viewer) =>
     viewer,
     eb.or([inWorkedQueueOrDelegated(viewer), eb('tickets.requesterId', '=', toRights(viewer).userId)]),
   );
+
+/** The same rule turned round, for telling open apps of a change: who sees this ticket, or who works it. */
+export function whoSeesTicket(ticket: TicketRow, { workersOnly = false } = {}): Required<Audience> {
+  const users = compact([ticket.delegateId, !workersOnly && ticket.requesterId]);
+  return {
+    to: [toHoldersOf('tickets.workAll'), toQueueWorkers(ticket.queueId), ...users.map(toUser)],
+    hiddenFromPersonId: ticket.hiddenFromPersonId,
+  };
+}
 
 export const canWorkFlag = (viewer: Viewer) =>
   eb.case().when(inWorkedQueueOrDelegated(viewer)).then(eb.lit(1)).else(eb.lit(0)).end();

@@ -1,19 +1,38 @@
 import type { Insertable } from 'kysely';
 import type { Change } from '../../platform/change';
+import { precompiled } from '../../platform/database/precompiled';
 import { flag, type Tables } from '../../platform/database/tables';
 import type { TicketRow } from './schema';
 import { indexAtCommit } from './search/atCommit';
 import { FACETS, wordTokens } from './search/tokens';
+import { touchTicketFields } from './updates';
 
-/** Every write to a ticket or its messages passes through this file, which keeps the search index in step. */
+/**
+ * Every write to a ticket or its messages passes through this file, which keeps the search index in step. It also
+ * tells open apps of changed fields, though not of messages.
+ */
+
+const selectTicket = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('tickets').selectAll().where('id', '=', id),
+);
+export const readTicketRow = async ({ db }: Change, id: string): Promise<TicketRow> =>
+  (await selectTicket(db, { id }))[0]!;
 
 export async function insertTicketRow(change: Change, row: Insertable<TicketRow>): Promise<TicketRow> {
   const ticket = await change.db.insertInto('tickets').values(row).returningAll().executeTakeFirstOrThrow();
   indexAtCommit(change, { ticketId: ticket.id, newWords: 'unknown' });
+  touchTicketFields(change, ticket);
   return ticket;
 }
 
+/** Columns that put a ticket on no list and in nobody's sight. Whoever changes only these says who hears of it. */
+const UNLISTED = ['version', 'updatedAt', 'totalMinutes', 'dueByHand', 'description'];
+
 export async function updateTicketRow(change: Change, ticketId: string, patch: Partial<TicketRow>): Promise<void> {
+  if (Object.keys(patch).some((column) => !UNLISTED.includes(column))) {
+    const before = await readTicketRow(change, ticketId);
+    touchTicketFields(change, { ...before, ...patch }, before);
+  }
   await change.db.updateTable('tickets').set(patch).where('id', '=', ticketId).execute();
   if ('subject' in patch || 'description' in patch) indexAtCommit(change, { ticketId, newWords: 'unknown' });
   else if (FACETS.some((facet) => facet in patch)) indexAtCommit(change, { ticketId, newWords: [] });

@@ -3,7 +3,8 @@ import { sumBy } from 'es-toolkit';
 import type { Change } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
-import { updateTicketRow } from './store';
+import { readTicketRow, updateTicketRow } from './store';
+import { touchTicket } from './updates';
 
 /** A ticket shows its time entries and their total. The `time` module writes the entries. */
 
@@ -26,4 +27,5 @@ export async function updateTotalMinutes(change: Change, ticketId: string): Prom
     .where('ticketId', '=', ticketId)
     .execute();
   await updateTicketRow(change, ticketId, { totalMinutes: sumBy(entries, ({ minutes }) => minutes) });
+  touchTicket(change, await readTicketRow(change, ticketId), { internal: true });
 }

@@ -6,11 +6,6 @@ import { audit } from '../audit';
 import { refuseIfClosed, ticketToWork, updateTotalMinutes } from '../tickets';
 import { endTimer, ticketOfStoppedTimer } from './timers';
 
-async function sumMinutes(change: UserChange, ticketId: string): Promise<void> {
-  await updateTotalMinutes(change, ticketId);
-  change.touch('tickets');
-}
-
 export async function logTime(change: UserChange, ticketId: string, entry: NewTimeEntry): Promise<string> {
   const { db, actor, now } = change;
   const id = entry.id ?? newId();
@@ -20,7 +15,7 @@ export async function logTime(change: UserChange, ticketId: string, entry: NewTi
     .values({ ...entry, id, ticketId, userId: actor.id, createdAt: now })
     .execute();
   if (entry.id) await endTimer(change, entry.id);
-  await sumMinutes(change, ticketId);
+  await updateTotalMinutes(change, ticketId);
   return id;
 }
 
@@ -44,7 +39,7 @@ export async function correctTime(
 ): Promise<string> {
   const { number, minutes, trace } = await ownEntry(change, ticketId, id);
   await change.db.updateTable('timeEntries').set(edit).where('id', '=', id).execute();
-  await sumMinutes(change, ticketId);
+  await updateTotalMinutes(change, ticketId);
   const summary = `Corrected time on #${number} from ${minutes} to ${edit.minutes} minutes`;
   await audit(change, { ...trace, action: 'timeEntry.corrected', summary });
   return id;
@@ -53,6 +48,6 @@ export async function correctTime(
 export async function removeTime(change: UserChange, ticketId: string, id: string): Promise<void> {
   const { number, minutes, trace } = await ownEntry(change, ticketId, id);
   await change.db.deleteFrom('timeEntries').where('id', '=', id).execute();
-  await sumMinutes(change, ticketId);
+  await updateTotalMinutes(change, ticketId);
   await audit(change, { ...trace, action: 'timeEntry.removed', summary: `Removed ${minutes} minutes from #${number}` });
 }

@@ -2,7 +2,10 @@ import type { NewTimer } from '@schooldesk/contract/time/inputs';
 import type { Timers } from '@schooldesk/contract/time/schemas';
 import type { Change, Reading, UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
+import { toUser } from '../../platform/updates';
 import { ticketSeenBy, ticketToWork, workedTickets } from '../tickets';
+
+const touchTimers = (change: Change, userId: string) => change.touch({ topic: 'timer', to: [toUser(userId)] });
 
 export async function readTimers({ db, actor }: Reading): Promise<Timers> {
   const timers = await db
@@ -51,7 +54,7 @@ export async function startTimer(
     .insertInto('timers')
     .values({ id, userId: actor.id, ticketId, startedAt, stoppedAt: later?.startedAt })
     .execute();
-  change.touch('timer');
+  touchTimers(change, actor.id);
 }
 
 /** A timer on a ticket that its user can no longer work stops, and waits to be logged. */
@@ -67,7 +70,7 @@ export async function stopStrandedTimers(change: Change, only: { ticketId?: stri
   for (const { id, userId, ticketId } of running) {
     if ((await ticketSeenBy(change, userId, ticketId))?.canWork) continue;
     await db.updateTable('timers').set({ stoppedAt: now }).where('userId', '=', userId).where('id', '=', id).execute();
-    change.touch('timer');
+    touchTimers(change, userId);
   }
 }
 
@@ -96,5 +99,5 @@ export async function endTimer(change: UserChange, id: string): Promise<void> {
     .values(key)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  change.touch('timer');
+  touchTimers(change, key.userId);
 }

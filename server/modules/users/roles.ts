@@ -59,5 +59,5 @@ export async function setRolePermissions(change: Change, name: string, wanted: r
   if (wasAdministrable) await requireAdministrable(change);
   await audit(change, { action: 'role.changed', summary: `Changed the ${role.name} role: ${moves.join('; ')}` });
   await emit(change, 'access.changed', {});
-  change.touch('access');
+  change.touch('access', 'queueMembers');
 }

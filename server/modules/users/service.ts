@@ -1,4 +1,6 @@
 import type { RoleName } from '@schooldesk/contract/permissions';
+import { allows } from '@schooldesk/contract/permissions';
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { UserEdit } from '@schooldesk/contract/users/inputs';
 import type { ManagedUser } from '@schooldesk/contract/users/schemas';
 import { isEqual } from 'es-toolkit/predicate';
@@ -9,6 +11,7 @@ import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { createPerson, updatePerson } from '../people';
+import { loadActor } from './actors';
 import { isAdmin, isAdministrable, requireAdministrable } from './administrable';
 import { type Memberships, setMemberships } from './memberships';
 import { readUser, searchTextOf } from './queries';
@@ -38,6 +41,12 @@ async function requireUnusedEmail(change: Change, email: string): Promise<void> 
   );
 }
 
+/** Queues list those who work them, by name. */
+async function touchIfWorker(change: Change, userId: string): Promise<void> {
+  const user = await loadActor(change.db, userId);
+  if (user && allows(user, WORKS_TICKETS)) change.touch('queueMembers');
+}
+
 /** Takes the directory's staff record with the same email as the user's person, or makes one. */
 export async function createUser(change: Change, { id = newId(), name, email, passwordHash, ...memberships }: NewUser) {
   const { db, workspaceId, now } = change;
@@ -57,6 +66,7 @@ export async function createUser(change: Change, { id = newId(), name, email, pa
   await setMemberships(change, id, memberships);
   await emit(change, 'access.changed', { userId: id });
   change.touch('access');
+  await touchIfWorker(change, id);
   return id;
 }
 
@@ -108,6 +118,7 @@ export async function editUser(change: Change, userId: string, edit: UserEdit): 
   const wasAdmin = await isAdmin(change, userId);
   const { name = before.name, email = before.email, active = before.status !== 'deactivated' } = edit;
   if (email !== before.email) await requireUnusedEmail(change, email);
+  await touchIfWorker(change, userId);
   await db
     .updateTable('users')
     .set({ name, email, searchText: searchTextOf({ name, email }), active: flag(active) })
@@ -126,4 +137,5 @@ export async function editUser(change: Change, userId: string, edit: UserEdit): 
   await auditEdit(change, before, after);
   await emit(change, 'access.changed', { userId });
   change.touch('access');
+  await touchIfWorker(change, userId);
 }

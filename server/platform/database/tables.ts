@@ -9,6 +9,7 @@ export interface Tables {
   meta: { key: string; value: string };
   receipts: { userId: string; key: string; payloadHash: string; outcome: string; createdAt: string };
   changeCounters: { workspaceId: string; topic: string; counter: number };
+  updateLog: { id: string; workspaceId: string; position: number; touches: string };
   settings: { workspaceId: string; key: string; value: string };
   throttles: { key: string; count: number; resetAt: string };
   tasks: {

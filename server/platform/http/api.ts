@@ -8,7 +8,7 @@ import type { Platform } from '../platform';
 import { Problem } from '../problem';
 import { flawInInput } from './inputGuard';
 import { describeRoute } from './openApi';
-import type { Route } from './routes';
+import { accessTokenOf, type Route } from './routes';
 
 export interface ApiOptions {
   platform: Platform;
@@ -34,8 +34,7 @@ export function registerApi(app: FastifyInstance, { platform, routes, authentica
   const actors = new WeakMap<FastifyRequest, Actor>();
 
   async function actorOf(request: FastifyRequest, db: Db): Promise<Actor> {
-    const token = /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1];
-    const actor = token && (await authenticate({ ...platform, db }, token));
+    const actor = await authenticate({ ...platform, db }, accessTokenOf(request));
     if (!actor) throw Problem.unauthenticated();
     return actor;
   }
@@ -54,7 +53,7 @@ export function registerApi(app: FastifyInstance, { platform, routes, authentica
       url: `/api${path}`,
       schema: schemaOf(route.key, endpoint),
       config: { rateLimit: isOpen && VISITOR_RATE, swaggerTransform: describeRoute(route, endpoint) },
-      onRequest: isOpen ? [] : [requireSession],
+      onRequest: isOpen || route.checksSession ? [] : [requireSession],
       preValidation(request, _reply, done) {
         if (endpoint.body) request.body ??= {};
         done(flawInInput(request.params) ?? flawInInput(request.query) ?? flawInInput(request.body));

@@ -35,11 +35,19 @@ export interface Route {
   key: EndpointKey;
   /** 'anyone' is the only way to be reached without a session. */
   access: Access | 'anyone';
+  /** The route checks the session itself. */
+  checksSession?: true;
   handle(call: Call<EndpointKey> & { actor: Actor | null }): Promise<unknown>;
 }
 
 /** For a route that every signed-in user may call. */
 export const SIGNED_IN: Access = {};
+
+export function accessTokenOf({ headers }: FastifyRequest): string {
+  const token = /^Bearer (\S{1,200})$/i.exec(headers.authorization ?? '')?.[1];
+  if (!token) throw Problem.unauthenticated();
+  return token;
+}
 
 const route = <Context>(
   key: EndpointKey,
@@ -66,6 +74,15 @@ export function read<Key extends EndpointKey>(
     requireAccess(call.actor, access);
     return answer(call);
   });
+}
+
+/** For the poll, which every open app makes all day, and which therefore checks the session in its own one query. */
+export function polled<Key extends EndpointKey>(
+  key: Key,
+  answer: (call: Call<Key> & { accessToken: string }) => Promise<Answer<Key>>,
+): Route {
+  const handle = (call: Call<Key>) => answer({ ...call, accessToken: accessTokenOf(call.request) });
+  return { ...route(key, SIGNED_IN, handle), checksSession: true };
 }
 
 interface WriteSteps<Key extends EndpointKey, Prepared, Outcome> {

@@ -1,3 +1,3 @@
 import { mutationHook } from '@/sync';
 
-export const useSaveWorkspace = mutationHook('PUT /workspace', { topic: 'access' });
+export const useSaveWorkspace = mutationHook('PUT /workspace');

@@ -1,4 +1,4 @@
-import { type AttachmentParentType, PARENT_TOPICS } from '@schooldesk/contract/attachments/rules';
+import type { AttachmentParentType } from '@schooldesk/contract/attachments/rules';
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import type { ReactNode } from 'react';
 import { confirm, EmptyState, IconButton, Inline, Pill, Text, toast } from '@/common/components';
@@ -48,10 +48,9 @@ function Origin({ attachment }: { attachment: Attachment }) {
   );
 }
 
-function RemoveButton({ attachment: { id, fileName: name, parentType } }: { attachment: Attachment }) {
+function RemoveButton({ attachment: { id, fileName: name } }: { attachment: Attachment }) {
   const { t } = useTranslation(attachmentStrings);
   const removal = useRemoveAttachment({
-    topic: PARENT_TOPICS[parentType],
     onSuccess: () => toast.success(t('list.removed')),
     onError: toastFailure,
   });

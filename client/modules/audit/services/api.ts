@@ -4,10 +4,8 @@ import { useApiPages, useApiQuery } from '@/sync';
 /** The user whom the log is narrowed to. */
 export const useFilteredUser = (userId: string | undefined) =>
   useApiQuery('GET /users/:id', {
-    topic: 'access',
     params: { id: userId ?? '' },
     enabled: Boolean(userId),
   });
 
-export const useAuditLog = (query: Sent<'GET /audit', 'query'>) =>
-  useApiPages('GET /audit', { topic: 'access', query, staleTime: 0 });
+export const useAuditLog = (query: Sent<'GET /audit', 'query'>) => useApiPages('GET /audit', { query, staleTime: 0 });

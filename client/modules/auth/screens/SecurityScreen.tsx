@@ -19,10 +19,10 @@ export function SecurityScreen() {
   const [task, setTask] = useState<Task>();
   const close = () => {
     setTask(undefined);
-    void refresh('access');
+    void refresh();
   };
   return (
-    <Screen readable title={t('security.title')} onRefresh={() => refresh('access')}>
+    <Screen readable title={t('security.title')} onRefresh={() => refresh()}>
       <Stack gap="xl">
         <Section title={t('security.signingIn')}>
           <QueryState query={security}>{(data) => <Tasks security={data} onStart={setTask} />}</QueryState>

@@ -1,17 +1,17 @@
 import type { WidgetKey } from '@schooldesk/contract/dashboard/rules';
 import type { WidgetSnapshot } from '@schooldesk/contract/dashboard/schemas';
-import type { Topic } from '@schooldesk/contract/live/topics';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { OfflineError } from '@/common/api/errors';
 import { ErrorBoundary } from '@/common/components';
 import { useApiQuery } from '@/sync';
 import { WidgetFailure } from './WidgetFailure';
 
-/** A ticket becomes overdue without anything being written, so no change counter tells of it. */
-const RECOUNT_MS = 60_000;
-
-export type WidgetSource = { widgetKey: WidgetKey; topic: Topic | readonly Topic[]; title: string };
+export interface WidgetSource {
+  widgetKey: WidgetKey;
+  title: string;
+  /** The same figure from another answer, which shows once it is the newer of the two. */
+  recount?: { value: number; at: number };
+}
 
 type Content = (snapshot: WidgetSnapshot) => ReactNode;
 
@@ -23,12 +23,10 @@ function Loaded({ snapshot, children }: { snapshot: WidgetSnapshot; children: Co
 }
 
 /** Loads one widget by itself, and keeps a failure to load or to draw inside its slot. */
-export function WidgetData({ widgetKey, topic, title, loading, children }: WidgetDataProps) {
-  const { data, error, isFetching, refetch } = useApiQuery('GET /widgets/:key', {
-    topic,
+export function WidgetData({ widgetKey, title, recount, loading, children }: WidgetDataProps) {
+  const { data, dataUpdatedAt, error, isFetching, refetch } = useApiQuery('GET /widgets/:key', {
     params: { key: widgetKey },
     save: true,
-    refetchInterval: useIsFocused() ? RECOUNT_MS : undefined,
   });
   const failure = (retry: () => unknown) => (
     <WidgetFailure
@@ -41,9 +39,11 @@ export function WidgetData({ widgetKey, topic, title, loading, children }: Widge
   );
   if (error) return failure(refetch);
   if (!data) return loading;
+  const newer = recount && recount.at > dataUpdatedAt;
+  const snapshot = newer ? { ...data, value: recount.value, generatedAt: new Date(recount.at).toISOString() } : data;
   return (
     <ErrorBoundary fallback={(redraw) => failure(() => refetch().then(redraw))}>
-      <Loaded snapshot={data}>{children}</Loaded>
+      <Loaded snapshot={snapshot}>{children}</Loaded>
     </ErrorBoundary>
   );
 }

@@ -8,17 +8,10 @@ import { DashboardScreen } from './DashboardScreen';
 test('a widget that throws while drawing fails alone, and Try again draws it from fresh data', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const Tile = () => (
-    <WidgetTile
-      widgetKey="overdue"
-      topic="tickets"
-      title="Overdue"
-      icon="alarm-outline"
-      tone="red"
-      onPress={jest.fn()}
-    />
+    <WidgetTile widgetKey="overdue" title="Overdue" icon="alarm-outline" tone="red" onPress={jest.fn()} />
   );
   const Health = () => (
-    <WidgetCard widgetKey="service-health" topic="operations" title="Service health" onPress={jest.fn()}>
+    <WidgetCard widgetKey="service-health" title="Service health" onPress={jest.fn()}>
       {({ value }) => <Text>{JSON.parse(value)}</Text>}
     </WidgetCard>
   );

@@ -17,7 +17,7 @@ export function useImport(subject: ImportSubject) {
       setProgress(undefined);
       return sendImport(subject, input, setProgress);
     },
-    onSuccess: ({ applied }) => void (applied && refresh('assets', 'people')),
+    onSuccess: ({ applied }) => void (applied && refresh()),
     gcTime: 0,
   });
   const input = run.variables;

@@ -1,15 +1,13 @@
 import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
-const topic = 'articles';
-
 /** Only the whole list is saved on the device. */
 export const useArticlePages = ({ q, tag }: { q?: string; tag?: string }) =>
-  useApiPages('GET /articles', { topic, query: { q, tag, brief: 'true' }, save: !q && !tag, keepPrevious: true });
+  useApiPages('GET /articles', { query: { q, tag, brief: 'true' }, save: !q && !tag, keepPrevious: true });
 
-export const useTags = () => useApiQuery('GET /article-tags', { topic, save: true }).data?.items ?? [];
+export const useTags = () => useApiQuery('GET /article-tags', { save: true }).data?.items ?? [];
 
 export const useArticle = (id: string | undefined) =>
-  useApiQuery('GET /articles/:id', { topic, params: { id: id ?? '' }, save: true, enabled: Boolean(id) });
+  useApiQuery('GET /articles/:id', { params: { id: id ?? '' }, save: true, enabled: Boolean(id) });
 
-export const useCreateArticle = mutationHook('POST /articles', { topic: 'articles' });
-export const useUpdateArticle = mutationHook('PATCH /articles/:id', { topic: 'articles' });
+export const useCreateArticle = mutationHook('POST /articles');
+export const useUpdateArticle = mutationHook('PATCH /articles/:id');

@@ -13,8 +13,7 @@ import { localSearch } from './localSearch';
 export type AssetSummary = Pick<Asset, 'id' | 'tag' | 'serial' | 'name' | 'location'> & Partial<Asset>;
 
 const ENVELOPE = 1000;
-// It has no topic, because a district's index is too large to fetch again after each change.
-const INDEX_KEY = queryKeyOf([], {
+const INDEX_KEY = queryKeyOf({
   endpoint: 'GET /asset-index',
   query: { bytes: Math.min(CACHE_BUDGET.entry, ASSET_LIMITS.indexBytes) - ENVELOPE },
 });
@@ -23,7 +22,7 @@ const REST_MS_A_CHARACTER = 0.4;
 
 export async function renewAssetIndex(reader: Reader): Promise<void> {
   const entry = (await reader.saved.entries()).find(({ queryKey }) => hashKey(queryKey) === hashKey(INDEX_KEY));
-  const current = entry && entry.counters?.assets === reader.counters?.assets;
+  const current = entry && !entry.due;
   const resting = entry && Date.now() - entry.fetchedAt < entry.size * REST_MS_A_CHARACTER;
   if (!current && !resting) await reader.prefetch(INDEX_KEY, { save: true, force: true });
 }

@@ -2,17 +2,14 @@ import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
 import { useAllows } from '@/common/session/access';
 import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
-/** A change to a ticket or a request can put its items out of sight. */
-const source = { topic: ['notifications', 'tickets', 'requests'], save: true } as const;
-
-export const useInbox = () => useApiPages('GET /notifications', { ...source, query: { fold: 'true' } });
+export const useInbox = () => useApiPages('GET /notifications', { save: true, query: { fold: 'true' } });
 
 /** Always fetched afresh: an answer left from the last time that push was on would make all since then look new. */
 export const useLatestItems = () =>
-  useApiQuery('GET /notifications', { topic: 'notifications', query: { limit: 20, fold: 'true' }, staleTime: 0 });
+  useApiQuery('GET /notifications', { query: { limit: 20, fold: 'true' }, staleTime: 0 });
 
 export function useUnreadCount(): number | undefined {
-  return useApiQuery('GET /notification-count', { ...source, enabled: useAllows(READS_NOTIFICATIONS) }).data?.unread;
+  return useApiQuery('GET /notification-count', { save: true, enabled: useAllows(READS_NOTIFICATIONS) }).data?.unread;
 }
 
-export const useMarkRead = mutationHook('POST /notifications/read', { topic: 'notifications' });
+export const useMarkRead = mutationHook('POST /notifications/read');

@@ -6,7 +6,7 @@ import { UnsentScreen } from './UnsentScreen';
 
 const MESSAGES = 'POST /tickets/:id/messages';
 const CHANGES = 'POST /tickets/:id/status-changes';
-const onTicket = { lane: 'ticket', params: { id: 'ticket' }, topic: 'tickets' };
+const onTicket = { lane: 'ticket', params: { id: 'ticket' } };
 const reply = {
   ...onTicket,
   key: 'reply',

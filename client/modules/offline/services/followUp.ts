@@ -26,7 +26,7 @@ export function followUpItems(
   stranded: readonly OutboxItem[],
   newKey: () => string,
 ): NewItem[] {
-  const place = { lane: id, topic: 'tickets', link: `/tickets/${id}` } as const;
+  const place = { lane: id, link: `/tickets/${id}` } as const;
   const carried = withoutDeliveredMessages(stranded)
     .filter(({ endpoint }) => CARRIED.includes(endpoint))
     .map(({ endpoint, body, file, label, text, shown }) => {

@@ -25,7 +25,7 @@ export function LatestAlertsWidget() {
   const styles = useStyles();
   const open = useOpenOperations();
   return (
-    <WidgetCard widgetKey="latest-alerts" topic="operations" title={t('alerts.latest')} onPress={() => open()}>
+    <WidgetCard widgetKey="latest-alerts" title={t('alerts.latest')} onPress={() => open()}>
       {({ value, items = [] }) => (
         <>
           {items.length === 0 && <Note text={t('alerts.noneOpen')} />}
@@ -78,7 +78,7 @@ export function ServiceHealthWidget() {
     open({ tab: 'services', services: troubled ? 'attention' : undefined });
   };
   return (
-    <WidgetCard widgetKey="service-health" topic="operations" title={t('services.title')} onPress={openCounted}>
+    <WidgetCard widgetKey="service-health" title={t('services.title')} onPress={openCounted}>
       {({ services = [] }) => <HealthSummary services={services} />}
     </WidgetCard>
   );

@@ -2,7 +2,7 @@ import { MAX_SERVICES, READS_ALERTS, READS_SERVICES } from '@schooldesk/contract
 import { useAllows } from '@/common/session/access';
 import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
-const source = { topic: 'operations', save: true } as const;
+const source = { save: true } as const;
 
 /** The whole board fits in one page. */
 export const useServices = () =>
@@ -21,12 +21,12 @@ export function useOpenAlertCount(): number | undefined {
   return enabled && data ? Number(data.value) : undefined;
 }
 
-export const useMonitoringKeys = () => useApiQuery('GET /monitoring-keys', { topic: 'operations' });
+export const useMonitoringKeys = () => useApiQuery('GET /monitoring-keys');
 
-export const useRaiseAlert = mutationHook('POST /alerts', { topic: 'operations' });
-export const useAcknowledgeAlert = mutationHook('POST /alerts/:id/ack', { topic: 'operations' });
-export const useCreateService = mutationHook('POST /services', { topic: 'operations' });
-export const useUpdateService = mutationHook('PUT /services/:id', { topic: 'operations' });
-export const useDeleteService = mutationHook('DELETE /services/:id', { topic: 'operations' });
-export const useCreateMonitoringKey = mutationHook('POST /monitoring-keys', { topic: 'operations' });
-export const useRevokeMonitoringKey = mutationHook('DELETE /monitoring-keys/:id', { topic: 'operations' });
+export const useRaiseAlert = mutationHook('POST /alerts');
+export const useAcknowledgeAlert = mutationHook('POST /alerts/:id/ack');
+export const useCreateService = mutationHook('POST /services');
+export const useUpdateService = mutationHook('PUT /services/:id');
+export const useDeleteService = mutationHook('DELETE /services/:id');
+export const useCreateMonitoringKey = mutationHook('POST /monitoring-keys');
+export const useRevokeMonitoringKey = mutationHook('DELETE /monitoring-keys/:id');

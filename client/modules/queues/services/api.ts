@@ -5,16 +5,15 @@ import { mutationHook, useApiQuery } from '@/sync';
 /** The queues that the user works, with who can be assigned in each. */
 export function useWorkedQueues() {
   const enabled = useAllows(WORKS_TICKETS);
-  return useApiQuery('GET /queues', { topic: 'access', query: { limit: 100 }, save: true, enabled });
+  return useApiQuery('GET /queues', { query: { limit: 100 }, save: true, enabled });
 }
 
 /** Every queue that a ticket can be sent to. */
 export function useQueueNames() {
-  return useApiQuery('GET /queue-names', { topic: 'access', save: true, enabled: useAllows(USES_TICKETS) });
+  return useApiQuery('GET /queue-names', { save: true, enabled: useAllows(USES_TICKETS) });
 }
 
-export const useAllQueues = () =>
-  useApiQuery('GET /all-queues', { topic: 'access', enabled: useAllows({ module: 'tickets' }) });
+export const useAllQueues = () => useApiQuery('GET /all-queues', { enabled: useAllows({ module: 'tickets' }) });
 
-export const useCreateQueue = mutationHook('POST /queues', { topic: 'access' });
-export const useUpdateQueue = mutationHook('PATCH /queues/:id', { topic: 'access' });
+export const useCreateQueue = mutationHook('POST /queues');
+export const useUpdateQueue = mutationHook('PATCH /queues/:id');

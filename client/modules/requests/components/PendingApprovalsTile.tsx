@@ -9,7 +9,6 @@ export function PendingApprovalsTile() {
   return (
     <WidgetTile
       widgetKey="pending-approvals"
-      topic={['requests', 'access']}
       title={t('pendingApprovals')}
       icon="checkmark-done-outline"
       tone="blue"

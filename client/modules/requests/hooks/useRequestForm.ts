@@ -28,7 +28,6 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
       {
         key: id,
         lane: id,
-        topic: 'requests',
         endpoint: 'POST /requests',
         body: { id, type, formData },
         label: requestName(type),

@@ -6,30 +6,21 @@ import { useAllows } from '@/common/session/access';
 import { toastFailure } from '@/common/toastFailure';
 import { mutationHook, useApiMutation, useApiPages, useApiQuery, usePrefetch } from '@/sync';
 
-/** Who may see or decide a request also follows teams and roles. */
-const REQUEST_TOPICS = ['requests', 'access'] as const;
-
 export interface RequestFilter {
   view: RequestView;
   type?: RequestType;
   status?: RequestStatus;
 }
 
-export const useRequestPages = (filter: RequestFilter) =>
-  useApiPages('GET /requests', { topic: REQUEST_TOPICS, query: filter, save: true });
+export const useRequestPages = (filter: RequestFilter) => useApiPages('GET /requests', { query: filter, save: true });
 
 export function useAwaitingCount(): number | undefined {
   const enabled = useAllows(DECIDES_REQUESTS);
-  const { data } = useApiQuery('GET /request-counts', { topic: REQUEST_TOPICS, save: true, enabled });
+  const { data } = useApiQuery('GET /request-counts', { save: true, enabled });
   return enabled ? data?.awaiting : undefined;
 }
 
-// A request also shows its ticket's assignee and a leaver's devices.
-const sourceOf = (id: string) => ({
-  topic: [...REQUEST_TOPICS, 'tickets', 'assets'] as const,
-  params: { id },
-  save: true,
-});
+const sourceOf = (id: string) => ({ params: { id }, save: true });
 
 export const useRequestRecord = (id: string, enabled: boolean) =>
   useApiQuery('GET /requests/:id', { ...sourceOf(id), enabled });
@@ -41,7 +32,6 @@ export function usePrefetchRequest() {
 
 export const useSpares = (id: string, q: string) =>
   useApiQuery('GET /requests/:id/spares', {
-    topic: 'assets',
     params: { id },
     query: { q },
     keepPrevious: true,
@@ -51,30 +41,26 @@ const SUGGESTIONS_KEEP_MS = 10 * 60_000;
 
 export const useFormSuggestions = () =>
   useApiQuery('GET /request-form/suggestions', {
-    topic: 'assets',
     save: true,
     staleTime: SUGGESTIONS_KEEP_MS,
   });
 
 export const useFormPeople = (type: RequestType, q: string, searching: boolean) =>
   useApiQuery('GET /request-form/people', {
-    topic: 'people',
     query: { type, q },
     enabled: searching && isPickerQuery(q),
     keepPrevious: true,
   });
 
-export const useWorkflowList = () => useApiQuery('GET /request-workflows', { topic: ['settings', 'access'] });
+export const useWorkflowList = () => useApiQuery('GET /request-workflows');
 
-export const useWorkflowQueues = () => useApiQuery('GET /queues', { topic: 'access', query: { limit: PAGE_SIZE.max } });
+export const useWorkflowQueues = () => useApiQuery('GET /queues', { query: { limit: PAGE_SIZE.max } });
 
-export const useSaveWorkflow = mutationHook('PATCH /request-workflows/:type', { topic: ['settings', 'requests'] });
-export const useChangeRecord = mutationHook('POST /requests/:id/record-change', {
-  topic: ['requests', 'people', 'tickets'],
-});
+export const useSaveWorkflow = mutationHook('PATCH /request-workflows/:type');
+export const useChangeRecord = mutationHook('POST /requests/:id/record-change');
 
 /** These writes have no form, so a failure, such as someone else deciding first, is a toast. */
-const oneTap = { topic: ['requests', 'tickets', 'assets'], onError: toastFailure } as const;
+const oneTap = { onError: toastFailure } as const;
 
 export const useDecideRequest = mutationHook('POST /requests/:id/decision', oneTap);
 export const useCancelRequest = mutationHook('POST /requests/:id/cancel', oneTap);

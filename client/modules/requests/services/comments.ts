@@ -9,7 +9,6 @@ export function commentItem({ id, type }: RequestDetail, comment: { id: string; 
   return {
     key: comment.id,
     lane: id,
-    topic: 'requests',
     endpoint: ENDPOINT,
     params: { id },
     body: comment,

@@ -5,13 +5,17 @@ import { useAppNavigation, type Widget } from '@/common/navigation';
 import type { Tone } from '@/common/theme';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { WidgetTile } from '@/modules/dashboard';
+import { useTicketCounts } from '../services/api';
 import { UpNext } from './UpNext';
 
 function tile(key: keyof typeof TICKET_WIDGET_VIEWS, look: { title: string; icon: IconName; tone: Tone }) {
   function TicketTile() {
     const navigation = useAppNavigation();
     const open = () => navigation.navigate('Tickets', { view: TICKET_WIDGET_VIEWS[key] });
-    return <WidgetTile widgetKey={key} topic={['tickets', 'access']} onPress={open} {...look} />;
+    // The badge keeps the counts current anyway, so a change costs the three tiles no call of their own.
+    const { data, dataUpdatedAt } = useTicketCounts();
+    const recount = data && { value: data.views[TICKET_WIDGET_VIEWS[key]], at: dataUpdatedAt };
+    return <WidgetTile widgetKey={key} recount={recount} onPress={open} {...look} />;
   }
   return { key, size: 'tile', component: TicketTile } as const;
 }

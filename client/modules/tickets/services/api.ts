@@ -1,13 +1,13 @@
 import type { Sent } from '@schooldesk/contract/endpoints';
 import { TICKET_LIMITS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useAllows } from '@/common/session/access';
-import { mutationHook, useApiPages, useApiQuery, usePrefetch } from '@/sync';
-import { hasSource, type ListView, queryOf } from './list/listView';
+import { mutationHook, useApiPages, useApiQuery, useKeepSaved, usePrefetch } from '@/sync';
+import { hasSource, type ListView, queryOf, readView } from './list/listView';
 
 type TicketQuery = Sent<'GET /tickets', 'query'>;
 
-const ticketOptions = (id: string) => ({ topic: 'tickets', params: { id }, save: true }) as const;
+const ticketOptions = (id: string) => ({ params: { id }, save: true }) as const;
 
 /** The server's copy, without unsent changes. */
 export const useTicketRecord = (id: string | undefined, enabled = true) =>
@@ -20,27 +20,34 @@ export function useFetchTicketAhead() {
 
 /** The first page only. */
 export const useFirstTickets = (query: TicketQuery, options?: { save?: boolean; keepPrevious?: boolean }) =>
-  useApiQuery('GET /tickets', { topic: 'tickets', query, ...options });
+  useApiQuery('GET /tickets', { query, ...options });
 
 export const useTicketPages = (query: TicketQuery, enabled: boolean) =>
-  useApiPages('GET /tickets', { topic: 'tickets', query, save: true, enabled });
+  useApiPages('GET /tickets', { query, save: true, enabled });
 
-export const listOptions = (view: ListView) => ({ topic: 'tickets', query: queryOf(view), save: !view.q }) as const;
+const TICKETS_AHEAD = 100;
 
 export const useTicketsInView = (view: ListView) =>
   useApiPages('GET /tickets', {
-    ...listOptions(view),
+    query: { ...queryOf(view), limit: view.view === 'mine' ? TICKETS_AHEAD : undefined },
+    save: !view.q,
     enabled: hasSource(view),
     keepPrevious: Boolean(view.q),
   });
 
+/** Keeps the first page of My tickets on the device with its threads, whether or not they have been opened. */
+export function useOwnTicketsAhead(): void {
+  const mine = useTicketsInView(readView({ view: 'mine' })).data?.pages[0]?.items;
+  const ids = useMemo(() => mine?.map(({ id }) => id), [mine]);
+  useKeepSaved('GET /tickets/:id', ids);
+}
+
 export function useTicketCounts() {
-  return useApiQuery('GET /ticket-counts', { topic: ['tickets', 'access'], save: true });
+  return useApiQuery('GET /ticket-counts', { save: true });
 }
 
 export const useRequesterSearch = (typed: string | undefined) =>
   useApiQuery('GET /requesters', {
-    topic: [],
     query: { q: typed?.slice(0, TICKET_LIMITS.search) },
     enabled: typed !== undefined,
     keepPrevious: true,
@@ -48,30 +55,26 @@ export const useRequesterSearch = (typed: string | undefined) =>
 
 export const useRequestersByEmail = (email: string | null | undefined, enabled: boolean) =>
   useApiQuery('GET /requesters', {
-    topic: [],
     query: { q: email ?? '' },
     enabled: enabled && Boolean(email),
   });
 
 export const useLocationSearch = (typed: string | undefined) =>
   useApiQuery('GET /ticket-locations', {
-    topic: [],
     query: { q: typed?.slice(0, TICKET_LIMITS.search) },
     enabled: typed !== undefined,
     keepPrevious: true,
   });
 
 export function useSavedReplies() {
-  return useApiQuery('GET /saved-replies', { topic: 'savedReplies', save: true, enabled: useAllows(WORKS_TICKETS) });
+  return useApiQuery('GET /saved-replies', { save: true, enabled: useAllows(WORKS_TICKETS) });
 }
 
-export const useTicketSettings = () => useApiQuery('GET /ticket-settings', { topic: 'settings' });
+export const useTicketSettings = () => useApiQuery('GET /ticket-settings');
 
-export const useSaveTicketSettings = mutationHook('PUT /ticket-settings', { topic: 'settings' });
-export const useCreateSavedReply = mutationHook('POST /saved-replies', { topic: 'savedReplies' });
-export const useUpdateSavedReply = mutationHook('PUT /saved-replies/:id', { topic: 'savedReplies' });
-export const useDeleteSavedReply = mutationHook('DELETE /saved-replies/:id', { topic: 'savedReplies' });
-export const useMakeMessageInternal = mutationHook('POST /tickets/:id/messages/:messageId/make-internal', {
-  topic: 'tickets',
-});
-export const useRemoveMessage = mutationHook('DELETE /tickets/:id/messages/:messageId', { topic: 'tickets' });
+export const useSaveTicketSettings = mutationHook('PUT /ticket-settings');
+export const useCreateSavedReply = mutationHook('POST /saved-replies');
+export const useUpdateSavedReply = mutationHook('PUT /saved-replies/:id');
+export const useDeleteSavedReply = mutationHook('DELETE /saved-replies/:id');
+export const useMakeMessageInternal = mutationHook('POST /tickets/:id/messages/:messageId/make-internal');
+export const useRemoveMessage = mutationHook('DELETE /tickets/:id/messages/:messageId');

@@ -13,8 +13,7 @@ export type FieldEdit = Sent<'POST /tickets/:id/status-changes', 'body'> & { sho
 export type StatusChoice = { to: TicketStatus; outcome?: WorkOutcome; duplicateOfId?: string; bulk?: boolean };
 
 /** Where any write to a ticket goes in the outbox. */
-export const outboxTargetOf = (id: string) =>
-  ({ lane: id, topic: 'tickets', params: { id }, link: ticketPath(id) }) as const;
+export const outboxTargetOf = (id: string) => ({ lane: id, params: { id }, link: ticketPath(id) }) as const;
 
 export function messageItem(ticket: TicketRef, message: { id: string; body: string; internal: boolean }): NewItem {
   return {
@@ -36,7 +35,6 @@ function typedWords(edit: FieldEdit): string | undefined {
 export function fieldItems(ticket: TicketRef, edits: readonly FieldEdit[], key: string): NewItem[] {
   return edits.map(({ shown, ...change }) => ({
     ...outboxTargetOf(ticket.id),
-    topic: ticket.requestId ? ['tickets', 'requests'] : 'tickets',
     key: `${key}:${change.field}`,
     endpoint: 'POST /tickets/:id/status-changes',
     body: { ...change, seenVersion: ticket.version },
@@ -66,7 +64,6 @@ export function newTicketItem(body: Sent<'POST /tickets', 'body'> & { id: string
   return {
     key: body.id,
     lane: body.id,
-    topic: 'tickets',
     endpoint: 'POST /tickets',
     body,
     label: ticketStrings.t('create.title'),

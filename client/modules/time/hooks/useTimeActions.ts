@@ -36,7 +36,6 @@ export function useTimeActions() {
     ownStart.set(body);
     await outbox.enqueue({
       ...outboxTargetOf(ticket.id),
-      topic: 'timer',
       key: `${body.id}:start`,
       endpoint: TIMER_START,
       body,
@@ -50,7 +49,6 @@ export function useTimeActions() {
     const words = { time: formatMinutes(entry.minutes), ticket: ticketName(ticket) };
     await outbox.enqueue({
       ...outboxTargetOf(ticket.id),
-      topic: ['tickets', 'timer'],
       key: entry.id,
       endpoint: 'POST /tickets/:id/time-entries',
       body: entry,
@@ -65,7 +63,6 @@ export function useTimeActions() {
     if (refused) return outbox.discard(refused.id);
     await outbox.enqueue({
       ...outboxTargetOf(timer.ticketId),
-      topic: 'timer',
       key: `${timer.id}:discard`,
       endpoint: 'DELETE /timer/:id',
       params: { id: timer.id },

@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import type { Listeners } from '../../../platform/change';
 import { newId } from '../../../platform/ids';
+import { touchInboxes } from './touch';
 
 // A statement takes only so many parameters, and an alert may go to a whole district.
 const ROWS_A_STATEMENT = 1000;
@@ -17,26 +18,28 @@ export const inboxDelivery: Listeners = {
       }));
       await change.db.insertInto('notifications').values(rows).execute();
     }
-    change.touch('notifications');
+    touchInboxes(change, recipients);
   },
 
   async 'news.outdated'(change, { type, recordId, userIds }) {
     if (userIds.length === 0) return;
-    await change.db
+    const marked = await change.db
       .updateTable('notifications')
       .set({ read: 1 })
       .where((eb) => eb.and({ recordId, type, read: 0 }))
       .where('userId', 'in', userIds)
+      .returning('userId')
       .execute();
-    change.touch('notifications');
+    touchInboxes(change, marked);
   },
 
   async 'news.withdrawn'(change, { recordId, messageId }) {
-    await change.db
+    const removed = await change.db
       .deleteFrom('notifications')
       .where((eb) => eb.and({ kind: 'ticket', recordId, messageId }))
+      .returning('userId')
       .execute();
-    change.touch('notifications');
+    touchInboxes(change, removed);
   },
 
   async 'ticket.moved'(change, { ticket }) {

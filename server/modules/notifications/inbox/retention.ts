@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { type Change, transact } from '../../../platform/change';
 import { surelyAgo } from '../../../platform/clock';
 import type { Job } from '../../../platform/jobs';
+import { touchInboxes } from './touch';
 
 const DAY_MS = 86_400_000;
 const KEPT_DAYS = { read: 90, unread: 365 };
@@ -20,7 +21,7 @@ export async function removeOldItems(change: Change, asOf = change.now): Promise
     .where((eb) => eb('read', '=', 1).or('createdAt', '<', daysAgo(KEPT_DAYS.unread)))
     .limit(BATCH);
   const removed = await db.deleteFrom('notifications').where('id', 'in', old).returning('userId').execute();
-  if (removed.length > 0) change.touch('notifications');
+  touchInboxes(change, removed);
   return removed.length === BATCH;
 }
 

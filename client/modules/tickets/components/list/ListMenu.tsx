@@ -15,7 +15,7 @@ export function ListMenu({ onSelect, onShowKeys }: { onSelect: (() => void) | fa
       label={t('menu')}
       actions={[
         onSelect && { label: t('bulk.start'), icon: 'checkbox-outline', onPress: onSelect },
-        { label: common('refresh'), icon: 'refresh', onPress: () => refresh('tickets') },
+        { label: common('refresh'), icon: 'refresh', onPress: () => refresh() },
         roomy && { label: t('keys.title'), icon: 'keypad-outline', onPress: onShowKeys },
       ]}
     />

@@ -30,7 +30,7 @@ export function TicketList({ view, ...list }: RowsProps & { view: ListView }) {
           <Banner
             tone="red"
             message={errorMessage(query.error)}
-            action={{ label: t('tryAgain'), onPress: () => refresh('tickets') }}
+            action={{ label: t('tryAgain'), onPress: () => refresh() }}
           />
         </View>
       )}
@@ -43,7 +43,7 @@ function Rows({ query, rows, store, pinnedId, empty, onPress, onLongPress, onApp
   const styles = useStyles();
   const height = rowHeightAt(useLayout());
   const pitch = height + ROW_GAP;
-  const scrolling = useListScroll<Ticket>(rows, store, pitch, query.showRows);
+  const scrolling = useListScroll<Ticket>(rows, store, pitch);
 
   const renderItem = useCallback(
     ({ item }: { item: Ticket }) => (

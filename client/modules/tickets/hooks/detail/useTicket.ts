@@ -1,6 +1,6 @@
 import type { Page } from '@schooldesk/contract/api';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { maxBy, omit } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,6 +8,7 @@ import { hasStatus } from '@/common/api/errors';
 import { useAccount } from '@/common/session/access';
 import { useParked, usePending } from '@/sync';
 import { readOf } from '@/sync/reading/keys';
+import type { Pages } from '@/sync/reading/pages';
 import { useTicketRecord } from '../../services/api';
 import { overlayDetail, type ShownDetail, TICKET_WRITES, withoutThread } from '../../services/overlay';
 import { useUnsentTickets } from '../useShownTickets';
@@ -21,7 +22,7 @@ const factsOf = (ticket?: ShownDetail): TicketFacts | undefined => ticket && omi
 
 function findListed(client: QueryClient, id: string): Ticket | undefined {
   const rows = client
-    .getQueriesData<Page<Ticket> | InfiniteData<Page<Ticket>>>({
+    .getQueriesData<Page<Ticket> | Pages<Ticket>>({
       predicate: ({ queryKey }) => readOf(queryKey).endpoint === 'GET /tickets',
     })
     .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))

@@ -7,7 +7,6 @@ export function useListScroll<Row extends { id: string }>(
   rows: readonly Row[] | undefined,
   store: RowStore,
   pitch: number,
-  showRows: (first: number, last: number) => void,
 ) {
   const ref = useRef<FlatList<Row>>(null);
   const viewport = useRef({ offset: 0, height: 0 });
@@ -43,10 +42,7 @@ export function useListScroll<Row extends { id: string }>(
     [store, pitch],
   );
 
-  const moved = (change: Partial<typeof viewport.current>) => {
-    const { offset, height } = Object.assign(viewport.current, change);
-    showRows(Math.floor(offset / pitch), Math.ceil((offset + height) / pitch));
-  };
+  const moved = (change: Partial<typeof viewport.current>) => void Object.assign(viewport.current, change);
 
   return {
     ref,
