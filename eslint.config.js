@@ -1,6 +1,5 @@
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
-import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
@@ -8,19 +7,8 @@ import { desk } from './scripts/lint/index.js';
 
 const workspaceCode = ['{client,server,contract}/**/*.{ts,tsx}'];
 const tests = ['**/*.test.{js,ts,tsx}', '**/testing/**', '**/testing.{ts,tsx}'];
-const extensions = ['', '.native', '.web'].flatMap((platform) => [`${platform}.ts`, `${platform}.tsx`]);
 
-/** A promise that nobody awaits loses its error, and in a test its assertion. Finding one takes the file's types. */
-const promiseRules = (files, project) => ({
-  files,
-  ignores: tests,
-  languageOptions: { parserOptions: { project, tsconfigRootDir: import.meta.dirname } },
-  rules: {
-    '@typescript-eslint/no-floating-promises': 'error',
-    '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
-  },
-});
-
+// The rules that need types or the whole import graph are in .oxlintrc.json.
 export default defineConfig([
   globalIgnores([
     '**/dist',
@@ -44,25 +32,12 @@ export default defineConfig([
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
     },
   },
-  promiseRules(['{server,contract}/**/*.ts'], 'server/tsconfig.json'),
-  promiseRules(['client/**/*.{ts,tsx}'], 'client/tsconfig.json'),
-  promiseRules(['e2e/**/*.ts'], 'e2e/tsconfig.json'),
   {
     files: workspaceCode,
-    plugins: { desk, ...importPlugin.flatConfigs.recommended.plugins },
-    settings: {
-      'import/extensions': ['.ts', '.tsx'],
-      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
-      'import/ignore': ['node_modules'],
-      'import/resolver': {
-        node: { extensions },
-        typescript: { project: `${import.meta.dirname}/client/tsconfig.json`, extensions },
-      },
-    },
+    plugins: { desk },
     rules: {
       'desk/boundaries': 'error',
       'desk/own-tables': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
       // The type checker makes these checks, much faster.
       ...Object.fromEntries(
         ['named', 'namespace', 'export', 'no-unresolved', 'no-named-as-default', 'no-named-as-default-member'].map(

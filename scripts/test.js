@@ -14,6 +14,11 @@ const named = process.argv.slice(2).filter((word) => word !== '--all');
 const quietly = (...command) => run(command, { quiet: true });
 const script = (name) => quietly(process.execPath, `scripts/${name}.js`);
 
+async function lint() {
+  await quietly(...tool('oxlint'));
+  await quietly(...tool('eslint'), '--max-warnings=0', '.');
+}
+
 async function checkTypes() {
   for (const folder of ['server', 'client', 'bench'])
     await quietly(...tool('@typescript/native-preview', 'tsgo'), '--project', folder);
@@ -32,7 +37,7 @@ const checks = {
   sqlite: { work: installSqliteIfMissing },
   bundle: { work: buildServerIfStale },
   build: { work: () => buildWebAppIfStale({ quick: false }), needs: ['bundle'] },
-  lint: { work: () => quietly(...tool('eslint'), '--max-warnings=0', '.') },
+  lint: { work: lint },
   package: { work: () => script('check-package'), needs: wholeProgram },
   native: { work: () => script('export-native').then(() => script('check-native')) },
   format: { work: () => quietly(...tool('prettier'), '--check', '--log-level=warn', '.') },
