@@ -23,7 +23,7 @@ async function requireRoom(db: Db, parentId: string, messageId: string): Promise
   throw new Problem(400, 'too_many_files', detail, { file: detail });
 }
 
-/** Gives a row to bytes that are on disk already. */
+/** Records an attachment whose bytes are on disk already. */
 export async function addAttachment(
   change: UserChange,
   rule: FileRule,
@@ -65,7 +65,7 @@ export async function removeAttachment(change: UserChange, rules: FileRules, id:
   parent.requireEditable();
   await change.db.deleteFrom('attachments').where('id', '=', id).execute();
   await eraseLater(change, attachment.storageKey);
-  // A file's name can hold a student's, so it stays out of the log.
+  // A file's name may contain a student's name, so the log leaves it out.
   await audit(change, {
     action: 'attachment.removed',
     recordId: attachment.parentId,

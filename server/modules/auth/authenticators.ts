@@ -89,7 +89,7 @@ export async function keepRecoveryCodes({ db }: Change, secret: Buffer, userId: 
     .execute();
 }
 
-/** Puts the waiting key to use if the code is its own, and ends the sessions that began without it. */
+/** Activates the pending key if the code matches it, and ends the user's other sessions. */
 export async function confirmEnrolment(change: Change, secret: Buffer, given: Code, recoveryCodes: string[]) {
   const { userId } = given;
   const pendingSecret = (await findAuthenticator(change.db, userId))?.pendingSecret;

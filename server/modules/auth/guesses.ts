@@ -30,7 +30,7 @@ function signDevice(secret: Buffer, claimant: Claimant, deviceId: string): strin
 export const newDeviceToken = (secret: Buffer, claimant: Claimant, sharedDevice: boolean) =>
   signDevice(secret, claimant, (sharedDevice ? SHARED_MARK : '') + newToken());
 
-/** The token, among a device's, that a sign-in to this account gave it. */
+/** A device holds a token for each account that has signed in on it. This finds the claimant's. */
 export function ownDeviceToken(secret: Buffer, claimant: Claimant, tokens: string[] = []): string | undefined {
   return tokens.find((token) => {
     const given = Buffer.from(token);
@@ -39,7 +39,7 @@ export function ownDeviceToken(secret: Buffer, claimant: Claimant, tokens: strin
   });
 }
 
-// A try counts from its start until it proves right. Few run at once, so a rush of right ones never reaches the limit.
+// A try counts as wrong until it proves right. Only a few run at once, so a rush of right ones cannot reach the limit.
 const inTurn = slots(4);
 
 const SECRETS = ['password', 'code'] as const;

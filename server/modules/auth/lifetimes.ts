@@ -8,7 +8,7 @@ export const LIFETIME_MS = {
   accessToken: 15 * MINUTE,
   session: 30 * DAY,
   sharedSession: 12 * HOUR,
-  /** The server hears of the last touch late, and must not end the session before the device does. */
+  /** A device reports activity with a delay, so the server waits that much longer than the device does. */
   sharedIdle: SHARED_IDLE_MS + ACTIVITY_REPORT_MS,
   challenge: 15 * MINUTE,
   enrolment: HOUR,

@@ -26,7 +26,7 @@ type SignInCall = SessionCall & { body: SignInOptions };
 type Named = { id: string; name: string };
 type LocalUser = Claimant & { id: string };
 
-/** Longer than writing the audit entry, whose delay would otherwise tell that the account exists. */
+/** Every refusal takes this long. Otherwise the time spent on the audit entry would reveal that the account exists. */
 const REFUSAL_MS = 100;
 
 const wrongCredentials = () => new Problem(401, 'wrong_credentials', 'That email and password do not match.');
@@ -89,7 +89,9 @@ function findLocalUser(db: Db, { workspaceId, email }: Claimant) {
     .executeTakeFirst();
 }
 
-/** Waits its turn among the workspace's writes even without a user, or a busy desk would show who has an account. */
+/**
+ * Opens a transaction even for an unknown email. Otherwise, on a busy desk, the delay would reveal who has an account.
+ */
 function recordFailure({ platform, request }: SignInCall, workspaceId: string, user: Named | undefined, what: string) {
   return transact(platform, workspaceId, async (change) => {
     if (!user) return;

@@ -13,13 +13,13 @@ declare module '../../platform/database/tables' {
       method: SignInMethod;
       sharedDevice: Flag;
       device: string;
-      /** That of the newest refresh token that has been presented. */
+      /** The generation of the newest refresh token that has been presented. */
       usedGeneration: number;
       createdAt: string;
       /** When the user last proved who they are, unless that was as the session began. */
       provedAt: string | null;
       lastSeenAt: string;
-      /** On a shared device, activity moves it on. */
+      /** On a shared device, activity postpones it. */
       expiresAt: string;
     };
     accessTokens: { hash: string; sessionId: string; expiresAt: string };

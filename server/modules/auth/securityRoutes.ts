@@ -52,7 +52,7 @@ async function requirePassword({
   if (!matches) throw Problem.invalid('password', 'That is not your current password.');
 }
 
-/** A receipt keeps a quick hash of the payload, which would be a weak copy of the password. */
+/** Keeps passwords out of the receipt, whose fast hash would be far easier to crack than the password's own. */
 const withoutPasswords = () => null;
 
 export const securityRoutes = [

@@ -44,7 +44,7 @@ async function issueTokens({ db, now }: Change, sessionId: string, refreshToken:
   return { sessionId, accessToken, refreshToken };
 }
 
-/** The session alone. A route calls `signInUser`, which also records the sign-in. */
+/** Only creates the session. Routes call `signInUser`, which also records the sign-in. */
 export async function startSession(change: Change, userId: string, start: SessionStart = {}): Promise<SessionTokens> {
   const { db, now } = change;
   const { method = 'password', sharedDevice = false, userAgent, provedAt } = start;
@@ -136,7 +136,7 @@ export async function endSession(platform: Platform, refreshToken: string, spari
   });
 }
 
-/** A stricter rule ends the sessions that it would have refused, bar that of the admin who sets it. */
+/** Builds the query that ends every session begun by this method, except that of the admin who is making the change. */
 export const deleteSessionsBy = ({ db, workspaceId, actor }: Change, method: SignInMethod) =>
   db
     .deleteFrom('sessions')

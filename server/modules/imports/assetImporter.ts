@@ -10,7 +10,7 @@ import {
   LeftOut,
   lostZerosCheck,
   roundedIdentifier,
-  type Workspace,
+  type ImportTarget,
   wrong,
 } from './plan';
 import { indexBy } from './indexBy';
@@ -37,7 +37,7 @@ function statusFor({ status, provisioning }: Values<AssetField>, before?: Asset)
   return !status && meant === 'in_use' && before && before.status !== 'retired' ? before.status : meant;
 }
 
-async function holderFinder({ db, workspaceId }: Workspace) {
+async function holderFinder({ db, workspaceId }: ImportTarget) {
   const people = await db
     .selectFrom('people')
     .select(['id', 'email', 'externalId'])
@@ -54,7 +54,7 @@ async function holderFinder({ db, workspaceId }: Workspace) {
   };
 }
 
-export async function assetImporter(workspace: Workspace): Promise<Importer<AssetField, Asset>> {
+export async function assetImporter(workspace: ImportTarget): Promise<Importer<AssetField, Asset>> {
   const assets = await workspace.db
     .selectFrom('assets')
     .selectAll()

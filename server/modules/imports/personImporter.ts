@@ -22,7 +22,7 @@ import {
   LeftOut,
   lostZerosCheck,
   roundedIdentifier,
-  type Workspace,
+  type ImportTarget,
   wrong,
 } from './plan';
 import type { Table, Values } from './table';
@@ -109,7 +109,7 @@ function misfiledFinder(people: Person[], accountHolders: Set<string>) {
 }
 
 export async function personImporter(
-  workspace: Workspace,
+  workspace: ImportTarget,
   sources: KindSources,
 ): Promise<Importer<PersonField, Person>> {
   const { db, workspaceId } = workspace;

@@ -6,7 +6,7 @@ import type { Change } from '../../platform/change';
 import { showSignOfLife } from '../../platform/database/writeLock';
 import type { Table, Values } from './table';
 
-export type Workspace = Pick<Change, 'db' | 'workspaceId' | 'now'>;
+export type ImportTarget = Pick<Change, 'db' | 'workspaceId' | 'now'>;
 
 /** Stops the reading of one row, and says why. It is no Error, since a stack for each of many rows is slow to make. */
 export class LeftOut {
@@ -70,7 +70,7 @@ const ROWS_BETWEEN_SIGNS_OF_LIFE = 5000;
 
 /** Works out what each row would do, and changes nothing. */
 export async function planRows<Field extends string, Row extends { id: string }>(
-  { db }: Workspace,
+  { db }: ImportTarget,
   table: Table<Field>,
   importer: Importer<Field, Row>,
 ): Promise<Plan<Row>> {

@@ -13,7 +13,7 @@ import { assetLayout } from './assetColumns';
 import { assetImporter } from './assetImporter';
 import { personLayout, roleLayout } from './personColumns';
 import { personImporter, requireKindSource } from './personImporter';
-import { type Plan, planRows, type Workspace } from './plan';
+import { type Plan, planRows, type ImportTarget } from './plan';
 import { readTable } from './table';
 
 export interface ImportJob {
@@ -32,7 +32,7 @@ export type OnProgress = (progress: ImportProgress) => void;
 /** A file that has been read, and what to do with its rows. */
 interface ReadFile<Row> {
   total: number;
-  plan: (workspace: Workspace) => Promise<Plan<Row>>;
+  plan: (workspace: ImportTarget) => Promise<Plan<Row>>;
   save: (change: Change, rows: Row[], onSaved: OnSaved) => Promise<void>;
 }
 
@@ -46,7 +46,7 @@ async function readRoles(bytes: Buffer) {
 
 async function readAssets({ file }: ImportJob) {
   const table = await readTable(file, assetLayout);
-  const plan = async (workspace: Workspace) => planRows(workspace, table, await assetImporter(workspace));
+  const plan = async (workspace: ImportTarget) => planRows(workspace, table, await assetImporter(workspace));
   return { total: table.rows.length, plan, save: saveAssets };
 }
 
@@ -54,7 +54,7 @@ async function readPeople({ file, roles, kind }: ImportJob) {
   const table = await readTable(file, personLayout);
   const sources = { kind, roles: roles && (await readRoles(roles)) };
   requireKindSource(table, sources);
-  const plan = async (workspace: Workspace) => planRows(workspace, table, await personImporter(workspace, sources));
+  const plan = async (workspace: ImportTarget) => planRows(workspace, table, await personImporter(workspace, sources));
   return { total: table.rows.length, plan, save: savePeople };
 }
 

@@ -50,8 +50,9 @@ type Raised = Pick<Alert, 'severity' | 'title'> & {
 };
 
 /**
- * An acknowledged alert takes a repeat only from monitoring, within the episode, and unless things got worse. The episode
- * ends when its service recovers, so that a second outage is told.
+ * Finds the alert that a new one repeats. An acknowledged alert counts only if the new one comes from monitoring, is no
+ * more severe and falls in the same episode. An episode ends when the service recovers, so a second outage raises a new
+ * alert.
  */
 async function findRepeated({ db, workspaceId, actor, now }: Change, fingerprint: string, { severity }: Raised) {
   const last = await db

@@ -10,13 +10,16 @@ import { recallRequest } from './updates';
 
 const STAFF_TYPES = REQUEST_TYPES.filter((type) => REQUEST_DEFINITIONS[type].about === 'staff');
 
-/** The employee from whom a change is kept: nobody, when it is about its own requester. */
+/** The employee who must not see a request about them. Null when they submitted it themselves. */
 export async function whomToKeepFrom({ db, workspaceId }: Change, subject: Subject, requesterId: string) {
   const account = accountOf(subject, await listActiveAccounts(db, workspaceId));
   return account?.id === requesterId ? null : (account?.personId ?? subject.id ?? null);
 }
 
-/** Searches for staff that lead to no request in the log would tell an admin that the request is about them. */
+/**
+ * Hides the requester's recent staff searches from the employee concerned. An admin who saw searches in the audit log,
+ * and no request after them, could guess that the request is about them.
+ */
 export async function hideSearches(change: UserChange, { id, hiddenFromPersonId }: RequestRow): Promise<void> {
   const { db, actor } = change;
   const { previous } = await db
@@ -53,10 +56,11 @@ async function keepFromLikeliestAccount(change: Change, request: StoredRequest):
   const accounts = await listActiveAccounts(change.db, change.workspaceId);
   const account = accountOf(subjectOf(request), accounts);
   if (!account || account.id === request.requesterId || account.personId === hiddenFromPersonId) return;
-  // One more namesake is no reason to show a change to the first, unless it is a hire, whose account is expected.
+  // A request that is already hidden from an active account stays so when a namesake appears. Hires are the exception,
+  // since their own account is expected to come later.
   const isKept = accounts.some((other) => other.personId === hiddenFromPersonId);
   if (person && isKept && account.personId !== personId) return;
-  // A hire often gets an account before their record is made. An older account may be a namesake's.
+  // A hire often gets an account before their record is made, so an account newer than the request is taken as theirs.
   const isHired = !person && !request.recordChangedAt && account.createdAt >= request.createdAt;
   await tieToPerson(change, request, {
     personId: isHired ? account.personId : personId,

@@ -56,7 +56,7 @@ export async function reviewHandOvers(change: Change): Promise<void> {
   const { db, workspaceId } = change;
   await revokeDelegationsExcept(change, allApprovers(db, workspaceId));
 
-  // One query for each kind of link, so that each has an index to go by.
+  // Two queries, so that each can use its own index.
   for (const link of ['requestId', 'followUpOfId'] as const) {
     const confidential = await db
       .selectFrom('tickets')

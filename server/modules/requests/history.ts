@@ -8,7 +8,7 @@ import { audit } from '../audit';
 import type { RequestRow } from './schema';
 import { touchRequest } from './updates';
 
-type Known = Pick<RequestRow, 'id' | 'type' | 'status' | 'hiddenFromPersonId'>;
+type RequestSummary = Pick<RequestRow, 'id' | 'type' | 'status' | 'hiddenFromPersonId'>;
 
 /** All that the audit log says about which request it is. */
 export const requestLabel = ({ type }: Pick<RequestRow, 'type'>) => `${REQUEST_DEFINITIONS[type].label} request`;
@@ -23,7 +23,12 @@ const AUDITED: Partial<Record<RequestEvent['kind'], string>> = {
   record_changed: "applied to the person's record",
 };
 
-export async function addEvent(change: Change, request: Known, kind: RequestEvent['kind'], note?: string | null) {
+export async function addEvent(
+  change: Change,
+  request: RequestSummary,
+  kind: RequestEvent['kind'],
+  note?: string | null,
+) {
   const { db, actor, now } = change;
   await db
     .insertInto('requestEvents')
@@ -45,7 +50,7 @@ export async function saveRequest(change: Change, id: string, fields: Partial<Om
 }
 
 /** The one way that a request's status changes. */
-export async function moveRequest(change: Change, request: Known, to: RequestStatus): Promise<void> {
+export async function moveRequest(change: Change, request: RequestSummary, to: RequestStatus): Promise<void> {
   if (!canMove(request.status, to)) {
     throw Problem.conflict('illegal_move', `A request cannot go from ${request.status} to ${to}.`);
   }

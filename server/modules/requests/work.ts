@@ -11,8 +11,8 @@ import { touchRequest } from './updates';
 export const isLeaving = (request: StoredRequest) => recordChangeOf(request) === 'markLeft';
 
 /**
- * The approved request is the authority for what it asks, so working its ticket is enough to change the person's
- * record, and an approver who was handed the ticket may collect devices.
+ * The approval authorises the change, so whoever works its ticket may edit the person's record without further
+ * permissions, and an approver who was handed the ticket may collect devices.
  */
 export async function rightsOver(reading: Reading, request: StoredRequest) {
   const ticket = request.linkedTicketId ? await findVisibleTicket(reading, request.linkedTicketId) : undefined;

@@ -71,7 +71,7 @@ export function requireFreshSignIn(claims: Claims, { preset }: Settings, flowAge
   throw new SsoFailure('unasked', 'The provider was told to ask who is there, and answered from an earlier sign-in.');
 }
 
-/** Lower-casing turns it into a plain k, and so one address into another. */
+/** Lower-casing turns the Kelvin sign into a plain k, which would make one email address match another. */
 const KELVIN_SIGN = '\u212a';
 
 /** The email by which an account may be found. */

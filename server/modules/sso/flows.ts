@@ -34,7 +34,10 @@ export async function withConnection<Result>(
   }
 }
 
-/** Whoever starts a flow holds its verifier, so a result sent anywhere else would hand them the user's account. */
+/**
+ * Accepts only the app's own return addresses. An attacker who starts a flow and receives its result elsewhere would
+ * get the user's account.
+ */
 function ownReturnAddress({ query, reply }: Call<'GET /auth/sso/start'>, site: string): string {
   const { returnTo = site + WEB_RETURN_PATH } = query;
   // In development Expo serves the page, from the one origin that CORS admits.

@@ -25,7 +25,7 @@ function findLinkedUser({ db, workspaceId }: Change, issuer: string, subject: st
     .executeTakeFirst();
 }
 
-/** Names a user only. The reason can hold a student's email, which the audit log does not keep. */
+/** The audit entry names at most a user. It omits the reason, which may contain a student's email. */
 export async function auditRefusal(change: Change, issuer: string, subject: string, ip: string): Promise<void> {
   const user = await findLinkedUser(change, issuer, subject);
   const summary = `Refused single sign-on for ${user?.name ?? `the provider's account ${subject}`} (${ip})`;
@@ -71,7 +71,7 @@ async function admit(change: Change, settings: Settings, claims: Claims, email: 
     .execute();
   const staff = listed.find(({ kind }) => kind === 'staff');
   if (staff?.userId) throw refusal(', and their directory record belongs to a user with another email');
-  // A claim does not outweigh the directory's word that someone is a student or has left.
+  // Whatever the provider claims, someone whom the directory lists as a student or as having left is refused.
   if (!staff?.active && (settings.admission === 'directory' || listed.length > 0)) {
     throw refusal(', and is not active staff in the directory');
   }
@@ -100,7 +100,10 @@ export async function resolveUser(change: Change, settings: Settings, claims: Cl
   return user.id;
 }
 
-/** For a provider that verifies no emails, and for an account that was deleted and made again there. */
+/**
+ * Lets an admin link a user to a subject. It is needed when the provider verifies no emails, or has recreated the
+ * account.
+ */
 export async function linkByHand(
   change: Change,
   { email, subject }: Received<'PUT /sso-links', 'body'>,

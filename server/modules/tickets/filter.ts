@@ -5,7 +5,7 @@ import { isUndefined, omitBy, uniq } from 'es-toolkit';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Tables } from '../../platform/database/tables';
-import { ticketRightsOf, type Viewer, visibleTickets, workedTickets } from './policy';
+import { ticketRightsOf, type TicketViewer, visibleTickets, workedTickets } from './policy';
 
 export type TicketFilter = Partial<Omit<TicketListQuery, 'cursor' | 'limit'>>;
 export type Condition = Expression<SqlBool>;
@@ -20,7 +20,7 @@ export const usersOfPerson = (personId: string) =>
   eb.selectFrom('users').select('users.id').where('users.personId', '=', personId);
 
 /** Matches only tickets that the user works, since a requester must not learn whom staff linked to a ticket. */
-const isAbout = (viewer: Viewer, personId: string) =>
+const isAbout = (viewer: TicketViewer, personId: string) =>
   eb.and([eb('tickets.personId', '=', personId), workedTickets(viewer)]);
 
 /** A filter as one user means it at this moment, in a form that a precompiled query can take. */

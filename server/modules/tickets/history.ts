@@ -24,7 +24,7 @@ interface FieldEdit<Field extends HistoryField> {
   to: TicketRow[(typeof FIELD_COLUMNS)[Field]];
   fromName?: string | null;
   toName?: string | null;
-  /** A move that nobody chose, which therefore conflicts with nothing. */
+  /** The change follows from another one, so it never counts as a conflict. */
   automatic?: boolean;
   outboxId?: string;
   /** Passed on to those who listen for a change of status. */

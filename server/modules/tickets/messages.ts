@@ -12,12 +12,15 @@ import { insertMessageRow, updateTicketRow } from './store';
 import { nextThreadTime } from './threadOrder';
 import { touchTicket } from './updates';
 
-/** A note never comes here: a new version or time would tell the requester that it exists. */
-async function advance(change: UserChange, ticket: SeenTicket): Promise<TicketRow> {
+/**
+ * Updates the ticket after a public reply. Notes skip this, as a new version or time would reveal them to the
+ * requester.
+ */
+async function afterPublicReply(change: UserChange, ticket: SeenTicket): Promise<TicketRow> {
   const patch = { version: ticket.version + 1, updatedAt: change.now };
   await updateTicketRow(change, ticket.id, patch);
   const to = statusAfterMessage(ticket, { internal: false, authorId: change.actor.id });
-  // A worker may set the status right after their reply, and must not conflict with it.
+  // Marked automatic, so that a status which the worker sets right after replying does not conflict with it.
   const moved = await setField(change, { ...ticket, ...patch }, { field: 'status', to, automatic: ticket.canWork });
   return ticket.status === 'resolved' && to === 'open' ? afterReopening(change, moved) : moved;
 }
@@ -32,7 +35,7 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
   const createdAt = await nextThreadTime(change, before);
   await insertMessageRow(change, { id, ticketId, authorId: actor.id, body, internal: flag(internal), createdAt });
   touchTicket(change, before, { internal });
-  const ticket = internal ? before : await advance(change, before);
+  const ticket = internal ? before : await afterPublicReply(change, before);
 
   const fromRequester = writesAsRequester(before, actor.id);
   await emit(change, 'ticket.messagePosted', { ticket, messageId: id, internal, fromRequester, byName: actor.name });

@@ -13,7 +13,7 @@ import type { TicketRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'tickets'>();
 
-/** All that the predicates ask of a user, in a form that a precompiled query can take. */
+/** What the predicates need to know of a user, as plain values that a precompiled query can take. */
 export const ticketRightsOf = (actor: Actor) => {
   const queues = workedQueues(actor);
   return {
@@ -26,19 +26,22 @@ export const ticketRightsOf = (actor: Actor) => {
   };
 };
 export type TicketRights = ReturnType<typeof ticketRightsOf>;
-export type Viewer = Actor | TicketRights;
+export type TicketViewer = Actor | TicketRights;
 
-const toRights = (viewer: Viewer) => ('worksAll' in viewer ? viewer : ticketRightsOf(viewer));
+const toRights = (viewer: TicketViewer) => ('worksAll' in viewer ? viewer : ticketRightsOf(viewer));
 
-function inWorkedQueueOrDelegated(viewer: Viewer): Expression<SqlBool> {
+function inWorkedQueueOrDelegated(viewer: TicketViewer): Expression<SqlBool> {
   const { worksAll, workedQueueIds, userId } = toRights(viewer);
   if (worksAll) return eb.lit(true);
   const delegated = eb('tickets.delegateId', '=', userId);
   return workedQueueIds.length === 0 ? delegated : eb.or([eb('tickets.queueId', 'in', workedQueueIds), delegated]);
 }
 
-/** Adds what holds for every ticket that a user may see to a `condition` that says why they may see it. */
-export function visibleBecause(viewer: Viewer, condition: Expression<SqlBool>): Expression<SqlBool> {
+/**
+ * The tickets that a user sees for `condition`, such as having asked for them. Adds the checks of workspace, module and
+ * confidentiality that always apply.
+ */
+export function visibleBecause(viewer: TicketViewer, condition: Expression<SqlBool>): Expression<SqlBool> {
   const { usesTickets, workspaceId, personId } = toRights(viewer);
   return eb.and([
     eb.lit(usesTickets),
@@ -49,8 +52,8 @@ export function visibleBecause(viewer: Viewer, condition: Expression<SqlBool>): 
 }
 
 /** These two predicates guard every read, list, count, search and file of a ticket. */
-export const workedTickets = (viewer: Viewer) => visibleBecause(viewer, inWorkedQueueOrDelegated(viewer));
-export const visibleTickets = (viewer: Viewer) =>
+export const workedTickets = (viewer: TicketViewer) => visibleBecause(viewer, inWorkedQueueOrDelegated(viewer));
+export const visibleTickets = (viewer: TicketViewer) =>
   visibleBecause(
     viewer,
     eb.or([inWorkedQueueOrDelegated(viewer), eb('tickets.requesterId', '=', toRights(viewer).userId)]),
@@ -65,9 +68,9 @@ export function whoSeesTicket(ticket: TicketRow, { workersOnly = false } = {}): 
   };
 }
 
-export const canWorkFlag = (viewer: Viewer) =>
+export const canWorkFlag = (viewer: TicketViewer) =>
   eb.case().when(inWorkedQueueOrDelegated(viewer)).then(eb.lit(1)).else(eb.lit(0)).end();
-export const canWorkColumn = (viewer: Viewer) => canWorkFlag(viewer).as('canWork');
+export const canWorkColumn = (viewer: TicketViewer) => canWorkFlag(viewer).as('canWork');
 
 export type SeenTicket = TicketRow & { canWork: boolean };
 

@@ -1,8 +1,8 @@
 import type { Db } from '../../platform/database/tables';
-import { canWorkColumn, type Viewer } from './policy';
+import { canWorkColumn, type TicketViewer } from './policy';
 
 /** Selects tickets with the names of their queue and users. The caller must add the visibility predicate. */
-export function selectTickets(db: Db, viewer: Viewer) {
+export function selectTickets(db: Db, viewer: TicketViewer) {
   return db
     .selectFrom('tickets')
     .leftJoin('queues', 'queues.id', 'tickets.queueId')

@@ -74,7 +74,7 @@ export async function stopStrandedTimers(change: Change, only: { ticketId?: stri
   }
 }
 
-/** The ticket of the user's own stopped timer, whose minutes were spent while they still worked it. */
+/** Finds the ticket of the user's stopped timer. They may log that time even though they no longer work the ticket. */
 export function ticketOfStoppedTimer({ db, actor }: Reading, ticketId: string, id: string) {
   return db
     .selectFrom('timers')
@@ -87,7 +87,7 @@ export function ticketOfStoppedTimer({ db, actor }: Reading, ticketId: string, i
     .executeTakeFirst();
 }
 
-/** Also for a timer whose start has not arrived yet. */
+/** Ends a timer, even one whose start is still on its way from an offline device. */
 export async function endTimer(change: UserChange, id: string): Promise<void> {
   const key = { id, userId: change.actor.id };
   await change.db

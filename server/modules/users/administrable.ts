@@ -8,7 +8,10 @@ export async function isAdmin({ db, workspaceId }: Change, userId: string): Prom
   return (await admins.select('users.id').where('users.id', '=', userId).executeTakeFirst()) !== undefined;
 }
 
-/** An admin counts only by a way in that is open and known to work for them, so an unanswered invitation does not. */
+/**
+ * Whether some admin has a password or has used single sign-on, and that method is on. An open invitation does not
+ * count.
+ */
 export async function isAdministrable({ db, workspaceId }: Change): Promise<boolean> {
   const admin = await usersWith(db, workspaceId, ADMINS.permission)
     .innerJoin('workspaces', 'workspaces.id', 'users.workspaceId')
@@ -33,7 +36,7 @@ export async function requireAdministrable(change: Change): Promise<void> {
   );
 }
 
-/** For when the provider changes: having come in through the old one proves nothing about the new. */
+/** Forgets who has used single sign-on, because success with the old provider proves nothing about a new one. */
 export async function forgetSingleSignOns({ db, workspaceId }: Change): Promise<void> {
   await db.updateTable('users').set({ lastSingleSignOnAt: null }).where('workspaceId', '=', workspaceId).execute();
 }

@@ -113,7 +113,8 @@ async function auditEdit(change: Change, before: ManagedUser, after: ManagedUser
 export async function editUser(change: Change, userId: string, edit: UserEdit): Promise<void> {
   const { db, workspaceId } = change;
   const before = await readUser(db, workspaceId, userId);
-  // Before the first admin has accepted their invitation, the command line must still be able to change them.
+  // Until the first admin accepts their invitation nobody can sign in, and the command line must still be able to edit
+  // them.
   const wasAdministrable = await isAdministrable(change);
   const wasAdmin = await isAdmin(change, userId);
   const { name = before.name, email = before.email, active = before.status !== 'deactivated' } = edit;

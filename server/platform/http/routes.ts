@@ -138,7 +138,7 @@ export function write<Key extends EndpointKey, Prepared = undefined, Outcome = v
     };
     try {
       const { outcome, repeated } = await applyOnce(call.platform, actor, receipt, async (change) => {
-        // A caller can hold back a body for minutes, and so outlast a sign-out or the loss of a role.
+        // Rights are checked again here, because a slow request body can arrive after a sign-out or the loss of a role.
         const present = await call.actorNow(change.db);
         requireAccess(present, access);
         return steps.apply({ ...change, actor: present }, { params, body, prepared });
