@@ -45,6 +45,7 @@ export function workbookOf(sheets: Record<string, (string | number)[][]>, number
   const each = (write: (name: string, at: number) => string) => Object.keys(sheets).map(write).join('');
   const parts = {
     '[Content_Types].xml': `<Types><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>`,
+    '_rels/.rels': `<Relationships><Relationship Id="w" Type="${OFFICE}/officeDocument/2006/relationships/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
     'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts></styleSheet>`,
     'xl/workbook.xml': `<workbook xmlns:r="${OFFICE}/officeDocument/2006/relationships"><sheets>${each((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="s${at}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, at) => `<Relationship Id="s${at}" Type="${OFFICE}/officeDocument/2006/relationships/worksheet" Target="worksheets/s${at}.xml"/>`)}</Relationships>`,

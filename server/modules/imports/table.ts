@@ -2,8 +2,9 @@ import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import type { ImportReport } from '@schooldesk/contract/imports/schemas';
 import { isEqual, maxBy } from 'es-toolkit';
 import { Problem } from '../../platform/problem';
-import { HEADER_WITHIN_LINES, type Line, readGrid, tooManyRows } from './grids';
+import { readGrid } from './grids';
 import { headingCounter, type Layout, mapColumns } from './headings';
+import { HEADER_WITHIN_LINES, type Line, tooManyRows } from './lines';
 
 /** A blank cell is absent here, just as a missing column is. */
 export type Values<Field extends string> = Partial<Record<Field, string>>;
