@@ -91,6 +91,7 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
     visits: [
       { route: 'administration' },
       { route: 'administration/workspace' },
+      { route: 'administration/limits' },
       { route: 'administration/queues' },
       { route: 'administration/hours' },
       { route: 'administration/requests' },

@@ -3,6 +3,7 @@ import type { EndpointTable } from '../api';
 import { MODULES } from '../permissions';
 import { foundingInput } from '../workspaces/inputs';
 import { workspaceSchema } from '../workspaces/schemas';
+import { userLimitsSchema } from './limits';
 
 export const workspaceSettingsInput = foundingInput.pick({ displayName: true, timeZone: true }).extend({
   enabledModules: z
@@ -18,5 +19,11 @@ export const administrationEndpoints = {
     summary: "Change the workspace's name, time zone and modules",
     body: workspaceSettingsInput,
     response: workspaceSchema,
+  },
+  'GET /user-limits': { summary: 'How much one user may add', response: userLimitsSchema },
+  'PATCH /user-limits': {
+    summary: 'Raise how much one user may add',
+    body: userLimitsSchema.partial(),
+    response: userLimitsSchema,
   },
 } satisfies EndpointTable;

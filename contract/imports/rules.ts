@@ -9,7 +9,13 @@ export type RowOutcome = (typeof ROW_OUTCOMES)[number];
 export const IMPORT_STAGES = ['reading', 'checking', 'saving'] as const;
 
 const MEGABYTE = 1024 * 1024;
-export const IMPORT_LIMITS = { rows: 200_000, bytes: 50 * MEGABYTE, unpackedBytes: 250 * MEGABYTE, sheets: 100, listedRows: 100 };
+export const IMPORT_LIMITS = {
+  rows: 200_000,
+  bytes: 50 * MEGABYTE,
+  unpackedBytes: 250 * MEGABYTE,
+  sheets: 100,
+  listedRows: 100,
+};
 export const TOO_LARGE = `This file is larger than ${IMPORT_LIMITS.bytes / MEGABYTE} MB. Split it, and import each part.`;
 
 /** With this in `Accept`, an import answers with one JSON line for each step, and its report in the last. */

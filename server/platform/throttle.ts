@@ -1,5 +1,6 @@
 import type { ExpressionBuilder } from 'kysely';
 import { surelyAgo } from './clock';
+import { precompiled } from './database/precompiled';
 import type { Db, Tables } from './database/tables';
 import type { Job } from './jobs';
 import { Problem } from './problem';
@@ -9,26 +10,49 @@ export interface Allowance {
   windowMs: number;
 }
 
-/** Counts a try in the database, so that the limit holds across servers. Call it outside the write that it guards. */
-export async function spendTry(db: Db, key: string, { tries, windowMs }: Allowance): Promise<void> {
-  const now = new Date().toISOString();
-  const fresh = { count: 1, resetAt: new Date(Date.now() + windowMs).toISOString() };
-  // Only a clock that was ahead can have set an end this far off.
-  const beyond = new Date(Date.now() + 2 * windowMs).toISOString();
-  await db
-    .deleteFrom('throttles')
-    .where('key', '=', key)
-    .where((eb) => eb('resetAt', '<=', now).or('resetAt', '>', beyond))
-    .execute();
-  const { count, resetAt } = await db
+type Use = { key: string; amount: number; now: string; resetAt: string; tooFarOff: string };
+
+const addUse = precompiled((db, { key, amount, now, resetAt, tooFarOff }: Use) =>
+  db
     .insertInto('throttles')
-    .values({ key, ...fresh })
-    .onConflict((conflict) => conflict.column('key').doUpdateSet((eb) => ({ count: eb('throttles.count', '+', 1) })))
-    .returning(['count', 'resetAt'])
-    .executeTakeFirstOrThrow();
-  if (count <= tries) return;
-  const minutes = Math.max(1, Math.ceil((Date.parse(resetAt) - Date.now()) / 60_000));
-  throw new Problem(429, 'throttled', `Too many tries. Try again in ${minutes} minute${minutes === 1 ? '' : 's'}.`);
+    .values({ key, count: amount, resetAt })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet((eb) => {
+        const hasEnded = eb('throttles.resetAt', '<=', now).or('throttles.resetAt', '>', tooFarOff);
+        return {
+          count: eb
+            .case()
+            .when(hasEnded)
+            .then(eb.ref('excluded.count'))
+            .else(eb('throttles.count', '+', amount))
+            .end(),
+          resetAt: eb.case().when(hasEnded).then(eb.ref('excluded.resetAt')).else(eb.ref('throttles.resetAt')).end(),
+        };
+      }),
+    )
+    .returning(['count', 'resetAt']),
+);
+
+/** Adds to a count that starts afresh once its window has passed. It is in the database, so it holds across servers. */
+export async function countUse(db: Db, key: string, windowMs: number, amount = 1) {
+  const after = (ms: number) => new Date(Date.now() + ms).toISOString();
+  // Only a clock that was ahead can have set an end two windows off.
+  const use = { key, amount, now: after(0), resetAt: after(windowMs), tooFarOff: after(2 * windowMs) };
+  const [counted = { count: amount, resetAt: use.resetAt }] = await addUse(db, use);
+  return counted;
+}
+
+/** Such as "5 minutes" or "3 hours". */
+export function timeUntil(instant: string): string {
+  const minutes = Math.max(1, Math.ceil((Date.parse(instant) - Date.now()) / 60_000));
+  const [count, unit] = minutes > 120 ? [Math.ceil(minutes / 60), 'hour'] : [minutes, 'minute'];
+  return count.toLocaleString('en', { style: 'unit', unit, unitDisplay: 'long' });
+}
+
+/** Call it outside the write that it guards, so that a try that fails still counts. */
+export async function spendTry(db: Db, key: string, { tries, windowMs }: Allowance): Promise<void> {
+  const { count, resetAt } = await countUse(db, key, windowMs);
+  if (count > tries) throw new Problem(429, 'throttled', `Too many tries. Try again in ${timeUntil(resetAt)}.`);
 }
 
 export async function forgetTries(db: Db, key: string): Promise<void> {

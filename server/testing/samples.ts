@@ -52,8 +52,10 @@ function fitting(schema: Schema, name: string, leaves: Leaves): fc.Arbitrary<unk
         maxLength: Math.max(schema.minItems ?? 0, Math.min(schema.maxItems ?? 2, 2)),
       });
     case 'integer':
-    case 'number':
-      return fc.integer({ min: Math.max(schema.minimum ?? 1, 1), max: Math.min(schema.maximum ?? 50, 50) });
+    case 'number': {
+      const min = Math.max(schema.minimum ?? 1, 1);
+      return fc.integer({ min, max: Math.min(schema.maximum ?? Infinity, min + 49) });
+    }
     case 'boolean':
       return fc.boolean();
     case 'null':

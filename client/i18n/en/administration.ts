@@ -11,6 +11,15 @@ export const administrationStrings = defineStrings('administration', {
     modules: 'Modules',
     modulesHint: 'A module that is off is hidden from everyone. Its records are kept.',
   },
+  limits: {
+    title: 'Limits',
+    description: 'How much one user may add',
+    eachUser: 'For each user',
+    hint: 'These stop a runaway script. Work that is held back stays on its device, and is sent once there is room.',
+    newRecordsAnHour: 'New tickets and requests an hour',
+    repliesAnHour: 'Replies an hour',
+    fileGigabytesADay: 'GB of files a day',
+  },
   modules: {
     tickets: 'Tickets',
     requests: 'Requests',

@@ -2,12 +2,14 @@ import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
 import { administrationStrings } from '@/i18n/en/administration';
 import { AdministrationScreen } from './screens/AdministrationScreen';
+import { UserLimitsScreen } from './screens/UserLimitsScreen';
 import { WorkspaceScreen } from './screens/WorkspaceScreen';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {
     Administration: undefined;
     WorkspaceSettings: undefined;
+    UserLimits: undefined;
   }
 }
 
@@ -18,6 +20,13 @@ export const feature: Feature = {
       name: 'WorkspaceSettings',
       path: 'administration/workspace',
       component: WorkspaceScreen,
+      access: ADMINS,
+      parent: 'Administration',
+    },
+    {
+      name: 'UserLimits',
+      path: 'administration/limits',
+      component: UserLimitsScreen,
       access: ADMINS,
       parent: 'Administration',
     },
@@ -37,6 +46,14 @@ export const feature: Feature = {
       icon: 'business-outline',
       placement: 'administration',
       order: 1,
+    },
+    {
+      screen: 'UserLimits',
+      label: administrationStrings.t('limits.title'),
+      description: administrationStrings.t('limits.description'),
+      icon: 'speedometer-outline',
+      placement: 'administration',
+      order: 95,
     },
   ],
 };

@@ -61,6 +61,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /ticket-counts': ['ticketCounts', 'queues', overdueCount],
   'GET /ticket-locations': [],
   'GET /ticket-settings': ['settings'],
+  'GET /user-limits': ['settings'],
   'GET /requesters': [],
   'GET /saved-replies': ['savedReplies'],
   'GET /timer': ['timer'],

@@ -6,6 +6,7 @@ import type { ServerModule } from '../../platform/module';
 import { found } from '../../platform/problem';
 import { audit } from '../audit';
 import { findWorkspace, updateWorkspace } from '../workspaces';
+import { userLimitRoutes } from './userLimitRoutes';
 
 export const administrationModule: ServerModule = {
   routes: [
@@ -20,5 +21,6 @@ export const administrationModule: ServerModule = {
       },
       answer: async ({ db, actor }) => found(await findWorkspace(db, 'id', actor.workspaceId), 'Workspace'),
     }),
+    ...userLimitRoutes,
   ],
 };

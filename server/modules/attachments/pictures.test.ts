@@ -53,6 +53,28 @@ describe('a photo', () => {
     bytes.writeUInt16BE(20_000, frame + 7);
     expect((await send('huge.jpg', bytes)).file).toMatchObject({ status: 413, code: 'too_many_pixels' });
   });
+
+  it('that would take too much memory to decode is refused, though its pixels are within the limit', async () => {
+    const bytes = await plainPicture(16, 16).jpeg({ progressive: true }).toBuffer();
+    const frame = bytes.indexOf(Buffer.from([0xff, 0xc2]));
+    bytes.writeUInt16BE(10_000, frame + 5);
+    bytes.writeUInt16BE(10_000, frame + 7);
+    expect((await send('huge.jpg', bytes)).file).toMatchObject({
+      status: 413,
+      detail: expect.stringMatching(/not progressive/),
+    });
+  });
+
+  it("does not wait behind another user's pictures", async () => {
+    const [large, small] = await Promise.all([4000, 40].map((edge) => plainPicture(edge, edge).png().toBuffer()));
+    const theirs = await openTicket(desk, 'technician');
+    const finished = [];
+    const sendAs = (who, id, bytes) => upload(desk.as(who), { parentId: id }, { bytes }).then(() => finished.push(who));
+    const crowd = [1, 2, 3, 4].map(() => sendAs('technician', theirs, large));
+    await Promise.race(crowd);
+    await Promise.all([...crowd, sendAs('requester', parentId, small)]);
+    expect(finished.at(-1)).toBe('technician');
+  });
 });
 
 describe('a picture that cannot be shown', () => {

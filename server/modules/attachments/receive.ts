@@ -4,7 +4,7 @@ import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES, safeFileName } from '@schooldesk/co
 import { type UploadFields, uploadFieldsInput } from '@schooldesk/contract/attachments/schemas';
 import type { FastifyRequest } from 'fastify';
 import { flawInInput } from '../../platform/http/inputGuard';
-import type { Platform } from '../../platform/platform';
+import type { UserCall } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
 import { contentPath, writePart } from './disk';
 import { finishContent, type StoredContent } from './store';
@@ -62,9 +62,13 @@ function parseFields(values: Record<string, unknown>): UploadFields {
 }
 
 /** Streams the request's file to disk under `storageKey`. */
-export async function receiveUpload(platform: Platform, request: FastifyRequest, storageKey: string): Promise<Upload> {
+export async function receiveUpload(
+  { platform, request, actor }: UserCall<'POST /attachments'>,
+  storageKey: string,
+): Promise<Upload> {
   const { values, file } = await readParts(request, contentPath(platform.filesDir, storageKey)).catch(blameSender);
   const fields = parseFields(values);
-  const content = await finishContent(platform, storageKey, safeFileName(fields.fileName ?? file.name ?? ''));
+  const fileName = safeFileName(fields.fileName ?? file.name ?? '');
+  const content = await finishContent(platform, { storageKey, fileName, uploadedBy: actor.id });
   return { fields, content, digest: file.digest };
 }

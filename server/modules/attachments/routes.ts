@@ -1,5 +1,6 @@
 import { read, type Route, SIGNED_IN, write } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
+import { countAgainstLimit } from '../../platform/userLimits';
 import { contentPath, thumbnailPath } from './disk';
 import { sendDownload } from './download';
 import { eraseIfLoose } from './looseFiles';
@@ -9,12 +10,18 @@ import { receiveUpload } from './receive';
 import { addAttachment, removeAttachment } from './service';
 import { reserveStorage } from './store';
 
+/** Each file takes a row and a place on disk, however small it is. */
+const LEAST_COUNTED_KILOBYTES = 100;
+
 const uploadTo = (rules: FileRules, storageKey: string) =>
   write('POST /attachments', SIGNED_IN, {
-    prepare: ({ platform, request }) => receiveUpload(platform, request, storageKey),
+    prepare: (call) => receiveUpload(call, storageKey),
     payload: ({ fields, content, digest }) => ({ ...fields, fileName: content.fileName, digest }),
-    apply: (change, { prepared: { fields, content } }) =>
-      addAttachment(change, rules[fields.parentType], fields, content),
+    async apply(change, { prepared: { fields, content } }) {
+      const kilobytes = Math.max(Math.ceil(content.sizeBytes / 1024), LEAST_COUNTED_KILOBYTES);
+      await countAgainstLimit(change, 'fileGigabytesADay', kilobytes);
+      return addAttachment(change, rules[fields.parentType], fields, content);
+    },
     answer: async (call, id: string) => (await visibleAttachment(call, rules, id)).attachment,
   });
 

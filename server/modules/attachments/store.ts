@@ -34,14 +34,13 @@ export async function reserveStorage({ db }: Platform): Promise<string> {
 /** Finds out what the bytes written under a key are and publishes them: a photo cleaned, a picture with its thumbnail. */
 export async function finishContent(
   { filesDir }: Platform,
-  storageKey: string,
-  fileName: string,
+  { storageKey, fileName, uploadedBy }: Pick<Attachment, 'storageKey' | 'fileName' | 'uploadedBy'>,
 ): Promise<StoredContent> {
   const file = contentPath(filesDir, storageKey);
   const { size } = await stat(partPath(file));
   if (size === 0) throw Problem.invalid('file', 'This file is empty.');
   const sniffed = await sniffType(partPath(file), fileName);
-  const picture = isPictureType(sniffed) ? await readPicture(partPath(file), sniffed) : undefined;
+  const picture = isPictureType(sniffed) ? await readPicture(partPath(file), sniffed, uploadedBy) : undefined;
   if (picture) {
     const thumbnail = thumbnailPath(filesDir, storageKey);
     await writePart(thumbnail, [picture.thumbnail]);

@@ -1,43 +1,65 @@
 import { PassThrough, Readable } from 'node:stream';
 import { IMPORTS, type ImportSubject, PROGRESS_TYPE } from '@schooldesk/contract/imports/rules';
-import type { ImportEvent } from '@schooldesk/contract/imports/schemas';
+import type { ImportEvent, ImportReport } from '@schooldesk/contract/imports/schemas';
 import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { EDITS_PEOPLE, READS_PEOPLE } from '@schooldesk/contract/people/rules';
+import { memoize } from 'es-toolkit';
 import type { FastifyError } from 'fastify';
 import { requireAccess } from '../../platform/actor';
 import { transact } from '../../platform/change';
 import { CSV_TYPE } from '../../platform/csv';
 import { toProblem } from '../../platform/http/problems';
 import { read, type UserCall } from '../../platform/http/routes';
+import { Problem } from '../../platform/problem';
+import { slots } from '../../platform/slots';
 import { audit } from '../audit';
 import { exportAssets, exportPeople } from './exports';
+import type { OnProgress } from './run';
 import { runInBackground } from './runInBackground';
 import { receiveFiles } from './upload';
 
-async function upload(call: UserCall<'POST /imports/people'>, subject: ImportSubject) {
-  const { platform, actor, request, reply, query } = call;
-  requireAccess(actor, subject === 'assets' ? EDITS_ASSETS : EDITS_PEOPLE);
-  const job = {
-    ...query,
-    ...(await receiveFiles(request)),
-    subject,
-    workspaceId: actor.workspaceId,
-    actorId: actor.id,
-  };
-  if (request.headers.accept !== PROGRESS_TYPE) return runInBackground(platform, job);
+type Upload = UserCall<'POST /imports/people'>;
 
-  // Progress travels in the answer itself, so no server has to remember a running import.
+/** Progress travels in the answer itself, so no server has to remember a running import. */
+async function sendProgress({ request, reply }: Upload, run: (onProgress: OnProgress) => Promise<ImportReport>) {
   const events = new PassThrough();
   const send = (event: ImportEvent) => void events.write(`${JSON.stringify(event)}\n`);
-  void runInBackground(platform, job, (progress) => send({ progress }))
-    .then((report) => send({ report }))
-    .catch((error: FastifyError) => {
-      const { status, code, detail, errors } = toProblem(error);
-      if (status >= 500) request.log.error({ err: error }, 'import failed');
-      send({ problem: { status, code, detail, errors } });
-    })
-    .finally(() => events.end());
-  return reply.type(PROGRESS_TYPE).header('x-accel-buffering', 'no').send(events);
+  void reply.type(PROGRESS_TYPE).header('x-accel-buffering', 'no').send(events);
+  try {
+    send({ report: await run((progress) => send({ progress })) });
+  } catch (error) {
+    const { status, code, detail, errors } = toProblem(error as FastifyError);
+    if (status >= 500 && !(error instanceof Problem)) request.log.error({ err: error }, 'import failed');
+    send({ problem: { status, code, detail, errors } });
+  }
+  events.end();
+}
+
+/** A file is not read before its turn, so an import that waits holds no memory. */
+const importTurnOf = memoize((_workspaceId: string) => slots(1));
+
+async function upload(call: Upload, subject: ImportSubject) {
+  const { platform, actor, request, reply, query } = call;
+  requireAccess(actor, subject === 'assets' ? EDITS_ASSETS : EDITS_PEOPLE);
+  const abandoned = new AbortController();
+  const abandon = () => abandoned.abort(new Problem(400, 'import_abandoned', 'The import was ended by its caller.'));
+  reply.raw.once('close', abandon);
+
+  const report = await importTurnOf(actor.workspaceId)(async () => {
+    const files = await receiveFiles(request, reply);
+    const job = { ...query, ...files, subject, workspaceId: actor.workspaceId, actorId: actor.id };
+    const run = (tell?: OnProgress) =>
+      runInBackground(platform, job, {
+        signal: abandoned.signal,
+        onProgress(progress) {
+          // A caller who has seen it saving counts on that.
+          if (progress.stage === 'saving') reply.raw.off('close', abandon);
+          tell?.(progress);
+        },
+      });
+    return request.headers.accept === PROGRESS_TYPE ? sendProgress(call, run) : run();
+  });
+  return report ?? reply;
 }
 
 async function download(call: UserCall<'GET /exports/assets'>, subject: ImportSubject) {

@@ -1,15 +1,15 @@
 import { IMPORT_LIMITS, TOO_LARGE } from '@schooldesk/contract/imports/rules';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Problem } from '../../platform/problem';
 
 const PARTS = { files: 2, fields: 0, fileSize: IMPORT_LIMITS.bytes };
 const MULTIPART_OVERHEAD = 10_000;
+const STALLED_AFTER_MS = 60_000;
 
 const tooLarge = () => new Problem(413, 'too_large', TOO_LARGE);
 const malformed = () => Problem.invalid('file', 'Send the file as the multipart part "file". Options go in the query.');
 
-/** The files stay in memory, since they may hold passwords. */
-export async function receiveFiles(request: FastifyRequest): Promise<{ file: Buffer; roles?: Buffer }> {
+async function readParts(request: FastifyRequest): Promise<{ file: Buffer; roles?: Buffer }> {
   if (Number(request.headers['content-length']) > PARTS.files * PARTS.fileSize + MULTIPART_OVERHEAD) throw tooLarge();
   const files = new Map<string, Buffer>();
   try {
@@ -20,4 +20,14 @@ export async function receiveFiles(request: FastifyRequest): Promise<{ file: Buf
   const file = files.get('file');
   if (!file) throw malformed();
   return { file, roles: files.get('roles') };
+}
+
+/** The files stay in memory, since they may hold passwords. Other imports wait, so a stalled upload is cut off. */
+export async function receiveFiles(request: FastifyRequest, reply: FastifyReply) {
+  // The parser would wait for ever on a caller who has left already.
+  if (request.raw.destroyed) throw malformed();
+  reply.raw.setTimeout(STALLED_AFTER_MS, () => {
+    if (!request.raw.complete) reply.raw.destroy();
+  });
+  return readParts(request);
 }

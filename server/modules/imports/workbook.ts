@@ -22,7 +22,8 @@ function padsNumbers(bytes: Buffer): boolean {
   return styles !== undefined && /formatCode="(?:&quot;[^&]*&quot;|\\.)*00/.test(strFromU8(styles));
 }
 
-const cellText = (cell: unknown) => (cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '').trim());
+const cellText = (cell: unknown) =>
+  cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '').trim();
 
 async function sheetNames(bytes: Buffer): Promise<string[]> {
   const names: string[] = [];
@@ -56,7 +57,8 @@ export async function readWorkbook(bytes: Buffer, judge: Judge): Promise<Line[]>
     );
   }
   const names = await sheetNames(bytes);
-  if (names.length > IMPORT_LIMITS.sheets) throw tooLarge(`This workbook has more than ${IMPORT_LIMITS.sheets} sheets.`);
+  if (names.length > IMPORT_LIMITS.sheets)
+    throw tooLarge(`This workbook has more than ${IMPORT_LIMITS.sheets} sheets.`);
   const sheets = [];
   for (const name of names) {
     const lines = await readSheet(bytes, name, judge);
@@ -65,5 +67,8 @@ export async function readWorkbook(bytes: Buffer, judge: Judge): Promise<Line[]>
   const tables = sheets.filter(({ score }) => score > 1);
   if (tables.length <= 1) return maxBy(sheets, ({ score }) => score)?.lines ?? [];
   const listed = tables.map(({ name }) => `"${name}"`).join(', ');
-  throw Problem.invalid('file', `Several sheets look like a list to import: ${listed}. Save each as a file of its own.`);
+  throw Problem.invalid(
+    'file',
+    `Several sheets look like a list to import: ${listed}. Save each as a file of its own.`,
+  );
 }

@@ -2,6 +2,7 @@ import { REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import { ROUTES_REQUESTS, SUBMITS_REQUESTS, USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
+import { countAgainstLimit } from '../../platform/userLimits';
 import { addComment, readComment } from './comments';
 import { cancelRequest, decideRequest } from './decide';
 import { readRequest } from './detail';
@@ -26,7 +27,10 @@ export const requestRoutes = [
   read('GET /request-counts', USES_REQUESTS, async (call) => ({ awaiting: await countAwaiting(call) })),
 
   write('POST /requests', SUBMITS_REQUESTS, {
-    apply: (change, { body }) => submitRequest(change, body),
+    async apply(change, { body }) {
+      await countAgainstLimit(change, 'newRecordsAnHour');
+      return submitRequest(change, body);
+    },
     answer: readRequest,
   }),
 
@@ -41,7 +45,10 @@ export const requestRoutes = [
   }),
 
   write('POST /requests/:id/comments', USES_REQUESTS, {
-    apply: (change, { params, body }) => addComment(change, params.id, body),
+    async apply(change, { params, body }) {
+      await countAgainstLimit(change, 'repliesAnHour');
+      return addComment(change, params.id, body);
+    },
     answer: (call, commentId) => readComment(call, call.params.id, commentId),
   }),
 

@@ -6,6 +6,7 @@ import {
 } from '@schooldesk/contract/tickets/rules';
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
+import { countAgainstLimit } from '../../platform/userLimits';
 import { audit } from '../audit';
 import { readCounts } from './counts';
 import { createTicket } from './create';
@@ -37,12 +38,18 @@ export const ticketRoutes = [
   })),
 
   write('POST /tickets', USES_TICKETS, {
-    apply: (change, { body }) => createTicket(change, body),
+    async apply(change, { body }) {
+      await countAgainstLimit(change, 'newRecordsAnHour');
+      return createTicket(change, body);
+    },
     answer: readTicket,
   }),
 
   write('POST /tickets/:id/messages', USES_TICKETS, {
-    apply: (change, { params, body }) => postMessage(change, params.id, body),
+    async apply(change, { params, body }) {
+      await countAgainstLimit(change, 'repliesAnHour');
+      return postMessage(change, params.id, body);
+    },
     answer: (call, messageId) => readMessage(call, call.params.id, messageId),
     current: ticketInPath,
   }),
