@@ -15,7 +15,7 @@ export const notificationSchema = z.object({
   read: z.boolean(),
   createdAt: instant,
   /** On a row that stands for several items of one queue. Its `id`, `recordId` and time are the newest one's. */
-  burst: z.object({ queueId: id, ids: z.array(id) }).optional(),
+  burst: z.object({ queueId: id, ids: z.array(id), recordIds: z.array(id) }).optional(),
 });
 export type InboxItem = z.infer<typeof notificationSchema>;
 

@@ -19,7 +19,7 @@ const emptyInboxes = () => desk.platform.db.deleteFrom('notifications').execute(
 
 test('a burst is one row that leads to its queue, and reading it reads its items alone', async () => {
   await emptyInboxes();
-  await report(12);
+  const reported = await report(12);
   const urgent = await insert({ priority: 'urgent' });
   const [, burst] = (await page('fold=true&limit=5')).items;
   expect(await titles('fold=true&limit=5')).toEqual([
@@ -27,6 +27,7 @@ test('a burst is one row that leads to its queue, and reading it reads its items
     '12 new tickets in IT Support',
   ]);
   expect(burst.burst.queueId).toBe(desk.queueIds['IT Support']);
+  expect(burst.burst.recordIds).toEqual(reported.map(({ id }) => id).reverse());
   expect(await titles()).toHaveLength(13);
 
   await insert();

@@ -2,6 +2,7 @@ import { BURST } from '@schooldesk/contract/notifications/rules';
 import type { InboxItem, InboxQuery } from '@schooldesk/contract/notifications/schemas';
 import { headlineOf } from '@schooldesk/contract/requests/answers';
 import type { Answers } from '@schooldesk/contract/requests/definition';
+import { uniq } from 'es-toolkit';
 import type { Expression, InferResult, SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Reading } from '../../../platform/change';
@@ -52,14 +53,14 @@ const SUBJECTS_SHOWN = 3;
 
 function toBurst(items: [Stored, ...Stored[]]): InboxItem {
   const [newest] = items;
-  const subjects = new Set(items.map(({ subject }) => subject));
-  const ticketCount = new Set(items.map(({ recordId }) => recordId)).size;
-  const title = ticketCount > 1 && BURST_TITLES[newest.type]?.(ticketCount, newest.queueName ?? '');
+  const subjects = uniq(items.map(({ subject }) => subject));
+  const recordIds = uniq(items.map(({ recordId }) => recordId));
+  const title = recordIds.length > 1 && BURST_TITLES[newest.type]?.(recordIds.length, newest.queueName ?? '');
   return {
     ...toItem(newest),
     ...(title && { title }),
-    subject: [...subjects].slice(0, SUBJECTS_SHOWN).join(', '),
-    burst: { queueId: newest.scope, ids: items.map(({ id }) => id) },
+    subject: subjects.slice(0, SUBJECTS_SHOWN).join(', '),
+    burst: { queueId: newest.scope, ids: items.map(({ id }) => id), recordIds },
   };
 }
 
