@@ -10,7 +10,7 @@ export function unreachable(cause: unknown): never {
   throw new OfflineError({ cause });
 }
 
-type RawRequest = Pick<RequestInit, 'method' | 'body'> & { headers?: Record<string, string> };
+type RawRequest = Pick<RequestInit, 'method' | 'body' | 'signal'> & { headers?: Record<string, string> };
 
 /** A request whose answer is not one JSON document. It throws as `api` does. */
 export function fetchRaw(url: string, { headers, ...init }: RawRequest = {}): Promise<Response> {

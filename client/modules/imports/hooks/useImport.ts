@@ -2,7 +2,7 @@ import type { ImportSubject } from '@schooldesk/contract/imports/rules';
 import type { ImportProgress } from '@schooldesk/contract/imports/schemas';
 import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useRefresh } from '@/sync';
@@ -12,10 +12,15 @@ import { chooseFile, sendImport, type ChosenFile, type ImportInput } from '../se
 export function useImport(subject: ImportSubject) {
   const refresh = useRefresh();
   const [progress, setProgress] = useState<ImportProgress>();
+  // Imports take turns on the server, so a preview that nobody waits for is ended.
+  const previewing = useRef<AbortController>(undefined);
+  useEffect(() => () => previewing.current?.abort(), []);
   const run = useMutation({
     mutationFn: (input: ImportInput & { dryRun: boolean }) => {
       setProgress(undefined);
-      return sendImport(subject, input, setProgress);
+      previewing.current?.abort();
+      previewing.current = input.dryRun ? new AbortController() : undefined;
+      return sendImport(subject, input, setProgress, previewing.current?.signal);
     },
     onSuccess: ({ applied }) => void (applied && refresh()),
     gcTime: 0,

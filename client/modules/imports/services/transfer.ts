@@ -41,12 +41,16 @@ export async function sendImport(
   subject: ImportSubject,
   { file, roles, kind, dryRun }: ImportInput & { dryRun: boolean },
   onProgress: (progress: ImportProgress) => void,
+  signal?: AbortSignal,
 ): Promise<ImportReport> {
   const body = new FormData();
   body.append('file', file.part, file.name);
   if (roles) body.append('roles', roles.part, roles.name);
   const url = urlOf(serverUrl(), `POST /imports/${subject}`, { query: { dryRun, kind } });
-  return readEvents(await fetchRaw(url, { method: 'POST', body, headers: { accept: PROGRESS_TYPE } }), onProgress);
+  return readEvents(
+    await fetchRaw(url, { method: 'POST', body, signal, headers: { accept: PROGRESS_TYPE } }),
+    onProgress,
+  );
 }
 
 export const saveExport = (subject: ImportSubject) => downloadCsv(`GET /exports/${subject}`, subject);
