@@ -1,7 +1,7 @@
 import type { Decision } from '@schooldesk/contract/requests/inputs';
 import { emit, type UserChange } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
-import { isDecider } from './deciders';
+import { isDecider, loadApprovers } from './deciders';
 import { addEvent, moveRequest, saveRequest } from './history';
 import { openLinkedTicket } from './linkedTicket';
 import { askedIdsOf } from './asking';
@@ -26,7 +26,7 @@ export async function decideRequest(change: UserChange, id: string, { decision, 
     .selectFrom('requests')
     .select('id')
     .where('id', '=', id)
-    .where(isDecider(db, workspaceId, actor.id))
+    .where(isDecider(await loadApprovers(db, workspaceId), actor))
     .executeTakeFirst();
   if (!entitled) throw Problem.forbidden();
   await refuseIfSettled(change, request);

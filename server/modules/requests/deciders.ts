@@ -1,53 +1,87 @@
 import type { Permission } from '@schooldesk/contract/permissions';
+import { REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { Deciders } from '@schooldesk/contract/requests/schemas';
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { groupBy, uniqBy } from 'es-toolkit';
+import { sql, type SqlBool } from 'kysely';
+import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { usersWith } from '../users';
 
-// The conditions here are about the rows of `requests` and `users` in the query that holds them.
+// A request waits for the first group that has someone impartial: its type's team, then the admins. Failing that, an
+// admin decides their own. This is worked out on every read, so it follows changes of teams, roles and accounts.
+// The conditions here are about the row of `requests` in the query that holds them.
 
-const isRequester = sql<SqlBool>`users.id = requests."requesterId"`;
-const isImpartial = sql<SqlBool>`users.id != requests."requesterId"
-  and users."personId" not in (coalesce(requests."personId", ''), coalesce(requests."hiddenFromPersonId", ''))`;
-
-export const approvingTeamId = sql<string | null>`(select "teamId" from "requestWorkflows" as workflow
-  where workflow."workspaceId" = requests."workspaceId" and workflow.type = requests.type)`;
-const isOnApprovingTeam = sql<SqlBool>`exists (select 1 from "teamMembers"
-  where "userId" = users.id and "teamId" = ${approvingTeamId})`;
-
-const anyone = (condition: Expression<SqlBool>) => sql<SqlBool>`exists (select 1 from users where ${condition})`;
-
-/**
- * A request waits for the first of these groups that has anyone in it. That is worked out on every read, so it follows
- * changes of teams, roles and accounts.
- */
-function groups(db: Db, workspaceId: string) {
-  // A subquery that does not mention the request is run once, however many requests there are.
-  const holds = (permission: Permission) =>
-    sql`users.id in ${usersWith(db, workspaceId, permission).select('users.id')}`;
-  return {
-    team: sql<SqlBool>`${holds('requests.decide')} and ${isImpartial} and ${isOnApprovingTeam}`,
-    admins: sql<SqlBool>`${holds('requests.oversee')} and ${isImpartial}`,
-    requester: sql<SqlBool>`${holds('requests.oversee')} and ${isRequester}`,
-  };
+interface Approver {
+  id: string;
+  personId: string;
 }
 
-export function decidingGroup(db: Db, workspaceId: string) {
-  const { team, admins, requester } = groups(db, workspaceId);
-  return sql<Deciders>`case when ${anyone(team)} then 'team' when ${anyone(admins)} then 'admins'
-    when ${anyone(requester)} then 'requester' else 'nobody' end`;
+export type Approvers = Partial<Record<RequestType | 'admins', Approver[]>>;
+
+const selectApprovers = precompiled((db, { workspaceId }: { workspaceId: string }) => {
+  const holding = (permission: Permission) =>
+    usersWith(db, workspaceId, permission).select(['users.id', 'users.personId']);
+  return holding('requests.oversee')
+    .select(sql<keyof Approvers>`'admins'`.as('group'))
+    .unionAll(
+      holding('requests.decide')
+        .innerJoin('teamMembers', 'teamMembers.userId', 'users.id')
+        .innerJoin('requestWorkflows', 'requestWorkflows.teamId', 'teamMembers.teamId')
+        .select('requestWorkflows.type as group'),
+    );
+});
+
+/** Read ahead of the requests, so that judging each of those is a few comparisons. */
+export async function loadApprovers(db: Db, workspaceId: string): Promise<Approvers> {
+  return groupBy(await selectApprovers(db, { workspaceId }), ({ group }) => group);
 }
 
-function decides(db: Db, workspaceId: string) {
-  const { team, admins, requester } = groups(db, workspaceId);
-  return sql<SqlBool>`(case when ${team} then true
-    when ${admins} then not ${anyone(team)}
-    when ${requester} then not (${anyone(team)} or ${anyone(admins)}) else false end)`;
+const includes = (group: Approver[] | undefined, user: Approver) => group?.some(({ id }) => id === user.id) ?? false;
+
+/** The types whose team the user is on. */
+export const typesOfTeams = (approvers: Approvers, user: Approver) =>
+  REQUEST_TYPES.filter((type) => includes(approvers[type], user));
+
+const isRequester = ({ id }: Approver) => sql<SqlBool>`requests."requesterId" = ${id}`;
+const isImpartial = ({ id, personId }: Approver) => sql<SqlBool>`(requests."requesterId" != ${id}
+  and coalesce(requests."personId", '') != ${personId} and coalesce(requests."hiddenFromPersonId", '') != ${personId})`;
+
+/** A request names at most this many users, so a larger group always has someone impartial. */
+const MOST_INVOLVED = 3;
+
+function anyone(group: Approver[] = [], condition = isImpartial) {
+  if (group.length > MOST_INVOLVED) return sql.lit(true);
+  return group.length === 0 ? sql.lit(false) : sql<SqlBool>`(${sql.join(group.map(condition), sql` or `)})`;
 }
+
+function teamCanDecide(approvers: Approvers) {
+  const cases = REQUEST_TYPES.map((type) => sql`when ${sql.lit(type)} then ${anyone(approvers[type])}`);
+  return sql<SqlBool>`(case requests.type ${sql.join(cases, sql` `)} end)`;
+}
+
+export const decidingGroup = (approvers: Approvers) => sql<Deciders>`case
+  when ${teamCanDecide(approvers)} then 'team' when ${anyone(approvers.admins)} then 'admins'
+  when ${anyone(approvers.admins, isRequester)} then 'requester' else 'nobody' end`;
 
 /** Says nothing of the status, so that someone who comes too late is told that, and not that they may not. */
-export const isDecider = (db: Db, workspaceId: string, userId: string) =>
-  anyone(sql`users.id = ${userId} and ${decides(db, workspaceId)}`);
+export function isDecider(approvers: Approvers, user: Approver) {
+  const types = typesOfTeams(approvers, user);
+  const inTeam =
+    types.length === 0
+      ? sql.lit(false)
+      : sql<SqlBool>`(requests.type in (${sql.join(types)}) and ${isImpartial(user)})`;
+  if (!includes(approvers.admins, user)) return inTeam;
+  return sql<SqlBool>`(${inTeam} or not ${teamCanDecide(approvers)}
+    and (${isImpartial(user)} or ${isRequester(user)} and not ${anyone(approvers.admins)}))`;
+}
+
+/** The types of which the user may have to decide a request. */
+export const decidableTypes = (approvers: Approvers, user: Approver) =>
+  REQUEST_TYPES.filter(
+    (type) =>
+      includes(approvers[type], user) ||
+      (includes(approvers.admins, user) && (approvers[type]?.length ?? 0) <= MOST_INVOLVED),
+  );
 
 /** A query for the ids of everyone whose roles let them decide requests of some type. */
 export function allApprovers(db: Db, workspaceId: string) {
@@ -57,13 +91,18 @@ export function allApprovers(db: Db, workspaceId: string) {
 }
 
 /** The deciders of one submitted request, or of all of them. */
-export function listDeciders(db: Db, workspaceId: string, requestId?: string) {
-  const query = db
-    .selectFrom(['requests', 'users'])
-    .select(['requests.id as requestId', 'users.id as userId'])
-    .where('requests.workspaceId', '=', workspaceId)
-    .where('requests.status', '=', 'submitted')
-    .where('users.id', 'in', allApprovers(db, workspaceId))
-    .where(decides(db, workspaceId));
-  return (requestId ? query.where('requests.id', '=', requestId) : query).execute();
+export async function listDeciders(db: Db, workspaceId: string, requestId?: string) {
+  const approvers = await loadApprovers(db, workspaceId);
+  const pairs = [];
+  for (const user of uniqBy(Object.values(approvers).flat(), ({ id }) => id)) {
+    const requests = await db
+      .selectFrom('requests')
+      .select('id')
+      .where((eb) => eb.and(requestId ? { id: requestId } : { workspaceId }))
+      .where('status', '=', 'submitted')
+      .where(isDecider(approvers, user))
+      .execute();
+    for (const { id } of requests) pairs.push({ requestId: id, userId: user.id });
+  }
+  return pairs;
 }

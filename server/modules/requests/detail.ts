@@ -1,11 +1,12 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
+import { sql } from 'kysely';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { listAttachments } from '../attachments';
 import { listComments } from './comments';
-import { approvingTeamId } from './deciders';
+import { loadApprovers } from './deciders';
 import { listHandedOut, listToCollect } from './devices';
 import { selectRequests, toRequest } from './list';
 import { parseRequest } from './policy';
@@ -46,9 +47,11 @@ function findTicket(db: Db, id: string | null) {
 
 export async function readRequest(reading: Reading, id: string): Promise<RequestDetail> {
   const { db, actor } = reading;
-  const teamName = db.selectFrom('teams').select('teams.name').where('teams.id', '=', approvingTeamId);
+  const teamName = sql<string | null>`(select name from teams join "requestWorkflows" as workflow on "teamId" = teams.id
+    where workflow."workspaceId" = requests."workspaceId" and workflow.type = requests.type)`;
+  const approvers = await loadApprovers(db, actor.workspaceId);
   const row = found(
-    await selectRequests(reading).select(teamName.as('teamName')).where('requests.id', '=', id).executeTakeFirst(),
+    await selectRequests(reading, approvers, [id]).select(teamName.as('teamName')).executeTakeFirst(),
     'Request',
   );
   const request = parseRequest(row);

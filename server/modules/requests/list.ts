@@ -1,33 +1,19 @@
 import type { Page } from '@schooldesk/contract/api';
 import type { RequestListQuery } from '@schooldesk/contract/requests/inputs';
-import type { RequestView } from '@schooldesk/contract/requests/rules';
 import type { Deciders, ServiceRequest } from '@schooldesk/contract/requests/schemas';
-import { type Expression, expressionBuilder, type InferResult, sql, type SqlBool } from 'kysely';
+import { orderBy, sumBy, uniqBy } from 'es-toolkit';
+import { type InferResult, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Reading } from '../../platform/change';
-import type { Tables } from '../../platform/database/tables';
+import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
-import { decidingGroup, isDecider } from './deciders';
-import { overseenRequests, parseRequest, visibleRequests } from './policy';
+import { type Approvers, decidingGroup, isDecider, loadApprovers } from './deciders';
+import { parseRequest, visibleRequests } from './policy';
+import { selectFromSources } from './sources';
 
-const eb = expressionBuilder<Tables, 'requests'>();
-const isSubmitted = eb('requests.status', '=', 'submitted');
+const isSubmitted = sql<SqlBool>`requests.status = 'submitted'`;
 
-function inView({ db, actor }: Reading, view: RequestView): Expression<SqlBool> {
-  switch (view) {
-    case 'mine':
-      return eb('requests.requesterId', '=', actor.id);
-    case 'awaiting':
-      return eb.and([isSubmitted, isDecider(db, actor.workspaceId, actor.id)]);
-    case 'decided':
-      return eb.and([eb('requests.decidedAt', 'is not', null), overseenRequests(actor)]);
-    case 'all':
-      return eb.lit(true);
-  }
-}
-
-export function selectRequests(reading: Reading) {
-  const { db, actor } = reading;
+export function selectRequests({ db, actor }: Reading, approvers: Approvers, ids: string[]) {
   return db
     .selectFrom('requests')
     .innerJoin('users as requester', 'requester.id', 'requests.requesterId')
@@ -36,10 +22,11 @@ export function selectRequests(reading: Reading) {
     .select([
       'requester.name as requesterName',
       'approver.name as approverName',
-      sql<Deciders | null>`case when ${isSubmitted} then ${decidingGroup(db, actor.workspaceId)} end`.as('waitingFor'),
-      sql<number>`case when ${inView(reading, 'awaiting')} then 1 else 0 end`.as('canDecide'),
+      sql<Deciders | null>`case when ${isSubmitted} then ${decidingGroup(approvers)} end`.as('waitingFor'),
+      sql<number>`case when ${isSubmitted} and ${isDecider(approvers, actor)} then 1 else 0 end`.as('canDecide'),
     ])
-    .where(visibleRequests(actor));
+    .where('requests.id', 'in', ids)
+    .where(unindexed(visibleRequests(actor)));
 }
 
 export function toRequest(row: InferResult<ReturnType<typeof selectRequests>>[number]): ServiceRequest {
@@ -51,29 +38,35 @@ export function toRequest(row: InferResult<ReturnType<typeof selectRequests>>[nu
   };
 }
 
-export async function listRequests(reading: Reading, wanted: RequestListQuery): Promise<Page<ServiceRequest>> {
-  const { view, type, status, cursor, limit } = wanted;
-  const time = view === 'decided' ? 'decidedAt' : 'createdAt';
+export async function listRequests(
+  reading: Reading,
+  { cursor, limit, ...filter }: RequestListQuery,
+): Promise<Page<ServiceRequest>> {
+  const time = filter.view === 'decided' ? 'decidedAt' : 'createdAt';
   const before = readCursor(cursor, z.tuple([z.string(), z.string()]));
-  let query = selectRequests(reading).where(inView(reading, view));
-  if (type) query = query.where('requests.type', 'in', type);
-  if (status) query = query.where('requests.status', 'in', status);
-  if (before) query = query.where(sql<SqlBool>`(${sql.ref(`requests.${time}`)}, requests.id) < (${sql.join(before)})`);
-  const rows = await query
-    .orderBy(`requests.${time}`, 'desc')
-    .orderBy('requests.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows.map(toRequest), limit, (request) => [request[time], request.id]);
+  const isBefore = before ? sql<SqlBool>`(${sql.ref(time)}, id) < (${sql.join(before)})` : sql.lit(true);
+  const approvers = await loadApprovers(reading.db, reading.actor.workspaceId);
+  const parts = selectFromSources(reading, approvers, filter).map((source) =>
+    source
+      .select(['id', sql.ref<string>(time).as('time')])
+      .where(isBefore)
+      .orderBy(time, 'desc')
+      .orderBy('id', 'desc')
+      .limit(sql.lit(limit + 1))
+      .execute(),
+  );
+  const places = uniqBy((await Promise.all(parts)).flat(), ({ id }) => id);
+  const page = toPage(orderBy(places, ['time', 'id'], ['desc']), limit, (place) => [place.time, place.id]);
+  const ids = page.items.map(({ id }) => id);
+  const rows = ids.length > 0 ? await selectRequests(reading, approvers, ids).execute() : [];
+  return { ...page, items: orderBy(rows, [time, 'id'], ['desc']).map(toRequest) };
 }
 
 /** Counts exactly what the `awaiting` view lists. */
 export async function countAwaiting(reading: Reading): Promise<number> {
-  const { count } = await reading.db
-    .selectFrom('requests')
-    .select(eb.fn.countAll<number>().as('count'))
-    .where(visibleRequests(reading.actor))
-    .where(inView(reading, 'awaiting'))
-    .executeTakeFirstOrThrow();
-  return count;
+  const approvers = await loadApprovers(reading.db, reading.actor.workspaceId);
+  const parts = selectFromSources(reading, approvers, { view: 'awaiting' }).map((source) =>
+    source.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow(),
+  );
+  return sumBy(await Promise.all(parts), ({ count }) => count);
 }

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../platform/module';
 import { recogniseAccount } from './confidentiality';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
+import { saveRequest } from './history';
 import { followTicket } from './linkedTicket';
 import { askDeciders } from './asking';
 import { requestRoutes } from './routes';
@@ -13,7 +14,10 @@ export const requestsModule: ServerModule = {
   listeners: {
     'ticket.statusChanged': followTicket,
     'ticket.edited': followTicketEdit,
-    'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
+    async 'ticket.moved'(change, { ticket }) {
+      if (ticket.requestId) await saveRequest(change, ticket.requestId, { ticketQueueId: ticket.queueId });
+      await handOverIfUnstaffed(change, ticket);
+    },
     'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     async 'access.changed'(change, { userId }) {
       if (userId) await recogniseAccount(change, userId);

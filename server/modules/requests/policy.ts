@@ -20,13 +20,16 @@ export function overseenRequests(actor: Actor): Expression<SqlBool> {
   return eb('requests.type', 'in', types);
 }
 
+/** Not `exists`, for which PostgreSQL may first gather every ticket that the user works. */
 const worksItsTicket = (actor: Actor) =>
-  eb.exists(
+  eb(
     eb
       .selectFrom('tickets')
       .select('tickets.id')
       .whereRef('tickets.id', '=', 'requests.linkedTicketId')
       .where(workedTickets(actor)),
+    'is not',
+    null,
   );
 
 /** Guards every read, list, count, file and notification of a request. */

@@ -1,6 +1,7 @@
 import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import type { RequestStatus } from '@schooldesk/contract/requests/rules';
 import type { RequestComment, RequestEvent } from '@schooldesk/contract/requests/schemas';
+import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
 
@@ -19,6 +20,8 @@ export interface RequestRow {
   requesterId: string;
   approverId: string | null;
   linkedTicketId: string | null;
+  /** A copy of that ticket's queue, by which lists find its workers' requests. It grants nothing. */
+  ticketQueueId: string | null;
   createdAt: string;
   decidedAt: string | null;
   decisionNote: string | null;
@@ -126,6 +129,24 @@ export const requestMigrations: Migrations = {
         .on(table)
         .columns([...columns])
         .execute();
+    }
+  },
+  '0002_110_request_lists': async ({ db, text }) => {
+    await db.schema.alterTable('requests').addColumn('ticketQueueId', text).execute();
+    await sql`update requests set "ticketQueueId" = (select "queueId" from tickets where id = "linkedTicketId")
+      where "linkedTicketId" is not null`.execute(db);
+    const byKind = ['type', 'status', 'createdAt', 'id'];
+    // With these, counting the requests that wait for someone reads no rows.
+    const involved = ['requesterId', 'personId', 'hiddenFromPersonId', 'linkedTicketId'];
+    const indexes = {
+      requestsByKind: ['workspaceId', ...byKind, ...involved],
+      requestsByKindAndDecision: ['workspaceId', 'type', 'status', 'decidedAt', 'id'],
+      requestsByRequesterAndKind: ['requesterId', ...byKind],
+      requestsByQueue: ['ticketQueueId', ...byKind],
+      requestsByTicket: ['linkedTicketId'],
+    };
+    for (const [name, columns] of Object.entries(indexes)) {
+      await db.schema.createIndex(name).on('requests').columns(columns).execute();
     }
   },
 };
