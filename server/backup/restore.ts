@@ -11,6 +11,7 @@ import { migrate, type Migrations, NEWER_RELEASE } from '../platform/database/mi
 import type { ServerModule } from '../platform/module';
 import { OperatorError, reason } from '../platform/operatorError';
 import { connect, dataLayout, migrationsOf, type Storage } from '../platform/platform';
+import { rebuildSearch } from '../platform/searchIndexes';
 import { listStoredFiles } from './files';
 import { ARCHIVE, type Manifest, manifestSchema, tableFile } from './manifest';
 import { checkingReferencesLast } from './references';
@@ -92,9 +93,7 @@ async function loadDatabase(
     }
   });
   await migrate(db, dialect, migrations);
-  await db.transaction().execute(async (tx) => {
-    for (const module of modules) await module.rebuildSearch?.(tx, dialect);
-  });
+  await rebuildSearch({ db, dialect }, modules, { always: true });
   if (dialect === 'postgres') await sql`analyze`.execute(db);
 }
 

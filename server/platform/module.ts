@@ -1,4 +1,3 @@
-import type { Db, Dialect } from './database/tables';
 import type { Route } from './http/routes';
 import type { Job } from './jobs';
 import type { DataModule } from './platform';
@@ -8,6 +7,4 @@ export interface ServerModule extends DataModule {
   routes?: readonly Route[];
   tasks?: readonly Task[];
   jobs?: readonly Job[];
-  /** Refills the module's `search…` tables, which differ between the databases and so stay out of backups. */
-  rebuildSearch?(db: Db, dialect: Dialect): Promise<void>;
 }

@@ -8,6 +8,7 @@ import { platformMigrations } from './database/schema';
 import { sqliteDialect } from './database/sqlite';
 import type { Tables } from './database/tables';
 import { OperatorError, reason } from './operatorError';
+import { rebuildOutdatedSearch, type SearchModule } from './searchIndexes';
 import { readOrCreateSecret } from './secrets';
 
 export interface Storage {
@@ -25,7 +26,7 @@ export interface Platform extends Store {
 }
 
 /** The part of a module that opening the data needs. */
-export interface DataModule {
+export interface DataModule extends SearchModule {
   migrations?: Migrations;
   listeners?: Listeners | readonly Listeners[];
 }
@@ -62,6 +63,7 @@ export async function openPlatform(storage: Storage, modules: readonly DataModul
   try {
     connection = connect(storage);
     await migrate(connection.db, connection.dialect, migrationsOf(modules));
+    await rebuildOutdatedSearch(connection, modules);
   } catch (error) {
     await connection?.db.destroy();
     throw error instanceof OperatorError ? error : new OperatorError(`Cannot open the database: ${reason(error)}`);

@@ -18,6 +18,9 @@ interface Approver {
 
 export type Approvers = Partial<Record<RequestType | 'admins', Approver[]>>;
 
+export const approvingTeamId = sql<string | null>`(select "teamId" from "requestWorkflows" as workflow
+  where workflow."workspaceId" = requests."workspaceId" and workflow.type = requests.type)`;
+
 const selectApprovers = precompiled((db, { workspaceId }: { workspaceId: string }) => {
   const holding = (permission: Permission) =>
     usersWith(db, workspaceId, permission).select(['users.id', 'users.personId']);

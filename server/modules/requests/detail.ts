@@ -1,12 +1,11 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
-import { sql } from 'kysely';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { listAttachments } from '../attachments';
 import { listComments } from './comments';
-import { loadApprovers } from './deciders';
+import { approvingTeamId, loadApprovers } from './deciders';
 import { listHandedOut, listToCollect } from './devices';
 import { selectRequests, toRequest } from './list';
 import { parseRequest } from './policy';
@@ -47,8 +46,7 @@ function findTicket(db: Db, id: string | null) {
 
 export async function readRequest(reading: Reading, id: string): Promise<RequestDetail> {
   const { db, actor } = reading;
-  const teamName = sql<string | null>`(select name from teams join "requestWorkflows" as workflow on "teamId" = teams.id
-    where workflow."workspaceId" = requests."workspaceId" and workflow.type = requests.type)`;
+  const teamName = db.selectFrom('teams').select('teams.name').where('teams.id', '=', approvingTeamId);
   const approvers = await loadApprovers(db, actor.workspaceId);
   const row = found(
     await selectRequests(reading, approvers, [id]).select(teamName.as('teamName')).executeTakeFirst(),

@@ -24,7 +24,7 @@ export async function openLinkedTicket(change: Change, request: StoredRequest): 
     personId,
     hiddenFromPersonId,
   });
-  await saveRequest(change, requestId, { linkedTicketId: ticket.id, ticketQueueId: ticket.queueId });
+  await saveRequest(change, requestId, { linkedTicketId: ticket.id });
   const labels = workflow.steps[formData.changeKind ?? ONLY_KIND] ?? [];
   if (labels.length > 0) {
     const steps = labels.map((label) => ({ id: newId(), requestId, label, done: flag(false) }));

@@ -13,11 +13,12 @@ export const requestsModule: ServerModule = {
   routes: requestRoutes,
   listeners: {
     'ticket.statusChanged': followTicket,
-    'ticket.edited': followTicketEdit,
-    async 'ticket.moved'(change, { ticket }) {
-      if (ticket.requestId) await saveRequest(change, ticket.requestId, { ticketQueueId: ticket.queueId });
-      await handOverIfUnstaffed(change, ticket);
+    async 'ticket.edited'(change, edit) {
+      const { requestId, queueId } = edit.after;
+      if (requestId && queueId !== edit.before?.queueId) await saveRequest(change, requestId, { ticketQueueId: queueId });
+      await followTicketEdit(change, edit);
     },
+    'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     async 'access.changed'(change, { userId }) {
       if (userId) await recogniseAccount(change, userId);

@@ -4,12 +4,14 @@ import { closeResolvedTickets } from './closing';
 import { ticketRoutes } from './routes';
 import { savedReplyRoutes } from './savedReplies';
 import { ticketMigrations } from './schema';
+import { eraseRemovedWords } from './search/erasing';
 import { rebuildTicketSearch } from './search/rebuild';
 
 export const ticketsModule: ServerModule = {
   migrations: ticketMigrations,
   routes: [...ticketRoutes, ...savedReplyRoutes],
   listeners: { 'access.changed': handBackTickets },
+  tasks: [eraseRemovedWords],
   jobs: [closeResolvedTickets],
   rebuildSearch: rebuildTicketSearch,
 };

@@ -4,7 +4,7 @@ import { expressionBuilder } from 'kysely';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import type { Condition, TicketFilter } from './filter';
-import { searchEngines } from './search/engines';
+import { findTickets } from './search/find';
 import { matchFor } from './search/matching';
 import { selectFromSource, sourcesFor } from './sources';
 
@@ -72,7 +72,7 @@ function searchRuns(reading: Reading, filter: TicketFilter): Run[] {
       const match = await matchFor(reading, filter);
       if (!match) return [];
       const search = { match, before: after?.number ?? HIGHEST_NUMBER, take };
-      return (await searchEngines[dialect].find(db, actor.workspaceId, search)).map((number) => ({ number }));
+      return (await findTickets({ db, dialect, workspaceId: actor.workspaceId }, search)).map((number) => ({ number }));
     },
   };
   if (!digits) return [mentions];

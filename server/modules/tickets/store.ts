@@ -2,9 +2,12 @@ import type { Insertable } from 'kysely';
 import type { Change } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import { flag, type Tables } from '../../platform/database/tables';
+import { queueTask } from '../../platform/tasks/queue';
 import type { TicketRow } from './schema';
 import { indexAtCommit } from './search/atCommit';
-import { FACETS, wordTokens } from './search/tokens';
+import { wordsOfMessage, wordsOfTicket } from './search/documents';
+import { eraseRemovedWords } from './search/erasing';
+import { FACETS } from './search/tokens';
 import { touchTicketFields } from './updates';
 
 /**
@@ -20,7 +23,7 @@ export const readTicketRow = async ({ db }: Change, id: string): Promise<TicketR
 
 export async function insertTicketRow(change: Change, row: Insertable<TicketRow>): Promise<TicketRow> {
   const ticket = await change.db.insertInto('tickets').values(row).returningAll().executeTakeFirstOrThrow();
-  indexAtCommit(change, { ticketId: ticket.id, newWords: 'unknown' });
+  indexAtCommit(change, { ticketId: ticket.id, newWords: wordsOfTicket(ticket) });
   touchTicketFields(change, ticket);
   return ticket;
 }
@@ -33,30 +36,35 @@ export async function updateTicketRow(change: Change, ticketId: string, patch: P
     const before = await readTicketRow(change, ticketId);
     touchTicketFields(change, { ...before, ...patch }, before);
   }
+  if ('subject' in patch || 'description' in patch) {
+    const before = await readTicketRow(change, ticketId);
+    indexAtCommit(change, {
+      ticketId,
+      oldWords: wordsOfTicket(before),
+      newWords: wordsOfTicket({ ...before, ...patch }),
+    });
+  } else if (FACETS.some((facet) => facet in patch)) indexAtCommit(change, { ticketId });
+  if (patch.description === '') await queueTask(change, eraseRemovedWords, {});
   await change.db.updateTable('tickets').set(patch).where('id', '=', ticketId).execute();
-  if ('subject' in patch || 'description' in patch) indexAtCommit(change, { ticketId, newWords: 'unknown' });
-  else if (FACETS.some((facet) => facet in patch)) indexAtCommit(change, { ticketId, newWords: [] });
 }
 
 type MessageRow = Tables['ticketMessages'];
-type MessageKey = Pick<MessageRow, 'id' | 'ticketId'>;
+const editOf = ({ id, ticketId }: MessageRow) => ({ ticketId, messageId: id });
 
 export async function insertMessageRow(change: Change, message: MessageRow): Promise<void> {
-  const { ticketId, internal, body } = message;
   await change.db.insertInto('ticketMessages').values(message).execute();
-  indexAtCommit(change, { ticketId, newWords: wordTokens(internal ? 'internal' : 'public', [body]) });
+  indexAtCommit(change, { ...editOf(message), newWords: wordsOfMessage(message) });
 }
 
-export async function makeMessageRowInternal(change: Change, { id, ticketId }: MessageKey): Promise<void> {
-  await change.db
-    .updateTable('ticketMessages')
-    .set({ internal: flag(true) })
-    .where('id', '=', id)
-    .execute();
-  indexAtCommit(change, { ticketId, newWords: 'unknown' });
+export async function makeMessageRowInternal(change: Change, message: MessageRow): Promise<void> {
+  const internal = flag(true);
+  await change.db.updateTable('ticketMessages').set({ internal }).where('id', '=', message.id).execute();
+  const [oldWords, newWords] = [message, { ...message, internal }].map(wordsOfMessage);
+  indexAtCommit(change, { ...editOf(message), oldWords, newWords });
 }
 
-export async function deleteMessageRow(change: Change, { id, ticketId }: MessageKey): Promise<void> {
-  await change.db.deleteFrom('ticketMessages').where('id', '=', id).execute();
-  indexAtCommit(change, { ticketId, newWords: 'unknown' });
+export async function deleteMessageRow(change: Change, message: MessageRow): Promise<void> {
+  await change.db.deleteFrom('ticketMessages').where('id', '=', message.id).execute();
+  indexAtCommit(change, { ...editOf(message), oldWords: wordsOfMessage(message) });
+  await queueTask(change, eraseRemovedWords, {});
 }

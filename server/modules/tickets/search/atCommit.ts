@@ -1,36 +1,61 @@
 import { groupBy } from 'es-toolkit';
 import type { Change } from '../../../platform/change';
 import { precompiled } from '../../../platform/database/precompiled';
-import { documentOf, INDEXED_COLUMNS } from './documents';
+import { documentOf, INDEXED_COLUMNS, type IndexedTicket, isLong, partsOf } from './documents';
 import { searchEngines } from './engines';
-import { addToVocabulary } from './vocabulary';
+import { hasLongThreads, writeParts } from './longThreads';
+import { addToVocabulary, pruneVocabulary } from './vocabulary';
 
 interface TicketEdit {
   ticketId: string;
-  /** The words that the edit added. Knowing them spares offering a whole thread's words to the vocabulary again. */
-  newWords: string[] | 'unknown';
+  /** The message that was added, changed or removed. */
+  messageId?: string;
+  /** Knowing these spares checking a whole thread's words against the vocabulary. */
+  newWords?: string[];
+  oldWords?: string[];
 }
 
 const selectTicket = precompiled((db, { id }: { id: string }) =>
   db.selectFrom('tickets').select(INDEXED_COLUMNS).where('id', '=', id),
 );
 
-const selectMessages = precompiled((db, { id }: { id: string }) =>
-  db.selectFrom('ticketMessages').select(['body', 'internal']).where('ticketId', '=', id),
+const selectThread = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('ticketMessages').select(['id', 'body', 'internal']).where('ticketId', '=', id),
 );
 
-async function indexEditedTickets(change: Change, allEdits: TicketEdit[]): Promise<void> {
+const selectMessage = precompiled((db, { id }: { id: string }) =>
+  db.selectFrom('ticketMessages').select(['id', 'body', 'internal']).where('id', '=', id),
+);
+
+async function indexShortThread(change: Change, ticket: IndexedTicket, edits: TicketEdit[]): Promise<void> {
   const { db, dialect, workspaceId } = change;
-  const vocabulary = new Set<string>();
-  for (const [id, edits] of Object.entries(groupBy(allEdits, ({ ticketId }) => ticketId))) {
-    const [ticket] = await selectTicket(db, { id });
-    if (!ticket) continue;
-    const { document, words } = documentOf(ticket, await selectMessages(db, { id }));
-    await searchEngines[dialect].write(db, workspaceId, [document]);
-    const added = new Set(edits.flatMap(({ newWords }) => (newWords === 'unknown' ? words : newWords)));
-    for (const word of words) if (added.has(word)) vocabulary.add(word);
+  const messages = await selectThread(db, { id: ticket.id });
+  if (isLong(messages)) {
+    await searchEngines[dialect].write(db, workspaceId, [{ number: ticket.number, tokens: [] }]);
+    return writeParts(change, ticket.number, partsOf(ticket, messages));
   }
-  if (vocabulary.size > 0) await addToVocabulary(change, vocabulary);
+  await searchEngines[dialect].write(db, workspaceId, [documentOf(ticket, messages).document]);
+  await addToVocabulary(change, new Set(edits.flatMap(({ newWords = [] }) => newWords)));
+}
+
+/** Reads and writes only what was edited. A thread that was once long stays in parts. */
+async function indexLongThread(change: Change, ticket: IndexedTicket, edits: TicketEdit[]): Promise<void> {
+  for (const id of new Set(edits.map(({ messageId }) => messageId ?? ticket.id))) {
+    const part = partsOf(ticket, id === ticket.id ? [] : await selectMessage(change.db, { id })).find(
+      (one) => one.id === id,
+    );
+    await writeParts(change, ticket.number, [part ?? { id, tokens: [] }]);
+  }
+}
+
+async function indexEditedTickets(change: Change, allEdits: TicketEdit[]): Promise<void> {
+  for (const [id, edits] of Object.entries(groupBy(allEdits, ({ ticketId }) => ticketId))) {
+    const [ticket] = await selectTicket(change.db, { id });
+    if (!ticket) continue;
+    const inParts = await hasLongThreads(change, { after: ticket.number - 1, before: ticket.number + 1 });
+    await (inParts ? indexLongThread : indexShortThread)(change, ticket, edits);
+  }
+  await pruneVocabulary(change, new Set(allEdits.flatMap(({ oldWords = [] }) => oldWords)));
 }
 
 /** However often a transaction edits a ticket, it is indexed once, as it stands at the commit. */

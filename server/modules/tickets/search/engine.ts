@@ -1,4 +1,4 @@
-import type { RawBuilder } from 'kysely';
+import type { RawBuilder, SqlBool } from 'kysely';
 import type { Db } from '../../../platform/database/tables';
 
 /** A ticket as the index knows it. Tokens hold only letters and digits, so none can act as an operator. */
@@ -7,7 +7,18 @@ export interface SearchDocument {
   tokens: string[];
 }
 
+/** A long thread's message, or under the ticket's own id, its fields. */
+export interface ThreadPart {
+  id: string;
+  tokens: string[];
+}
+
 export type Match = { token: string; prefix?: boolean } | { all: Match[] } | { any: Match[] };
+
+export type Search = { match: Match; before: number; take: number };
+
+/** Ticket numbers, without either end. */
+export type NumberRange = { after: number; before: number };
 
 /** The little that differs between the databases. */
 export interface SearchEngine {
@@ -18,8 +29,22 @@ export interface SearchEngine {
   /** Empties the index and lets `fill` write it anew. */
   refill(db: Db, fill: () => Promise<void>): Promise<void>;
   /** The highest matching ticket numbers below `before`, highest first. */
-  find(db: Db, workspaceId: string, search: { match: Match; before: number; take: number }): Promise<number[]>;
+  find(db: Db, workspaceId: string, search: Search): Promise<number[]>;
+  /** Whether any of the workspace's documents has the token. */
+  holds(workspaceId: string, token: RawBuilder<unknown>): RawBuilder<SqlBool>;
+  /** Adds or replaces one part of the ticket with that number. */
+  writePart(db: Db, workspaceId: string, number: number, part: ThreadPart): Promise<void>;
+  /** A query for the ticket `number` of each matching part. */
+  partsMatching(workspaceId: string, match: Match, range: NumberRange): RawBuilder<unknown>;
+  /** Rewrites the index without what was deleted from it, in steps that each get a transaction. */
+  compact(inTransaction: (step: (db: Db) => Promise<boolean>) => Promise<boolean>): Promise<void>;
 }
+
+export const workspaceToken = (workspaceId: string) => `w${workspaceId.replaceAll('-', '')}`;
+
+export const inWorkspace = (workspaceId: string, match: Match): Match => ({
+  all: [{ token: workspaceToken(workspaceId) }, match],
+});
 
 interface Syntax {
   token(token: string, prefix: boolean): string;

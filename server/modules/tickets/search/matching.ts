@@ -8,7 +8,6 @@ import { workedQueues } from '../../queues';
 import type { TicketFilter } from '../filter';
 import type { Match } from './engine';
 import { type Audience, type Facet, facetToken, typedWords, wordToken } from './tokens';
-import { completionsOf } from './vocabulary';
 
 const oneOf = (facet: Facet, values: readonly (string | null)[]) => ({
   any: [...new Set(values)].map((value): Match => ({ token: facetToken(facet, value) })),
@@ -39,17 +38,10 @@ export async function matchFor({ db, actor }: Reading, filter: TicketFilter): Pr
   if (words.length === 0) return undefined;
   const worked = await workedBy(db, actor);
   const asked = oneOf('requesterId', [actor.id]);
-  const wordMatches: Match[] = [];
-  for (const [index, word] of words.entries()) {
-    const matchAs = (audience: Audience) => {
-      const token = wordToken(audience, word);
-      return index < words.length - 1 ? Promise.resolve({ token }) : completionsOf(db, actor.workspaceId, token);
-    };
-    const inNotes = await matchAs('internal');
-    const ways = compact([await matchAs('public'), inNotes && { all: compact([inNotes, worked]) }]);
-    if (ways.length === 0) return undefined;
-    wordMatches.push({ any: ways });
-  }
+  const wordMatches = words.map((word, index): Match => {
+    const matchAs = (audience: Audience) => ({ token: wordToken(audience, word), prefix: index === words.length - 1 });
+    return { any: [matchAs('public'), worked ? { all: [matchAs('internal'), worked] } : matchAs('internal')] };
+  });
   const facets = [
     scope === 'asked' ? asked : worked && (scope === 'worked' ? worked : { any: [worked, asked] }),
     queueId ? oneOf('queueId', [queueId]) : undefined,

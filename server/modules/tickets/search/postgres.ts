@@ -1,19 +1,19 @@
 import { sql } from 'kysely';
-import { type SearchEngine, spell } from './engine';
+import { inWorkspace, type SearchEngine, spell, workspaceToken } from './engine';
 
 const SYNTAX = { token: (token: string, prefix: boolean) => `'${token}'${prefix ? ':*' : ''}`, and: ' & ', or: ' | ' };
 
 /** How many of the latest tickets are read in order before the word index is asked. */
 const RECENT = 3000;
 
-const workspaceToken = (workspaceId: string) => `w${workspaceId.replaceAll('-', '')}`;
+const vectorOf = (workspaceId: string, tokens: string[]) =>
+  sql`array_to_tsvector(string_to_array(${[workspaceToken(workspaceId), ...tokens].join(' ')}, ' '))`;
 
 export const postgresSearch: SearchEngine = {
   async write(db, workspaceId, documents) {
-    const rows = documents.map(({ number, tokens }) => {
-      const text = [workspaceToken(workspaceId), ...tokens].join(' ');
-      return sql`(${workspaceId}, ${number}, array_to_tsvector(string_to_array(${text}, ' ')))`;
-    });
+    const rows = documents.map(
+      ({ number, tokens }) => sql`(${workspaceId}, ${number}, ${vectorOf(workspaceId, tokens)})`,
+    );
     await sql`insert into "searchTickets" values ${sql.join(rows)}
       on conflict ("workspaceId", number) do update set tokens = excluded.tokens`.execute(db);
   },
@@ -39,7 +39,7 @@ export const postgresSearch: SearchEngine = {
    * matches.
    */
   async find(db, workspaceId, { match, before, take }) {
-    const query = spell({ all: [{ token: workspaceToken(workspaceId) }, match] }, SYNTAX);
+    const query = spell(inWorkspace(workspaceId, match), SYNTAX);
     const recent = await sql<{ number: number }>`
       select number from (
         select number, tokens from "searchTickets" where "workspaceId" = ${workspaceId} and number < ${before}
@@ -53,4 +53,20 @@ export const postgresSearch: SearchEngine = {
             select number from hits where number < ${before} order by number desc limit ${take}`.execute(db);
     return rows.map(({ number }) => number);
   },
+
+  // Materialized, or the planner would hope for an early match and read every ticket.
+  holds: (workspaceId, token) => sql`exists (with hits as materialized (select from "searchTickets"
+    where tokens @@ (${`'${workspaceToken(workspaceId)}' & `} || quote_literal(${token}))::tsquery) select from hits)`,
+
+  async writePart(db, workspaceId, number, { id, tokens }) {
+    await sql`insert into "searchThreadParts" values (${workspaceId}, ${number}, ${id}, ${vectorOf(workspaceId, tokens)})
+      on conflict ("workspaceId", number, id) do update set tokens = excluded.tokens`.execute(db);
+  },
+
+  partsMatching: (workspaceId, match, { after, before }) => sql`
+    select number from "searchThreadMatches"(${spell(inWorkspace(workspaceId, match), SYNTAX)}::tsquery) as number
+    where number > ${after} and number < ${before}`,
+
+  // PostgreSQL vacuums by itself, and lets no query read what is left until then.
+  compact: () => Promise.resolve(),
 };

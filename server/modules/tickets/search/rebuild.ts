@@ -1,33 +1,34 @@
 import { groupBy } from 'es-toolkit';
-import type { Change } from '../../../platform/change';
 import type { Db, Dialect } from '../../../platform/database/tables';
-import { documentOf, INDEXED_COLUMNS, type IndexedTicket } from './documents';
+import { documentOf, INDEXED_COLUMNS, type IndexedTicket, isLong, partsOf, type WorkspaceIndex } from './documents';
 import { searchEngines } from './engines';
+import { writeParts } from './longThreads';
 import { addToVocabulary } from './vocabulary';
 
 const REBUILD_BATCH = 250;
 
-type WorkspaceIndex = Pick<Change, 'db' | 'dialect' | 'workspaceId'>;
-
 /** Writes the tickets' documents, and adds their words to `vocabulary`. */
-async function writeDocuments(
-  { db, dialect, workspaceId }: WorkspaceIndex,
-  tickets: IndexedTicket[],
-  vocabulary: Set<string>,
-) {
+async function writeDocuments(index: WorkspaceIndex, tickets: IndexedTicket[], vocabulary: Set<string>) {
+  const { db, dialect, workspaceId } = index;
   const ids = tickets.map(({ id }) => id);
   const messages = await db
     .selectFrom('ticketMessages')
-    .select(['ticketId', 'body', 'internal'])
+    .select(['id', 'ticketId', 'body', 'internal'])
     .where('ticketId', 'in', ids)
     .execute();
   const threads = groupBy(messages, ({ ticketId }) => ticketId);
-  const documents = tickets.map((ticket) => {
-    const { document, words } = documentOf(ticket, threads[ticket.id] ?? []);
+  const documents = [];
+  for (const ticket of tickets) {
+    const thread = threads[ticket.id] ?? [];
+    if (isLong(thread)) {
+      await writeParts(index, ticket.number, partsOf(ticket, thread));
+      continue;
+    }
+    const { document, words } = documentOf(ticket, thread);
     for (const word of words) vocabulary.add(word);
-    return document;
-  });
-  await searchEngines[dialect].write(db, workspaceId, documents);
+    documents.push(document);
+  }
+  if (documents.length > 0) await searchEngines[dialect].write(db, workspaceId, documents);
 }
 
 async function indexWorkspace(index: WorkspaceIndex): Promise<void> {
@@ -52,6 +53,7 @@ async function indexWorkspace(index: WorkspaceIndex): Promise<void> {
 export function rebuildTicketSearch(db: Db, dialect: Dialect): Promise<void> {
   return searchEngines[dialect].refill(db, async () => {
     await db.deleteFrom('searchTicketWords').execute();
+    await db.deleteFrom('searchThreadParts').execute();
     for (const { id } of await db.selectFrom('workspaces').select('id').execute()) {
       await indexWorkspace({ db, dialect, workspaceId: id });
     }

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
-import { type SearchEngine, spell } from './engine';
+import { type RawBuilder, sql } from 'kysely';
+import type { Db } from '../../../platform/database/tables';
+import { inWorkspace, type SearchEngine, spell, workspaceToken } from './engine';
 
 const SYNTAX = {
   token: (token: string, prefix: boolean) => `"${token}"${prefix ? '*' : ''}`,
@@ -14,6 +15,21 @@ const SYNTAX = {
 const rowId = (workspaceId: string, number: number) =>
   sql`((select slot from "searchTicketSlots" where "workspaceId" = ${workspaceId}) << 32) + cast(${number} as integer)`;
 
+/** A part's row id has its ticket's number in the high 32 bits. */
+const partRowId = (number: number) => sql`(cast(${number} as integer) << 32)`;
+
+const INDEXES = ['searchTickets', 'searchThreadTokens'].map((name) => sql.table(name));
+const PAGES_A_STEP = 50;
+
+/** FTS5 starts merging all of an index when `pages` is negative, and changes fewer than two rows once it is done. */
+async function merge(db: Db, index: RawBuilder<unknown>, pages: number): Promise<boolean> {
+  const changes = async () =>
+    (await sql<{ count: number }>`select total_changes() as count`.execute(db)).rows[0]?.count ?? 0;
+  const before = await changes();
+  await sql`insert into ${index} (${index}, rank) values ('merge', ${sql.lit(pages)})`.execute(db);
+  return (await changes()) - before >= 2;
+}
+
 export const sqliteSearch: SearchEngine = {
   async write(db, workspaceId, documents) {
     await sql`insert or ignore into "searchTicketSlots" ("workspaceId") values (${workspaceId})`.execute(db);
@@ -24,9 +40,9 @@ export const sqliteSearch: SearchEngine = {
   listOf: (tokens) => sql`json_each(${JSON.stringify(tokens)})`,
 
   async refill(db, fill) {
-    await sql`insert into "searchTickets" ("searchTickets") values ('delete-all')`.execute(db);
+    for (const index of INDEXES) await sql`insert into ${index} (${index}) values ('delete-all')`.execute(db);
     await fill();
-    await sql`insert into "searchTickets" ("searchTickets") values ('optimize')`.execute(db);
+    for (const index of INDEXES) await sql`insert into ${index} (${index}) values ('optimize')`.execute(db);
   },
 
   async find(db, workspaceId, { match, before, take }) {
@@ -36,5 +52,30 @@ export const sqliteSearch: SearchEngine = {
         and rowid > ${rowId(workspaceId, 0)} and rowid < ${rowId(workspaceId, before)}
       order by rowid desc limit ${sql.lit(take)}`.execute(db);
     return rows.map(({ number }) => number);
+  },
+
+  holds: (
+    workspaceId,
+    token,
+  ) => sql`exists (select 1 from "searchTickets" where "searchTickets" match '"' || ${token} || '"'
+    and rowid > ${rowId(workspaceId, 0)} and rowid < ${rowId(workspaceId, 2 ** 32)})`,
+
+  async writePart(db, workspaceId, number, { id, tokens }) {
+    await db.insertInto('searchThreadParts').orIgnore().values({ workspaceId, number, id }).execute();
+    const slot = sql`(select slot from "searchThreadParts" where "workspaceId" = ${workspaceId} and number = ${number} and id = ${id})`;
+    await sql`insert or replace into "searchThreadTokens" (rowid, tokens)
+      values (${partRowId(number)} + ${slot}, ${[workspaceToken(workspaceId), ...tokens].join(' ')})`.execute(db);
+  },
+
+  partsMatching: (workspaceId, match, { after, before }) => sql`
+    select rowid >> 32 as number from "searchThreadTokens"
+    where "searchThreadTokens" match ${spell(inWorkspace(workspaceId, match), SYNTAX)}
+      and rowid >= ${partRowId(after + 1)} and rowid < ${partRowId(before)}`,
+
+  async compact(inTransaction) {
+    for (const index of INDEXES) {
+      let more = await inTransaction((db) => merge(db, index, -PAGES_A_STEP));
+      while (more) more = await inTransaction((db) => merge(db, index, PAGES_A_STEP));
+    }
   },
 };
