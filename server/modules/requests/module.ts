@@ -15,7 +15,8 @@ export const requestsModule: ServerModule = {
     'ticket.statusChanged': followTicket,
     async 'ticket.edited'(change, edit) {
       const { requestId, queueId } = edit.after;
-      if (requestId && queueId !== edit.before?.queueId) await saveRequest(change, requestId, { ticketQueueId: queueId });
+      if (requestId && queueId !== edit.before?.queueId)
+        await saveRequest(change, requestId, { ticketQueueId: queueId });
       await followTicketEdit(change, edit);
     },
     'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
