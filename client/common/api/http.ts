@@ -9,6 +9,8 @@ export interface HttpRequest extends LooseInput, CallOptions {
   /** A method and a path, as the contract writes them. */
   endpoint: string;
   accessToken?: string;
+  /** The tag of a copy that the caller holds. The answer is then undefined if that copy is current. */
+  etag?: string;
 }
 
 export interface RawAnswer {
@@ -29,10 +31,11 @@ export function urlOf(serverUrl: string, endpoint: string, { params, query }: Lo
   return `${serverUrl}/api${path}${search && `?${search}`}`;
 }
 
-export function headersOf({ accessToken, idempotencyKey, body }: Omit<HttpRequest, 'endpoint'>) {
+export function headersOf({ accessToken, idempotencyKey, etag, body }: Omit<HttpRequest, 'endpoint'>) {
   const headers = {
     authorization: accessToken && `Bearer ${accessToken}`,
     'idempotency-key': idempotencyKey,
+    'if-none-match': etag,
     'content-type': body === undefined ? undefined : 'application/json',
   };
   return omitBy(headers, (value) => !value) as Record<string, string>;
@@ -45,7 +48,7 @@ function isProblem(body: unknown): body is ProblemDocument {
 /** Returns the body of a success. An answer that is not from our API, such as a proxy's page, counts as no answer. */
 export function readAnswer({ status, marked, text }: RawAnswer): unknown {
   if (!marked) throw new OfflineError({ foreignStatus: status });
-  if (status === 204) return undefined;
+  if (status === 204 || status === 304) return undefined;
   const [cause, body] = attempt((): unknown => JSON.parse(text));
   if (cause) throw new OfflineError({ cause });
   if (status < 300) return body;

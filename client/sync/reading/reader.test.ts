@@ -44,6 +44,25 @@ test('nothing is saved unless a query asks for it', async () => {
   expect((await deviceThatSaw('a roster', { save: false })).entries.size).toBe(0);
 });
 
+test('the asset index names its saved copy, which stays when the server sends nothing new', async () => {
+  const indexKey = queryKeyOf({ endpoint: 'GET /asset-index' });
+  const store = memoryStore();
+  const [first, second] = ['"1"', '"2"'].map((etag) => ({ rows: [], complete: true, etag }));
+  const steps = [];
+  for (const answer of [first, undefined, second]) {
+    const get = vi.fn(async () => answer);
+    const reader = open(get, store);
+    await reader.prefetch(indexKey, { save: true, force: true });
+    await quiet();
+    steps.push([get.mock.calls[0][0].etag, (await reader.saved.read(indexKey)).data]);
+  }
+  expect(steps).toEqual([
+    [undefined, first],
+    ['"1"', first],
+    ['"1"', second],
+  ]);
+});
+
 test('a record that is refused leaves the screen and the device', async () => {
   const store = await deviceThatSaw('saved');
   const result = await watch(open(gone, store));

@@ -14,6 +14,9 @@ const SAVED_PAGES = 4;
 const REFRESH_GAP_MS = 60;
 export const RETRY_MS = 2000;
 
+/** Answers so large that the server is told which copy the device holds. Each has an `etag`. */
+const TAGGED = ['GET /asset-index'];
+
 export type Get = (request: HttpRequest & { quiet: boolean }) => Promise<unknown>;
 
 /** Its last fetch got no verdict, and its screen shows no error that would make the user try again. */
@@ -162,8 +165,10 @@ export class Reader {
     const query = this.find(queryKey);
     const quiet = !query?.isActive() || query.state.data !== undefined;
     const search = cursor ? { ...(filters as object), cursor } : filters;
-    const [error, data] = await attemptAsync(() => this.get({ endpoint, params, query: search, signal, quiet }));
-    if (error === null) return data ?? null;
+    const held = TAGGED.includes(endpoint) ? (await this.saved.read(queryKey))?.data : undefined;
+    const etag = (held as { etag?: string } | undefined)?.etag;
+    const [error, data] = await attemptAsync(() => this.get({ endpoint, params, query: search, etag, signal, quiet }));
+    if (error === null) return data ?? held ?? null;
 
     if (hasStatus(error, 403, 404)) {
       await this.forget(queryKey);
