@@ -50,7 +50,12 @@ export default defineConfig([
   {
     files: ['client/{app,modules}/**/*.{ts,tsx}'],
     ignores: tests,
-    rules: { 'desk/theme-colours': 'error', 'desk/theme-type': 'error', 'desk/grid-spacing': 'error' },
+    rules: {
+      'desk/api-in-services': 'error',
+      'desk/theme-colours': 'error',
+      'desk/theme-type': 'error',
+      'desk/grid-spacing': 'error',
+    },
   },
   // Jest's mock factories can only load modules with require.
   {

@@ -4,7 +4,7 @@ import { delay, noop, throttle } from 'es-toolkit';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { call } from '@/common/api/client';
-import { isOnline, onDoubt, untilOffline, useConnection, whenOnline } from '@/common/api/connection';
+import { isOnline, onUnanswered, untilOffline, useConnection, whenOnline } from '@/common/api/connection';
 import { OfflineError } from '@/common/api/errors';
 import { currentScope, updateAccount } from '@/common/session/store';
 import { CACHE_BUDGET, cacheStore } from '@/common/storage/cacheStore';
@@ -107,7 +107,7 @@ export class AccountSync {
     );
     orphans.catch(noop);
     const listeners = [
-      onDoubt(this.checkSoon),
+      onUnanswered(this.checkSoon),
       useConnection.subscribe(({ online }) => {
         outbox.wake();
         if (online) void reader.refreshScreens();

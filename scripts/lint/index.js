@@ -1,3 +1,4 @@
+import { apiInServices } from './api-in-services.js';
 import { boundaries } from './boundaries.js';
 import { gridSpacing, themeColours, themeType } from './design.js';
 import { ownTables } from './own-tables.js';
@@ -7,6 +8,7 @@ import { translatedText } from './translated-text.js';
 export const desk = {
   meta: { name: 'desk' },
   rules: {
+    'api-in-services': apiInServices,
     boundaries,
     'grid-spacing': gridSpacing,
     'own-tables': ownTables,

@@ -95,3 +95,13 @@ describe('design and text rules', () => {
     expect(breaches(rule, code)).toEqual([]);
   });
 });
+
+test.each([
+  ['screens/List.tsx', "import { useApiQuery } from '@/sync';", ['call']],
+  ['hooks/useList.ts', "import { api as ask } from '@/common/api/client';", ['call']],
+  ['components/Row.tsx', "draft.send({ endpoint: 'POST /tickets' });", ['endpoint']],
+  ['components/Row.tsx', "import { useDraft } from '@/sync';", []],
+  ['services/api.ts', "import { useApiQuery } from '@/sync'; useApiQuery('GET /tickets');", []],
+])('only services call the API: %s, %s', (file, code, found) => {
+  expect(breaches('api-in-services', code, `client/modules/tickets/${file}`)).toEqual(found);
+});

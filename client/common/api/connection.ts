@@ -11,16 +11,16 @@ export function setOnline(online: boolean): void {
   if (isOnline() !== online) useConnection.setState({ online });
 }
 
-let confirmDoubt: (() => void) | undefined;
+let checkConnection: (() => void) | undefined;
 
 /**
  * Registers a check to run when a request gets no answer. The check decides whether the app is offline, so that one
  * blocked route does not.
  */
-export function onDoubt(check: () => void): () => void {
-  confirmDoubt = check;
+export function onUnanswered(check: () => void): () => void {
+  checkConnection = check;
   return () => {
-    if (confirmDoubt === check) confirmDoubt = undefined;
+    if (checkConnection === check) checkConnection = undefined;
   };
 }
 
@@ -33,7 +33,7 @@ export async function trackConnection<Result>(request: Promise<Result>): Promise
   } catch (error) {
     if (error instanceof ApiError) setOnline(true);
     if (error instanceof OfflineError && isOnline()) {
-      if (confirmDoubt) confirmDoubt();
+      if (checkConnection) checkConnection();
       else setOnline(false);
     }
     throw error;

@@ -47,7 +47,7 @@ export function PagedList<Item>({
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   };
   const nearEnd = () => !query.isFetchNextPageError && loadMore();
-  // After a jump to the end, the list reports it only if its last row was drawn by then. The scroll itself always tells.
+  // `onEndReached` misses a jump to the end if the last row was not drawn yet, so the scroll position is checked too.
   const watchScroll: typeof onScroll = (event) => {
     const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
     if (contentSize.height - contentOffset.y < layoutMeasurement.height * (1 + SCREENS_AHEAD)) nearEnd();

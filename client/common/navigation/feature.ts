@@ -26,7 +26,9 @@ export type ScreenEntry = {
   detailParam?: string;
 };
 
-/** `top`, `work`, `oversight` and `footer` are the sidebar's groups. Those screens list the other two. */
+/**
+ * `top`, `work`, `oversight` and `footer` are the sidebar's groups. Settings and Administration list their own entries.
+ */
 export type Placement = 'top' | 'work' | 'oversight' | 'footer' | 'settings' | 'administration';
 
 export type MenuEntry = {

@@ -3,7 +3,7 @@ import type { WidgetSnapshot } from '@schooldesk/contract/dashboard/schemas';
 import type { ReactNode } from 'react';
 import { OfflineError } from '@/common/api/errors';
 import { ErrorBoundary } from '@/common/components';
-import { useApiQuery } from '@/sync';
+import { useWidget } from '../services/api';
 import { WidgetFailure } from './WidgetFailure';
 
 export interface WidgetSource {
@@ -17,17 +17,14 @@ type Content = (snapshot: WidgetSnapshot) => ReactNode;
 
 type WidgetDataProps = WidgetSource & { loading: ReactNode; children: Content };
 
-/** A component of its own, so that a fault in drawing happens under the boundary. */
+/** A separate component, so that the error boundary catches what `children` throws. */
 function Loaded({ snapshot, children }: { snapshot: WidgetSnapshot; children: Content }) {
   return children(snapshot);
 }
 
 /** Loads one widget by itself, and keeps a failure to load or to draw inside its slot. */
 export function WidgetData({ widgetKey, title, recount, loading, children }: WidgetDataProps) {
-  const { data, dataUpdatedAt, error, isFetching, refetch } = useApiQuery('GET /widgets/:key', {
-    params: { key: widgetKey },
-    save: true,
-  });
+  const { data, dataUpdatedAt, error, isFetching, refetch } = useWidget(widgetKey);
   const failure = (retry: () => unknown) => (
     <WidgetFailure
       widgetKey={widgetKey}

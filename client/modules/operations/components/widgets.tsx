@@ -6,9 +6,9 @@ import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
 import { WidgetCard } from '@/modules/dashboard';
-import { useServices } from '../services/api';
 import { useOpenOperations } from '../hooks/useOpenOperations';
 import { SEVERITY_TONES, shownStateOf, STATE_LOOKS, worstFirst } from '../looks';
+import { useServices } from '../services/api';
 
 const SERVICES_SHOWN = 4;
 

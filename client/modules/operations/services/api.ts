@@ -1,23 +1,22 @@
 import { MAX_SERVICES, READS_ALERTS, READS_SERVICES } from '@schooldesk/contract/operations/rules';
 import { useAllows } from '@/common/session/access';
+import { useWidget } from '@/modules/dashboard/services/api';
 import { mutationHook, useApiPages, useApiQuery } from '@/sync';
-
-const source = { save: true } as const;
 
 /** The whole board fits in one page. */
 export const useServices = () =>
-  useApiPages('GET /services', { ...source, query: { limit: MAX_SERVICES }, enabled: useAllows(READS_SERVICES) });
+  useApiPages('GET /services', { save: true, query: { limit: MAX_SERVICES }, enabled: useAllows(READS_SERVICES) });
 
 export const useAlerts = (acknowledged: boolean) =>
-  useApiPages('GET /alerts', { ...source, query: { acknowledged: String(acknowledged) } });
+  useApiPages('GET /alerts', { save: true, query: { acknowledged: String(acknowledged) } });
 
 export const useAlert = (id: string | undefined) =>
-  useApiQuery('GET /alerts/:id', { ...source, params: { id: id ?? '' }, enabled: Boolean(id) });
+  useApiQuery('GET /alerts/:id', { save: true, params: { id: id ?? '' }, enabled: Boolean(id) });
 
 /** Shares its answer with the dashboard's widget. */
 export function useOpenAlertCount(): number | undefined {
   const enabled = useAllows(READS_ALERTS);
-  const { data } = useApiQuery('GET /widgets/:key', { ...source, params: { key: 'latest-alerts' }, enabled });
+  const { data } = useWidget('latest-alerts', enabled);
   return enabled && data ? Number(data.value) : undefined;
 }
 

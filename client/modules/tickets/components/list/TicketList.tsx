@@ -7,11 +7,11 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { useRefresh } from '@/sync';
+import { useListScroll } from '../../hooks/list/useListScroll';
+import { useTicketRows, type TicketRows } from '../../hooks/list/useTicketRows';
 import type { ListView } from '../../services/list/listView';
 import type { RowStore } from '../../services/list/rowState';
 import { ROW_GAP, rowHeightAt, TicketRow, type RowHandlers } from './TicketRow';
-import { useListScroll } from '../../hooks/list/useListScroll';
-import { useTicketRows, type TicketRows } from '../../hooks/list/useTicketRows';
 
 type RowsProps = RowHandlers & { store: RowStore; pinnedId?: string; empty: ReactElement };
 

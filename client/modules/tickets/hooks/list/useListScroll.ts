@@ -20,7 +20,7 @@ export function useListScroll<Row extends { id: string }>(
     const topIndex = Math.floor(offset / pitch);
     const shift = rows.findIndex(({ id }) => id === before[topIndex]?.id) - topIndex;
     const stillListed = topIndex + shift >= 0;
-    // When the next row has not moved alike, the top one alone was reordered, and following it would lose the place.
+    // If the second row did not move by the same amount, only the top row was reordered, so the scroll position stays.
     if (shift === 0 || !stillListed || rows[topIndex + shift + 1]?.id !== before[topIndex + 1]?.id) return;
     viewport.current.offset += shift * pitch;
     ref.current?.scrollToOffset({ offset: viewport.current.offset, animated: false });

@@ -2,8 +2,8 @@ import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { useMemo } from 'react';
 import { useAllows } from '@/common/session/access';
 import { useTicketsInView } from '../../services/api';
-import { useShownTickets, useUnsentTickets } from '../useShownTickets';
 import { wouldList, type ListView } from '../../services/list/listView';
+import { useShownTickets, useUnsentTickets } from '../useShownTickets';
 
 /** The view's tickets with unsent changes laid over them, under any new ones that the server doesn't list yet. */
 export function useTicketRows(view: ListView) {
