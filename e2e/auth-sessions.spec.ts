@@ -114,3 +114,27 @@ test.describe('a shared device', () => {
     await expectSignInScreen(reopened);
   });
 });
+
+test("Back leads the next user to their own pages, and to none of the last user's", async ({ page }) => {
+  const open = (name: string) => page.getByRole('navigation', { name: 'Main menu' }).getByRole('link', { name }).click();
+  await signIn(page, 'technician', '/lookup?q=garcia');
+  await page.goto('/lookup?q=1042');
+  await open('Tickets');
+  await open('Settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expectSignInScreen(page);
+  await page.goBack();
+  await expect(page).toHaveURL('/sign-in');
+
+  await enterPassword(page, 'dispatcher@demo.example');
+  await expectSignedIn(page);
+  await expect(page).toHaveURL('/');
+  await open('Knowledge');
+  await open('Settings');
+  await page.goBack();
+  await expect(page).toHaveURL('/knowledge');
+  for (let steps = 0; steps < 3; steps += 1) {
+    await page.goBack();
+    await expect(page).toHaveURL('/');
+  }
+});

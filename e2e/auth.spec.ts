@@ -131,6 +131,8 @@ test('an authenticator added under Security is asked for at the next sign-in, wh
   await field(page, 'Six-digit code').fill(used);
   await button(page, 'Verify').click();
   const recoveryCode = await page.getByTestId('recovery-code').first().innerText();
+  await page.mouse.click(5, 5);
+  await button(page, 'Go back to the codes').click();
   await button(page, 'I have saved them').click();
   await expect(page.getByText('10 codes left')).toBeVisible();
   await expectAccessible(page);

@@ -1,4 +1,6 @@
+import path from 'node:path';
 import type { Page } from '@playwright/test';
+import Database from 'better-sqlite3';
 import { button, expectSignedIn, expectSignInScreen, field, openWorkspace } from './auth-page';
 import { expect, expectAccessible, signIn, test } from './support';
 
@@ -144,4 +146,26 @@ test('an admin links by hand an account whose email no user has', async ({ page,
   await visitor.goto(`${server.url}/sso/callback?workspace=demo.example`);
   await account(visitor, 'Sam Rivera').click();
   await expectSignedIn(visitor);
+});
+
+test('an old sign-in is asked for again in a window of its own, and what was typed is then saved', async ({
+  page,
+  server,
+  guard,
+}) => {
+  guard.allowFailedRequests('/api/sign-in-policy');
+  await goToProvider(page, '/administration/sign-in');
+  await account(page, 'Admin').click();
+  await page.getByRole('textbox', { name: /^Whom to ask/ }).fill('Ask Pat in room 12');
+  const database = new Database(path.join(server.dataFolder, 'schooldesk.db'));
+  database.exec(`update sessions set "provedAt" = '2020-01-01T00:00:00.000Z'`).close();
+  await button(page, 'Save').click();
+
+  const opened = page.waitForEvent('popup');
+  await button(page, 'Sign in with organization').click();
+  const side = await opened;
+  await Promise.all([side.waitForEvent('close'), account(side, 'Admin').click()]);
+  await expect(page.getByText('Sign-in policy saved')).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: /^Whom to ask/ })).toHaveValue('Ask Pat in room 12');
 });

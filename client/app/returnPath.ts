@@ -1,5 +1,6 @@
 import { useSession } from '@/common/session/store';
 import { returnPathStore, launchPath, replaceAddress } from './location';
+import { guardHistory, notePage } from './ownPages';
 
 type Visit = { path: string; scope: string | null };
 
@@ -7,6 +8,7 @@ let lastVisit: Visit | undefined;
 
 export function noteVisit(visit: Visit): void {
   lastVisit = visit;
+  notePage(visit.path, visit.scope);
 }
 
 /** Remembers the page to open after sign-in. With a `scope`, only that account is sent there. */
@@ -23,6 +25,7 @@ function takeDestination(scope: string): string {
 /** Where the navigator opens: at the launch link, or, after a change of account, where the user was heading. */
 export function openingPath(): string {
   const { scope, expired } = useSession.getState();
+  if (!lastVisit) guardHistory();
   lastVisit ??= { path: launchPath(), scope };
   if (lastVisit.scope !== scope) {
     if (expired) returnAfterSignIn(lastVisit.path, lastVisit.scope);

@@ -1,4 +1,6 @@
+import { SIGN_IN_AGAIN } from '@schooldesk/contract/auth/rules';
 import type { EndpointKey } from '@schooldesk/contract/endpoints';
+import { askToSignInAgain } from '../session/signInAgain';
 import { currentScope, finishSignOut, tokensOf, useSession } from '../session/store';
 import { trackConnection } from './connection';
 import { hasStatus } from './errors';
@@ -52,7 +54,13 @@ export async function authorized<Result>(
 export async function call(request: HttpRequest & ApiOptions, scope = currentScope()): Promise<unknown> {
   const url = request.address ? serverUrlFor(request.address) : serverUrl();
   if (scope && !request.address) {
-    return authorized((accessToken) => exchange(url, { ...request, accessToken }), { scope, quiet: request.quiet });
+    const send = () =>
+      authorized((accessToken) => exchange(url, { ...request, accessToken }), { scope, quiet: request.quiet });
+    // The call waits meanwhile, so its form stays as it was typed.
+    return send().catch(async (error: unknown) => {
+      if (hasStatus(error, 401) && error.code === SIGN_IN_AGAIN && (await askToSignInAgain())) return send();
+      throw error;
+    });
   }
   // A sign-in replaces the cookie, so the one that an offline sign-out left behind is revoked first.
   if (!request.endpoint.startsWith('GET ')) await finishSignOut();

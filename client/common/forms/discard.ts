@@ -15,7 +15,7 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved text is left. After saving, call the returned function and then navigate. */
-export function useDiscardGuard(dirty: boolean, onDiscard?: () => unknown): () => void {
+export function useDiscardGuard(dirty: boolean, onDiscard?: () => unknown, ask = confirmDiscard): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
   useEffect(() => {
@@ -29,7 +29,7 @@ export function useDiscardGuard(dirty: boolean, onDiscard?: () => unknown): () =
       onDiscard?.();
     };
     if (saved.current) leave();
-    else void confirmDiscard().then((agreed) => agreed && discard());
+    else void ask().then((agreed) => agreed && discard());
   });
   return () => {
     saved.current = true;

@@ -57,6 +57,12 @@ export const authStrings = defineStrings('auth', {
     download: 'Download',
     fileName: 'recovery-codes.txt',
     saved: 'I have saved them',
+    leave: {
+      title: 'Leave without your recovery codes?',
+      message: 'They cannot be shown again. You can make new ones under Settings → Security.',
+      confirm: 'Leave',
+      stay: 'Go back to the codes',
+    },
   },
   security: {
     title: 'Security',
@@ -92,6 +98,11 @@ export const authStrings = defineStrings('auth', {
     endOthers: 'Sign out all other devices',
     ended: 'Signed out there',
     more: 'Show more',
+  },
+  again: {
+    title: 'Sign in again',
+    lead: 'This change needs a sign-in from the last {{count}} hours. What you have typed stays as it is.',
+    code: 'Code from your app, or a recovery code',
   },
   idle: {
     title: 'Still there?',

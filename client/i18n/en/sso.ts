@@ -5,8 +5,9 @@ export const ssoStrings = defineStrings('sso', {
   description: 'Google, Microsoft, Okta, ClassLink, Clever or another provider',
   enabled: 'Offer "Sign in with organization"',
   enabledHint: 'Passwords keep working until you turn them off under Sign-in policy.',
-  lastFailure: 'The latest failed sign-in ({{when}}): {{cause}}',
+  lastFailure: 'The latest trouble with a sign-in ({{when}}): {{cause}}',
   saved: 'Single sign-on saved',
+  windowBlocked: 'The sign-in window did not open. Allow pop-ups for this site, and try again.',
   signsOut: {
     title: 'Sign people out?',
     sessions: 'Everyone else who came in by single sign-on has to sign in again.',
@@ -38,7 +39,8 @@ export const ssoStrings = defineStrings('sso', {
     entra: 'In the Entra admin center, register a single-tenant app with the Web platform.',
     okta: 'In the Okta Admin Console, create an OIDC integration of the type Web Application.',
     classlink: "In ClassLink's Partner Portal, create an application for single sign-on.",
-    clever: 'Ask Clever to turn on OpenID Connect for your app. Clever verifies no emails, so link each user by hand.',
+    clever:
+      'Ask Clever to turn on OpenID Connect for your app. Have them set email_verified too, or link users by hand.',
     other: 'At any OpenID Connect provider, create a confidential client that uses the code flow.',
   },
   issuerExample: {
@@ -90,8 +92,10 @@ export const ssoStrings = defineStrings('sso', {
     scopes: 'Scopes',
     clientAuth: 'How the secret is sent',
     requireVerifiedEmail: 'Require email_verified',
-    requireVerifiedEmailHint:
-      'Turn it off if the provider leaves that claim out. An email marked as unverified never matches.',
+    requireVerifiedEmailHint: 'Turn it off if the provider leaves that claim out.',
+    trustEmails: 'Trust emails marked as unverified',
+    trustEmailsHint:
+      "Only if this issuer is your district's alone and nobody can change their own email there. Okta marks staff from a directory so.",
   },
   clientAuth: {
     client_secret_basic: 'In a header (client_secret_basic)',

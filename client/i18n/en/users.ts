@@ -40,6 +40,28 @@ export const userStrings = defineStrings('users', {
     expiry: 'It is shown only now, and works once, until {{when}}.',
     copy: 'Copy link',
   },
+  sso: 'Single sign-on',
+  ssoLinked: "Linked to the provider's account {{id}}",
+  emailOwner: {
+    label: 'Whose is the new email?',
+    hint: "Someone else's ends the old owner's sessions, password, authenticator app and single sign-on link.",
+    same: "The same person's",
+    other: "Someone else's",
+    missing: 'Say whose the new email is.',
+  },
+  unlock: {
+    action: 'Unlock sign-in',
+    hint: 'Locked by wrong passwords or codes until {{when}}',
+    title: 'Let {{name}} try again now?',
+    message: 'If the wrong tries were not theirs, whoever made them can try again too.',
+    done: 'Unlocked',
+  },
+  unlink: {
+    action: 'Unlink single sign-on',
+    title: 'Unlink {{name}} from that account?',
+    message: 'The sessions that came of it end. The next single sign-on with their email is linked in its place.',
+    done: 'Unlinked',
+  },
   resetAuthenticator: {
     action: 'Reset authenticator app',
     title: 'Reset the authenticator app of {{name}}?',

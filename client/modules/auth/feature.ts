@@ -2,6 +2,7 @@ import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
 import { authStrings } from '@/i18n/en/auth';
 import { IdleWatch } from './components/IdleWatch';
+import { SignInAgain } from './components/SignInAgain';
 import { SecondFactorScreen } from './screens/SecondFactorScreen';
 import { SecurityScreen } from './screens/SecurityScreen';
 import { SetupScreen } from './screens/SetupScreen';
@@ -32,7 +33,10 @@ export const feature: Feature = {
       parent: 'Administration',
     },
   ],
-  background: [{ key: 'idle', component: IdleWatch }],
+  background: [
+    { key: 'idle', component: IdleWatch },
+    { key: 'signInAgain', component: SignInAgain },
+  ],
   menu: [
     {
       screen: 'Security',

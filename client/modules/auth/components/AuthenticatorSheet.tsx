@@ -1,13 +1,11 @@
-import { passwordCheckInput } from '@schooldesk/contract/auth/inputs';
-import { View } from 'react-native';
-import { Button, Sheet, Text } from '@/common/components';
-import { FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { Sheet, Text } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
 import { type AuthenticatorTask, useAuthenticatorTask } from '../hooks/useAuthenticatorTask';
 import { CodeForm } from './CodeForm';
 import { EnrolmentKey } from './EnrolmentKey';
-import { RecoveryCodes } from './RecoveryCodes';
+import { PasswordCheck } from './PasswordCheck';
+import { confirmLeavingCodes, RecoveryCodes } from './RecoveryCodes';
 
 const TITLES: Record<AuthenticatorTask, string> = {
   enrol: authStrings.t('enrol.title'),
@@ -19,9 +17,12 @@ const TITLES: Record<AuthenticatorTask, string> = {
 export function AuthenticatorSheet({ task, onClose }: { task: AuthenticatorTask; onClose: () => void }) {
   const { t } = useTranslation(authStrings);
   const { enrolment, codes, begin, confirmCode } = useAuthenticatorTask(task, onClose);
+  const leave = async () => {
+    if (!codes || (await confirmLeavingCodes())) onClose();
+  };
 
   return (
-    <Sheet title={codes ? t('recovery.title') : TITLES[task]} onClose={onClose}>
+    <Sheet title={codes ? t('recovery.title') : TITLES[task]} onClose={() => void leave()}>
       {codes ? (
         <RecoveryCodes codes={codes} onSaved={onClose} />
       ) : enrolment ? (
@@ -30,33 +31,11 @@ export function AuthenticatorSheet({ task, onClose }: { task: AuthenticatorTask;
           <CodeForm onSubmit={confirmCode} />
         </>
       ) : (
-        <PasswordCheck onSubmit={begin} />
+        <>
+          <Text color="secondary">{t('security.confirmLead')}</Text>
+          <PasswordCheck onSubmit={({ password }) => begin(password)} />
+        </>
       )}
     </Sheet>
-  );
-}
-
-function PasswordCheck({ onSubmit }: { onSubmit: (password: string) => Promise<void> }) {
-  const { t } = useTranslation(authStrings);
-  const form = useSchemaForm(passwordCheckInput, { password: '' });
-  const submit = submitWith(form, ({ password }) => onSubmit(password));
-  return (
-    <>
-      <Text color="secondary">{t('security.confirmLead')}</Text>
-      <View role="form">
-        <TextControl
-          secure
-          autoFocus
-          control={form.control}
-          name="password"
-          label={t('security.currentPassword')}
-          autoComplete="current-password"
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
-      </View>
-      <FormError control={form.control} />
-      <Button label={t('security.continue')} busy={form.formState.isSubmitting} onPress={submit} />
-    </>
   );
 }

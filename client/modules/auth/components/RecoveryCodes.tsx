@@ -1,15 +1,30 @@
 import { View } from 'react-native';
-import { Button, Inline, Stack, Text, toast } from '@/common/components';
+import { Button, confirm, Inline, Stack, Text, toast } from '@/common/components';
 import { copyText } from '@/common/device/clipboard';
 import { saveFile } from '@/common/device/saveFile';
 import { errorMessage } from '@/common/errors';
+import { useDiscardGuard } from '@/common/forms';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
 
+export const confirmLeavingCodes = () =>
+  confirm({
+    title: authStrings.t('recovery.leave.title'),
+    message: authStrings.t('recovery.leave.message'),
+    confirmLabel: authStrings.t('recovery.leave.confirm'),
+    cancelLabel: authStrings.t('recovery.leave.stay'),
+    danger: true,
+  });
+
 export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: () => unknown }) {
   const { t } = useTranslation(authStrings);
   const styles = useStyles();
+  const allowLeaving = useDiscardGuard(true, undefined, confirmLeavingCodes);
+  const finish = () => {
+    allowLeaving();
+    return onSaved();
+  };
   const content = `${codes.join('\n')}\n`;
   const download = () =>
     saveFile({ name: t('recovery.fileName'), mimeType: 'text/plain', content }).catch((error: unknown) =>
@@ -41,7 +56,7 @@ export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: ()
           onPress={download}
         />
       </Inline>
-      <Button label={t('recovery.saved')} onPress={onSaved} />
+      <Button label={t('recovery.saved')} onPress={finish} />
     </Stack>
   );
 }

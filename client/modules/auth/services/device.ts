@@ -19,6 +19,8 @@ export const readDeviceTokens = async (address: string) =>
 /** Whether the last person to sign in here marked the device as shared. */
 export const isSharedDevice = async () => (await readJson<boolean>(deviceStore, SHARED_KEY)) ?? false;
 
+export const hasHadSignIn = async () => (await deviceStore.get(SHARED_KEY)) !== null;
+
 /** Keeps what the next sign-in needs to know. A full device signs in without it. */
 export async function rememberDevice({ workspace, deviceToken, sharedDevice = false }: SessionGrant): Promise<void> {
   await attemptAsync(async () => {

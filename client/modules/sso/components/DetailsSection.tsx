@@ -1,4 +1,5 @@
-import { CLIENT_AUTH_METHODS } from '@schooldesk/contract/sso/rules';
+import { tenantClaimOf } from '@schooldesk/contract/sso/presets';
+import { CLIENT_AUTH_METHODS, parseUrl } from '@schooldesk/contract/sso/rules';
 import { Card, Section } from '@/common/components';
 import { SelectControl, TextControl, ToggleControl } from '@/common/forms';
 import { useTranslation } from '@/i18n';
@@ -9,8 +10,10 @@ import { exactText } from './fieldProps';
 
 const authOptions = CLIENT_AUTH_METHODS.map((value) => ({ value, label: ssoStrings.t(`clientAuth.${value}`) }));
 
-export function DetailsSection({ form: { control } }: { form: SettingsForm }) {
+export function DetailsSection({ form: { control, current } }: { form: SettingsForm }) {
   const { t } = useTranslation(ssoStrings);
+  const issuer = parseUrl(current.issuer);
+  const isShared = issuer && tenantClaimOf(issuer);
   return (
     <Section title={t('details.title')} description={t('details.description')}>
       <Card>
@@ -25,6 +28,14 @@ export function DetailsSection({ form: { control } }: { form: SettingsForm }) {
           label={t('details.requireVerifiedEmail')}
           hint={t('details.requireVerifiedEmailHint')}
         />
+        {(!isShared || current.trustEmails) && (
+          <ToggleControl
+            control={control}
+            name="trustEmails"
+            label={t('details.trustEmails')}
+            hint={t('details.trustEmailsHint')}
+          />
+        )}
       </Card>
     </Section>
   );

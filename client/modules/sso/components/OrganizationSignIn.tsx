@@ -1,4 +1,6 @@
 import type { Workspace } from '@schooldesk/contract/workspaces/schemas';
+import { noop } from 'es-toolkit/function';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, Inline, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';
@@ -7,7 +9,8 @@ import { useTranslation } from '@/i18n';
 import { authStartupStrings } from '@/i18n/en/auth.startup';
 import { ssoStartupStrings } from '@/i18n/en/sso.startup';
 import { useAttempt } from '@/modules/auth/hooks/useAttempt';
-import { startSignOn } from '../services/signOn';
+import { startSignOn, wasProviderUsed } from '../services/signOn';
+import { ChooseAccount } from './ChooseAccount';
 
 export function OrganizationSignIn({ workspace, sharedDevice }: { workspace: Workspace; sharedDevice: boolean }) {
   const { t } = useTranslation(ssoStartupStrings);
@@ -15,6 +18,8 @@ export function OrganizationSignIn({ workspace, sharedDevice }: { workspace: Wor
   const styles = useStyles();
   const { run, busy, error } = useAttempt();
   const { address, ssoEnabled, localSignIn } = workspace;
+  const [used, setUsed] = useState(false);
+  useEffect(() => void wasProviderUsed().then(setUsed, noop), []);
   if (!ssoEnabled) return null;
   const start = async () => {
     await startSignOn({ address, sharedDevice });
@@ -37,12 +42,14 @@ export function OrganizationSignIn({ workspace, sharedDevice }: { workspace: Wor
         busy={busy}
         onPress={() => run(start)}
       />
-      {sharedDevice && (
+      {used && <Banner tone="blue" message={t('stillSignedIn')} />}
+      {sharedDevice && !used && (
         <Text variant="bodySmall" color="secondary" center>
           {t('sharedHint')}
         </Text>
       )}
       {error !== undefined && <Banner tone="red" message={errorMessage(error)} />}
+      <ChooseAccount after={error} />
     </>
   );
 }

@@ -162,14 +162,28 @@ test("a portal's link keeps a device shared that was called so beside a password
   expect(callsTo('GET /auth/sso/start')).toMatchObject([{ query: { sharedDevice: 'true', askAgain: 'true' } }]);
 });
 
-test('after a shared session the provider asks again, even with the box unticked', async () => {
+test.each([true, false])('after a sign-out the provider asks who is there (shared: %s)', async (wasShared) => {
   openAuthSessionAsync.mockImplementation(async () => ({ type: 'success', url: resultLink() }));
-  for (const sharedDevice of [true, false, false]) {
+  for (const sharedDevice of [wasShared, false, false]) {
     await startSignOn({ address: workspace.address, sharedDevice });
     await signOut();
   }
-  expect(callsTo('GET /auth/sso/start').map(({ query }) => query.askAgain)).toEqual(['true', 'true', 'false']);
-  expect(openAuthSessionAsync.mock.calls[0][2]).toEqual({ preferEphemeralSession: true });
+  const asked = callsTo('GET /auth/sso/start').map(({ query }) => query.askAgain);
+  expect(asked).toEqual([String(wasShared), 'true', 'true']);
+  expect(openAuthSessionAsync.mock.calls[0][2]).toEqual({ preferEphemeralSession: wasShared });
+  render(<SignedOutApp />);
+  expect(await screen.findByText(/leaves your organization's account signed in/)).toBeOnTheScreen();
+});
+
+test("a provider that would not ask is offered its account chooser, so that nobody is locked out", async () => {
+  answers['POST /auth/sso/callback'] = refusal(403, 'sso_not_asked', 'Someone is still signed in');
+  openAuthSessionAsync.mockImplementation(async () => ({ type: 'success', url: resultLink() }));
+  await pressButton();
+  const choose = await screen.findByRole('button', { name: 'Choose an account' });
+  answers['POST /auth/sso/callback'] = grant;
+  await userEvent.press(choose);
+  await expectSignedIn();
+  expect(callsTo('GET /auth/sso/start')[1].query).toMatchObject({ askAgain: 'false', chooseAccount: 'true' });
 });
 
 test('after a refusal the provider asks again, so that another account can be chosen', async () => {

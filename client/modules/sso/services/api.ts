@@ -9,7 +9,7 @@ const TEST_TIMEOUT_MS = 40_000;
 
 export const useSsoSettings = () => useApiQuery('GET /sso-settings', { refetchInterval: FAILURE_POLL_MS });
 
-export const useSaveSsoSettings = mutationHook('PUT /sso-settings');
+export const useSaveSsoSettings = mutationHook('PUT /sso-settings', { timeoutMs: TEST_TIMEOUT_MS });
 export const useLinkSsoUser = mutationHook('PUT /sso-links');
 
 export const testSsoSettings = (body: Sent<'POST /sso-settings/test', 'body'>) =>

@@ -1,3 +1,5 @@
+import { CONFIRMATION_MARK } from '@schooldesk/contract/sso/rules';
+
 /** The provider's result in a page's address or an app link, whether it came in the query or in the fragment. */
 export function readCallback(link: string): { result: URLSearchParams; inFragment: boolean } {
   const [, query = '', fragment = ''] = /^[^?#]*(?:\?([^#]*))?(?:#(.*))?$/s.exec(link) ?? [];
@@ -15,3 +17,5 @@ export function isCancellation(result: URLSearchParams): boolean {
 export function isPortalLaunch(result: URLSearchParams): boolean {
   return !result.get('state') && ['code', 'iss', 'workspace'].some((name) => result.has(name)) && !result.has('error');
 }
+
+export const isConfirmation = (link: string) => readCallback(link).result.get('state')?.startsWith(CONFIRMATION_MARK);

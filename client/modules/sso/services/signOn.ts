@@ -1,40 +1,48 @@
 import type { SsoStart } from '@schooldesk/contract/sso/schemas';
+import { mapValues } from 'es-toolkit/object';
 import { attempt, attemptAsync } from 'es-toolkit/util';
 import { api, ApiError } from '@/common/api/client';
-import { hasStatus } from '@/common/api/errors';
 import { chooseWorkspace, sessionOptions, useSession } from '@/common/session/store';
 import { deviceStore } from '@/common/storage/deviceStore';
 import { ssoStartupStrings } from '@/i18n/en/sso.startup';
-import { isSharedDevice } from '@/modules/auth/services/device';
+import { hasHadSignIn, isSharedDevice } from '@/modules/auth/services/device';
 import { type SignInTarget, enterWith } from '@/modules/auth/services/signIn';
 import { fetchHints, fetchWorkspace } from '@/modules/workspaces/services/config';
 import { flowStore, passOn, returnAddress, visitProvider } from './browser';
 import { isCancellation, isPortalLaunch, readCallback } from './callback';
 
-/** Set while the provider may remember the wrong person: the last user of a shared device, or an account that was refused. */
-const ASK_AGAIN_KEY = 'schooldesk/signOnAskAgain';
+/** Set once someone has signed in at the provider from here. Nothing tells the app when that ends. */
+const PROVIDER_USED_KEY = 'schooldesk/signOnAskAgain';
 /** The server may have four requests to make of the provider. */
-const TIMEOUT_MS = 40_000;
+export const TIMEOUT_MS = 40_000;
 
 /** `away`: the page is being replaced. */
 export type Outcome = 'entered' | 'cancelled' | 'away';
 
-type Entry = SignInTarget & { launched?: boolean };
+type Entry = SignInTarget & { launched?: boolean; chooseAccount?: boolean };
 type Flow = Entry & Omit<SsoStart, 'url'>;
 
 const mismatch = () => new ApiError({ status: 400, code: 'sso_failed', detail: ssoStartupStrings.t('failed') });
 
-const askAgainNextTime = () => attemptAsync(() => deviceStore.set(ASK_AGAIN_KEY, 'true'));
+/** The provider would not ask who is there, on a device where its account chooser will do. */
+export class ProviderDidNotAsk extends ApiError {}
+
+export const wasProviderUsed = async () => (await deviceStore.get(PROVIDER_USED_KEY)) !== null;
+const noteProviderUsed = () => attemptAsync(() => deviceStore.set(PROVIDER_USED_KEY, 'true'));
+
+/** However the last session here ended, the provider's own may live on, and would let the next person into it. */
+const mayBeSomeoneElse = async () =>
+  !useSession.getState().user && ((await wasProviderUsed()) || (await hasHadSignIn()));
 
 export async function startSignOn(entry: Entry): Promise<Outcome> {
-  const { address, sharedDevice } = entry;
-  const askAgain = sharedDevice || (await deviceStore.get(ASK_AGAIN_KEY)) !== null;
-  const query = { address, returnTo: returnAddress(), sharedDevice: String(sharedDevice), askAgain: String(askAgain) };
+  const { address, sharedDevice, chooseAccount = false } = entry;
+  const askAgain = sharedDevice || (!chooseAccount && (await mayBeSomeoneElse()));
+  const query = { address, returnTo: returnAddress(), ...mapValues({ sharedDevice, askAgain, chooseAccount }, String) };
   const { url, ...secrets } = await api('GET /auth/sso/start', { address, query, quiet: true });
   await flowStore.write(JSON.stringify({ ...entry, ...secrets } satisfies Flow));
   // Forces a fresh login next time. Otherwise the next person could untick "shared device" and be signed in as this
   // user.
-  if (sharedDevice) await askAgainNextTime();
+  if (sharedDevice) await noteProviderUsed();
   // The flow stays stored after a dismissal, which Android can report just before it delivers the link.
   const visit = await visitProvider(url, sharedDevice);
   return typeof visit === 'string' ? visit : followCallback(visit.link);
@@ -71,15 +79,15 @@ async function complete(link: string): Promise<Outcome> {
   await flowStore.clear();
   if (isCancellation(result)) return 'cancelled';
 
+  await noteProviderUsed();
   const { address, nonce, verifier, sharedDevice } = flow;
   const body = { ...sessionOptions, address, nonce, verifier, result: result.toString() };
   const grant = await api('POST /auth/sso/callback', { address, body, quiet: true, timeoutMs: TIMEOUT_MS }).catch(
     async (error: unknown) => {
-      if (hasStatus(error, 403)) await askAgainNextTime();
-      throw error;
+      const unasked = error instanceof ApiError && error.code === 'sso_not_asked';
+      throw unasked && !sharedDevice && !(await isSharedDevice()) ? new ProviderDidNotAsk(error) : error;
     },
   );
-  if (!sharedDevice) await deviceStore.remove([ASK_AGAIN_KEY]);
   await enterWith(grant);
   return 'entered';
 }

@@ -24,7 +24,7 @@ import { userStrings } from '@/i18n/en/users';
 import { useAccountActions } from '../hooks/useAccountActions';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { roleNames, STATUS_TONES } from '../looks';
-import { useUser } from '../services/api';
+import { useLockout, useUser } from '../services/api';
 import { LinkSheet } from './LinkSheet';
 import { UserSheet } from './UserSheet';
 
@@ -96,6 +96,11 @@ function Profile({ user }: { user: ManagedUser }) {
           { icon: 'people-outline', label: t('teams.title'), value: chosen(teams, user.teamIds) },
           { icon: 'key-outline', label: t('protection'), value: t(protection) },
           {
+            icon: 'business-outline',
+            label: t('sso'),
+            value: user.ssoSubject && t('ssoLinked', { id: user.ssoSubject }),
+          },
+          {
             icon: 'time-outline',
             label: t('lastSignIn'),
             value: user.lastSignInAt ? formatDateTime(user.lastSignInAt) : t('never'),
@@ -112,9 +117,19 @@ function Actions({ user }: { user: ManagedUser }) {
   const account = useAccount();
   const act = useAccountActions(user);
   const [linking, setLinking] = useState(false);
+  const lockedUntil = useLockout(user.id).data?.until;
   const active = user.status !== 'deactivated';
   return (
     <Card flush>
+      {active && lockedUntil && (
+        <ListItem
+          icon="lock-open-outline"
+          tone="amber"
+          title={t('unlock.action')}
+          subtitle={t('unlock.hint', { when: formatDateTime(lockedUntil) })}
+          onPress={() => act('unlock')}
+        />
+      )}
       {active && account.workspace.localSignIn && (
         <ListItem
           icon="link-outline"
@@ -130,6 +145,7 @@ function Actions({ user }: { user: ManagedUser }) {
           onPress={() => act('resetAuthenticator')}
         />
       )}
+      {user.ssoSubject && <ListItem icon="unlink-outline" title={t('unlink.action')} onPress={() => act('unlink')} />}
       {user.status === 'active' && user.id !== account.user.id && (
         <ListItem icon="log-out-outline" title={t('signOut.action')} onPress={() => act('signOut')} />
       )}

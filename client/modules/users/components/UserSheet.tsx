@@ -1,15 +1,13 @@
-import { userInput } from '@schooldesk/contract/users/inputs';
 import type { ManagedUser } from '@schooldesk/contract/users/schemas';
-import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { Stack } from '@/common/components';
-import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { FormSheet, SelectControl, TextControl } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { userStrings } from '@/i18n/en/users';
 import { useGroupOptions } from '../hooks/useGroupOptions';
+import { EMAIL_OWNERS, useUserForm } from '../hooks/useUserForm';
 import { roleOptions } from '../looks';
-import { useInviteUser, useUpdateUser } from '../services/api';
 
 type UserSheetProps = {
   /** Without one, it invites. */ user?: ManagedUser;
@@ -22,20 +20,8 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
   const { t: common } = useTranslation(commonStrings);
   const [opened] = useState(user);
   const { teams, queues } = useGroupOptions();
-  const invite = useInviteUser();
-  const edit = useUpdateUser();
-  const form = useSchemaForm(
-    userInput,
-    opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] },
-  );
+  const { form, submit, asksOwner } = useUserForm(opened, onSaved);
   const { control } = form;
-
-  const submit = submitWith(form, async (values) => {
-    if (!opened) return onSaved(await invite.mutateAsync({ body: values }));
-    // Only what was changed is sent, so that another admin's edit of the rest stands.
-    const body = pickBy(values, (value, field) => !isEqual(value, opened[field]));
-    onSaved(await edit.mutateAsync({ params: { id: opened.id }, body }));
-  });
 
   return (
     <FormSheet
@@ -64,6 +50,15 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
           autoCorrect={false}
           onSubmitEditing={submit}
         />
+        {asksOwner && (
+          <SelectControl
+            control={control}
+            name="emailOwner"
+            label={t('emailOwner.label')}
+            hint={t('emailOwner.hint')}
+            options={EMAIL_OWNERS.map((value) => ({ value, label: t(`emailOwner.${value}`) }))}
+          />
+        )}
         <SelectControl multiple control={control} name="roles" label={t('roleList')} options={roleOptions} />
         {queues.length > 0 && (
           <SelectControl

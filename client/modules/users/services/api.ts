@@ -3,6 +3,10 @@ import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
 export const useUser = (id: string) => useApiQuery('GET /users/:id', { params: { id }, staleTime: 0 });
 
+/** Wrong guesses change no topic, so it is read at each visit. */
+export const useLockout = (id: string) =>
+  useApiQuery('GET /users/:id/lockout', { params: { id }, staleTime: 0 });
+
 export const useUsers = (query: Sent<'GET /users', 'query'>) =>
   useApiPages('GET /users', { query, keepPrevious: true });
 
@@ -14,6 +18,7 @@ export const useInviteUser = mutationHook('POST /users');
 export const useUpdateUser = mutationHook('PATCH /users/:id');
 export const useCreatePasswordLink = mutationHook('POST /users/:id/links');
 export const useRemoveUserAuthenticator = mutationHook('DELETE /users/:id/authenticator');
+export const useLiftLockout = mutationHook('DELETE /users/:id/lockout');
 export const useEndUserSessions = mutationHook('DELETE /users/:id/sessions');
 export const useCreateTeam = mutationHook('POST /teams');
 export const useUpdateTeam = mutationHook('PATCH /teams/:id');

@@ -1,0 +1,40 @@
+import { userInput } from '@schooldesk/contract/users/inputs';
+import type { ManagedUser } from '@schooldesk/contract/users/schemas';
+import { isEqual, pickBy } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { submitWith, useSchemaForm } from '@/common/forms';
+import { useAccount } from '@/common/session/access';
+import { useTranslation } from '@/i18n';
+import { userStrings } from '@/i18n/en/users';
+import { useInviteUser, useUpdateUser } from '../services/api';
+
+export const EMAIL_OWNERS = ['same', 'other'] as const;
+
+const userForm = userInput.extend({ emailOwner: z.enum(EMAIL_OWNERS).optional() });
+
+/** Without a user, it invites. */
+export function useUserForm(opened: ManagedUser | undefined, onSaved: (user: ManagedUser) => void) {
+  const { t } = useTranslation(userStrings);
+  const isOwn = useAccount().user.id === opened?.id;
+  const invite = useInviteUser();
+  const edit = useUpdateUser();
+  const form = useSchemaForm(
+    userForm,
+    opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] },
+  );
+  const email = useWatch({ control: form.control, name: 'email' });
+  const isHeld = opened && (opened.hasPassword || opened.ssoSubject !== null);
+  const asksOwner = isHeld && !isOwn && email.trim().toLowerCase() !== opened.email;
+
+  const submit = submitWith(form, async ({ emailOwner, ...values }) => {
+    if (!opened) return onSaved(await invite.mutateAsync({ body: values }));
+    if (asksOwner && !emailOwner) return form.setError('emailOwner', { message: t('emailOwner.missing') });
+    // Only what was changed is sent, so that another admin's edit of the rest stands.
+    const changed = pickBy(values, (value, field) => !isEqual(value, opened[field]));
+    const samePerson = asksOwner ? emailOwner === 'same' : isOwn || undefined;
+    onSaved(await edit.mutateAsync({ params: { id: opened.id }, body: { ...changed, samePerson } }));
+  });
+
+  return { form, submit, asksOwner };
+}
