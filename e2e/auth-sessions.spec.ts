@@ -116,7 +116,8 @@ test.describe('a shared device', () => {
 });
 
 test("Back leads the next user to their own pages, and to none of the last user's", async ({ page }) => {
-  const open = (name: string) => page.getByRole('navigation', { name: 'Main menu' }).getByRole('link', { name }).click();
+  const open = (name: string) =>
+    page.getByRole('navigation', { name: 'Main menu' }).getByRole('link', { name }).click();
   await signIn(page, 'technician', '/lookup?q=garcia');
   await page.goto('/lookup?q=1042');
   await open('Tickets');

@@ -157,7 +157,7 @@ test('an old sign-in is asked for again in a window of its own, and what was typ
   await goToProvider(page, '/administration/sign-in');
   await account(page, 'Admin').click();
   await page.getByRole('textbox', { name: /^Whom to ask/ }).fill('Ask Pat in room 12');
-  const database = new Database(path.join(server.dataFolder, 'schooldesk.db'));
+  const database = new Database(path.join(server.dataFolder, 'schooldesk.sqlite'));
   database.exec(`update sessions set "provedAt" = '2020-01-01T00:00:00.000Z'`).close();
   await button(page, 'Save').click();
 

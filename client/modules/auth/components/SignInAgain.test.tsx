@@ -13,7 +13,14 @@ async function askFor(security) {
   let recent = false;
   const confirm = () => void (recent = true);
   const answers = {
-    'GET /me/security': { usesPassword: false, usesSingleSignOn: false, hasAuthenticator: false, recoveryCodesLeft: 0, secondFactorRequired: false, ...security },
+    'GET /me/security': {
+      usesPassword: false,
+      usesSingleSignOn: false,
+      hasAuthenticator: false,
+      recoveryCodesLeft: 0,
+      secondFactorRequired: false,
+      ...security,
+    },
     'POST /auth/refresh': { ...account, accessToken: 'access', refreshToken: 'refresh' },
     'POST /users/:id/links': () => (recent ? { url: 'the link' } : refusal(401, 'sign_in_again', 'Sign in again.')),
     'POST /me/confirmation': confirm,

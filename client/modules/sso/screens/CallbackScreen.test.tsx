@@ -175,7 +175,7 @@ test.each([true, false])('after a sign-out the provider asks who is there (share
   expect(await screen.findByText(/leaves your organization's account signed in/)).toBeOnTheScreen();
 });
 
-test("a provider that would not ask is offered its account chooser, so that nobody is locked out", async () => {
+test('a provider that would not ask is offered its account chooser, so that nobody is locked out', async () => {
   answers['POST /auth/sso/callback'] = refusal(403, 'sso_not_asked', 'Someone is still signed in');
   openAuthSessionAsync.mockImplementation(async () => ({ type: 'success', url: resultLink() }));
   await pressButton();

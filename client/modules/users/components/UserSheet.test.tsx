@@ -3,7 +3,14 @@ import { accountOf, renderScreen } from '@/testing';
 import { UserSheet } from './UserSheet';
 
 const none = { items: [], nextCursor: null };
-const linked = { ...accountOf('technician').user, id: 'linked', teamIds: [], queueIds: [], hasPassword: false, ssoSubject: '4711' };
+const linked = {
+  ...accountOf('technician').user,
+  id: 'linked',
+  teamIds: [],
+  queueIds: [],
+  hasPassword: false,
+  ssoSubject: '4711',
+};
 
 test.each([
   ["Someone else's", false],
