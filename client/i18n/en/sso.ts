@@ -95,7 +95,7 @@ export const ssoStrings = defineStrings('sso', {
     requireVerifiedEmailHint: 'Turn it off if the provider leaves that claim out.',
     trustEmails: 'Trust emails marked as unverified',
     trustEmailsHint:
-      "Only if this issuer is your district's alone and nobody can change their own email there. Okta marks staff from a directory so.",
+      "Only if this issuer is your district's alone and nobody can change their own email there. Okta needs it for staff who come from a directory.",
   },
   clientAuth: {
     client_secret_basic: 'In a header (client_secret_basic)',

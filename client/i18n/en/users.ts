@@ -47,7 +47,7 @@ export const userStrings = defineStrings('users', {
     hint: "Someone else's ends the old owner's sessions, password, authenticator app and single sign-on link.",
     same: "The same person's",
     other: "Someone else's",
-    missing: 'Say whose the new email is.',
+    missing: "Say whose it is. Someone else's signs the old owner out for good.",
   },
   unlock: {
     action: 'Unlock sign-in',

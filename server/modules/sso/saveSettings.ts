@@ -85,7 +85,7 @@ export async function saveSettings(change: Change, { key, checks }: Tried, input
   if (wasAdministrable && !(await isAdministrable(change))) {
     const doubt = checks.find(({ name }) => name === unproved) ?? checks.find(({ outcome }) => outcome === 'failed');
     const advice =
-      'That could leave no admin who can sign in. To save it, first turn passwords on and have an admin set one.';
+      'That could leave no admin who can sign in. To save it as it is, first turn passwords on and have an admin set one.';
     const detail = doubt ? `${doubt.detail} ${advice}` : advice;
     throw Problem.conflict('no_admin_left', detail);
   }

@@ -23,7 +23,7 @@ test.each([
   });
   await user.paste(screen.getByLabelText('Email'), 'right@demo.example');
   await user.press(screen.getByRole('button', { name: 'Save' }));
-  await screen.findByText('Say whose the new email is.');
+  await screen.findByText(/^Say whose it is/);
   await user.press(screen.getByRole('button', { name: /^Whose is the new email/ }));
   await user.press(await screen.findByText(answer));
   await user.press(screen.getByRole('button', { name: 'Save' }));
