@@ -30,10 +30,10 @@ export interface Picture extends Dimensions {
   thumbnail: Buffer;
 }
 
-/** A location can sit in any of these, and the orientation sits in the first. */
+/** Any of these blocks can hold a location. EXIF also holds the orientation. */
 const hasMetadata = ({ exif, xmp, iptc, comments }: Metadata) => Boolean(exif ?? xmp ?? iptc ?? comments);
 
-// A photo with a damaged end is still shown, and still loses its location.
+// Decoding tolerates a damaged end, so that such a photo is still shown and still has its location removed.
 const shrunk = (source: string | Buffer, edge: number, animated = false) =>
   sharp(source, { autoOrient: true, failOn: 'none', animated }).resize(edge, edge, {
     fit: 'inside',

@@ -12,7 +12,7 @@ import { finishContent, type StoredContent } from './store';
 export interface Upload {
   fields: UploadFields;
   content: StoredContent;
-  /** Of the bytes as they were sent, to tell a retry from another file under the same key. */
+  /** A hash of the bytes as sent. It tells a retry apart from a different file under the same idempotency key. */
   digest: string;
 }
 

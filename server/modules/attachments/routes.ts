@@ -25,7 +25,9 @@ const uploadTo = (rules: FileRules, storageKey: string) =>
     answer: async (call, id: string) => (await visibleAttachment(call, rules, id)).attachment,
   });
 
-/** A repeat or a refusal leaves no bytes behind. After any other failure the row may exist, so the sweep decides. */
+/**
+ * Erases the stored bytes after a repeat or a refusal. Any other error may follow a commit, so the sweep checks later.
+ */
 const upload = (rules: FileRules): Route => ({
   key: 'POST /attachments',
   access: SIGNED_IN,

@@ -14,10 +14,10 @@ export type StoredContent = Pick<Attachment, 'storageKey' | 'fileName' | 'mimeTy
 
 const UNKNOWN_TYPE = 'application/octet-stream';
 
-/** Text has no signature, so these harmless kinds go by name. */
+/** Plain text cannot be recognised by its bytes, so these harmless types are told by their extension. */
 const TEXT_TYPES: Record<string, string> = { '.txt': 'text/plain', '.log': 'text/plain', '.csv': 'text/csv' };
 
-/** The sender's claim is ignored, and no type that a browser would run is ever given. */
+/** Finds the type from the bytes, whatever the sender declared. It never returns a type that a browser would run. */
 async function sniffType(file: string, fileName: string): Promise<string> {
   const sniffed = await fileTypeFromFile(file).catch(() => undefined);
   if (!sniffed) return TEXT_TYPES[extensionOf(fileName).toLowerCase()] ?? UNKNOWN_TYPE;
@@ -31,7 +31,10 @@ export async function reserveStorage({ db }: Platform): Promise<string> {
   return storageKey;
 }
 
-/** Finds out what the bytes written under a key are and publishes them: a photo cleaned, a picture with its thumbnail. */
+/**
+ * Detects the type of an uploaded file, strips a photo's metadata, makes a thumbnail, and gives the files their final
+ * names.
+ */
 export async function finishContent(
   { filesDir }: Platform,
   { storageKey, fileName, uploadedBy }: Pick<Attachment, 'storageKey' | 'fileName' | 'uploadedBy'>,

@@ -10,7 +10,7 @@ export interface WorkerTask {
   job: ImportJob;
 }
 
-/** Only these two parts of an error travel, since a database's errors hold the values of its rows in others. */
+/** The worker sends only an error's message and code, because a database error's other properties hold row values. */
 export interface WorkerFailure {
   failure: { message: string; code?: string };
 }

@@ -76,7 +76,7 @@ export async function readTable<Field extends string>(bytes: Buffer, layout: Lay
       if (value) values[field] = value.normalize().replaceAll('\u00A0', ' ');
     }
     const flaw = flawIn(line, header, Object.values(values));
-    // Cells that have slipped may have put a password under another heading.
+    // In a row whose cells have shifted, a password may stand under another heading, so none of its values is kept.
     return { line: line.line, values: flaw ? {} : values, flaw };
   });
 

@@ -66,7 +66,7 @@ export const decidingGroup = (approvers: Approvers) => sql<Deciders>`case
   when ${teamCanDecide(approvers)} then 'team' when ${anyone(approvers.admins)} then 'admins'
   when ${anyone(approvers.admins, isRequester)} then 'requester' else 'nobody' end`;
 
-/** Says nothing of the status, so that someone who comes too late is told that, and not that they may not. */
+/** Ignores the request's status, so that a late approver is told it is already decided rather than forbidden. */
 export function isDecider(approvers: Approvers, user: Approver) {
   const types = typesOfTeams(approvers, user);
   const inTeam =

@@ -49,7 +49,7 @@ describe.each([
 
   test('gives the words of its notes only to those who work it', async () => {
     const { id } = await open({ queueId: desk.queueIds.Facilities }, 'technician');
-    for (const _ of range(logs)) await say('facilities', id, 'log '.repeat(3000));
+    for (let made = 0; made < logs; made++) await say('facilities', id, 'log '.repeat(3000));
     await say('facilities', id, 'Suspect vandalism', true);
     const reply = (await say('facilities', id, 'Ask the custodian')).body;
     await desk.as('facilities').post(`/tickets/${id}/messages/${reply.id}/make-internal`);
@@ -63,7 +63,7 @@ describe.each([
     const other = await open({ description: 'A shared word: bicycle' });
     const id = await openWithLogs(0, { description: `${kind}diagnosis` });
     const message = (await say('technician', id, `${kind}hunter2 bicycle`)).body;
-    for (const _ of range(logs)) await say('technician', id, 'log '.repeat(3000));
+    for (let made = 0; made < logs; made++) await say('technician', id, 'log '.repeat(3000));
     await Promise.all([remove(id, message.id), remove(id, id)]);
     for (const q of [`${kind}hunter2`, `${kind}diag`, 'bicycle']) expect(await finds('admin', q, id)).toBe(false);
     expect((await vocabulary()).filter((token) => /hunter2|diagnosis/.test(token))).toEqual([]);
