@@ -6,6 +6,7 @@ import { newId } from '../../platform/ids';
 import { found } from '../../platform/problem';
 import { askedIdsOf } from './asking';
 import { findVisibleRequest } from './policy';
+import { nextThreadTime } from './threadOrder';
 import { touchRequest } from './updates';
 
 export function listComments(db: Db, requestId: string): Promise<RequestComment[]> {
@@ -28,9 +29,10 @@ export async function readComment(reading: Reading, requestId: string, id: strin
 }
 
 export async function addComment(change: UserChange, requestId: string, { id = newId(), body }: NewComment) {
-  const { db, actor, now } = change;
+  const { db, actor } = change;
   const request = found(await findVisibleRequest(change, requestId), 'Request');
-  await db.insertInto('requestComments').values({ id, requestId, authorId: actor.id, body, createdAt: now }).execute();
+  const createdAt = await nextThreadTime(change, requestId);
+  await db.insertInto('requestComments').values({ id, requestId, authorId: actor.id, body, createdAt }).execute();
   touchRequest(change, requestId);
   await emit(change, 'request.commented', { request, commentId: id, deciderIds: askedIdsOf(request) });
   return id;

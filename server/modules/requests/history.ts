@@ -6,6 +6,7 @@ import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import type { RequestRow } from './schema';
+import { nextThreadTime } from './threadOrder';
 import { touchRequest } from './updates';
 
 type RequestSummary = Pick<RequestRow, 'id' | 'type' | 'status' | 'hiddenFromPersonId'>;
@@ -29,10 +30,11 @@ export async function addEvent(
   kind: RequestEvent['kind'],
   note?: string | null,
 ) {
-  const { db, actor, now } = change;
+  const { db, actor } = change;
+  const at = await nextThreadTime(change, request.id);
   await db
     .insertInto('requestEvents')
-    .values({ id: newId(), requestId: request.id, kind, byId: actor?.id, note, at: now })
+    .values({ id: newId(), requestId: request.id, kind, byId: actor?.id, note, at })
     .execute();
   touchRequest(change, request.id);
   if (!AUDITED[kind]) return;
