@@ -6,7 +6,7 @@ import { slots } from '../../platform/slots';
 import { decodingBytes } from './decodingCost';
 
 const MAX_MEGAPIXELS = 120;
-const MAX_DECODING_BYTES = 300e6;
+const MAX_DECODING_BYTES = 250e6;
 /** A phone's photo is within both. */
 const SMALL = { pixels: 25e6, decodingBytes: 50e6 };
 const THUMBNAIL_EDGE = 480;
