@@ -9,5 +9,6 @@ export function forkWorker(name: string, callerUrl: string, nodeFlags: string[] 
   return fork(script, {
     execArgv: [...nodeFlags, ...(FROM_SOURCE ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
+    stdio: ['pipe', 'inherit', 'inherit', 'ipc'],
   });
 }

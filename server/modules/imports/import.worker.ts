@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
 import type { ImportEvent } from '@schooldesk/contract/imports/schemas';
 import { connect } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
@@ -11,11 +12,16 @@ const send = (message: ImportEvent | WorkerFailure) => new Promise((sent) => pro
 process.once('disconnect', () => process.exit());
 
 const [{ platform, job }] = (await once(process, 'message')) as [WorkerTask];
+const file = await buffer(process.stdin);
 const connection = connect(platform.storage);
 let outcome: ImportEvent | WorkerFailure;
 try {
   outcome = {
-    report: await runImport({ ...platform, ...connection, listeners: [] }, job, (progress) => void send({ progress })),
+    report: await runImport(
+      { ...platform, ...connection, listeners: [] },
+      { ...job, file },
+      (progress) => void send({ progress }),
+    ),
   };
 } catch (error) {
   const { message, code, status, detail, errors } = error as Problem;

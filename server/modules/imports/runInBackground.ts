@@ -7,7 +7,8 @@ import type { ImportJob, OnProgress } from './run';
 
 export interface WorkerTask {
   platform: Pick<Platform, 'storage' | 'filesDir' | 'secret'>;
-  job: ImportJob;
+  /** Its file comes on standard input, since a message would copy it twice. */
+  job: Omit<ImportJob, 'file'>;
 }
 
 /** The worker sends only an error's message and code, because a database error's other properties hold row values. */
@@ -22,12 +23,16 @@ export interface Caller {
 }
 
 // Left alone, the heap grows to several times what the import keeps alive.
-const HEAP_FLAGS = ['--max-old-space-size=1536', '--max-semi-space-size=16', '--heap-growing-percent=20'];
+const HEAP_FLAGS = ['--max-old-space-size=1536', '--max-semi-space-size=8', '--heap-growing-percent=10'];
 
 type Outcome = Exclude<ImportEvent, { progress: unknown }> | WorkerFailure;
 
 /** Resolves once the process has gone, so that its memory is free for the next import. */
-async function runInWorker({ storage, filesDir, secret }: Platform, job: ImportJob, { onProgress, signal }: Caller) {
+async function runInWorker(
+  { storage, filesDir, secret }: Platform,
+  { file, ...job }: ImportJob,
+  { onProgress, signal }: Caller,
+) {
   const worker = forkWorker('import', import.meta.url, HEAP_FLAGS);
   const outcomes: Outcome[] = [];
   worker.on('message', (message: ImportEvent | WorkerFailure) => {
@@ -35,7 +40,10 @@ async function runInWorker({ storage, filesDir, secret }: Platform, job: ImportJ
     else outcomes.push(message);
   });
   signal?.addEventListener('abort', () => worker.kill('SIGKILL'));
-  worker.send({ platform: { storage, filesDir, secret }, job } satisfies WorkerTask, () => undefined);
+  // Sending fails when the process has gone, which is told below.
+  const ignore = () => undefined;
+  worker.send({ platform: { storage, filesDir, secret }, job } satisfies WorkerTask, ignore);
+  worker.stdin?.on('error', ignore).end(file);
   await once(worker, 'close');
 
   const [outcome] = outcomes;
