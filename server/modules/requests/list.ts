@@ -1,5 +1,7 @@
 import type { Page } from '@schooldesk/contract/api';
+import { allows } from '@schooldesk/contract/permissions';
 import type { RequestListQuery } from '@schooldesk/contract/requests/inputs';
+import { DECIDES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import type { Deciders, ServiceRequest } from '@schooldesk/contract/requests/schemas';
 import { orderBy, sumBy, uniqBy } from 'es-toolkit';
 import { type InferResult, sql, type SqlBool } from 'kysely';
@@ -38,6 +40,11 @@ export function toRequest(row: InferResult<ReturnType<typeof selectRequests>>[nu
   };
 }
 
+/** Which requests a user lists depends on who approves only if they may be among them. */
+async function approversAround({ db, actor }: Reading): Promise<Approvers | undefined> {
+  return allows(actor, DECIDES_REQUESTS) ? loadApprovers(db, actor.workspaceId) : undefined;
+}
+
 export async function listRequests(
   reading: Reading,
   { cursor, limit, ...filter }: RequestListQuery,
@@ -45,10 +52,10 @@ export async function listRequests(
   const time = filter.view === 'decided' ? 'decidedAt' : 'createdAt';
   const before = readCursor(cursor, z.tuple([z.string(), z.string()]));
   const isBefore = before ? sql<SqlBool>`(${sql.ref(time)}, id) < (${sql.join(before)})` : sql.lit(true);
-  const approvers = await loadApprovers(reading.db, reading.actor.workspaceId);
-  const parts = selectFromSources(reading, approvers, filter).map((source) =>
+  const approvers = await approversAround(reading);
+  const parts = selectFromSources(reading, approvers ?? {}, filter).map((source) =>
     source
-      .select(['id', sql.ref<string>(time).as('time')])
+      .select(['id', 'status', sql.ref<string>(time).as('time')])
       .where(isBefore)
       .orderBy(time, 'desc')
       .orderBy('id', 'desc')
@@ -58,13 +65,16 @@ export async function listRequests(
   const places = uniqBy((await Promise.all(parts)).flat(), ({ id }) => id);
   const page = toPage(orderBy(places, ['time', 'id'], ['desc']), limit, (place) => [place.time, place.id]);
   const ids = page.items.map(({ id }) => id);
-  const rows = ids.length > 0 ? await selectRequests(reading, approvers, ids).execute() : [];
+  if (ids.length === 0) return { ...page, items: [] };
+  const anyWaits = page.items.some(({ status }) => status === 'submitted');
+  const deciding = approvers ?? (anyWaits ? await loadApprovers(reading.db, reading.actor.workspaceId) : {});
+  const rows = await selectRequests(reading, deciding, ids).execute();
   return { ...page, items: orderBy(rows, [time, 'id'], ['desc']).map(toRequest) };
 }
 
 /** Counts exactly what the `awaiting` view lists. */
 export async function countAwaiting(reading: Reading): Promise<number> {
-  const approvers = await loadApprovers(reading.db, reading.actor.workspaceId);
+  const approvers = (await approversAround(reading)) ?? {};
   const parts = selectFromSources(reading, approvers, { view: 'awaiting' }).map((source) =>
     source.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow(),
   );
