@@ -40,6 +40,8 @@ export const ticketMessageSchema = z.object({
   authorName: z.string(),
   body: z.string(),
   internal: z.boolean(),
+  /** On a requester's reply: the first version of the ticket that holds it. */
+  replyVersion: z.number().nullish(),
   createdAt: instant,
 });
 export type TicketMessage = z.infer<typeof ticketMessageSchema>;

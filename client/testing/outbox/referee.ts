@@ -34,12 +34,28 @@ export class Referee {
 
   private readonly verdicts = new Map<string, 'applied' | 'refused'>();
   private readonly applied = new Set<Intent>();
+  private readonly replyIds = new Set<string>();
   private readonly edits: { ticketId: string; field: string; version: number; sender: string }[] = [];
 
   intentOf(key: string): Intent {
     const intent = this.intents.find(({ keys }) => keys.includes(key));
     expect(intent, 'every request is something that a user wrote').toBeDefined();
     return intent!;
+  }
+
+  witnessReply(id: string, { id: ticketId, version }: TicketDetail): void {
+    this.replyIds.add(id);
+    this.edits.push({ ticketId, field: 'reply', version, sender: 'requester' });
+  }
+
+  /** The newest version at which someone else did what a change must have seen. */
+  private latestForeign({ ticketId, field, sender }: Intent, before?: TicketDetail): number {
+    const causes = [field, field === 'status' && 'reply', field === 'queue' && before?.assigneeId && 'assignee'];
+    const versions = causes.map((cause) => {
+      const latest = this.edits.findLast((edit) => edit.ticketId === ticketId && edit.field === cause);
+      return latest && latest.sender !== sender ? latest.version : -1;
+    });
+    return Math.max(...versions);
   }
 
   witness({ sender, key, body, status, code, before, after }: Arrival): void {
@@ -57,8 +73,7 @@ export class Referee {
     }
     if (earlier) return void this.tally.repeats++;
 
-    const latest = this.edits.findLast(({ ticketId, field }) => ticketId === intent.ticketId && field === intent.field);
-    const foreign = latest && latest.sender !== sender ? latest.version : -1;
+    const foreign = this.latestForeign(intent, before);
     if (verdict === 'refused') {
       this.tally[code === 'conflict' ? 'conflicts' : 'refusals']++;
       if (code === 'conflict') expect(foreign, 'no conflict lacks a foreign cause').toBeGreaterThan(body.seenVersion!);
@@ -91,7 +106,8 @@ export class Referee {
     }
     for (const ticket of tickets) {
       const applied = [...this.applied].filter(({ ticketId }) => ticketId === ticket.id);
-      expect(ticket.messages.map(({ id, authorId }) => [id, authorId])).toEqual(
+      const fromOutboxes = ticket.messages.filter(({ id }) => !this.replyIds.has(id));
+      expect(fromOutboxes.map(({ id, authorId }) => [id, authorId])).toEqual(
         applied.filter(({ kind }) => kind === 'message').map(({ id, userId }) => [id, userId]),
       );
       expect(ticket.totalMinutes, 'minutes add up').toBe(sumBy(applied, ({ minutes }) => minutes ?? 0));

@@ -21,7 +21,8 @@ const step = <Name extends string, Fields extends object>(
 const what = weighted(
   [4, fc.constant('priority')],
   [4, fc.constant('status')],
-  [4, fc.constantFrom('assignee', 'reply', 'note', 'time', 'create')],
+  [2, fc.constantFrom('assignee', 'queue')],
+  [3, fc.constantFrom('reply', 'note', 'time', 'create')],
 );
 
 const steps = [
@@ -33,6 +34,7 @@ const steps = [
   [2, step('straggle', { choice })],
   [3, step('heal', { device })],
   [2, step('close', {})],
+  [1, step('requesterReplies', {})],
   [1, step('crash', { device, after: fc.nat(8) })],
   [1, step('expire', {})],
   [1, step('switch', { device })],

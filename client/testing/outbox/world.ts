@@ -13,6 +13,7 @@ import { Referee, type Intent } from './referee';
 import type { Step } from './steps';
 
 const USERS: UserName[] = ['technician', 'technician2'];
+const QUEUES = ['IT Support', 'Summer Projects'] as const;
 const UNSENT_TICKET = { version: 0, status: 'new' } as const;
 
 /** Two users and two devices round one real server, with a network between them that the story controls. */
@@ -52,6 +53,7 @@ export class World {
     if (step.do === 'decide') await this.decide(device, step.reapply);
     if (step.do === 'heal') await this.heal(device);
     if (step.do === 'close') await this.closeResolved();
+    if (step.do === 'requesterReplies') await this.replyAsRequester();
     if (step.do === 'crash') for (const tab of device.tabs) tab.life = step.after;
     if (step.do === 'expire') this.tokens.expired = new Set(this.tokens.seen);
     if (step.do === 'switch')
@@ -144,6 +146,7 @@ export class World {
       time: ['time', '/:id/time-entries', { id, minutes: step.choice + 1 }] as const,
       priority: change(pick(PRIORITIES)),
       status: change(pick(statusMovesFrom(status)) ?? 'resolved'),
+      queue: change(pick(QUEUES.map((name) => this.desk.queueIds[name]))),
       assignee: change(pick([...USERS.map((user) => this.desk.userIds[user]), null])),
     }[step.what];
 
@@ -180,6 +183,13 @@ export class World {
     if (!reapply) return;
     intent.keys.push(outbox.state.getState().items.find(({ id }) => id === parked.id)!.key);
     if (parked.refusal?.code === 'conflict') intent.saw = parked.refusal.serverSide!.version;
+  }
+
+  /** The observer opened the shared ticket, and so is its requester. */
+  private async replyAsRequester(): Promise<void> {
+    const path = `/tickets/${this.sharedId}/messages`;
+    const { status, body } = await this.desk.visitor.post(path, { body: 'Still down' }, this.observer);
+    if (status === 201) this.referee.witnessReply(body.id, (await this.observe(this.sharedId))!);
   }
 
   /** As the closing job does once a resolved ticket is old enough. */

@@ -1,6 +1,6 @@
 import type { AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
 import type { Access } from '@schooldesk/contract/permissions';
-import type { Change, Reading } from '../../platform/change';
+import type { Change, Reading, UserChange } from '../../platform/change';
 
 /** A record that holds files, as one user sees it. */
 export interface Parent {
@@ -15,6 +15,8 @@ export interface Parent {
   touch(change: Change, file: { internal: boolean }): void;
   /** Throws unless the user may add or remove a file now. */
   requireEditable(): void;
+  /** Posts the message that a public file joins when it is added by itself, so that people hear of it. Gives its id. */
+  postMessage?(change: UserChange, body: string): Promise<string>;
   /** Finds a message that the user wrote on this record. */
   findOwnMessage(messageId: string): Promise<{ internal: boolean } | undefined>;
 }

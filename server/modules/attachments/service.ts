@@ -39,6 +39,7 @@ export async function addAttachment(
     throw Problem.invalid('messageId', 'Name a message that you wrote on this record.');
   }
   if (messageId) await requireRoom(db, parentId, messageId);
+  const joinedId = messageId ?? (message.internal ? undefined : await parent.postMessage?.(change, 'Added a file.'));
 
   await claimLoose(db, content.storageKey);
   await db
@@ -49,7 +50,7 @@ export async function addAttachment(
       workspaceId,
       parentType,
       parentId,
-      messageId,
+      messageId: joinedId,
       internal: flag(message.internal),
       uploadedBy: actor.id,
       createdAt: now,

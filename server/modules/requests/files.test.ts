@@ -41,6 +41,13 @@ it('opens the files to the queue that fulfils the request, once it is approved',
   expect((await desk.as('technician').get(`/attachments/${file.id}/content`)).status).toBe(404);
 });
 
+it('makes a comment of a file that is added by itself', async () => {
+  const parent = await submit();
+  const { body: file } = await upload(desk.as('requester'), parent);
+  const { body: request } = await desk.as('approver').get(`/requests/${parent.parentId}`);
+  expect(request.comments).toMatchObject([{ id: file.messageId, authorId: desk.userIds.requester }]);
+});
+
 it('lets only their authors add to the form and to a comment, and shows the requester every file', async () => {
   const parent = await submit();
   const comment = await desk.as('approver').post(`/requests/${parent.parentId}/comments`, { body: 'A quote.' });

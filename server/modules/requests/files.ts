@@ -1,6 +1,7 @@
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { noop } from 'es-toolkit';
 import { can } from '../../platform/actor';
+import { addComment } from './comments';
 import { findVisibleRequest } from './policy';
 import type { FileRule } from '../attachments';
 import { touchRequest } from './updates';
@@ -19,6 +20,7 @@ export const requestFileRule: FileRule = {
       moderates: can(actor, 'requests.oversee'),
       touch: (change) => touchRequest(change, id),
       requireEditable: noop,
+      postMessage: (change, body) => addComment(change, id, { body }),
       async findOwnMessage(messageId) {
         if (messageId === id) return request.requesterId === actor.id ? { internal: false } : undefined;
         const comment = await db

@@ -1,8 +1,8 @@
 import type { FieldChange } from '@schooldesk/contract/tickets/inputs';
 import type { Priority } from '@schooldesk/contract/tickets/rules';
 import { emit, type UserChange } from '../../platform/change';
-import { Problem } from '../../platform/problem';
 import { assignTicket, dropUnfitAssignee } from './assignment';
+import { refuseIfUnseen } from './conflicts';
 import { defaultDueAt } from './dueDates';
 import { FIELD_COLUMNS, setField } from './history';
 import { ticketToWork } from './policy';
@@ -10,27 +10,6 @@ import { recordName, requireRecord } from './references';
 import type { TicketRow } from './schema';
 import { changeStatus } from './status';
 import { updateTicketRow } from './store';
-
-/** Refuses an edit when the same field was changed by hand, from another device, after the user last saw the ticket. */
-async function refuseUnseenChange(
-  change: UserChange,
-  ticket: TicketRow,
-  { field, seenVersion, outboxId }: FieldChange,
-) {
-  if (seenVersion === undefined) return;
-  const latest = await change.db
-    .selectFrom('ticketHistory')
-    .select(['version', 'outboxId', 'byId'])
-    .where((eb) => eb.and({ ticketId: ticket.id, field, automatic: 0 }))
-    .orderBy('version', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  if (!latest || latest.version <= seenVersion || (outboxId && latest.outboxId === outboxId)) return;
-  const holder = field === 'assignee' && (await recordName(change, 'users', ticket.assigneeId));
-  if (holder) throw Problem.conflict('conflict', `${holder} has this ticket.`);
-  const editor = (await recordName(change, 'users', latest.byId)) ?? 'Someone else';
-  throw Problem.conflict('conflict', `${editor} changed the ${field === 'dueAt' ? 'due date' : field} first.`);
-}
 
 async function prioritize(change: UserChange, ticket: TicketRow, to: Priority, outboxId?: string) {
   const changed = await setField(change, ticket, { field: 'priority', to, outboxId });
@@ -74,8 +53,8 @@ async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange)
 
 export async function changeField(change: UserChange, ticketId: string, wanted: FieldChange): Promise<void> {
   const ticket = await ticketToWork(change, ticketId);
-  if (ticket[FIELD_COLUMNS[wanted.field]] !== wanted.to) await refuseUnseenChange(change, ticket, wanted);
+  await refuseIfUnseen(change, ticket, wanted);
   // A ticket that is resolved already can still be linked to its original.
-  else if (wanted.field !== 'status') return;
-  await apply(change, ticket, wanted);
+  if (wanted.field === 'status' || ticket[FIELD_COLUMNS[wanted.field]] !== wanted.to)
+    await apply(change, ticket, wanted);
 }

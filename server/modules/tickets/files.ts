@@ -1,5 +1,6 @@
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { can } from '../../platform/actor';
+import { postMessage } from './messages';
 import { findVisibleTicket, refuseIfClosed } from './policy';
 import type { FileRule } from '../attachments';
 import { touchTicket } from './updates';
@@ -17,6 +18,7 @@ export const ticketFileRule: FileRule = {
       moderates: can(actor, 'tickets.moderate'),
       touch: (change, file) => touchTicket(change, ticket, file),
       requireEditable: () => refuseIfClosed(ticket),
+      postMessage: (change, body) => postMessage(change, id, { body, internal: false }),
       async findOwnMessage(messageId) {
         // The description is the first message, and its requester always reads it.
         if (messageId === id)

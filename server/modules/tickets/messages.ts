@@ -33,11 +33,19 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
   // Files that name the ticket's own id as their message belong to its description, and are public.
   if (id === ticketId) throw Problem.invalid('id', 'Give the message an id of its own.');
   const createdAt = await nextThreadTime(change, before);
-  await insertMessageRow(change, { id, ticketId, authorId: actor.id, body, internal: flag(internal), createdAt });
+  const fromRequester = writesAsRequester(before, actor.id);
+  const replyVersion = fromRequester && !internal ? before.version + 1 : null;
+  await insertMessageRow(change, {
+    id,
+    ticketId,
+    authorId: actor.id,
+    body,
+    internal: flag(internal),
+    replyVersion,
+    createdAt,
+  });
   touchTicket(change, before, { internal });
   const ticket = internal ? before : await afterPublicReply(change, before);
-
-  const fromRequester = writesAsRequester(before, actor.id);
   await emit(change, 'ticket.messagePosted', { ticket, messageId: id, internal, fromRequester, byName: actor.name });
   return id;
 }

@@ -1,5 +1,5 @@
 import type { SavedReply } from '@schooldesk/contract/tickets/savedReplies';
-import type { HistoryEntry, Ticket } from '@schooldesk/contract/tickets/schemas';
+import type { HistoryEntry, Ticket, TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
@@ -22,7 +22,7 @@ export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | '
 declare module '../../platform/database/tables' {
   interface Tables {
     tickets: TicketRow;
-    ticketMessages: { id: string; ticketId: string; authorId: string; body: string; internal: Flag; createdAt: string };
+    ticketMessages: Omit<TicketMessage, 'authorName' | 'internal'> & { internal: Flag };
     /** A line for each change of a field. The API calls these `statusChanges`. */
     ticketHistory: Omit<HistoryEntry, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
     searchThreadParts: { workspaceId: string; number: number; id: string };
@@ -192,5 +192,8 @@ export const ticketMigrations: Migrations = {
     await sql`insert into meta select 'searchOutdated', 'yes' where exists (select 1 from tickets) on conflict do nothing`.execute(
       db,
     );
+  },
+  '0002_091_reply_versions': async ({ db }) => {
+    await db.schema.alterTable('ticketMessages').addColumn('replyVersion', 'integer').execute();
   },
 };

@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { closeResolvedTickets } from './closing';
 import { changeField } from './fieldChanges';
 import { ticketDesk } from '../../testing/tickets';
+import { upload } from '../../testing/uploads';
 
 const { desk, open, read, set, say, bring, inbox } = ticketDesk();
 const ticketIn = async (status) => bring((await open()).id, status);
@@ -39,6 +40,18 @@ describe('moves', () => {
     expect((await read(id)).status).toBe(status);
     await say('requester', id, 'It is back');
     expect((await read(id)).status).toBe('open');
+  });
+
+  test("a requester's file is her reply, once, while a worker's changes nothing", async () => {
+    const { id, number } = await ticketIn('pending');
+    await upload(desk.as('technician'), { parentId: id });
+    expect(await read(id)).toMatchObject({ status: 'pending', messages: [] });
+
+    const add = () => upload(desk.as('requester'), { parentId: id }, { key: id });
+    const [{ body: file }] = [await add(), await add()];
+    const messages = [{ id: file.messageId, authorName: 'Marisol Ortiz', internal: false }];
+    expect(await read(id)).toMatchObject({ status: 'open', messages });
+    expect(await inbox('technician', id)).toContain(`Marisol Ortiz replied on #${number}`);
   });
 
   test.each([
@@ -116,6 +129,49 @@ describe('conflicts', () => {
     expect(status).toBe(200);
     await say('requester', fresh.id, 'Here is the photo');
     expect((await set('technician', fresh.id, 'status', 'resolved', from('a', pending))).body.code).toBe('conflict');
+  });
+
+  test.each(['requester', 'admin'])(
+    'a status change conflicts until it has seen the reply of %s, who asked',
+    async (who) => {
+      const seen = await bring((await open({}, who)).id, 'open');
+      await say(who, seen.id, 'Still down');
+      const { body } = await set('technician', seen.id, 'status', 'resolved', { ...from('a', seen), bulk: true });
+      expect(body).toMatchObject({
+        code: 'conflict',
+        detail: `${seen.requesterName} replied first.`,
+        current: { status: 'open', messages: [{ body: 'Still down', replyVersion: seen.version + 1 }] },
+      });
+      await say('technician2', seen.id, 'Looking into it');
+      await say('technician2', seen.id, 'It is the switch', true);
+      expect((await set('technician', seen.id, 'status', 'resolved', from('a', body.current))).status).toBe(200);
+    },
+  );
+
+  test("a move conflicts with a colleague's take that it has not seen, but not with one's own", async () => {
+    const move = (seen) => set('technician', seen.id, 'queue', desk.queueIds['Summer Projects'], from('a', seen));
+    const [theirs, mine] = [await ticketIn('new'), await ticketIn('new')];
+    await set('technician2', theirs.id, 'assignee', desk.userIds.technician2, from('b', theirs));
+    await set('technician', mine.id, 'assignee', desk.userIds.technician, from('a', mine));
+    expect((await move(theirs)).body).toMatchObject({ code: 'conflict', detail: 'Robin Ames has this ticket.' });
+    expect((await move(mine)).status).toBe(200);
+  });
+
+  test('an unseen link to an original is neither replaced nor ended, except by its own outbox', async () => {
+    const [seen, first, second] = [await ticketIn('resolved'), await open(), await open()];
+    const mark = (who, { id }) => set(who, seen.id, 'status', 'resolved', { ...from(who, seen), duplicateOfId: id });
+    await mark('technician2', first);
+    expect((await mark('technician', first)).status).toBe(200);
+    expect((await mark('technician', second)).body.detail).toBe('Robin Ames marked it as a duplicate first.');
+    expect((await set('technician', seen.id, 'status', 'open', from('a', seen))).body.code).toBe('conflict');
+    expect((await mark('technician2', second)).body.links).toMatchObject([{ id: second.id }]);
+  });
+
+  test('a version from the future, as after a restore, conflicts unless nothing would change', async () => {
+    const { id, version } = await ticketIn('open');
+    const ahead = from('a', { version: version + 1 });
+    expect((await set('technician', id, 'priority', 'high', ahead)).body.code).toBe('conflict');
+    expect((await set('technician', id, 'priority', 'normal', ahead)).status).toBe(200);
   });
 
   test('when two people take a ticket at once, the second is told who has it', async () => {

@@ -9,9 +9,15 @@ import type { TicketRow } from './schema';
 
 type StatusWish = Extract<FieldChange, { field: 'status' }>;
 
-async function linkToOriginal(change: Change, ticket: TicketRow, original: TicketRow | null): Promise<TicketRow> {
+async function linkToOriginal(change: Change, ticket: TicketRow, original: TicketRow | null, outboxId?: string) {
   const toName = original && `#${original.number}`;
-  return setField(change, ticket, { field: 'duplicateOf', to: original?.id ?? null, toName, automatic: !original });
+  return setField(change, ticket, {
+    field: 'duplicateOf',
+    to: original?.id ?? null,
+    toName,
+    automatic: !original,
+    outboxId,
+  });
 }
 
 async function findOriginal(change: UserChange, ticket: TicketRow, id: string): Promise<TicketRow> {
@@ -45,7 +51,7 @@ export async function changeStatus(change: UserChange, ticket: TicketRow, wish: 
     );
   }
   const linked = duplicateOfId
-    ? await linkToOriginal(change, ticket, await findOriginal(change, ticket, duplicateOfId))
+    ? await linkToOriginal(change, ticket, await findOriginal(change, ticket, duplicateOfId), outboxId)
     : ticket;
   if (!moves) return;
 
