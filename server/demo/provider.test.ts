@@ -28,7 +28,9 @@ test('one browser can try several accounts, by either name of this machine', asy
 
 test('a kept demo on a new port keeps its links', async () => {
   await signOn('demo-technician', 'localhost:8080');
-  await desk.as('admin').patch(`/users/${desk.userIds.technician}`, { email: 'renamed@demo.example' });
+  await desk
+    .as('admin')
+    .patch(`/users/${desk.userIds.technician}`, { email: 'renamed@demo.example', samePerson: true });
   await stop();
   stop = await startDemoProvider(desk.platform, 'http://127.0.0.1:9090');
   expect((await signOn('demo-technician', 'localhost:9090')).user.email).toBe('renamed@demo.example');
