@@ -3,12 +3,14 @@ import { open, polled, read, SIGNED_IN } from '../../platform/http/routes';
 import type { ServerModule } from '../../platform/module';
 import { addMilestone, logTrimming } from './log';
 import { readUpdates } from './poll';
+import { liveMigrations } from './schema';
 
 const selectCounters = precompiled((db, { workspaceId }: { workspaceId: string }) =>
   db.selectFrom('changeCounters').select(['topic', 'counter']).where('workspaceId', '=', workspaceId),
 );
 
 export const liveModule: ServerModule = {
+  migrations: liveMigrations,
   routes: [
     open('GET /health', async ({ db }) => {
       await db.selectFrom('meta').select('key').limit(1).execute();

@@ -62,16 +62,4 @@ export const platformMigrations: Migrations = {
     }
     await db.schema.dropTable('jobRuns').execute();
   },
-
-  '0002_001_updateLog': async ({ db, text }) => {
-    await db.schema
-      .createTable('updateLog')
-      .addColumn('id', text, primary)
-      .addColumn('workspaceId', text, required)
-      .addColumn('position', 'bigint', required)
-      .addColumn('touches', text, required)
-      .addUniqueConstraint('updateLogOrder', ['workspaceId', 'position'])
-      .execute();
-    await sql`insert into "updateLog" select id, id, 0, '[]' from workspaces`.execute(db);
-  },
 };
