@@ -66,14 +66,16 @@ describe('a photo', () => {
   });
 
   it("does not wait behind another user's pictures", async () => {
-    const [large, small] = await Promise.all([4000, 40].map((edge) => plainPicture(edge, edge).png().toBuffer()));
+    const [large, small] = await Promise.all([5100, 40].map((edge) => plainPicture(edge, edge).png().toBuffer()));
     const theirs = await openTicket(desk, 'technician');
     const finished = [];
     const sendAs = (who, id, bytes) => upload(desk.as(who), { parentId: id }, { bytes }).then(() => finished.push(who));
-    const crowd = [1, 2, 3, 4].map(() => sendAs('technician', theirs, large));
+    const crowd = [1, 2, 3].map(() => sendAs('technician', theirs, large));
     await Promise.race(crowd);
     await Promise.all([...crowd, sendAs('requester', parentId, small)]);
     expect(finished.at(-1)).toBe('technician');
+    const { attachments } = (await desk.as('technician').get(`/tickets/${theirs}`)).body;
+    expect(attachments.map(({ width }) => width)).toEqual([2048, 2048, 2048]);
   });
 });
 

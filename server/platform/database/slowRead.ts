@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { dataLayout, type Platform } from '../platform';
 import { slots } from '../slots';
-import { forkWorker } from '../workers';
+import { askWorker } from '../workers';
 
 export interface SlowRead {
   file: string;
@@ -11,16 +11,6 @@ export interface SlowRead {
 
 const inSlot = slots(2);
 
-function readInWorker<Row>(task: SlowRead): Promise<Row[]> {
-  return new Promise((resolve, reject) => {
-    forkWorker('slowRead', import.meta.url)
-      .on('message', (rows) => resolve(rows as Row[]))
-      .on('error', reject)
-      .on('close', () => reject(new Error('A query stopped before it had an answer.')))
-      .send(task);
-  });
-}
-
 /** For a query that reads whole tables. SQLite would run it on the thread that answers everyone else. */
 export function slowRead<Row>(
   { dialect, storage }: Platform,
@@ -29,6 +19,7 @@ export function slowRead<Row>(
   return inSlot(() => {
     if (dialect === 'postgres' || storage.inMemory) return query.execute();
     const { sql, parameters } = query.compile();
-    return readInWorker<Row>({ file: dataLayout(storage.dataDir).database, sql, parameters });
+    const read: SlowRead = { file: dataLayout(storage.dataDir).database, sql, parameters };
+    return askWorker<Row[]>('slowRead', import.meta.url, read);
   });
 }

@@ -1,0 +1,4 @@
+import { answerParent } from '../../platform/workers';
+import { decode } from './decode';
+
+await answerParent(decode);
