@@ -15,6 +15,10 @@ export const REST_MS = 5 * 60_000;
 const isEverything = (news: readonly News[]) => news.some(({ topic }) => topic === 'everything');
 const withdrawnIn = (news: readonly News[]) => news.flatMap(({ id, withdrawn }) => (withdrawn && id ? id : []));
 
+/** Among queries that are not on screen: a screen under another holds this one. */
+const isCovered = (query: Query) =>
+  query.getObserversCount() > 0 && query.state.data !== undefined && !isFetchedOnlyWhenAsked(readOf(query.queryKey));
+
 const callsToRefresh = ({ state }: Query) => Math.min((state.data as Pages | undefined)?.pages?.length ?? 1, 2);
 
 /**
@@ -76,7 +80,7 @@ export class Follower {
     const [onScreen, others] = partition(outdated, (query) => query.isActive());
     let calls = sumBy(onScreen, callsToRefresh);
     // A screen under this one, such as the list that a ticket was opened from, should be right on going back.
-    const covered = others.filter((query) => reader.isCovered(query) && !mentions(query.state.data, withdrawn));
+    const covered = others.filter((query) => isCovered(query) && !mentions(query.state.data, withdrawn));
     const affordable = orderBy(covered, [({ state }) => state.dataUpdatedAt], ['desc']).filter(
       (query) => everything || (calls += callsToRefresh(query)) <= CALLS_TO_SPEND,
     );
@@ -98,18 +102,16 @@ export class Follower {
     const [everything, withdrawn] = [isEverything(news), withdrawnIn(news)];
     for (const { queryKey, fetchedAt } of await saved.entries()) {
       const read = readOf(queryKey);
-      const state = this.reader.find(queryKey)?.state;
-      const justFetched = atStart
-        ? fetchedAt >= this.startedAt
-        : state?.data !== undefined && !state.isInvalidated && !read.paged;
-      if (justFetched) continue;
-      if (withdrawn.length > 0) await this.takeOut(queryKey, withdrawn);
-      if (!isOutdated(news, read)) continue;
+      const { data, isInvalidated } = this.reader.find(queryKey)?.state ?? {};
+      const current = atStart ? fetchedAt >= this.startedAt : data !== undefined && !isInvalidated;
+      const onlyWhenAsked = isFetchedOnlyWhenAsked(read);
+      // A list that has just been fetched may still have pages that were not.
+      if (withdrawn.length > 0 && !onlyWhenAsked && (!current || read.paged)) await this.takeOut(queryKey, withdrawn);
+      if (current || !isOutdated(news, read)) continue;
 
       const ofChangedRecord = news.some(({ id }) => id !== undefined && id === read.params?.id);
-      if (everything && isFetchedOnlyWhenAsked(read)) await this.reader.forget(queryKey);
-      else if (atStart || !state || state.isInvalidated || !state.data)
-        await saved.mark(queryKey, everything || ofChangedRecord ? 'now' : 'later');
+      if (everything && onlyWhenAsked) await this.reader.forget(queryKey);
+      else await saved.mark(queryKey, everything || ofChangedRecord ? 'now' : 'later');
     }
   }
 
@@ -130,7 +132,8 @@ export class Follower {
     );
     const [now, later] = partition(waiting, ({ due }) => due === 'now');
     const rested = later.filter(({ fetchedAt }) => Math.abs(Date.now() - fetchedAt) >= REST_MS);
-    const extra = orderBy(rested, ['usedAt'], ['desc']).slice(0, Math.min(1, Math.max(0, spareCalls - now.length - 1)));
+    // A list may take two calls.
+    const extra = spareCalls - now.length >= 2 ? orderBy(rested, ['usedAt'], ['desc']).slice(0, 1) : [];
     for (const { queryKey } of [...now, ...extra]) {
       if (!this.mayFetch() || !(await this.reader.renewCopy(queryKey))) break;
     }

@@ -3,7 +3,6 @@ import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { attemptAsync, delay, noop } from 'es-toolkit';
 import { hasStatus, isRefusal, OfflineError } from '@/common/api/errors';
 import type { HttpRequest } from '@/common/api/http';
-import { isFetchedOnlyWhenAsked } from '../live/outdatedBy';
 import { readOf } from './keys';
 import { ListLoader } from './listLoader';
 import { sharePages, type Pages } from './pages';
@@ -104,12 +103,6 @@ export class Reader {
 
   find(queryKey: QueryKey): Query | undefined {
     return this.client.getQueryCache().get(this.client.defaultQueryOptions({ queryKey }).queryHash);
-  }
-
-  /** A screen holds it, and is out of sight. */
-  isCovered(query: Query): boolean {
-    const held = query.getObserversCount() > 0 && query.state.data !== undefined;
-    return held && !query.isActive() && !isFetchedOnlyWhenAsked(readOf(query.queryKey));
   }
 
   async queriesSoon(wanted: (query: Query) => boolean): Promise<Query[]> {
