@@ -14,7 +14,6 @@ import { fitsContract } from './shapes';
 shapeCheck.fits = fitsContract;
 
 interface Source {
-  topic?: unknown;
   /** Keeps the answer on the device for use offline. Never for searches of people, rosters or secrets. */
   save?: boolean;
 }

@@ -7,7 +7,6 @@ import { newId } from '@/common/storage/ids';
 import { useSync } from '../context';
 
 interface MutationOptions<Key extends WriteKey> {
-  topic?: unknown;
   timeoutMs?: number;
   onSuccess?: (answer: Answer<Key>, input: Input<Key>) => unknown;
   onError?: (error: Error, input: Input<Key>) => unknown;

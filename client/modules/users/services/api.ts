@@ -3,7 +3,7 @@ import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
 export const useUser = (id: string) => useApiQuery('GET /users/:id', { params: { id }, staleTime: 0 });
 
-/** Wrong guesses change no topic, so it is read at each visit. */
+/** No update tells of wrong guesses, so it is read at each visit. */
 export const useLockout = (id: string) => useApiQuery('GET /users/:id/lockout', { params: { id }, staleTime: 0 });
 
 export const useUsers = (query: Sent<'GET /users', 'query'>) =>
