@@ -28,7 +28,7 @@ export const operationEndpoints = {
   'DELETE /services/:id': { summary: 'Take a service off the board' },
 
   'GET /alerts': {
-    summary: 'Alerts, newest first',
+    summary: 'Alerts, newest first. A list of the open ones starts with the most severe.',
     query: pageQuery.extend({ acknowledged: queryFlag }),
     response: pageOf(alertSchema),
   },
@@ -39,6 +39,7 @@ export const operationEndpoints = {
     response: alertSchema,
     creates: true,
   },
+  'DELETE /alerts/:id/ack': { summary: 'Take back your own acknowledgement', response: alertSchema },
   'POST /alerts/:id/ack': { summary: 'Acknowledge an alert; the first acknowledgement stands', response: alertSchema },
 
   'GET /monitoring-keys': { summary: 'Monitoring keys, without their secrets', response: pageOf(monitoringKeySchema) },

@@ -54,6 +54,7 @@ function NoticeCard({ kind, message, action }: Notice) {
           compact
           variant="text"
           label={action.label}
+          ignoresSecondTap
           onPress={() => {
             toast.hide();
             action.onPress();

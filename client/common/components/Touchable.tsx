@@ -1,10 +1,20 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { makeStyles, useReducedMotion } from '@/common/theme';
 import { keyboardPress } from './platform';
+import { isSecondTap } from './secondTap';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress?: () => unknown;
+  /** For what acts at once, and can turn up under the finger between the two taps of a double tap. */
+  ignoresSecondTap?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Replaces the faint wash that shows under a pointer. */
   hoverStyle?: StyleProp<ViewStyle>;
@@ -13,11 +23,15 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
 };
 
 /** The base of everything pressable: a role, and a visible answer to hover and press. */
-export function Touchable({ role = 'button', style, hoverStyle, disabled, onPress, ...rest }: TouchableProps) {
+export function Touchable(props: TouchableProps) {
+  const { role = 'button', style, hoverStyle, disabled, onPress, ignoresSecondTap, ...rest } = props;
   const styles = useStyles();
   const still = useReducedMotion();
   const [hovered, setHovered] = useState(false);
-  const press = () => void onPress?.();
+  function press(event?: GestureResponderEvent) {
+    const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+    if (!isSecondTap({ x, y, at: performance.now() }) || !ignoresSecondTap) void onPress?.();
+  }
   return (
     <Pressable
       role={role}

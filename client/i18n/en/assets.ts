@@ -20,7 +20,6 @@ export const assetStrings = defineStrings('assets', {
   assigned: '{{tag}} is assigned to {{name}}',
   return: 'Return',
   returned: '{{tag}} is returned',
-  undo: 'Undo',
   choose: 'Choose an asset',
   partial: 'Reconnect to see its status, holder and tickets.',
   statuses: { in_use: 'In use', spare: 'Spare', repair: 'In repair', retired: 'Retired' },

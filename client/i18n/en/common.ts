@@ -13,6 +13,7 @@ export const commonStrings = defineStrings('common', {
   moreActions: 'More actions',
   none: 'None',
   refresh: 'Refresh',
+  undo: 'Undo',
   save: 'Save',
   search: 'Search',
   tryAgain: 'Try again',

@@ -15,6 +15,7 @@ export const operationsStrings = defineStrings('operations', {
     acknowledge: 'Acknowledge',
     acknowledgeNamed: 'Acknowledge: {{title}}',
     acknowledgedBy: 'Acknowledged by {{name}} · {{when}}',
+    doneAlready: '{{name}} has acknowledged it already',
     done: 'Alert acknowledged',
     repeats: '{{count}} times, last {{ago}}',
     more: '{{count}} more',

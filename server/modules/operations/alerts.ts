@@ -1,11 +1,12 @@
-import { isWorse } from '@schooldesk/contract/operations/rules';
+import { isWorse, SEVERITIES } from '@schooldesk/contract/operations/rules';
 import type { Alert } from '@schooldesk/contract/operations/schemas';
 import { foldText } from '@schooldesk/contract/text';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { type Change, emit, type Reading, type UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { readCursor, toPage } from '../../platform/paging';
-import { found } from '../../platform/problem';
+import { found, Problem } from '../../platform/problem';
 import { hashToken } from '../../platform/secrets';
 
 /** Monitoring repeats itself until a problem is fixed, which is often long after it was acknowledged. */
@@ -20,13 +21,24 @@ const selectAlerts = ({ db, actor }: Reading) =>
     .select(['services.service as serviceName', 'users.name as acknowledgedByName'])
     .where('alerts.workspaceId', '=', actor.workspaceId);
 
+const SEVERITY_RANK = sql`case alerts.severity ${sql.raw(SEVERITIES.map((name, rank) => `when '${name}' then ${rank}`).join(' '))} end`;
+
 export async function listAlerts(reading: Reading, query: { acknowledged?: boolean; cursor?: string; limit: number }) {
   const { acknowledged, cursor, limit } = query;
-  const before = readCursor(cursor, z.tuple([z.string(), z.string()]));
-  let alerts = selectAlerts(reading).orderBy('alerts.createdAt', 'desc').orderBy('alerts.id', 'desc');
+  const worstFirst = acknowledged === false;
+  const order = [...(worstFirst ? [SEVERITY_RANK] : []), sql.ref('alerts.createdAt'), sql.ref('alerts.id')];
+  const positionOf = ({ severity, createdAt, id }: Pick<Alert, 'severity' | 'createdAt' | 'id'>) => [
+    SEVERITIES.indexOf(severity),
+    createdAt,
+    id,
+  ];
+  const before = readCursor(cursor, z.tuple([z.int().min(0).max(SEVERITIES.length), z.string(), z.string()]));
+
+  let alerts = selectAlerts(reading);
+  for (const key of order) alerts = alerts.orderBy(key, 'desc');
   if (acknowledged !== undefined) alerts = alerts.where('acknowledgedAt', acknowledged ? 'is not' : 'is', null);
-  if (before) alerts = alerts.where((eb) => eb(eb.refTuple('alerts.createdAt', 'alerts.id'), '<', eb.tuple(...before)));
-  return toPage(await alerts.limit(limit + 1).execute(), limit, (alert) => [alert.createdAt, alert.id]);
+  if (before) alerts = alerts.where(sql<boolean>`(${sql.join(order)}) < (${sql.join(before.slice(-order.length))})`);
+  return toPage(await alerts.limit(limit + 1).execute(), limit, positionOf);
 }
 
 export async function countOpenAlerts({ db, actor }: Reading): Promise<number> {
@@ -99,13 +111,20 @@ export async function raiseAlert(change: Change, raised: Raised): Promise<Pick<A
   return { id: repeated.id, occurrences };
 }
 
-export async function acknowledgeAlert(change: UserChange, id: string): Promise<string> {
-  if ((await readAlert(change, id)).acknowledgedAt) return id;
-  await change.db
-    .updateTable('alerts')
-    .set({ acknowledgedBy: change.actor.id, acknowledgedAt: change.now })
-    .where('id', '=', id)
-    .execute();
+async function setAcknowledgement(change: Change, id: string, by: string | null): Promise<void> {
+  const acknowledgement = { acknowledgedBy: by, acknowledgedAt: by && change.now };
+  await change.db.updateTable('alerts').set(acknowledgement).where('id', '=', id).execute();
   change.touch({ topic: 'alerts', id });
+}
+
+export async function acknowledgeAlert(change: UserChange, id: string): Promise<string> {
+  if (!(await readAlert(change, id)).acknowledgedAt) await setAcknowledgement(change, id, change.actor.id);
+  return id;
+}
+
+export async function reopenAlert(change: UserChange, id: string): Promise<string> {
+  const { acknowledgedBy } = await readAlert(change, id);
+  if (acknowledgedBy && acknowledgedBy !== change.actor.id) throw Problem.forbidden();
+  if (acknowledgedBy) await setAcknowledgement(change, id, null);
   return id;
 }

@@ -36,6 +36,26 @@ test('each widget counts the list that it opens, and a stale check needs attenti
   const open = await itemsOf('technician', '/alerts?acknowledged=false');
   expect(latest.value).toBe(open.length);
   expect(latest.items).toEqual(open.slice(0, 5));
+  expect(latest.items.map(({ severity }) => severity)).toEqual(['critical', 'warning', 'info', 'info', 'info']);
+});
+
+test.each(['acknowledged=false&', ''])('alerts of ?%s come in one order, however they are paged', async (filter) => {
+  const paged = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { body } = await admin.get(`/alerts?${filter}limit=2${cursor && `&cursor=${cursor}`}`);
+    paged.push(...body.items);
+    cursor = body.nextCursor;
+  }
+  expect(paged).toEqual(await itemsOf('admin', `/alerts?${filter}`));
+  expect(paged[0].severity).toBe(filter ? 'critical' : 'info');
+});
+
+test('only its own user takes an acknowledgement back', async () => {
+  const { id } = (await admin.post('/alerts', { severity: 'info', title: 'Door sensor' })).body;
+  await desk.as('technician').post(`/alerts/${id}/ack`);
+  expect((await admin.delete(`/alerts/${id}/ack`)).status).toBe(403);
+  const { body } = await desk.as('technician').delete(`/alerts/${id}/ack`);
+  expect(body).toMatchObject({ acknowledgedBy: null, acknowledgedAt: null });
 });
 
 test.each(['/services', '/alerts'])('the pages of %s add up to the list', async (path) => {

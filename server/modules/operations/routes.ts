@@ -7,7 +7,7 @@ import {
 import { open, read, write } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
 import { shownOnce } from '../auth';
-import { acknowledgeAlert, listAlerts, raiseAlert, readAlert } from './alerts';
+import { acknowledgeAlert, listAlerts, raiseAlert, readAlert, reopenAlert } from './alerts';
 import { addKey, listKeys, newSecret, revokeKey, withKey } from './keys';
 import {
   addService,
@@ -43,6 +43,10 @@ export const operationRoutes = [
       }
       return (await raiseAlert(change, body)).id;
     },
+    answer: readAlert,
+  }),
+  write('DELETE /alerts/:id/ack', ACKNOWLEDGES_ALERTS, {
+    apply: (change, { params }) => reopenAlert(change, params.id),
     answer: readAlert,
   }),
   write('POST /alerts/:id/ack', ACKNOWLEDGES_ALERTS, {

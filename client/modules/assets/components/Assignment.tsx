@@ -9,6 +9,7 @@ import { makeStyles } from '@/common/theme';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
+import { commonStrings } from '@/i18n/en/common';
 import { useLookup } from '@/modules/lookup/hooks/useLookup';
 import { describePerson } from '@/modules/people/looks';
 import { useAssignAsset, useReturnAsset } from '../services/api';
@@ -57,7 +58,7 @@ export function Assignment({ asset }: { asset: Asset }) {
   const takeBack = () => {
     const personId = asset.assignedPersonId;
     const undo = personId
-      ? { label: t('undo'), onPress: () => assign.mutate({ params, body: { personId } }) }
+      ? { label: commonStrings.t('undo'), onPress: () => assign.mutate({ params, body: { personId } }) }
       : undefined;
     returning.mutate({ params }, { onSuccess: () => toast.success(t('returned', { tag }), undo) });
   };
@@ -79,6 +80,7 @@ export function Assignment({ asset }: { asset: Asset }) {
           style={styles.button}
           label={t('return')}
           busy={returning.isPending}
+          ignoresSecondTap
           onPress={takeBack}
         />
       )}

@@ -31,6 +31,7 @@ export function DraftFiles({ attach, stacked }: DraftFilesProps) {
           icon="close"
           color="secondary"
           label={t('remove', { name: file.name })}
+          ignoresSecondTap
           onPress={() => attach.remove(file.id)}
         />
       }

@@ -3,19 +3,26 @@ import type { Alert } from '@schooldesk/contract/operations/schemas';
 import { compact } from 'es-toolkit';
 import { Button, Icon, Inline, Pill, Row, Stack, Text, toast } from '@/common/components';
 import { formatAgo, formatDateTime } from '@/common/dates';
-import { useAllows } from '@/common/session/access';
+import { useAccount, useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { toastFailure } from '@/common/toastFailure';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
 import { operationsStrings } from '@/i18n/en/operations';
 import { SEVERITY_TONES } from '../looks';
-import { useAcknowledgeAlert } from '../services/api';
+import { useAcknowledgeAlert, useReopenAlert } from '../services/api';
 
 function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }) {
   const { t } = useTranslation(operationsStrings);
+  const { t: common } = useTranslation(commonStrings);
+  const { user } = useAccount();
+  const reopen = useReopenAlert({ onError: toastFailure });
   const acknowledge = useAcknowledgeAlert({
-    onSuccess: () => toast.success(t('alerts.done')),
+    onSuccess({ acknowledgedBy, acknowledgedByName }) {
+      if (acknowledgedBy !== user.id) return toast.info(t('alerts.doneAlready', { name: acknowledgedByName }));
+      toast.success(t('alerts.done'), { label: common('undo'), onPress: () => reopen.mutate({ params: { id } }) });
+    },
     onError: toastFailure,
   });
   return (
@@ -25,6 +32,7 @@ function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }) {
       label={t('alerts.acknowledge')}
       aria-label={t('alerts.acknowledgeNamed', { title })}
       busy={acknowledge.isPending}
+      ignoresSecondTap
       onPress={() => acknowledge.mutate({ params: { id } })}
     />
   );

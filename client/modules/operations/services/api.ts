@@ -24,6 +24,7 @@ export const useMonitoringKeys = () => useApiQuery('GET /monitoring-keys');
 
 export const useRaiseAlert = mutationHook('POST /alerts');
 export const useAcknowledgeAlert = mutationHook('POST /alerts/:id/ack');
+export const useReopenAlert = mutationHook('DELETE /alerts/:id/ack');
 export const useCreateService = mutationHook('POST /services');
 export const useUpdateService = mutationHook('PUT /services/:id');
 export const useDeleteService = mutationHook('DELETE /services/:id');

@@ -29,6 +29,7 @@ export function ClosedDays({ dates, error, onChange }: ClosedDaysProps) {
               icon="close"
               label={labelOf(run)}
               aria-label={t('reopen', { date: labelOf(run) })}
+              ignoresSecondTap
               onPress={() => onChange(dates.filter((date) => date < run.first || date > run.last))}
             />
           ))}
