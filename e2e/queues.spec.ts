@@ -149,6 +149,27 @@ test.describe('on a wide screen', () => {
     expect(statuses).toEqual(['resolved', 'resolved', 'resolved', 'new']);
   });
 
+  test('a bulk resolve leaves a ticket whose requester wrote after it was selected, and shows the reply', async ({
+    page,
+    apiAs,
+    guard,
+  }) => {
+    guard.allowFailedRequests('/status-changes');
+    const [api, requester] = [await apiAs('dispatcher'), await apiAs('requester')];
+    const { queueId, path } = await fillEmptyQueue(api);
+    const { id } = await api.post('/tickets', { subject: 'Gym Wi-Fi', queueId, requesterId: requester.user.id });
+    await signIn(page, 'dispatcher', path);
+    await ticketRows(page).filter({ hasText: 'Gym Wi-Fi' }).click({ delay: 700 });
+    await requester.post(`/tickets/${id}/messages`, { body: 'Still down' });
+    await api.post(`/tickets/${id}/status-changes`, { field: 'subject', to: 'No Wi-Fi in the gym' });
+    await page.getByRole('checkbox', { name: /No Wi-Fi in the gym/ }).waitFor();
+    await button(page, 'Resolve').click();
+    await page.getByTestId('confirm').getByRole('button', { name: 'Resolve' }).click();
+
+    await expect(page.getByTestId('bulk-result')).toHaveText(/Marisol Ortiz replied first.*Still down/);
+    expect((await api.get(`/tickets/${id}`)).status).toBe('open');
+  });
+
   test('a bulk reply that no ticket could take is kept for the next try', async ({ page, apiAs }) => {
     const api = await apiAs('dispatcher');
     const { ids, path } = await fillEmptyQueue(api, ['Still open']);

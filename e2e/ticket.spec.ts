@@ -25,7 +25,11 @@ test.describe('on a phone', () => {
     await expect(ticketOn(page).status).toContainText('Resolved');
     await expect
       .poll(() => requester.get(`/tickets/${id}`))
-      .toMatchObject({ status: 'resolved', messages: [{ body: expect.stringMatching(/^Hi Marisol, this is fixed/) }] });
+      .toMatchObject({
+        status: 'resolved',
+        assigneeName: 'Taylor Kim',
+        messages: [{ body: expect.stringMatching(/^Hi Marisol, this is fixed/) }],
+      });
   });
 
   test('a note stays private, and the requester sees and answers only the reply', async ({
@@ -202,7 +206,10 @@ test('details are edited, a duplicate is resolved and linked, and the history ha
   await expect(page.getByTestId('ticket-subject')).toHaveText('Humming in Room 12');
 
   await ticket.menu('Mark as duplicate');
-  await page.getByRole('dialog').getByRole('searchbox').fill('ceiling speakers');
+  const search = page.getByRole('dialog').getByRole('searchbox');
+  await expect(search).toBeFocused();
+  await page.keyboard.type('ceiling speakers');
+  await expect(search).toHaveValue('ceiling speakers');
   await page.getByRole('option', { name: original.subject }).click();
   await page.getByTestId('confirm').getByRole('button', { name: 'Mark as duplicate' }).click();
   await expect(page.getByRole('link', { name: `Duplicate of #${original.number}` })).toBeVisible();
@@ -274,7 +281,7 @@ test('offline, a ticket that was never opened can still be worked from its row',
   await expect(page.getByTestId('not-saved')).toBeVisible();
   const ticket = ticketOn(page);
   await ticket.write('Internal note', 'Breaker had tripped');
-  await ticket.sendAnd('Send, take and resolve');
+  await ticket.sendAnd('Send and resolve');
   await expect(page.getByTestId('note')).toContainText('Pending send');
   await expect(ticket.status).toContainText('Resolved');
 

@@ -5,6 +5,7 @@ import { commonStrings } from '@/i18n/en/common';
 import { IconButton } from './Button';
 import type { IconName } from './Icon';
 import { OptionLine, type OptionLook } from './OptionLine';
+import { closeAtOnce } from './platform';
 import { Sheet } from './Sheet';
 
 export type Action = OptionLook & { onPress: () => unknown; danger?: boolean };
@@ -28,7 +29,7 @@ export function ActionSheet({ title = commonStrings.t('moreActions'), actions, v
                 option={action}
                 danger={action.danger}
                 onPress={() => {
-                  onClose();
+                  closeAtOnce(onClose);
                   action.onPress();
                 }}
               />

@@ -1,6 +1,6 @@
 import { foldText } from '@schooldesk/contract/text';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type TextInput, View } from 'react-native';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -52,6 +52,7 @@ function OpenPicker<Value>(props: PickerProps<Value>) {
   const { title, options, onSearch, loading, emptyText, onClose, footer, testID } = props;
   const styles = useStyles();
   const list = useRef<ScrollView>(null);
+  const field = useRef<TextInput>(null);
   const tops = useRef<number[]>([]);
   const isChosen = ({ value }: Option<Value>) => (props.multiple ? props.value.includes(value) : props.value === value);
   const [query, setQuery] = useState<string | null>(null);
@@ -78,6 +79,8 @@ function OpenPicker<Value>(props: PickerProps<Value>) {
     list.current?.scrollTo({ y: tops.current[index - 2] ?? 0, animated: false });
   };
   const search = (text: string) => {
+    // Typing can begin outside the field, where a space would press a button.
+    if (focusesSearchOnOpen) field.current?.focus();
     setQuery(text);
     moveTo(0);
     onSearch?.(text);
@@ -98,6 +101,7 @@ function OpenPicker<Value>(props: PickerProps<Value>) {
     >
       {(searchable || query !== null) && (
         <SearchField
+          ref={field}
           label={t('search')}
           value={typed}
           onChangeText={search}

@@ -68,3 +68,5 @@ export function useBackPress(handler: () => boolean): void {
 }
 
 export { useKeyDown };
+
+export const closeAtOnce = (close: () => void) => close();

@@ -1,4 +1,5 @@
 import { useEffect, useState, type KeyboardEvent as ReactKeyboardEvent } from 'react';
+import { flushSync } from 'react-dom';
 import type { Role } from 'react-native';
 
 export const nativeDriver = false;
@@ -45,6 +46,9 @@ export function useReturnFocus(): void {
     [opener],
   );
 }
+
+/** A closing modal hands the focus back to its opener, and must do so before the next one focuses a field. */
+export const closeAtOnce = (close: () => void) => flushSync(close);
 
 /** A browser's modal answers Escape by itself. */
 export const useEscape = () => undefined;

@@ -86,6 +86,7 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     note: 'Internal note',
     actions: 'Message from {{name}}',
     notSaved: 'The rest of this ticket is not saved on this device. You can still reply, change it and log time.',
+    replyNotLoaded: 'The reply shows here once it has reached this device.',
     makeInternal: 'Make internal',
     makeInternalTitle: 'Make this reply an internal note?',
     makeInternalMessage:
@@ -123,7 +124,6 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     sendAndPend: 'Send and set pending',
     sendAndResolve: 'Send and resolve',
     sendAndReopen: 'Send and reopen',
-    sendTakeAndResolve: 'Send, take and resolve',
     empty: 'Write something first.',
     tooLong: 'Shorten this by {{count}} characters. A message holds {{limit}}.',
     unsaved: 'This device is full, so this draft would be lost on a reload.',

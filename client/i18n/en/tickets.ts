@@ -115,6 +115,9 @@ export const ticketStrings = defineStrings('tickets', {
     facilitiesHint: 'Rooms, heating, plumbing, furniture and keys',
     asset: 'Asset',
     requester: 'Requester',
+    requesterElsewhere:
+      'You don’t work {{queue}}, so you can’t open a ticket there for someone else. Clear the requester, or open it in a queue of yours and then move it.',
+    requesterRefused: 'Change the queue or the requester first.',
     requesterDefault: 'You',
     noRequester: 'Nobody with an account matches.',
     location: 'Location',

@@ -209,6 +209,8 @@ export class Outbox {
       await this.ledger.remove([item.id]);
       this.markDelivered(item, answer);
     });
+    // The record has moved on, and the user is about to decide by what the screen shows of it.
+    if (isRefusal(error) && error.status === 409) void this.dependencies.refresh(item).catch(noop);
   }
 
   private markDelivered(item: StoredItem, answer: unknown): void {

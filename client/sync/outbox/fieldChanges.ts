@@ -21,9 +21,10 @@ export function withSeenVersion(item: StoredItem, ahead: readonly StoredItem[], 
   return { ...item, body: { ...item.body, seenVersion, outboxId } };
 }
 
-function serverSideOf(field: TicketField, ticket: TicketDetail): ServerSide {
+function serverSideOf({ field, seenVersion = Infinity }: FieldChange, ticket: TicketDetail): ServerSide {
+  const latestOf = (...fields: string[]) => ticket.statusChanges.findLast((change) => fields.includes(change.field));
   const values: Record<TicketField, [value: string | null, name?: string | null]> = {
-    status: [ticket.status],
+    status: [ticket.status, latestOf('duplicateOf')?.toName],
     priority: [ticket.priority],
     assignee: [ticket.assigneeId, ticket.assigneeName],
     subject: [ticket.subject],
@@ -33,12 +34,14 @@ function serverSideOf(field: TicketField, ticket: TicketDetail): ServerSide {
     dueAt: [ticket.dueAt],
   };
   const [value, valueName = null] = values[field];
-  const latest = ticket.statusChanges.findLast((change) => change.field === field);
-  return { version: ticket.version, value, valueName, byName: latest?.byName ?? null, at: latest?.at ?? null };
+  const { byName = null, at = null } = (field === 'status' ? latestOf(field, 'duplicateOf') : latestOf(field)) ?? {};
+  const replies =
+    field === 'status' ? ticket.messages.filter(({ replyVersion }) => (replyVersion ?? 0) > seenVersion) : [];
+  return { version: ticket.version, value, valueName, byName, at, replyIds: replies.map(({ id }) => id) };
 }
 
 export function refusalOf(item: StoredItem, { status, code, detail, errors, current }: ApiError): Refusal {
   const refusal = { status, code, detail: Object.values(errors ?? {}).join(' ') || detail };
   if (!isFieldChange(item) || !current) return refusal;
-  return { ...refusal, serverSide: serverSideOf(item.body?.field as TicketField, current as TicketDetail) };
+  return { ...refusal, serverSide: serverSideOf(item.body as FieldChange, current as TicketDetail) };
 }

@@ -11,7 +11,7 @@ export interface Description {
   text?: string;
   /** The path of its record in the app. */
   link?: string;
-  /** Names that an overlay needs and the body lacks. `toName` is what a conflict shows for an assignee, queue or asset. */
+  /** Names that an overlay needs and the body lacks. `toName` is what a conflict shows for the record that an id names. */
   shown?: Record<string, string | null>;
 }
 
@@ -42,6 +42,8 @@ export interface ServerSide {
   valueName: string | null;
   byName: string | null;
   at: string | null;
+  /** The requester's replies that a change of status had not seen. */
+  replyIds?: string[];
 }
 
 export interface Refusal {

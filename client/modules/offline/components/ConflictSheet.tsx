@@ -1,9 +1,11 @@
 import { View } from 'react-native';
-import { Button, Sheet, Text } from '@/common/components';
+import { Banner, Button, Sheet, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { offlineStrings } from '@/i18n/en/offline';
+import { showsReplies, UnseenReplies } from '@/modules/tickets/components/UnseenReplies';
+import { useReapplying } from '../hooks/useReapplying';
 import { useUnsentActions } from '../hooks/useUnsentActions';
 import type { Conflict } from '../services/items';
 import { FieldValue, type FieldValueProps } from './FieldValue';
@@ -28,21 +30,29 @@ function Side({ title, by, at, testID, ...value }: SideProps) {
   );
 }
 
-/** Both versions of a field, with who and when. Either choice ends the conflict, and with it the sheet. */
+/** What a change ran into, and both versions of its field. Either choice ends the conflict, and with it the sheet. */
 export function ConflictSheet({ conflict, onClose }: { conflict: Conflict; onClose: () => void }) {
   const { t } = useTranslation(offlineStrings);
   const styles = useStyles();
   const actions = useUnsentActions();
   const { field, to } = conflict.body;
-  const { value, valueName, byName, at } = conflict.refusal.serverSide;
+  const { detail, serverSide } = conflict.refusal;
+  const { value, valueName, byName, at } = serverSide;
+  const { ticket, obstacle } = useReapplying(conflict);
   return (
     <Sheet
       testID="conflict"
-      title={t('conflict.title', { field: t(`conflict.field.${field}`) })}
+      title={t('conflict.title')}
       onClose={onClose}
       footer={
         <>
-          <Button label={t('conflict.reapply')} onPress={() => actions.retry(conflict)} />
+          {!obstacle && (
+            <Button
+              label={t('conflict.reapply')}
+              disabled={!showsReplies(ticket, serverSide)}
+              onPress={() => actions.retry(conflict)}
+            />
+          )}
           <Button variant="tinted" label={t('conflict.keep')} onPress={() => actions.keepServerVersion(conflict)} />
         </>
       }
@@ -50,6 +60,8 @@ export function ConflictSheet({ conflict, onClose }: { conflict: Conflict; onClo
       <Text variant="bodySmall" color="secondary">
         {conflict.label}
       </Text>
+      <Text>{detail}</Text>
+      <UnseenReplies ticket={ticket} serverSide={serverSide} />
       <View style={styles.sides}>
         <Side
           testID="conflict-server"
@@ -70,6 +82,7 @@ export function ConflictSheet({ conflict, onClose }: { conflict: Conflict; onClo
           at={conflict.createdAt}
         />
       </View>
+      {obstacle && <Banner message={obstacle} />}
     </Sheet>
   );
 }

@@ -10,13 +10,14 @@ export type FieldValueProps = { field: TicketField; value: string | null; name?:
 
 function wordsFor({ field, value, name }: FieldValueProps): string {
   if (value === null) return field === 'assignee' ? offlineStrings.t('conflict.unassigned') : commonStrings.t('none');
+  if (field === 'status') return offlineStrings.t('conflict.duplicate', { name });
   if (field === 'dueAt') return formatDateTime(value);
   return field === 'subject' || field === 'location' ? value : (name ?? offlineStrings.t('conflict.other'));
 }
 
 export function FieldValue(props: FieldValueProps) {
   const { field, value } = props;
-  if (field === 'status') return <StatusPill status={value as TicketStatus} />;
+  if (field === 'status' && !props.name) return <StatusPill status={value as TicketStatus} />;
   if (field === 'priority') return <PriorityMark priority={value as Priority} />;
   return <Text variant="rowTitle">{wordsFor(props)}</Text>;
 }

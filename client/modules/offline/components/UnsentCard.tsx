@@ -11,7 +11,7 @@ import { useUploadProgress, type OutboxItem } from '@/sync';
 import { editableOf } from '@/sync/outbox/renewal';
 import type { UnreadableItem } from '@/sync/outbox/types';
 import { useUnsentActions } from '../hooks/useUnsentActions';
-import { isChoice, isConflict, isOnClosedTicket } from '../services/items';
+import { isChoice, isConflict, isHopeless, isOnClosedTicket } from '../services/items';
 import { ConflictSheet } from './ConflictSheet';
 import { EditSheet } from './EditSheet';
 import { FieldValue } from './FieldValue';
@@ -74,7 +74,7 @@ export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: Outbox
   const [sheet, setSheet] = useState<'edit' | 'conflict'>();
   const { text, link, file, refusal } = item;
   const state = isConflict(item) ? 'conflict' : refusal ? 'refused' : holder ? 'held' : 'waiting';
-  const canRetry = state === 'refused' && !isOnClosedTicket(item);
+  const canRetry = state === 'refused' && !isHopeless(item);
   const details = [
     formatDateTime(item.createdAt),
     progress !== undefined && t('uploading', { percent: Math.round(progress * 100) }),

@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { Button } from '@/common/components';
 import { useOutbox } from '@/sync';
 import { refusal, renderScreen } from '@/testing';
+import { ticketWith } from '@/testing/tickets';
 import { UnsentScreen } from './UnsentScreen';
 
 const MESSAGES = 'POST /tickets/:id/messages';
@@ -15,6 +16,8 @@ const reply = {
   label: 'Reply',
   text: 'Friday',
 };
+
+const readsOf = (ticket) => ({ 'GET /tickets/:id': ticket, 'GET /queues': { items: [] } });
 
 function Writer({ items }) {
   const outbox = useOutbox();
@@ -49,7 +52,7 @@ test('a refused reply keeps its text, and can be edited and sent again', async (
 
 test('a conflict shows both versions, and keeping the server’s lets the next change go', async () => {
   const statusChanges = [{ field: 'assignee', byName: 'Dana Cole', at: '2027-03-01T15:00:00.000Z' }];
-  const current = { version: 5, assigneeId: 'robin', assigneeName: 'Robin Ames', statusChanges };
+  const current = ticketWith({ version: 5, assigneeId: 'robin', assigneeName: 'Robin Ames', statusChanges });
   const body = { field: 'assignee', to: 'me', seenVersion: 2 };
   const take = {
     ...onTicket,
@@ -63,6 +66,7 @@ test('a conflict shows both versions, and keeping the server’s lets the next c
   const { press } = await write([take, reply], {
     [CHANGES]: refusal(409, 'conflict', 'Robin Ames has this ticket.', { current }),
     [MESSAGES]: sendReply,
+    ...readsOf(current),
   });
   expect((await screen.findAllByTestId('unsent-item'))[0]).toHaveTextContent(/Set toTaylor Kim/);
   await press('Compare');
@@ -74,4 +78,46 @@ test('a conflict shows both versions, and keeping the server’s lets the next c
   await press('Keep the server version');
   await waitFor(() => expect(sendReply).toHaveBeenCalledTimes(1));
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+});
+
+async function compareStatus(to, current) {
+  const answer = jest.fn(({ body }) =>
+    body.seenVersion < current.version ? refusal(409, 'conflict', 'Too late.', { current }) : current,
+  );
+  const change = {
+    ...onTicket,
+    key: 'status',
+    endpoint: CHANGES,
+    body: { field: 'status', to, seenVersion: 2 },
+    label: 'Status',
+  };
+  const { press } = await write([change], { [CHANGES]: answer, ...readsOf(current) });
+  await press('Compare');
+  return { press };
+}
+
+test('a change of status that missed a reply shows that reply, and can then be reapplied', async () => {
+  const said = (body, replyVersion) => ({
+    id: body,
+    ticketId: 'ticket',
+    authorName: 'Marisol Ortiz',
+    body,
+    replyVersion,
+  });
+  const { press } = await compareStatus(
+    'resolved',
+    ticketWith({ messages: [said('Thanks', 2), said('Still down', 3)] }),
+  );
+  expect(await screen.findByTestId('unseen-reply')).toHaveTextContent(/Still down/);
+  await press('Reapply my change');
+  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+});
+
+test.each([
+  ['pending', { status: 'resolved' }, /cannot go from Resolved to Pending/],
+  ['resolved', { status: 'pending', canWork: false }, /no longer work this ticket/],
+])('a change to %s over %j is not offered again, and the sheet says why', async (to, fields, reason) => {
+  await compareStatus(to, ticketWith(fields));
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reapply my change' })).toBeNull();
 });

@@ -16,6 +16,10 @@ export function isConflict(item: OutboxItem): item is Conflict {
 
 export const isOnClosedTicket = (item: OutboxItem) => item.refusal?.code === 'ticket_closed';
 
+/** Sending these again would only meet the same refusal. */
+export const isHopeless = ({ refusal }: OutboxItem) =>
+  ['ticket_closed', 'illegal_move', 'needs_outcome'].includes(refusal?.code ?? '');
+
 /** The parked item that keeps this one from going, if there is one. */
 export function holderOf(item: OutboxItem, all: readonly OutboxItem[]): OutboxItem | undefined {
   const lanes = [item, ...all.filter((other) => dependsOn(item, other))].map(laneOf);

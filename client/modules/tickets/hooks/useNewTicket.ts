@@ -1,6 +1,6 @@
 import { TICKET_LIMITS, WORKS_TICKETS, type Priority } from '@schooldesk/contract/tickets/rules';
 import type { Requester } from '@schooldesk/contract/tickets/schemas';
-import { useAllows } from '@/common/session/access';
+import { useAccount, useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import type { PickedAsset } from '@/modules/assets/components/AssetPicker';
@@ -52,13 +52,15 @@ function useOrigin({ assetId, personId, followUpOf }: NewTicketParams, works: bo
 /** The form's values: the draft laid over what the asset, person or earlier ticket suggests. */
 export function useNewTicket(params: NewTicketParams) {
   const { t } = useTranslation(ticketStrings);
+  const { user } = useAccount();
   const works = useAllows(WORKS_TICKETS);
   const draft = useDraft(`newTicket:${params.followUpOf ?? params.assetId ?? params.personId ?? ''}`, UNTOUCHED);
   const typed = draft.value;
   const origin = useOrigin(params, works);
   const { earlier, person } = origin;
   const queues = useQueueNames().data?.items ?? [];
-  const worked = useWorkedQueues().data?.items ?? [];
+  const workedQueues = useWorkedQueues().data?.items;
+  const worked = workedQueues ?? [];
 
   const queueOf = (id?: string) => queues.find((queue) => queue.id === id);
   const ownQueue = worked.find(({ kind }) => kind === 'it') ?? worked[0];
@@ -66,10 +68,14 @@ export function useNewTicket(params: NewTicketParams) {
   const queue = works
     ? (queueOf(typed.queueId) ?? queueOf(earlier?.queueId) ?? queueOf(params.queueId) ?? ownQueue)
     : (queues.find((each) => each.kind === kind) ?? queueOf(earlier?.queueId));
-  /** Only those who work a queue may open a ticket there in someone else's name. */
   const worksQueue = worked.some(({ id }) => id === queue?.id);
   const asset = orElse(typed.asset, origin.asset);
-  const requester: PickedRequester | null = worksQueue ? orElse(typed.requester, origin.requester) : null;
+  const requester: PickedRequester | null = works ? orElse(typed.requester, origin.requester) : null;
+  /** Only those who work a queue may open a ticket there in someone else's name. */
+  const requesterError =
+    requester && requester.id !== user.id && queue && workedQueues && !worksQueue
+      ? t('create.requesterElsewhere', { queue: queue.name })
+      : undefined;
   const followUpSubject = earlier && t('create.followUpSubject', { subject: earlier.subject });
 
   const body = {
@@ -85,7 +91,7 @@ export function useNewTicket(params: NewTicketParams) {
     location: typed.location ?? asset?.location ?? earlier?.location ?? requester?.location ?? person?.location ?? '',
     followUpOfId: params.followUpOf,
   };
-  return { draft, body, works, worksQueue, queues, queue, asset, requester, person, earlier };
+  return { draft, body, works, worksQueue, queues, queue, asset, requester, requesterError, person, earlier };
 }
 
 export type NewTicketState = ReturnType<typeof useNewTicket>;

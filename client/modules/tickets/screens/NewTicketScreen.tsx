@@ -77,7 +77,9 @@ export function NewTicketScreen() {
       footer={
         <>
           <FormError control={control} />
+          {ticket.requesterError && <Banner message={t('create.requesterRefused')} />}
           <Button
+            disabled={Boolean(ticket.requesterError)}
             label={t(works ? 'create.save' : 'create.send')}
             busy={attach.busy || form.formState.isSubmitting}
             onPress={save}

@@ -1,5 +1,4 @@
 import type { Sent } from '@schooldesk/contract/endpoints';
-import type { Outcome as WorkOutcome } from '@schooldesk/contract/tickets/inputs';
 import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { ticketStrings } from '@/i18n/en/tickets';
@@ -10,7 +9,7 @@ import { ticketName, ticketPath } from '../looks';
 export type TicketRef = Pick<Ticket, 'id' | 'number' | 'version' | 'status' | 'requestId'>;
 export type Named = { id: string; name: string };
 export type FieldEdit = Sent<'POST /tickets/:id/status-changes', 'body'> & { shown?: Record<string, string | null> };
-export type StatusChoice = { to: TicketStatus; outcome?: WorkOutcome; duplicateOfId?: string; bulk?: boolean };
+export type StatusChoice = Omit<Extract<FieldEdit, { field: 'status' }>, 'field'>;
 
 /** Where any write to a ticket goes in the outbox. */
 export const outboxTargetOf = (id: string) => ({ lane: id, params: { id }, link: ticketPath(id) }) as const;

@@ -6,6 +6,7 @@ import { useShortcuts } from '@/common/keyboard';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
+import { useAsSelected } from '../../hooks/list/useAsSelected';
 import { useTicketActions } from '../../hooks/useTicketActions';
 import { obstacleToResolving } from '../../services/bulk/obstacles';
 import { runBulk, type BulkAction } from '../../services/bulk/run';
@@ -26,11 +27,12 @@ const ICONS: Record<ActionName, IconName> = {
 const bulk = true;
 
 /** The bar under the list while several tickets are selected. */
-export function BulkActions({ tickets: selected, onDone }: { tickets: Ticket[]; onDone: () => void }) {
+export function BulkActions({ tickets: rows, onDone }: { tickets: Ticket[]; onDone: () => void }) {
   const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const actions = useTicketActions();
-  // A sheet acts on the tickets as they were when it opened, so that a colleague's change under it is a conflict.
+  const selected = useAsSelected(rows);
+  // A sheet acts on the tickets that were selected when it opened, even if one leaves the list meanwhile.
   const [sheet, setSheet] = useState<{ open: ActionName; tickets: Ticket[] } | null>(null);
   const { open, tickets = selected } = sheet ?? {};
   const close = () => setSheet(null);

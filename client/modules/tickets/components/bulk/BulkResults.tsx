@@ -8,7 +8,9 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketName } from '../../looks';
+import { useTicketRecord } from '../../services/api';
 import { clearResults, useResults, type Result, type ResultState } from '../../services/bulk/run';
+import { UnseenReplies } from '../UnseenReplies';
 
 const TONES: Record<ResultState, Tone> = {
   sending: 'grey',
@@ -51,21 +53,32 @@ function ResultsSheet({ results }: { results: Result[] }) {
         </>
       }
     >
-      {sortBy(results, [({ reason }) => (reason ? 0 : 1)]).map(({ ticket, state, reason }) => (
-        <Inline key={ticket.id} testID="bulk-result">
-          <Stack grow gap="xxs">
-            <Text variant="label" numberOfLines={1}>
-              {t('named', { name: ticketName(ticket), subject: ticket.subject })}
-            </Text>
-            {(reason !== undefined || state === 'waiting') && (
-              <Text variant="caption" color="secondary">
-                {reason ?? t('bulk.waitingHint')}
-              </Text>
-            )}
-          </Stack>
-          <Pill label={t(`bulk.result.${state}`)} tone={TONES[state]} />
-        </Inline>
+      {sortBy(results, [({ reason }) => (reason ? 0 : 1)]).map((result) => (
+        <ResultRow key={result.ticket.id} {...result} />
       ))}
     </Sheet>
+  );
+}
+
+function ResultRow({ ticket, state, reason, serverSide }: Result) {
+  const { t } = useTranslation(ticketStrings);
+  const { data: thread } = useTicketRecord(ticket.id, Boolean(serverSide?.replyIds?.length));
+  return (
+    <Stack gap="sm" testID="bulk-result">
+      <Inline>
+        <Stack grow gap="xxs">
+          <Text variant="label" numberOfLines={1}>
+            {t('named', { name: ticketName(ticket), subject: ticket.subject })}
+          </Text>
+          {(reason !== undefined || state === 'waiting') && (
+            <Text variant="caption" color="secondary">
+              {reason ?? t('bulk.waitingHint')}
+            </Text>
+          )}
+        </Stack>
+        <Pill label={t(`bulk.result.${state}`)} tone={TONES[state]} />
+      </Inline>
+      {serverSide && <UnseenReplies ticket={thread} serverSide={serverSide} />}
+    </Stack>
   );
 }

@@ -6,12 +6,16 @@ import { ticketStrings } from '@/i18n/en/tickets';
 import type { PickedRequester } from '../../hooks/useNewTicket';
 import { useRequesterSearch } from '../../services/api';
 
-type RequesterSelectProps = { value: PickedRequester | null; onChange: (requester: PickedRequester | null) => void };
+type RequesterSelectProps = {
+  value: PickedRequester | null;
+  error?: string;
+  onChange: (requester: PickedRequester | null) => void;
+};
 
-export function RequesterSelect({ value, onChange }: RequesterSelectProps) {
+export function RequesterSelect({ value, error, onChange }: RequesterSelectProps) {
   const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string>();
-  const { data, error, isLoading, isPlaceholderData } = useRequesterSearch(typed);
+  const { data, error: failure, isLoading, isPlaceholderData } = useRequesterSearch(typed);
   const found = data?.items ?? [];
   const pick = (chosen: string) =>
     found.filter(({ id }) => id === chosen).forEach(({ id, name, location }) => onChange({ id, name, location }));
@@ -27,9 +31,10 @@ export function RequesterSelect({ value, onChange }: RequesterSelectProps) {
         leading: <Avatar name={name} size={28} />,
       }))}
       value={value?.id}
+      error={error}
       valueLabel={value?.name}
       loading={isLoading || isPlaceholderData}
-      emptyText={error ? errorMessage(error) : t('create.noRequester')}
+      emptyText={failure ? errorMessage(failure) : t('create.noRequester')}
       onOpen={() => setTyped('')}
       onSearch={setTyped}
       onChange={pick}

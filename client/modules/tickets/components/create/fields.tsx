@@ -18,7 +18,7 @@ const KINDS = [
 export function StaffFields({ ticket }: { ticket: NewTicketState }) {
   const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
-  const { draft, body, queues, queue, asset, requester, worksQueue } = ticket;
+  const { draft, body, queues, queue, asset, requester, requesterError, worksQueue } = ticket;
   return (
     <>
       <Field label={t('create.priority')}>
@@ -49,7 +49,13 @@ export function StaffFields({ ticket }: { ticket: NewTicketState }) {
         onChange={(picked) => draft.set({ asset: picked })}
       />
       {body.assetId ? <OpenOnAsset assetId={body.assetId} /> : null}
-      {worksQueue && <RequesterSelect value={requester} onChange={(picked) => draft.set({ requester: picked })} />}
+      {(worksQueue || requester) && (
+        <RequesterSelect
+          value={requester}
+          error={requesterError}
+          onChange={(picked) => draft.set({ requester: picked })}
+        />
+      )}
     </>
   );
 }

@@ -53,8 +53,7 @@ export function Composer({
   // Read ahead, so that they are on the device before the connection goes.
   useSavedReplies();
 
-  // Only the Reply chip turns a half-written note into a reply, so that a key or saved reply cannot make it public by
-  // accident.
+  // Only the Reply chip turns a half-written note into a reply, so that a key cannot make it public by accident.
   const keepsNote = internal && (body !== '' || draft.files.length > 0 || attach.busy);
   const focusInput = useEffectEvent((request: FocusRequest) => {
     if (canWork && !keepsNote) draft.set({ internal: request.internal });
@@ -70,7 +69,6 @@ export function Composer({
     else void send(chord === 'sendAndResolve' ? 'resolved' : undefined);
   };
   const insert = (text: string) => {
-    if (!keepsNote) draft.set({ internal: false });
     sending.write(body.trim() ? `${body.trimEnd()}\n\n${text}` : text);
     // The picker holds the focus until it has closed. A phone keeps its keyboard down, since Send is the likely next tap.
     if (focusesSearchOnOpen) setTimeout(() => input.current?.focus());
@@ -105,7 +103,7 @@ export function Composer({
         <View style={styles.attach}>
           <AttachButtons attach={attach} />
         </View>
-        <SendButton internal={internal} status={sending.status} moves={sending.moves} onSend={send} />
+        <SendButton internal={internal} status={ticket.status} moves={sending.moves} onSend={send} />
       </Inline>
 
       {picking && (

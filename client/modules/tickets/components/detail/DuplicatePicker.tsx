@@ -9,7 +9,7 @@ import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { statusLabel, ticketName } from '../../looks';
 import { useFirstTickets } from '../../services/api';
 
-type DuplicatePickerProps = { ticket: Ticket; onPick: (originalId: string) => void; onClose: () => void };
+type DuplicatePickerProps = { ticket: Ticket; onPick: (original: Ticket) => void; onClose: () => void };
 
 /** Before anything is typed, it offers the newest tickets of the same queue. */
 export function DuplicatePicker({ ticket, onPick, onClose }: DuplicatePickerProps) {
@@ -21,9 +21,13 @@ export function DuplicatePicker({ ticket, onPick, onClose }: DuplicatePickerProp
   const others = data?.items.filter(({ id }) => id !== ticket.id) ?? [];
 
   const choose = async (id: string) => {
-    const number = others.find((other) => other.id === id)?.number;
-    const question = { title: t('duplicate.confirmTitle', { number }), message: t('duplicate.confirmMessage') };
-    if (await confirm({ ...question, confirmLabel: t('menu.duplicate') })) onPick(id);
+    const original = others.find((other) => other.id === id);
+    if (!original) return;
+    const question = {
+      title: t('duplicate.confirmTitle', { number: original.number }),
+      message: t('duplicate.confirmMessage'),
+    };
+    if (await confirm({ ...question, confirmLabel: t('menu.duplicate') })) onPick(original);
   };
   return (
     <Picker

@@ -10,15 +10,14 @@ import { digitFor } from '../pickers';
 
 interface SendButtonProps {
   internal: boolean;
-  /** The ticket's status after the message, and the statuses that it can move to from there. */
   status: TicketStatus;
+  /** The statuses that the ticket can move to after the message. */
   moves: readonly TicketStatus[];
   onSend: (then?: TicketStatus) => unknown;
 }
 
-function labelOf(from: TicketStatus, to: TicketStatus): string {
-  if (to === 'resolved')
-    return ticketDetailStrings.t(from === 'new' ? 'composer.sendTakeAndResolve' : 'composer.sendAndResolve');
+function labelOf(to: TicketStatus): string {
+  if (to === 'resolved') return ticketDetailStrings.t('composer.sendAndResolve');
   return ticketDetailStrings.t(to === 'pending' ? 'composer.sendAndPend' : 'composer.sendAndReopen');
 }
 
@@ -52,7 +51,8 @@ export function SendButton({ internal, status, moves, onSend }: SendButtonProps)
         options={moves.map((to, index) => ({
           ...STATUS_LOOKS[to],
           value: to,
-          label: labelOf(status, to),
+          label: labelOf(to),
+          description: status === 'new' && to === 'resolved' ? t('move.takeAndResolveHint') : undefined,
           shortcut: digitFor(index),
         }))}
         onChange={onSend}

@@ -68,15 +68,26 @@ test('what is typed while a note is being stored starts the next note', async ()
   expect(screen.getByLabelText('Note that only staff can see')).toHaveDisplayValue('Ask');
 });
 
-test('a saved reply greets the requester, and resolves a new ticket after the reply has opened it', async () => {
-  const { user, written } = await open({ status: 'new' });
+test('a saved reply greets the requester, and Send and resolve takes a new ticket', async () => {
+  const { user, written, me } = await open({ status: 'new' });
   await press(user, 'button', 'Saved replies');
   await user.press(await screen.findByText('All fixed'));
   await press(user, 'button', 'More ways to send');
   await user.press(screen.getByText('Send and resolve'));
 
   const resolve = { field: 'status', to: 'resolved', seenVersion: 3 };
-  await waitFor(() => expect(written()).toMatchObject([{ body: 'Hi Marisol, it works.' }, resolve]));
+  await waitFor(() =>
+    expect(written()).toMatchObject([{ body: 'Hi Marisol, it works.' }, { field: 'assignee', to: me.id }, resolve]),
+  );
+});
+
+test('a saved reply that is picked for an empty note stays a note', async () => {
+  const { user, written } = await open();
+  await press(user, 'radio', 'Internal note');
+  await press(user, 'button', 'Saved replies');
+  await user.press(await screen.findByText('All fixed'));
+  await press(user, 'button', 'Add note');
+  await waitFor(() => expect(written()).toMatchObject([{ body: 'Hi Marisol, it works.', internal: true }]));
 });
 
 test("resolving a request's new ticket takes it first and carries the outcome", async () => {

@@ -89,7 +89,15 @@ function OpenSheet({ ticket: latest, sheet, onOpen, onClose, onMovedAway }: Tick
       return (
         <DuplicatePicker
           ticket={ticket}
-          onPick={(duplicateOfId) => reported(actions.setStatus(ticket, { to: 'resolved', duplicateOfId }))}
+          onPick={(original) =>
+            reported(
+              actions.setStatus(ticket, {
+                to: 'resolved',
+                duplicateOfId: original.id,
+                shown: { toName: ticketName(original) },
+              }),
+            )
+          }
           onClose={onClose}
         />
       );

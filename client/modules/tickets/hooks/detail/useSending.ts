@@ -55,7 +55,9 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
     last.current = { id: draft.id, at: Date.now() };
     typed.current = body;
     const text = body.trim() || t('composer.onlyFiles', { count: draft.files.length });
-    const edits = then && moves.includes(then) ? statusEdits(status, { to: then, outcome }, user) : [];
+    // Whoever resolves a new ticket takes it, also when their reply is what opens it.
+    const from = then === 'resolved' ? ticket.status : status;
+    const edits = then && moves.includes(then) ? statusEdits(from, { to: then, outcome }, user) : [];
     try {
       await outbox.enqueue(
         messageItem(ticket, { id: draft.id, body: text, internal }),
@@ -112,7 +114,6 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
     excess > 0 ? t('composer.tooLong', { count: excess, limit: TICKET_LIMITS.body.toLocaleString() }) : undefined;
   const error = limit ?? problem ?? (draft.unsaved ? t('composer.unsaved') : undefined);
   return {
-    status,
     moves,
     arrived,
     question,

@@ -50,7 +50,9 @@ export function useTicket(id: string, preview?: Ticket) {
   const ticket = useMemo(() => {
     if (gone) return undefined;
     const row = listed ?? preview;
-    const known = data && listed && listed.version > data.version ? { ...data, ...listed } : data;
+    // A newer row lends its fields but not its version, which would claim that replies missing here had been seen.
+    const known =
+      data && listed && listed.version > data.version ? { ...data, ...omit(listed, ['version', 'updatedAt']) } : data;
     const base = known ?? unsent ?? (row && withoutThread(row));
     return base && overlayDetail(base, pending, user);
   }, [gone, data, listed, preview, unsent, pending, user]);

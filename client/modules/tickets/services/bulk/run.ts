@@ -2,6 +2,7 @@ import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { create } from 'zustand';
 import { errorMessage } from '@/common/errors';
 import type { Outcome } from '@/sync';
+import type { ServerSide } from '@/sync/outbox/types';
 import type { QueuedAction } from '../../hooks/useTicketActions';
 import { obstacleToChanging } from './obstacles';
 
@@ -11,6 +12,7 @@ export interface Result {
   ticket: Ticket;
   state: ResultState;
   reason?: string;
+  serverSide?: ServerSide;
 }
 
 export interface BulkAction {
@@ -24,7 +26,8 @@ export const useResults = create<{ results: Result[] }>(() => ({ results: [] }))
 export const clearResults = () => useResults.setState({ results: [] });
 
 function resultOf(outcome: Outcome): Omit<Result, 'ticket'> {
-  if (outcome.state === 'parked') return { state: 'parked', reason: outcome.refusal.detail };
+  if (outcome.state === 'parked')
+    return { state: 'parked', reason: outcome.refusal.detail, serverSide: outcome.refusal.serverSide };
   return { state: outcome.state === 'discarded' ? 'skipped' : outcome.state };
 }
 

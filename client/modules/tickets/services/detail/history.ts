@@ -34,11 +34,11 @@ export function describeChange({ field, ...change }: HistoryEntry): string {
 /** One line for what one person did at one time: "Taylor Kim took this ticket · New to Open". */
 export function describeChanges([first, ...others]: readonly HistoryEntry[]): string {
   if (!first) return '';
-  const { byId, byName: name, automatic, field, to, toName } = first;
+  const { byId, byName: name, field, to, toName } = first;
   const change = describeChange(first);
   const assigning = to === byId ? 'history.took' : 'history.assigned';
   const opening =
-    automatic || !name
+    !name || [first, ...others].every(({ automatic }) => automatic)
       ? change
       : ticketDetailStrings.t(field === 'assignee' && to ? assigning : 'history.by', { name, change, to: toName });
   return [opening, ...others.map(describeChange)].join(' · ');
