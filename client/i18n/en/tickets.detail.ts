@@ -64,6 +64,7 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     edit: 'Edit details',
     move: 'Move to another queue',
     moved: 'Moved {{ticket}} to {{queue}}',
+    willMove: '{{ticket}} will move to {{queue}} once the change is sent',
     duplicate: 'Mark as duplicate',
     logTime: 'Log time',
     followUp: 'Open a follow-up',

@@ -116,8 +116,8 @@ export const ticketStrings = defineStrings('tickets', {
     asset: 'Asset',
     requester: 'Requester',
     requesterElsewhere:
-      'You don’t work {{queue}}, so you can’t open a ticket there for someone else. Clear the requester, or open it in a queue of yours and then move it.',
-    requesterRefused: 'Change the queue or the requester first.',
+      'You don’t work {{queue}}, so you can’t open a ticket there for someone else. Open it in a queue of yours, then move it.',
+    requesterRefused: 'Clear this, or choose a queue that you work.',
     requesterDefault: 'You',
     noRequester: 'Nobody with an account matches.',
     location: 'Location',

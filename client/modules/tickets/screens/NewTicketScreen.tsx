@@ -77,7 +77,7 @@ export function NewTicketScreen() {
       footer={
         <>
           <FormError control={control} />
-          {ticket.requesterError && <Banner message={t('create.requesterRefused')} />}
+          {ticket.requesterError && <Banner message={ticket.requesterError} />}
           <Button
             disabled={Boolean(ticket.requesterError)}
             label={t(works ? 'create.save' : 'create.send')}

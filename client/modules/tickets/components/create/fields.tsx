@@ -52,7 +52,7 @@ export function StaffFields({ ticket }: { ticket: NewTicketState }) {
       {(worksQueue || requester) && (
         <RequesterSelect
           value={requester}
-          error={requesterError}
+          error={requesterError && t('create.requesterRefused')}
           onChange={(picked) => draft.set({ requester: picked })}
         />
       )}

@@ -31,13 +31,9 @@ interface TicketSheetsProps {
 const reported = (action: Promise<unknown>) => void action.catch((error) => toast.error(errorMessage(error)));
 
 /** Whichever sheet is open over a ticket that the user may change. */
-export function TicketSheets(props: TicketSheetsProps) {
-  return <OpenSheet key={props.sheet} {...props} />;
-}
-
-function OpenSheet({ ticket: latest, sheet, onOpen, onClose, onMovedAway }: TicketSheetsProps) {
+export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAway }: TicketSheetsProps) {
   const { t } = useTranslation(ticketDetailStrings);
-  // The ticket as it was before the sheet covered it. A colleague's change since then becomes a conflict, rather than
+  // The ticket as it was before the first sheet covered it. A colleague's change since then becomes a conflict, rather than
   // being overwritten unseen or moving the options under a finger.
   const [ticket] = useState(latest);
   const { user } = useAccount();
@@ -48,9 +44,12 @@ function OpenSheet({ ticket: latest, sheet, onOpen, onClose, onMovedAway }: Tick
     to === 'resolved' && ticket.requestId ? onOpen('outcome') : reported(actions.setStatus(ticket, { to }));
   const move = async (queue: Named) => {
     if (queue.id === ticket.queueId) return;
-    await actions.move(ticket, queue);
-    toast.success(t('menu.moved', { ticket: ticketName(ticket), queue: queue.name }));
+    const { outcome } = await actions.move(ticket, queue);
     if (ticket.requesterId !== user.id && !worked?.some(({ id }) => id === queue.id)) onMovedAway?.();
+    const { state } = await outcome;
+    const names = { ticket: ticketName(ticket), queue: queue.name };
+    if (state === 'sent') toast.success(t('menu.moved', names));
+    if (state === 'waiting') toast.info(t('menu.willMove', names));
   };
 
   switch (sheet) {

@@ -28,8 +28,11 @@ export const useMessageDraft = (ticketId: string): MessageDraft => useDraft(`rep
 /** A press this soon after a send is a double press, so the empty field shows no error. */
 const REPEAT_MS = 1500;
 
-/** A question that the user must answer before the message is sent. `then` is the status to set after the message. */
-type SendQuestion = { about: 'arrived' | 'outcome'; then?: TicketStatus };
+/**
+ * A question that the user must answer before the message is sent. `then` is the status to set after the message, and
+ * `seen` the ticket before a question that hides its thread.
+ */
+type SendQuestion = { about: 'arrived' | 'outcome'; then?: TicketStatus; seen?: ShownDetail };
 
 export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Attach) {
   const { t } = useTranslation(ticketDetailStrings);
@@ -61,7 +64,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
     try {
       await outbox.enqueue(
         messageItem(ticket, { id: draft.id, body: text, internal }),
-        ...fieldItems(ticket, edits, draft.id),
+        ...fieldItems(question?.seen ?? ticket, edits, draft.id),
         ...uploadsOf(draft, { parentType: 'ticket', parentId: ticket.id, link: ticketPath(ticket.id) }),
       );
     } catch (error) {
@@ -79,7 +82,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
 
   async function proceed(then?: TicketStatus) {
     const needsOutcome = then === 'resolved' && moves.includes(then) && ticket.requestId;
-    setQuestion(needsOutcome ? { about: 'outcome', then } : null);
+    setQuestion(needsOutcome ? { about: 'outcome', then, seen: ticket } : null);
     if (!needsOutcome) await store(then).catch((error) => setProblem(errorMessage(error)));
   }
 
