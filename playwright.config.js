@@ -8,8 +8,8 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
-  // A test spends part of its time waiting, so one worker more than there are cores keeps them all busy.
-  workers: availableParallelism() + 1,
+  // A test spends part of its time waiting, so it takes more workers than cores to keep them all busy.
+  workers: Math.ceil(availableParallelism() * 1.5),
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only on its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
