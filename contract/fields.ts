@@ -28,6 +28,14 @@ export const optionalText = (max: number) =>
     .transform((value) => value || null)
     .nullish();
 
+/** Extends the body of an edit. Its route says under `edits` what is stored. */
+export const seenFields = {
+  seen: z
+    .record(z.string(), z.unknown())
+    .optional()
+    .describe('The values that the edit started from. Only what differs from them is changed.'),
+};
+
 export const queryFlag = z.stringbool().optional();
 export const commaList = <const Value extends string>(values: readonly Value[]) =>
   z

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
+import { seenFields } from '../fields';
 import { MODULES } from '../permissions';
 import { foundingInput } from '../workspaces/inputs';
 import { workspaceSchema } from '../workspaces/schemas';
@@ -17,13 +18,13 @@ export const workspaceSettingsInput = foundingInput.pick({ displayName: true, ti
 export const administrationEndpoints = {
   'PUT /workspace': {
     summary: "Change the workspace's name, time zone and modules",
-    body: workspaceSettingsInput,
+    body: workspaceSettingsInput.extend(seenFields),
     response: workspaceSchema,
   },
   'GET /user-limits': { summary: 'How much one user may add', response: userLimitsSchema },
   'PATCH /user-limits': {
     summary: 'Raise how much one user may add',
-    body: userLimitsSchema.partial(),
+    body: userLimitsSchema.partial().extend(seenFields),
     response: userLimitsSchema,
   },
 } satisfies EndpointTable;

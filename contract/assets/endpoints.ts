@@ -1,5 +1,5 @@
 import type { EndpointTable } from '../api';
-import { pageOf, pageQuery } from '../fields';
+import { pageOf, pageQuery, seenFields } from '../fields';
 import { assetEditInput, assetIndexQuery, assignmentInput, newAssetInput } from './inputs';
 import { assetIndexSchema, assetSchema } from './schemas';
 
@@ -12,7 +12,7 @@ export const assetEndpoints = {
   },
   'POST /assets': { summary: 'Add an asset', body: newAssetInput, response: assetSchema, creates: true },
   'GET /assets/:id': { summary: 'An asset', response: assetSchema },
-  'PATCH /assets/:id': { summary: 'Edit an asset', body: assetEditInput, response: assetSchema },
+  'PATCH /assets/:id': { summary: 'Edit an asset', body: assetEditInput.extend(seenFields), response: assetSchema },
   'POST /assets/:id/assign': { summary: 'Hand an asset to a person', body: assignmentInput, response: assetSchema },
   'POST /assets/:id/return': { summary: 'Take an asset back', response: assetSchema },
 } satisfies EndpointTable;

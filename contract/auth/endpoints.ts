@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { pageOf, pageQuery } from '../fields';
+import { pageOf, pageQuery, seenFields } from '../fields';
 import { setupInput } from '../workspaces/inputs';
 import {
   codeInput,
@@ -84,7 +84,7 @@ export const authEndpoints = {
   'GET /sign-in-policy': { summary: 'The rules for signing in to the workspace', response: signInPolicySchema },
   'PUT /sign-in-policy': {
     summary: 'Change the rules for signing in',
-    body: signInPolicyInput,
+    body: signInPolicyInput.extend(seenFields),
     response: signInPolicySchema,
   },
 

@@ -1,5 +1,5 @@
 import type { EndpointTable } from '../api';
-import { clientMadeId, pageOf, pageQuery } from '../fields';
+import { clientMadeId, pageOf, pageQuery, seenFields } from '../fields';
 import { licenseInput, licenseSchema } from './schemas';
 
 export const licenseEndpoints = {
@@ -14,6 +14,10 @@ export const licenseEndpoints = {
     response: licenseSchema,
     creates: true,
   },
-  'PATCH /licenses/:id': { summary: 'Change a license', body: licenseInput.partial(), response: licenseSchema },
+  'PATCH /licenses/:id': {
+    summary: 'Change a license',
+    body: licenseInput.partial().extend(seenFields),
+    response: licenseSchema,
+  },
   'DELETE /licenses/:id': { summary: 'Remove a license' },
 } satisfies EndpointTable;

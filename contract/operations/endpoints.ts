@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { clientMadeId, pageOf, pageQuery, queryFlag } from '../fields';
+import { clientMadeId, pageOf, pageQuery, queryFlag, seenFields } from '../fields';
 import {
   alertInput,
   alertSchema,
@@ -24,7 +24,11 @@ export const operationEndpoints = {
     response: serviceSchema,
     creates: true,
   },
-  'PUT /services/:id': { summary: "Set a service's name and state", body: serviceInput, response: serviceSchema },
+  'PUT /services/:id': {
+    summary: "Set a service's name and state",
+    body: serviceInput.extend(seenFields),
+    response: serviceSchema,
+  },
   'DELETE /services/:id': { summary: 'Take a service off the board' },
 
   'GET /alerts': {

@@ -1,4 +1,5 @@
 import type { EndpointTable } from '../api';
+import { seenFields } from '../fields';
 import { newPersonInput, personEditInput } from './inputs';
 import { personDetailSchema } from './schemas';
 
@@ -8,5 +9,9 @@ export const personEndpoints = {
     summary: 'A person and their assets. Opening a student is audited.',
     response: personDetailSchema,
   },
-  'PATCH /people/:id': { summary: 'Edit a person', body: personEditInput, response: personDetailSchema },
+  'PATCH /people/:id': {
+    summary: 'Edit a person',
+    body: personEditInput.extend(seenFields),
+    response: personDetailSchema,
+  },
 } satisfies EndpointTable;

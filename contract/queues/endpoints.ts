@@ -1,5 +1,5 @@
 import type { EndpointTable } from '../api';
-import { pageOf, pageQuery } from '../fields';
+import { pageOf, pageQuery, seenFields } from '../fields';
 import { newQueueInput, queueEditInput } from './inputs';
 import { queueNameSchema, queueSchema } from './schemas';
 
@@ -10,7 +10,7 @@ export const queueEndpoints = {
   'POST /queues': { summary: 'Add a queue', body: newQueueInput, response: queueSchema, creates: true },
   'PATCH /queues/:id': {
     summary: 'Rename a queue, change its kind or replace its members',
-    body: queueEditInput,
+    body: queueEditInput.extend(seenFields),
     response: queueSchema,
   },
 } satisfies EndpointTable;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idInput, requiredText } from '../fields';
+import { clientMadeId, idInput, requiredText } from '../fields';
 import { QUEUE_KINDS, QUEUE_LIMITS } from './rules';
 
 export const queueInput = z.object({
@@ -8,7 +8,7 @@ export const queueInput = z.object({
   memberIds: z.array(idInput).max(QUEUE_LIMITS.members, `Choose at most ${QUEUE_LIMITS.members} members.`),
 });
 
-export const newQueueInput = queueInput.partial({ memberIds: true });
+export const newQueueInput = queueInput.partial({ memberIds: true }).extend({ id: clientMadeId });
 export type NewQueue = z.output<typeof newQueueInput>;
 
 export const queueEditInput = queueInput.partial();

@@ -1,5 +1,5 @@
 import type { EndpointTable } from '../api';
-import { clientMadeId, pageOf, pageQuery } from '../fields';
+import { clientMadeId, pageOf, pageQuery, seenFields } from '../fields';
 import { reportInput, reportResultSchema, reportSchema } from './schemas';
 
 export const reportEndpoints = {
@@ -11,7 +11,7 @@ export const reportEndpoints = {
     creates: true,
   },
   'GET /reports/:id': { summary: 'One saved report', response: reportSchema },
-  'PUT /reports/:id': { summary: 'Change a report', body: reportInput, response: reportSchema },
+  'PUT /reports/:id': { summary: 'Change a report', body: reportInput.extend(seenFields), response: reportSchema },
   'DELETE /reports/:id': { summary: 'Delete a report' },
   'POST /reports/:id/run': {
     summary: 'Run a report over the records that the user may see',

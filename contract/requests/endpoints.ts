@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { idInput, pageOf } from '../fields';
+import { idInput, pageOf, seenFields } from '../fields';
 import {
   decisionInput,
   newCommentInput,
@@ -96,7 +96,7 @@ export const requestEndpoints = {
   },
   'PATCH /request-workflows/:type': {
     summary: 'Change the workflow of one request type',
-    body: workflowInput,
+    body: workflowInput.extend(seenFields),
     response: workflowSchema,
   },
 } satisfies EndpointTable;

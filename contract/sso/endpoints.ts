@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { sessionGrantSchema } from '../auth/schemas';
+import { seenFields } from '../fields';
 import { ssoCallbackInput, ssoLinkInput, ssoResultInput, ssoSettingsInput, ssoStartQuery } from './inputs';
 import { ssoCheckSchema, ssoSettingsSchema, ssoStartSchema } from './schemas';
 
@@ -18,7 +19,11 @@ export const ssoEndpoints = {
   },
 
   'GET /sso-settings': { summary: "The workspace's single sign-on, less its secret", response: ssoSettingsSchema },
-  'PUT /sso-settings': { summary: 'Set up single sign-on', body: ssoSettingsInput, response: ssoSettingsSchema },
+  'PUT /sso-settings': {
+    summary: 'Set up single sign-on',
+    body: ssoSettingsInput.extend(seenFields),
+    response: ssoSettingsSchema,
+  },
   'POST /sso-settings/test': {
     summary: 'Try settings against their provider without saving them',
     body: ssoSettingsInput,

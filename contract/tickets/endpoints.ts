@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { pageOf } from '../fields';
+import { pageOf, seenFields } from '../fields';
 import { fieldChangeInput, newMessageInput, newTicketInput, suggestionQuery, ticketListQuery } from './inputs';
 import { newSavedReplyInput, savedReplyInput, savedReplySchema } from './savedReplies';
 import { requesterSchema, ticketCountsSchema, ticketDetailSchema, ticketMessageSchema, ticketSchema } from './schemas';
@@ -54,12 +54,16 @@ export const ticketEndpoints = {
     response: savedReplySchema,
     creates: true,
   },
-  'PUT /saved-replies/:id': { summary: 'Edit a saved reply', body: savedReplyInput, response: savedReplySchema },
+  'PUT /saved-replies/:id': {
+    summary: 'Edit a saved reply',
+    body: savedReplyInput.extend(seenFields),
+    response: savedReplySchema,
+  },
   'DELETE /saved-replies/:id': { summary: 'Delete a saved reply' },
   'GET /ticket-settings': { summary: 'School hours, due times and the closing rule', response: ticketSettingsSchema },
   'PUT /ticket-settings': {
     summary: 'Replace the ticket settings; a missing field returns to its default',
-    body: ticketSettingsSchema,
+    body: ticketSettingsSchema.extend(seenFields),
     response: ticketSettingsSchema,
   },
 } satisfies EndpointTable;

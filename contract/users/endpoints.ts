@@ -1,5 +1,5 @@
 import type { EndpointTable } from '../api';
-import { pageOf } from '../fields';
+import { pageOf, seenFields } from '../fields';
 import { newTeamInput, newUserInput, roleInput, teamInput, userEditInput, userListQuery } from './inputs';
 import { accountLinkSchema, lockoutSchema, managedUserSchema, roleSchema, teamSchema } from './schemas';
 
@@ -9,7 +9,7 @@ export const userEndpoints = {
   'GET /users/:id': { summary: 'One user', response: managedUserSchema },
   'PATCH /users/:id': {
     summary: 'Change, deactivate or reactivate a user',
-    body: userEditInput,
+    body: userEditInput.extend(seenFields),
     response: managedUserSchema,
   },
   'POST /users/:id/links': {
@@ -26,7 +26,7 @@ export const userEndpoints = {
   'POST /teams': { summary: 'Add a team', body: newTeamInput, response: teamSchema, creates: true },
   'PATCH /teams/:id': {
     summary: 'Rename a team or replace its members',
-    body: teamInput.partial(),
+    body: teamInput.partial().extend(seenFields),
     response: teamSchema,
   },
   'DELETE /teams/:id': { summary: 'Delete a team' },
@@ -34,7 +34,7 @@ export const userEndpoints = {
   'GET /roles': { summary: 'The roles and their permissions', response: pageOf(roleSchema) },
   'PUT /roles/:id': {
     summary: 'Replace the permissions of a role, whose id is its name',
-    body: roleInput,
+    body: roleInput.extend(seenFields),
     response: roleSchema,
   },
 } satisfies EndpointTable;

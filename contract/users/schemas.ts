@@ -39,7 +39,15 @@ export type LinkPurpose = z.infer<typeof linkPurpose>;
 export const accountLinkSchema = z.object({ url: z.string(), purpose: linkPurpose, expiresAt: instant });
 export type AccountLink = z.infer<typeof accountLinkSchema>;
 
-export const teamSchema = z.object({ id, name: z.string(), members: z.array(z.object({ id, name: z.string() })) });
+export const memberSchema = z.object({
+  id,
+  name: z.string(),
+  /** Why the member cannot do the work of the team or queue. */
+  unable: z.enum(['deactivated', 'lacks_role']).optional(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const teamSchema = z.object({ id, name: z.string(), members: z.array(memberSchema) });
 export type Team = z.infer<typeof teamSchema>;
 
 export const roleSchema = z.object({

@@ -9,6 +9,5 @@ export const queueStrings = defineStrings('queues', {
   kind: 'Kind',
   kindHint: 'A reported problem goes to the first queue of its kind.',
   kinds: { it: 'IT', facilities: 'Facilities', dispatch: 'Dispatch', other: 'Other' },
-  noMembers: 'No members: only dispatchers and admins work it',
   membersHint: 'A member also needs the technician role. Dispatchers and admins work every queue.',
 });

@@ -174,6 +174,7 @@ export const requestStrings = defineStrings('requests', {
     description: 'Who approves and fulfils each type, and its steps',
     summary: 'Approved by {{team}} · Fulfilled in {{queue}}',
     admins: 'Admins',
+    adminsInstead: 'Admins, since nobody in {{team}} can approve',
     routing: 'Approval and fulfilment',
     team: 'Approving team',
     teamHint: 'Members need the approver role. When none of them may decide, admins do.',

@@ -86,6 +86,12 @@ export const userStrings = defineStrings('users', {
     message: 'They can sign in again, with the roles that they had.',
     done: 'Reactivated',
   },
+  members: {
+    deactivated: 'deactivated',
+    marked: '{{name}} ({{why}})',
+    team: { lacksRole: 'not an approver', nobodyAble: 'No member can approve, so admins decide.' },
+    queue: { lacksRole: 'not a technician', nobodyAble: 'No member can work it, so only dispatchers and admins do.' },
+  },
   teams: {
     title: 'Teams',
     description: 'Groups that approve requests',
@@ -94,7 +100,6 @@ export const userStrings = defineStrings('users', {
     empty: 'No teams yet',
     emptyHint: 'Make a team for each group that approves requests, such as HR or the registrar.',
     members: 'Members',
-    noMembers: 'No members',
     addMember: 'Add a member',
     removeMember: 'Remove {{name}}',
     delete: 'Delete team',

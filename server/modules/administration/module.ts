@@ -1,6 +1,6 @@
 import { MODULES } from '@schooldesk/contract/permissions';
 import { ADMINS } from '@schooldesk/contract/users/rules';
-import { emit } from '../../platform/change';
+import { emit, type Reading } from '../../platform/change';
 import { write } from '../../platform/http/routes';
 import type { ServerModule } from '../../platform/module';
 import { found } from '../../platform/problem';
@@ -8,9 +8,13 @@ import { audit } from '../audit';
 import { findWorkspace, updateWorkspace } from '../workspaces';
 import { userLimitRoutes } from './userLimitRoutes';
 
+const readWorkspace = async ({ db, actor }: Reading) =>
+  found(await findWorkspace(db, 'id', actor.workspaceId), 'Workspace');
+
 export const administrationModule: ServerModule = {
   routes: [
     write('PUT /workspace', ADMINS, {
+      edits: { stored: readWorkspace, sets: ['enabledModules'] },
       async apply(change, { body: { displayName, timeZone, enabledModules } }) {
         const modules = MODULES.filter((name) => enabledModules.includes(name));
         await updateWorkspace(change, { displayName, timeZone, enabledModules: JSON.stringify(modules) });
@@ -19,7 +23,7 @@ export const administrationModule: ServerModule = {
         await emit(change, 'access.changed', {});
         change.touch('workspace');
       },
-      answer: async ({ db, actor }) => found(await findWorkspace(db, 'id', actor.workspaceId), 'Workspace'),
+      answer: readWorkspace,
     }),
     ...userLimitRoutes,
   ],

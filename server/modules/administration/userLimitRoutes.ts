@@ -7,6 +7,7 @@ export const userLimitRoutes = [
   read('GET /user-limits', ADMINS, readUserLimits),
 
   write('PATCH /user-limits', ADMINS, {
+    edits: { stored: readUserLimits },
     async apply(change, { body }) {
       await raisedLimits.write(change, { ...(await readUserLimits(change)), ...body });
       await audit(change, { action: 'settings.limitsChanged', summary: 'Changed the limits for each user' });

@@ -20,6 +20,7 @@ export const assetRoutes = [
   write('POST /assets', EDITS_ASSETS, { apply: (change, { body }) => createAsset(change, body), answer: readAsset }),
 
   write('PATCH /assets/:id', EDITS_ASSETS, {
+    edits: { stored: assetInPath },
     apply: (change, { params, body }) => updateAsset(change, params.id, body),
     answer: assetInPath,
   }),

@@ -30,6 +30,7 @@ export const authRoutes = [
 
   read('GET /sign-in-policy', ADMINS, ({ db, actor }) => readSignInPolicy(db, actor.workspaceId)),
   write('PUT /sign-in-policy', ADMINS, {
+    edits: { stored: ({ db, actor }) => readSignInPolicy(db, actor.workspaceId) },
     apply: (change, { body }) => writeSignInPolicy(change, body),
     answer: ({ db, actor }) => readSignInPolicy(db, actor.workspaceId),
   }),

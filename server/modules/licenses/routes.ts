@@ -9,6 +9,7 @@ export const licenseRoutes = [
     answer: readLicense,
   }),
   write('PATCH /licenses/:id', EDITS_LICENSES, {
+    edits: { stored: (call) => readLicense(call, call.params.id) },
     apply: (change, { params, body }) => editLicense(change, params.id, body),
     answer: readLicense,
   }),

@@ -27,6 +27,7 @@ export const operationRoutes = [
     answer: readService,
   }),
   write('PUT /services/:id', MANAGES_OPERATIONS, {
+    edits: { stored: (call) => readService(call, call.params.id) },
     apply: (change, { params, body }) => setService(change, params.id, body),
     answer: readService,
   }),

@@ -30,6 +30,7 @@ export function personRoutes(listHeldAssets: ListHeldAssets) {
     }),
 
     write('PATCH /people/:id', EDITS_PEOPLE, {
+      edits: { stored: async (call) => found(await findVisiblePerson(call, call.params.id), 'Person') },
       async apply(change, { params, body }) {
         found(await findVisiblePerson(change, params.id), 'Person');
         await updatePerson(change, params.id, body);

@@ -1,7 +1,7 @@
 import type { Queue, QueueName } from '@schooldesk/contract/queues/schemas';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Db } from '../../platform/database/tables';
-import { usersWith } from '../users';
+import { toMember, usersWith } from '../users';
 
 export function listQueueNames(db: Db, workspaceId: string): Promise<QueueName[]> {
   return db
@@ -17,14 +17,16 @@ export async function listQueues(db: Db, workspaceId: string): Promise<Queue[]> 
     .selectFrom('queueMembers')
     .innerJoin('queues', 'queues.id', 'queueId')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['queueId', 'users.id', 'users.name'])
+    .select(['queueId', 'users.id', 'users.name', 'users.active'])
     .where('queues.workspaceId', '=', workspaceId)
     .orderBy('users.name')
     .execute();
   const technicians = await usersWith(db, workspaceId, 'tickets.work').select(['id', 'name']).execute();
   const dispatchers = await usersWith(db, workspaceId, 'tickets.workAll').select(['id', 'name']).execute();
   return (await listQueueNames(db, workspaceId)).map((queue) => {
-    const members = memberships.filter(({ queueId }) => queueId === queue.id);
+    const members = memberships
+      .filter(({ queueId }) => queueId === queue.id)
+      .map((user) => toMember(user, [...technicians, ...dispatchers]));
     const memberIds = members.map(({ id }) => id);
     const own = technicians.filter(({ id }) => memberIds.includes(id));
     const workers = uniqBy([...sortBy(own, ['name']), ...sortBy(dispatchers, ['name'])], ({ id }) => id);

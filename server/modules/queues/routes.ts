@@ -39,6 +39,7 @@ export const queueRoutes = [
   }),
 
   write('PATCH /queues/:id', ADMINISTERS_TICKETS, {
+    edits: { stored: (call) => readQueue(call, call.params.id), sets: ['memberIds'] },
     apply: (change, { params, body }) => editQueue(change, params.id, body),
     answer: readQueue,
   }),

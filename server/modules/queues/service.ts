@@ -4,8 +4,8 @@ import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { listQueueNames } from './queries';
 
-export async function createQueue(change: Change, queue: { name: string; kind: QueueKind }): Promise<string> {
-  const id = newId();
+export async function createQueue(change: Change, queue: { name: string; kind: QueueKind; id?: string }) {
+  const { id = newId() } = queue;
   await change.db
     .insertInto('queues')
     .values({ id, workspaceId: change.workspaceId, name: queue.name, kind: queue.kind })

@@ -13,6 +13,7 @@ export const reportRoutes = [
   read('GET /reports/:id', READS_REPORTS, (call) => readReport(call, call.params.id)),
   write('POST /reports', EDITS_REPORTS, { apply: (change, { body }) => addReport(change, body), answer: readReport }),
   write('PUT /reports/:id', EDITS_REPORTS, {
+    edits: { stored: (call) => readReport(call, call.params.id) },
     apply: (change, { params, body }) => editReport(change, params.id, body),
     answer: readReport,
   }),

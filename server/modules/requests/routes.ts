@@ -92,6 +92,7 @@ export const requestRoutes = [
   ),
 
   write('PATCH /request-workflows/:type', ROUTES_REQUESTS, {
+    edits: { stored: (call) => readWorkflow(placeOf(call), typeNamed(call.params.type)) },
     apply: (change, { params, body }) => changeWorkflow(change, typeNamed(params.type), body),
     answer: (call) => readWorkflow(placeOf(call), typeNamed(call.params.type)),
   }),

@@ -3,7 +3,7 @@ import { open, read, SIGNED_IN, write } from '../../platform/http/routes';
 import { describeSettings } from './connection';
 import { relayResult, startFlow } from './flows';
 import { linkByHand } from './identities';
-import { saveSettings, testSettings, tryBeforeSaving } from './saveSettings';
+import { saveSettings, settingsUnderEdit, testSettings, tryBeforeSaving } from './saveSettings';
 import { askForConfirmation, completeSignIn, confirmBySignOn } from './signIn';
 
 export const ssoRoutes = [
@@ -17,6 +17,7 @@ export const ssoRoutes = [
 
   read('GET /sso-settings', ADMINS, describeSettings),
   write('PUT /sso-settings', ADMINS, {
+    edits: { stored: settingsUnderEdit },
     prepare: tryBeforeSaving,
     apply: (change, { body, prepared }) => saveSettings(change, prepared, body),
     answer: (call) => describeSettings(call),

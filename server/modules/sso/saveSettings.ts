@@ -39,6 +39,16 @@ export async function testSettings(call: UserCall<'POST /sso-settings/test' | 'P
   return runChecks(await withSecret(db, platform.secret, actor.workspaceId, body), siteOf(call, address));
 }
 
+/** A secret that was typed for one client must not go to another that someone has set up meanwhile. */
+export async function settingsUnderEdit({ db, actor, body }: UserCall<'PUT /sso-settings'>): Promise<Settings> {
+  const { settings } = await readStored(db, actor.workspaceId);
+  const isKnown = isSameClient(settings, { ...settings, ...body.seen }) || isSameClient(settings, body);
+  if (body.clientSecret && !isKnown) {
+    throw Problem.conflict('conflict', 'Someone else has changed the issuer or the client ID. Open this page again.');
+  }
+  return settings;
+}
+
 /** Asks the provider about a change that could stop a working sign-on. */
 export async function tryBeforeSaving(call: UserCall<'PUT /sso-settings'>): Promise<Tried> {
   const { db, platform, actor, body } = call;

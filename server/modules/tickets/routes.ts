@@ -75,6 +75,7 @@ export const ticketRoutes = [
   read('GET /ticket-settings', ADMINISTERS_TICKETS, readSettings),
 
   write('PUT /ticket-settings', ADMINISTERS_TICKETS, {
+    edits: { stored: readSettings, sets: ['schoolDays', 'closedDates'] },
     async apply(change, { body }) {
       await ticketSettings.write(change, body);
       await audit(change, { action: 'settings.ticketsChanged', summary: 'Changed the ticket settings' });

@@ -41,6 +41,7 @@ export const savedReplyRoutes = [
   }),
 
   write('PUT /saved-replies/:id', WORKS_TICKETS, {
+    edits: { stored: (call) => readReply(call, call.params.id) },
     async apply(change, { params, body }) {
       const { id } = await readReply(change, params.id);
       await change.db.updateTable('savedReplies').set(body).where('id', '=', id).execute();

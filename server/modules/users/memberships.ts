@@ -1,6 +1,8 @@
 import type { RoleName } from '@schooldesk/contract/permissions';
+import type { Member } from '@schooldesk/contract/users/schemas';
 import { uniq } from 'es-toolkit/array';
 import type { Change } from '../../platform/change';
+import type { Tables } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { allBelong } from './queries';
 
@@ -8,6 +10,15 @@ export interface Memberships {
   roles?: readonly RoleName[];
   teamIds?: string[];
   queueIds?: string[];
+}
+
+/** `able` are the active users whose roles let them do the group's work. */
+export function toMember(
+  { id, name, active }: Pick<Tables['users'], 'id' | 'name' | 'active'>,
+  able: { id: string }[],
+): Member {
+  if (able.some((user) => user.id === id)) return { id, name };
+  return { id, name, unable: active ? 'lacks_role' : 'deactivated' };
 }
 
 /** Replaces each list that is given. */

@@ -13,6 +13,10 @@ export const userRoutes = [
     answer: ({ db, actor }, id) => readUser(db, actor.workspaceId, id),
   }),
   write('PATCH /users/:id', ADMINS, {
+    edits: {
+      stored: ({ db, actor, params }) => readUser(db, actor.workspaceId, params.id),
+      sets: ['roles', 'teamIds', 'queueIds'],
+    },
     apply: (change, { params, body }) => editUser(change, params.id, body),
     answer: ({ db, actor, params }) => readUser(db, actor.workspaceId, params.id),
     current: ({ db, actor, params }) => readUser(db, actor.workspaceId, params.id),
@@ -27,6 +31,7 @@ export const userRoutes = [
     answer: ({ db, actor }, id) => readTeam(db, actor.workspaceId, id),
   }),
   write('PATCH /teams/:id', ADMINS, {
+    edits: { stored: ({ db, actor, params }) => readTeam(db, actor.workspaceId, params.id), sets: ['memberIds'] },
     apply: (change, { params, body }) => editTeam(change, params.id, body),
     answer: ({ db, actor, params }) => readTeam(db, actor.workspaceId, params.id),
   }),
@@ -37,6 +42,7 @@ export const userRoutes = [
     nextCursor: null,
   })),
   write('PUT /roles/:id', ADMINS, {
+    edits: { stored: ({ db, actor, params }) => readRole(db, actor.workspaceId, params.id), sets: ['permissions'] },
     apply: (change, { params, body }) => setRolePermissions(change, params.id, body.permissions),
     answer: ({ db, actor, params }) => readRole(db, actor.workspaceId, params.id),
   }),

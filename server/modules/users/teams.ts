@@ -6,6 +6,8 @@ import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
+import { usersWith } from './actors';
+import { toMember } from './memberships';
 import { allBelong } from './queries';
 
 const MAX_TEAMS = 200;
@@ -15,19 +17,23 @@ export async function listTeams(db: Db, workspaceId: string): Promise<Team[]> {
   const members = await db
     .selectFrom('teamMembers')
     .innerJoin('users', 'users.id', 'teamMembers.userId')
-    .select(['teamId', 'id', 'name'])
+    .select(['teamId', 'id', 'name', 'active'])
     .where('workspaceId', '=', workspaceId)
     .orderBy('searchText')
     .execute();
+  const approvers = await usersWith(db, workspaceId, 'requests.decide').select('id').execute();
   return sortBy(teams, [({ name }) => foldText(name)]).map((team) => ({
     ...team,
-    members: members.filter(({ teamId }) => teamId === team.id),
+    members: members.filter(({ teamId }) => teamId === team.id).map((user) => toMember(user, approvers)),
   }));
 }
 
-export async function readTeam(db: Db, workspaceId: string, id: string): Promise<Team> {
-  const team = (await listTeams(db, workspaceId)).find((candidate) => candidate.id === id);
-  return found(team, 'Team');
+export async function readTeam(db: Db, workspaceId: string, id: string) {
+  const team = found(
+    (await listTeams(db, workspaceId)).find((candidate) => candidate.id === id),
+    'Team',
+  );
+  return { ...team, memberIds: team.members.map((member) => member.id) };
 }
 
 function requireUnusedName(others: Team[], name: string): void {
@@ -39,7 +45,7 @@ async function setMembers(change: Change, teamId: string, memberIds: string[]): 
   const { db, workspaceId } = change;
   if (!(await allBelong(db, workspaceId, 'users', memberIds)))
     throw Problem.invalid('memberIds', 'Choose from the users.');
-  const before = (await readTeam(db, workspaceId, teamId)).members.map(({ id }) => id);
+  const before = (await readTeam(db, workspaceId, teamId)).memberIds;
   if (xor(before, memberIds).length === 0) return;
   await db.deleteFrom('teamMembers').where('teamId', '=', teamId).execute();
   const rows = uniq(memberIds).map((userId) => ({ teamId, userId }));

@@ -176,7 +176,11 @@ describe('a team', () => {
     const { id } = (await admin().post('/teams', { name: 'HR', memberIds: [desk.userIds.requester] })).body;
     expect(await teamIdsOf('requester')).toEqual([id]);
     const { body } = await admin().patch(`/teams/${id}`, { name: 'People', memberIds: [desk.userIds.requester2] });
-    expect(body).toEqual({ id, name: 'People', members: [{ id: desk.userIds.requester2, name: 'Jordan Wu' }] });
+    expect(body).toEqual({
+      id,
+      name: 'People',
+      members: [{ id: desk.userIds.requester2, name: 'Jordan Wu', unable: 'lacks_role' }],
+    });
     await admin().delete(`/teams/${id}`);
     expect([await teamIdsOf('requester'), await teamIdsOf('requester2')]).toEqual([[], []]);
   });

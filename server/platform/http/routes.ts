@@ -1,6 +1,8 @@
-import type { ParamsOf } from '@schooldesk/contract/api';
-import type { EndpointKey, Received, Sent } from '@schooldesk/contract/endpoints';
+import type { Endpoint, ParamsOf } from '@schooldesk/contract/api';
+import type { Fields } from '@schooldesk/contract/edits';
+import { type EndpointKey, endpoints, type Received, type Sent } from '@schooldesk/contract/endpoints';
 import type { Access } from '@schooldesk/contract/permissions';
+import { pick } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { type Actor, requireAccess } from '../actor';
 import type { Reading, UserChange } from '../change';
@@ -9,6 +11,7 @@ import type { Platform } from '../platform';
 import { Problem } from '../problem';
 import { applyOnce, type Receipt } from '../receipts';
 import { keyedHash } from '../secrets';
+import { rebaseEdit } from './edits';
 
 export interface Call<Key extends EndpointKey> {
   platform: Platform;
@@ -86,6 +89,8 @@ export function polled<Key extends EndpointKey>(
 }
 
 interface WriteSteps<Key extends EndpointKey, Prepared, Outcome> {
+  /** For a body with `seenFields`: the record in the body's shape, and which of its lists are in no order. */
+  edits?: { stored(call: UserCall<Key>): Promise<object>; sets?: (keyof Received<Key, 'body'> & string)[] };
   /** Slow work that must stay out of the transaction, such as hashing a password or storing an upload. */
   prepare?(call: UserCall<Key>): Promise<Prepared>;
   /** What identifies the payload when it is not a JSON body. */
@@ -122,31 +127,49 @@ function unlessHidden(error: unknown): undefined {
   throw error;
 }
 
+/** An edit that says what it has `seen` is laid over what is stored. Any other body stands as it is. */
+function editIn<Key extends EndpointKey>(
+  key: Key,
+  call: UserCall<Key>,
+  { edits }: Pick<WriteSteps<Key, never, never>, 'edits'>,
+) {
+  const { body: schema }: Endpoint = endpoints[key];
+  const sent = call.body as Fields | undefined;
+  if (!edits || !schema || !sent?.seen) return { body: () => Promise.resolve(call.body), current: () => undefined };
+  return {
+    body: async ({ db, actor }: Pick<Reading, 'db' | 'actor'>) =>
+      rebaseEdit(schema, sent, await edits.stored({ ...call, db, actor }), edits.sets) as typeof call.body,
+    current: async () => pick((await edits.stored(call)) as Fields, Object.keys(sent)),
+  };
+}
+
 export function write<Key extends EndpointKey, Prepared = undefined, Outcome = void>(
   key: Key,
   access: Access,
   steps: WriteSteps<Key, Prepared, Outcome>,
 ): Route {
   return route(key, access, async (call: UserCall<Key>) => {
-    const { actor, params, body } = call;
-    if (steps.prepare) requireAccess(actor, access);
-    const prepared = (await steps.prepare?.(call)) as Prepared;
-    const receipt = receiptFor(key, call, steps.payload ? steps.payload(prepared) : body);
+    const { actor, params } = call;
+    const edit = editIn(key, call, steps);
     const visible = async <Value>(load: () => Promise<Value> | undefined) => {
       requireAccess(actor, access);
       return load();
     };
     try {
+      if (steps.prepare) requireAccess(actor, access);
+      const prepared = (await steps.prepare?.({ ...call, body: await edit.body(call) })) as Prepared;
+      const receipt = receiptFor(key, call, steps.payload ? steps.payload(prepared) : call.body);
       const { outcome, repeated } = await applyOnce(call.platform, actor, receipt, async (change) => {
         // Rights are checked again here, because a slow request body can arrive after a sign-out or the loss of a role.
         const present = await call.actorNow(change.db);
         requireAccess(present, access);
+        const body = await edit.body({ db: change.db, actor: present });
         return steps.apply({ ...change, actor: present }, { params, body, prepared });
       });
       return await visible(() => steps.answer?.({ ...call, prepared, repeated }, outcome)).catch(unlessHidden);
     } catch (error) {
       if (error instanceof Problem && error.status === 409) {
-        error.current = await visible(() => steps.current?.(call)).catch(unlessHidden);
+        error.current = await visible(() => steps.current?.(call) ?? edit.current()).catch(unlessHidden);
       }
       throw error;
     }

@@ -1,7 +1,6 @@
 import { type UserLimits, userLimitsSchema } from '@schooldesk/contract/administration/limits';
 import { Button, Card, QueryState, Screen, Section, toast } from '@/common/components';
-import { FormError, NumberControl, submitWith, useDiscardGuard, useSchemaForm } from '@/common/forms';
-import { changedFields } from '@/common/forms/changedFields';
+import { FormError, NumberControl, submitWith, useDiscardGuard, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { administrationStrings } from '@/i18n/en/administration';
 import { commonStrings } from '@/i18n/en/common';
@@ -22,10 +21,10 @@ function UserLimitsForm({ limits }: { limits: UserLimits }) {
   const { t } = useTranslation(administrationStrings);
   const { t: common } = useTranslation(commonStrings);
   const save = useSaveUserLimits();
-  const form = useSchemaForm(userLimitsSchema, limits, { values: limits, resetOptions: { keepDirtyValues: true } });
+  const { form, edit } = useEditForm(userLimitsSchema, limits);
   useDiscardGuard(form.formState.isDirty);
   const submit = submitWith(form, async (values) => {
-    form.reset(await save.mutateAsync({ body: changedFields(values, limits) }), { keepDirtyValues: false });
+    await edit(values, ({ changes }) => save.mutateAsync({ body: changes }));
     toast.success(t('saved'));
   });
   return (

@@ -2,7 +2,7 @@ import { workspaceSettingsInput } from '@schooldesk/contract/administration/endp
 import { MODULES } from '@schooldesk/contract/permissions';
 import { useController } from 'react-hook-form';
 import { Banner, Button, Card, Screen, Section, toast, Toggle } from '@/common/components';
-import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useEditForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { administrationStrings } from '@/i18n/en/administration';
@@ -14,15 +14,13 @@ export function WorkspaceScreen() {
   const { t } = useTranslation(administrationStrings);
   const { t: common } = useTranslation(commonStrings);
   const { displayName, timeZone, enabledModules } = useAccount().workspace;
-  const values = { displayName, timeZone, enabledModules };
   const save = useSaveWorkspace();
-  const form = useSchemaForm(workspaceSettingsInput, values, { values, resetOptions: { keepDirtyValues: true } });
+  const { form, edit } = useEditForm(workspaceSettingsInput, { displayName, timeZone, enabledModules });
   const { control } = form;
   const { field: modules, fieldState } = useController({ control, name: 'enabledModules' });
   useDiscardGuard(form.formState.isDirty);
-  const submit = submitWith(form, async (body) => {
-    await save.mutateAsync({ body });
-    form.reset(body, { keepDirtyValues: false });
+  const submit = submitWith(form, async (values) => {
+    await edit(values, ({ whole }) => save.mutateAsync({ body: whole }));
     toast.success(t('saved'));
   });
   return (

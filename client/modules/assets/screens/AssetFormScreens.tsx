@@ -3,8 +3,7 @@ import { ASSET_STATUSES } from '@schooldesk/contract/assets/rules';
 import type { Asset } from '@schooldesk/contract/assets/schemas';
 import { useState } from 'react';
 import { Button, QueryState, Screen, Stack, toast } from '@/common/components';
-import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
-import { changedFields } from '@/common/forms/changedFields';
+import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useEditForm } from '@/common/forms';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
@@ -20,16 +19,14 @@ export function AssetForm({ asset }: { asset?: Asset }) {
   const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const [opened] = useState(asset);
-  const form = useSchemaForm(assetFieldsInput, opened ?? BLANK);
+  const { form, save } = useEditForm(assetFieldsInput, opened ?? BLANK);
   const { control } = form;
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const create = useCreateAsset();
-  const update = useUpdateAsset();
+  const patch = useUpdateAsset();
 
   const submit = submitWith(form, async (body) => {
-    const { id } = await (opened
-      ? update.mutateAsync({ params: { id: opened.id }, body: changedFields(body, opened) })
-      : create.mutateAsync({ body }));
+    const { id } = await save(body, { id: opened?.id, create, patch });
     allowLeaving();
     toast.success(t('saved'));
     if (opened) navigation.goBack();

@@ -1,7 +1,7 @@
 import { signInPolicyInput } from '@schooldesk/contract/auth/inputs';
 import type { SignInPolicy } from '@schooldesk/contract/auth/schemas';
 import { Button, Card, confirm, QueryState, Screen, toast } from '@/common/components';
-import { FormError, submitWith, TextControl, ToggleControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { FormError, submitWith, TextControl, ToggleControl, useDiscardGuard, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
 import { commonStrings } from '@/i18n/en/common';
@@ -29,13 +29,13 @@ function PolicyForm({ policy }: { policy: SignInPolicy }) {
   const { t: common } = useTranslation(commonStrings);
   const { t: signIn } = useTranslation(authStartupStrings);
   const save = useSaveSignInPolicy();
-  const form = useSchemaForm(signInPolicyInput, policy, { values: policy, resetOptions: { keepDirtyValues: true } });
+  const { form, edit } = useEditForm(signInPolicyInput, policy);
   const { control } = form;
   useDiscardGuard(form.formState.isDirty);
-  const submit = submitWith(form, async (body) => {
-    const message = warningFor(policy, body);
+  const submit = submitWith(form, async (values) => {
+    const message = warningFor({ ...policy, ...form.formState.defaultValues }, values);
     if (message && !(await confirm({ title: t('policy.stricter'), message, confirmLabel: common('save') }))) return;
-    form.reset(await save.mutateAsync({ body }), { keepDirtyValues: false });
+    await edit(values, ({ whole }) => save.mutateAsync({ body: whole }));
     toast.success(t('policy.saved'));
   });
   return (

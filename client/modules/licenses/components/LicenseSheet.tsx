@@ -1,6 +1,5 @@
 import { type License, licenseInput } from '@schooldesk/contract/licenses/schemas';
-import { DateControl, FormSheet, NumberControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
-import { changedFields } from '@/common/forms/changedFields';
+import { DateControl, FormSheet, NumberControl, submitWith, TextControl, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { licenseStrings } from '@/i18n/en/licenses';
 import { useCreateLicense, useDeleteLicense, useUpdateLicense } from '../services/api';
@@ -8,15 +7,13 @@ import { useCreateLicense, useDeleteLicense, useUpdateLicense } from '../service
 export function LicenseSheet({ license, onClose }: { license?: License; onClose: () => void }) {
   const { t } = useTranslation(licenseStrings);
   const create = useCreateLicense();
-  const edit = useUpdateLicense();
+  const patch = useUpdateLicense();
   const remove = useDeleteLicense();
-  const form = useSchemaForm(licenseInput, license ?? { product: '', seatsUsed: 0, expiresOn: '' });
+  const { form, save } = useEditForm(licenseInput, license ?? { product: '', seatsUsed: 0, expiresOn: '' });
   const { control } = form;
 
   const submit = submitWith(form, async (body) => {
-    await (license
-      ? edit.mutateAsync({ params: { id: license.id }, body: changedFields(body, license) })
-      : create.mutateAsync({ body }));
+    await save(body, { id: license?.id, create, patch });
     onClose();
   });
 

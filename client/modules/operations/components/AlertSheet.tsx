@@ -1,6 +1,8 @@
 import { SEVERITIES } from '@schooldesk/contract/operations/rules';
 import { alertInput } from '@schooldesk/contract/operations/schemas';
+import { useState } from 'react';
 import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { newId } from '@/common/storage/ids';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
 import { useRaiseAlert, useServices } from '../services/api';
@@ -11,7 +13,9 @@ export function AlertSheet({ onClose }: { onClose: () => void }) {
   const raise = useRaiseAlert();
   const form = useSchemaForm(alertInput, { title: '', severity: 'warning', serviceId: null });
   const { control } = form;
-  const submit = submitWith(form, (body) => raise.mutateAsync({ body }).then(onClose));
+  // One id for every try, so that a lost answer cannot raise two.
+  const [id] = useState(newId);
+  const submit = submitWith(form, (body) => raise.mutateAsync({ body: { ...body, id } }).then(onClose));
   return (
     <FormSheet
       title={t('alerts.raise')}

@@ -1,6 +1,6 @@
 import { SERVICE_STATES } from '@schooldesk/contract/operations/rules';
 import { type ServiceHealth, serviceInput } from '@schooldesk/contract/operations/schemas';
-import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { FormSheet, SelectControl, submitWith, TextControl, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
 import { STATE_LOOKS } from '../looks';
@@ -15,13 +15,13 @@ const STATE_OPTIONS = SERVICE_STATES.map((value) => ({
 export function ServiceSheet({ service, onClose }: { service?: ServiceHealth; onClose: () => void }) {
   const { t } = useTranslation(operationsStrings);
   const create = useCreateService();
-  const update = useUpdateService();
+  const put = useUpdateService();
   const removal = useDeleteService();
-  const form = useSchemaForm(serviceInput, service ?? { service: '', state: 'operational', message: null });
+  const { form, save } = useEditForm(serviceInput, service ?? { service: '', state: 'operational', message: null });
   const { control } = form;
 
   const submit = submitWith(form, async (body) => {
-    await (service ? update.mutateAsync({ params: { id: service.id }, body }) : create.mutateAsync({ body }));
+    await save(body, { id: service?.id, create, put });
     onClose();
   });
 

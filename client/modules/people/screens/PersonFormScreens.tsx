@@ -10,9 +10,8 @@ import {
   TextControl,
   ToggleControl,
   useDiscardGuard,
-  useSchemaForm,
+  useEditForm,
 } from '@/common/forms';
-import { changedFields } from '@/common/forms/changedFields';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -30,16 +29,14 @@ export function PersonForm({ person }: { person?: Person }) {
   const navigation = useAppNavigation();
   const kinds = visibleKinds(useViewer());
   const [opened] = useState(person);
-  const form = useSchemaForm(personFieldsInput, opened ?? { ...BLANK, kind: kinds[0] });
+  const { form, save } = useEditForm(personFieldsInput, opened ?? { ...BLANK, kind: kinds[0] });
   const { control } = form;
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const create = useCreatePerson();
-  const update = useUpdatePerson();
+  const patch = useUpdatePerson();
 
   const submit = submitWith(form, async (body) => {
-    const { id } = await (opened
-      ? update.mutateAsync({ params: { id: opened.id }, body: changedFields(body, opened) })
-      : create.mutateAsync({ body }));
+    const { id } = await save(body, { id: opened?.id, create, patch });
     allowLeaving();
     toast.success(t('saved'));
     if (opened) navigation.goBack();

@@ -1,9 +1,9 @@
-import { newQueueInput } from '@schooldesk/contract/queues/inputs';
+import { queueInput } from '@schooldesk/contract/queues/inputs';
 import { QUEUE_KINDS } from '@schooldesk/contract/queues/rules';
 import type { Queue } from '@schooldesk/contract/queues/schemas';
-import { useState } from 'react';
+import { Controller } from 'react-hook-form';
 import { Text } from '@/common/components';
-import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { FormSheet, SelectControl, submitWith, TextControl, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { queueStrings } from '@/i18n/en/queues';
 import { MemberList } from '@/modules/users/components/MemberList';
@@ -14,28 +14,26 @@ const kindOptions = QUEUE_KINDS.map((value) => ({ value, label: queueStrings.t(`
 export function QueueSheet({ queue, onClose }: { queue?: Queue; onClose: () => void }) {
   const { t } = useTranslation(queueStrings);
   const create = useCreateQueue();
-  const edit = useUpdateQueue();
-  const [newMembers, setNewMembers] = useState<Queue['members']>();
-  const form = useSchemaForm(newQueueInput, { name: queue?.name ?? '', kind: queue?.kind ?? 'it' });
+  const patch = useUpdateQueue();
+  const { form, save } = useEditForm(queueInput, queue ?? { name: '', kind: 'it', memberIds: [] });
   const { control } = form;
 
-  const submit = submitWith(form, async (fields) => {
-    const body = { ...fields, memberIds: newMembers?.map(({ id }) => id) };
-    await (queue ? edit.mutateAsync({ params: { id: queue.id }, body }) : create.mutateAsync({ body }));
+  const submit = submitWith(form, async (body) => {
+    await save(body, { id: queue?.id, create, patch });
     onClose();
   });
 
   return (
-    <FormSheet
-      title={t(queue ? 'edit' : 'add')}
-      form={form}
-      onSubmit={submit}
-      alsoChanged={newMembers !== undefined}
-      onClose={onClose}
-    >
+    <FormSheet title={t(queue ? 'edit' : 'add')} form={form} onSubmit={submit} onClose={onClose}>
       <TextControl control={control} name="name" label={t('name')} autoFocus={!queue} autoComplete="off" />
       <SelectControl control={control} name="kind" label={t('kind')} hint={t('kindHint')} options={kindOptions} />
-      <MemberList members={newMembers ?? queue?.members ?? []} onChange={setNewMembers} />
+      <Controller
+        control={control}
+        name="memberIds"
+        render={({ field }) => (
+          <MemberList group="queue" known={queue?.members ?? []} ids={field.value} onChange={field.onChange} />
+        )}
+      />
       <Text variant="caption" color="secondary">
         {t('membersHint')}
       </Text>

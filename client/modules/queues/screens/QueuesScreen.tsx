@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Card, ListItem, QueryState, Screen } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { queueStrings } from '@/i18n/en/queues';
+import { hasNobodyAble, summaryOf } from '@/modules/users/services/members';
 import { QueueSheet } from '../components/QueueSheet';
 import { useAllQueues } from '../services/api';
 
@@ -19,9 +20,9 @@ export function QueuesScreen() {
             {items.map((queue) => (
               <ListItem
                 key={queue.id}
-                icon="file-tray-outline"
+                icon={hasNobodyAble(queue.members) ? 'warning-outline' : 'file-tray-outline'}
                 title={queue.name}
-                subtitle={queue.members.map(({ name }) => name).join(', ') || t('noMembers')}
+                subtitle={summaryOf('queue', queue.members)}
                 value={t(`kinds.${queue.kind}`)}
                 onPress={() => setEditing({ queue })}
               />

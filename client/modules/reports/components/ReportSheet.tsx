@@ -1,7 +1,7 @@
 import { GROUPINGS, groupingsOf, type Measure, MEASURES, PERIODS } from '@schooldesk/contract/reports/rules';
 import { type Report, type ReportFields, reportInput } from '@schooldesk/contract/reports/schemas';
 import { useWatch } from 'react-hook-form';
-import { FormSheet, SelectControl, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { FormSheet, SelectControl, submitWith, TextControl, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { reportStrings } from '@/i18n/en/reports';
 import { useCreateReport, useUpdateReport } from '../services/api';
@@ -16,8 +16,8 @@ type ReportSheetProps = { report?: Report; onSaved?: (id: string) => void; onClo
 export function ReportSheet({ report, onSaved, onClose }: ReportSheetProps) {
   const { t } = useTranslation(reportStrings);
   const create = useCreateReport();
-  const edit = useUpdateReport();
-  const form = useSchemaForm(reportInput, report ?? BLANK);
+  const put = useUpdateReport();
+  const { form, save } = useEditForm(reportInput, report ?? BLANK);
   const { control } = form;
   const { measure, groupBy } = useWatch({ control, name: 'definition' });
 
@@ -26,7 +26,7 @@ export function ReportSheet({ report, onSaved, onClose }: ReportSheetProps) {
     if (!groupings.some((grouping) => grouping === groupBy)) form.setValue('definition.groupBy', groupings[0]);
   };
   const submit = submitWith(form, async (body) => {
-    const saved = await (report ? edit.mutateAsync({ params: { id: report.id }, body }) : create.mutateAsync({ body }));
+    const saved = await save(body, { id: report?.id, create, put });
     onClose();
     onSaved?.(saved.id);
   });

@@ -1,31 +1,41 @@
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import { workflowForm } from '@schooldesk/contract/requests/inputs';
 import type { Workflow } from '@schooldesk/contract/requests/schemas';
+import type { Team } from '@schooldesk/contract/users/schemas';
 import { mapValues } from 'es-toolkit';
-import { Button, Card, EmptyState, QueryState, Screen, Section, toast } from '@/common/components';
-import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { useWatch } from 'react-hook-form';
+import { Banner, Button, Card, EmptyState, QueryState, Screen, Section, toast } from '@/common/components';
+import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useEditForm } from '@/common/forms';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { requestStrings } from '@/i18n/en/requests';
+import { userStrings } from '@/i18n/en/users';
+import { hasNobodyAble } from '@/modules/users/services/members';
 import { useWorkflows } from '../hooks/useWorkflows';
 import { useSaveWorkflow } from '../services/api';
 
 type Named = { id: string; name: string };
 const optionsOf = (records: Named[]) => records.map(({ id, name }) => ({ value: id, label: name }));
 
-function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: Named[]; queues: Named[] }) {
+function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: Team[]; queues: Named[] }) {
   const { t } = useTranslation(requestStrings);
   const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
   const { type, teamId, queueId, steps } = workflow;
   const { label, kinds } = REQUEST_DEFINITIONS[type];
-  const form = useSchemaForm(workflowForm, { teamId, queueId, steps: mapValues(steps, (lines) => lines.join('\n')) });
+  const { form, edit } = useEditForm(workflowForm, {
+    teamId,
+    queueId,
+    steps: mapValues(steps, (lines) => lines.join('\n')),
+  });
   const { control, formState } = form;
+  const chosenTeamId = useWatch({ control, name: 'teamId' });
+  const team = teams.find(({ id }) => id === chosenTeamId);
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const saving = useSaveWorkflow();
-  const submit = submitWith(form, async (body) => {
-    await saving.mutateAsync({ params: { type }, body });
+  const submit = submitWith(form, async (values) => {
+    await edit(values, ({ changes }) => saving.mutateAsync({ params: { type }, body: changes }));
     toast.success(t('workflows.saved'));
     allowLeaving();
     navigation.goBack();
@@ -50,6 +60,7 @@ function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: 
             placeholder={t('workflows.admins')}
             options={optionsOf(teams)}
           />
+          {team && hasNobodyAble(team.members) && <Banner message={userStrings.t('members.team.nobodyAble')} />}
           <SelectControl
             control={control}
             name="queueId"

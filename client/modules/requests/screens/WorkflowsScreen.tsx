@@ -1,10 +1,17 @@
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
+import type { Team } from '@schooldesk/contract/users/schemas';
 import { Card, ListItem, QueryState, Screen } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { hasNobodyAble } from '@/modules/users/services/members';
 import { useWorkflows } from '../hooks/useWorkflows';
 import { iconOf } from '../looks';
+
+function approversOf(team: Team | undefined): string {
+  if (!team) return requestStrings.t('workflows.admins');
+  return hasNobodyAble(team.members) ? requestStrings.t('workflows.adminsInstead', { team: team.name }) : team.name;
+}
 
 export function WorkflowsScreen() {
   const { t } = useTranslation(requestStrings);
@@ -20,7 +27,7 @@ export function WorkflowsScreen() {
                 icon={iconOf(REQUEST_DEFINITIONS[type])}
                 title={REQUEST_DEFINITIONS[type].label}
                 subtitle={t('workflows.summary', {
-                  team: teams.find(({ id }) => id === teamId)?.name ?? t('workflows.admins'),
+                  team: approversOf(teams.find(({ id }) => id === teamId)),
                   queue: queues.find(({ id }) => id === queueId)?.name,
                 })}
                 onPress={() => navigation.navigate('RequestWorkflow', { type })}

@@ -5,7 +5,7 @@ import type { SsoCheck, SsoSettings } from '@schooldesk/contract/sso/schemas';
 import { omit } from 'es-toolkit/object';
 import { useState } from 'react';
 import { confirm, toast } from '@/common/components';
-import { submitWith, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { submitWith, useDiscardGuard, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ssoStrings } from '@/i18n/en/sso';
@@ -20,8 +20,7 @@ export function useSettingsForm(saved: SsoSettings) {
   const { t } = useTranslation(ssoStrings);
   const { t: common } = useTranslation(commonStrings);
   const put = useSaveSsoSettings();
-  const values = fieldsOf(saved);
-  const form = useSchemaForm(ssoSettingsInput, values, { values, resetOptions: { keepDirtyValues: true } });
+  const { form, edit } = useEditForm(ssoSettingsInput, fieldsOf(saved));
   const [checks, setChecks] = useState<SsoCheck[]>();
   const [testing, setTesting] = useState(false);
   useDiscardGuard(form.formState.isDirty);
@@ -32,7 +31,7 @@ export function useSettingsForm(saved: SsoSettings) {
       const message = t(losesLinks ? 'signsOut.links' : 'signsOut.sessions');
       if (!(await confirm({ title: t('signsOut.title'), message, confirmLabel: common('save') }))) return;
     }
-    form.reset(fieldsOf(await put.mutateAsync({ body })), { keepDirtyValues: false });
+    form.reset(fieldsOf(await edit(body, ({ whole }) => put.mutateAsync({ body: whole }))));
     toast.success(t('saved'));
   });
 

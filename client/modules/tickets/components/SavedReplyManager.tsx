@@ -2,7 +2,7 @@ import { NAME_PLACEHOLDERS } from '@schooldesk/contract/tickets/placeholders';
 import { type SavedReply, savedReplyInput } from '@schooldesk/contract/tickets/savedReplies';
 import { useState } from 'react';
 import { Button, ListItem, Sheet, Stack } from '@/common/components';
-import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { FormSheet, submitWith, TextControl, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
@@ -33,12 +33,12 @@ function SavedReplyForm({ reply, onClose }: { reply?: SavedReply; onClose: () =>
   const { t } = useTranslation(ticketDetailStrings);
   const { t: common } = useTranslation(commonStrings);
   const create = useCreateSavedReply();
-  const update = useUpdateSavedReply();
+  const put = useUpdateSavedReply();
   const remove = useDeleteSavedReply();
-  const form = useSchemaForm(savedReplyInput, { title: reply?.title ?? '', body: reply?.body ?? '' });
+  const { form, save } = useEditForm(savedReplyInput, { title: reply?.title ?? '', body: reply?.body ?? '' });
 
-  const save = submitWith(form, async (body) => {
-    await (reply ? update.mutateAsync({ params: { id: reply.id }, body }) : create.mutateAsync({ body }));
+  const submit = submitWith(form, async (body) => {
+    await save(body, { id: reply?.id, create, put });
     onClose();
   });
   const removal = reply && {
@@ -53,7 +53,7 @@ function SavedReplyForm({ reply, onClose }: { reply?: SavedReply; onClose: () =>
       title={t(reply ? 'saved.edit' : 'saved.add')}
       form={form}
       removal={removal}
-      onSubmit={save}
+      onSubmit={submit}
       onClose={onClose}
     >
       <TextControl control={form.control} name="title" label={t('saved.name')} />

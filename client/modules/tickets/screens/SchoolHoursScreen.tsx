@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { Button, Card, QueryState, Screen, Section, Select, toast } from '@/common/components';
 import { formatWeekday } from '@/common/dates';
-import { FormError, NumberControl, submitWith, TextControl, useDiscardGuard, useSchemaForm } from '@/common/forms';
+import { FormError, NumberControl, submitWith, TextControl, useDiscardGuard, useEditForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -31,16 +31,13 @@ function SchoolHoursForm({ settings }: { settings: TicketSettings }) {
   const { t: common } = useTranslation(commonStrings);
   const { timeZone } = useAccount().workspace;
   const save = useSaveTicketSettings();
-  const form = useSchemaForm(ticketSettingsSchema, settings, {
-    values: settings,
-    resetOptions: { keepDirtyValues: true },
-  });
+  const { form, edit } = useEditForm(ticketSettingsSchema, settings);
   const { control } = form;
   const days = useController({ control, name: 'schoolDays' });
   const closed = useController({ control, name: 'closedDates' });
   useDiscardGuard(form.formState.isDirty);
-  const submit = submitWith(form, async (body) => {
-    form.reset(await save.mutateAsync({ body }), { keepDirtyValues: false });
+  const submit = submitWith(form, async (values) => {
+    await edit(values, ({ whole }) => save.mutateAsync({ body: whole }));
     toast.success(t('saved'));
   });
   const footer = (

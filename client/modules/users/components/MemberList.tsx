@@ -1,32 +1,53 @@
-import type { Team } from '@schooldesk/contract/users/schemas';
+import type { ManagedUser, Member } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
-import { Avatar, Button, IconButton, Inline, Picker, Stack, Text } from '@/common/components';
+import { Avatar, Banner, Button, IconButton, Inline, Picker, Stack, Text } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
 import { useUserSearch } from '../hooks/useUserSearch';
+import { useRoles } from '../services/api';
+import { type Group, hasNobodyAble, memberOf, whyUnable } from '../services/members';
 
-type Members = Team['members'];
-type MemberListProps = { members: Members; onChange: (members: Members) => void };
+interface MemberListProps {
+  group: Group;
+  /** The members as they were saved. */
+  known: Member[];
+  ids: string[];
+  onChange: (ids: string[]) => void;
+}
 
 /** Chooses users by search, since a district has too many to list. */
-export function MemberList({ members, onChange }: MemberListProps) {
+export function MemberList({ group, known, ids, onChange }: MemberListProps) {
   const { t } = useTranslation(userStrings);
   const [adding, setAdding] = useState(false);
+  const [picked, setPicked] = useState<ManagedUser[]>([]);
+  const roles = useRoles().data?.items;
+  const users = [...known, ...picked.map((user) => memberOf(group, user, roles))];
+  const members = ids.flatMap((id) => users.find((user) => user.id === id) ?? []);
+  const add = (user: ManagedUser) => {
+    setPicked([...picked, user]);
+    onChange([...ids, user.id]);
+  };
   return (
     <Stack gap="xs">
       <Text variant="label">{t('teams.members')}</Text>
-      {members.map(({ id, name }) => (
+      {members.length > 0 && hasNobodyAble(members) && <Banner message={t(`members.${group}.nobodyAble`)} />}
+      {members.map(({ id, name, unable }) => (
         <Inline key={id} gap="md">
           <Avatar name={name} size={32} />
           <Stack grow>
             <Text>{name}</Text>
+            {unable && (
+              <Text variant="caption" color="danger">
+                {whyUnable(group, unable)}
+              </Text>
+            )}
           </Stack>
           <IconButton
             icon="close"
             color="secondary"
             label={t('teams.removeMember', { name })}
-            onPress={() => onChange(members.filter((member) => member.id !== id))}
+            onPress={() => onChange(ids.filter((other) => other !== id))}
           />
         </Inline>
       ))}
@@ -37,18 +58,18 @@ export function MemberList({ members, onChange }: MemberListProps) {
         label={t('teams.addMember')}
         onPress={() => setAdding(true)}
       />
-      {adding && <MemberPicker members={members} onChange={onChange} onClose={() => setAdding(false)} />}
+      {adding && <MemberPicker ids={ids} onPick={add} onClose={() => setAdding(false)} />}
     </Stack>
   );
 }
 
-function MemberPicker({ members, onChange, onClose }: MemberListProps & { onClose: () => void }) {
+type MemberPickerProps = { ids: string[]; onPick: (user: ManagedUser) => void; onClose: () => void };
+
+function MemberPicker({ ids, onPick, onClose }: MemberPickerProps) {
   const { t } = useTranslation(userStrings);
   const [q, setQ] = useState('');
   const found = useUserSearch(q);
-  const candidates = (found.items ?? []).filter(
-    (user) => user.status !== 'deactivated' && !members.some(({ id }) => id === user.id),
-  );
+  const candidates = (found.items ?? []).filter((user) => user.status !== 'deactivated' && !ids.includes(user.id));
   return (
     <Picker
       visible
@@ -57,7 +78,7 @@ function MemberPicker({ members, onChange, onClose }: MemberListProps & { onClos
       loading={found.isPending}
       emptyText={found.error ? errorMessage(found.error) : t('empty')}
       onSearch={setQ}
-      onChange={(picked: string) => onChange([...members, ...candidates.filter(({ id }) => id === picked)])}
+      onChange={(picked: string) => candidates.filter(({ id }) => id === picked).forEach(onPick)}
       onClose={onClose}
     />
   );

@@ -1,7 +1,7 @@
 import { teamInput } from '@schooldesk/contract/users/inputs';
 import type { Team } from '@schooldesk/contract/users/schemas';
-import { useState } from 'react';
-import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { Controller } from 'react-hook-form';
+import { FormSheet, submitWith, TextControl, useEditForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
 import { useCreateTeam, useDeleteTeam, useUpdateTeam } from '../services/api';
@@ -10,14 +10,13 @@ import { MemberList } from './MemberList';
 export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void }) {
   const { t } = useTranslation(userStrings);
   const create = useCreateTeam();
-  const edit = useUpdateTeam();
+  const patch = useUpdateTeam();
   const remove = useDeleteTeam();
-  const [newMembers, setNewMembers] = useState<Team['members']>();
-  const form = useSchemaForm(teamInput, { name: team?.name ?? '' });
+  const members = team?.members ?? [];
+  const { form, save } = useEditForm(teamInput, { name: team?.name ?? '', memberIds: members.map(({ id }) => id) });
 
-  const submit = submitWith(form, async ({ name }) => {
-    const body = { name, memberIds: newMembers?.map(({ id }) => id) };
-    await (team ? edit.mutateAsync({ params: { id: team.id }, body }) : create.mutateAsync({ body }));
+  const submit = submitWith(form, async (body) => {
+    await save(body, { id: team?.id, create, patch });
     onClose();
   });
 
@@ -26,7 +25,6 @@ export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void 
       title={t(team ? 'teams.edit' : 'teams.add')}
       form={form}
       onSubmit={submit}
-      alsoChanged={newMembers !== undefined}
       removal={
         team && {
           label: t('teams.delete'),
@@ -45,7 +43,13 @@ export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void 
         autoComplete="off"
         onSubmitEditing={submit}
       />
-      <MemberList members={newMembers ?? team?.members ?? []} onChange={setNewMembers} />
+      <Controller
+        control={form.control}
+        name="memberIds"
+        render={({ field }) => (
+          <MemberList group="team" known={members} ids={field.value ?? []} onChange={field.onChange} />
+        )}
+      />
     </FormSheet>
   );
 }

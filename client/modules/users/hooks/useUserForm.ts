@@ -1,9 +1,8 @@
 import { userInput } from '@schooldesk/contract/users/inputs';
 import type { ManagedUser } from '@schooldesk/contract/users/schemas';
-import { isEqual, pickBy } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { submitWith, useSchemaForm } from '@/common/forms';
+import { submitWith, useEditForm } from '@/common/forms';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
@@ -17,9 +16,9 @@ const userForm = userInput.extend({ emailOwner: z.enum(EMAIL_OWNERS).optional() 
 export function useUserForm(opened: ManagedUser | undefined, onSaved: (user: ManagedUser) => void) {
   const { t } = useTranslation(userStrings);
   const isOwn = useAccount().user.id === opened?.id;
-  const invite = useInviteUser();
-  const edit = useUpdateUser();
-  const form = useSchemaForm(
+  const create = useInviteUser();
+  const patch = useUpdateUser();
+  const { form, save } = useEditForm(
     userForm,
     opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] },
   );
@@ -28,12 +27,9 @@ export function useUserForm(opened: ManagedUser | undefined, onSaved: (user: Man
   const asksOwner = isHeld && !isOwn && email.trim().toLowerCase() !== opened.email;
 
   const submit = submitWith(form, async ({ emailOwner, ...values }) => {
-    if (!opened) return onSaved(await invite.mutateAsync({ body: values }));
     if (asksOwner && !emailOwner) return form.setError('emailOwner', { message: t('emailOwner.missing') });
-    // Only what was changed is sent, so that another admin's edit of the rest stands.
-    const changed = pickBy(values, (value, field) => !isEqual(value, opened[field]));
     const samePerson = asksOwner ? emailOwner === 'same' : isOwn || undefined;
-    onSaved(await edit.mutateAsync({ params: { id: opened.id }, body: { ...changed, samePerson } }));
+    onSaved(await save({ ...values, samePerson }, { id: opened?.id, create, patch }));
   });
 
   return { form, submit, asksOwner };

@@ -1,3 +1,4 @@
+import { mergeList } from '@schooldesk/contract/edits';
 import { DEFAULT_ROLE_PERMISSIONS, type Permission, type RoleName } from '@schooldesk/contract/permissions';
 import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
@@ -16,27 +17,27 @@ export function RolesScreen() {
   const { t: common } = useTranslation(commonStrings);
   const roles = useRoles();
   const [name, setName] = useState<RoleName>('requester');
-  // The switches that were flipped, rather than the whole list, so that another admin's change to the rest stands.
-  const [flipped, setFlipped] = useState<Permission[]>([]);
+  const [edit, setEdit] = useState<Record<'seen' | 'wanted', readonly Permission[]>>();
   const save = useSaveRole({
     onSuccess() {
-      setFlipped([]);
+      setEdit(undefined);
       toast.success(t('roles.saved'));
     },
   });
   const role = roles.data?.items.find((candidate) => candidate.name === name);
   const stored = role?.permissions ?? [];
-  const granted = xor(stored, flipped);
-  const dirty = flipped.length > 0;
+  const granted = edit ? mergeList(edit.seen, edit.wanted, stored) : stored;
+  const dirty = xor(stored, granted).length > 0;
   useDiscardGuard(dirty);
 
   const grant = (permissions: readonly Permission[]) => {
     save.reset();
-    setFlipped(xor(stored, permissions));
+    setEdit({ seen: stored, wanted: permissions });
   };
   const choose = async (next: RoleName) => {
     if (next === name || (dirty && !(await confirmDiscard()))) return;
-    grant(stored);
+    save.reset();
+    setEdit(undefined);
     setName(next);
   };
 
@@ -57,7 +58,9 @@ export function RolesScreen() {
             <Button
               label={common('save')}
               busy={save.isPending}
-              onPress={() => save.mutate({ params: { id: name }, body: { permissions: granted } })}
+              onPress={() =>
+                save.mutate({ params: { id: name }, body: { permissions: granted, seen: { permissions: stored } } })
+              }
             />
           </>
         )

@@ -5,6 +5,7 @@ import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
 import { TeamSheet } from '../components/TeamSheet';
 import { useTeams } from '../services/api';
+import { hasNobodyAble, summaryOf } from '../services/members';
 
 export function TeamsScreen() {
   const { t } = useTranslation(userStrings);
@@ -22,9 +23,9 @@ export function TeamsScreen() {
               {items.map((team) => (
                 <ListItem
                   key={team.id}
-                  icon="people-outline"
+                  icon={hasNobodyAble(team.members) ? 'warning-outline' : 'people-outline'}
                   title={team.name}
-                  subtitle={team.members.map(({ name }) => name).join(', ') || t('teams.noMembers')}
+                  subtitle={summaryOf('team', team.members)}
                   onPress={() => setEditing({ team })}
                 />
               ))}
