@@ -1,3 +1,4 @@
+import { stagingSweep } from './backup/staging';
 import { administrationModule } from './modules/administration/module';
 import { listHeldAssets } from './modules/assets';
 import { assetsModule } from './modules/assets/module';
@@ -59,7 +60,11 @@ export const modules: readonly ServerModule[] = [
 ];
 
 const routes = modules.flatMap((module) => module.routes ?? []);
-export const tasks = [throttleSweep, ...modules.flatMap(({ tasks = [], jobs = [] }) => [...tasks, ...jobs])];
+export const tasks = [
+  throttleSweep,
+  stagingSweep,
+  ...modules.flatMap(({ tasks = [], jobs = [] }) => [...tasks, ...jobs]),
+];
 
 export type AppOptions = Omit<HttpOptions, 'routes' | 'authenticate'>;
 

@@ -8,7 +8,7 @@ import { createApp, modules } from '../app';
 import { primary, references } from '../platform/database/migrate';
 import { openPlatform } from '../platform/platform';
 import { startTestServer } from '../testing';
-import { dumpFiles, dumpRecords } from '../testing/dump';
+import { dumpFiles, dumpRecords, withoutListeners } from '../testing/dump';
 import { runProgram, storageArguments } from '../testing/program';
 import { makeTestStorage } from '../testing/storage';
 import { writeBackup } from './backup';
@@ -39,7 +39,7 @@ async function emptyPlace(options) {
 
 async function restored(file, options, withModules = modules) {
   const storage = await emptyPlace(options);
-  await restoreBackup(storage, file, withModules);
+  await restoreBackup(storage, file, withoutListeners(withModules));
   const platform = await openPlatform(storage, withModules);
   onTestFinished(() => platform.db.destroy());
   return platform;

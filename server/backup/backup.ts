@@ -1,4 +1,4 @@
-import { createWriteStream, existsSync, mkdtempSync } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { copyFile, link, mkdir, rename, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -6,12 +6,13 @@ import { fileTypeFromFile } from 'file-type';
 import { sql } from 'kysely';
 import { create } from 'tar';
 import type { Dialect } from '../platform/database/tables';
+import { noteBackup } from '../platform/lastBackup';
 import { OperatorError, reason } from '../platform/operatorError';
 import { connect, dataLayout, type Storage } from '../platform/platform';
 import { listStoredFiles } from './files';
 import { ARCHIVE, type Manifest, tableFile } from './manifest';
+import { openStaging, partialArchive } from './staging';
 import { type AnyDb, listRecordTables, readRows } from './tables';
-import { temporary } from './temporary';
 
 /** Hard links take no space, and keep a file that the server removes while the archive is written. */
 async function holdFiles(filesDir: string, staging: string, held: Set<string>): Promise<void> {
@@ -77,9 +78,9 @@ export async function writeBackup(storage: Storage, file: string): Promise<Manif
   let cleanUp: (() => void) | undefined;
   try {
     await requireReplaceable(file);
-    const staging = mkdtempSync(path.join(storage.dataDir, 'backup-'));
-    const partial = `${file}.${path.basename(staging)}.part`;
-    cleanUp = temporary(staging, partial);
+    const { folder: staging, close } = openStaging(storage.dataDir, 'backup', file);
+    cleanUp = close;
+    const partial = partialArchive(file, staging);
     await Promise.all([ARCHIVE.tables, ARCHIVE.files].map((name) => mkdir(path.join(staging, name))));
     // A file is stored before its row and removed after it, so a pass on each side of the snapshot finds them all.
     const held = new Set<string>();
@@ -98,6 +99,7 @@ export async function writeBackup(storage: Storage, file: string): Promise<Manif
     const archive = create({ cwd: staging, gzip: { level: 1 }, portable: true, strict: true }, Object.values(ARCHIVE));
     await pipeline(archive, createWriteStream(partial, { mode: 0o600, flush: true }));
     await rename(partial, file);
+    await noteBackup(storage.dataDir, manifest.createdAt);
     return manifest;
   } catch (error) {
     throw new OperatorError(`No backup was made: ${reason(error)}`);

@@ -8,7 +8,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApp, modules } from '../app';
 import { DEMO_ADDRESS, DEMO_PASSWORD } from '../demo/cast';
 import { connect, dataLayout, migrationsOf, openPlatform } from '../platform/platform';
-import { dumpFiles, dumpRecords } from '../testing/dump';
+import { dumpFiles, dumpRecords, withoutListeners } from '../testing/dump';
 import { makeReleasedDesk } from '../testing/releasedDesk';
 import { makeTestStorage } from '../testing/storage';
 import { ARCHIVE, tableFile } from './manifest';
@@ -28,7 +28,7 @@ async function fromBackup(name) {
   const unpacked = mkdtempSync(path.join(tmpdir(), 'schooldesk-format-'));
   await extract({ file, cwd: unpacked });
   const place = await makeTestStorage({ onDisk: true });
-  const { rowCounts } = await restoreBackup(place.storage, file, modules);
+  const { rowCounts } = await restoreBackup(place.storage, file, withoutListeners(modules));
   const lines = (table) => readFileSync(tableFile(unpacked, table), 'utf8').split('\n').filter(Boolean);
   const records = mapValues(rowCounts, (_count, table) => lines(table).map((line) => JSON.parse(line)));
   const files = await dumpFiles(path.join(unpacked, ARCHIVE.files));

@@ -1,4 +1,4 @@
-import { createReadStream, existsSync, mkdtempSync } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, open, readdir, readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { Writable } from 'node:stream';
@@ -7,16 +7,19 @@ import { createGunzip } from 'node:zlib';
 import { pick } from 'es-toolkit/object';
 import { sql } from 'kysely';
 import { extract } from 'tar';
+import { eraseUnheldFiles } from '../modules/attachments';
+import { announceRestore } from '../modules/workspaces';
 import { migrate, type Migrations, NEWER_RELEASE } from '../platform/database/migrate';
+import { noteBackup } from '../platform/lastBackup';
 import type { ServerModule } from '../platform/module';
 import { OperatorError, reason } from '../platform/operatorError';
-import { connect, dataLayout, migrationsOf, type Storage } from '../platform/platform';
+import { connect, dataLayout, listenersOf, migrationsOf, type Storage } from '../platform/platform';
 import { rebuildSearch } from '../platform/searchIndexes';
 import { listStoredFiles } from './files';
 import { ARCHIVE, type Manifest, manifestSchema, tableFile } from './manifest';
 import { checkingReferencesLast } from './references';
+import { openStaging } from './staging';
 import { type AnyDb, listAllTables, listRecordTables, type Row } from './tables';
-import { temporary } from './temporary';
 
 // Keeps a statement under both databases' limits on bound values.
 const ROWS_PER_INSERT = 500;
@@ -94,6 +97,9 @@ async function loadDatabase(
   });
   await migrate(db, dialect, migrations);
   await rebuildSearch({ db, dialect }, modules, { always: true });
+  const files = path.join(staging, ARCHIVE.files);
+  await eraseUnheldFiles(db, files, await listStoredFiles(files));
+  await announceRestore({ db, dialect, listeners: listenersOf(modules) }, manifest.createdAt);
   if (dialect === 'postgres') await sql`analyze`.execute(db);
 }
 
@@ -117,8 +123,8 @@ export async function restoreBackup({ dataDir, databaseUrl }: Storage, file: str
   let cleanUp: (() => void) | undefined;
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
-    const folder = mkdtempSync(path.join(dataDir, 'restore-'));
-    cleanUp = temporary(folder);
+    const { folder, close } = openStaging(dataDir, 'restore');
+    cleanUp = close;
     const manifest = await unpack(file, folder);
     const connection = connect({ dataDir: folder, databaseUrl });
     await loadInto(connection, () => loadDatabase(connection, folder, manifest, modules)).finally(() =>
@@ -129,6 +135,8 @@ export async function restoreBackup({ dataDir, databaseUrl }: Storage, file: str
     await rename(path.join(folder, ARCHIVE.files), layout.files);
     await rename(path.join(folder, ARCHIVE.secret), layout.secret);
     if (!databaseUrl) await rename(dataLayout(folder).database, layout.database);
+    // A new machine may lack the scheduled backup, so the wait for the next one starts now.
+    await noteBackup(dataDir, new Date().toISOString());
     return manifest;
   } catch (error) {
     throw error instanceof OperatorError ? error : new OperatorError(`Nothing was restored: ${reason(error)}`);

@@ -9,6 +9,13 @@ import { requireDesk } from './openDesk';
 const contents = ({ rowCounts, fileCount }: Manifest) =>
   `${sum(Object.values(rowCounts))} records and ${fileCount} files`;
 
+const AFTER_RESTORE = `Everyone is signed out, earlier invitation and reset links are void, and ticket numbers skip ahead.
+Before people return, redo what changed after that moment:
+  - accounts that were deactivated, and roles, teams and queues that were taken away
+  - passwords and authenticators that were reset, since the old ones work again
+  - monitoring keys that were revoked, and sign-in settings
+  - messages and files that were removed or made internal`;
+
 /** Left alone, these signals end the process without its exit handlers, which remove the half-made copy. */
 function exitOnSignal(): void {
   for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM'] as const) {
@@ -35,6 +42,6 @@ export const backupCommands = [
     .action(async (file: string, options: StorageOptions) => {
       const { restoreBackup } = await import('../backup/restore');
       const manifest = await restoreBackup(storageOf(options), file, modules);
-      console.log(`Restored ${contents(manifest)} as of ${manifest.createdAt}.`);
+      console.log(`Restored ${contents(manifest)} as of ${manifest.createdAt}.\n${AFTER_RESTORE}`);
     }),
 ];

@@ -46,6 +46,8 @@ export function connect({ dataDir, databaseUrl, inMemory }: Storage): Pick<Platf
 export const migrationsOf = (modules: readonly DataModule[]) =>
   joinMigrations([platformMigrations, ...modules.map((module) => module.migrations ?? {})]);
 
+export const listenersOf = (modules: readonly DataModule[]) => modules.flatMap((module) => module.listeners ?? []);
+
 function prepareFolder(dataDir: string): Buffer {
   const layout = dataLayout(dataDir);
   try {
@@ -68,6 +70,6 @@ export async function openPlatform(storage: Storage, modules: readonly DataModul
     await connection?.db.destroy();
     throw error instanceof OperatorError ? error : new OperatorError(`Cannot open the database: ${reason(error)}`);
   }
-  const listeners = modules.flatMap((module) => module.listeners ?? []);
+  const listeners = listenersOf(modules);
   return { ...connection, storage, filesDir: dataLayout(storage.dataDir).files, secret, listeners };
 }

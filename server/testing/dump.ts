@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { omit } from 'es-toolkit';
 import { listStoredFiles } from '../backup/files';
 import { type AnyDb, listRecordTables, type Row } from '../backup/tables';
+import type { ServerModule } from '../platform/module';
 import type { Platform } from '../platform/platform';
 
 /** Every stored row by table, in an order that is the same on both databases. */
@@ -20,3 +22,7 @@ export async function dumpFiles(folder: string): Promise<Record<string, string>>
   const names = await listStoredFiles(folder);
   return Object.fromEntries(names.map((name) => [name, readFileSync(path.join(folder, name), 'base64')]));
 }
+
+/** With these a restore only loads, so that its rows can be compared with the original's. */
+export const withoutListeners = (modules: readonly ServerModule[]) =>
+  modules.map((module) => omit(module, ['listeners']));

@@ -4,3 +4,4 @@ export type { FileRule } from './parent';
 export { listAttachments } from './queries';
 export { addAttachment } from './service';
 export { finishContent, reserveStorage } from './store';
+export { eraseUnheldFiles } from './unheldFiles';

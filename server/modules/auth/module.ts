@@ -17,6 +17,12 @@ export const authModule: ServerModule = {
       await change.db.deleteFrom('sessions').where('userId', '=', userId).execute();
       await voidOneTimeTokens(change, userId);
     },
+    // The backup does not know which of these have been ended or used since.
+    async 'workspace.restored'({ db, workspaceId }) {
+      const users = db.selectFrom('users').select('id').where('workspaceId', '=', workspaceId);
+      await db.deleteFrom('sessions').where('userId', 'in', users).execute();
+      await db.deleteFrom('oneTimeTokens').where('userId', 'in', users).execute();
+    },
     'user.emailChanged': followEmail,
   },
   jobs: [expirySweep],

@@ -8,6 +8,7 @@ import { loadActor } from '../users';
 import { defaultDueAt } from './dueDates';
 import { findVisibleTicket } from './policy';
 import { recordName, requireRecord } from './references';
+import { nextTicketNumber } from './numbering';
 import type { TicketRow } from './schema';
 import { insertTicketRow } from './store';
 
@@ -25,15 +26,6 @@ type Optional =
   | 'hiddenFromPersonId'
   | 'delegateId';
 export type TicketFields = Pick<TicketRow, Needed> & Partial<Pick<TicketRow, Optional>>;
-
-export async function nextTicketNumber({ db, workspaceId }: Change): Promise<number> {
-  const { last } = await db
-    .selectFrom('tickets')
-    .select((eb) => eb.fn.max<number | null>('number').as('last'))
-    .where('workspaceId', '=', workspaceId)
-    .executeTakeFirstOrThrow();
-  return (last ?? 0) + 1;
-}
 
 /** Numbers, stores and announces a ticket whose fields the caller has checked. Without `dueAt`, priority decides. */
 export async function insertTicket(change: Change, { id = newId(), ...fields }: TicketFields): Promise<TicketRow> {

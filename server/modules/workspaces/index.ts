@@ -1,2 +1,3 @@
 export { findWorkspace, hasWorkspaces, parseModules } from './queries';
 export { createWorkspace, updateWorkspace } from './service';
+export { announceRestore } from './restored';

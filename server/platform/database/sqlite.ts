@@ -39,6 +39,8 @@ function open(file: string) {
   const connection = new Sqlite(file, { timeout: WRITE_LIMITS.waitMs });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
+  // The log grows to the size of the largest write, and would otherwise stay that large.
+  connection.pragma(`journal_size_limit = ${16 * 2 ** 20}`);
   connection.pragma('foreign_keys = ON');
   // SQLite's own wait would stop the whole process, so `whenUnlocked` does the waiting from here on.
   connection.pragma('busy_timeout = 0');

@@ -1,0 +1,73 @@
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { attempt } from 'es-toolkit/util';
+import type { Job } from '../platform/jobs';
+
+const STAGING_NAME = /^(backup|restore)-[a-z\d]{6}$/i;
+const OWN_FILES = { lock: '.lock', archive: '.archive' };
+/** For a folder without a lock, which an earlier release may still be filling. */
+const UNLOCKED_FOR_MS = 86_400_000;
+
+/** Where an archive is written until it is whole. */
+export const partialArchive = (archive: string, folder: string) => `${archive}.${path.basename(folder)}.part`;
+
+/** The system lifts SQLite's file lock when its process dies, however it dies. Throws while another holds it. */
+function lock(folder: string) {
+  const holder = new Sqlite(path.join(folder, OWN_FILES.lock), { timeout: 0 });
+  const [refusal] = attempt(() => holder.exec('begin exclusive'));
+  if (!refusal) return () => void holder.close();
+  holder.close();
+  throw refusal;
+}
+
+const remove = (name: string) => rmSync(name, { recursive: true, force: true, maxRetries: 3 });
+
+/** The note of the archive goes last, so that a server that may not write there leaves that to the next backup. */
+function removeStaging(folder: string): void {
+  const inFolder = (name: string) => path.join(folder, name);
+  for (const name of readdirSync(folder)) if (!Object.values(OWN_FILES).includes(name)) remove(inFolder(name));
+  const note = inFolder(OWN_FILES.archive);
+  if (existsSync(note)) remove(partialArchive(readFileSync(note, 'utf8'), folder));
+  remove(folder);
+}
+
+/** Removes what a killed backup or restore has left, which holds records and the key. */
+export function sweepStaging(dataDir: string): void {
+  for (const name of readdirSync(dataDir).filter((entry) => STAGING_NAME.test(entry))) {
+    const folder = path.join(dataDir, name);
+    attempt(() => {
+      if (existsSync(path.join(folder, OWN_FILES.lock))) lock(folder)();
+      else if (!isUnlockedLeftover(folder)) return;
+      removeStaging(folder);
+    });
+  }
+}
+
+/** An operator's own folder can have such a name too, so this also looks for the tables that were being copied. */
+function isUnlockedLeftover(folder: string): boolean {
+  return existsSync(path.join(folder, 'tables')) && Date.now() - statSync(folder).mtimeMs > UNLOCKED_FOR_MS;
+}
+
+export const stagingSweep: Job = {
+  name: 'sweep-staging',
+  everyMs: 60_000,
+  run: ({ storage }) => Promise.resolve(sweepStaging(storage.dataDir)),
+};
+
+/** A folder to assemble a backup or restore in. It goes at `close`, when the process exits, or else at a later sweep. */
+export function openStaging(dataDir: string, purpose: 'backup' | 'restore', archive?: string) {
+  sweepStaging(dataDir);
+  const folder = mkdtempSync(path.join(dataDir, `${purpose}-`));
+  const unlock = lock(folder);
+  if (archive) writeFileSync(path.join(folder, OWN_FILES.archive), path.resolve(archive));
+  function close() {
+    process.off('exit', close);
+    unlock();
+    // A write that is under way can add a file behind the first pass, whose own retries do not look again.
+    attempt(() => removeStaging(folder));
+    remove(folder);
+  }
+  process.on('exit', close);
+  return { folder, close };
+}
