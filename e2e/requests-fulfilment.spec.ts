@@ -56,6 +56,8 @@ const JOURNEYS: Journey[] = [
     async fill(page) {
       await fillChange(page, 'Hire');
       await field(page, 'Full name').fill('Imani Brooks');
+      await button(page, 'Their account').click();
+      await page.getByRole('option', { name: 'They have no account' }).click();
       await field(page, 'Role').fill('Librarian');
     },
     async afterwards(page) {

@@ -48,7 +48,7 @@ const TABLES = {
   services: /^serviceId$/,
   teams: /^teamIds?$/,
   tickets: /^(duplicateOf|followUpOf|ticket)Id$/,
-  users: /^((assignee|member|requester|user)Ids?|to)$/,
+  users: /^((account|assignee|member|requester|user)Ids?|to)$/,
 };
 
 let desk;

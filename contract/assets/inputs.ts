@@ -20,4 +20,4 @@ export type NewAsset = z.output<typeof newAssetInput>;
 export const assetEditInput = assetFieldsInput.partial();
 export type AssetEdit = z.output<typeof assetEditInput>;
 
-export const assignmentInput = z.object({ personId: idInput });
+export const assignmentInput = z.object({ personId: idInput, undoesReturn: z.boolean().optional() });

@@ -1,6 +1,6 @@
 import type { EndpointTable } from '../api';
 import { seenFields } from '../fields';
-import { newPersonInput, personEditInput } from './inputs';
+import { joinInput, newPersonInput, personEditInput } from './inputs';
 import { personDetailSchema } from './schemas';
 
 export const personEndpoints = {
@@ -12,6 +12,11 @@ export const personEndpoints = {
   'PATCH /people/:id': {
     summary: 'Edit a person',
     body: personEditInput.extend(seenFields),
+    response: personDetailSchema,
+  },
+  'PUT /people/:id/account': {
+    summary: "Join a staff record to the same employee's account, or with null separate them",
+    body: joinInput,
     response: personDetailSchema,
   },
 } satisfies EndpointTable;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientMadeId, emailInput, optionalText, requiredText, text } from '../fields';
+import { clientMadeId, emailInput, idInput, optionalText, requiredText, text } from '../fields';
 import { PERSON_KINDS, PERSON_LIMITS } from './rules';
 
 export const personFieldsInput = z.object({
@@ -17,3 +17,5 @@ export type NewPerson = z.output<typeof newPersonInput>;
 /** The kind decides who may see a record, so no edit changes it. */
 export const personEditInput = personFieldsInput.omit({ kind: true }).partial();
 export type PersonEdit = z.output<typeof personEditInput>;
+
+export const joinInput = z.object({ userId: idInput.nullable() });

@@ -16,5 +16,9 @@ export const personSchema = z.object({
 });
 export type Person = z.output<typeof personSchema>;
 
-export const personDetailSchema = personSchema.extend({ assets: z.array(assetSchema) });
+export const personDetailSchema = personSchema.extend({
+  assets: z.array(assetSchema),
+  /** For admins: the account that is known to be theirs, and whether that is because an admin joined the two. */
+  account: z.object({ id, name: z.string(), email: z.string(), active: z.boolean(), joined: z.boolean() }).nullable(),
+});
 export type PersonDetail = z.output<typeof personDetailSchema>;

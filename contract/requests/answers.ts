@@ -7,6 +7,8 @@ export interface PickedPerson {
   id: string;
   name: string;
   externalId: string;
+  /** From the staff picker: whether an active account is known to be theirs. */
+  hasAccount?: boolean;
 }
 
 export interface FilledForm {
@@ -17,6 +19,8 @@ export interface FilledForm {
 
 /** The key of the steps of a type that has no kinds. */
 export const ONLY_KIND = 'default';
+
+export const isAboutStaff = ({ type }: { type: RequestType }) => REQUEST_DEFINITIONS[type].about === 'staff';
 
 export function kindOf({ type, formData }: FilledForm): ChangeKind | undefined {
   return REQUEST_DEFINITIONS[type].kinds?.[formData.changeKind ?? ''];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { idInput, pageOf, seenFields } from '../fields';
 import {
+  accountPickerQuery,
   decisionInput,
   newCommentInput,
   newRequestInput,
@@ -13,7 +14,7 @@ import {
 } from './inputs';
 import {
   deviceSchema,
-  pickedPersonSchema,
+  pickerMatchSchema,
   requestCommentSchema,
   requestDetailSchema,
   requestSchema,
@@ -84,7 +85,12 @@ export const requestEndpoints = {
   'GET /request-form/people': {
     summary: 'At most ten names with IDs for a request form; rate-limited and audited',
     query: pickerQuery,
-    response: pageOf(pickedPersonSchema),
+    response: pageOf(pickerMatchSchema),
+  },
+  'GET /request-form/accounts': {
+    summary: 'At most ten active accounts with names like the one given; rate-limited and audited',
+    query: accountPickerQuery,
+    response: pageOf(pickerMatchSchema),
   },
   'GET /request-form/suggestions': {
     summary: 'The commonest asset models and the known locations',

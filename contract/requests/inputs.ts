@@ -13,7 +13,13 @@ export const requestListQuery = pageQuery.extend({
 export type RequestListQuery = z.output<typeof requestListQuery>;
 
 const ofType = (type: RequestType) =>
-  z.object({ id: clientMadeId, type: z.literal(type), formData: formDataInput(type) });
+  z.object({
+    id: clientMadeId,
+    type: z.literal(type),
+    formData: formDataInput(type),
+    /** For an employee with no known account: the one that is theirs, or null to confirm that there is none. */
+    accountId: idInput.nullish(),
+  });
 const [firstType, ...otherTypes] = REQUEST_TYPES;
 export const newRequestInput = z.discriminatedUnion(
   'type',
@@ -48,6 +54,8 @@ export const pickerQuery = z.object({
   type: z.enum(REQUEST_TYPES),
   q: text(REQUEST_LIMITS.line).refine(isPickerQuery, `Type at least ${PICKER.minLength} letters or digits.`),
 });
+
+export const accountPickerQuery = pickerQuery.pick({ q: true });
 
 export const searchQuery = z.object({ q: text(REQUEST_LIMITS.line).default('') });
 

@@ -8,6 +8,12 @@ import { REQUEST_STATUSES } from './rules';
 
 export const pickedPersonSchema = z.object({ id, name: z.string(), externalId: z.string() });
 
+/** `detail` comes only with namesakes. */
+export const pickerMatchSchema = pickedPersonSchema.extend({
+  detail: z.string().optional(),
+  hasAccount: z.boolean().optional(),
+});
+
 const formData = z.record(z.string(), z.unknown()) as z.ZodType<Answers, Answers>;
 
 export const DECIDERS = ['team', 'admins', 'requester', 'nobody'] as const;
@@ -64,8 +70,12 @@ export type Device = z.infer<typeof deviceSchema>;
 
 export const requestDetailSchema = requestSchema.extend({
   approvingTeamName: z.string().nullable(),
-  /** Whether it is kept from the employee whom it is about. */
+  /** Whether it is kept from an active account that is known to be the employee's. */
   confidential: z.boolean(),
+  /** The employee's account, if a link to one is known or the submitter picked it. */
+  account: z.object({ id, name: z.string(), active: z.boolean() }).nullable(),
+  /** Whether the submitter confirmed that the employee had none. */
+  noAccount: z.boolean(),
   timeline: z.array(requestEventSchema),
   comments: z.array(requestCommentSchema),
   attachments: z.array(attachmentSchema),

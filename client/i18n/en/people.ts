@@ -21,4 +21,16 @@ export const peopleStrings = defineStrings('people', {
   noAssets: 'No assets.',
   kinds: { staff: 'Staff', student: 'Student' },
   saved: 'Saved',
+  account: {
+    title: 'Account',
+    none: 'No account is known. If they sign in under another name or email, join the two.',
+    deactivated: 'Deactivated',
+    join: 'Join to an account',
+    noMatch: 'No active account matches.',
+    confirm: 'Is this the same person?',
+    confirmMessage:
+      'Changes about {{name}} will be hidden from {{account}} ({{email}}). A departure will collect the devices of both, and offer that account for deactivation.',
+    confirmJoin: 'Join',
+    separate: 'Separate',
+  },
 });

@@ -1,4 +1,4 @@
-import { type FilledForm, headlineOf, personNameOf } from '@schooldesk/contract/requests/answers';
+import { type FilledForm, headlineOf, personNameOf, type PickedPerson } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { RequestStatus } from '@schooldesk/contract/requests/rules';
 import type { Device } from '@schooldesk/contract/requests/schemas';
@@ -42,3 +42,14 @@ export function dateAhead({ formData: { effectiveDate } }: FilledForm): string |
 export const deviceLabel = ({ tag, name }: Device) => `${tag} ${name}`;
 
 export const requestPath = (id: string) => `/requests/${id}`;
+
+/** Each search is counted and audited, so it waits for a pause in typing. */
+export const PICKER_PAUSE_MS = 250;
+
+/** Enough to tell namesakes apart. */
+export const describeMatch = ({ externalId, detail, hasAccount }: PickedPerson & { detail?: string }) =>
+  joinWithDots(
+    externalId ? requestStrings.t('picker.id', { id: externalId }) : requestStrings.t('picker.noId'),
+    detail,
+    hasAccount === false ? requestStrings.t('picker.noAccount') : undefined,
+  );

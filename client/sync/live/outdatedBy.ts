@@ -77,6 +77,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /requests/:id/spares': ['assets'],
   'GET /request-counts': ['approvals'],
   'GET /request-form/people': ['people'],
+  'GET /request-form/accounts': ['people'],
   'GET /request-form/suggestions': ['assets'],
   'GET /request-workflows': ['settings', 'access'],
 

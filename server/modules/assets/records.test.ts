@@ -24,6 +24,19 @@ describe('assets', () => {
     expect(await technician.post('/assets', { tag: 'a-1042', name: 'Twin' })).toMatchObject(taken);
   });
 
+  it('undoes a return from a leaver or of a retired asset, unless someone else has it by now', async () => {
+    const path = `/assets/${chromebook.id}`;
+    const undo = () => technician.post(`${path}/assign`, { personId: jose.id, undoesReturn: true });
+    await admin.patch(`/people/${jose.id}`, { active: false });
+    await technician.patch(path, { status: 'retired' });
+    await technician.post(`${path}/return`);
+    expect((await undo()).body).toMatchObject({ status: 'retired', assignedPersonId: jose.id });
+
+    await technician.patch(path, { status: 'in_use' });
+    await technician.post(`${path}/assign`, { personId: (await admin.get('/me')).body.user.personId });
+    expect((await undo()).status).toBe(409);
+  });
+
   it('puts a spare to use when it is assigned, and back when it is returned', async () => {
     const assigned = await technician.post(`/assets/${spare.id}/assign`, { personId: jose.id });
     expect(assigned.body).toMatchObject({

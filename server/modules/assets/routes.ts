@@ -5,7 +5,7 @@ import { Problem } from '../../platform/problem';
 import { findVisiblePerson } from '../people';
 import { sendAssetIndex } from './deviceIndex';
 import { listAssets, readAsset } from './queries';
-import { assignAsset, createAsset, returnAsset, updateAsset } from './service';
+import { assignAsset, createAsset, returnAsset, undoReturn, updateAsset } from './service';
 
 type ById = Reading & { params: { id: string } };
 const assetInPath = (call: ById) => readAsset(call, call.params.id);
@@ -28,7 +28,7 @@ export const assetRoutes = [
   write('POST /assets/:id/assign', EDITS_ASSETS, {
     async apply(change, { params, body }) {
       if (!(await findVisiblePerson(change, body.personId))) throw Problem.invalid('personId', 'Choose a person.');
-      await assignAsset(change, params.id, body.personId);
+      await (body.undoesReturn ? undoReturn : assignAsset)(change, params.id, body.personId);
     },
     answer: assetInPath,
     current: assetInPath,

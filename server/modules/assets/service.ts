@@ -1,8 +1,8 @@
 import type { AssetEdit, NewAsset } from '@schooldesk/contract/assets/inputs';
 import { assetSearchText } from '@schooldesk/contract/lookup/matching';
 import { isUndefined, omitBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Change } from '../../platform/change';
+import { isSameText, mayBeSameText } from '../../platform/database/sameText';
 import { type OnSaved, upsertRows } from '../../platform/database/upsertRows';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
@@ -14,14 +14,14 @@ async function loadAsset({ db, workspaceId }: Change, id: string) {
 }
 
 async function refuseTakenTag({ db, workspaceId }: Change, id: string, tag: string) {
-  const other = await db
+  const others = await db
     .selectFrom('assets')
-    .select('id')
+    .select('tag')
     .where('workspaceId', '=', workspaceId)
-    .where(sql`lower(tag)`, '=', sql`lower(${tag})`)
+    .where(mayBeSameText('tag', tag))
     .where('id', '!=', id)
-    .executeTakeFirst();
-  if (other) throw Problem.invalid('tag', 'Another asset has this tag.');
+    .execute();
+  if (others.some((other) => isSameText(other.tag, tag))) throw Problem.invalid('tag', 'Another asset has this tag.');
 }
 
 export function assetRow(
@@ -59,23 +59,36 @@ async function save(change: Change, id: string, fields: Partial<ReturnType<typeo
 
 export async function updateAsset(change: Change, id: string, edit: AssetEdit): Promise<void> {
   const asset = await loadAsset(change, id);
-  if (edit.tag) await refuseTakenTag(change, id, edit.tag);
+  if (edit.tag && edit.tag !== asset.tag) await refuseTakenTag(change, id, edit.tag);
   const given = omitBy(edit, isUndefined);
   await save(change, id, { ...given, searchText: assetSearchText({ ...asset, ...given }) });
 }
 
+async function giveTo(change: Change, { id, tag, status }: Awaited<ReturnType<typeof loadAsset>>, personId: string) {
+  await save(change, id, { assignedPersonId: personId, status: status === 'spare' ? 'in_use' : status });
+  await audit(change, { action: 'asset.assigned', recordId: id, summary: `Assigned asset ${tag}` });
+}
+
 /** Hands an asset to a person, taking it from whoever had it. The caller checks that the user may see that person. */
 export async function assignAsset(change: Change, id: string, personId: string): Promise<void> {
-  const { tag, status } = await loadAsset(change, id);
-  if (status === 'retired') throw Problem.conflict('asset_retired', 'This asset is retired. Change its status first.');
+  const asset = await loadAsset(change, id);
+  if (asset.status === 'retired')
+    throw Problem.conflict('asset_retired', 'This asset is retired. Change its status first.');
   const person = await change.db
     .selectFrom('people')
     .select('active')
     .where((eb) => eb.and({ workspaceId: change.workspaceId, id: personId }))
     .executeTakeFirst();
   if (!person?.active) throw Problem.invalid('personId', 'Choose a person who is active.');
-  await save(change, id, { assignedPersonId: personId, status: status === 'spare' ? 'in_use' : status });
-  await audit(change, { action: 'asset.assigned', recordId: id, summary: `Assigned asset ${tag}` });
+  await giveTo(change, asset, personId);
+}
+
+/** Puts things back as they were, so a retired asset or a holder who has left is no obstacle. A new holder is. */
+export async function undoReturn(change: Change, id: string, personId: string): Promise<void> {
+  const asset = await loadAsset(change, id);
+  if (asset.assignedPersonId === personId) return;
+  if (asset.assignedPersonId) throw Problem.conflict('asset_assigned', 'This asset has gone to someone else since.');
+  await giveTo(change, asset, personId);
 }
 
 /** An asset that was in use becomes a spare; one in repair or retired stays so. */

@@ -5,6 +5,7 @@ import { assetRow } from '../assets';
 import { type AssetField, readStatus } from './assetColumns';
 import {
   checked,
+  claimOf,
   type Importer,
   labelFrom,
   LeftOut,
@@ -46,7 +47,8 @@ async function holderFinder({ db, workspaceId }: ImportTarget) {
   const byEmail = indexBy(people, ({ email }) => email);
   const byId = indexBy(people, ({ externalId }) => externalId);
   return (holder: string | undefined, current: string | null = null): { id: string | null; warning?: string } => {
-    const named = holder ? [...byEmail(holder), ...byId(holder)].map(({ id }) => id) : [];
+    const exact = byId(holder).filter(({ externalId }) => externalId === holder);
+    const named = [...byEmail(holder), ...(exact.length > 0 ? exact : byId(holder))].map(({ id }) => id);
     if (!holder || named.some((id) => id === current)) return { id: current };
     if (named[0] && named.every((id) => id === named[0])) return { id: named[0] };
     const who = named.length > 0 ? 'Several people have' : 'Nobody has';
@@ -105,7 +107,7 @@ export async function assetImporter(workspace: ImportTarget): Promise<Importer<A
         twin && `${twin.tag} has the same serial number.`,
         replacesSerial && `Its serial number was ${before.serial}. Check that this is the same device.`,
       ]);
-      return { row, before, warning: warnings.join(' ') || undefined, claims: [['tag', tag.toLowerCase()]] };
+      return { row, before, warning: warnings.join(' ') || undefined, claims: [['tag', claimOf(tag, before?.tag)]] };
     },
   };
 }

@@ -17,6 +17,7 @@ import {
 } from './personValues';
 import {
   checked,
+  claimOf,
   type Importer,
   labelFrom,
   LeftOut,
@@ -77,7 +78,10 @@ function personFinder(people: Person[]) {
     // A person first imported under OneRoster's key may now have a school ID, and the key may equal another person's
     // ID.
     const isSame = (person: Person) => !externalId || person.name === name || person.email === email;
-    const withId = byId(externalId).find(ofKind) ?? byId(sourcedId).filter(ofKind).find(isSame);
+    const alike = byId(externalId).filter(ofKind);
+    const exact = alike.find((person) => person.externalId === externalId);
+    if (!exact && alike.length > 1) return wrong('Several people here have this ID, in capitals and in small letters.');
+    const withId = exact ?? alike[0] ?? byId(sourcedId).filter(ofKind).find(isSame);
     const withEmail = byEmail(email).find(ofKind);
     if (withId && withEmail && withId !== withEmail)
       return wrong('Its ID and its email belong to two different people here.');
@@ -170,7 +174,7 @@ export async function personImporter(
         active: active ?? before?.active !== 0,
       });
       const claims: [string, string | null][] = [
-        ['ID', row.externalId && `${kind} ${row.externalId.toLowerCase()}`],
+        ['ID', row.externalId && `${kind} ${claimOf(row.externalId, before?.externalId)}`],
         ['email', row.email && `${kind} ${row.email}`],
       ];
       return { row, before, claims, warning: before && renamingWarning(before.name, name) };

@@ -26,6 +26,10 @@ export interface Proposal<Row> {
   warning?: string;
 }
 
+/** Case makes no new identifier, but two that are stored already and differ only by case stay two. */
+export const claimOf = (identifier: string, stored?: string) =>
+  identifier === stored ? identifier : identifier.toLowerCase();
+
 export interface Importer<Field extends string, Row> {
   propose(values: Values<Field>): Proposal<Row> | LeftOut;
   labelOf(values: Values<Field>): string;

@@ -1,2 +1,11 @@
+export {
+  type Account,
+  findLinkedAccount,
+  linkedAccount,
+  type Links,
+  listRecordIdsOf,
+  selectAccounts,
+} from './accounts';
+export type { LinksChanged } from './events';
 export { findVisiblePerson, type PersonRow, selectPeople, toPerson } from './queries';
-export { createPerson, personRow, savePeople, updatePerson } from './service';
+export { createPerson, listPeopleWith, personRow, savePeople, updatePerson } from './service';

@@ -1,21 +1,35 @@
 import type { Asset } from '@schooldesk/contract/assets/schemas';
 import { EDITS_PEOPLE, READS_PEOPLE, visibleKinds } from '@schooldesk/contract/people/rules';
 import type { PersonDetail } from '@schooldesk/contract/people/schemas';
+import { ADMINS } from '@schooldesk/contract/users/rules';
+import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
+import { findLinkedAccount, joinToAccount } from './accounts';
 import { findVisiblePerson } from './queries';
 import { createPerson, updatePerson } from './service';
 import { auditOpening } from './studentAudit';
 
 export type ListHeldAssets = (reading: Reading, personId: string) => Promise<Asset[]>;
 
+async function accountOf({ db, actor }: Reading, personId: string): Promise<PersonDetail['account']> {
+  if (!can(actor, 'workspace.administer')) return null;
+  const account = await findLinkedAccount(db, { workspaceId: actor.workspaceId, personId });
+  const { joinedToId } = await db
+    .selectFrom('people')
+    .select('joinedToId')
+    .where('id', '=', personId)
+    .executeTakeFirstOrThrow();
+  return account ? { ...account, active: account.active === 1, joined: account.personId === joinedToId } : null;
+}
+
 export function personRoutes(listHeldAssets: ListHeldAssets) {
   async function openPerson(call: Reading & { platform: Platform }, id: string): Promise<PersonDetail> {
     const person = found(await findVisiblePerson(call, id), 'Person');
     await auditOpening(call.platform, call.actor, person);
-    return { ...person, assets: await listHeldAssets(call, id) };
+    return { ...person, assets: await listHeldAssets(call, id), account: await accountOf(call, id) };
   }
 
   return [
@@ -34,6 +48,14 @@ export function personRoutes(listHeldAssets: ListHeldAssets) {
       async apply(change, { params, body }) {
         found(await findVisiblePerson(change, params.id), 'Person');
         await updatePerson(change, params.id, body);
+      },
+      answer: (call) => openPerson(call, call.params.id),
+    }),
+
+    write('PUT /people/:id/account', ADMINS, {
+      async apply(change, { params, body }) {
+        found(await findVisiblePerson(change, params.id), 'Person');
+        await joinToAccount(change, params.id, body.userId);
       },
       answer: (call) => openPerson(call, call.params.id),
     }),

@@ -1,5 +1,6 @@
 import type { PersonKind } from '@schooldesk/contract/people/rules';
-import type { Generated } from 'kysely';
+import { type Generated, sql } from 'kysely';
+import { type Migrations, references } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
 
 declare module '../../platform/database/tables' {
@@ -17,8 +18,20 @@ declare module '../../platform/database/tables' {
       department: string | null;
       location: string | null;
       active: Flag;
+      /** The record of the account that an admin said is this employee's. */
+      joinedToId: string | null;
       searchText: Generated<string>;
       createdAt: string;
     };
   }
 }
+
+export const peopleMigrations: Migrations = {
+  '0002_020_people_links': async ({ db, text }) => {
+    await db.schema.alterTable('people').addColumn('joinedToId', text, references('people.id')).execute();
+    await sql`create index "peopleByJoin" on people ("joinedToId") where "joinedToId" is not null`.execute(db);
+    // Not unique, since IDs that differ only by case could be saved before.
+    await sql`create index "peopleByLowerId" on people ("workspaceId", lower("externalId"))`.execute(db);
+    await db.schema.dropIndex('peopleByExternalId').execute();
+  },
+};

@@ -1,28 +1,40 @@
 import type { NewPerson, PersonEdit } from '@schooldesk/contract/people/inputs';
 import { personSearchText } from '@schooldesk/contract/lookup/matching';
 import type { PersonKind } from '@schooldesk/contract/people/rules';
-import { isUndefined, omitBy } from 'es-toolkit';
-import type { Change } from '../../platform/change';
+import { isUndefined, omitBy, sortBy } from 'es-toolkit';
+import { type Change, emit } from '../../platform/change';
+import { isSameText, mayBeSameText } from '../../platform/database/sameText';
 import { flag } from '../../platform/database/tables';
 import { type OnSaved, upsertRows } from '../../platform/database/upsertRows';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { toHoldersOf } from '../../platform/updates';
+import { selectPeople } from './queries';
 
 const TAKEN = { externalId: 'Someone else has this ID.', email: 'Someone else has this email address.' };
 
-/** Imports and invitations recognise people by these two fields. */
-async function refuseTaken({ db, workspaceId }: Change, kind: PersonKind, id: string, fields: PersonEdit) {
+/** Who has an ID or an email, whatever its case. An exact match comes first. */
+export async function listPeopleWith(
+  { db, workspaceId }: Change,
+  kind: PersonKind,
+  field: keyof typeof TAKEN,
+  value: string | null | undefined,
+) {
+  if (!value) return [];
+  const rows = await selectPeople(db)
+    .where((eb) => eb.and({ workspaceId, kind }))
+    .where((eb) => (field === 'email' ? eb(field, '=', value) : mayBeSameText(field, value)))
+    .execute();
+  const same = rows.filter((row) => isSameText(row[field] ?? '', value));
+  return sortBy(same, [(row) => row[field] !== value]);
+}
+
+/** Imports and invitations recognise people by these two fields. A value that a record has already may stay. */
+async function refuseTaken(change: Change, kind: PersonKind, id: string, fields: PersonEdit) {
   for (const field of ['externalId', 'email'] as const) {
-    const value = fields[field];
-    if (!value) continue;
-    const other = await db
-      .selectFrom('people')
-      .select('id')
-      .where((eb) => eb.and({ workspaceId, kind, [field]: value }))
-      .where('id', '!=', id)
-      .executeTakeFirst();
-    if (other) throw Problem.invalid(field, TAKEN[field]);
+    const holders = await listPeopleWith(change, kind, field, fields[field]);
+    const isUnchanged = holders.some((holder) => holder.id === id && holder[field] === fields[field]);
+    if (!isUnchanged && holders.some((holder) => holder.id !== id)) throw Problem.invalid(field, TAKEN[field]);
   }
 }
 
@@ -75,6 +87,8 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
   // Assets show the name of their holder.
   const held = await db.selectFrom('assets').select('id').where('assignedPersonId', '=', id).execute();
   for (const asset of held) change.touch({ topic: 'assets', id: asset.id });
+  const hasNewEmail = edit.email !== undefined && edit.email !== person.email;
+  if (hasNewEmail && person.kind === 'staff') await emit(change, 'person.linksChanged', { personId: id });
 }
 
 /** Adds rows, or replaces those whose id exists. The caller has checked them against each other and the workspace. */

@@ -7,6 +7,7 @@ import { listAttachments } from '../attachments';
 import { listComments } from './comments';
 import { approvingTeamId, loadApprovers } from './deciders';
 import { listHandedOut, listToCollect } from './devices';
+import { findEmployeeAccount } from './employee';
 import { selectRequests, toRequest } from './list';
 import { parseRequest } from './policy';
 import { findLeaverAccount } from './records';
@@ -57,12 +58,15 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
   const ticket = await findTicket(db, request.linkedTicketId);
   // Submitting a request must not become a way to look up what someone holds.
   const seesDevices = rights.works || request.requesterId !== actor.id || can(actor, 'requests.oversee');
-  const account = can(actor, 'workspace.administer') ? await findLeaverAccount(db, request) : undefined;
+  const account = await findEmployeeAccount(db, request);
+  const leaver = can(actor, 'workspace.administer') ? await findLeaverAccount(db, request) : undefined;
   return {
     ...toRequest(row),
     ...rights,
     approvingTeamName: row.teamName,
-    confidential: request.hiddenFromPersonId !== null,
+    confidential: account?.active === 1 && account.personId === request.hiddenFromPersonId,
+    account: account ? { ...account, active: account.active === 1 } : null,
+    noAccount: request.noAccount === 1,
     timeline: await listEvents(db, id),
     comments: await listComments(db, id),
     attachments: await listAttachments(db, { type: 'request', id, withInternal: false }),
@@ -70,6 +74,6 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
     steps: await listSteps(db, id),
     toCollect: seesDevices ? await listToCollect(db, request) : [],
     handedOut: await listHandedOut(db, request),
-    accountToDeactivate: account ?? null,
+    accountToDeactivate: leaver ?? null,
   };
 }

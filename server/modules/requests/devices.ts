@@ -8,7 +8,8 @@ import type { Db } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { assignAsset, returnAsset } from '../assets';
 import { hideAuditEntries } from '../audit';
-import { findAccountConcerned } from './accounts';
+import { listRecordIdsOf } from '../people';
+import { findEmployeeAccount } from './employee';
 import type { StoredRequest } from './policy';
 import { touchRequest } from './updates';
 import { isLeaving, requestToWork } from './work';
@@ -29,8 +30,11 @@ export async function listHandedOut(db: Db, request: StoredRequest): Promise<Dev
 
 /** An employee with two records may hold devices under either. */
 async function listHeld(db: Db, request: StoredRequest): Promise<Device[]> {
-  const { personId } = (await findAccountConcerned(db, request)) ?? request;
-  return selectDevices(db).where('assignedPersonId', 'in', [request.personId, personId]).execute();
+  const account = await findEmployeeAccount(db, request);
+  const others = account ? await listRecordIdsOf(db, account) : [];
+  return selectDevices(db)
+    .where('assignedPersonId', 'in', [request.personId, ...others])
+    .execute();
 }
 
 /** What a leaver still holds, and what has been checked in. */

@@ -1,5 +1,5 @@
 import type { ServerModule } from '../../platform/module';
-import { recogniseAccount } from './confidentiality';
+import { reviewChangesAbout, reviewChangesNear } from './confidentiality';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
 import { saveRequest } from './history';
 import { followTicket } from './linkedTicket';
@@ -21,8 +21,13 @@ export const requestsModule: ServerModule = {
     },
     'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
+    async 'person.linksChanged'(change, { personId }) {
+      await reviewChangesAbout(change, personId);
+      await askDeciders(change);
+      await reviewHandOvers(change);
+    },
     async 'access.changed'(change, { userId }) {
-      if (userId) await recogniseAccount(change, userId);
+      if (userId) await reviewChangesNear(change, userId);
       await askDeciders(change);
       await reviewHandOvers(change);
     },

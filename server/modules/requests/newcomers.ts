@@ -1,30 +1,23 @@
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import type { RecordChangeInput } from '@schooldesk/contract/requests/inputs';
-import { compact } from 'es-toolkit';
 import type { Change, UserChange } from '../../platform/change';
-import { createPerson, updatePerson } from '../people';
-import { isSameName } from './accounts';
-import { tieToPerson, whomToKeepFrom } from './confidentiality';
+import { createPerson, listPeopleWith, selectPeople, updatePerson } from '../people';
+import { tieToPerson } from './confidentiality';
+import { findEmployeeAccount, whomToKeepFrom } from './employee';
+import { LIKENESS, likenessOf } from './likeness';
 import type { StoredRequest } from './policy';
 
 /** Someone who returns, or whom an import or an invitation has added meanwhile, has a record already. */
-async function findRecord({ db, workspaceId }: Change, request: StoredRequest, given: RecordChangeInput) {
+async function findRecord(change: Change, request: StoredRequest, given: RecordChangeInput) {
   const { about: kind = 'staff' } = REQUEST_DEFINITIONS[request.type];
-  const { externalId, email } = given;
-  const clues = compact([
-    externalId && { externalId },
-    email && { email },
-    request.personId && { id: request.personId },
-  ]);
-  for (const clue of clues) {
-    const person = await db
-      .selectFrom('people')
-      .select(['id', 'name', 'externalId', 'email'])
-      .where((eb) => eb.and({ workspaceId, kind, ...clue }))
-      .executeTakeFirst();
-    if (person && isSameName(person.name, request.formData.newPersonName ?? '')) return person;
-  }
-  return undefined;
+  const account = await findEmployeeAccount(change.db, request);
+  if (account) return selectPeople(change.db).where('id', '=', account.personId).executeTakeFirst();
+  const matches = [
+    ...(await listPeopleWith(change, kind, 'externalId', given.externalId)),
+    ...(await listPeopleWith(change, kind, 'email', given.email)),
+  ];
+  // Under quite another name the ID or email is more likely mistyped, and is then refused as taken.
+  return matches.find(({ name }) => likenessOf(name, request.formData.newPersonName ?? '') >= LIKENESS.near);
 }
 
 /** Makes the record of a hire or an enrollment, or completes the one that they have. */
@@ -41,10 +34,10 @@ export async function recordNewcomer(change: UserChange, request: StoredRequest,
   };
   if (known) await updatePerson(change, known.id, facts);
   const personId = known?.id ?? (await createPerson(change, { name, kind, ...facts }));
-  const keptFrom = kind === 'staff' ? await whomToKeepFrom(change, { id: personId, name }, request.requesterId) : null;
+  const keptFrom = kind === 'staff' ? await whomToKeepFrom(change.db, { ...request, personId }) : null;
   // A technician who has just made their own record already knows of the request, so it is not hidden from them.
   await tieToPerson(change, request, {
     personId,
-    hiddenFromPersonId: keptFrom === change.actor.personId ? null : keptFrom,
+    hiddenFromPersonId: keptFrom === change.actor.personId ? request.hiddenFromPersonId : keptFrom,
   });
 }

@@ -142,7 +142,7 @@ test('nor does one who gets their account first, and their record is then comple
 
   await desk.take(linkedTicketId);
   await desk.resolve(linkedTicketId);
-  await desk.post('technician', `/requests/${id}/record-change`, { externalId: 'E0300' });
+  await desk.post('technician', `/requests/${id}/record-change`, { externalId: 'E0300', email });
   expect(await desk.person('E0300')).toMatchObject({ id: personId, email, role: 'CTO' });
   expect(await desk.listed(email, 'all')).toEqual([other.id]);
 });

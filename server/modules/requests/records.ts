@@ -3,7 +3,7 @@ import type { RecordChangeInput } from '@schooldesk/contract/requests/inputs';
 import type { UserChange } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { updatePerson } from '../people';
-import { findAccountConcerned } from './accounts';
+import { findEmployeeAccount } from './employee';
 import { addEvent, saveRequest } from './history';
 import { recordNewcomer } from './newcomers';
 import type { StoredRequest } from './policy';
@@ -28,6 +28,6 @@ export async function changeRecord(change: UserChange, requestId: string, input:
 /** The account of someone whose leaving has been carried out, while it can still sign in. */
 export async function findLeaverAccount(db: Db, request: StoredRequest) {
   if (!isLeaving(request) || request.carriedOut !== 1) return undefined;
-  const account = await findAccountConcerned(db, request);
+  const account = await findEmployeeAccount(db, request);
   return account?.active ? { id: account.id, name: account.name } : undefined;
 }

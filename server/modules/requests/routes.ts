@@ -7,10 +7,11 @@ import { addComment, readComment } from './comments';
 import { cancelRequest, decideRequest } from './decide';
 import { readRequest } from './detail';
 import { checkIn, handOut, listSpares, takeBack } from './devices';
-import { listSuggestions, pickPeople } from './formHelp';
 import { countAwaiting, listRequests } from './list';
+import { pickAccounts, pickPeople } from './pickers';
 import { changeRecord } from './records';
 import { submitRequest } from './submit';
+import { listSuggestions } from './suggestions';
 import { tickStep } from './work';
 import { changeWorkflow, readWorkflow, typeNamed } from './workflows';
 
@@ -84,6 +85,8 @@ export const requestRoutes = [
   read('GET /request-form/people', SUBMITS_REQUESTS, async (call) =>
     onePage(await pickPeople(call, call.query.type, call.query.q)),
   ),
+
+  read('GET /request-form/accounts', SUBMITS_REQUESTS, async (call) => onePage(await pickAccounts(call, call.query.q))),
 
   read('GET /request-form/suggestions', SUBMITS_REQUESTS, listSuggestions),
 

@@ -15,6 +15,10 @@ export interface RequestRow {
   /** JSON: the person as the picker showed them, so that the request reads the same after a rename. */
   person: string | null;
   personId: string | null;
+  /** The account that the submitter picked, where no link to one was known. */
+  accountId: string | null;
+  /** Whether the submitter confirmed instead that there is none. */
+  noAccount: Flag | null;
   /** An employee who must not learn of the request, whatever their roles. */
   hiddenFromPersonId: string | null;
   requesterId: string;
@@ -148,5 +152,12 @@ export const requestMigrations: Migrations = {
     for (const [name, columns] of Object.entries(indexes)) {
       await db.schema.createIndex(name).on('requests').columns(columns).execute();
     }
+  },
+  '0002_111_request_accounts': async ({ db, text }) => {
+    await db.schema.alterTable('requests').addColumn('accountId', text, references('users.id')).execute();
+    await db.schema.alterTable('requests').addColumn('noAccount', 'smallint').execute();
+    // Before its record was made, a hire could be tied to one only by name. It stays hidden from that person.
+    await sql`update requests set "personId" = null
+      where type = 'employee_change' and person is null and "recordChangedAt" is null`.execute(db);
   },
 };

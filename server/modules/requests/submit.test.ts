@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { PICKER_ALLOWANCE } from './formHelp';
+import { PICKER_ALLOWANCE } from './pickers';
 import { EQUIPMENT, FACILITIES, startRequestDesk } from './testing';
 
 let desk;

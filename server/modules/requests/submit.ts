@@ -1,11 +1,14 @@
-import { askedAnswers } from '@schooldesk/contract/requests/answers';
+import { askedAnswers, isAboutStaff } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { NewRequest } from '@schooldesk/contract/requests/inputs';
 import type { UserChange } from '../../platform/change';
+import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
-import { hideSearches, whomToKeepFrom } from './confidentiality';
-import { addEvent } from './history';
+import { hideSearches } from './confidentiality';
+import { whomToKeepFrom } from './employee';
+import { addEvent, saveRequest } from './history';
+import { parseRequest } from './policy';
 import { askDeciders } from './asking';
 
 async function findSubject({ db, workspaceId }: UserChange, type: RequestType, id: string) {
@@ -18,13 +21,23 @@ async function findSubject({ db, workspaceId }: UserChange, type: RequestType, i
   return person;
 }
 
-export async function submitRequest(change: UserChange, { id = newId(), type, formData }: NewRequest): Promise<string> {
+/** An absent answer, as from a script, is neither a pick nor a confirmation. */
+async function answerAboutAccount({ db, workspaceId }: UserChange, accountId: NewRequest['accountId']) {
+  if (!accountId) return { noAccount: flag(accountId === null) };
+  const account = db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ id: accountId, workspaceId }));
+  if (await account.executeTakeFirst()) return { accountId };
+  throw Problem.invalid('accountId', 'That account was not found. Choose again.');
+}
+
+export async function submitRequest(change: UserChange, input: NewRequest): Promise<string> {
   const { db, actor, workspaceId, now } = change;
-  const answers = askedAnswers({ type, formData });
+  const { id = newId(), type } = input;
+  const answers = askedAnswers(input);
   const person = answers.personId ? await findSubject(change, type, answers.personId) : undefined;
-  const isAboutStaff = REQUEST_DEFINITIONS[type].about === 'staff';
-  const subject = person ?? { name: answers.newPersonName ?? '' };
-  const request = await db
+  const row = await db
     .insertInto('requests')
     .values({
       id,
@@ -34,13 +47,18 @@ export async function submitRequest(change: UserChange, { id = newId(), type, fo
       formData: JSON.stringify(answers),
       person: person && JSON.stringify(person),
       personId: person?.id,
-      hiddenFromPersonId: isAboutStaff ? await whomToKeepFrom(change, subject, actor.id) : null,
+      ...(isAboutStaff(input) && (await answerAboutAccount(change, input.accountId))),
       requesterId: actor.id,
       createdAt: now,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (request.hiddenFromPersonId) await hideSearches(change, request);
+  const hiddenFromPersonId = isAboutStaff(input) ? await whomToKeepFrom(db, parseRequest(row)) : null;
+  const request = { ...parseRequest(row), hiddenFromPersonId };
+  if (hiddenFromPersonId) {
+    await saveRequest(change, id, { hiddenFromPersonId });
+    await hideSearches(change, request);
+  }
   await addEvent(change, request, 'submitted');
   await askDeciders(change, id);
   return id;

@@ -58,7 +58,10 @@ export function Assignment({ asset }: { asset: Asset }) {
   const takeBack = () => {
     const personId = asset.assignedPersonId;
     const undo = personId
-      ? { label: commonStrings.t('undo'), onPress: () => assign.mutate({ params, body: { personId } }) }
+      ? {
+          label: commonStrings.t('undo'),
+          onPress: () => assign.mutate({ params, body: { personId, undoesReturn: true } }),
+        }
       : undefined;
     returning.mutate({ params }, { onSuccess: () => toast.success(t('returned', { tag }), undo) });
   };

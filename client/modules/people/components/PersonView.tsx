@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { EDITS_PEOPLE } from '@schooldesk/contract/people/rules';
 import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import type { Person } from '@schooldesk/contract/people/schemas';
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import { useCallback } from 'react';
 import { Card, Facts, IconButton, Pill, QueryState, Screen, Section, Stack } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
@@ -13,6 +14,7 @@ import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
 import { NewTicketButton, Note, RecordTickets } from '@/modules/lookup/components/RecordTickets';
 import { usePerson } from '../services/api';
+import { PersonAccount } from './PersonAccount';
 
 function PersonFacts({ person }: { person: Person }) {
   const { t } = useTranslation(peopleStrings);
@@ -46,6 +48,7 @@ export function PersonView({ id, onOpenAsset, onBack }: PersonViewProps) {
   // Coming back from an edit or from one of their assets, the record may have changed.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const seesAssets = useAllows(READS_ASSETS);
+  const isAdmin = useAllows(ADMINS);
   const edit = useAllows(EDITS_PEOPLE) && query.data && (
     <IconButton icon="create-outline" label={t('edit')} onPress={() => navigation.navigate('EditPerson', { id })} />
   );
@@ -67,6 +70,7 @@ export function PersonView({ id, onOpenAsset, onBack }: PersonViewProps) {
                 <NewTicketButton about={{ personId: id }} />
               </RecordActions>
             </Stack>
+            {isAdmin && person.kind === 'staff' && <PersonAccount person={person} onChanged={() => void refetch()} />}
             {seesAssets && (
               <Section title={t('assets')}>
                 {person.assets.length === 0 && <Note>{t('noAssets')}</Note>}

@@ -10,3 +10,4 @@ export function usePerson(id: string | null | undefined) {
 
 export const useCreatePerson = mutationHook('POST /people');
 export const useUpdatePerson = mutationHook('PATCH /people/:id');
+export const useJoinToAccount = mutationHook('PUT /people/:id/account');

@@ -11,10 +11,8 @@ import { SelectControl } from '@/common/forms';
 import { useAfterPause } from '@/common/useAfterPause';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { describeMatch, PICKER_PAUSE_MS } from '../looks';
 import { useFormPeople } from '../services/api';
-
-/** Each search is counted and audited, so it waits for a pause in typing. */
-const PAUSE_MS = 250;
 
 interface PersonControlProps {
   control: Control<Answers, unknown, Answers>;
@@ -28,7 +26,7 @@ export function PersonControl({ control, type, label, person, onPick }: PersonCo
   const { t } = useTranslation(requestStrings);
   const [typed, setTyped] = useState('');
   const online = useOnline();
-  const q = useAfterPause(typed, PAUSE_MS);
+  const q = useAfterPause(typed, PICKER_PAUSE_MS);
   const searching = online && isPickerQuery(typed);
   const { data, error, isPlaceholderData } = useFormPeople(type, q, searching);
   const people = (searching && !error && data?.items) || [];
@@ -46,11 +44,7 @@ export function PersonControl({ control, type, label, person, onPick }: PersonCo
       label={label}
       placeholder={t('picker.placeholder')}
       valueLabel={person ? personLabel(person) : undefined}
-      options={people.map(({ id, name, externalId }) => ({
-        value: id,
-        label: name,
-        description: externalId ? t('picker.id', { id: externalId }) : t('picker.noId'),
-      }))}
+      options={people.map((match) => ({ value: match.id, label: match.name, description: describeMatch(match) }))}
       onSearch={(text) => setTyped(text.trim().slice(0, REQUEST_LIMITS.line))}
       loading={searching && !error && (q !== typed || !data || isPlaceholderData)}
       emptyText={explanation()}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { personNameOf, recordChangeOf } from '@schooldesk/contract/requests/answers';
+import { isAboutStaff, personNameOf, recordChangeOf } from '@schooldesk/contract/requests/answers';
 import type { RecordChange } from '@schooldesk/contract/requests/definition';
 import { recordChangeInput } from '@schooldesk/contract/requests/inputs';
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
@@ -33,7 +33,7 @@ function OfferForm({ request, change }: { request: RequestDetail; change: Record
       {date ? (
         <Banner
           icon="calendar-outline"
-          message={t(request.confidential ? 'record.earlyAndSeen' : 'record.early', { date, name })}
+          message={t(isAboutStaff(request) ? 'record.earlyAndSeen' : 'record.early', { date, name })}
         />
       ) : null}
       {devices ? <Banner icon="laptop-outline" message={t('record.uncollected', { devices })} /> : null}

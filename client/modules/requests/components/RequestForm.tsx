@@ -1,5 +1,6 @@
 import { fieldsOf } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
+import { Fragment } from 'react';
 import { Banner, Button, Card, IconButton, Screen, Section, Stack } from '@/common/components';
 import { FormError } from '@/common/forms';
 import { useAppNavigation } from '@/common/navigation';
@@ -9,7 +10,10 @@ import { AttachField } from '@/modules/attachments';
 import { useSimilarRequest } from '../hooks/lists';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { requestName, titleOf } from '../looks';
+import { AccountControl } from './AccountControl';
 import { AnswerControl } from './AnswerControl';
+
+const NAMES_THE_PERSON = ['personId', 'newPersonName'];
 
 interface RequestFormProps {
   type: RequestType;
@@ -21,7 +25,7 @@ export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
   const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const { asksForPhotos } = REQUEST_DEFINITIONS[type];
-  const { form, draft, attach, submit, discard } = useRequestForm(type, onSubmitted);
+  const { form, draft, attach, question, submit, discard } = useRequestForm(type, onSubmitted);
   const filled = { type, ...draft.value };
   const similar = useSimilarRequest(filled);
 
@@ -53,13 +57,17 @@ export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
         <Section title={t('form.sections.details')}>
           <Stack gap="xs">
             {fieldsOf(filled).map((field) => (
-              <AnswerControl
-                key={field.path}
-                control={form.control}
-                field={field}
-                filled={filled}
-                onPickPerson={(person) => draft.set({ person })}
-              />
+              <Fragment key={field.path}>
+                <AnswerControl
+                  control={form.control}
+                  field={field}
+                  filled={filled}
+                  onPickPerson={(person) => draft.set({ person })}
+                />
+                {question && NAMES_THE_PERSON.includes(field.path) && (
+                  <AccountControl question={question} onAnswer={() => form.clearErrors('root')} />
+                )}
+              </Fragment>
             ))}
           </Stack>
         </Section>

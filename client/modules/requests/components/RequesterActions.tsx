@@ -3,7 +3,7 @@ import { Button, confirm, toast } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { useRequestDraft } from '../hooks/useRequestDraft';
+import { subjectKeyOf, useRequestDraft } from '../hooks/useRequestDraft';
 import { useCancelRequest } from '../services/api';
 
 export function CancelButton({ id }: { id: string }) {
@@ -17,14 +17,19 @@ export function CancelButton({ id }: { id: string }) {
   return <Button variant="tinted" label={t('cancel.action')} busy={cancelling.isPending} onPress={cancel} />;
 }
 
-export function ResubmitButton({ request: { type, formData, person, attachments } }: { request: RequestDetail }) {
+export function ResubmitButton({
+  request: { type, formData, person, account, attachments },
+}: {
+  request: RequestDetail;
+}) {
   const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const draft = useRequestDraft(type);
   async function copy() {
     const question = { title: t('copy.title'), message: t('copy.message'), confirmLabel: t('copy.confirm') };
     if (draft.dirty && !(await confirm(question))) return;
-    draft.set({ formData, person });
+    const about = subjectKeyOf(formData);
+    draft.set({ formData, person, account: about && account?.active ? { about, picked: account } : undefined });
     if (attachments.length > 0) toast.info(t('copy.withoutFiles'));
     navigation.push('NewRequest', { type });
   }

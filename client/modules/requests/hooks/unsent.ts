@@ -29,6 +29,8 @@ function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): 
     decisionNote: null,
     selfApproved: false,
     confidential: false,
+    account: null,
+    noAccount: false,
     carriedOut: null,
     outcomeNote: null,
     linkedTicketId: null,

@@ -8,9 +8,18 @@ export function blankAnswers(type: RequestType): Answers {
   return Object.fromEntries(counted.map(({ path }) => [path, 1]));
 }
 
+export interface RequestDraft {
+  formData: Answers;
+  person: PickedPerson | null;
+  /** Whose account is theirs, or null for none. It holds only for the record or the typed name in `about`. */
+  account?: { about: string; picked: { id: string; name: string } | null };
+}
+
+export const subjectKeyOf = ({ personId, newPersonName }: Answers) => personId ?? newPersonName?.trim();
+
 /** One draft for each type. */
 export function useRequestDraft(type: RequestType) {
-  return useDraft<{ formData: Answers; person: PickedPerson | null }>(`request:${type}`, {
+  return useDraft<RequestDraft>(`request:${type}`, {
     formData: blankAnswers(type),
     person: null,
   });

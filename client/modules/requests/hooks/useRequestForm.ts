@@ -7,6 +7,7 @@ import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { uploadsOf, useAttach } from '@/modules/attachments';
 import { requestPath, requestName } from '../looks';
+import { useAccountQuestion } from './useAccountQuestion';
 import { blankAnswers, useRequestDraft } from './useRequestDraft';
 
 /** A request's form, kept as a draft on every change and submitted through the outbox. */
@@ -17,19 +18,25 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
   const form = useSchemaForm(formSchema(type), draft.value.formData);
   const { id } = draft;
   const { person } = draft.value;
+  const question = useAccountQuestion(type, draft);
 
   const keep = useEffectEvent(() => draft.set({ formData: askedAnswers({ type, formData: form.getValues() }) }));
   useEffect(() => form.subscribe({ formState: { values: true }, callback: () => keep() }), [form]);
 
   const submit = submitWith(form, async (formData) => {
     if (attach.busy) return form.setError('root', { message: t('form.waitForFiles') });
+    if (question && question.picked === undefined) {
+      question.insist();
+      return form.setError('root', { message: t('account.missing') });
+    }
+    const accountId = question && (question.picked?.id ?? null);
     const link = requestPath(id);
     await draft.send(
       {
         key: id,
         lane: id,
         endpoint: 'POST /requests',
-        body: { id, type, formData },
+        body: { id, type, formData, accountId },
         label: requestName(type),
         text: ticketTextOf({ type, formData, person }).description,
         shown: formData.personId && person ? { name: person.name, externalId: person.externalId } : undefined,
@@ -46,5 +53,5 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
     await draft.clear();
   }
 
-  return { form, draft, attach, submit, discard };
+  return { form, draft, attach, question, submit, discard };
 }

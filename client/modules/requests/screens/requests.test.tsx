@@ -18,9 +18,10 @@ test('every icon that a definition names exists', () => {
 
 test("a hire asks for a typed name, and sends the day chosen in the phone's date picker", async () => {
   const submitted = jest.fn(({ body }) => body);
+  const nothing = { items: [], nextCursor: null };
   const { user } = await renderScreen(<RequestForm type="employee_change" onSubmitted={jest.fn()} />, {
     account: accountOf('requester'),
-    answers: { 'POST /requests': submitted, 'GET /requests': { items: [], nextCursor: null } },
+    answers: { 'POST /requests': submitted, 'GET /requests': nothing, 'GET /request-form/accounts': nothing },
   });
   await user.press(screen.getByRole('radio', { name: 'Name change' }));
   await user.paste(await screen.findByLabelText('New name'), 'Left behind');
@@ -33,8 +34,13 @@ test("a hire asks for a typed name, and sends the day chosen in the phone's date
   fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date(2027, 2, 1, 23, 30));
   if (Platform.OS === 'ios') await user.press(button('Done'));
   await user.press(button('Submit request'));
+  expect(await screen.findAllByText('Choose their account, or confirm that they have none.')).not.toHaveLength(0);
+  await user.press(button('Their account'));
+  await user.press(await screen.findByText('They have no account'));
+  await user.press(button('Submit request'));
 
   await waitFor(() => expect(submitted).toHaveBeenCalledTimes(1));
+  expect(submitted.mock.results[0].value.accountId).toBeNull();
   expect(submitted.mock.results[0].value.formData).toEqual({
     changeKind: 'hire',
     newPersonName: 'Devon Clarke',

@@ -52,6 +52,13 @@ export const useFormPeople = (type: RequestType, q: string, searching: boolean) 
     keepPrevious: true,
   });
 
+export const useFormAccounts = (q: string, searching: boolean) =>
+  useApiQuery('GET /request-form/accounts', {
+    query: { q },
+    enabled: searching && isPickerQuery(q),
+    keepPrevious: true,
+  });
+
 export const useWorkflowList = () => useApiQuery('GET /request-workflows');
 
 export const useWorkflowQueues = () => useApiQuery('GET /queues', { query: { limit: PAGE_SIZE.max } });

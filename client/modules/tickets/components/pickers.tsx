@@ -2,6 +2,7 @@ import type { Priority } from '@schooldesk/contract/tickets/rules';
 import { intersectionBy, uniqBy } from 'es-toolkit';
 import { Avatar, type Option, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
+import { emailIfNamesake } from '@/common/namesakes';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
@@ -41,12 +42,13 @@ export function AssigneePicker({
   const queues = useWorkedQueues().data?.items ?? [];
   const [first = [], ...others] = queueIds.map((id) => queues.find((queue) => queue.id === id)?.workers ?? []);
   const shared = others.reduce((kept, workers) => intersectionBy(kept, workers, ({ id }) => id), first);
-  const people = uniqBy<Named, string>([{ id: user.id, name: user.name }, ...shared], ({ id }) => id);
+  const people = uniqBy([user, ...shared], ({ id }) => id);
 
-  const options: Option[] = people.map(({ id, name }, index) => ({
-    value: id,
-    label: id === user.id ? t('me', { name }) : name,
-    leading: <Avatar name={name} size={28} />,
+  const options: Option[] = people.map((person, index) => ({
+    value: person.id,
+    label: person.id === user.id ? t('me', { name: person.name }) : person.name,
+    description: emailIfNamesake(person, people),
+    leading: <Avatar name={person.name} size={28} />,
     shortcut: digitFor(index),
   }));
   if (value !== null)

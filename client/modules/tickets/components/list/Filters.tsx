@@ -4,6 +4,7 @@ import { uniqBy } from 'es-toolkit';
 import { memo, useState } from 'react';
 import { Avatar, FilterChip, type Option } from '@/common/components';
 import { errorMessage } from '@/common/errors';
+import { emailIfNamesake } from '@/common/namesakes';
 import { useAccount, useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
@@ -77,10 +78,11 @@ function AssigneeFilter({ view: { queueId, assigneeId }, onChange }: FilterProps
   const { user } = useAccount();
   const queues = useWorkedQueues().data?.items ?? [];
   const workers = queues.filter(({ id }) => !queueId || id === queueId).flatMap((queue) => queue.workers);
-  const people = uniqBy([user, ...workers], ({ id }) => id).map(({ id, name }) => ({
-    value: id,
-    label: id === user.id ? t('filter.me') : name,
-    leading: <Avatar name={name} />,
+  const people = uniqBy([user, ...workers], ({ id }) => id).map((person, _, all) => ({
+    value: person.id,
+    label: person.id === user.id ? t('filter.me') : person.name,
+    description: emailIfNamesake(person, all),
+    leading: <Avatar name={person.name} />,
   }));
   const options: Option[] = [{ value: 'none', label: t('unassigned'), icon: 'file-tray-outline' }, ...people];
   const known = !assigneeId || options.some(({ value }) => value === assigneeId);
