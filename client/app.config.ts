@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { CodeGenerator, type ConfigPlugin, withAppDelegate, withEntitlementsPlist } from 'expo/config-plugins';
 
 const appId = process.env.SCHOOLDESK_APP_ID ?? 'org.schooldesk.app';
 const cameraPermission = 'Schooldesk uses the camera to photograph a problem and to scan asset tags.';
@@ -53,7 +53,32 @@ const config: ExpoConfig = {
 };
 
 // Installing expo-notifications adds the push entitlement, which local notifications do not need.
-export default withEntitlementsPlist(config, (withPush) => {
-  delete withPush.modResults['aps-environment'];
-  return withPush;
-});
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (project) => {
+    delete project.modResults['aps-environment'];
+    return project;
+  });
+
+// The folder is that of sync/files/vault.ts. Its mark covers all it holds, and is set again at each launch.
+const EXCLUDE_UNSENT_FILES = `    var unsent = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("unsent", isDirectory: true)
+    var unsentValues = URLResourceValues()
+    unsentValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: unsent, withIntermediateDirectories: true)
+    try? unsent.setResourceValues(unsentValues)`;
+
+// iOS backs up the documents folder and may empty the caches, and expo-file-system cannot mark a folder.
+const withoutUnsentFilesInBackups: ConfigPlugin = (app) =>
+  withAppDelegate(app, (project) => {
+    project.modResults.contents = CodeGenerator.mergeContents({
+      src: project.modResults.contents,
+      newSrc: EXCLUDE_UNSENT_FILES,
+      tag: 'unsent-files',
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return project;
+  });
+
+export default withoutPush(withoutUnsentFilesInBackups(config));

@@ -32,6 +32,9 @@ export type ParamsOf<Key> = Record<ParamNames<Key>, string>;
 /** Marks every answer of the API, so that a captive portal or a proxy's error page is never taken for one. */
 export const API_HEADER = 'schooldesk-api';
 
+/** On a write that waited on a device. It is an age, not a time, so that a wrong clock there does no harm. */
+export const WRITTEN_HEADER = 'written-seconds-ago';
+
 export const PROBLEM_TYPE = 'application/problem+json';
 
 export const PAGE_SIZE = { default: 50, max: 200 };

@@ -55,6 +55,10 @@ async function checkIos(folder) {
   for (const [, , text] of texts) assert.match(text, /^Schooldesk /);
   assert.match(info, /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>schooldesk</);
   assert.doesNotMatch(info, /UIBackgroundModes/);
+  assert.match(
+    read(folder, 'AppDelegate.swift'),
+    /didFinishLaunchingWithOptions[^}]*"unsent"[^}]*isExcludedFromBackup = true[^}]*startReactNative/,
+  );
   assert.doesNotMatch(read(folder, 'Schooldesk.entitlements'), /<key>/);
   assert.ok(!(await readdir(folder)).includes('GoogleService-Info.plist'));
 }

@@ -37,3 +37,6 @@ export function safeFileName(given: string): string {
   const stem = [...name.slice(0, name.length - extension.length)];
   return stem.slice(0, MAX_NAME_LENGTH - extension.length).join('') + extension;
 }
+
+/** The text of a message that holds only files. */
+export const FILE_MESSAGE = 'Added a file.';

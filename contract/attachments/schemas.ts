@@ -29,6 +29,8 @@ export const uploadFieldsInput = z.object({
   parentType: z.enum(ATTACHMENT_PARENTS, `Use one of ${ATTACHMENT_PARENTS.join(', ')}.`),
   parentId: idInput,
   messageId: idInput.optional(),
+  /** For files sent without words: the first to arrive posts the message `messageId` as this. */
+  postAs: z.enum(['reply', 'note']).optional(),
   /** Replaces the name of the file part, in which browsers and phones alter some characters. */
   fileName: z.string().optional(),
 });

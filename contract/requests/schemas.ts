@@ -61,6 +61,7 @@ export const requestCommentSchema = z.object({
   authorId: id,
   authorName: z.string(),
   body: z.string(),
+  writtenAt: instant.nullish(),
   createdAt: instant,
 });
 export type RequestComment = z.infer<typeof requestCommentSchema>;

@@ -42,6 +42,8 @@ export const ticketMessageSchema = z.object({
   internal: z.boolean(),
   /** On a requester's reply: the first version of the ticket that holds it. */
   replyVersion: z.number().nullish(),
+  /** When its author wrote it, if they said. `createdAt` is when it arrived. */
+  writtenAt: instant.nullish(),
   createdAt: instant,
 });
 export type TicketMessage = z.infer<typeof ticketMessageSchema>;
@@ -89,6 +91,7 @@ export const ticketDetailSchema = ticketSchema.extend({
   requesterPersonId: id.nullable(),
   /** Who wrote the description. Without one, it is the requester's. */
   openedByName: z.string().nullable(),
+  writtenAt: instant.nullish(),
   /** Null also for a reader who may not see what `assetId` is. */
   asset: z.object({ id, tag: z.string(), name: z.string() }).nullable(),
   /** Only for those who work the ticket and may look that person up. */

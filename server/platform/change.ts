@@ -46,6 +46,8 @@ export interface Store {
 
 export interface UserChange extends Change {
   actor: Actor;
+  /** When the user wrote it, for a write that may have waited on their device. */
+  writtenAt?: string;
 }
 
 /** The same transaction, for what the desk does by itself and history should put down to nobody. */

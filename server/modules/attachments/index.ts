@@ -1,6 +1,6 @@
 export { contentPath, writePart } from './disk';
 export { makeMessageFilesInternal, removeMessageFiles } from './messageFiles';
-export type { FileRule } from './parent';
+export type { FileRule, Parent } from './parent';
 export { listAttachments } from './queries';
 export { addAttachment } from './service';
 export { finishContent, reserveStorage } from './store';

@@ -15,8 +15,8 @@ export interface Parent {
   touch(change: Change, file: { internal: boolean }): void;
   /** Throws unless the user may add or remove a file now. */
   requireEditable(): void;
-  /** Posts the message that a public file joins when it is added by itself, so that people hear of it. Gives its id. */
-  postMessage?(change: UserChange, body: string): Promise<string>;
+  /** Posts the message that a file joins when it comes without words, so that people hear of it. Gives its id. */
+  postMessage?(change: UserChange, message: { id?: string; body: string; internal: boolean }): Promise<string>;
   /** Finds a message that the user wrote on this record. */
   findOwnMessage(messageId: string): Promise<{ internal: boolean } | undefined>;
 }
@@ -26,6 +26,8 @@ export interface FileRule {
   access: Access;
   /** Gives nothing when the record is absent or not the user's to see. */
   find(reading: Reading, id: string): Promise<Parent | undefined>;
+  /** Takes the place of `find` for an upload, where a record also takes files from someone who no longer sees it. */
+  findToAddTo?(change: UserChange, id: string): Promise<Parent | undefined>;
 }
 
 export type FileRules = Record<AttachmentParentType, FileRule>;

@@ -4,7 +4,7 @@ import { found, Problem } from '../../platform/problem';
 import type { FileRule, FileRules } from './parent';
 import { findAttachment } from './queries';
 
-export async function findParent(reading: Reading, rule: FileRule, parentId: string) {
+async function findParent(reading: Reading, rule: FileRule, parentId: string) {
   requireAccess(reading.actor, rule.access);
   return rule.find(reading, parentId);
 }

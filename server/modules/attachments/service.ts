@@ -1,5 +1,6 @@
-import { MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
+import { FILE_MESSAGE, MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
 import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
+import { requireAccess } from '../../platform/actor';
 import type { UserChange } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
@@ -7,8 +8,8 @@ import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { eraseLater } from './erasing';
 import { claimLoose } from './looseFiles';
-import type { FileRule, FileRules } from './parent';
-import { findParent, visibleAttachment } from './policy';
+import type { FileRule, FileRules, Parent } from './parent';
+import { visibleAttachment } from './policy';
 import type { StoredContent } from './store';
 
 async function requireRoom(db: Db, parentId: string, messageId: string): Promise<void> {
@@ -23,6 +24,19 @@ async function requireRoom(db: Db, parentId: string, messageId: string): Promise
   throw new Problem(400, 'too_many_files', detail, { file: detail });
 }
 
+/** The message that a file joins. One without words is posted only now, so that it never speaks of a missing file. */
+async function messageFor(change: UserChange, parent: Parent, { parentId, messageId: id, postAs }: UploadFields) {
+  if (postAs && !id) throw Problem.invalid('messageId', 'Give the message to be posted an id.');
+  const own = id ? await parent.findOwnMessage(id) : undefined;
+  const internal = id ? postAs === 'note' || Boolean(own?.internal) : parent.seesInternal;
+  if ((id && !own && !postAs) || (internal && !parent.seesInternal)) {
+    throw Problem.invalid('messageId', 'Name a message that you wrote on this record.');
+  }
+  if (id) await requireRoom(change.db, parentId, id);
+  if (own || (internal && !id)) return { id, internal };
+  return { id: await parent.postMessage?.(change, { id, body: FILE_MESSAGE, internal }), internal };
+}
+
 /** Records an attachment whose bytes are on disk already. */
 export async function addAttachment(
   change: UserChange,
@@ -31,15 +45,14 @@ export async function addAttachment(
   content: StoredContent,
 ): Promise<string> {
   const { db, actor, workspaceId, now } = change;
-  const { id = newId(), parentType, parentId, messageId } = fields;
-  const parent = found(await findParent(change, rule, parentId), 'Record');
+  const { id = newId(), parentType, parentId } = fields;
+  requireAccess(actor, rule.access);
+  const parent = found(
+    await (rule.findToAddTo ? rule.findToAddTo(change, parentId) : rule.find(change, parentId)),
+    'Record',
+  );
   parent.requireEditable();
-  const message = messageId ? await parent.findOwnMessage(messageId) : { internal: parent.seesInternal };
-  if (!message || (message.internal && !parent.seesInternal)) {
-    throw Problem.invalid('messageId', 'Name a message that you wrote on this record.');
-  }
-  if (messageId) await requireRoom(db, parentId, messageId);
-  const joinedId = messageId ?? (message.internal ? undefined : await parent.postMessage?.(change, 'Added a file.'));
+  const message = await messageFor(change, parent, fields);
 
   await claimLoose(db, content.storageKey);
   await db
@@ -50,7 +63,7 @@ export async function addAttachment(
       workspaceId,
       parentType,
       parentId,
-      messageId: joinedId,
+      messageId: message.id,
       internal: flag(message.internal),
       uploadedBy: actor.id,
       createdAt: now,

@@ -33,7 +33,10 @@ beforeAll(async () => {
   admin = desk.as('admin');
   await worked({ subject: '=1+1', location: 'Room 12' }, { ago: 2 * DAY, minutes: 30, hours: 2 });
   await worked({ subject: '-projector dead', location: 'room 12' }, { ago: 3 * DAY, minutes: 15, hours: 5 });
-  await worked({ subject: 'Long ago', priority: 'low' }, { ago: 60 * DAY, minutes: 100, hours: 48 });
+  const old = await worked({ subject: 'Long ago', priority: 'low' }, { ago: 60 * DAY, minutes: 100, hours: 48 });
+  // These minutes arrive today, and count in none of the last 30 days.
+  const startedAt = new Date(Date.now() - 59 * DAY * 60_000).toISOString();
+  await desk.act('technician', 0, (change) => logTime(change, old, { minutes: 7, startedAt }));
   await desk.as('requester').post('/tickets', { subject: 'Leak', kind: 'facilities' });
   await desk
     .as('requester')

@@ -53,11 +53,15 @@ function measured({ db, dialect, actor }: Reading, { measure, groupBy, period }:
     case 'tickets':
       return tickets.where('createdAt', '>=', since).select([key, count]).groupBy(group);
     case 'minutes':
-      return tickets
-        .innerJoin('timeEntries', 'timeEntries.ticketId', 'tickets.id')
-        .where('timeEntries.createdAt', '>=', since)
-        .select([key, sql<number>`sum(minutes)`.as('figure')])
-        .groupBy(group);
+      return (
+        tickets
+          .innerJoin('timeEntries', 'timeEntries.ticketId', 'tickets.id')
+          .where('timeEntries.createdAt', '>=', since)
+          // Work counts from when it was done, which is never after it arrived.
+          .where((eb) => eb(eb.fn.coalesce('startedAt', 'timeEntries.createdAt'), '>=', since))
+          .select([key, sql<number>`sum(minutes)`.as('figure')])
+          .groupBy(group)
+      );
     case 'hoursToResolve':
       return tickets
         .where('resolvedAt', '>=', since)

@@ -29,10 +29,13 @@ export async function readComment(reading: Reading, requestId: string, id: strin
 }
 
 export async function addComment(change: UserChange, requestId: string, { id = newId(), body }: NewComment) {
-  const { db, actor } = change;
+  const { db, actor, writtenAt } = change;
   const request = found(await findVisibleRequest(change, requestId), 'Request');
   const createdAt = await nextThreadTime(change, requestId);
-  await db.insertInto('requestComments').values({ id, requestId, authorId: actor.id, body, createdAt }).execute();
+  await db
+    .insertInto('requestComments')
+    .values({ id, requestId, authorId: actor.id, body, writtenAt, createdAt })
+    .execute();
   touchRequest(change, requestId);
   await emit(change, 'request.commented', { request, commentId: id, deciderIds: askedIdsOf(request) });
   return id;

@@ -20,7 +20,7 @@ export const requestFileRule: FileRule = {
       moderates: can(actor, 'requests.oversee'),
       touch: (change) => touchRequest(change, id),
       requireEditable: noop,
-      postMessage: (change, body) => addComment(change, id, { body }),
+      postMessage: (change, message) => addComment(change, id, message),
       async findOwnMessage(messageId) {
         if (messageId === id) return request.requesterId === actor.id ? { internal: false } : undefined;
         const comment = await db

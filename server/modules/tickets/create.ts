@@ -17,6 +17,7 @@ type Optional =
   | 'id'
   | 'number'
   | 'openedById'
+  | 'writtenAt'
   | 'assetId'
   | 'personId'
   | 'location'
@@ -79,6 +80,7 @@ export async function createTicket(change: UserChange, { kind, ...input }: NewTi
     ...input,
     queueId: queue.id,
     openedById: change.actor.id,
+    writtenAt: change.writtenAt,
     requesterId,
     assetId: givenOrEarlier('assetId'),
     personId: givenOrEarlier('personId'),

@@ -67,6 +67,7 @@ const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: st
   selectTickets(db, rights)
     .leftJoin('users as opener', 'opener.id', 'tickets.openedById')
     .select(['requester.personId as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
+    .select('tickets.writtenAt')
     .where('tickets.id', '=', id)
     .where(visibleTickets(rights)),
 );

@@ -10,6 +10,7 @@ export { changeField } from './fieldChanges';
 export { ticketFileRule } from './files';
 export { countTickets } from './list';
 export { postMessage } from './messages';
+export { ticketToTime } from './movedAway';
 export {
   findVisibleTicket,
   refuseIfClosed,

@@ -6,7 +6,8 @@ import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { afterReopening } from './status';
 import { setField } from './history';
-import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
+import { findTicketToAddTo } from './movedAway';
+import { refuseIfClosed, type SeenTicket } from './policy';
 import type { TicketRow } from './schema';
 import { insertMessageRow, updateTicketRow } from './store';
 import { nextThreadTime } from './threadOrder';
@@ -26,8 +27,8 @@ async function afterPublicReply(change: UserChange, ticket: SeenTicket): Promise
 }
 
 export async function postMessage(change: UserChange, ticketId: string, { id = newId(), body, internal }: NewMessage) {
-  const { actor } = change;
-  const before = found(await findVisibleTicket(change, ticketId), 'Ticket');
+  const { actor, writtenAt } = change;
+  const before = found(await findTicketToAddTo(change, ticketId, { internal }), 'Ticket');
   if (internal && !before.canWork) throw Problem.forbidden();
   refuseIfClosed(before);
   // Files that name the ticket's own id as their message belong to its description, and are public.
@@ -42,6 +43,7 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
     body,
     internal: flag(internal),
     replyVersion,
+    writtenAt,
     createdAt,
   });
   touchTicket(change, before, { internal });

@@ -88,10 +88,13 @@ export function refuseIfClosed(ticket: TicketRow): void {
     throw Problem.conflict('ticket_closed', 'This ticket is closed. Open a follow-up instead.');
 }
 
-/** The ticket, for a write that only those who work it may make. */
-export async function ticketToWork(reading: Reading, id: string): Promise<SeenTicket> {
-  const ticket = found(await findVisibleTicket(reading, id), 'Ticket');
+/** Guards a write that only those who work the ticket may make. */
+export function requireWorkable(seen: SeenTicket | undefined): SeenTicket {
+  const ticket = found(seen, 'Ticket');
   if (!ticket.canWork) throw Problem.forbidden();
   refuseIfClosed(ticket);
   return ticket;
 }
+
+export const ticketToWork = async (reading: Reading, id: string) =>
+  requireWorkable(await findVisibleTicket(reading, id));

@@ -8,6 +8,7 @@ export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | '
   workspaceId: string;
   /** Who wrote the description. Without one, the requester did. */
   openedById: string | null;
+  writtenAt: string | null;
   resolvedAt: string | null;
   /** A due date that someone chose, which a change of priority leaves alone. */
   dueByHand: Flag;
@@ -192,6 +193,11 @@ export const ticketMigrations: Migrations = {
     await sql`insert into meta select 'searchOutdated', 'yes' where exists (select 1 from tickets) on conflict do nothing`.execute(
       db,
     );
+  },
+  '0002_092_written_at': async ({ db, text }) => {
+    for (const table of ['tickets', 'ticketMessages']) {
+      await db.schema.alterTable(table).addColumn('writtenAt', text).execute();
+    }
   },
   '0002_091_reply_versions': async ({ db }) => {
     await db.schema.alterTable('ticketMessages').addColumn('replyVersion', 'integer').execute();

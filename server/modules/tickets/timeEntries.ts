@@ -15,7 +15,7 @@ const selectOfTicket = precompiled((db, { ticketId }: { ticketId: string }) =>
     .selectAll('timeEntries')
     .select('users.name as userName')
     .where('ticketId', '=', ticketId)
-    .orderBy('timeEntries.createdAt'),
+    .orderBy((eb) => eb.fn.coalesce('startedAt', 'timeEntries.createdAt')),
 );
 
 export const listTimeEntries = (db: Db, ticketId: string): Promise<TimeEntry[]> => selectOfTicket(db, { ticketId });

@@ -3,16 +3,23 @@ import type { UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
-import { refuseIfClosed, ticketToWork, updateTotalMinutes } from '../tickets';
+import { refuseIfClosed, ticketToTime, ticketToWork, updateTotalMinutes } from '../tickets';
 import { endTimer, ticketOfStoppedTimer } from './timers';
 
 export async function logTime(change: UserChange, ticketId: string, entry: NewTimeEntry): Promise<string> {
   const { db, actor, now } = change;
   const id = entry.id ?? newId();
-  refuseIfClosed((await ticketOfStoppedTimer(change, ticketId, id)) ?? (await ticketToWork(change, ticketId)));
+  refuseIfClosed((await ticketOfStoppedTimer(change, ticketId, id)) ?? (await ticketToTime(change, ticketId)));
   await db
     .insertInto('timeEntries')
-    .values({ ...entry, id, ticketId, userId: actor.id, createdAt: now })
+    .values({
+      ...entry,
+      id,
+      ticketId,
+      userId: actor.id,
+      startedAt: entry.startedAt ?? change.writtenAt,
+      createdAt: now,
+    })
     .execute();
   if (entry.id) await endTimer(change, entry.id);
   await updateTotalMinutes(change, ticketId);

@@ -3,7 +3,7 @@ import type { Timers } from '@schooldesk/contract/time/schemas';
 import type { Change, Reading, UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { toUser } from '../../platform/updates';
-import { ticketSeenBy, ticketToWork, workedTickets } from '../tickets';
+import { ticketSeenBy, ticketToTime, workedTickets } from '../tickets';
 
 const touchTimers = (change: Change, userId: string) => change.touch({ topic: 'timer', to: [toUser(userId)] });
 
@@ -34,7 +34,7 @@ export async function startTimer(
     const known = db.selectFrom(table).select('id').where('userId', '=', actor.id).where('id', '=', id);
     if (await known.executeTakeFirst()) return;
   }
-  await ticketToWork(change, ticketId);
+  await ticketToTime(change, ticketId);
   const startedAt = wish.startedAt && wish.startedAt < now ? wish.startedAt : now;
   await db
     .updateTable('timers')
@@ -54,6 +54,8 @@ export async function startTimer(
     .insertInto('timers')
     .values({ id, userId: actor.id, ticketId, startedAt, stoppedAt: later?.startedAt })
     .execute();
+  // The start may have waited on a device while its ticket moved away.
+  await stopStrandedTimers(change, { ticketId, userId: actor.id });
   touchTimers(change, actor.id);
 }
 

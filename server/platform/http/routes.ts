@@ -1,4 +1,4 @@
-import type { Endpoint, ParamsOf } from '@schooldesk/contract/api';
+import { type Endpoint, type ParamsOf, WRITTEN_HEADER } from '@schooldesk/contract/api';
 import type { Fields } from '@schooldesk/contract/edits';
 import { type EndpointKey, endpoints, type Received, type Sent } from '@schooldesk/contract/endpoints';
 import type { Access } from '@schooldesk/contract/permissions';
@@ -121,6 +121,18 @@ function receiptFor(
   } satisfies Receipt;
 }
 
+/** A greater age, or one below zero, comes from a clock that was set meanwhile. */
+const OLDEST_BELIEVED_SECONDS = 90 * 24 * 3600;
+
+function writtenAtOf({ headers }: FastifyRequest, now: string): string | undefined {
+  const header = headers[WRITTEN_HEADER];
+  if (header === undefined) return undefined;
+  if (!/^-?\d+$/.test(String(header))) throw Problem.invalid('Written-Seconds-Ago', 'Use a whole number.');
+  const seconds = Number(header);
+  if (seconds < 0 || seconds > OLDEST_BELIEVED_SECONDS) return now;
+  return new Date(Date.parse(now) - seconds * 1000).toISOString();
+}
+
 /** A write can succeed and yet put the record out of its author's sight. */
 function unlessHidden(error: unknown): undefined {
   if (error instanceof Problem && [403, 404].includes(error.status)) return undefined;
@@ -164,7 +176,8 @@ export function write<Key extends EndpointKey, Prepared = undefined, Outcome = v
         const present = await call.actorNow(change.db);
         requireAccess(present, access);
         const body = await edit.body({ db: change.db, actor: present });
-        return steps.apply({ ...change, actor: present }, { params, body, prepared });
+        const writtenAt = writtenAtOf(call.request, change.now);
+        return steps.apply({ ...change, actor: present, writtenAt }, { params, body, prepared });
       });
       return await visible(() => steps.answer?.({ ...call, prepared, repeated }, outcome)).catch(unlessHidden);
     } catch (error) {
