@@ -67,6 +67,13 @@ export function formatDateTime(instant: ConfigType, now: ConfigType = Date.now()
     : commonStrings.t('date.dayAndTime', { day: formatDay(instant, now), time: formatTime(instant) });
 }
 
+/** When something arrived, and when it was written if it waited on a device for over a minute. */
+export function formatWritten({ createdAt, writtenAt }: { createdAt: string; writtenAt?: string | null }): string {
+  const sent = formatDateTime(createdAt);
+  if (!writtenAt || dayjs(createdAt).diff(writtenAt) <= 60_000) return sent;
+  return commonStrings.t('date.writtenAndSent', { written: formatDateTime(writtenAt), sent });
+}
+
 /** The `YYYY-MM-DD` on the device's calendar; today by default. */
 export function toCalendarDate(date: ConfigType = Date.now()): string {
   return dayjs(date).format('YYYY-MM-DD');

@@ -1,7 +1,8 @@
 export { useDraft, type Draft } from './drafts/useDraft';
-export { useFileUri, useKeepFile } from './files/hooks';
+export { useFileUri, useKeepFile, useSaveKeptFile } from './files/hooks';
 export type { PickedFile, StoredFile } from './files/types';
 export {
+  useIsHeld,
   useOutbox,
   useParked,
   usePending,
@@ -12,7 +13,7 @@ export {
   type ItemOf,
   type UploadItem,
 } from './outbox/hooks';
-export type { NewChange, NewItem, OutboxItem, Outcome } from './outbox/types';
+export type { Hold, NewChange, NewItem, OutboxItem, Outcome } from './outbox/types';
 export { uploadOf } from './outbox/uploads';
 export { useApiPages, useApiQuery, usePrefetch, useRefresh } from './reading/hooks';
 export { mutationHook } from './reading/mutationHook';

@@ -33,6 +33,9 @@ export class OfflineError extends Error {
   }
 }
 
+/** A write went out and no answer came, even when it was repeated. */
+export class UnconfirmedError extends OfflineError {}
+
 export function hasStatus(error: unknown, ...statuses: number[]): error is ApiError {
   return error instanceof ApiError && statuses.includes(error.status);
 }

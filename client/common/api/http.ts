@@ -1,4 +1,4 @@
-import { API_HEADER, type ProblemDocument } from '@schooldesk/contract/api';
+import { API_HEADER, type ProblemDocument, WRITTEN_HEADER } from '@schooldesk/contract/api';
 import { attempt, isPlainObject, omitBy } from 'es-toolkit';
 import { ApiError, OfflineError } from './errors';
 import type { CallOptions, LooseInput } from './types';
@@ -11,6 +11,7 @@ export interface HttpRequest extends LooseInput, CallOptions {
   accessToken?: string;
   /** The tag of a copy that the caller holds. The answer is then undefined if that copy is current. */
   etag?: string;
+  writtenSecondsAgo?: number;
 }
 
 export interface RawAnswer {
@@ -31,10 +32,17 @@ export function urlOf(serverUrl: string, endpoint: string, { params, query }: Lo
   return `${serverUrl}/api${path}${search && `?${search}`}`;
 }
 
-export function headersOf({ accessToken, idempotencyKey, etag, body }: Omit<HttpRequest, 'endpoint'>) {
+export function headersOf({
+  accessToken,
+  idempotencyKey,
+  etag,
+  writtenSecondsAgo,
+  body,
+}: Omit<HttpRequest, 'endpoint'>) {
   const headers = {
     authorization: accessToken && `Bearer ${accessToken}`,
     'idempotency-key': idempotencyKey,
+    [WRITTEN_HEADER]: writtenSecondsAgo?.toString(),
     'if-none-match': etag,
     'content-type': body === undefined ? undefined : 'application/json',
   };

@@ -20,19 +20,26 @@ export const offlineStrings = defineStrings('offline', {
   waitingOnline: 'These are sent in order. Nothing is lost if you close the app.',
   sendNow: 'Send now',
   state: { waiting: 'Waiting', held: 'On hold', refused: 'Not sent', conflict: 'Conflict', unreadable: 'Unreadable' },
-  heldBy: 'Waits for “{{label}}”.',
+  heldBy: 'Waits behind “{{behind}}”, which was not sent. {{reason}}',
+  onHold: 'These go by themselves once what holds them is dealt with.',
+  notSent: '“{{label}}” was not sent. {{reason}}',
+  waitBehind_one: 'One change waits behind it.',
+  waitBehind_other: '{{count}} changes wait behind it.',
+  saved: 'Saved on this device, and not sent yet.',
   uploading: 'Uploading, {{percent}}%',
   setTo: 'Set to',
   unreadableTitle: 'A change that this version cannot read',
   unreadable: 'It is kept as it is. Update the app to send it, or copy what it holds.',
   action: {
     open: 'Open',
+    review: 'Review',
     retry: 'Retry',
     compare: 'Compare',
     copy: 'Copy',
     save: 'Save the file',
     discard: 'Discard',
     followUp: 'Move to a follow-up',
+    newTicket: 'Move to a new ticket',
   },
   edit: {
     title: 'Edit and send again',
@@ -43,6 +50,7 @@ export const offlineStrings = defineStrings('offline', {
   discard: {
     title: 'Discard this change?',
     message: 'It is removed from this device and cannot be brought back.',
+    timer: 'Timer discarded',
     inDoubt: 'If an earlier try reached the server, it stays there.',
     dependents_one: 'One change that belongs to it is discarded too.',
     dependents_other: '{{count}} changes that belong to it are discarded too.',
@@ -52,7 +60,9 @@ export const offlineStrings = defineStrings('offline', {
     message:
       'Your unsent replies, notes, time and files move to a new, linked ticket. Notes stay internal. Changes to the closed ticket’s fields are dropped.',
     confirm: 'Open follow-up',
-    subject: 'Follow-up to a closed ticket',
+    unlinked:
+      'This ticket is no longer yours to see. Your unsent replies, notes, time and files move to a new ticket in {{queue}}, where all who work that queue can read them.',
+    subject: 'Follow-up to an earlier ticket',
     label: 'Follow-up: {{subject}}',
   },
   conflict: {

@@ -66,9 +66,7 @@ export const requestStrings = defineStrings('requests', {
     offline: 'Searching for an account needs a connection. Your draft is kept.',
   },
   notice: {
-    unsent: 'Saved on this device. It is sent as soon as there is a connection.',
-    refused: 'This was not sent. {{reason}}',
-    review: 'Review',
+    unsent: 'Saved on this device. Nobody can see it until it is sent.',
     stranded: 'Nobody can decide this request at the moment. Ask an admin to add an approver.',
     selfDeciding: 'Nobody else here can decide this, so you may. It will be marked as self-approved.',
     rejected: 'Rejected: {{note}}',

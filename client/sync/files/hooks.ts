@@ -1,5 +1,7 @@
 import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useState } from 'react';
+import { saveFile } from '@/common/device/saveFile';
+import { toastFailure } from '@/common/toastFailure';
 import { useSync } from '../context';
 import { keepFile } from './keptFiles';
 import type { PickedFile, StoredFile } from './types';
@@ -9,6 +11,16 @@ import { fileVault } from './vault';
 export function useKeepFile(): (picked: PickedFile) => Promise<StoredFile> {
   const { scope } = useSync();
   return useCallback((picked) => keepFile(scope, picked), [scope]);
+}
+
+/** Hands a kept file back to its user, as a download or through the share sheet. */
+export function useSaveKeptFile(): (file: StoredFile) => Promise<void> {
+  const { scope } = useSync();
+  return (file) =>
+    fileVault
+      .read(scope, file)
+      .then((bytes) => saveFile({ ...file, content: new Uint8Array(bytes) }))
+      .catch(toastFailure);
 }
 
 /** An address that shows a kept file, once it has been read. */

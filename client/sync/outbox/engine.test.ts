@@ -228,3 +228,35 @@ test('order follows position when the clock is set back between two starts', asy
   await first.outbox.enqueue(note('a'));
   expect((await open({ storage: first.storage })).states()).toEqual(['z waiting', 'a waiting']);
 });
+
+const holdsIn = (outbox) => Object.fromEntries(outbox.state.getState().items.map(({ id, hold }) => [id, hold]));
+
+test('what waits behind a refused change names it and its reason, until that is given up', async () => {
+  const { outbox, answer } = await open();
+  await outbox.enqueue(
+    note('first'),
+    uploadOf(photo(), { parentType: 'ticket', parentId: 'ticket', messageId: 'first' }),
+  );
+  await answer('first', refusal(400));
+  const { outcomes } = await outbox.enqueue(note('second'));
+  const hold = { behind: 'first', reason: 'No.' };
+  expect(await outcomes).toEqual([{ state: 'waiting', hold }]);
+  expect(holdsIn(outbox)).toEqual({ photo: hold, second: hold });
+  await outbox.discard('first');
+  expect(holdsIn(outbox)).toEqual({});
+});
+
+test('a limit holds back its kind with the reason, lets other kinds go, and is tried until it lifts', async () => {
+  const { outbox, answer, sent, states } = await open();
+  const { outcomes } = await outbox.enqueue(newTicket);
+  await answer('ticket', refusal(429, 'user_limit'));
+  const hold = { reason: 'No.' };
+  expect(await outcomes).toEqual([{ state: 'waiting', hold }]);
+  await outbox.enqueue({ ...newTicket, key: 'next', lane: 'next', body: { id: 'next' } }, note('reply', 'other'));
+  expect(await sent()).toEqual(['ticket', 'reply']);
+  expect(holdsIn(outbox)).toEqual({ ticket: hold, next: hold });
+
+  outbox.wake();
+  for (const id of ['ticket', 'next', 'reply']) await answer(id, {});
+  expect(states()).toEqual([]);
+});

@@ -1,11 +1,11 @@
 import { attemptAsync, isEqual, noop, omit, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { isRefusal } from '../../common/api/errors';
+import { hasStatus, isRefusal } from '../../common/api/errors';
 import { isFieldChange, refusalOf, withSeenVersion } from './fieldChanges';
-import { dependsOn, laneOf, sendable } from './lanes';
+import { dependsOn, holdsOf, laneOf, sendable } from './lanes';
 import { Ledger, outboxPrefix } from './ledger';
 import { renewed, withFollowers } from './renewal';
-import type { NewItem, OutboxDependencies, OutboxItem, OutboxState, Outcome, StoredItem } from './types';
+import type { Hold, NewItem, OutboxDependencies, OutboxItem, OutboxState, Outcome, StoredItem } from './types';
 
 const AT_ONCE = { changes: 4, uploads: 2 };
 const BACKOFF_MS = { first: 500, cap: 30_000 };
@@ -20,8 +20,9 @@ export class Outbox {
   private readonly ledger: Ledger;
   /** By lane. */
   private readonly flights = new Map<string, { item: StoredItem; controller: AbortController }>();
-  /** By item. `cancel` is there while the item waits out its backoff. */
-  private readonly failures = new Map<string, { count: number; cancel?: () => void }>();
+  /** By item. `cancel` is there while the item waits out its backoff, and `limit` if a limit held it back. */
+  private readonly failures = new Map<string, { count: number; limit?: string; cancel?: () => void }>();
+  private holds = new Map<string, Hold>();
   private readonly delivered = new Map<string, StoredItem>();
   private readonly waiters = new Map<string, ((outcome: Outcome) => void)[]>();
   private readonly views = new WeakMap<StoredItem, OutboxItem>();
@@ -129,7 +130,7 @@ export class Outbox {
       format: 1,
       id: input.key,
       position: (ahead.at(-1)?.position ?? 0) + 1,
-      createdAt: new Date(clock.now()).toISOString(),
+      createdAt: input.createdAt ?? new Date(clock.now()).toISOString(),
     } as StoredItem;
 
     const twin = ahead.find(({ id }) => id === item.id);
@@ -146,11 +147,23 @@ export class Outbox {
     return sortBy([...delivered, ...this.ledger.items], ['position']);
   }
 
+  /** The server's reason, for each endpoint on which the user has reached a limit. */
+  private limits(): Map<string, string> {
+    const limits = new Map<string, string>();
+    for (const [id, { limit }] of this.failures) {
+      const item = this.ledger.find(id);
+      if (limit && item && !item.refusal) limits.set(item.endpoint, limit);
+    }
+    return limits;
+  }
+
   private publish(): void {
+    this.holds = holdsOf(this.ledger.items, this.limits());
     const items = this.listed().map((item) => {
       const state = item.refusal ? 'parked' : this.ledger.find(item.id) ? 'waiting' : 'sent';
       const view = this.views.get(item);
-      const next: OutboxItem = view?.state === state ? view : { ...item, state };
+      const hold = this.holds.get(item.id);
+      const next: OutboxItem = view?.state === state && isEqual(view.hold, hold) ? view : { ...item, state, hold };
       this.views.set(item, next);
       return next;
     });
@@ -161,7 +174,13 @@ export class Outbox {
   private advance(): void {
     const { items, unreadable } = this.ledger;
     const open = this.running && this.dependencies.reachable();
-    const heads = open ? sendable(items, unreadable).filter(({ id }) => !this.failures.get(id)?.cancel) : [];
+    const limits = this.limits();
+    const isDue = ({ id, endpoint }: StoredItem) => {
+      const failure = this.failures.get(id);
+      // The item that met a limit keeps trying for all of its kind.
+      return failure ? !failure.cancel : !limits.has(endpoint);
+    };
+    const heads = open ? sendable(items, unreadable).filter(isDue) : [];
     for (const head of heads) {
       const alike = [...this.flights.values()].filter(({ item }) => !item.file === !head.file);
       if (this.flights.has(laneOf(head)) || alike.length >= AT_ONCE[head.file ? 'uploads' : 'changes']) continue;
@@ -174,7 +193,8 @@ export class Outbox {
       if (!item) continue;
       const awaited = item.file ? items.filter((other) => dependsOn(item, other)) : [];
       if (item.refusal) this.tell(id, { state: 'parked', refusal: item.refusal });
-      else if (![item, ...awaited].some((each) => moving.has(laneOf(each)))) this.tell(id, { state: 'waiting' });
+      else if (![item, ...awaited].some((each) => moving.has(laneOf(each))))
+        this.tell(id, { state: 'waiting', hold: this.holds.get(id) });
     }
   }
 
@@ -187,8 +207,8 @@ export class Outbox {
       );
       if (item && this.running) await this.deliver(item, controller.signal);
       this.failures.delete(head.id);
-    } catch {
-      if (this.running && this.ledger.find(head.id)) this.backOff(head.id);
+    } catch (error) {
+      if (this.running && this.ledger.find(head.id)) this.backOff(head.id, error);
     } finally {
       this.flights.delete(laneOf(head));
       if (head.file) this.state.setState(({ progress }) => ({ progress: omit(progress, [head.id]) }));
@@ -226,13 +246,15 @@ export class Outbox {
       });
   }
 
-  private backOff(id: string): void {
+  private backOff(id: string, error: unknown): void {
+    const limit = hasStatus(error, 429) && error.code === 'user_limit' ? error.detail : undefined;
     const count = (this.failures.get(id)?.count ?? 0) + 1;
     const cancel = this.dependencies.clock.after(Math.min(BACKOFF_MS.cap, BACKOFF_MS.first * 2 ** (count - 1)), () => {
-      this.failures.set(id, { count });
+      this.failures.set(id, { count, limit });
       this.advance();
     });
-    this.failures.set(id, { count, cancel });
+    this.failures.set(id, { count, limit, cancel });
+    this.publish();
   }
 
   private outcomeOf(id: string): Promise<Outcome> {

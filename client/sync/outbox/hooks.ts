@@ -41,6 +41,12 @@ export function useUploads(recordId?: string): UploadItem[] {
   return useItems(recordId, (item) => item.file !== undefined);
 }
 
+/** Whether a refusal or a limit holds up this item, or the one that makes this message or entry. */
+export function useIsHeld(id: string): boolean {
+  const names = ({ id: itemId, body }: OutboxItem) => [itemId, body?.id, body?.postAs && body.messageId];
+  return useStore(useSync().shownOutbox, ({ items }) => items.some((item) => item.hold && names(item).includes(id)));
+}
+
 /** From 0 to 1 while the upload is under way. */
 export function useUploadProgress(itemId: string): number | undefined {
   return useStore(useSync().shownOutbox, ({ progress }) => progress[itemId]);

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import type { StoredItem, UnreadableItem } from './types';
+import type { Hold, StoredItem, UnreadableItem } from './types';
 
 /** An upload has a lane of its own, so that it delays nothing. */
 export const laneOf = (item: StoredItem) => (item.file ? `upload:${item.id}` : item.lane);
@@ -18,4 +18,22 @@ export function sendable(items: readonly StoredItem[], unreadable: readonly Unre
       !unreadable.some(({ lane }) => lane === laneOf(head)) &&
       !(head.file && items.some((other) => dependsOn(head, other))),
   );
+}
+
+/** What holds each waiting item up, by its id. `limits` has the reason for each endpoint that the server holds back. */
+export function holdsOf(items: readonly StoredItem[], limits: ReadonlyMap<string, string>): Map<string, Hold> {
+  const holds = new Map<string, Hold>();
+  const ofLane = new Map<unknown, Hold>();
+  const ofMade = new Map<unknown, Hold>();
+  for (const { id, lane, endpoint, body, file, label, refusal } of items) {
+    const ahead = file ? (ofMade.get(lane) ?? ofMade.get(body?.messageId)) : ofLane.get(lane);
+    const limit = limits.get(endpoint);
+    const hold = ahead ?? (refusal ? { reason: refusal.detail, behind: label } : limit && { reason: limit });
+    if (!hold) continue;
+    if (!refusal) holds.set(id, hold);
+    if (file) continue;
+    ofLane.set(lane, hold);
+    if (body?.id) ofMade.set(body.id, hold);
+  }
+  return holds;
 }

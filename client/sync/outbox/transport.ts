@@ -10,6 +10,8 @@ import type { Sending, StoredItem } from './types';
 /** A large file on a weak signal may take any time, so only an upload that stands still is given up. */
 const STALLED_AFTER_MS = 45_000;
 
+const ageOf = ({ createdAt }: StoredItem) => Math.round((Date.now() - Date.parse(createdAt)) / 1000);
+
 async function upload(scope: string, item: StoredItem, file: StoredFile, accessToken: string, sending: Sending) {
   const controller = new AbortController();
   const abort = () => controller.abort();
@@ -20,7 +22,7 @@ async function upload(scope: string, item: StoredItem, file: StoredFile, accessT
   const answer = await fileVault
     .upload(scope, file, {
       url: urlOf(serverUrl(), item.endpoint, item),
-      headers: headersOf({ accessToken, idempotencyKey: item.key }),
+      headers: headersOf({ accessToken, idempotencyKey: item.key, writtenSecondsAgo: ageOf(item) }),
       fields: mapValues(omitBy(item.body ?? {}, isNil), String),
       signal: controller.signal,
       onProgress(fraction) {
@@ -43,8 +45,10 @@ async function upload(scope: string, item: StoredItem, file: StoredFile, accessT
 export function transportOf(scope: string) {
   return async (item: StoredItem, sending: Sending): Promise<unknown> => {
     const { endpoint, params, body, key, file } = item;
-    if (!file)
-      return untilOffline(call({ endpoint, params, body, idempotencyKey: key, signal: sending.signal }, scope));
+    if (!file) {
+      const request = { endpoint, params, body, idempotencyKey: key, writtenSecondsAgo: ageOf(item) };
+      return untilOffline(call({ ...request, signal: sending.signal }, scope));
+    }
     if (!(await fileVault.list(scope)).includes(file.id)) {
       throw new ApiError({ status: 410, code: 'file_missing', detail: 'This file is no longer on the device.' });
     }

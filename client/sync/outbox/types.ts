@@ -20,6 +20,8 @@ interface Envelope extends Description {
   key: string;
   /** The id of the record. Its changes are sent one at a time, in order. */
   lane: string;
+  /** When it was written, by the device's clock. Left out, that is now. */
+  createdAt?: string;
   topic?: unknown;
 }
 
@@ -59,7 +61,6 @@ export interface StoredItem extends Envelope {
   /** The first key. It names the item for life, while `key` is renewed after a refusal. */
   id: string;
   position: number;
-  /** By the device's clock, for display only. */
   createdAt: string;
   endpoint: string;
   params?: Record<string, string>;
@@ -76,7 +77,15 @@ export interface UnreadableItem {
 
 /** A `sent` item has been delivered, and stays listed until fresh data shows it. */
 export type ItemState = 'waiting' | 'sent' | 'parked';
-export type OutboxItem = StoredItem & { state: ItemState };
+export type OutboxItem = StoredItem & { state: ItemState; hold?: Hold };
+
+/** Why a waiting item does not go although the server can be reached. */
+export interface Hold {
+  /** In the server's words. */
+  reason: string;
+  /** The label of the refused change that it waits behind. Without one, its user has reached a limit. */
+  behind?: string;
+}
 
 export interface OutboxState {
   /** In the order in which they were made. */
@@ -88,7 +97,10 @@ export interface OutboxState {
 
 /** `waiting` means that it cannot go now and will go later. */
 export type Outcome =
-  { state: 'sent'; answer: unknown } | { state: 'parked'; refusal: Refusal } | { state: 'waiting' | 'discarded' };
+  | { state: 'sent'; answer: unknown }
+  | { state: 'parked'; refusal: Refusal }
+  | { state: 'waiting'; hold?: Hold }
+  | { state: 'discarded' };
 
 export interface Sending {
   signal: AbortSignal;

@@ -5,6 +5,9 @@ import { isRefusal } from '@/common/api/errors';
 import type { Answer, Input, LooseInput, WriteKey } from '@/common/api/types';
 import { newId } from '@/common/storage/ids';
 import { useSync } from '../context';
+import { untilAnswered } from './untilAnswered';
+
+const REPEAT_AFTER_MS = [200, 1500];
 
 interface MutationOptions<Key extends WriteKey> {
   timeoutMs?: number;
@@ -31,7 +34,9 @@ export function useApiMutation<Key extends WriteKey>(endpoint: Key, options: Mut
       const idempotencyKey = keysInDoubt.current.get(payload) ?? newId();
       keysInDoubt.current = new Map([[payload, idempotencyKey]]);
       try {
-        const answer = await call({ endpoint, params, query, body, idempotencyKey, timeoutMs }, scope);
+        const send = () => call({ endpoint, params, query, body, idempotencyKey, timeoutMs }, scope);
+        // Work that is known to take long is not started again unasked.
+        const answer = await untilAnswered(send, timeoutMs ? [] : REPEAT_AFTER_MS);
         keysInDoubt.current.delete(payload);
         const refreshed = sync.showOwnWrite();
         // A screen that shows a deleted record must be free to leave before its refetch finds nothing.

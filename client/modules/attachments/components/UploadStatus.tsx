@@ -5,6 +5,7 @@ import { makeStyles } from '@/common/theme';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
+import { holdText } from '@/modules/offline/services/wording';
 import { type UploadItem, useOutbox, useUploadProgress } from '@/sync';
 
 export function UploadStatus({ upload }: { upload: UploadItem }) {
@@ -24,7 +25,11 @@ export function UploadStatus({ upload }: { upload: UploadItem }) {
   return (
     <>
       <Text variant="caption" color="secondary">
-        {fraction === undefined ? t('upload.waiting') : t('upload.running', { percent })}
+        {fraction === undefined
+          ? upload.hold
+            ? holdText(upload.hold)
+            : t('upload.waiting')
+          : t('upload.running', { percent })}
       </Text>
       {fraction !== undefined && (
         <View

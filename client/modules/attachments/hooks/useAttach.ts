@@ -1,4 +1,5 @@
 import { type AttachmentParentType, MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
+import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
 import { useState } from 'react';
 import { type Draft, type NewItem, type StoredFile, uploadOf } from '@/sync';
 import { type FileIntake, useFileIntake } from './useFileIntake';
@@ -28,11 +29,13 @@ interface Destination {
   parentType: AttachmentParentType;
   /** Left out when the draft becomes the record itself. */
   parentId?: string;
+  /** For a draft without words, whose files bring their own message. */
+  postAs?: UploadFields['postAs'];
   link?: string;
 }
 
 /** The uploads to send after the message or record that the draft becomes: `draft.send(item, ...uploadsOf(…))`. */
 export function uploadsOf(draft: Pick<FileDraft, 'id' | 'files'>, destination: Destination): NewItem[] {
-  const { parentType, parentId = draft.id, link } = destination;
-  return draft.files.map((file) => uploadOf(file, { parentType, parentId, messageId: draft.id }, link));
+  const { parentType, parentId = draft.id, postAs, link } = destination;
+  return draft.files.map((file) => uploadOf(file, { parentType, parentId, messageId: draft.id, postAs }, link));
 }

@@ -21,12 +21,14 @@ export function SyncBanner() {
 
   const count = items.length + unreadable.length;
   const stuck = items.filter(({ state }) => state === 'parked').length + unreadable.length;
+  const limit = items.find(({ hold }) => hold && !hold.behind)?.hold?.reason;
   const action =
     count > 0 ? { label: t('banner.unsent', { count }), onPress: () => navigation.navigate('Unsent') } : undefined;
   const strip = { strip: true, action, testID: 'sync-banner' };
 
   if (!online) return <Banner {...strip} icon="cloud-offline-outline" message={t('banner.offline')} />;
   if (stuck > 0) return <Banner {...strip} tone="red" message={t('banner.stuck', { count: stuck })} />;
+  if (limit) return <Banner {...strip} icon="hourglass-outline" message={limit} />;
   if (!reload)
     return slow ? <Banner {...strip} tone="blue" icon="cloud-upload-outline" message={t('banner.slow')} /> : null;
   return (

@@ -6,12 +6,14 @@ import { makeStyles, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { offlineStrings } from '@/i18n/en/offline';
+import { useWorkedQueues } from '@/modules/queues/services/api';
 import { useTicketRecord } from '@/modules/tickets/services/api';
-import { useUploadProgress, type OutboxItem } from '@/sync';
+import { useSaveKeptFile, useUploadProgress, type OutboxItem } from '@/sync';
 import { editableOf } from '@/sync/outbox/renewal';
 import type { UnreadableItem } from '@/sync/outbox/types';
 import { useUnsentActions } from '../hooks/useUnsentActions';
-import { isChoice, isConflict, isHopeless, isOnClosedTicket } from '../services/items';
+import { isChoice, isConflict, isHopeless, isOnClosedTicket, isOnLostTicket } from '../services/items';
+import { holdText } from '../services/wording';
 import { ConflictSheet } from './ConflictSheet';
 import { EditSheet } from './EditSheet';
 import { FieldValue } from './FieldValue';
@@ -61,19 +63,35 @@ function FollowUpButton({ ticketId }: { ticketId: string }) {
     <Button
       compact
       label={t('action.followUp')}
-      onPress={() => actions.moveToFollowUp(ticketId, closed.data?.subject)}
+      onPress={() => actions.moveToFollowUp(ticketId, { subject: closed.data?.subject })}
     />
   );
 }
 
-export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: OutboxItem }) {
+function NewTicketButton({ ticketId }: { ticketId: string }) {
+  const { t } = useTranslation(offlineStrings);
+  const actions = useUnsentActions();
+  const queue = useWorkedQueues().data?.items[0];
+  if (!queue) return null;
+  return (
+    <Button
+      compact
+      variant="tinted"
+      label={t('action.newTicket')}
+      onPress={() => actions.moveToFollowUp(ticketId, { queue })}
+    />
+  );
+}
+
+export function UnsentCard({ item }: { item: OutboxItem }) {
   const { t } = useTranslation(offlineStrings);
   const { t: common } = useTranslation(commonStrings);
   const actions = useUnsentActions();
+  const saveFile = useSaveKeptFile();
   const progress = useUploadProgress(item.id);
   const [sheet, setSheet] = useState<'edit' | 'conflict'>();
-  const { text, link, file, refusal } = item;
-  const state = isConflict(item) ? 'conflict' : refusal ? 'refused' : holder ? 'held' : 'waiting';
+  const { text, link, file, refusal, hold } = item;
+  const state = isConflict(item) ? 'conflict' : refusal ? 'refused' : hold ? 'held' : 'waiting';
   const canRetry = state === 'refused' && !isHopeless(item);
   const details = [
     formatDateTime(item.createdAt),
@@ -100,22 +118,23 @@ export function UnsentCard({ item, holder }: { item: OutboxItem; holder?: Outbox
           {refusal.detail}
         </Text>
       )}
-      {holder && (
+      {hold && (
         <Text variant="bodySmall" color="secondary">
-          {t('heldBy', { label: holder.label })}
+          {holdText(hold)}
         </Text>
       )}
       <Inline wrap>
         {state === 'conflict' && <Button compact label={t('action.compare')} onPress={() => setSheet('conflict')} />}
         {isOnClosedTicket(item) && <FollowUpButton ticketId={item.lane} />}
         {canRetry && <Button compact label={t('action.retry')} onPress={() => actions.retry(item)} />}
+        {isOnLostTicket(item) && <NewTicketButton ticketId={item.lane} />}
         {canRetry && editableOf(item) && (
           <Button compact variant="tinted" label={common('edit')} onPress={() => setSheet('edit')} />
         )}
         <Tools
           text={text}
           onOpen={link ? () => actions.open(link) : undefined}
-          onSave={file && (() => actions.save(file))}
+          onSave={file && (() => saveFile(file))}
           onDiscard={() => actions.discard(item)}
         />
       </Inline>

@@ -1,13 +1,12 @@
 import { useLinkTo } from '@react-navigation/native';
 import { confirm, toast } from '@/common/components';
-import { saveFile } from '@/common/device/saveFile';
 import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
 import { useTranslation } from '@/i18n';
 import { offlineStrings } from '@/i18n/en/offline';
-import type { OutboxItem, StoredFile } from '@/sync';
-import { useSync } from '@/sync/context';
-import { fileVault } from '@/sync/files/vault';
+import type { Named } from '@/modules/tickets/services/changes';
+import { timerEndsFor } from '@/modules/time/services/timers';
+import { type OutboxItem, useOutbox } from '@/sync';
 import { followUpItems } from '../services/followUp';
 import { dependentsOf } from '../services/items';
 
@@ -34,7 +33,7 @@ function confirmDiscard(...sentences: (string | false)[]): Promise<boolean> {
 
 export function useUnsentActions() {
   const { t } = useTranslation(offlineStrings);
-  const { scope, outbox } = useSync();
+  const outbox = useOutbox();
   const linkTo = useLinkTo();
   const unsent = () => outbox.state.getState().items.filter(({ state }) => state !== 'sent');
 
@@ -43,8 +42,6 @@ export function useUnsentActions() {
     retry: (item: OutboxItem, text?: string) => reported(() => outbox.retry(item.id, text)),
     keepServerVersion: (item: OutboxItem) =>
       reported(() => outbox.discard(item.id, ...dependentsOf(item, unsent()).map(({ id }) => id))),
-    save: (file: StoredFile) =>
-      reported(async () => saveFile({ ...file, content: new Uint8Array(await fileVault.read(scope, file)) })),
 
     async discard(item: OutboxItem) {
       const dependents = dependentsOf(item, unsent());
@@ -55,19 +52,28 @@ export function useUnsentActions() {
       // The item may have been sent while the user was confirming. Its dependent items can then still be sent, so they
       // are kept.
       if (!confirmed || !unsent().some(({ id }) => id === item.id)) return;
-      await reported(() => outbox.discard(item.id, ...dependents.map(({ id }) => id)));
+      await reported(async () => {
+        await outbox.enqueue(...timerEndsFor(item, t('discard.timer')));
+        await outbox.discard(item.id, ...dependents.map(({ id }) => id));
+      });
     },
 
     async discardUnreadable(id: string) {
       if (await confirmDiscard()) await reported(() => outbox.discard(id));
     },
 
-    async moveToFollowUp(closedId: string, subject = t('followUp.subject')) {
-      const question = { title: t('followUp.title'), message: t('followUp.message') };
+    /** With `queue`, the new ticket goes there and has no link, for when the user can no longer see the old one. */
+    async moveToFollowUp(
+      oldId: string,
+      { subject = t('followUp.subject'), queue }: { subject?: string; queue?: Named },
+    ) {
+      const message = queue ? t('followUp.unlinked', { queue: queue.name }) : t('followUp.message');
+      const question = { title: t('followUp.title'), message };
       if (!(await confirm({ ...question, confirmLabel: t('followUp.confirm') }))) return;
-      const stranded = unsent().filter(({ lane }) => lane === closedId);
+      const stranded = unsent().filter(({ lane }) => lane === oldId);
       if (stranded.length === 0) return;
-      const followUp = { id: newId(), closedId, subject, label: t('followUp.label', { subject }) };
+      const origin = queue ? { queueId: queue.id } : { followUpOfId: oldId };
+      const followUp = { id: newId(), origin, subject, label: t('followUp.label', { subject }) };
       await reported(async () => {
         await outbox.enqueue(...followUpItems(followUp, stranded, newId));
         await outbox.discard(...stranded.map(({ id }) => id));

@@ -5,7 +5,6 @@ import { useTranslation } from '@/i18n';
 import { offlineStrings } from '@/i18n/en/offline';
 import { useOutbox, useRefresh, useUnsent } from '@/sync';
 import { UnreadableCard, UnsentCard } from '../components/UnsentCard';
-import { holderOf } from '../services/items';
 
 export function UnsentScreen() {
   const { t } = useTranslation(offlineStrings);
@@ -37,11 +36,11 @@ export function UnsentScreen() {
       {waiting.length > 0 && (
         <Section
           title={t('waiting')}
-          description={t(online ? 'waitingOnline' : 'waitingOffline')}
+          description={t(waiting.every(({ hold }) => hold) ? 'onHold' : online ? 'waitingOnline' : 'waitingOffline')}
           action={<Button compact variant="text" label={t('sendNow')} onPress={sendNow} />}
         >
           {waiting.map((item) => (
-            <UnsentCard key={item.id} item={item} holder={parked.length > 0 ? holderOf(item, items) : undefined} />
+            <UnsentCard key={item.id} item={item} />
           ))}
         </Section>
       )}

@@ -12,7 +12,11 @@ const stranded = [
 ];
 
 test('a follow-up takes over notes as notes, with their minutes and files, and leaves field changes behind', () => {
-  const items = followUpItems({ id: 'new', closedId: 'old', subject: 'Lamp', label: 'Lamp' }, stranded, randomUUID);
+  const items = followUpItems(
+    { id: 'new', origin: { followUpOfId: 'old' }, subject: 'Lamp', label: 'Lamp' },
+    stranded,
+    randomUUID,
+  );
   expect(items.map(({ body }) => body)).toEqual([
     { id: 'new', subject: 'Lamp', followUpOfId: 'old' },
     { id: 'note', body: 'Dropped on purpose?', internal: true },

@@ -1,44 +1,51 @@
+import { memoize } from 'es-toolkit';
 import type { NewItem, OutboxItem } from '@/sync';
 
 const CARRIED = ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries', 'POST /attachments'];
 
 interface FollowUp {
   id: string;
-  closedId: string;
+  origin: { followUpOfId: string } | { queueId: string };
   subject: string;
   label: string;
 }
 
-/** A file whose message was delivered before the ticket closed goes without it, and so takes the default visibility. */
-function withoutDeliveredMessages(stranded: readonly OutboxItem[]): OutboxItem[] {
+/**
+ * A file whose message was delivered to the old ticket goes without it, and so takes the default visibility. Files that
+ * post their own message take a new id for it, as the old ticket may hold the old one.
+ */
+function withoutDeliveredMessages(stranded: readonly OutboxItem[], newId: () => string): OutboxItem[] {
   const moving = new Set(stranded.map(({ body }) => body?.id));
-  return stranded.map((item) =>
-    item.file && !moving.has(item.body?.messageId) ? { ...item, body: { ...item.body, messageId: undefined } } : item,
-  );
+  const successorOf = memoize<(messageId: unknown) => string>(() => newId());
+  return stranded.map((item) => {
+    const { file, body = {} } = item;
+    if (!file || moving.has(body.messageId)) return item;
+    return { ...item, body: { ...body, messageId: body.postAs ? successorOf(body.messageId) : undefined } };
+  });
 }
 
 /**
- * A follow-up ticket, and then the messages, time and files that its closed ticket refused. Each stays what it was, so
+ * A follow-up ticket, and then the messages, time and files that the old one refused. Each stays what it was, so
  * a note never turns into a description that the requester reads.
  */
 export function followUpItems(
-  { id, closedId, subject, label }: FollowUp,
+  { id, origin, subject, label }: FollowUp,
   stranded: readonly OutboxItem[],
   newKey: () => string,
 ): NewItem[] {
   const place = { lane: id, link: `/tickets/${id}` } as const;
-  const carried = withoutDeliveredMessages(stranded)
+  const carried = withoutDeliveredMessages(stranded, newKey)
     .filter(({ endpoint }) => CARRIED.includes(endpoint))
-    .map(({ endpoint, body, file, label, text, shown }) => {
+    .map(({ endpoint, body, file, label, text, shown, createdAt }) => {
       const target = file ? { file, body: { ...body, parentId: id } } : { params: { id }, body };
-      return { ...place, ...target, key: newKey(), endpoint, label, text, shown } as NewItem;
+      return { ...place, ...target, key: newKey(), endpoint, label, text, shown, createdAt } as NewItem;
     });
   return [
     {
       ...place,
       key: id,
       endpoint: 'POST /tickets',
-      body: { id, subject, followUpOfId: closedId },
+      body: { id, subject, ...origin },
       label,
       text: subject,
     },

@@ -1,6 +1,6 @@
 import type { OutboxItem } from '@/sync';
 import { isFieldChange, type TicketField } from '@/sync/outbox/fieldChanges';
-import { dependsOn, laneOf } from '@/sync/outbox/lanes';
+import { dependsOn } from '@/sync/outbox/lanes';
 import type { Refusal, ServerSide } from '@/sync/outbox/types';
 
 type FieldItem = OutboxItem & { body: { field: TicketField; to: string | null; bulk?: boolean } };
@@ -20,11 +20,9 @@ export const isOnClosedTicket = (item: OutboxItem) => item.refusal?.code === 'ti
 export const isHopeless = ({ refusal }: OutboxItem) =>
   ['ticket_closed', 'illegal_move', 'needs_outcome'].includes(refusal?.code ?? '');
 
-/** The parked item that keeps this one from going, if there is one. */
-export function holderOf(item: OutboxItem, all: readonly OutboxItem[]): OutboxItem | undefined {
-  const lanes = [item, ...all.filter((other) => dependsOn(item, other))].map(laneOf);
-  return all.find((other) => other.state === 'parked' && other.id !== item.id && lanes.includes(laneOf(other)));
-}
+/** Words or minutes for a ticket that is out of their author's reach. */
+export const isOnLostTicket = ({ refusal, endpoint }: OutboxItem) =>
+  refusal?.code === 'not_found' && ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries'].includes(endpoint);
 
 /** "Take and resolve" is one choice, whose two changes have ids that differ only in their field. */
 const resolvesAfter = (item: OutboxItem, take: OutboxItem) =>

@@ -6,7 +6,7 @@ export function Comment({ author, when, body }: { author: string; when: string; 
   const styles = useStyles();
   return (
     <View style={styles.comment} testID="request-comment">
-      <Inline>
+      <Inline wrap>
         <Avatar name={author} />
         <Text variant="label" weight="semibold" numberOfLines={1} style={styles.author}>
           {author}
@@ -22,5 +22,5 @@ export function Comment({ author, when, body }: { author: string; when: string; 
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   comment: { gap: space.xs, padding: space.md, borderRadius: radius.row, backgroundColor: colors.well },
-  author: { flex: 1 },
+  author: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,10 +1,9 @@
 import { newCommentInput } from '@schooldesk/contract/requests/inputs';
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { useState } from 'react';
-import { Banner, Button, Card, Section, TextField } from '@/common/components';
-import { formatDateTime } from '@/common/dates';
+import { Button, Card, Section, TextField } from '@/common/components';
+import { formatWritten } from '@/common/dates';
 import { errorMessage } from '@/common/errors';
-import { useAppNavigation } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
@@ -52,26 +51,18 @@ function Composer({ request }: { request: RequestDetail }) {
 
 export function Comments({ request }: { request: RequestDetail }) {
   const { t } = useTranslation(requestStrings);
-  const navigation = useAppNavigation();
   const { user } = useAccount();
   const { comments } = request;
-  const { pending, refused } = useUnsentComments(request);
+  const pending = useUnsentComments(request);
   return (
     <Card>
       <Section title={t('comments.title')}>
-        {comments.map(({ id, authorName, createdAt, body }) => (
-          <Comment key={id} author={authorName} when={formatDateTime(createdAt)} body={body} />
+        {comments.map(({ id, authorName, body, ...times }) => (
+          <Comment key={id} author={authorName} when={formatWritten(times)} body={body} />
         ))}
         {pending.map(({ id, body }) => (
           <Comment key={id} author={user.name} when={t('status.unsent')} body={body.body} />
         ))}
-        {refused && (
-          <Banner
-            tone="red"
-            message={t('notice.refused', { reason: refused.refusal?.detail })}
-            action={{ label: t('notice.review'), onPress: () => navigation.navigate('Unsent') }}
-          />
-        )}
         <Composer request={request} />
       </Section>
     </Card>

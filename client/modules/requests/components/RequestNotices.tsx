@@ -1,7 +1,6 @@
 import { READS_PEOPLE } from '@schooldesk/contract/people/rules';
 import { isAboutStaff, personNameOf } from '@schooldesk/contract/requests/answers';
 import { ADMINS } from '@schooldesk/contract/users/rules';
-import { useOnline } from '@/common/api/connection';
 import { Banner, Icon, Inline, Stack, Text } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
@@ -62,14 +61,8 @@ export function ConfidentialNote({ request }: { request: ShownDetail }) {
 /** Whatever the reader must know before the details. */
 export function RequestNotices({ request }: { request: ShownDetail }) {
   const { t } = useTranslation(requestStrings);
-  const navigation = useAppNavigation();
-  const online = useOnline();
   const { unsent, waitingFor } = request;
-  if (unsent?.refusal) {
-    const action = { label: t('notice.review'), onPress: () => navigation.navigate('Unsent') };
-    return <Banner tone="red" message={t('notice.refused', { reason: unsent.refusal })} action={action} />;
-  }
-  if (unsent && !online) return <Banner tone="blue" icon="time-outline" message={t('notice.unsent')} />;
+  if (unsent) return unsent.refusal ? null : <Banner tone="blue" icon="time-outline" message={t('notice.unsent')} />;
   if (waitingFor === 'nobody') return <Banner tone="red" message={t('notice.stranded')} />;
   if (waitingFor === 'requester' && request.canDecide) return <Banner tone="blue" message={t('notice.selfDeciding')} />;
   if (request.status === 'rejected')

@@ -10,6 +10,7 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { FileList } from '@/modules/attachments';
+import { RefusedNotice } from '@/modules/offline/components/RefusedNotice';
 import type { ShownDetail } from '../hooks/unsent';
 import { useRequest } from '../hooks/useRequest';
 import { deviceLabel, iconOf, requestPath, statusLook } from '../looks';
@@ -61,6 +62,7 @@ function RequestBody({ request }: { request: ShownDetail }) {
     <Stack onLayout={({ nativeEvent }) => setTwoColumns(nativeEvent.layout.width >= TWO_COLUMNS_FROM)}>
       {!wide && <Heading request={request} />}
       <ConfidentialNote request={request} />
+      <RefusedNotice recordId={id} />
       <RequestNotices request={request} />
       <View style={[styles.columns, twoColumns && styles.sideBySide]}>
         <Stack grow={twoColumns}>

@@ -1,6 +1,6 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { requestStrings } from '@/i18n/en/requests';
-import { type NewItem, useParked, usePending } from '@/sync';
+import { type NewItem, usePending } from '@/sync';
 import { requestName, requestPath } from '../looks';
 
 const ENDPOINT = 'POST /requests/:id/comments';
@@ -18,10 +18,5 @@ export function commentItem({ id, type }: RequestDetail, comment: { id: string; 
   };
 }
 
-/** The comments that are on their way, and the first that the server refused. */
-export function useUnsentComments(request: RequestDetail) {
-  const { comments } = request;
-  const pending = usePending(ENDPOINT, request.id).filter(({ body }) => !comments.some(({ id }) => id === body.id));
-  const refused = useParked(request.id).find(({ endpoint }) => endpoint === ENDPOINT);
-  return { pending, refused };
-}
+export const useUnsentComments = ({ id, comments }: RequestDetail) =>
+  usePending(ENDPOINT, id).filter(({ body }) => !comments.some((comment) => comment.id === body.id));

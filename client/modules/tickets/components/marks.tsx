@@ -2,6 +2,7 @@ import type { Priority, TicketStatus } from '@schooldesk/contract/tickets/rules'
 import { Icon, Inline, Pill, Text } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { useIsHeld } from '@/sync';
 import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../looks';
 
 export function StatusPill({ status, testID }: { status: TicketStatus; testID?: string }) {
@@ -20,14 +21,18 @@ export function PriorityMark({ priority }: { priority: Priority }) {
   );
 }
 
-/** Stands in for the time of something that the server does not have yet. */
-export function PendingMark() {
+export function PendingWords({ id }: { id: string }) {
   const { t } = useTranslation(ticketDetailStrings);
+  return t(useIsHeld(id) ? 'onHold' : 'pendingSend');
+}
+
+/** Stands in for the time of something that the server does not have yet. */
+export function PendingMark({ id }: { id: string }) {
   return (
     <Inline gap="xs">
       <Icon name="time-outline" size={14} color="secondary" />
       <Text variant="caption" color="secondary">
-        {t('pendingSend')}
+        <PendingWords id={id} />
       </Text>
     </Inline>
   );

@@ -1,7 +1,9 @@
+import { FILE_MESSAGE } from '@schooldesk/contract/attachments/rules';
 import { statusAfterAssignment, statusAfterMessage, statusMovesFrom } from '@schooldesk/contract/tickets/rules';
 import type { HistoryEntry, Ticket, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import type { TimeEntry } from '@schooldesk/contract/time/schemas';
-import type { ItemOf } from '@/sync';
+import { sortBy } from 'es-toolkit';
+import type { ItemOf, UploadItem } from '@/sync';
 
 export const TICKET_WRITES = [
   'POST /tickets',
@@ -126,6 +128,16 @@ export function overlayDetail(detail: TicketDetail, pending: readonly PendingWri
   return pending
     .filter(({ lane }) => lane === detail.id)
     .reduce<ShownDetail>((shown, write) => withWrite(shown, write, author), detail);
+}
+
+/** Adds the messages that files sent without words will post. Such a message goes when its last file is given up. */
+export function withFileMessages(pending: readonly PendingWrite[], uploads: readonly UploadItem[]): PendingWrite[] {
+  const messages = uploads.flatMap(({ body: { messageId, postAs }, ...upload }): PendingWrite[] => {
+    if (!postAs || upload.state === 'parked') return [];
+    const body = { id: messageId, body: FILE_MESSAGE, internal: postAs === 'note' };
+    return [{ ...upload, endpoint: 'POST /tickets/:id/messages', body }];
+  });
+  return sortBy([...pending, ...messages], ['position']);
 }
 
 /** A list's row as a detail that has no thread. */

@@ -25,7 +25,7 @@ function EntryLine({ entry, onCorrect }: { entry: Shown<TimeEntry>; onCorrect?: 
         <Text variant="label">{entry.userName}</Text>
         {entry.note ? <Text variant="bodySmall">{entry.note}</Text> : null}
         {entry.waiting ? (
-          <PendingMark />
+          <PendingMark id={entry.id} />
         ) : (
           <Text variant="caption" color="secondary">
             {formatDateTime(entry.startedAt ?? entry.createdAt)}

@@ -7,11 +7,12 @@ import { errorMessage } from '@/common/errors';
 import { newId } from '@/common/storage/ids';
 import { useTranslation } from '@/i18n';
 import { timeStrings } from '@/i18n/en/time';
+import { announceOutcome } from '@/modules/offline/services/wording';
 import { ticketName } from '@/modules/tickets/looks';
 import { outboxTargetOf } from '@/modules/tickets/services/changes';
 import { useOutbox } from '@/sync';
 import { showTimerPrompt, type TimedTicket } from '../services/prompts';
-import { elapsedOf, TIMER_START } from '../services/timers';
+import { elapsedOf, TIMER_START, timerDiscardItem } from '../services/timers';
 import { useOwnStart, useTimers } from './useTimers';
 
 export const ticketOf = ({ ticketId, ticketNumber }: Timer): TimedTicket => ({
@@ -47,7 +48,7 @@ export function useTimeActions() {
   /** An entry with a timer's id ends that timer. */
   async function log(ticket: TimedTicket, entry: Entry) {
     const words = { time: formatMinutes(entry.minutes), ticket: ticketName(ticket) };
-    await outbox.enqueue({
+    const { outcomes } = await outbox.enqueue({
       ...outboxTargetOf(ticket.id),
       key: entry.id,
       endpoint: 'POST /tickets/:id/time-entries',
@@ -55,19 +56,13 @@ export function useTimeActions() {
       label: t('unsent.entry', words),
       text: entry.note ?? undefined,
     });
-    toast.success(t('logged', words));
+    void outcomes.then(([outcome]) => announceOutcome(outcome, t('logged', words)));
   }
 
   async function discard(timer: Timer) {
     const refused = outbox.state.getState().items.find(({ id, refusal }) => refusal && id === `${timer.id}:start`);
     if (refused) return outbox.discard(refused.id);
-    await outbox.enqueue({
-      ...outboxTargetOf(timer.ticketId),
-      key: `${timer.id}:discard`,
-      endpoint: 'DELETE /timer/:id',
-      params: { id: timer.id },
-      label: t('unsent.discard', { ticket: ticketName(ticketOf(timer)) }),
-    });
+    await outbox.enqueue(timerDiscardItem(timer.id, t('unsent.discard', { ticket: ticketName(ticketOf(timer)) })));
   }
 
   async function startOrStop(ticket: TimedTicket) {

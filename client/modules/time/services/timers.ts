@@ -1,5 +1,5 @@
 import type { Timer, Timers } from '@schooldesk/contract/time/schemas';
-import type { OutboxItem } from '@/sync';
+import type { NewItem, OutboxItem } from '@/sync';
 
 export const TIMER_START = 'POST /tickets/:id/timer';
 export const OWN_START_DRAFT = 'timer';
@@ -13,6 +13,19 @@ function endedBy({ endpoint, body, params }: OutboxItem): unknown {
 }
 
 export const affectsTimers = (item: OutboxItem) => item.endpoint === TIMER_START || endedBy(item) !== undefined;
+
+/** It waits behind nothing: the server ignores a start that arrives after it. */
+export const timerDiscardItem = (id: string, label: string): NewItem => ({
+  key: `${id}:discard`,
+  lane: id,
+  endpoint: 'DELETE /timer/:id',
+  params: { id },
+  label,
+});
+
+/** What to send when an item is given up. Without its entry, a stopped timer would run again. */
+export const timerEndsFor = ({ endpoint, body }: OutboxItem, label: string): NewItem[] =>
+  endpoint === 'POST /tickets/:id/time-entries' && body?.startedAt ? [timerDiscardItem(String(body.id), label)] : [];
 
 const startedBy = ({ body, lane, shown }: OutboxItem): Timer => ({
   id: String(body?.id),

@@ -3,7 +3,7 @@ import { useAppNavigation } from '@/common/navigation';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import { CopyDraft } from './CopyDraft';
+import { StrandedDraft } from './StrandedDraft';
 
 /** Takes the composer's place. */
 export function ClosedFooter({ ticketId }: { ticketId: string }) {
@@ -18,7 +18,7 @@ export function ClosedFooter({ ticketId }: { ticketId: string }) {
           {t('closed')}
         </Text>
       </Inline>
-      <CopyDraft ticketId={ticketId} />
+      <StrandedDraft ticketId={ticketId} />
       <Button
         icon="return-down-forward"
         label={t('menu.followUp')}

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 import { Icon, type IconName, Inline, Stack, Text } from '@/common/components';
-import { formatDateTime } from '@/common/dates';
+import { formatDateTime, formatWritten } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
@@ -56,7 +56,7 @@ export function History({ ticket }: { ticket: ShownDetail }) {
         last
         icon="add"
         what={t('history.created')}
-        when={compact([ticket.openedByName, formatDateTime(ticket.createdAt)]).join(' · ')}
+        when={compact([ticket.openedByName, formatWritten(ticket)]).join(' · ')}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import type { TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, Inline, Pill, Text } from '@/common/components';
-import { formatDateTime } from '@/common/dates';
+import { formatWritten } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
@@ -34,7 +34,7 @@ export const Message = memo(function Message({
 }: MessageProps) {
   const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
-  const { id, ticketId, authorName, body, internal, createdAt, waiting } = message;
+  const { id, ticketId, authorName, body, internal, waiting } = message;
   return (
     <View
       role="article"
@@ -54,10 +54,10 @@ export const Message = memo(function Message({
           {internal && <Pill tone="amber" icon="lock-closed" label={t('thread.note')} style={styles.pill} />}
           <View style={styles.time}>
             {waiting ? (
-              <PendingMark />
+              <PendingMark id={id} />
             ) : (
               <Text variant="caption" color="secondary">
-                {formatDateTime(createdAt)}
+                {formatWritten(message)}
               </Text>
             )}
           </View>
@@ -95,6 +95,6 @@ const useStyles = makeStyles(({ colors, tones, space, radius }) => ({
   byline: { rowGap: space.xs },
   shrinks: { flexShrink: 1, maxWidth: '100%' },
   pill: { marginHorizontal: -space.xs },
-  time: { marginLeft: 'auto' },
+  time: { marginLeft: 'auto', flexShrink: 1 },
   menu: { marginVertical: -space.sm - space.xxs, marginRight: -space.sm },
 }));

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon, Inline, Stack, Text, Touchable } from '@/common/components';
+import { Icon, Inline, Pill, Stack, Text, Touchable } from '@/common/components';
 import { makeStyles, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { usePending } from '@/sync';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
 import { PRIORITY_LOOKS, priorityLabel, statusLabel } from '../../looks';
 import { StatusPill } from '../marks';
@@ -42,14 +43,21 @@ function Well({ field, value, tone, onPick }: WellProps) {
 }
 
 /** A requester sees the status as a sentence. */
-function Standing({ ticket: { status, assigneeName } }: { ticket: TicketFacts }) {
+function Standing({ ticket: { id, status, assigneeName } }: { ticket: TicketFacts }) {
   const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
+  const unsent = usePending('POST /tickets', id).some(({ state }) => state === 'waiting');
   const sentence =
-    status === 'open' && assigneeName ? t('standing.taken', { name: assigneeName }) : t(`standing.${status}`);
+    status === 'open' && assigneeName
+      ? t('standing.taken', { name: assigneeName })
+      : t(`standing.${unsent ? 'unsent' : status}`);
   return (
     <Inline style={styles.standing}>
-      <StatusPill status={status} testID="ticket-status" />
+      {unsent ? (
+        <Pill label={t('notSent')} tone="grey" testID="ticket-status" />
+      ) : (
+        <StatusPill status={status} testID="ticket-status" />
+      )}
       <Text variant="bodySmall" color="secondary" style={styles.shrinks}>
         {sentence}
       </Text>

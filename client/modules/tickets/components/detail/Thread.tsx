@@ -7,22 +7,24 @@ import { useAccount, useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { RefusedNotice } from '@/modules/offline/components/RefusedNotice';
 import { useFolding } from '../../hooks/detail/useFolding';
 import { useFollowEnd } from '../../hooks/detail/useFollowEnd';
 import { type ThreadEntry, threadEntries } from '../../services/detail/entries';
 import { describeChanges } from '../../services/detail/history';
 import type { ShownDetail } from '../../services/overlay';
+import { PendingWords } from '../marks';
 import { Message } from './Message';
 
-function HistoryLine({ entry: { changes, at } }: { entry: ThreadEntry }) {
-  const { t } = useTranslation(ticketDetailStrings);
+function HistoryLine({ entry: { id, changes, at } }: { entry: ThreadEntry }) {
   const styles = useStyles();
   const waiting = changes[0]?.waiting;
   return (
     <Inline testID="history-line" style={styles.line}>
       <Icon name={waiting ? 'time-outline' : 'swap-horizontal'} size={14} color="secondary" />
       <Text variant="caption" color="secondary" style={styles.shrinks}>
-        {`${describeChanges(changes)} · ${waiting ? t('pendingSend') : formatDateTime(at)}`}
+        {`${describeChanges(changes)} · `}
+        {waiting ? <PendingWords id={id} /> : formatDateTime(at)}
       </Text>
     </Inline>
   );
@@ -42,7 +44,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   const gutter = useGutter();
   const { user } = useAccount();
   const moderates = useAllows(MODERATES_TICKETS);
-  const { id, messages, statusChanges, attachments, description, createdAt, number } = ticket;
+  const { id, messages, statusChanges, attachments, description, createdAt, writtenAt, number } = ticket;
   const opener = ticket.openedByName ?? ticket.requesterName ?? t('someone');
   const entries = useMemo(() => threadEntries({ messages, statusChanges }), [messages, statusChanges]);
   const { folded, unfold } = useFolding(entries.length);
@@ -52,8 +54,17 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   );
   const opening = useMemo(() => {
     const author = { authorId: '', authorName: opener };
-    return { ...author, id, ticketId: id, body: description, internal: false, createdAt, waiting: number === 0 };
-  }, [id, description, opener, createdAt, number]);
+    return {
+      ...author,
+      id,
+      ticketId: id,
+      body: description,
+      internal: false,
+      createdAt,
+      writtenAt,
+      waiting: number === 0,
+    };
+  }, [id, description, opener, createdAt, writtenAt, number]);
 
   const isChangeable = ({ waiting }: { waiting?: boolean }) => ticket.status !== 'closed' && !waiting;
   const showEarlier = () => {
@@ -106,6 +117,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
           />
         )}
         {entries.slice(folded).map(draw)}
+        <RefusedNotice recordId={id} />
       </ScrollView>
       {away && (
         <View style={styles.floating}>

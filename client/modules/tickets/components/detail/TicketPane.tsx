@@ -6,6 +6,7 @@ import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { RefusedNotice } from '@/modules/offline/components/RefusedNotice';
 import { TimedTicketContext } from '@/modules/time/components/TimerStatus';
 import { useTimeActions } from '@/modules/time/hooks/useTimeActions';
 import { useCramped } from '../../hooks/detail/useCramped';
@@ -13,9 +14,9 @@ import { useTicket } from '../../hooks/detail/useTicket';
 import { ticketName } from '../../looks';
 import type { ComposerHandle, FocusRequest } from './Composer';
 import { ComposingScreen } from './ComposingScreen';
-import { CopyDraft } from './CopyDraft';
 import { Heading } from './Heading';
 import { MissingRecords, MissingTicket } from './MissingTicket';
+import { StrandedDraft } from './StrandedDraft';
 import { Summary } from './Summary';
 import { TicketActions } from './TicketActions';
 import { type SheetName, TicketSheets } from './TicketSheets';
@@ -92,7 +93,8 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
     return (
       <Screen readable title={t('title')} onBack={onBack} actions={close}>
         <MissingTicket query={query} refused={refusal?.detail} />
-        <CopyDraft ticketId={ticketId} />
+        {!refusal && <RefusedNotice recordId={ticketId} />}
+        <StrandedDraft ticketId={ticketId} />
       </Screen>
     );
   }

@@ -5,6 +5,7 @@ import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { announceOutcome } from '@/modules/offline/services/wording';
 import { useWorkedQueues } from '@/modules/queues/services/api';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
 import { LogTimeSheet } from '@/modules/time/components/EntrySheets';
@@ -46,10 +47,8 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
     if (queue.id === ticket.queueId) return;
     const { outcome } = await actions.move(ticket, queue);
     if (ticket.requesterId !== user.id && !worked?.some(({ id }) => id === queue.id)) onMovedAway?.();
-    const { state } = await outcome;
     const names = { ticket: ticketName(ticket), queue: queue.name };
-    if (state === 'sent') toast.success(t('menu.moved', names));
-    if (state === 'waiting') toast.info(t('menu.willMove', names));
+    announceOutcome(await outcome, t('menu.moved', names), t('menu.willMove', names));
   };
 
   switch (sheet) {

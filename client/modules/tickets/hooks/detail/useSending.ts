@@ -57,15 +57,16 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
     if (last.current.id === draft.id) return;
     last.current = { id: draft.id, at: Date.now() };
     typed.current = body;
-    const text = body.trim() || t('composer.onlyFiles', { count: draft.files.length });
-    // Whoever resolves a new ticket takes it, also when their reply is what opens it.
-    const from = then === 'resolved' ? ticket.status : status;
+    const text = body.trim();
+    const postAs = text ? undefined : internal ? 'note' : 'reply';
+    // Whoever resolves a new ticket takes it, also when their reply is what opens it. Files alone open it too late.
+    const from = then === 'resolved' || !text ? ticket.status : status;
     const edits = then && moves.includes(then) ? statusEdits(from, { to: then, outcome }, user) : [];
     try {
       await outbox.enqueue(
-        messageItem(ticket, { id: draft.id, body: text, internal }),
+        ...(text ? [messageItem(ticket, { id: draft.id, body: text, internal })] : []),
         ...fieldItems(question?.seen ?? ticket, edits, draft.id),
-        ...uploadsOf(draft, { parentType: 'ticket', parentId: ticket.id, link: ticketPath(ticket.id) }),
+        ...uploadsOf(draft, { parentType: 'ticket', parentId: ticket.id, postAs, link: ticketPath(ticket.id) }),
       );
     } catch (error) {
       last.current = { id: '', at: 0 };

@@ -6,11 +6,17 @@ import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { hasStatus } from '@/common/api/errors';
 import { useAccount } from '@/common/session/access';
-import { useParked, usePending } from '@/sync';
+import { useParked, usePending, useUploads } from '@/sync';
 import { readOf } from '@/sync/reading/keys';
 import type { Pages } from '@/sync/reading/pages';
 import { useTicketRecord } from '../../services/api';
-import { overlayDetail, type ShownDetail, TICKET_WRITES, withoutThread } from '../../services/overlay';
+import {
+  overlayDetail,
+  type ShownDetail,
+  TICKET_WRITES,
+  withFileMessages,
+  withoutThread,
+} from '../../services/overlay';
 import { useUnsentTickets } from '../useShownTickets';
 
 const GROWS_WITH_THREAD = ['messages', 'statusChanges', 'waiting', 'version', 'updatedAt'] as const;
@@ -38,6 +44,7 @@ export function useTicket(id: string, preview?: Ticket) {
   const { user } = useAccount();
   const client = useQueryClient();
   const pending = usePending(TICKET_WRITES, id);
+  const uploads = useUploads(id);
   const refused = useParked(id).find(({ endpoint }) => endpoint === 'POST /tickets');
   const [unsent] = useUnsentTickets(id);
   const onServer =
@@ -54,8 +61,8 @@ export function useTicket(id: string, preview?: Ticket) {
     const known =
       data && listed && listed.version > data.version ? { ...data, ...omit(listed, ['version', 'updatedAt']) } : data;
     const base = known ?? unsent ?? (row && withoutThread(row));
-    return base && overlayDetail(base, pending, user);
-  }, [gone, data, listed, preview, unsent, pending, user]);
+    return base && overlayDetail(base, withFileMessages(pending, uploads), user);
+  }, [gone, data, listed, preview, unsent, pending, uploads, user]);
 
   return {
     ticket,

@@ -1,6 +1,7 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { create } from 'zustand';
 import { errorMessage } from '@/common/errors';
+import { holdText } from '@/modules/offline/services/wording';
 import type { Outcome } from '@/sync';
 import type { ServerSide } from '@/sync/outbox/types';
 import type { QueuedAction } from '../../hooks/useTicketActions';
@@ -28,6 +29,7 @@ export const clearResults = () => useResults.setState({ results: [] });
 function resultOf(outcome: Outcome): Omit<Result, 'ticket'> {
   if (outcome.state === 'parked')
     return { state: 'parked', reason: outcome.refusal.detail, serverSide: outcome.refusal.serverSide };
+  if (outcome.state === 'waiting' && outcome.hold) return { state: 'waiting', reason: holdText(outcome.hold) };
   return { state: outcome.state === 'discarded' ? 'skipped' : outcome.state };
 }
 
