@@ -1,6 +1,9 @@
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import Database from 'better-sqlite3';
 import type { Api } from './support/api.ts';
 import { demoPassword, expect } from './support/index.ts';
+import type { DeskServer } from './support/server.ts';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const banner = (page: Page) => page.getByTestId('sync-banner').filter({ visible: true });
@@ -18,6 +21,16 @@ export async function ticketInHand(technician: Api, subject = 'Projector dead Rm
     messages: async () => (await technician.get(path)).messages.map(({ body }: { body: string }) => body),
   };
 }
+
+/** For a state that takes days, or a thousand writes, to come about. */
+export function alterDatabase({ dataFolder }: DeskServer, statement: string, ...values: unknown[]) {
+  const database = new Database(join(dataFolder, 'schooldesk.sqlite'));
+  database.prepare(statement).run(...values);
+  database.close();
+}
+
+export const closeTicket = (server: DeskServer, id: string) =>
+  alterDatabase(server, "update tickets set status = 'closed' where id = ?", id);
 
 export async function attachLampFile(page: Page) {
   const chooser = page.waitForEvent('filechooser');

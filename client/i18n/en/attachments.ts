@@ -31,6 +31,7 @@ export const attachmentStrings = defineStrings('attachments', {
   internal: 'Internal',
   upload: {
     waiting: 'Waiting to upload',
+    held: 'Held back',
     running: 'Uploading, {{percent}}%',
     failed: 'Not uploaded. {{reason}}',
     progress: 'Upload of {{name}}',

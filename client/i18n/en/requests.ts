@@ -125,7 +125,8 @@ export const requestStrings = defineStrings('requests', {
     now: 'now',
     ahead: 'Not yet',
   },
-  comments: { title: 'Comments', add: 'Add a comment', send: 'Send', on: 'Comment on {{request}}' },
+  comments: {
+    held: 'Held back', title: 'Comments', add: 'Add a comment', send: 'Send', on: 'Comment on {{request}}' },
   files: 'Files',
   work: {
     ticket: 'Ticket #{{number}}',

@@ -27,7 +27,7 @@ export interface FileRule {
   /** Gives nothing when the record is absent or not the user's to see. */
   find(reading: Reading, id: string): Promise<Parent | undefined>;
   /** Takes the place of `find` for an upload, where a record also takes files from someone who no longer sees it. */
-  findToAddTo?(change: UserChange, id: string): Promise<Parent | undefined>;
+  findToAddTo?(change: UserChange, id: string, messageId?: string): Promise<Parent | undefined>;
 }
 
 export type FileRules = Record<AttachmentParentType, FileRule>;

@@ -48,7 +48,7 @@ export async function addAttachment(
   const { id = newId(), parentType, parentId } = fields;
   requireAccess(actor, rule.access);
   const parent = found(
-    await (rule.findToAddTo ? rule.findToAddTo(change, parentId) : rule.find(change, parentId)),
+    await (rule.findToAddTo ? rule.findToAddTo(change, parentId, fields.messageId) : rule.find(change, parentId)),
     'Record',
   );
   parent.requireEditable();

@@ -37,5 +37,7 @@ function asParent({ db, actor }: Reading, ticket?: SeenTicket): Parent | undefin
 export const ticketFileRule: FileRule = {
   access: USES_TICKETS,
   find: async (reading, id) => asParent(reading, await findVisibleTicket(reading, id)),
-  findToAddTo: async (change, id) => asParent(change, await findTicketToAddTo(change, id)),
+  // A file's message may be a note, also from someone who is now only the ticket's requester.
+  findToAddTo: async (change, id, messageId) =>
+    asParent(change, await findTicketToAddTo(change, id, { internal: Boolean(messageId) })),
 };

@@ -35,8 +35,11 @@ describe('a ticket that moved away meanwhile', () => {
     return { id, path: `/tickets/${id}` };
   }
 
-  test('takes a note, its file, a timer and minutes, and shows their author nothing', async () => {
-    const { id, path } = await moved();
+  test.each([
+    ['requester', 404],
+    ['technician', 200],
+  ])('from the %s takes a note, its file, a timer and minutes, and shows their author no more', async (asker, seen) => {
+    const { id, path } = await moved({ requesterId: desk.userIds[asker] });
     const [messageId, timerId] = [randomUUID(), randomUUID()];
     const file = await encodeUpload({ parentType: 'ticket', parentId: id, messageId });
     const answers = [
@@ -47,7 +50,7 @@ describe('a ticket that moved away meanwhile', () => {
       await late(`${path}/time-entries`, { minutes: 3 }),
       await desk.as('technician').get(path),
     ];
-    expect(answers.map(({ status }) => status)).toEqual([204, 204, 200, 204, 204, 404]);
+    expect(answers.map(({ status }) => status)).toEqual([204, 204, 200, 204, 204, seen]);
     expect(await read(id)).toMatchObject({ messages: [note], attachments: [{ internal: true }], totalMinutes: 15 });
     expect((await desk.as('technician').get('/timer')).body).toEqual({ running: null, unlogged: [] });
   });

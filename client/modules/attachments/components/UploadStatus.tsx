@@ -5,7 +5,6 @@ import { makeStyles } from '@/common/theme';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
-import { holdText } from '@/modules/offline/services/wording';
 import { type UploadItem, useOutbox, useUploadProgress } from '@/sync';
 
 export function UploadStatus({ upload }: { upload: UploadItem }) {
@@ -26,9 +25,7 @@ export function UploadStatus({ upload }: { upload: UploadItem }) {
     <>
       <Text variant="caption" color="secondary">
         {fraction === undefined
-          ? upload.hold
-            ? holdText(upload.hold)
-            : t('upload.waiting')
+          ? t(upload.hold ? 'upload.held' : 'upload.waiting')
           : t('upload.running', { percent })}
       </Text>
       {fraction !== undefined && (

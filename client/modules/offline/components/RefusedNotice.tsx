@@ -8,12 +8,11 @@ function Notice({ item: { label, lane, refusal } }: { item: OutboxItem }) {
   const { t } = useTranslation(offlineStrings);
   const navigation = useAppNavigation();
   const count = useUnsent().items.filter((other) => other.lane === lane && other.hold?.behind === label).length;
-  const sentences = [t('notSent', { label, reason: refusal?.detail }), count > 0 && t('waitBehind', { count })];
   return (
     <Banner
       tone="red"
       testID="refused-notice"
-      message={sentences.filter(Boolean).join(' ')}
+      message={t(count > 0 ? 'holdsUp' : 'notSent', { label, count, reason: refusal?.detail })}
       action={{ label: t('action.review'), onPress: () => navigation.navigate('Unsent') }}
     />
   );

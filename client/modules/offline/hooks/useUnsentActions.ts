@@ -62,7 +62,7 @@ export function useUnsentActions() {
       if (await confirmDiscard()) await reported(() => outbox.discard(id));
     },
 
-    /** With `queue`, the new ticket goes there and has no link, for when the user can no longer see the old one. */
+    /** With `queue`, the new ticket goes there and has no link, for when the user no longer works the old one. */
     async moveToFollowUp(
       oldId: string,
       { subject = t('followUp.subject'), queue }: { subject?: string; queue?: Named },

@@ -60,8 +60,8 @@ export function Comments({ request }: { request: RequestDetail }) {
         {comments.map(({ id, authorName, body, ...times }) => (
           <Comment key={id} author={authorName} when={formatWritten(times)} body={body} />
         ))}
-        {pending.map(({ id, body }) => (
-          <Comment key={id} author={user.name} when={t('status.unsent')} body={body.body} />
+        {pending.map(({ id, body, hold }) => (
+          <Comment key={id} author={user.name} when={t(hold ? 'comments.held' : 'status.unsent')} body={body.body} />
         ))}
         <Composer request={request} />
       </Section>

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName, Inline, Stack, Text } from '@/common/components';
 import { formatDateTime, formatWritten } from '@/common/dates';
@@ -7,6 +8,7 @@ import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { describeChange } from '../../services/detail/history';
 import type { ShownDetail } from '../../services/overlay';
+import { PendingWords } from '../marks';
 
 const ICONS: Record<ShownDetail['statusChanges'][number]['field'], IconName> = {
   status: 'swap-horizontal',
@@ -20,7 +22,7 @@ const ICONS: Record<ShownDetail['statusChanges'][number]['field'], IconName> = {
   duplicateOf: 'copy-outline',
 };
 
-function Step({ icon, what, when, last }: { icon: IconName; what: string; when: string; last?: boolean }) {
+function Step({ icon, what, when, last }: { icon: IconName; what: string; when: ReactNode; last?: boolean }) {
   const styles = useStyles();
   return (
     <Inline gap="md" role="listitem" style={styles.step}>
@@ -47,9 +49,9 @@ export function History({ ticket }: { ticket: ShownDetail }) {
     <View role="list" testID="history">
       {[...ticket.statusChanges].reverse().map((change) => {
         const who = change.automatic || !change.byName ? t('history.automatic') : change.byName;
-        const when = change.waiting ? t('pendingSend') : formatDateTime(change.at);
+        const when = change.waiting ? <PendingWords id={change.id} /> : formatDateTime(change.at);
         return (
-          <Step key={change.id} icon={ICONS[change.field]} what={describeChange(change)} when={`${who} · ${when}`} />
+          <Step key={change.id} icon={ICONS[change.field]} what={describeChange(change)} when={<>{who} · {when}</>} />
         );
       })}
       <Step
