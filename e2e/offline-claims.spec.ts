@@ -23,7 +23,11 @@ test('a report is called received only once the server has it', async ({ page })
   await expect(shownTicket(page)).toContainText('Received.', { timeout: 20_000 });
 });
 
-test('a report over the limit shows the reason, and goes when an admin raises the limit', async ({ page, apiAs, server }) => {
+test('a report over the limit shows the reason, and goes when an admin raises the limit', async ({
+  page,
+  apiAs,
+  server,
+}) => {
   const key = `newRecordsAnHour:${(await apiAs('requester')).user.id}`;
   const resetAt = new Date(Date.now() + 1_800_000).toISOString();
   alterDatabase(server, 'insert or replace into throttles (key, count, resetAt) values (?, 1000, ?)', key, resetAt);
@@ -34,7 +38,10 @@ test('a report over the limit shows the reason, and goes when an admin raises th
   await expect(banner(page)).toBeHidden();
 });
 
-test('a file without words leaves no message when its upload is cancelled, and one when it arrives', async ({ page, apiAs }) => {
+test('a file without words leaves no message when its upload is cancelled, and one when it arrives', async ({
+  page,
+  apiAs,
+}) => {
   const ticket = await ticketInHand(await apiAs('technician'));
   await signIn(page, 'technician', ticket.path);
   await page.route('**/api/attachments', (route) => route.abort());
@@ -49,12 +56,16 @@ test('a file without words leaves no message when its upload is cancelled, and o
   await page.unrouteAll();
   await attachLampFile(page);
   await ticketOn(page).send.click();
-  await expect.poll(ticket.read).toMatchObject({ messages: [{ body: 'Added a file.', internal: false }], attachments: [{ internal: false }] });
+  await expect
+    .poll(ticket.read)
+    .toMatchObject({ messages: [{ body: 'Added a file.', internal: false }], attachments: [{ internal: false }] });
 });
 
 test('an approval whose answer was lost is reported as approved', async ({ page }) => {
   await signIn(page, 'approver', '/requests');
   await page.route('**/decision', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await button(page, /^Approve /).first().click();
+  await button(page, /^Approve /)
+    .first()
+    .click();
   await expect(page.getByText('Request approved').first()).toBeVisible();
 });

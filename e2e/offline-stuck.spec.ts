@@ -1,5 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { attachLampFile, banner, button, closeTicket, goOffline, goOnline, shownTicket, ticketInHand } from './offline-page.ts';
+import {
+  attachLampFile,
+  banner,
+  button,
+  closeTicket,
+  goOffline,
+  goOnline,
+  shownTicket,
+  ticketInHand,
+} from './offline-page.ts';
 import { expect, expectAccessible, signIn, test, viewports } from './support/index.ts';
 import { ticketOn } from './ticket-page.ts';
 
@@ -55,7 +64,11 @@ test('a note and minutes for a ticket that closed meanwhile move to a follow-up'
   await expect(banner(page)).toBeHidden();
 });
 
-test('work on a ticket that moved meanwhile reaches it with its time of writing, once the refused change is given up', async ({ page, apiAs, openPage }) => {
+test('work on a ticket that moved meanwhile reaches it with its time of writing, once the refused change is given up', async ({
+  page,
+  apiAs,
+  openPage,
+}) => {
   const { id } = await (await apiAs('requester')).post('/tickets', { subject: 'Projector dead', kind: 'it' });
   const ticket = { path: `/tickets/${id}` };
   const facilities = await apiAs('facilities');
@@ -69,7 +82,9 @@ test('work on a ticket that moved meanwhile reaches it with its time of writing,
   await ticketOn(page).logTime(25);
   await expect(page.getByText('Saved on this device, and not sent yet.')).toBeVisible();
   await page.clock.setSystemTime(Date.now());
-  await (await apiAs('dispatcher')).post(`${ticket.path}/status-changes`, { field: 'queue', to: facilities.user.queueIds[0] });
+  await (
+    await apiAs('dispatcher')
+  ).post(`${ticket.path}/status-changes`, { field: 'queue', to: facilities.user.queueIds[0] });
   await goOnline(page);
 
   await expect(page.getByTestId('refused-notice')).toContainText('3 changes wait behind it.');
@@ -101,7 +116,11 @@ test('notes for a ticket that moved and then closed go to a new ticket', async (
   await expect(banner(page)).toBeHidden();
 });
 
-test('a ticket that closes gives back a draft’s file, and says why its timer was not logged', async ({ page, apiAs, server }) => {
+test('a ticket that closes gives back a draft’s file, and says why its timer was not logged', async ({
+  page,
+  apiAs,
+  server,
+}) => {
   const technician = await apiAs('technician');
   const ticket = await ticketInHand(technician);
   await signIn(page, 'technician', ticket.path);

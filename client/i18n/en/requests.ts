@@ -126,7 +126,12 @@ export const requestStrings = defineStrings('requests', {
     ahead: 'Not yet',
   },
   comments: {
-    held: 'Held back', title: 'Comments', add: 'Add a comment', send: 'Send', on: 'Comment on {{request}}' },
+    held: 'Held back',
+    title: 'Comments',
+    add: 'Add a comment',
+    send: 'Send',
+    on: 'Comment on {{request}}',
+  },
   files: 'Files',
   work: {
     ticket: 'Ticket #{{number}}',

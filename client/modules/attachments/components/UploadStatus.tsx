@@ -24,9 +24,7 @@ export function UploadStatus({ upload }: { upload: UploadItem }) {
   return (
     <>
       <Text variant="caption" color="secondary">
-        {fraction === undefined
-          ? t(upload.hold ? 'upload.held' : 'upload.waiting')
-          : t('upload.running', { percent })}
+        {fraction === undefined ? t(upload.hold ? 'upload.held' : 'upload.waiting') : t('upload.running', { percent })}
       </Text>
       {fraction !== undefined && (
         <View

@@ -22,7 +22,8 @@ export const isHopeless = ({ refusal }: OutboxItem) =>
 
 /** Words or minutes for a ticket that is out of their author's reach. */
 export const isOnLostTicket = ({ refusal, endpoint }: OutboxItem) =>
-  [403, 404].includes(refusal?.status ?? 0) && ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries'].includes(endpoint);
+  [403, 404].includes(refusal?.status ?? 0) &&
+  ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries'].includes(endpoint);
 
 /** "Take and resolve" is one choice, whose two changes have ids that differ only in their field. */
 const resolvesAfter = (item: OutboxItem, take: OutboxItem) =>

@@ -51,7 +51,16 @@ export function History({ ticket }: { ticket: ShownDetail }) {
         const who = change.automatic || !change.byName ? t('history.automatic') : change.byName;
         const when = change.waiting ? <PendingWords id={change.id} /> : formatDateTime(change.at);
         return (
-          <Step key={change.id} icon={ICONS[change.field]} what={describeChange(change)} when={<>{who} · {when}</>} />
+          <Step
+            key={change.id}
+            icon={ICONS[change.field]}
+            what={describeChange(change)}
+            when={
+              <>
+                {who} · {when}
+              </>
+            }
+          />
         );
       })}
       <Step
