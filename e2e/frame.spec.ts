@@ -42,6 +42,52 @@ test('Back and Forward retrace dashboard, list and ticket, and a ticket survives
   await expect(page).toHaveURL('/tickets?view=unassigned');
 });
 
+test('Back undoes a filter, a search, a queue and an opened ticket, but not each key', async ({ page }) => {
+  await page.setViewportSize(viewports.tablet);
+  await signIn(page, 'dispatcher', '/tickets?view=all');
+  await expect(page.getByRole('link', { name: 'Knowledge' })).toBeVisible();
+  const visited: string[] = [];
+  const arrive = async (address: RegExp) => {
+    await expect(page).toHaveURL(address);
+    visited.push(page.url());
+  };
+  await arrive(/view=all/);
+  await page.getByLabel('Search tickets').fill('pr');
+  await expect(page).toHaveURL(/q=pr/);
+  await page.getByLabel('Search tickets').fill('proj');
+  await arrive(/q=proj/);
+  await page.getByTestId('screen-title').click();
+  await page.getByRole('dialog').getByText('Unassigned').click();
+  await arrive(/view=unassigned/);
+  await page.getByRole('button', { name: /^Sort/ }).click();
+  await page.getByRole('dialog').getByText('Due first').click();
+  await arrive(/sort=due/);
+  await ticketRows(page).first().click();
+  await expect(page).toHaveURL(/selected=/);
+  const first = page.url();
+  await page.keyboard.press('j');
+  await page.keyboard.press('j');
+  await expect(ticketRows(page).nth(2)).toHaveAttribute('aria-current');
+  await expect(page).not.toHaveURL(first);
+
+  for (const address of visited.reverse()) {
+    await page.goBack();
+    await expect(page).toHaveURL(address);
+  }
+  await expect(page.getByTestId('screen-title')).toContainText('All tickets');
+  await expect(openPane(page)).toBeHidden();
+});
+
+test('Back leads from a shared link to the list', async ({ page, apiAs }) => {
+  const [ticket] = (await (await apiAs('technician')).get('/tickets?view=mine')).items;
+  await signIn(page, 'technician', `/tickets/${ticket.id}`);
+  await expect(page.getByTestId('ticket-subject')).toHaveText(ticket.subject);
+  await page.goBack();
+  await expect(ticketRows(page).first()).toBeVisible();
+  await page.goForward();
+  await expect(page.getByTestId('ticket-subject')).toHaveText(ticket.subject);
+});
+
 test('a resize from desktop to phone and back keeps the open ticket and its text', async ({ page }) => {
   await page.setViewportSize(viewports.desktop);
   await signIn(page, 'technician', '/tickets?view=mine&sort=nonsense&priority=a,b&status=a&status=b');
@@ -53,4 +99,15 @@ test('a resize from desktop to phone and back keeps the open ticket and its text
     await expect(reply).toHaveValue('Half a thought');
     await expect(reply).toBeFocused();
   }
+});
+
+test('on a small phone the header gives way when a draft’s file would squeeze the thread', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 620 });
+  await signIn(page, 'dispatcher', '/tickets?view=overdue');
+  await ticketRows(page).first().click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /file/i }).last().click();
+  await (await chooser).setFiles({ name: 'quote.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n') });
+  await expect(page.getByText('quote.pdf')).toBeVisible();
+  await expect.poll(async () => (await page.getByTestId('thread').boundingBox())?.height).toBeGreaterThan(200);
 });

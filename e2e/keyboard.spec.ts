@@ -140,3 +140,21 @@ test('keys act on the focused pane, rest while typing or under a sheet, and can 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page).toHaveURL(/\/tickets\?/);
 });
+
+test('a list that is sorted by priority holds still while one works down it', async ({ page, apiAs }) => {
+  const api = await apiAs('dispatcher');
+  const { path } = await fillEmptyQueue(api, SUBJECTS);
+  await signIn(page, 'dispatcher', `${path}&sort=priority`);
+  await expect(ticketRows(page)).toHaveCount(4);
+  const order = (await ticketRows(page).allInnerTexts()).map((text) => new RegExp(text.split('\n')[0] ?? ''));
+  const resorted = page.waitForResponse(/\/tickets\?.*sort=priority/);
+  await press(page, ['j', 'p', '4']);
+  await (await resorted).finished();
+  await press(page, ['j', 'p', '2']);
+
+  await expect(ticketRows(page)).toHaveText([/Low/, /High/, /Normal/, /Normal/]);
+  await expect(ticketRows(page)).toHaveText(order);
+  await page.getByRole('region', { name: 'Ticket list' }).getByRole('button', { name: 'List options' }).click();
+  await page.getByText('Refresh').click();
+  await expect(ticketRows(page)).toHaveText([/High/, /Normal/, /Normal/, /Low/]);
+});

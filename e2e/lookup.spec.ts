@@ -138,7 +138,7 @@ test('on a phone, an admin fills an empty workspace, and assigns and returns an 
   await expectAccessible(page);
 });
 
-test('a person leads the assets that match less well, and stays open when a tablet is turned', async ({
+test('a person leads the assets that match less well, and stays open when the window narrows', async ({
   page,
   apiAs,
 }) => {
@@ -147,7 +147,7 @@ test('a person leads the assets that match less well, and stays open when a tabl
   await signIn(page, 'technician', '/lookup');
   await expectFirst(page, 'maya', 'Maya Patel');
   await matches(page).first().click();
-  await page.setViewportSize(viewports.tablet);
+  await page.setViewportSize(viewports.phone);
   await expect(searchBox(page)).toBeHidden();
   await expect(heading(page, 'Maya Patel')).toBeVisible();
   await button(page, 'Back').click();

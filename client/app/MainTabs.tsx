@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useRegistry } from '@/common/navigation';
+import { withoutHistory } from './routers';
 import { screenLayout } from './ScreenHost';
 import { TabBar } from './TabBar';
 
@@ -12,7 +13,8 @@ export function MainTabs() {
   const screens = useRegistry().screens.filter(({ main }) => main);
   return (
     <Tabs.Navigator
-      backBehavior="fullHistory"
+      backBehavior="none"
+      UNSTABLE_router={withoutHistory}
       tabBar={tabBar}
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}

@@ -14,11 +14,11 @@ import { RegistryContext } from '@/common/navigation/registry';
 import { useSession } from '@/common/session/store';
 import { useReducedMotion, useTheme } from '@/common/theme';
 import { noteVisit, returnAfterSignIn } from './returnPath';
-import { linkPrefixes } from './location';
+import { linkPrefixes, putBehind } from './location';
 import { NotFoundScreen } from './NotFoundScreen';
-import { MAIN, needsSignIn, pathOf, screenNamed, SIGN_IN, stateAt, WORKSPACE_ENTRY, type RouteTable } from './routes';
+import { withHistory } from './routers';
+import { MAIN, needsSignIn, pathOf, pathsBehind, SIGN_IN, stateAt, WORKSPACE_ENTRY, type RouteTable } from './routes';
 import { screenLayout } from './ScreenHost';
-import { reachMainScreens } from './stackRouter';
 import { useFullApp } from './useFullApp';
 import { useRouteTable } from './useRouteTable';
 
@@ -50,7 +50,10 @@ export function Navigator({ path }: { path: string }) {
   const { registry, table } = useRouteTable();
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [scope] = useState(() => useSession.getState().scope);
-  const [initialState] = useState(() => resolve(path, table));
+  const [initialState] = useState(() => {
+    if (table.signedIn) putBehind(pathsBehind(path, table));
+    return resolve(path, table);
+  });
   const [current, setCurrent] = useState(() => findFocusedRoute(initialState)?.name);
   const linking = useMemo(() => linkingFor(table), [table]);
   const theme = useMemo(
@@ -93,7 +96,7 @@ export function Navigator({ path }: { path: string }) {
   const signedInApp = table.signedIn ? app : null;
   const stack = (
     <Stack.Navigator
-      UNSTABLE_router={reachMainScreens((name) => screenNamed(table.known, name)?.main === true)}
+      UNSTABLE_router={withHistory(table.open.filter(({ main }) => main).map(({ name }) => name))}
       screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
     >
       {signedInApp && <Stack.Screen name={MAIN} component={signedInApp.MainTabs} />}

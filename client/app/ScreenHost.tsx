@@ -1,4 +1,4 @@
-import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorBoundary, ErrorState, Screen } from '@/common/components';
@@ -9,6 +9,7 @@ import type { ScreenEntry } from '@/common/navigation/feature';
 import { useSession } from '@/common/session/store';
 import { makeStyles, useLayout } from '@/common/theme';
 import { commonStrings } from '@/i18n/en/common';
+import { leaveScreen } from './routers';
 import { screenNamed, SIGN_IN, WORKSPACE_ENTRY, type ScreenRoute } from './routes';
 import { useScreenFocus } from './useScreenFocus';
 
@@ -28,21 +29,18 @@ function ScreenHost({ route, children }: { route: ScreenRoute; children: ReactNo
   const styles = useStyles();
   const focused = useIsFocused();
   const frame = useScreenFocus(focused);
-  const { wide, split } = useLayout();
+  const { wide } = useLayout();
   const { screens, menu } = useRegistry();
   const workspaceName = useSession(({ user, workspace }) => (user ? workspace?.displayName : undefined));
   const screen = screenNamed(screens, route.name);
   const main = screen?.main === true;
-  const aboveTabBar = main && !wide && (split || !showsDetail(screen, route));
+  const aboveTabBar = main && !wide && !showsDetail(screen, route);
   const entry = menu.find((candidate) => candidate.screen === route.name);
   const inMenu = wide ? entry !== undefined : entry?.tab === true;
   const outermost = main ? inMenu || route.name === 'More' : [SIGN_IN, WORKSPACE_ENTRY].includes(route.name);
 
   const screenFrame = useMemo(() => {
-    const goBack = () =>
-      navigation.canGoBack()
-        ? navigation.goBack()
-        : navigation.dispatch(CommonActions.navigate(screen?.parent ?? 'More'));
+    const goBack = () => navigation.dispatch(leaveScreen(screen?.parent ?? 'More'));
     return { main, aboveTabBar, workspaceName, goBack: outermost ? undefined : goBack };
   }, [navigation, screen, main, aboveTabBar, workspaceName, outermost]);
 

@@ -12,10 +12,10 @@ import { showsDetail } from './ScreenHost';
 export function TabBar({ state, insets }: BottomTabBarProps) {
   const { t } = useTranslation(commonStrings);
   const styles = useStyles();
-  const { wide, split } = useLayout();
+  const { wide } = useLayout();
   const { menu, screens } = useRegistry();
   const route = state.routes[state.index];
-  if (wide || !route || (!split && showsDetail(screenNamed(screens, route.name), route))) return null;
+  if (wide || !route || showsDetail(screenNamed(screens, route.name), route)) return null;
 
   const entries = tabEntries(menu);
   const active = activeEntry(entries, route.name, screens) ?? entries.at(-1);

@@ -21,3 +21,6 @@ export const returnPathStore = {
 
 /** A phone has no address bar to clean. */
 export const replaceAddress: (path: string) => void = () => undefined;
+
+/** On a phone, Back pops the screens that a link opens with. */
+export const putBehind: (paths: string[]) => void = () => undefined;

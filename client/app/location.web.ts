@@ -18,3 +18,12 @@ export const returnPathStore = {
 export function replaceAddress(path: string): void {
   history.replaceState(history.state, '', path);
 }
+
+/** Gives a link that was just followed pages to go back to. After a reload they are there already. */
+export function putBehind([first, ...others]: string[]): void {
+  const [load] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  if (!first || load?.type !== 'navigate') return;
+  const { href } = location;
+  history.replaceState(null, '', first);
+  for (const path of [...others, href]) history.pushState(null, '', path);
+}

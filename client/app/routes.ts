@@ -86,3 +86,12 @@ export function stateAt(path: string, table: RouteTable): InitialState {
   const [tab = start, ...pushed] = screenNamed(open, places[0]?.name)?.main ? places : [start, ...places];
   return { routes: [{ name: MAIN, state: { routes: [tab] } }, ...pushed] };
 }
+
+/** What Back passes through from a link to a record: its list, and any screens in between. */
+export function pathsBehind(path: string, { open }: RouteTable): string[] {
+  const route = routeAt(path, open);
+  if (!route) return [];
+  const { selected, ...list } = (route.params ?? {}) as { selected?: string };
+  const behind = [...lineage(route, open).slice(0, -1), ...(selected ? [{ name: route.name, params: list }] : [])];
+  return behind.map((place) => pathOf(place, open));
+}

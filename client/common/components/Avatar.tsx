@@ -11,7 +11,7 @@ function initialsOf(name: string): string {
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
-const lettering = styleBy((size: number) => ({ fontSize: size * 0.4, lineHeight: size }));
+const lettering = styleBy((size: number) => ({ fontSize: Math.max(size * 0.4, 11), lineHeight: size }));
 
 export function Avatar({ name, size = 24, testID }: { name: string; size?: number; testID?: string }) {
   const styles = useStyles();

@@ -93,7 +93,7 @@ export function ScreenHeader({
 }
 
 /** Without a sidebar, this bar above a main screen shows the workspace's name and the frame's slots. */
-export function WorkspaceBar({ focused }: { focused: boolean }) {
+function WorkspaceBar({ focused }: { focused: boolean }) {
   const styles = useStyles();
   const gutter = useGutter();
   const { workspaceName } = use(ScreenFrameContext);

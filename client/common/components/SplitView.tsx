@@ -8,25 +8,22 @@ type SplitViewProps = {
   detail?: ReactNode;
   /** Fills the detail pane of a wide screen while nothing is open. */
   placeholder: ReactNode;
-  /** A third pane, on wide screens. */
-  pinned?: ReactNode;
 };
 
 /**
  * List and detail side by side on a wide screen; on a narrow one the detail covers the list. Both stay mounted
  * across the breakpoint, so scroll position and typed text survive a rotation.
  */
-export function SplitView({ list, detail, placeholder, pinned }: SplitViewProps) {
+export function SplitView({ list, detail, placeholder }: SplitViewProps) {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { wide, upright } = useLayout();
   const open = Boolean(detail);
   return (
     <View style={styles.split}>
-      <View style={wide ? [styles.list, Boolean(pinned) && styles.slim] : open ? styles.hidden : styles.fill}>
+      <View style={wide ? [styles.list, upright && styles.slim] : open ? styles.hidden : styles.fill}>
         <PaneContext value={wide ? 'list' : null}>{list}</PaneContext>
       </View>
       {(wide || open) && <Pane plain={!wide}>{open ? detail : placeholder}</Pane>}
-      {wide && pinned ? <Pane>{pinned}</Pane> : null}
     </View>
   );
 }
@@ -46,7 +43,7 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadows }) => ({
   fill: { flex: 1, minWidth: 0 },
   hidden: { display: 'none' },
   list: { width: size.listPane },
-  slim: { width: '30%', maxWidth: size.listPane },
+  slim: { width: size.uprightListPane },
   pane: {
     ...shadows.card,
     overflow: 'hidden',

@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
-import { makeStyles } from '@/common/theme';
+import { maxBy } from 'es-toolkit';
+import { View } from 'react-native';
+import { makeStyles, useLayout } from '@/common/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,35 +13,43 @@ type TabsProps<Value> = {
 
 export function Tabs<Value extends string>({ tabs, value, onChange, label }: TabsProps<Value>) {
   const styles = useStyles();
+  const { largeText } = useLayout();
+  // A mouse cannot swipe to a tab that is cut off. Short of room, the longest phrase takes two lines, or the tabs wrap.
+  const phrases = tabs.filter((tab) => tab.label.includes(' '));
+  const yielding = maxBy(phrases, (tab) => tab.label.length);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <View role="tablist" aria-label={label} style={styles.list}>
-        {tabs.map((tab) => {
-          const active = tab.value === value;
-          return (
-            <Touchable
-              key={tab.value}
-              role="tab"
-              aria-selected={active}
-              testID={tab.testID}
-              onPress={() => onChange(tab.value)}
-              style={[styles.tab, active && styles.active]}
-              hoverStyle={!active && styles.hovered}
-            >
-              <Text variant="label" weight={active ? 'semibold' : 'medium'} color={active ? 'action' : 'secondary'}>
-                {tab.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role="tablist" aria-label={label} style={[styles.list, (largeText || !yielding) && styles.wraps]}>
+      {tabs.map((tab) => {
+        const active = tab.value === value;
+        return (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            aria-selected={active}
+            testID={tab.testID}
+            onPress={() => onChange(tab.value)}
+            style={[styles.tab, tab === yielding && styles.shrinks, active && styles.active]}
+            hoverStyle={!active && styles.hovered}
+          >
+            <Text variant="label" weight={active ? 'semibold' : 'medium'} color={active ? 'action' : 'secondary'}>
+              {tab.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, size }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  list: { flexDirection: 'row', gap: space.lg },
+  list: {
+    flexDirection: 'row',
+    columnGap: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  wraps: { flexWrap: 'wrap' },
+  shrinks: { flexShrink: 1 },
   tab: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -23,8 +23,8 @@ export const ReadableContext = createContext(false);
 export function useGutter(): ViewStyle {
   const pane = use(PaneContext);
   const readable = use(ReadableContext);
-  const { wide } = useLayout();
-  const margin = pane === 'list' ? space.md : pane ? space.lg : wide ? space.xxl : space.page;
+  const { wide, upright } = useLayout();
+  const margin = pane === 'list' ? space.md : pane ? space.lg : wide && !upright ? space.xxl : space.page;
   return {
     alignSelf: 'center',
     width: '100%',

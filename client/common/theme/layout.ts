@@ -6,11 +6,11 @@ import { onTextScaleChange, textScale } from './textScale';
 export type Layout = {
   /** From 600: sheets become dialogs, and grids gain columns. */
   roomy: boolean;
-  /** From 720: an upright tablet, which keeps the tabs and has room for two panes. */
-  split: boolean;
-  /** From 840: the sidebar replaces the tabs, and list and detail share the screen. */
+  /** From 720: the sidebar replaces the tabs, and list and detail share the screen. */
   wide: boolean;
-  /** From 840 to 1279: the sidebar folds to icons, which leaves an 11-inch tablet room for three panes. */
+  /** From 720 to 839: lists and margins are narrower. */
+  upright: boolean;
+  /** From 720 to 1279: the sidebar folds to icons, which leaves an 11-inch tablet room for three panes. */
   rail: boolean;
   panes: 1 | 2 | 3;
   textScale: number;
@@ -20,13 +20,13 @@ export type Layout = {
 
 function currentLayout(): Layout {
   const { width } = Dimensions.get('window');
-  const wide = width >= 840;
+  const wide = width >= 720;
   return {
     roomy: width >= 600,
-    split: width >= 720,
     wide,
+    upright: wide && width < 840,
     rail: wide && width < 1280,
-    panes: width >= 1100 ? 3 : width >= 720 ? 2 : 1,
+    panes: width >= 1100 ? 3 : wide ? 2 : 1,
     textScale: textScale(),
     largeText: textScale() >= 1.3,
   };

@@ -11,6 +11,7 @@ export const size = {
   readable: 720,
   dialog: 480,
   listPane: 368,
+  uprightListPane: 312,
   sidebar: 208,
   rail: 68,
 } as const;

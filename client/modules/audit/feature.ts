@@ -5,7 +5,7 @@ import { AuditLogScreen } from './screens/AuditLogScreen';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {
-    AuditLog: { userId?: string } | undefined;
+    AuditLog: { userId?: string; kind?: string } | undefined;
   }
 }
 

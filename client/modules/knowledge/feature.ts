@@ -7,7 +7,7 @@ import { ArticleScreen, KnowledgeScreen } from './screens/KnowledgeScreen';
 declare module '@/common/navigation/feature' {
   interface ScreenParams {
     /** `selected` is the article in the second pane of a wide screen. */
-    Knowledge: { selected?: string } | undefined;
+    Knowledge: { selected?: string; tag?: string } | undefined;
     Article: { id: string };
     NewArticle: undefined;
     EditArticle: { id: string };

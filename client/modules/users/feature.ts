@@ -8,7 +8,7 @@ import { UsersScreen } from './screens/UsersScreen';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {
-    Users: { selected?: string } | undefined;
+    Users: { selected?: string; role?: string; status?: string } | undefined;
     User: { id: string };
     Teams: undefined;
     Roles: undefined;

@@ -1,8 +1,7 @@
 import type { AuditRecord } from '@schooldesk/contract/audit/schemas';
-import { useState } from 'react';
 import { Chip, ChipRow, EmptyState, PagedList, Row, Screen, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useParams, useShow } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { auditStrings } from '@/i18n/en/audit';
 import { useAuditLog, useFilteredUser } from '../services/api';
@@ -12,9 +11,9 @@ const WARNINGS = ['signIn.failed', 'signIn.tokenReused'];
 
 export function AuditLogScreen() {
   const { t } = useTranslation(auditStrings);
-  const navigation = useAppNavigation<'AuditLog'>();
-  const userId = useParams<'AuditLog'>()?.userId;
-  const [kind, setKind] = useState<(typeof KINDS)[number]>();
+  const show = useShow<'AuditLog'>();
+  const { userId, kind: asked } = useParams<'AuditLog'>() ?? {};
+  const kind = KINDS.find((known) => known === asked);
   const entries = useAuditLog({ kind, userId });
   const user = useFilteredUser(userId);
   const name = user.data?.name ?? t('oneUser');
@@ -33,7 +32,7 @@ export function AuditLogScreen() {
               tone="violet"
               label={name}
               aria-label={t('showEveryone', { name })}
-              onPress={() => navigation.setParams({ userId: undefined })}
+              onPress={() => show({ userId: undefined })}
             />
           ) : null}
           {KINDS.map((value) => (
@@ -41,7 +40,7 @@ export function AuditLogScreen() {
               key={value ?? 'all'}
               label={t(`kind.${value ?? 'all'}`)}
               selected={value === kind}
-              onPress={() => setKind(value)}
+              onPress={() => show({ kind: value })}
             />
           ))}
         </ChipRow>

@@ -13,9 +13,9 @@ type SignInLayoutProps = { title: string; lead?: string; children?: ReactNode; t
 /** The page of every step on the way in: a card, with the product's own panel beside it on a wide screen. */
 export function SignInLayout({ title, lead, children, testID }: SignInLayoutProps) {
   const styles = useStyles();
-  const { roomy, wide } = useLayout();
+  const { roomy, wide, upright } = useLayout();
   const besideSidebar = useSession((session) => session.status === 'signedIn');
-  const withPanel = wide && !besideSidebar;
+  const withPanel = wide && !upright && !besideSidebar;
   const level = { 'aria-level': 1 };
   return (
     <Screen title={title} header={false} scroll={false} testID={testID}>

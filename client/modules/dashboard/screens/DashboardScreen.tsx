@@ -11,19 +11,19 @@ export function DashboardScreen() {
   const { t } = useTranslation(dashboardStrings);
   const styles = useStyles();
   const { widgets } = useRegistry();
-  const { split, largeText } = useLayout();
+  const { wide, largeText } = useLayout();
   const refresh = useRefresh();
   const ofSize = (wanted: Widget['size']) => widgets.filter(({ size }) => size === wanted);
   const tiles = ofSize('tile');
   // Alone, a tile would stretch across a wide screen, so it tops the first column.
   const [inRow, inColumn] = tiles.length > 1 ? [tiles, []] : [[], tiles];
-  const tileStyle = split && !largeText ? styles.quarterTile : split || !largeText ? styles.halfTile : styles.wholeTile;
-  const column = [styles.column, split && styles.half];
+  const tileStyle = wide && !largeText ? styles.quarterTile : wide || !largeText ? styles.halfTile : styles.wholeTile;
+  const column = [styles.column, wide && styles.half];
   return (
     <Screen title={t('title')} onRefresh={() => refresh()}>
       {widgets.length === 0 && <EmptyState icon="grid-outline" title={t('empty.title')} message={t('empty.message')} />}
       <Widgets widgets={inRow} style={styles.tiles} slotStyle={tileStyle} />
-      <View style={[styles.column, split && styles.beside]}>
+      <View style={[styles.column, wide && styles.beside]}>
         <Widgets widgets={[...inColumn, ...ofSize('card')]} style={column} />
         <Widgets widgets={ofSize('list')} style={column} />
       </View>

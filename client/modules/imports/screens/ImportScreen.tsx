@@ -1,7 +1,7 @@
 import { IMPORT_SUBJECTS, type ImportSubject } from '@schooldesk/contract/imports/rules';
 import { useMutation } from '@tanstack/react-query';
 import { Button, Card, ListItem, Screen, Stack, Tabs } from '@/common/components';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAppNavigation, useParams, useShow } from '@/common/navigation';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -34,7 +34,8 @@ function ExportCard({ subject }: { subject: ImportSubject }) {
 
 export function ImportScreen() {
   const { t } = useTranslation(importStrings);
-  const navigation = useAppNavigation<'Import'>();
+  const navigation = useAppNavigation();
+  const show = useShow<'Import'>();
   const subject = useParams<'Import'>()?.subject === 'people' ? 'people' : 'assets';
   // Each tab keeps its own file and report.
   const job = { assets: useImport('assets'), people: useImport('people') }[subject];
@@ -50,7 +51,7 @@ export function ImportScreen() {
     <Screen
       readable
       title={t('title')}
-      toolbar={<Tabs tabs={tabs} value={subject} onChange={(next) => navigation.setParams({ subject: next })} />}
+      toolbar={<Tabs tabs={tabs} value={subject} onChange={(next) => show({ subject: next })} />}
       footer={footer}
     >
       <Stack key={subject} gap="xl">

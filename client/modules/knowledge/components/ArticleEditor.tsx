@@ -40,7 +40,7 @@ export function ArticleEditor({ article }: { article?: Article }) {
   const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { split, wide } = useLayout();
+  const { wide } = useLayout();
   const [tab, setTab] = useState<'write' | 'preview'>('write');
   const { form, id, save, newerVersion, dismissNewerVersion, allowLeaving, restored, deviceFull } =
     useArticleForm(article);
@@ -81,13 +81,13 @@ export function ArticleEditor({ article }: { article?: Article }) {
     );
 
   const saveButton = <Button compact={wide} label={common('save')} busy={formState.isSubmitting} onPress={submit} />;
-  const previewing = !split && tab === 'preview';
+  const previewing = !wide && tab === 'preview';
   return (
     <Screen
       title={t(article ? 'edit' : 'new')}
       toolbar={
         <>
-          {!split && <Tabs tabs={TABS} value={tab} onChange={setTab} />}
+          {!wide && <Tabs tabs={TABS} value={tab} onChange={setTab} />}
           <FormError control={control} />
         </>
       }
@@ -101,7 +101,7 @@ export function ArticleEditor({ article }: { article?: Article }) {
           <TextControl control={control} name="title" label={t('editor.title')} autoComplete="off" />
           <TextControl
             multiline
-            lines={split ? 14 : 8}
+            lines={wide ? 14 : 8}
             control={control}
             name="bodyMarkdown"
             label={t('editor.body')}
@@ -138,9 +138,9 @@ export function ArticleEditor({ article }: { article?: Article }) {
             )}
           </Section>
         </Stack>
-        {(split || previewing) && (
+        {(wide || previewing) && (
           <Stack grow gap="xs">
-            {split && <Text variant="label">{t('editor.preview')}</Text>}
+            {wide && <Text variant="label">{t('editor.preview')}</Text>}
             <Preview source={source} attachments={attachments} />
           </Stack>
         )}

@@ -1,6 +1,5 @@
 import { EmptyState, SplitView } from '@/common/components';
-import { useAppNavigation, useParams } from '@/common/navigation';
-import { useLayout } from '@/common/theme';
+import { useOpenRecord, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { ArticleList } from '../components/ArticleList';
@@ -8,15 +7,11 @@ import { ArticlePane } from '../components/ArticlePane';
 
 export function KnowledgeScreen() {
   const { t } = useTranslation(knowledgeStrings);
-  const navigation = useAppNavigation<'Knowledge'>();
-  const { wide } = useLayout();
-  const selected = useParams<'Knowledge'>()?.selected;
-  const open = (id: string) => (wide ? navigation.setParams({ selected: id }) : navigation.navigate('Article', { id }));
-  const close = () => navigation.setParams({ selected: undefined });
+  const { selectedId, open, onBack } = useOpenRecord('Article');
   return (
     <SplitView
-      list={<ArticleList selectedId={selected} onOpen={open} />}
-      detail={selected && <ArticlePane key={selected} id={selected} onBack={wide ? undefined : close} />}
+      list={<ArticleList selectedId={selectedId} onOpen={open} />}
+      detail={selectedId && <ArticlePane key={selectedId} id={selectedId} onBack={onBack} />}
       placeholder={<EmptyState icon="book-outline" title={t('choose')} message={t('chooseHint')} />}
     />
   );

@@ -1,7 +1,7 @@
 import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { useState } from 'react';
 import { ActionMenu, EmptyState, Screen, SplitView } from '@/common/components';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAppNavigation, useParams, useShow } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
@@ -18,6 +18,7 @@ import { isAsset, useScanToOpen, type Match } from '../hooks/useScanToOpen';
 export function LookupScreen() {
   const { t } = useTranslation(lookupStrings);
   const navigation = useAppNavigation<'Lookup'>();
+  const show = useShow<'Lookup'>();
   const { wide } = useLayout();
   const { assetId, personId } = useParams<'Lookup'>() ?? {};
   const [scanning, setScanning] = useState(false);
@@ -25,9 +26,9 @@ export function LookupScreen() {
   const createActions = useCreateActions();
 
   const openAsset = (id: string) =>
-    wide ? navigation.setParams({ assetId: id, personId: undefined }) : navigation.navigate('Asset', { id });
+    wide ? show({ assetId: id, personId: undefined }) : navigation.navigate('Asset', { id });
   const openPerson = (id: string) =>
-    wide ? navigation.setParams({ assetId: undefined, personId: id }) : navigation.navigate('Person', { id });
+    wide ? show({ assetId: undefined, personId: id }) : navigation.navigate('Person', { id });
   const open = (match: Match) => (isAsset(match) ? openAsset : openPerson)(match.id);
   const { lookup, text, type, submit } = useScanToOpen(open);
   const scan = () => setScanning(true);
@@ -50,7 +51,7 @@ export function LookupScreen() {
       {scanning && <ScanSheet onScan={submit} onClose={() => setScanning(false)} />}
     </Screen>
   );
-  // A tablet that is turned upright keeps the record that was in the second pane.
+  // A window that has narrowed keeps the record that was in the second pane.
   const onBack = wide ? undefined : () => navigation.setParams({ assetId: undefined, personId: undefined });
   const detail = assetId ? (
     <AssetView key={assetId} id={assetId} onOpenPerson={openPerson} onBack={onBack} />

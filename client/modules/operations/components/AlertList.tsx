@@ -1,7 +1,7 @@
 import { MANAGES_OPERATIONS } from '@schooldesk/contract/operations/rules';
 import { useState } from 'react';
 import { EmptyState, PagedList } from '@/common/components';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useParams, useShow } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
@@ -12,7 +12,7 @@ import { Column } from './Column';
 
 export function AlertList({ titled }: { titled: boolean }) {
   const { t } = useTranslation(operationsStrings);
-  const navigation = useAppNavigation<'Operations'>();
+  const show = useShow<'Operations'>();
   const { alerts: view, alert: linkedId } = useParams<'Operations'>() ?? {};
   const acknowledged = view === 'acknowledged';
   const alerts = useAlerts(acknowledged);
@@ -27,7 +27,7 @@ export function AlertList({ titled }: { titled: boolean }) {
       title={titled ? t('alerts.title') : undefined}
       views={[t('alerts.open'), t('alerts.acknowledged')]}
       other={acknowledged}
-      onView={(other) => navigation.setParams({ alerts: other ? 'acknowledged' : undefined, alert: undefined })}
+      onView={(other) => show({ alerts: other ? 'acknowledged' : undefined, alert: undefined })}
       add={raise}
     >
       <PagedList

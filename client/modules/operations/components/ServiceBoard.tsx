@@ -3,7 +3,7 @@ import type { ServiceHealth } from '@schooldesk/contract/operations/schemas';
 import { useState } from 'react';
 import { EmptyState, Inline, PagedList, Pill, Row, Stack, Text } from '@/common/components';
 import { formatAgo } from '@/common/dates';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useParams, useShow } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
@@ -38,7 +38,7 @@ function ServiceRow({ service, onPress }: { service: ServiceHealth; onPress?: ()
 
 export function ServiceBoard({ titled }: { titled: boolean }) {
   const { t } = useTranslation(operationsStrings);
-  const navigation = useAppNavigation<'Operations'>();
+  const show = useShow<'Operations'>();
   const troubledOnly = useParams<'Operations'>()?.services === 'attention';
   const now = useMinute();
   const services = useServices();
@@ -50,7 +50,7 @@ export function ServiceBoard({ titled }: { titled: boolean }) {
       title={titled ? t('services.title') : undefined}
       views={[t('services.all'), t('services.attention')]}
       other={troubledOnly}
-      onView={(other) => navigation.setParams({ services: other ? 'attention' : undefined })}
+      onView={(other) => show({ services: other ? 'attention' : undefined })}
       add={add}
     >
       <PagedList

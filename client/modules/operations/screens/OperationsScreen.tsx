@@ -1,7 +1,7 @@
 import { MANAGES_OPERATIONS, READS_ALERTS, READS_SERVICES } from '@schooldesk/contract/operations/rules';
 import { View } from 'react-native';
 import { IconButton, Screen, Tabs } from '@/common/components';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAppNavigation, useParams, useShow } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
@@ -17,13 +17,14 @@ const TABS = [
 export function OperationsScreen() {
   const { t } = useTranslation(operationsStrings);
   const styles = useStyles();
-  const navigation = useAppNavigation<'Operations'>();
+  const navigation = useAppNavigation();
+  const show = useShow<'Operations'>();
   const tab = useParams<'Operations'>()?.tab === 'services' ? 'services' : 'alerts';
-  const { split } = useLayout();
+  const { wide } = useLayout();
   const readsAlerts = useAllows(READS_ALERTS);
   const readsServices = useAllows(READS_SERVICES);
   const manages = useAllows(MANAGES_OPERATIONS);
-  const tabbed = readsAlerts && readsServices && !split;
+  const tabbed = readsAlerts && readsServices && !wide;
   return (
     <Screen
       scroll={false}
@@ -38,11 +39,7 @@ export function OperationsScreen() {
           />
         )
       }
-      toolbar={
-        tabbed && (
-          <Tabs label={t('title')} tabs={TABS} value={tab} onChange={(next) => navigation.setParams({ tab: next })} />
-        )
-      }
+      toolbar={tabbed && <Tabs label={t('title')} tabs={TABS} value={tab} onChange={(next) => show({ tab: next })} />}
     >
       <View style={styles.columns}>
         {readsAlerts && (!tabbed || tab === 'alerts') && <AlertList titled={!tabbed} />}

@@ -1,9 +1,8 @@
 import { EDITS_REPORTS } from '@schooldesk/contract/reports/rules';
 import { useState } from 'react';
 import { EmptyState, PagedList, Row, Screen, SplitView, Stack, Text } from '@/common/components';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useOpenRecord } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { reportStrings } from '@/i18n/en/reports';
 import { ReportDetail } from '../components/ReportDetail';
@@ -13,19 +12,11 @@ import { summaryOf } from '../services/summary';
 
 export function ReportsScreen() {
   const { t } = useTranslation(reportStrings);
-  const navigation = useAppNavigation<'Reports'>();
-  const selectedId = useParams<'Reports'>()?.selected;
-  const { wide } = useLayout();
-  const open = (id: string) => (wide ? navigation.setParams({ selected: id }) : navigation.navigate('Report', { id }));
-  const close = () => navigation.setParams({ selected: undefined });
+  const { selectedId, open, close, onBack } = useOpenRecord('Report');
   return (
     <SplitView
       list={<ReportList selectedId={selectedId} onOpen={open} />}
-      detail={
-        selectedId && (
-          <ReportDetail key={selectedId} id={selectedId} onBack={wide ? undefined : close} onDeleted={close} />
-        )
-      }
+      detail={selectedId && <ReportDetail key={selectedId} id={selectedId} onBack={onBack} onDeleted={close} />}
       placeholder={<EmptyState icon="bar-chart-outline" title={t('pick')} message={t('pickHint')} />}
     />
   );

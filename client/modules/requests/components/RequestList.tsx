@@ -24,15 +24,16 @@ interface RequestListProps {
   selectedId?: string;
   onFilter: (change: Partial<RequestFilter>) => void;
   onOpen: (id: string) => void;
+  onStep: (id: string) => void;
 }
 
-export function RequestList({ views, filter, selectedId, onFilter, onOpen }: RequestListProps) {
+export function RequestList({ views, filter, selectedId, onFilter, onOpen, onStep }: RequestListProps) {
   const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   const submits = useAllows(SUBMITS_REQUESTS);
   const count = useAwaitingCount();
   const { query, items } = useRequestList(filter);
-  const list = useListKeys(items, selectedId, onOpen);
+  const list = useListKeys(items, selectedId, onStep);
   const { view, type, status } = filter;
   const create = { label: t('new'), onPress: () => navigation.navigate('NewRequest') };
 

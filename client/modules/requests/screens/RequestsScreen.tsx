@@ -6,9 +6,8 @@ import {
   type RequestView,
 } from '@schooldesk/contract/requests/rules';
 import { EmptyState, SplitView } from '@/common/components';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useOpenRecord, useParams, useShow } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
-import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { RequestList } from '../components/RequestList';
@@ -23,29 +22,28 @@ function useViews(): [RequestView, ...RequestView[]] {
 
 export function RequestsScreen() {
   const { t } = useTranslation(requestStrings);
-  const navigation = useAppNavigation<'Requests'>();
-  const { wide } = useLayout();
-  const { view, type, status, selected } = useParams<'Requests'>() ?? {};
+  const show = useShow<'Requests'>();
+  const { selectedId, open, step, onBack } = useOpenRecord('Request');
+  const { view, type, status } = useParams<'Requests'>() ?? {};
   const views = useViews();
   const filter = {
     view: views.find((known) => known === view) ?? views[0],
     type: REQUEST_TYPES.find((known) => known === type),
     status: REQUEST_STATUSES.find((known) => known === status),
   };
-  const open = (id: string) => (wide ? navigation.setParams({ selected: id }) : navigation.navigate('Request', { id }));
-  const close = () => navigation.setParams({ selected: undefined });
   return (
     <SplitView
       list={
         <RequestList
           views={views}
           filter={filter}
-          selectedId={selected}
-          onFilter={(change) => navigation.setParams(change)}
+          selectedId={selectedId}
+          onFilter={show}
           onOpen={open}
+          onStep={step}
         />
       }
-      detail={selected && <RequestPane key={selected} id={selected} onBack={wide ? undefined : close} />}
+      detail={selectedId && <RequestPane key={selectedId} id={selectedId} onBack={onBack} />}
       placeholder={
         <EmptyState
           icon="checkmark-done-circle-outline"

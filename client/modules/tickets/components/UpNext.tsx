@@ -19,7 +19,7 @@ export function UpNext() {
   const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { split } = useLayout();
+  const { wide } = useLayout();
   const works = useAllows(WORKS_TICKETS);
   const dispatches = useAllows(DISPATCHES_TICKETS);
   const view = dispatches ? 'unassigned' : works ? 'mine' : 'asked';
@@ -39,7 +39,7 @@ export function UpNext() {
   }
 
   const open = (id: string) =>
-    split ? navigation.navigate('Tickets', { ...list, selected: id }) : navigation.navigate('Ticket', { id });
+    wide ? navigation.navigate('Tickets', { ...list, selected: id }) : navigation.navigate('Ticket', { id });
   const create = (
     <Button
       compact

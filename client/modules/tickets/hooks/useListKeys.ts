@@ -4,7 +4,7 @@ import { useShortcuts, type Shortcuts } from '@/common/keyboard';
 import { useLayout } from '@/common/theme';
 import type { PaneHandle } from '../components/panes/OpenTicket';
 import { bindKeys, LIST_KEYS, PANE_KEYS, TICKET_KEYS } from '../services/keyMap';
-import type { RowStore } from '../services/list/rowState';
+import { holdOrder, type RowStore } from '../services/list/rowState';
 import type { Panes } from './panes/usePanes';
 
 type Command = (pane: PaneHandle) => void;
@@ -19,7 +19,7 @@ interface ListKeys {
 }
 
 export function useListKeys({ panes, store, openPane, pinnedPane, actions }: ListKeys): void {
-  const { split } = useLayout();
+  const { wide } = useLayout();
   const selecting = useStore(store, ({ marked }) => Boolean(marked?.size));
   const waiting = useRef<Command>(null);
   const onPinned = panes.focus === 'pinned';
@@ -32,6 +32,7 @@ export function useListKeys({ panes, store, openPane, pinnedPane, actions }: Lis
   }, [panes.openId, openPane]);
 
   const onFocusedPane = (command: Command) => {
+    holdOrder(store);
     const { cursorId } = store.getState();
     const pane = onPinned ? pinnedPane.current : cursorId === panes.openId ? openPane.current : null;
     if (pane) return command(pane);
@@ -49,7 +50,7 @@ export function useListKeys({ panes, store, openPane, pinnedPane, actions }: Lis
 
   useShortcuts({
     ...bindKeys(LIST_KEYS, (name) => listActions[name]),
-    ...bindKeys(PANE_KEYS, (name) => split && paneActions[name]),
+    ...bindKeys(PANE_KEYS, (name) => wide && paneActions[name]),
     // While several are selected, the selection's own keys take over.
     ...bindKeys(TICKET_KEYS, (name) => !selecting && (() => onFocusedPane((pane) => pane.run(name)))),
   });

@@ -16,7 +16,7 @@ import { BLANK_VIEW } from '../services/list/listView';
 export function NewTicketScreen() {
   const { t } = useTranslation(ticketStrings);
   const navigation = useAppNavigation();
-  const { split } = useLayout();
+  const { wide } = useLayout();
   const ticket = useNewTicket(useParams<'NewTicket'>() ?? {});
   const { draft, body, works, worksQueue, queue, asset, requester, person, earlier } = ticket;
   const attach = useAttach(draft);
@@ -38,7 +38,7 @@ export function NewTicketScreen() {
       ),
       ...uploadsOf(draft, { parentType: 'ticket', link: ticketPath(id) }),
     );
-    if (!split) return navigation.replace('Ticket', { id });
+    if (!wide) return navigation.replace('Ticket', { id });
     const source = worksQueue ? { queueId: queue?.id } : { view: 'asked' };
     navigation.popTo('Tickets', { ...BLANK_VIEW, ...source, selected: id }, { merge: true });
   });
@@ -94,7 +94,7 @@ export function NewTicketScreen() {
       {person && <Banner tone="indigo" icon="person-outline" message={t('create.about', { name: person.name })} />}
       <Stack gap={works ? 'xs' : 'md'}>
         <TextControl
-          autoFocus={split}
+          autoFocus={wide}
           label={t(works ? 'create.subject' : 'create.what')}
           hint={works ? undefined : t('create.whatExample')}
           {...typedInto('subject')}

@@ -135,3 +135,36 @@ test('a reply to several greets each requester, and one refusal leaves the other
     'Hi Jordan, try again.',
   ]);
 });
+
+const many = (from, length) =>
+  Array.from({ length }, (_, index) => ({
+    ...tickets[1],
+    id: `more-${from + index}`,
+    subject: `More ${from + index}`,
+  }));
+
+test.each([
+  ['the pages that were not loaded yet', page(many(49, 38)), '88 selected'],
+  ['no more than can be changed at once', page(many(49, 70)), '100 selected'],
+  ['what it has when the rest fails', refusal(400, 'invalid', 'No.'), '50 selected'],
+])('Select all takes %s', async (_, rest, title) => {
+  const first = { items: [tickets[0], ...many(0, 49)], nextCursor: 'next' };
+  const { user } = await renderList({ 'GET /tickets': ({ query }) => (query.cursor ? rest : first) });
+  await user.longPress(screen.getByText('Projector dead'));
+  await user.press(screen.getByRole('button', { name: 'Select all' }));
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test.each([
+  [{ queueId: 'other' }, [queue], 'You don’t work this queue'],
+  [{ view: 'unassigned' }, [], 'You aren’t in any queue'],
+  [{ queueId: queue.id }, [queue], 'No tickets in this queue.'],
+])('an empty list at %j says why', async (params, queues, reason) => {
+  const answers = {
+    'GET /tickets': page([]),
+    'GET /ticket-counts': { views: { mine: 0, unassigned: 0, overdue: 0, asked: 0 }, queues },
+    'GET /queues': page(queues),
+  };
+  await renderScreen(<TicketsScreen />, { account, params, answers });
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+});

@@ -1,10 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import { isEqual } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState, Pane, toast } from '@/common/components';
 import { useBackPress } from '@/common/components/platform';
 import { tapHaptic } from '@/common/device/haptics';
-import { useAppNavigation } from '@/common/navigation';
+import { useAppNavigation, useShow } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
@@ -21,11 +23,12 @@ import { usePanes } from '../hooks/panes/usePanes';
 import { usePrefetchTicket } from '../hooks/panes/usePrefetchTicket';
 import { useListKeys } from '../hooks/useListKeys';
 import { BLANK_VIEW, paramsOf, type ListView } from '../services/list/listView';
-import { createRowStore, MOST_MARKED, rowOf, toggleMark } from '../services/list/rowState';
+import { createRowStore, MOST_MARKED, rowOf, toggleMark, UNMARKED } from '../services/list/rowState';
 
 export function TicketsScreen() {
   const { t } = useTranslation(ticketStrings);
   const navigation = useAppNavigation<'Tickets'>();
+  const show = useShow<'Tickets'>();
   const layout = useLayout();
   const works = useAllows(WORKS_TICKETS);
   const view = useListView();
@@ -48,7 +51,9 @@ export function TicketsScreen() {
   const prefetchNext = useLatestCallback(() => approach(panes.neighbour(1)));
   const loaded = useStore(store, ({ rows }) => Boolean(rows));
   useEffect(prefetchNext, [prefetchNext, openId, loaded]);
-  useEffect(() => store.setState({ marked: undefined }), [store, view]);
+  useEffect(() => store.setState(UNMARKED), [store, view]);
+  const inFront = useIsFocused();
+  useEffect(() => store.setState({ order: undefined }), [store, view, inFront]);
 
   const mark = useLatestCallback((id: string) => {
     if (toggleMark(store, id)) tapHaptic();
@@ -56,13 +61,18 @@ export function TicketsScreen() {
   });
   const press = useLatestCallback((id: string) => {
     if (store.getState().marked) return mark(id);
-    if (!layout.split) return navigation.navigate('Ticket', { id });
+    if (!layout.wide) return navigation.navigate('Ticket', { id });
     setListShown(false);
     if (id === openId) openPane.current?.takeFocus();
     panes.open(id);
   });
   const create = useLatestCallback(() => navigation.navigate('NewTicket', { queueId: view.queueId }));
-  const showView = useLatestCallback((next: ListView) => navigation.setParams({ ...BLANK_VIEW, ...paramsOf(next) }));
+  const showView = useLatestCallback((next: ListView) => {
+    const params = { ...BLANK_VIEW, ...paramsOf(next) };
+    // A search is one step for Back, however it is typed.
+    if (view.q && next.q && isEqual({ ...next, q: view.q }, view)) navigation.setParams(params);
+    else show(params);
+  });
   const showKeys = useLatestCallback(() => setKeysShown(true));
   const atCursor = (action: (id: string) => void) => () => {
     const id = store.getState().cursorId ?? panes.neighbour(1);
@@ -70,9 +80,9 @@ export function TicketsScreen() {
   };
 
   const leave = () => {
-    if (store.getState().marked) store.setState({ marked: undefined });
+    if (store.getState().marked) store.setState(UNMARKED);
     else if (slides && listShown) setListShown(false);
-    else if (!layout.split && openId) panes.close();
+    else if (!layout.wide && openId) panes.close();
     else return false;
     return true;
   };
@@ -103,7 +113,7 @@ export function TicketsScreen() {
   });
 
   const bar = <DrawerBar view={view} shown={listShown} onToggle={() => setListShown(!listShown)} onStep={panes.step} />;
-  const placeholder = layout.split && !(pinnedId && layout.panes === 2) && (
+  const placeholder = layout.wide && !(pinnedId && layout.panes === 2) && (
     <Pane>
       <EmptyState
         icon="ticket-outline"

@@ -1,5 +1,4 @@
-import type { RoleName } from '@schooldesk/contract/permissions';
-import type { ManagedUser, UserStatus } from '@schooldesk/contract/users/schemas';
+import type { ManagedUser } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
 import {
   Avatar,
@@ -17,9 +16,8 @@ import {
   Text,
   toast,
 } from '@/common/components';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAppNavigation, useOpenRecord, useParams, useShow } from '@/common/navigation';
 import { useAccount } from '@/common/session/access';
-import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
 import { roleNames, roleOptions, STATUS_TONES, statusOptions } from '../looks';
@@ -30,15 +28,11 @@ import { useUserSearch } from '../hooks/useUserSearch';
 
 export function UsersScreen() {
   const { t } = useTranslation(userStrings);
-  const navigation = useAppNavigation<'Users'>();
-  const selectedId = useParams<'Users'>()?.selected;
-  const { wide } = useLayout();
-  const open = (id: string) => (wide ? navigation.setParams({ selected: id }) : navigation.navigate('User', { id }));
-  const close = wide ? undefined : () => navigation.setParams({ selected: undefined });
+  const { selectedId, open, onBack } = useOpenRecord('User');
   return (
     <SplitView
       list={<UserList selectedId={selectedId} onOpen={open} />}
-      detail={selectedId && <UserDetail key={selectedId} id={selectedId} onBack={close} />}
+      detail={selectedId && <UserDetail key={selectedId} id={selectedId} onBack={onBack} />}
       placeholder={<EmptyState icon="person-outline" title={t('pick')} message={t('pickHint')} />}
     />
   );
@@ -49,8 +43,10 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
   const { localSignIn } = useAccount().workspace;
   const navigation = useAppNavigation();
   const [q, setQ] = useState('');
-  const [role, setRole] = useState<RoleName>();
-  const [status, setStatus] = useState<UserStatus>();
+  const show = useShow<'Users'>();
+  const params = useParams<'Users'>();
+  const role = roleOptions.find(({ value }) => value === params?.role)?.value;
+  const status = statusOptions.find(({ value }) => value === params?.status)?.value;
   const [inviting, setInviting] = useState(false);
   const [invited, setInvited] = useState<ManagedUser>();
   const users = useUserSearch(q, { role, status });
@@ -65,7 +61,7 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
     <Screen
       title={t('title')}
       scroll={false}
-      onBack={() => navigation.goBack()}
+      onBack={() => navigation.pop()}
       add={{ label: t('invite'), onPress: () => setInviting(true) }}
       toolbar={
         <>
@@ -75,15 +71,15 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
               label={t('role')}
               options={roleOptions}
               value={role}
-              onChange={setRole}
-              onClear={() => setRole(undefined)}
+              onChange={(next) => show({ role: next })}
+              onClear={() => show({ role: undefined })}
             />
             <FilterChip
               label={t('statusLabel')}
               options={statusOptions}
               value={status}
-              onChange={setStatus}
-              onClear={() => setStatus(undefined)}
+              onChange={(next) => show({ status: next })}
+              onClear={() => show({ status: undefined })}
             />
           </ChipRow>
         </>

@@ -17,12 +17,7 @@ function Due({ ticket }: { ticket: TicketFacts }) {
   if (!canWork || !dueAt || !ACTIVE_STATUSES.includes(status)) return null;
   const late = isOverdue(ticket, now);
   return (
-    <Text
-      variant={late ? 'labelSmall' : 'caption'}
-      color={late ? 'danger' : 'secondary'}
-      numberOfLines={1}
-      testID="ticket-due"
-    >
+    <Text variant={late ? 'labelSmall' : 'caption'} color={late ? 'danger' : 'secondary'} testID="ticket-due">
       {t(late ? 'overdue' : 'due', { when: formatDateTime(dueAt, now) })}
     </Text>
   );

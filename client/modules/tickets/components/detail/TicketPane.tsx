@@ -57,7 +57,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   const { t: common } = useTranslation(commonStrings);
   const { ticket, facts, query, refusal, complete } = useTicket(ticketId, preview);
   const timer = useTimeActions();
-  const { cramped, measureHeader } = useCramped();
+  const { cramped, measureHeader, measureThread } = useCramped();
   const composer = useRef<ComposerHandle>(null);
   const [tab, setTab] = useState<Tab>('conversation');
   const [sheet, setSheet] = useState<SheetName | null>(null);
@@ -127,13 +127,15 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
         composing={tab === 'conversation'}
         composer={{ ticket, focusRequest, hintsKeys: focused, ref: composer }}
       >
-        <TabContent
-          ticket={ticket}
-          tab={tab}
-          lead={cramped && header}
-          missing={!complete && <MissingRecords query={query} />}
-          onLogTime={changeable ? () => setSheet('time') : undefined}
-        />
+        <Stack grow onLayout={(event) => tab === 'conversation' && measureThread(event)}>
+          <TabContent
+            ticket={ticket}
+            tab={tab}
+            lead={cramped && header}
+            missing={!complete && <MissingRecords query={query} />}
+            onLogTime={changeable ? () => setSheet('time') : undefined}
+          />
+        </Stack>
       </ComposingScreen>
       {sheet && ticket.canWork && (
         <TicketSheets

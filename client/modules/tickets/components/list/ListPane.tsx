@@ -9,9 +9,10 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
+import { useRefresh } from '@/sync';
 import { useSources } from '../../hooks/list/useSources';
 import { readView, type ListView } from '../../services/list/listView';
-import { MOST_MARKED, type RowStore } from '../../services/list/rowState';
+import { UNMARKED, type RowStore } from '../../services/list/rowState';
 import { BulkActions } from '../bulk/BulkActions';
 import { Filters } from './Filters';
 import { ListMenu } from './ListMenu';
@@ -36,9 +37,11 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
   const { t } = useTranslation(ticketStrings);
   const { view, store, pinnedId, onView, onCreate, onShowKeys, ref, ...handlers } = props;
   const styles = useStyles();
-  const { split } = useLayout();
+  const { wide } = useLayout();
   const works = useAllows(WORKS_TICKETS);
   const hasRows = useStore(store, ({ rows }) => Boolean(rows?.length));
+  const refresh = useRefresh();
+  const markingAll = useStore(store, (state) => state.markingAll);
   const chosen = useStore(
     store,
     useShallow(({ rows = [], marked }) => marked && rows.filter(({ id }) => marked.has(id))),
@@ -47,7 +50,7 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
   const field = useRef<TextInput>(null);
   const [choosing, setChoosing] = useState(false);
   const [searchOpened, setSearchOpened] = useState(false);
-  const searching = split || searchOpened || Boolean(view.q);
+  const searching = wide || searchOpened || Boolean(view.q);
 
   const change = useLatestCallback((changed: Partial<ListView>) => onView({ ...view, ...changed }));
   const search = useLatestCallback((q: string) => change({ q: q || undefined }));
@@ -56,7 +59,11 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
     setSearchOpened(false);
     search('');
   };
-  const mark = (ids?: string[]) => store.setState({ marked: ids && new Set(ids.slice(0, MOST_MARKED)) });
+  const stopMarking = () => store.setState(UNMARKED);
+  const sortAfresh = () => {
+    store.setState({ order: undefined });
+    void refresh();
+  };
   useImperativeHandle(ref, () => ({ search: openSearch, chooseQueue: () => setChoosing(true) }));
 
   const createLabel = t(works ? 'create.title' : 'create.report');
@@ -66,21 +73,26 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
         compact
         variant="text"
         label={t('bulk.all')}
-        onPress={() => mark(store.getState().rows?.map(({ id }) => id))}
+        busy={markingAll}
+        onPress={() => store.setState({ markingAll: true })}
       />
-      <IconButton icon="close" label={t('bulk.stop')} onPress={() => mark()} />
+      <IconButton icon="close" label={t('bulk.stop')} onPress={stopMarking} />
     </>
   ) : (
     <>
-      {!split && (
+      {!wide && (
         <IconButton
           icon={searching ? 'close' : 'search-outline'}
           label={t(searching ? 'search.close' : 'search.label')}
           onPress={searching ? closeSearch : openSearch}
         />
       )}
-      <ListMenu onSelect={works && hasRows && (() => mark([]))} onShowKeys={onShowKeys} />
-      {split && (
+      <ListMenu
+        onSelect={works && hasRows && (() => store.setState({ marked: new Set() }))}
+        onRefresh={sortAfresh}
+        onShowKeys={onShowKeys}
+      />
+      {wide && (
         <Button
           compact
           icon="add"
@@ -97,7 +109,7 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
     <>
       {searching && <TicketSearch ref={field} q={view.q ?? ''} autoFocus={searchOpened} onSearch={search} />}
       {/* A mouse cannot swipe, so beside a ticket the chips wrap. */}
-      {split ? (
+      {wide ? (
         <Inline wrap style={styles.chips}>
           {filters}
         </Inline>
@@ -122,8 +134,8 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
       scroll={false}
       actions={actions}
       toolbar={toolbar}
-      floating={!split && !chosen && <AddButton label={createLabel} onPress={onCreate} />}
-      footer={chosen && <BulkActions tickets={chosen} onDone={() => mark()} />}
+      floating={!wide && !chosen && <AddButton label={createLabel} onPress={onCreate} />}
+      footer={chosen && <BulkActions tickets={chosen} onDone={stopMarking} />}
     >
       <TicketList
         empty={<NoTickets view={view} onChange={onView} onCreate={onCreate} />}

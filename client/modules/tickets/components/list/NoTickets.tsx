@@ -3,13 +3,25 @@ import { EmptyState } from '@/common/components';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { isFiltered, unfiltered, type ListView } from '../../services/list/listView';
+import { useTicketCounts } from '../../services/api';
+import { isFiltered, readView, unfiltered, type ListView } from '../../services/list/listView';
 
 type NoTicketsProps = { view: ListView; onChange: (view: ListView) => void; onCreate: () => void };
 
 export function NoTickets({ view, onChange, onCreate }: NoTicketsProps) {
   const { t } = useTranslation(ticketStrings);
   const works = useAllows(WORKS_TICKETS);
+  const queues = useTicketCounts().data?.queues;
+  if (queues && view.queueId && !queues.some(({ id }) => id === view.queueId)) {
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t('empty.foreign')}
+        message={t('empty.foreignHint')}
+        action={{ label: t('empty.showOwn'), onPress: () => onChange(readView({ view: 'mine' })) }}
+      />
+    );
+  }
   if (view.q || isFiltered(view)) {
     return (
       <EmptyState
@@ -20,10 +32,11 @@ export function NoTickets({ view, onChange, onCreate }: NoTicketsProps) {
       />
     );
   }
+  const absence = !works || view.view === 'asked' ? 'own' : queues?.length === 0 ? 'noQueue' : 'queue';
   return (
     <EmptyState
-      title={t(works ? 'empty.queue' : 'empty.own')}
-      message={t(works ? 'empty.queueHint' : 'empty.ownHint')}
+      title={t(`empty.${absence}`)}
+      message={t(`empty.${absence}Hint`)}
       action={{ icon: 'add', label: t(works ? 'create.title' : 'create.report'), onPress: onCreate }}
     />
   );

@@ -1,6 +1,7 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { useCallback, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Banner, PagedList, useGutter } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { makeStyles, useLayout } from '@/common/theme';
@@ -8,6 +9,7 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { useRefresh } from '@/sync';
 import { useListScroll } from '../../hooks/list/useListScroll';
+import { useMarkingAll } from '../../hooks/list/useMarkingAll';
 import { useTicketRows, type TicketRows } from '../../hooks/list/useTicketRows';
 import type { ListView } from '../../services/list/listView';
 import type { RowStore } from '../../services/list/rowState';
@@ -20,8 +22,10 @@ export function TicketList({ view, ...list }: RowsProps & { view: ListView }) {
   const { t } = useTranslation(commonStrings);
   const gutter = useGutter();
   const refresh = useRefresh();
-  const { query, rows } = useTicketRows(view);
   const { store } = list;
+  const order = useStore(store, (state) => state.order);
+  const { query, rows } = useTicketRows(view, order);
+  useMarkingAll(store, { query, rows });
   useLayoutEffect(() => store.setState({ rows }), [store, rows]);
   return (
     <>

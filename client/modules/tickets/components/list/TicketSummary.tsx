@@ -33,7 +33,7 @@ export const TicketSummary = memo(function TicketSummary({
       <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>
         {crowded ? null : ticket.location}
       </Text>
-      {ticket.assigneeName ? <Avatar name={ticket.assigneeName} size={space.page} /> : null}
+      {ticket.assigneeName ? <Avatar name={ticket.assigneeName} /> : null}
       <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrinks}>
         {ticket.assigneeId ? age : t('row.unassigned', { age })}
       </Text>

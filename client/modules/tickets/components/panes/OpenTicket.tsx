@@ -22,14 +22,14 @@ type OpenTicketProps = { name: PaneName; id: string; store: RowStore; panes: Pan
 export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
   const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
-  const { split } = useLayout();
+  const { wide } = useLayout();
   const frame = useRef<View>(null);
   const ticket = useRef<TicketHandle>(null);
   const pinned = name === 'pinned';
   const focused = panes.focus === name;
   const claim = () => panes.setFocus(name);
 
-  const likelyId = useStore(store, (state) => split && !pinned && state.likelyId);
+  const likelyId = useStore(store, (state) => wide && !pinned && state.likelyId);
   const drawn = uniq(compact([id, likelyId]));
   // Clears the prediction once that ticket opens. Otherwise it would stay mounted after closing, and reopen with its
   // old tab or sheet.
@@ -52,7 +52,7 @@ export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
   return (
     <Pane
       ref={frame}
-      plain={!split}
+      plain={!wide}
       role="region"
       aria-label={t(pinned ? 'panes.pinned' : 'panes.detail')}
       testID={`pane-${name}`}
@@ -72,9 +72,9 @@ export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
             // This prop changes as a prerendered ticket opens, which renders it again, so keys never act on stale
             // state.
             focused={focused && ticketId === id}
-            onPin={split && !pinned ? pin : undefined}
+            onPin={wide && !pinned ? pin : undefined}
             onClose={pinned ? close : undefined}
-            onBack={split ? undefined : close}
+            onBack={wide ? undefined : close}
             onMovedAway={close}
           />
         </Prerender>

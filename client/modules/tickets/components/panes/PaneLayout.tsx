@@ -1,10 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SlideOver } from '@/common/components';
 import { PaneContext } from '@/common/components/screenContext';
-import { WorkspaceBar } from '@/common/components/ScreenHeader';
 import { makeStyles, useLayout } from '@/common/theme';
 import { size } from '@/common/theme/tokens';
 import { useTranslation } from '@/i18n';
@@ -25,17 +22,11 @@ const LIST_WIDTH = { tight: 344, roomy: 424 };
 export function PaneLayout({ list, open, pinned, drawer }: PaneLayoutProps) {
   const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
-  const { split, wide, rail, panes } = useLayout();
-  const focused = useIsFocused();
-  const insets = useSafeAreaInsets();
-  const upright = split && !wide;
+  const { wide, upright, rail, panes } = useLayout();
   const width = panes < 3 || (pinned && rail) ? LIST_WIDTH.tight : pinned ? size.listPane : LIST_WIDTH.roomy;
-  const docked = split ? { width } : open ? styles.hidden : styles.fill;
+  const docked = wide ? { width: upright ? size.uprightListPane : width } : open ? styles.hidden : styles.fill;
   return (
-    <View
-      style={[styles.page, upright && { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
-      {upright && <WorkspaceBar focused={focused} />}
+    <View style={styles.page}>
       {drawer?.bar}
       <View style={[styles.panes, drawer && styles.twoTickets]}>
         {drawer?.shown && (
@@ -47,7 +38,7 @@ export function PaneLayout({ list, open, pinned, drawer }: PaneLayoutProps) {
           shown={drawer?.shown}
           style={drawer ? styles.drawer : docked}
         >
-          <PaneContext value={split ? 'list' : null}>{list}</PaneContext>
+          <PaneContext value={wide ? 'list' : null}>{list}</PaneContext>
         </SlideOver>
         {open}
         {pinned}

@@ -1,34 +1,32 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { Keyboard, type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { useRef, useState } from 'react';
+import { Dimensions, type LayoutChangeEvent } from 'react-native';
+import { useLayout } from '@/common/theme';
 
-/** The title line, the composer and a few lines of the thread. */
-const ROOM_NEEDED = 420;
-const USUAL_HEADER = 170;
+/** A few lines of the thread. */
+const THREAD_NEEDED = 200;
+/** Pinning the header again takes a little more, since the title line changes its height too. */
+const SLACK = 40;
+/** The first guess, before anything is measured: the title line, the header, the composer and the thread. */
+const WINDOW_NEEDED = 590;
 
 /**
- * Whether pinning the header would leave too little of the thread: a short window, an open keyboard, large text or a
- * long subject. `measureHeader` goes on the header.
+ * Whether pinning the header would leave too little of the thread, whatever takes the room: a short window, the
+ * keyboard, a banner, a draft's files or large text. The heights stay out of state, or every ticket would render twice.
  */
 export function useCramped() {
-  const { height, fontScale } = useWindowDimensions();
-  const [keyboard, setKeyboard] = useState(0);
-  const header = useRef(USUAL_HEADER);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setKeyboard(endCoordinates.height)),
-      Keyboard.addListener('keyboardDidHide', () => setKeyboard(0)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-  const room = height - keyboard - ROOM_NEEDED * Math.max(1, fontScale);
-  // The height is kept out of state, or measuring it would render every ticket twice.
-  const [cramped, setCramped] = useState(room < USUAL_HEADER);
-  useLayoutEffect(() => setCramped(room < header.current), [room]);
+  const scale = Math.max(1, useLayout().textScale);
+  const [cramped, setCramped] = useState(() => Dimensions.get('window').height < WINDOW_NEEDED * scale);
+  const heights = useRef({ header: 0, thread: 0 });
+  const measure = (part: 'header' | 'thread', { nativeEvent }: LayoutChangeEvent) => {
+    // A hidden pane measures nothing.
+    if (nativeEvent.layout.width === 0) return;
+    heights.current[part] = Math.max(1, nativeEvent.layout.height);
+    const { header, thread } = heights.current;
+    if (header && thread) setCramped((cramped ? thread - header - SLACK : thread) < THREAD_NEEDED * scale);
+  };
   return {
     cramped,
-    measureHeader: ({ nativeEvent }: LayoutChangeEvent) => {
-      header.current = nativeEvent.layout.height;
-      setCramped(room < header.current);
-    },
+    measureHeader: (event: LayoutChangeEvent) => measure('header', event),
+    measureThread: (event: LayoutChangeEvent) => measure('thread', event),
   };
 }

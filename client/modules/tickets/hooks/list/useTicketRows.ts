@@ -3,18 +3,20 @@ import { useMemo } from 'react';
 import { useAllows } from '@/common/session/access';
 import { useTicketsInView } from '../../services/api';
 import { wouldList, type ListView } from '../../services/list/listView';
+import { inOrder } from '../../services/list/rowState';
 import { useShownTickets, useUnsentTickets } from '../useShownTickets';
 
 /** The view's tickets with unsent changes laid over them, under any new ones that the server doesn't list yet. */
-export function useTicketRows(view: ListView) {
+export function useTicketRows(view: ListView, order?: readonly string[]) {
   const works = useAllows(WORKS_TICKETS);
   const unsent = useUnsentTickets();
   const query = useTicketsInView(view);
   const { items } = query;
   const tickets = useMemo(() => {
     const missing = unsent.filter((made) => wouldList(view, made, works) && !items?.some(({ id }) => id === made.id));
-    return missing.length > 0 ? [...missing, ...(items ?? [])] : items;
-  }, [items, unsent, view, works]);
+    const listed = missing.length > 0 ? [...missing, ...(items ?? [])] : items;
+    return listed && order ? inOrder(listed, order) : listed;
+  }, [items, unsent, view, works, order]);
   return { query, rows: useShownTickets(tickets) };
 }
 

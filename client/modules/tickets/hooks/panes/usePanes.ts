@@ -1,10 +1,11 @@
 import { debounce } from 'es-toolkit';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { releaseFocus } from '@/common/keyboard';
-import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAppNavigation, useParams, useShow } from '@/common/navigation';
 import { useLayout } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
 import { textOf, type ListView } from '../../services/list/listView';
-import { stepFrom, type RowStore } from '../../services/list/rowState';
+import { holdOrder, stepFrom, type RowStore } from '../../services/list/rowState';
 
 export type PaneName = 'open' | 'pinned';
 
@@ -15,11 +16,12 @@ const SETTLE_MS = 140;
 export function usePanes(view: ListView, store: RowStore) {
   const navigation = useAppNavigation<'Tickets'>();
   const params = useParams<'Tickets'>();
-  const { split } = useLayout();
+  const show = useShow<'Tickets'>();
+  const { wide } = useLayout();
   const [wanted, setFocus] = useState<PaneName>('open');
   const lastIndex = useRef(0);
 
-  const pinnedId = split ? textOf(params?.pinned) : undefined;
+  const pinnedId = wide ? textOf(params?.pinned) : undefined;
   const selectedId = textOf(params?.selected);
   const wantedId = selectedId === pinnedId ? undefined : selectedId;
   // After j or k the row answers at once, and its ticket is drawn in slices that the next key can interrupt.
@@ -28,12 +30,12 @@ export function usePanes(view: ListView, store: RowStore) {
   const openId = stepping ? deferredId : wantedId;
   const focus: PaneName = pinnedId && (wanted === 'pinned' || !openId) ? 'pinned' : 'open';
 
-  // One press opens its ticket at once. A held key opens only the ticket that it stops on.
-  const follow = useMemo(
-    () =>
-      debounce((selected: string) => navigation.setParams({ selected }), SETTLE_MS, { edges: ['leading', 'trailing'] }),
-    [navigation],
+  // Only the first ticket that the keys open is a step for Back.
+  const moveTo = useLatestCallback((selected: string) =>
+    selectedId ? navigation.setParams({ selected }) : show({ selected }),
   );
+  // One press opens its ticket at once. A held key opens only the ticket that it stops on.
+  const follow = useMemo(() => debounce(moveTo, SETTLE_MS, { edges: ['leading', 'trailing'] }), [moveTo]);
   useEffect(() => follow.cancel, [follow]);
   useEffect(() => store.setState({ cursorId: wantedId }), [store, wantedId]);
   useEffect(() => {
@@ -52,36 +54,52 @@ export function usePanes(view: ListView, store: RowStore) {
     return stepFrom(ids, { cursorId, pinnedId, lastIndex: lastIndex.current }, step);
   };
 
-  const show = (change: { selected?: string; pinned?: string }) => {
+  const settleOn = (cursorId: string | undefined) => {
     follow.cancel();
     setStepping(false);
     setFocus('open');
-    if ('selected' in change) store.setState({ cursorId: change.selected });
-    navigation.setParams(change);
+    holdOrder(store);
+    store.setState({ cursorId });
+  };
+  const arrange = (change: { selected?: string; pinned?: string }) => {
+    settleOn(change.selected);
+    show(change);
   };
 
   return {
     openId,
     pinnedId,
     focus,
-    setFocus,
+    setFocus(pane: PaneName) {
+      holdOrder(store);
+      setFocus(pane);
+    },
     neighbour,
-    open: (id: string) => (id === pinnedId ? setFocus('pinned') : show({ selected: id })),
-    close: () => show({ selected: undefined }),
+    open(id: string) {
+      if (id === pinnedId) return setFocus('pinned');
+      if (id !== store.getState().cursorId) return arrange({ selected: id });
+      settleOn(id);
+      moveTo(id);
+    },
+    close() {
+      settleOn(undefined);
+      navigation.setParams({ selected: undefined });
+    },
     /** The next ticket opens beside the pinned one, so there are two to compare at once. */
     pin(id: string) {
       releaseFocus();
-      show({ pinned: id, selected: neighbour(1, id) ?? neighbour(-1, id) ?? pinnedId });
+      arrange({ pinned: id, selected: neighbour(1, id) ?? neighbour(-1, id) ?? pinnedId });
     },
-    unpin: () => show({ pinned: undefined, selected: store.getState().cursorId ?? pinnedId }),
+    unpin: () => arrange({ pinned: undefined, selected: store.getState().cursorId ?? pinnedId }),
     step(direction: 1 | -1) {
       const cursorId = neighbour(direction);
       if (!cursorId) return;
       releaseFocus();
       setStepping(true);
       setFocus('open');
+      holdOrder(store);
       store.setState({ cursorId });
-      if (split) follow(cursorId);
+      if (wide) follow(cursorId);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createRowStore, MOST_MARKED, stepFrom, toggleMark } from './rowState';
+import { createRowStore, inOrder, MOST_MARKED, stepFrom, toggleMark } from './rowState';
 
 const ids = ['a', 'b', 'c'];
 
@@ -19,6 +19,16 @@ test('once its ticket has left the list, the cursor goes to the rows that were b
   expect(stepFrom(ids, { cursorId: 'gone', lastIndex: 1 }, 1)).toBe('b');
   expect(stepFrom(ids, { cursorId: 'gone', lastIndex: 1 }, -1)).toBe('a');
   expect(stepFrom(ids, { cursorId: 'gone', lastIndex: 3 }, 1)).toBe('c');
+});
+
+test.each([
+  ['one that sinks', 'bca', 'abc'],
+  ['one that leaves', 'ca', 'ac'],
+  ['a new first one', 'nbca', 'nabc'],
+  ['a next page', 'bcdae', 'abcde'],
+])('the rows keep their held order despite %s', (_, listed, shown) => {
+  const rows = [...listed].map((id) => ({ id }));
+  expect(inOrder(rows, ids).map(({ id }) => id)).toEqual([...shown]);
 });
 
 test('a full selection takes no more, and can still lose one', () => {

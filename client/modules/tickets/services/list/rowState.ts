@@ -1,4 +1,5 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 /** The most tickets that one bulk action changes. */
@@ -13,7 +14,13 @@ export interface RowState {
   likelyId?: string;
   /** Set while selecting several. */
   marked?: ReadonlySet<string>;
+  /** "Select all" is waiting for the rest of the list. */
+  markingAll?: boolean;
+  /** The ids in the order that the user is working down. The rows keep it, whatever a change does to their sorting. */
+  order?: readonly string[];
 }
+
+export const UNMARKED: RowState = { marked: undefined, markingAll: false };
 
 /** Each component watches its own part of this: moving the cursor renders two rows, and a new page only the list. */
 export const createRowStore = () => createStore<RowState>(() => ({}));
@@ -21,6 +28,23 @@ export const createRowStore = () => createStore<RowState>(() => ({}));
 export type RowStore = ReturnType<typeof createRowStore>;
 
 export const rowOf = (store: RowStore, id?: string) => store.getState().rows?.find((row) => row.id === id);
+
+export function holdOrder(store: RowStore): void {
+  const { rows, order } = store.getState();
+  const shown = rows?.map(({ id }) => id);
+  if (!isEqual(shown, order)) store.setState({ order: shown });
+}
+
+/** The rows in the held order. One that has come since follows all those that the server lists before it. */
+export function inOrder<Row extends { id: string }>(rows: Row[], order: readonly string[]): Row[] {
+  const ranks = new Map(order.map((id, rank) => [id, rank]));
+  let furthest = -1;
+  const ranked = rows.map((row) => {
+    furthest = Math.max(furthest, ranks.get(row.id) ?? -1);
+    return { row, rank: ranks.get(row.id) ?? furthest + 0.5 };
+  });
+  return ranked.sort((a, b) => a.rank - b.rank).map(({ row }) => row);
+}
 
 /** Deselecting the last one ends the selection. False when it is full. */
 export function toggleMark(store: RowStore, id: string): boolean {
