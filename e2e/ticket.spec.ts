@@ -178,6 +178,27 @@ test('of two people who take a ticket at once, the second is told who has it', a
     .toMatchObject({ status: 'open', assigneeName: 'Robin Ames', messages: [{ body: 'All yours' }] });
 });
 
+for (const way of ['the picker', 'the composer']) {
+  test(`resolving a request's ticket from ${way} stops at a reply that arrived under a sheet`, async ({ page, apiAs, guard }) => {
+    guard.allowFailedRequests('/status-changes');
+    const [requester, approver] = [await apiAs('requester'), await apiAs('approver')];
+    const formData = { item: 'Headset', quantity: 1, reason: 'Online tutoring' };
+    const request = await requester.post('/requests', { type: 'equipment', formData });
+    const { linkedTicketId: id } = await approver.post(`/requests/${request.id}/decision`, { decision: 'approved' });
+    await signIn(page, 'technician', `/tickets/${id}`);
+    const ticket = ticketOn(page);
+    await ticket.write('Reply', 'Delivered');
+    await (way === 'the picker' ? ticket.status.click() : ticket.sendAnd('Send and resolve'));
+    await requester.post(`/tickets/${id}/messages`, { body: 'Wrong headset' });
+    await page.getByTestId('reply').waitFor();
+    if (way === 'the picker') await page.getByRole('option', { name: 'Take and resolve' }).click();
+    await page.getByTestId('outcome').getByRole('button', { name: /^Yes/ }).click();
+
+    await expect(page.getByTestId('unseen-reply')).toContainText('Wrong headset');
+    expect((await requester.get(`/tickets/${id}`)).status).toBe('open');
+  });
+}
+
 test('a draft can be copied after a colleague has moved its ticket out of sight', async ({ page, apiAs, guard }) => {
   const dispatcher = await apiAs('dispatcher');
   const { id } = await report(await apiAs('requester'));
