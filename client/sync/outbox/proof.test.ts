@@ -10,6 +10,8 @@ const seed = Number(process.env.OUTBOX_SEED ?? 6);
 let desk: TestServer;
 beforeAll(async () => {
   desk = await startTestServer();
+  // Every story opens tickets, so a long run would pass the hourly limit.
+  await desk.as('admin').patch('/user-limits', { newRecordsAnHour: 500_000 });
 });
 afterAll(() => desk.close());
 
