@@ -179,7 +179,11 @@ test('of two people who take a ticket at once, the second is told who has it', a
 });
 
 for (const way of ['the picker', 'the composer']) {
-  test(`resolving a request's ticket from ${way} stops at a reply that arrived under a sheet`, async ({ page, apiAs, guard }) => {
+  test(`resolving a request's ticket from ${way} stops at a reply that arrived under a sheet`, async ({
+    page,
+    apiAs,
+    guard,
+  }) => {
     guard.allowFailedRequests('/status-changes');
     const [requester, approver] = [await apiAs('requester'), await apiAs('approver')];
     const formData = { item: 'Headset', quantity: 1, reason: 'Online tutoring' };
