@@ -23,3 +23,6 @@ export function useUnsentTickets(id?: string): TicketDetail[] {
     return creates.map((create) => unsentTicket(create, user, works(create.body.queueId))).reverse();
   }, [creates, queues, user]);
 }
+
+/** Whether the ticket exists only on this device so far. */
+export const useIsUnsent = (id: string) => usePending('POST /tickets', id).some(({ state }) => state === 'waiting');

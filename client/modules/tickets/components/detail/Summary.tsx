@@ -5,8 +5,8 @@ import { makeStyles, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import { usePending } from '@/sync';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
+import { useIsUnsent } from '../../hooks/useShownTickets';
 import { PRIORITY_LOOKS, priorityLabel, statusLabel } from '../../looks';
 import { StatusPill } from '../marks';
 import { RelatedLinks } from './RelatedLinks';
@@ -46,7 +46,7 @@ function Well({ field, value, tone, onPick }: WellProps) {
 function Standing({ ticket: { id, status, assigneeName } }: { ticket: TicketFacts }) {
   const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
-  const unsent = usePending('POST /tickets', id).some(({ state }) => state === 'waiting');
+  const unsent = useIsUnsent(id);
   const sentence =
     status === 'open' && assigneeName
       ? t('standing.taken', { name: assigneeName })

@@ -17,7 +17,7 @@ import {
   withFileMessages,
   withoutThread,
 } from '../../services/overlay';
-import { useUnsentTickets } from '../useShownTickets';
+import { useIsUnsent, useUnsentTickets } from '../useShownTickets';
 
 const GROWS_WITH_THREAD = ['messages', 'statusChanges', 'waiting', 'version', 'updatedAt'] as const;
 
@@ -47,8 +47,7 @@ export function useTicket(id: string, preview?: Ticket) {
   const uploads = useUploads(id);
   const refused = useParked(id).find(({ endpoint }) => endpoint === 'POST /tickets');
   const [unsent] = useUnsentTickets(id);
-  const onServer =
-    !refused && !pending.some(({ endpoint, state }) => endpoint === 'POST /tickets' && state === 'waiting');
+  const onServer = !useIsUnsent(id) && !refused;
   const query = useTicketRecord(id, onServer);
   const [listed] = useState(() => unsent ?? findListed(client, id));
   const gone = Boolean(refused) || hasStatus(query.error, 403) || hasStatus(query.error, 404);
