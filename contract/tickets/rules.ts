@@ -13,7 +13,6 @@ export const TICKET_LIMITS = {
   body: 20_000,
   location: 200,
   search: 200,
-  searchWords: 12,
   outcomeNote: 2000,
   savedReplyTitle: 80,
   savedReplies: 200,

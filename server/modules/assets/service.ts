@@ -1,7 +1,7 @@
 import type { AssetEdit, NewAsset } from '@schooldesk/contract/assets/inputs';
 import { assetSearchText } from '@schooldesk/contract/lookup/matching';
 import { isUndefined, omitBy } from 'es-toolkit';
-import type { Change } from '../../platform/change';
+import { type Change, emit } from '../../platform/change';
 import { isSameText, mayBeSameText } from '../../platform/database/sameText';
 import { type OnSaved, upsertRows } from '../../platform/database/upsertRows';
 import { newId } from '../../platform/ids';
@@ -61,7 +61,9 @@ export async function updateAsset(change: Change, id: string, edit: AssetEdit): 
   const asset = await loadAsset(change, id);
   if (edit.tag && edit.tag !== asset.tag) await refuseTakenTag(change, id, edit.tag);
   const given = omitBy(edit, isUndefined);
-  await save(change, id, { ...given, searchText: assetSearchText({ ...asset, ...given }) });
+  const edited = { ...asset, ...given };
+  await save(change, id, { ...given, searchText: assetSearchText(edited) });
+  if (edited.tag !== asset.tag || edited.name !== asset.name) await emit(change, 'asset.renamed', { assetId: id });
 }
 
 async function giveTo(change: Change, { id, tag, status }: Awaited<ReturnType<typeof loadAsset>>, personId: string) {

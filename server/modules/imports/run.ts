@@ -9,6 +9,7 @@ import { Problem } from '../../platform/problem';
 import { saveAssets } from '../assets';
 import { audit } from '../audit';
 import { savePeople } from '../people';
+import { followRenames } from '../tickets';
 import { assetLayout } from './assetColumns';
 import { assetImporter } from './assetImporter';
 import { personLayout, roleLayout } from './personColumns';
@@ -58,7 +59,7 @@ async function readPeople({ file, roles, kind }: ImportJob) {
   return { total: table.rows.length, plan, save: savePeople };
 }
 
-async function importRows<Row>(
+async function importRows<Row extends { id: string }>(
   platform: Platform,
   job: ImportJob,
   read: (job: ImportJob) => Promise<ReadFile<Row>>,
@@ -82,6 +83,14 @@ async function importRows<Row>(
     const { changes, counts } = planned;
     if (counts.wrong > 0) return reportOf(planned, false);
     await save(change, changes, (done) => announce({ stage: 'saving', done, total: changes.length }));
+    // No listener runs in an import's own process.
+    if (counts.changed > 0) {
+      await followRenames(
+        change,
+        subject === 'assets' ? 'assetId' : 'personId',
+        changes.map(({ id }) => id),
+      );
+    }
     const summary = `Imported ${subject}: ${counts.added} added, ${counts.changed} changed`;
     await audit(change, { action: `${subject}.imported`, summary, actorId });
     return reportOf(planned, true);

@@ -29,6 +29,11 @@ test('a search ignores case, accents, hyphens and order, and pages through title
   expect(await titles(`q=wifi&cursor=${first.nextCursor}`)).toEqual(['Projectors', 'Printing']);
 });
 
+test('a search ignores word endings, also while a word is being typed', async () => {
+  await write('Replacing batteries');
+  for (const q of ['battery replaced', 'battery replaci']) expect(await titles(`q=${q}`)).toEqual(['Replacing batteries']);
+});
+
 test('a search ignores apostrophes, and the addresses of links', async () => {
   await write('Laptop won’t wake', { bodyMarkdown: 'See the [vendor guide](https://help.example/toner).' });
   for (const q of ['wont wake', "won't", 'vendor']) expect(await titles(`q=${q}`)).toEqual(['Laptop won’t wake']);

@@ -1,6 +1,5 @@
 import type { Article } from '@schooldesk/contract/knowledge/schemas';
-import { foldedWords } from '@schooldesk/contract/text';
-import { uniq } from 'es-toolkit';
+import { readSearch } from '@schooldesk/contract/words';
 import { expressionBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Reading } from '../../platform/change';
@@ -9,6 +8,7 @@ import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
 import { listAttachments } from '../attachments';
 import { visibleArticles } from './policy';
+import { holdsAll } from './search';
 
 const eb = expressionBuilder<Tables, 'articles'>();
 
@@ -36,16 +36,12 @@ async function withTags<Row extends { id: string; published: Flag }>(db: Db, row
   }));
 }
 
-/** Folded words hold letters and digits only, so none acts as a wildcard. */
-const holdsAll = (column: 'titleWords' | 'allWords', words: string[]) =>
-  eb.and(words.map((word) => eb(column, 'like', `%${word}%`)));
-
 export async function listArticles(
   reading: Reading,
   query: { q?: string; tag?: string; brief?: boolean; cursor?: string; limit: number },
 ) {
   const { q = '', tag, brief, cursor, limit } = query;
-  const words = uniq(foldedWords(q));
+  const words = readSearch(q);
   const before = readCursor(cursor, z.tuple([z.literal([0, 1]), z.string(), z.string()]));
   const inTitle = eb.case().when(holdsAll('titleWords', words)).then(eb.lit(1)).else(eb.lit(0)).end();
 

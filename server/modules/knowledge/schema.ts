@@ -1,4 +1,5 @@
 import type { Article } from '@schooldesk/contract/knowledge/schemas';
+import { sql } from 'kysely';
 import { belongsTo, deletedWith, type Migrations, primary, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
 
@@ -7,7 +8,7 @@ declare module '../../platform/database/tables' {
     articles: Pick<Article, 'id' | 'title' | 'bodyMarkdown' | 'authorId' | 'version' | 'updatedAt'> & {
       workspaceId: string;
       published: Flag;
-      /** What searches read: the folded words of the title, and those of the title, tags and text. */
+      /** What searches read: the terms of the title, and those of the title, tags and text. */
       titleWords: string;
       allWords: string;
     };
@@ -37,5 +38,9 @@ export const knowledgeMigrations: Migrations = {
       .addColumn('tag', text, required)
       .addPrimaryKeyConstraint('articleTagsKey', ['articleId', 'tag'])
       .execute();
+  },
+  '0002_120_word_stems': async ({ db }) => {
+    await sql`insert into meta select 'searchOutdated', 'yes'
+      where exists (select 1 from tickets) or exists (select 1 from articles) on conflict do nothing`.execute(db);
   },
 };

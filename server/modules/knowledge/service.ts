@@ -1,4 +1,3 @@
-import { searchableWords } from '@schooldesk/contract/knowledge/rules';
 import type { ArticleFields } from '@schooldesk/contract/knowledge/schemas';
 import type { UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
@@ -6,17 +5,14 @@ import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { whoSeesArticle } from './policy';
 import { readArticle } from './queries';
+import { searchColumnsOf } from './search';
 
-/** A reader never sees the address of a link or a picture, so a search does not either. */
-const withoutAddresses = (markdown: string) => markdown.replace(/\]\([^\s()]*\)/g, ']');
-
-const columnsOf = ({ now }: UserChange, { title, bodyMarkdown, tags, published }: ArticleFields) => ({
-  title,
-  bodyMarkdown,
-  published: flag(published),
+const columnsOf = ({ now }: UserChange, fields: ArticleFields) => ({
+  title: fields.title,
+  bodyMarkdown: fields.bodyMarkdown,
+  published: flag(fields.published),
   updatedAt: now,
-  titleWords: searchableWords(title),
-  allWords: searchableWords([title, ...tags, withoutAddresses(bodyMarkdown)].join(' ')),
+  ...searchColumnsOf(fields),
 });
 
 async function setTags({ db }: UserChange, articleId: string, tags: string[]): Promise<void> {

@@ -87,6 +87,7 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
   // Assets show the name of their holder.
   const held = await db.selectFrom('assets').select('id').where('assignedPersonId', '=', id).execute();
   for (const asset of held) change.touch({ topic: 'assets', id: asset.id });
+  if (edit.name && edit.name !== person.name) await emit(change, 'person.renamed', { personId: id });
   const hasNewEmail = edit.email !== undefined && edit.email !== person.email;
   if (hasNewEmail && person.kind === 'staff') await emit(change, 'person.linksChanged', { personId: id });
 }

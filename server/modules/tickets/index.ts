@@ -22,4 +22,5 @@ export {
 export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';
 export { rebuildTicketSearch } from './search/rebuild';
+export { followRenames } from './search/renames';
 export { listTimeEntries, updateTotalMinutes } from './timeEntries';

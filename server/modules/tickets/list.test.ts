@@ -32,8 +32,10 @@ describe('lists', () => {
     due: [({ dueAt }) => dueAt ?? 'never', ({ dueAt, number }) => (dueAt ? number : -number)],
   };
 
-  const words = ({ subject, description, messages }) =>
-    [subject, description, ...messages.map(({ body }) => body)].join(' ');
+  const words = ({ subject, description, location, requesterName, asset, person, messages }) =>
+    [subject, description, location, requesterName, asset?.tag, asset?.name, person?.name]
+      .concat(messages.map(({ body }) => body))
+      .join(' ');
   const TESTS = {
     scope: (ticket, scope, who) => (scope === 'worked' ? ticket.canWork : ticket.requesterId === desk.userIds[who]),
     status: (ticket, statuses) => statuses.includes(ticket.status),
@@ -58,7 +60,7 @@ describe('lists', () => {
       location: fc.constantFrom('Room 12', 'Front office'),
       assetId: fc.constant(everything.find(({ assetId }) => assetId).assetId),
       personId: fc.constantFrom(await personOf('approver'), await personOf('requester2')),
-      q: fc.constantFrom('th', 's', 'spare', 'lapt', 'replaced'),
+      q: fc.constantFrom('th', 's', 'spare', 'lapt', 'room'),
     };
     const filters = fc
       .subarray(Object.keys(choices), { maxLength: 3 })
@@ -142,7 +144,7 @@ describe('search', () => {
   });
 
   test('a prefix with many completions still finds them all', async () => {
-    const { id } = await open({ description: Array.from({ length: 40 }, (_, index) => `xylo${index}`).join(' ') });
+    const { id } = await open({ description: Array.from({ length: 40 }, (_, index) => `xylo${'n'.repeat(index % 8)}${'k'.repeat(index / 8)}`).join(' ') });
     const last = await open({ description: 'xylozzz' });
     expect((await list('technician', { q: 'xylo' })).map((found) => found.id)).toEqual([last.id, id]);
   });

@@ -42,7 +42,7 @@ async function readRun(
   for (let take = wanted; tickets.length < wanted; take = Math.min(take * 4, MOST_CANDIDATES_AT_ONCE)) {
     const places = await run.next(after, take);
     const numbers = places.map(({ number }) => number).filter((number) => number !== run.skips);
-    tickets.push(...(await loadTickets(reading, numbers, filter)));
+    tickets.push(...(await loadTickets(reading, numbers, run.unfiltered ? {} : filter)));
     if (places.length < take) break;
     after = places.at(-1);
   }

@@ -7,12 +7,19 @@ import { savedReplyRoutes } from './savedReplies';
 import { ticketMigrations } from './schema';
 import { eraseRemovedWords } from './search/erasing';
 import { rebuildTicketSearch } from './search/rebuild';
+import { followRenames, reindexTickets } from './search/renames';
 
 export const ticketsModule: ServerModule = {
   migrations: ticketMigrations,
   routes: [...ticketRoutes, ...savedReplyRoutes],
-  listeners: { 'access.changed': handBackTickets, 'workspace.restored': skipLostNumbers },
-  tasks: [eraseRemovedWords],
+  listeners: {
+    'access.changed': handBackTickets,
+    'user.renamed': (change, { userId }) => followRenames(change, 'requesterId', [userId]),
+    'person.renamed': (change, { personId }) => followRenames(change, 'personId', [personId]),
+    'asset.renamed': (change, { assetId }) => followRenames(change, 'assetId', [assetId]),
+    'workspace.restored': skipLostNumbers,
+  },
+  tasks: [eraseRemovedWords, reindexTickets],
   jobs: [closeResolvedTickets],
   rebuildSearch: rebuildTicketSearch,
 };

@@ -22,6 +22,8 @@ export interface Run {
   next(after: SortPosition | undefined, take: number): Promise<SortPosition[]>;
   /** A ticket that an earlier run has given already. */
   skips?: number;
+  /** Whatever view or filter the list has, the user may get these. */
+  unfiltered?: boolean;
 }
 
 const HIGHEST_NUMBER = 2 ** 31 - 1;
@@ -62,7 +64,7 @@ function soonestFirst(reading: Reading, filter: TicketFilter): Run {
   };
 }
 
-/** "#12" means that ticket alone. "12" means that ticket first, then whatever mentions 12. */
+/** "#12" means that ticket alone. "12" means that ticket first, then whatever mentions 12. Both find it from any view. */
 function searchRuns(reading: Reading, filter: TicketFilter): Run[] {
   const { db, dialect, actor } = reading;
   const [, sign, digits] = /^(#\s*)?(\d{1,9})$/.exec(filter.q ?? '') ?? [];
@@ -76,7 +78,7 @@ function searchRuns(reading: Reading, filter: TicketFilter): Run[] {
     },
   };
   if (!digits) return [mentions];
-  const exact: Run = { next: (after) => Promise.resolve(after ? [] : [{ number: Number(digits) }]) };
+  const exact: Run = { unfiltered: true, next: (after) => Promise.resolve(after ? [] : [{ number: Number(digits) }]) };
   return sign ? [exact] : [exact, mentions];
 }
 

@@ -5,7 +5,7 @@ import { flag, type Tables } from '../../platform/database/tables';
 import { queueTask } from '../../platform/tasks/queue';
 import type { TicketRow } from './schema';
 import { indexAtCommit } from './search/atCommit';
-import { wordsOfMessage, wordsOfTicket } from './search/documents';
+import { NAMED_LINKS, wordsOfMessage, wordsWrittenIn, WRITTEN_COLUMNS } from './search/documents';
 import { eraseRemovedWords } from './search/erasing';
 import { FACETS } from './search/tokens';
 import { touchTicketFields } from './updates';
@@ -23,7 +23,7 @@ export const readTicketRow = async ({ db }: Change, id: string): Promise<TicketR
 
 export async function insertTicketRow(change: Change, row: Insertable<TicketRow>): Promise<TicketRow> {
   const ticket = await change.db.insertInto('tickets').values(row).returningAll().executeTakeFirstOrThrow();
-  indexAtCommit(change, { ticketId: ticket.id, newWords: wordsOfTicket(ticket) });
+  indexAtCommit(change, { ticketId: ticket.id, reworded: true });
   touchTicketFields(change, ticket);
   return ticket;
 }
@@ -36,14 +36,15 @@ export async function updateTicketRow(change: Change, ticketId: string, patch: P
     const before = await readTicketRow(change, ticketId);
     touchTicketFields(change, { ...before, ...patch }, before);
   }
-  if ('subject' in patch || 'description' in patch) {
-    const before = await readTicketRow(change, ticketId);
+  const changesAny = (columns: readonly string[]) => columns.some((column) => column in patch);
+  if (changesAny(WRITTEN_COLUMNS)) {
     indexAtCommit(change, {
       ticketId,
-      oldWords: wordsOfTicket(before),
-      newWords: wordsOfTicket({ ...before, ...patch }),
+      reworded: true,
+      oldWords: wordsWrittenIn(await readTicketRow(change, ticketId)),
     });
-  } else if (FACETS.some((facet) => facet in patch)) indexAtCommit(change, { ticketId });
+  } else if (changesAny([...NAMED_LINKS, ...FACETS]))
+    indexAtCommit(change, { ticketId, reworded: changesAny(NAMED_LINKS) });
   if (patch.description === '') await queueTask(change, eraseRemovedWords, {});
   await change.db.updateTable('tickets').set(patch).where('id', '=', ticketId).execute();
 }

@@ -14,6 +14,7 @@ declare module '../../platform/change' {
     /** After an account is added or deactivated, or roles, permissions or members change, so that work can follow. */
     'access.changed': AccessChanged;
     'user.deactivated': { userId: string };
+    'user.renamed': { userId: string };
     'user.emailChanged': EmailChanged;
   }
 }

@@ -129,6 +129,7 @@ export async function editUser(change: Change, userId: string, edit: UserEdit): 
   await setMemberships(change, userId, edit);
   // Whoever holds the email can come in by single sign-on.
   if (email !== before.email || (!wasAdmin && (await isAdmin(change, userId)))) requireRecentSignIn(change);
+  if (name !== before.name) await emit(change, 'user.renamed', { userId });
   if (!active) await emit(change, 'user.deactivated', { userId });
   if (email !== before.email) await emit(change, 'user.emailChanged', { userId, samePerson: edit.samePerson });
   if (wasAdministrable) await requireAdministrable(change);

@@ -1,19 +1,15 @@
-import { searchableWords } from '@schooldesk/contract/knowledge/rules';
-import type { ArticleSummary } from '@schooldesk/contract/knowledge/schemas';
-import { foldedWords } from '@schooldesk/contract/text';
+import { labelsMatching } from '@schooldesk/contract/knowledge/search';
 import { useOnline } from '@/common/api/connection';
 import { useArticlePages } from '../services/api';
 
 type Filter = { q?: string; tag?: string };
 
-function passes({ title, tags }: ArticleSummary, { q = '', tag }: Filter) {
-  const text = searchableWords([title, ...tags].join(' '));
-  return (!tag || tags.includes(tag)) && foldedWords(q).every((word) => text.includes(word));
-}
-
 /** Offline, the saved list is filtered by title and tags. */
 export function useArticles(filter: Filter) {
   const online = useOnline();
   const list = useArticlePages(online ? filter : {});
-  return { ...list, online, items: online ? list.items : list.items?.filter((item) => passes(item, filter)) };
+  if (online) return { ...list, online };
+  const { q = '', tag } = filter;
+  const tagged = list.items?.filter(({ tags }) => !tag || tags.includes(tag));
+  return { ...list, online, items: tagged?.filter(labelsMatching(q)) };
 }

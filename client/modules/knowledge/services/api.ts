@@ -1,8 +1,8 @@
 import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
 /** Only the whole list is saved on the device. */
-export const useArticlePages = ({ q, tag }: { q?: string; tag?: string }) =>
-  useApiPages('GET /articles', { query: { q, tag, brief: 'true' }, save: !q && !tag, keepPrevious: true });
+export const useArticlePages = ({ q, tag }: { q?: string; tag?: string }, { enabled = true } = {}) =>
+  useApiPages('GET /articles', { query: { q, tag, brief: 'true' }, save: !q && !tag, keepPrevious: true, enabled });
 
 export const useTags = () => useApiQuery('GET /article-tags', { save: true }).data?.items ?? [];
 

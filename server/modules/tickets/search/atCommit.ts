@@ -1,22 +1,34 @@
 import { groupBy } from 'es-toolkit';
 import type { Change } from '../../../platform/change';
 import { precompiled } from '../../../platform/database/precompiled';
-import { documentOf, INDEXED_COLUMNS, type IndexedTicket, isLong, partsOf } from './documents';
+import { documentOf, type IndexedTicket, isLong, partsOf, selectIndexed, wordsOfTicket } from './documents';
 import { searchEngines } from './engines';
-import { hasLongThreads, writeParts } from './longThreads';
+import { writeParts } from './longThreads';
 import { addToVocabulary, pruneVocabulary } from './vocabulary';
 
 interface TicketEdit {
   ticketId: string;
   /** The message that was added, changed or removed. */
   messageId?: string;
+  /** Its own text or one of its names has changed. */
+  reworded?: boolean;
   /** Knowing these spares checking a whole thread's words against the vocabulary. */
   newWords?: string[];
   oldWords?: string[];
 }
 
 const selectTicket = precompiled((db, { id }: { id: string }) =>
-  db.selectFrom('tickets').select(INDEXED_COLUMNS).where('id', '=', id),
+  selectIndexed(db)
+    .select((eb) =>
+      eb
+        .selectFrom('searchThreadParts as parts')
+        .select('parts.id')
+        .whereRef('parts.workspaceId', '=', 'tickets.workspaceId')
+        .whereRef('parts.number', '=', 'tickets.number')
+        .limit(eb.lit(1))
+        .as('anyPart'),
+    )
+    .where('tickets.id', '=', id),
 );
 
 const selectThread = precompiled((db, { id }: { id: string }) =>
@@ -35,7 +47,8 @@ async function indexShortThread(change: Change, ticket: IndexedTicket, edits: Ti
     return writeParts(change, ticket.number, partsOf(ticket, messages));
   }
   await searchEngines[dialect].write(db, workspaceId, [documentOf(ticket, messages).document]);
-  await addToVocabulary(change, new Set(edits.flatMap(({ newWords = [] }) => newWords)));
+  const ownWords = edits.some(({ reworded }) => reworded) ? wordsOfTicket(ticket) : [];
+  await addToVocabulary(change, new Set([...ownWords, ...edits.flatMap(({ newWords = [] }) => newWords)]));
 }
 
 /** Reads and writes only what was edited. A thread that was once long stays in parts. */
@@ -52,8 +65,7 @@ async function indexEditedTickets(change: Change, allEdits: TicketEdit[]): Promi
   for (const [id, edits] of Object.entries(groupBy(allEdits, ({ ticketId }) => ticketId))) {
     const [ticket] = await selectTicket(change.db, { id });
     if (!ticket) continue;
-    const inParts = await hasLongThreads(change, { after: ticket.number - 1, before: ticket.number + 1 });
-    await (inParts ? indexLongThread : indexShortThread)(change, ticket, edits);
+    await (ticket.anyPart ? indexLongThread : indexShortThread)(change, ticket, edits);
   }
   await pruneVocabulary(change, new Set(allEdits.flatMap(({ oldWords = [] }) => oldWords)));
 }

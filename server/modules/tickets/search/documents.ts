@@ -1,19 +1,38 @@
+import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { sumBy, uniq } from 'es-toolkit';
 import type { Change } from '../../../platform/change';
-import type { Flag } from '../../../platform/database/tables';
+import type { Db, Flag } from '../../../platform/database/tables';
 import type { SearchDocument, ThreadPart } from './engine';
 import { type Facet, FACETS, facetToken, wordTokens } from './tokens';
 
-export const INDEXED_COLUMNS = ['id', 'number', 'subject', 'description', ...FACETS] as const;
+/**
+ * A ticket is indexed with the names of the records that these columns point at, so `renames.ts` must follow those.
+ * There are too many of them to look up at each search.
+ */
+export const NAMED_LINKS = ['requesterId', 'assetId', 'personId'] as const;
+export type NamedLink = (typeof NAMED_LINKS)[number];
+
+export const WRITTEN_COLUMNS = ['subject', 'description', 'location'] as const;
+type Written = Record<(typeof WRITTEN_COLUMNS)[number], string | null>;
 
 export type WorkspaceIndex = Pick<Change, 'db' | 'dialect' | 'workspaceId'>;
 
-export type IndexedTicket = Record<Facet, string | null> & {
-  id: string;
-  number: number;
-  subject: string;
-  description: string;
-};
+export type IndexedTicket = Written &
+  Record<Facet | 'requesterName' | 'assetTag' | 'assetName' | 'personName', string | null> & {
+    id: string;
+    number: number;
+    personKind: PersonKind | null;
+  };
+
+export const selectIndexed = (db: Db) =>
+  db
+    .selectFrom('tickets')
+    .leftJoin('users', 'users.id', 'tickets.requesterId')
+    .leftJoin('assets', 'assets.id', 'tickets.assetId')
+    .leftJoin('people', 'people.id', 'tickets.personId')
+    .select(uniq(['id', 'number', ...WRITTEN_COLUMNS, ...FACETS] as const).map((name) => `tickets.${name}` as const))
+    .select(['users.name as requesterName', 'assets.tag as assetTag', 'assets.name as assetName'])
+    .select(['people.name as personName', 'people.kind as personKind']);
 
 export type IndexedMessage = { id: string; body: string; internal: Flag };
 
@@ -23,10 +42,20 @@ const SHORT_THREAD = { messages: 50, characters: 8000 };
 export const isLong = (messages: IndexedMessage[]) =>
   messages.length > SHORT_THREAD.messages || sumBy(messages, ({ body }) => body.length) > SHORT_THREAD.characters;
 
-export const wordsOfTicket = ({ subject, description }: Pick<IndexedTicket, 'subject' | 'description'>) =>
-  wordTokens('public', [subject, description]);
+export const wordsWrittenIn = (ticket: Written) =>
+  wordTokens(
+    'public',
+    WRITTEN_COLUMNS.map((column) => ticket[column]),
+  );
 
-/** The words of notes are marked apart, so that they can count for some readers only. */
+export const wordsOfTicket = (ticket: IndexedTicket) =>
+  uniq([
+    ...wordsWrittenIn(ticket),
+    ...wordTokens('public', [ticket.requesterName]),
+    ...wordTokens('asset', [ticket.assetTag, ticket.assetName]),
+    ...wordTokens(ticket.personKind === 'student' ? 'student' : 'staff', [ticket.personName]),
+  ]);
+
 export const wordsOfMessage = ({ body, internal }: IndexedMessage) =>
   wordTokens(internal ? 'internal' : 'public', [body]);
 

@@ -17,7 +17,7 @@ const selectAnyPart = precompiled((db, { workspaceId, after, before }: NumberRan
     .limit(sql.lit(1)),
 );
 
-export async function hasLongThreads({ db, workspaceId }: WorkspaceIndex, range: NumberRange): Promise<boolean> {
+async function hasLongThreads({ db, workspaceId }: WorkspaceIndex, range: NumberRange): Promise<boolean> {
   return (await selectAnyPart(db, { workspaceId, ...range })).length > 0;
 }
 

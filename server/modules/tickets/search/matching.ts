@@ -1,13 +1,14 @@
-import { ACTIVE_STATUSES, TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
+import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
+import { readSearch, type TypedPart } from '@schooldesk/contract/words';
 import { compact } from 'es-toolkit';
-import type { Actor } from '../../../platform/actor';
+import { type Actor, can } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
 import { precompiled } from '../../../platform/database/precompiled';
 import type { Db } from '../../../platform/database/tables';
 import { workedQueues } from '../../queues';
 import type { TicketFilter } from '../filter';
 import type { Match } from './engine';
-import { type Audience, type Facet, facetToken, typedWords, wordToken } from './tokens';
+import { type Audience, type Facet, facetToken, wordToken } from './tokens';
 
 const oneOf = (facet: Facet, values: readonly (string | null)[]) => ({
   any: [...new Set(values)].map((value): Match => ({ token: facetToken(facet, value) })),
@@ -28,20 +29,42 @@ async function workedBy(db: Db, actor: Actor): Promise<Match | undefined> {
   return { any: [...oneOf('queueId', queues).any, oneOf('delegateId', [actor.id])] };
 }
 
+/** Whose words the user may read on any ticket that they see, and whose only on one that they work. */
+function audiencesOf(actor: Actor): Record<'anywhere' | 'whereWorked', Audience[]> {
+  const readsAssets = can(actor, 'assets.read');
+  return {
+    anywhere: compact(['public', readsAssets && 'asset']),
+    whereWorked: compact([
+      'internal',
+      !readsAssets && 'asset',
+      can(actor, 'people.read') && 'staff',
+      can(actor, 'students.read') && 'student',
+    ]),
+  };
+}
+
+const tokensOf = ({ stem, written, unfinished }: TypedPart, audiences: Audience[]) =>
+  audiences.flatMap((audience): Match[] => [
+    { token: wordToken(audience, stem) },
+    ...(unfinished ? [{ token: wordToken(audience, written), prefix: true }] : []),
+  ]);
+
 /**
- * What to ask the index, or undefined when nothing can match. A word of a note counts only on a ticket that the user
- * works. The facets spare the list from reading matches that its own conditions would drop.
+ * What to ask the index, or undefined when nothing can match. A word counts only where the user may read it. The
+ * facets spare the list from reading matches that its own conditions would drop.
  */
 export async function matchFor({ db, actor }: Reading, filter: TicketFilter): Promise<Match | undefined> {
   const { q = '', scope, queueId, status, priority, assigneeId, overdue, location } = filter;
-  const words = typedWords(q).slice(0, TICKET_LIMITS.searchWords);
+  const words = readSearch(q);
   if (words.length === 0) return undefined;
   const worked = await workedBy(db, actor);
   const asked = oneOf('requesterId', [actor.id]);
-  const wordMatches = words.map((word, index): Match => {
-    const matchAs = (audience: Audience) => ({ token: wordToken(audience, word), prefix: index === words.length - 1 });
-    return { any: [matchAs('public'), worked ? { all: [matchAs('internal'), worked] } : matchAs('internal')] };
-  });
+  const { anywhere, whereWorked } = audiencesOf(actor);
+  function matchPart(part: TypedPart): Match {
+    const guarded = { any: tokensOf(part, whereWorked) };
+    return { any: [...tokensOf(part, anywhere), worked ? { all: [guarded, worked] } : guarded] };
+  }
+  const wordMatches = words.map((readings) => ({ any: readings.map((parts) => ({ all: parts.map(matchPart) })) }));
   const facets = [
     scope === 'asked' ? asked : worked && (scope === 'worked' ? worked : { any: [worked, asked] }),
     queueId ? oneOf('queueId', [queueId]) : undefined,

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Db, Dialect } from '../../../platform/database/tables';
-import { documentOf, INDEXED_COLUMNS, type IndexedTicket, isLong, partsOf, type WorkspaceIndex } from './documents';
+import { documentOf, type IndexedTicket, isLong, partsOf, selectIndexed, type WorkspaceIndex } from './documents';
 import { searchEngines } from './engines';
 import { writeParts } from './longThreads';
 import { addToVocabulary } from './vocabulary';
@@ -35,10 +35,8 @@ async function indexWorkspace(index: WorkspaceIndex): Promise<void> {
   const vocabulary = new Set<string>();
   let after = 0;
   for (;;) {
-    const tickets = await index.db
-      .selectFrom('tickets')
-      .select(INDEXED_COLUMNS)
-      .where('workspaceId', '=', index.workspaceId)
+    const tickets = await selectIndexed(index.db)
+      .where('tickets.workspaceId', '=', index.workspaceId)
       .where('number', '>', after)
       .orderBy('number')
       .limit(REBUILD_BATCH)

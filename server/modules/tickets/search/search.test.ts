@@ -66,7 +66,7 @@ describe.each([
     for (let made = 0; made < logs; made++) await say('technician', id, 'log '.repeat(3000));
     await Promise.all([remove(id, message.id), remove(id, id)]);
     for (const q of [`${kind}hunter2`, `${kind}diag`, 'bicycle']) expect(await finds('admin', q, id)).toBe(false);
-    expect((await vocabulary()).filter((token) => /hunter2|diagnosis/.test(token))).toEqual([]);
+    expect((await vocabulary()).filter((token) => /hunter|diagnosis/.test(token))).toEqual([]);
     expect([await finds('admin', 'bicyc', other.id), await finds('admin', 'cracked', id)]).toEqual([true, true]);
   });
 
@@ -93,7 +93,7 @@ test('a reply after many logs indexes its own words alone, and is found, also af
   const writePart = vi.spyOn(searchEngines[desk.platform.dialect], 'writePart');
   onTestFinished(() => writePart.mockRestore());
   await say('technician', id, 'Reseated it');
-  expect(writePart.mock.calls.map(([, , , part]) => part.tokens)).toEqual([['preseated', 'pit']]);
+  expect(writePart.mock.calls.map(([, , , part]) => part.tokens)).toEqual([['preseated', 'preseat', 'pit']]);
   expect(await finds('requester', 'screen reseated', id)).toBe(true);
 
   await desk.platform.db.deleteFrom('searchThreadParts').execute();

@@ -1,7 +1,9 @@
 import { foldedWords } from '@schooldesk/contract/text';
+import { clip, piecesOf, termsOfPiece } from '@schooldesk/contract/words';
+import { mapValues } from 'es-toolkit';
 
 /** A token's first letter says what it stands for. */
-const WORD_MARKS = { public: 'p', internal: 'n' };
+const WORD_MARKS = { public: 'p', internal: 'n', asset: 't', staff: 'f', student: 'u' };
 const FACET_MARKS = {
   queueId: 'q',
   requesterId: 'r',
@@ -12,23 +14,20 @@ const FACET_MARKS = {
   location: 'l',
 };
 
+/** Words are marked by where they stand, since some count for some readers only. */
 export type Audience = keyof typeof WORD_MARKS;
 export type Facet = keyof typeof FACET_MARKS;
 export const FACETS = Object.keys(FACET_MARKS) as Facet[];
 
-const MAX_TOKEN_LETTERS = 40;
-
-const clip = (word: string) =>
-  word.length > MAX_TOKEN_LETTERS ? [...word].slice(0, MAX_TOKEN_LETTERS).join('') : word;
-
-export const typedWords = (text: string) => foldedWords(text).map(clip);
-
 export const wordToken = (audience: Audience, word: string) => WORD_MARKS[audience] + word;
+
+const MARKS_OF_WORDS = new Set(Object.values(WORD_MARKS));
+export const isWordToken = (token: string) => MARKS_OF_WORDS.has(token.charAt(0));
 
 const MOST_REMEMBERED = 20_000;
 const LONGEST_REMEMBERED = 40;
 
-/** Folding is most of the cost of indexing, and people keep writing the same words. */
+/** Folding and stemming are most of the cost of indexing, and people keep writing the same words. */
 function remembering<Result>(compute: (text: string) => Result): (text: string) => Result {
   const known = new Map<string, Result>();
   return (text) => {
@@ -45,14 +44,14 @@ const asOneWord = remembering((value) => clip(foldedWords(value).join('')));
 
 export const facetToken = (facet: Facet, value: string | null) => FACET_MARKS[facet] + asOneWord(value ?? '');
 
-const tokenizer = (audience: Audience) =>
-  remembering((piece) => typedWords(piece).map((word) => wordToken(audience, word)));
-const tokenizers = { public: tokenizer('public'), internal: tokenizer('internal') };
+const tokenizers = mapValues(WORD_MARKS, (mark) =>
+  remembering((piece) => termsOfPiece(piece).map((term) => mark + term)),
+);
 
 /** The distinct words of some texts, as tokens. */
-export function wordTokens(audience: Audience, texts: string[]): string[] {
+export function wordTokens(audience: Audience, texts: (string | null)[]): string[] {
   const tokenize = tokenizers[audience];
   const tokens = new Set<string>();
-  for (const piece of texts.join(' ').split(' ')) for (const token of tokenize(piece)) tokens.add(token);
+  for (const piece of piecesOf(texts.join(' '))) for (const token of tokenize(piece)) tokens.add(token);
   return [...tokens];
 }

@@ -1,9 +1,10 @@
-import { compact } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { precompiled } from '../../../platform/database/precompiled';
 import type { WorkspaceIndex } from './documents';
 import type { Match } from './engine';
 import { searchEngines } from './engines';
+import { isWordToken } from './tokens';
 
 const MOST_COMPLETIONS = 24;
 const LAST_CHARACTER = '\u{10FFFF}';
@@ -31,31 +32,51 @@ export async function pruneVocabulary(
       and token in (select token from known where not ${engine.holds(workspaceId, sql`known.token`)})`.execute(db);
 }
 
-const selectWords = precompiled((db, { workspaceId, from, below }: Record<'workspaceId' | 'from' | 'below', string>) =>
-  db
-    .selectFrom('searchTicketWords')
-    .select('token')
-    .where('workspaceId', '=', workspaceId)
-    .where('token', '>=', from)
-    .where('token', '<', below)
-    .limit(sql.lit(MOST_COMPLETIONS + 1)),
-);
+type Wanted = { workspaceId: string } & Record<'wholes' | 'starts' | 'ends', string[]>;
 
-/**
- * Matches the words that begin with `token`, or is undefined when there are none. A prefix query reads every match
- * before it returns one, while whole words stop early, so a prefix with few completions becomes a list of words.
- */
-async function completionsOf({ db, workspaceId }: WorkspaceIndex, token: string): Promise<Match | undefined> {
-  const words = await selectWords(db, { workspaceId, from: token, below: token + LAST_CHARACTER });
-  if (words.length === 0) return undefined;
-  return words.length > MOST_COMPLETIONS ? { token, prefix: true } : { any: words };
+const selectWords = precompiled((db, { workspaceId, wholes, starts, ends }: Wanted) => {
+  const words = db.selectFrom('searchTicketWords').select('token').where('workspaceId', '=', workspaceId);
+  const ranges = starts.map((start, at) =>
+    words
+      .where('token', '>=', start)
+      .where('token', '<', ends[at]!)
+      .limit(sql.lit(MOST_COMPLETIONS + 1)),
+  );
+  const parts = [words.where('token', 'in', wholes), ...ranges].map((part) => sql`select token from ${part} as words`);
+  return sql<{ token: string }>`${sql.join(parts, sql` union all `)}`;
+});
+
+type Leaf = Extract<Match, { token: string }>;
+
+const leavesOf = (match: Match): Leaf[] =>
+  'token' in match ? [match] : ('all' in match ? match.all : match.any).flatMap(leavesOf);
+
+const anyOf = (terms: Match[]) => (terms.length > 1 ? { any: terms } : terms[0]);
+
+function narrowed(match: Match, known: string[]): Match | undefined {
+  if ('all' in match) {
+    const all = compact(match.all.map((term) => narrowed(term, known)));
+    return all.length === match.all.length ? { all } : undefined;
+  }
+  if ('any' in match) {
+    const terms = compact(match.any.map((term) => narrowed(term, known)));
+    const flat = terms.flatMap((term) => ('any' in term ? term.any : [term]));
+    return anyOf(uniqBy(flat, (term) => JSON.stringify(term)));
+  }
+  if (!isWordToken(match.token)) return match;
+  const words = known.filter((token) => (match.prefix ? token.startsWith(match.token) : token === match.token));
+  return words.length > MOST_COMPLETIONS ? match : anyOf(words.map((token) => ({ token })));
 }
 
-/** The same match with its prefixes completed, or undefined when no document can satisfy it. */
-export async function withCompletions(index: WorkspaceIndex, match: Match): Promise<Match | undefined> {
-  if ('token' in match) return match.prefix ? completionsOf(index, match.token) : match;
-  const terms = 'all' in match ? match.all : match.any;
-  const possible = compact(await Promise.all(terms.map((term) => withCompletions(index, term))));
-  if ('all' in match) return possible.length === terms.length ? { all: possible } : undefined;
-  return possible.length > 0 ? { any: possible } : undefined;
+/**
+ * The same match without the words that no document has, or undefined when none can satisfy it. A prefix query reads
+ * every match before it returns one, while whole words stop early, so a prefix with few completions becomes a list.
+ */
+export async function inKnownWords({ db, workspaceId }: WorkspaceIndex, match: Match): Promise<Match | undefined> {
+  const words = leavesOf(match).filter(({ token }) => isWordToken(token));
+  const tokensOf = (leaves: Leaf[]) => uniq(leaves.map(({ token }) => token));
+  const starts = tokensOf(words.filter(({ prefix }) => prefix));
+  const ends = starts.map((start) => start + LAST_CHARACTER);
+  const known = await selectWords(db, { workspaceId, wholes: tokensOf(words), starts, ends });
+  return narrowed(match, tokensOf(known));
 }

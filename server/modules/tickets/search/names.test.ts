@@ -1,0 +1,105 @@
+import { DEFAULT_ROLE_PERMISSIONS } from '@schooldesk/contract/permissions';
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { TaskRunner } from '../../../platform/tasks/runner';
+import { importsOf } from '../../../testing/imports';
+import { ticketDesk } from '../../../testing/tickets';
+import { updateTicketRow } from '../store';
+import { reindexTickets } from './renames';
+
+const { desk, open, insert, say, list, finds } = ticketDesk();
+
+const add = async (table, fields) => (await desk.as('admin').post(`/${table}`, fields)).body.id;
+const rename = async (route, fields) => expect((await desk.as('admin').patch(route, fields)).status).toBe(200);
+
+async function foundBy(who, id, queries) {
+  const found = [];
+  for (const q of queries) if (await finds(who, q, id)) found.push(q);
+  return found;
+}
+
+async function withPermissions(who, permissions, work) {
+  const grant = (some) => desk.as('admin').put(`/roles/${who}`, { permissions: some });
+  expect((await grant(permissions)).status).toBe(200);
+  return work().finally(() => grant(DEFAULT_ROLE_PERMISSIONS[who]));
+}
+
+test.each([
+  ['wifi', 'Wi-Fi drops'],
+  ['Wi-Fi drops', 'wifi dropping'],
+  ['printer offline', 'Two printers offline'],
+  ['two printers offline', 'Two: printer offline'],
+  ['printi', 'Printing fails'],
+])('%s finds %s', async (q, subject) => {
+  expect(await finds('technician', q, (await open({ subject })).id)).toBe(true);
+});
+
+test.each([
+  ['short', 1],
+  ['long', 3000],
+])('a %s thread is found by its names, each by those who may read it', async (kind, words) => {
+  const assetId = await add('assets', { tag: `${kind}-7731`, name: 'Visualiser' });
+  const personId = await add('people', { name: 'Ottilie Quayle', kind: 'student' });
+  const { id, requesterId } = await insert({ assetId, personId, location: 'Annex B12' });
+  await say('technician', id, 'log '.repeat(words));
+  const { requesterName } = (await list('technician')).find((ticket) => ticket.requesterId === requesterId);
+  const open = [requesterName.split(' ').at(-1), 'annex b-12'];
+  const asset = [`${kind}7731`, 'visualisers cracked'];
+  const all = [...open, ...asset, 'quayle', 'cracked otti'];
+
+  expect(await foundBy('technician', id, all)).toEqual(all);
+  expect(await foundBy('requester', id, all)).toEqual(open);
+  expect(await foundBy('requester2', id, all)).toEqual([]);
+  const asWorker = () => foundBy('technician', id, all);
+  expect(await withPermissions('technician', ['tickets.work', 'people.read'], asWorker)).toEqual([...open, ...asset]);
+  const readsAll = ['tickets.ask', 'assets.read', 'people.read', 'students.read'];
+  expect(await withPermissions('requester', readsAll, () => foundBy('requester', id, all))).toEqual([...open, ...asset]);
+});
+
+test('follows a change of room, asset or person', async () => {
+  const { id } = await insert({ location: 'Boathouse' });
+  const assetId = await add('assets', { tag: 'K-5', name: 'Kiln' });
+  const personId = await add('people', { name: 'Ysolde Marr', kind: 'staff' });
+  for (const patch of [{ location: 'Pottery' }, { assetId }, { personId }])
+    await desk.act('admin', 0, (change) => updateTicketRow(change, id, patch));
+  expect(await foundBy('technician', id, ['boathouse', 'pottery', 'kiln', 'ysolde'])).toEqual(['pottery', 'kiln', 'ysolde']);
+});
+
+test('follows a renamed user, person or asset, also by an import', async () => {
+  const assetId = await add('assets', { tag: 'OLD-1', name: 'Theremin' });
+  const personId = await add('people', { name: 'Wren Oldham', kind: 'student', externalId: 'W1' });
+  const { id } = await insert({ assetId, personId, requesterId: desk.userIds.requester2 });
+  await rename(`/users/${desk.userIds.requester2}`, { name: 'Jo Zabriskie' });
+  expect(await foundBy('technician', id, ['zabriskie'])).toEqual(['zabriskie']);
+  await rename(`/people/${personId}`, { name: 'Wren Newcombe' });
+  expect(await foundBy('technician', id, ['oldham', 'newcombe'])).toEqual(['newcombe']);
+  await rename(`/assets/${assetId}`, { tag: 'FRESH-2' });
+  expect(await foundBy('technician', id, ['old-1', 'fresh2'])).toEqual(['fresh2']);
+
+  const importFile = importsOf(desk).run;
+  await importFile('assets', 'Tag,Name\nFRESH-2,Ocarina\n');
+  expect(await foundBy('technician', id, ['theremin', 'ocarina'])).toEqual(['ocarina']);
+  await importFile('people', 'ID,Name,Kind\nW1,Wren Thirlby,student\n');
+  expect(await foundBy('technician', id, ['newcombe', 'thirlby'])).toEqual(['thirlby']);
+});
+
+test('a rename indexes 50 tickets at once, and the rest soon after', async () => {
+  const assetId = await add('assets', { tag: 'M-1', name: 'Mangle' });
+  for (const _ of range(53)) await insert({ assetId });
+  await rename(`/assets/${assetId}`, { name: 'Wringer' });
+  expect(await list('technician', { q: 'wringer' })).toHaveLength(50);
+  await new TaskRunner(desk.platform, [reindexTickets], console).runDue();
+  expect(await list('technician', { q: 'wringer' })).toHaveLength(53);
+  expect(await list('technician', { q: 'mangle' })).toEqual([]);
+});
+
+test('an exact number finds its ticket from any view, for those who see it', async () => {
+  const { id, number } = await open();
+  const views = [{ view: 'mine' }, { view: 'asked' }, { queueId: desk.queueIds.Facilities, status: 'closed' }];
+  for (const view of views) {
+    for (const q of [`${number}`, `#${number}`]) {
+      expect((await list('technician', { ...view, q }))[0].id).toBe(id);
+      expect((await list('requester2', { ...view, q })).map((ticket) => ticket.id)).not.toContain(id);
+    }
+  }
+});
