@@ -2,7 +2,8 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { holdsWord, isAmong, readSearch, termsOf } from './words';
 
-const finds = (query, text) => readSearch(query).every((word) => holdsWord(word, (part) => isAmong(part, termsOf(text))));
+const finds = (query, text) =>
+  readSearch(query).every((word) => holdsWord(word, (part) => isAmong(part, termsOf(text))));
 
 test.each([
   ['wifi', 'Wi-Fi'],

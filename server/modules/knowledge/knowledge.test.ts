@@ -31,7 +31,8 @@ test('a search ignores case, accents, hyphens and order, and pages through title
 
 test('a search ignores word endings, also while a word is being typed', async () => {
   await write('Replacing batteries');
-  for (const q of ['battery replaced', 'battery replaci']) expect(await titles(`q=${q}`)).toEqual(['Replacing batteries']);
+  for (const q of ['battery replaced', 'battery replaci'])
+    expect(await titles(`q=${q}`)).toEqual(['Replacing batteries']);
 });
 
 test('a search ignores apostrophes, and the addresses of links', async () => {

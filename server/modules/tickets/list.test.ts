@@ -144,7 +144,12 @@ describe('search', () => {
   });
 
   test('a prefix with many completions still finds them all', async () => {
-    const { id } = await open({ description: Array.from({ length: 40 }, (_, index) => `xylo${'n'.repeat(index % 8)}${'k'.repeat(index / 8)}`).join(' ') });
+    const { id } = await open({
+      description: Array.from(
+        { length: 40 },
+        (_, index) => `xylo${'n'.repeat(index % 8)}${'k'.repeat(index / 8)}`,
+      ).join(' '),
+    });
     const last = await open({ description: 'xylozzz' });
     expect((await list('technician', { q: 'xylo' })).map((found) => found.id)).toEqual([last.id, id]);
   });

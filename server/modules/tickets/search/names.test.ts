@@ -53,7 +53,10 @@ test.each([
   const asWorker = () => foundBy('technician', id, all);
   expect(await withPermissions('technician', ['tickets.work', 'people.read'], asWorker)).toEqual([...open, ...asset]);
   const readsAll = ['tickets.ask', 'assets.read', 'people.read', 'students.read'];
-  expect(await withPermissions('requester', readsAll, () => foundBy('requester', id, all))).toEqual([...open, ...asset]);
+  expect(await withPermissions('requester', readsAll, () => foundBy('requester', id, all))).toEqual([
+    ...open,
+    ...asset,
+  ]);
 });
 
 test('follows a change of room, asset or person', async () => {
@@ -62,7 +65,11 @@ test('follows a change of room, asset or person', async () => {
   const personId = await add('people', { name: 'Ysolde Marr', kind: 'staff' });
   for (const patch of [{ location: 'Pottery' }, { assetId }, { personId }])
     await desk.act('admin', 0, (change) => updateTicketRow(change, id, patch));
-  expect(await foundBy('technician', id, ['boathouse', 'pottery', 'kiln', 'ysolde'])).toEqual(['pottery', 'kiln', 'ysolde']);
+  expect(await foundBy('technician', id, ['boathouse', 'pottery', 'kiln', 'ysolde'])).toEqual([
+    'pottery',
+    'kiln',
+    'ysolde',
+  ]);
 });
 
 test('follows a renamed user, person or asset, also by an import', async () => {
