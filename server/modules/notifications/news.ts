@@ -1,5 +1,6 @@
 import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
 import type { Severity } from '@schooldesk/contract/operations/rules';
+import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
 import { uniqBy } from 'es-toolkit';
 import { type Change, emit } from '../../platform/change';
@@ -49,6 +50,8 @@ export interface Recipient {
   role: 'requester' | 'assignee' | 'queue' | 'approver' | 'commenter' | 'admin' | 'alertReader';
   /** Set when it concerns them only for as long as they work this queue. */
   viaQueueId?: string;
+  /** Set when it concerns them only for as long as they approve this type of request. */
+  viaRequestType?: RequestType;
 }
 
 // What a channel, such as the inbox, listens to.

@@ -11,7 +11,7 @@ declare module '../../platform/database/tables' {
       /** JSON. */
       details: string;
       messageId: string | null;
-      /** The ticket's queue, for what reached the user because they work it. Otherwise the same as `kind`. */
+      /** The queue that the user heard of it by working, or the type of request by approving. Otherwise as `kind`. */
       scope: string;
       read: Flag;
     };

@@ -93,6 +93,12 @@ test('each known sentence becomes its type of news', () => {
   expect(after.filter((row) => !isMade(row) && row.type === 'sentence')).toEqual([]);
 });
 
+test('a call to decide is tied to its type of request', () => {
+  const made = after.filter(({ id, kind }) => id.startsWith('made') && kind === 'request');
+  const tied = made.filter(({ scope }) => scope === 'equipment').map(({ type }) => type);
+  expect(tied).toEqual(['request.awaiting', 'request.cancelled']);
+});
+
 test('news of a reply finds its message, and what a requester heard is tied to no queue', () => {
   const replies = after.filter(({ id, type }) => type === 'ticket.replied' && !id.startsWith('made'));
   expect(replies).not.toHaveLength(0);

@@ -69,9 +69,10 @@ function parse({ kind, title, ticketNumber, requestType }: OldRow): [type: strin
 }
 
 function toNewRow(old: OldRow) {
-  const { id, userId, kind, recordId, read, createdAt, scope } = old;
+  const { id, userId, kind, recordId, read, createdAt, requestType } = old;
   const [type, details] = parse(old);
   const messageId = ['ticket.replied', 'ticket.noted', 'sentence'].includes(type) ? old.messageId : null;
+  const scope = (['request.awaiting', 'request.cancelled'].includes(type) && requestType) || old.scope;
   return { id, userId, kind, recordId, type, details: JSON.stringify(details), messageId, scope, read, createdAt };
 }
 

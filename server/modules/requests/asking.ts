@@ -14,7 +14,7 @@ export async function askDeciders(change: Change, requestId?: string): Promise<v
   const { db, workspaceId } = change;
   let submitted = db
     .selectFrom('requests')
-    .select(['id', 'status', 'requesterId', 'approverId', 'linkedTicketId', 'askedIds'])
+    .select(['id', 'type', 'status', 'requesterId', 'approverId', 'linkedTicketId', 'askedIds'])
     .where((eb) => eb.and({ workspaceId, status: 'submitted' }));
   if (requestId) submitted = submitted.where('id', '=', requestId);
   const deciders = groupBy(await listDeciders(db, workspaceId, requestId), (row) => row.requestId);

@@ -1,6 +1,6 @@
 import type { RequestRow } from './schema';
 
-type Request = Pick<RequestRow, 'id' | 'status' | 'requesterId' | 'approverId' | 'linkedTicketId'>;
+type Request = Pick<RequestRow, 'id' | 'type' | 'status' | 'requesterId' | 'approverId' | 'linkedTicketId'>;
 
 // `request` is as it was before the event. `deciderIds` are those for whom it was last waiting.
 declare module '../../platform/change' {

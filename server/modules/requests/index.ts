@@ -2,6 +2,6 @@ export { addComment, listComments } from './comments';
 export { cancelRequest, decideRequest } from './decide';
 export { requestFileRule } from './files';
 export { countAwaiting } from './list';
-export { findVisibleRequest, visibleRequests } from './policy';
+export { findVisibleRequest, overseenTypes, visibleRequests } from './policy';
 export { submitRequest } from './submit';
 export { changeWorkflow } from './workflows';

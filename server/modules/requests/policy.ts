@@ -1,5 +1,6 @@
 import { allows } from '@schooldesk/contract/permissions';
 import type { FilledForm, PickedPerson } from '@schooldesk/contract/requests/answers';
+import { REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { Answers } from '@schooldesk/contract/requests/definition';
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
@@ -12,10 +13,24 @@ import type { RequestRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'requests'>();
 
+const isOnATeam = (actor: Actor) => can(actor, 'requests.decide') && actor.teamIds.length > 0;
+
+/** The types of `overseenRequests`. */
+export async function overseenTypes({ db, actor }: Reading): Promise<readonly RequestType[]> {
+  if (can(actor, 'requests.oversee')) return REQUEST_TYPES;
+  if (!isOnATeam(actor)) return [];
+  const workflows = await db
+    .selectFrom('requestWorkflows')
+    .select('type')
+    .where('teamId', 'in', actor.teamIds)
+    .execute();
+  return workflows.map(({ type }) => type);
+}
+
 /** Admins, and the approvers whose team has the request's type today. */
 export function overseenRequests(actor: Actor): Expression<SqlBool> {
   if (can(actor, 'requests.oversee')) return eb.lit(true);
-  if (!can(actor, 'requests.decide') || actor.teamIds.length === 0) return eb.lit(false);
+  if (!isOnATeam(actor)) return eb.lit(false);
   const types = eb.selectFrom('requestWorkflows').select('requestWorkflows.type').where('teamId', 'in', actor.teamIds);
   return eb('requests.type', 'in', types);
 }

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { type Change, emit, type Listeners } from '../../../platform/change';
-import { findVisibleRequest, listComments } from '../../requests';
+import { findVisibleRequest, listComments, overseenTypes } from '../../requests';
 import { workersOf } from '../../tickets';
 import { loadActor, usersWith } from '../../users';
 import { inRole, type NewsType, type Recipient, tell, type Telling } from '../news';
@@ -16,7 +16,11 @@ async function tellOfRequest(
   const readers = [];
   for (const candidate of uniqBy(candidates, ({ userId }) => userId)) {
     const actor = await loadActor(change.db, candidate.userId);
-    if (actor && (await findVisibleRequest({ ...change, actor }, requestId))) readers.push(candidate);
+    const request = actor && (await findVisibleRequest({ ...change, actor }, requestId));
+    if (!request) continue;
+    const approves =
+      candidate.role === 'approver' && (await overseenTypes({ ...change, actor })).includes(request.type);
+    readers.push(approves ? { ...candidate, viaRequestType: request.type } : candidate);
   }
   await tell(change, { kind: 'request', recordId: requestId, type, details: {}, messageId }, readers, telling);
 }
@@ -42,7 +46,8 @@ export const requestAudience: Listeners = {
     const news = { kind: 'request', recordId: request.id, type: 'request.awaiting', details: {} } as const;
     // An admin's change of a team can bring requests to that admin, who would not expect it.
     const includeActor = change.actor?.id !== request.requesterId;
-    await tell(change, news, inRole('approver', ...added), { includeActor });
+    const approvers = inRole('approver', ...added).map((approver) => ({ ...approver, viaRequestType: request.type }));
+    await tell(change, news, approvers, { includeActor });
     if (remaining > 0) return;
     await tellOfRequest(change, request.id, 'request.withoutDecider', requesterOf(request), { includeActor: true });
   },

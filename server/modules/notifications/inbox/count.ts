@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import type { Reading } from '../../../platform/change';
 import { ownItemsIn, recordIsVisible, scopesOf } from './visibility';
 
-/** No scope tells which requests are out of sight, so each item takes a look-up, and only the newest get one. */
+/** The scope `request` does not tell what is out of sight, so each item takes a look-up, and only the newest get one. */
 const MOST_REQUEST_ITEMS = 2000;
 
 export async function countUnread(reading: Reading) {

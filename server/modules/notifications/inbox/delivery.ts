@@ -10,11 +10,11 @@ export const inboxDelivery: Listeners = {
   async 'news.told'(change, { news, recipients }) {
     const shared = { ...news, details: JSON.stringify(news.details), read: 0 as const, createdAt: change.now };
     for (const batch of chunk(recipients, ROWS_A_STATEMENT)) {
-      const rows = batch.map(({ userId, viaQueueId }) => ({
+      const rows = batch.map(({ userId, viaQueueId, viaRequestType }) => ({
         ...shared,
         id: newId(),
         userId,
-        scope: viaQueueId ?? news.kind,
+        scope: viaQueueId ?? viaRequestType ?? news.kind,
       }));
       await change.db.insertInto('notifications').values(rows).execute();
     }

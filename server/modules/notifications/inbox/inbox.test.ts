@@ -84,6 +84,19 @@ test('an approver who leaves the team no longer sees its requests in the inbox',
   expect(await about('approver2', id)).toEqual([]);
 });
 
+test('what an approver was told is tied to the type, so that an index passes over it once they leave', async () => {
+  const formData = { item: 'Cables', quantity: 2, reason: 'Spares' };
+  const { id } = (await desk.as('requester').post('/requests', { type: 'equipment', formData })).body;
+  await desk.as('requester').post(`/requests/${id}/comments`, { body: 'Soon, please' });
+  await desk.as('approver').post(`/requests/${id}/comments`, { body: 'Which kind?' });
+  const scopesOf = async (who) => {
+    const items = desk.platform.db.selectFrom('notifications').select('scope').where('recordId', '=', id);
+    return (await items.where('userId', '=', desk.userIds[who]).execute()).map(({ scope }) => scope);
+  };
+  expect([await scopesOf('approver'), await scopesOf('requester')]).toEqual([['equipment', 'equipment'], ['request']]);
+  expect(await about('approver', id)).toHaveLength(2);
+});
+
 test.each([
   ['tickets', 'technician', 'ticket'],
   ['operations', 'technician', 'alert'],

@@ -8,7 +8,7 @@ import type { Actor } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
 import type { Tables } from '../../../platform/database/tables';
 import { listQueueNames, workedQueues } from '../../queues';
-import { visibleRequests } from '../../requests';
+import { overseenTypes, visibleRequests } from '../../requests';
 import { visibleTickets } from '../../tickets';
 
 const eb = expressionBuilder<Tables, 'notifications'>();
@@ -18,12 +18,12 @@ async function workedQueueIds({ db, actor }: Reading): Promise<string[]> {
   return worked === 'all' ? (await listQueueNames(db, actor.workspaceId)).map(({ id }) => id) : worked;
 }
 
-/** Testing these first lets an index pass over all that came from a queue which the user has left. */
+/** Testing these first lets an index pass over all that came from a queue or a team which the user has left. */
 export async function scopesOf(reading: Reading): Promise<string[]> {
   const { actor } = reading;
   return compact([
     ...(allows(actor, USES_TICKETS) ? ['ticket', ...(await workedQueueIds(reading))] : []),
-    allows(actor, USES_REQUESTS) && 'request',
+    ...(allows(actor, USES_REQUESTS) ? ['request', ...(await overseenTypes(reading))] : []),
     allows(actor, READS_ALERTS) && 'alert',
   ]);
 }
