@@ -24,6 +24,7 @@ export function requireAccess(actor: Actor, access: Access): void {
 
 /** For a change that could hand an account to someone else. No receipt keeps a 401, so the same call can follow. */
 export function requireRecentSignIn({ actor }: { actor: Actor | null }): void {
-  if (!actor?.provedAt || Date.now() - Date.parse(actor.provedAt) <= RECENT_SIGN_IN_HOURS * 3_600_000) return;
+  // A proof dated far ahead came from a wrong clock.
+  if (!actor?.provedAt || Math.abs(Date.now() - Date.parse(actor.provedAt)) <= RECENT_SIGN_IN_HOURS * 3_600_000) return;
   throw new Problem(401, SIGN_IN_AGAIN, 'Sign in again to make this change.');
 }

@@ -53,6 +53,9 @@ export async function surelyAgo(db: Db, ms = 0): Promise<string> {
   return new Date(seenAt - sumBy(jumps, (jump) => jump.ms) - ms).toISOString();
 }
 
+/** The latest that an instant set `ms` ahead can be by now. A later one was set by a clock that has gone back since. */
+export const latestPossible = (ms = 0) => new Date(Date.now() + LONGEST_STEP_MS + ms).toISOString();
+
 /** `now`, or just after the latest of `earlier` if that is not past, so that a thread keeps its order on any clock. */
 export function stampAfter(now: string, ...earlier: (string | null | undefined)[]): string {
   return new Date(Math.max(Date.parse(now), ...compact(earlier).map((at) => Date.parse(at) + 1))).toISOString();

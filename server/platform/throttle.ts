@@ -1,5 +1,5 @@
 import type { ExpressionBuilder } from 'kysely';
-import { surelyAgo } from './clock';
+import { latestPossible, surelyAgo } from './clock';
 import { precompiled } from './database/precompiled';
 import type { Db, Tables } from './database/tables';
 import type { Job } from './jobs';
@@ -36,8 +36,7 @@ const addUse = precompiled((db, { key, amount, now, resetAt, tooFarOff }: Use) =
 /** Adds to a count that starts afresh once its window has passed. It is in the database, so it holds across servers. */
 export async function countUse(db: Db, key: string, windowMs: number, amount = 1) {
   const after = (ms: number) => new Date(Date.now() + ms).toISOString();
-  // Only a clock that was ahead can have set an end two windows off.
-  const use = { key, amount, now: after(0), resetAt: after(windowMs), tooFarOff: after(2 * windowMs) };
+  const use = { key, amount, now: after(0), resetAt: after(windowMs), tooFarOff: latestPossible(windowMs) };
   const [counted = { count: amount, resetAt: use.resetAt }] = await addUse(db, use);
   return counted;
 }
@@ -68,13 +67,14 @@ export async function forgetGroup(db: Db, group: string): Promise<void> {
 }
 
 /** When each of a group's keys that has no tries left gets them back. */
-export async function exhaustedUntil(db: Db, group: string, { tries }: Allowance): Promise<string[]> {
+export async function exhaustedUntil(db: Db, group: string, { tries, windowMs }: Allowance): Promise<string[]> {
   const rows = await db
     .selectFrom('throttles')
     .select('resetAt')
     .where(inGroup(group))
     .where('count', '>=', tries)
     .where('resetAt', '>', new Date().toISOString())
+    .where('resetAt', '<=', latestPossible(windowMs))
     .execute();
   return rows.map(({ resetAt }) => resetAt);
 }

@@ -8,7 +8,7 @@ import { audit } from '../audit';
 import { withAuthenticator } from '../users';
 import { findWorkspace } from '../workspaces';
 import { liftLockout } from './guesses';
-import { expiryOf } from './lifetimes';
+import { expiryOf, latestExpiryOf } from './lifetimes';
 import { seal, unseal } from './seal';
 import { endOtherSessions } from './sessions';
 
@@ -29,7 +29,8 @@ const findAuthenticator = (db: Db, userId: string) =>
 /** A key that is waiting stays, since it may be in the user's app by the time that a reload brings them back here. */
 export async function beginEnrolment({ db, now }: Change, secret: Buffer, userId: string): Promise<void> {
   const { pendingSecret, pendingUntil } = (await findAuthenticator(db, userId)) ?? {};
-  if (pendingSecret && pendingUntil && pendingUntil > now && unseal(secret, sealContext(userId), pendingSecret)) return;
+  const waits = pendingUntil && pendingUntil > now && pendingUntil <= latestExpiryOf('enrolment');
+  if (pendingSecret && waits && unseal(secret, sealContext(userId), pendingSecret)) return;
   const pending = {
     pendingSecret: seal(secret, sealContext(userId), new Secret().base32),
     pendingUntil: expiryOf('enrolment', now),

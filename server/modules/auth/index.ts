@@ -5,6 +5,6 @@ export { hashPassword } from './passwords';
 export { signInSettings } from './policy';
 export { recoverAdmin } from './recovery';
 export { seal, unseal } from './seal';
-export { authenticate, deleteSessionsBy, liveSessions } from './sessions';
+export { authenticate, deleteSessionsBy, findLiveSessions } from './sessions';
 export { createWorkspaceWithAdmin, issueSetupToken } from './setup';
 export { shownOnce } from './shownOnce';

@@ -1,4 +1,5 @@
 import { ACTIVITY_REPORT_MS, SHARED_IDLE_MS } from '@schooldesk/contract/auth/rules';
+import { latestPossible } from '../../platform/clock';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -15,6 +16,8 @@ export const LIFETIME_MS = {
   invitation: 7 * DAY,
   reset: DAY,
 };
+
+export const latestExpiryOf = (what: keyof typeof LIFETIME_MS) => latestPossible(LIFETIME_MS[what]);
 
 export function expiryOf(what: keyof typeof LIFETIME_MS, from: string): string {
   return new Date(Date.parse(from) + LIFETIME_MS[what]).toISOString();

@@ -6,8 +6,8 @@ import { authRoutes } from './routes';
 import { authMigrations } from './schema';
 import { securityRoutes } from './securityRoutes';
 import { sessionRoutes } from './sessionRoutes';
-import { expirySweep } from './sessions';
 import { setupRoutes } from './setup';
+import { expirySweep, futureSweep } from './sweeps';
 
 export const authModule: ServerModule = {
   migrations: authMigrations,
@@ -25,5 +25,5 @@ export const authModule: ServerModule = {
     },
     'user.emailChanged': followEmail,
   },
-  jobs: [expirySweep],
+  jobs: [expirySweep, futureSweep],
 };

@@ -1,10 +1,12 @@
+import { expressionBuilder } from 'kysely';
 import type { Change } from '../../platform/change';
-import type { Db } from '../../platform/database/tables';
+import type { Db, Tables } from '../../platform/database/tables';
 import { hashToken, newToken } from '../../platform/secrets';
-import { expiryOf } from './lifetimes';
+import { expiryOf, latestExpiryOf } from './lifetimes';
 import type { TokenPurpose } from './schema';
 
 export const LINK_PURPOSES = ['invitation', 'reset'] as const;
+const PURPOSES = [...LINK_PURPOSES, 'challenge'] as const;
 
 export async function issueOneTimeToken(
   { db, now }: Change,
@@ -20,6 +22,11 @@ export async function issueOneTimeToken(
   return { token, expiresAt };
 }
 
+export function issuedInTheFuture() {
+  const eb = expressionBuilder<Tables, 'oneTimeTokens'>();
+  return eb.or(PURPOSES.map((purpose) => eb('purpose', '=', purpose).and('expiresAt', '>', latestExpiryOf(purpose))));
+}
+
 /** The active user whom a live token is for. */
 export function findTokenHolder(db: Db, token: string, purposes: readonly TokenPurpose[]) {
   return db
@@ -29,6 +36,7 @@ export function findTokenHolder(db: Db, token: string, purposes: readonly TokenP
     .where('hash', '=', hashToken(token))
     .where('purpose', 'in', purposes)
     .where('expiresAt', '>', new Date().toISOString())
+    .where((eb) => eb.not(issuedInTheFuture()))
     .where('active', '=', 1)
     .executeTakeFirst();
 }
@@ -36,7 +44,7 @@ export function findTokenHolder(db: Db, token: string, purposes: readonly TokenP
 export async function voidOneTimeTokens(
   { db }: Change,
   userId: string,
-  purposes: readonly TokenPurpose[] = [...LINK_PURPOSES, 'challenge'],
+  purposes: readonly TokenPurpose[] = PURPOSES,
 ): Promise<void> {
   await db.deleteFrom('oneTimeTokens').where('userId', '=', userId).where('purpose', 'in', purposes).execute();
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { latestPossible } from '../../platform/clock';
 import { read, SIGNED_IN, write } from '../../platform/http/routes';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
@@ -15,6 +16,7 @@ export const sessionRoutes = [
       .selectAll()
       .where('userId', '=', actor.id)
       .where('expiresAt', '>', new Date().toISOString())
+      .where('createdAt', '<=', latestPossible())
       .$if(before !== undefined, (list) => list.where('id', '<', before ?? ''))
       .orderBy('id', 'desc')
       .limit(query.limit + 1)

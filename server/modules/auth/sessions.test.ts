@@ -1,13 +1,14 @@
 import { Readable } from 'node:stream';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { TaskRunner } from '../../platform/tasks/runner';
 import { signInDeskForEachTest } from '../../testing/accounts';
 import { dumpRecords } from '../../testing/dump';
 import { startTestServer } from '../../testing/server';
 import { describeDevice } from './devices';
-import { expirySweep } from './sessions';
+import { expirySweep, futureSweep } from './sweeps';
 
 let desk;
-const { login, pass, bearer, isSignedIn } = signInDeskForEachTest((started) => (desk = started));
+const { login, pass, bearer, isSignedIn, linkFor } = signInDeskForEachTest((started) => (desk = started));
 
 const refresh = ({ refreshToken }) => desk.visitor.post('/auth/refresh', { refreshToken });
 const cookieOf = ({ headers }) => ({ cookie: headers['set-cookie'].split(';')[0] });
@@ -55,6 +56,43 @@ describe('a session', () => {
     const { sessions, accessTokens, refreshTokens } = await dumpRecords(desk.platform);
     expect([sessions.length, accessTokens.length, refreshTokens.length]).toEqual([1, 0, 1]);
     expect((await refresh(lasting)).status).toBe(200);
+  });
+});
+
+describe('a wrong clock', () => {
+  const YEAR = 365 * 24 * 60;
+  const works = async (token) => (await desk.visitor.post('/auth/link/check', { token })).status === 200;
+  const runJobs = () => new TaskRunner(desk.platform, [expirySweep, futureSweep], console).runDue();
+  const issue = async () => ({
+    session: (await login('technician')).body,
+    link: await linkFor(desk.userIds.requester),
+  });
+  const holding = async ({ session, link }) => [
+    await isSignedIn(session),
+    (await refresh(session)).status === 200,
+    await works(link),
+  ];
+
+  test('that was ahead leaves nothing that works, then or when its date comes round', async () => {
+    pass(YEAR);
+    const issued = await issue();
+    await runJobs();
+    pass(-YEAR);
+    expect(await holding(issued)).toEqual([false, false, false]);
+    await runJobs();
+    pass(3 * 24 * 60);
+    await runJobs();
+    pass(YEAR - 3 * 24 * 60);
+    expect(await holding(issued)).toEqual([false, false, false]);
+  });
+
+  test('that was behind loses nothing', async () => {
+    const issued = await issue();
+    await runJobs();
+    pass(-YEAR);
+    await runJobs();
+    pass(YEAR);
+    expect(await holding(issued)).toEqual([true, true, true]);
   });
 });
 

@@ -1,17 +1,16 @@
 import type { SignInMethod } from '@schooldesk/contract/auth/rules';
 import type { Actor } from '../../platform/actor';
 import { type Change, transact, type UserChange } from '../../platform/change';
-import { surelyAgo } from '../../platform/clock';
+import { latestPossible } from '../../platform/clock';
 import { precompiled } from '../../platform/database/precompiled';
 import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
-import type { Job } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import { hashToken, keyedHash, newToken } from '../../platform/secrets';
 import { audit } from '../audit';
 import { loadActor } from '../users';
 import { describeDevice } from './devices';
-import { expiryOf } from './lifetimes';
+import { expiryOf, latestExpiryOf } from './lifetimes';
 import { voidOneTimeTokens } from './oneTimeTokens';
 
 export interface SessionTokens {
@@ -75,6 +74,7 @@ function findByRefreshToken(db: Db, refreshToken: string) {
     .select(['sessionId', 'generation', 'usedGeneration', 'sharedDevice', 'device', 'userId', 'workspaceId', 'name'])
     .where('hash', '=', hashToken(refreshToken))
     .where('sessions.expiresAt', '>', new Date().toISOString())
+    .where('sessions.createdAt', '<=', latestPossible())
     .where('users.active', '=', 1)
     .executeTakeFirst();
 }
@@ -154,32 +154,23 @@ export async function endOtherSessions(change: Change, userId: string): Promise<
   await voidOneTimeTokens(change, userId, ['challenge']);
 }
 
-/** A query for the session of an access token's hash, while both hold. */
-export const liveSessions = (db: Db, { hash, now }: { hash: string; now: string }) =>
+const selectLiveSessions = precompiled((db, token: { hashes: string[]; now: string; latestExpiry: string }) =>
   db
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
-    .where('hash', '=', hash)
-    .where('accessTokens.expiresAt', '>', now)
-    .where('sessions.expiresAt', '>', now);
-
-const selectLiveSession = precompiled((db, token: { hash: string; now: string }) =>
-  liveSessions(db, token).select(['sessions.id', 'userId', 'sessions.createdAt', 'provedAt']),
+    .select(['hash', 'sessions.id', 'userId', 'sessions.createdAt', 'provedAt'])
+    .where('hash', 'in', token.hashes)
+    .where('accessTokens.expiresAt', '>', token.now)
+    .where('accessTokens.expiresAt', '<=', token.latestExpiry)
+    .where('sessions.expiresAt', '>', token.now),
 );
 
+/** The sessions of these access tokens' hashes, where both still hold. */
+export const findLiveSessions = (db: Db, hashes: string[]) =>
+  selectLiveSessions(db, { hashes, now: new Date().toISOString(), latestExpiry: latestExpiryOf('accessToken') });
+
 export async function authenticate({ db }: Platform, accessToken: string): Promise<Actor | undefined> {
-  const [session] = await selectLiveSession(db, { hash: hashToken(accessToken), now: new Date().toISOString() });
+  const [session] = await findLiveSessions(db, [hashToken(accessToken)]);
   const actor = session && (await loadActor(db, session.userId, session.id));
   return actor && Object.assign(actor, { provedAt: session.provedAt ?? session.createdAt });
 }
-
-export const expirySweep: Job = {
-  name: 'sweep-sessions',
-  everyMs: 3_600_000,
-  async run({ db }) {
-    const before = await surelyAgo(db);
-    for (const table of ['sessions', 'accessTokens', 'oneTimeTokens'] as const) {
-      await db.deleteFrom(table).where('expiresAt', '<', before).execute();
-    }
-  },
-};

@@ -41,6 +41,23 @@ test('a cursor that has just been used opens nothing to an ended session or to s
   expect((await get(cursor)).status).toBe(401);
 });
 
+test('polls that arrive together each get their own answer, and an ended session none', async () => {
+  const { accessToken, sessionId } = await desk.signIn('technician');
+  const early = await cursorOf('technician');
+  const { id } = await open();
+  const [late, asker] = [await cursorOf('technician'), await cursorOf('requester')];
+  await say('technician', id, 'Probably dropped', true);
+  await desk.platform.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  const [fromEarly, fromLate, ofAsker, ended] = await Promise.all([
+    poll('technician', early),
+    poll('technician', late),
+    poll('requester', asker),
+    desk.visitor.get(`/updates?since=${late}`, { authorization: `Bearer ${accessToken}` }),
+  ]);
+  expect(fromEarly.updates).toContainEqual({ topic: 'ticketLists' });
+  expect([fromLate.updates, ofAsker.updates, ended.status]).toEqual([[{ topic: 'tickets', id }], [], 401]);
+});
+
 test('a change of rights outdates everything for that user alone', async () => {
   const [asker, approver] = [await cursorOf('requester'), await cursorOf('approver')];
   await desk.as('admin').patch(`/users/${desk.userIds.approver}`, { roles: ['requester'] });

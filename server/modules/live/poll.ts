@@ -2,15 +2,15 @@ import type { Update, Updates } from '@schooldesk/contract/live/schemas';
 import { groupBy, omit, uniqBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Actor } from '../../platform/actor';
-import { precompiled } from '../../platform/database/precompiled';
-import type { Db } from '../../platform/database/tables';
+import type { Db, Dialect } from '../../platform/database/tables';
 import { hashToken } from '../../platform/secrets';
 import { hearingOf, mayChangeRights, type Touch } from '../../platform/updates';
-import { liveSessions } from '../auth';
 import { findRow, lastMilestone, type LogRow, rowsFrom, touchesOf } from './log';
+import { askInRound } from './rounds';
 
 export interface Poll {
   db: Db;
+  dialect: Dialect;
   accessToken: string;
   since: string | undefined;
   /** Checks the session and reads its user's rights, as every other route does. */
@@ -59,18 +59,15 @@ function answer(listener: Listener, lastRowId: string, rows: LogRow[], touches: 
   return { cursor, updates: uniqBy(told.flat(), (update) => JSON.stringify(update)) };
 }
 
-const selectRowsWithUser = precompiled((db, input: { workspaceId: string; from: number; hash: string; now: string }) =>
-  rowsFrom(db, input.workspaceId, input.from).select(liveSessions(db, input).select('userId').as('userId')),
-);
-
-/** The usual poll: one query, which checks the session and finds the few rows written since the last poll. */
-async function answerFromBookmark({ db, accessToken, since = '' }: Poll): Promise<Updates | undefined> {
+/** The usual poll, which only checks the session and finds the few rows written since the last one. */
+async function answerFromBookmark(poll: Poll): Promise<Updates | undefined> {
+  const { db, accessToken, since = '' } = poll;
   const { listener, readTo } = bookmarks.get(since) ?? {};
   if (!listener || !readTo) return undefined;
-  const { workspaceId, userId } = listener;
-  const session = { hash: hashToken(accessToken), now: new Date().toISOString() };
-  const [start, ...rows] = await selectRowsWithUser(db, { workspaceId, from: readTo.position, ...session });
-  if (start?.id !== readTo.id || start.userId !== userId) return undefined;
+  const { workspaceId } = listener;
+  const found = await askInRound(poll, workspaceId, { tokenHash: hashToken(accessToken), from: readTo.position });
+  const [start, ...rows] = found.rows;
+  if (start?.id !== readTo.id || found.userId !== listener.userId) return undefined;
   if (rows.length === 0) return { cursor: since, updates: [] };
   const touches = await touchesOf(db, workspaceId, rows);
   if (!touches || touches.flat().some(mayChangeRights)) return undefined;

@@ -4,7 +4,7 @@ import type { SsoStart } from '@schooldesk/contract/sso/schemas';
 import { type Db, flag } from '../../platform/database/tables';
 import { flawInInput } from '../../platform/http/inputGuard';
 import type { Call } from '../../platform/http/routes';
-import { surelyAgo } from '../../platform/clock';
+import { latestPossible, surelyAgo } from '../../platform/clock';
 import type { Job } from '../../platform/jobs';
 import type { Platform } from '../../platform/platform';
 import { found, Problem } from '../../platform/problem';
@@ -92,6 +92,7 @@ export async function takeFlow(db: Db, workspaceId: string, { result, nonce, ver
       .deleteFrom('ssoFlows')
       .where((eb) => eb.and({ workspaceId, state, nonce, challenge: hashToken(verifier) }))
       .where('expiresAt', '>', new Date().toISOString())
+      .where('expiresAt', '<=', latestPossible(FLOW_LIFETIME_MS))
       .returningAll()
       .executeTakeFirst());
   if (!flow) throw new SsoFailure('failed', 'No open flow matches.');

@@ -79,7 +79,7 @@ export function read<Key extends EndpointKey>(
   });
 }
 
-/** For the poll, which every open app makes all day, and which therefore checks the session in its own one query. */
+/** For the poll, which every open app makes all day, and which therefore checks the session in its own cheaper way. */
 export function polled<Key extends EndpointKey>(
   key: Key,
   answer: (call: Call<Key> & { accessToken: string }) => Promise<Answer<Key>>,
