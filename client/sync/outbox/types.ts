@@ -22,7 +22,6 @@ interface Envelope extends Description {
   lane: string;
   /** When it was written, by the device's clock. Left out, that is now. */
   createdAt?: string;
-  topic?: unknown;
 }
 
 export type NewChange<Key extends WriteKey = WriteKey> = Key extends WriteKey
