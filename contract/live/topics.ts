@@ -25,6 +25,7 @@ export const TOPICS = [
   'queueMembers',
   'ticketLists',
   'ownTickets',
+  'ticketLinks',
   'ticketCounts',
   'approvals',
   'services',

@@ -31,10 +31,12 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
   queueMembers: [WORKS_TICKETS, 'access'],
   /** One ticket, with its thread. */
   tickets: [USES_TICKETS, 'tickets'],
-  /** A ticket may have joined or left a list, or moved within one. */
+  /** A ticket may have joined or left a list, or moved within one. The id is its queue's. */
   ticketLists: [USES_TICKETS, 'tickets'],
   /** The same, for the tickets that the user holds or asked for. */
   ownTickets: [USES_TICKETS, 'tickets'],
+  /** A ticket may have joined or left the links that another shows. */
+  ticketLinks: [USES_TICKETS, 'tickets'],
   ticketCounts: [USES_TICKETS, 'tickets'],
   savedReplies: [WORKS_TICKETS, 'savedReplies'],
   timer: [WORKS_TICKETS, 'timer'],

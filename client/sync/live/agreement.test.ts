@@ -22,9 +22,9 @@ beforeAll(async () => void (desk = await startRequestDesk()));
 afterAll(() => desk.close());
 
 /** Gives `step`, which makes a write and compares what each user can read with what their poll says. */
-async function watch(records) {
+async function watch(records, more = []) {
   const details = Object.entries(records).map(([kind, id]) => ({ endpoint: `GET /${kind}/:id`, params: { id } }));
-  const reads = [...details, ...LISTS];
+  const reads = [...details, ...LISTS, ...more];
   async function look(who, since = '') {
     const poll = (await desk.as(who).get(`/updates?since=${since}`)).body;
     const answers = [];
@@ -80,6 +80,37 @@ test('through a ticket’s life, everyone hears of what they can see and of noth
   await step('reading the inbox', () => desk.post('facilities', '/notifications/read', {}));
   await step('resolving', set('facilities', 'status', 'resolved'));
 }, 60_000);
+
+test('a ticket follows its duplicate and its asset, and a queue’s list its own tickets', async () => {
+  const [id, twin, assetId] = [randomUUID(), randomUUID(), randomUUID()];
+  const { Facilities } = desk.queueIds;
+  await desk.post('admin', '/assets', { id: assetId, tag: 'AGREE-1', name: 'Laptop' });
+  await desk.post('admin', '/tickets', { id, subject: 'No sound', assetId });
+  await desk.post('requester', '/tickets', { id: twin, subject: 'Silent' });
+  const step = await watch({ tickets: id }, [
+    { endpoint: 'GET /tickets', query: { queueId: Facilities } },
+    { endpoint: 'GET /assets/:id', params: { id: assetId } },
+  ]);
+  const set = (change) => () => desk.post('admin', `/tickets/${twin}/status-changes`, change);
+
+  await step('renaming the asset', () => desk.administer(`/assets/${assetId}`, { name: 'Tablet' }));
+  await step('marking a duplicate', set({ field: 'status', to: 'resolved', duplicateOfId: id }));
+  await step('moving that', set({ field: 'queue', to: Facilities }));
+  await step(
+    'moving it back',
+    set({ field: 'queue', to: (await desk.as('admin').get(`/tickets/${id}`)).body.queueId }),
+  );
+  await step('reopening it', set({ field: 'status', to: 'open' }));
+}, 60_000);
+
+test('a change in another queue outdates neither a queue’s list nor an open ticket', () => {
+  const news = [
+    { topic: 'tickets', id: 'other' },
+    { topic: 'ticketLists', id: 'facilities' },
+  ];
+  expect(isOutdated(news, { endpoint: 'GET /tickets', query: { queueId: 'it' } }, { items: [] })).toBe(false);
+  expect(isOutdated(news, { endpoint: 'GET /tickets/:id', params: { id: 'mine' } }, { id: 'mine' })).toBe(false);
+});
 
 test('the same holds for a request, also when it is kept from someone who works its queue', async () => {
   for (const form of [EQUIPMENT, await desk.departureOf('technician')]) {

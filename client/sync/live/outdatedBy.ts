@@ -1,6 +1,6 @@
 import type { Update } from '@schooldesk/contract/live/schemas';
 import type { Topic } from '@schooldesk/contract/live/topics';
-import type { TicketCounts } from '@schooldesk/contract/tickets/schemas';
+import type { TicketCounts, TicketDetail } from '@schooldesk/contract/tickets/schemas';
 import type { ReadKey } from '@/common/api/types';
 import type { Read } from '../reading/keys';
 import { mentions, rowsOf } from '../reading/rows';
@@ -33,13 +33,19 @@ const whileInMemory =
 
 const anythingWithdrawn: Test = ({ topic, withdrawn }) => withdrawn === true && ['tickets', 'requests'].includes(topic);
 
-const listedTicketChanged: Test = ({ topic, id }, _read, data) =>
-  topic === 'tickets' && id !== undefined && mentions(data, [id]);
+const oneThatItNames =
+  (topic: Topic): Test =>
+  (news, _read, data) =>
+    news.topic === topic && news.id !== undefined && mentions(data, [news.id]);
 
-const whatItsViewHolds: Test = ({ topic }, { query }) => {
-  const { view, overdue } = (query ?? {}) as { view?: string; overdue?: unknown };
+const itsPerson: Test = ({ topic }, _read, data) =>
+  topic === 'people' && Boolean((data as TicketDetail | undefined)?.person);
+
+const whatItsViewHolds: Test = ({ topic, id }, { query }) => {
+  const { view, overdue, queueId } = (query ?? {}) as { view?: string; overdue?: unknown; queueId?: string };
   if (topic === 'clock') return view === 'overdue' || Boolean(overdue);
-  return topic === (view === 'mine' || view === 'asked' ? 'ownTickets' : 'ticketLists');
+  if (view === 'mine' || view === 'asked') return topic === 'ownTickets';
+  return topic === 'ticketLists' && (!queueId || queueId === id);
 };
 
 const overdueCount: Test = ({ topic }, _read, data) =>
@@ -56,8 +62,15 @@ const itsWidget: Test = (news, read, data) => meets(WIDGETS[read.params?.key ?? 
 /** What outdates each answer, besides the topic `everything`. */
 const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /tickets': [whatItsViewHolds, oneOfItsRows('tickets'), 'queues'],
-  // A ticket also shows the subject and status of those linked to it.
-  'GET /tickets/:id': [itsOwn('tickets'), whileInMemory('ticketLists'), whileInMemory('queues')],
+  // A ticket also shows its asset, its person and the tickets linked to it.
+  'GET /tickets/:id': [
+    itsOwn('tickets'),
+    oneThatItNames('tickets'),
+    oneThatItNames('assets'),
+    itsPerson,
+    whileInMemory('ticketLinks'),
+    whileInMemory('queues'),
+  ],
   'GET /ticket-counts': ['ticketCounts', 'queues', overdueCount],
   'GET /ticket-locations': [],
   'GET /ticket-settings': ['settings'],
@@ -78,7 +91,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /request-counts': ['approvals'],
   'GET /request-form/people': ['people'],
   'GET /request-form/accounts': ['people'],
-  'GET /request-form/suggestions': ['assets'],
+  'GET /request-form/suggestions': ['assets', 'people'],
   'GET /request-workflows': ['settings', 'access'],
 
   'GET /search': ['assets', 'people'],
@@ -91,7 +104,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /exports/people': [],
 
   // An item shows its ticket's subject and urgency.
-  'GET /notifications': ['notifications', anythingWithdrawn, listedTicketChanged],
+  'GET /notifications': ['notifications', anythingWithdrawn, oneThatItNames('tickets')],
   'GET /notification-count': ['notifications', anythingWithdrawn],
   'GET /widgets': [],
   'GET /widgets/:key': [itsWidget],

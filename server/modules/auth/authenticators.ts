@@ -105,6 +105,7 @@ export async function confirmEnrolment(change: Change, secret: Buffer, given: Co
   await endOtherSessions(change, userId);
   const summary = 'Set up an authenticator app';
   await audit(change, { action: 'user.authenticatorAdded', actorId: userId, recordId: userId, summary });
+  change.touch('access');
   return true;
 }
 
@@ -139,4 +140,5 @@ export async function removeAuthenticator(change: Change, user: { id: string; na
   await endOtherSessions(change, user.id);
   const summary = `Removed the authenticator app of ${user.name}`;
   await audit(change, { action: 'user.authenticatorRemoved', recordId: user.id, summary });
+  change.touch('access');
 }

@@ -35,12 +35,17 @@ const announceEdits: CommitStep<{ before?: TicketRow; after: TicketRow }> = asyn
     const [{ before }, { after }] = [steps[0]!, steps.at(-1)!];
     const changesHands = !before || !isEqual(whoSeesTicket(before), whoSeesTicket(after));
     const recounted = changesHands || !isEqual(countedBy(before), countedBy(after));
+    const relinked = before ? changesHands || before.duplicateOfId !== after.duplicateOfId : after.followUpOfId;
     if (before && changesHands) recallTicket(change, before);
     touchTicket(change, after);
     for (const ticket of compact([before, after])) {
       const audience = whoSeesTicket(ticket);
       const owners = compact([ticket.assigneeId, ticket.requesterId, ticket.delegateId]).map(toUser);
-      change.touch({ topic: 'ticketLists', ...audience }, { topic: 'ownTickets', ...audience, to: owners });
+      change.touch(
+        { topic: 'ticketLists', id: ticket.queueId, ...audience },
+        { topic: 'ownTickets', ...audience, to: owners },
+      );
+      if (relinked) change.touch({ topic: 'ticketLinks', ...audience });
       if (recounted) change.touch({ topic: 'ticketCounts', ...audience });
     }
     await emit(change, 'ticket.edited', { before, after });
