@@ -94,6 +94,7 @@ test('a ticket follows its duplicate and its asset, and a queue’s list its own
   const set = (change) => () => desk.post('admin', `/tickets/${twin}/status-changes`, change);
 
   await step('renaming the asset', () => desk.administer(`/assets/${assetId}`, { name: 'Tablet' }));
+  await step('taking its twin', set({ field: 'assignee', to: desk.userIds.admin }));
   await step('marking a duplicate', set({ field: 'status', to: 'resolved', duplicateOfId: id }));
   await step('moving that', set({ field: 'queue', to: Facilities }));
   await step(

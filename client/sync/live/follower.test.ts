@@ -106,7 +106,7 @@ test('a copy whose fetch was lost is fetched after the next poll', async () => {
 test('covered screens are fetched only as far as calls are left over', async () => {
   const app = await appThatSaved([]);
   await app.show(COUNTS);
-  for (const queueId of range(9)) (await app.show(list({ queueId }))).cover();
+  for (const location of range(9)) (await app.show(list({ location }))).cover();
   expect(await app.hear({ topic: 'ticketLists' }, { topic: 'ticketCounts' })).toHaveLength(5);
 });
 

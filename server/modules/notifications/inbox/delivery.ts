@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import type { Listeners } from '../../../platform/change';
 import { newId } from '../../../platform/ids';
+import { workersOf } from '../../tickets';
 import { touchInboxes } from './touch';
 
 // A statement takes only so many parameters, and an alert may go to a whole district.
@@ -43,11 +44,18 @@ export const inboxDelivery: Listeners = {
   },
 
   async 'ticket.moved'(change, { ticket }) {
-    await change.db
+    const moved = await change.db
       .updateTable('notifications')
       .set({ scope: ticket.queueId })
       .where((eb) => eb.and({ kind: 'ticket', recordId: ticket.id }))
       .where('scope', '!=', 'ticket')
+      .returning('userId')
       .execute();
+    // Those who had lost sight of the ticket may have their items back.
+    const workerIds = await workersOf(change, ticket);
+    touchInboxes(
+      change,
+      moved.filter(({ userId }) => workerIds.includes(userId)),
+    );
   },
 };
