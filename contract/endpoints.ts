@@ -17,6 +17,7 @@ import { personEndpoints } from './people/endpoints';
 import { queueEndpoints } from './queues/endpoints';
 import { reportEndpoints } from './reports/endpoints';
 import { requestEndpoints } from './requests/endpoints';
+import { schoolEndpoints } from './schools/endpoints';
 import { ssoEndpoints } from './sso/endpoints';
 import { ticketEndpoints } from './tickets/endpoints';
 import { timeEndpoints } from './time/endpoints';
@@ -42,6 +43,7 @@ export const endpoints = {
   ...queueEndpoints,
   ...reportEndpoints,
   ...requestEndpoints,
+  ...schoolEndpoints,
   ...ssoEndpoints,
   ...ticketEndpoints,
   ...timeEndpoints,

@@ -20,6 +20,7 @@ import { queuesModule } from './modules/queues/module';
 import { reportsModule } from './modules/reports/module';
 import { requestFileRule } from './modules/requests';
 import { requestsModule } from './modules/requests/module';
+import { schoolsModule } from './modules/schools/module';
 import { ssoModule } from './modules/sso/module';
 import { ticketFileRule } from './modules/tickets';
 import { ticketsModule } from './modules/tickets/module';
@@ -37,6 +38,7 @@ import { throttleSweep } from './platform/throttle';
 export const modules: readonly ServerModule[] = [
   auditModule,
   workspacesModule(signInSettings.read),
+  schoolsModule,
   peopleModule(listHeldAssets),
   assetsModule,
   lookupModule,

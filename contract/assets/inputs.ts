@@ -12,6 +12,7 @@ export const assetFieldsInput = z.object({
   name: requiredText(ASSET_LIMITS.text, 'Enter a name.'),
   serial: optionalText(ASSET_LIMITS.identifier),
   model: optionalText(ASSET_LIMITS.text),
+  schoolId: idInput.nullish(),
   location: optionalText(ASSET_LIMITS.text),
   status: z.enum(ASSET_STATUSES).optional(),
 });

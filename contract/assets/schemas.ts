@@ -8,6 +8,7 @@ export const assetSchema = z.object({
   serial: z.string().nullable(),
   name: z.string(),
   model: z.string().nullable(),
+  schoolId: id.nullish(),
   location: z.string().nullable(),
   status: z.enum(ASSET_STATUSES),
   /** True also when the user may not see who has it. */

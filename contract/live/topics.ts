@@ -21,6 +21,7 @@ export const TOPICS = [
   ...COUNTERS,
   'everything',
   'workspace',
+  'schools',
   'queues',
   'queueMembers',
   'ticketLists',

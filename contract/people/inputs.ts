@@ -9,6 +9,7 @@ export const personFieldsInput = z.object({
   externalId: text(PERSON_LIMITS.identifier).optional(),
   role: optionalText(PERSON_LIMITS.text),
   department: optionalText(PERSON_LIMITS.text),
+  schoolId: idInput.nullish(),
   location: optionalText(PERSON_LIMITS.text),
   active: z.boolean().optional(),
 });

@@ -11,6 +11,7 @@ export const personSchema = z.object({
   externalId: z.string(),
   role: z.string().nullable(),
   department: z.string().nullable(),
+  schoolId: id.nullish(),
   location: z.string().nullable(),
   active: z.boolean(),
 });

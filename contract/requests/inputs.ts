@@ -17,6 +17,8 @@ const ofType = (type: RequestType) =>
     id: clientMadeId,
     type: z.literal(type),
     formData: formDataInput(type),
+    /** Without one, the requester's. */
+    schoolId: idInput.nullish(),
     /** For an employee with no known account: the one that is theirs, or null to confirm that there is none. */
     accountId: idInput.nullish(),
   });

@@ -25,6 +25,7 @@ export const requestSchema = z.object({
   formData,
   /** Who it is about, as the picker showed them when it was submitted. */
   person: pickedPersonSchema.nullable(),
+  schoolId: id.nullish(),
   requesterId: id,
   requesterName: z.string(),
   approverId: id.nullable(),

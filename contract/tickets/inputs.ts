@@ -10,6 +10,7 @@ import {
   requiredText,
   text,
 } from '../fields';
+import { CATEGORY_KINDS } from '../schools/rules';
 import { PRIORITIES, STATUSES, TICKET_LIMITS } from './rules';
 import { TICKET_SORTS, TICKET_VIEWS } from './views';
 
@@ -20,7 +21,10 @@ export const ticketListQuery = pageQuery.extend({
   q: text(TICKET_LIMITS.search).optional(),
   /** `due` lists the soonest first and tickets without a due date last. */
   sort: z.enum(TICKET_SORTS).default('newest'),
+  /** Part of a room's name, whatever its case, spaces and punctuation. */
   location: text(TICKET_LIMITS.location).optional(),
+  schoolId: idInput.optional(),
+  categoryId: idInput.optional(),
   queueId: idInput.optional(),
   status: commaList(STATUSES),
   priority: commaList(PRIORITIES),
@@ -44,14 +48,18 @@ export const newTicketInput = z.object({
   subject,
   description: text(TICKET_LIMITS.body).default(''),
   queueId: idInput.nullish(),
-  kind: z.enum(['it', 'facilities']).optional(),
+  /** Without one, the category's. */
+  kind: z.enum(CATEGORY_KINDS).optional(),
+  categoryId: idInput.nullish(),
+  /** Without one, the asset's or else the requester's. */
+  schoolId: idInput.nullish(),
   priority: z.enum(PRIORITIES).default('normal'),
   assetId: idInput.nullish(),
   /** Null is the caller, also on a follow-up. */
   requesterId: idInput.nullish(),
   personId: idInput.nullish(),
   location: optionalText(TICKET_LIMITS.location),
-  /** An earlier ticket that this one continues. Its queue, requester, asset, person and location are the defaults. */
+  /** An earlier ticket that this one continues. Its fields are the defaults, other than its words and priority. */
   followUpOfId: idInput.nullish(),
 });
 export type NewTicket = z.output<typeof newTicketInput>;
@@ -94,6 +102,8 @@ export const fieldChangeInput = z.discriminatedUnion('field', [
   seenBy.extend({ field: z.literal('subject'), to: subject }),
   seenBy.extend({ field: z.literal('queue'), to: idInput }),
   seenBy.extend({ field: z.literal('asset'), to: idInput.nullable() }),
+  seenBy.extend({ field: z.literal('school'), to: idInput.nullable() }),
+  seenBy.extend({ field: z.literal('category'), to: idInput.nullable() }),
   seenBy.extend({
     field: z.literal('location'),
     to: text(TICKET_LIMITS.location)

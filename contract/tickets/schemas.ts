@@ -20,6 +20,9 @@ export const ticketSchema = z.object({
   requesterName: z.string().nullable(),
   assetId: id.nullable(),
   personId: id.nullable(),
+  schoolId: id.nullish(),
+  categoryId: id.nullish(),
+  /** The room. */
   location: z.string().nullable(),
   /** The request that this ticket fulfils. */
   requestId: id.nullable(),
@@ -55,6 +58,8 @@ export const HISTORY_FIELDS = [
   'subject',
   'queue',
   'asset',
+  'school',
+  'category',
   'location',
   'dueAt',
   'duplicateOf',

@@ -12,6 +12,8 @@ export const userInput = z.object({
   name: userNameInput,
   email: emailInput,
   roles,
+  /** Kept on the user's record in the directory. */
+  schoolId: idInput.nullish(),
   teamIds: ids(200).optional(),
   queueIds: ids(200).optional(),
 });

@@ -22,6 +22,9 @@ export type UserStatus = (typeof USER_STATUSES)[number];
 /** A user as admins see them. */
 export const managedUserSchema = userSchema.omit({ permissions: true }).extend({
   status: z.enum(USER_STATUSES),
+  schoolId: id.nullish(),
+  /** The school that the user named, which fills in their forms while they have no other. */
+  namedSchoolId: id.nullish(),
   hasPassword: z.boolean(),
   hasAuthenticator: z.boolean(),
   /** The provider's ID for the account that is linked to this user. */

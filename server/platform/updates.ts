@@ -27,6 +27,8 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
   /** Accounts, roles and teams. Whatever changes anyone's rights must touch a topic that moves this counter. */
   access: [ADMINS, 'access'],
   settings: [ADMINS, 'settings'],
+  /** Schools, categories, and which school a user is at. */
+  schools: [EVERYONE, 'access'],
   queues: [EVERYONE, 'access'],
   queueMembers: [WORKS_TICKETS, 'access'],
   /** One ticket, with its thread. */

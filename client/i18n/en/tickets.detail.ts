@@ -24,6 +24,8 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     subject: 'Subject',
     queue: 'Queue',
     asset: 'Asset',
+    school: 'School',
+    category: 'Category',
     location: 'Location',
     dueAt: 'Due date',
     dueTime: 'Due time',

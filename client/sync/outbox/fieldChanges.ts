@@ -30,6 +30,8 @@ function serverSideOf({ field, seenVersion = Infinity }: FieldChange, ticket: Ti
     subject: [ticket.subject],
     queue: [ticket.queueId, ticket.queueName],
     asset: [ticket.assetId, ticket.asset?.tag],
+    school: [ticket.schoolId ?? null, latestOf('school')?.toName],
+    category: [ticket.categoryId ?? null, latestOf('category')?.toName],
     location: [ticket.location],
     dueAt: [ticket.dueAt],
   };

@@ -15,7 +15,7 @@ export const selectAssets = (db: Db) =>
     .selectFrom('assets')
     .leftJoin('people as holder', 'holder.id', 'assets.assignedPersonId')
     .select(['assets.id', 'tag', 'serial', 'assets.name', 'model', 'assets.location', 'status', 'assignedPersonId'])
-    .select(['holder.name as holderName', 'holder.kind as holderKind']);
+    .select(['assets.schoolId', 'holder.name as holderName', 'holder.kind as holderKind']);
 
 export type AssetRow = InferResult<ReturnType<typeof selectAssets>>[number];
 

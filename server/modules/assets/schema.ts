@@ -10,6 +10,7 @@ declare module '../../platform/database/tables' {
       serial: string | null;
       name: string;
       model: string | null;
+      schoolId: string | null;
       location: string | null;
       assignedPersonId: string | null;
       status: AssetStatus;

@@ -7,6 +7,7 @@ import { type OnSaved, upsertRows } from '../../platform/database/upsertRows';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
+import { requireSchool } from '../schools';
 
 async function loadAsset({ db, workspaceId }: Change, id: string) {
   const own = db.selectFrom('assets').selectAll().where('workspaceId', '=', workspaceId);
@@ -35,6 +36,7 @@ export function assetRow(
     serial: asset.serial ?? null,
     name: asset.name,
     model: asset.model ?? null,
+    schoolId: asset.schoolId ?? null,
     location: asset.location ?? null,
     assignedPersonId: asset.assignedPersonId ?? null,
     status: asset.status ?? 'in_use',
@@ -46,6 +48,7 @@ export function assetRow(
 export async function createAsset(change: Change, asset: NewAsset): Promise<string> {
   const row = assetRow(change, asset);
   await refuseTakenTag(change, row.id, row.tag);
+  await requireSchool(change, 'schoolId', row.schoolId);
   await change.db.insertInto('assets').values(row).execute();
   change.touch({ topic: 'assets', id: row.id });
   return row.id;
@@ -60,6 +63,7 @@ async function save(change: Change, id: string, fields: Partial<ReturnType<typeo
 export async function updateAsset(change: Change, id: string, edit: AssetEdit): Promise<void> {
   const asset = await loadAsset(change, id);
   if (edit.tag && edit.tag !== asset.tag) await refuseTakenTag(change, id, edit.tag);
+  await requireSchool(change, 'schoolId', edit.schoolId, asset.schoolId);
   const given = omitBy(edit, isUndefined);
   const edited = { ...asset, ...given };
   await save(change, id, { ...given, searchText: assetSearchText(edited) });

@@ -164,13 +164,13 @@ export async function personImporter(
       const name = before && namesPartOf(values, before.name) ? before.name : given.name;
       if (!name) return wrong('It has no name.');
       // OneRoster's own key stands in only for someone who has no school ID.
-      const schoolId = externalId ?? (before?.externalId || sourcedId);
+      const keptId = externalId ?? (before?.externalId || sourcedId);
       const row = personRow(workspace, {
         ...before,
         ...given,
         name,
         kind,
-        externalId: schoolId,
+        externalId: keptId,
         active: active ?? before?.active !== 0,
       });
       const claims: [string, string | null][] = [

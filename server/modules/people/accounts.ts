@@ -91,6 +91,6 @@ export async function joinToAccount(change: Change, personId: string, userId: st
       ? `Joined the record of ${name} to the account of ${account.name} (${account.email})`
       : `Separated the record of ${name} from an account`,
   });
-  change.touch('people');
+  change.touch('people', 'schools');
   await emit(change, 'person.linksChanged', { personId });
 }

@@ -7,7 +7,7 @@ import type { Db } from '../../platform/database/tables';
 export const selectPeople = (db: Db) =>
   db
     .selectFrom('people')
-    .select(['id', 'name', 'kind', 'email', 'externalId', 'role', 'department', 'location', 'active']);
+    .select(['id', 'name', 'kind', 'email', 'externalId', 'role', 'department', 'schoolId', 'location', 'active']);
 
 export type PersonRow = InferResult<ReturnType<typeof selectPeople>>[number];
 

@@ -1,6 +1,6 @@
 import type { Asset } from '@schooldesk/contract/assets/schemas';
 import { EDITS_PEOPLE, READS_PEOPLE, visibleKinds } from '@schooldesk/contract/people/rules';
-import type { PersonDetail } from '@schooldesk/contract/people/schemas';
+import type { Person, PersonDetail } from '@schooldesk/contract/people/schemas';
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
@@ -25,6 +25,14 @@ async function accountOf({ db, actor }: Reading, personId: string): Promise<Pers
   return account ? { ...account, active: account.active === 1, joined: account.personId === joinedToId } : null;
 }
 
+/** An employee's school can give a right, so a role that only edits the directory cannot set it. */
+function guardSchool({ actor }: Reading, person: Pick<Person, 'kind' | 'schoolId'>, schoolId?: string | null): void {
+  const changes = schoolId !== undefined && schoolId !== person.schoolId;
+  if (changes && person.kind === 'staff' && !can(actor, 'workspace.administer')) {
+    throw new Problem(403, 'forbidden', 'Only an admin can set the school of a member of staff.');
+  }
+}
+
 export function personRoutes(listHeldAssets: ListHeldAssets) {
   async function openPerson(call: Reading & { platform: Platform }, id: string): Promise<PersonDetail> {
     const person = found(await findVisiblePerson(call, id), 'Person');
@@ -38,6 +46,7 @@ export function personRoutes(listHeldAssets: ListHeldAssets) {
     write('POST /people', EDITS_PEOPLE, {
       apply(change, { body }) {
         if (!visibleKinds(change.actor).includes(body.kind)) throw Problem.forbidden();
+        guardSchool(change, { kind: body.kind, schoolId: null }, body.schoolId);
         return createPerson(change, body);
       },
       answer: openPerson,
@@ -46,7 +55,7 @@ export function personRoutes(listHeldAssets: ListHeldAssets) {
     write('PATCH /people/:id', EDITS_PEOPLE, {
       edits: { stored: async (call) => found(await findVisiblePerson(call, call.params.id), 'Person') },
       async apply(change, { params, body }) {
-        found(await findVisiblePerson(change, params.id), 'Person');
+        guardSchool(change, found(await findVisiblePerson(change, params.id), 'Person'), body.schoolId);
         await updatePerson(change, params.id, body);
       },
       answer: (call) => openPerson(call, call.params.id),

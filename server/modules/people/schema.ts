@@ -16,6 +16,8 @@ declare module '../../platform/database/tables' {
       externalId: string;
       role: string | null;
       department: string | null;
+      /** Set by an admin or an import, so it may give a right. */
+      schoolId: string | null;
       location: string | null;
       active: Flag;
       /** The record of the account that an admin said is this employee's. */

@@ -9,6 +9,7 @@ import { type OnSaved, upsertRows } from '../../platform/database/upsertRows';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { toHoldersOf } from '../../platform/updates';
+import { requireSchool } from '../schools';
 import { selectPeople } from './queries';
 
 const TAKEN = { externalId: 'Someone else has this ID.', email: 'Someone else has this email address.' };
@@ -48,6 +49,7 @@ export function personRow({ workspaceId, now }: Pick<Change, 'workspaceId' | 'no
     externalId: person.externalId ?? '',
     role: person.role ?? null,
     department: person.department ?? null,
+    schoolId: person.schoolId ?? null,
     location: person.location ?? null,
     active: flag(person.active ?? true),
     searchText: personSearchText(person),
@@ -58,10 +60,14 @@ export function personRow({ workspaceId, now }: Pick<Change, 'workspaceId' | 'no
 const touchPerson = (change: Change, kind: PersonKind) =>
   change.touch({ topic: 'people', to: [toHoldersOf(kind === 'student' ? 'students.read' : 'people.read')] });
 
+/** An employee's school fills in their forms, and may give them a right. */
+const touchStaffSchools = (change: Change) => change.touch('schools', 'access');
+
 /** Makes a directory record, which never grants sign-in. */
 export async function createPerson(change: Change, person: NewPerson): Promise<string> {
   const row = personRow(change, person);
   await refuseTaken(change, row.kind, row.id, person);
+  await requireSchool(change, 'schoolId', row.schoolId);
   await change.db.insertInto('people').values(row).execute();
   touchPerson(change, row.kind);
   return row.id;
@@ -73,6 +79,7 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
   const own = db.selectFrom('people').selectAll().where('workspaceId', '=', workspaceId);
   const person = found(await own.where('id', '=', id).executeTakeFirst(), 'Person');
   await refuseTaken(change, person.kind, id, edit);
+  await requireSchool(change, 'schoolId', edit.schoolId, person.schoolId);
   const given = omitBy(edit, isUndefined);
   await db
     .updateTable('people')
@@ -88,6 +95,8 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
   const held = await db.selectFrom('assets').select('id').where('assignedPersonId', '=', id).execute();
   for (const asset of held) change.touch({ topic: 'assets', id: asset.id });
   if (edit.name && edit.name !== person.name) await emit(change, 'person.renamed', { personId: id });
+  const hasNewSchool = edit.schoolId !== undefined && edit.schoolId !== person.schoolId;
+  if (hasNewSchool && person.kind === 'staff') touchStaffSchools(change);
   const hasNewEmail = edit.email !== undefined && edit.email !== person.email;
   if (hasNewEmail && person.kind === 'staff') await emit(change, 'person.linksChanged', { personId: id });
 }
@@ -100,4 +109,5 @@ export async function savePeople(
 ): Promise<void> {
   await upsertRows(change, 'people', rows, onSaved);
   if (rows.length > 0) change.touch('assets', 'people');
+  if (rows.some(({ kind, schoolId }) => kind === 'staff' && schoolId)) touchStaffSchools(change);
 }

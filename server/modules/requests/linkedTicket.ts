@@ -19,6 +19,7 @@ export async function openLinkedTicket(change: Change, request: StoredRequest): 
     priority: 'normal',
     dueAt: formData.effectiveDate && (await endOfSchoolDay(change, formData.effectiveDate)),
     location: typeof formData.location === 'string' ? formData.location : null,
+    schoolId: request.schoolId,
     requestId,
     requesterId,
     personId,

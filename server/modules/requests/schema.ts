@@ -21,6 +21,7 @@ export interface RequestRow {
   noAccount: Flag | null;
   /** An employee who must not learn of the request, whatever their roles. */
   hiddenFromPersonId: string | null;
+  schoolId: string | null;
   requesterId: string;
   approverId: string | null;
   linkedTicketId: string | null;

@@ -5,6 +5,7 @@ import type { UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
+import { rememberSchool, requireSchool, schoolOfUser } from '../schools';
 import { hideSearches } from './confidentiality';
 import { whomToKeepFrom } from './employee';
 import { addEvent, saveRequest } from './history';
@@ -32,6 +33,14 @@ async function answerAboutAccount({ db, workspaceId }: UserChange, accountId: Ne
   throw Problem.invalid('accountId', 'That account was not found. Choose again.');
 }
 
+/** Never that of the person concerned, which the requester may not be allowed to know. */
+async function chooseSchool(change: UserChange, given?: string | null): Promise<string | null> {
+  const school = await requireSchool(change, 'schoolId', given);
+  if (!school) return (await schoolOfUser(change.db, change.actor.id)).schoolId;
+  await rememberSchool(change, school.id);
+  return school.id;
+}
+
 export async function submitRequest(change: UserChange, input: NewRequest): Promise<string> {
   const { db, actor, workspaceId, now } = change;
   const { id = newId(), type } = input;
@@ -48,6 +57,7 @@ export async function submitRequest(change: UserChange, input: NewRequest): Prom
       person: person && JSON.stringify(person),
       personId: person?.id,
       ...(isAboutStaff(input) && (await answerAboutAccount(change, input.accountId))),
+      schoolId: await chooseSchool(change, input.schoolId),
       requesterId: actor.id,
       createdAt: now,
     })

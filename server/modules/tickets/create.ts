@@ -1,14 +1,17 @@
 import type { NewTicket } from '@schooldesk/contract/tickets/inputs';
+import { omit } from 'es-toolkit';
 import { type Change, emit, type UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { chooseQueue, worksQueue } from '../queues';
+import { rememberSchool } from '../schools';
 import { loadActor } from '../users';
 import { defaultDueAt } from './dueDates';
 import { findVisibleTicket } from './policy';
 import { recordName, requireRecord } from './references';
 import { nextTicketNumber } from './numbering';
+import { placeTicket } from './placing';
 import type { TicketRow } from './schema';
 import { insertTicketRow } from './store';
 
@@ -20,6 +23,8 @@ type Optional =
   | 'writtenAt'
   | 'assetId'
   | 'personId'
+  | 'schoolId'
+  | 'categoryId'
   | 'location'
   | 'dueAt'
   | 'requestId'
@@ -68,8 +73,9 @@ async function chooseRequester(change: UserChange, queueId: string, named?: stri
   return named;
 }
 
-export async function createTicket(change: UserChange, { kind, ...input }: NewTicket): Promise<string> {
+export async function createTicket(change: UserChange, input: NewTicket): Promise<string> {
   const earlier = await findPredecessor(change, input.followUpOfId);
+  const { kind, schoolId, categoryId } = await placeTicket(change, input, earlier);
   const queue = await chooseQueue(change, { queueId: input.queueId ?? (kind ? null : earlier?.queueId), kind });
   const requesterId = await chooseRequester(change, queue.id, input.requesterId, earlier);
   await requireRecord(change, 'assets', 'assetId', input.assetId);
@@ -77,7 +83,9 @@ export async function createTicket(change: UserChange, { kind, ...input }: NewTi
   const givenOrEarlier = (field: 'assetId' | 'personId' | 'location') =>
     input[field] === undefined ? earlier?.[field] : input[field];
   const ticket = await insertTicket(change, {
-    ...input,
+    ...omit(input, ['kind']),
+    schoolId,
+    categoryId,
     queueId: queue.id,
     openedById: change.actor.id,
     writtenAt: change.writtenAt,
@@ -89,6 +97,7 @@ export async function createTicket(change: UserChange, { kind, ...input }: NewTi
     hiddenFromPersonId: earlier?.hiddenFromPersonId,
     delegateId: earlier?.delegateId,
   });
+  if (input.schoolId && requesterId === change.actor.id) await rememberSchool(change, input.schoolId);
   if (earlier) await emit(change, 'ticket.followedUp', { ticket });
   return ticket.id;
 }

@@ -1,6 +1,7 @@
 import type { FieldChange } from '@schooldesk/contract/tickets/inputs';
 import type { Priority } from '@schooldesk/contract/tickets/rules';
 import { emit, type UserChange } from '../../platform/change';
+import { requireCategory, requireSchool } from '../schools';
 import { assignTicket, dropUnfitAssignee } from './assignment';
 import { refuseIfUnseen } from './conflicts';
 import { defaultDueAt } from './dueDates';
@@ -41,6 +42,16 @@ async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange)
       const toName = await requireRecord(change, 'assets', 'to', wanted.to);
       const fromName = await recordName(change, 'assets', ticket.assetId);
       return setField(change, ticket, { field: 'asset', to: wanted.to, fromName, toName, outboxId });
+    }
+    case 'school': {
+      const toName = (await requireSchool(change, 'to', wanted.to))?.name;
+      const fromName = await recordName(change, 'schools', ticket.schoolId);
+      return setField(change, ticket, { field: 'school', to: wanted.to, fromName, toName, outboxId });
+    }
+    case 'category': {
+      const toName = (await requireCategory(change, 'to', wanted.to))?.name;
+      const fromName = await recordName(change, 'categories', ticket.categoryId);
+      return setField(change, ticket, { field: 'category', to: wanted.to, fromName, toName, outboxId });
     }
     case 'dueAt':
       await updateTicketRow(change, ticket.id, { dueByHand: 1 });

@@ -6,8 +6,12 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Tables } from '../../platform/database/tables';
 import { ticketRightsOf, type TicketViewer, visibleTickets, workedTickets } from './policy';
+import { roomPattern, roomsLike } from './rooms';
 
-export type TicketFilter = Partial<Omit<TicketListQuery, 'cursor' | 'limit'>>;
+export type TicketFilter = Partial<Omit<TicketListQuery, 'cursor' | 'limit'>> & {
+  /** The rooms that `location` matches, once they are known to hold few tickets. */
+  quietRooms?: string[];
+};
 export type Condition = Expression<SqlBool>;
 
 const eb = expressionBuilder<Tables, 'tickets'>();
@@ -38,7 +42,9 @@ export function criteriaOf(actor: Actor, filter: TicketFilter) {
     aboutId: personId,
     queueId,
     assetId,
-    location,
+    schoolId: filter.schoolId,
+    categoryId: filter.categoryId,
+    roomPattern: location && roomPattern(location),
   };
 }
 export type Criteria = ReturnType<typeof criteriaOf>;
@@ -49,7 +55,7 @@ export const inScope = (criteria: Criteria) =>
 
 /** The filter's conditions, without any access check. It always lists statuses, because the indexes need them. */
 export function filterConditions(criteria: Criteria): Condition {
-  const { queueId, statuses, priorities, assigneeId, dueBefore, assetId, aboutId, location } = criteria;
+  const { queueId, statuses, priorities, assigneeId, dueBefore, assetId, aboutId, schoolId, categoryId } = criteria;
   const conditions = [
     eb('tickets.status', 'in', statuses),
     criteria.askedOnly && eb('tickets.requesterId', '=', criteria.userId),
@@ -58,7 +64,9 @@ export function filterConditions(criteria: Criteria): Condition {
     criteria.unassigned && eb('tickets.assigneeId', 'is', null),
     assigneeId && eb('tickets.assigneeId', '=', assigneeId),
     dueBefore && eb.and([eb('tickets.dueAt', '<', dueBefore), eb('tickets.status', 'in', ACTIVE_STATUSES)]),
-    location && eb('tickets.location', '=', location),
+    schoolId && eb('tickets.schoolId', '=', schoolId),
+    categoryId && eb('tickets.categoryId', '=', categoryId),
+    criteria.roomPattern && eb('tickets.location', 'in', roomsLike(criteria.workspaceId, criteria.roomPattern)),
     assetId && eb('tickets.assetId', '=', assetId),
     aboutId && eb.or([isAbout(criteria, aboutId), eb('tickets.requesterId', 'in', usersOfPerson(aboutId))]),
   ];

@@ -14,6 +14,8 @@ export const FIELD_COLUMNS = {
   subject: 'subject',
   queue: 'queueId',
   asset: 'assetId',
+  school: 'schoolId',
+  category: 'categoryId',
   location: 'location',
   dueAt: 'dueAt',
   duplicateOf: 'duplicateOfId',

@@ -7,6 +7,7 @@ import { precompiled } from '../../platform/database/precompiled';
 import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
 import { type Criteria, criteriaOf, inScope, filterConditions, type TicketFilter, withView } from './filter';
+import { findQuietRooms } from './rooms';
 import { selectTickets, toTicket } from './rows';
 import { type SortPosition, type Run, runsFor } from './runs';
 import { selectFromSource, sourcesFor } from './sources';
@@ -49,11 +50,16 @@ async function readRun(
   return tickets;
 }
 
+async function resolveFilter(reading: Reading, given: TicketFilter): Promise<TicketFilter> {
+  const filter = withView(reading.actor, given);
+  return filter.location ? { ...filter, quietRooms: await findQuietRooms(reading, filter.location) } : filter;
+}
+
 export async function listTickets(
   reading: Reading,
   { cursor, limit, ...given }: TicketFilter & { cursor?: string; limit: number },
 ): Promise<Page<Ticket>> {
-  const filter = withView(reading.actor, given);
+  const filter = await resolveFilter(reading, given);
   const start = readCursor(cursor, cursorShape);
   const tickets: (Ticket & { run: number })[] = [];
   for (const [index, run] of runsFor(reading, filter).entries()) {
@@ -68,7 +74,7 @@ export async function listTickets(
 
 /** Counts exactly what `listTickets` lists for the same filter. */
 export async function countTickets(reading: Reading, given: Omit<TicketFilter, 'q'>): Promise<number> {
-  const filter = withView(reading.actor, given);
+  const filter = await resolveFilter(reading, given);
   const parts = sourcesFor(reading.actor, filter).map((source) =>
     selectFromSource(reading, source, filter)
       .select((eb) => eb.fn.countAll<number>().as('count'))

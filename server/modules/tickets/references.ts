@@ -1,7 +1,7 @@
 import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 
-type NamedTable = 'assets' | 'people' | 'queues' | 'users';
+type NamedTable = 'assets' | 'categories' | 'people' | 'queues' | 'schools' | 'users';
 
 /** What history calls a record of this workspace: an asset by its tag, the rest by name. */
 export async function recordName(

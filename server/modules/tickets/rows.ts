@@ -20,7 +20,7 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
       'requesterId',
     ])
     .select(['assetId', 'tickets.personId', 'location', 'requestId', 'dueAt', 'totalMinutes', 'version'])
-    .select(['tickets.createdAt', 'updatedAt'])
+    .select(['tickets.schoolId', 'categoryId', 'tickets.createdAt', 'updatedAt'])
     .select((eb) => eb.ref('queues.name').$notNull().as('queueName'))
     .select(['assignee.name as assigneeName', 'requester.name as requesterName', canWorkColumn(viewer)]);
 }

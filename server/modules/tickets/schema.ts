@@ -6,6 +6,8 @@ import type { Flag } from '../../platform/database/tables';
 
 export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
   workspaceId: string;
+  schoolId: string | null;
+  categoryId: string | null;
   /** Who wrote the description. Without one, the requester did. */
   openedById: string | null;
   writtenAt: string | null;
@@ -28,6 +30,8 @@ declare module '../../platform/database/tables' {
     ticketHistory: Omit<HistoryEntry, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
     searchThreadParts: { workspaceId: string; number: number; id: string };
     searchTicketWords: { workspaceId: string; token: string };
+    /** Every location that a ticket has had. `folded` holds only its letters and digits. */
+    searchTicketRooms: { workspaceId: string; name: string; folded: string };
     savedReplies: SavedReply & { workspaceId: string };
   }
 }
@@ -198,6 +202,31 @@ export const ticketMigrations: Migrations = {
     for (const table of ['tickets', 'ticketMessages']) {
       await db.schema.alterTable(table).addColumn('writtenAt', text).execute();
     }
+  },
+  '0002_095_ticket_places': async ({ db, text }) => {
+    const listed = ['queueId', 'status', 'number', 'priority', 'assigneeId', 'dueAt', 'location', 'hiddenFromPersonId'];
+    const indexes = {
+      ticketsBySchool: ['schoolId', ...listed, 'categoryId', 'workspaceId'],
+      ticketsByCategory: ['categoryId', ...listed, 'workspaceId'],
+    } as const;
+    for (const [name, columns] of Object.entries(indexes)) {
+      await db.schema
+        .createIndex(name)
+        .on('tickets')
+        .columns([...columns])
+        .where(sql.ref(columns[0]), 'is not', null)
+        .execute();
+    }
+    await db.schema
+      .createTable('searchTicketRooms')
+      .addColumn('workspaceId', text, required)
+      .addColumn('name', text, required)
+      .addColumn('folded', text, required)
+      .addPrimaryKeyConstraint('searchTicketRoomsKey', ['workspaceId', 'name'])
+      .execute();
+    await sql`insert into meta select 'searchOutdated', 'yes' where exists (select 1 from tickets) on conflict do nothing`.execute(
+      db,
+    );
   },
   '0002_091_reply_versions': async ({ db }) => {
     await db.schema.alterTable('ticketMessages').addColumn('replyVersion', 'integer').execute();

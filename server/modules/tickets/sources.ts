@@ -8,7 +8,7 @@ import { type Condition, criteriaOf, inScope, filterConditions, type TicketFilte
 import { canWorkFlag, visibleBecause } from './policy';
 import type { TicketRow } from './schema';
 
-type QueueIndex = 'Status' | 'Priority' | 'Assignee' | 'Due';
+type QueueIndex = 'Status' | 'Priority' | 'Assignee' | 'Due' | 'School' | 'Category';
 type TicketIndex = `ticketsBy${QueueIndex | 'Location' | 'Requester' | 'Delegate' | 'Asset' | 'Person'}`;
 
 /**
@@ -25,7 +25,9 @@ const eb = expressionBuilder<Tables, 'tickets'>();
 export const queuesOf = (workspaceId: string) =>
   eb.selectFrom('queues').select('queues.id').where('queues.workspaceId', '=', workspaceId);
 
-function queueIndex({ assigneeId, priority, sort }: TicketFilter): TicketIndex {
+function queueIndex({ schoolId, categoryId, assigneeId, priority, sort }: TicketFilter): TicketIndex {
+  if (schoolId) return 'ticketsBySchool';
+  if (categoryId) return 'ticketsByCategory';
   if (assigneeId) return 'ticketsByAssignee';
   if (sort === 'due') return 'ticketsByDue';
   return priority || sort === 'priority' ? 'ticketsByPriority' : 'ticketsByStatus';
@@ -42,7 +44,7 @@ export function queueSource(actor: Actor, filter: TicketFilter): Source | undefi
 
 /** Sources that together hold the filter's tickets, each ticket once. */
 export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
-  const { scope, queueId, assetId, personId, location } = filter;
+  const { scope, queueId, assetId, personId, quietRooms } = filter;
   const source = (index: TicketIndex, ...conditions: Condition[]) => ({
     index,
     where: eb.and([inScope(criteriaOf(actor, filter)), ...conditions]),
@@ -56,7 +58,8 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
       source('ticketsByRequester', eb('tickets.requesterId', 'in', usersOfPerson(personId)), notAbout),
     ];
   }
-  if (location) return [source('ticketsByLocation')];
+  if (quietRooms?.length === 0) return [];
+  if (quietRooms) return [source('ticketsByLocation', eb('tickets.location', 'in', quietRooms))];
 
   const queues = workedQueues(actor);
   const inQueues = queueSource(actor, filter);

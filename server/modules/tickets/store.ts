@@ -3,6 +3,7 @@ import type { Change } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import { flag, type Tables } from '../../platform/database/tables';
 import { queueTask } from '../../platform/tasks/queue';
+import { noteRooms } from './rooms';
 import type { TicketRow } from './schema';
 import { indexAtCommit } from './search/atCommit';
 import { NAMED_LINKS, wordsOfMessage, wordsWrittenIn, WRITTEN_COLUMNS } from './search/documents';
@@ -21,9 +22,14 @@ const selectTicket = precompiled((db, { id }: { id: string }) =>
 export const readTicketRow = async ({ db }: Change, id: string): Promise<TicketRow> =>
   (await selectTicket(db, { id }))[0]!;
 
+async function noteRoom({ db, workspaceId }: Change, name?: string | null): Promise<void> {
+  if (name) await noteRooms(db, [{ workspaceId, name }]);
+}
+
 export async function insertTicketRow(change: Change, row: Insertable<TicketRow>): Promise<TicketRow> {
   const ticket = await change.db.insertInto('tickets').values(row).returningAll().executeTakeFirstOrThrow();
   indexAtCommit(change, { ticketId: ticket.id, reworded: true });
+  await noteRoom(change, ticket.location);
   touchTicketFields(change, ticket);
   return ticket;
 }
@@ -46,6 +52,7 @@ export async function updateTicketRow(change: Change, ticketId: string, patch: P
   } else if (changesAny([...NAMED_LINKS, ...FACETS]))
     indexAtCommit(change, { ticketId, reworded: changesAny(NAMED_LINKS) });
   if (patch.description === '') await queueTask(change, eraseRemovedWords, {});
+  await noteRoom(change, patch.location);
   await change.db.updateTable('tickets').set(patch).where('id', '=', ticketId).execute();
 }
 

@@ -32,7 +32,7 @@ const status = sql<UserStatus>`case when active = 0 then 'deactivated'
 const usersOf = (db: Db, workspaceId: string) =>
   db.selectFrom('users').selectAll().select(status.as('status')).where('workspaceId', '=', workspaceId);
 
-/** Makes the function that describes any of these users, in five queries however many they are. */
+/** Makes the function that describes any of these users, in six queries however many they are. */
 async function describerOf(db: Db, userIds: string[]) {
   const ids = userIds.length > 0 ? userIds : [''];
   const roles = await db.selectFrom('userRoles').selectAll().where('userId', 'in', ids).execute();
@@ -45,6 +45,13 @@ async function describerOf(db: Db, userIds: string[]) {
     .execute();
   const enrolled = await withAuthenticator(db).where('userId', 'in', ids).execute();
   const links = await db.selectFrom('ssoIdentities').select(['userId', 'subject']).where('userId', 'in', ids).execute();
+  const schools = await db
+    .selectFrom('users')
+    .innerJoin('people', 'people.id', 'users.personId')
+    .leftJoin('namedSchools as named', 'named.userId', 'users.id')
+    .select(['users.id as userId', 'people.schoolId', 'named.schoolId as namedSchoolId'])
+    .where('users.id', 'in', ids)
+    .execute();
   return (user: Tables['users'] & { status: UserStatus }): ManagedUser => {
     const own = ({ userId }: { userId: string }) => userId === user.id;
     return {
@@ -52,6 +59,8 @@ async function describerOf(db: Db, userIds: string[]) {
       roles: ROLES.filter((name) => roles.some((row) => own(row) && row.role === name)),
       teamIds: teams.filter(own).map(({ teamId }) => teamId),
       queueIds: queues.filter(own).map(({ queueId }) => queueId),
+      schoolId: schools.find(own)?.schoolId,
+      namedSchoolId: schools.find(own)?.namedSchoolId,
       hasPassword: user.passwordHash !== null,
       hasAuthenticator: enrolled.some(own),
       ssoSubject: links.find(own)?.subject ?? null,

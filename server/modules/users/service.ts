@@ -3,6 +3,7 @@ import { allows } from '@schooldesk/contract/permissions';
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { UserEdit } from '@schooldesk/contract/users/inputs';
 import type { ManagedUser } from '@schooldesk/contract/users/schemas';
+import { compact } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { requireRecentSignIn } from '../../platform/actor';
 import { type Change, emit } from '../../platform/change';
@@ -22,6 +23,7 @@ interface NewUser extends Memberships {
   email: string;
   roles: readonly RoleName[];
   passwordHash?: string;
+  schoolId?: string | null;
 }
 
 export function findUserByEmail({ db, workspaceId }: Pick<Change, 'db' | 'workspaceId'>, email: string) {
@@ -48,7 +50,8 @@ async function touchIfWorker(change: Change, userId: string): Promise<void> {
 }
 
 /** Takes the directory's staff record with the same email as the user's person, or makes one. */
-export async function createUser(change: Change, { id = newId(), name, email, passwordHash, ...memberships }: NewUser) {
+export async function createUser(change: Change, user: NewUser) {
+  const { id = newId(), name, email, passwordHash, schoolId, ...memberships } = user;
   const { db, workspaceId, now } = change;
   await requireUnusedEmail(change, email);
   const listed = await db
@@ -58,6 +61,7 @@ export async function createUser(change: Change, { id = newId(), name, email, pa
     .where((eb) => eb.not(eb.exists(eb.selectFrom('users').select('id').whereRef('personId', '=', 'people.id'))))
     .executeTakeFirst();
   const personId = listed?.id ?? (await createPerson(change, { name, email, kind: 'staff' }));
+  if (schoolId) await updatePerson(change, personId, { schoolId });
   const searchText = searchTextOf({ name, email });
   await db
     .insertInto('users')
@@ -78,7 +82,7 @@ export async function inviteUser(change: Change, user: Omit<NewUser, 'passwordHa
   return id;
 }
 
-async function namesOf({ db }: Change, table: 'teams' | 'queues', ids: string[]): Promise<string> {
+async function namesOf({ db }: Change, table: 'teams' | 'queues' | 'schools', ids: string[]): Promise<string> {
   if (ids.length === 0) return 'none';
   const rows = await db.selectFrom(table).select('name').where('id', 'in', ids).orderBy('name').execute();
   return rows.map(({ name }) => name).join(', ');
@@ -102,6 +106,10 @@ async function auditEdit(change: Change, before: ManagedUser, after: ManagedUser
     await record('teamsChanged', `Set the teams of ${name} to ${await namesOf(change, 'teams', after.teamIds)}`);
   if (differs('queueIds'))
     await record('queuesChanged', `Set the queues of ${name} to ${await namesOf(change, 'queues', after.queueIds)}`);
+  if (differs('schoolId')) {
+    const school = await namesOf(change, 'schools', compact([after.schoolId]));
+    await record('schoolChanged', `Set the school of ${name} to ${school}`);
+  }
   if (differs('status') && [before.status, after.status].includes('deactivated')) {
     await (after.status === 'deactivated'
       ? record('deactivated', `Deactivated ${name}`)
@@ -126,6 +134,7 @@ export async function editUser(change: Change, userId: string, edit: UserEdit): 
     .where('id', '=', userId)
     .execute();
   if (name !== before.name || email !== before.email) await updatePerson(change, before.personId, { name, email });
+  if (edit.schoolId !== undefined) await updatePerson(change, before.personId, { schoolId: edit.schoolId });
   await setMemberships(change, userId, edit);
   // Whoever holds the email can come in by single sign-on.
   if (email !== before.email || (!wasAdmin && (await isAdmin(change, userId)))) requireRecentSignIn(change);

@@ -42,6 +42,10 @@ function fieldsOf(ticket: Ticket, { body, shown }: PendingField): Partial<Ticket
       return { queueId: body.to, queueName: shown?.toName ?? '' };
     case 'asset':
       return { assetId: body.to };
+    case 'school':
+      return { schoolId: body.to };
+    case 'category':
+      return { categoryId: body.to };
     case 'subject':
       return { subject: body.to };
     case 'location':
@@ -71,6 +75,7 @@ function historyValue(ticket: TicketDetail, field: PendingField['body']['field']
   if (field === 'assignee') return { id: ticket.assigneeId, name: ticket.assigneeName };
   if (field === 'queue') return { id: ticket.queueId, name: ticket.queueName };
   if (field === 'asset') return { id: ticket.assetId, name: ticket.asset?.tag ?? null };
+  if (field === 'school' || field === 'category') return { id: ticket[`${field}Id`] ?? null, name: null };
   return { id: ticket[field], name: null };
 }
 
@@ -89,9 +94,9 @@ function withFieldChange(detail: ShownDetail, write: PendingField, author: Autho
     ticketId: detail.id,
     field: body.field,
     from: from.id,
-    fromName: from.name,
+    fromName: from.name ?? shown?.fromName ?? null,
     to: to.id,
-    toName: to.name,
+    toName: to.name ?? shown?.toName ?? null,
     byId: author.id,
     byName: author.name,
     at: write.createdAt,
@@ -173,6 +178,8 @@ export function unsentTicket(create: ItemOf<'POST /tickets'>, author: Author, ca
     requesterName: requesterId === author.id ? author.name : (shown.requesterName ?? null),
     assetId: body.assetId ?? null,
     personId: body.personId ?? null,
+    schoolId: body.schoolId,
+    categoryId: body.categoryId,
     location: body.location ?? null,
     requestId: null,
     createdAt,

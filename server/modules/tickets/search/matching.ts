@@ -7,8 +7,11 @@ import { precompiled } from '../../../platform/database/precompiled';
 import type { Db } from '../../../platform/database/tables';
 import { workedQueues } from '../../queues';
 import type { TicketFilter } from '../filter';
+import { listRooms } from '../rooms';
 import type { Match } from './engine';
 import { type Audience, type Facet, facetToken, wordToken } from './tokens';
+
+const MOST_ROOMS_AS_FACETS = 50;
 
 const oneOf = (facet: Facet, values: readonly (string | null)[]) => ({
   any: [...new Set(values)].map((value): Match => ({ token: facetToken(facet, value) })),
@@ -53,10 +56,12 @@ const tokensOf = ({ stem, written, unfinished }: TypedPart, audiences: Audience[
  * What to ask the index, or undefined when nothing can match. A word counts only where the user may read it. The
  * facets spare the list from reading matches that its own conditions would drop.
  */
-export async function matchFor({ db, actor }: Reading, filter: TicketFilter): Promise<Match | undefined> {
-  const { q = '', scope, queueId, status, priority, assigneeId, overdue, location } = filter;
+export async function matchFor(reading: Reading, filter: TicketFilter): Promise<Match | undefined> {
+  const { db, actor } = reading;
+  const { q = '', scope, queueId, status, priority, assigneeId, overdue, schoolId, categoryId, location } = filter;
   const words = readSearch(q);
-  if (words.length === 0) return undefined;
+  const rooms = location ? await listRooms(reading, location, MOST_ROOMS_AS_FACETS) : undefined;
+  if (words.length === 0 || rooms?.length === 0) return undefined;
   const worked = await workedBy(db, actor);
   const asked = oneOf('requesterId', [actor.id]);
   const { anywhere, whereWorked } = audiencesOf(actor);
@@ -72,7 +77,9 @@ export async function matchFor({ db, actor }: Reading, filter: TicketFilter): Pr
     priority && oneOf('priority', priority),
     assigneeId ? oneOf('assigneeId', [assigneeId === 'none' ? null : assigneeId]) : undefined,
     overdue ? oneOf('status', ACTIVE_STATUSES) : undefined,
-    location ? oneOf('location', [location]) : undefined,
+    schoolId ? oneOf('schoolId', [schoolId]) : undefined,
+    categoryId ? oneOf('categoryId', [categoryId]) : undefined,
+    rooms && oneOf('location', rooms),
   ];
   return { all: [...wordMatches, ...compact(facets)] };
 }

@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Db, Dialect } from '../../../platform/database/tables';
+import { rebuildRooms } from '../rooms';
 import { documentOf, type IndexedTicket, isLong, partsOf, selectIndexed, type WorkspaceIndex } from './documents';
 import { searchEngines } from './engines';
 import { writeParts } from './longThreads';
@@ -50,6 +51,7 @@ async function indexWorkspace(index: WorkspaceIndex): Promise<void> {
 
 export function rebuildTicketSearch(db: Db, dialect: Dialect): Promise<void> {
   return searchEngines[dialect].refill(db, async () => {
+    await rebuildRooms(db);
     await db.deleteFrom('searchTicketWords').execute();
     await db.deleteFrom('searchThreadParts').execute();
     for (const { id } of await db.selectFrom('workspaces').select('id').execute()) {

@@ -12,6 +12,8 @@ const FACET_MARKS = {
   status: 's',
   priority: 'y',
   location: 'l',
+  schoolId: 'h',
+  categoryId: 'c',
 };
 
 /** Words are marked by where they stand, since some count for some readers only. */

@@ -17,6 +17,8 @@ const ICONS: Record<ShownDetail['statusChanges'][number]['field'], IconName> = {
   subject: 'create-outline',
   queue: 'file-tray-outline',
   asset: 'hardware-chip-outline',
+  school: 'school-outline',
+  category: 'pricetag-outline',
   location: 'location-outline',
   dueAt: 'alarm-outline',
   duplicateOf: 'copy-outline',
