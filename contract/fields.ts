@@ -11,7 +11,7 @@ export const clientMadeId = z.guid('Use a UUID.').optional();
 export const instantInput = z.iso
   .datetime({ offset: true, error: 'Use an ISO 8601 date and time.' })
   .transform((value) => new Date(value).toISOString());
-export const calendarDate = z.iso.date('Enter a date.');
+export const calendarDate = z.iso.date('Enter a date.').regex(/^[^0]/, 'Enter all four digits of the year.');
 export const emailInput = z
   .string('Enter an email address.')
   .trim()

@@ -40,7 +40,6 @@ test('an admin drafts an article with a picture, and a teacher finds it once it 
   const preview = page.getByTestId('preview');
   await expect(preview.getByRole('heading', { name: 'Warm it up' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Save as a draft to add pictures' }).click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByTestId('files').getByRole('button', { name: /file/i }).click();
   const buffer = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'green' } })
@@ -50,6 +49,10 @@ test('an admin drafts an article with a picture, and a teacher finds it once it 
   await page.getByRole('button', { name: 'Insert light.png into the text' }).click();
   await expect(preview.locator('img')).toBeVisible();
   await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByTestId('article').locator('img')).toBeVisible();
+  await page.getByRole('button', { name: 'Edit' }).click();
 
   const reader = await openPage();
   await reader.setViewportSize(viewports.phone);
@@ -61,6 +64,7 @@ test('an admin drafts an article with a picture, and a teacher finds it once it 
   const [draft] = (await colleague.get('/articles?q=laminator')).items;
   await colleague.patch(`/articles/${draft.id}`, { bodyMarkdown: 'Written meanwhile' });
   guard.allowFailedRequests(`/api/articles/${draft.id}`);
+  await page.getByLabel('Text', { exact: true }).fill(`${draft.bodyMarkdown}Then feed it.`);
   await page.getByRole('switch', { name: 'Published' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('dialog')).toContainText('Written meanwhile');
@@ -71,6 +75,38 @@ test('an admin drafts an article with a picture, and a teacher finds it once it 
   await expect(reader.getByTestId('article').locator('img')).toBeVisible();
   await expect(reader.getByRole('listitem')).toContainText('Wait for the green light');
   await expectAccessible(reader);
+});
+
+test("a published article's files change only when it is saved", async ({ page, apiAs }) => {
+  const admin = await apiAs('admin');
+  const { id } = await admin.post('/articles', { title: 'Bells', bodyMarkdown: 'Times', published: true });
+  const files = async () => (await admin.get(`/articles/${id}`)).attachments.map(({ fileName }) => fileName);
+  const press = (name) => page.getByRole('button', { name, exact: true }).click();
+  async function editAndAttach(name) {
+    await press('Edit');
+    const chooser = page.waitForEvent('filechooser');
+    await page.getByTestId('attach-file').click();
+    await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from('8:00') });
+    await expect(page.getByRole('button', { name: `Remove ${name}` })).toBeVisible();
+  }
+  async function discard() {
+    await page.getByTestId('back').filter({ visible: true }).click();
+    await press('Discard');
+  }
+  await signIn(page, 'admin', `/knowledge/${id}`);
+  await editAndAttach('fall.txt');
+  await press('Save');
+  await expect.poll(files).toEqual(['fall.txt']);
+
+  await editAndAttach('wrong.txt');
+  await press('Remove fall.txt');
+  await discard();
+  expect(await files()).toEqual(['fall.txt']);
+
+  await editAndAttach('spring.txt');
+  await press('Remove fall.txt');
+  await press('Save');
+  await expect.poll(files).toEqual(['spring.txt']);
 });
 
 test('offline, a search reads the titles and tags of the saved list', async ({ page, apiAs, guard }) => {

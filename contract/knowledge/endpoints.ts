@@ -33,4 +33,5 @@ export const knowledgeEndpoints = {
     body: articleInput.partial().extend({ seenVersion: z.int().optional() }),
     response: articleSchema,
   },
+  'DELETE /articles/:id': { summary: 'Delete an article and its files' },
 } satisfies EndpointTable;

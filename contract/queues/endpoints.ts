@@ -13,4 +13,5 @@ export const queueEndpoints = {
     body: queueEditInput.extend(seenFields),
     response: queueSchema,
   },
+  'DELETE /queues/:id': { summary: 'Retire a queue whose tickets are all closed. They keep its name.' },
 } satisfies EndpointTable;

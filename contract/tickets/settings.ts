@@ -1,11 +1,22 @@
 import { z } from 'zod';
-import { calendarDate } from '../fields';
 
 const wholeNumber = (min: number, max: number) => {
   const hint = `Enter a whole number from ${min} to ${max}.`;
   return z.int(hint).min(min, hint).max(max, hint);
 };
-const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time such as 08:00.');
+
+/** Writes "8", "8:00", "0800" or "4.30 pm" as `HH:mm`, and leaves anything else for the pattern to refuse. */
+function toClockTime(typed: string): string {
+  const [, hour, minute = '00', half] = /^(\d{1,2})[:.]?(\d\d)? ?(?:([ap])\.?m\.?)?$/.exec(typed.toLowerCase()) ?? [];
+  if (!hour || (half && Number(hour) > 12)) return typed;
+  const hours = half ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : Number(hour);
+  return `${String(hours).padStart(2, '0')}:${minute}`;
+}
+const clockTime = z
+  .string()
+  .trim()
+  .overwrite(toClockTime)
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time such as 08:00.');
 const schoolHours = wholeNumber(1, 400);
 const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
@@ -18,7 +29,7 @@ export const ticketSettingsSchema = z
     opensAt: clockTime.default('08:00'),
     closesAt: clockTime.default('16:00'),
     /** Holidays and breaks. */
-    closedDates: z.array(calendarDate).max(500, 'List at most 500 days.').default([]),
+    closedDates: z.array(z.iso.date('Enter a date.')).max(500, 'List at most 500 days.').default([]),
     /** School hours from a ticket's creation until it is due. */
     dueHours: z
       .object({ urgent: schoolHours, high: schoolHours, normal: schoolHours, low: schoolHours })

@@ -1,8 +1,9 @@
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { Field } from '@/common/components/Field';
 import { useTheme } from '@/common/theme';
 import { fontFaces } from '@/common/theme/fonts';
 import type { DateFieldProps } from './DateField';
+import { withCentury } from './typing';
 
 // Without a maximum, Chromium accepts six digits for the year.
 const LAST_DATE = '9999-12-31';
@@ -10,6 +11,12 @@ const LAST_DATE = '9999-12-31';
 export function DateField({ value, onChange, min, max = LAST_DATE, testID, ...field }: DateFieldProps) {
   const { colors, space, radius, size, type } = useTheme();
   const noteId = useId();
+  // A year passes through 0002 and 0020 on its way to 2027, so it stays as typed until the field is left.
+  const [typed, setTyped] = useState<string>();
+  const change = (date: string) => {
+    setTyped(date);
+    onChange(withCentury(date));
+  };
   return (
     <Field noteId={noteId} {...field}>
       <input
@@ -18,8 +25,10 @@ export function DateField({ value, onChange, min, max = LAST_DATE, testID, ...fi
         aria-invalid={Boolean(field.error)}
         aria-describedby={noteId}
         data-testid={testID}
-        {...{ value, min, max }}
-        onChange={(event) => onChange(event.target.value)}
+        {...{ min, max }}
+        value={typed !== undefined && withCentury(typed) === value ? typed : value}
+        onChange={(event) => change(event.target.value)}
+        onBlur={() => setTyped(undefined)}
         style={{
           ...fontFaces.regular,
           boxSizing: 'border-box',

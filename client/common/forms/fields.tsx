@@ -4,6 +4,7 @@ import { Banner, Select, TextField, Toggle } from '@/common/components';
 import type { ChoiceProps, SelectLook } from '@/common/components/Select';
 import type { TextFieldProps } from '@/common/components/TextField';
 import { DateField, type DateFieldProps } from './DateField';
+import { toNumber } from './typing';
 
 type Bound<Values extends FieldValues, Output> = { control: Control<Values, unknown, Output>; name: FieldPath<Values> };
 
@@ -35,12 +36,6 @@ export function TextControl<Values extends FieldValues, Output>({
       {...rest}
     />
   );
-}
-
-function toNumber(text: string, decimal = false): number | null {
-  if (text.trim() === '') return null;
-  // Some keypads offer only a comma for decimals. In a whole number, "1,000" must not become 1.
-  return Number(decimal ? text.replace(',', '.') : text);
 }
 
 /** Holds a number, null when empty, and NaN for anything else, which the schema then refuses. */

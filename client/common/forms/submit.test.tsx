@@ -22,7 +22,7 @@ function OrderForm({ save }) {
 
 const saveButton = () => screen.getByRole('button', { name: 'Save' });
 
-test.each(['two', '1,000'])('the quantity "%s" is refused at its field and stays as typed', async (text) => {
+test.each(['two', '1,5'])('the quantity "%s" is refused at its field and stays as typed', async (text) => {
   const save = jest.fn();
   const { user } = await renderScreen(<OrderForm save={save} />);
   await user.clear(screen.getByLabelText('Quantity'));

@@ -5,4 +5,5 @@ export { DropZone } from './components/DropZone';
 export { FileList } from './components/FileList';
 export { Gallery } from './components/Gallery';
 export { type Attach, uploadsOf, useAttach } from './hooks/useAttach';
-export { useRecordFiles } from './hooks/useRecordFiles';
+export { type ShownFile, toShownFile, useRecordFiles } from './hooks/useRecordFiles';
+export { useRemoveAttachment } from './services/api';

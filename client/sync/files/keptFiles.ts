@@ -1,5 +1,5 @@
 import { deviceStore } from '@/common/storage/deviceStore';
-import { newId } from '@/common/storage/ids';
+import { newOrderedId } from '@/common/storage/orderedIds';
 import { withRoom } from '@/common/storage/room';
 import { draftPrefix } from '../drafts/drafts';
 import { outboxPrefix } from '../outbox/ledger';
@@ -8,7 +8,7 @@ import { fileVault } from './vault';
 
 /** Copies a file to durable storage. Throws StorageFullError when it does not fit. */
 export async function keepFile(scope: string, picked: PickedFile): Promise<StoredFile> {
-  const id = newId();
+  const id = newOrderedId();
   await withRoom(() => fileVault.keep(scope, id, picked));
   return { id, name: picked.name, mimeType: picked.mimeType, sizeBytes: picked.sizeBytes };
 }

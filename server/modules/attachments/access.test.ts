@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing';
-import { makeMessageFilesInternal, removeMessageFiles } from './messageFiles';
+import { makeMessageFilesInternal, removeFilesOf } from './messageFiles';
 import { openTicket, plainPicture, postMessage, upload } from '../../testing/uploads';
 
 let desk: TestServer;
@@ -114,7 +114,7 @@ describe('who sees a file', () => {
     await desk.act('technician', 0, (change) => makeMessageFilesInternal(change, file));
     expect(await listedFor('requester', parentId)).toEqual([other]);
 
-    expect(await desk.act('admin', 0, (change) => removeMessageFiles(change, file))).toBe(1);
+    expect(await desk.act('admin', 0, (change) => removeFilesOf(change, file))).toBe(1);
     expect(await listedFor('technician', parentId)).toEqual([other]);
   });
 });

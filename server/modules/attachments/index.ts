@@ -1,5 +1,5 @@
 export { contentPath, writePart } from './disk';
-export { makeMessageFilesInternal, removeMessageFiles } from './messageFiles';
+export { makeMessageFilesInternal, removeFilesOf } from './messageFiles';
 export type { FileRule, Parent } from './parent';
 export { listAttachments } from './queries';
 export { addAttachment } from './service';

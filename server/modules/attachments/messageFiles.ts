@@ -1,3 +1,4 @@
+import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import type { Change } from '../../platform/change';
 import { eraseLater } from './erasing';
 
@@ -16,12 +17,17 @@ export async function makeMessageFilesInternal({ db }: Change, { parentId, messa
     .execute();
 }
 
-/** Removes a message's files and returns their number. Call it in the transaction that removes the message. */
-export async function removeMessageFiles(change: Change, { parentId, messageId }: MessageRef): Promise<number> {
+/** Removes the files of a record or of one message, and returns their number. Call it in the transaction that removes that. */
+export async function removeFilesOf(
+  change: Change,
+  owner: MessageRef | Pick<Attachment, 'parentType' | 'parentId'>,
+): Promise<number> {
   const removed = await change.db
     .deleteFrom('attachments')
-    .where('parentId', '=', parentId)
-    .where('messageId', '=', messageId)
+    .where('parentId', '=', owner.parentId)
+    .where((eb) =>
+      'messageId' in owner ? eb('messageId', '=', owner.messageId) : eb('parentType', '=', owner.parentType),
+    )
     .returning('storageKey')
     .execute();
   for (const { storageKey } of removed) await eraseLater(change, storageKey);

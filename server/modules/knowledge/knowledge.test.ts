@@ -80,3 +80,12 @@ test('the list gives each article its text, unless it is asked to be brief', asy
   expect((await admin.get('/articles?q=lanyards')).body.items).toMatchObject([{ bodyMarkdown: 'Ask the office.' }]);
   expect((await admin.get('/articles?q=lanyards&brief=true')).body.items[0]).not.toHaveProperty('bodyMarkdown');
 });
+
+test('only an editor deletes an article, and its files go with it', async () => {
+  const { id } = await write('Overhead projectors', { tags: ['old'] });
+  const { body: file } = await upload(admin, { parentType: 'article', parentId: id });
+  expect((await desk.as('technician').delete(`/articles/${id}`)).status).toBe(403);
+  expect((await admin.delete(`/articles/${id}`)).status).toBe(204);
+  expect(await titles('q=overhead')).toEqual([]);
+  expect(await desk.platform.db.selectFrom('attachments').select('id').where('id', '=', file.id).execute()).toEqual([]);
+});

@@ -1,7 +1,7 @@
 import { EDITS_ARTICLES, READS_ARTICLES } from '@schooldesk/contract/knowledge/rules';
 import { read, write } from '../../platform/http/routes';
 import { listArticles, listTags, readArticle } from './queries';
-import { addArticle, editArticle } from './service';
+import { addArticle, deleteArticle, editArticle } from './service';
 
 export const knowledgeRoutes = [
   read('GET /articles', READS_ARTICLES, (call) => listArticles(call, call.query)),
@@ -16,4 +16,5 @@ export const knowledgeRoutes = [
     answer: readArticle,
     current: (call) => readArticle(call, call.params.id),
   }),
+  write('DELETE /articles/:id', EDITS_ARTICLES, { apply: (change, { params }) => deleteArticle(change, params.id) }),
 ];

@@ -3,6 +3,8 @@ import type { UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
+import { removeFilesOf } from '../attachments';
+import { audit } from '../audit';
 import { whoSeesArticle } from './policy';
 import { readArticle } from './queries';
 import { searchColumnsOf } from './search';
@@ -54,4 +56,12 @@ export async function editArticle(
   if (article.published && !fields.published) change.touch({ topic: 'articles', id, withdrawn: true });
   change.touch({ topic: 'articles', id, ...whoSeesArticle(fields) });
   return id;
+}
+
+export async function deleteArticle(change: UserChange, id: string): Promise<void> {
+  const article = await readArticle(change, id);
+  await removeFilesOf(change, { parentType: 'article', parentId: id });
+  await change.db.deleteFrom('articles').where('id', '=', id).execute();
+  await audit(change, { action: 'article.deleted', recordId: id, summary: `Deleted the article ${article.title}` });
+  change.touch({ topic: 'articles', id, withdrawn: true, ...whoSeesArticle(article) });
 }

@@ -3,11 +3,13 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { Db } from '../../platform/database/tables';
 import { toMember, usersWith } from '../users';
 
+/** Leaves out the retired queues, so that nothing can be sent to them. */
 export function listQueueNames(db: Db, workspaceId: string): Promise<QueueName[]> {
   return db
     .selectFrom('queues')
     .select(['id', 'name', 'kind'])
     .where('workspaceId', '=', workspaceId)
+    .where('retiredAt', 'is', null)
     .orderBy('id')
     .execute();
 }

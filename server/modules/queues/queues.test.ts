@@ -79,3 +79,33 @@ test('assignments survive while the tickets module is off', async () => {
   await enable(MODULES);
   expect((await read(ticket.id)).assigneeName).toBe('Taylor Kim');
 });
+
+test('a queue retires once nothing is worked in it or sent to it, and its closed tickets stay', async () => {
+  const { queue, ticket } = await queueWithTicket('Summer', 'technician');
+  const retire = async () => (await admin().delete(`/queues/${queue.id}`)).status;
+  const fulfilIn = (queueId) => admin().patch('/request-workflows/equipment', { queueId });
+  expect(await retire()).toBe(409);
+  await desk.platform.db.updateTable('tickets').set({ status: 'closed' }).where('id', '=', ticket.id).execute();
+  await fulfilIn(queue.id);
+  expect(await retire()).toBe(409);
+  await fulfilIn((await open()).queueId);
+  expect([await retire(), await retire()]).toEqual([204, 404]);
+
+  expect(await names('admin', '/queue-names')).not.toContain('Summer');
+  expect((await desk.as('technician').get(`/tickets/${ticket.id}`)).body.queueName).toBe('Summer');
+  expect((await admin().post('/tickets', { subject: 'Late', queueId: queue.id })).body.errors).toHaveProperty(
+    'queueId',
+  );
+  const late = (await admin().post('/tickets', { subject: 'Again', followUpOfId: ticket.id })).body;
+  expect(late.queueName).toBe('Front desk');
+  const move = { field: 'queue', to: queue.id };
+  expect((await admin().post(`/tickets/${late.id}/status-changes`, move)).status).toBe(400);
+});
+
+test('the last queue stays', async () => {
+  const other = desk.as('admin@other.example');
+  const codes = [];
+  for (const { id } of (await other.get('/all-queues')).body.items)
+    codes.push((await other.delete(`/queues/${id}`)).status);
+  expect(codes).toEqual([204, 409]);
+});

@@ -4,7 +4,7 @@ import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
-import { addQueue, editQueue } from './administration';
+import { addQueue, editQueue, retireQueue } from './administration';
 import { worksQueue } from './policy';
 import { listQueueNames, listQueues } from './queries';
 
@@ -43,4 +43,6 @@ export const queueRoutes = [
     apply: (change, { params, body }) => editQueue(change, params.id, body),
     answer: readQueue,
   }),
+
+  write('DELETE /queues/:id', ADMINISTERS_TICKETS, { apply: (change, { params }) => retireQueue(change, params.id) }),
 ];

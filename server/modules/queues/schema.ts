@@ -4,7 +4,7 @@ import { belongsTo, deletedWith, type Migrations, primary, required } from '../.
 declare module '../../platform/database/tables' {
   interface Tables {
     /** Ids grow with time, so ordering by id gives the order of creation. */
-    queues: { id: string; workspaceId: string; name: string; kind: QueueKind };
+    queues: { id: string; workspaceId: string; name: string; kind: QueueKind; retiredAt: string | null };
   }
 }
 
@@ -24,5 +24,8 @@ export const queueMigrations: Migrations = {
       .addColumn('userId', text, deletedWith('users.id'))
       .addPrimaryKeyConstraint('queueMembersKey', ['userId', 'queueId'])
       .execute();
+  },
+  '0002_070_retired_queues': async ({ db, text }) => {
+    await db.schema.alterTable('queues').addColumn('retiredAt', text).execute();
   },
 };

@@ -19,16 +19,17 @@ export async function createDefaultQueues(change: Change): Promise<void> {
   await createQueue(change, { name: 'Facilities', kind: 'facilities' });
 }
 
-/** The named queue; without a name the first of that kind, else a dispatch queue, else the first. */
+/** The named queue. Without a name: the earlier one unless retired, the first of that kind, a dispatch queue, the first. */
 export async function chooseQueue(
   { db, workspaceId }: Pick<Change, 'db' | 'workspaceId'>,
-  wanted: { queueId?: string | null; kind?: QueueKind },
+  wanted: { queueId?: string | null; earlierId?: string | null; kind?: QueueKind },
 ) {
   const queues = await listQueueNames(db, workspaceId);
   const ofKind = (kind?: QueueKind) => queues.find((queue) => queue.kind === kind);
+  const withId = (id?: string | null) => queues.find((queue) => queue.id === id);
   const queue = wanted.queueId
-    ? queues.find(({ id }) => id === wanted.queueId)
-    : (ofKind(wanted.kind) ?? ofKind('dispatch') ?? queues[0]);
+    ? withId(wanted.queueId)
+    : (withId(wanted.earlierId) ?? ofKind(wanted.kind) ?? ofKind('dispatch') ?? queues[0]);
   if (!queue) throw Problem.invalid('queueId', 'Choose one of the queues.');
   return queue;
 }

@@ -76,7 +76,7 @@ async function chooseRequester(change: UserChange, queueId: string, named?: stri
 export async function createTicket(change: UserChange, input: NewTicket): Promise<string> {
   const earlier = await findPredecessor(change, input.followUpOfId);
   const { kind, schoolId, categoryId } = await placeTicket(change, input, earlier);
-  const queue = await chooseQueue(change, { queueId: input.queueId ?? (kind ? null : earlier?.queueId), kind });
+  const queue = await chooseQueue(change, { queueId: input.queueId, earlierId: kind ? null : earlier?.queueId, kind });
   const requesterId = await chooseRequester(change, queue.id, input.requesterId, earlier);
   await requireRecord(change, 'assets', 'assetId', input.assetId);
   await requireRecord(change, 'people', 'personId', input.personId);

@@ -1,6 +1,8 @@
 import type { FieldChange } from '@schooldesk/contract/tickets/inputs';
 import type { Priority } from '@schooldesk/contract/tickets/rules';
 import { emit, type UserChange } from '../../platform/change';
+import { Problem } from '../../platform/problem';
+import { listQueueNames } from '../queues';
 import { requireCategory, requireSchool } from '../schools';
 import { assignTicket, dropUnfitAssignee } from './assignment';
 import { refuseIfUnseen } from './conflicts';
@@ -20,11 +22,12 @@ async function prioritize(change: UserChange, ticket: TicketRow, to: Priority, o
 }
 
 async function move(change: UserChange, ticket: TicketRow, to: string, outboxId?: string) {
-  const toName = await requireRecord(change, 'queues', 'to', to);
+  const toName = (await listQueueNames(change.db, change.workspaceId)).find(({ id }) => id === to)?.name;
+  if (!toName) throw Problem.invalid('to', 'Choose one of the queues.');
   const fromName = await recordName(change, 'queues', ticket.queueId);
   const moved = await setField(change, ticket, { field: 'queue', to, fromName, toName, outboxId });
   const settled = await dropUnfitAssignee(change, moved);
-  await emit(change, 'ticket.moved', { ticket: settled, queueName: toName ?? '' });
+  await emit(change, 'ticket.moved', { ticket: settled, queueName: toName });
 }
 
 async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange): Promise<unknown> {

@@ -1,7 +1,7 @@
 import { emit, type UserChange } from '../../platform/change';
 import type { Flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
-import { makeMessageFilesInternal, removeMessageFiles } from '../attachments';
+import { makeMessageFilesInternal, removeFilesOf } from '../attachments';
 import { audit } from '../audit';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
 import { deleteMessageRow, makeMessageRowInternal, updateTicketRow } from './store';
@@ -45,7 +45,7 @@ export async function makeInternal(change: UserChange, ticketId: string, message
 async function removeDescription(change: UserChange, ticketId: string): Promise<void> {
   const ticket = found(await findVisibleTicket(change, ticketId), 'Ticket');
   refuseIfClosed(ticket);
-  await removeMessageFiles(change, { parentId: ticketId, messageId: ticketId });
+  await removeFilesOf(change, { parentId: ticketId, messageId: ticketId });
   await updateTicketRow(change, ticketId, { description: '' });
   // Every list that holds the ticket holds its description too.
   recallTicket(change, ticket);
@@ -58,7 +58,7 @@ export async function removeMessage(change: UserChange, ticketId: string, messag
   if (messageId === ticketId) return removeDescription(change, ticketId);
   const { ticket, message } = await findMessage(change, ticketId, messageId);
   refuseIfClosed(ticket);
-  await removeMessageFiles(change, { parentId: ticketId, messageId });
+  await removeFilesOf(change, { parentId: ticketId, messageId });
   await deleteMessageRow(change, message);
   await withdraw(change, ticket, message, {
     action: 'ticket.messageRemoved',

@@ -1,29 +1,32 @@
-import type { Attachment } from '@schooldesk/contract/attachments/schemas';
+import { isPictureType } from '@schooldesk/contract/attachments/rules';
 import { Icon, Text, Touchable } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
-import { toShownFile } from '../hooks/useRecordFiles';
+import type { ShownFile } from '../hooks/useRecordFiles';
 import { Picture } from './Picture';
 import { useViewer } from './Viewer';
 
 /** What goes between the brackets of `![alt](…)`. */
 export const markdownSourceOf = (attachmentId: string) => `/api/attachments/${attachmentId}/content`;
 
+/** The frame of a picture that the server has yet to measure. */
+const UNMEASURED = { width: 480, height: 360 };
+
 interface AttachedImageProps {
   src: string;
   alt?: string;
-  attachments: readonly Attachment[];
+  files: readonly ShownFile[];
 }
 
 /** An image in Markdown. Only a picture among the record's own files is loaded; any other address gives its text. */
-export function AttachedImage({ src, alt, attachments }: AttachedImageProps) {
+export function AttachedImage({ src, alt, files }: AttachedImageProps) {
   const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
-  const files = attachments.filter(({ id }) => markdownSourceOf(id) === src).map(toShownFile);
-  const { view, viewer } = useViewer(files);
-  const [file] = files;
-  const { width, height } = file?.attachment ?? {};
+  const named = files.filter(({ id, mimeType }) => markdownSourceOf(id) === src && isPictureType(mimeType));
+  const { view, viewer } = useViewer(named);
+  const [file] = named;
+  const { width, height } = file?.attachment ?? UNMEASURED;
   if (!file || !width || !height) {
     return (
       <Text variant="bodySmall" color="secondary">
@@ -39,7 +42,7 @@ export function AttachedImage({ src, alt, attachments }: AttachedImageProps) {
         onPress={() => view(file.id)}
       >
         <Picture
-          key={file.id}
+          key={file.attachment ? file.id : `device:${file.id}`}
           file={file}
           part="content"
           placeholder={<Icon name="image-outline" color="secondary" />}

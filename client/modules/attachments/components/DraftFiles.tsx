@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton, Stack } from '@/common/components';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
+import type { StoredFile } from '@/sync';
 import type { Attach } from '../hooks/useAttach';
 import { FileRow } from './FileRow';
 import { IntakeStatus } from './IntakeStatus';
@@ -12,10 +14,12 @@ interface DraftFilesProps {
   attach: Attach;
   /** One file a line, for a form. A composer gets one line that scrolls sideways. */
   stacked?: boolean;
+  /** Takes the place of the button that removes a file. */
+  renderAction?: (file: StoredFile) => ReactNode;
 }
 
 /** The tray of a draft's files. Keep it mounted, since it holds the camera; it takes no room while it is empty. */
-export function DraftFiles({ attach, stacked }: DraftFilesProps) {
+export function DraftFiles({ attach, stacked, renderAction }: DraftFilesProps) {
   const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
   const { roomy } = useLayout();
@@ -27,13 +31,15 @@ export function DraftFiles({ attach, stacked }: DraftFilesProps) {
       onView={view}
       style={!stacked && (roomy ? styles.roomyChip : styles.chip)}
       action={
-        <IconButton
-          icon="close"
-          color="secondary"
-          label={t('remove', { name: file.name })}
-          ignoresSecondTap
-          onPress={() => attach.remove(file.id)}
-        />
+        renderAction?.(file) ?? (
+          <IconButton
+            icon="close"
+            color="secondary"
+            label={t('remove', { name: file.name })}
+            ignoresSecondTap
+            onPress={() => attach.remove(file.id)}
+          />
+        )
       }
     />
   ));

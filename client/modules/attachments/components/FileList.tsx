@@ -1,6 +1,5 @@
 import type { AttachmentParentType } from '@schooldesk/contract/attachments/rules';
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
-import type { ReactNode } from 'react';
 import { confirm, EmptyState, IconButton, Inline, Pill, Text, toast } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { useAccount } from '@/common/session/access';
@@ -32,8 +31,6 @@ interface FileListProps {
   addsInternal?: boolean;
   /** Leaves out the empty state, for a section of a longer page. */
   compact?: boolean;
-  /** A further button for each file on the server. */
-  renderAction?: (attachment: Attachment) => ReactNode;
 }
 
 function Origin({ attachment }: { attachment: Attachment }) {
@@ -73,7 +70,7 @@ function RemoveButton({ attachment: { id, fileName: name } }: { attachment: Atta
 /** Every file of a record, with buttons that add more outside any message. It does not scroll by itself. */
 export function FileList(props: FileListProps) {
   const { t } = useTranslation(attachmentStrings);
-  const { parentType, parentId, attachments, link, readOnly, moderates, addsInternal, compact, renderAction } = props;
+  const { parentType, parentId, attachments, link, readOnly, moderates, addsInternal, compact } = props;
   const styles = useStyles();
   const { user } = useAccount();
   const keepFile = useKeepFile();
@@ -85,12 +82,8 @@ export function FileList(props: FileListProps) {
   const files = useRecordFiles(parentId, attachments).reverse();
   const { view, viewer } = useViewer(files);
 
-  const actionsFor = (attachment: Attachment) => (
-    <>
-      {renderAction?.(attachment)}
-      {!readOnly && (moderates || attachment.uploadedBy === user.id) && <RemoveButton attachment={attachment} />}
-    </>
-  );
+  const actionsFor = (attachment: Attachment) =>
+    !readOnly && (moderates || attachment.uploadedBy === user.id) && <RemoveButton attachment={attachment} />;
 
   return (
     <DropZone attach={readOnly ? undefined : intake} testID="files" style={styles.list}>

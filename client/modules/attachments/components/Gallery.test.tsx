@@ -2,8 +2,10 @@ import { API_HEADER } from '@schooldesk/contract/api';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { newOrderedId } from '@/common/storage/orderedIds';
 import { refusal, renderScreen } from '@/testing';
 import { attachmentOf, TICKET_ID } from '@/testing/attachments';
+import { toShownFile } from '../hooks/useRecordFiles';
 import { AttachedImage, markdownSourceOf } from './AttachedImage';
 import { Gallery } from './Gallery';
 
@@ -45,6 +47,21 @@ it("steps through its message's pictures, loaded with the token and kept off the
   expect(screen.queryByText('1 of 2')).toBeNull();
 });
 
+it('shows pictures in the order attached, whatever their names and whichever arrived first', async () => {
+  const [wide, close] = ['wide.jpg', 'close.jpg'].map((name) => attachmentOf(name, { id: newOrderedId() }));
+  await renderScreen(<Gallery parentId={TICKET_ID} messageId="message-1" attachments={[close, wide]} />);
+  expect(screen.getAllByRole('button')).toEqual([button('View wide.jpg'), button('View close.jpg')]);
+});
+
+it('tries a thumbnail again after it failed to load', async () => {
+  await renderScreen(<Gallery parentId={TICKET_ID} messageId="message-1" attachments={[attachments[0]]} />);
+  const thumbnails = () => screen.UNSAFE_queryAllByType('Image');
+  await waitFor(() => expect(thumbnails()).toHaveLength(1));
+  act(() => thumbnails()[0].props.onError());
+  expect(thumbnails()).toHaveLength(0);
+  await waitFor(() => expect(thumbnails()).toHaveLength(1), { timeout: 10_000 });
+});
+
 it('hands a document to the share sheet under its own name', async () => {
   const content = new Response('%PDF-1.4', { headers: { [API_HEADER]: '1' } });
   const { user } = await renderScreen(gallery, { answers: { 'GET /attachments/:id/content': content } });
@@ -65,8 +82,8 @@ it('says why a file cannot be fetched', async () => {
 it("draws only a record's own pictures in Markdown", async () => {
   await renderScreen(
     <>
-      <AttachedImage src={markdownSourceOf('front-jpg')} alt="The front" attachments={attachments} />
-      <AttachedImage src="https://tracker.example/pixel.png" alt="A pixel" attachments={attachments} />
+      <AttachedImage src={markdownSourceOf('front-jpg')} alt="The front" files={attachments.map(toShownFile)} />
+      <AttachedImage src="https://tracker.example/pixel.png" alt="A pixel" files={attachments.map(toShownFile)} />
     </>,
   );
   expect(await screen.findByRole('button', { name: 'View The front' })).toBeVisible();

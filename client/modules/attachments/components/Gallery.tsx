@@ -1,7 +1,8 @@
 import { isPictureType } from '@schooldesk/contract/attachments/rules';
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
-import { partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { Inline, Stack, Touchable } from '@/common/components';
+import { isOrderedId } from '@/common/storage/orderedIds';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
@@ -18,8 +19,11 @@ interface GalleryProps {
   attachments: readonly Attachment[];
 }
 
-/** Uploads finish in any order, while names keep files from jumping and put numbered photos in sequence. */
-const byName = (one: ShownFile, other: ShownFile) => one.name.localeCompare(other.name, undefined, { numeric: true });
+/** Uploads finish in any order, so the ids say in which they were attached. Those of 0.1.0 do not, and go by name. */
+const inAttachedOrder = (files: ShownFile[]) =>
+  files.every(({ id }) => isOrderedId(id))
+    ? sortBy(files, ['id'])
+    : files.sort((one, other) => one.name.localeCompare(other.name, undefined, { numeric: true }));
 
 const isDeliveredPicture = ({ mimeType, upload }: ShownFile) =>
   isPictureType(mimeType) && (!upload || upload.state === 'sent');
@@ -28,9 +32,7 @@ const isDeliveredPicture = ({ mimeType, upload }: ShownFile) =>
 export function Gallery({ parentId, messageId, attachments }: GalleryProps) {
   const { t } = useTranslation(attachmentStrings);
   const styles = useStyles();
-  const files = useRecordFiles(parentId, attachments)
-    .filter((file) => file.messageId === messageId)
-    .sort(byName);
+  const files = inAttachedOrder(useRecordFiles(parentId, attachments).filter((file) => file.messageId === messageId));
   const { view, viewer } = useViewer(files);
   if (files.length === 0) return null;
   const [pictures, others] = partition(files, isDeliveredPicture);

@@ -58,6 +58,9 @@ function ServerLayer(props: LayerProps) {
   return <Layer {...props} source={source} />;
 }
 
+/** The waits before a picture with no button for it is tried again. */
+const RETRY_DELAYS_MS = [2000, 4000, 8000, 15_000, 30_000, 60_000, 120_000];
+
 /** Give it a key when its file can change. */
 export function Picture({ placeholder, failure, style, ...picture }: PictureProps) {
   const styles = useStyles();
@@ -68,6 +71,16 @@ export function Picture({ placeholder, failure, style, ...picture }: PictureProp
     setWasOnline(online);
     if (online && state === 'failed') setState('loading');
   }
+  const [retries, setRetries] = useState(0);
+  const delayMs = state === 'failed' && online && !failure ? RETRY_DELAYS_MS[retries] : undefined;
+  useEffect(() => {
+    if (delayMs === undefined) return;
+    const timer = setTimeout(() => {
+      setRetries((count) => count + 1);
+      setState('loading');
+    }, delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
   const SourceLayer = picture.file.attachment ? ServerLayer : DeviceLayer;
   return (
     <View style={[styles.frame, style]}>

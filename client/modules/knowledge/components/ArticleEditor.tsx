@@ -1,9 +1,8 @@
-import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import type { Article } from '@schooldesk/contract/knowledge/schemas';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Banner, Button, Card, Screen, Section, Stack, Tabs, Text, toast } from '@/common/components';
+import { Banner, Button, Card, Screen, Stack, Tabs, Text, toast } from '@/common/components';
 import { FormError, submitWith, TextControl, ToggleControl } from '@/common/forms';
 import { useAppNavigation } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
@@ -11,23 +10,22 @@ import { useAfterPause } from '@/common/useAfterPause';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
-import { FileList, markdownSourceOf } from '@/modules/attachments';
+import { markdownSourceOf, type ShownFile, toShownFile } from '@/modules/attachments';
 import { useArticleForm } from '../hooks/useArticleForm';
-import { useArticle } from '../services/api';
+import { EditorFiles } from './EditorFiles';
 import { ArticleBody } from './markdown/ArticleBody';
 import { NewerVersionSheet } from './NewerVersionSheet';
 
 const TABS = (['write', 'preview'] as const).map((value) => ({ value, label: knowledgeStrings.t(`editor.${value}`) }));
-const NO_FILES: Attachment[] = [];
 const PREVIEW_PAUSE_MS = 250;
 
-function Preview({ source, attachments }: { source: string; attachments: Attachment[] }) {
+function Preview({ source, files }: { source: string; files: ShownFile[] }) {
   const { t } = useTranslation(knowledgeStrings);
   const settled = useAfterPause(source, PREVIEW_PAUSE_MS);
   return (
     <Card testID="preview">
       {settled.trim() ? (
-        <ArticleBody source={settled} attachments={attachments} />
+        <ArticleBody source={settled} files={files} />
       ) : (
         <Text color="secondary">{t('editor.blank')}</Text>
       )}
@@ -42,45 +40,40 @@ export function ArticleEditor({ article }: { article?: Article }) {
   const navigation = useAppNavigation();
   const { wide } = useLayout();
   const [tab, setTab] = useState<'write' | 'preview'>('write');
-  const { form, id, save, newerVersion, dismissNewerVersion, allowLeaving, restored, deviceFull } =
-    useArticleForm(article);
+  const editor = useArticleForm(article);
+  const { form, attach, removedFileIds, save, newerVersion, allowLeaving, restored, deviceFull } = editor;
   const { control, formState } = form;
-  const attachments = useArticle(id).data?.attachments ?? NO_FILES;
+  const saved = article?.attachments;
+  const files = useMemo(
+    () => [...(saved ?? []).filter(({ id }) => !removedFileIds.includes(id)).map(toShownFile), ...attach.files],
+    [saved, removedFileIds, attach.files],
+  );
   const source = useWatch({ control, name: 'bodyMarkdown' });
   const [cursor, setCursor] = useState<number>();
 
   const saveAndLeave = submitWith(form, async (values) => {
-    const saved = await save(values);
-    if (!saved) return;
+    const { id } = (await save(values)) ?? {};
+    if (!id) return;
     allowLeaving();
     toast.success(t('editor.saved'));
     if (article) navigation.goBack();
-    else navigation.replace('Article', { id: saved.id });
+    else navigation.replace('Article', { id });
   });
   const submit = () => {
     // Any complaint is shown at its field.
     setTab('write');
     saveAndLeave();
   };
-  const saveDraft = submitWith(form, (values) => save({ ...values, published: false }));
-  const insert = ({ id: fileId, fileName }: Attachment) => {
+  const insert = ({ id: fileId, name }: ShownFile) => {
     const at = cursor ?? source.length;
-    const picture = `\n\n![${fileName.replace(/[[\]\\`<]/g, '')}](${markdownSourceOf(fileId)})\n\n`;
+    const picture = `\n\n![${name.replace(/[[\]\\`<]/g, '')}](${markdownSourceOf(fileId)})\n\n`;
     form.setValue('bodyMarkdown', source.slice(0, at) + picture + source.slice(at));
     setCursor(at + picture.length);
   };
-  const insertButton = (file: Attachment) =>
-    file.width && (
-      <Button
-        compact
-        variant="text"
-        label={t('editor.insert')}
-        aria-label={t('editor.insertNamed', { name: file.fileName })}
-        onPress={() => insert(file)}
-      />
-    );
 
-  const saveButton = <Button compact={wide} label={common('save')} busy={formState.isSubmitting} onPress={submit} />;
+  const saveButton = (
+    <Button compact={wide} label={common('save')} busy={formState.isSubmitting || attach.busy} onPress={submit} />
+  );
   const previewing = !wide && tab === 'preview';
   return (
     <Screen
@@ -122,31 +115,17 @@ export function ArticleEditor({ article }: { article?: Article }) {
             label={t('editor.published')}
             hint={t('editor.publishedHint')}
           />
-          <Section title={t('editor.pictures')} style={styles.files}>
-            {id ? (
-              <FileList
-                compact
-                moderates
-                parentType="article"
-                parentId={id}
-                attachments={attachments}
-                link={`/knowledge/${id}`}
-                renderAction={insertButton}
-              />
-            ) : (
-              <Button variant="tinted" icon="image-outline" label={t('editor.saveToAttach')} onPress={saveDraft} />
-            )}
-          </Section>
+          <EditorFiles attach={attach} files={files} onInsert={insert} onRemoveSaved={editor.removeFile} />
         </Stack>
         {(wide || previewing) && (
           <Stack grow gap="xs">
             {wide && <Text variant="label">{t('editor.preview')}</Text>}
-            <Preview source={source} attachments={attachments} />
+            <Preview source={source} files={files} />
           </Stack>
         )}
       </View>
       {newerVersion && (
-        <NewerVersionSheet newerVersion={newerVersion} onReplace={submit} onClose={dismissNewerVersion} />
+        <NewerVersionSheet newerVersion={newerVersion} onReplace={submit} onClose={editor.dismissNewerVersion} />
       )}
     </Screen>
   );
@@ -155,5 +134,4 @@ export function ArticleEditor({ article }: { article?: Article }) {
 const useStyles = makeStyles(({ space }) => ({
   columns: { flexDirection: 'row', gap: space.xl },
   hidden: { display: 'none' },
-  files: { marginTop: space.lg },
 }));

@@ -2,6 +2,7 @@ import type { Article } from '@schooldesk/contract/knowledge/schemas';
 import { Banner, Button, Sheet, Stack, Text } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
+import { toShownFile } from '@/modules/attachments';
 import { ArticleBody } from './markdown/ArticleBody';
 
 type NewerVersionSheetProps = { newerVersion: Article; onReplace: () => void; onClose: () => void };
@@ -24,7 +25,7 @@ export function NewerVersionSheet({ newerVersion, onReplace, onClose }: NewerVer
       <Stack>
         <Banner message={t('editor.conflict')} />
         <Text variant="heading">{newerVersion.title}</Text>
-        <ArticleBody source={newerVersion.bodyMarkdown} attachments={newerVersion.attachments} />
+        <ArticleBody source={newerVersion.bodyMarkdown} files={newerVersion.attachments.map(toShownFile)} />
       </Stack>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { EmptyState, SplitView } from '@/common/components';
-import { useOpenRecord, useParams } from '@/common/navigation';
+import { useAppNavigation, useOpenRecord, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { knowledgeStrings } from '@/i18n/en/knowledge';
 import { ArticleList } from '../components/ArticleList';
@@ -7,11 +7,11 @@ import { ArticlePane } from '../components/ArticlePane';
 
 export function KnowledgeScreen() {
   const { t } = useTranslation(knowledgeStrings);
-  const { selectedId, open, onBack } = useOpenRecord('Article');
+  const { selectedId, open, close, onBack } = useOpenRecord('Article');
   return (
     <SplitView
       list={<ArticleList selectedId={selectedId} onOpen={open} />}
-      detail={selectedId && <ArticlePane key={selectedId} id={selectedId} onBack={onBack} />}
+      detail={selectedId && <ArticlePane key={selectedId} id={selectedId} onBack={onBack} onDeleted={close} />}
       placeholder={<EmptyState icon="book-outline" title={t('choose')} message={t('chooseHint')} />}
     />
   );
@@ -19,5 +19,6 @@ export function KnowledgeScreen() {
 
 export function ArticleScreen() {
   const { id } = useParams<'Article'>();
-  return <ArticlePane key={id} id={id} />;
+  const navigation = useAppNavigation();
+  return <ArticlePane key={id} id={id} onDeleted={() => navigation.goBack()} />;
 }

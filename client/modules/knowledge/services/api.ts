@@ -11,3 +11,4 @@ export const useArticle = (id: string | undefined) =>
 
 export const useCreateArticle = mutationHook('POST /articles');
 export const useUpdateArticle = mutationHook('PATCH /articles/:id');
+export const useDeleteArticle = mutationHook('DELETE /articles/:id');

@@ -7,7 +7,7 @@ import { FormSheet, SelectControl, submitWith, TextControl, useEditForm } from '
 import { useTranslation } from '@/i18n';
 import { queueStrings } from '@/i18n/en/queues';
 import { MemberList } from '@/modules/users/components/MemberList';
-import { useCreateQueue, useUpdateQueue } from '../services/api';
+import { useCreateQueue, useRetireQueue, useUpdateQueue } from '../services/api';
 
 const kindOptions = QUEUE_KINDS.map((value) => ({ value, label: queueStrings.t(`kinds.${value}`) }));
 
@@ -15,6 +15,7 @@ export function QueueSheet({ queue, onClose }: { queue?: Queue; onClose: () => v
   const { t } = useTranslation(queueStrings);
   const create = useCreateQueue();
   const patch = useUpdateQueue();
+  const retire = useRetireQueue();
   const { form, save } = useEditForm(queueInput, queue ?? { name: '', kind: 'it', memberIds: [] });
   const { control } = form;
 
@@ -24,7 +25,20 @@ export function QueueSheet({ queue, onClose }: { queue?: Queue; onClose: () => v
   });
 
   return (
-    <FormSheet title={t(queue ? 'edit' : 'add')} form={form} onSubmit={submit} onClose={onClose}>
+    <FormSheet
+      title={t(queue ? 'edit' : 'add')}
+      form={form}
+      onSubmit={submit}
+      removal={
+        queue && {
+          label: t('retire'),
+          title: t('retireTitle', { name: queue.name }),
+          message: t('retireMessage'),
+          remove: () => retire.mutateAsync({ params: { id: queue.id } }),
+        }
+      }
+      onClose={onClose}
+    >
       <TextControl control={control} name="name" label={t('name')} autoFocus={!queue} autoComplete="off" />
       <SelectControl control={control} name="kind" label={t('kind')} hint={t('kindHint')} options={kindOptions} />
       <Controller

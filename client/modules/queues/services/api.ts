@@ -17,3 +17,4 @@ export const useAllQueues = () => useApiQuery('GET /all-queues', { enabled: useA
 
 export const useCreateQueue = mutationHook('POST /queues');
 export const useUpdateQueue = mutationHook('PATCH /queues/:id');
+export const useRetireQueue = mutationHook('DELETE /queues/:id');

@@ -35,7 +35,7 @@ export function MemberList({ group, known, ids, onChange }: MemberListProps) {
       {members.map(({ id, name, unable }) => (
         <Inline key={id} gap="md">
           <Avatar name={name} size={32} />
-          <Stack grow>
+          <Stack grow gap="xxs">
             <Text>{name}</Text>
             {unable && (
               <Text variant="caption" color="danger">

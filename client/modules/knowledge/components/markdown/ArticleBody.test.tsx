@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { renderScreen } from '@/testing';
 import { ArticleBody } from './ArticleBody';
 
-const show = (source) => renderScreen(<ArticleBody source={source} attachments={[]} />);
+const show = (source) => renderScreen(<ArticleBody source={source} files={[]} />);
 
 test('only web and mail addresses become links on a phone', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

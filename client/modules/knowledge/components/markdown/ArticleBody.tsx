@@ -1,16 +1,16 @@
-import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import { useMemo } from 'react';
 import Markdown, { MarkdownIt, type MarkdownParser } from 'react-native-markdown-display';
 import { makeStyles } from '@/common/theme';
 import { fontFaces } from '@/common/theme/fonts';
+import type { ShownFile } from '@/modules/attachments';
 import { rulesFor } from './rules';
 
 // HTML stays text, and so do the dashes and quotes of a command. The library ships no types for its parser.
 const parser = (MarkdownIt as (options: object) => MarkdownParser)({ html: false, typographer: false });
 
-export function ArticleBody({ source, attachments }: { source: string; attachments: readonly Attachment[] }) {
+export function ArticleBody({ source, files }: { source: string; files: readonly ShownFile[] }) {
   const styles = useStyles();
-  const rules = useMemo(() => rulesFor(attachments), [attachments]);
+  const rules = useMemo(() => rulesFor(files), [files]);
   return (
     <Markdown markdownit={parser} mergeStyle={false} style={styles} rules={rules}>
       {source}

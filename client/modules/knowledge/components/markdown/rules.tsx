@@ -1,4 +1,3 @@
-import type { Attachment } from '@schooldesk/contract/attachments/schemas';
 import { isSafeLink } from '@schooldesk/contract/knowledge/rules';
 import { Fragment } from 'react';
 import { View, type TextStyle } from 'react-native';
@@ -6,7 +5,7 @@ import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown
 import { Inline, Stack, Text } from '@/common/components';
 import { linkProps } from '@/common/device/links';
 import type { TextVariant } from '@/common/theme';
-import { AttachedImage } from '@/modules/attachments';
+import { AttachedImage, type ShownFile } from '@/modules/attachments';
 
 const VARIANTS: Record<string, TextVariant> = {
   heading1: 'heading',
@@ -46,9 +45,9 @@ const codeBlock: RenderFunction = (node, _children, _parents, styles: { fence: T
 );
 
 /** The library's own rules load images from any host, follow any link and give nothing a role. */
-export const rulesFor = (attachments: readonly Attachment[]): RenderRules => ({
+export const rulesFor = (files: readonly ShownFile[]): RenderRules => ({
   image: (node) => (
-    <AttachedImage key={node.key} src={attribute(node, 'src')} alt={attribute(node, 'alt')} attachments={attachments} />
+    <AttachedImage key={node.key} src={attribute(node, 'src')} alt={attribute(node, 'alt')} files={files} />
   ),
   link(node, children, parents, styles: { link: TextStyle }) {
     const href = attribute(node, 'href');
