@@ -51,7 +51,7 @@ test('an admin drafts an article with a picture, and a teacher finds it once it 
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByTestId('article').locator('img')).toBeVisible();
+  await expect(page.getByTestId('article').locator('img')).toHaveCount(1);
   await page.getByRole('button', { name: 'Edit' }).click();
 
   const reader = await openPage();

@@ -106,3 +106,36 @@ test('two edits that are invalid together are refused', async () => {
     'closesAt',
   );
 });
+
+test("a user's roles and a role's permissions merge", async () => {
+  const user = `/users/${desk.userIds.approver2}`;
+  await admin().patch(user, { roles: ['approver', 'technician'] });
+  const edit = { roles: ['requester'], seen: { roles: ['approver'] } };
+  expect((await admin().patch(user, edit)).body.roles).toEqual(['requester', 'technician']);
+
+  await admin().put('/roles/approver', { permissions: ['requests.decide', 'people.read'] });
+  const { body } = await admin().put('/roles/approver', {
+    permissions: [],
+    seen: { permissions: ['requests.decide'] },
+  });
+  expect(body.permissions).toEqual(['people.read']);
+});
+
+test('sign-on settings merge, but a secret goes to no client that its author has not seen', async () => {
+  const put = (body) => admin().put('/sso-settings', body);
+  const client = { enabled: false, issuer: 'http://127.0.0.1:9', clientId: 'desk' };
+  const blank = (await admin().get('/sso-settings')).body;
+  const { body: seen } = await put({
+    ...blank,
+    ...client,
+    requiredClaim: 'hd',
+    requiredValues: 'a',
+    clientSecret: 'one',
+  });
+  await put({ ...seen, clientId: 'other', clientSecret: 'two' });
+  expect((await put({ ...seen, groupsClaim: 'teams', seen })).body).toMatchObject({
+    clientId: 'other',
+    groupsClaim: 'teams',
+  });
+  expect((await put({ ...seen, clientSecret: 'three', seen })).status).toBe(409);
+});
