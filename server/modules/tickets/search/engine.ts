@@ -15,6 +15,17 @@ export interface ThreadPart {
 
 export type Match = { token: string; prefix?: boolean } | { all: Match[] } | { any: Match[] };
 
+/** These two keep a match flat, which is quicker to spell and to run. */
+export function anyOf(terms: Match[]): Match {
+  const any = terms.flatMap((term) => ('any' in term ? term.any : [term]));
+  return any.length === 1 ? any[0]! : { any };
+}
+
+export function allOf(terms: Match[]): Match {
+  const all = terms.flatMap((term) => ('all' in term ? term.all : [term]));
+  return all.length === 1 ? all[0]! : { all };
+}
+
 export type Search = { match: Match; before: number; take: number };
 
 /** Ticket numbers, without either end. */

@@ -1,15 +1,15 @@
 import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
-import { readSearch, type TypedPart } from '@schooldesk/contract/words';
-import { compact } from 'es-toolkit';
+import { isAmong, readSearch, type TypedPart } from '@schooldesk/contract/words';
+import { compact, partition } from 'es-toolkit';
+import { sql } from 'kysely';
 import { type Actor, can } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
 import { precompiled } from '../../../platform/database/precompiled';
-import type { Db } from '../../../platform/database/tables';
 import { workedQueues } from '../../queues';
 import type { TicketFilter } from '../filter';
 import { listRooms } from '../rooms';
-import type { Match } from './engine';
-import { type Audience, type Facet, facetToken, wordToken } from './tokens';
+import { allOf, anyOf, type Match } from './engine';
+import { type Audience, type Facet, facetToken, termsOfName, wordToken } from './tokens';
 
 const MOST_ROOMS_AS_FACETS = 50;
 
@@ -17,17 +17,26 @@ const oneOf = (facet: Facet, values: readonly (string | null)[]) => ({
   any: [...new Set(values)].map((value): Match => ({ token: facetToken(facet, value) })),
 });
 
-const selectQueueIds = precompiled((db, { workspaceId }: { workspaceId: string }) =>
-  db.selectFrom('queues').select('id').where('workspaceId', '=', workspaceId),
-);
+type Listed = { facet: 'queueId' | 'schoolId' | 'categoryId'; id: string; name: string };
+
+/** Schools and categories are few, so their names are read at each search, and a rename rewrites nothing. */
+const selectLists = precompiled((db, { workspaceId }: { workspaceId: string }) => {
+  const rowsOf = (table: 'queues' | 'schools' | 'categories', facet: Listed['facet']) =>
+    db
+      .selectFrom(table)
+      .select([sql.lit(facet).as('facet'), 'id', 'name'])
+      .where('workspaceId', '=', workspaceId);
+  return rowsOf('queues', 'queueId')
+    .unionAll(rowsOf('schools', 'schoolId'))
+    .unionAll(rowsOf('categories', 'categoryId'));
+});
 
 /**
  * Matches the tickets that the user works. Undefined when they work all, so that the index need not filter by queue.
  */
-async function workedBy(db: Db, actor: Actor): Promise<Match | undefined> {
+function workedBy(actor: Actor, existing: Listed[]): Match | undefined {
   const queues = workedQueues(actor);
   if (queues === 'all') return undefined;
-  const existing = await selectQueueIds(db, { workspaceId: actor.workspaceId });
   if (existing.every(({ id }) => queues.includes(id))) return undefined;
   return { any: [...oneOf('queueId', queues).any, oneOf('delegateId', [actor.id])] };
 }
@@ -48,7 +57,7 @@ function audiencesOf(actor: Actor): Record<'anywhere' | 'whereWorked', Audience[
 
 const tokensOf = ({ stem, written, unfinished }: TypedPart, audiences: Audience[]) =>
   audiences.flatMap((audience): Match[] => [
-    { token: wordToken(audience, stem) },
+    ...(unfinished && stem.startsWith(written) ? [] : [{ token: wordToken(audience, stem) }]),
     ...(unfinished ? [{ token: wordToken(audience, written), prefix: true }] : []),
   ]);
 
@@ -62,14 +71,19 @@ export async function matchFor(reading: Reading, filter: TicketFilter): Promise<
   const words = readSearch(q);
   const rooms = location ? await listRooms(reading, location, MOST_ROOMS_AS_FACETS) : undefined;
   if (words.length === 0 || rooms?.length === 0) return undefined;
-  const worked = await workedBy(db, actor);
+  const lists = await selectLists(db, { workspaceId: actor.workspaceId });
+  const [queues, named] = partition(lists, ({ facet }) => facet === 'queueId');
+  const worked = workedBy(actor, queues);
   const asked = oneOf('requesterId', [actor.id]);
   const { anywhere, whereWorked } = audiencesOf(actor);
   function matchPart(part: TypedPart): Match {
     const guarded = { any: tokensOf(part, whereWorked) };
-    return { any: [...tokensOf(part, anywhere), worked ? { all: [guarded, worked] } : guarded] };
+    const byName = named
+      .filter(({ name }) => isAmong(part, termsOfName(name)))
+      .map(({ facet, id }) => oneOf(facet, [id]));
+    return anyOf([...tokensOf(part, anywhere), ...byName, worked ? { all: [guarded, worked] } : guarded]);
   }
-  const wordMatches = words.map((readings) => ({ any: readings.map((parts) => ({ all: parts.map(matchPart) })) }));
+  const wordMatches = words.map((readings) => anyOf(readings.map((parts) => allOf(parts.map(matchPart)))));
   const facets = [
     scope === 'asked' ? asked : worked && (scope === 'worked' ? worked : { any: [worked, asked] }),
     queueId ? oneOf('queueId', [queueId]) : undefined,
@@ -81,5 +95,5 @@ export async function matchFor(reading: Reading, filter: TicketFilter): Promise<
     categoryId ? oneOf('categoryId', [categoryId]) : undefined,
     rooms && oneOf('location', rooms),
   ];
-  return { all: [...wordMatches, ...compact(facets)] };
+  return allOf([...wordMatches, ...compact(facets)]);
 }

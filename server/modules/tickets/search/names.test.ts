@@ -59,6 +59,22 @@ test.each([
   ]);
 });
 
+test.each([
+  ['short', 1],
+  ['long', 3000],
+])('a %s thread is found by the names that its school and category have today', async (kind, words) => {
+  const schoolId = await add('schools', { name: `St. Bede’s ${kind}` });
+  const categoryId = await add('categories', { name: `Whiteboards ${kind}`, kind: 'it' });
+  const { id } = await open({ schoolId, categoryId });
+  await say('technician', id, 'log '.repeat(words));
+  const [before, after] = [['bedes cracked', 'cracked whiteb', 'whiteboard bede'], ['hilltop panel']];
+  expect(await foundBy('requester', id, [...before, ...after])).toEqual(before);
+  expect(await foundBy('requester2', id, before)).toEqual([]);
+  await rename(`/schools/${schoolId}`, { name: `Hilltop ${kind}` });
+  await rename(`/categories/${categoryId}`, { name: `Panels ${kind}` });
+  expect(await foundBy('requester', id, [...before, ...after])).toEqual(after);
+});
+
 test('follows a change of room, asset or person', async () => {
   const { id } = await insert({ location: 'Boathouse' });
   const assetId = await add('assets', { tag: 'K-5', name: 'Kiln' });

@@ -1,5 +1,5 @@
 import { foldedWords } from '@schooldesk/contract/text';
-import { clip, piecesOf, termsOfPiece } from '@schooldesk/contract/words';
+import { clip, piecesOf, termsOf, termsOfPiece } from '@schooldesk/contract/words';
 import { mapValues } from 'es-toolkit';
 
 /** A token's first letter says what it stands for. */
@@ -27,7 +27,7 @@ const MARKS_OF_WORDS = new Set(Object.values(WORD_MARKS));
 export const isWordToken = (token: string) => MARKS_OF_WORDS.has(token.charAt(0));
 
 const MOST_REMEMBERED = 20_000;
-const LONGEST_REMEMBERED = 40;
+const LONGEST_REMEMBERED = 80;
 
 /** Folding and stemming are most of the cost of indexing, and people keep writing the same words. */
 function remembering<Result>(compute: (text: string) => Result): (text: string) => Result {
@@ -45,6 +45,8 @@ function remembering<Result>(compute: (text: string) => Result): (text: string) 
 const asOneWord = remembering((value) => clip(foldedWords(value).join('')));
 
 export const facetToken = (facet: Facet, value: string | null) => FACET_MARKS[facet] + asOneWord(value ?? '');
+
+export const termsOfName = remembering(termsOf);
 
 const tokenizers = mapValues(WORD_MARKS, (mark) =>
   remembering((piece) => termsOfPiece(piece).map((term) => mark + term)),

@@ -1,8 +1,8 @@
-import { compact, uniq, uniqBy } from 'es-toolkit';
+import { compact, partition, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { precompiled } from '../../../platform/database/precompiled';
 import type { WorkspaceIndex } from './documents';
-import type { Match } from './engine';
+import { anyOf, type Match } from './engine';
 import { searchEngines } from './engines';
 import { isWordToken } from './tokens';
 
@@ -42,7 +42,9 @@ const selectWords = precompiled((db, { workspaceId, wholes, starts, ends }: Want
       .where('token', '<', ends[at]!)
       .limit(sql.lit(MOST_COMPLETIONS + 1)),
   );
-  const parts = [words.where('token', 'in', wholes), ...ranges].map((part) => sql`select token from ${part} as words`);
+  const parts = [...ranges, ...(wholes.length > 0 ? [words.where('token', 'in', wholes)] : [])].map(
+    (part) => sql`select token from ${part} as words`,
+  );
   return sql<{ token: string }>`${sql.join(parts, sql` union all `)}`;
 });
 
@@ -51,21 +53,17 @@ type Leaf = Extract<Match, { token: string }>;
 const leavesOf = (match: Match): Leaf[] =>
   'token' in match ? [match] : ('all' in match ? match.all : match.any).flatMap(leavesOf);
 
-const anyOf = (terms: Match[]) => (terms.length > 1 ? { any: terms } : terms[0]);
+const anyIfSome = (terms: Match[]) => (terms.length > 0 ? anyOf(terms) : undefined);
 
 function narrowed(match: Match, known: string[]): Match | undefined {
   if ('all' in match) {
     const all = compact(match.all.map((term) => narrowed(term, known)));
     return all.length === match.all.length ? { all } : undefined;
   }
-  if ('any' in match) {
-    const terms = compact(match.any.map((term) => narrowed(term, known)));
-    const flat = terms.flatMap((term) => ('any' in term ? term.any : [term]));
-    return anyOf(uniqBy(flat, (term) => JSON.stringify(term)));
-  }
+  if ('any' in match) return anyIfSome(compact(match.any.map((term) => narrowed(term, known))));
   if (!isWordToken(match.token)) return match;
   const words = known.filter((token) => (match.prefix ? token.startsWith(match.token) : token === match.token));
-  return words.length > MOST_COMPLETIONS ? match : anyOf(words.map((token) => ({ token })));
+  return words.length > MOST_COMPLETIONS ? match : anyIfSome(words.map((token) => ({ token })));
 }
 
 /**
@@ -74,9 +72,10 @@ function narrowed(match: Match, known: string[]): Match | undefined {
  */
 export async function inKnownWords({ db, workspaceId }: WorkspaceIndex, match: Match): Promise<Match | undefined> {
   const words = leavesOf(match).filter(({ token }) => isWordToken(token));
+  const [unfinished, finished] = partition(words, ({ prefix }) => Boolean(prefix));
   const tokensOf = (leaves: Leaf[]) => uniq(leaves.map(({ token }) => token));
-  const starts = tokensOf(words.filter(({ prefix }) => prefix));
+  const starts = tokensOf(unfinished);
   const ends = starts.map((start) => start + LAST_CHARACTER);
-  const known = await selectWords(db, { workspaceId, wholes: tokensOf(words), starts, ends });
+  const known = await selectWords(db, { workspaceId, wholes: tokensOf(finished), starts, ends });
   return narrowed(match, tokensOf(known));
 }
