@@ -65,11 +65,14 @@ const TABLE = [
   ['GET /all-queues', admins(200)],
   ['POST /queues', admins(201), () => ({ name: randomUUID(), kind: 'other' })],
   ['PATCH /queues/:id', admins(200, 404), { kind: 'it' }],
+  ['DELETE /queues/:id', admins(204, 404)],
 ];
 
 async function fillPath(path, status = 'open') {
   const technician = desk.as('technician');
-  if (path.startsWith('/queues/')) return `/queues/${desk.queueIds['IT Support']}`;
+  if (path.startsWith('/queues/')) {
+    return `/queues/${(await desk.as('admin').post('/queues', { name: randomUUID(), kind: 'other' })).body.id}`;
+  }
   if (path.startsWith('/timer/')) return `/timer/${randomUUID()}`;
   if (path.startsWith('/saved-replies/')) {
     return `/saved-replies/${(await technician.post('/saved-replies', { title: 'Hi', body: 'Hello' })).body.id}`;
