@@ -4,6 +4,7 @@ import { assetEndpoints } from './assets/endpoints';
 import { attachmentEndpoints } from './attachments/endpoints';
 import { auditEndpoints } from './audit/endpoints';
 import { authEndpoints } from './auth/endpoints';
+import { awayEndpoints } from './away/endpoints';
 import { dashboardEndpoints } from './dashboard/endpoints';
 import { demoEndpoints } from './demo/endpoints';
 import { importEndpoints } from './imports/endpoints';
@@ -17,6 +18,7 @@ import { personEndpoints } from './people/endpoints';
 import { queueEndpoints } from './queues/endpoints';
 import { reportEndpoints } from './reports/endpoints';
 import { requestEndpoints } from './requests/endpoints';
+import { routingEndpoints } from './routing/endpoints';
 import { schoolEndpoints } from './schools/endpoints';
 import { ssoEndpoints } from './sso/endpoints';
 import { ticketEndpoints } from './tickets/endpoints';
@@ -30,6 +32,7 @@ export const endpoints = {
   ...attachmentEndpoints,
   ...auditEndpoints,
   ...authEndpoints,
+  ...awayEndpoints,
   ...dashboardEndpoints,
   ...demoEndpoints,
   ...importEndpoints,
@@ -43,6 +46,7 @@ export const endpoints = {
   ...queueEndpoints,
   ...reportEndpoints,
   ...requestEndpoints,
+  ...routingEndpoints,
   ...schoolEndpoints,
   ...ssoEndpoints,
   ...ticketEndpoints,

@@ -92,6 +92,7 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
       { route: 'administration' },
       { route: 'administration/workspace' },
       { route: 'administration/limits' },
+      { route: 'administration/routing' },
       { route: 'administration/queues' },
       { route: 'administration/hours' },
       { route: 'administration/requests' },

@@ -6,6 +6,7 @@ import { attachmentsModule } from './modules/attachments/module';
 import { auditModule } from './modules/audit/module';
 import { authenticate, signInSettings } from './modules/auth';
 import { authModule } from './modules/auth/module';
+import { awayModule } from './modules/away/module';
 import { dashboardModule } from './modules/dashboard/module';
 import { importsModule } from './modules/imports/module';
 import { articleFileRule } from './modules/knowledge';
@@ -20,6 +21,7 @@ import { queuesModule } from './modules/queues/module';
 import { reportsModule } from './modules/reports/module';
 import { requestFileRule } from './modules/requests';
 import { requestsModule } from './modules/requests/module';
+import { routingModule } from './modules/routing/module';
 import { schoolsModule } from './modules/schools/module';
 import { ssoModule } from './modules/sso/module';
 import { ticketFileRule } from './modules/tickets';
@@ -46,7 +48,9 @@ export const modules: readonly ServerModule[] = [
   authModule,
   ssoModule,
   administrationModule,
+  awayModule,
   queuesModule,
+  routingModule,
   attachmentsModule({ ticket: ticketFileRule, request: requestFileRule, article: articleFileRule }),
   ticketsModule,
   requestsModule,

@@ -16,6 +16,7 @@ import { feature as people } from '@/modules/people/feature';
 import { feature as queues } from '@/modules/queues/feature';
 import { feature as reports } from '@/modules/reports/feature';
 import { feature as requests } from '@/modules/requests/feature';
+import { feature as routing } from '@/modules/routing/feature';
 import { feature as settings } from '@/modules/settings/feature';
 import { feature as sso } from '@/modules/sso/feature';
 import { feature as tickets } from '@/modules/tickets/feature';
@@ -47,6 +48,7 @@ export const features: Feature[] = [
   queues,
   reports,
   requests,
+  routing,
   settings,
   sso,
   tickets,

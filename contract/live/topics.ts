@@ -24,6 +24,7 @@ export const TOPICS = [
   'schools',
   'queues',
   'queueMembers',
+  'absences',
   'ticketLists',
   'ownTickets',
   'ticketLinks',

@@ -53,7 +53,8 @@ export const newTicketInput = z.object({
   categoryId: idInput.nullish(),
   /** Without one, the asset's or else the requester's. */
   schoolId: idInput.nullish(),
-  priority: z.enum(PRIORITIES).default('normal'),
+  /** Normal by default. The higher of this and a routing rule's holds. */
+  priority: z.enum(PRIORITIES).optional(),
   assetId: idInput.nullish(),
   /** Null is the caller, also on a follow-up. */
   requesterId: idInput.nullish(),

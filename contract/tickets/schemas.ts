@@ -81,6 +81,8 @@ export const historyEntrySchema = z.object({
   at: instant,
   version: z.number(),
   automatic: z.boolean(),
+  /** The routing rule that chose the queue, with its conditions at the time. */
+  rule: z.string().nullish(),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 

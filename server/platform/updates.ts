@@ -30,6 +30,7 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
   /** Schools, categories, and which school a user is at. */
   schools: [EVERYONE, 'access'],
   queues: [EVERYONE, 'access'],
+  absences: [EVERYONE, 'settings'],
   queueMembers: [WORKS_TICKETS, 'access'],
   /** One ticket, with its thread. */
   tickets: [USES_TICKETS, 'tickets'],

@@ -111,6 +111,7 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     given: 'Assigned to {{to}}',
     changed: '{{field}} {{from}} to {{to}}',
     moved: '{{from}} to {{to}}',
+    routed: 'Sent to {{to}} by rule {{rule}}',
     requeued: 'Moved from {{from}} to {{to}}',
     set: '{{field}} set to {{to}}',
     cleared: '{{field}} removed',

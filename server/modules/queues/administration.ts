@@ -51,6 +51,13 @@ export async function editQueue(change: UserChange, id: string, edit: QueueEdit)
   return id;
 }
 
+declare module '../../platform/change' {
+  interface Events {
+    /** A module that still sends work to the queue refuses here. */
+    'queue.retiring': { queueId: string };
+  }
+}
+
 /** Its row and its members stay, for the sake of its closed tickets. */
 export async function retireQueue(change: UserChange, id: string): Promise<void> {
   const { db, now } = change;
@@ -69,6 +76,7 @@ export async function retireQueue(change: UserChange, id: string): Promise<void>
       'Approved requests go to this queue. Choose another under Request workflows first.',
     );
   }
+  await emit(change, 'queue.retiring', { queueId: id });
   await db.updateTable('queues').set({ retiredAt: now }).where('id', '=', id).execute();
   await audit(change, { action: 'queue.retired', recordId: id, summary: `Retired the queue ${queue.name}` });
   change.touch('queues');

@@ -1,13 +1,16 @@
 import type { NewTicket } from '@schooldesk/contract/tickets/inputs';
 import { omit } from 'es-toolkit';
-import { type Change, emit, type UserChange } from '../../platform/change';
+import { byDesk, type Change, emit, type UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
-import { chooseQueue, worksQueue } from '../queues';
+import { worksQueue } from '../queues';
 import { rememberSchool } from '../schools';
 import { loadActor } from '../users';
+import { assignTicket } from './assignment';
+import { chooseDestination, type Routed } from './destination';
 import { defaultDueAt } from './dueDates';
+import { recordRouting } from './history';
 import { findVisibleTicket } from './policy';
 import { recordName, requireRecord } from './references';
 import { nextTicketNumber } from './numbering';
@@ -31,12 +34,15 @@ type Optional =
   | 'followUpOfId'
   | 'hiddenFromPersonId'
   | 'delegateId';
-export type TicketFields = Pick<TicketRow, Needed> & Partial<Pick<TicketRow, Optional>>;
+export type TicketFields = Pick<TicketRow, Needed> & Partial<Pick<TicketRow, Optional>> & { routed?: Routed };
 
 /** Numbers, stores and announces a ticket whose fields the caller has checked. Without `dueAt`, priority decides. */
-export async function insertTicket(change: Change, { id = newId(), ...fields }: TicketFields): Promise<TicketRow> {
+export async function insertTicket(
+  change: Change,
+  { id = newId(), routed, ...fields }: TicketFields,
+): Promise<TicketRow> {
   const { workspaceId, now } = change;
-  const ticket = await insertTicketRow(change, {
+  const stored = await insertTicketRow(change, {
     ...fields,
     id,
     workspaceId,
@@ -49,7 +55,9 @@ export async function insertTicket(change: Change, { id = newId(), ...fields }: 
     createdAt: now,
     updatedAt: now,
   });
-  const queueName = (await recordName(change, 'queues', ticket.queueId)) ?? '';
+  const queueName = (await recordName(change, 'queues', stored.queueId)) ?? '';
+  if (routed) await recordRouting(change, stored, { toName: queueName, rule: routed.rule });
+  const ticket = await assignTicket(byDesk(change), stored, routed?.assigneeId ?? null, { automatic: true });
   await emit(change, 'ticket.created', { ticket, queueName });
   return ticket;
 }
@@ -75,18 +83,17 @@ async function chooseRequester(change: UserChange, queueId: string, named?: stri
 
 export async function createTicket(change: UserChange, input: NewTicket): Promise<string> {
   const earlier = await findPredecessor(change, input.followUpOfId);
-  const { kind, schoolId, categoryId } = await placeTicket(change, input, earlier);
-  const queue = await chooseQueue(change, { queueId: input.queueId, earlierId: kind ? null : earlier?.queueId, kind });
-  const requesterId = await chooseRequester(change, queue.id, input.requesterId, earlier);
+  const place = await placeTicket(change, input, earlier);
+  const destination = await chooseDestination(change, input, place, earlier);
+  const requesterId = await chooseRequester(change, destination.queueId, input.requesterId, earlier);
   await requireRecord(change, 'assets', 'assetId', input.assetId);
   await requireRecord(change, 'people', 'personId', input.personId);
   const givenOrEarlier = (field: 'assetId' | 'personId' | 'location') =>
     input[field] === undefined ? earlier?.[field] : input[field];
   const ticket = await insertTicket(change, {
     ...omit(input, ['kind']),
-    schoolId,
-    categoryId,
-    queueId: queue.id,
+    ...omit(place, ['kind']),
+    ...destination,
     openedById: change.actor.id,
     writtenAt: change.writtenAt,
     requesterId,

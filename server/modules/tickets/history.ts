@@ -66,3 +66,10 @@ export async function setField<Field extends HistoryField>(
     await emit(change, 'ticket.statusChanged', { ticket: changed, from: ticket.status, outcome });
   return changed;
 }
+
+/** A routed ticket's first line of history. */
+export async function recordRouting({ db }: Change, ticket: TicketRow, routed: { toName: string; rule: string }) {
+  const { id: ticketId, queueId: to, createdAt: at, version } = ticket;
+  const line = { ...routed, id: newId(), ticketId, field: 'queue', to, at, version, automatic: flag(true) } as const;
+  await db.insertInto('ticketHistory').values(line).execute();
+}

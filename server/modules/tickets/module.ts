@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../platform/module';
 import { handBackTickets } from './assignment';
 import { closeResolvedTickets } from './closing';
+import { handOverTickets } from './handingOver';
 import { skipLostNumbers } from './numbering';
 import { ticketRoutes } from './routes';
 import { savedReplyRoutes } from './savedReplies';
@@ -17,6 +18,7 @@ export const ticketsModule: ServerModule = {
     'user.renamed': (change, { userId }) => followRenames(change, 'requesterId', [userId]),
     'person.renamed': (change, { personId }) => followRenames(change, 'personId', [personId]),
     'asset.renamed': (change, { assetId }) => followRenames(change, 'assetId', [assetId]),
+    'user.handingOver': handOverTickets,
     'workspace.restored': skipLostNumbers,
   },
   tasks: [eraseRemovedWords, reindexTickets],

@@ -173,6 +173,9 @@ export const ticketMigrations: Migrations = {
     await db.schema.createIndex('assetsByLocation').on('assets').columns(['workspaceId', 'location']).execute();
     await db.schema.createIndex('peopleByLocation').on('people').columns(['workspaceId', 'kind', 'location']).execute();
   },
+  '0002_096_routed_history': async ({ db, text }) => {
+    await db.schema.alterTable('ticketHistory').addColumn('rule', text).execute();
+  },
   '0002_090_ticket_history': async ({ db }) => {
     await db.schema.alterTable('statusChanges').renameTo('ticketHistory').execute();
   },

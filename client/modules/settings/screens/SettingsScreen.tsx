@@ -1,10 +1,12 @@
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { Avatar, Card, Inline, ListItem, MenuList, Pill, Screen, Stack, Text } from '@/common/components';
 import { useMenu } from '@/common/navigation';
-import { useAccount } from '@/common/session/access';
+import { useAccount, useAllows } from '@/common/session/access';
 import { leaveWorkspace, signOut } from '@/common/session/store';
 import { useTranslation } from '@/i18n';
 import { settingsStrings } from '@/i18n/en/settings';
 import { userStrings } from '@/i18n/en/users';
+import { AwayItem } from '@/modules/away/components/AwayItem';
 import { PushSetting } from '@/modules/notifications/components/PushSetting';
 import { useConfirmSignOut } from '@/modules/offline/hooks/useConfirmSignOut';
 
@@ -12,6 +14,7 @@ export function SettingsScreen() {
   const { t } = useTranslation(settingsStrings);
   const { t: users } = useTranslation(userStrings);
   const { user, workspace } = useAccount();
+  const worksTickets = useAllows(WORKS_TICKETS);
   const entries = useMenu('settings');
   const confirmSignOut = useConfirmSignOut();
   const leaveBy = (leave: () => Promise<void>) => async () => {
@@ -33,6 +36,11 @@ export function SettingsScreen() {
           </Stack>
         </Inline>
       </Card>
+      {worksTickets && (
+        <Card flush>
+          <AwayItem userId={user.id} />
+        </Card>
+      )}
       <PushSetting />
       <MenuList entries={entries} />
       <Card flush>

@@ -1,11 +1,12 @@
 import type { Priority } from '@schooldesk/contract/tickets/rules';
-import { intersectionBy, uniqBy } from 'es-toolkit';
+import { compact, intersectionBy, uniqBy } from 'es-toolkit';
 import { Avatar, type Option, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { emailIfNamesake } from '@/common/namesakes';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { useAway } from '@/modules/away/hooks/useAway';
 import { useQueueNames, useWorkedQueues } from '@/modules/queues/services/api';
 import { PRIORITY_LOOKS, priorityLabel } from '../looks';
 import type { Named } from '../services/changes';
@@ -39,6 +40,7 @@ export function AssigneePicker({
 }: PickerProps<string | null, Named | null> & { queueIds: readonly string[] }) {
   const { t } = useTranslation(ticketDetailStrings);
   const { user } = useAccount();
+  const { awayMark } = useAway();
   const queues = useWorkedQueues().data?.items ?? [];
   const [first = [], ...others] = queueIds.map((id) => queues.find((queue) => queue.id === id)?.workers ?? []);
   const shared = others.reduce((kept, workers) => intersectionBy(kept, workers, ({ id }) => id), first);
@@ -47,7 +49,7 @@ export function AssigneePicker({
   const options: Option[] = people.map((person, index) => ({
     value: person.id,
     label: person.id === user.id ? t('me', { name: person.name }) : person.name,
-    description: emailIfNamesake(person, people),
+    description: compact([awayMark(person.id), emailIfNamesake(person, people)]).join(' · ') || undefined,
     leading: <Avatar name={person.name} size={28} />,
     shortcut: digitFor(index),
   }));

@@ -21,6 +21,8 @@ import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { userStrings } from '@/i18n/en/users';
+import { AwayItem } from '@/modules/away/components/AwayItem';
+import { useAllQueues } from '@/modules/queues/services/api';
 import { useAccountActions } from '../hooks/useAccountActions';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { roleNames, STATUS_TONES } from '../looks';
@@ -119,8 +121,10 @@ function Actions({ user }: { user: ManagedUser }) {
   const [linking, setLinking] = useState(false);
   const lockedUntil = useLockout(user.id).data?.until;
   const active = user.status !== 'deactivated';
+  const isWorker = useAllQueues().data?.items.some(({ workers }) => workers.some(({ id }) => id === user.id));
   return (
     <Card flush>
+      {isWorker && <AwayItem userId={user.id} />}
       {active && lockedUntil && (
         <ListItem
           icon="lock-open-outline"

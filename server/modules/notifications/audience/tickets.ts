@@ -35,8 +35,12 @@ async function tellQueue(change: Change, ticket: TicketRow, story: Story) {
 }
 
 export const ticketAudience: Listeners = {
-  'ticket.created': (change, { ticket, queueName }) =>
-    tellQueue(change, ticket, { type: 'ticket.created', details: { queueName } }),
+  // One that a rule has assigned is news to its assignee alone, unless it is urgent.
+  async 'ticket.created'(change, { ticket, queueName }) {
+    if (ticket.assigneeId && ticket.priority !== 'urgent') return;
+    const others = (await queueOf(change, ticket)).filter(({ userId }) => userId !== ticket.assigneeId);
+    await tell(change, newsOf(ticket, { type: 'ticket.created', details: { queueName } }), others);
+  },
 
   async 'ticket.moved'(change, { ticket, queueName }) {
     if (!ticket.assigneeId) await tellQueue(change, ticket, { type: 'ticket.moved', details: { queueName } });

@@ -22,6 +22,7 @@ export function describeChange({ field, ...change }: HistoryEntry): string {
   if (field === 'duplicateOf')
     return ticketDetailStrings.t(change.to ? 'history.duplicate' : 'history.notDuplicate', { to });
   if (field === 'status') return ticketDetailStrings.t('history.moved', { from, to });
+  if (change.rule) return ticketDetailStrings.t('history.routed', { to, rule: change.rule });
   if (field === 'queue') return ticketDetailStrings.t('history.requeued', { from, to });
   if (field === 'assignee')
     return change.to

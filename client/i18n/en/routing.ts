@@ -1,0 +1,40 @@
+import { defineStrings } from '@/i18n';
+
+export const routingStrings = defineStrings('routing', {
+  title: 'Routing',
+  description: 'Which queue and person a new ticket goes to',
+  order: 'The first rule that fits a new ticket wins.',
+  none: 'No rules yet',
+  noneHint:
+    'Each report goes to the first queue of its kind. A rule can send it to a school’s own queue or technician.',
+  add: 'Add rule',
+  edit: 'Edit rule',
+  when: 'When a ticket has',
+  then: 'Send it to',
+  kind: 'Kind',
+  kinds: { it: 'IT', facilities: 'Facilities' },
+  any: 'Any',
+  anyTicket: 'Any ticket',
+  queue: 'Queue',
+  assignee: 'Assignee',
+  unassigned: 'Unassigned',
+  priority: 'Priority',
+  priorityAsGiven: 'As reported',
+  priorityNamed: '{{priority}} priority',
+  unable: '{{name}} cannot work this queue, so its tickets stay unassigned.',
+  move: 'Move rule {{number}}',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  moveFirst: 'Move to the top',
+  remove: {
+    label: 'Delete rule',
+    title: 'Delete this rule?',
+    message: 'Tickets that it has routed stay where they are.',
+  },
+  trial: {
+    open: 'Try a ticket',
+    none: 'None',
+    won: 'Rule {{number}} wins: {{outcome}}',
+    lost: 'No rule fits: {{outcome}}',
+  },
+});

@@ -1,0 +1,67 @@
+import { type Absence, absenceInput } from '@schooldesk/contract/away/schemas';
+import { compact } from 'es-toolkit';
+import { Button } from '@/common/components';
+import { toCalendarDate } from '@/common/dates';
+import {
+  DateControl,
+  FormSheet,
+  SelectControl,
+  showFormError,
+  submitWith,
+  ToggleControl,
+  useSchemaForm,
+} from '@/common/forms';
+import { useTranslation } from '@/i18n';
+import { awayStrings } from '@/i18n/en/away';
+import { useAway } from '../hooks/useAway';
+import { useCovers, useSetAway, useSetBack } from '../services/api';
+
+type AwaySheetProps = { userId: string; absence?: Absence; onClose: () => void };
+
+export function AwaySheet({ userId, absence, onClose }: AwaySheetProps) {
+  const { t } = useTranslation(awayStrings);
+  const { awayMark } = useAway();
+  const covers = useCovers(userId);
+  const form = useSchemaForm(absenceInput, {
+    until: absence?.until ?? toCalendarDate(),
+    coverId: absence?.coverId ?? null,
+    handOver: false,
+  });
+  const { control } = form;
+  const params = { id: userId };
+  const setAway = useSetAway();
+  const setBack = useSetBack({ onSuccess: onClose, onError: (error) => showFormError(form, error) });
+  const submit = submitWith(form, async (body) => {
+    await setAway.mutateAsync({ params, body });
+    onClose();
+  });
+  const options = (covers.data?.items ?? []).map(({ id, name, email }) => ({
+    value: id,
+    label: name,
+    description: compact([awayMark(id), email]).join(' · '),
+  }));
+
+  return (
+    <FormSheet title={t('title')} form={form} onSubmit={submit} onClose={onClose}>
+      <DateControl control={control} name="until" label={t('until')} />
+      <SelectControl
+        optional
+        control={control}
+        name="coverId"
+        label={t('cover')}
+        placeholder={t('nobody')}
+        options={options}
+        loading={covers.isLoading}
+      />
+      <ToggleControl control={control} name="handOver" label={t('handOver')} hint={t('handOverHint')} />
+      {absence && (
+        <Button
+          variant="tinted"
+          label={t('back')}
+          busy={setBack.isPending}
+          onPress={() => setBack.mutate({ params })}
+        />
+      )}
+    </FormSheet>
+  );
+}

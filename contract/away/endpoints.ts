@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import type { EndpointTable } from '../api';
+import { id, pageOf } from '../fields';
+import { absenceInput, absenceSchema } from './schemas';
+
+export const awayEndpoints = {
+  'GET /absences': { summary: 'Who is away today', response: pageOf(absenceSchema) },
+  'GET /users/:id/covers': {
+    summary: 'Those who work tickets, any of whom can cover for this user',
+    response: pageOf(z.object({ id, name: z.string(), email: z.string() })),
+  },
+  'PUT /users/:id/away': {
+    summary: 'Mark yourself, or as an admin anyone, away',
+    body: absenceInput,
+    response: absenceSchema,
+  },
+  'DELETE /users/:id/away': { summary: 'Mark a user as back' },
+} satisfies EndpointTable;

@@ -1,0 +1,34 @@
+import { READS_ABSENCES } from '@schooldesk/contract/away/rules';
+import { allows } from '@schooldesk/contract/permissions';
+import { sortBy } from 'es-toolkit';
+import { read, SIGNED_IN, write } from '../../platform/http/routes';
+import type { ServerModule } from '../../platform/module';
+import { usersWith } from '../users';
+import { listAbsences } from './queries';
+import { awayMigrations } from './schema';
+import { absentee, setAway, setBack } from './service';
+
+const routes = [
+  read('GET /absences', SIGNED_IN, async ({ db, actor }) => {
+    const absences = await listAbsences(db, actor.workspaceId);
+    const items = absences.filter(({ userId }) => userId === actor.id || allows(actor, READS_ABSENCES));
+    return { items, nextCursor: null };
+  }),
+
+  read('GET /users/:id/covers', READS_ABSENCES, async (call) => {
+    const user = await absentee(call, call.params.id);
+    const holders = (permission: 'tickets.work' | 'tickets.workAll') =>
+      usersWith(call.db, user.workspaceId, permission).select(['id', 'name', 'email']).where('id', '!=', user.id);
+    const workers = await holders('tickets.work').union(holders('tickets.workAll')).execute();
+    return { items: sortBy(workers, ['name']), nextCursor: null };
+  }),
+
+  write('PUT /users/:id/away', SIGNED_IN, {
+    apply: (change, { params, body }) => setAway(change, params.id, body),
+    answer: (_call, absence) => Promise.resolve(absence),
+  }),
+
+  write('DELETE /users/:id/away', SIGNED_IN, { apply: (change, { params }) => setBack(change, params.id) }),
+];
+
+export const awayModule: ServerModule = { migrations: awayMigrations, routes };

@@ -1,0 +1,2 @@
+export { routeTicket } from './route';
+export { saveRules } from './saveRules';
