@@ -38,7 +38,7 @@ export const PERMISSIONS = [
 ] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
-export const ROLES = ['requester', 'technician', 'dispatcher', 'approver', 'admin'] as const;
+export const ROLES = ['requester', 'technician', 'facilities', 'dispatcher', 'approver', 'admin'] as const;
 export type RoleName = (typeof ROLES)[number];
 
 const requester: Permission[] = [
@@ -63,6 +63,7 @@ const technician: Permission[] = [
 export const DEFAULT_ROLE_PERMISSIONS: Record<RoleName, readonly Permission[]> = {
   requester,
   technician,
+  facilities: technician.filter((permission) => permission !== 'students.read'),
   dispatcher: [...technician, 'tickets.workAll'],
   approver: [...requester, 'requests.decide'],
   admin: PERMISSIONS,

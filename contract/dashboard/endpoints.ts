@@ -1,6 +1,6 @@
 import type { EndpointTable } from '../api';
 import { pageOf } from '../fields';
-import { widgetSnapshotSchema } from './schemas';
+import { setupStepSchema, widgetSnapshotSchema } from './schemas';
 
 export const dashboardEndpoints = {
   'GET /widgets': {
@@ -8,4 +8,9 @@ export const dashboardEndpoints = {
     response: pageOf(widgetSnapshotSchema.pick({ key: true })),
   },
   'GET /widgets/:key': { summary: "One widget's figure", response: widgetSnapshotSchema },
+  'GET /setup-checklist': {
+    summary: "A new workspace's set-up steps; none once they are dismissed",
+    response: pageOf(setupStepSchema),
+  },
+  'DELETE /setup-checklist': { summary: 'Dismiss the set-up checklist for every admin' },
 } satisfies EndpointTable;

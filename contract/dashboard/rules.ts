@@ -16,3 +16,6 @@ export const TICKET_WIDGET_VIEWS = {
   unassigned: 'unassigned',
   overdue: 'overdue',
 } as const satisfies Partial<Record<WidgetKey, TicketView>>;
+
+export const SETUP_STEPS = ['schools', 'people', 'queues', 'routing', 'backup'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instant } from '../fields';
 import { alertSchema, serviceSchema } from '../operations/schemas';
-import { WIDGET_KEYS } from './rules';
+import { SETUP_STEPS, WIDGET_KEYS } from './rules';
 
 export const widgetSnapshotSchema = z.object({
   key: z.enum(WIDGET_KEYS),
@@ -13,3 +13,5 @@ export const widgetSnapshotSchema = z.object({
   services: z.array(serviceSchema).optional(),
 });
 export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;
+
+export const setupStepSchema = z.object({ key: z.enum(SETUP_STEPS), done: z.boolean() });

@@ -15,8 +15,8 @@ export const personFieldsInput = z.object({
 });
 export const newPersonInput = personFieldsInput.extend({ id: clientMadeId });
 export type NewPerson = z.output<typeof newPersonInput>;
-/** The kind decides who may see a record, so no edit changes it. */
-export const personEditInput = personFieldsInput.omit({ kind: true }).partial();
+/** The kind decides who may see a record, so it changes one way only: a misfiled pupil becomes a student. */
+export const personEditInput = personFieldsInput.partial();
 export type PersonEdit = z.output<typeof personEditInput>;
 
 export const joinInput = z.object({ userId: idInput.nullable() });

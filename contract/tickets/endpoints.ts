@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { pageOf, seenFields } from '../fields';
-import { fieldChangeInput, newMessageInput, newTicketInput, suggestionQuery, ticketListQuery } from './inputs';
+import {
+  fieldChangeInput,
+  newMessageInput,
+  newTicketInput,
+  requesterQuery,
+  suggestionQuery,
+  ticketListQuery,
+} from './inputs';
 import { newSavedReplyInput, savedReplyInput, savedReplySchema } from './savedReplies';
 import { requesterSchema, ticketCountsSchema, ticketDetailSchema, ticketMessageSchema, ticketSchema } from './schemas';
 import { ticketSettingsSchema } from './settings';
@@ -40,8 +47,8 @@ export const ticketEndpoints = {
     response: pageOf(z.string()),
   },
   'GET /requesters': {
-    summary: 'Up to 20 active users whose name or email matches `q`',
-    query: suggestionQuery,
+    summary: 'Up to 20 active users whose name or email matches `q`; with `directory`, also staff with no account',
+    query: requesterQuery,
     response: pageOf(requesterSchema),
   },
   'GET /saved-replies': {

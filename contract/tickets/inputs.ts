@@ -40,6 +40,7 @@ export const ticketListQuery = pageQuery.extend({
 export type TicketListQuery = z.output<typeof ticketListQuery>;
 
 export const suggestionQuery = z.object({ q: text(TICKET_LIMITS.search).default('') });
+export const requesterQuery = suggestionQuery.extend({ directory: queryFlag });
 
 const subject = requiredText(TICKET_LIMITS.subject, 'Say what is wrong.');
 
@@ -58,6 +59,8 @@ export const newTicketInput = z.object({
   assetId: idInput.nullish(),
   /** Null is the caller, also on a follow-up. */
   requesterId: idInput.nullish(),
+  /** In place of `requesterId`: an active staff record, with or without an account. */
+  requesterPersonId: idInput.nullish(),
   personId: idInput.nullish(),
   location: optionalText(TICKET_LIMITS.location),
   /** An earlier ticket that this one continues. Its fields are the defaults, other than its words and priority. */

@@ -122,10 +122,12 @@ export const ticketCountsSchema = z.object({
 export type TicketCounts = z.infer<typeof ticketCountsSchema>;
 
 export const requesterSchema = z.object({
-  id,
+  /** Null for a staff record with no account. */
+  id: id.nullable(),
   personId: id,
   name: z.string(),
-  email: z.string(),
+  email: z.string().nullable(),
+  role: z.string().nullable(),
   location: z.string().nullable(),
 });
 export type Requester = z.infer<typeof requesterSchema>;

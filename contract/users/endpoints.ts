@@ -1,7 +1,24 @@
 import type { EndpointTable } from '../api';
 import { pageOf, seenFields } from '../fields';
-import { newTeamInput, newUserInput, roleInput, teamInput, userEditInput, userListQuery } from './inputs';
-import { accountLinkSchema, lockoutSchema, managedUserSchema, roleSchema, teamSchema } from './schemas';
+import {
+  invitableQuery,
+  invitationsInput,
+  newTeamInput,
+  newUserInput,
+  roleInput,
+  teamInput,
+  userEditInput,
+  userListQuery,
+} from './inputs';
+import {
+  accountLinkSchema,
+  invitableSchema,
+  invitationsSchema,
+  lockoutSchema,
+  managedUserSchema,
+  roleSchema,
+  teamSchema,
+} from './schemas';
 
 export const userEndpoints = {
   'GET /users': { summary: 'Users by name', query: userListQuery, response: pageOf(managedUserSchema) },
@@ -21,6 +38,17 @@ export const userEndpoints = {
   'GET /users/:id/lockout': { summary: 'Whether wrong passwords or codes hold a user up', response: lockoutSchema },
   'DELETE /users/:id/lockout': { summary: "Forget a user's wrong passwords and codes" },
   'DELETE /users/:id/sessions': { summary: 'Sign a user out everywhere' },
+  'GET /invitable-staff': {
+    summary: 'The first 1,000 active staff records that have an email and can be invited',
+    query: invitableQuery,
+    response: invitableSchema,
+  },
+  'POST /invitations': {
+    summary: 'Invite staff records as requesters, and make their links',
+    body: invitationsInput,
+    response: invitationsSchema,
+    creates: true,
+  },
 
   'GET /teams': { summary: 'Every team with its members', response: pageOf(teamSchema) },
   'POST /teams': { summary: 'Add a team', body: newTeamInput, response: teamSchema, creates: true },

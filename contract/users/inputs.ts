@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { clientMadeId, emailInput, idInput, pageQuery, requiredText, text } from '../fields';
+import { clientMadeId, emailInput, idInput, pageQuery, queryFlag, requiredText, text } from '../fields';
 import { PERMISSIONS, ROLES } from '../permissions';
+import { MOST_INVITED } from './rules';
 import { USER_STATUSES } from './schemas';
 
 export const userNameInput = requiredText(120, 'Enter a name.');
@@ -32,6 +33,19 @@ export const userListQuery = pageQuery.extend({
   q: text(200).optional(),
   role: z.enum(ROLES).optional(),
   status: z.enum(USER_STATUSES).optional(),
+});
+
+export const invitableQuery = z.object({
+  q: text(200).optional(),
+  schoolId: idInput.optional(),
+  /** Lists the requesters who have not used their invitation instead. */
+  again: queryFlag,
+});
+
+export const invitationsInput = z.object({
+  personIds: ids(MOST_INVITED).min(1, 'Choose at least one person.'),
+  /** Makes new links for requesters who have not used their invitation, and invites nobody. */
+  again: z.boolean().optional(),
 });
 
 export const teamInput = z.object({ name: requiredText(80, 'Enter a name.'), memberIds: ids(500).optional() });

@@ -42,6 +42,23 @@ export type LinkPurpose = z.infer<typeof linkPurpose>;
 export const accountLinkSchema = z.object({ url: z.string(), purpose: linkPurpose, expiresAt: instant });
 export type AccountLink = z.infer<typeof accountLinkSchema>;
 
+export const invitableSchema = z.object({
+  items: z.array(z.object({ id, name: z.string(), email: z.string(), role: z.string().nullable() })),
+  total: z.number(),
+  /** How many more could be invited if their records had an email. */
+  withoutEmail: z.number(),
+});
+
+/** The links, their expiry and their CSV are null where sign-in with a password is off. */
+export const invitationsSchema = z.object({
+  items: z.array(z.object({ id, personId: id, name: z.string(), email: z.string(), url: z.string().nullable() })),
+  /** Records that have an account or no email, or are not active staff. */
+  skippedIds: z.array(id),
+  expiresAt: instant.nullable(),
+  csv: z.string().nullable(),
+});
+export type Invitations = z.infer<typeof invitationsSchema>;
+
 export const memberSchema = z.object({
   id,
   name: z.string(),

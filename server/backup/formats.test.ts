@@ -106,6 +106,16 @@ describe.each(sources)('%s', { timeout: 60_000 }, (_name, load) => {
     }
   });
 
+  test('has the facilities role', async () => {
+    const { permissions } = (await get('/roles')).json().items.find(({ name }) => name === 'facilities');
+    expect(permissions).toContain('tickets.work');
+    expect(permissions).not.toContain('students.read');
+  });
+
+  test('shows no set-up checklist', async () => {
+    expect((await get('/setup-checklist')).json().items).toEqual([]);
+  });
+
   test('can be searched', async () => {
     expect((await get('/search?q=1042')).json().assets[0].tag).toBe('A-1042');
     expect((await get('/search?q=jose+nunez')).json().people[0].name).toBe('José Núñez');

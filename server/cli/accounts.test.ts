@@ -51,6 +51,13 @@ describe('beside a running server', { timeout: 120_000 }, () => {
     expect(await invite()).toMatchObject({ code: 1, stderr: 'Sam Lee has this email already.\n' });
   });
 
+  test('user reset-link knows nothing of staff who have tickets but no account', async () => {
+    const { body } = await desk.as('admin').post('/people', { name: 'Ana', kind: 'staff', email: 'ana@demo.example' });
+    expect((await desk.as('admin').post('/tickets', { subject: 'Hum', requesterPersonId: body.id })).status).toBe(201);
+    const result = await run('user', 'reset-link', 'ana@demo.example', '--workspace', 'demo.example');
+    expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('has no user') });
+  });
+
   test('user reset-link recovers an admin from every lock at once, but only when asked to', async () => {
     const admin = desk.as('admin');
     const { secret } = (await admin.post('/me/authenticator', { password: 'demo-password' })).body;

@@ -20,6 +20,12 @@ export const peopleStrings = defineStrings('people', {
   assets: 'Assigned assets',
   noAssets: 'No assets.',
   kinds: { staff: 'Staff', student: 'Student' },
+  correct: {
+    hint: 'Change this only for a pupil who came in as staff.',
+    title: 'Is {{name}} a student?',
+    message: 'Only those who may look up students will see them, and they can never sign in. This cannot be undone.',
+    action: 'Make a student',
+  },
   saved: 'Saved',
   account: {
     title: 'Account',

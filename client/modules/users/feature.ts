@@ -1,6 +1,7 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
 import { userStrings } from '@/i18n/en/users';
+import { InviteStaffScreen } from './screens/InviteStaffScreen';
 import { RolesScreen } from './screens/RolesScreen';
 import { TeamsScreen } from './screens/TeamsScreen';
 import { UserScreen } from './screens/UserScreen';
@@ -10,6 +11,7 @@ declare module '@/common/navigation/feature' {
   interface ScreenParams {
     Users: { selected?: string; role?: string; status?: string } | undefined;
     User: { id: string };
+    InviteStaff: undefined;
     Teams: undefined;
     Roles: undefined;
   }
@@ -22,6 +24,7 @@ export const feature: Feature = {
   screens: [
     { ...page, name: 'Users', path: 'administration/users', component: UsersScreen },
     { ...page, name: 'User', path: 'administration/users/:id', component: UserScreen, parent: 'Users' },
+    { ...page, name: 'InviteStaff', path: 'administration/invite', component: InviteStaffScreen, parent: 'Users' },
     { ...page, name: 'Teams', path: 'administration/teams', component: TeamsScreen },
     { ...page, name: 'Roles', path: 'administration/roles', component: RolesScreen },
   ],

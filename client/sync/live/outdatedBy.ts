@@ -59,6 +59,11 @@ const WIDGETS: Record<string, Rule[]> = {
 };
 const itsWidget: Test = (news, read, data) => meets(WIDGETS[read.params?.key ?? ''] ?? [], news, read, data);
 
+/** No update tells of a backup, so the clock stands in. */
+const whileSettingUp: Test = ({ topic }, _read, data) =>
+  ['ownWrite', 'clock', 'settings', 'people'].includes(topic) &&
+  (rowsOf(data) as { done: boolean }[]).some(({ done }) => !done);
+
 /** What outdates each answer, besides the topic `everything`. */
 const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /tickets': [whatItsViewHolds, oneOfItsRows('tickets'), 'queues'],
@@ -113,6 +118,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   // An item shows its ticket's subject and urgency.
   'GET /notifications': ['notifications', anythingWithdrawn, oneThatItNames('tickets')],
   'GET /notification-count': ['notifications', anythingWithdrawn],
+  'GET /setup-checklist': [whileSettingUp],
   'GET /widgets': [],
   'GET /widgets/:key': [itsWidget],
   'GET /services': ['services'],
@@ -132,6 +138,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /users': ['access'],
   'GET /users/:id': ['access', 'ownWrite'],
   'GET /users/:id/lockout': ['access', 'ownWrite'],
+  'GET /invitable-staff': ['access', 'people'],
   'GET /teams': ['access'],
   'GET /roles': ['access'],
   'GET /audit': ['access'],

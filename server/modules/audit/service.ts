@@ -13,10 +13,10 @@ export interface AuditEntry {
   hiddenFromPersonId?: string | null;
 }
 
-export async function audit({ db, workspaceId, actor, now }: Change, entry: AuditEntry): Promise<void> {
+export async function audit({ db, workspaceId, actor, now }: Change, ...entries: AuditEntry[]): Promise<void> {
   await db
     .insertInto('auditEntries')
-    .values({ id: newId(), workspaceId, actorId: actor?.id, at: now, ...entry })
+    .values(entries.map((entry) => ({ id: newId(), workspaceId, actorId: actor?.id, at: now, ...entry })))
     .execute();
 }
 

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../platform/module';
 import { accountRoutes } from './accountRoutes';
 import { followEmail } from './emailChange';
+import { invitationRoutes } from './invitations';
 import { voidOneTimeTokens } from './oneTimeTokens';
 import { authRoutes } from './routes';
 import { authMigrations } from './schema';
@@ -11,7 +12,7 @@ import { expirySweep, futureSweep } from './sweeps';
 
 export const authModule: ServerModule = {
   migrations: authMigrations,
-  routes: [...authRoutes, ...securityRoutes, ...sessionRoutes, ...accountRoutes, ...setupRoutes],
+  routes: [...authRoutes, ...securityRoutes, ...sessionRoutes, ...accountRoutes, ...invitationRoutes, ...setupRoutes],
   listeners: {
     async 'user.deactivated'(change, { userId }) {
       await change.db.deleteFrom('sessions').where('userId', '=', userId).execute();

@@ -1,6 +1,6 @@
 import type { SessionGrant } from '@schooldesk/contract/auth/schemas';
 import type { Founding } from '@schooldesk/contract/workspaces/inputs';
-import { type Change, transact } from '../../platform/change';
+import { type Change, emit, transact } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { type Call, open } from '../../platform/http/routes';
 import { newId } from '../../platform/ids';
@@ -12,6 +12,13 @@ import { createUser } from '../users';
 import { createWorkspace, hasWorkspaces } from '../workspaces';
 import { grantLocalSession, startPasswordSession } from './localSignIn';
 import { hashNewPassword } from './passwords';
+
+declare module '../../platform/change' {
+  interface Events {
+    /** A real school's workspace has been made, with its first admin. */
+    'workspace.founded': undefined;
+  }
+}
 
 const TOKEN_KEY = 'setupTokenHash';
 
@@ -47,6 +54,7 @@ export async function createWorkspaceWithAdmin(
   const adminId = await createUser(change, { name, email, roles: ['admin'], passwordHash });
   const summary = `Created ${displayName}, with ${name} as its admin`;
   await audit(change, { action: 'workspace.created', recordId: adminId, summary });
+  await emit(change, 'workspace.founded', undefined);
   return adminId;
 }
 

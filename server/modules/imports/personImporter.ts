@@ -2,7 +2,7 @@ import { type PersonEdit, personEditInput } from '@schooldesk/contract/people/in
 import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { isUndefined, omitBy } from 'es-toolkit';
 import { Problem } from '../../platform/problem';
-import { personRow } from '../people';
+import { personRow, selectAccounts } from '../people';
 import { indexBy } from './indexBy';
 import type { PersonField, RoleField } from './personColumns';
 import {
@@ -98,9 +98,9 @@ function personFinder(people: Person[]) {
 }
 
 /** Finds a student who came in as staff by mistake, and so lacks a student's protection. */
-function misfiledFinder(people: Person[], accountHolders: Set<string>) {
+function misfiledFinder(people: (Person & { joinedToId: string | null })[], accountHolders: Set<string>) {
   const byName = indexBy(
-    people.filter(({ id, kind }) => kind === 'staff' && !accountHolders.has(id)),
+    people.filter(({ id, kind, joinedToId }) => kind === 'staff' && !accountHolders.has(id) && !joinedToId),
     ({ name }) => name,
   );
   const students = people.filter(({ kind }) => kind === 'student');
@@ -123,7 +123,7 @@ export async function personImporter(
     .where('workspaceId', '=', workspaceId)
     .orderBy('id')
     .execute();
-  const users = await db.selectFrom('users').select('personId').where('workspaceId', '=', workspaceId).execute();
+  const users = await selectAccounts(db, workspaceId).execute();
   const findExisting = personFinder(people);
   const findMisfiled = misfiledFinder(people, new Set(users.map(({ personId }) => personId)));
   const roleOf = roleFinder(sources.roles);

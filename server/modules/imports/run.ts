@@ -9,7 +9,7 @@ import { Problem } from '../../platform/problem';
 import { saveAssets } from '../assets';
 import { audit } from '../audit';
 import { savePeople } from '../people';
-import { followRenames } from '../tickets';
+import { followRenames, followStandIns } from '../tickets';
 import { assetLayout } from './assetColumns';
 import { assetImporter } from './assetImporter';
 import { personLayout, roleLayout } from './personColumns';
@@ -90,6 +90,7 @@ async function importRows<Row extends { id: string }>(
         subject === 'assets' ? 'assetId' : 'personId',
         changes.map(({ id }) => id),
       );
+      await followStandIns(change);
     }
     const summary = `Imported ${subject}: ${counts.added} added, ${counts.changed} changed`;
     await audit(change, { action: `${subject}.imported`, summary, actorId });

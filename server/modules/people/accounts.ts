@@ -5,7 +5,7 @@ import type { Db } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
 
-/** Newest first. */
+/** Newest first. A stand-in, which only holds tickets, is no account. */
 export const selectAccounts = (db: Db, workspaceId: string) =>
   db
     .selectFrom('users')
@@ -13,6 +13,7 @@ export const selectAccounts = (db: Db, workspaceId: string) =>
     .select(['users.id', 'users.personId', 'users.name', 'users.email', 'users.active', 'users.createdAt'])
     .select(['people.externalId', 'people.role', 'people.department', 'people.location'])
     .where('users.workspaceId', '=', workspaceId)
+    .where('users.standIn', '=', 0)
     .orderBy('users.createdAt', 'desc');
 
 export type Account = InferResult<ReturnType<typeof selectAccounts>>[number];

@@ -9,3 +9,4 @@ export {
 export type { LinksChanged } from './events';
 export { findVisiblePerson, type PersonRow, selectPeople, toPerson } from './queries';
 export { createPerson, listPeopleWith, personRow, savePeople, updatePerson } from './service';
+export { matchesName, selectActiveStaff, withoutAccount } from './staff';

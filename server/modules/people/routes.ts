@@ -56,6 +56,7 @@ export function personRoutes(listHeldAssets: ListHeldAssets) {
       edits: { stored: async (call) => found(await findVisiblePerson(call, call.params.id), 'Person') },
       async apply(change, { params, body }) {
         guardSchool(change, found(await findVisiblePerson(change, params.id), 'Person'), body.schoolId);
+        if (body.kind && !visibleKinds(change.actor).includes(body.kind)) throw Problem.forbidden();
         await updatePerson(change, params.id, body);
       },
       answer: (call) => openPerson(call, call.params.id),

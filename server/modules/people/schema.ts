@@ -29,6 +29,9 @@ declare module '../../platform/database/tables' {
 }
 
 export const peopleMigrations: Migrations = {
+  '0002_021_staff_by_name': async ({ db }) => {
+    await sql`create index "staffByName" on people ("workspaceId", name) where kind = 'staff'`.execute(db);
+  },
   '0002_020_people_links': async ({ db, text }) => {
     await db.schema.alterTable('people').addColumn('joinedToId', text, references('people.id')).execute();
     await sql`create index "peopleByJoin" on people ("joinedToId") where "joinedToId" is not null`.execute(db);

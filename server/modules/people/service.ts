@@ -9,7 +9,9 @@ import { type OnSaved, upsertRows } from '../../platform/database/upsertRows';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { toHoldersOf } from '../../platform/updates';
+import { audit } from '../audit';
 import { requireSchool } from '../schools';
+import { findLinkedAccount } from './accounts';
 import { selectPeople } from './queries';
 
 const TAKEN = { externalId: 'Someone else has this ID.', email: 'Someone else has this email address.' };
@@ -73,6 +75,17 @@ export async function createPerson(change: Change, person: NewPerson): Promise<s
   return row.id;
 }
 
+/** For a pupil who came in as staff, and so lacks a student's protection. */
+async function correctToStudent(change: Change, id: string, fields: PersonEdit): Promise<void> {
+  if (fields.kind !== 'student') throw Problem.invalid('kind', 'A student cannot be made staff. Add a new record.');
+  if (await findLinkedAccount(change.db, { workspaceId: change.workspaceId, personId: id })) {
+    throw Problem.invalid('kind', 'Someone with an account cannot be made a student.');
+  }
+  await refuseTaken(change, 'student', id, fields);
+  await audit(change, { action: 'person.corrected', recordId: id, summary: 'Corrected a staff record to a student' });
+  change.touch('people');
+}
+
 /** Changes the fields that are given. The person's account, if any, keeps its own name, address and state. */
 export async function updatePerson(change: Change, id: string, { active, ...edit }: PersonEdit): Promise<void> {
   const { db, workspaceId } = change;
@@ -81,6 +94,8 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
   await refuseTaken(change, person.kind, id, edit);
   await requireSchool(change, 'schoolId', edit.schoolId, person.schoolId);
   const given = omitBy(edit, isUndefined);
+  const hasNewKind = edit.kind !== undefined && edit.kind !== person.kind;
+  if (hasNewKind) await correctToStudent(change, id, { ...person, ...given, active });
   await db
     .updateTable('people')
     .set({
@@ -94,7 +109,7 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
   // Assets show the name of their holder.
   const held = await db.selectFrom('assets').select('id').where('assignedPersonId', '=', id).execute();
   for (const asset of held) change.touch({ topic: 'assets', id: asset.id });
-  if (edit.name && edit.name !== person.name) await emit(change, 'person.renamed', { personId: id });
+  if (hasNewKind || (edit.name && edit.name !== person.name)) await emit(change, 'person.renamed', { personId: id });
   const hasNewSchool = edit.schoolId !== undefined && edit.schoolId !== person.schoolId;
   if (hasNewSchool && person.kind === 'staff') touchStaffSchools(change);
   const hasNewEmail = edit.email !== undefined && edit.email !== person.email;

@@ -65,11 +65,11 @@ export async function reviewChangesAbout(change: Change, personId: string): Prom
   for (const row of rows) await review(change, parseRequest(row));
 }
 
-/** After an account is added, edited or deactivated. Records with another account of their own are settled. */
-export async function reviewChangesNear(change: Change, userId: string): Promise<void> {
+/** After accounts are added, edited or deactivated. Records with another account of their own are settled. */
+export async function reviewChangesNear(change: Change, userIds: string[]): Promise<void> {
   const { db, workspaceId } = change;
-  const accounts = await selectAccounts(db, workspaceId).where('users.id', '=', userId).execute();
-  const settled = db.selectFrom('users').select('personId').where('id', '!=', userId).where('active', '=', 1);
+  const accounts = await selectAccounts(db, workspaceId).where('users.id', 'in', userIds).execute();
+  const settled = db.selectFrom('users').select('personId').where('id', 'not in', userIds).where('active', '=', 1);
   const rows = await selectChanges(change)
     .where((eb) => eb('personId', 'is', null).or('personId', 'not in', settled))
     .execute();

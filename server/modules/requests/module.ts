@@ -26,8 +26,9 @@ export const requestsModule: ServerModule = {
       await askDeciders(change);
       await reviewHandOvers(change);
     },
+    'users.added': (change, { userIds }) => reviewChangesNear(change, userIds),
     async 'access.changed'(change, { userId }) {
-      if (userId) await reviewChangesNear(change, userId);
+      if (userId) await reviewChangesNear(change, [userId]);
       await askDeciders(change);
       await reviewHandOvers(change);
     },

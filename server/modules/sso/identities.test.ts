@@ -109,6 +109,18 @@ describe('admission', () => {
     for (const name of ['pupil', 'leaver', 'unlisted']) expect(await signOn(name), name).toMatchObject(refused);
   });
 
+  test('treats staff who have tickets but no account as uninvited, and gives them those tickets when it admits them', async () => {
+    const report = async (requesterPersonId) =>
+      (await desk.as('technician').post('/tickets', { subject: 'No sound', requesterPersonId })).body;
+    const [teacherId, pupilId] = [await list('teacher', 'staff'), await list('pupil', 'staff')];
+    const [{ requesterId }] = [await report(teacherId), await report(pupilId)];
+    expect(await signOn('teacher')).toMatchObject(refused);
+    await desk.as('admin').patch(`/people/${pupilId}`, { kind: 'student' });
+    await configure({ admission: 'directory' });
+    expect((await signOn('teacher')).body.user).toMatchObject({ id: requesterId, roles: ['requester'] });
+    expect(await signOn('pupil')).toMatchObject(refused);
+  });
+
   test('by claim takes those who have it, unless the directory says that they are a student or have left', async () => {
     await Promise.all([list('pupil', 'student'), list('leaver', 'staff', false)]);
     await configure({ admission: 'claim', admitClaim: 'groups', admitValues: 'Staff' });

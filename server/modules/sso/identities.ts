@@ -65,7 +65,7 @@ async function admit(change: Change, settings: Settings, claims: Claims, email: 
   if (settings.admission === 'invited') throw refusal('');
   const listed = await db
     .selectFrom('people')
-    .leftJoin('users', 'users.personId', 'people.id')
+    .leftJoin('users', (join) => join.onRef('users.personId', '=', 'people.id').on('users.standIn', '=', 0))
     .select(['people.name', 'kind', 'people.active', 'users.id as userId'])
     .where((eb) => eb.and({ 'people.workspaceId': workspaceId, 'people.email': email }))
     .execute();

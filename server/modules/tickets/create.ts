@@ -4,9 +4,7 @@ import { byDesk, type Change, emit, type UserChange } from '../../platform/chang
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
-import { worksQueue } from '../queues';
 import { rememberSchool } from '../schools';
-import { loadActor } from '../users';
 import { assignTicket } from './assignment';
 import { chooseDestination, type Routed } from './destination';
 import { defaultDueAt } from './dueDates';
@@ -15,6 +13,7 @@ import { findVisibleTicket } from './policy';
 import { recordName, requireRecord } from './references';
 import { nextTicketNumber } from './numbering';
 import { placeTicket } from './placing';
+import { chooseRequester, withRequesterOfRecord } from './requester';
 import type { TicketRow } from './schema';
 import { insertTicketRow } from './store';
 
@@ -68,30 +67,18 @@ async function findPredecessor(change: UserChange, id?: string | null) {
   return earlier;
 }
 
-/** A follow-up keeps its requester, even one who has left since, unless the caller names another or sends null. */
-async function chooseRequester(change: UserChange, queueId: string, named?: string | null, earlier?: TicketRow) {
-  const { db, actor } = change;
-  if (named === null || named === actor.id) return actor.id;
-  const works = worksQueue(actor, queueId);
-  if (!named) return (works && earlier?.requesterId) || actor.id;
-  if (!works) throw Problem.forbidden();
-  if (named !== earlier?.requesterId && (await loadActor(db, named))?.workspaceId !== actor.workspaceId) {
-    throw Problem.invalid('requesterId', 'Choose someone with an active account.');
-  }
-  return named;
-}
-
-export async function createTicket(change: UserChange, input: NewTicket): Promise<string> {
+export async function createTicket(change: UserChange, given: NewTicket): Promise<string> {
+  const input = await withRequesterOfRecord(change, given);
   const earlier = await findPredecessor(change, input.followUpOfId);
   const place = await placeTicket(change, input, earlier);
   const destination = await chooseDestination(change, input, place, earlier);
-  const requesterId = await chooseRequester(change, destination.queueId, input.requesterId, earlier);
+  const requesterId = await chooseRequester(change, destination.queueId, input, earlier);
   await requireRecord(change, 'assets', 'assetId', input.assetId);
   await requireRecord(change, 'people', 'personId', input.personId);
   const givenOrEarlier = (field: 'assetId' | 'personId' | 'location') =>
     input[field] === undefined ? earlier?.[field] : input[field];
   const ticket = await insertTicket(change, {
-    ...omit(input, ['kind']),
+    ...omit(input, ['kind', 'requesterPersonId']),
     ...omit(place, ['kind']),
     ...destination,
     openedById: change.actor.id,

@@ -9,6 +9,7 @@ import { ticketMigrations } from './schema';
 import { eraseRemovedWords } from './search/erasing';
 import { rebuildTicketSearch } from './search/rebuild';
 import { followRenames, reindexTickets } from './search/renames';
+import { followStandIns, passTicketsOn } from './standIns';
 
 export const ticketsModule: ServerModule = {
   migrations: ticketMigrations,
@@ -16,7 +17,11 @@ export const ticketsModule: ServerModule = {
   listeners: {
     'access.changed': handBackTickets,
     'user.renamed': (change, { userId }) => followRenames(change, 'requesterId', [userId]),
-    'person.renamed': (change, { personId }) => followRenames(change, 'personId', [personId]),
+    async 'person.renamed'(change, { personId }) {
+      await followRenames(change, 'personId', [personId]);
+      await followStandIns(change);
+    },
+    'person.linksChanged': passTicketsOn,
     'asset.renamed': (change, { assetId }) => followRenames(change, 'assetId', [assetId]),
     'user.handingOver': handOverTickets,
     'workspace.restored': skipLostNumbers,

@@ -33,7 +33,7 @@ export const ticketRoutes = [
   })),
 
   read('GET /requesters', WORKS_TICKETS, async (call) => ({
-    items: await suggestRequesters(call, call.query.q),
+    items: await suggestRequesters(call, call.query),
     nextCursor: null,
   })),
 

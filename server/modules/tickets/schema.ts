@@ -1,7 +1,14 @@
 import type { SavedReply } from '@schooldesk/contract/tickets/savedReplies';
 import type { HistoryEntry, Ticket, TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import { sql } from 'kysely';
-import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
+import {
+  belongsTo,
+  deletedWith,
+  type Migrations,
+  primary,
+  references,
+  required,
+} from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
 
 export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
@@ -24,6 +31,8 @@ export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | '
 
 declare module '../../platform/database/tables' {
   interface Tables {
+    /** Tickets that went from a stand-in to `userId`, and go back if the two turn out to be different people. */
+    passedTickets: { ticketId: string; standInId: string; userId: string };
     tickets: TicketRow;
     ticketMessages: Omit<TicketMessage, 'authorName' | 'internal'> & { internal: Flag };
     /** A line for each change of a field. The API calls these `statusChanges`. */
@@ -230,6 +239,14 @@ export const ticketMigrations: Migrations = {
     await sql`insert into meta select 'searchOutdated', 'yes' where exists (select 1 from tickets) on conflict do nothing`.execute(
       db,
     );
+  },
+  '0002_096_passed_tickets': async ({ db, text }) => {
+    await db.schema
+      .createTable('passedTickets')
+      .addColumn('ticketId', text, (column) => deletedWith('tickets.id')(column).primaryKey())
+      .addColumn('standInId', text, belongsTo('users.id'))
+      .addColumn('userId', text, belongsTo('users.id'))
+      .execute();
   },
   '0002_091_reply_versions': async ({ db }) => {
     await db.schema.alterTable('ticketMessages').addColumn('replyVersion', 'integer').execute();

@@ -1,9 +1,10 @@
 import { foldedWords, foldText } from '@schooldesk/contract/text';
 import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import type { Requester } from '@schooldesk/contract/tickets/schemas';
-import { compact, uniq } from 'es-toolkit';
+import { compact, sortBy, uniq } from 'es-toolkit';
 import type { Reading } from '../../platform/change';
 import { knownLocations } from '../lookup';
+import { matchesName, selectActiveStaff, withoutAccount } from '../people';
 import { selectFromSource, sourcesFor } from './sources';
 
 const MOST_LOCATIONS = 50;
@@ -27,15 +28,33 @@ export async function suggestLocations(reading: Reading, q: string): Promise<str
     .slice(0, MOST_LOCATIONS);
 }
 
-export function suggestRequesters({ db, actor }: Reading, q: string): Promise<Requester[]> {
+function findUsers({ db, actor }: Reading, q: string): Promise<Requester[]> {
   return db
     .selectFrom('users')
     .leftJoin('people', 'people.id', 'users.personId')
-    .select(['users.id', 'personId', 'users.name', 'users.email', 'location'])
+    .select(['users.id', 'personId', 'users.name', 'users.email', 'location', 'role'])
     .where('users.workspaceId', '=', actor.workspaceId)
     .where('users.active', '=', 1)
     .where((eb) => eb.and(foldedWords(q).map((word) => eb('users.searchText', 'like', `%${word}%`))))
     .orderBy('users.searchText')
     .limit(MOST_REQUESTERS)
     .execute();
+}
+
+async function findStaffWithoutAccount({ db, actor }: Reading, q: string): Promise<Requester[]> {
+  const staff = await selectActiveStaff(db, actor.workspaceId)
+    .select(['id as personId', 'name', 'email', 'location', 'role'])
+    .where(matchesName(q))
+    .where(withoutAccount({ active: true }))
+    .orderBy('name')
+    .limit(MOST_REQUESTERS)
+    .execute();
+  return staff.map((record) => ({ ...record, id: null }));
+}
+
+export async function suggestRequesters(reading: Reading, { q, directory }: { q: string; directory?: boolean }) {
+  const users = await findUsers(reading, q);
+  if (!directory) return users;
+  const all = [...users, ...(await findStaffWithoutAccount(reading, q))];
+  return sortBy(all, [({ name }) => foldText(name)]).slice(0, MOST_REQUESTERS);
 }

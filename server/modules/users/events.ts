@@ -13,6 +13,8 @@ declare module '../../platform/change' {
   interface Events {
     /** After an account is added or deactivated, or roles, permissions or members change, so that work can follow. */
     'access.changed': AccessChanged;
+    /** Many accounts at once. One `access.changed` for them all follows. */
+    'users.added': { userIds: string[] };
     'user.deactivated': { userId: string };
     'user.renamed': { userId: string };
     'user.emailChanged': EmailChanged;

@@ -1,8 +1,10 @@
 export { loadActor, usersWith } from './actors';
 export { forgetSingleSignOns, isAdministrable, requireAdministrable } from './administrable';
 export { updateCredentials } from './credentials';
+export { findAwaited, inviteStaff } from './directory';
 export type { AccessChanged, EmailChanged } from './events';
 export { setMemberships, setQueueMembers, toMember } from './memberships';
 export { findUserRow, readUser, searchTextOf, withAuthenticator } from './queries';
 export { readRole, setRolePermissions } from './roles';
 export { createUser, editUser, findUserByEmail, inviteUser } from './service';
+export { renameStandIns, requesterFor, selectStandIns } from './standIns';

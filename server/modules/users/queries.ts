@@ -4,7 +4,7 @@ import { ROLES } from '@schooldesk/contract/permissions';
 import { foldedWords } from '@schooldesk/contract/text';
 import type { ManagedUser, UserStatus } from '@schooldesk/contract/users/schemas';
 import { pick } from 'es-toolkit/object';
-import { sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import { z } from 'zod';
 import type { Db, Tables } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/paging';
@@ -13,11 +13,13 @@ import { found } from '../../platform/problem';
 export const searchTextOf = (user: { name: string; email: string }) =>
   foldedWords(`${user.name} ${user.email}`).join(' ');
 
-export async function findUserRow(db: Db, workspaceId: string, id: string): Promise<Tables['users']> {
+type UserRow = Selectable<Tables['users']>;
+
+export async function findUserRow(db: Db, workspaceId: string, id: string): Promise<UserRow> {
   const user = await db
     .selectFrom('users')
     .selectAll()
-    .where((eb) => eb.and({ id, workspaceId }))
+    .where((eb) => eb.and({ id, workspaceId, standIn: 0 }))
     .executeTakeFirst();
   return found(user, 'User');
 }
@@ -26,11 +28,15 @@ export async function findUserRow(db: Db, workspaceId: string, id: string): Prom
 export const withAuthenticator = (db: Db) =>
   db.selectFrom('authenticators').select('userId').where('secret', 'is not', null);
 
-const status = sql<UserStatus>`case when active = 0 then 'deactivated'
+export const status = sql<UserStatus>`case when active = 0 then 'deactivated'
   when "passwordHash" is null and "lastSignInAt" is null then 'invited' else 'active' end`;
 
 const usersOf = (db: Db, workspaceId: string) =>
-  db.selectFrom('users').selectAll().select(status.as('status')).where('workspaceId', '=', workspaceId);
+  db
+    .selectFrom('users')
+    .selectAll()
+    .select(status.as('status'))
+    .where((eb) => eb.and({ workspaceId, standIn: 0 }));
 
 /** Makes the function that describes any of these users, in six queries however many they are. */
 async function describerOf(db: Db, userIds: string[]) {
@@ -52,7 +58,7 @@ async function describerOf(db: Db, userIds: string[]) {
     .select(['users.id as userId', 'people.schoolId', 'named.schoolId as namedSchoolId'])
     .where('users.id', 'in', ids)
     .execute();
-  return (user: Tables['users'] & { status: UserStatus }): ManagedUser => {
+  return (user: UserRow & { status: UserStatus }): ManagedUser => {
     const own = ({ userId }: { userId: string }) => userId === user.id;
     return {
       ...pick(user, ['id', 'workspaceId', 'personId', 'name', 'email', 'status', 'lastSignInAt', 'createdAt']),
@@ -109,6 +115,7 @@ export async function allBelong(db: Db, workspaceId: string, table: 'users' | 't
     .select('id')
     .where('workspaceId', '=', workspaceId)
     .where('id', 'in', ids)
+    .$if(table === 'users', (users) => users.where('standIn', '=', 0))
     .execute();
   return rows.length === new Set(ids).size;
 }

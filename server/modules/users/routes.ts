@@ -1,5 +1,6 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import { read, write } from '../../platform/http/routes';
+import { listInvitable } from './directory';
 import { listUsers, readUser } from './queries';
 import { listRoles, readRole, setRolePermissions } from './roles';
 import { editUser, inviteUser } from './service';
@@ -21,6 +22,7 @@ export const userRoutes = [
     answer: ({ db, actor, params }) => readUser(db, actor.workspaceId, params.id),
     current: ({ db, actor, params }) => readUser(db, actor.workspaceId, params.id),
   }),
+  read('GET /invitable-staff', ADMINS, ({ db, actor, query }) => listInvitable(db, actor.workspaceId, query)),
 
   read('GET /teams', ADMINS, async ({ db, actor }) => ({
     items: await listTeams(db, actor.workspaceId),

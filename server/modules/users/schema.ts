@@ -1,4 +1,5 @@
 import type { RoleName } from '@schooldesk/contract/permissions';
+import { type Generated, sql } from 'kysely';
 import { belongsTo, deletedWith, type Migrations, primary, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
 
@@ -15,6 +16,8 @@ declare module '../../platform/database/tables' {
       searchText: string;
       passwordHash: string | null;
       active: Flag;
+      /** Holds the tickets of an employee who has no account. See `standIns.ts`. */
+      standIn: Generated<Flag>;
       createdAt: string;
       lastSignInAt: string | null;
       lastSingleSignOnAt: string | null;
@@ -72,5 +75,19 @@ export const userMigrations: Migrations = {
       .addColumn('userId', text, deletedWith('users.id'))
       .addPrimaryKeyConstraint('teamMembersKey', ['userId', 'teamId'])
       .execute();
+  },
+  '0002_030_stand_ins': async ({ db }) => {
+    await db.schema
+      .alterTable('users')
+      .addColumn('standIn', 'smallint', (column) => column.notNull().defaultTo(0))
+      .execute();
+  },
+  '0002_031_facilities_role': async ({ db }) => {
+    const permissions = JSON.stringify([
+      ...['tickets.ask', 'requests.submit', 'knowledge.read', 'services.read', 'notifications.read'],
+      ...['tickets.work', 'assets.read', 'assets.edit', 'people.read', 'alerts.read', 'alerts.acknowledge'],
+    ]);
+    await sql`insert into roles ("workspaceId", name, permissions)
+      select id, 'facilities', ${sql.lit(permissions)} from workspaces`.execute(db);
   },
 };

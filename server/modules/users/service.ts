@@ -8,14 +8,15 @@ import { isEqual } from 'es-toolkit/predicate';
 import { requireRecentSignIn } from '../../platform/actor';
 import { type Change, emit } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
-import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { createPerson, updatePerson } from '../people';
+import { insertAccounts } from './accounts';
 import { loadActor } from './actors';
 import { isAdmin, isAdministrable, requireAdministrable } from './administrable';
 import { type Memberships, setMemberships } from './memberships';
 import { readUser, searchTextOf } from './queries';
+import { isCorrectedPupil } from './standIns';
 
 interface NewUser extends Memberships {
   id?: string;
@@ -30,11 +31,12 @@ export function findUserByEmail({ db, workspaceId }: Pick<Change, 'db' | 'worksp
   return db
     .selectFrom('users')
     .select(['id', 'name', 'active'])
-    .where((eb) => eb.and({ workspaceId, email }))
+    .where((eb) => eb.and({ workspaceId, email, standIn: 0 }))
     .executeTakeFirst();
 }
 
 async function requireUnusedEmail(change: Change, email: string): Promise<void> {
+  if (await isCorrectedPupil(change, email)) throw Problem.invalid('email', "This is a student's email.");
   const holder = await findUserByEmail(change, email);
   if (!holder) return;
   throw Problem.invalid(
@@ -51,22 +53,22 @@ async function touchIfWorker(change: Change, userId: string): Promise<void> {
 
 /** Takes the directory's staff record with the same email as the user's person, or makes one. */
 export async function createUser(change: Change, user: NewUser) {
-  const { id = newId(), name, email, passwordHash, schoolId, ...memberships } = user;
-  const { db, workspaceId, now } = change;
+  const { id: wantedId, name, email, passwordHash, schoolId, ...memberships } = user;
+  const { db, workspaceId } = change;
   await requireUnusedEmail(change, email);
   const listed = await db
     .selectFrom('people')
     .select('id')
     .where((eb) => eb.and({ workspaceId, email, kind: 'staff' }))
-    .where((eb) => eb.not(eb.exists(eb.selectFrom('users').select('id').whereRef('personId', '=', 'people.id'))))
+    .where((eb) =>
+      eb.not(
+        eb.exists(eb.selectFrom('users').select('id').whereRef('personId', '=', 'people.id').where('standIn', '=', 0)),
+      ),
+    )
     .executeTakeFirst();
   const personId = listed?.id ?? (await createPerson(change, { name, email, kind: 'staff' }));
   if (schoolId) await updatePerson(change, personId, { schoolId });
-  const searchText = searchTextOf({ name, email });
-  await db
-    .insertInto('users')
-    .values({ id, workspaceId, personId, name, email, searchText, passwordHash, active: 1, createdAt: now })
-    .execute();
+  const { id } = (await insertAccounts(change, [{ id: wantedId, personId, name, email, passwordHash }]))[0]!;
   await setMemberships(change, id, memberships);
   await emit(change, 'access.changed', { userId: id });
   change.touch('access');

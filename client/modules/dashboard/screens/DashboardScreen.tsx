@@ -5,6 +5,7 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { dashboardStrings } from '@/i18n/en/dashboard';
 import { useRefresh } from '@/sync';
+import { SetupChecklist } from '../components/SetupChecklist';
 import { WidgetFailure } from '../components/WidgetFailure';
 
 export function DashboardScreen() {
@@ -21,6 +22,7 @@ export function DashboardScreen() {
   const column = [styles.column, wide && styles.half];
   return (
     <Screen title={t('title')} onRefresh={() => refresh()}>
+      <SetupChecklist />
       {widgets.length === 0 && <EmptyState icon="grid-outline" title={t('empty.title')} message={t('empty.message')} />}
       <Widgets widgets={inRow} style={styles.tiles} slotStyle={tileStyle} />
       <View style={[styles.column, wide && styles.beside]}>

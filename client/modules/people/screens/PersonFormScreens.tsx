@@ -1,8 +1,8 @@
 import { personFieldsInput } from '@schooldesk/contract/people/inputs';
 import { visibleKinds } from '@schooldesk/contract/people/rules';
-import type { Person } from '@schooldesk/contract/people/schemas';
+import type { PersonDetail } from '@schooldesk/contract/people/schemas';
 import { useState } from 'react';
-import { Button, QueryState, Screen, Stack, toast } from '@/common/components';
+import { Button, confirm, QueryState, Screen, Stack, toast } from '@/common/components';
 import {
   FormError,
   SelectControl,
@@ -23,7 +23,7 @@ import { useCreatePerson, usePerson, useUpdatePerson } from '../services/api';
 const BLANK = { name: '', email: null, externalId: '', role: null, department: null, location: null, active: true };
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-export function PersonForm({ person }: { person?: Person }) {
+export function PersonForm({ person }: { person?: PersonDetail }) {
   const { t } = useTranslation(peopleStrings);
   const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
@@ -35,7 +35,12 @@ export function PersonForm({ person }: { person?: Person }) {
   const create = useCreatePerson();
   const patch = useUpdatePerson();
 
+  const mayCorrect = opened?.kind === 'staff' && kinds.includes('student') && !opened.account;
+
   const submit = submitWith(form, async (body) => {
+    const question = { title: t('correct.title', { name: body.name }), message: t('correct.message') };
+    const isCorrection = opened && body.kind !== opened.kind;
+    if (isCorrection && !(await confirm({ ...question, confirmLabel: t('correct.action'), danger: true }))) return;
     const { id } = await save(body, { id: opened?.id, create, patch });
     allowLeaving();
     toast.success(t('saved'));
@@ -52,11 +57,12 @@ export function PersonForm({ person }: { person?: Person }) {
       <FormError control={control} />
       <Stack gap="xs">
         <TextControl control={control} name="name" label={t('name')} autoCapitalize="words" />
-        {!opened && (
+        {(!opened || mayCorrect) && (
           <SelectControl
             control={control}
             name="kind"
             label={t('kind')}
+            hint={opened && t('correct.hint')}
             options={kinds.map((value) => ({ value, label: t(`kinds.${value}`) }))}
           />
         )}

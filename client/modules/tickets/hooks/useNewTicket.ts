@@ -8,11 +8,12 @@ import { useAsset } from '@/modules/assets/hooks/useAsset';
 import { usePerson } from '@/modules/people/services/api';
 import { useQueueNames, useWorkedQueues } from '@/modules/queues/services/api';
 import { useDraft } from '@/sync';
-import { useRequestersByEmail, useTicketRecord } from '../services/api';
+import { useTicketRecord } from '../services/api';
 
 export type NewTicketParams = { assetId?: string; personId?: string; followUpOf?: string; queueId?: string };
 
-export type PickedRequester = Pick<Requester, 'id' | 'name'> & { location?: string | null };
+/** Without an `id`, the staff record stands for them. */
+export type PickedRequester = Pick<Requester, 'id' | 'name'> & Partial<Pick<Requester, 'personId' | 'location'>>;
 
 /**
  * The fields that the user has edited. The others default from the record that the form was opened from, which may load
@@ -33,19 +34,19 @@ const UNTOUCHED: Typed = {};
 
 const orElse = <Value>(typed: Value | undefined, prefilled: Value) => (typed === undefined ? prefilled : typed);
 
-function useOrigin({ assetId, personId, followUpOf }: NewTicketParams, works: boolean) {
+function useOrigin({ assetId, personId, followUpOf }: NewTicketParams) {
   const earlier = useTicketRecord(followUpOf).data;
   const linkedId = assetId ?? earlier?.assetId;
   const summary = useAsset(linkedId).summary;
   const person = usePerson(personId).data;
-  const accounts = useRequestersByEmail(person?.email, works && person?.kind === 'staff').data?.items;
+  const employee = person?.kind === 'staff' && person.active ? { id: null, personId, name: person.name } : null;
   const earlierRequester = earlier?.requesterId ? { id: earlier.requesterId, name: earlier.requesterName ?? '' } : null;
   return {
     earlier,
     person,
     linkedId,
     asset: summary ? { id: summary.id, tag: summary.tag, name: summary.name, location: summary.location } : null,
-    requester: accounts?.find((account) => account.personId === personId) ?? earlierRequester,
+    requester: employee ?? earlierRequester,
   };
 }
 
@@ -56,7 +57,7 @@ export function useNewTicket(params: NewTicketParams) {
   const works = useAllows(WORKS_TICKETS);
   const draft = useDraft(`newTicket:${params.followUpOf ?? params.assetId ?? params.personId ?? ''}`, UNTOUCHED);
   const typed = draft.value;
-  const origin = useOrigin(params, works);
+  const origin = useOrigin(params);
   const { earlier, person } = origin;
   const queues = useQueueNames().data?.items ?? [];
   const workedQueues = useWorkedQueues().data?.items;
@@ -73,7 +74,12 @@ export function useNewTicket(params: NewTicketParams) {
   const requester: PickedRequester | null = works ? orElse(typed.requester, origin.requester) : null;
   /** Only those who work a queue may open a ticket there in someone else's name. */
   const requesterError =
-    requester && requester.id !== user.id && queue && workedQueues && !worksQueue
+    requester &&
+    requester.id !== user.id &&
+    requester.personId !== user.personId &&
+    queue &&
+    workedQueues &&
+    !worksQueue
       ? t('create.requesterElsewhere', { queue: queue.name })
       : undefined;
   const followUpSubject = earlier && t('create.followUpSubject', { subject: earlier.subject });
@@ -87,6 +93,7 @@ export function useNewTicket(params: NewTicketParams) {
     priority: typed.priority ?? 'normal',
     assetId: typed.asset === undefined ? origin.linkedId : (typed.asset?.id ?? null),
     requesterId: typed.requester === null ? null : requester?.id,
+    requesterPersonId: requester?.id ? undefined : requester?.personId,
     personId: params.personId,
     location: typed.location ?? asset?.location ?? earlier?.location ?? requester?.location ?? person?.location ?? '',
     followUpOfId: params.followUpOf,

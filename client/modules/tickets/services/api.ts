@@ -48,15 +48,9 @@ export function useTicketCounts() {
 
 export const useRequesterSearch = (typed: string | undefined) =>
   useApiQuery('GET /requesters', {
-    query: { q: typed?.slice(0, TICKET_LIMITS.search) },
+    query: { q: typed?.slice(0, TICKET_LIMITS.search), directory: 'true' },
     enabled: typed !== undefined,
     keepPrevious: true,
-  });
-
-export const useRequestersByEmail = (email: string | null | undefined, enabled: boolean) =>
-  useApiQuery('GET /requesters', {
-    query: { q: email ?? '' },
-    enabled: enabled && Boolean(email),
   });
 
 export const useLocationSearch = (typed: string | undefined) =>

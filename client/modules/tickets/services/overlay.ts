@@ -162,7 +162,7 @@ export function withoutThread(ticket: Ticket): TicketDetail {
 /** A ticket that exists only in the outbox. Its item's `shown` may name its queue, requester, asset and person. */
 export function unsentTicket(create: ItemOf<'POST /tickets'>, author: Author, canWork: boolean): TicketDetail {
   const { body, shown = {}, lane, createdAt } = create;
-  const requesterId = body.requesterId ?? author.id;
+  const requesterId = body.requesterId ?? (body.requesterPersonId ? null : author.id);
   const ticket = withoutThread({
     id: lane,
     number: 0,

@@ -2,6 +2,7 @@ import type { ManagedUser } from '@schooldesk/contract/users/schemas';
 import { useState } from 'react';
 import {
   Avatar,
+  Button,
   ChipRow,
   EmptyState,
   FilterChip,
@@ -82,6 +83,13 @@ function UserList({ selectedId, onOpen }: { selectedId?: string; onOpen: (id: st
               onClear={() => show({ status: undefined })}
             />
           </ChipRow>
+          <Button
+            compact
+            variant="tinted"
+            icon="people-outline"
+            label={t('many.title')}
+            onPress={() => navigation.navigate('InviteStaff')}
+          />
         </>
       }
     >

@@ -9,11 +9,15 @@ export const useLockout = (id: string) => useApiQuery('GET /users/:id/lockout', 
 export const useUsers = (query: Sent<'GET /users', 'query'>) =>
   useApiPages('GET /users', { query, keepPrevious: true });
 
+export const useInvitableStaff = (query: Sent<'GET /invitable-staff', 'query'>) =>
+  useApiQuery('GET /invitable-staff', { query, keepPrevious: true });
+
 export const useTeams = () => useApiQuery('GET /teams');
 
 export const useRoles = () => useApiQuery('GET /roles');
 
 export const useInviteUser = mutationHook('POST /users');
+export const useInviteStaff = mutationHook('POST /invitations');
 export const useUpdateUser = mutationHook('PATCH /users/:id');
 export const useCreatePasswordLink = mutationHook('POST /users/:id/links');
 export const useRemoveUserAuthenticator = mutationHook('DELETE /users/:id/authenticator');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Avatar, Select } from '@/common/components';
 import { errorMessage } from '@/common/errors';
+import { joinWithDots } from '@/common/text';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import type { PickedRequester } from '../../hooks/useNewTicket';
@@ -12,25 +13,32 @@ type RequesterSelectProps = {
   onChange: (requester: PickedRequester | null) => void;
 };
 
+const keyOf = ({ id, personId }: PickedRequester) => id ?? personId ?? '';
+
 export function RequesterSelect({ value, error, onChange }: RequesterSelectProps) {
   const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string>();
   const { data, error: failure, isLoading, isPlaceholderData } = useRequesterSearch(typed);
   const found = data?.items ?? [];
   const pick = (chosen: string) =>
-    found.filter(({ id }) => id === chosen).forEach(({ id, name, location }) => onChange({ id, name, location }));
+    found
+      .filter((requester) => keyOf(requester) === chosen)
+      .forEach(({ id, personId, name, location }) => onChange({ id, personId, name, location }));
   return (
     <Select
       optional
       label={t('create.requester')}
       placeholder={t('create.requesterDefault')}
-      options={found.map(({ id, name, email }) => ({
-        value: id,
-        label: name,
-        description: email,
-        leading: <Avatar name={name} size={28} />,
+      options={found.map((requester) => ({
+        value: keyOf(requester),
+        label: requester.name,
+        description: joinWithDots(
+          requester.email ?? joinWithDots(requester.role, requester.location),
+          requester.id ? undefined : t('create.noAccount'),
+        ),
+        leading: <Avatar name={requester.name} size={28} />,
       }))}
-      value={value?.id}
+      value={value && keyOf(value)}
       error={error}
       valueLabel={value?.name}
       loading={isLoading || isPlaceholderData}
