@@ -1,6 +1,6 @@
 import type { Absence } from '@schooldesk/contract/away/schemas';
 import type { Db } from '../../platform/database/tables';
-import { todayIn } from '../workspaces';
+import { todayOf } from '../workspaces';
 
 /** Those who are away today. A cover who has been deactivated counts as none. */
 export async function listAbsences(db: Db, workspaceId: string): Promise<Absence[]> {
@@ -10,7 +10,7 @@ export async function listAbsences(db: Db, workspaceId: string): Promise<Absence
     .leftJoin('users as cover', (join) => join.onRef('cover.id', '=', 'absences.coverId').on('cover.active', '=', 1))
     .select(['userId', 'until', 'cover.id as coverId', 'cover.name as coverName'])
     .where('users.workspaceId', '=', workspaceId)
-    .where('until', '>=', await todayIn(db, workspaceId))
+    .where('until', '>=', await todayOf(db, workspaceId))
     .orderBy('userId')
     .execute();
 }

@@ -6,7 +6,7 @@ import { found, Problem } from '../../platform/problem';
 import { toHoldersOf, toUser } from '../../platform/updates';
 import { audit } from '../audit';
 import { loadActor } from '../users';
-import { todayIn } from '../workspaces';
+import { todayOf } from '../workspaces';
 
 declare module '../../platform/change' {
   interface Events {
@@ -31,7 +31,7 @@ const touchAbsence = (change: Change, userId: string) =>
 
 export async function setAway(change: UserChange, userId: string, { until, coverId = null, handOver }: AbsenceInput) {
   const user = await absentee(change, userId);
-  if (until < (await todayIn(change.db, change.workspaceId)))
+  if (until < (await todayOf(change.db, change.workspaceId)))
     throw Problem.invalid('until', 'Choose today or a later day.');
   const cover = coverId && coverId !== userId ? await findColleague(change, coverId) : undefined;
   if (coverId && !cover) throw Problem.invalid('coverId', 'Choose someone else, with an active account.');

@@ -1,4 +1,4 @@
 export { findWorkspace, hasWorkspaces, parseModules } from './queries';
 export { createWorkspace, updateWorkspace } from './service';
 export { announceRestore } from './restored';
-export { todayIn } from './calendar';
+export { todayOf } from './calendar';

@@ -1,7 +1,6 @@
 import { type Absence, absenceInput } from '@schooldesk/contract/away/schemas';
 import { compact } from 'es-toolkit';
 import { Button } from '@/common/components';
-import { toCalendarDate } from '@/common/dates';
 import {
   DateControl,
   FormSheet,
@@ -20,10 +19,10 @@ type AwaySheetProps = { userId: string; absence?: Absence; onClose: () => void }
 
 export function AwaySheet({ userId, absence, onClose }: AwaySheetProps) {
   const { t } = useTranslation(awayStrings);
-  const { awayMark } = useAway();
+  const { awayMark, today } = useAway();
   const covers = useCovers(userId);
   const form = useSchemaForm(absenceInput, {
-    until: absence?.until ?? toCalendarDate(),
+    until: absence?.until ?? today,
     coverId: absence?.coverId ?? null,
     handOver: false,
   });
