@@ -15,6 +15,7 @@ import { type Actor, can } from './actor';
 import { precompiled } from './database/precompiled';
 import type { Db } from './database/tables';
 import { newId } from './ids';
+import { isHiddenFrom, type Secrecy } from './secrecy';
 
 const EVERYONE: Access = {};
 
@@ -65,10 +66,9 @@ export const toQueueWorkers = (id: string): Group => `queue:${id}`;
 export const toTeamApprovers = (id: string): Group => `team:${id}`;
 export const toHoldersOf = (permission: Permission): Group => `can:${permission}`;
 
-export interface Audience {
+export interface Audience extends Partial<Secrecy> {
   /** Without this, all who may hear of the topic. */
   to?: Group[];
-  hiddenFromPersonId?: string | null;
 }
 
 export interface Touch extends Audience {
@@ -85,8 +85,8 @@ export function hearingOf(actor: Actor): (touch: Touch) => boolean {
     ...(can(actor, 'tickets.work') ? actor.queueIds.map(toQueueWorkers) : []),
     ...(can(actor, 'requests.decide') ? actor.teamIds.map(toTeamApprovers) : []),
   ]);
-  return ({ topic, to, hiddenFromPersonId }) =>
-    hiddenFromPersonId !== actor.personId &&
+  return ({ topic, to, ...secrecy }) =>
+    !isHiddenFrom(secrecy, actor.personId) &&
     (!to || to.some((group) => groups.has(group))) &&
     allows(actor, TOPICS[topic][0]);
 }

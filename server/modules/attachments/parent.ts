@@ -1,12 +1,12 @@
 import type { AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
 import type { Access } from '@schooldesk/contract/permissions';
 import type { Change, Reading, UserChange } from '../../platform/change';
+import { type Secrecy } from '../../platform/secrecy';
 
 /** A record that holds files, as one user sees it. */
-export interface Parent {
+export interface Parent extends Partial<Secrecy> {
   /** Names it in the audit log, such as "ticket #1286". */
   label: string;
-  hiddenFromPersonId?: string | null;
   /** The user sees its internal files, and a file that they add without a message is internal. */
   seesInternal: boolean;
   /** The user may remove other people's files. */

@@ -5,6 +5,7 @@ import type { UserChange } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
+import { secrecyOf } from '../../platform/secrecy';
 import { audit } from '../audit';
 import { eraseLater } from './erasing';
 import { claimLoose } from './looseFiles';
@@ -84,7 +85,7 @@ export async function removeAttachment(change: UserChange, rules: FileRules, id:
     action: 'attachment.removed',
     recordId: attachment.parentId,
     summary: `Removed a file that ${attachment.uploadedByName} added to ${parent.label}`,
-    hiddenFromPersonId: parent.hiddenFromPersonId,
+    ...secrecyOf(parent),
   });
   parent.touch(change, attachment);
 }

@@ -1,15 +1,16 @@
+import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
+import { type Secrecy } from '../../platform/secrecy';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    auditEntries: {
+    auditEntries: Secrecy & {
       id: string;
       workspaceId: string;
       actorId: string | null;
       action: string;
       recordId: string | null;
       summary: string;
-      hiddenFromPersonId: string | null;
       at: string;
     };
   }
@@ -31,5 +32,10 @@ export const auditMigrations: Migrations = {
     await db.schema.createIndex('auditEntriesByTime').on('auditEntries').columns(['workspaceId', 'at', 'id']).execute();
     await db.schema.createIndex('auditEntriesByActor').on('auditEntries').column('actorId').execute();
     await db.schema.createIndex('auditEntriesByRecord').on('auditEntries').column('recordId').execute();
+  },
+  '0002_050_audit_secrecy': async ({ db, text }) => {
+    await db.schema.alterTable('auditEntries').addColumn('alsoHiddenFrom', text).execute();
+    await sql`create index "auditEntriesHiddenFromSeveral" on "auditEntries" ("alsoHiddenFrom", id)
+      where "alsoHiddenFrom" is not null`.execute(db);
   },
 };

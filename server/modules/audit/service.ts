@@ -1,7 +1,8 @@
 import type { Change } from '../../platform/change';
 import { newId } from '../../platform/ids';
+import { type Secrecy, secrecyOf } from '../../platform/secrecy';
 
-export interface AuditEntry {
+export interface AuditEntry extends Partial<Secrecy> {
   /** The kind of record and what happened to it, such as `user.deactivated`. */
   action: `${string}.${string}`;
   recordId?: string;
@@ -9,8 +10,6 @@ export interface AuditEntry {
   summary: string;
   /** For when the user is known but not yet signed in. */
   actorId?: string;
-  /** An employee who must not learn of the record, even as an admin. */
-  hiddenFromPersonId?: string | null;
 }
 
 export async function audit({ db, workspaceId, actor, now }: Change, ...entries: AuditEntry[]): Promise<void> {
@@ -25,12 +24,12 @@ type EntryFilter = { since: string } & ({ recordIds: string[] } | Required<Pick<
 /** Hides earlier entries from an employee whom they turn out to concern. */
 export async function hideAuditEntries(
   { db, workspaceId }: Change,
-  hiddenFromPersonId: string | null,
+  secrecy: Secrecy,
   { since, ...which }: EntryFilter,
 ): Promise<void> {
   await db
     .updateTable('auditEntries')
-    .set({ hiddenFromPersonId })
+    .set(secrecyOf(secrecy))
     .where('workspaceId', '=', workspaceId)
     .where('at', '>=', since)
     .where((eb) => ('recordIds' in which ? eb('recordId', 'in', which.recordIds) : eb.and(which)))

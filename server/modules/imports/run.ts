@@ -6,9 +6,11 @@ import { type Change, transact } from '../../platform/change';
 import type { OnSaved } from '../../platform/database/upsertRows';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
+import { queueTask } from '../../platform/tasks/queue';
 import { saveAssets } from '../assets';
 import { audit } from '../audit';
 import { savePeople } from '../people';
+import { reviewImportedLinks } from '../requests';
 import { followRenames, followStandIns } from '../tickets';
 import { assetLayout } from './assetColumns';
 import { assetImporter } from './assetImporter';
@@ -91,6 +93,7 @@ async function importRows<Row extends { id: string }>(
         changes.map(({ id }) => id),
       );
       await followStandIns(change);
+      if (subject === 'people') await queueTask(change, reviewImportedLinks, {});
     }
     const summary = `Imported ${subject}: ${counts.added} added, ${counts.changed} changed`;
     await audit(change, { action: `${subject}.imported`, summary, actorId });

@@ -1,11 +1,13 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
+import { compact, uniq } from 'es-toolkit';
 import type { Change, UserChange } from '../../platform/change';
+import { hidingAlso, isHiddenFrom, type Secrecy } from '../../platform/secrecy';
 import { hideAuditEntries } from '../audit';
 import { linkedAccount, selectAccounts } from '../people';
 import { tieTicketToPerson } from '../tickets';
 import { subjectOf, whomToKeepFrom } from './employee';
 import { saveRequest } from './history';
-import { likeliestAccount } from './likeness';
+import { accountsAlike } from './likeness';
 import { parseRequest, type StoredRequest } from './policy';
 import type { RequestRow } from './schema';
 import { recallRequest, touchRequest } from './updates';
@@ -16,16 +18,16 @@ const STAFF_TYPES = REQUEST_TYPES.filter((type) => REQUEST_DEFINITIONS[type].abo
  * Hides the requester's recent staff searches from the employee concerned. An admin who saw searches in the audit log,
  * and no request after them, could guess that the request is about them.
  */
-export async function hideSearches(change: UserChange, { id, hiddenFromPersonId }: StoredRequest): Promise<void> {
+export async function hideSearches(change: UserChange, request: StoredRequest): Promise<void> {
   const { db, actor } = change;
   const { previous } = await db
     .selectFrom('requests')
     .select((eb) => eb.fn.max<string | null>('createdAt').as('previous'))
     .where('requesterId', '=', actor.id)
     .where('type', 'in', STAFF_TYPES)
-    .where('id', '!=', id)
+    .where('id', '!=', request.id)
     .executeTakeFirstOrThrow();
-  await hideAuditEntries(change, hiddenFromPersonId, {
+  await hideAuditEntries(change, request, {
     since: previous ?? '',
     actorId: actor.id,
     action: 'staffPicker.searched',
@@ -36,18 +38,18 @@ export async function hideSearches(change: UserChange, { id, hiddenFromPersonId 
 export async function tieToPerson(
   change: Change,
   { id, linkedTicketId, createdAt }: StoredRequest,
-  tie: Pick<RequestRow, 'personId' | 'hiddenFromPersonId'>,
+  tie: Pick<RequestRow, 'personId' | keyof Secrecy>,
 ): Promise<void> {
   await recallRequest(change, id);
   await saveRequest(change, id, tie);
   const ticketIds = linkedTicketId ? await tieTicketToPerson(change, linkedTicketId, tie) : [];
-  await hideAuditEntries(change, tie.hiddenFromPersonId, { since: createdAt, recordIds: [id, ...ticketIds] });
+  await hideAuditEntries(change, tie, { since: createdAt, recordIds: [id, ...ticketIds] });
 }
 
 async function review(change: Change, request: StoredRequest): Promise<void> {
-  const hiddenFromPersonId = await whomToKeepFrom(change.db, request);
-  if (hiddenFromPersonId === request.hiddenFromPersonId) touchRequest(change, request.id);
-  else await tieToPerson(change, request, { personId: request.personId, hiddenFromPersonId });
+  const keptFrom = await whomToKeepFrom(change.db, request);
+  if (keptFrom.every((personId) => isHiddenFrom(request, personId))) touchRequest(change, request.id);
+  else await tieToPerson(change, request, { personId: request.personId, ...hidingAlso(request, keptFrom) });
 }
 
 const selectChanges = ({ db, workspaceId }: Change) =>
@@ -58,6 +60,17 @@ const selectChanges = ({ db, workspaceId }: Change) =>
     .select(['people.email', 'people.joinedToId'])
     .where('requests.workspaceId', '=', workspaceId)
     .where('type', 'in', STAFF_TYPES);
+
+/** The records that some change is about, and that have the email of another record's account. */
+export async function listLinkedByEmail(change: Change): Promise<string[]> {
+  const records = await selectChanges(change)
+    .innerJoin('users', (join) =>
+      join.onRef('users.workspaceId', '=', 'people.workspaceId').onRef('users.email', '=', 'people.email'),
+    )
+    .whereRef('users.personId', '!=', 'people.id')
+    .execute();
+  return uniq(compact(records.map(({ personId }) => personId)));
+}
 
 /** After a record's links change. */
 export async function reviewChangesAbout(change: Change, personId: string): Promise<void> {
@@ -74,7 +87,7 @@ export async function reviewChangesNear(change: Change, userIds: string[]): Prom
     .where((eb) => eb('personId', 'is', null).or('personId', 'not in', settled))
     .execute();
   for (const request of rows.map(parseRequest)) {
-    if (linkedAccount(request, accounts) ?? likeliestAccount(subjectOf(request), accounts))
+    if (linkedAccount(request, accounts) ?? accountsAlike(subjectOf(request), accounts)[0])
       await review(change, request);
   }
 }

@@ -5,6 +5,7 @@ import { groupBy, uniqBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
+import { notHiddenFrom } from '../../platform/secrecy';
 import { usersWith } from '../users';
 
 // A request waits for the first group that has someone impartial: its type's team, then the admins. Failing that, an
@@ -47,9 +48,9 @@ export const typesOfTeams = (approvers: Approvers, user: Approver) =>
 
 const isRequester = ({ id }: Approver) => sql<SqlBool>`requests."requesterId" = ${id}`;
 const isImpartial = ({ id, personId }: Approver) => sql<SqlBool>`(requests."requesterId" != ${id}
-  and coalesce(requests."personId", '') != ${personId} and coalesce(requests."hiddenFromPersonId", '') != ${personId})`;
+  and coalesce(requests."personId", '') != ${personId} and ${notHiddenFrom('requests', personId)})`;
 
-/** A request names at most this many users, so a larger group always has someone impartial. */
+/** A request names at most this many users, so in a larger group only further namesakes could fail to be impartial. */
 const MOST_INVOLVED = 3;
 
 function anyone(group: Approver[] = [], condition = isImpartial) {

@@ -3,6 +3,7 @@ import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
+import { isHiddenFrom } from '../../platform/secrecy';
 import { listAttachments } from '../attachments';
 import { listComments } from './comments';
 import { approvingTeamId, loadApprovers } from './deciders';
@@ -64,7 +65,7 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
     ...toRequest(row),
     ...rights,
     approvingTeamName: row.teamName,
-    confidential: account?.active === 1 && account.personId === request.hiddenFromPersonId,
+    confidential: account?.active === 1 && isHiddenFrom(request, account.personId),
     account: account ? { ...account, active: account.active === 1 } : null,
     noAccount: request.noAccount === 1,
     timeline: await listEvents(db, id),

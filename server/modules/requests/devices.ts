@@ -62,7 +62,7 @@ export async function checkIn(change: UserChange, requestId: string, assetId: st
   if (!device) throw Problem.conflict('not_held', 'This person does not hold that device.');
   if (device.collected) return;
   await returnAsset(change, assetId);
-  await hideAuditEntries(change, request.hiddenFromPersonId, { since: change.now, recordIds: [assetId] });
+  await hideAuditEntries(change, request, { since: change.now, recordIds: [assetId] });
   await noteMove(change, requestId, assetId);
 }
 

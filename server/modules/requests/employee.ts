@@ -1,7 +1,8 @@
 import { isAboutStaff } from '@schooldesk/contract/requests/answers';
+import { compact } from 'es-toolkit';
 import type { Db } from '../../platform/database/tables';
-import { type Account, findLinkedAccount, selectAccounts } from '../people';
-import { LIKENESS, likeliestAccount } from './likeness';
+import { findLinkedAccount, selectAccounts } from '../people';
+import { accountsAlike, LIKENESS } from './likeness';
 import type { StoredRequest } from './policy';
 
 /** The one account that a request may act on, or promise to be hidden from. */
@@ -10,24 +11,21 @@ export const findEmployeeAccount = async (db: Db, request: StoredRequest) =>
 
 export const subjectOf = ({ person, formData }: StoredRequest) => person ?? { name: formData.newPersonName ?? '' };
 
-function guessAccount(request: StoredRequest, accounts: Account[]): Account | undefined {
-  const { person, noAccount, requesterId, createdAt } = request;
-  const others = accounts.filter(({ id }) => id !== requesterId);
-  if (person) return likeliestAccount(person, others, noAccount ? LIKENESS.same : LIKENESS.near);
-  // A hire's account is usually still to come, so a weak guess must not take its place.
-  const possible = others.filter((account) => !noAccount || account.createdAt >= createdAt);
-  return likeliestAccount(subjectOf(request), possible, LIKENESS.same);
-}
-
 /**
- * The person who must not see a request. A link decides. Without one a likeness of names stands in, but never
- * uncovers the request to an active account. Whoever submitted it always sees it.
+ * The people who must not see a request: its employee and, unless their record has an active account of its own,
+ * everyone whose name is alike. Whoever submitted it always sees it.
  */
-export async function whomToKeepFrom(db: Db, request: StoredRequest): Promise<string | null> {
-  const { workspaceId, personId, hiddenFromPersonId, requesterId } = request;
-  const linked = await findEmployeeAccount(db, request);
-  if (linked?.active) return linked.id === requesterId ? hiddenFromPersonId : linked.personId;
-  const accounts = await selectAccounts(db, workspaceId).where('users.active', '=', 1).execute();
-  if (accounts.some((account) => account.personId === hiddenFromPersonId)) return hiddenFromPersonId;
-  return guessAccount(request, accounts)?.personId ?? hiddenFromPersonId ?? personId;
+export async function whomToKeepFrom(db: Db, request: StoredRequest): Promise<string[]> {
+  if (!isAboutStaff(request)) return [];
+  const { workspaceId, person, personId, noAccount, requesterId } = request;
+  const linked = await findLinkedAccount(db, request);
+  if (linked?.id === requesterId) return [];
+  if (linked?.active && linked.personId === personId) return [personId];
+  const others = await selectAccounts(db, workspaceId)
+    .where('users.active', '=', 1)
+    .where('users.id', '!=', requesterId)
+    .execute();
+  const isUnanswered = person && !noAccount && !linked?.active;
+  const alike = accountsAlike(subjectOf(request), others, isUnanswered ? LIKENESS.near : LIKENESS.same);
+  return compact([linked?.personId, ...alike.map((account) => account.personId), personId]);
 }

@@ -1,6 +1,7 @@
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { noop } from 'es-toolkit';
 import { can } from '../../platform/actor';
+import { secrecyOf } from '../../platform/secrecy';
 import { addComment } from './comments';
 import { findVisibleRequest } from './policy';
 import type { FileRule } from '../attachments';
@@ -15,7 +16,7 @@ export const requestFileRule: FileRule = {
     if (!request) return undefined;
     return {
       label: 'a request',
-      hiddenFromPersonId: request.hiddenFromPersonId,
+      ...secrecyOf(request),
       seesInternal: false,
       moderates: can(actor, 'requests.oversee'),
       touch: (change) => touchRequest(change, id),

@@ -3,18 +3,19 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { byDesk, type Change } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
+import { isHiddenFrom } from '../../platform/secrecy';
 import { delegateTicket, dropUnfitAssignee, revokeDelegationsExcept, type TicketRow, workersOf } from '../tickets';
 import { loadActor, usersWith } from '../users';
 import { allApprovers } from './deciders';
 
-/** Nobody else can work the queue, or the employee concerned is its only member. */
+/** Nobody else can work the queue, or the ticket is hidden from all its members. */
 async function isLeftWithNobody(change: Change, ticket: TicketRow): Promise<boolean> {
   const members = await usersWith(change.db, change.workspaceId, 'tickets.work')
     .innerJoin('queueMembers', 'queueMembers.userId', 'users.id')
     .select('users.personId')
     .where('queueMembers.queueId', '=', ticket.queueId)
     .execute();
-  if (members.length === 1 && members[0]?.personId === ticket.hiddenFromPersonId) return true;
+  if (members.length > 0 && members.every(({ personId }) => isHiddenFrom(ticket, personId))) return true;
   return (await workersOf(change, ticket)).length === 0;
 }
 
@@ -34,7 +35,7 @@ async function findFitApprover({ db, workspaceId }: Change, ticket: TicketRow): 
     .where('approverId', 'in', allApprovers(db, workspaceId))
     .executeTakeFirst();
   const approver = request?.approverId ? await loadActor(db, request.approverId) : undefined;
-  const fits = approver && allows(approver, USES_TICKETS) && approver.personId !== ticket.hiddenFromPersonId;
+  const fits = approver && allows(approver, USES_TICKETS) && !isHiddenFrom(ticket, approver.personId);
   return fits ? approver.id : undefined;
 }
 

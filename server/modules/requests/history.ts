@@ -4,12 +4,13 @@ import type { RequestEvent } from '@schooldesk/contract/requests/schemas';
 import type { Change } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
+import { type Secrecy, secrecyOf } from '../../platform/secrecy';
 import { audit } from '../audit';
 import type { RequestRow } from './schema';
 import { nextThreadTime } from './threadOrder';
 import { touchRequest } from './updates';
 
-type RequestSummary = Pick<RequestRow, 'id' | 'type' | 'status' | 'hiddenFromPersonId'>;
+type RequestSummary = Pick<RequestRow, 'id' | 'type' | 'status' | keyof Secrecy>;
 
 /** All that the audit log says about which request it is. */
 export const requestLabel = ({ type }: Pick<RequestRow, 'type'>) => `${REQUEST_DEFINITIONS[type].label} request`;
@@ -42,7 +43,7 @@ export async function addEvent(
     action: `request.${kind}`,
     recordId: request.id,
     summary: `${requestLabel(request)} ${AUDITED[kind]}`,
-    hiddenFromPersonId: request.hiddenFromPersonId,
+    ...secrecyOf(request),
   });
 }
 

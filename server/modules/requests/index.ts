@@ -1,6 +1,7 @@
 export { addComment, listComments } from './comments';
 export { cancelRequest, decideRequest } from './decide';
 export { requestFileRule } from './files';
+export { reviewImportedLinks } from './linkReview';
 export { countAwaiting } from './list';
 export { findVisibleRequest, overseenTypes, visibleRequests } from './policy';
 export { submitRequest } from './submit';

@@ -1,5 +1,5 @@
 import { foldedWords } from '@schooldesk/contract/text';
-import { maxBy, without } from 'es-toolkit';
+import { orderBy, without } from 'es-toolkit';
 import type { Account } from '../people';
 
 // A likeness of names suggests an account, hides a request or refuses an ID. Nothing is done to an account for it.
@@ -17,14 +17,12 @@ export function likenessOf(name: string, otherName: string): number {
   return isNear ? LIKENESS.near : LIKENESS.none;
 }
 
-/** The first of the accounts whose name is most alike. One with another ID is known to be someone else's. */
-export function likeliestAccount(
-  { name, externalId }: { name: string; externalId?: string },
-  accounts: Account[],
-  atLeast = LIKENESS.near,
-): Account | undefined {
+type Subject = { name: string; externalId?: string };
+
+/** The accounts with a like name, the most alike first. One with another ID is known to be someone else's. */
+export function accountsAlike({ name, externalId }: Subject, accounts: Account[], atLeast = LIKENESS.near): Account[] {
   const isOther = (account: Account) =>
     externalId && account.externalId && externalId.toLowerCase() !== account.externalId.toLowerCase();
   const alike = accounts.filter((account) => !isOther(account) && likenessOf(name, account.name) >= atLeast);
-  return maxBy(alike, (account) => likenessOf(name, account.name));
+  return orderBy(alike, [(account) => likenessOf(name, account.name)], ['desc']);
 }

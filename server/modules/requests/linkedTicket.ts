@@ -2,6 +2,7 @@ import { ONLY_KIND, ticketTextOf } from '@schooldesk/contract/requests/answers';
 import { type Change, emit, type Events } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
+import { secrecyOf } from '../../platform/secrecy';
 import { endOfSchoolDay, insertTicket } from '../tickets';
 import { handOverIfUnstaffed } from './handOver';
 import { addEvent, moveRequest, saveRequest } from './history';
@@ -11,7 +12,7 @@ import { readWorkflow } from './workflows';
 
 /** Part of the approval's transaction. The steps are copied, so that an admin's later edits leave them alone. */
 export async function openLinkedTicket(change: Change, request: StoredRequest): Promise<void> {
-  const { id: requestId, formData, requesterId, personId, hiddenFromPersonId } = request;
+  const { id: requestId, formData, requesterId, personId } = request;
   const workflow = await readWorkflow(change, request.type);
   const ticket = await insertTicket(change, {
     ...ticketTextOf(request),
@@ -23,7 +24,7 @@ export async function openLinkedTicket(change: Change, request: StoredRequest): 
     requestId,
     requesterId,
     personId,
-    hiddenFromPersonId,
+    ...secrecyOf(request),
   });
   await saveRequest(change, requestId, { linkedTicketId: ticket.id });
   const labels = workflow.steps[formData.changeKind ?? ONLY_KIND] ?? [];

@@ -1,8 +1,9 @@
 import type { ServerModule } from '../../platform/module';
-import { reviewChangesAbout, reviewChangesNear } from './confidentiality';
+import { reviewChangesNear } from './confidentiality';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
 import { saveRequest } from './history';
 import { followTicket } from './linkedTicket';
+import { reviewImportedLinks, reviewLinks } from './linkReview';
 import { askDeciders } from './asking';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
@@ -11,6 +12,7 @@ import { followTicketEdit } from './updates';
 export const requestsModule: ServerModule = {
   migrations: requestMigrations,
   routes: requestRoutes,
+  tasks: [reviewImportedLinks],
   listeners: {
     'ticket.statusChanged': followTicket,
     async 'ticket.edited'(change, edit) {
@@ -21,11 +23,7 @@ export const requestsModule: ServerModule = {
     },
     'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
-    async 'person.linksChanged'(change, { personId }) {
-      await reviewChangesAbout(change, personId);
-      await askDeciders(change);
-      await reviewHandOvers(change);
-    },
+    'person.linksChanged': (change, { personId }) => reviewLinks(change, [personId]),
     'users.added': (change, { userIds }) => reviewChangesNear(change, userIds),
     async 'access.changed'(change, { userId }) {
       if (userId) await reviewChangesNear(change, [userId]);

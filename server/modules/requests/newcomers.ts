@@ -1,6 +1,8 @@
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import type { RecordChangeInput } from '@schooldesk/contract/requests/inputs';
+import { without } from 'es-toolkit';
 import type { Change, UserChange } from '../../platform/change';
+import { hidingAlso } from '../../platform/secrecy';
 import { createPerson, listPeopleWith, selectPeople, updatePerson } from '../people';
 import { tieToPerson } from './confidentiality';
 import { findEmployeeAccount, whomToKeepFrom } from './employee';
@@ -34,10 +36,7 @@ export async function recordNewcomer(change: UserChange, request: StoredRequest,
   };
   if (known) await updatePerson(change, known.id, facts);
   const personId = known?.id ?? (await createPerson(change, { name, kind, ...facts }));
-  const keptFrom = kind === 'staff' ? await whomToKeepFrom(change.db, { ...request, personId }) : null;
+  const keptFrom = await whomToKeepFrom(change.db, { ...request, personId });
   // A technician who has just made their own record already knows of the request, so it is not hidden from them.
-  await tieToPerson(change, request, {
-    personId,
-    hiddenFromPersonId: keptFrom === change.actor.personId ? request.hiddenFromPersonId : keptFrom,
-  });
+  await tieToPerson(change, request, { personId, ...hidingAlso(request, without(keptFrom, change.actor.personId)) });
 }

@@ -13,7 +13,7 @@ import { audit } from '../audit';
 import { searchPeople } from '../lookup';
 import { findLinkedAccount, selectAccounts } from '../people';
 import { usersWith } from '../users';
-import { LIKENESS, likeliestAccount, likenessOf } from './likeness';
+import { accountsAlike, LIKENESS, likenessOf } from './likeness';
 
 export const PICKER_ALLOWANCE = { tries: 60, windowMs: 10 * 60_000 };
 const MOST_WORDS = 8;
@@ -28,7 +28,7 @@ async function firstAdminAmong({ db, actor: { workspaceId, id } }: Reading, matc
     .where('users.id', '!=', id)
     .execute();
   const adminOf = (match: Match) =>
-    admins.find((admin) => admin.id === match.accountId) ?? likeliestAccount(match, admins);
+    admins.find((admin) => admin.id === match.accountId) ?? accountsAlike(match, admins)[0];
   return matches.map(adminOf).find(Boolean)?.personId;
 }
 

@@ -7,6 +7,7 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { type Actor, can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
+import { notHiddenFrom, type Secrecy, secrecyOf } from '../../platform/secrecy';
 import { type Audience, toHoldersOf, toTeamApprovers, toUser } from '../../platform/updates';
 import { whoSeesTicket, type TicketRow, workedTickets } from '../tickets';
 import type { RequestRow } from './schema';
@@ -52,21 +53,21 @@ export function visibleRequests(actor: Actor): Expression<SqlBool> {
   return eb.and([
     eb.lit(allows(actor, USES_REQUESTS)),
     eb('requests.workspaceId', '=', actor.workspaceId),
-    eb.or([eb('requests.hiddenFromPersonId', 'is', null), eb('requests.hiddenFromPersonId', '!=', actor.personId)]),
+    notHiddenFrom('requests', actor.personId),
     eb.or([eb('requests.requesterId', '=', actor.id), overseenRequests(actor), worksItsTicket(actor)]),
   ]);
 }
 
 /** The same rule turned round, for telling open apps of a change: who sees this request. */
 export function whoSeesRequest(
-  request: Pick<RequestRow, 'requesterId' | 'hiddenFromPersonId'> & { teamId: string | null },
+  request: Pick<RequestRow, 'requesterId' | keyof Secrecy> & { teamId: string | null },
   ticket?: TicketRow,
 ): Audience {
   const approvers = request.teamId ? [toTeamApprovers(request.teamId)] : [];
   const workers = ticket ? whoSeesTicket(ticket, { workersOnly: true }).to : [];
   return {
     to: [toUser(request.requesterId), toHoldersOf('requests.oversee'), ...approvers, ...workers],
-    hiddenFromPersonId: request.hiddenFromPersonId,
+    ...secrecyOf(request),
   };
 }
 

@@ -4,8 +4,9 @@ import type { RequestComment, RequestEvent } from '@schooldesk/contract/requests
 import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
+import { type Secrecy } from '../../platform/secrecy';
 
-export interface RequestRow {
+export interface RequestRow extends Secrecy {
   id: string;
   workspaceId: string;
   type: RequestType;
@@ -19,8 +20,6 @@ export interface RequestRow {
   accountId: string | null;
   /** Whether the submitter confirmed instead that there is none. */
   noAccount: Flag | null;
-  /** An employee who must not learn of the request, whatever their roles. */
-  hiddenFromPersonId: string | null;
   schoolId: string | null;
   requesterId: string;
   approverId: string | null;
@@ -163,5 +162,10 @@ export const requestMigrations: Migrations = {
     // Before its record was made, a hire could be tied to one only by name. It stays hidden from that person.
     await sql`update requests set "personId" = null
       where type = 'employee_change' and person is null and "recordChangedAt" is null`.execute(db);
+  },
+  '0002_112_request_secrecy': async ({ db, text }) => {
+    await db.schema.alterTable('requests').addColumn('alsoHiddenFrom', text).execute();
+    await sql`create index "requestsHiddenFromSeveral" on "requests" ("alsoHiddenFrom", id)
+      where "alsoHiddenFrom" is not null`.execute(db);
   },
 };

@@ -5,6 +5,7 @@ import type { UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
+import { hidingAlso } from '../../platform/secrecy';
 import { rememberSchool, requireSchool, schoolOfUser } from '../schools';
 import { hideSearches } from './confidentiality';
 import { whomToKeepFrom } from './employee';
@@ -63,10 +64,10 @@ export async function submitRequest(change: UserChange, input: NewRequest): Prom
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const hiddenFromPersonId = isAboutStaff(input) ? await whomToKeepFrom(db, parseRequest(row)) : null;
-  const request = { ...parseRequest(row), hiddenFromPersonId };
-  if (hiddenFromPersonId) {
-    await saveRequest(change, id, { hiddenFromPersonId });
+  const secrecy = hidingAlso(row, await whomToKeepFrom(db, parseRequest(row)));
+  const request = { ...parseRequest(row), ...secrecy };
+  if (secrecy.hiddenFromPersonId) {
+    await saveRequest(change, id, secrecy);
     await hideSearches(change, request);
   }
   await addEvent(change, request, 'submitted');

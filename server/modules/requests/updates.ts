@@ -12,7 +12,7 @@ export function touchRequest(change: Change, id: string): void {
 async function loadWithTicket({ db }: Change, id: string) {
   const request = await db
     .selectFrom('requests')
-    .select(['status', 'decidedAt', 'requesterId', 'hiddenFromPersonId', 'linkedTicketId'])
+    .select(['status', 'decidedAt', 'requesterId', 'hiddenFromPersonId', 'alsoHiddenFrom', 'linkedTicketId'])
     .select(approvingTeamId.as('teamId'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow();

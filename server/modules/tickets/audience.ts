@@ -1,4 +1,5 @@
 import type { Change } from '../../platform/change';
+import { isHiddenFrom, type Secrecy } from '../../platform/secrecy';
 import { loadActor, usersWith } from '../users';
 import { findVisibleTicket } from './policy';
 import type { TicketRow } from './schema';
@@ -9,10 +10,10 @@ export async function ticketSeenBy(change: Change, userId: string, ticketId: str
   return actor && findVisibleTicket({ ...change, actor }, ticketId);
 }
 
-/** The active users who work a queue's tickets, less the person from whom this one is hidden. */
+/** The active users who work a queue's tickets, less those from whom this one is hidden. */
 export async function workersOf(
   { db, workspaceId }: Change,
-  { queueId, hiddenFromPersonId }: Pick<TicketRow, 'queueId' | 'hiddenFromPersonId'>,
+  { queueId, ...secrecy }: Pick<TicketRow, 'queueId' | keyof Secrecy>,
 ): Promise<string[]> {
   const members = db.selectFrom('queueMembers').select('userId').where('queueId', '=', queueId);
   const workers = await usersWith(db, workspaceId, 'tickets.work')
@@ -20,5 +21,5 @@ export async function workersOf(
     .where('id', 'in', members)
     .union(usersWith(db, workspaceId, 'tickets.workAll').select(['id', 'personId']))
     .execute();
-  return workers.filter(({ personId }) => personId !== hiddenFromPersonId).map(({ id }) => id);
+  return workers.filter(({ personId }) => !isHiddenFrom(secrecy, personId)).map(({ id }) => id);
 }

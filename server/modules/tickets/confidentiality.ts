@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Change } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
+import { type Secrecy } from '../../platform/secrecy';
 import { handBackTickets } from './assignment';
 import type { TicketRow } from './schema';
 import { updateTicketRow } from './store';
@@ -11,7 +12,7 @@ import { updateTicketRow } from './store';
 async function restrict(
   change: Change,
   tickets: TicketRow[],
-  patch: Partial<Pick<TicketRow, 'hiddenFromPersonId' | 'delegateId'>>,
+  patch: Partial<Pick<TicketRow, keyof Secrecy | 'delegateId'>>,
 ): Promise<void> {
   for (const { id } of tickets) await updateTicketRow(change, id, patch);
   for (const userId of uniq(compact(tickets.map(({ assigneeId }) => assigneeId))))
@@ -30,12 +31,12 @@ async function withFollowUps(change: Change, tickets: TicketRow[]): Promise<Tick
 export async function tieTicketToPerson(
   change: Change,
   ticketId: string,
-  { personId, hiddenFromPersonId }: Pick<TicketRow, 'personId' | 'hiddenFromPersonId'>,
+  { personId, ...secrecy }: Pick<TicketRow, 'personId' | keyof Secrecy>,
 ): Promise<string[]> {
   await updateTicketRow(change, ticketId, { personId });
   const first = await change.db.selectFrom('tickets').selectAll().where('id', '=', ticketId).execute();
   const tickets = await withFollowUps(change, first);
-  await restrict(change, tickets, { hiddenFromPersonId });
+  await restrict(change, tickets, secrecy);
   return tickets.map(({ id }) => id);
 }
 

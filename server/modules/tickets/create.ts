@@ -4,6 +4,7 @@ import { byDesk, type Change, emit, type UserChange } from '../../platform/chang
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
+import { type Secrecy, secrecyOf } from '../../platform/secrecy';
 import { rememberSchool } from '../schools';
 import { assignTicket } from './assignment';
 import { chooseDestination, type Routed } from './destination';
@@ -31,7 +32,7 @@ type Optional =
   | 'dueAt'
   | 'requestId'
   | 'followUpOfId'
-  | 'hiddenFromPersonId'
+  | keyof Secrecy
   | 'delegateId';
 export type TicketFields = Pick<TicketRow, Needed> & Partial<Pick<TicketRow, Optional>> & { routed?: Routed };
 
@@ -88,7 +89,7 @@ export async function createTicket(change: UserChange, given: NewTicket): Promis
     personId: givenOrEarlier('personId'),
     location: givenOrEarlier('location'),
     // A follow-up is as secret as the ticket that it continues.
-    hiddenFromPersonId: earlier?.hiddenFromPersonId,
+    ...secrecyOf(earlier),
     delegateId: earlier?.delegateId,
   });
   if (input.schoolId && requesterId === change.actor.id) await rememberSchool(change, input.schoolId);

@@ -1,6 +1,7 @@
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
+import { secrecyOf } from '../../platform/secrecy';
 import type { FileRule, Parent } from '../attachments';
 import { postMessage } from './messages';
 import { findTicketToAddTo } from './movedAway';
@@ -12,7 +13,7 @@ function asParent({ db, actor }: Reading, ticket?: SeenTicket): Parent | undefin
   const { id } = ticket;
   return {
     label: `ticket #${ticket.number}`,
-    hiddenFromPersonId: ticket.hiddenFromPersonId,
+    ...secrecyOf(ticket),
     seesInternal: ticket.canWork,
     moderates: can(actor, 'tickets.moderate'),
     touch: (change, file) => touchTicket(change, ticket, file),

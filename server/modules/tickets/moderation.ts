@@ -1,6 +1,7 @@
 import { emit, type UserChange } from '../../platform/change';
 import type { Flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
+import { secrecyOf } from '../../platform/secrecy';
 import { makeMessageFilesInternal, removeFilesOf } from '../attachments';
 import { audit } from '../audit';
 import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
@@ -20,7 +21,7 @@ async function findMessage(change: UserChange, ticketId: string, messageId: stri
 type Trace = { action: `ticket.${string}`; summary: string };
 
 const leaveTrace = (change: UserChange, ticket: SeenTicket, trace: Trace) =>
-  audit(change, { ...trace, recordId: ticket.id, hiddenFromPersonId: ticket.hiddenFromPersonId });
+  audit(change, { ...trace, recordId: ticket.id, ...secrecyOf(ticket) });
 
 async function withdraw(change: UserChange, ticket: SeenTicket, message: { id: string; internal: Flag }, trace: Trace) {
   await emit(change, 'ticket.messageWithdrawn', { ticket, messageId: message.id });

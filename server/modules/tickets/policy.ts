@@ -7,6 +7,7 @@ import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
+import { notHiddenFrom, secrecyOf } from '../../platform/secrecy';
 import { type Audience, toHoldersOf, toQueueWorkers, toUser } from '../../platform/updates';
 import { workedQueues } from '../queues';
 import type { TicketRow } from './schema';
@@ -46,7 +47,7 @@ export function visibleBecause(viewer: TicketViewer, condition: Expression<SqlBo
   return eb.and([
     eb.lit(usesTickets),
     eb('tickets.workspaceId', '=', workspaceId),
-    eb.or([eb('tickets.hiddenFromPersonId', 'is', null), eb('tickets.hiddenFromPersonId', '!=', personId)]),
+    notHiddenFrom('tickets', personId),
     condition,
   ]);
 }
@@ -64,7 +65,7 @@ export function whoSeesTicket(ticket: TicketRow, { workersOnly = false } = {}): 
   const users = compact([ticket.delegateId, !workersOnly && ticket.requesterId]);
   return {
     to: [toHoldersOf('tickets.workAll'), toQueueWorkers(ticket.queueId), ...users.map(toUser)],
-    hiddenFromPersonId: ticket.hiddenFromPersonId,
+    ...secrecyOf(ticket),
   };
 }
 

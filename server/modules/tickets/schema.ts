@@ -10,8 +10,9 @@ import {
   required,
 } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
+import { type Secrecy } from '../../platform/secrecy';
 
-export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
+export interface TicketRow extends Secrecy, Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
   workspaceId: string;
   schoolId: string | null;
   categoryId: string | null;
@@ -23,8 +24,6 @@ export interface TicketRow extends Omit<Ticket, 'queueName' | 'assigneeName' | '
   dueByHand: Flag;
   duplicateOfId: string | null;
   followUpOfId: string | null;
-  /** An employee who must not learn of the ticket, whatever their roles. */
-  hiddenFromPersonId: string | null;
   /** A user who may work this one ticket without working its queue. */
   delegateId: string | null;
 }
@@ -250,5 +249,10 @@ export const ticketMigrations: Migrations = {
   },
   '0002_091_reply_versions': async ({ db }) => {
     await db.schema.alterTable('ticketMessages').addColumn('replyVersion', 'integer').execute();
+  },
+  '0002_096_ticket_secrecy': async ({ db, text }) => {
+    await db.schema.alterTable('tickets').addColumn('alsoHiddenFrom', text).execute();
+    await sql`create index "ticketsHiddenFromSeveral" on "tickets" ("alsoHiddenFrom", number)
+      where "alsoHiddenFrom" is not null`.execute(db);
   },
 };

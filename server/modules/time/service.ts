@@ -2,6 +2,7 @@ import type { NewTimeEntry, TimeEntryEdit } from '@schooldesk/contract/time/inpu
 import type { UserChange } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
+import { secrecyOf } from '../../platform/secrecy';
 import { audit } from '../audit';
 import { refuseIfClosed, ticketToTime, ticketToWork, updateTotalMinutes } from '../tickets';
 import { endTimer, ticketOfStoppedTimer } from './timers';
@@ -27,7 +28,7 @@ export async function logTime(change: UserChange, ticketId: string, entry: NewTi
 }
 
 async function ownEntry(change: UserChange, ticketId: string, id: string) {
-  const { number, hiddenFromPersonId } = await ticketToWork(change, ticketId);
+  const ticket = await ticketToWork(change, ticketId);
   const row = await change.db
     .selectFrom('timeEntries')
     .select(['userId', 'minutes'])
@@ -35,7 +36,7 @@ async function ownEntry(change: UserChange, ticketId: string, id: string) {
     .executeTakeFirst();
   const { userId, minutes } = found(row, 'Time entry');
   if (userId !== change.actor.id) throw Problem.forbidden();
-  return { number, minutes, trace: { recordId: ticketId, hiddenFromPersonId } };
+  return { number: ticket.number, minutes, trace: { recordId: ticketId, ...secrecyOf(ticket) } };
 }
 
 export async function correctTime(

@@ -33,7 +33,7 @@ const stopAsking = (change: Change, recordId: string, userIds: string[]) =>
 async function workersOfTicket(change: Change, ticketId: string | null): Promise<Recipient[]> {
   const ticket = await change.db
     .selectFrom('tickets')
-    .select(['assigneeId', 'queueId', 'hiddenFromPersonId'])
+    .select(['assigneeId', 'queueId', 'hiddenFromPersonId', 'alsoHiddenFrom'])
     .where('id', '=', ticketId)
     .executeTakeFirst();
   if (!ticket || ticket.assigneeId) return inRole('assignee', ticket?.assigneeId);
