@@ -106,6 +106,7 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
     visits: [
       { route: 'administration/users', sheets: ['Invite'] },
       record('administration/users/:id', '/users'),
+      { route: 'administration/invite' },
       { route: 'administration/teams' },
       { route: 'administration/roles' },
       { route: 'administration/sign-in' },

@@ -1,0 +1,81 @@
+import { readFile } from 'node:fs/promises';
+import { button, expectSignedIn, field, goodPassword } from './auth-page.ts';
+import { goOffline, goOnline } from './offline-page.ts';
+import { expect, expectAccessible, signIn, test } from './support';
+
+test('a ticket made offline for a teacher with no account is hers once she takes up a downloaded invitation', async ({
+  page,
+  openPage,
+  apiAs,
+}) => {
+  const admin = await apiAs('admin');
+  const person = await admin.post('/people', { name: 'Zora Quill', kind: 'staff', email: 'zora@demo.example' });
+
+  await signIn(page, 'admin', '/tickets/new');
+  await page.getByRole('textbox').first().fill('The smartboard is dark');
+  await page.getByRole('button', { name: /^Requester/ }).click();
+  await page.getByRole('dialog').getByLabel('Search').first().fill('quill');
+  await expect(page.getByRole('option')).toHaveCount(1);
+  //SHOT picker
+  await page.getByRole('option', { name: /^Zora Quill.*No account/ }).click();
+  await goOffline(page);
+  await button(page, 'Create ticket').click();
+  await expect(page.getByTestId('ticket').filter({ visible: true })).toContainText('Zora Quill');
+  await goOnline(page);
+  await expect.poll(async () => (await admin.get(`/tickets?personId=${person.id}`)).items).toHaveLength(1);
+
+  await page.goto('/administration/users');
+  //SHOT users
+  await button(page, 'Invite from the directory').click();
+  await page.getByRole('button', { name: /^Select all/ }).click();
+  await expect(page.getByRole('checkbox').first()).toBeChecked();
+  //SHOT invite
+  await page.getByRole('button', { name: /^Invite \d+ people/ }).click();
+  const download = page.waitForEvent('download');
+  await button(page, 'Download for a mail merge').click();
+  const csv = await readFile(await (await download).path(), 'utf8');
+  await expectAccessible(page);
+  //SHOT links
+  await button(page, 'Done').click();
+  await expect(page.getByText('Nobody to invite')).toBeVisible();
+
+  const teacher = await openPage();
+  await teacher.goto(/"zora@demo.example","(.+)"/.exec(csv)[1]);
+  await teacher.getByLabel(/password/i).first().fill(goodPassword);
+  await teacher.keyboard.press('Enter');
+  await expectSignedIn(teacher);
+  await teacher.goto('/tickets');
+  await expect(teacher.getByText('The smartboard is dark')).toBeVisible();
+});
+
+test.describe('a new workspace', () => {
+  test.use({ serverKind: 'empty' });
+
+  test('has a checklist that ticks off what is done on its screens, until it is dismissed', async ({ page, server }) => {
+    await page.goto(await server.setupLink());
+    await field(page, 'School or district name').fill('Maple Street School');
+    await field(page, 'Workspace address').fill('maple.example');
+    await field(page, 'Your name').fill('Ada Byrne');
+    await field(page, 'Email').fill('ada@maple.example');
+    await field(page, 'Password').fill(goodPassword);
+    await field(page, 'Password').press('Enter');
+    const checklist = page.getByTestId('setup-checklist');
+    await expect(checklist).toContainText('0 of 5 done');
+
+    await checklist.getByText('Import staff and students').click();
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Choose a file').click();
+    const buffer = Buffer.from('Name,Email,Kind\nTheo Marsh,theo@maple.example,Staff');
+    await (await chooser).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
+    await button(page, 'Import 1 row').click();
+    await expect(page.getByText('Imported: 1 added')).toBeVisible();
+    await page.goBack();
+    await expect(checklist).toContainText('1 of 5 done');
+    await expectAccessible(page);
+    //SHOT checklist
+
+    await button(page, 'Dismiss').click();
+    await page.getByRole('alertdialog').or(page.getByRole('dialog')).getByRole('button', { name: 'Dismiss' }).click();
+    await expect(checklist).toBeHidden();
+  });
+});
