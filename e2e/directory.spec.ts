@@ -7,7 +7,9 @@ test('a ticket made offline for a teacher with no account is hers once she takes
   page,
   openPage,
   apiAs,
+  guard,
 }) => {
+  guard.allowFailedRequests('/api/', '/favicon.ico', '/assets/');
   const admin = await apiAs('admin');
   const person = await admin.post('/people', { name: 'Zora Quill', kind: 'staff', email: 'zora@demo.example' });
 
@@ -16,7 +18,6 @@ test('a ticket made offline for a teacher with no account is hers once she takes
   await page.getByRole('button', { name: /^Requester/ }).click();
   await page.getByRole('dialog').getByLabel('Search').first().fill('quill');
   await expect(page.getByRole('option')).toHaveCount(1);
-  //SHOT picker
   await page.getByRole('option', { name: /^Zora Quill.*No account/ }).click();
   await goOffline(page);
   await button(page, 'Create ticket').click();
@@ -25,17 +26,14 @@ test('a ticket made offline for a teacher with no account is hers once she takes
   await expect.poll(async () => (await admin.get(`/tickets?personId=${person.id}`)).items).toHaveLength(1);
 
   await page.goto('/administration/users');
-  //SHOT users
   await button(page, 'Invite from the directory').click();
   await page.getByRole('button', { name: /^Select all/ }).click();
   await expect(page.getByRole('checkbox').first()).toBeChecked();
-  //SHOT invite
   await page.getByRole('button', { name: /^Invite \d+ people/ }).click();
   const download = page.waitForEvent('download');
-  await button(page, 'Download for a mail merge').click();
+  await button(page, 'Download CSV').click();
   const csv = await readFile(await (await download).path(), 'utf8');
   await expectAccessible(page);
-  //SHOT links
   await button(page, 'Done').click();
   await expect(page.getByText('Nobody to invite')).toBeVisible();
 
@@ -72,7 +70,6 @@ test.describe('a new workspace', () => {
     await page.goBack();
     await expect(checklist).toContainText('1 of 5 done');
     await expectAccessible(page);
-    //SHOT checklist
 
     await button(page, 'Dismiss').click();
     await page.getByRole('alertdialog').or(page.getByRole('dialog')).getByRole('button', { name: 'Dismiss' }).click();
