@@ -93,6 +93,8 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
       { route: 'administration/workspace' },
       { route: 'administration/limits' },
       { route: 'administration/routing' },
+      { route: 'administration/schools', sheets: ['Harbor High'] },
+      { route: 'administration/categories' },
       { route: 'administration/queues' },
       { route: 'administration/hours' },
       { route: 'administration/requests' },

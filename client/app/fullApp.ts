@@ -17,6 +17,7 @@ import { feature as queues } from '@/modules/queues/feature';
 import { feature as reports } from '@/modules/reports/feature';
 import { feature as requests } from '@/modules/requests/feature';
 import { feature as routing } from '@/modules/routing/feature';
+import { feature as schools } from '@/modules/schools/feature';
 import { feature as settings } from '@/modules/settings/feature';
 import { feature as sso } from '@/modules/sso/feature';
 import { feature as tickets } from '@/modules/tickets/feature';
@@ -49,6 +50,7 @@ export const features: Feature[] = [
   reports,
   requests,
   routing,
+  schools,
   settings,
   sso,
   tickets,

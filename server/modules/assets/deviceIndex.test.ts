@@ -18,7 +18,7 @@ it('leaves out people and retired assets, and is cut to the room that a device h
   const { body } = await technician.get('/asset-index');
   const [{ id, serial }] = (await admin.get('/search?q=C-5001')).body.assets;
   expect(assetIndexSchema.parse(body)).toMatchObject({ complete: true });
-  expect(body.rows).toContainEqual([id, 'C-5001', serial, 'Chromebook', 'Middle school']);
+  expect(body.rows).toContainEqual([id, 'C-5001', serial, 'Chromebook', 'Homeroom 1']);
   expect(JSON.stringify(body)).not.toMatch(/Núñez|A-0688/);
   const cutTo = async (bytes) => (await fetchKnowing(technician, body.etag, `?bytes=${bytes}`)).body;
   expect(await cutTo(200)).toMatchObject({ rows: body.rows.slice(0, 2), complete: false });

@@ -1,5 +1,6 @@
 import type { AssetStatus } from '@schooldesk/contract/assets/rules';
 import { type Layout, meanings } from './headings';
+import { SCHOOL_HEADINGS } from './schoolColumn';
 
 /** Besides our own, these are the headings of Google Admin (ChromeOS devices), Intune and Snipe-IT. */
 const headings = {
@@ -18,6 +19,7 @@ const headings = {
   name: ['Name', 'Asset name', 'Device name', 'Item name', 'Item', 'Description'],
   serial: ['Serial number', 'Serial', 'Serial no', 'S/N', 'Service tag'],
   model: ['Model', 'Model name', 'Device model'],
+  school: SCHOOL_HEADINGS,
   location: ['Location', 'annotatedLocation', 'Room', 'Default location'],
   status: ['Status', 'Asset status'],
   provisioning: ['Provision status'],

@@ -15,6 +15,7 @@ import {
   wrong,
 } from './plan';
 import { indexBy } from './indexBy';
+import { schoolFinder } from './schoolColumn';
 import type { Values } from './table';
 
 type Asset = ReturnType<typeof assetRow>;
@@ -24,6 +25,7 @@ const NAMES = {
   name: 'Name',
   serial: 'Serial number',
   model: 'Model',
+  schoolId: 'School',
   location: 'Location',
   status: 'Status',
   assignedPersonId: 'Assigned to',
@@ -65,6 +67,7 @@ export async function assetImporter(workspace: ImportTarget): Promise<Importer<A
   const byTag = indexBy(assets, ({ tag }) => tag);
   const bySerial = indexBy(assets, ({ serial }) => serial);
   const lostZeros = lostZerosCheck(assets.map(({ tag }) => tag));
+  const findSchool = await schoolFinder(workspace);
   const findHolder = await holderFinder(workspace);
 
   function findExisting({ tag, serial }: Values<AssetField>): Asset | LeftOut | undefined {
@@ -99,11 +102,21 @@ export async function assetImporter(workspace: ImportTarget): Promise<Importer<A
       if (status instanceof LeftOut) return status;
       const { id: assignedPersonId, warning } = findHolder(values.holder, before?.assignedPersonId);
       const name = given.name ?? before?.name ?? given.model ?? tag;
-      const row = assetRow(workspace, { ...before, ...given, tag, name, status, assignedPersonId });
+      const school = findSchool(values.school, before?.schoolId);
+      const row = assetRow(workspace, {
+        ...before,
+        ...given,
+        tag,
+        name,
+        status,
+        assignedPersonId,
+        schoolId: school.id,
+      });
       const [twin] = before ? [] : bySerial(row.serial);
       const replacesSerial = before?.serial && before.serial.toLowerCase() !== row.serial?.toLowerCase();
       const warnings = compact([
         warning,
+        school.warning,
         twin && `${twin.tag} has the same serial number.`,
         replacesSerial && `Its serial number was ${before.serial}. Check that this is the same device.`,
       ]);

@@ -4,6 +4,7 @@ import { visibleKinds } from '@schooldesk/contract/people/rules';
 import type { Reading } from '../../platform/change';
 import { type CsvCell, csvLines, toCsv } from '../../platform/csv';
 import { unindexed } from '../../platform/database/unindexed';
+import { listSchools } from '../schools';
 
 const ROWS_A_TURN = 500;
 
@@ -27,19 +28,30 @@ async function* inSlices<Row>(
   }
 }
 
-export function exportAssets({ db, actor }: Reading): AsyncIterable<string> {
+/** A desk without schools gets no such column. */
+async function schoolColumn({
+  db,
+  actor,
+}: Reading): Promise<Record<string, (row: { schoolId: string | null }) => CsvCell>> {
+  const names = new Map((await listSchools(db, actor.workspaceId)).map(({ id, name }) => [id, name]));
+  return names.size > 0 ? { School: ({ schoolId }) => names.get(schoolId ?? '') ?? null } : {};
+}
+
+export async function* exportAssets(reading: Reading): AsyncIterable<string> {
+  const { db, actor } = reading;
   const kinds = visibleKinds(actor);
   const readAfter = (last?: { tag: string }) =>
     db
       .selectFrom('assets')
       .leftJoin('people as holder', 'holder.id', 'assets.assignedPersonId')
       .select(['tag', 'assets.name', 'serial', 'model', 'assets.location', 'status', 'kind', 'email', 'externalId'])
+      .select('assets.schoolId')
       .where('assets.workspaceId', '=', actor.workspaceId)
       .where('tag', '>', last?.tag ?? '')
       .orderBy('tag')
       .limit(ROWS_A_TURN)
       .execute();
-  return inSlices<Awaited<ReturnType<typeof readAfter>>[number]>(readAfter, {
+  yield* inSlices<Awaited<ReturnType<typeof readAfter>>[number]>(readAfter, {
     'Asset tag': ({ tag }) => tag,
     Name: ({ name }) => name,
     'Serial number': ({ serial }) => serial,
@@ -47,10 +59,12 @@ export function exportAssets({ db, actor }: Reading): AsyncIterable<string> {
     Location: ({ location }) => location,
     Status: ({ status }) => STATUS_WORDS[status],
     'Assigned to': ({ kind, email, externalId }) => (kind && kinds.includes(kind) ? (email ?? externalId) : null),
+    ...(await schoolColumn(reading)),
   });
 }
 
-export function exportPeople({ db, actor }: Reading): AsyncIterable<string> {
+export async function* exportPeople(reading: Reading): AsyncIterable<string> {
+  const { db, actor } = reading;
   const readAfter = (last?: { id: string }) =>
     db
       .selectFrom('people')
@@ -61,7 +75,7 @@ export function exportPeople({ db, actor }: Reading): AsyncIterable<string> {
       .orderBy('id')
       .limit(ROWS_A_TURN)
       .execute();
-  return inSlices<Awaited<ReturnType<typeof readAfter>>[number]>(readAfter, {
+  yield* inSlices<Awaited<ReturnType<typeof readAfter>>[number]>(readAfter, {
     Name: ({ name }) => name,
     Kind: ({ kind }) => (kind === 'staff' ? 'Staff' : 'Student'),
     'School ID': ({ externalId }) => externalId,
@@ -70,5 +84,6 @@ export function exportPeople({ db, actor }: Reading): AsyncIterable<string> {
     Department: ({ department }) => department,
     Location: ({ location }) => location,
     Active: ({ active }) => (active ? 'Yes' : 'No'),
+    ...(await schoolColumn(reading)),
   });
 }

@@ -1,5 +1,6 @@
 import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { type Layout, meanings } from './headings';
+import { SCHOOL_HEADINGS } from './schoolColumn';
 
 /** Besides our own, these are the headings of Google Admin (users) and OneRoster 1.1 and 1.2. */
 const headings = {
@@ -26,6 +27,7 @@ const headings = {
   role: ['Role', 'Job title', 'Employee title', 'Position'],
   department: ['Department'],
   grade: ['Grade', 'grades', 'Grade level'],
+  school: SCHOOL_HEADINGS,
   location: ['Location', 'Building ID', 'Building', 'Room'],
   status: ['Status', 'Account status'],
   enabled: ['Active', 'enabledUser', 'Enabled', 'accountEnabled'],

@@ -1,6 +1,6 @@
 import { type PersonEdit, personEditInput } from '@schooldesk/contract/people/inputs';
 import type { PersonKind } from '@schooldesk/contract/people/rules';
-import { isUndefined, omitBy } from 'es-toolkit';
+import { compact, isUndefined, omitBy } from 'es-toolkit';
 import { Problem } from '../../platform/problem';
 import { personRow, selectAccounts } from '../people';
 import { indexBy } from './indexBy';
@@ -26,6 +26,7 @@ import {
   type ImportTarget,
   wrong,
 } from './plan';
+import { schoolFinder } from './schoolColumn';
 import type { Table, Values } from './table';
 
 type Person = ReturnType<typeof personRow>;
@@ -37,6 +38,7 @@ const NAMES = {
   externalId: 'School ID',
   role: 'Role',
   department: 'Department',
+  schoolId: 'School',
   location: 'Location',
   active: 'Active',
 };
@@ -126,6 +128,7 @@ export async function personImporter(
   const users = await selectAccounts(db, workspaceId).execute();
   const findExisting = personFinder(people);
   const findMisfiled = misfiledFinder(people, new Set(users.map(({ personId }) => personId)));
+  const findSchool = await schoolFinder(workspace);
   const roleOf = roleFinder(sources.roles);
   const withRole = (read: Values<PersonField>) => ({ ...read, role: read.role ?? roleOf(read.sourcedId) });
 
@@ -165,19 +168,22 @@ export async function personImporter(
       if (!name) return wrong('It has no name.');
       // OneRoster's own key stands in only for someone who has no school ID.
       const keptId = externalId ?? (before?.externalId || sourcedId);
+      const school = findSchool(values.school, before?.schoolId);
       const row = personRow(workspace, {
         ...before,
         ...given,
         name,
         kind,
         externalId: keptId,
+        schoolId: school.id,
         active: active ?? before?.active !== 0,
       });
       const claims: [string, string | null][] = [
         ['ID', row.externalId && `${kind} ${claimOf(row.externalId, before?.externalId)}`],
         ['email', row.email && `${kind} ${row.email}`],
       ];
-      return { row, before, claims, warning: before && renamingWarning(before.name, name) };
+      const warnings = compact([before && renamingWarning(before.name, name), school.warning]);
+      return { row, before, claims, warning: warnings.join(' ') || undefined };
     },
   };
 }

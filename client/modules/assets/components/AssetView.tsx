@@ -8,6 +8,7 @@ import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
 import { NewTicketButton, RecordTickets } from '@/modules/lookup/components/RecordTickets';
 import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
+import { useSchoolFact } from '@/modules/schools/hooks/useSchoolFact';
 import { useAsset } from '../hooks/useAsset';
 import { STATUS_TONES } from '../looks';
 import { StatusPill } from './AssetRow';
@@ -18,6 +19,7 @@ type OpenPerson = (id: string) => void;
 function AssetFacts({ asset, onOpenPerson }: { asset: AssetSummary; onOpenPerson: OpenPerson }) {
   const { t } = useTranslation(assetStrings);
   const { assigned, assignedPersonId, status } = asset;
+  const school = useSchoolFact(asset);
   const holder = asset.assignedPersonName ?? (assigned !== undefined && t(assigned ? 'hiddenHolder' : 'nobody'));
   return (
     <Card edge={status && STATUS_TONES[status]}>
@@ -26,6 +28,7 @@ function AssetFacts({ asset, onOpenPerson }: { asset: AssetSummary; onOpenPerson
           { icon: 'pricetag-outline', label: t('tag'), value: asset.tag },
           { icon: 'cube-outline', label: t('model'), value: asset.model },
           { icon: 'barcode-outline', label: t('serial'), value: asset.serial },
+          school,
           { icon: 'location-outline', label: t('location'), value: asset.location },
           {
             icon: 'person-outline',

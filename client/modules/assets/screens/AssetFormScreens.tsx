@@ -8,10 +8,19 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
 import { commonStrings } from '@/i18n/en/common';
+import { SchoolControl } from '@/modules/schools/components/SchoolControl';
 import { useAsset } from '../hooks/useAsset';
 import { useCreateAsset, useUpdateAsset } from '../services/api';
 
-const BLANK = { tag: '', name: '', serial: null, model: null, location: null, status: 'in_use' } as const;
+const BLANK = {
+  tag: '',
+  name: '',
+  serial: null,
+  model: null,
+  schoolId: null,
+  location: null,
+  status: 'in_use',
+} as const;
 const CODE = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
 export function AssetForm({ asset }: { asset?: Asset }) {
@@ -51,6 +60,7 @@ export function AssetForm({ asset }: { asset?: Asset }) {
         />
         <TextControl control={control} name="serial" label={t('serial')} optional emptyAs={null} {...CODE} />
         <TextControl control={control} name="model" label={t('model')} optional emptyAs={null} />
+        <SchoolControl control={control} name="schoolId" optional />
         <TextControl control={control} name="location" label={t('location')} optional emptyAs={null} />
       </Stack>
     </Screen>

@@ -13,11 +13,13 @@ import { AssetRow } from '@/modules/assets/components/AssetRow';
 import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
 import { NewTicketButton, Note, RecordTickets } from '@/modules/lookup/components/RecordTickets';
+import { useSchoolFact } from '@/modules/schools/hooks/useSchoolFact';
 import { usePerson } from '../services/api';
 import { PersonAccount } from './PersonAccount';
 
 function PersonFacts({ person }: { person: Person }) {
   const { t } = useTranslation(peopleStrings);
+  const school = useSchoolFact(person);
   return (
     <Card edge={person.active ? 'indigo' : 'grey'}>
       <Facts
@@ -28,6 +30,7 @@ function PersonFacts({ person }: { person: Person }) {
             value: person.role ?? t(`kinds.${person.kind}`),
           },
           { icon: 'people-outline', label: t('department'), value: person.department },
+          school,
           { icon: 'location-outline', label: t('location'), value: person.location },
           { icon: 'id-card-outline', label: t('id'), value: person.externalId },
           { icon: 'mail-outline', label: t('email'), value: person.email },

@@ -1,7 +1,9 @@
 import { personFieldsInput } from '@schooldesk/contract/people/inputs';
 import { visibleKinds } from '@schooldesk/contract/people/rules';
 import type { PersonDetail } from '@schooldesk/contract/people/schemas';
+import { ADMINS } from '@schooldesk/contract/users/rules';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Button, confirm, QueryState, Screen, Stack, toast } from '@/common/components';
 import {
   FormError,
@@ -13,14 +15,25 @@ import {
   useEditForm,
 } from '@/common/forms';
 import { useAppNavigation, useParams } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { peopleStrings } from '@/i18n/en/people';
 import { Note } from '@/modules/lookup/components/RecordTickets';
 import { useViewer } from '@/modules/lookup/hooks/useLookup';
+import { SchoolControl } from '@/modules/schools/components/SchoolControl';
 import { useCreatePerson, usePerson, useUpdatePerson } from '../services/api';
 
-const BLANK = { name: '', email: null, externalId: '', role: null, department: null, location: null, active: true };
+const BLANK = {
+  name: '',
+  email: null,
+  externalId: '',
+  role: null,
+  department: null,
+  schoolId: null,
+  location: null,
+  active: true,
+};
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function PersonForm({ person }: { person?: PersonDetail }) {
@@ -31,6 +44,8 @@ export function PersonForm({ person }: { person?: PersonDetail }) {
   const [opened] = useState(person);
   const { form, save } = useEditForm(personFieldsInput, opened ?? { ...BLANK, kind: kinds[0] });
   const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
+  const setsSchool = useAllows(ADMINS) || kind === 'student';
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const create = useCreatePerson();
   const patch = useUpdatePerson();
@@ -78,6 +93,7 @@ export function PersonForm({ person }: { person?: PersonDetail }) {
         />
         <TextControl control={control} name="role" label={t('role')} optional emptyAs={null} />
         <TextControl control={control} name="department" label={t('department')} optional emptyAs={null} />
+        {setsSchool && <SchoolControl control={control} name="schoolId" optional />}
         <TextControl control={control} name="location" label={t('location')} optional emptyAs={null} />
         {opened ? (
           <ToggleControl control={control} name="active" label={t('active')} hint={t('activeHint')} />

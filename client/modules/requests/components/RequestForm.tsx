@@ -6,7 +6,9 @@ import { FormError } from '@/common/forms';
 import { useAppNavigation } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { schoolStrings } from '@/i18n/en/schools';
 import { AttachField } from '@/modules/attachments';
+import { SchoolSelect } from '@/modules/schools/components/SchoolSelect';
 import { useSimilarRequest } from '../hooks/lists';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { requestName, titleOf } from '../looks';
@@ -23,9 +25,10 @@ interface RequestFormProps {
 
 export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
   const { t } = useTranslation(requestStrings);
+  const { t: schools } = useTranslation(schoolStrings);
   const navigation = useAppNavigation();
   const { asksForPhotos } = REQUEST_DEFINITIONS[type];
-  const { form, draft, attach, question, submit, discard } = useRequestForm(type, onSubmitted);
+  const { form, draft, attach, question, school, submit, discard } = useRequestForm(type, onSubmitted);
   const filled = { type, ...draft.value };
   const similar = useSimilarRequest(filled);
 
@@ -56,6 +59,11 @@ export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
       <Card>
         <Section title={t('form.sections.details')}>
           <Stack gap="xs">
+            <SchoolSelect
+              value={school.id}
+              hint={school.isFirstAsked ? schools('own.remembered') : undefined}
+              onChange={(schoolId) => draft.set({ schoolId })}
+            />
             {fieldsOf(filled).map((field) => (
               <Fragment key={field.path}>
                 <AnswerControl

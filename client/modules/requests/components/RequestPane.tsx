@@ -11,6 +11,7 @@ import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { FileList } from '@/modules/attachments';
 import { RefusedNotice } from '@/modules/offline/components/RefusedNotice';
+import { useSchoolFact } from '@/modules/schools/hooks/useSchoolFact';
 import type { ShownDetail } from '../hooks/unsent';
 import { useRequest } from '../hooks/useRequest';
 import { deviceLabel, iconOf, requestPath, statusLook } from '../looks';
@@ -30,11 +31,12 @@ function Answers({ request }: { request: ShownDetail }) {
     value: answer.value,
     icon: iconOf(answer),
   }));
+  const school = useSchoolFact(request);
   // Once there is a ticket, its card lists the devices.
   const devices = request.ticket ? '' : request.toCollect.map(deviceLabel).join(', ');
   return (
     <Card edge={statusLook(request).tone} testID="request-answers">
-      <Facts facts={[...answers, { label: t('work.toCollect'), value: devices, icon: 'laptop-outline' }]} />
+      <Facts facts={[...answers, school, { label: t('work.toCollect'), value: devices, icon: 'laptop-outline' }]} />
     </Card>
   );
 }

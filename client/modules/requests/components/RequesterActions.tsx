@@ -18,7 +18,7 @@ export function CancelButton({ id }: { id: string }) {
 }
 
 export function ResubmitButton({
-  request: { type, formData, person, account, attachments },
+  request: { type, formData, person, schoolId, account, attachments },
 }: {
   request: RequestDetail;
 }) {
@@ -29,7 +29,12 @@ export function ResubmitButton({
     const question = { title: t('copy.title'), message: t('copy.message'), confirmLabel: t('copy.confirm') };
     if (draft.dirty && !(await confirm(question))) return;
     const about = subjectKeyOf(formData);
-    draft.set({ formData, person, account: about && account?.active ? { about, picked: account } : undefined });
+    draft.set({
+      formData,
+      person,
+      schoolId,
+      account: about && account?.active ? { about, picked: account } : undefined,
+    });
     if (attachments.length > 0) toast.info(t('copy.withoutFiles'));
     navigation.push('NewRequest', { type });
   }

@@ -9,12 +9,13 @@ export type ShownRequest = ServiceRequest & Unsent;
 export type ShownDetail = RequestDetail & Unsent;
 
 function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): ShownDetail {
-  const { type, formData } = item.body as NewRequest;
+  const { type, formData, schoolId } = item.body as NewRequest;
   const { name, externalId } = item.shown ?? {};
   return {
     id: item.lane,
     type,
     formData,
+    schoolId,
     person: formData.personId ? { id: formData.personId, name: name ?? '', externalId: externalId ?? '' } : null,
     requesterId: requester.id,
     requesterName: requester.name,

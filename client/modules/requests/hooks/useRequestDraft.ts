@@ -11,6 +11,8 @@ export function blankAnswers(type: RequestType): Answers {
 export interface RequestDraft {
   formData: Answers;
   person: PickedPerson | null;
+  /** Until one is picked, the user's own. */
+  schoolId?: string | null;
   /** Whose account is theirs, or null for none. It holds only for the record or the typed name in `about`. */
   account?: { about: string; picked: { id: string; name: string } | null };
 }

@@ -6,6 +6,7 @@ import { confirmDiscard, submitWith, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { uploadsOf, useAttach } from '@/modules/attachments';
+import { useOwnSchool } from '@/modules/schools/hooks/useOwnSchool';
 import { requestPath, requestName } from '../looks';
 import { useAccountQuestion } from './useAccountQuestion';
 import { blankAnswers, useRequestDraft } from './useRequestDraft';
@@ -18,6 +19,8 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
   const form = useSchemaForm(formSchema(type), draft.value.formData);
   const { id } = draft;
   const { person } = draft.value;
+  const ownSchoolId = useOwnSchool();
+  const schoolId = draft.value.schoolId ?? ownSchoolId ?? undefined;
   const question = useAccountQuestion(type, draft);
 
   const keep = useEffectEvent(() => draft.set({ formData: askedAnswers({ type, formData: form.getValues() }) }));
@@ -36,7 +39,7 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
         key: id,
         lane: id,
         endpoint: 'POST /requests',
-        body: { id, type, formData, accountId },
+        body: { id, type, formData, schoolId, accountId },
         label: requestName(type),
         text: ticketTextOf({ type, formData, person }).description,
         shown: formData.personId && person ? { name: person.name, externalId: person.externalId } : undefined,
@@ -53,5 +56,5 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
     await draft.clear();
   }
 
-  return { form, draft, attach, question, submit, discard };
+  return { form, draft, attach, question, school: { id: schoolId, isFirstAsked: !ownSchoolId }, submit, discard };
 }

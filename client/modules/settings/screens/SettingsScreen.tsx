@@ -9,6 +9,7 @@ import { userStrings } from '@/i18n/en/users';
 import { AwayItem } from '@/modules/away/components/AwayItem';
 import { PushSetting } from '@/modules/notifications/components/PushSetting';
 import { useConfirmSignOut } from '@/modules/offline/hooks/useConfirmSignOut';
+import { OwnSchoolSetting } from '@/modules/schools/components/OwnSchoolSetting';
 
 export function SettingsScreen() {
   const { t } = useTranslation(settingsStrings);
@@ -41,6 +42,7 @@ export function SettingsScreen() {
           <AwayItem userId={user.id} />
         </Card>
       )}
+      <OwnSchoolSetting />
       <PushSetting />
       <MenuList entries={entries} />
       <Card flush>

@@ -23,6 +23,7 @@ import { commonStrings } from '@/i18n/en/common';
 import { userStrings } from '@/i18n/en/users';
 import { AwayItem } from '@/modules/away/components/AwayItem';
 import { useAllQueues } from '@/modules/queues/services/api';
+import { useSchoolFact } from '@/modules/schools/hooks/useSchoolFact';
 import { useAccountActions } from '../hooks/useAccountActions';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { roleNames, STATUS_TONES } from '../looks';
@@ -79,6 +80,7 @@ const chosen = (options: Option[], ids: string[]) =>
 function Profile({ user }: { user: ManagedUser }) {
   const { t } = useTranslation(userStrings);
   const { teams, queues } = useGroupOptions();
+  const school = useSchoolFact(user);
   const protection = user.hasAuthenticator ? 'passwordAndCode' : user.hasPassword ? 'passwordOnly' : 'noPassword';
   return (
     <Card edge={STATUS_TONES[user.status]}>
@@ -94,6 +96,7 @@ function Profile({ user }: { user: ManagedUser }) {
       <Facts
         facts={[
           { icon: 'ribbon-outline', label: t('roleList'), value: roleNames(user.roles) },
+          school,
           { icon: 'file-tray-outline', label: t('queues'), value: chosen(queues, user.queueIds) },
           { icon: 'people-outline', label: t('teams.title'), value: chosen(teams, user.teamIds) },
           { icon: 'key-outline', label: t('protection'), value: t(protection) },

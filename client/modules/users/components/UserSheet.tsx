@@ -4,7 +4,10 @@ import { Stack } from '@/common/components';
 import { FormSheet, SelectControl, TextControl } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
+import { schoolStrings } from '@/i18n/en/schools';
 import { userStrings } from '@/i18n/en/users';
+import { SchoolControl } from '@/modules/schools/components/SchoolControl';
+import { useSchools } from '@/modules/schools/hooks/useSchools';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { EMAIL_OWNERS, useUserForm } from '../hooks/useUserForm';
 import { roleOptions } from '../looks';
@@ -22,6 +25,8 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
   const { teams, queues } = useGroupOptions();
   const { form, submit, asksOwner } = useUserForm(opened, onSaved);
   const { control } = form;
+  const { t: schools } = useTranslation(schoolStrings);
+  const named = useSchools().nameOf(opened?.schoolId ? null : opened?.namedSchoolId);
 
   return (
     <FormSheet
@@ -60,6 +65,12 @@ export function UserSheet({ user, onSaved, onClose }: UserSheetProps) {
           />
         )}
         <SelectControl multiple control={control} name="roles" label={t('roleList')} options={roleOptions} />
+        <SchoolControl
+          optional
+          control={control}
+          name="schoolId"
+          hint={named && schools('own.namedHint', { school: named })}
+        />
         {queues.length > 0 && (
           <SelectControl
             multiple

@@ -20,7 +20,7 @@ export function useUserForm(opened: ManagedUser | undefined, onSaved: (user: Man
   const patch = useUpdateUser();
   const { form, save } = useEditForm(
     userForm,
-    opened ?? { name: '', email: '', roles: ['requester'], teamIds: [], queueIds: [] },
+    opened ?? { name: '', email: '', roles: ['requester'], schoolId: null, teamIds: [], queueIds: [] },
   );
   const email = useWatch({ control: form.control, name: 'email' });
   const isHeld = opened && (opened.hasPassword || opened.ssoSubject !== null);

@@ -1,11 +1,16 @@
 import type { TicketDetail } from '@schooldesk/contract/tickets/schemas';
 import { useState } from 'react';
+import { Controller } from 'react-hook-form';
 import { Inline } from '@/common/components';
 import { DateControl, FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { AssetPicker, type PickedAsset } from '@/modules/assets/components/AssetPicker';
+import { CategorySelect } from '@/modules/schools/components/CategorySelect';
+import { SchoolControl } from '@/modules/schools/components/SchoolControl';
+import { useCategories } from '@/modules/schools/hooks/useCategories';
+import { useSchools } from '@/modules/schools/hooks/useSchools';
 import { useTicketActions } from '../../hooks/useTicketActions';
 import { detailEdits, detailsForm, detailsOf } from '../../services/detail/details';
 
@@ -16,9 +21,10 @@ export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClos
   const [asset, setAsset] = useState<PickedAsset | null>(ticket.asset && { ...ticket.asset, location: null });
   const form = useSchemaForm(detailsForm, detailsOf(ticket));
   const { control } = form;
+  const names = { school: useSchools().nameOf, category: useCategories().nameOf };
 
   const save = submitWith(form, async (details) => {
-    await edit(ticket, detailEdits(ticket, details, asset));
+    await edit(ticket, detailEdits(ticket, details, asset, names));
     onClose();
   });
   const pickAsset = (picked: PickedAsset | null) => {
@@ -35,7 +41,13 @@ export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClos
       onClose={onClose}
     >
       <TextControl control={control} name="subject" label={t('field.subject')} onSubmitEditing={save} />
+      <Controller
+        control={control}
+        name="categoryId"
+        render={({ field }) => <CategorySelect optional value={field.value} onChange={field.onChange} />}
+      />
       <AssetPicker optional label={t('field.asset')} value={asset} onChange={pickAsset} />
+      <SchoolControl optional control={control} name="schoolId" />
       <TextControl optional control={control} name="location" label={t('field.location')} onSubmitEditing={save} />
       <Inline wrap style={styles.due}>
         <DateControl optional control={control} name="dueDate" label={t('field.dueAt')} style={styles.date} />

@@ -17,7 +17,7 @@ const ICONS: Record<ShownDetail['statusChanges'][number]['field'], IconName> = {
   subject: 'create-outline',
   queue: 'file-tray-outline',
   asset: 'hardware-chip-outline',
-  school: 'school-outline',
+  school: 'business-outline',
   category: 'pricetag-outline',
   location: 'location-outline',
   dueAt: 'alarm-outline',

@@ -10,6 +10,8 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { useCategories } from '@/modules/schools/hooks/useCategories';
+import { useSchools } from '@/modules/schools/hooks/useSchools';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
 
 type Related = { icon: IconName; text: string; kind?: string; onPress?: () => void };
@@ -44,6 +46,8 @@ export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
   const readsPeople = useAllows(READS_PEOPLE);
   const readsAssets = useAllows(READS_ASSETS);
   const { requesterName, requesterPersonId, person, asset, location, links, canWork } = ticket;
+  const place = compact([useSchools().nameOf(ticket.schoolId), location]).join(' · ');
+  const category = useCategories().nameOf(ticket.categoryId);
   // An outage can have dozens of duplicates, and the header is pinned.
   const [listing, setListing] = useState(false);
   const opens = (screen: 'Person' | 'Asset', id: string | null, permitted: boolean) =>
@@ -77,7 +81,8 @@ export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
       text: asset.tag,
       onPress: opens('Asset', asset.id, readsAssets),
     },
-    location ? { icon: 'location-outline', text: location } : null,
+    place ? { icon: 'location-outline', text: place } : null,
+    category ? { icon: 'pricetag-outline', text: category } : null,
     links.length > 1
       ? { icon: 'link-outline', text: t('link.several', { count: links.length }), onPress: () => setListing(true) }
       : (linked[0] ?? null),

@@ -2,13 +2,21 @@ import { ticketWith } from '@/testing/tickets';
 import { detailEdits, detailsForm, detailsOf } from './details';
 
 const ticket = ticketWith({ location: 'Room 12', dueAt: new Date(2027, 0, 5, 15, 0, 42).toISOString() });
-const editsAfter = (typed) => detailEdits(ticket, detailsForm.parse({ ...detailsOf(ticket), ...typed }), null);
+const names = { school: (id) => id && `School ${id}`, category: (id) => id && `Category ${id}` };
+const editsAfter = (typed) => detailEdits(ticket, detailsForm.parse({ ...detailsOf(ticket), ...typed }), null, names);
 
 test('only the fields that were altered are sent', () => {
   expect(editsAfter({})).toEqual([]);
   expect(editsAfter({ location: ' ', dueDate: '' })).toEqual([
     { field: 'location', to: null },
     { field: 'dueAt', to: null },
+  ]);
+});
+
+test('a new school or category carries its name, for the history line that waits', () => {
+  expect(editsAfter({ schoolId: 'a', categoryId: 'b' })).toEqual([
+    { field: 'category', to: 'b', shown: { fromName: null, toName: 'Category b' } },
+    { field: 'school', to: 'a', shown: { fromName: null, toName: 'School a' } },
   ]);
 });
 

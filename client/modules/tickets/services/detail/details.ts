@@ -20,6 +20,8 @@ const dueMoment = (date: string, time: string) =>
 export const detailsForm = z
   .object({
     subject: requiredText(TICKET_LIMITS.subject, ticketDetailStrings.t('edit.noSubject')),
+    schoolId: z.string().nullable(),
+    categoryId: z.string().nullable(),
     location: text(TICKET_LIMITS.location),
     dueDate: z.string(),
     dueTime: z.string(),
@@ -31,21 +33,35 @@ export const detailsForm = z
 
 type Details = z.output<typeof detailsForm>;
 
-export const detailsOf = ({ subject, location, dueAt }: TicketDetail): Details => ({
+export const detailsOf = ({ subject, schoolId, categoryId, location, dueAt }: TicketDetail): Details => ({
   subject,
+  schoolId: schoolId ?? null,
+  categoryId: categoryId ?? null,
   location: location ?? '',
   dueDate: dueAt ? toCalendarDate(dueAt) : '',
   dueTime: dueAt ? formatTime(dueAt) : '',
 });
 
+type Names = Record<'school' | 'category', (id: string | null) => string | undefined>;
+
 /** Only what the user altered is sent, so that a colleague's edit of another field stands. */
-export function detailEdits(ticket: TicketDetail, details: Details, asset: TicketDetail['asset']): FieldEdit[] {
+export function detailEdits(
+  ticket: TicketDetail,
+  details: Details,
+  asset: TicketDetail['asset'],
+  names: Names,
+): FieldEdit[] {
   const before = detailsOf(ticket);
   const edits: FieldEdit[] = [];
   if (details.subject !== before.subject) edits.push({ field: 'subject', to: details.subject });
   if (asset?.id !== ticket.asset?.id) {
     const shown = { toName: asset?.tag ?? null, assetName: asset?.name ?? null };
     edits.push({ field: 'asset', to: asset?.id ?? null, shown });
+  }
+  for (const field of ['category', 'school'] as const) {
+    const [from, to] = [before[`${field}Id`], details[`${field}Id`]];
+    if (from === to) continue;
+    edits.push({ field, to, shown: { fromName: names[field](from) ?? null, toName: names[field](to) ?? null } });
   }
   if (details.location !== before.location) edits.push({ field: 'location', to: details.location || null });
   if (details.dueDate !== before.dueDate || (details.dueDate && details.dueTime !== before.dueTime)) {
