@@ -60,6 +60,9 @@ it('exports CSV that keeps text text, and that imports back here and elsewhere',
   const [people, assets] = [await exported('admin', 'people'), await exported('admin', 'assets')];
   expect(assets).toContain(`"'-007","'=1+1"`);
   const elsewhere = (await desk.visitor.get('/workspace-config?address=other.example')).body;
+  for (const { name } of (await desk.as('admin').get('/schools')).body.items) {
+    await desk.as('admin@other.example').post('/schools', { name });
+  }
   for (const [subject, file] of Object.entries({ people, assets })) {
     expect((await importsOf(desk).run(subject, file)).counts).toMatchObject({
       added: 0,
