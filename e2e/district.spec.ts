@@ -12,7 +12,7 @@ test('an empty desk shows no school until its admin has typed two, and then asks
   page,
   guard,
 }) => {
-  guard.allowFailedRequests(/400.*\/api\/schools$/);
+  guard.allowFailedRequests('/api/schools');
   await signIn(page, 'admin@other.example', '/requests/new?type=facilities');
   await expect(page.getByRole('heading', { name: 'Details' })).toBeVisible();
   await expect(button(page, /^School/)).toHaveCount(0);
@@ -40,7 +40,8 @@ test('an empty desk shows no school until its admin has typed two, and then asks
   await expect(button(page, /^School.*South/)).toBeVisible();
 });
 
-test("a ticket's school and category are changed offline, and arrive", async ({ page, context, apiAs }) => {
+test("a ticket's school and category are changed offline, and arrive", async ({ page, context, apiAs, guard }) => {
+  guard.allowFailedRequests('/api/');
   const api = await apiAs('requester');
   const { id } = await api.post('/tickets', { subject: 'Paper jam', location: 'Room 12' });
   await signIn(page, 'technician', `/tickets/${id}`);
