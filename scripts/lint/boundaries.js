@@ -3,7 +3,7 @@ import { repositoryPath, testCode } from './files.js';
 import { moduleOrder, serverModuleOf } from './server-modules.js';
 
 const workspaces = ['client', 'server', 'contract'];
-const contractPackages = /^(zod|dayjs|es-toolkit)(\/|$)/;
+const contractPackages = /^(zod|dayjs|es-toolkit|porter2)(\/|$)/;
 
 /** Folders that features build on, and what they must therefore not import. */
 const foundations = [
@@ -54,7 +54,7 @@ export const boundaries = {
     type: 'problem',
     messages: {
       workspace: 'The client and the server meet only in contract/, which imports neither. Move what they share there.',
-      contractPackage: 'contract/ runs everywhere, so it imports only zod, dayjs and es-toolkit.',
+      contractPackage: 'contract/ runs everywhere, so it imports only zod, dayjs, es-toolkit and porter2.',
       foundation: 'Features build on this folder, so it cannot import them. Take what it needs as an argument.',
       moduleEntry: 'Import a server module by its folder, and export what you need from its index.ts.',
       moduleOrder:

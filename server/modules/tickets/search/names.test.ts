@@ -1,5 +1,4 @@
 import { DEFAULT_ROLE_PERMISSIONS } from '@schooldesk/contract/permissions';
-import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { TaskRunner } from '../../../platform/tasks/runner';
 import { importsOf } from '../../../testing/imports';
@@ -108,7 +107,7 @@ test('follows a renamed user, person or asset, also by an import', async () => {
 
 test('a rename indexes 50 tickets at once, and the rest soon after', async () => {
   const assetId = await add('assets', { tag: 'M-1', name: 'Mangle' });
-  for (const _ of range(53)) await insert({ assetId });
+  for (let made = 0; made < 53; made++) await insert({ assetId });
   await rename(`/assets/${assetId}`, { name: 'Wringer' });
   expect(await list('technician', { q: 'wringer' })).toHaveLength(50);
   await new TaskRunner(desk.platform, [reindexTickets], console).runDue();
