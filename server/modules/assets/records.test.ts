@@ -78,7 +78,8 @@ describe('people', () => {
   });
 
   it('never turns a student into staff', async () => {
-    expect((await admin.patch(`/people/${jose.id}`, { kind: 'staff' })).body).toMatchObject(jose);
+    expect((await admin.patch(`/people/${jose.id}`, { kind: 'staff' })).status).toBe(400);
+    expect((await admin.get(`/people/${jose.id}`)).body).toMatchObject(jose);
   });
 
   it("audits each user's look at a student once, without the name, and no look at staff", async () => {

@@ -24,7 +24,7 @@ const setUp = (token, more) =>
 const get = async (path, token) =>
   (await app.inject({ url: `/api${path}`, headers: { authorization: `Bearer ${token}` } })).json();
 
-test('set-up makes the workspace, five roles and two queues, and signs its admin in', async () => {
+test('set-up makes the workspace, six roles and two queues, and signs its admin in', async () => {
   expect(await get('/workspace-hints')).toEqual({ needsSetup: true, hostIsWorkspace: false });
   const answer = await setUp(await issueSetupToken(platform.db));
   const { accessToken, user, workspace } = answer.json();
@@ -32,7 +32,7 @@ test('set-up makes the workspace, five roles and two queues, and signs its admin
   expect(answer.statusCode).toBe(201);
   expect(user.roles).toEqual(['admin']);
   expect(workspace).toMatchObject({ address: 'desk.maple.example', timeZone: 'America/Chicago', localSignIn: true });
-  expect((await get('/roles', accessToken)).items).toHaveLength(5);
+  expect((await get('/roles', accessToken)).items).toHaveLength(6);
   expect((await get('/queues', accessToken)).items.map(({ kind }) => kind).sort()).toEqual(['facilities', 'it']);
   expect(await get('/workspace-hints?host=desk.maple.example')).toEqual({ needsSetup: false, hostIsWorkspace: true });
   expect(await issueSetupToken(platform.db)).toBeUndefined();
