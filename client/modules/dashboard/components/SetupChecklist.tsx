@@ -23,7 +23,7 @@ export function SetupChecklist() {
   if (done === steps.length) return null;
 
   const open: Record<SetupStep, () => void> = {
-    schools: () => navigation.navigate('Administration'),
+    schools: () => navigation.navigate('Schools'),
     people: () => navigation.navigate('Import', { subject: 'people' }),
     queues: () => navigation.navigate('Users'),
     routing: () => navigation.navigate('Routing'),
