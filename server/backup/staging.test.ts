@@ -12,10 +12,10 @@ test("a sweep takes what a killed backup left, and neither a running one's nor a
   cpSync(running.folder, at('backup-killed'), { recursive: true });
   for (const folder of [running.folder, at('backup-killed')])
     writeFileSync(partialArchive(at('desk.tar.gz'), folder), '');
-  for (const folder of ['backup-before/tables', 'backup-monday/files']) {
-    mkdirSync(at(folder), { recursive: true });
-    utimesSync(path.dirname(at(folder)), 0, 0);
-  }
+  // An archive that was unpacked long ago, beside the lock file of the operator's own script.
+  mkdirSync(at('backup-monday/tables'), { recursive: true });
+  writeFileSync(at('backup-monday/.lock'), '');
+  utimesSync(at('backup-monday'), 0, 0);
 
   sweepStaging(dataDir);
   const name = path.basename(running.folder);

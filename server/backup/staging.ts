@@ -1,13 +1,11 @@
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { attempt } from 'es-toolkit/util';
 import type { Job } from '../platform/jobs';
 
 const STAGING_NAME = /^(backup|restore)-[a-z\d]{6}$/i;
-const OWN_FILES = { lock: '.lock', archive: '.archive' };
-/** For a folder without a lock, which an earlier release may still be filling. */
-const UNLOCKED_FOR_MS = 86_400_000;
+const OWN_FILES = { lock: '.schooldesk-lock', archive: '.schooldesk-archive' };
 
 /** Where an archive is written until it is whole. */
 export const partialArchive = (archive: string, folder: string) => `${archive}.${path.basename(folder)}.part`;
@@ -36,17 +34,13 @@ function removeStaging(folder: string): void {
 export function sweepStaging(dataDir: string): void {
   for (const name of readdirSync(dataDir).filter((entry) => STAGING_NAME.test(entry))) {
     const folder = path.join(dataDir, name);
+    // An operator's folder can have such a name, and even the same contents. Only our lock tells them apart.
+    if (!existsSync(path.join(folder, OWN_FILES.lock))) continue;
     attempt(() => {
-      if (existsSync(path.join(folder, OWN_FILES.lock))) lock(folder)();
-      else if (!isUnlockedLeftover(folder)) return;
+      lock(folder)();
       removeStaging(folder);
     });
   }
-}
-
-/** An operator's own folder can have such a name too, so this also looks for the tables that were being copied. */
-function isUnlockedLeftover(folder: string): boolean {
-  return existsSync(path.join(folder, 'tables')) && Date.now() - statSync(folder).mtimeMs > UNLOCKED_FOR_MS;
 }
 
 export const stagingSweep: Job = {
