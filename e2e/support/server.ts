@@ -1,9 +1,11 @@
+import { execFile } from 'node:child_process';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { extract } from 'tar';
-import { inRoot } from '../../scripts/lib/paths.js';
-import { startServerProcess } from '../../scripts/lib/server-process.js';
+import { builtProgram, inRoot } from '../../scripts/lib/paths.js';
+import { isolatedEnvironment, startServerProcess } from '../../scripts/lib/server-process.js';
 
 export type ServerKind = 'demo' | 'released' | 'empty';
 export type FaultMode = 'normal' | 'slow' | 'refusing' | 'unreachable';
@@ -49,6 +51,11 @@ export async function startDeskServer(kind: ServerKind) {
       await stop();
       await start();
     },
+    /** Runs an operator's command on the server's data. */
+    command: (...words: string[]) =>
+      promisify(execFile)(process.execPath, [builtProgram, ...words, '--data', dataFolder], {
+        env: isolatedEnvironment(),
+      }),
     /** All that the server has printed since it last started. */
     output: (): string => running.output(),
     /** The one-time link of the latest start of a server that is not set up. */

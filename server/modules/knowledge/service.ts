@@ -1,5 +1,5 @@
 import type { ArticleFields } from '@schooldesk/contract/knowledge/schemas';
-import type { UserChange } from '../../platform/change';
+import type { Change, UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
@@ -56,6 +56,15 @@ export async function editArticle(
   if (article.published && !fields.published) change.touch({ topic: 'articles', id, withdrawn: true });
   change.touch({ topic: 'articles', id, ...whoSeesArticle(fields) });
   return id;
+}
+
+/** A draft may rest on a version that a restore has lost, which a later edit must not reach again. */
+export async function skipLostVersions({ db, workspaceId }: Change, { skip }: { skip: number }): Promise<void> {
+  await db
+    .updateTable('articles')
+    .set('version', (eb) => eb('version', '+', skip))
+    .where('workspaceId', '=', workspaceId)
+    .execute();
 }
 
 export async function deleteArticle(change: UserChange, id: string): Promise<void> {

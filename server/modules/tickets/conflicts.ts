@@ -50,14 +50,21 @@ async function unseenEdit(change: UserChange, ticket: TicketRow, field: HistoryF
   return `${editor} changed the ${field === 'dueAt' ? 'due date' : field} first.`;
 }
 
+async function isLostVersion({ db }: UserChange, ticket: TicketRow, version: number): Promise<boolean> {
+  if (version > ticket.version) return true;
+  const gaps = await db.selectFrom('lostVersions').selectAll().where('ticketId', '=', ticket.id).execute();
+  return gaps.some(({ restoredAs, resumedAs }) => restoredAs < version && version < resumedAs);
+}
+
 /** Refuses a change that was chosen without sight of something that bears on it, and says what. */
 export async function refuseIfUnseen(change: UserChange, ticket: TicketRow, wanted: FieldChange): Promise<void> {
   const { seenVersion = ticket.version, outboxId } = wanted;
   if (seenVersion === ticket.version) return;
   const seen = { seenVersion, outboxId };
-  for (const part of atStake(ticket, wanted)) {
-    if (seenVersion > ticket.version)
-      throw Problem.conflict('conflict', 'The ticket is older than when you saw it. A backup may have been restored.');
+  const parts = atStake(ticket, wanted);
+  if (parts.length > 0 && (await isLostVersion(change, ticket, seenVersion)))
+    throw Problem.conflict('conflict', 'The ticket has lost changes that you saw. A backup may have been restored.');
+  for (const part of parts) {
     const reason = await (part === 'replies'
       ? unseenReply(change, ticket, seen)
       : unseenEdit(change, ticket, part, seen));

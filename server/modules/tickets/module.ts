@@ -10,6 +10,7 @@ import { eraseRemovedWords } from './search/erasing';
 import { rebuildTicketSearch } from './search/rebuild';
 import { followRenames, reindexTickets } from './search/renames';
 import { followStandIns, passTicketsOn } from './standIns';
+import { skipLostVersions } from './store';
 
 export const ticketsModule: ServerModule = {
   migrations: ticketMigrations,
@@ -24,7 +25,10 @@ export const ticketsModule: ServerModule = {
     'person.linksChanged': passTicketsOn,
     'asset.renamed': (change, { assetId }) => followRenames(change, 'assetId', [assetId]),
     'user.handingOver': handOverTickets,
-    'workspace.restored': skipLostNumbers,
+    async 'workspace.restored'(change, { skip }) {
+      await skipLostNumbers(change, skip);
+      await skipLostVersions(change, skip);
+    },
   },
   tasks: [eraseRemovedWords, reindexTickets],
   jobs: [closeResolvedTickets],

@@ -36,6 +36,8 @@ declare module '../../platform/database/tables' {
     ticketMessages: Omit<TicketMessage, 'authorName' | 'internal'> & { internal: Flag };
     /** A line for each change of a field. The API calls these `statusChanges`. */
     ticketHistory: Omit<HistoryEntry, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
+    /** The versions between these two were lost in a restore. */
+    lostVersions: { ticketId: string; restoredAs: number; resumedAs: number };
     searchThreadParts: { workspaceId: string; number: number; id: string };
     searchTicketWords: { workspaceId: string; token: string };
     /** Every location that a ticket has had. `folded` holds only its letters and digits. */
@@ -238,6 +240,15 @@ export const ticketMigrations: Migrations = {
     await sql`insert into meta select 'searchOutdated', 'yes' where exists (select 1 from tickets) on conflict do nothing`.execute(
       db,
     );
+  },
+  '0002_097_lost_versions': async ({ db, text }) => {
+    await db.schema
+      .createTable('lostVersions')
+      .addColumn('ticketId', text, deletedWith('tickets.id'))
+      .addColumn('restoredAs', 'integer', required)
+      .addColumn('resumedAs', 'integer', required)
+      .addPrimaryKeyConstraint('lostVersionsKey', ['ticketId', 'restoredAs'])
+      .execute();
   },
   '0002_096_passed_tickets': async ({ db, text }) => {
     await db.schema

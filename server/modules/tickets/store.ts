@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import type { ExpressionBuilder, Insertable } from 'kysely';
 import type { Change } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import { flag, type Tables } from '../../platform/database/tables';
@@ -54,6 +54,24 @@ export async function updateTicketRow(change: Change, ticketId: string, patch: P
   if (patch.description === '') await queueTask(change, eraseRemovedWords, {});
   await noteRoom(change, patch.location);
   await change.db.updateTable('tickets').set(patch).where('id', '=', ticketId).execute();
+}
+
+/** A device may hold versions that a restore has lost. They are noted and never used again, so that they conflict. */
+export async function skipLostVersions({ db, workspaceId }: Change, skip: number): Promise<void> {
+  const changeable = (eb: ExpressionBuilder<Tables, 'tickets'>) =>
+    eb('workspaceId', '=', workspaceId).and('status', '!=', 'closed');
+  const skipped = (eb: ExpressionBuilder<Tables, 'tickets'>) => eb('version', '+', skip);
+  await db
+    .insertInto('lostVersions')
+    .columns(['ticketId', 'restoredAs', 'resumedAs'])
+    .expression(
+      db
+        .selectFrom('tickets')
+        .select((eb) => ['id', 'version', skipped(eb).as('resumedAs')])
+        .where(changeable),
+    )
+    .execute();
+  await db.updateTable('tickets').set('version', skipped).where(changeable).execute();
 }
 
 type MessageRow = Tables['ticketMessages'];
