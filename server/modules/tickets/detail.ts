@@ -65,6 +65,7 @@ async function readPerson({ db, actor }: Reading, personId: string | null) {
 
 const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: string }) =>
   selectTickets(db, rights)
+    .leftJoin('users as requester', 'requester.id', 'tickets.requesterId')
     .leftJoin('users as opener', 'opener.id', 'tickets.openedById')
     .select(['requester.personId as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
     .select('tickets.writtenAt')

@@ -5,9 +5,6 @@ import { canWorkColumn, type TicketViewer } from './policy';
 export function selectTickets(db: Db, viewer: TicketViewer) {
   return db
     .selectFrom('tickets')
-    .leftJoin('queues', 'queues.id', 'tickets.queueId')
-    .leftJoin('users as assignee', 'assignee.id', 'tickets.assigneeId')
-    .leftJoin('users as requester', 'requester.id', 'tickets.requesterId')
     .select([
       'tickets.id',
       'number',
@@ -21,8 +18,19 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
     ])
     .select(['assetId', 'tickets.personId', 'location', 'requestId', 'dueAt', 'totalMinutes', 'version'])
     .select(['tickets.schoolId', 'categoryId', 'tickets.createdAt', 'updatedAt'])
-    .select((eb) => eb.ref('queues.name').$notNull().as('queueName'))
-    .select(['assignee.name as assigneeName', 'requester.name as requesterName', canWorkColumn(viewer)]);
+    .select((eb) => [
+      // Subqueries, since PostgreSQL takes longer to plan the joins than to run them.
+      eb
+        .selectFrom('queues')
+        .select('name')
+        .whereRef('queues.id', '=', 'tickets.queueId')
+        .$asScalar()
+        .$notNull()
+        .as('queueName'),
+      eb.selectFrom('users').select('name').whereRef('users.id', '=', 'tickets.assigneeId').as('assigneeName'),
+      eb.selectFrom('users').select('name').whereRef('users.id', '=', 'tickets.requesterId').as('requesterName'),
+      canWorkColumn(viewer),
+    ]);
 }
 
 /** Someone who only asked for a ticket learns neither the time spent on it nor whom staff linked to it. */

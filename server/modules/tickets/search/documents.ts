@@ -1,5 +1,6 @@
 import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { sumBy, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Change } from '../../../platform/change';
 import type { Db, Flag } from '../../../platform/database/tables';
 import type { SearchDocument, ThreadPart } from './engine';
@@ -18,7 +19,7 @@ type Written = Record<(typeof WRITTEN_COLUMNS)[number], string | null>;
 export type WorkspaceIndex = Pick<Change, 'db' | 'dialect' | 'workspaceId'>;
 
 export type IndexedTicket = Written &
-  Record<Facet | 'requesterName' | 'assetTag' | 'assetName' | 'personName', string | null> & {
+  Record<Facet | 'requesterName' | 'assetNames' | 'personName', string | null> & {
     id: string;
     number: number;
     personKind: PersonKind | null;
@@ -27,12 +28,18 @@ export type IndexedTicket = Written &
 export const selectIndexed = (db: Db) =>
   db
     .selectFrom('tickets')
-    .leftJoin('users', 'users.id', 'tickets.requesterId')
-    .leftJoin('assets', 'assets.id', 'tickets.assetId')
-    .leftJoin('people', 'people.id', 'tickets.personId')
-    .select(uniq(['id', 'number', ...WRITTEN_COLUMNS, ...FACETS] as const).map((name) => `tickets.${name}` as const))
-    .select(['users.name as requesterName', 'assets.tag as assetTag', 'assets.name as assetName'])
-    .select(['people.name as personName', 'people.kind as personKind']);
+    .select(uniq(['id', 'number', ...WRITTEN_COLUMNS, ...FACETS] as const))
+    .select((eb) => {
+      const requester = eb.selectFrom('users').whereRef('users.id', '=', 'tickets.requesterId');
+      const asset = eb.selectFrom('assets').whereRef('assets.id', '=', 'tickets.assetId');
+      const person = eb.selectFrom('people').whereRef('people.id', '=', 'tickets.personId');
+      return [
+        requester.select('name').as('requesterName'),
+        asset.select(sql<string>`tag || ' ' || name`.as('names')).as('assetNames'),
+        person.select('name').as('personName'),
+        person.select('people.kind').as('personKind'),
+      ];
+    });
 
 export type IndexedMessage = { id: string; body: string; internal: Flag };
 
@@ -52,7 +59,7 @@ export const wordsOfTicket = (ticket: IndexedTicket) =>
   uniq([
     ...wordsWrittenIn(ticket),
     ...wordTokens('public', [ticket.requesterName]),
-    ...wordTokens('asset', [ticket.assetTag, ticket.assetName]),
+    ...wordTokens('asset', [ticket.assetNames]),
     ...wordTokens(ticket.personKind === 'student' ? 'student' : 'staff', [ticket.personName]),
   ]);
 

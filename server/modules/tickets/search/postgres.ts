@@ -44,7 +44,7 @@ export const postgresSearch: SearchEngine = {
       select number from (
         select number, tokens from "searchTickets" where "workspaceId" = ${workspaceId} and number < ${before}
         order by number desc limit ${RECENT}
-      ) recent where tokens @@ ${query}::tsquery order by number desc limit ${take}`.execute(db);
+      ) recent where tokens @@ ${spell(match, SYNTAX)}::tsquery order by number desc limit ${take}`.execute(db);
     const { rows } =
       recent.rows.length === take
         ? recent
