@@ -53,6 +53,7 @@ export const requestEventSchema = z.object({
   byName: z.string().nullable(),
   note: z.string().nullable(),
   at: instant,
+  writtenAt: instant.nullish(),
 });
 export type RequestEvent = z.infer<typeof requestEventSchema>;
 

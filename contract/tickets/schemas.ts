@@ -79,6 +79,7 @@ export const historyEntrySchema = z.object({
   byId: id.nullable(),
   byName: z.string().nullable(),
   at: instant,
+  writtenAt: instant.nullish(),
   version: z.number(),
   automatic: z.boolean(),
   /** The routing rule that chose the queue, with its conditions at the time. */

@@ -25,6 +25,8 @@ export interface Change {
   /** Null when a job, a command or a visitor who is not signed in acts. */
   actor: Actor | null;
   now: string;
+  /** When the user wrote it, for a write that may have waited on their device. */
+  writtenAt?: string;
   listeners: readonly Listeners[];
   /** Tells open apps what has changed. A bare topic reaches all who may hear of it. */
   touch(...touches: (Topic | Touch)[]): void;
@@ -46,8 +48,6 @@ export interface Store {
 
 export interface UserChange extends Change {
   actor: Actor;
-  /** When the user wrote it, for a write that may have waited on their device. */
-  writtenAt?: string;
 }
 
 /** The same transaction, for what the desk does by itself and history should put down to nobody. */

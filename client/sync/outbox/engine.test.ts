@@ -246,6 +246,17 @@ test('what waits behind a refused change names it and its reason, until that is 
   expect(holdsIn(outbox)).toEqual({});
 });
 
+test.each([403, 404])('a change of a field that meets a %i holds back no note', async (status) => {
+  const { outbox, answer, states } = await open();
+  const endpoint = 'POST /tickets/:id/status-changes';
+  await outbox.enqueue({ ...note('low'), endpoint, body: { field: 'priority', to: 'low' } }, note('a'), note('b'));
+  await answer('low', refusal(status));
+  expect(holdsIn(outbox)).toEqual({});
+  await answer('a');
+  await answer('b');
+  expect(states()).toEqual(['low parked']);
+});
+
 test('a limit holds back its kind with the reason, lets other kinds go, and is tried until it lifts', async () => {
   const { outbox, answer, sent, states } = await open();
   const { outcomes } = await outbox.enqueue(newTicket);

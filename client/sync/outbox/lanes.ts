@@ -1,8 +1,11 @@
 import { uniqBy } from 'es-toolkit';
+import { isFieldChange } from './fieldChanges';
 import type { Hold, StoredItem, UnreadableItem } from './types';
 
 /** An upload has a lane of its own, so that it delays nothing. */
 export const laneOf = (item: StoredItem) => (item.file ? `upload:${item.id}` : item.lane);
+
+export const isOutOfReach = ({ refusal }: StoredItem) => refusal?.status === 403 || refusal?.status === 404;
 
 /** Whether `item` belongs to the record or message that `other` creates. */
 export function dependsOn(item: StoredItem, other: StoredItem): boolean {
@@ -10,9 +13,15 @@ export function dependsOn(item: StoredItem, other: StoredItem): boolean {
   return item.id !== other.id && made !== undefined && (made === item.lane || made === item.body?.messageId);
 }
 
+/**
+ * Leaves out changes of a field that were refused because their ticket has gone out of reach. It still takes words and
+ * minutes, so these hold nothing up.
+ */
+const inLine = (items: readonly StoredItem[]) => items.filter((item) => !(isFieldChange(item) && isOutOfReach(item)));
+
 /** The items that may be sent now: the head of each lane, unless it is parked or waits for its record or message. */
 export function sendable(items: readonly StoredItem[], unreadable: readonly UnreadableItem[]): StoredItem[] {
-  return uniqBy(items, laneOf).filter(
+  return uniqBy(inLine(items), laneOf).filter(
     (head) =>
       !head.refusal &&
       !unreadable.some(({ lane }) => lane === laneOf(head)) &&
@@ -25,7 +34,7 @@ export function holdsOf(items: readonly StoredItem[], limits: ReadonlyMap<string
   const holds = new Map<string, Hold>();
   const ofLane = new Map<unknown, Hold>();
   const ofMade = new Map<unknown, Hold>();
-  for (const { id, lane, endpoint, body, file, label, refusal } of items) {
+  for (const { id, lane, endpoint, body, file, label, refusal } of inLine(items)) {
     const ahead = file ? (ofMade.get(lane) ?? ofMade.get(body?.messageId)) : ofLane.get(lane);
     const limit = limits.get(endpoint);
     const hold = ahead ?? (refusal ? { reason: refusal.detail, behind: label } : limit && { reason: limit });

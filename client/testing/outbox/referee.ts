@@ -34,6 +34,8 @@ export class Referee {
 
   private readonly verdicts = new Map<string, 'applied' | 'refused'>();
   private readonly applied = new Set<Intent>();
+  /** Changes of a field that hold nothing up, since their ticket had moved away. */
+  private readonly outOfReach = new Set<Intent>();
   private readonly replyIds = new Set<string>();
   private readonly edits: { ticketId: string; field: string; version: number; sender: string }[] = [];
 
@@ -76,12 +78,13 @@ export class Referee {
     const foreign = this.latestForeign(intent, before);
     if (verdict === 'refused') {
       this.tally[code === 'conflict' ? 'conflicts' : 'refusals']++;
+      if (intent.kind === 'field' && [403, 404].includes(status)) this.outOfReach.add(intent);
       if (code === 'conflict') expect(foreign, 'no conflict lacks a foreign cause').toBeGreaterThan(body.seenVersion!);
       return;
     }
 
     expect(this.applied.has(intent), 'an item is applied once').toBe(false);
-    const ahead = this.intents.slice(0, this.intents.indexOf(intent));
+    const ahead = this.intents.slice(0, this.intents.indexOf(intent)).filter((other) => !this.outOfReach.has(other));
     const overtaken = ahead.filter(
       (other) =>
         other.sender === sender && other.ticketId === intent.ticketId && !other.discarded && !this.applied.has(other),

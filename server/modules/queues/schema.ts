@@ -25,6 +25,9 @@ export const queueMigrations: Migrations = {
       .addPrimaryKeyConstraint('queueMembersKey', ['userId', 'queueId'])
       .execute();
   },
+  '0002_070_joined_at': async ({ db, text }) => {
+    await db.schema.alterTable('queueMembers').addColumn('joinedAt', text).execute();
+  },
   '0002_070_retired_queues': async ({ db, text }) => {
     await db.schema.alterTable('queues').addColumn('retiredAt', text).execute();
   },

@@ -31,11 +31,11 @@ export async function addEvent(
   kind: RequestEvent['kind'],
   note?: string | null,
 ) {
-  const { db, actor } = change;
+  const { db, actor, writtenAt } = change;
   const at = await nextThreadTime(change, request.id);
   await db
     .insertInto('requestEvents')
-    .values({ id: newId(), requestId: request.id, kind, byId: actor?.id, note, at })
+    .values({ id: newId(), requestId: request.id, kind, byId: actor?.id, note, at, writtenAt })
     .execute();
   touchRequest(change, request.id);
   if (!AUDITED[kind]) return;

@@ -138,6 +138,9 @@ export const requestMigrations: Migrations = {
   '0002_110_comments_written_at': async ({ db, text }) => {
     await db.schema.alterTable('requestComments').addColumn('writtenAt', text).execute();
   },
+  '0002_110_events_written_at': async ({ db, text }) => {
+    await db.schema.alterTable('requestEvents').addColumn('writtenAt', text).execute();
+  },
   '0002_110_request_lists': async ({ db, text }) => {
     await db.schema.alterTable('requests').addColumn('ticketQueueId', text).execute();
     await sql`update requests set "ticketQueueId" = (select "queueId" from tickets where id = "linkedTicketId")

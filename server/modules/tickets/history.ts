@@ -39,7 +39,7 @@ export async function setField<Field extends HistoryField>(
   ticket: TicketRow,
   { automatic = false, outcome, ...edit }: FieldEdit<Field>,
 ): Promise<TicketRow> {
-  const { db, actor, now } = change;
+  const { db, actor, now, writtenAt } = change;
   const column: (typeof FIELD_COLUMNS)[HistoryField] = FIELD_COLUMNS[edit.field];
   const from = ticket[column];
   if (from === edit.to) return ticket;
@@ -57,6 +57,7 @@ export async function setField<Field extends HistoryField>(
       from,
       byId: actor?.id,
       at: await nextThreadTime(change, ticket),
+      writtenAt,
       version,
       automatic: flag(automatic),
     })

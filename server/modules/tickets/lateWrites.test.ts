@@ -22,6 +22,15 @@ describe('the time of writing', () => {
     expect(secondsWaited((await late(`/tickets/${(await open()).id}/messages`, note, seconds)).body)).toBe(0);
   });
 
+  test('is kept for a change of a field, and for a new request', async () => {
+    const { id } = await open();
+    const { body: ticket } = await late(`/tickets/${id}/status-changes`, { field: 'subject', to: 'Bulb' });
+    const leak = { type: 'facilities', formData: { location: 'Room 12', issue: 'The sink leaks' } };
+    const { body: request } = await late('/requests', leak, 7200, 'requester');
+    const lines = [ticket.statusChanges.at(-1), request.timeline[0]];
+    expect(lines.map(({ at, writtenAt }) => secondsWaited({ createdAt: at, writtenAt }))).toEqual([3600, 7200]);
+  });
+
   test('dates minutes that were logged by hand', async () => {
     const { body } = await late(`/tickets/${(await open()).id}/time-entries`, { minutes: 5 }, 9 * DAY);
     expect(secondsWaited({ ...body, writtenAt: body.startedAt })).toBe(9 * DAY);
@@ -53,6 +62,18 @@ describe('a ticket that moved away meanwhile', () => {
     expect(answers.map(({ status }) => status)).toEqual([204, 204, 200, 204, 204, seen]);
     expect(await read(id)).toMatchObject({ messages: [note], attachments: [{ internal: true }], totalMinutes: 15 });
     expect((await desk.as('technician').get('/timer')).body).toEqual({ running: null, unlogged: [] });
+  });
+
+  test('takes nothing from someone who joined its old queue only after it had left', async () => {
+    const { path } = await moved();
+    const setQueues = (queueIds) => desk.as('admin').patch(`/users/${desk.userIds.technician}`, { queueIds });
+    const { queueIds } = (await desk.as('admin').get(`/users/${desk.userIds.technician}`)).body;
+    const statuses = [];
+    for (const steps of [[queueIds], [[], queueIds]]) {
+      for (const step of steps) await setQueues(step);
+      statuses.push((await late(`${path}/messages`, note)).status);
+    }
+    expect(statuses).toEqual([204, 404]);
   });
 
   test('takes no change of a field, and nothing from someone who never worked it or must not learn of it', async () => {

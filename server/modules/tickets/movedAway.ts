@@ -8,8 +8,8 @@ import { findVisibleTicket, requireWorkable, type SeenTicket, visibleBecause } f
 const UNNOTICED_FOR_MS = 30 * 24 * 3_600_000;
 
 /**
- * A ticket that left its author's queues while their write waited on a device. Their words, minutes and files may still
- * be added to it. No read may use this, so the write is answered without a body.
+ * A ticket that left a queue that its author worked, then and now, while their write waited on a device. It still takes
+ * their words, minutes and files. No read may use this, so the write is answered without a body.
  */
 async function findMovedAway({ db, actor, now, writtenAt }: UserChange, id: string): Promise<SeenTicket | undefined> {
   const queues = workedQueues(actor);
@@ -17,10 +17,12 @@ async function findMovedAway({ db, actor, now, writtenAt }: UserChange, id: stri
   const eb = expressionBuilder<Tables, 'tickets'>();
   const moves = eb
     .selectFrom('ticketHistory')
+    .innerJoin('queueMembers', 'queueMembers.queueId', 'ticketHistory.from')
     .select('ticketHistory.id')
     .where('ticketId', '=', id)
     .where('field', '=', 'queue')
-    .where('from', 'in', queues)
+    .where('queueMembers.userId', '=', actor.id)
+    .where((eb) => eb('joinedAt', 'is', null).or('joinedAt', '<=', eb.ref('at')))
     .where('at', '>', new Date(Date.parse(now) - UNNOTICED_FOR_MS).toISOString());
   const row = await db
     .selectFrom('tickets')

@@ -258,6 +258,9 @@ export const ticketMigrations: Migrations = {
       .addColumn('userId', text, belongsTo('users.id'))
       .execute();
   },
+  '0002_093_history_written_at': async ({ db, text }) => {
+    await db.schema.alterTable('ticketHistory').addColumn('writtenAt', text).execute();
+  },
   '0002_091_reply_versions': async ({ db }) => {
     await db.schema.alterTable('ticketMessages').addColumn('replyVersion', 'integer').execute();
   },

@@ -22,11 +22,8 @@ export function toMember(
 }
 
 /** Replaces each list that is given. */
-export async function setMemberships(
-  { db, workspaceId }: Change,
-  userId: string,
-  { roles, teamIds, queueIds }: Memberships,
-) {
+export async function setMemberships(change: Change, userId: string, { roles, teamIds, queueIds }: Memberships) {
+  const { db, workspaceId } = change;
   if (roles) {
     await db.deleteFrom('userRoles').where('userId', '=', userId).execute();
     const rows = uniq(roles).map((role) => ({ userId, role }));
@@ -42,16 +39,30 @@ export async function setMemberships(
   if (queueIds) {
     if (!(await allBelong(db, workspaceId, 'queues', queueIds)))
       throw Problem.invalid('queueIds', 'Choose from the queues.');
-    await db.deleteFrom('queueMembers').where('userId', '=', userId).execute();
-    const rows = uniq(queueIds).map((queueId) => ({ userId, queueId }));
-    if (rows.length > 0) await db.insertInto('queueMembers').values(rows).execute();
+    const places = uniq(queueIds).map((queueId) => ({ userId, queueId }));
+    await replaceQueuePlaces(change, { userId }, places);
   }
 }
 
-export async function setQueueMembers({ db, workspaceId }: Change, queueId: string, userIds: string[]): Promise<void> {
+export async function setQueueMembers(change: Change, queueId: string, userIds: string[]): Promise<void> {
+  const { db, workspaceId } = change;
   if (!(await allBelong(db, workspaceId, 'users', userIds)))
     throw Problem.invalid('memberIds', 'One of these users was not found.');
-  await db.deleteFrom('queueMembers').where('queueId', '=', queueId).execute();
-  const rows = uniq(userIds).map((userId) => ({ userId, queueId }));
+  const places = uniq(userIds).map((userId) => ({ userId, queueId }));
+  await replaceQueuePlaces(change, { queueId }, places);
+}
+
+type QueuePlace = { userId: string; queueId: string };
+
+/** Those who stay keep the time at which they joined. */
+async function replaceQueuePlaces({ db, now }: Change, of: Partial<QueuePlace>, places: QueuePlace[]): Promise<void> {
+  const before = await db
+    .deleteFrom('queueMembers')
+    .where((eb) => eb.and(of))
+    .returningAll()
+    .execute();
+  const kept = ({ userId, queueId }: QueuePlace) =>
+    before.find((row) => row.userId === userId && row.queueId === queueId);
+  const rows = places.map((place) => kept(place) ?? { ...place, joinedAt: now });
   if (rows.length > 0) await db.insertInto('queueMembers').values(rows).execute();
 }

@@ -27,7 +27,8 @@ declare module '../../platform/database/tables' {
     userRoles: { userId: string; role: RoleName };
     teams: { id: string; workspaceId: string; name: string };
     teamMembers: { teamId: string; userId: string };
-    queueMembers: { queueId: string; userId: string };
+    /** `joinedAt` is null for those who joined before it was recorded. */
+    queueMembers: { queueId: string; userId: string; joinedAt: string | null };
   }
 }
 

@@ -1,5 +1,6 @@
 import { API_HEADER } from '@schooldesk/contract/api';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pick } from 'es-toolkit';
 import { File } from 'expo-file-system';
 import { accountOf, renderScreen } from '@/testing';
 import { attachmentOf, cachedFile, TICKET_ID, willPickDocuments } from '@/testing/attachments';
@@ -36,6 +37,19 @@ it('shows the progress of an upload, and cancels it', async () => {
   await user.press(screen.getByRole('button', { name: 'Cancel upload of quote.pdf' }));
   expect(await screen.findByText('No files yet')).toBeVisible();
   expect(signal.aborted).toBe(true);
+});
+
+it.each([
+  [false, { messageId: expect.any(String), postAs: 'reply' }],
+  [true, {}],
+])('gives files that are chosen together one reply, unless they are internal (%s)', async (addsInternal, reply) => {
+  const upload = jest.spyOn(File.prototype, 'upload').mockResolvedValue(answer(201, {}));
+  const { user } = await renderScreen(list({ addsInternal }));
+  willPickDocuments([cachedFile('front.pdf'), cachedFile('back.pdf')]);
+  await user.press(screen.getByRole('button', { name: 'File' }));
+  await waitFor(() => expect(upload).toHaveBeenCalledTimes(2));
+  const [first, second] = upload.mock.calls.map(([, { parameters }]) => pick(parameters, ['messageId', 'postAs']));
+  expect([first, second]).toEqual([reply, first]);
 });
 
 it('says why an upload was refused, and retries it as the same file', async () => {

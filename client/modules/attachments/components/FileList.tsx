@@ -67,7 +67,7 @@ function RemoveButton({ attachment: { id, fileName: name } }: { attachment: Atta
   );
 }
 
-/** Every file of a record, with buttons that add more outside any message. It does not scroll by itself. */
+/** Every file of a record, with buttons that add more without words. It does not scroll by itself. */
 export function FileList(props: FileListProps) {
   const { t } = useTranslation(attachmentStrings);
   const { parentType, parentId, attachments, link, readOnly, moderates, addsInternal, compact } = props;
@@ -75,9 +75,12 @@ export function FileList(props: FileListProps) {
   const { user } = useAccount();
   const keepFile = useKeepFile();
   const outbox = useOutbox();
-  const intake = useFileIntake(async (picked) =>
-    outbox.enqueue(uploadOf(await keepFile(picked), { parentType, parentId }, link)),
-  );
+  // Public files bring a reply, one for all that were chosen together.
+  const bringsReply = parentType !== 'article' && !addsInternal;
+  const intake = useFileIntake(async (picked, messageId) => {
+    const reply = bringsReply && ({ messageId, postAs: 'reply' } as const);
+    return outbox.enqueue(uploadOf(await keepFile(picked), { parentType, parentId, ...reply }, link));
+  });
   // Newest first, so that a file and its progress show right under the button that added it.
   const files = useRecordFiles(parentId, attachments).reverse();
   const { view, viewer } = useViewer(files);

@@ -1,6 +1,7 @@
 import { MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
 import { Camera } from 'expo-camera';
 import { useState } from 'react';
+import { newId } from '@/common/storage/ids';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
 import type { PickedFile } from '@/sync';
@@ -22,8 +23,11 @@ export interface FileIntake {
   dismiss: () => void;
 }
 
+/** Files that were chosen together share a `groupId`, up to as many as a message holds. */
+type KeepInGroup = (file: PickedFile, groupId: string) => ReturnType<KeepFile>;
+
 /** Takes files from the camera, the pickers, a drop or a paste, and hands the acceptable ones to `keep`. */
-export function useFileIntake(keep: KeepFile, room = Infinity): FileIntake {
+export function useFileIntake(keep: KeepInGroup, room = Infinity): FileIntake {
   const { t } = useTranslation(attachmentStrings);
   const [preparing, setPreparing] = useState(0);
   const [problems, setProblems] = useState<string[]>([]);
@@ -42,9 +46,11 @@ export function useFileIntake(keep: KeepFile, room = Infinity): FileIntake {
     let places = room - preparing;
     const leftOut: PickedFile[] = [];
     // One at a time, because a decoded photo takes about 50 MB.
-    for (const file of files) {
+    let groupId = '';
+    for (const [position, file] of files.entries()) {
+      if (position % MAX_FILES_PER_MESSAGE === 0) groupId = newId();
       if (places > 0) {
-        const problem = await admitFile(file, keep);
+        const problem = await admitFile(file, (ready) => keep(ready, groupId));
         if (problem) report(problem);
         else places -= 1;
       } else leftOut.push(file);

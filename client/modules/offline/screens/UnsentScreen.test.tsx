@@ -115,9 +115,31 @@ test('a change of status that missed a reply shows that reply, and can then be r
 
 test.each([
   ['pending', { status: 'resolved' }, /cannot go from Resolved to Pending/],
+  ['open', { status: 'closed' }, /The ticket has closed/],
   ['resolved', { status: 'pending', canWork: false }, /no longer work this ticket/],
 ])('a change to %s over %j is not offered again, and the sheet says why', async (to, fields, reason) => {
   await compareStatus(to, ticketWith(fields));
   expect(await screen.findByText(reason)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reapply my change' })).toBeNull();
+});
+
+test('an assignment to someone who does not work the ticket’s new queue is not offered again', async () => {
+  const current = ticketWith({ version: 5, queueId: 'facilities', queueName: 'Facilities' });
+  const body = { field: 'assignee', to: 'robin', seenVersion: 2 };
+  const assign = {
+    ...onTicket,
+    key: 'assign',
+    endpoint: CHANGES,
+    body,
+    label: 'Assignee',
+    shown: { toName: 'Robin Ames' },
+  };
+  const { press } = await write([assign], {
+    [CHANGES]: refusal(409, 'conflict', 'Too late.', { current }),
+    'GET /tickets/:id': current,
+    'GET /queues': { items: [{ id: 'facilities', workers: [{ id: 'casey' }] }] },
+  });
+  await press('Compare');
+  expect(await screen.findByText(/Robin Ames does not work Facilities/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Reapply my change' })).toBeNull();
 });

@@ -1,6 +1,6 @@
 import type { OutboxItem } from '@/sync';
 import { isFieldChange, type TicketField } from '@/sync/outbox/fieldChanges';
-import { dependsOn } from '@/sync/outbox/lanes';
+import { dependsOn, isOutOfReach } from '@/sync/outbox/lanes';
 import type { Refusal, ServerSide } from '@/sync/outbox/types';
 
 type FieldItem = OutboxItem & { body: { field: TicketField; to: string | null; bulk?: boolean } };
@@ -21,9 +21,8 @@ export const isHopeless = ({ refusal }: OutboxItem) =>
   ['ticket_closed', 'illegal_move', 'needs_outcome'].includes(refusal?.code ?? '');
 
 /** Words or minutes for a ticket that is out of their author's reach. */
-export const isOnLostTicket = ({ refusal, endpoint }: OutboxItem) =>
-  [403, 404].includes(refusal?.status ?? 0) &&
-  ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries'].includes(endpoint);
+export const isOnLostTicket = (item: OutboxItem) =>
+  isOutOfReach(item) && ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries'].includes(item.endpoint);
 
 /** "Take and resolve" is one choice, whose two changes have ids that differ only in their field. */
 const resolvesAfter = (item: OutboxItem, take: OutboxItem) =>

@@ -2,7 +2,7 @@ import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { Loading, QueryState, Stack, Text } from '@/common/components';
-import { formatDateTime } from '@/common/dates';
+import { formatWritten } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { joinWithDots } from '@/common/text';
@@ -27,8 +27,8 @@ function Remarks({ request: { comments, approverName, decisionNote } }: { reques
       {approverName && decisionNote ? (
         <Comment author={approverName} when={t('work.onApproving')} body={decisionNote} />
       ) : null}
-      {comments.map(({ id, authorName, createdAt, body }) => (
-        <Comment key={id} author={authorName} when={formatDateTime(createdAt)} body={body} />
+      {comments.map(({ id, authorName, body, ...times }) => (
+        <Comment key={id} author={authorName} when={formatWritten(times)} body={body} />
       ))}
     </Stack>
   );

@@ -2,7 +2,7 @@ import type { RequestStatus } from '@schooldesk/contract/requests/rules';
 import type { RequestEvent } from '@schooldesk/contract/requests/schemas';
 import { View } from 'react-native';
 import { Card, Icon, type IconName, Section, Stack, Text } from '@/common/components';
-import { formatDateTime } from '@/common/dates';
+import { formatWritten } from '@/common/dates';
 import { makeStyles, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
@@ -37,12 +37,12 @@ function waitingWords({ unsent, status, waitingFor, ticket, ...request }: ShownD
 }
 
 function momentsOf(request: ShownDetail): Moment[] {
-  const past = request.timeline.map(({ kind, byName, at, note }) => ({
+  const past = request.timeline.map(({ kind, byName, at, writtenAt, note }) => ({
     words: requestStrings.t(`timeline.${kind === 'approved' && request.selfApproved ? 'selfApproved' : kind}`, {
       name: byName ?? requestStrings.t('timeline.someone'),
     }),
     mark: MARKS[kind] ?? DONE,
-    when: formatDateTime(at),
+    when: formatWritten({ createdAt: at, writtenAt }),
     note,
   }));
   const words = waitingWords(request);

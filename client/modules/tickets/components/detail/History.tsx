@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName, Inline, Stack, Text } from '@/common/components';
-import { formatDateTime, formatWritten } from '@/common/dates';
+import { formatWritten } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
@@ -51,7 +51,11 @@ export function History({ ticket }: { ticket: ShownDetail }) {
     <View role="list" testID="history">
       {[...ticket.statusChanges].reverse().map((change) => {
         const who = change.automatic || !change.byName ? t('history.automatic') : change.byName;
-        const when = change.waiting ? <PendingWords id={change.id} /> : formatDateTime(change.at);
+        const when = change.waiting ? (
+          <PendingWords id={change.id} />
+        ) : (
+          formatWritten({ ...change, createdAt: change.at })
+        );
         return (
           <Step
             key={change.id}

@@ -2,7 +2,7 @@ import { MODERATES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { type ReactNode, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Chip, Icon, Inline, Text, useGutter } from '@/common/components';
-import { formatDateTime } from '@/common/dates';
+import { formatWritten } from '@/common/dates';
 import { useAccount, useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
@@ -18,13 +18,13 @@ import { Message } from './Message';
 
 function HistoryLine({ entry: { id, changes, at } }: { entry: ThreadEntry }) {
   const styles = useStyles();
-  const waiting = changes[0]?.waiting;
+  const { waiting, writtenAt } = changes[0] ?? {};
   return (
     <Inline testID="history-line" style={styles.line}>
       <Icon name={waiting ? 'time-outline' : 'swap-horizontal'} size={14} color="secondary" />
       <Text variant="caption" color="secondary" style={styles.shrinks}>
         {`${describeChanges(changes)} · `}
-        {waiting ? <PendingWords id={id} /> : formatDateTime(at)}
+        {waiting ? <PendingWords id={id} /> : formatWritten({ createdAt: at, writtenAt })}
       </Text>
     </Inline>
   );
