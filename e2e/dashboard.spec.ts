@@ -61,10 +61,48 @@ test.describe('without changes', () => {
     await expect.poll(() => asked.size).toBe(6);
   });
 
-  test('a requester sees only their own widgets, and a way to report a problem', async ({ page }) => {
+  test('a requester sees only their own widgets, under a way to report a problem', async ({ page }) => {
     await signIn(page, 'requester');
-    await expect(page.getByRole('button', { name: 'Report a problem' })).toBeVisible();
-    await expect(page.getByTestId('widget-my-open')).toBeVisible();
+    const door = await page.getByRole('button', { name: 'Report a problem' }).boundingBox();
+    expect(door!.y).toBeLessThan((await page.getByTestId('widget-my-open').boundingBox())!.y);
     await expect(page.getByTestId(/widget-(unassigned|overdue|pending-approvals)/)).toHaveCount(0);
+  });
+});
+
+test.describe('on a short phone', () => {
+  test.use({ viewport: { width: 360, height: 640 }, serviceWorkers: 'block' });
+
+  test('a technician sees what is up next without scrolling', async ({ page }) => {
+    await signIn(page, 'technician');
+    await expect(page.getByTestId('widget-up-next').getByRole('button').nth(1)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a teacher reports from her home in one screen, offline too', async ({ page, apiAs, guard }) => {
+    guard.allowFailedRequests('/api/', '/favicon.ico');
+    const ahead = ['me/report-defaults', 'me/school', 'categories', 'services', 'articles', 'queue-names'];
+    await Promise.all([...ahead.map((path) => page.waitForResponse(`**/api/${path}*`)), signIn(page, 'requester')]);
+    const button = (name: string | RegExp) => page.getByRole('button', { name });
+    await button('Report a problem').waitFor();
+    await page.context().setOffline(true);
+    await button('Report a problem').click();
+
+    await expect(page.getByTestId('outage')).toContainText('Campus Wi-Fi is down. No signal in the gym.');
+    const stopped = page.getByRole('switch', { name: 'This is stopping my class' });
+    await expect(stopped).toBeInViewport({ ratio: 1 });
+    const room = await page.getByLabel('Where is it?').inputValue();
+    expect(room).not.toBe('');
+    await page.getByLabel('What is wrong?').fill('My laptop will not join the wifi');
+    await expect(page.getByRole('group', { name: 'Articles that may help' })).toContainText('Wi-Fi');
+    await button('Network').click();
+    await button(/^Laptop/).click();
+    await stopped.click();
+    await expectAccessible(page);
+    await button('Send report').click();
+    await page.context().setOffline(false);
+    await expect(page.getByTestId('ticket-number')).toHaveText(/#\d+/);
+
+    const [sent] = (await (await apiAs('admin')).get('/tickets?limit=1')).items;
+    const chosen = expect.any(String);
+    expect(sent).toMatchObject({ priority: 'high', location: room, assetId: chosen, categoryId: chosen });
   });
 });

@@ -42,7 +42,7 @@ const JOURNEYS: Journey[] = [
     worker: 'facilities',
     async fill(page) {
       await field(page, 'Location').fill('Band room');
-      await field(page, 'Issue').fill('The door will not latch');
+      await field(page, 'Work needed').fill('The door will not latch');
     },
     async work(page) {
       await page.getByRole('checkbox', { name: 'Inspect' }).click();

@@ -55,13 +55,13 @@ test('a draft survives a reload, and a request made offline is sent once with it
   await field(page, 'Location').fill('gy');
   await button(page, 'Gym').click();
   await expect(page.getByText('You already have an open request like this: Gym.')).toBeVisible();
-  await field(page, 'Issue').fill('A bleacher is stuck');
+  await field(page, 'Work needed').fill('A bleacher is stuck');
   const chooser = page.waitForEvent('filechooser');
   await page.getByTestId('attach-file').click();
   await (await chooser).setFiles({ name: 'plan.txt', mimeType: 'text/plain', buffer: Buffer.from('North wall') });
   await expect(page.getByText('plan.txt')).toBeVisible();
   await page.reload();
-  await expect(field(page, 'Issue')).toHaveValue('A bleacher is stuck');
+  await expect(field(page, 'Work needed')).toHaveValue('A bleacher is stuck');
 
   await context.setOffline(true);
   await button(page, 'Submit request').click();

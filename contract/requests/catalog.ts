@@ -38,7 +38,7 @@ const equipment: RequestDefinition = {
 
 const facilities: RequestDefinition = {
   label: 'Facilities',
-  description: 'Repairs, furniture and room set-ups',
+  description: 'Event set-ups, moves and projects, but not repairs',
   icon: 'construct-outline',
   queueKind: 'facilities',
   fields: [
@@ -52,16 +52,17 @@ const facilities: RequestDefinition = {
     },
     {
       path: 'issue',
-      label: 'Issue',
+      label: 'Work needed',
       icon: 'construct-outline',
       control: 'paragraph',
-      whenMissing: 'Say what needs doing.',
+      whenMissing: 'Say what you want set up or changed.',
     },
   ],
   alikeBy: ['location'],
   headline: ({ location }) => String(location),
   steps: ['Inspect', 'Do the work', 'Check with the requester'],
   asksForPhotos: true,
+  mistakenForRepairs: true,
 };
 
 /** A new entry here is a new request type: its form, validation, summary, ticket and settings all follow. */

@@ -55,4 +55,6 @@ export interface RequestDefinition {
   about?: 'staff' | 'student';
   handsOutAssets?: boolean;
   asksForPhotos?: boolean;
+  /** Its form points repairs to a ticket, which waits for no approval. */
+  mistakenForRepairs?: boolean;
 }

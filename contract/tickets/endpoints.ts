@@ -10,7 +10,14 @@ import {
   ticketListQuery,
 } from './inputs';
 import { newSavedReplyInput, savedReplyInput, savedReplySchema } from './savedReplies';
-import { requesterSchema, ticketCountsSchema, ticketDetailSchema, ticketMessageSchema, ticketSchema } from './schemas';
+import {
+  reportDefaultsSchema,
+  requesterSchema,
+  ticketCountsSchema,
+  ticketDetailSchema,
+  ticketMessageSchema,
+  ticketSchema,
+} from './schemas';
 import { ticketSettingsSchema } from './settings';
 
 export const ticketEndpoints = {
@@ -39,6 +46,10 @@ export const ticketEndpoints = {
   'DELETE /tickets/:id/messages/:messageId': {
     summary: "Remove a message and its files for good; the ticket's own id names its description",
     response: ticketDetailSchema,
+  },
+  'GET /me/report-defaults': {
+    summary: "The user's last room and the devices that they hold",
+    response: reportDefaultsSchema,
   },
   'GET /ticket-counts': { summary: 'How many active tickets each view and queue holds', response: ticketCountsSchema },
   'GET /ticket-locations': {

@@ -114,6 +114,13 @@ export const ticketDetailSchema = ticketSchema.extend({
 });
 export type TicketDetail = z.infer<typeof ticketDetailSchema>;
 
+export const reportDefaultsSchema = z.object({
+  /** The room of the user's last ticket, or else the one in the directory. */
+  location: z.string().nullable(),
+  devices: z.array(z.object({ id, tag: z.string(), name: z.string() })),
+});
+export type ReportDefaults = z.infer<typeof reportDefaultsSchema>;
+
 /** Every count is of new, open and pending tickets. */
 export const ticketCountsSchema = z.object({
   views: z.object({ mine: z.number(), unassigned: z.number(), overdue: z.number(), asked: z.number() }),

@@ -53,8 +53,8 @@ export type Slot<Props = object> = { key: string; component: ComponentType<Props
 
 export type StatusItemProps = { placement: 'header' | 'sidebar' | 'rail' };
 
-/** Tiles come first. On a larger screen the lists stand beside the cards. */
-export type Widget = Slot & { size: 'tile' | 'card' | 'list' };
+/** In this order down a phone. On a larger screen the lists stand beside the cards. A lead may draw nothing. */
+export type Widget = Slot & { size: 'lead' | 'tile' | 'list' | 'card' };
 
 /** All that a feature adds to the app. */
 export type Feature = {

@@ -2,6 +2,7 @@ import { defineStrings } from '@/i18n';
 
 export const knowledgeStrings = defineStrings('knowledge', {
   title: 'Knowledge',
+  mayHelp: 'Articles that may help',
   article: 'Article',
   search: 'Search articles',
   tag: 'Tag',

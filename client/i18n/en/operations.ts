@@ -2,6 +2,7 @@ import { defineStrings } from '@/i18n';
 
 export const operationsStrings = defineStrings('operations', {
   title: 'Operations',
+  outage: { notice: '{{service}} is down. {{message}}', others: '{{count}} more' },
   pulse_one: 'Operations, {{count}} open alert',
   pulse_other: 'Operations, {{count}} open alerts',
   pulseTroubled: 'Operations, a service needs attention',

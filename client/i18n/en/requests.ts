@@ -23,7 +23,7 @@ export const requestStrings = defineStrings('requests', {
     refused: 'Not sent',
   },
   empty: {
-    mine: { title: 'No requests yet', message: 'Ask for equipment, a repair, or a staff or student change.' },
+    mine: { title: 'No requests yet', message: 'Ask for equipment, a set-up, or a staff or student change.' },
     awaiting: { title: 'Nothing awaits your approval', message: 'You will be notified when something does.' },
     decided: { title: 'Nothing decided yet', message: 'Requests that you approve or reject are kept here.' },
     all: { title: 'No requests yet', message: 'Every request in this workspace will be listed here.' },
@@ -33,6 +33,8 @@ export const requestStrings = defineStrings('requests', {
   row: { from: 'from {{name}}', effective: 'Effective {{date}}', stranded: 'Nobody can decide this' },
   form: {
     choose: 'What do you need?',
+    repairs: 'Repairs need no approval.',
+    reportRepair: 'Report a problem',
     draft: 'Draft',
     submit: 'Submit request',
     sections: { details: 'Details', files: 'Attachments' },

@@ -2,6 +2,7 @@ import { ADMINISTERS_TICKETS, USES_TICKETS } from '@schooldesk/contract/tickets/
 import type { Feature } from '@/common/navigation';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketSettingsStrings } from '@/i18n/en/tickets.settings';
+import { FormAhead } from './components/create/FormAhead';
 import { ListsAhead } from './components/list/ListsAhead';
 import { ticketWidgets } from './components/widgets';
 import { useTicketBadge } from './hooks/list/useTicketCounts';
@@ -58,5 +59,8 @@ export const feature: Feature = {
     },
   ],
   widgets: ticketWidgets,
-  background: [{ key: 'ticket-lists', component: ListsAhead, access }],
+  background: [
+    { key: 'ticket-lists', component: ListsAhead, access },
+    { key: 'ticket-form', component: FormAhead, access },
+  ],
 };

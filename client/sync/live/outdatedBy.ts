@@ -77,6 +77,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
     whileInMemory('queues'),
   ],
   'GET /ticket-counts': ['ticketCounts', 'queues', overdueCount],
+  'GET /me/report-defaults': ['ownTickets'],
   'GET /ticket-locations': [],
   'GET /ticket-settings': ['settings'],
   'GET /user-limits': ['settings'],

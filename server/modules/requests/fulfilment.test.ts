@@ -16,7 +16,7 @@ describe('the linked ticket', () => {
     const { id, linkedTicketId } = await approved(FACILITIES);
     expect(await desk.get('facilities', `/tickets/${linkedTicketId}`)).toMatchObject({
       subject: 'Facilities: Room 12',
-      description: 'Location: Room 12\nIssue: The sink leaks',
+      description: 'Location: Room 12\nWork needed: The sink leaks',
       location: 'Room 12',
       status: 'new',
       queueName: 'Facilities',

@@ -51,6 +51,7 @@ const TABLE = [
   ['POST /tickets/:id/timer', workers(200), {}],
   ['GET /timer', anyone(200)],
   ['DELETE /timer/:id', anyone(200)],
+  ['GET /me/report-defaults', anyone(200)],
   ['GET /ticket-counts', anyone(200)],
   ['GET /ticket-locations', anyone(200)],
   ['GET /requesters', staff(200)],

@@ -16,6 +16,7 @@ import { changeField } from './fieldChanges';
 import { listTickets } from './list';
 import { postMessage } from './messages';
 import { makeInternal, removeMessage } from './moderation';
+import { readReportDefaults } from './reportDefaults';
 import { suggestLocations, suggestRequesters } from './suggestions';
 
 const readSettings = ({ db, actor }: Reading) => ticketSettings.read(db, actor.workspaceId);
@@ -24,6 +25,8 @@ export const ticketRoutes = [
   read('GET /tickets', USES_TICKETS, (call) => listTickets(call, call.query)),
 
   read('GET /tickets/:id', USES_TICKETS, ticketInPath),
+
+  read('GET /me/report-defaults', USES_TICKETS, readReportDefaults),
 
   read('GET /ticket-counts', USES_TICKETS, readCounts),
 

@@ -24,12 +24,23 @@ export function DashboardScreen() {
     <Screen title={t('title')} onRefresh={() => refresh()}>
       <SetupChecklist />
       {widgets.length === 0 && <EmptyState icon="grid-outline" title={t('empty.title')} message={t('empty.message')} />}
+      {ofSize('lead').map((widget) => (
+        <Contained key={widget.key} widget={widget} />
+      ))}
       <Widgets widgets={inRow} style={styles.tiles} slotStyle={tileStyle} />
       <View style={[styles.column, wide && styles.beside]}>
-        <Widgets widgets={[...inColumn, ...ofSize('card')]} style={column} />
-        <Widgets widgets={ofSize('list')} style={column} />
+        <Widgets widgets={[...inColumn, ...ofSize(wide ? 'card' : 'list')]} style={column} />
+        <Widgets widgets={ofSize(wide ? 'list' : 'card')} style={column} />
       </View>
     </Screen>
+  );
+}
+
+function Contained({ widget: { key, component: Content } }: { widget: Widget }) {
+  return (
+    <ErrorBoundary fallback={(retry) => <WidgetFailure widgetKey={key} onRetry={retry} />}>
+      <Content />
+    </ErrorBoundary>
   );
 }
 
@@ -39,11 +50,9 @@ function Widgets({ widgets, style, slotStyle }: WidgetsProps) {
   if (widgets.length === 0) return null;
   return (
     <View style={style}>
-      {widgets.map(({ key, component: Content }) => (
-        <View key={key} style={slotStyle}>
-          <ErrorBoundary fallback={(retry) => <WidgetFailure widgetKey={key} onRetry={retry} />}>
-            <Content />
-          </ErrorBoundary>
+      {widgets.map((widget) => (
+        <View key={widget.key} style={slotStyle}>
+          <Contained widget={widget} />
         </View>
       ))}
     </View>

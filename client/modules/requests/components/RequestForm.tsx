@@ -1,9 +1,11 @@
 import { fieldsOf } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
+import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { Fragment } from 'react';
 import { Banner, Button, Card, IconButton, Screen, Section, Stack } from '@/common/components';
 import { FormError } from '@/common/forms';
 import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { schoolStrings } from '@/i18n/en/schools';
@@ -27,7 +29,8 @@ export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
   const { t } = useTranslation(requestStrings);
   const { t: schools } = useTranslation(schoolStrings);
   const navigation = useAppNavigation();
-  const { asksForPhotos } = REQUEST_DEFINITIONS[type];
+  const { asksForPhotos, mistakenForRepairs } = REQUEST_DEFINITIONS[type];
+  const mayReport = useAllows(USES_TICKETS);
   const { form, draft, attach, question, school, submit, discard } = useRequestForm(type, onSubmitted);
   const filled = { type, ...draft.value };
   const similar = useSimilarRequest(filled);
@@ -56,6 +59,17 @@ export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
       }
     >
       {draft.unsaved && <Banner message={t('form.unsaved')} />}
+      {mistakenForRepairs && mayReport && (
+        <Banner
+          tone="indigo"
+          icon="construct-outline"
+          message={t('form.repairs')}
+          action={{
+            label: t('form.reportRepair'),
+            onPress: () => navigation.replace('NewTicket', { kind: 'facilities' }),
+          }}
+        />
+      )}
       <Card>
         <Section title={t('form.sections.details')}>
           <Stack gap="xs">

@@ -40,18 +40,8 @@ export function UpNext() {
 
   const open = (id: string) =>
     wide ? navigation.navigate('Tickets', { ...list, selected: id }) : navigation.navigate('Ticket', { id });
-  const create = (
-    <Button
-      compact
-      icon="add"
-      label={t(works ? 'create.title' : 'create.report')}
-      style={styles.create}
-      onPress={() => navigation.navigate('NewTicket')}
-    />
-  );
   return (
     <WidgetFrame {...widget} updatedAt={query.dataUpdatedAt} onPress={() => navigation.navigate('Tickets', list)}>
-      {!works && create}
       {tickets?.map((ticket) => (
         <Touchable key={ticket.id} style={styles.line} onPress={() => open(ticket.id)}>
           <TicketSummary ticket={ticket} />
@@ -62,7 +52,15 @@ export function UpNext() {
           {t(`upNext.none.${view}`)}
         </Text>
       )}
-      {works && tickets?.length === 0 && create}
+      {works && tickets?.length === 0 && (
+        <Button
+          compact
+          icon="add"
+          label={t('create.title')}
+          style={styles.create}
+          onPress={() => navigation.navigate('NewTicket')}
+        />
+      )}
     </WidgetFrame>
   );
 }

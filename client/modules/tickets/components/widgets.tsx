@@ -6,6 +6,7 @@ import type { Tone } from '@/common/theme';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { WidgetTile } from '@/modules/dashboard';
 import { useTicketCounts } from '../services/api';
+import { ReportDoor } from './ReportDoor';
 import { UpNext } from './UpNext';
 
 function tile(key: keyof typeof TICKET_WIDGET_VIEWS, look: { title: string; icon: IconName; tone: Tone }) {
@@ -21,6 +22,7 @@ function tile(key: keyof typeof TICKET_WIDGET_VIEWS, look: { title: string; icon
 }
 
 export const ticketWidgets: Widget[] = [
+  { key: 'report', size: 'lead', component: ReportDoor, access: USES_TICKETS, order: 0 },
   {
     ...tile('my-open', { title: ticketStrings.t('widget.mine'), icon: 'ticket-outline', tone: 'indigo' }),
     access: USES_TICKETS,

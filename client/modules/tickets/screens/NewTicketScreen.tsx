@@ -1,13 +1,13 @@
-import { newTicketInput } from '@schooldesk/contract/tickets/inputs';
-import { Banner, Button, IconButton, Screen, Stack } from '@/common/components';
-import { confirmDiscard, FormError, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { useState } from 'react';
+import { Banner, Button, IconButton, Inline, Screen, Stack } from '@/common/components';
+import { confirmDiscard, FormError, submitWith } from '@/common/forms';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { AttachField, uploadsOf, useAttach } from '@/modules/attachments';
-import { KindField, StaffFields } from '../components/create/fields';
-import { OpenOnAsset } from '../components/create/OpenOnAsset';
+import { AttachButtons, DraftFiles, uploadsOf, useAttach } from '@/modules/attachments';
+import { ReportFields } from '../components/create/ReportFields';
+import { StaffFields } from '../components/create/StaffFields';
 import { useNewTicket } from '../hooks/useNewTicket';
 import { ticketPath } from '../looks';
 import { newTicketItem } from '../services/changes';
@@ -18,19 +18,20 @@ export function NewTicketScreen() {
   const navigation = useAppNavigation();
   const { wide } = useLayout();
   const ticket = useNewTicket(useParams<'NewTicket'>() ?? {});
-  const { draft, body, works, worksQueue, queue, asset, requester, person, earlier } = ticket;
+  const { draft, form, works, worksQueue, queue, asset, requester, person, earlier } = ticket;
   const attach = useAttach(draft);
-  // The draft holds the values, and the form only checks them.
-  const form = useSchemaForm(newTicketInput, body, { values: body });
-  const { control } = form;
+  const [askedSchool, setAskedSchool] = useState(false);
+  const askingSchool = askedSchool && ticket.lacksSchool;
   const { id } = draft;
 
   const save = submitWith(form, async (checked) => {
+    // Asked once and not required: some staff belong to no school.
+    if (ticket.lacksSchool && !askedSchool) return setAskedSchool(true);
     await draft.send(
       newTicketItem(
         { ...checked, id },
         {
-          queueName: queue?.name ?? null,
+          queueName: (works ? queue?.name : null) ?? null,
           requesterName: requester?.name ?? null,
           assetTag: asset?.tag ?? null,
           assetName: asset?.name ?? null,
@@ -46,23 +47,13 @@ export function NewTicketScreen() {
     if (await confirmDiscard()) await draft.clear();
   };
 
-  const typedInto = (name: 'subject' | 'description' | 'location') => ({
-    control,
-    name,
-    value: body[name],
-    onChangeText: (text: string) => draft.set({ [name]: text }),
-  });
-  const description = (
-    <TextControl
-      multiline
-      optional
-      lines={3}
-      label={t(works ? 'create.description' : 'create.more')}
-      {...typedInto('description')}
+  const saveButton = (
+    <Button
+      disabled={Boolean(ticket.requesterError)}
+      label={t(works ? 'create.save' : askingSchool ? 'create.sendAnyway' : 'create.send')}
+      busy={attach.busy || form.formState.isSubmitting}
+      onPress={save}
     />
-  );
-  const location = (
-    <TextControl optional label={t(works ? 'create.location' : 'create.where')} {...typedInto('location')} />
   );
 
   return (
@@ -76,14 +67,17 @@ export function NewTicketScreen() {
       }
       footer={
         <>
-          <FormError control={control} />
+          <FormError control={form.control} />
           {ticket.requesterError && <Banner message={ticket.requesterError} />}
-          <Button
-            disabled={Boolean(ticket.requesterError)}
-            label={t(works ? 'create.save' : 'create.send')}
-            busy={attach.busy || form.formState.isSubmitting}
-            onPress={save}
-          />
+          {!works && <DraftFiles attach={attach} />}
+          {works ? (
+            saveButton
+          ) : (
+            <Inline>
+              <AttachButtons attach={attach} />
+              <Stack grow>{saveButton}</Stack>
+            </Inline>
+          )}
         </>
       }
     >
@@ -92,29 +86,11 @@ export function NewTicketScreen() {
         <Banner tone="indigo" icon="link-outline" message={t('create.followUp', { number: earlier.number })} />
       )}
       {person && <Banner tone="indigo" icon="person-outline" message={t('create.about', { name: person.name })} />}
-      <Stack gap={works ? 'xs' : 'md'}>
-        <TextControl
-          autoFocus={wide}
-          label={t(works ? 'create.subject' : 'create.what')}
-          hint={works ? undefined : t('create.whatExample')}
-          {...typedInto('subject')}
-        />
-        {works ? (
-          <>
-            {description}
-            <StaffFields ticket={ticket} />
-            {location}
-          </>
-        ) : (
-          <>
-            {body.assetId ? <OpenOnAsset assetId={body.assetId} /> : null}
-            {location}
-            <KindField ticket={ticket} />
-            {description}
-          </>
-        )}
-        <AttachField attach={attach} label={t('create.photos')} />
-      </Stack>
+      {works ? (
+        <StaffFields ticket={ticket} attach={attach} />
+      ) : (
+        <ReportFields ticket={ticket} attach={attach} askingSchool={askingSchool} />
+      )}
     </Screen>
   );
 }

@@ -42,6 +42,10 @@ export function useOwnTicketsAhead(): void {
   useKeepSaved('GET /tickets/:id', ids);
 }
 
+/** Asked for at each visit, since news of devices reaches only those who may look them up. */
+export const useReportDefaults = (enabled: boolean) =>
+  useApiQuery('GET /me/report-defaults', { save: true, staleTime: 0, enabled });
+
 export function useTicketCounts() {
   return useApiQuery('GET /ticket-counts', { save: true });
 }

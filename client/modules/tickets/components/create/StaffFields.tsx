@@ -1,26 +1,28 @@
 import { PRIORITIES } from '@schooldesk/contract/tickets/rules';
-import { Chip, Field, Inline, Select } from '@/common/components';
-import { makeStyles } from '@/common/theme';
+import { Chip, Field, Inline, Select, Stack } from '@/common/components';
+import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { AssetPicker } from '@/modules/assets/components/AssetPicker';
+import { AttachField, type Attach } from '@/modules/attachments';
+import { CategorySelect } from '@/modules/schools/components/CategorySelect';
+import { SchoolSelect } from '@/modules/schools/components/SchoolSelect';
 import type { NewTicketState } from '../../hooks/useNewTicket';
 import { PRIORITY_LOOKS, priorityLabel } from '../../looks';
+import { DraftText } from './DraftText';
 import { OpenOnAsset } from './OpenOnAsset';
 import { RequesterSelect } from './RequesterSelect';
 
-const KINDS = [
-  { kind: 'it', icon: 'laptop-outline' },
-  { kind: 'facilities', icon: 'construct-outline' },
-] as const;
-
-/** What staff add to a ticket: where it goes, how urgent it is, and what and whom it is about. */
-export function StaffFields({ ticket }: { ticket: NewTicketState }) {
+/** The form of those who work tickets. It names the queue, so no routing rule acts. */
+export function StaffFields({ ticket, attach }: { ticket: NewTicketState; attach: Attach }) {
   const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
+  const { wide } = useLayout();
   const { draft, body, queues, queue, asset, requester, requesterError, worksQueue } = ticket;
   return (
-    <>
+    <Stack gap="xs">
+      <DraftText ticket={ticket} name="subject" autoFocus={wide} label={t('create.subject')} />
+      <DraftText ticket={ticket} name="description" multiline optional lines={3} label={t('create.description')} />
       <Field label={t('create.priority')}>
         <Inline wrap role="radiogroup" aria-label={t('create.priority')} style={styles.chips}>
           {PRIORITIES.map((priority) => (
@@ -42,6 +44,7 @@ export function StaffFields({ ticket }: { ticket: NewTicketState }) {
         valueLabel={queue?.name}
         onChange={(queueId) => draft.set({ queueId })}
       />
+      <CategorySelect optional value={body.categoryId} onChange={(categoryId) => draft.set({ categoryId })} />
       <AssetPicker
         optional
         label={t('create.asset')}
@@ -56,30 +59,15 @@ export function StaffFields({ ticket }: { ticket: NewTicketState }) {
           onChange={(picked) => draft.set({ requester: picked })}
         />
       )}
-    </>
-  );
-}
-
-/** A requester says IT or facilities, and the server finds the queue. */
-export function KindField({ ticket: { draft, body, queue } }: { ticket: NewTicketState }) {
-  const { t } = useTranslation(ticketStrings);
-  const styles = useStyles();
-  const chosen = KINDS.find(({ kind }) => kind === (body.kind ?? queue?.kind))?.kind;
-  return (
-    <Field label={t('create.kind')} hint={chosen && t(`create.${chosen}Hint`)}>
-      <Inline wrap role="radiogroup" aria-label={t('create.kind')} style={styles.chips}>
-        {KINDS.map(({ kind, icon }) => (
-          <Chip
-            key={kind}
-            role="radio"
-            icon={icon}
-            label={t(`create.${kind}`)}
-            selected={kind === chosen}
-            onPress={() => draft.set({ kind })}
-          />
-        ))}
-      </Inline>
-    </Field>
+      <SchoolSelect
+        optional
+        none={t('create.schoolDefault')}
+        value={body.schoolId}
+        onChange={(schoolId) => draft.set({ schoolId })}
+      />
+      <DraftText ticket={ticket} name="location" optional label={t('create.location')} />
+      <AttachField attach={attach} label={t('create.photos')} />
+    </Stack>
   );
 }
 
