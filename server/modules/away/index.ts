@@ -1,1 +1,1 @@
-export { standInFor } from './queries';
+export { whoTakesWorkOf } from './queries';

@@ -16,7 +16,7 @@ export async function listAbsences(db: Db, workspaceId: string): Promise<Absence
 }
 
 /** Who takes a user's work today: they themselves, or their cover, or nobody when the cover is away too. */
-export async function standInFor(db: Db, workspaceId: string, userId: string): Promise<string | null> {
+export async function whoTakesWorkOf(db: Db, workspaceId: string, userId: string): Promise<string | null> {
   const absences = await listAbsences(db, workspaceId);
   const absenceOf = (id: string) => absences.find((absence) => absence.userId === id);
   const absence = absenceOf(userId);

@@ -11,7 +11,7 @@ import { saveAssets } from '../assets';
 import { audit } from '../audit';
 import { savePeople } from '../people';
 import { reviewImportedLinks } from '../requests';
-import { followRenames, followStandIns } from '../tickets';
+import { followRenames, followStandIns, passTicketsOn } from '../tickets';
 import { assetLayout } from './assetColumns';
 import { assetImporter } from './assetImporter';
 import { personLayout, roleLayout } from './personColumns';
@@ -92,6 +92,7 @@ async function importRows<Row extends { id: string }>(
         subject === 'assets' ? 'assetId' : 'personId',
         changes.map(({ id }) => id),
       );
+      await passTicketsOn(change);
       await followStandIns(change);
       if (subject === 'people') await queueTask(change, reviewImportedLinks, {});
     }

@@ -1,7 +1,7 @@
 import type { Route, RoutingFacts } from '@schooldesk/contract/routing/schemas';
 import { compact } from 'es-toolkit';
 import type { Change } from '../../platform/change';
-import { standInFor } from '../away';
+import { whoTakesWorkOf } from '../away';
 import { chooseQueue, worksQueue } from '../queues';
 import { loadActor } from '../users';
 import { selectRules } from './queries';
@@ -19,10 +19,16 @@ function findRule({ db, workspaceId }: Workspace, facts: RoutingFacts) {
   return rules.limit(1).executeTakeFirst();
 }
 
+/** Someone who cannot work the queue has no work there for a cover to take. */
 async function findAssignee({ db, workspaceId }: Workspace, namedId: string | null, queueId: string) {
-  const id = namedId && (await standInFor(db, workspaceId, namedId));
-  const user = id ? await loadActor(db, id) : undefined;
-  return user && worksQueue(user, queueId) ? user : undefined;
+  const ifAble = async (id: string | null) => {
+    const user = id ? await loadActor(db, id) : undefined;
+    return user && worksQueue(user, queueId) ? user : undefined;
+  };
+  const named = await ifAble(namedId);
+  if (!named) return undefined;
+  const takerId = await whoTakesWorkOf(db, workspaceId, named.id);
+  return takerId === named.id ? named : ifAble(takerId);
 }
 
 /** Where a new ticket goes. `rule` names the winning rule for the ticket's history, as in "2 (Lincoln High, Network)". */

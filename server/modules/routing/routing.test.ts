@@ -71,6 +71,7 @@ describe('a new ticket', () => {
   });
 
   test('stays unassigned by a rule whose assignee cannot work it, which is flagged', async () => {
+    await away('technician', { coverId: ids.facilities });
     expect(await report({ categoryId: ids.gutters })).toMatchObject({
       queueId: facilities,
       assigneeId: null,
@@ -118,6 +119,7 @@ test('bad rules are refused by their place, and change nothing', async () => {
   const bad = {
     schoolId: { schoolId: foreign },
     categoryId: { categoryId: retired },
+    assigneeId: { assigneeId: (await desk.as('admin@other.example').get('/me')).body.user.id },
     kind: { categoryId: ids.robots, kind: 'facilities' },
   };
   for (const [field, rule] of Object.entries(bad)) {

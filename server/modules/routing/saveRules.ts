@@ -4,6 +4,7 @@ import type { Change } from '../../platform/change';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
+import { selectAccounts } from '../people';
 import { listQueueNames } from '../queues';
 import { listCategories, listSchools } from '../schools';
 import { readRoutingTable } from './queries';
@@ -18,7 +19,7 @@ async function ruleChecker({ db, workspaceId }: Change, current: RoutingRuleInpu
     schoolId: usable(await listSchools(db, workspaceId)),
     categoryId: usable(await listCategories(db, workspaceId)),
     queueId: ids(await listQueueNames(db, workspaceId)),
-    assigneeId: ids(await db.selectFrom('users').select('id').where('workspaceId', '=', workspaceId).execute()),
+    assigneeId: ids(await selectAccounts(db, workspaceId).execute()),
   };
   const words = { schoolId: 'schools', categoryId: 'categories', queueId: 'queues', assigneeId: 'users' };
 

@@ -1,13 +1,13 @@
 import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import { type Change, emit } from '../../platform/change';
-import { standInFor } from '../away';
+import { whoTakesWorkOf } from '../away';
 import { assignTicket } from './assignment';
 import { ticketSeenBy, workersOf } from './audience';
 
 /** Each ticket goes to the cover if they can work it, or else back to its queue. One that nobody else can work stays. */
 export async function handOverTickets(change: Change, { userId }: { userId: string }): Promise<void> {
   const { db, workspaceId } = change;
-  const coverId = await standInFor(db, workspaceId, userId);
+  const coverId = await whoTakesWorkOf(db, workspaceId, userId);
   const held = await db
     .selectFrom('tickets')
     .selectAll()

@@ -24,4 +24,4 @@ export type { TicketRow } from './schema';
 export { rebuildTicketSearch } from './search/rebuild';
 export { followRenames } from './search/renames';
 export { listTimeEntries, updateTotalMinutes } from './timeEntries';
-export { followStandIns } from './standIns';
+export { followStandIns, passTicketsOn } from './standIns';

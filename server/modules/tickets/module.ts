@@ -16,7 +16,10 @@ export const ticketsModule: ServerModule = {
   migrations: ticketMigrations,
   routes: [...ticketRoutes, ...savedReplyRoutes],
   listeners: {
-    'access.changed': handBackTickets,
+    async 'access.changed'(change, whose) {
+      await passTicketsOn(change);
+      await handBackTickets(change, whose);
+    },
     'user.renamed': (change, { userId }) => followRenames(change, 'requesterId', [userId]),
     async 'person.renamed'(change, { personId }) {
       await followRenames(change, 'personId', [personId]);

@@ -72,6 +72,8 @@ describe('a staff record as requester', () => {
     expect(await statusOf(admin().patch(`/users/${id}`, { active: true }))).toBe(404);
     expect(await statusOf(admin().post('/teams', { name: 'Readers', memberIds: [id] }))).toBe(400);
     expect(await statusOf(admin().patch(`/queues/${desk.queueIds.Facilities}`, { memberIds: [id] }))).toBe(400);
+    const rule = { queueId: desk.queueIds.Facilities, assigneeId: id };
+    expect(await statusOf(admin().put('/routing-rules', { items: [rule] }))).toBe(400);
     const assignment = { field: 'assignee', to: id };
     expect(await statusOf(admin().post(`/tickets/${ticketId}/status-changes`, assignment))).toBe(400);
   });
@@ -92,6 +94,26 @@ describe('a staff record as requester', () => {
     await admin().put(`/people/${person.id}/account`, { userId: null });
     expect(await askedBy('requester2')).toEqual([]);
     expect((await desk.get('technician', `/tickets/${ticket.id}`)).requesterId).toBe(ticket.requesterId);
+  });
+
+  test('takes them back from that account when it gets one of its own', async () => {
+    const person = await record('Wrongly Joined');
+    const ticket = await ticketFor(person);
+    await admin().put(`/people/${person.id}/account`, { userId: desk.userIds.requester2 });
+    await desk.post('admin', '/users', { name: person.name, email: person.email, roles: ['requester'] });
+    expect([await askedBy('requester2'), await askedBy(person.email)]).toEqual([[], [ticket.id]]);
+  });
+
+  test("passes its tickets on when an import gives it an account's email, and back when one takes it away", async () => {
+    const email = 'mo@demo.example';
+    const user = await desk.post('admin', '/users', { name: 'Mo Reyes', email, roles: ['requester'] });
+    await desk.administer(`/people/${user.personId}`, { email: null });
+    const ticket = await ticketFor(await record('M. Reyes', { email: null, externalId: 'S-77' }));
+    const importAs = (address) => importsOf(desk).run('people', `Name,ID,Email,Kind\nM. Reyes,S-77,${address},Staff`);
+    await importAs(email);
+    expect(await askedBy(email)).toEqual([ticket.id]);
+    await importAs('marta@demo.example');
+    expect(await askedBy(email)).toEqual([]);
   });
 
   test('has no account as far as a confidential change goes, which stays hidden once it has', async () => {
