@@ -22,8 +22,11 @@ function padsNumbers(bytes: Buffer): boolean {
   return styles !== undefined && /formatCode="(?:&quot;[^&]*&quot;|\\.)*00/.test(strFromU8(styles));
 }
 
-const cellText = (cell: unknown) =>
-  cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '').trim();
+/** A spreadsheet keeps 15 digits, so a longer number is given in the form that marks it as rounded. */
+function cellText(cell: unknown): string {
+  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
+  return typeof cell === 'number' && cell >= 1e15 ? cell.toExponential() : String(cell ?? '').trim();
+}
 
 async function sheetNames(bytes: Buffer): Promise<string[]> {
   const names: string[] = [];
