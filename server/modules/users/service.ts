@@ -58,7 +58,7 @@ export async function createUser(change: Change, user: NewUser) {
   await requireUnusedEmail(change, email);
   const listed = await db
     .selectFrom('people')
-    .select('id')
+    .select(['id', 'name'])
     .where((eb) => eb.and({ workspaceId, email, kind: 'staff' }))
     .where((eb) =>
       eb.not(
@@ -69,6 +69,8 @@ export async function createUser(change: Change, user: NewUser) {
   const personId = listed?.id ?? (await createPerson(change, { name, email, kind: 'staff' }));
   if (schoolId) await updatePerson(change, personId, { schoolId });
   const { id } = (await insertAccounts(change, [{ id: wantedId, personId, name, email, passwordHash }]))[0]!;
+  // A stand-in may have held tickets under the record's name.
+  if (listed && listed.name !== name) await emit(change, 'user.renamed', { userId: id });
   await setMemberships(change, id, memberships);
   await emit(change, 'access.changed', { userId: id });
   change.touch('access');

@@ -29,6 +29,10 @@ test.each([
   ['printer offline', 'Two printers offline'],
   ['two printers offline', 'Two: printer offline'],
   ['printi', 'Printing fails'],
+  ['001a2b', 'Block 00:1A:2B'],
+  ['obriens pcs', 'Mr O’Brien’s PC'],
+  ['cafeteria прин', 'Cafétéria: принтер'],
+  ['"tray" & (jam:* | !', 'Tray jammed'],
 ])('%s finds %s', async (q, subject) => {
   expect(await finds('technician', q, (await open({ subject })).id)).toBe(true);
 });
@@ -103,6 +107,28 @@ test('follows a renamed user, person or asset, also by an import', async () => {
   expect(await foundBy('technician', id, ['theremin', 'ocarina'])).toEqual(['ocarina']);
   await importFile('people', 'ID,Name,Kind\nW1,Wren Thirlby,student\n');
   expect(await foundBy('technician', id, ['newcombe', 'thirlby'])).toEqual(['thirlby']);
+});
+
+test('follows an employee who gets an account under another name', async () => {
+  const email = 'peggy@demo.example';
+  const requesterPersonId = await add('people', { name: 'Margaret Ashby', kind: 'staff', email });
+  const { id } = await open({ requesterPersonId }, 'technician');
+  expect(await foundBy('technician', id, ['ashby', 'peggy'])).toEqual(['ashby']);
+  await add('users', { name: 'Peggy Voss', email, roles: ['requester'] });
+  expect(await foundBy('technician', id, ['ashby', 'peggy'])).toEqual(['peggy']);
+});
+
+test('a worker who may not see students finds none by name, also after a record turns out to be one', async () => {
+  const queueId = desk.queueIds.Facilities;
+  const personId = await add('people', { name: 'Ines Valcourt', kind: 'staff' });
+  const tickets = [await insert({ queueId, personId }), await open({ queueId, requesterPersonId: personId }, 'admin')];
+  const found = async (who) => (await list(who, { q: 'valcou' })).map(({ id }) => id).reverse();
+  await withPermissions('technician', DEFAULT_ROLE_PERMISSIONS.facilities, async () => {
+    expect(await found('facilities')).toEqual(tickets.map(({ id }) => id));
+    await rename(`/people/${personId}`, { kind: 'student' });
+    expect(await found('facilities')).toEqual([]);
+  });
+  expect(await found('admin')).toEqual(tickets.map(({ id }) => id));
 });
 
 test('a rename indexes 50 tickets at once, and the rest soon after', async () => {
