@@ -125,6 +125,41 @@ test.describe('on a wide screen', () => {
     await expect(ticketRows(page)).toHaveCount(4);
   });
 
+  test('the table sorts by its headings, filters by school and part of a room, and Back undoes each', async ({
+    page,
+    apiAs,
+  }) => {
+    const api = await apiAs('admin');
+    const { queueId, path } = await fillEmptyQueue(api);
+    const north = await api.post('/schools', { name: 'North Campus' });
+    const south = await api.post('/schools', { name: 'South Campus' });
+    await api.post('/tickets', { queueId, subject: 'First', schoolId: north.id, location: 'Lab 12', priority: 'high' });
+    await api.post('/tickets', { queueId, subject: 'Second', schoolId: north.id, location: 'Gym', priority: 'low' });
+    await api.post('/tickets', { queueId, subject: 'Third', schoolId: south.id, location: 'Rm 12' });
+    await signIn(page, 'dispatcher', path);
+    await expect(ticketRows(page)).toHaveText([new RegExp(`Third.*${api.user.name}.*South Campus`), /Second/, /First/]);
+
+    const priority = page.getByRole('columnheader', { name: /Priority/ });
+    await priority.getByRole('button').click();
+    await expect(ticketRows(page)).toHaveText([/First/, /Third/, /Second/]);
+    await expect(priority).toHaveAttribute('aria-sort', 'descending');
+    await page.keyboard.press('Enter');
+    await expect(ticketRows(page)).toHaveText([/Second/, /Third/, /First/]);
+    await expect(priority).toHaveAttribute('aria-sort', 'ascending');
+    await expectAccessible(page);
+
+    await button(page, 'Location').click();
+    await page.keyboard.type('12');
+    await choose(page, 'Any with “12”');
+    await expect(ticketRows(page)).toHaveText([/Third/, /First/]);
+    await button(page, 'School').click();
+    await choose(page, 'North Campus');
+    await expect(ticketRows(page)).toHaveText([/First/]);
+    await expect(page).toHaveURL(new RegExp(`schoolId=${north.id}`));
+    await page.goBack();
+    await expect(ticketRows(page)).toHaveText([/Third/, /First/]);
+  });
+
   test('a bulk action reports on each ticket', async ({ page, apiAs }) => {
     const api = await apiAs('dispatcher');
     const { ids, path } = await fillEmptyQueue(api, ['First', 'Second', 'Third', 'Left alone']);
@@ -200,11 +235,12 @@ test.describe('on a wide screen', () => {
     const { items } = await api.get('/tickets?limit=55');
     const deep = ticketRows(page).filter({ hasText: `#${items[54].number}` });
     const list = page.getByTestId('ticket-list');
-    await expect(ticketRows(page).first()).toBeVisible();
+    await expect(ticketRows(page).nth(20)).toBeAttached();
     await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
     await expect(deep).toBeAttached();
     await deep.click();
     await expect(openPane(page).getByTestId('ticket-subject')).toHaveText(items[54].subject);
+    await expect(deep).toBeInViewport();
     const scrolled = await list.evaluate((element) => element.scrollTop);
     const place = await deep.boundingBox();
 

@@ -1,11 +1,16 @@
 import { allows, type Viewer } from '../permissions';
+import { foldedWords } from '../text';
 import { ACTIVE_STATUSES, type TicketStatus, WORKS_TICKETS } from './rules';
 
 export const TICKET_VIEWS = ['mine', 'unassigned', 'overdue', 'asked', 'all'] as const;
 export type TicketView = (typeof TICKET_VIEWS)[number];
 
-export const TICKET_SORTS = ['newest', 'priority', 'due'] as const;
+/** A leading minus turns an order round. */
+export const TICKET_SORTS = ['newest', 'oldest', 'priority', '-priority', 'due', '-due', 'status', '-status'] as const;
 export type TicketSort = (typeof TICKET_SORTS)[number];
+
+/** What the room filter compares: a name without its case, spaces and punctuation. */
+export const foldRoom = (name: string) => foldedWords(name).join('') || name;
 
 export interface ViewFilter {
   scope?: 'worked' | 'asked';

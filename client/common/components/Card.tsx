@@ -12,13 +12,12 @@ type CardProps = ViewProps & {
   flush?: boolean;
   onPress?: () => unknown;
   onLongPress?: () => void;
-  onHoverIn?: () => void;
   ref?: Ref<View>;
 };
 
 const edged = styleBy((borderLeftColor: string) => ({ borderLeftWidth: size.edge, borderLeftColor }));
 
-export function Card({ edge, selected, flush, onPress, onLongPress, onHoverIn, style, ...rest }: CardProps) {
+export function Card({ edge, selected, flush, onPress, onLongPress, style, ...rest }: CardProps) {
   const { tones } = useTheme();
   const styles = useStyles();
   const look = [
@@ -33,7 +32,6 @@ export function Card({ edge, selected, flush, onPress, onLongPress, onHoverIn, s
     <Touchable
       onPress={onPress}
       onLongPress={onLongPress}
-      onPointerEnter={onHoverIn}
       style={look}
       hoverStyle={selected ? styles.selected : styles.hovered}
       {...(selected && currentPageProps(true))}

@@ -15,6 +15,8 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
   onPress?: () => unknown;
   /** For what acts at once, and can turn up under the finger between the two taps of a double tap. */
   ignoresSecondTap?: boolean;
+  /** Too wide to shrink when pressed, since its ends would move out from under the pointer. */
+  broad?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Replaces the faint wash that shows under a pointer. */
   hoverStyle?: StyleProp<ViewStyle>;
@@ -24,7 +26,7 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
 
 /** The base of everything pressable: a role, and a visible answer to hover and press. */
 export function Touchable(props: TouchableProps) {
-  const { role = 'button', style, hoverStyle, disabled, onPress, ignoresSecondTap, ...rest } = props;
+  const { role = 'button', style, hoverStyle, disabled, onPress, ignoresSecondTap, broad, ...rest } = props;
   const styles = useStyles();
   const still = useReducedMotion();
   const [hovered, setHovered] = useState(false);
@@ -43,7 +45,7 @@ export function Touchable(props: TouchableProps) {
         style,
         hovered && !disabled && (hoverStyle ?? styles.hovered),
         pressed && styles.pressed,
-        pressed && !still && styles.shrunk,
+        pressed && !still && !broad && styles.shrunk,
         disabled && styles.disabled,
       ]}
       {...(disabled ? {} : keyboardPress(role, press))}

@@ -52,6 +52,10 @@ export const useUnloadWarning: (active: boolean) => void = () => undefined;
 
 export const listboxProps: ViewProps = { role: 'list' };
 
+export const gridCellProps: Pick<ViewProps, 'role'> = { role: 'cell' };
+
+export const scrollbarRoom = {};
+
 export const singleRowProps = {};
 
 export const coveredStyle: ViewStyle = {};

@@ -70,6 +70,11 @@ export function useUnloadWarning(active: boolean): void {
 
 export const listboxProps = { role: 'listbox' };
 
+export const gridCellProps = { role: 'gridcell' };
+
+/** Keeps a table's head as wide as the rows that scroll under it. */
+export const scrollbarRoom = { scrollbarGutter: 'stable' };
+
 /** A text area is two rows high unless told otherwise. */
 export const singleRowProps = { rows: 1 };
 

@@ -14,6 +14,7 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
   pinned: 'Pinned',
   pin: 'Pin beside',
   unpin: 'Unpin',
+  putAway: 'Return to the table',
   sections: 'Parts of the ticket',
   status: { new: 'New', open: 'Open', pending: 'Pending', resolved: 'Resolved', closed: 'Closed' },
   priority: { low: 'Low', normal: 'Normal', high: 'High', urgent: 'Urgent' },

@@ -40,7 +40,6 @@ export const ticketStrings = defineStrings('tickets', {
     sort: 'Sort',
     clear: 'Clear filters',
   },
-  sort: { newest: 'Newest', priority: 'Priority first', due: 'Due first' },
   search: { label: 'Search tickets', close: 'Close search', everywhere: 'Search all tickets' },
   row: { unsent: 'Not sent yet', waiting: 'Unsent changes', pinned: 'Pinned', unassigned: 'Unassigned · {{age}}' },
   empty: {
@@ -160,7 +159,7 @@ export const ticketStrings = defineStrings('tickets', {
       queue: 'Choose a queue',
       create: 'New ticket',
       mark: 'Select or deselect',
-      leave: 'Leave a field, or stop selecting',
+      leave: 'Leave a field, stop selecting, or return to the table',
       help: 'Show this list',
       reply: 'Reply',
       note: 'Internal note',

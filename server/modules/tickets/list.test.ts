@@ -12,6 +12,7 @@ const { desk, open, insert, read, set, say, list, finds, personOf } = ticketDesk
 describe('lists', () => {
   const READERS = ['technician', 'facilities', 'dispatcher', 'requester', 'approver'];
   const visible = {};
+  const names = new Map();
   let everything;
 
   beforeAll(async () => {
@@ -20,6 +21,9 @@ describe('lists', () => {
     await desk.act('admin', 0, (change) => delegateTicket(change, delegated, desk.userIds.approver));
     await insert({ hiddenFromPersonId: await personOf('technician'), personId: await personOf('requester2') });
     everything = await desk.platform.db.selectFrom('tickets').selectAll().execute();
+    for (const path of ['/schools', '/categories']) {
+      for (const { id, name } of (await desk.as('admin').get(path)).body.items) names.set(id, name);
+    }
     for (const who of READERS) {
       const details = await Promise.all(everything.map(({ id }) => read(id, who)));
       visible[who] = details.filter(({ id }) => id);
@@ -29,11 +33,17 @@ describe('lists', () => {
   const ORDERS = {
     newest: [({ number }) => -number],
     priority: [({ priority }) => -PRIORITIES.indexOf(priority), ({ number }) => -number],
+    oldest: ['number'],
+    '-priority': [({ priority }) => PRIORITIES.indexOf(priority), ({ number }) => -number],
+    status: [({ status }) => STATUSES.indexOf(status), ({ number }) => -number],
+    '-status': [({ status }) => -STATUSES.indexOf(status), ({ number }) => -number],
+    '-due': [({ dueAt }) => (dueAt ? -Date.parse(dueAt) : 0), ({ number }) => -number],
     due: [({ dueAt }) => dueAt ?? 'never', ({ dueAt, number }) => (dueAt ? number : -number)],
   };
 
-  const words = ({ subject, description, location, requesterName, asset, person, messages }) =>
+  const words = ({ subject, description, location, requesterName, asset, person, messages, schoolId, categoryId }) =>
     [subject, description, location, requesterName, asset?.tag, asset?.name, person?.name]
+      .concat(names.get(schoolId), names.get(categoryId))
       .concat(messages.map(({ body }) => body))
       .join(' ');
   const TESTS = {
@@ -75,7 +85,7 @@ describe('lists', () => {
         const listed = await list(who, { ...filter, sort, limit });
         expect(listed.map(({ number }) => number)).toEqual(expected.map(({ number }) => number));
       }),
-      { seed: 3, numRuns: 200 },
+      { seed: 3, numRuns: 300 },
     );
   });
 

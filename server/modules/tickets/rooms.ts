@@ -1,4 +1,4 @@
-import { foldedWords } from '@schooldesk/contract/text';
+import { foldRoom } from '@schooldesk/contract/tickets/views';
 import { chunk } from 'es-toolkit';
 import { expressionBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
@@ -11,10 +11,8 @@ const FEW_TICKETS = 4000;
 
 const eb = expressionBuilder<Tables, never>();
 
-const fold = (name: string) => foldedWords(name).join('') || name;
-
 /** The pattern for `roomsLike` that finds names with this part. */
-export const roomPattern = (part: string) => `%${fold(part).replace(/[!%_]/g, '!$&')}%`;
+export const roomPattern = (part: string) => `%${foldRoom(part).replace(/[!%_]/g, '!$&')}%`;
 
 /** A query for names. Rooms are far fewer than tickets, so a filter reads these and then matches whole names. */
 export const roomsLike = (workspaceId: string, pattern: string) =>
@@ -28,7 +26,7 @@ export async function noteRooms(db: Db, rooms: { workspaceId: string; name: stri
   for (const batch of chunk(rooms, ROWS_A_STATEMENT)) {
     await db
       .insertInto('searchTicketRooms')
-      .values(batch.map((room) => ({ ...room, folded: fold(room.name) })))
+      .values(batch.map((room) => ({ ...room, folded: foldRoom(room.name) })))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }

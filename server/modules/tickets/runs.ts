@@ -1,12 +1,12 @@
-import { PRIORITIES } from '@schooldesk/contract/tickets/rules';
-import { compact, sortBy } from 'es-toolkit';
-import { expressionBuilder } from 'kysely';
+import { PRIORITIES, STATUSES } from '@schooldesk/contract/tickets/rules';
+import { compact, orderBy, sortBy, uniq } from 'es-toolkit';
+import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import type { Condition, TicketFilter } from './filter';
 import { findTickets } from './search/find';
 import { matchFor } from './search/matching';
-import { selectFromSource, sourcesFor } from './sources';
+import { queuesOf, selectFromSource, type Source, sourcesFor } from './sources';
 
 export interface SortPosition {
   number: number;
@@ -27,6 +27,7 @@ export interface Run {
 }
 
 const HIGHEST_NUMBER = 2 ** 31 - 1;
+const AFTER_EVERY_DATE = '~';
 const eb = expressionBuilder<Tables, 'tickets'>();
 
 function newestFirst(reading: Reading, filter: TicketFilter, ...conditions: Condition[]): Run {
@@ -46,20 +47,63 @@ function newestFirst(reading: Reading, filter: TicketFilter, ...conditions: Cond
   };
 }
 
-function soonestFirst(reading: Reading, filter: TicketFilter): Run {
+/**
+ * Reads a query that starts from the earliest tickets. PostgreSQL would walk through years of closed ones to reach
+ * those that are open, so it is asked for the start of each queue and status. SQLite merges those by itself.
+ */
+async function readEarliest(
+  { db, dialect, actor }: Reading,
+  {
+    source,
+    filter,
+    order,
+    take,
+  }: { source: Source; filter: TicketFilter; order: (keyof SortPosition)[]; take: number },
+  query: SelectQueryBuilder<Tables, 'tickets', SortPosition>,
+): Promise<SortPosition[]> {
+  if (dialect === 'sqlite' || !source.byQueue) return query.execute();
+  const ofEach = query.where(sql<boolean>`tickets."queueId" = each_queue.id and tickets.status = each_status`);
+  const { rows } = await sql<SortPosition>`
+    select starts.*
+    from ${queuesOf(actor.workspaceId)} as each_queue,
+      unnest(${uniq(filter.status ?? STATUSES)}::text[]) as each_status,
+      lateral ${ofEach} as starts
+    order by ${sql.join(order.map((column) => sql.ref(column)))} limit ${sql.lit(take)}`.execute(db);
+  return rows;
+}
+
+function oldestFirst(reading: Reading, filter: TicketFilter): Run {
   return {
     async next(after, take) {
-      const later = eb(eb.refTuple('dueAt', 'number'), '>', eb.tuple(after?.dueAt ?? '', after?.number ?? 0));
-      const parts = sourcesFor(reading.actor, filter).map((source) =>
-        selectFromSource(reading, source, filter)
-          .select(['dueAt', 'number'])
-          .where(later)
-          .orderBy('dueAt')
+      const parts = sourcesFor(reading.actor, filter).map((source) => {
+        const query = selectFromSource(reading, source, filter)
+          .select('number')
+          .where('tickets.number', '>', after?.number ?? 0)
           .orderBy('number')
-          .limit(eb.lit(take))
-          .execute(),
-      );
-      return sortBy((await Promise.all(parts)).flat(), ['dueAt', 'number']).slice(0, take);
+          .limit(eb.lit(take));
+        return readEarliest(reading, { source, filter, order: ['number'], take }, query);
+      });
+      return sortBy((await Promise.all(parts)).flat(), ['number']).slice(0, take);
+    },
+  };
+}
+
+function byDueDate(reading: Reading, filter: TicketFilter, direction: 'asc' | 'desc'): Run {
+  const [beyond, start] = direction === 'asc' ? (['>', ''] as const) : (['<', AFTER_EVERY_DATE] as const);
+  const order: (keyof SortPosition)[] = ['dueAt', 'number'];
+  return {
+    async next(after, take) {
+      const further = eb(eb.refTuple('dueAt', 'number'), beyond, eb.tuple(after?.dueAt ?? start, after?.number ?? 0));
+      const parts = sourcesFor(reading.actor, filter).map((source) => {
+        const query = selectFromSource(reading, source, filter)
+          .select(['dueAt', 'number'])
+          .where(further)
+          .orderBy('dueAt', direction)
+          .orderBy('number', direction)
+          .limit(eb.lit(take));
+        return direction === 'asc' ? readEarliest(reading, { source, filter, order, take }, query) : query.execute();
+      });
+      return orderBy((await Promise.all(parts)).flat(), order, [direction]).slice(0, take);
     },
   };
 }
@@ -84,11 +128,27 @@ function searchRuns(reading: Reading, filter: TicketFilter): Run[] {
 
 export function runsFor(reading: Reading, filter: TicketFilter): Run[] {
   if (filter.q) return searchRuns(reading, filter);
-  if (filter.sort === 'due') {
-    return [soonestFirst(reading, filter), newestFirst(reading, filter, eb('tickets.dueAt', 'is', null))];
+  const { sort = 'newest' } = filter;
+  switch (sort) {
+    case 'newest':
+      return [newestFirst(reading, filter)];
+    case 'oldest':
+      return [oldestFirst(reading, filter)];
+    case 'due':
+    case '-due':
+      return [
+        byDueDate(reading, filter, sort === 'due' ? 'asc' : 'desc'),
+        newestFirst(reading, filter, eb('tickets.dueAt', 'is', null)),
+      ];
+    case 'priority':
+    case '-priority':
+      return (sort === 'priority' ? PRIORITIES.toReversed() : PRIORITIES)
+        .filter((priority) => filter.priority?.includes(priority) ?? true)
+        .map((priority) => newestFirst(reading, { ...filter, priority: [priority] }));
+    case 'status':
+    case '-status':
+      return (sort === 'status' ? STATUSES : STATUSES.toReversed())
+        .filter((status) => filter.status?.includes(status) ?? true)
+        .map((status) => newestFirst(reading, { ...filter, status: [status] }));
   }
-  if (filter.sort !== 'priority') return [newestFirst(reading, filter)];
-  return PRIORITIES.filter((priority) => filter.priority?.includes(priority) ?? true)
-    .reverse()
-    .map((priority) => newestFirst(reading, { ...filter, priority: [priority] }));
 }

@@ -18,6 +18,8 @@ type TicketIndex = `ticketsBy${QueueIndex | 'Location' | 'Requester' | 'Delegate
 export interface Source {
   index: TicketIndex;
   where: Condition;
+  /** Its index is in order only within each queue and status. */
+  byQueue?: boolean;
 }
 
 const eb = expressionBuilder<Tables, 'tickets'>();
@@ -25,12 +27,12 @@ const eb = expressionBuilder<Tables, 'tickets'>();
 export const queuesOf = (workspaceId: string) =>
   eb.selectFrom('queues').select('queues.id').where('queues.workspaceId', '=', workspaceId);
 
-function queueIndex({ schoolId, categoryId, assigneeId, priority, sort }: TicketFilter): TicketIndex {
+function queueIndex({ schoolId, categoryId, assigneeId, priority, sort = 'newest' }: TicketFilter): TicketIndex {
   if (schoolId) return 'ticketsBySchool';
   if (categoryId) return 'ticketsByCategory';
   if (assigneeId) return 'ticketsByAssignee';
-  if (sort === 'due') return 'ticketsByDue';
-  return priority || sort === 'priority' ? 'ticketsByPriority' : 'ticketsByStatus';
+  if (sort.endsWith('due')) return 'ticketsByDue';
+  return priority || sort.endsWith('priority') ? 'ticketsByPriority' : 'ticketsByStatus';
 }
 
 export function queueSource(actor: Actor, filter: TicketFilter): Source | undefined {
@@ -39,7 +41,7 @@ export function queueSource(actor: Actor, filter: TicketFilter): Source | undefi
   if (queueId ? !worksQueue(actor, queueId) : worked.length === 0) return undefined;
   const queues = queueId ? [queueId] : worked;
   const inQueues = eb('tickets.queueId', 'in', queues === 'all' ? queuesOf(actor.workspaceId) : queues);
-  return { index: queueIndex(filter), where: visibleBecause(actor, inQueues) };
+  return { index: queueIndex(filter), where: visibleBecause(actor, inQueues), byQueue: true };
 }
 
 /** Sources that together hold the filter's tickets, each ticket once. */

@@ -7,6 +7,7 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { WidgetFailure, WidgetFrame } from '@/modules/dashboard';
+import { useSchools } from '@/modules/schools/hooks/useSchools';
 import { DISPATCHES_TICKETS } from '../hooks/list/useTicketCounts';
 import { useShownTickets } from '../hooks/useShownTickets';
 import { useFirstTickets } from '../services/api';
@@ -20,6 +21,7 @@ export function UpNext() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { wide } = useLayout();
+  const schools = useSchools();
   const works = useAllows(WORKS_TICKETS);
   const dispatches = useAllows(DISPATCHES_TICKETS);
   const view = dispatches ? 'unassigned' : works ? 'mine' : 'asked';
@@ -44,7 +46,7 @@ export function UpNext() {
     <WidgetFrame {...widget} updatedAt={query.dataUpdatedAt} onPress={() => navigation.navigate('Tickets', list)}>
       {tickets?.map((ticket) => (
         <Touchable key={ticket.id} style={styles.line} onPress={() => open(ticket.id)}>
-          <TicketSummary ticket={ticket} />
+          <TicketSummary ticket={ticket} school={schools.nameOf(ticket.schoolId)} />
         </Touchable>
       ))}
       {tickets?.length === 0 && (

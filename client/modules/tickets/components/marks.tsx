@@ -1,6 +1,7 @@
 import type { Priority, TicketStatus } from '@schooldesk/contract/tickets/rules';
 import { Icon, Inline, Pill, Text } from '@/common/components';
 import { useTranslation } from '@/i18n';
+import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { useIsHeld } from '@/sync';
 import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../looks';
@@ -19,6 +20,16 @@ export function PriorityMark({ priority }: { priority: Priority }) {
       </Text>
     </Inline>
   );
+}
+
+export function CheckMark({ checked, size = 22 }: { checked: boolean; size?: number }) {
+  return <Icon name={checked ? 'checkbox' : 'square-outline'} size={size} color={checked ? 'action' : 'secondary'} />;
+}
+
+/** Marks a ticket with changes that have not been sent. */
+export function WaitingMark() {
+  const { t } = useTranslation(ticketStrings);
+  return <Icon name="time-outline" size={16} tone="amber" label={t('row.waiting')} />;
 }
 
 export function PendingWords({ id }: { id: string }) {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShortcuts, type Shortcuts } from '@/common/keyboard';
 import { useLayout } from '@/common/theme';
 import type { PaneHandle } from '../components/panes/OpenTicket';
-import { bindKeys, LIST_KEYS, PANE_KEYS, TICKET_KEYS } from '../services/keyMap';
+import { bindKeys, LIST_KEYS, PANE_KEYS, TABLE_KEYS, TICKET_KEYS } from '../services/keyMap';
 import { holdOrder, type RowStore } from '../services/list/rowState';
 import type { Panes } from './panes/usePanes';
 
@@ -33,7 +33,7 @@ export function useListKeys({ panes, store, openPane, pinnedPane, actions }: Lis
 
   const onFocusedPane = (command: Command) => {
     holdOrder(store);
-    const { cursorId } = store.getState();
+    const cursorId = panes.current();
     const pane = onPinned ? pinnedPane.current : cursorId === panes.openId ? openPane.current : null;
     if (pane) return command(pane);
     if (!cursorId) return;
@@ -41,7 +41,7 @@ export function useListKeys({ panes, store, openPane, pinnedPane, actions }: Lis
     panes.open(cursorId);
   };
   const pin = () => {
-    const { cursorId } = store.getState();
+    const cursorId = panes.current();
     if (onPinned) panes.unpin();
     else if (cursorId) panes.pin(cursorId);
   };
@@ -50,6 +50,7 @@ export function useListKeys({ panes, store, openPane, pinnedPane, actions }: Lis
 
   useShortcuts({
     ...bindKeys(LIST_KEYS, (name) => listActions[name]),
+    ...bindKeys(TABLE_KEYS, (name) => panes.asTable && listActions[name]),
     ...bindKeys(PANE_KEYS, (name) => wide && paneActions[name]),
     // While several are selected, the selection's own keys take over.
     ...bindKeys(TICKET_KEYS, (name) => !selecting && (() => onFocusedPane((pane) => pane.run(name)))),

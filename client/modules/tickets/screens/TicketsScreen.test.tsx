@@ -22,6 +22,7 @@ const tickets = ['Projector dead', 'Printer jams', 'Wi-Fi drops'].map((subject, 
   assigneeName: null,
   requesterId: 'teacher',
   requesterName: ['Marisol Ortiz', 'Jordan Wu', 'Sam Lee'][index],
+  schoolId: 'north',
   location: null,
   requestId: null,
   createdAt: '2020-01-06T08:00:00.000Z',
@@ -66,6 +67,28 @@ test('a row shows its number, subject, priority, status, assignee, age and that 
   const [first, second] = screen.getAllByTestId('ticket-row');
   expect(first).toHaveTextContent(/Projector dead.*Open.*#103.*Normal.*Overdue.*Unassigned · \d+y/);
   expect(second).not.toHaveTextContent(/Overdue/);
+});
+
+test('a desk with one school, no categories and one queue shows none of them', async () => {
+  await renderList({ 'GET /schools': page([{ id: 'north', name: 'North Campus' }]), 'GET /categories': page([]) });
+  expect(screen.queryByRole('button', { name: /^(School|Category)$/ })).toBeNull();
+  expect(screen.getAllByTestId('ticket-row')[0]).not.toHaveTextContent(/North Campus|IT Support/);
+});
+
+test('in a district rows name their requester, school and queue, and a category filters them', async () => {
+  const { user, sent } = await renderList({
+    'GET /tickets': page([tickets[0], { ...tickets[1], queueId: 'grounds', queueName: 'Grounds' }]),
+    'GET /schools': page([
+      { id: 'north', name: 'North Campus' },
+      { id: 'south', name: 'South Campus' },
+    ]),
+    'GET /categories': page([{ id: 'printing', name: 'Printing', kind: 'it' }]),
+  });
+  expect(await screen.findByText('Marisol Ortiz · North Campus')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('ticket-row')[1]).toHaveTextContent(/Grounds/);
+  await user.press(await screen.findByRole('button', { name: 'Category' }));
+  await user.press(screen.getByText('Printing'));
+  await waitFor(() => expect(sent('GET /tickets').at(-1).query).toMatchObject({ categoryId: 'printing' }));
 });
 
 test('a tablet’s keyboard moves, pins and changes the focused ticket, before any detail has loaded', async () => {

@@ -34,7 +34,7 @@ export function TicketsScreen() {
   const view = useListView();
   const [store] = useState(createRowStore);
   const panes = usePanes(view, store);
-  const { openId, pinnedId } = panes;
+  const { openId, pinnedId, asTable } = panes;
   const list = useRef<ListHandle>(null);
   const openPane = useRef<PaneHandle>(null);
   const pinnedPane = useRef<PaneHandle>(null);
@@ -51,6 +51,10 @@ export function TicketsScreen() {
   const prefetchNext = useLatestCallback(() => approach(panes.neighbour(1)));
   const loaded = useStore(store, ({ rows }) => Boolean(rows));
   useEffect(prefetchNext, [prefetchNext, openId, loaded]);
+  useEffect(() => {
+    if (!asTable) return;
+    return store.subscribe(({ cursorId }, before) => cursorId !== before.cursorId && approach(cursorId));
+  }, [store, asTable, approach]);
   useEffect(() => store.setState(UNMARKED), [store, view]);
   const inFront = useIsFocused();
   useEffect(() => store.setState({ order: undefined }), [store, view, inFront]);
@@ -75,14 +79,14 @@ export function TicketsScreen() {
   });
   const showKeys = useLatestCallback(() => setKeysShown(true));
   const atCursor = (action: (id: string) => void) => () => {
-    const id = store.getState().cursorId ?? panes.neighbour(1);
+    const id = panes.current() ?? panes.neighbour(1);
     if (id) action(id);
   };
 
   const leave = () => {
     if (store.getState().marked) store.setState(UNMARKED);
     else if (slides && listShown) setListShown(false);
-    else if (!layout.wide && openId) panes.close();
+    else if (openId && (!layout.wide || panes.hasTable)) panes.close();
     else return false;
     return true;
   };
@@ -113,7 +117,7 @@ export function TicketsScreen() {
   });
 
   const bar = <DrawerBar view={view} shown={listShown} onToggle={() => setListShown(!listShown)} onStep={panes.step} />;
-  const placeholder = layout.wide && !(pinnedId && layout.panes === 2) && (
+  const placeholder = layout.wide && !asTable && !(pinnedId && layout.panes === 2) && (
     <Pane>
       <EmptyState
         icon="ticket-outline"
@@ -130,9 +134,9 @@ export function TicketsScreen() {
         list={
           <ListPane
             ref={list}
-            {...{ view, store, pinnedId }}
+            {...{ view, store, pinnedId, asTable }}
             onPress={press}
-            onLongPress={works ? mark : undefined}
+            onMark={works ? mark : undefined}
             onApproach={approach}
             onView={showView}
             onCreate={create}

@@ -13,6 +13,9 @@ export const LIST_KEYS = {
   help: '?',
 } as const;
 
+/** A screen reader announces the table as a grid, where arrows are expected to move. */
+export const TABLE_KEYS = { next: 'ArrowDown', previous: 'ArrowUp' } as const;
+
 export const TICKET_KEYS = {
   reply: 'r',
   note: 'n',

@@ -4,7 +4,6 @@ import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { IconButton, Screen, Stack } from '@/common/components';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
-import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { RefusedNotice } from '@/modules/offline/components/RefusedNotice';
 import { TimedTicketContext } from '@/modules/time/components/TimerStatus';
@@ -54,7 +53,6 @@ export function TicketPane(props: TicketPaneProps) {
 
 function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack, onMovedAway, ref }: TicketPaneProps) {
   const { t } = useTranslation(ticketDetailStrings);
-  const { t: common } = useTranslation(commonStrings);
   const { ticket, facts, query, refusal, complete } = useTicket(ticketId, preview);
   const timer = useTimeActions();
   const { cramped, measureHeader, measureThread } = useCramped();
@@ -87,7 +85,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   }));
 
   const close = onClose && !onBack && (
-    <IconButton icon="close" label={pinned ? t('unpin') : common('close')} onPress={onClose} />
+    <IconButton icon="close" label={t(pinned ? 'unpin' : 'putAway')} onPress={onClose} />
   );
   if (!ticket || !facts) {
     return (

@@ -1,14 +1,20 @@
-import { PRIORITIES, type Priority, STATUSES, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
-import { TICKET_SORTS } from '@schooldesk/contract/tickets/views';
-import { uniqBy } from 'es-toolkit';
+import type { Category, School } from '@schooldesk/contract/schools/schemas';
+import { PRIORITIES, type Priority, STATUSES, TICKET_LIMITS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import type { TicketSort } from '@schooldesk/contract/tickets/views';
+import { uniq, uniqBy } from 'es-toolkit';
 import { memo, useState } from 'react';
 import { Avatar, FilterChip, type Option } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { emailIfNamesake } from '@/common/namesakes';
 import { useAccount, useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
+import { schoolStrings } from '@/i18n/en/schools';
 import { ticketStrings } from '@/i18n/en/tickets';
+import { ticketListStrings } from '@/i18n/en/tickets.list';
 import { useWorkedQueues } from '@/modules/queues/services/api';
+import { useCategories } from '@/modules/schools/hooks/useCategories';
+import { useSchools } from '@/modules/schools/hooks/useSchools';
+import type { Choices } from '@/modules/schools/services/choices';
 import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../../looks';
 import { useLocationSearch } from '../../services/api';
 import type { ListView, StatusFilter } from '../../services/list/listView';
@@ -30,12 +36,19 @@ const PRIORITY_OPTIONS = [...PRIORITIES]
   .reverse()
   .map((priority) => ({ ...PRIORITY_LOOKS[priority], value: priority, label: priorityLabel(priority) }));
 
-const SORT_OPTIONS = TICKET_SORTS.map((sort) => ({ value: sort, label: ticketStrings.t(`sort.${sort}`) }));
+/** The table's headings offer the rest. */
+const USUAL_SORTS: TicketSort[] = ['newest', 'oldest', 'priority', 'due'];
+
+const sortOptions = (current: TicketSort) =>
+  uniq([...USUAL_SORTS, current]).map((sort) => ({ value: sort, label: ticketListStrings.t(`sort.${sort}`) }));
 
 /** The chips over the list. Someone who only reports problems has just the status. */
 export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
   const { t } = useTranslation(ticketStrings);
+  const { t: place } = useTranslation(schoolStrings);
   const works = useAllows(WORKS_TICKETS);
+  const schools = useSchools();
+  const categories = useCategories();
   return (
     <>
       <FilterChip
@@ -47,6 +60,12 @@ export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
       />
       {works && (
         <>
+          <EntryFilter
+            label={place('school')}
+            choices={schools}
+            value={view.schoolId}
+            onChange={(schoolId) => onChange({ schoolId })}
+          />
           <FilterChip<Priority>
             multiple
             label={t('filter.priority')}
@@ -56,12 +75,18 @@ export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
             onClear={() => onChange({ priorities: [] })}
           />
           {view.view !== 'mine' && view.view !== 'unassigned' && <AssigneeFilter view={view} onChange={onChange} />}
+          <EntryFilter
+            label={place('category')}
+            choices={categories}
+            value={view.categoryId}
+            onChange={(categoryId) => onChange({ categoryId })}
+          />
           <LocationFilter view={view} onChange={onChange} />
           {/* The server lists what a search finds newest first. */}
           {!view.q && (
             <FilterChip
               label={t('filter.sort')}
-              options={SORT_OPTIONS}
+              options={sortOptions(view.sort)}
               value={view.sort}
               active={view.sort !== 'newest'}
               onChange={(sort) => onChange({ sort })}
@@ -72,6 +97,32 @@ export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
     </>
   );
 });
+
+interface EntryFilterProps {
+  label: string;
+  choices: Choices<School | Category>;
+  value?: string;
+  onChange: (id: string | undefined) => void;
+}
+
+/** Absent until the desk has set them up, unless an old link still filters by one. */
+function EntryFilter({ label, choices: { inUse, active, nameOf }, value, onChange }: EntryFilterProps) {
+  const { t } = useTranslation(ticketListStrings);
+  if (!inUse && !value) return null;
+  const options = active.map((entry) => ({
+    value: entry.id,
+    label: entry.name,
+    description: 'kind' in entry ? schoolStrings.t(`kinds.${entry.kind}`) : undefined,
+  }));
+  const name = nameOf(value) ?? options.find((option) => option.value === value)?.label;
+  return (
+    <FilterChip
+      {...{ label, options, value, onChange }}
+      valueLabel={value && (name ?? t('unknown', { label }))}
+      onClear={() => onChange(undefined)}
+    />
+  );
+}
 
 function AssigneeFilter({ view: { queueId, assigneeId }, onChange }: FilterProps) {
   const { t } = useTranslation(ticketStrings);
@@ -102,10 +153,13 @@ function LocationFilter({ view: { location }, onChange }: FilterProps) {
   const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string>();
   const { data, error, isLoading, isPlaceholderData } = useLocationSearch(typed);
+  const part = typed?.trim().slice(0, TICKET_LIMITS.location);
+  const anyWithPart = part ? [{ value: part, label: ticketListStrings.t('containing', { part }) }] : [];
+  const rooms = (data?.items ?? []).map((name) => ({ value: name, label: name }));
   return (
     <FilterChip
       label={t('filter.location')}
-      options={(data?.items ?? []).map((name) => ({ value: name, label: name }))}
+      options={uniqBy([...anyWithPart, ...rooms], ({ value }) => value)}
       value={location}
       valueLabel={location}
       loading={isLoading || isPlaceholderData}

@@ -1,6 +1,7 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
+import type { TicketSort } from '@schooldesk/contract/tickets/views';
 import { memo, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { AddButton, Button, ChipRow, IconButton, Inline, Picker, Screen } from '@/common/components';
@@ -10,6 +11,7 @@ import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { useRefresh } from '@/sync';
+import type { RowHandlers } from '../../hooks/list/useRow';
 import { useSources } from '../../hooks/list/useSources';
 import { readView, type ListView } from '../../services/list/listView';
 import { UNMARKED, type RowStore } from '../../services/list/rowState';
@@ -18,7 +20,6 @@ import { Filters } from './Filters';
 import { ListMenu } from './ListMenu';
 import { NoTickets } from './NoTickets';
 import { TicketList } from './TicketList';
-import type { RowHandlers } from './TicketRow';
 import { TicketSearch } from './TicketSearch';
 
 export type ListHandle = { search: () => void; chooseQueue: () => void };
@@ -27,6 +28,7 @@ type ListPaneProps = RowHandlers & {
   view: ListView;
   store: RowStore;
   pinnedId?: string;
+  asTable: boolean;
   onView: (view: ListView) => void;
   onCreate: () => void;
   onShowKeys: () => void;
@@ -35,7 +37,7 @@ type ListPaneProps = RowHandlers & {
 
 export const ListPane = memo(function ListPane(props: ListPaneProps) {
   const { t } = useTranslation(ticketStrings);
-  const { view, store, pinnedId, onView, onCreate, onShowKeys, ref, ...handlers } = props;
+  const { view, store, pinnedId, asTable, onView, onCreate, onShowKeys, ref, ...handlers } = props;
   const styles = useStyles();
   const { wide } = useLayout();
   const works = useAllows(WORKS_TICKETS);
@@ -54,6 +56,7 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
 
   const change = useLatestCallback((changed: Partial<ListView>) => onView({ ...view, ...changed }));
   const search = useLatestCallback((q: string) => change({ q: q || undefined }));
+  const sortBy = useLatestCallback((sort: TicketSort) => change({ sort }));
   const openSearch = () => (field.current ? field.current.focus() : setSearchOpened(true));
   const closeSearch = () => {
     setSearchOpened(false);
@@ -106,8 +109,12 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
   const filters = <Filters view={view} onChange={change} />;
   const searchesPart = works && Boolean(view.q) && view.view !== 'all';
   const toolbar = (
-    <>
-      {searching && <TicketSearch ref={field} q={view.q ?? ''} autoFocus={searchOpened} onSearch={search} />}
+    <View style={asTable ? styles.toolbarLine : styles.toolbar}>
+      {searching && (
+        <View style={asTable && styles.search}>
+          <TicketSearch ref={field} q={view.q ?? ''} autoFocus={searchOpened} onSearch={search} />
+        </View>
+      )}
       {/* A mouse cannot swipe, so beside a ticket the chips wrap. */}
       {wide ? (
         <Inline wrap style={styles.chips}>
@@ -124,7 +131,7 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
           onPress={() => onView(readView({ view: 'all', q: view.q }))}
         />
       )}
-    </>
+    </View>
   );
 
   return (
@@ -135,11 +142,18 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
       actions={actions}
       toolbar={toolbar}
       floating={!wide && !chosen && <AddButton label={createLabel} onPress={onCreate} />}
-      footer={chosen && <BulkActions tickets={chosen} onDone={stopMarking} />}
+      footer={
+        chosen && (
+          <View style={styles.bulk}>
+            <BulkActions tickets={chosen} onDone={stopMarking} />
+          </View>
+        )
+      }
     >
       <TicketList
         empty={<NoTickets view={view} onChange={onView} onCreate={onCreate} />}
-        {...{ view, store, pinnedId, ...handlers }}
+        onSort={sortBy}
+        {...{ view, store, pinnedId, asTable, ...handlers }}
       />
       <Picker
         visible={choosing}
@@ -155,4 +169,10 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
   );
 });
 
-const useStyles = makeStyles(() => ({ chips: { rowGap: 0 } }));
+const useStyles = makeStyles(({ space, size }) => ({
+  toolbar: { gap: space.xs },
+  toolbarLine: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingBottom: space.xs },
+  search: { width: 240 },
+  chips: { flexShrink: 1, rowGap: 0 },
+  bulk: { alignSelf: 'center', width: '100%', maxWidth: size.dialog },
+}));

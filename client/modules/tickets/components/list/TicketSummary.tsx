@@ -1,5 +1,6 @@
 import { isOverdue } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Text } from '@/common/components';
@@ -10,30 +11,25 @@ import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketName } from '../../looks';
 import type { Shown } from '../../services/overlay';
-import { PriorityMark, StatusPill } from '../marks';
+import { PriorityMark, StatusPill, WaitingMark } from '../marks';
 
-/** A ticket in two lines, or three with large text. */
-export const TicketSummary = memo(function TicketSummary({
-  ticket,
-  pinned,
-}: {
-  ticket: Shown<Ticket>;
-  pinned?: boolean;
-}) {
+type TicketSummaryProps = { ticket: Shown<Ticket>; school?: string; withQueue?: boolean; pinned?: boolean };
+
+/** A ticket in three lines, or four with large text. */
+export const TicketSummary = memo(function TicketSummary({ ticket, school, withQueue, pinned }: TicketSummaryProps) {
   const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
   const { largeText } = useLayout();
   const now = useMinute();
   const age = formatAge(ticket.createdAt, now);
-  const overdue = isOverdue(ticket, now);
-  // Beside both Overdue and Unassigned, a phone has room for a letter or two of the location.
-  const crowded = overdue && !ticket.assigneeId && !largeText;
-  const whereAndWho = (
+  // Whoever sees a ticket without working it is its requester.
+  const origin = compact([ticket.canWork && ticket.requesterName, school, ticket.location]).join(' · ');
+  const handling = (
     <>
       <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>
-        {crowded ? null : ticket.location}
+        {withQueue && ticket.queueName}
       </Text>
-      {ticket.assigneeName ? <Avatar name={ticket.assigneeName} /> : null}
+      {ticket.assigneeName ? <Avatar name={ticket.assigneeName} size={20} /> : null}
       <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrinks}>
         {ticket.assigneeId ? age : t('row.unassigned', { age })}
       </Text>
@@ -46,28 +42,33 @@ export const TicketSummary = memo(function TicketSummary({
           {ticket.subject}
         </Text>
         {pinned && <Icon name="pin" size={16} color="action" label={t('row.pinned')} />}
-        {ticket.waiting && <Icon name="time-outline" size={16} tone="amber" label={t('row.waiting')} />}
+        {ticket.waiting && <WaitingMark />}
         <StatusPill status={ticket.status} />
       </View>
+      {origin ? (
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {origin}
+        </Text>
+      ) : null}
       <View style={styles.line}>
         <Text variant="caption" color="secondary" numberOfLines={1}>
           {ticket.number ? ticketName(ticket) : t('row.unsent')}
         </Text>
         <PriorityMark priority={ticket.priority} />
-        {overdue && (
+        {isOverdue(ticket, now) && (
           <Text variant="labelSmall" tone="red" numberOfLines={1}>
             {t('overdue')}
           </Text>
         )}
-        {!largeText && whereAndWho}
+        {!largeText && handling}
       </View>
-      {largeText && <View style={styles.line}>{whereAndWho}</View>}
+      {largeText && <View style={styles.line}>{handling}</View>}
     </View>
   );
 });
 
 const useStyles = makeStyles(() => ({
-  summary: { flex: 1, gap: space.xxs },
+  summary: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: space.page },
   grows: { flex: 1 },
   shrinks: { flexShrink: 1 },

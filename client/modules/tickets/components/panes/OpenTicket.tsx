@@ -73,7 +73,7 @@ export function OpenTicket({ name, id, store, panes, ref }: OpenTicketProps) {
             // state.
             focused={focused && ticketId === id}
             onPin={wide && !pinned ? pin : undefined}
-            onClose={pinned ? close : undefined}
+            onClose={pinned || panes.hasTable ? close : undefined}
             onBack={wide ? undefined : close}
             onMovedAway={close}
           />

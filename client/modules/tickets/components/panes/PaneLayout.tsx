@@ -9,7 +9,7 @@ import { ticketStrings } from '@/i18n/en/tickets';
 
 type PaneLayoutProps = {
   list: ReactNode;
-  /** The open ticket, or what fills its place. A phone shows the list while there is none. */
+  /** The open ticket, or what fills its place. The list has the whole width while there is neither. */
   open: ReactNode;
   pinned: ReactNode;
   /** Set when two tickets take the whole width, and the list slides over them. */
@@ -24,7 +24,8 @@ export function PaneLayout({ list, open, pinned, drawer }: PaneLayoutProps) {
   const styles = useStyles();
   const { wide, upright, rail, panes } = useLayout();
   const width = panes < 3 || (pinned && rail) ? LIST_WIDTH.tight : pinned ? size.listPane : LIST_WIDTH.roomy;
-  const docked = wide ? { width: upright ? size.uprightListPane : width } : open ? styles.hidden : styles.fill;
+  const beside = wide ? { width: upright ? size.uprightListPane : width } : styles.hidden;
+  const docked = open || pinned ? beside : styles.fill;
   return (
     <View style={styles.page}>
       {drawer?.bar}

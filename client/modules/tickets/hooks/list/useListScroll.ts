@@ -2,7 +2,10 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 import type { FlatList, LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { RowStore } from '../../services/list/rowState';
 
-/** Keeps the cursor's row in sight, and keeps the rows on screen still when a refresh adds or removes some above. */
+/**
+ * Keeps the cursor's row in sight, and keeps the rows on screen still when a refresh adds or removes some above, or when
+ * they change height.
+ */
 export function useListScroll<Row extends { id: string }>(
   rows: readonly Row[] | undefined,
   store: RowStore,
@@ -11,6 +14,21 @@ export function useListScroll<Row extends { id: string }>(
   const ref = useRef<FlatList<Row>>(null);
   const viewport = useRef({ offset: 0, height: 0 });
   const shown = useRef(rows);
+  const shownPitch = useRef(pitch);
+
+  useLayoutEffect(() => {
+    const before = shownPitch.current;
+    shownPitch.current = pitch;
+    if (before === pitch) return;
+    const { offset, height } = viewport.current;
+    const cursor = shown.current?.findIndex(({ id }) => id === store.getState().cursorId) ?? -1;
+    const top = cursor * before - offset;
+    const inSight = cursor >= 0 && top > -before && top < height;
+    // The cursor's row stays under the pointer that opened it. Without one, the top row stays.
+    const wanted = inSight ? cursor * pitch - Math.min(top, height - pitch) : (offset / before) * pitch;
+    viewport.current.offset = Math.max(wanted, 0);
+    ref.current?.scrollToOffset({ offset: viewport.current.offset, animated: false });
+  }, [store, pitch]);
 
   useLayoutEffect(() => {
     const before = shown.current;

@@ -1,7 +1,7 @@
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { useMemo } from 'react';
 import { useAllows } from '@/common/session/access';
-import { useTicketsInView } from '../../services/api';
+import { useTicketCounts, useTicketsInView } from '../../services/api';
 import { wouldList, type ListView } from '../../services/list/listView';
 import { inOrder } from '../../services/list/rowState';
 import { useShownTickets, useUnsentTickets } from '../useShownTickets';
@@ -17,7 +17,13 @@ export function useTicketRows(view: ListView, order?: readonly string[]) {
     const listed = missing.length > 0 ? [...missing, ...(items ?? [])] : items;
     return listed && order ? inOrder(listed, order) : listed;
   }, [items, unsent, view, works, order]);
-  return { query, rows: useShownTickets(tickets) };
+  const rows = useShownTickets(tickets);
+  // Going by the user's queues first spares the table a column that comes and goes as pages load.
+  const worksSeveral = (useTicketCounts().data?.queues.length ?? 0) > 1;
+  const mixesQueues =
+    (worksSeveral && !view.queueId) ||
+    Boolean(rows?.some(({ queueId }) => queueId && queueId !== rows.at(-1)?.queueId));
+  return { query, rows, mixesQueues };
 }
 
-export type TicketRows = ReturnType<typeof useTicketRows>;
+export type TicketRows = Pick<ReturnType<typeof useTicketRows>, 'query' | 'rows'>;

@@ -5,7 +5,7 @@ import { useAppNavigation, useParams, useShow } from '@/common/navigation';
 import { useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
 import { textOf, type ListView } from '../../services/list/listView';
-import { holdOrder, stepFrom, type RowStore } from '../../services/list/rowState';
+import { holdOrder, placeAfter, rowOf, stepFrom, type RowState, type RowStore } from '../../services/list/rowState';
 
 export type PaneName = 'open' | 'pinned';
 
@@ -17,7 +17,7 @@ export function usePanes(view: ListView, store: RowStore) {
   const navigation = useAppNavigation<'Tickets'>();
   const params = useParams<'Tickets'>();
   const show = useShow<'Tickets'>();
-  const { wide } = useLayout();
+  const { wide, rail, largeText } = useLayout();
   const [wanted, setFocus] = useState<PaneName>('open');
   const lastIndex = useRef(0);
 
@@ -29,6 +29,9 @@ export function usePanes(view: ListView, store: RowStore) {
   const deferredId = useDeferredValue(wantedId);
   const openId = stepping ? deferredId : wantedId;
   const focus: PaneName = pinnedId && (wanted === 'pinned' || !openId) ? 'pinned' : 'open';
+  /** On a desktop the list is a table until a ticket opens, and again once that is closed. */
+  const hasTable = wide && !rail && !largeText && !pinnedId;
+  const asTable = hasTable && !openId;
 
   // Only the first ticket that the keys open is a step for Back.
   const moveTo = useLatestCallback((selected: string) =>
@@ -37,15 +40,19 @@ export function usePanes(view: ListView, store: RowStore) {
   // One press opens its ticket at once. A held key opens only the ticket that it stops on.
   const follow = useMemo(() => debounce(moveTo, SETTLE_MS, { edges: ['leading', 'trailing'] }), [moveTo]);
   useEffect(() => follow.cancel, [follow]);
-  useEffect(() => store.setState({ cursorId: wantedId }), [store, wantedId]);
+  // The table keeps its cursor on the ticket that was open.
+  useEffect(() => {
+    if (wantedId || !hasTable) store.setState({ cursorId: wantedId });
+  }, [store, wantedId, hasTable]);
   useEffect(() => {
     lastIndex.current = 0;
-    const note = () => {
-      const { rows = [], cursorId } = store.getState();
+    const note = ({ rows = [], cursorId }: RowState, before?: RowState) => {
       const at = rows.findIndex(({ id }) => id === cursorId);
       if (at >= 0) lastIndex.current = at;
+      else if (before?.rows && before.rows !== rows)
+        lastIndex.current = placeAfter(before.rows, rows, lastIndex.current);
     };
-    note();
+    note(store.getState());
     return store.subscribe(note);
   }, [store, view]);
 
@@ -70,6 +77,13 @@ export function usePanes(view: ListView, store: RowStore) {
     openId,
     pinnedId,
     focus,
+    hasTable,
+    asTable,
+    /** The ticket that keys act on: the cursor's, while it is listed or open. */
+    current() {
+      const { cursorId } = store.getState();
+      return cursorId === wantedId ? cursorId : rowOf(store, cursorId)?.id;
+    },
     setFocus(pane: PaneName) {
       holdOrder(store);
       setFocus(pane);
@@ -82,7 +96,7 @@ export function usePanes(view: ListView, store: RowStore) {
       moveTo(id);
     },
     close() {
-      settleOn(undefined);
+      settleOn(hasTable ? store.getState().cursorId : undefined);
       navigation.setParams({ selected: undefined });
     },
     /** The next ticket opens beside the pinned one, so there are two to compare at once. */
@@ -95,11 +109,11 @@ export function usePanes(view: ListView, store: RowStore) {
       const cursorId = neighbour(direction);
       if (!cursorId) return;
       releaseFocus();
-      setStepping(true);
+      setStepping(!asTable);
       setFocus('open');
       holdOrder(store);
       store.setState({ cursorId });
-      if (wide) follow(cursorId);
+      if (wide && !asTable) follow(cursorId);
     },
   };
 }

@@ -13,6 +13,8 @@ const anyParams = fc.record(
     status: param('any', 'active', 'closed'),
     priority: param('urgent,low', 'high,nonsense'),
     assigneeId: param('none'),
+    schoolId: param('school-1'),
+    categoryId: param('category-1'),
     location: param('Room 12'),
     sort: param('due', 'newest'),
     q: param('projector'),
@@ -40,6 +42,10 @@ test('a queue lists the statuses that its count includes, and Any status lifts t
 test.each<[ListParams, boolean]>([
   [{ queueId: 'it' }, true],
   [{ view: 'unassigned', priority: 'high', location: 'Gym' }, true],
+  [{ queueId: 'it', schoolId: 'high', location: 'old-g' }, true],
+  [{ queueId: 'it', schoolId: 'middle' }, false],
+  [{ queueId: 'it', categoryId: 'printing' }, false],
+  [{ queueId: 'it', location: 'Annex' }, false],
   [{ queueId: 'facilities' }, false],
   [{ view: 'mine' }, false],
   [{ view: 'overdue' }, false],
@@ -47,5 +53,7 @@ test.each<[ListParams, boolean]>([
   [{ queueId: 'it', priority: 'low' }, false],
   [{ queueId: 'it', assigneeId: 'robin' }, false],
 ])('an unsent ticket shows in %j: %s', (params, shows) => {
-  expect(wouldList(readView(params), { queueId: 'it', priority: 'high', location: 'Gym' }, true)).toBe(shows);
+  expect(
+    wouldList(readView(params), { queueId: 'it', priority: 'high', schoolId: 'high', location: 'Old Gym' }, true),
+  ).toBe(shows);
 });

@@ -5,15 +5,19 @@ import {
   TICKET_LIMITS,
   type Priority,
 } from '@schooldesk/contract/tickets/rules';
-import { TICKET_SORTS, TICKET_VIEWS, type TicketSort, type TicketView } from '@schooldesk/contract/tickets/views';
+import {
+  foldRoom,
+  TICKET_SORTS,
+  TICKET_VIEWS,
+  type TicketSort,
+  type TicketView,
+} from '@schooldesk/contract/tickets/views';
 
 const STATUS_FILTERS = ['active', 'any', ...STATUSES] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 /** What the URL says about the list. Anyone can type one, so nothing in it is trusted until `readView`. */
-export type ListParams = Partial<
-  Record<'view' | 'queueId' | 'status' | 'priority' | 'assigneeId' | 'location' | 'sort' | 'q', string>
->;
+export type ListParams = Partial<Record<Exclude<keyof ListView, 'priorities'> | 'priority', string>>;
 
 export interface ListView {
   /** One of `view` and `queueId` says where the tickets come from. */
@@ -23,6 +27,9 @@ export interface ListView {
   priorities: Priority[];
   /** A user's id, or `none`. */
   assigneeId?: string;
+  schoolId?: string;
+  categoryId?: string;
+  /** Part of a room's name. */
   location?: string;
   sort: TicketSort;
   q?: string;
@@ -35,6 +42,8 @@ export const BLANK_VIEW: ListParams = {
   status: undefined,
   priority: undefined,
   assigneeId: undefined,
+  schoolId: undefined,
+  categoryId: undefined,
   location: undefined,
   q: undefined,
 };
@@ -58,6 +67,8 @@ export function readView(params: ListParams): ListView {
     status: oneOf(STATUS_FILTERS, params.status) ?? usualStatus(view),
     priorities: PRIORITIES.filter((priority) => asked.includes(priority)),
     assigneeId: view === 'mine' || view === 'unassigned' ? undefined : textOf(params.assigneeId),
+    schoolId: textOf(params.schoolId),
+    categoryId: textOf(params.categoryId),
     location: textOf(params.location, TICKET_LIMITS.location),
     sort: oneOf(TICKET_SORTS, params.sort) ?? 'newest',
     q: textOf(params.q, TICKET_LIMITS.search),
@@ -76,8 +87,21 @@ export function paramsOf({ status, priorities, sort, ...rest }: ListView): ListP
 
 export const hasSource = ({ view, queueId }: ListView) => Boolean(view ?? queueId);
 
-export function isFiltered({ view, status, priorities, assigneeId, location }: ListView): boolean {
-  return status !== usualStatus(view) || priorities.length > 0 || Boolean(assigneeId ?? location);
+/** The server lists what a search finds newest first. */
+export const sortOf = ({ sort, q }: ListView): TicketSort => (q ? 'newest' : sort);
+
+export function isFiltered({
+  view,
+  status,
+  priorities,
+  assigneeId,
+  schoolId,
+  categoryId,
+  location,
+}: ListView): boolean {
+  return (
+    status !== usualStatus(view) || priorities.length > 0 || Boolean(assigneeId ?? schoolId ?? categoryId ?? location)
+  );
 }
 
 export const unfiltered = ({ view, queueId, sort, q }: ListView) => readView({ view, queueId, sort, q });
@@ -98,6 +122,8 @@ export function queryOf({ status, priorities, q, ...rest }: ListView) {
 interface Unsent {
   queueId: string;
   priority: Priority;
+  schoolId?: string | null;
+  categoryId?: string | null;
   location: string | null;
 }
 
@@ -112,6 +138,8 @@ export function wouldList(view: ListView, ticket: Unsent, worksTickets: boolean)
     statusesOf(view.status).includes('new') &&
     (view.priorities.length === 0 || view.priorities.includes(ticket.priority)) &&
     (view.assigneeId ?? 'none') === 'none' &&
-    (!view.location || view.location === ticket.location)
+    (!view.schoolId || view.schoolId === ticket.schoolId) &&
+    (!view.categoryId || view.categoryId === ticket.categoryId) &&
+    (!view.location || foldRoom(ticket.location ?? '').includes(foldRoom(view.location)))
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createRowStore, inOrder, MOST_MARKED, stepFrom, toggleMark } from './rowState';
+import { createRowStore, inOrder, MOST_MARKED, placeAfter, stepFrom, toggleMark } from './rowState';
 
 const ids = ['a', 'b', 'c'];
 
@@ -37,4 +37,10 @@ test('a full selection takes no more, and can still lose one', () => {
   expect(toggleMark(store, 'another')).toBe(false);
   expect(toggleMark(store, '0')).toBe(true);
   expect(store.getState().marked?.size).toBe(MOST_MARKED - 1);
+});
+
+test('when several rows leave together, the cursor’s place moves up with the rest', () => {
+  const rowsOf = (ids: string) => [...ids].map((id) => ({ id }));
+  expect(placeAfter(rowsOf('abcde'), rowsOf('ade'), 2)).toBe(1);
+  expect(placeAfter(rowsOf('abcde'), rowsOf('abde'), 2)).toBe(2);
 });

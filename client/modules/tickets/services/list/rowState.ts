@@ -1,5 +1,5 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { isEqual } from 'es-toolkit';
+import { intersectionBy, isEqual } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 /** The most tickets that one bulk action changes. */
@@ -53,6 +53,11 @@ export function toggleMark(store: RowStore, id: string): boolean {
   if (marked.size > MOST_MARKED) return false;
   store.setState({ marked: marked.size > 0 ? marked : undefined });
   return true;
+}
+
+/** Where a place in the list stands once rows above it have left, as after a bulk action. */
+export function placeAfter(before: readonly { id: string }[], after: readonly { id: string }[], index: number): number {
+  return intersectionBy(before.slice(0, index), after, ({ id }) => id).length;
 }
 
 /**
