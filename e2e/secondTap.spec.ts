@@ -1,23 +1,7 @@
-import type { Locator } from '@playwright/test';
 import { expect, signIn, test, viewports } from './support';
+import { tapTwice } from './support/taps.ts';
 
-test.use({ viewport: viewports.phone });
-
-/** The second tap lands once `changed` holds, and counts as 300 ms later however slow the machine is. */
-async function tapTwice(target: Locator, changed: () => Promise<void>) {
-  const page = target.page();
-  await target.hover();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  const tap = async (at: number) => {
-    await page.evaluate((now) => void (performance.now = () => now), at);
-    await page.mouse.click(x + width / 2, y + height / 2);
-    await page.evaluate(() => Reflect.deleteProperty(performance, 'now'));
-  };
-  const first = (await page.evaluate(() => performance.now())) + 1000;
-  await tap(first);
-  await changed();
-  await tap(first + 300);
-}
+test.use({ viewport: viewports.phone, doubleTaps: true });
 
 test('a double tap starts one timer, and acknowledges one alert, which Undo brings back', async ({ page, apiAs }) => {
   const api = await apiAs('technician');
@@ -33,4 +17,23 @@ test('a double tap starts one timer, and acknowledges one alert, which Undo brin
   await tapTwice(page.getByRole('button', { name: /^Acknowledge: / }).first(), () => expect(alerts).toHaveCount(1));
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(alerts).toHaveCount(2);
+});
+
+test('a double tap approves one request', async ({ page, apiAs }) => {
+  await signIn(page, 'approver', '/requests');
+  const approvals = page.getByRole('button', { name: /^Approve / });
+  await expect(approvals).toHaveCount(3);
+  await tapTwice(approvals.first(), () => expect(approvals).toHaveCount(2));
+  await expect(page.getByRole('heading', { name: 'Requests' })).toBeVisible();
+  expect(await (await apiAs('approver')).get('/request-counts')).toEqual({ awaiting: 2 });
+});
+
+test('a double tap leaves its sheet open, and removes one member', async ({ page }) => {
+  await signIn(page, 'admin', '/administration/queues');
+  const members = page.getByRole('dialog').getByRole('button', { name: /^Remove / });
+  await tapTwice(page.getByRole('button', { name: /^IT Support/ }), () => expect(members.first()).toBeVisible());
+  const count = await members.count();
+  expect(count).toBeGreaterThan(1);
+  await tapTwice(members.last(), () => expect(members).toHaveCount(count - 1));
+  await expect(members).toHaveCount(count - 1);
 });

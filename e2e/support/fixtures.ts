@@ -3,10 +3,13 @@ import type { Account } from './accounts.ts';
 import { type Api, signInToApi } from './api.ts';
 import { createGuard, type Guard } from './guard.ts';
 import { type DeskServer, type ServerKind, startDeskServer } from './server.ts';
+import { spaceOutTaps } from './taps.ts';
 
 interface TestFixtures {
   /** Chosen with `test.use`. `shared-demo` saves a start, and is only for tests that change nothing. */
   serverKind: ServerKind | 'shared-demo';
+  /** Chosen with `test.use`. Otherwise no click counts as the second half of a double tap. */
+  doubleTaps: boolean;
   /** The server that `page` and `apiAs` talk to. */
   server: DeskServer;
   guard: Guard;
@@ -21,6 +24,7 @@ interface WorkerFixtures {
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   serverKind: ['demo', { option: true }],
+  doubleTaps: [false, { option: true }],
 
   sharedDemo: [
     async ({}, use) => {
@@ -49,8 +53,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     expect(guard.problems(), 'Problems in the browser').toEqual([]);
   },
 
-  context: async ({ context, guard }, use) => {
+  context: async ({ context, guard, doubleTaps }, use) => {
     guard.watch(context);
+    if (!doubleTaps) await spaceOutTaps(context);
     await use(context);
   },
 
@@ -60,6 +65,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       guard.watch(context);
+      await spaceOutTaps(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -8,6 +8,7 @@ import { commonStrings } from '@/i18n/en/common';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { nativeDriver } from './platform';
+import { isSecondTap } from './secondTap';
 import { Text } from './Text';
 
 export type SheetFrameProps = {
@@ -52,7 +53,7 @@ export function SheetFrame({
       <Animated.View
         aria-hidden
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={(event) => isSecondTap(event) || onClose()}
         style={[styles.scrim, { opacity: shown }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboard}>

@@ -54,7 +54,6 @@ function NoticeCard({ kind, message, action }: Notice) {
           compact
           variant="text"
           label={action.label}
-          ignoresSecondTap
           onPress={() => {
             toast.hide();
             action.onPress();

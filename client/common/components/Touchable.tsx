@@ -13,8 +13,8 @@ import { isSecondTap } from './secondTap';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress?: () => unknown;
-  /** For what acts at once, and can turn up under the finger between the two taps of a double tap. */
-  ignoresSecondTap?: boolean;
+  /** For what is tapped quickly on purpose, such as Next. Anything else ignores the second half of a double tap. */
+  repeats?: boolean;
   /** Too wide to shrink when pressed, since its ends would move out from under the pointer. */
   broad?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -26,13 +26,12 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
 
 /** The base of everything pressable: a role, and a visible answer to hover and press. */
 export function Touchable(props: TouchableProps) {
-  const { role = 'button', style, hoverStyle, disabled, onPress, ignoresSecondTap, broad, ...rest } = props;
+  const { role = 'button', style, hoverStyle, disabled, onPress, repeats, broad, ...rest } = props;
   const styles = useStyles();
   const still = useReducedMotion();
   const [hovered, setHovered] = useState(false);
   function press(event?: GestureResponderEvent) {
-    const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
-    if (!isSecondTap({ x, y, at: performance.now() }) || !ignoresSecondTap) void onPress?.();
+    if (!isSecondTap(event) || repeats) void onPress?.();
   }
   return (
     <Pressable

@@ -52,12 +52,7 @@ export function ConfirmHost() {
       onClose={() => answer(false)}
       footer={
         <>
-          <Button
-            label={asked.confirmLabel}
-            variant={asked.danger ? 'danger' : 'solid'}
-            ignoresSecondTap
-            onPress={() => answer(true)}
-          />
+          <Button label={asked.confirmLabel} variant={asked.danger ? 'danger' : 'solid'} onPress={() => answer(true)} />
           <Button label={asked.cancelLabel ?? t('cancel')} variant="tinted" onPress={() => answer(false)} />
         </>
       }

@@ -1,13 +1,23 @@
-import { expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { isSecondTap } from './secondTap';
 
+const tap = (pageX, pageY, timeStamp) => isSecondTap({ timeStamp, nativeEvent: { pageX, pageY } });
+
+beforeEach(() => {
+  isSecondTap(undefined);
+  tap(100, 100, 0);
+});
+
 it.each([
-  ['120 ms later', { x: 100, y: 100, at: 120 }, true],
-  ['500 ms later and a little off', { x: 110, y: 115, at: 500 }, true],
-  ['after a pause', { x: 100, y: 100, at: 700 }, false],
-  ['on the next row', { x: 100, y: 144, at: 120 }, false],
-  ['by keyboard', { x: 0, y: 0, at: 120 }, false],
-])('judges a tap %s', (_, tap, second) => {
-  isSecondTap({ x: 100, y: 100, at: 0 });
-  expect(isSecondTap(tap)).toBe(second);
+  ['120 ms later', [100, 100, 120], true],
+  ['500 ms later and a little off', [110, 115, 500], true],
+  ['after a pause', [100, 100, 700], false],
+  ['on the next row', [100, 130, 120], false],
+  ['by keyboard', [0, 0, 120], false],
+])('judges a tap %s', (_, next, second) => {
+  expect(tap(...next)).toBe(second);
+});
+
+it('does not shut out someone who keeps tapping', () => {
+  expect([400, 800, 1200, 1600].map((at) => tap(100, 100, at))).toEqual([true, false, true, false]);
 });

@@ -83,7 +83,6 @@ export function Assignment({ asset }: { asset: Asset }) {
           style={styles.button}
           label={t('return')}
           busy={returning.isPending}
-          ignoresSecondTap
           onPress={takeBack}
         />
       )}

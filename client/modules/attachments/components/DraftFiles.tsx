@@ -36,7 +36,6 @@ export function DraftFiles({ attach, stacked, renderAction }: DraftFilesProps) {
             icon="close"
             color="secondary"
             label={t('remove', { name: file.name })}
-            ignoresSecondTap
             onPress={() => attach.remove(file.id)}
           />
         )

@@ -59,7 +59,6 @@ export function UploadActions({ upload }: { upload: UploadItem }) {
         icon="close"
         color="secondary"
         label={t('upload.cancel', { name })}
-        ignoresSecondTap
         onPress={() => outbox.discard(upload.id).catch(toastFailure)}
       />
     </>

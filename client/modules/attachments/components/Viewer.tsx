@@ -57,11 +57,11 @@ function Viewer({ pictures, file, onView }: ViewerProps) {
       controls={
         several && (
           <>
-            <IconButton icon="chevron-back" label={t('viewer.previous')} onPress={() => step(-1)} />
+            <IconButton icon="chevron-back" label={t('viewer.previous')} repeats onPress={() => step(-1)} />
             <Text variant="label" aria-live="polite">
               {t('viewer.position', { position: index + 1, total: pictures.length })}
             </Text>
-            <IconButton icon="chevron-forward" label={t('viewer.next')} onPress={() => step(1)} />
+            <IconButton icon="chevron-forward" label={t('viewer.next')} repeats onPress={() => step(1)} />
           </>
         )
       }

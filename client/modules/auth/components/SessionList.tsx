@@ -48,7 +48,6 @@ export function SessionList() {
                       icon="log-out-outline"
                       color="danger"
                       label={t('sessions.endNamed', { device: session.device })}
-                      ignoresSecondTap
                       onPress={() => endOne.mutate({ params: { id: session.id } })}
                     />
                   )

@@ -32,7 +32,6 @@ function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }) {
       label={t('alerts.acknowledge')}
       aria-label={t('alerts.acknowledgeNamed', { title })}
       busy={acknowledge.isPending}
-      ignoresSecondTap
       onPress={() => acknowledge.mutate({ params: { id } })}
     />
   );

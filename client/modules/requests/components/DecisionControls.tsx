@@ -10,17 +10,6 @@ import { useDraft } from '@/sync';
 import { titleOf } from '../looks';
 import { useDecideRequest } from '../services/api';
 
-const DOUBLE_TAP_MS = 600;
-let lastApprovalAt = -Infinity;
-
-/** An approved row leaves the list at once, and the next row's button slides under the second half of a double tap. */
-function isSecondTap(): boolean {
-  const now = performance.now();
-  if (now - lastApprovalAt < DOUBLE_TAP_MS) return true;
-  lastApprovalAt = now;
-  return false;
-}
-
 /** Approve and Reject, in a list's row or under the detail. Reject opens its reason in their place. */
 export function DecisionControls({ request, inList }: { request: ServiceRequest; inList?: boolean }) {
   const { t } = useTranslation(requestStrings);
@@ -92,7 +81,7 @@ export function DecisionControls({ request, inList }: { request: ServiceRequest;
         label={t('decision.approve')}
         {...(inList && { 'aria-label': t('decision.approveNamed', { title }) })}
         busy={busy}
-        onPress={() => isSecondTap() || decide({ decision: 'approved' })}
+        onPress={() => decide({ decision: 'approved' })}
       />
     </Inline>
   );

@@ -39,7 +39,6 @@ function ReturnButton({ id, device, how }: { id: string; device: Device; how: De
       label={t(`work.${how}`)}
       aria-label={t(`work.${how}Named`, { tag: device.tag })}
       busy={returning.isPending}
-      ignoresSecondTap
       onPress={() => returning.mutate({ params: { id }, body: { assetId: device.id } })}
     />
   );

@@ -38,12 +38,7 @@ export function GroupsSection({ form: { control } }: { form: SettingsForm }) {
                   />
                 </FieldPair>
               </Stack>
-              <IconButton
-                icon="trash-outline"
-                label={t('groups.remove', place)}
-                ignoresSecondTap
-                onPress={() => remove(index)}
-              />
+              <IconButton icon="trash-outline" label={t('groups.remove', place)} onPress={() => remove(index)} />
             </Inline>
           );
         })}

@@ -29,7 +29,6 @@ export function ClosedDays({ dates, error, onChange }: ClosedDaysProps) {
               icon="close"
               label={labelOf(run)}
               aria-label={t('reopen', { date: labelOf(run) })}
-              ignoresSecondTap
               onPress={() => onChange(dates.filter((date) => date < run.first || date > run.last))}
             />
           ))}

@@ -12,12 +12,10 @@ export function TimerButton({ ticket, mayStart }: { ticket: TimedTicket; mayStar
   const { running, toggle } = useTimeActions();
   const press = () => toggle(ticket);
   if (running?.ticketId !== ticket.id) {
-    return mayStart ? (
-      <IconButton icon="stopwatch-outline" label={t('start')} ignoresSecondTap onPress={press} />
-    ) : null;
+    return mayStart ? <IconButton icon="stopwatch-outline" label={t('start')} onPress={press} /> : null;
   }
   return (
-    <TimerPill icon="stop-circle" aria-label={t('stop')} ignoresSecondTap onPress={press}>
+    <TimerPill icon="stop-circle" aria-label={t('stop')} onPress={press}>
       <Clock timer={running} />
     </TimerPill>
   );

@@ -24,8 +24,8 @@ export function DrawerBar({ view, shown, onToggle, onStep }: DrawerBarProps) {
         style={styles.toggle}
         onPress={onToggle}
       />
-      <IconButton icon="chevron-up" label={t('panes.previous')} onPress={() => onStep(-1)} />
-      <IconButton icon="chevron-down" label={t('panes.next')} onPress={() => onStep(1)} />
+      <IconButton icon="chevron-up" label={t('panes.previous')} repeats onPress={() => onStep(-1)} />
+      <IconButton icon="chevron-down" label={t('panes.next')} repeats onPress={() => onStep(1)} />
     </Inline>
   );
 }
