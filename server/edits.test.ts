@@ -139,3 +139,12 @@ test('sign-on settings merge, but a secret goes to no client that its author has
   });
   expect((await put({ ...seen, clientSecret: 'three', seen })).status).toBe(409);
 });
+
+test('a longer absence keeps the cover that someone chose meanwhile', async () => {
+  const [{ id }, cover] = (await admin().get('/queues')).body.items.find(({ members }) => members.length > 1).members;
+  const seen = { until: '2099-01-01', coverId: null };
+  await admin().put(`/users/${id}/away`, { ...seen, coverId: cover.id });
+  const saved = await admin().put(`/users/${id}/away`, { ...seen, until: '2099-01-08', seen });
+  expect(saved.body).toMatchObject({ until: '2099-01-08', coverId: cover.id });
+  await admin().delete(`/users/${id}/away`);
+});

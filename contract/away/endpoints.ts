@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
-import { id, pageOf } from '../fields';
+import { id, pageOf, seenFields } from '../fields';
 import { absenceInput, absenceSchema } from './schemas';
 
 export const awayEndpoints = {
@@ -11,7 +11,7 @@ export const awayEndpoints = {
   },
   'PUT /users/:id/away': {
     summary: 'Mark yourself, or as an admin anyone, away',
-    body: absenceInput,
+    body: absenceInput.extend(seenFields),
     response: absenceSchema,
   },
   'DELETE /users/:id/away': { summary: 'Mark a user as back' },

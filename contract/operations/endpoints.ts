@@ -48,8 +48,8 @@ export const operationEndpoints = {
 
   'GET /monitoring-keys': { summary: 'Monitoring keys, without their secrets', response: pageOf(monitoringKeySchema) },
   'POST /monitoring-keys': {
-    summary: 'Make a monitoring key, whose secret is given only here',
-    body: monitoringKeyInput,
+    summary: 'Make a monitoring key, whose secret is given only here. It replaces an unused key with the same id.',
+    body: monitoringKeyInput.extend({ id: clientMadeId }),
     response: monitoringKeySchema.extend({ secret: z.string() }),
     creates: true,
   },

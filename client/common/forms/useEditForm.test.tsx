@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 import { ApiError, OfflineError } from '@/common/api/client';
 import { Button } from '@/common/components';
@@ -45,6 +45,17 @@ test("an edit sends what was changed, and replaces a colleague's value only once
       { name: 'Carts!', seen: { name: 'Van' } },
     ]),
   );
+});
+
+test('what is typed while a save is under way stays, and is saved next', async () => {
+  let answer;
+  const patch = jest.fn().mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  const { user } = await renderScreen(<CartForm id="cart" patch={patch} />);
+  await typeAndSave(user, 's');
+  await user.type(screen.getByLabelText('Name'), '!');
+  await act(async () => answer());
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await waitFor(() => expect(bodiesOf(patch)[1]).toEqual({ name: 'Carts!', seen: { name: 'Carts' } }));
 });
 
 test.each([

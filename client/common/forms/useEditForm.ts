@@ -54,7 +54,8 @@ export function useEditForm<Values extends FieldValues, Output extends object>(
     try {
       const saved = await send({ changes: withSeen(changed as Partial<Body>), whole: withSeen(body) });
       shownConflicts.current = {};
-      form.reset(typed);
+      // What was typed while the answer was on its way stays, as a further change.
+      form.reset(typed, { keepValues: true });
       return saved;
     } catch (error) {
       if (hasStatus(error, 409) && error.code === EDIT_CONFLICT) {

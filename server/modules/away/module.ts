@@ -24,6 +24,12 @@ const routes = [
   }),
 
   write('PUT /users/:id/away', SIGNED_IN, {
+    edits: {
+      async stored(call) {
+        const { id, workspaceId } = await absentee(call, call.params.id);
+        return (await listAbsences(call.db, workspaceId)).find(({ userId }) => userId === id) ?? {};
+      },
+    },
     apply: (change, { params, body }) => setAway(change, params.id, body),
     answer: (_call, absence) => Promise.resolve(absence),
   }),

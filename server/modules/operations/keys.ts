@@ -16,13 +16,30 @@ const CALLS = { tries: 600, windowMs: 60_000 };
 export const newSecret = () => `sdmon_${newToken()}`;
 
 export const listKeys = ({ db, actor }: Reading) =>
-  db.selectFrom('monitoringKeys').selectAll().where('workspaceId', '=', actor.workspaceId).orderBy('id').execute();
+  db
+    .selectFrom('monitoringKeys')
+    .selectAll()
+    .where('workspaceId', '=', actor.workspaceId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
 
-export async function addKey(change: UserChange, name: string, secret: string): Promise<MonitoringKey> {
+export async function addKey(
+  change: UserChange,
+  { id = newId(), name }: { id?: string; name: string },
+  secret: string,
+): Promise<MonitoringKey> {
+  // A try whose answer was lost has left a key whose secret nobody holds.
+  await change.db
+    .deleteFrom('monitoringKeys')
+    .where('id', '=', id)
+    .where('workspaceId', '=', change.workspaceId)
+    .where('lastUsedAt', 'is', null)
+    .execute();
   if ((await listKeys(change)).length >= MAX_KEYS) {
     throw Problem.invalid('name', `A workspace has at most ${MAX_KEYS} keys. Revoke one first.`);
   }
-  const key = { id: newId(), name, createdAt: change.now, lastUsedAt: null };
+  const key = { id, name, createdAt: change.now, lastUsedAt: null };
   await change.db
     .insertInto('monitoringKeys')
     .values({ ...key, workspaceId: change.workspaceId, secretHash: hashToken(secret) })

@@ -133,6 +133,23 @@ test('a key reports to its own workspace, does nothing else, and stops when revo
   expect((await monitor.send('checks', check)).status).toBe(401);
 });
 
+test('a key that is made again after a lost answer replaces the first, unless that one is in use', async () => {
+  const id = crypto.randomUUID();
+  const make = (key) => admin.post('/monitoring-keys', { id, name: 'Twice' }, { 'idempotency-key': key });
+  const check = ({ body }) =>
+    desk.visitor.post(
+      '/monitoring/checks',
+      { service: 'Printing', state: 'degraded' },
+      { authorization: `Bearer ${body.secret}` },
+    );
+  const lost = await make('first');
+  expect((await make('first')).body.code).toBe('shown_once');
+  const made = await make('second');
+  expect((await itemsOf('admin', '/monitoring-keys')).filter(({ name }) => name === 'Twice')).toHaveLength(1);
+  expect([(await check(lost)).status, (await check(made)).status]).toEqual([401, 204]);
+  expect((await make('third')).status).toBe(409);
+});
+
 test('a repeated alert is counted and told once, also after it is acknowledged, until it gets worse', async () => {
   const monitor = await newMonitor();
   const raise = async (severity, title) =>

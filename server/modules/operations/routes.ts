@@ -58,7 +58,7 @@ export const operationRoutes = [
   read('GET /monitoring-keys', MANAGES_OPERATIONS, async (call) => ({ items: await listKeys(call), nextCursor: null })),
   write('POST /monitoring-keys', MANAGES_OPERATIONS, {
     prepare: () => Promise.resolve(newSecret()),
-    apply: (change, { body, prepared }) => addKey(change, body.name, prepared),
+    apply: (change, { body, prepared }) => addKey(change, body, prepared),
     answer: (call, key) => Promise.resolve(shownOnce(call, { ...key, secret: call.prepared })),
   }),
   write('DELETE /monitoring-keys/:id', MANAGES_OPERATIONS, {

@@ -8,7 +8,7 @@ import {
   showFormError,
   submitWith,
   ToggleControl,
-  useSchemaForm,
+  useEditForm,
 } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { awayStrings } from '@/i18n/en/away';
@@ -21,7 +21,7 @@ export function AwaySheet({ userId, absence, onClose }: AwaySheetProps) {
   const { t } = useTranslation(awayStrings);
   const { awayMark, today } = useAway();
   const covers = useCovers(userId);
-  const form = useSchemaForm(absenceInput, {
+  const { form, edit } = useEditForm(absenceInput, {
     until: absence?.until ?? today,
     coverId: absence?.coverId ?? null,
     handOver: false,
@@ -31,7 +31,7 @@ export function AwaySheet({ userId, absence, onClose }: AwaySheetProps) {
   const setAway = useSetAway();
   const setBack = useSetBack({ onSuccess: onClose, onError: (error) => showFormError(form, error) });
   const submit = submitWith(form, async (body) => {
-    await setAway.mutateAsync({ params, body });
+    await edit(body, ({ whole }) => setAway.mutateAsync({ params, body: whole }));
     onClose();
   });
   const options = (covers.data?.items ?? []).map(({ id, name, email }) => ({

@@ -1,8 +1,10 @@
 import { monitoringKeyInput } from '@schooldesk/contract/operations/schemas';
+import { useState } from 'react';
 import { serverUrl } from '@/common/api/client';
 import { Banner, Button, Stack, Text, Sheet } from '@/common/components';
 import { copyText } from '@/common/device/clipboard';
 import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/forms';
+import { newId } from '@/common/storage/ids';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -37,9 +39,10 @@ function NewSecret({ secret, onClose }: { secret: string; onClose: () => void })
 export function KeySheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(operationsStrings);
   const make = useCreateMonitoringKey();
+  const [id] = useState(newId);
   const form = useSchemaForm(monitoringKeyInput, { name: '' });
   const { control } = form;
-  const submit = submitWith(form, (body) => make.mutateAsync({ body }));
+  const submit = submitWith(form, (values) => make.mutateAsync({ body: { ...values, id } }));
   if (make.data) return <NewSecret secret={make.data.secret} onClose={onClose} />;
   return (
     <FormSheet title={t('keys.add')} form={form} onSubmit={submit} submitLabel={t('keys.add')} onClose={onClose}>
