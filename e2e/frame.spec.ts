@@ -78,6 +78,27 @@ test('Back undoes a filter, a search, a queue and an opened ticket, but not each
   await expect(openPane(page)).toBeHidden();
 });
 
+test('Back undoes a tab, a filter and an opened record on the other screens', async ({ page }) => {
+  const steps = [
+    ['/operations', page.getByRole('button', { name: 'Acknowledged', exact: true })],
+    ['/administration/import', page.getByRole('tab', { name: 'People' })],
+    ['/administration/audit', page.getByRole('button', { name: 'Sign-ins' })],
+    ['/lookup', page.getByRole('button', { name: /A-\d+/ }).first()],
+    ['/reports', page.getByRole('button', { name: / by /i }).first()],
+  ] as const;
+  await signIn(page, 'admin');
+  for (const [address, control] of steps) {
+    await page.goto(address);
+    await control.click();
+    await expect(page).toHaveURL(/\?/);
+    const chosen = page.url();
+    await page.goBack();
+    await expect(page).toHaveURL(address);
+    await page.goForward();
+    await expect(page).toHaveURL(chosen);
+  }
+});
+
 test('Back leads from a shared link to the list', async ({ page, apiAs }) => {
   const [ticket] = (await (await apiAs('technician')).get('/tickets?view=mine')).items;
   await signIn(page, 'technician', `/tickets/${ticket.id}`);
