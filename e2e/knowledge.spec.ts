@@ -109,6 +109,17 @@ test("a published article's files change only when it is saved", async ({ page, 
   await expect.poll(files).toEqual(['spring.txt']);
 });
 
+test('unsaved text stays on screen when a colleague deletes its article', async ({ page, apiAs, guard }) => {
+  const colleague = await apiAs('admin');
+  const { id } = await colleague.post('/articles', { title: 'Bells', bodyMarkdown: 'Times', published: true });
+  guard.allowFailedRequests(id);
+  await signIn(page, 'admin', `/knowledge/${id}/edit`);
+  await page.getByLabel('Title').fill('Bells in spring');
+  await colleague.delete(`/articles/${id}`);
+  await expect(page.getByText('This article has been deleted.')).toBeVisible();
+  await expect(page.getByLabel('Title')).toHaveValue('Bells in spring');
+});
+
 test('offline, a search reads the titles and tags of the saved list', async ({ page, apiAs, guard }) => {
   guard.allowFailedRequests('/api/', 'favicon');
   const article = {

@@ -42,6 +42,7 @@ export const knowledgeStrings = defineStrings('knowledge', {
     insertNamed: 'Insert {{name}} into the text',
     saved: 'Article saved',
     restored: 'These are your unsaved changes from last time.',
+    deleted: 'This article has been deleted. Copy what you want to keep before you leave.',
     deviceFull: 'This device is full, so save before you close the app.',
     conflict: 'Someone else has changed this article since you opened it. Only what you changed will replace theirs.',
     theirs: 'Their version',

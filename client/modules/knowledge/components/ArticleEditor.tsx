@@ -33,7 +33,7 @@ function Preview({ source, files }: { source: string; files: ShownFile[] }) {
   );
 }
 
-export function ArticleEditor({ article }: { article?: Article }) {
+export function ArticleEditor({ article, deleted }: { article?: Article; deleted?: boolean }) {
   const { t } = useTranslation(knowledgeStrings);
   const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
@@ -87,6 +87,7 @@ export function ArticleEditor({ article }: { article?: Article }) {
       actions={wide && saveButton}
       footer={!wide && saveButton}
     >
+      {deleted && <Banner tone="red" message={t('editor.deleted')} />}
       {deviceFull && <Banner message={t('editor.deviceFull')} />}
       {restored && <Banner tone="indigo" message={t('editor.restored')} />}
       <View style={styles.columns}>
