@@ -103,6 +103,12 @@ describe("a user's school", () => {
     expect((await desk.as(user.email).put('/me/school', { schoolId: middle })).body.schoolId).toBe(middle);
   });
 
+  test('is not taken from a ticket that a technician opens, who may roam', async () => {
+    const { email } = await newcomer('roaming', { roles: ['technician'] });
+    expect((await open({ schoolId: desk.schoolIds.high }, email)).schoolId).toBe(desk.schoolIds.high);
+    expect((await open({}, email)).schoolId).toBeNull();
+  });
+
   test("an admin's choice wins, and the user cannot change it", async () => {
     const { high, middle } = desk.schoolIds;
     const user = await newcomer('placed');

@@ -1,4 +1,6 @@
+import { allows } from '@schooldesk/contract/permissions';
 import type { NewTicket } from '@schooldesk/contract/tickets/inputs';
+import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { omit } from 'es-toolkit';
 import { byDesk, type Change, emit, type UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
@@ -92,7 +94,9 @@ export async function createTicket(change: UserChange, given: NewTicket): Promis
     ...secrecyOf(earlier),
     delegateId: earlier?.delegateId,
   });
-  if (input.schoolId && requesterId === change.actor.id) await rememberSchool(change, input.schoolId);
+  // Those who work tickets open them for any school, so theirs say nothing of where they belong.
+  const isOwnReport = requesterId === change.actor.id && !allows(change.actor, WORKS_TICKETS);
+  if (input.schoolId && isOwnReport) await rememberSchool(change, input.schoolId);
   if (earlier) await emit(change, 'ticket.followedUp', { ticket });
   return ticket.id;
 }
