@@ -61,6 +61,12 @@ test.describe('without changes', () => {
     await expect.poll(() => asked.size).toBe(6);
   });
 
+  test('a mouse reaches every category of a report in a low window', async ({ page }) => {
+    await page.setViewportSize({ width: 1366, height: 650 });
+    await signIn(page, 'requester', '/tickets/new');
+    await expect(page.getByRole('button', { name: 'Software' })).toBeInViewport({ ratio: 1 });
+  });
+
   test('a requester sees only their own widgets, under a way to report a problem', async ({ page }) => {
     await signIn(page, 'requester');
     const door = await page.getByRole('button', { name: 'Report a problem' }).boundingBox();

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Chip, ChipRow, Inline, Stack, Text } from '@/common/components';
 import { joinWithDots } from '@/common/text';
-import { makeStyles } from '@/common/theme';
+import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { CategoryChips } from '@/modules/schools/components/CategoryChips';
@@ -12,7 +12,7 @@ import type { NewTicketState } from '../../hooks/useNewTicket';
 
 const KIND_ICONS = { it: 'laptop-outline', facilities: 'construct-outline' } as const;
 
-/** In a lower window, several lines of categories would push the rest of the form out of sight. */
+/** On a shorter phone, several lines of categories would push the rest of the form out of sight. */
 const TALL_ENOUGH_TO_WRAP = 720;
 
 function ChipLine({ label, role, children }: { label: string; role: 'group' | 'radiogroup'; children: ReactNode }) {
@@ -32,6 +32,8 @@ export function Topic({ ticket: { draft, body, queues, queue } }: { ticket: NewT
   const { t } = useTranslation(ticketStrings);
   const categories = useCategories().active;
   const { height } = useWindowDimensions();
+  // A mouse cannot swipe, so on a wide screen chips always wrap.
+  const wraps = useLayout().wide || height >= TALL_ENOUGH_TO_WRAP;
   const setUp = [...queues, ...categories].map(({ kind }) => kind);
   const implied = categories.find(({ id }) => id === body.categoryId)?.kind ?? queue?.kind;
   const chosen = body.kind ?? CATEGORY_KINDS.find((kind) => kind === implied) ?? 'it';
@@ -59,7 +61,7 @@ export function Topic({ ticket: { draft, body, queues, queue } }: { ticket: NewT
           ))}
         </ChipLine>
       )}
-      {height < TALL_ENOUGH_TO_WRAP ? <ChipRow bleed>{chips}</ChipRow> : chips}
+      {wraps ? chips : <ChipRow bleed>{chips}</ChipRow>}
     </>
   );
 }
@@ -67,23 +69,29 @@ export function Topic({ ticket: { draft, body, queues, queue } }: { ticket: NewT
 export function OwnDevices({ ticket: { draft, body, devices } }: { ticket: NewTicketState }) {
   const { t } = useTranslation(ticketStrings);
   const styles = useStyles();
+  const { wide } = useLayout();
   if (devices.length === 0) return null;
+  const chips = devices.map((device) => (
+    <Chip
+      key={device.id}
+      label={joinWithDots(device.name, device.tag)}
+      selected={device.id === body.assetId}
+      onPress={() => draft.set({ asset: device.id === body.assetId ? null : { ...device, location: null } })}
+    />
+  ));
   return (
     <Inline role="group" aria-label={t('create.device')} style={styles.devices}>
       <Text variant="label" style={styles.label}>
         {t('create.device')}
       </Text>
       <Stack grow>
-        <ChipRow>
-          {devices.map((device) => (
-            <Chip
-              key={device.id}
-              label={joinWithDots(device.name, device.tag)}
-              selected={device.id === body.assetId}
-              onPress={() => draft.set({ asset: device.id === body.assetId ? null : { ...device, location: null } })}
-            />
-          ))}
-        </ChipRow>
+        {wide ? (
+          <Inline wrap style={styles.line}>
+            {chips}
+          </Inline>
+        ) : (
+          <ChipRow>{chips}</ChipRow>
+        )}
       </Stack>
     </Inline>
   );
