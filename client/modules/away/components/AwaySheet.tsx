@@ -1,5 +1,4 @@
 import { type Absence, absenceInput } from '@schooldesk/contract/away/schemas';
-import { compact } from 'es-toolkit';
 import { Button } from '@/common/components';
 import {
   DateControl,
@@ -10,6 +9,7 @@ import {
   ToggleControl,
   useEditForm,
 } from '@/common/forms';
+import { joinWithDots } from '@/common/text';
 import { useTranslation } from '@/i18n';
 import { awayStrings } from '@/i18n/en/away';
 import { useAway } from '../hooks/useAway';
@@ -37,7 +37,7 @@ export function AwaySheet({ userId, absence, onClose }: AwaySheetProps) {
   const options = (covers.data?.items ?? []).map(({ id, name, email }) => ({
     value: id,
     label: name,
-    description: compact([awayMark(id), email]).join(' · '),
+    description: joinWithDots(awayMark(id), email),
   }));
 
   return (

@@ -1,7 +1,7 @@
 import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
-import { compact } from 'es-toolkit';
 import { Icon, IconBadge, Inline, Row, Stack, Text } from '@/common/components';
 import { formatTime } from '@/common/dates';
+import { joinWithDots } from '@/common/text';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { notificationStrings } from '@/i18n/en/notifications';
@@ -21,7 +21,7 @@ export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => vo
             {title}
           </Text>
           <Text variant="bodySmall" color="secondary" numberOfLines={1}>
-            {compact([formatTime(createdAt), subject]).join(' · ')}
+            {joinWithDots(formatTime(createdAt), subject)}
           </Text>
         </Stack>
         {!read && <Icon name="ellipse" size={10} color="action" label={t('unread')} />}

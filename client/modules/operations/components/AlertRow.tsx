@@ -1,9 +1,9 @@
 import { ACKNOWLEDGES_ALERTS } from '@schooldesk/contract/operations/rules';
 import type { Alert } from '@schooldesk/contract/operations/schemas';
-import { compact } from 'es-toolkit';
 import { Button, Icon, Inline, Pill, Row, Stack, Text, toast } from '@/common/components';
 import { formatAgo, formatDateTime } from '@/common/dates';
 import { useAccount, useAllows } from '@/common/session/access';
+import { joinWithDots } from '@/common/text';
 import { makeStyles } from '@/common/theme';
 import { toastFailure } from '@/common/toastFailure';
 import { useMinute } from '@/common/useMinute';
@@ -55,7 +55,7 @@ export function AlertRow({ alert, selected }: { alert: Alert; selected: boolean 
       <Inline wrap spread>
         <Stack gap="xxs" style={styles.shrinks}>
           <Text variant="caption" color="secondary">
-            {compact([alert.serviceName, formatAgo(alert.createdAt, now)]).join(' · ')}
+            {joinWithDots(alert.serviceName, formatAgo(alert.createdAt, now))}
           </Text>
           {occurrences > 1 && (
             <Text variant="caption" color="secondary">

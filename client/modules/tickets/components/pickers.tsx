@@ -1,9 +1,10 @@
 import type { Priority } from '@schooldesk/contract/tickets/rules';
-import { compact, intersectionBy, uniqBy } from 'es-toolkit';
+import { intersectionBy, uniqBy } from 'es-toolkit';
 import { Avatar, type Option, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { emailIfNamesake } from '@/common/namesakes';
 import { useAccount } from '@/common/session/access';
+import { joinWithDots } from '@/common/text';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { useAway } from '@/modules/away/hooks/useAway';
@@ -49,7 +50,7 @@ export function AssigneePicker({
   const options: Option[] = people.map((person, index) => ({
     value: person.id,
     label: person.id === user.id ? t('me', { name: person.name }) : person.name,
-    description: compact([awayMark(person.id), emailIfNamesake(person, people)]).join(' · ') || undefined,
+    description: joinWithDots(awayMark(person.id), emailIfNamesake(person, people)) || undefined,
     leading: <Avatar name={person.name} size={28} />,
     shortcut: digitFor(index),
   }));

@@ -1,9 +1,9 @@
 import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { confirm, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
+import { joinWithDots } from '@/common/text';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { statusLabel, ticketName } from '../../looks';
@@ -35,7 +35,7 @@ export function DuplicatePicker({ ticket, onPick, onClose }: DuplicatePickerProp
       options={others.map((other) => ({
         value: other.id,
         label: other.subject,
-        description: compact([ticketName(other), statusLabel(other.status), other.requesterName]).join(' · '),
+        description: joinWithDots(ticketName(other), statusLabel(other.status), other.requesterName),
       }))}
       loading={isLoading || isPlaceholderData}
       emptyText={error ? errorMessage(error) : t('duplicate.none')}

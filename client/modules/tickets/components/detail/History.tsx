@@ -1,8 +1,8 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName, Inline, Stack, Text } from '@/common/components';
 import { formatWritten } from '@/common/dates';
+import { joinWithDots } from '@/common/text';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
@@ -73,7 +73,7 @@ export function History({ ticket }: { ticket: ShownDetail }) {
         last
         icon="add"
         what={t('history.created')}
-        when={compact([ticket.openedByName, formatWritten(ticket)]).join(' · ')}
+        when={joinWithDots(ticket.openedByName, formatWritten(ticket))}
       />
     </View>
   );

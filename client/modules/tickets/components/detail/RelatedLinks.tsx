@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ActionSheet, Icon, type IconName, Text, Touchable } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
+import { joinWithDots } from '@/common/text';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -46,7 +47,7 @@ export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
   const readsPeople = useAllows(READS_PEOPLE);
   const readsAssets = useAllows(READS_ASSETS);
   const { requesterName, requesterPersonId, person, asset, location, links, canWork } = ticket;
-  const place = compact([useSchools().nameOf(ticket.schoolId), location]).join(' · ');
+  const place = joinWithDots(useSchools().nameOf(ticket.schoolId), location);
   const category = useCategories().nameOf(ticket.categoryId);
   // An outage can have dozens of duplicates, and the header is pinned.
   const [listing, setListing] = useState(false);

@@ -1,10 +1,10 @@
 import { isOverdue } from '@schooldesk/contract/tickets/rules';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Text } from '@/common/components';
 import { formatAge } from '@/common/dates';
+import { joinWithDots } from '@/common/text';
 import { makeStyles, space, useLayout } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
@@ -23,7 +23,7 @@ export const TicketSummary = memo(function TicketSummary({ ticket, school, withQ
   const now = useMinute();
   const age = formatAge(ticket.createdAt, now);
   // Whoever sees a ticket without working it is its requester.
-  const origin = compact([ticket.canWork && ticket.requesterName, school, ticket.location]).join(' · ');
+  const origin = joinWithDots(ticket.canWork && ticket.requesterName, school, ticket.location);
   const handling = (
     <>
       <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>
