@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Schooldesk',
   slug: 'schooldesk',
   scheme: 'schooldesk',
-  version: '0.1.0',
+  version: '0.2.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: appId, supportsTablet: true },

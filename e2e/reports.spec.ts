@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, signIn, test } from './support';
 
-test('an admin saves a report, sees its chart and table, exports it and deletes it', async ({ page, apiAs }) => {
+test('an admin saves a report, sees its chart and table, exports it and deletes it', async ({ page, apiAs, guard }) => {
+  // A poll can tell of the deletion before the screen has left the report.
+  guard.allowFailedRequests('/result');
   const technician = await apiAs('technician');
   const ticket = await technician.post('/tickets', { subject: '=1+1' });
   await technician.post(`/tickets/${ticket.id}/time-entries`, { minutes: 720 });

@@ -9,6 +9,7 @@ import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { KeyHint } from './Pill';
 import { singleRowProps } from './platform';
+import { forgetTap } from './secondTap';
 
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'secureTextEntry'> &
   FieldProps & {
@@ -66,6 +67,7 @@ export function TextField(props: TextFieldProps) {
           {...(secure && { autoCapitalize: 'none', autoCorrect: false })}
           {...(input.multiline && singleRowProps)}
           {...description}
+          onChange={forgetTap}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

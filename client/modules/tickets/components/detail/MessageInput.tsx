@@ -1,6 +1,7 @@
 import { type Ref, useId, useRef, useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { KeyHint, Text } from '@/common/components';
+import { forgetTap } from '@/common/components/secondTap';
 import { singleRowProps, useSpokenAlert } from '@/common/components/platform';
 import { resumeKeys } from '@/common/keyboard/keys';
 import { makeStyles, space, useLayout, useTheme } from '@/common/theme';
@@ -60,6 +61,7 @@ export function MessageInput({
           placeholderTextColor={internal ? tones.amber.text : colors.placeholder}
           maxFontSizeMultiplier={type.body.maxScale}
           value={value}
+          onChange={forgetTap}
           onChangeText={(text) => leaving.current || onChangeText(text)}
           onFocus={() => {
             leaving.current = false;
