@@ -129,10 +129,16 @@ test('an authenticator added under Security is asked for at the next sign-in, wh
   await button(page, 'Continue').click();
   const used = (await authenticatorFrom(page)).generate();
   await field(page, 'Six-digit code').fill(used);
+  // A stray click comes while the codes are on their way, and another once they are shown.
+  await page.route('**/api/**', async (route) => {
+    if (route.request().postData()?.includes(used)) await page.mouse.click(5, 5);
+    await route.fallback();
+  });
   await button(page, 'Verify').click();
   const recoveryCode = await page.getByTestId('recovery-code').first().innerText();
   await page.mouse.click(5, 5);
   await button(page, 'Go back to the codes').click();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await button(page, 'I have saved them').click();
   await expect(page.getByText('10 codes left')).toBeVisible();
   await expectAccessible(page);

@@ -3,6 +3,7 @@ import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFieldInView } from '@/common/keyboard/useFieldInView';
 import { makeStyles, useLayout, useReducedMotion, useTheme } from '@/common/theme';
+import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { IconButton } from './Button';
@@ -26,7 +27,7 @@ export type SheetFrameProps = {
 
 export function SheetFrame({
   title,
-  onClose,
+  onClose: close,
   children,
   footer,
   scroll = true,
@@ -36,6 +37,8 @@ export function SheetFrame({
 }: SheetFrameProps & { overlay?: ReactNode }) {
   const { t } = useTranslation(commonStrings);
   const styles = useStyles();
+  // In a browser, a press handler is swapped only after the paint, and the old one may not know to ask first.
+  const onClose = useLatestCallback(close);
   const { space, motion } = useTheme();
   const { roomy } = useLayout();
   const insets = useSafeAreaInsets();

@@ -16,8 +16,10 @@ const TITLES: Record<AuthenticatorTask, string> = {
 /** Every task starts with the password. Setting up then asks for a first code, and ends with recovery codes. */
 export function AuthenticatorSheet({ task, onClose }: { task: AuthenticatorTask; onClose: () => void }) {
   const { t } = useTranslation(authStrings);
-  const { enrolment, codes, begin, confirmCode } = useAuthenticatorTask(task, onClose);
+  const { enrolment, codes, awaitingCodes, begin, confirmCode } = useAuthenticatorTask(task, onClose);
   const leave = async () => {
+    // The codes are shown only once, so the sheet stays for them.
+    if (awaitingCodes) return;
     if (!codes || (await confirmLeavingCodes())) onClose();
   };
 

@@ -11,10 +11,20 @@ export function useAuthenticatorTask(task: AuthenticatorTask, onRemoved: () => v
   const { t } = useTranslation(authStrings);
   const [enrolment, setEnrolment] = useState<Enrolment>();
   const [codes, setCodes] = useState<string[]>();
+  const [awaitingCodes, setAwaitingCodes] = useState(false);
+
+  async function showCodes(answer: Promise<{ recoveryCodes: string[] }>) {
+    setAwaitingCodes(true);
+    try {
+      setCodes((await answer).recoveryCodes);
+    } finally {
+      setAwaitingCodes(false);
+    }
+  }
 
   async function begin(password: string) {
     if (task === 'enrol') setEnrolment(await beginEnrolment(password));
-    else if (task === 'replaceCodes') setCodes((await replaceRecoveryCodes(password)).recoveryCodes);
+    else if (task === 'replaceCodes') await showCodes(replaceRecoveryCodes(password));
     else {
       await removeAuthenticator(password);
       toast.success(t('security.removed'));
@@ -22,7 +32,7 @@ export function useAuthenticatorTask(task: AuthenticatorTask, onRemoved: () => v
     }
   }
 
-  const confirmCode = async (code: string) => setCodes((await confirmEnrolment(code)).recoveryCodes);
+  const confirmCode = (code: string) => showCodes(confirmEnrolment(code));
 
-  return { enrolment, codes, begin, confirmCode };
+  return { enrolment, codes, awaitingCodes, begin, confirmCode };
 }
