@@ -1,4 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
+import type { Api } from './support/api.ts';
+
+export const report = (requester: Api, subject = 'Projector dead Rm 12') =>
+  requester.post('/tickets', { subject, description: 'No picture since first period.', kind: 'it' });
 
 /** Works an open ticket as a user would. With several on screen, give the pane. */
 export function ticketOn(scope: Page | Locator) {

@@ -43,7 +43,34 @@ const migratedTemplate = once(async () => {
   return name;
 });
 
-/** A place for a server. PostgreSQL copies a migrated database much faster than it migrates an empty one. */
+/** Migrated databases that this worker's earlier tests have used and emptied. */
+const spareDatabases: string[] = [];
+
+const EMPTY_EVERY_TABLE = `do $$ declare name text; begin
+  perform pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid != pg_backend_pid();
+  set local session_replication_role = replica;
+  for name in select tablename from pg_tables where schemaname = current_schema() and tablename not like 'kysely%' loop
+    execute format('delete from %I', name);
+  end loop;
+end $$`;
+
+async function copyTemplate(): Promise<string> {
+  const { storage } = await makeTestStorage({ template: await migratedTemplate() });
+  rmSync(storage.dataDir, { recursive: true });
+  return String(storage.databaseUrl);
+}
+
+/** A place for a server. PostgreSQL empties a database faster than it copies one, and copies faster than it migrates. */
 export async function makeServerStorage({ onDisk = false } = {}) {
-  return makeTestStorage({ onDisk, template: process.env.TEST_DATABASE_URL && (await migratedTemplate()) });
+  const place = await makeTestStorage({ onDisk, adminUrl: '' });
+  if (!process.env.TEST_DATABASE_URL) return place;
+  const databaseUrl = spareDatabases.pop() ?? (await copyTemplate());
+  return {
+    storage: { dataDir: place.storage.dataDir, databaseUrl },
+    async remove() {
+      await place.remove();
+      await administer(databaseUrl, EMPTY_EVERY_TABLE);
+      spareDatabases.push(databaseUrl);
+    },
+  };
 }

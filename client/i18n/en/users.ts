@@ -72,7 +72,8 @@ export const userStrings = defineStrings('users', {
     linksLost: 'They were invited, but the links did not arrive. Make new ones.',
     links_one: '{{count}} invitation link',
     links_other: '{{count, number}} invitation links',
-    linksLead: 'Send each person their own link only, such as by mail merge. The links are shown only now, and work once, until {{when}}.',
+    linksLead:
+      'Send each person their own link only, such as by mail merge. The links are shown only now, and work once, until {{when}}.',
     skipped_one: '{{count}} person was left out, as their record or account changed meanwhile.',
     skipped_other: '{{count, number}} people were left out, as their records or accounts changed meanwhile.',
     leave: {
