@@ -23,7 +23,7 @@ export interface Caller {
 }
 
 // Left alone, the heap grows to several times what the import keeps alive.
-const HEAP_FLAGS = ['--max-old-space-size=1536', '--max-semi-space-size=8', '--heap-growing-percent=10'];
+const HEAP_FLAGS = ['--max-old-space-size=1536', '--max-semi-space-size=4', '--heap-growing-percent=10'];
 
 type Outcome = Exclude<ImportEvent, { progress: unknown }> | WorkerFailure;
 

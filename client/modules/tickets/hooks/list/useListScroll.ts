@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import type { FlatList, LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { RowStore } from '../../services/list/rowState';
 
@@ -15,11 +15,13 @@ export function useListScroll<Row extends { id: string }>(
   const viewport = useRef({ offset: 0, height: 0 });
   const shown = useRef(rows);
   const shownPitch = useRef(pitch);
+  const hasGrown = useRef(false);
 
   useLayoutEffect(() => {
     const before = shownPitch.current;
     shownPitch.current = pitch;
     if (before === pitch) return;
+    hasGrown.current = pitch > before;
     const { offset, height } = viewport.current;
     const cursor = shown.current?.findIndex(({ id }) => id === store.getState().cursorId) ?? -1;
     const top = cursor * before - offset;
@@ -44,20 +46,19 @@ export function useListScroll<Row extends { id: string }>(
     ref.current?.scrollToOffset({ offset: viewport.current.offset, animated: false });
   }, [rows, pitch]);
 
+  const revealCursor = useCallback(() => {
+    const index = shown.current?.findIndex(({ id }) => id === store.getState().cursorId) ?? -1;
+    const { offset, height } = viewport.current;
+    if (index < 0 || height === 0) return;
+    // Half a row of margin shows that more follows.
+    const [highest, lowest] = [(index - 0.5) * shownPitch.current, (index + 1.5) * shownPitch.current - height];
+    viewport.current.offset = Math.max(Math.min(offset, highest), lowest, 0);
+    ref.current?.scrollToOffset({ offset: viewport.current.offset, animated: false });
+  }, [store]);
+
   useEffect(
-    () =>
-      store.subscribe(({ cursorId }, previous) => {
-        if (cursorId === previous.cursorId) return;
-        const index = shown.current?.findIndex(({ id }) => id === cursorId) ?? -1;
-        const { offset, height } = viewport.current;
-        if (index < 0 || height === 0) return;
-        // Half a row of margin shows that more follows.
-        const wanted = Math.max(Math.min(offset, (index - 0.5) * pitch), (index + 1.5) * pitch - height, 0);
-        if (wanted === offset) return;
-        viewport.current.offset = wanted;
-        ref.current?.scrollToOffset({ offset: wanted, animated: false });
-      }),
-    [store, pitch],
+    () => store.subscribe(({ cursorId }, previous) => cursorId !== previous.cursorId && revealCursor()),
+    [store, revealCursor],
   );
 
   const moved = (change: Partial<typeof viewport.current>) => void Object.assign(viewport.current, change);
@@ -67,6 +68,11 @@ export function useListScroll<Row extends { id: string }>(
     scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
       moved({ offset: nativeEvent.contentOffset.y }),
+    // The rows grow when a ticket opens, and only their new layout shows whether its row is still in sight.
+    onContentSizeChange() {
+      if (hasGrown.current) revealCursor();
+      hasGrown.current = false;
+    },
     onLayout: ({ nativeEvent }: LayoutChangeEvent) => moved({ height: nativeEvent.layout.height }),
   };
 }
