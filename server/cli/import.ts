@@ -74,7 +74,7 @@ async function importFile(subject: ImportSubject, path: string, options: ImportO
   const file = await readInput(path);
   const roles = options.roles ? await readInput(options.roles) : undefined;
   const report = await usingWorkspace(storageOf(options), options.workspace, (platform, { id: workspaceId }) =>
-    runInThisProcess(platform, { workspaceId, subject, file, roles, kind, dryRun }, { onProgress: showProgress }),
+    runInThisProcess(platform, { workspaceId, subject, file, roles, kind, dryRun }, showProgress),
   );
   console.log(describeReport(report, dryRun));
   if (report.counts.wrong > 0) process.exitCode = 1;

@@ -12,8 +12,9 @@ beforeAll(async () => {
 });
 afterAll(() => desk.close());
 
-async function beginImport(tag) {
-  const { payload, headers } = await encodeUpload({}, { bytes: `Tag\n${tag}` });
+async function beginImport(tag, moreRows = 0) {
+  const others = Array.from({ length: moreRows }, (_, at) => `\nT-${at}`).join('');
+  const { payload, headers } = await encodeUpload({}, { bytes: `Tag\n${tag}${others}` });
   const authorization = `Bearer ${(await desk.signIn('admin')).accessToken}`;
   const options = { method: 'POST', agent: false, headers: { ...headers, authorization, accept: PROGRESS_TYPE } };
   const sending = request(`${url}/api/imports/assets`, options).on('error', () => undefined);
@@ -23,7 +24,7 @@ async function beginImport(tag) {
 const wasSaved = async (tag) => (await desk.as('admin').get(`/search?q=${tag}`)).body.assets.length > 0;
 
 it('ends when its caller leaves, while waiting, uploading or reading, and the next one has its turn', async () => {
-  const reading = await beginImport('READING');
+  const reading = await beginImport('READING', 199_000);
   reading.sending.end(reading.payload);
   await reading.answer;
   const waiting = await beginImport('WAITING');

@@ -11,8 +11,10 @@ const send = (message: ImportEvent | WorkerFailure) => new Promise((sent) => pro
 // Without its server nobody would learn the outcome, and ending here undoes the transaction.
 process.once('disconnect', () => process.exit());
 
-const [{ platform, job }] = (await once(process, 'message')) as [WorkerTask];
-const file = await buffer(process.stdin);
+const [file, [{ platform, job }]] = await Promise.all([
+  buffer(process.stdin),
+  once(process, 'message') as Promise<[WorkerTask]>,
+]);
 const connection = connect(platform.storage);
 let outcome: ImportEvent | WorkerFailure;
 try {

@@ -15,7 +15,7 @@ import { slots } from '../../platform/slots';
 import { audit } from '../audit';
 import { exportAssets, exportPeople } from './exports';
 import type { OnProgress } from './run';
-import { runInBackground } from './runInBackground';
+import { startImport } from './runInBackground';
 import { receiveFiles } from './upload';
 
 type Upload = UserCall<'POST /imports/people'>;
@@ -46,16 +46,18 @@ async function upload(call: Upload, subject: ImportSubject) {
   reply.raw.once('close', abandon);
 
   const report = await importTurnOf(actor.workspaceId)(async () => {
-    const files = await receiveFiles(request, reply);
-    const job = { ...query, ...files, subject, workspaceId: actor.workspaceId, actorId: actor.id };
+    abandoned.signal.throwIfAborted();
+    const started = startImport(platform, abandoned.signal);
+    const { roles } = await receiveFiles(request, reply, started.file).catch((error: unknown) => {
+      abandon();
+      throw error;
+    });
+    const job = { ...query, roles, subject, workspaceId: actor.workspaceId, actorId: actor.id };
     const run = (tell?: OnProgress) =>
-      runInBackground(platform, job, {
-        signal: abandoned.signal,
-        onProgress(progress) {
-          // A caller who has seen it saving counts on that.
-          if (progress.stage === 'saving') reply.raw.off('close', abandon);
-          tell?.(progress);
-        },
+      started.run(job, (progress) => {
+        // A caller who has seen it saving counts on that.
+        if (progress.stage === 'saving') reply.raw.off('close', abandon);
+        tell?.(progress);
       });
     return request.headers.accept === PROGRESS_TYPE ? sendProgress(call, run) : run();
   });

@@ -1,14 +1,17 @@
 import { once } from 'node:events';
+import { PassThrough, type Writable } from 'node:stream';
 import type { ImportEvent, ImportReport } from '@schooldesk/contract/imports/schemas';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { forkWorker } from '../../platform/workers';
 import type { ImportJob, OnProgress } from './run';
 
+type JobWithoutFile = Omit<ImportJob, 'file'>;
+
 export interface WorkerTask {
   platform: Pick<Platform, 'storage' | 'filesDir' | 'secret'>;
-  /** Its file comes on standard input, since a message would copy it twice. */
-  job: Omit<ImportJob, 'file'>;
+  /** Its file comes first, on standard input. */
+  job: JobWithoutFile;
 }
 
 /** The worker sends only an error's message and code, because a database error's other properties hold row values. */
@@ -16,37 +19,18 @@ export interface WorkerFailure {
   failure: { message: string; code?: string };
 }
 
-export interface Caller {
-  onProgress?: OnProgress;
-  /** Ends the import, which then saves nothing. */
-  signal?: AbortSignal;
+/** An import that waits for its file to be written to `file`, and then for `run`. */
+export interface StartedImport {
+  file: Writable;
+  run(job: JobWithoutFile, onProgress: OnProgress): Promise<ImportReport>;
 }
 
 // Left alone, the heap grows to several times what the import keeps alive.
-const HEAP_FLAGS = ['--max-old-space-size=1536', '--max-semi-space-size=4', '--heap-growing-percent=10'];
+const HEAP_FLAGS = ['--max-old-space-size=1536', '--max-semi-space-size=8', '--heap-growing-percent=10'];
 
 type Outcome = Exclude<ImportEvent, { progress: unknown }> | WorkerFailure;
 
-/** Resolves once the process has gone, so that its memory is free for the next import. */
-async function runInWorker(
-  { storage, filesDir, secret }: Platform,
-  { file, ...job }: ImportJob,
-  { onProgress, signal }: Caller,
-) {
-  const worker = forkWorker('import', import.meta.url, HEAP_FLAGS);
-  const outcomes: Outcome[] = [];
-  worker.on('message', (message: ImportEvent | WorkerFailure) => {
-    if ('progress' in message) onProgress?.(message.progress);
-    else outcomes.push(message);
-  });
-  signal?.addEventListener('abort', () => worker.kill('SIGKILL'));
-  // Sending fails when the process has gone, which is told below.
-  const ignore = () => undefined;
-  worker.send({ platform: { storage, filesDir, secret }, job } satisfies WorkerTask, ignore);
-  worker.stdin?.on('error', ignore).end(file);
-  await once(worker, 'close');
-
-  const [outcome] = outcomes;
+function reportOf(outcome: Outcome | undefined): ImportReport {
   if (!outcome) throw new Problem(503, 'import_stopped', 'The import stopped early. Try again, with a smaller file.');
   if ('report' in outcome) return outcome.report;
   if ('failure' in outcome) throw Object.assign(new Error(), outcome.failure);
@@ -54,20 +38,51 @@ async function runInWorker(
   throw new Problem(status, code, detail, errors);
 }
 
+function startInWorker({ storage, filesDir, secret }: Platform, ended: AbortSignal): StartedImport {
+  const worker = forkWorker('import', import.meta.url, HEAP_FLAGS);
+  // A failure to start it or to reach it shows as a missing outcome.
+  const ignore = () => undefined;
+  const closed = once(worker, 'close').catch(ignore);
+  ended.addEventListener('abort', () => worker.kill('SIGKILL'));
+  return {
+    file: worker.stdin!,
+    async run(job, onProgress) {
+      let outcome: Outcome | undefined;
+      worker.on('message', (message: ImportEvent | WorkerFailure) => {
+        if ('progress' in message) onProgress(message.progress);
+        else outcome = message;
+      });
+      worker.send({ platform: { storage, filesDir, secret }, job } satisfies WorkerTask, ignore);
+      // Only then is its memory free for the next import.
+      await closed;
+      return reportOf(outcome);
+    },
+  };
+}
+
 /** The file readers are large, so they load with the first import and not with the server. */
-export async function runInThisProcess(platform: Platform, job: ImportJob, { onProgress, signal }: Caller = {}) {
+export async function runInThisProcess(platform: Platform, job: ImportJob, onProgress: OnProgress) {
   const { runImport } = await import('./run');
-  return runImport(platform, job, (progress) => {
-    signal?.throwIfAborted();
-    onProgress?.(progress);
-  });
+  return runImport(platform, job, onProgress);
+}
+
+function startHere(platform: Platform, ended: AbortSignal): StartedImport {
+  const file = new PassThrough();
+  const chunks: Buffer[] = [];
+  file.on('data', (chunk: Buffer) => chunks.push(chunk));
+  return {
+    file,
+    run: (job, onProgress) =>
+      runInThisProcess(platform, { ...job, file: Buffer.concat(chunks) }, (progress) => {
+        ended.throwIfAborted();
+        onProgress(progress);
+      }),
+  };
 }
 
 /**
- * Runs an import in a process of its own, so that the server keeps answering and gets the memory back. A database in
- * memory cannot be reached from there, so the demo's imports run here.
+ * Starts an import in a process of its own, so that the server keeps answering and never holds the file. A database in
+ * memory cannot be reached from there, so the demo's imports run here. One that is `ended` saves nothing.
  */
-export function runInBackground(platform: Platform, job: ImportJob, caller: Caller = {}): Promise<ImportReport> {
-  caller.signal?.throwIfAborted();
-  return (platform.storage.inMemory ? runInThisProcess : runInWorker)(platform, job, caller);
-}
+export const startImport = (platform: Platform, ended: AbortSignal) =>
+  (platform.storage.inMemory ? startHere : startInWorker)(platform, ended);

@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { IMPORT_LIMITS, TOO_LARGE } from '@schooldesk/contract/imports/rules';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Problem } from '../../platform/problem';
@@ -9,25 +11,30 @@ const STALLED_AFTER_MS = 60_000;
 const tooLarge = () => new Problem(413, 'too_large', TOO_LARGE);
 const malformed = () => Problem.invalid('file', 'Send the file as the multipart part "file". Options go in the query.');
 
-async function readParts(request: FastifyRequest): Promise<{ file: Buffer; roles?: Buffer }> {
-  if (Number(request.headers['content-length']) > PARTS.files * PARTS.fileSize + MULTIPART_OVERHEAD) throw tooLarge();
-  const files = new Map<string, Buffer>();
+async function readParts(request: FastifyRequest, file: Writable): Promise<{ roles?: Buffer }> {
+  let roles: Buffer | undefined;
   try {
-    for await (const part of request.files({ limits: PARTS })) files.set(part.fieldname, await part.toBuffer());
+    for await (const part of request.files({ limits: PARTS })) {
+      if (part.fieldname === 'file') await pipeline(part.file, file);
+      else if (part.fieldname === 'roles') roles = await part.toBuffer();
+      else part.file.resume();
+      // The parser ends an oversize file at the limit as though it were whole.
+      if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
+    }
   } catch (error) {
     throw error instanceof request.server.multipartErrors.RequestFileTooLargeError ? tooLarge() : malformed();
   }
-  const file = files.get('file');
-  if (!file) throw malformed();
-  return { file, roles: files.get('roles') };
+  if (!file.writableEnded) throw malformed();
+  return { roles };
 }
 
-/** The files stay in memory, since they may hold passwords. Other imports wait, so a stalled upload is cut off. */
-export async function receiveFiles(request: FastifyRequest, reply: FastifyReply) {
+/** The files never touch the disk, since they may hold passwords. Other imports wait, so a stalled upload is cut off. */
+export async function receiveFiles(request: FastifyRequest, reply: FastifyReply, file: Writable) {
+  if (Number(request.headers['content-length']) > PARTS.files * PARTS.fileSize + MULTIPART_OVERHEAD) throw tooLarge();
   // The parser would wait for ever on a caller who has left already.
   if (request.raw.destroyed) throw malformed();
   reply.raw.setTimeout(STALLED_AFTER_MS, () => {
     if (!request.raw.complete) reply.raw.destroy();
   });
-  return readParts(request);
+  return readParts(request, file);
 }
