@@ -48,8 +48,9 @@ async function upload(call: Upload, subject: ImportSubject) {
   const report = await importTurnOf(actor.workspaceId)(async () => {
     abandoned.signal.throwIfAborted();
     const started = startImport(platform, abandoned.signal);
-    const { roles } = await receiveFiles(request, reply, started.file).catch((error: unknown) => {
+    const { roles } = await receiveFiles(request, reply, started.file).catch(async (error: unknown) => {
       abandon();
+      await started.closed;
       throw error;
     });
     const job = { ...query, roles, subject, workspaceId: actor.workspaceId, actorId: actor.id };

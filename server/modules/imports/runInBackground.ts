@@ -22,6 +22,8 @@ export interface WorkerFailure {
 /** An import that waits for its file to be written to `file`, and then for `run`. */
 export interface StartedImport {
   file: Writable;
+  /** Resolves once its process has gone, and its memory is free for the next import. */
+  closed?: Promise<unknown>;
   run(job: JobWithoutFile, onProgress: OnProgress): Promise<ImportReport>;
 }
 
@@ -46,6 +48,7 @@ function startInWorker({ storage, filesDir, secret }: Platform, ended: AbortSign
   ended.addEventListener('abort', () => worker.kill('SIGKILL'));
   return {
     file: worker.stdin!,
+    closed,
     async run(job, onProgress) {
       let outcome: Outcome | undefined;
       worker.on('message', (message: ImportEvent | WorkerFailure) => {
@@ -53,7 +56,6 @@ function startInWorker({ storage, filesDir, secret }: Platform, ended: AbortSign
         else outcome = message;
       });
       worker.send({ platform: { storage, filesDir, secret }, job } satisfies WorkerTask, ignore);
-      // Only then is its memory free for the next import.
       await closed;
       return reportOf(outcome);
     },
