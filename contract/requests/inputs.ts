@@ -4,6 +4,7 @@ import { foldedWords } from '../text';
 import { REQUEST_TYPES, type RequestType } from './catalog';
 import { formDataInput } from './forms';
 import { PICKER, REQUEST_LIMITS, REQUEST_STATUSES, REQUEST_VIEWS } from './rules';
+import { laterStagesInput } from './stages';
 
 export const requestListQuery = pageQuery.extend({
   view: z.enum(REQUEST_VIEWS).default('mine'),
@@ -72,6 +73,8 @@ const stepsInput = z
 /** The editor holds each kind's steps as text, one step a line. */
 export const workflowForm = z.object({
   teamId: idInput.nullable(),
+  sameSchool: z.boolean(),
+  laterStages: laterStagesInput,
   queueId: idInput,
   steps: z.record(
     z.string(),
@@ -86,6 +89,9 @@ export const workflowForm = z.object({
 export const workflowInput = z.object({
   /** Null leaves the decisions to admins. */
   teamId: idInput.nullable().optional(),
+  /** Only the team's members at the request's school decide the first stage. */
+  sameSchool: z.boolean().optional(),
+  laterStages: laterStagesInput.optional(),
   queueId: idInput.optional(),
   /** By kind, or under `default` for a type without kinds. Kinds left out keep their steps. */
   steps: z.record(z.string().max(64), stepsInput).optional(),

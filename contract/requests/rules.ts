@@ -8,7 +8,15 @@ export const OPEN_STATUSES: readonly RequestStatus[] = ['submitted', 'approved',
 export const REQUEST_VIEWS = ['mine', 'awaiting', 'decided', 'all'] as const;
 export type RequestView = (typeof REQUEST_VIEWS)[number];
 
-export const REQUEST_LIMITS = { line: 120, paragraph: 4000, quantity: 9999, steps: 30, step: 200 };
+export const REQUEST_LIMITS = {
+  line: 120,
+  paragraph: 4000,
+  quantity: 9999,
+  steps: 30,
+  step: 200,
+  stages: 4,
+  cost: 1e9,
+};
 export const PICKER = { minLength: 3, maxNames: 10 };
 
 export const USES_REQUESTS: Access = { module: 'requests' };

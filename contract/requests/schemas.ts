@@ -5,6 +5,7 @@ import { STATUSES } from '../tickets/rules';
 import { REQUEST_TYPES } from './catalog';
 import type { Answers } from './definition';
 import { REQUEST_STATUSES } from './rules';
+import { stageSchema } from './stages';
 
 export const pickedPersonSchema = z.object({ id, name: z.string(), externalId: z.string() });
 
@@ -109,6 +110,8 @@ export type RequestDetail = z.infer<typeof requestDetailSchema>;
 export const workflowSchema = z.object({
   type: z.enum(REQUEST_TYPES),
   teamId: id.nullable(),
+  sameSchool: z.boolean(),
+  laterStages: z.array(stageSchema),
   queueId: id,
   steps: z.record(z.string(), z.array(z.string())),
 });

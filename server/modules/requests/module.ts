@@ -7,10 +7,11 @@ import { reviewImportedLinks, reviewLinks } from './linkReview';
 import { askDeciders } from './asking';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
+import { stageMigrations } from './stageSchema';
 import { followTicketEdit } from './updates';
 
 export const requestsModule: ServerModule = {
-  migrations: requestMigrations,
+  migrations: { ...requestMigrations, ...stageMigrations },
   routes: requestRoutes,
   tasks: [reviewImportedLinks],
   listeners: {

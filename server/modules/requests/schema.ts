@@ -49,6 +49,9 @@ declare module '../../platform/database/tables' {
       workspaceId: string;
       type: RequestType;
       teamId: string | null;
+      sameSchool: Flag;
+      /** JSON. */
+      laterStages: string;
       queueId: string | null;
       steps: string;
     };

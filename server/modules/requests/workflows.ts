@@ -2,8 +2,10 @@ import { defaultSteps } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { WorkflowInput } from '@schooldesk/contract/requests/inputs';
 import type { Workflow } from '@schooldesk/contract/requests/schemas';
+import type { Stage } from '@schooldesk/contract/requests/stages';
 import { compact } from 'es-toolkit';
 import type { Change } from '../../platform/change';
+import { flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
 import { toHoldersOf, toTeamApprovers } from '../../platform/updates';
 import { audit } from '../audit';
@@ -21,25 +23,45 @@ export const typeNamed = (name: string) =>
 async function readChoices({ db, workspaceId }: InWorkspace, type: RequestType) {
   const row = await db
     .selectFrom('requestWorkflows')
-    .select(['teamId', 'queueId', 'steps'])
+    .select(['teamId', 'sameSchool', 'laterStages', 'queueId', 'steps'])
     .where((eb) => eb.and({ workspaceId, type }))
     .executeTakeFirst();
-  return { teamId: null, queueId: null, ...row, steps: JSON.parse(row?.steps ?? '{}') as Workflow['steps'] };
+  return {
+    teamId: row?.teamId ?? null,
+    sameSchool: row?.sameSchool === 1,
+    laterStages: JSON.parse(row?.laterStages ?? '[]') as Stage[],
+    queueId: row?.queueId ?? null,
+    steps: JSON.parse(row?.steps ?? '{}') as Workflow['steps'],
+  };
 }
+
+const toRow = (choices: Awaited<ReturnType<typeof readChoices>>) => ({
+  ...choices,
+  sameSchool: flag(choices.sameSchool),
+  laterStages: JSON.stringify(choices.laterStages),
+  steps: JSON.stringify(choices.steps),
+});
 
 /** What an admin chose, with the type's defaults for the rest. */
 export async function readWorkflow(workspace: InWorkspace, type: RequestType): Promise<Workflow> {
-  const { teamId, queueId, steps } = await readChoices(workspace, type);
+  const { queueId, steps, ...choices } = await readChoices(workspace, type);
   const queue = await chooseQueue(workspace, { queueId, kind: REQUEST_DEFINITIONS[type].queueKind });
-  return { type, teamId, queueId: queue.id, steps: { ...defaultSteps(type), ...steps } };
+  return { type, ...choices, queueId: queue.id, steps: { ...defaultSteps(type), ...steps } };
 }
 
-async function refuseStrangers(change: Change, type: RequestType, { teamId, queueId, steps = {} }: WorkflowInput) {
-  const { db, workspaceId } = change;
-  if (queueId) await chooseQueue(change, { queueId });
+async function requireTeam({ db, workspaceId }: Change, field: string, id: string | null | undefined) {
   const teams = db.selectFrom('teams').select('id').where('workspaceId', '=', workspaceId);
-  if (teamId && !(await teams.where('id', '=', teamId).executeTakeFirst())) {
-    throw Problem.invalid('teamId', 'Choose one of the teams.');
+  if (id && !(await teams.where('id', '=', id).executeTakeFirst())) {
+    throw Problem.invalid(field, 'Choose one of the teams.');
+  }
+}
+
+async function refuseStrangers(change: Change, type: RequestType, input: WorkflowInput) {
+  const { queueId, steps = {} } = input;
+  if (queueId) await chooseQueue(change, { queueId });
+  await requireTeam(change, 'teamId', input.teamId);
+  for (const [place, { teamId }] of (input.laterStages ?? []).entries()) {
+    await requireTeam(change, `laterStages.${place}.teamId`, teamId);
   }
   const kinds = Object.keys(defaultSteps(type));
   if (Object.keys(steps).some((kind) => !kinds.includes(kind))) {
@@ -51,7 +73,7 @@ async function refuseStrangers(change: Change, type: RequestType, { teamId, queu
 export async function changeWorkflow(change: Change, type: RequestType, input: WorkflowInput): Promise<void> {
   await refuseStrangers(change, type, input);
   const before = await readChoices(change, type);
-  const choices = { ...before, ...input, steps: JSON.stringify({ ...before.steps, ...input.steps }) };
+  const choices = toRow({ ...before, ...input, steps: { ...before.steps, ...input.steps } });
   await change.db
     .insertInto('requestWorkflows')
     .values({ workspaceId: change.workspaceId, type, ...choices })

@@ -3,35 +3,29 @@ import { workflowForm } from '@schooldesk/contract/requests/inputs';
 import type { Workflow } from '@schooldesk/contract/requests/schemas';
 import type { Team } from '@schooldesk/contract/users/schemas';
 import { mapValues } from 'es-toolkit';
-import { useWatch } from 'react-hook-form';
-import { Banner, Button, Card, EmptyState, QueryState, Screen, Section, toast } from '@/common/components';
-import { FormError, SelectControl, submitWith, TextControl, useDiscardGuard, useEditForm } from '@/common/forms';
+import { Button, EmptyState, QueryState, Screen, toast } from '@/common/components';
+import { FormError, submitWith, useDiscardGuard, useEditForm } from '@/common/forms';
 import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { requestStrings } from '@/i18n/en/requests';
-import { userStrings } from '@/i18n/en/users';
-import { hasNobodyAble } from '@/modules/users/services/members';
+import type { Named } from '../components/workflow/section';
+import { StagesSection } from '../components/workflow/StagesSection';
+import { WorkSection } from '../components/workflow/WorkSection';
 import { useWorkflows } from '../hooks/useWorkflows';
 import { useSaveWorkflow } from '../services/api';
-
-type Named = { id: string; name: string };
-const optionsOf = (records: Named[]) => records.map(({ id, name }) => ({ value: id, label: name }));
 
 function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: Team[]; queues: Named[] }) {
   const { t } = useTranslation(requestStrings);
   const { t: common } = useTranslation(commonStrings);
   const navigation = useAppNavigation();
-  const { type, teamId, queueId, steps } = workflow;
-  const { label, kinds } = REQUEST_DEFINITIONS[type];
+  const { type, steps, ...choices } = workflow;
   const { form, edit } = useEditForm(workflowForm, {
-    teamId,
-    queueId,
+    ...choices,
     steps: mapValues(steps, (lines) => lines.join('\n')),
   });
   const { control, formState } = form;
-  const chosenTeamId = useWatch({ control, name: 'teamId' });
-  const team = teams.find(({ id }) => id === chosenTeamId);
+  const section = { control, type, teams, queues };
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const saving = useSaveWorkflow();
   const submit = submitWith(form, async (values) => {
@@ -48,41 +42,9 @@ function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: 
     </>
   );
   return (
-    <Screen readable title={label} footer={footer}>
-      <Card>
-        <Section title={t('workflows.routing')}>
-          <SelectControl
-            optional
-            control={control}
-            name="teamId"
-            label={t('workflows.team')}
-            hint={t('workflows.teamHint')}
-            placeholder={t('workflows.admins')}
-            options={optionsOf(teams)}
-          />
-          {team && hasNobodyAble(team.members) && <Banner message={userStrings.t('members.team.nobodyAble')} />}
-          <SelectControl
-            control={control}
-            name="queueId"
-            label={t('workflows.queue')}
-            hint={t('workflows.queueHint')}
-            options={optionsOf(queues)}
-          />
-        </Section>
-      </Card>
-      <Card>
-        <Section title={t('work.steps')} description={t('workflows.stepsHint')}>
-          {Object.keys(steps).map((kind) => (
-            <TextControl
-              key={kind}
-              multiline
-              control={control}
-              name={`steps.${kind}`}
-              label={kinds?.[kind]?.label ?? label}
-            />
-          ))}
-        </Section>
-      </Card>
+    <Screen readable title={REQUEST_DEFINITIONS[type].label} footer={footer}>
+      <StagesSection {...section} />
+      <WorkSection {...section} />
     </Screen>
   );
 }
