@@ -20,7 +20,7 @@ export const selectAssets = (db: Db) =>
 export type AssetRow = InferResult<ReturnType<typeof selectAssets>>[number];
 
 export function toAsset(actor: Actor, { holderName, holderKind, assignedPersonId, ...asset }: AssetRow): Asset {
-  const shown = holderKind !== null && visibleKinds(actor).includes(holderKind);
+  const shown = visibleKinds(actor).some((kind) => kind === holderKind);
   return {
     ...asset,
     assigned: assignedPersonId !== null,

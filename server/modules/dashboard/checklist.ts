@@ -21,6 +21,7 @@ async function findDirectory({ db, actor: { workspaceId } }: Call) {
     .selectFrom('people')
     .select('id')
     .where('workspaceId', '=', workspaceId)
+    .where('kind', '!=', 'outside')
     .where('id', 'not in', db.selectFrom('users').select('personId').where('standIn', '=', 0));
   const imported = db
     .selectFrom('auditEntries')

@@ -58,7 +58,8 @@ export async function* exportAssets(reading: Reading): AsyncIterable<string> {
     Model: ({ model }) => model,
     Location: ({ location }) => location,
     Status: ({ status }) => STATUS_WORDS[status],
-    'Assigned to': ({ kind, email, externalId }) => (kind && kinds.includes(kind) ? (email ?? externalId) : null),
+    'Assigned to': ({ kind, email, externalId }) =>
+      kinds.some((seen) => seen === kind) ? (email ?? externalId) : null,
     ...(await schoolColumn(reading)),
   });
 }

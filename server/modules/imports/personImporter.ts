@@ -123,6 +123,8 @@ export async function personImporter(
     .selectFrom('people')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
+    .where('kind', '!=', 'outside')
+    .$narrowType<{ kind: PersonKind }>()
     .orderBy('id')
     .execute();
   const users = await selectAccounts(db, workspaceId).execute();

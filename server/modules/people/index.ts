@@ -8,5 +8,5 @@ export {
 } from './accounts';
 export type { LinksChanged } from './events';
 export { findVisiblePerson, type PersonRow, selectPeople, toPerson } from './queries';
-export { createPerson, listPeopleWith, personRow, savePeople, updatePerson } from './service';
+export { createPerson, listPeopleWith, outsiderRecord, personRow, savePeople, updatePerson } from './service';
 export { matchesName, selectActiveStaff, withoutAccount } from './staff';

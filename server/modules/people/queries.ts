@@ -1,4 +1,4 @@
-import { visibleKinds } from '@schooldesk/contract/people/rules';
+import { type PersonKind, visibleKinds } from '@schooldesk/contract/people/rules';
 import type { Person } from '@schooldesk/contract/people/schemas';
 import type { InferResult } from 'kysely';
 import type { Reading } from '../../platform/change';
@@ -7,7 +7,8 @@ import type { Db } from '../../platform/database/tables';
 export const selectPeople = (db: Db) =>
   db
     .selectFrom('people')
-    .select(['id', 'name', 'kind', 'email', 'externalId', 'role', 'department', 'schoolId', 'location', 'active']);
+    .select(['id', 'name', 'kind', 'email', 'externalId', 'role', 'department', 'schoolId', 'location', 'active'])
+    .$narrowType<{ kind: PersonKind }>();
 
 export type PersonRow = InferResult<ReturnType<typeof selectPeople>>[number];
 

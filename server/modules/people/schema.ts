@@ -9,7 +9,8 @@ declare module '../../platform/database/tables' {
       id: string;
       workspaceId: string;
       name: string;
-      kind: PersonKind;
+      /** `outside` is someone who mailed the desk, such as a parent, and is in no directory. */
+      kind: PersonKind | 'outside';
       /** Lower case. */
       email: string | null;
       /** The school's own ID for them; empty until it is known. */

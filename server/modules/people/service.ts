@@ -75,6 +75,19 @@ export async function createPerson(change: Change, person: NewPerson): Promise<s
   return row.id;
 }
 
+/** The record of someone outside the district, which no list, search or import shows. */
+export async function outsiderRecord(change: Change, person: { name: string; email: string }): Promise<string> {
+  const { db, workspaceId } = change;
+  const kind = 'outside';
+  const known = await selectPeople(db)
+    .where((eb) => eb.and({ workspaceId, kind, email: person.email }))
+    .executeTakeFirst();
+  if (known) return known.id;
+  const row = { ...personRow(change, { ...person, kind: 'staff', active: false }), kind, searchText: '' } as const;
+  await db.insertInto('people').values(row).execute();
+  return row.id;
+}
+
 /** For a pupil who came in as staff, and so lacks a student's protection. */
 async function correctToStudent(change: Change, id: string, fields: PersonEdit): Promise<void> {
   if (fields.kind !== 'student') throw Problem.invalid('kind', 'A student cannot be made staff. Add a new record.');
@@ -89,7 +102,7 @@ async function correctToStudent(change: Change, id: string, fields: PersonEdit):
 /** Changes the fields that are given. The person's account, if any, keeps its own name, address and state. */
 export async function updatePerson(change: Change, id: string, { active, ...edit }: PersonEdit): Promise<void> {
   const { db, workspaceId } = change;
-  const own = db.selectFrom('people').selectAll().where('workspaceId', '=', workspaceId);
+  const own = selectPeople(db).where('workspaceId', '=', workspaceId).where('kind', '!=', 'outside');
   const person = found(await own.where('id', '=', id).executeTakeFirst(), 'Person');
   await refuseTaken(change, person.kind, id, edit);
   await requireSchool(change, 'schoolId', edit.schoolId, person.schoolId);

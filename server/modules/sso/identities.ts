@@ -68,6 +68,7 @@ async function admit(change: Change, settings: Settings, claims: Claims, email: 
     .leftJoin('users', (join) => join.onRef('users.personId', '=', 'people.id').on('users.standIn', '=', 0))
     .select(['people.name', 'kind', 'people.active', 'users.id as userId'])
     .where((eb) => eb.and({ 'people.workspaceId': workspaceId, 'people.email': email }))
+    .where('kind', '!=', 'outside')
     .execute();
   const staff = listed.find(({ kind }) => kind === 'staff');
   if (staff?.userId) throw refusal(', and their directory record belongs to a user with another email');

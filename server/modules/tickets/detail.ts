@@ -67,7 +67,10 @@ const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: st
   selectTickets(db, rights)
     .leftJoin('users as requester', 'requester.id', 'tickets.requesterId')
     .leftJoin('users as opener', 'opener.id', 'tickets.openedById')
-    .select(['requester.personId as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
+    .leftJoin('people as record', (join) =>
+      join.onRef('record.id', '=', 'requester.personId').on('record.kind', '!=', 'outside'),
+    )
+    .select(['record.id as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
     .select('tickets.writtenAt')
     .where('tickets.id', '=', id)
     .where(visibleTickets(rights)),

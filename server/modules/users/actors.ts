@@ -44,6 +44,32 @@ export async function loadActor(db: Db, userId: string, sessionId: string | null
   };
 }
 
+/** As `loadActor`, but also for a stand-in whom mail can reach. It may ask for help, and do nothing else. */
+export async function loadCorrespondent(db: Db, userId: string): Promise<Actor | undefined> {
+  const actor = await loadActor(db, userId);
+  if (actor) return actor;
+  const standIn = await db
+    .selectFrom('users')
+    .innerJoin('people', 'people.id', 'users.personId')
+    .innerJoin('workspaces', 'workspaces.id', 'users.workspaceId')
+    .select(['users.id', 'users.workspaceId', 'personId', 'users.name', 'people.email', 'timeZone', 'enabledModules'])
+    .where('users.id', '=', userId)
+    .where('standIn', '=', 1)
+    .where((eb) => eb('kind', '=', 'outside').or(eb('kind', '=', 'staff').and('people.active', '=', 1)))
+    .executeTakeFirst();
+  if (!standIn?.email) return undefined;
+  return {
+    ...standIn,
+    email: standIn.email,
+    sessionId: null,
+    enabledModules: parseModules(standIn.enabledModules),
+    roles: [],
+    permissions: ['tickets.ask'],
+    teamIds: [],
+    queueIds: [],
+  };
+}
+
 /** A query for the active users whose roles give them a permission. */
 export function usersWith(db: Db, workspaceId: string, permission: Permission) {
   const granting = db

@@ -1,4 +1,4 @@
-export { loadActor, usersWith } from './actors';
+export { loadActor, loadCorrespondent, usersWith } from './actors';
 export { forgetSingleSignOns, isAdministrable, requireAdministrable } from './administrable';
 export { updateCredentials } from './credentials';
 export { findAwaited, inviteStaff } from './directory';
@@ -7,4 +7,4 @@ export { setMemberships, setQueueMembers, toMember } from './memberships';
 export { findUserRow, readUser, searchTextOf, withAuthenticator } from './queries';
 export { readRole, setRolePermissions } from './roles';
 export { createUser, editUser, findUserByEmail, inviteUser } from './service';
-export { renameStandIns, requesterFor, selectStandIns } from './standIns';
+export { outsiderFor, renameStandIns, requesterFor, selectStandIns } from './standIns';

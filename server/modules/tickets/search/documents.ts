@@ -1,4 +1,3 @@
-import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Change } from '../../../platform/change';
@@ -22,7 +21,7 @@ export type IndexedTicket = Written &
   Record<Facet | 'requesterName' | 'assetNames' | 'personName', string | null> & {
     id: string;
     number: number;
-    personKind: PersonKind | null;
+    personKind: string | null;
   };
 
 export const selectIndexed = (db: Db) =>
