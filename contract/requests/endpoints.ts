@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { idInput, pageOf, seenFields } from '../fields';
+import { stepTickInput } from '../tickets/steps';
 import {
   accountPickerQuery,
   decisionInput,
@@ -50,7 +51,7 @@ export const requestEndpoints = {
   },
   'PUT /requests/:id/steps/:stepId': {
     summary: 'Tick or untick a fulfilment step',
-    body: z.object({ done: z.boolean() }),
+    body: stepTickInput,
     response: requestDetailSchema,
   },
   'POST /requests/:id/check-in': {

@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { TICKET_LIMITS } from '../tickets/rules';
+import { TICKET_LIMITS } from '../tickets/rules';
 import { areAlike, fieldsOf, summaryOf, ticketTextOf } from './answers';
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from './catalog';
 import { formSchema } from './forms';
@@ -67,5 +68,5 @@ test('requests are alike by what they are for, whatever the case, accents or oth
 test("the workflow editor reads a step from each line, and complains at the kind's field", () => {
   const parse = (hire) => workflowForm.safeParse({ teamId: null, queueId: 'q', steps: { hire } });
   expect(parse(' Badge \n\nLaptop\n').data.steps).toEqual({ hire: ['Badge', 'Laptop'] });
-  expect(parse('x'.repeat(REQUEST_LIMITS.step + 1)).error.issues).toMatchObject([{ path: ['steps', 'hire'] }]);
+  expect(parse('x'.repeat(TICKET_LIMITS.step + 1)).error.issues).toMatchObject([{ path: ['steps', 'hire'] }]);
 });

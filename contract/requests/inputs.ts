@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clientMadeId, commaList, emailInput, idInput, optionalText, pageQuery, requiredText, text } from '../fields';
+import { stepLines, stepsInput } from '../tickets/steps';
 import { foldedWords } from '../text';
 import { REQUEST_TYPES, type RequestType } from './catalog';
 import { formDataInput } from './forms';
@@ -66,24 +67,13 @@ export const searchQuery = z.object({ q: text(REQUEST_LIMITS.line).default('') }
 export const recordChangeInput = z.object({ externalId: optionalText(64), email: emailInput.nullish() });
 export type RecordChangeInput = z.output<typeof recordChangeInput>;
 
-const stepsInput = z
-  .array(requiredText(REQUEST_LIMITS.step))
-  .max(REQUEST_LIMITS.steps, `Use at most ${REQUEST_LIMITS.steps} steps.`);
-
 /** The editor holds each kind's steps as text, one step a line. */
 export const workflowForm = z.object({
   teamId: idInput.nullable(),
   sameSchool: z.boolean(),
   laterStages: laterStagesInput,
   queueId: idInput,
-  steps: z.record(
-    z.string(),
-    z.string().transform((lines, context) => {
-      const { data = [], error } = stepsInput.safeParse(lines.split('\n').filter((line) => line.trim()));
-      for (const { message } of error?.issues ?? []) context.addIssue({ code: 'custom', message });
-      return data;
-    }),
-  ),
+  steps: z.record(z.string(), stepLines),
 });
 
 export const workflowInput = z.object({

@@ -12,8 +12,6 @@ export const REQUEST_LIMITS = {
   line: 120,
   paragraph: 4000,
   quantity: 9999,
-  steps: 30,
-  step: 200,
   stages: 4,
   cost: 1e9,
 };

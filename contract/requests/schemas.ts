@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attachmentSchema } from '../attachments/schemas';
 import { id, instant } from '../fields';
 import { STATUSES } from '../tickets/rules';
+import { stepSchema } from '../tickets/steps';
 import { REQUEST_TYPES } from './catalog';
 import type { Answers } from './definition';
 import { REQUEST_STATUSES } from './rules';
@@ -94,7 +95,7 @@ export const requestDetailSchema = requestSchema.extend({
       canOpen: z.boolean(),
     })
     .nullable(),
-  steps: z.array(z.object({ id, label: z.string(), done: z.boolean() })),
+  steps: z.array(stepSchema),
   /** A leaver's devices. Empty for a reader who only submitted the request. */
   toCollect: z.array(deviceSchema.extend({ collected: z.boolean() })),
   handedOut: z.array(deviceSchema),

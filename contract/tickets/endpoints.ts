@@ -19,6 +19,7 @@ import {
   ticketSchema,
 } from './schemas';
 import { ticketSettingsSchema } from './settings';
+import { newStepInput, stepTickInput } from './steps';
 
 export const ticketEndpoints = {
   'GET /tickets': {
@@ -47,6 +48,13 @@ export const ticketEndpoints = {
     summary: "Remove a message and its files for good; the ticket's own id names its description",
     response: ticketDetailSchema,
   },
+  'POST /tickets/:id/steps': { summary: 'Add a step', body: newStepInput, response: ticketDetailSchema, creates: true },
+  'PUT /tickets/:id/steps/:stepId': {
+    summary: 'Tick or untick a step',
+    body: stepTickInput,
+    response: ticketDetailSchema,
+  },
+  'DELETE /tickets/:id/steps/:stepId': { summary: 'Remove a step', response: ticketDetailSchema },
   'GET /me/report-defaults': {
     summary: "The user's last room and the devices that they hold",
     response: reportDefaultsSchema,

@@ -16,6 +16,8 @@ export const TICKET_LIMITS = {
   outcomeNote: 2000,
   savedReplyTitle: 80,
   savedReplies: 200,
+  steps: 30,
+  step: 200,
 };
 
 export const USES_TICKETS: Access = {

@@ -4,6 +4,7 @@ import { id, instant } from '../fields';
 import { queueNameSchema } from '../queues/schemas';
 import { timeEntrySchema } from '../time/schemas';
 import { PRIORITIES, STATUSES } from './rules';
+import { stepSchema } from './steps';
 
 export const ticketSchema = z.object({
   id,
@@ -110,6 +111,8 @@ export const ticketDetailSchema = ticketSchema.extend({
   messages: z.array(ticketMessageSchema),
   attachments: z.array(attachmentSchema),
   timeEntries: z.array(timeEntrySchema),
+  /** For those who work the ticket. A request's are for all who see it. */
+  steps: z.array(stepSchema).optional(),
   statusChanges: z.array(historyEntrySchema),
 });
 export type TicketDetail = z.infer<typeof ticketDetailSchema>;

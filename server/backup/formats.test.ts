@@ -52,9 +52,12 @@ const sources = [
 
 /** Tables that held no one's records. */
 const DROPPED = ['jobRuns'];
-/** Notifications' titles became news, which their own upgrade test reads back. Articles' words gained stems. */
-const REWRITTEN = ['notifications.title', 'articles.titleWords', 'articles.allWords'];
-const RENAMED = { statusChanges: 'ticketHistory' };
+/**
+ * Notifications' titles became news, which their own upgrade test reads back. Articles' words gained stems.
+ * A request's steps moved to its ticket.
+ */
+const REWRITTEN = ['notifications.title', 'articles.titleWords', 'articles.allWords', 'requestSteps.requestId'];
+const RENAMED = { statusChanges: 'ticketHistory', requestSteps: 'ticketSteps' };
 
 describe.each(sources)('%s', { timeout: 60_000 }, (_name, load) => {
   let place, before, platform, restored, app, accessToken;
@@ -97,6 +100,16 @@ describe.each(sources)('%s', { timeout: 60_000 }, (_name, load) => {
     const rows = archived(table).filter((row) => row.workspaceId === workspaceId);
     expect(rows).not.toHaveLength(0);
     for (const { id } of rows) expect((await get(`/${table}/${id}`)).json().id).toBe(id);
+  });
+
+  test("shows a request's steps, in order, on the request and on its ticket", async () => {
+    expect(archived('requestSteps')).not.toHaveLength(0);
+    for (const { id, linkedTicketId } of archived('requests').filter((request) => request.linkedTicketId)) {
+      const ids = archived('requestSteps').flatMap((step) => (step.requestId === id ? step.id : []));
+      for (const route of [`/requests/${id}`, `/tickets/${linkedTicketId}`]) {
+        expect((await get(route)).json().steps.map((step) => step.id)).toEqual(ids.toSorted());
+      }
+    }
   });
 
   test('serves each attachment', async () => {

@@ -72,6 +72,7 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     moved: 'Moved {{ticket}} to {{queue}}',
     willMove: '{{ticket}} will move to {{queue}} once the change is sent',
     duplicate: 'Mark as duplicate',
+    steps: 'Add or remove steps',
     logTime: 'Log time',
     followUp: 'Open a follow-up',
   },

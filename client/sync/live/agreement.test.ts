@@ -75,6 +75,7 @@ test('through a ticket’s life, everyone hears of what they can see and of noth
   const reply = await step('a reply', post('technician', 'messages', { body: 'On my way', internal: false }));
   await step('making that internal', post('technician', `messages/${reply.id}/make-internal`));
   await step('logging time', post('technician', 'time-entries', { minutes: 5 }));
+  await step('adding a step', post('technician', 'steps', { label: 'Order the glass' }));
   await step('starting a timer', post('technician', 'timer', {}));
   await step('a move', set('dispatcher', 'queue', desk.queueIds.Facilities));
   await step('reading the inbox', () => desk.post('facilities', '/notifications/read', {}));
@@ -121,6 +122,7 @@ test('the same holds for a request, also when it is kept from someone who works 
     await step('a comment', () => desk.post('requester', `/requests/${id}/comments`, { body: 'Soon, please' }));
     const { linkedTicketId } = await step('approving', () => desk.approve(id));
     const to = desk.queueIds.Facilities;
+    await step('a step', () => desk.post('dispatcher', `/tickets/${linkedTicketId}/steps`, { label: 'Label it' }));
     await step('moving its ticket', () => desk.setTicket('dispatcher', linkedTicketId, { field: 'queue', to }));
     await step('taking that', () => desk.take(linkedTicketId, 'facilities'));
   }

@@ -13,11 +13,13 @@ export function dependsOn(item: StoredItem, other: StoredItem): boolean {
   return item.id !== other.id && made !== undefined && (made === item.lane || made === item.body?.messageId);
 }
 
+const overwrites = (item: StoredItem) => isFieldChange(item) || item.endpoint === 'DELETE /tickets/:id/steps/:stepId';
+
 /**
- * Leaves out changes of a field that were refused because their ticket has gone out of reach. It still takes words and
- * minutes, so these hold nothing up.
+ * Leaves out changes of a field, and removals of a step, that were refused because their ticket has gone out of reach.
+ * It still takes words and minutes, so these hold nothing up.
  */
-const inLine = (items: readonly StoredItem[]) => items.filter((item) => !(isFieldChange(item) && isOutOfReach(item)));
+const inLine = (items: readonly StoredItem[]) => items.filter((item) => !(overwrites(item) && isOutOfReach(item)));
 
 /** The items that may be sent now: the head of each lane, unless it is parked or waits for its record or message. */
 export function sendable(items: readonly StoredItem[], unreadable: readonly UnreadableItem[]): StoredItem[] {

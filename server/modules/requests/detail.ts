@@ -5,6 +5,7 @@ import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { isHiddenFrom } from '../../platform/secrecy';
 import { listAttachments } from '../attachments';
+import { listSteps } from '../tickets';
 import { listComments } from './comments';
 import { approvingTeamId, loadApprovers } from './deciders';
 import { listHandedOut, listToCollect } from './devices';
@@ -24,16 +25,6 @@ function listEvents(db: Db, requestId: string) {
     .orderBy('at')
     .orderBy('requestEvents.id')
     .execute();
-}
-
-async function listSteps(db: Db, requestId: string) {
-  const steps = await db
-    .selectFrom('requestSteps')
-    .selectAll()
-    .where('requestId', '=', requestId)
-    .orderBy('id')
-    .execute();
-  return steps.map((step) => ({ ...step, done: Boolean(step.done) }));
 }
 
 function findTicket(db: Db, id: string | null) {
@@ -72,7 +63,7 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
     comments: await listComments(db, id),
     attachments: await listAttachments(db, { type: 'request', id, withInternal: false }),
     ticket: ticket ? { ...ticket, canOpen: rights.canOpenTicket } : null,
-    steps: await listSteps(db, id),
+    steps: ticket ? await listSteps(db, ticket.id) : [],
     toCollect: seesDevices ? await listToCollect(db, request) : [],
     handedOut: await listHandedOut(db, request),
     accountToDeactivate: leaver ?? null,

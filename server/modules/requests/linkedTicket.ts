@@ -1,7 +1,6 @@
 import { ONLY_KIND, ticketTextOf } from '@schooldesk/contract/requests/answers';
 import { type Change, emit, type Events } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
-import { newId } from '../../platform/ids';
 import { secrecyOf } from '../../platform/secrecy';
 import { endOfSchoolDay, insertTicket } from '../tickets';
 import { handOverIfUnstaffed } from './handOver';
@@ -24,14 +23,10 @@ export async function openLinkedTicket(change: Change, request: StoredRequest): 
     requestId,
     requesterId,
     personId,
+    steps: workflow.steps[formData.changeKind ?? ONLY_KIND],
     ...secrecyOf(request),
   });
   await saveRequest(change, requestId, { linkedTicketId: ticket.id });
-  const labels = workflow.steps[formData.changeKind ?? ONLY_KIND] ?? [];
-  if (labels.length > 0) {
-    const steps = labels.map((label) => ({ id: newId(), requestId, label, done: flag(false) }));
-    await change.db.insertInto('requestSteps').values(steps).execute();
-  }
   await handOverIfUnstaffed(change, ticket);
 }
 

@@ -8,7 +8,7 @@ import { askDeciders } from './asking';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
 import { stageMigrations } from './stageSchema';
-import { followTicketEdit } from './updates';
+import { followSteps, followTicketEdit } from './updates';
 
 export const requestsModule: ServerModule = {
   migrations: { ...requestMigrations, ...stageMigrations },
@@ -22,6 +22,7 @@ export const requestsModule: ServerModule = {
         await saveRequest(change, requestId, { ticketQueueId: queueId });
       await followTicketEdit(change, edit);
     },
+    'ticket.stepsChanged': followSteps,
     'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
     'person.linksChanged': (change, { personId }) => reviewLinks(change, [personId]),

@@ -12,7 +12,7 @@ import { pickAccounts, pickPeople } from './pickers';
 import { changeRecord } from './records';
 import { submitRequest } from './submit';
 import { listSuggestions } from './suggestions';
-import { tickStep } from './work';
+import { tickRequestStep } from './work';
 import { changeWorkflow, readWorkflow, typeNamed } from './workflows';
 
 const theRequest = (call: Reading & { params: { id: string } }) => readRequest(call, call.params.id);
@@ -54,7 +54,7 @@ export const requestRoutes = [
   }),
 
   write('PUT /requests/:id/steps/:stepId', USES_REQUESTS, {
-    apply: (change, { params, body }) => tickStep(change, params.id, params.stepId, body.done),
+    apply: (change, { params, body }) => tickRequestStep(change, params.id, params.stepId, body.done),
     ...answersWithRequest,
   }),
 

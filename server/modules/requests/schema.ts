@@ -41,7 +41,6 @@ declare module '../../platform/database/tables' {
     requests: RequestRow;
     requestEvents: Omit<RequestEvent, 'byName'> & { requestId: string };
     requestComments: Omit<RequestComment, 'authorName'>;
-    requestSteps: { id: string; requestId: string; label: string; done: Flag };
     /** Devices that were checked in or handed out for a request. */
     requestAssets: { requestId: string; assetId: string };
     /** `steps` is JSON and holds only the kinds that an admin has edited. */

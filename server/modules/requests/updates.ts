@@ -47,3 +47,9 @@ export function followTicketEdit(change: Change, { before, after }: Events['tick
   }
   return Promise.resolve();
 }
+
+/** A request shows its ticket's steps. */
+export function followSteps(change: Change, { ticket }: Events['ticket.stepsChanged']): Promise<void> {
+  if (ticket.requestId) touchRequest(change, ticket.requestId);
+  return Promise.resolve();
+}

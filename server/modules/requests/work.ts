@@ -2,11 +2,9 @@ import { recordChangeOf } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import { can } from '../../platform/actor';
 import type { Reading, UserChange } from '../../platform/change';
-import { flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
-import { findVisibleTicket } from '../tickets';
+import { findVisibleTicket, tickStep } from '../tickets';
 import { findVisibleRequest, type StoredRequest } from './policy';
-import { touchRequest } from './updates';
 
 export const isLeaving = (request: StoredRequest) => recordChangeOf(request) === 'markLeft';
 
@@ -48,14 +46,15 @@ export async function requestToWork(reading: Reading, id: string, right: keyof t
   throw Problem.conflict('illegal_move', REFUSALS[right]);
 }
 
-export async function tickStep(change: UserChange, requestId: string, stepId: string, done: boolean): Promise<void> {
+/** The step may be on any of the request's tickets, and is ticked by whoever works that one. */
+export async function tickRequestStep(change: UserChange, requestId: string, stepId: string, done: boolean) {
   await requestToWork(change, requestId, 'canWork');
   const step = await change.db
-    .updateTable('requestSteps')
-    .set({ done: flag(done) })
-    .where((eb) => eb.and({ requestId, id: stepId }))
-    .returning('id')
+    .selectFrom('ticketSteps')
+    .innerJoin('tickets', 'tickets.id', 'ticketId')
+    .select('ticketId')
+    .where('ticketSteps.id', '=', stepId)
+    .where('requestId', '=', requestId)
     .executeTakeFirst();
-  found(step, 'Step');
-  touchRequest(change, requestId);
+  await tickStep(change, found(step, 'Step').ticketId, stepId, done);
 }

@@ -48,6 +48,9 @@ const TABLE = [
   ['POST /tickets/:id/time-entries', workers(201), { minutes: 5 }],
   ['PATCH /tickets/:id/time-entries/:entryId', author(200), { minutes: 6 }],
   ['DELETE /tickets/:id/time-entries/:entryId', author(204)],
+  ['POST /tickets/:id/steps', workers(201), { label: 'Order the part' }],
+  ['PUT /tickets/:id/steps/:stepId', workers(200), { done: true }],
+  ['DELETE /tickets/:id/steps/:stepId', workers(200)],
   ['POST /tickets/:id/timer', workers(200), {}],
   ['GET /timer', anyone(200)],
   ['DELETE /timer/:id', anyone(200)],
@@ -82,6 +85,10 @@ async function fillPath(path, status = 'open') {
   const { id } = await open();
   const message = await say('technician', id, 'Looking into it');
   const entry = await technician.post(`/tickets/${id}/time-entries`, { minutes: 5 });
+  if (path.includes(':stepId')) {
+    const { steps } = (await technician.post(`/tickets/${id}/steps`, { label: 'Test it' })).body;
+    path = path.replace(':stepId', steps[0].id);
+  }
   if (status !== 'open') await bring(id, status);
   return path.replace(':id', id).replace(':messageId', message.body.id).replace(':entryId', entry.body.id);
 }

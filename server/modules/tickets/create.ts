@@ -18,6 +18,7 @@ import { nextTicketNumber } from './numbering';
 import { placeTicket } from './placing';
 import { chooseRequester, withRequesterOfRecord } from './requester';
 import type { TicketRow } from './schema';
+import { appendSteps } from './steps/changes';
 import { insertTicketRow } from './store';
 
 type Needed = 'queueId' | 'subject' | 'description' | 'priority' | 'requesterId';
@@ -36,12 +37,13 @@ type Optional =
   | 'followUpOfId'
   | keyof Secrecy
   | 'delegateId';
-export type TicketFields = Pick<TicketRow, Needed> & Partial<Pick<TicketRow, Optional>> & { routed?: Routed };
+export type TicketFields = Pick<TicketRow, Needed> &
+  Partial<Pick<TicketRow, Optional>> & { routed?: Routed; steps?: readonly string[] };
 
 /** Numbers, stores and announces a ticket whose fields the caller has checked. Without `dueAt`, priority decides. */
 export async function insertTicket(
   change: Change,
-  { id = newId(), routed, ...fields }: TicketFields,
+  { id = newId(), routed, steps = [], ...fields }: TicketFields,
 ): Promise<TicketRow> {
   const { workspaceId, now } = change;
   const stored = await insertTicketRow(change, {
@@ -57,6 +59,11 @@ export async function insertTicket(
     createdAt: now,
     updatedAt: now,
   });
+  await appendSteps(
+    change,
+    id,
+    steps.map((label) => ({ label })),
+  );
   const queueName = (await recordName(change, 'queues', stored.queueId)) ?? '';
   if (routed) await recordRouting(change, stored, { toName: queueName, rule: routed.rule });
   const ticket = await assignTicket(byDesk(change), stored, routed?.assigneeId ?? null, { automatic: true });

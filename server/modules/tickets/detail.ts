@@ -9,6 +9,7 @@ import { listTimeEntries } from './timeEntries';
 import { listLinks } from './links';
 import { findVisibleTicket, type TicketRights, ticketRightsOf, visibleTickets } from './policy';
 import { selectTickets, toTicket } from './rows';
+import { hasPublicSteps, listSteps } from './steps/list';
 
 /** Requesters do not see these changes, which name assets or other people's tickets. */
 const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'duplicateOf'];
@@ -89,6 +90,7 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
     messages: await listMessages(db, ticket),
     attachments: await listAttachments(db, { type: 'ticket', id, withInternal: ticket.canWork }),
     timeEntries: ticket.canWork ? await listTimeEntries(db, id) : [],
+    steps: ticket.canWork || hasPublicSteps(ticket) ? await listSteps(db, id) : [],
     statusChanges: await listHistory(db, ticket),
   };
 }

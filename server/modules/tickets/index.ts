@@ -23,5 +23,7 @@ export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';
 export { rebuildTicketSearch } from './search/rebuild';
 export { followRenames } from './search/renames';
+export { tickStep } from './steps/changes';
+export { listSteps } from './steps/list';
 export { listTimeEntries, updateTotalMinutes } from './timeEntries';
 export { followStandIns, passTicketsOn } from './standIns';

@@ -10,11 +10,13 @@ import { eraseRemovedWords } from './search/erasing';
 import { rebuildTicketSearch } from './search/rebuild';
 import { followRenames, reindexTickets } from './search/renames';
 import { followStandIns, passTicketsOn } from './standIns';
+import { stepRoutes } from './steps/routes';
+import { stepMigrations } from './steps/schema';
 import { skipLostVersions } from './store';
 
 export const ticketsModule: ServerModule = {
-  migrations: ticketMigrations,
-  routes: [...ticketRoutes, ...savedReplyRoutes],
+  migrations: { ...ticketMigrations, ...stepMigrations },
+  routes: [...ticketRoutes, ...stepRoutes, ...savedReplyRoutes],
   listeners: {
     async 'access.changed'(change, whose) {
       await passTicketsOn(change);

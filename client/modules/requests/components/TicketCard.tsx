@@ -3,6 +3,7 @@ import { useAppNavigation } from '@/common/navigation';
 import { joinWithDots } from '@/common/text';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { Steps } from '@/modules/tickets/components/steps/Steps';
 import { WorkCard } from './WorkCard';
 
 export function TicketCard({ request }: { request: RequestDetail }) {
@@ -19,6 +20,8 @@ export function TicketCard({ request }: { request: RequestDetail }) {
         subtitle: joinWithDots(ticket.queueName, ticket.assigneeName ?? t('work.unassigned')),
         onPress: ticket.canOpen ? () => navigation.navigate('Ticket', { id: ticket.id }) : undefined,
       }}
-    />
+    >
+      <Steps ticket={{ ...ticket, steps: request.steps }} tickable={request.canWork} />
+    </WorkCard>
   );
 }

@@ -4,7 +4,6 @@ import { Card, ListItem, Stack } from '@/common/components';
 import { makeStyles, type Tone } from '@/common/theme';
 import { DevicesHandedOut, DevicesToCollect } from './Devices';
 import { RecordOffer } from './RecordOffer';
-import { Steps } from './Steps';
 
 interface WorkCardProps {
   request: RequestDetail;
@@ -23,7 +22,6 @@ export function WorkCard({ request, link, edge, children }: WorkCardProps) {
       <Stack style={styles.parts}>
         {children}
         <RecordOffer request={request} />
-        <Steps request={request} />
         <DevicesToCollect request={request} />
         <DevicesHandedOut request={request} />
       </Stack>

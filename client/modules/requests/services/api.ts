@@ -71,7 +71,6 @@ const oneTap = { onError: toastFailure } as const;
 
 export const useDecideRequest = mutationHook('POST /requests/:id/decision', oneTap);
 export const useCancelRequest = mutationHook('POST /requests/:id/cancel', oneTap);
-export const useTickStep = mutationHook('PUT /requests/:id/steps/:stepId', oneTap);
 export const useHandOutDevice = mutationHook('POST /requests/:id/hand-out', oneTap);
 
 const RETURNS = { checkIn: 'POST /requests/:id/check-in', takeBack: 'POST /requests/:id/take-back' } as const;

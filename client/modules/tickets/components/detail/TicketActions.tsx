@@ -26,6 +26,7 @@ export const TicketActions = memo(function TicketActions({ ticket, timeable, onP
           actions={[
             { label: t('menu.edit'), icon: 'create-outline', onPress: () => onOpen('details') },
             { label: t('menu.move'), icon: 'file-tray-outline', onPress: () => onOpen('move') },
+            { label: t('menu.steps'), icon: 'checkbox-outline', onPress: () => onOpen('steps') },
             { label: t('menu.logTime'), icon: 'time-outline', onPress: () => onOpen('time') },
             !ticket.requestId && {
               label: t('menu.duplicate'),

@@ -14,11 +14,13 @@ import { ticketName } from '../../looks';
 import type { Named } from '../../services/changes';
 import type { ShownDetail } from '../../services/overlay';
 import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
+import { StepsSheet } from '../steps/StepsSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { DuplicatePicker } from './DuplicatePicker';
 import { StatusPicker } from './StatusPicker';
 
-export type SheetName = 'status' | 'priority' | 'assignee' | 'outcome' | 'details' | 'move' | 'duplicate' | 'time';
+export type SheetName =
+  'status' | 'priority' | 'assignee' | 'outcome' | 'details' | 'move' | 'duplicate' | 'time' | 'steps';
 
 interface TicketSheetsProps {
   ticket: ShownDetail;
@@ -99,6 +101,8 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
           onClose={onClose}
         />
       );
+    case 'steps':
+      return <StepsSheet ticket={latest} onClose={onClose} />;
     case 'time':
       return <LogTimeSheet ticket={ticket} onClose={onClose} />;
   }

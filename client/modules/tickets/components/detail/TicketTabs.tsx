@@ -13,6 +13,7 @@ import { LinkedRequestPanel } from '@/modules/requests/components/LinkedRequestP
 import { TimeLog } from '@/modules/time/components/TimeLog';
 import { ticketPath } from '../../looks';
 import type { ShownDetail } from '../../services/overlay';
+import { StepsCard } from '../steps/StepsCard';
 import { History } from './History';
 import { Thread } from './Thread';
 
@@ -51,6 +52,7 @@ export function TabContent({ ticket, tab, lead, missing, onLogTime }: TabContent
       <>
         {lead}
         <LinkedRequestPanel ticket={ticket} />
+        <StepsCard ticket={ticket} />
       </>
     );
     // The key remounts the thread when its messages load, so that it opens at the newest.
