@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../api';
 import { pageOf, seenFields } from '../fields';
+import { colleagueSchema } from './followers';
 import {
   fieldChangeInput,
   newMessageInput,
@@ -55,6 +56,19 @@ export const ticketEndpoints = {
     response: ticketDetailSchema,
   },
   'DELETE /tickets/:id/steps/:stepId': { summary: 'Remove a step', response: ticketDetailSchema },
+  'PUT /tickets/:id/followers/:userId': {
+    summary: 'Let an active colleague read, answer and hear of a ticket as its requester does',
+    response: ticketDetailSchema,
+  },
+  'DELETE /tickets/:id/followers/:userId': {
+    summary: 'Remove a follower, or stop following',
+    response: ticketDetailSchema,
+  },
+  'GET /colleagues': {
+    summary: 'Up to 20 active users who match `q`, which takes two letters or more',
+    query: suggestionQuery,
+    response: pageOf(colleagueSchema),
+  },
   'GET /me/report-defaults': {
     summary: "The user's last room and the devices that they hold",
     response: reportDefaultsSchema,

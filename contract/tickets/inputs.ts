@@ -31,8 +31,8 @@ export const ticketListQuery = pageQuery.extend({
   /** A user's id, or `none`. */
   assigneeId: idInput.optional(),
   overdue: queryFlag,
-  /** Narrows to the tickets that the user works, or to those that they asked for. */
-  scope: z.enum(['worked', 'asked']).optional(),
+  /** Narrows to the tickets that the user works, asked for or follows. */
+  scope: z.enum(['worked', 'asked', 'followed']).optional(),
   assetId: idInput.optional(),
   /** Tickets about this person or asked for by them. */
   personId: idInput.optional(),
@@ -106,6 +106,9 @@ export const fieldChangeInput = z.discriminatedUnion('field', [
   seenBy.extend({ field: z.literal('subject'), to: subject }),
   seenBy.extend({ field: z.literal('queue'), to: idInput }),
   seenBy.extend({ field: z.literal('asset'), to: idInput.nullable() }),
+  /** `to` is an active user, or with `isStaffRecord` an active staff record, with or without an account. */
+  seenBy.extend({ field: z.literal('requester'), to: idInput, isStaffRecord: z.boolean().optional() }),
+  seenBy.extend({ field: z.literal('person'), to: idInput.nullable() }),
   seenBy.extend({ field: z.literal('school'), to: idInput.nullable() }),
   seenBy.extend({ field: z.literal('category'), to: idInput.nullable() }),
   seenBy.extend({

@@ -18,6 +18,7 @@ export const TICKET_LIMITS = {
   savedReplies: 200,
   steps: 30,
   step: 200,
+  followers: 20,
 };
 
 export const USES_TICKETS: Access = {

@@ -3,6 +3,7 @@ import { attachmentSchema } from '../attachments/schemas';
 import { id, instant } from '../fields';
 import { queueNameSchema } from '../queues/schemas';
 import { timeEntrySchema } from '../time/schemas';
+import { followerSchema } from './followers';
 import { PRIORITIES, STATUSES } from './rules';
 import { stepSchema } from './steps';
 
@@ -64,6 +65,9 @@ export const HISTORY_FIELDS = [
   'location',
   'dueAt',
   'duplicateOf',
+  'requester',
+  'person',
+  'followers',
 ] as const;
 export type HistoryField = (typeof HISTORY_FIELDS)[number];
 
@@ -106,6 +110,9 @@ export const ticketDetailSchema = ticketSchema.extend({
   /** Only for those who work the ticket and may look that person up. */
   person: z.object({ id, name: z.string() }).nullable(),
   isDuplicate: z.boolean(),
+  /** A request's ticket or a follow-up of one, whose requester and person are the request's. */
+  ofRequest: z.boolean().optional(),
+  followers: z.array(followerSchema).optional(),
   /** Only the linked tickets that the reader may open. */
   links: z.array(ticketLinkSchema),
   messages: z.array(ticketMessageSchema),
@@ -127,6 +134,8 @@ export type ReportDefaults = z.infer<typeof reportDefaultsSchema>;
 /** Every count is of new, open and pending tickets. */
 export const ticketCountsSchema = z.object({
   views: z.object({ mine: z.number(), unassigned: z.number(), overdue: z.number(), asked: z.number() }),
+  /** Whether the user follows any ticket, whatever its status. */
+  follows: z.boolean().optional(),
   /** The queues that the user works. */
   queues: z.array(queueNameSchema.extend({ count: z.number() })),
 });

@@ -32,6 +32,7 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     dueTime: 'Due time',
     requester: 'Requester',
     person: 'About',
+    followers: 'Followers',
   },
   move: {
     take: 'Take',
@@ -106,6 +107,9 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     removeMessage: 'It is deleted for good, with its files. The audit log records that you removed it.',
   },
   history: {
+    followerAdded: '{{name}} now follows this ticket',
+    followerRemoved: '{{name}} no longer follows this ticket',
+    unnamed: 'someone whom you cannot look up',
     created: 'Ticket created',
     took: '{{name}} took this ticket',
     assigned: '{{name}} assigned it to {{to}}',

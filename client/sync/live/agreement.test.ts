@@ -74,6 +74,11 @@ test('through a ticket’s life, everyone hears of what they can see and of noth
   await step('taking it', set('technician', 'assignee', desk.userIds.technician));
   const reply = await step('a reply', post('technician', 'messages', { body: 'On my way', internal: false }));
   await step('making that internal', post('technician', `messages/${reply.id}/make-internal`));
+  const follower = `/tickets/${id}/followers/${desk.userIds.approver}`;
+  await step('adding a follower', () => desk.as('requester').put(follower));
+  await step('the follower’s reply', post('approver', 'messages', { body: 'Mine too' }));
+  await step('no longer following', () => desk.as('approver').delete(follower));
+  await step('another requester', set('technician', 'requester', desk.userIds.requester2));
   await step('logging time', post('technician', 'time-entries', { minutes: 5 }));
   await step('adding a step', post('technician', 'steps', { label: 'Order the glass' }));
   await step('starting a timer', post('technician', 'timer', {}));

@@ -44,7 +44,7 @@ const itsPerson: Test = ({ topic }, _read, data) =>
 const whatItsViewHolds: Test = ({ topic, id }, { query }) => {
   const { view, overdue, queueId } = (query ?? {}) as { view?: string; overdue?: unknown; queueId?: string };
   if (topic === 'clock') return view === 'overdue' || Boolean(overdue);
-  if (view === 'mine' || view === 'asked') return topic === 'ownTickets';
+  if (view === 'mine' || view === 'asked' || view === 'following') return topic === 'ownTickets';
   return topic === 'ticketLists' && (!queueId || queueId === id);
 };
 
@@ -82,6 +82,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /ticket-settings': ['settings'],
   'GET /user-limits': ['settings'],
   'GET /requesters': [],
+  'GET /colleagues': [],
   'GET /saved-replies': ['savedReplies'],
   'GET /timer': ['timer'],
   'GET /queues': ['queues', 'queueMembers'],

@@ -32,6 +32,8 @@ function serverSideOf({ field, seenVersion = Infinity }: FieldChange, ticket: Ti
     asset: [ticket.assetId, ticket.asset?.tag],
     school: [ticket.schoolId ?? null, latestOf('school')?.toName],
     category: [ticket.categoryId ?? null, latestOf('category')?.toName],
+    requester: [ticket.requesterId, ticket.requesterName],
+    person: [ticket.personId, ticket.person?.name],
     location: [ticket.location],
     dueAt: [ticket.dueAt],
   };

@@ -18,6 +18,9 @@ export interface NewsDetails {
   'ticket.assigned': Nothing;
   'ticket.replied': { byName: string };
   'ticket.noted': { byName: string };
+  'ticket.mentioned': { byName: string };
+  'ticket.followerAdded': { byName: string };
+  'ticket.requesterChanged': { byName: string };
   'ticket.statusChosen': { byName: string; status: TicketStatus };
   'request.awaiting': Nothing;
   'request.withoutDecider': Nothing;
@@ -47,7 +50,7 @@ export type News = Story &
 export interface Recipient {
   userId: string;
   /** Why they hear of it, which a channel may use to leave them in peace. */
-  role: 'requester' | 'assignee' | 'queue' | 'approver' | 'commenter' | 'admin' | 'alertReader';
+  role: 'requester' | 'follower' | 'named' | 'assignee' | 'queue' | 'approver' | 'commenter' | 'admin' | 'alertReader';
   /** Set when it concerns them only for as long as they work this queue. */
   viaQueueId?: string;
   /** Set when it concerns them only for as long as they approve this type of request. */

@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../platform/module';
 import { reviewChangesNear } from './confidentiality';
+import { followerListeners } from './followers';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
 import { saveRequest } from './history';
 import { followTicket } from './linkedTicket';
@@ -14,23 +15,26 @@ export const requestsModule: ServerModule = {
   migrations: { ...requestMigrations, ...stageMigrations },
   routes: requestRoutes,
   tasks: [reviewImportedLinks],
-  listeners: {
-    'ticket.statusChanged': followTicket,
-    async 'ticket.edited'(change, edit) {
-      const { requestId, queueId } = edit.after;
-      if (requestId && queueId !== edit.before?.queueId)
-        await saveRequest(change, requestId, { ticketQueueId: queueId });
-      await followTicketEdit(change, edit);
+  listeners: [
+    {
+      'ticket.statusChanged': followTicket,
+      async 'ticket.edited'(change, edit) {
+        const { requestId, queueId } = edit.after;
+        if (requestId && queueId !== edit.before?.queueId)
+          await saveRequest(change, requestId, { ticketQueueId: queueId });
+        await followTicketEdit(change, edit);
+      },
+      'ticket.stepsChanged': followSteps,
+      'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
+      'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
+      'person.linksChanged': (change, { personId }) => reviewLinks(change, [personId]),
+      'users.added': (change, { userIds }) => reviewChangesNear(change, userIds),
+      async 'access.changed'(change, { userId }) {
+        if (userId) await reviewChangesNear(change, [userId]);
+        await askDeciders(change);
+        await reviewHandOvers(change);
+      },
     },
-    'ticket.stepsChanged': followSteps,
-    'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
-    'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
-    'person.linksChanged': (change, { personId }) => reviewLinks(change, [personId]),
-    'users.added': (change, { userIds }) => reviewChangesNear(change, userIds),
-    async 'access.changed'(change, { userId }) {
-      if (userId) await reviewChangesNear(change, [userId]);
-      await askDeciders(change);
-      await reviewHandOvers(change);
-    },
-  },
+    followerListeners,
+  ],
 };

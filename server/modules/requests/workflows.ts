@@ -11,6 +11,7 @@ import { toHoldersOf, toTeamApprovers } from '../../platform/updates';
 import { audit } from '../audit';
 import { chooseQueue } from '../queues';
 import { askDeciders } from './asking';
+import { reviewFollowers } from './followers';
 
 type InWorkspace = Pick<Change, 'db' | 'workspaceId'>;
 
@@ -87,4 +88,5 @@ export async function changeWorkflow(change: Change, type: RequestType, input: W
   const summary = `Changed the workflow of ${REQUEST_DEFINITIONS[type].label.toLowerCase()} requests`;
   await audit(change, { action: 'requestWorkflow.changed', summary });
   await askDeciders(change);
+  reviewFollowers(change);
 }

@@ -1,3 +1,5 @@
+import { namedIn } from '@schooldesk/contract/tickets/mentions';
+import { compact } from 'es-toolkit';
 import type { Change } from '../../platform/change';
 import { isHiddenFrom, type Secrecy } from '../../platform/secrecy';
 import { loadActor, usersWith } from '../users';
@@ -22,4 +24,16 @@ export async function workersOf(
     .union(usersWith(db, workspaceId, 'tickets.workAll').select(['id', 'personId']))
     .execute();
   return workers.filter(({ personId }) => !isHiddenFrom(secrecy, personId)).map(({ id }) => id);
+}
+
+/** Those who may read the ticket's notes and whom this one names with an @. */
+export async function namedInNote(change: Change, ticket: TicketRow, messageId: string): Promise<string[]> {
+  const { db } = change;
+  const note = db.selectFrom('ticketMessages').select('body').where('id', '=', messageId);
+  const { body } = await note.executeTakeFirstOrThrow();
+  if (!body.includes('@')) return [];
+  const ids = compact([...(await workersOf(change, ticket)), ticket.delegateId]);
+  if (ids.length === 0) return [];
+  const workers = await db.selectFrom('users').select(['id', 'name', 'email']).where('id', 'in', ids).execute();
+  return namedIn(body, workers).map(({ id }) => id);
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { HistoryField, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
@@ -5,14 +6,17 @@ import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { listAttachments } from '../attachments';
+import { readablePeople, withCorrectedNames } from './correcting';
+import { listFollowers } from './followers/queries';
+import { requestBehind } from './origin';
 import { listTimeEntries } from './timeEntries';
 import { listLinks } from './links';
 import { findVisibleTicket, type TicketRights, ticketRightsOf, visibleTickets } from './policy';
 import { selectTickets, toTicket } from './rows';
 import { hasPublicSteps, listSteps } from './steps/list';
 
-/** Requesters do not see these changes, which name assets or other people's tickets. */
-const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'duplicateOf'];
+/** Requesters do not see these changes, which name assets, people or other people's tickets. */
+const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'person', 'duplicateOf'];
 
 type Thread = { id: string; canWork: boolean };
 
@@ -54,16 +58,6 @@ async function readAsset({ db, actor }: Reading, { assetId, canWork }: { assetId
   return db.selectFrom('assets').select(['id', 'tag', 'name']).where('id', '=', assetId).executeTakeFirstOrThrow();
 }
 
-async function readPerson({ db, actor }: Reading, personId: string | null) {
-  if (!personId) return null;
-  const person = await db
-    .selectFrom('people')
-    .select(['id', 'name', 'kind'])
-    .where('id', '=', personId)
-    .executeTakeFirstOrThrow();
-  return can(actor, person.kind === 'student' ? 'students.read' : 'people.read') ? person : null;
-}
-
 const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: string }) =>
   selectTickets(db, rights)
     .leftJoin('users as requester', 'requester.id', 'tickets.requesterId')
@@ -72,7 +66,7 @@ const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: st
       join.onRef('record.id', '=', 'requester.personId').on('record.kind', '!=', 'outside'),
     )
     .select(['record.id as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
-    .select('tickets.writtenAt')
+    .select(['tickets.writtenAt', 'followerIds'])
     .where('tickets.id', '=', id)
     .where(visibleTickets(rights)),
 );
@@ -84,14 +78,16 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
   return {
     ...ticket,
     asset: await readAsset(reading, ticket),
-    person: await readPerson(reading, ticket.personId),
+    person: (await readablePeople(reading, compact([ticket.personId])))[0] ?? null,
+    followers: await listFollowers(db, ticket),
+    ofRequest: (await requestBehind(db, ticket)) !== null,
     isDuplicate: ticket.duplicateOfId !== null,
     links: await listLinks(reading, ticket),
     messages: await listMessages(db, ticket),
     attachments: await listAttachments(db, { type: 'ticket', id, withInternal: ticket.canWork }),
     timeEntries: ticket.canWork ? await listTimeEntries(db, id) : [],
     steps: ticket.canWork || hasPublicSteps(ticket) ? await listSteps(db, id) : [],
-    statusChanges: await listHistory(db, ticket),
+    statusChanges: await withCorrectedNames(reading, await listHistory(db, ticket)),
   };
 }
 

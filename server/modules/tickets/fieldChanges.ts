@@ -6,6 +6,7 @@ import { listQueueNames } from '../queues';
 import { requireCategory, requireSchool } from '../schools';
 import { assignTicket, dropUnfitAssignee } from './assignment';
 import { refuseIfUnseen } from './conflicts';
+import { changePerson, changeRequester } from './correcting';
 import { defaultDueAt } from './dueDates';
 import { FIELD_COLUMNS, setField } from './history';
 import { ticketToWork } from './policy';
@@ -46,6 +47,10 @@ async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange)
       const fromName = await recordName(change, 'assets', ticket.assetId);
       return setField(change, ticket, { field: 'asset', to: wanted.to, fromName, toName, outboxId });
     }
+    case 'requester':
+      return changeRequester(change, ticket, wanted);
+    case 'person':
+      return changePerson(change, ticket, wanted);
     case 'school': {
       const toName = (await requireSchool(change, 'to', wanted.to))?.name;
       const fromName = await recordName(change, 'schools', ticket.schoolId);

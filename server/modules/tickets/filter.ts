@@ -5,12 +5,14 @@ import { isUndefined, omitBy, uniq } from 'es-toolkit';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Tables } from '../../platform/database/tables';
-import { ticketRightsOf, type TicketViewer, visibleTickets, workedTickets } from './policy';
+import { followedBy, ticketRightsOf, type TicketViewer, visibleTickets, workedTickets } from './policy';
 import { roomPattern, roomsLike } from './rooms';
 
 export type TicketFilter = Partial<Omit<TicketListQuery, 'cursor' | 'limit'>> & {
   /** The rooms that `location` matches, once they are known to hold few tickets. */
   quietRooms?: string[];
+  /** Known of most users, and spares their lists a source. */
+  followsNothing?: boolean;
 };
 export type Condition = Expression<SqlBool>;
 
@@ -34,6 +36,7 @@ export function criteriaOf(actor: Actor, filter: TicketFilter) {
     ...ticketRightsOf(actor),
     workedOnly: scope === 'worked',
     askedOnly: scope === 'asked',
+    followedOnly: scope === 'followed',
     statuses: uniq(status),
     priorities: priority && uniq(priority),
     unassigned: assigneeId === 'none',
@@ -59,6 +62,7 @@ export function filterConditions(criteria: Criteria): Condition {
   const conditions = [
     eb('tickets.status', 'in', statuses),
     criteria.askedOnly && eb('tickets.requesterId', '=', criteria.userId),
+    criteria.followedOnly && followedBy(criteria.userId),
     queueId && eb('tickets.queueId', '=', queueId),
     priorities && eb('tickets.priority', 'in', priorities),
     criteria.unassigned && eb('tickets.assigneeId', 'is', null),

@@ -19,6 +19,9 @@ export const FIELD_COLUMNS = {
   location: 'location',
   dueAt: 'dueAt',
   duplicateOf: 'duplicateOfId',
+  requester: 'requesterId',
+  person: 'personId',
+  followers: 'followerIds',
 } as const satisfies Record<HistoryField, keyof TicketRow>;
 
 interface FieldEdit<Field extends HistoryField> {

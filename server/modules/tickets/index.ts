@@ -1,5 +1,5 @@
 export { assignTicket, delegateTicket, dropUnfitAssignee } from './assignment';
-export { ticketSeenBy, workersOf } from './audience';
+export { namedInNote, ticketSeenBy, workersOf } from './audience';
 export { closeDueTickets } from './closing';
 export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
 export { insertTicket } from './create';
@@ -8,11 +8,13 @@ export { ticketInPath } from './detail';
 export { endOfSchoolDay } from './dueDates';
 export { changeField } from './fieldChanges';
 export { ticketFileRule } from './files';
+export { dropFollower } from './followers/following';
 export { countTickets } from './list';
 export { postMessage } from './messages';
 export { ticketToTime } from './movedAway';
 export {
   findVisibleTicket,
+  followersOf,
   refuseIfClosed,
   ticketToWork,
   visibleTickets,

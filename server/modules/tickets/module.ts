@@ -1,6 +1,8 @@
 import type { ServerModule } from '../../platform/module';
 import { handBackTickets } from './assignment';
 import { closeResolvedTickets } from './closing';
+import { followerRoutes } from './followers/routes';
+import { followerMigrations } from './followers/schema';
 import { handOverTickets } from './handingOver';
 import { skipLostNumbers } from './numbering';
 import { ticketRoutes } from './routes';
@@ -15,8 +17,8 @@ import { stepMigrations } from './steps/schema';
 import { skipLostVersions } from './store';
 
 export const ticketsModule: ServerModule = {
-  migrations: { ...ticketMigrations, ...stepMigrations },
-  routes: [...ticketRoutes, ...stepRoutes, ...savedReplyRoutes],
+  migrations: { ...ticketMigrations, ...stepMigrations, ...followerMigrations },
+  routes: [...ticketRoutes, ...stepRoutes, ...followerRoutes, ...savedReplyRoutes],
   listeners: {
     async 'access.changed'(change, whose) {
       await passTicketsOn(change);

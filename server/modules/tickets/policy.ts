@@ -1,7 +1,7 @@
 import { allows } from '@schooldesk/contract/permissions';
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { compact } from 'es-toolkit';
-import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
@@ -52,17 +52,23 @@ export function visibleBecause(viewer: TicketViewer, condition: Expression<SqlBo
   ]);
 }
 
+export const followersOf = ({ followerIds }: Pick<TicketRow, 'followerIds'>) => followerIds?.split(' ') ?? [];
+
+/** Reads the row alone, so it costs a list nothing. Ids are all of one length, so none is part of another. */
+export const followedBy = (userId: string) =>
+  sql<SqlBool>`(tickets."followerIds" is not null and replace(tickets."followerIds", ${userId}, '') != tickets."followerIds")`;
+
 /** These two predicates guard every read, list, count, search and file of a ticket. */
 export const workedTickets = (viewer: TicketViewer) => visibleBecause(viewer, inWorkedQueueOrDelegated(viewer));
-export const visibleTickets = (viewer: TicketViewer) =>
-  visibleBecause(
-    viewer,
-    eb.or([inWorkedQueueOrDelegated(viewer), eb('tickets.requesterId', '=', toRights(viewer).userId)]),
-  );
+export function visibleTickets(viewer: TicketViewer) {
+  const { userId } = toRights(viewer);
+  const reasons = [inWorkedQueueOrDelegated(viewer), eb('tickets.requesterId', '=', userId), followedBy(userId)];
+  return visibleBecause(viewer, eb.or(reasons));
+}
 
 /** The same rule turned round, for telling open apps of a change: who sees this ticket, or who works it. */
 export function whoSeesTicket(ticket: TicketRow, { workersOnly = false } = {}): Required<Audience> {
-  const users = compact([ticket.delegateId, !workersOnly && ticket.requesterId]);
+  const users = compact([ticket.delegateId, ...(workersOnly ? [] : [ticket.requesterId, ...followersOf(ticket)])]);
   return {
     to: [toHoldersOf('tickets.workAll'), toQueueWorkers(ticket.queueId), ...users.map(toUser)],
     ...secrecyOf(ticket),

@@ -16,7 +16,7 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
       'assigneeId',
       'requesterId',
     ])
-    .select(['assetId', 'tickets.personId', 'location', 'requestId', 'dueAt', 'totalMinutes', 'version'])
+    .select(['assetId', 'tickets.personId', 'tickets.location', 'requestId', 'dueAt', 'totalMinutes', 'version'])
     .select(['tickets.schoolId', 'categoryId', 'tickets.createdAt', 'updatedAt'])
     .select((eb) => [
       // Subqueries, since PostgreSQL takes longer to plan the joins than to run them.

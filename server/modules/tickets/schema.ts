@@ -26,6 +26,8 @@ export interface TicketRow extends Secrecy, Omit<Ticket, 'queueName' | 'assignee
   followUpOfId: string | null;
   /** A user who may work this one ticket without working its queue. */
   delegateId: string | null;
+  /** The ids of the users who follow it, separated by spaces. */
+  followerIds: string | null;
 }
 
 declare module '../../platform/database/tables' {

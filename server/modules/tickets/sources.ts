@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { expressionBuilder, sql } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
+import { precompiled } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { workedQueues, worksQueue } from '../queues';
 import { type Condition, criteriaOf, inScope, filterConditions, type TicketFilter, usersOfPerson } from './filter';
@@ -9,7 +10,8 @@ import { canWorkFlag, visibleBecause } from './policy';
 import type { TicketRow } from './schema';
 
 type QueueIndex = 'Status' | 'Priority' | 'Assignee' | 'Due' | 'School' | 'Category';
-type TicketIndex = `ticketsBy${QueueIndex | 'Location' | 'Requester' | 'Delegate' | 'Asset' | 'Person'}`;
+type TicketIndex =
+  `ticketsBy${QueueIndex | 'Location' | 'Requester' | 'Delegate' | 'Asset' | 'Person'}` | 'ticketsFollowed';
 
 /**
  * A part of a list that one index can give in order. "In my queues or asked by me" as one condition would make the
@@ -26,6 +28,16 @@ const eb = expressionBuilder<Tables, 'tickets'>();
 
 export const queuesOf = (workspaceId: string) =>
   eb.selectFrom('queues').select('queues.id').where('queues.workspaceId', '=', workspaceId);
+
+const selectFollowed = (userId: string) =>
+  eb.selectFrom('ticketFollowers').select('ticketId').where('userId', '=', userId);
+
+const selectOneFollowed = precompiled((db, { userId }: { userId: string }) =>
+  db.selectFrom(selectFollowed(userId).as('followed')).select('ticketId').limit(eb.lit(1)),
+);
+
+export const followsAny = async ({ db, actor }: Reading) =>
+  (await selectOneFollowed(db, { userId: actor.id })).length > 0;
 
 function queueIndex({ schoolId, categoryId, assigneeId, priority, sort = 'newest' }: TicketFilter): TicketIndex {
   if (schoolId) return 'ticketsBySchool';
@@ -51,7 +63,15 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
     index,
     where: eb.and([inScope(criteriaOf(actor, filter)), ...conditions]),
   });
+  const followed = (...conditions: Condition[]) =>
+    source(
+      'ticketsFollowed',
+      eb('tickets.followerIds', 'is not', null),
+      eb('tickets.id', 'in', selectFollowed(actor.id)),
+      ...conditions,
+    );
   if (scope === 'asked') return [source('ticketsByRequester')];
+  if (scope === 'followed') return [followed()];
   if (assetId) return [source('ticketsByAsset')];
   if (personId) {
     const notAbout = eb('tickets.personId', 'is distinct from', personId);
@@ -67,11 +87,14 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
   const inQueues = queueSource(actor, filter);
   if (queues === 'all' || (queueId && worksQueue(actor, queueId))) return compact([inQueues]);
   const elsewhere = queues.length > 0 ? [eb('tickets.queueId', 'not in', queues)] : [];
+  const notWorked = eb(canWorkFlag(actor), '=', sql.lit(0));
   return compact([
     inQueues,
     source('ticketsByDelegate', eb('tickets.delegateId', '=', actor.id), ...elsewhere),
+    scope !== 'worked' && source('ticketsByRequester', eb('tickets.requesterId', '=', actor.id), notWorked),
     scope !== 'worked' &&
-      source('ticketsByRequester', eb('tickets.requesterId', '=', actor.id), eb(canWorkFlag(actor), '=', sql.lit(0))),
+      !filter.followsNothing &&
+      followed(eb('tickets.requesterId', 'is distinct from', actor.id), notWorked),
   ]);
 }
 

@@ -28,17 +28,15 @@ export async function suggestLocations(reading: Reading, q: string): Promise<str
     .slice(0, MOST_LOCATIONS);
 }
 
-function findUsers({ db, actor }: Reading, q: string): Promise<Requester[]> {
+export function selectMatchingUsers({ db, actor }: Reading, q: string) {
   return db
     .selectFrom('users')
     .leftJoin('people', 'people.id', 'users.personId')
-    .select(['users.id', 'personId', 'users.name', 'users.email', 'location', 'role'])
     .where('users.workspaceId', '=', actor.workspaceId)
     .where('users.active', '=', 1)
     .where((eb) => eb.and(foldedWords(q).map((word) => eb('users.searchText', 'like', `%${word}%`))))
     .orderBy('users.searchText')
-    .limit(MOST_REQUESTERS)
-    .execute();
+    .limit(MOST_REQUESTERS);
 }
 
 async function findStaffWithoutAccount({ db, actor }: Reading, q: string): Promise<Requester[]> {
@@ -53,7 +51,9 @@ async function findStaffWithoutAccount({ db, actor }: Reading, q: string): Promi
 }
 
 export async function suggestRequesters(reading: Reading, { q, directory }: { q: string; directory?: boolean }) {
-  const users = await findUsers(reading, q);
+  const users: Requester[] = await selectMatchingUsers(reading, q)
+    .select(['users.id', 'personId', 'users.name', 'users.email', 'location', 'role'])
+    .execute();
   if (!directory) return users;
   const all = [...users, ...(await findStaffWithoutAccount(reading, q))];
   return sortBy(all, [({ name }) => foldText(name)]).slice(0, MOST_REQUESTERS);

@@ -2,7 +2,7 @@ import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import { compact, groupBy, isEqual } from 'es-toolkit';
 import { type Change, type CommitStep, emit } from '../../platform/change';
 import { toUser } from '../../platform/updates';
-import { whoSeesTicket } from './policy';
+import { followersOf, whoSeesTicket } from './policy';
 import type { TicketRow } from './schema';
 
 declare module '../../platform/change' {
@@ -40,7 +40,9 @@ const announceEdits: CommitStep<{ before?: TicketRow; after: TicketRow }> = asyn
     touchTicket(change, after);
     for (const ticket of compact([before, after])) {
       const audience = whoSeesTicket(ticket);
-      const owners = compact([ticket.assigneeId, ticket.requesterId, ticket.delegateId]).map(toUser);
+      const owners = compact([ticket.assigneeId, ticket.requesterId, ticket.delegateId, ...followersOf(ticket)]).map(
+        toUser,
+      );
       change.touch(
         { topic: 'ticketLists', id: ticket.queueId, ...audience },
         { topic: 'ownTickets', ...audience, to: owners },

@@ -42,6 +42,10 @@ function fieldsOf(ticket: Ticket, { body, shown }: PendingField): Partial<Ticket
       return { queueId: body.to, queueName: shown?.toName ?? '' };
     case 'asset':
       return { assetId: body.to };
+    case 'requester':
+      return { requesterId: body.to, requesterName: shown?.toName ?? null };
+    case 'person':
+      return { personId: body.to };
     case 'school':
       return { schoolId: body.to };
     case 'category':
@@ -75,6 +79,8 @@ function historyValue(ticket: TicketDetail, field: PendingField['body']['field']
   if (field === 'assignee') return { id: ticket.assigneeId, name: ticket.assigneeName };
   if (field === 'queue') return { id: ticket.queueId, name: ticket.queueName };
   if (field === 'asset') return { id: ticket.assetId, name: ticket.asset?.tag ?? null };
+  if (field === 'requester') return { id: ticket.requesterId, name: ticket.requesterName };
+  if (field === 'person') return { id: ticket.personId, name: ticket.person?.name ?? null };
   if (field === 'school' || field === 'category') return { id: ticket[`${field}Id`] ?? null, name: null };
   return { id: ticket[field], name: null };
 }
@@ -85,6 +91,9 @@ function withFieldChange(detail: ShownDetail, write: PendingField, author: Autho
   if (body.field === 'asset' && next.assetId !== detail.assetId) {
     next.asset = body.to ? { id: body.to, tag: shown?.toName ?? '', name: shown?.assetName ?? '' } : null;
   }
+  if (body.field === 'person' && next.personId !== detail.personId)
+    next.person = body.to ? { id: body.to, name: shown?.toName ?? '' } : null;
+  if (next.requesterId !== detail.requesterId) next.requesterPersonId = null;
   const from = historyValue(detail, body.field);
   const to = historyValue(next, body.field);
   // Changes that the server has already applied are skipped, or they would add history lines twice.

@@ -1,5 +1,5 @@
-import { type Change, emit, type Listeners } from '../../../platform/change';
-import { type TicketRow, ticketSeenBy, workersOf } from '../../tickets';
+import { type Change, emit, type Events, type Listeners } from '../../../platform/change';
+import { followersOf, namedInNote, type TicketRow, ticketSeenBy, workersOf } from '../../tickets';
 import { inRole, type News, type Recipient, type Story, tell } from '../news';
 
 const newsOf = (ticket: TicketRow, story: Story): News => ({ ...story, kind: 'ticket', recordId: ticket.id });
@@ -13,12 +13,17 @@ async function queueOf(change: Change, ticket: TicketRow): Promise<Recipient[]> 
   return [...workers.map((worker) => asWorker(ticket, worker)), ...delegate];
 }
 
-/** Leaves out a requester who can no longer see the ticket, and anyone else who can no longer work it. */
-async function thoseWhoSee(change: Change, ticket: TicketRow, candidates: Recipient[]): Promise<Recipient[]> {
+/** Leaves out a requester or follower who can no longer see the ticket, and anyone else who can no longer work it. */
+async function thoseWhoSee(
+  change: Change,
+  ticket: TicketRow,
+  candidates: Recipient[],
+  { internal = false } = {},
+): Promise<Recipient[]> {
   const recipients = [];
   for (const candidate of candidates.filter(({ userId }) => userId !== change.actor?.id)) {
     const seen = await ticketSeenBy(change, candidate.userId, ticket.id);
-    if (seen && candidate.role === 'requester') recipients.push(candidate);
+    if (seen && !internal && ['requester', 'follower'].includes(candidate.role)) recipients.push(candidate);
     else if (seen?.canWork) recipients.push(asWorker(ticket, candidate));
   }
   return recipients;
@@ -27,8 +32,28 @@ async function thoseWhoSee(change: Change, ticket: TicketRow, candidates: Recipi
 const assigneeOf = (change: Change, ticket: TicketRow) =>
   thoseWhoSee(change, ticket, inRole('assignee', ticket.assigneeId));
 
+/** The requester, the assignee and the followers. */
 const bothSidesOf = (change: Change, ticket: TicketRow) =>
-  thoseWhoSee(change, ticket, [...inRole('requester', ticket.requesterId), ...inRole('assignee', ticket.assigneeId)]);
+  thoseWhoSee(change, ticket, [
+    ...inRole('requester', ticket.requesterId),
+    ...inRole('assignee', ticket.assigneeId),
+    ...inRole('follower', ...followersOf(ticket)),
+  ]);
+
+/** Only those who work the ticket hear of a note, and each of them once. */
+async function tellOfNote(change: Change, ticket: TicketRow, { messageId, byName }: Events['ticket.messagePosted']) {
+  const tellWorkers = async (type: 'ticket.mentioned' | 'ticket.noted', candidates: Recipient[]) => {
+    const workers = await thoseWhoSee(change, ticket, candidates, { internal: true });
+    await tell(change, { ...newsOf(ticket, { type, details: { byName } }), messageId }, workers);
+  };
+  const named = await namedInNote(change, ticket, messageId);
+  const others = [...inRole('assignee', ticket.assigneeId), ...inRole('follower', ...followersOf(ticket))];
+  await tellWorkers('ticket.mentioned', inRole('named', ...named));
+  await tellWorkers(
+    'ticket.noted',
+    others.filter(({ userId }) => !named.includes(userId)),
+  );
+}
 
 async function tellQueue(change: Change, ticket: TicketRow, story: Story) {
   await tell(change, newsOf(ticket, story), await queueOf(change, ticket));
@@ -59,10 +84,22 @@ export const ticketAudience: Listeners = {
     if (isReopenedForNobody) await tellQueue(change, ticket, { type: 'ticket.backInQueue', details: {} });
   },
 
-  async 'ticket.messagePosted'(change, { ticket, messageId, internal, fromRequester, byName }) {
-    const news = newsOf(ticket, { type: internal ? 'ticket.noted' : 'ticket.replied', details: { byName } });
-    const audienceOf = internal ? assigneeOf : fromRequester && !ticket.assigneeId ? queueOf : bothSidesOf;
-    await tell(change, { ...news, messageId }, await audienceOf(change, ticket));
+  async 'ticket.messagePosted'(change, posted) {
+    const { ticket, messageId, internal, fromRequester, byName } = posted;
+    if (internal) return tellOfNote(change, ticket, posted);
+    const news = newsOf(ticket, { type: 'ticket.replied', details: { byName } });
+    const queue = fromRequester && !ticket.assigneeId ? await queueOf(change, ticket) : [];
+    await tell(change, { ...news, messageId }, [...(await bothSidesOf(change, ticket)), ...queue]);
+  },
+
+  async 'ticket.followerAdded'(change, { ticket, follower, byName }) {
+    const news = newsOf(ticket, { type: 'ticket.followerAdded', details: { byName } });
+    await tell(change, news, await thoseWhoSee(change, ticket, inRole('follower', follower.id)));
+  },
+
+  async 'ticket.requesterChanged'(change, { ticket, byName }) {
+    const news = newsOf(ticket, { type: 'ticket.requesterChanged', details: { byName } });
+    await tell(change, news, await thoseWhoSee(change, ticket, inRole('requester', ticket.requesterId)));
   },
 
   'ticket.messageWithdrawn': (change, { ticket, messageId }) =>

@@ -2,6 +2,7 @@ import { sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Change } from '../../../platform/change';
 import type { Db, Flag } from '../../../platform/database/tables';
+import { followersOf } from '../policy';
 import type { SearchDocument, ThreadPart } from './engine';
 import { type Facet, FACETS, facetToken, wordTokens } from './tokens';
 
@@ -65,7 +66,10 @@ export const wordsOfTicket = (ticket: IndexedTicket) =>
 export const wordsOfMessage = ({ body, internal }: IndexedMessage) =>
   wordTokens(internal ? 'internal' : 'public', [body]);
 
-const facetsOf = (ticket: IndexedTicket) => FACETS.map((facet) => facetToken(facet, ticket[facet]));
+const facetsOf = (ticket: IndexedTicket) =>
+  FACETS.flatMap((facet) =>
+    (facet === 'followerIds' ? followersOf(ticket) : [ticket[facet]]).map((value) => facetToken(facet, value)),
+  );
 
 /** What the index holds for a ticket with a short thread, and which of that is words. */
 export function documentOf(ticket: IndexedTicket, messages: IndexedMessage[]) {

@@ -75,6 +75,8 @@ export async function matchFor(reading: Reading, filter: TicketFilter): Promise<
   const [queues, named] = partition(lists, ({ facet }) => facet === 'queueId');
   const worked = workedBy(actor, queues);
   const asked = oneOf('requesterId', [actor.id]);
+  const followed = oneOf('followerIds', [actor.id]);
+  const scopes = { asked, followed, worked, any: worked && { any: [worked, asked, followed] } };
   const { anywhere, whereWorked } = audiencesOf(actor);
   function matchPart(part: TypedPart): Match {
     const guarded = { any: tokensOf(part, whereWorked) };
@@ -85,7 +87,7 @@ export async function matchFor(reading: Reading, filter: TicketFilter): Promise<
   }
   const wordMatches = words.map((readings) => anyOf(readings.map((parts) => allOf(parts.map(matchPart)))));
   const facets = [
-    scope === 'asked' ? asked : worked && (scope === 'worked' ? worked : { any: [worked, asked] }),
+    scopes[scope ?? 'any'],
     queueId ? oneOf('queueId', [queueId]) : undefined,
     status && oneOf('status', status),
     priority && oneOf('priority', priority),

@@ -7,6 +7,7 @@ const WORD_MARKS = { public: 'p', internal: 'n', asset: 't', staff: 'f', student
 const FACET_MARKS = {
   queueId: 'q',
   requesterId: 'r',
+  followerIds: 'o',
   delegateId: 'd',
   assigneeId: 'a',
   status: 's',

@@ -22,6 +22,9 @@ const ICONS: Record<ShownDetail['statusChanges'][number]['field'], IconName> = {
   location: 'location-outline',
   dueAt: 'alarm-outline',
   duplicateOf: 'copy-outline',
+  requester: 'person-outline',
+  person: 'id-card-outline',
+  followers: 'eye-outline',
 };
 
 function Step({ icon, what, when, last }: { icon: IconName; what: string; when: ReactNode; last?: boolean }) {

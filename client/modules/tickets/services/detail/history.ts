@@ -11,6 +11,7 @@ function valueOf(field: HistoryEntry['field'], value: string | null, name: strin
   if (status) return statusLabel(status);
   const priority = field === 'priority' && PRIORITIES.find((each) => each === value);
   if (priority) return priorityLabel(priority);
+  if (field === 'person') return name ?? ticketDetailStrings.t('history.unnamed');
   if (field === 'dueAt') return formatDateTime(value);
   return field === 'subject' ? `“${value}”` : (name ?? value);
 }
@@ -21,6 +22,10 @@ export function describeChange({ field, ...change }: HistoryEntry): string {
   const to = valueOf(field, change.to, change.toName);
   if (field === 'duplicateOf')
     return ticketDetailStrings.t(change.to ? 'history.duplicate' : 'history.notDuplicate', { to });
+  if (field === 'followers')
+    return ticketDetailStrings.t(change.toName ? 'history.followerAdded' : 'history.followerRemoved', {
+      name: change.toName ?? change.fromName,
+    });
   if (field === 'status') return ticketDetailStrings.t('history.moved', { from, to });
   if (change.rule) return ticketDetailStrings.t('history.routed', { to, rule: change.rule });
   if (field === 'queue') return ticketDetailStrings.t('history.requeued', { from, to });

@@ -1,0 +1,25 @@
+import { foldedWords } from '@schooldesk/contract/text';
+import type { Colleague, Follower } from '@schooldesk/contract/tickets/followers';
+import type { Reading } from '../../../platform/change';
+import type { Db } from '../../../platform/database/tables';
+import { followersOf } from '../policy';
+import type { TicketRow } from '../schema';
+import { selectMatchingUsers } from '../suggestions';
+
+export async function listFollowers(db: Db, ticket: Pick<TicketRow, 'followerIds'>): Promise<Follower[]> {
+  const ids = followersOf(ticket);
+  if (ids.length === 0) return [];
+  const users = db.selectFrom('users').select(['id', 'name', 'active']).where('id', 'in', ids).orderBy('searchText');
+  return (await users.execute()).map((user) => ({ ...user, active: Boolean(user.active) }));
+}
+
+const FEWEST_LETTERS = 2;
+
+/** Open to every requester, so it answers a name and is no way to browse the directory. */
+export async function suggestColleagues(reading: Reading, q: string): Promise<Colleague[]> {
+  if (foldedWords(q).join('').length < FEWEST_LETTERS) return [];
+  return selectMatchingUsers(reading, q)
+    .select(['users.id', 'users.name', 'role', 'people.schoolId'])
+    .where('people.kind', 'is distinct from', 'student')
+    .execute();
+}
