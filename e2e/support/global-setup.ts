@@ -1,7 +1,8 @@
 import { buildIfStale } from '../../scripts/build/index.js';
-import { seedDemoOnce } from './server.ts';
+import { bundleDemoHost, seedDemoOnce } from './server.ts';
 
 export default async function prepareTheApp() {
   await buildIfStale({ quick: true });
-  return seedDemoOnce();
+  const removals = await Promise.all([seedDemoOnce(), bundleDemoHost()]);
+  return () => Promise.all(removals.map((remove) => remove()));
 }

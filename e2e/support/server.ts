@@ -1,10 +1,12 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { extract } from 'tar';
-import { builtProgram, inRoot } from '../../scripts/lib/paths.js';
+import { bundleServer } from '../../scripts/build/server.js';
+import { builtProgram, builtWebApp, inRoot } from '../../scripts/lib/paths.js';
 import { isolatedEnvironment, startServerProcess } from '../../scripts/lib/server-process.js';
 
 export type ServerKind = 'demo' | 'released' | 'empty';
@@ -23,13 +25,32 @@ export async function seedDemoOnce() {
   return () => rm(folder, { recursive: true, force: true });
 }
 
-/** Runs the built program on a free port: a fresh demo, one that release 0.1.0 left, or `serve` on an empty folder. */
+/** Bundles what `hostDemo` loads, where it finds the installed packages, and returns what deletes it. */
+export async function bundleDemoHost() {
+  const cache = inRoot('node_modules/.cache');
+  await mkdir(cache, { recursive: true });
+  const folder = await mkdtemp(path.join(cache, 'schooldesk-e2e-'));
+  await writeFile(path.join(folder, 'package.json'), JSON.stringify({ type: 'module' }));
+  await bundleServer({ in: 'server/testing/demoHost.ts', out: 'host' }, folder);
+  process.env.DEMO_HOST = pathToFileURL(path.join(folder, 'host.js')).href;
+  process.env.SCHOOLDESK_WEB_DIR = builtWebApp;
+  return () => rm(folder, { recursive: true, force: true });
+}
+
+/** Loading the server costs more than most tests do, so a worker loads it once and runs each test's demo itself. */
+async function hostDemo(dataFolder: string, port: string) {
+  const host = await import(process.env.DEMO_HOST!);
+  return host.hostDemo(dataFolder, Number(port));
+}
+
+/** A fresh demo, or the built program on a demo that release 0.1.0 left or with `serve` on an empty folder. */
 export async function startDeskServer(kind: ServerKind) {
   const dataFolder = await newFolder();
   if (kind === 'demo') await cp(process.env.SEEDED_DEMO_FOLDER!, dataFolder, { recursive: true });
   if (kind === 'released') await extract({ file: inRoot('server/backup/formats/0001.desk.tar.gz'), cwd: dataFolder });
   const args = [kind === 'empty' ? 'serve' : 'demo', '--data', dataFolder];
-  const startOn = (port: string) => startServerProcess([...args, '--port', port]);
+  const startOn = (port: string) =>
+    kind === 'demo' ? hostDemo(dataFolder, port) : startServerProcess([...args, '--port', port]);
 
   let running = await startOn('0');
   const url: string = running.url;

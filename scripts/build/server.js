@@ -23,18 +23,13 @@ async function makeExecutable(file) {
   await chmod(file, 0o755);
 }
 
-export async function buildServer() {
+export async function bundleServer(entry, outdir) {
   const { build, stop } = await import('esbuild');
-  const outdir = inRoot('dist');
   const workers = sourceFiles(['server']).filter((file) => file.endsWith('.worker.ts'));
 
-  await removeEarlierBundles(outdir);
   await build({
     absWorkingDir: root,
-    entryPoints: [
-      { in: 'server/cli/main.ts', out: 'cli' },
-      ...workers.map((file) => ({ in: file, out: path.basename(file, '.ts') })),
-    ],
+    entryPoints: [entry, ...workers.map((file) => ({ in: file, out: path.basename(file, '.ts') }))],
     outdir,
     bundle: true,
     platform: 'node',
@@ -51,5 +46,10 @@ export async function buildServer() {
     throw error.errors ? new ScriptError('The server did not build.') : error;
   });
   await stop();
+}
+
+export async function buildServer() {
+  await removeEarlierBundles(inRoot('dist'));
+  await bundleServer({ in: 'server/cli/main.ts', out: 'cli' }, inRoot('dist'));
   await makeExecutable(builtProgram);
 }

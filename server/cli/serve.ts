@@ -1,9 +1,18 @@
 import { Command, Option } from 'commander';
 import { issueSetupToken } from '../modules/auth';
 import { OperatorError } from '../platform/operatorError';
-import { listen } from './listen';
+import type { Platform } from '../platform/platform';
+import { listen, serveUntilSignalled } from './listen';
 import { type ListenOptions, storageOf, type StorageOptions, withListenOptions, withStorageOptions } from './options';
 import { inspect, requireOneDesk, usingPlatform } from './openDesk';
+
+const startServer = (platform: Platform, options: ListenOptions) =>
+  listen({ platform }, options, {
+    async started(origin) {
+      const token = await issueSetupToken(platform.db);
+      return token ? [`Finish setting up: ${origin}/setup#${token}`] : [];
+    },
+  });
 
 export const serveCommand = withStorageOptions(withListenOptions(new Command('serve')))
   .description('serve the API and the web app')
@@ -16,12 +25,5 @@ export const serveCommand = withStorageOptions(withListenOptions(new Command('se
       throw new OperatorError('This data belongs to a demo, whose passwords are public. Choose another place.');
     }
     requireOneDesk(storage, found, options);
-    await usingPlatform(storage, (platform) =>
-      listen({ platform }, options, {
-        async started(origin) {
-          const token = await issueSetupToken(platform.db);
-          return token ? [`Finish setting up: ${origin}/setup#${token}`] : [];
-        },
-      }),
-    );
+    await usingPlatform(storage, (platform) => serveUntilSignalled(startServer(platform, options)));
   });

@@ -15,7 +15,8 @@ export interface Storage {
   /** Holds the files, the key and, without a URL, the SQLite database. */
   dataDir: string;
   databaseUrl?: string;
-  inMemory?: boolean;
+  /** A buffer is the SQLite database to start from. */
+  inMemory?: boolean | Buffer;
 }
 
 /** What a server, a command or a job works with. */
@@ -39,7 +40,7 @@ export const dataLayout = (dataDir: string) => ({
 
 export function connect({ dataDir, databaseUrl, inMemory }: Storage): Pick<Platform, 'db' | 'dialect'> {
   if (databaseUrl) return { db: new Kysely<Tables>({ dialect: postgresDialect(databaseUrl) }), dialect: 'postgres' };
-  const file = inMemory ? ':memory:' : dataLayout(dataDir).database;
+  const file = inMemory === true ? ':memory:' : inMemory || dataLayout(dataDir).database;
   return { db: new Kysely<Tables>({ dialect: sqliteDialect(file) }), dialect: 'sqlite' };
 }
 

@@ -35,7 +35,7 @@ function withQuickRows(statement: Sqlite.Statement) {
   };
 }
 
-function open(file: string) {
+function open(file: string | Buffer) {
   const connection = new Sqlite(file, { timeout: WRITE_LIMITS.waitMs });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
@@ -75,9 +75,9 @@ class Driver extends SqliteDriver {
   private readonly reader: ReturnType<typeof open> | undefined;
   private readonly users = new Map<DatabaseConnection, Promise<DatabaseConnection>>();
 
-  constructor(file: string) {
+  constructor(file: string | Buffer) {
     super({ database: open(file) });
-    this.reader = file === ':memory:' ? undefined : open(file);
+    this.reader = file === ':memory:' || Buffer.isBuffer(file) ? undefined : open(file);
   }
 
   override acquireConnection(): Promise<DatabaseConnection> {
@@ -126,7 +126,7 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export function sqliteDialect(file: string): Dialect {
+export function sqliteDialect(file: string | Buffer): Dialect {
   const driver = new Driver(file);
   return {
     createDriver: () => driver,
