@@ -28,6 +28,14 @@ export const optionalText = (max: number) =>
     .transform((value) => value || null)
     .nullish();
 
+/** A list as a form holds it: one item a line. */
+export const linesOf = (list: z.ZodType<string[]>) =>
+  z.string().transform((lines, context) => {
+    const { data = [], error } = list.safeParse(lines.split('\n').filter((line) => line.trim()));
+    for (const { message } of error?.issues ?? []) context.addIssue({ code: 'custom', message });
+    return data;
+  });
+
 /** Extends the body of an edit. Its route says under `edits` what is stored. */
 export const seenFields = {
   seen: z

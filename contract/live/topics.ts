@@ -30,6 +30,7 @@ export const TOPICS = [
   'ticketLinks',
   'ticketCounts',
   'approvals',
+  'requestForms',
   'services',
   'alerts',
 ] as const;

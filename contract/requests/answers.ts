@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import { foldedWords } from '../text';
 import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
-import type { ChangeKind, Answers, FormField, RecordChange } from './definition';
+import type { Answer, Answers, ChangeKind, FormField, Question, RecordChange } from './definition';
+import { appliesTo, questionKey, toField } from './questions';
 
 export interface PickedPerson {
   id: string;
@@ -15,6 +16,7 @@ export interface FilledForm {
   type: RequestType;
   formData: Answers;
   person?: PickedPerson | null;
+  questions?: Question[];
 }
 
 /** The key of the steps of a type that has no kinds. */
@@ -27,21 +29,23 @@ export function kindOf({ type, formData }: FilledForm): ChangeKind | undefined {
 }
 
 /** Nothing when a script left out the detail that the change would apply. */
-export function recordChangeOf(form: FilledForm): RecordChange | undefined {
+export function recordChangeOf({ type, formData }: FilledForm): RecordChange | undefined {
+  const form = { type, formData };
   const complete = fieldsOf(form).every(({ path, whenMissing }) => !whenMissing || answerAt(form.formData, path));
   return complete ? kindOf(form)?.recordChange : undefined;
 }
 
 export function fieldsOf(form: FilledForm): FormField[] {
   const { fields, usualFields = [] } = REQUEST_DEFINITIONS[form.type];
-  return [...fields, ...(kindOf(form)?.fields ?? usualFields)];
+  const asked = form.questions?.filter((question) => appliesTo(question, form.formData)) ?? [];
+  return [...fields, ...(kindOf(form)?.fields ?? usualFields), ...asked.map(toField)];
 }
 
 export const detailName = (path: string) => /^details\.(.+)/.exec(path)?.[1];
 
-export function answerAt(formData: Answers, path: string): string | number | undefined {
-  const detail = detailName(path);
-  const answer = detail ? formData.details?.[detail] : formData[path];
+export function answerAt(formData: Answers, path: string): Answer | undefined {
+  const [detail, key] = [detailName(path), questionKey(path)];
+  const answer = detail ? formData.details?.[detail] : key ? formData.answers?.[key] : formData[path];
   return typeof answer === 'object' || answer === '' ? undefined : answer;
 }
 
@@ -50,10 +54,11 @@ export function askedAnswers(form: FilledForm): Answers {
   const asked: Answers = {};
   for (const { path } of fieldsOf(form)) {
     const answer = answerAt(form.formData, path);
-    const detail = detailName(path);
+    const [detail, key] = [detailName(path), questionKey(path)];
     if (answer === undefined) continue;
     if (detail) asked.details = { ...asked.details, [detail]: String(answer) };
-    else asked[path] = answer;
+    else if (key) asked.answers = { ...asked.answers, [key]: answer };
+    else if (typeof answer !== 'boolean') asked[path] = answer;
   }
   return asked;
 }
@@ -65,6 +70,7 @@ export const personNameOf = ({ person, formData }: FilledForm) => person?.name ?
 function describeAnswer(form: FilledForm, { path, control }: FormField): string | undefined {
   const answer = answerAt(form.formData, path);
   if (answer === undefined) return undefined;
+  if (typeof answer === 'boolean') return answer ? 'Yes' : 'No';
   if (control === 'kind') return kindOf(form)?.label;
   if (control === 'person') return form.person ? personLabel(form.person) : undefined;
   // dayjs reads a bare date as local midnight, so the day is the same in every time zone.

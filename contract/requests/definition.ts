@@ -8,21 +8,39 @@ export interface Answers {
   quantity?: number;
   effectiveDate?: string;
   details?: { [name: string]: string | undefined };
-  [name: string]: string | number | Answers['details'];
+  /** To the district's own questions, by key. */
+  answers?: { [key: string]: Answer | undefined };
+  [name: string]: string | number | Answers['answers'];
+}
+
+export type Answer = string | number | boolean;
+
+export const QUESTION_TYPES = ['text', 'number', 'date', 'choice', 'yes_no'] as const;
+
+/** One that a district adds to a type's form. */
+export interface Question {
+  key: string;
+  label: string;
+  type: (typeof QUESTION_TYPES)[number];
+  required?: boolean;
+  choices?: string[];
+  /** Without any, every kind asks it. */
+  kinds?: string[];
 }
 
 export type SuggestionSource = 'models' | 'locations';
 
 export interface FormField {
-  /** Its key in `formData`, or `details.<key>`. */
+  /** Its key in `formData`, `details.<key>` or `answers.<key>`. */
   path: string;
   label: string;
   /** An Ionicons name. */
   icon: string;
-  control: 'line' | 'paragraph' | 'quantity' | 'date' | 'person' | 'kind';
+  control: 'line' | 'paragraph' | 'quantity' | 'date' | 'person' | 'kind' | Question['type'];
   /** What to say when it is left empty. A field without this is optional. */
   whenMissing?: string;
   suggests?: SuggestionSource;
+  choices?: string[];
 }
 
 /** What fulfilment offers to do to the person's record. */

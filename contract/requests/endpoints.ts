@@ -18,6 +18,7 @@ import {
   pickerMatchSchema,
   requestCommentSchema,
   requestDetailSchema,
+  requestFormSchema,
   requestSchema,
   workflowSchema,
 } from './schemas';
@@ -82,6 +83,10 @@ export const requestEndpoints = {
   'GET /request-counts': {
     summary: "How many requests await the user's decision",
     response: z.object({ awaiting: z.number() }),
+  },
+  'GET /request-form/types': {
+    summary: "The types that the user may submit, each with the district's questions",
+    response: pageOf(requestFormSchema),
   },
   'GET /request-form/people': {
     summary: 'At most ten names with IDs for a request form; rate-limited and audited',

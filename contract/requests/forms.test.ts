@@ -6,6 +6,7 @@ import { REQUEST_DEFINITIONS, REQUEST_TYPES } from './catalog';
 import { formSchema } from './forms';
 import { newRequestInput, workflowForm } from './inputs';
 import { REQUEST_LIMITS } from './rules';
+import { newQuestionKey } from './setup';
 
 const VARIANTS = REQUEST_TYPES.flatMap((type) =>
   Object.keys(REQUEST_DEFINITIONS[type].kinds ?? { '': null }).map((kind) => [type, kind || undefined]),
@@ -66,7 +67,26 @@ test('requests are alike by what they are for, whatever the case, accents or oth
 });
 
 test("the workflow editor reads a step from each line, and complains at the kind's field", () => {
-  const parse = (hire) => workflowForm.safeParse({ teamId: null, queueId: 'q', steps: { hire } });
+  const parse = (hire) => workflowForm.pick({ steps: true }).safeParse({ steps: { hire } });
   expect(parse(' Badge \n\nLaptop\n').data.steps).toEqual({ hire: ['Badge', 'Laptop'] });
   expect(parse('x'.repeat(TICKET_LIMITS.step + 1)).error.issues).toMatchObject([{ path: ['steps', 'hire'] }]);
+});
+
+test("the form insists on the kind's required questions, and takes No and 0 for answers", () => {
+  const questions = [
+    { key: 'keys', label: 'Needs keys', type: 'yes_no', required: true, kinds: ['hire'] },
+    { key: 'rooms', label: 'Rooms', type: 'number', required: true },
+    { key: 'born', label: 'Born', type: 'date' },
+    { key: 'forward', label: 'Forward mail to', type: 'text', required: true, kinds: ['departure'] },
+  ];
+  const hire = { changeKind: 'hire', newPersonName: 'Ana', effectiveDate: '2027-03-01' };
+  const parse = (answers) => formSchema('employee_change', questions).safeParse({ ...hire, answers });
+  expect(parse().error.issues.map(({ path }) => path.join('.'))).toEqual(['answers.keys', 'answers.rooms']);
+  const answers = { keys: false, rooms: 0, born: '1990-05-04' };
+  expect(parse({ ...answers, forward: 'Typed for another kind' }).data).toEqual({ ...hire, answers });
+});
+
+test('a new question gets a key that reads like it, and is free', () => {
+  const keys = ['Budget code?', 'Fund', '部門', 'Constructor'].map((label) => newQuestionKey(label, [{ key: 'fund' }]));
+  expect(keys).toEqual(['budgetCode', 'fund2', expect.stringMatching(/^[a-z]\w*$/), 'question']);
 });

@@ -1,15 +1,16 @@
 import { z } from 'zod';
-import { requiredText, text } from '../fields';
-import { askedAnswers, detailName, fieldsOf } from './answers';
+import { calendarDate, requiredText, text } from '../fields';
+import { askedAnswers, detailName, fieldsOf, type FilledForm } from './answers';
 import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
-import type { Answers, FormField } from './definition';
+import type { Answers, FormField, Question } from './definition';
+import { QUESTION_LIMITS, QUESTION_LOOKS, questionKey } from './questions';
 import { REQUEST_LIMITS } from './rules';
 
 type Shape = Record<string, z.ZodType>;
 
 const notAsked = z.null('This kind of change does not take this.').optional();
 
-function answerSchema({ control, whenMissing }: FormField, kinds: string[]): z.ZodType {
+function answerSchema({ control, whenMissing, choices = [] }: FormField, kinds: string[]): z.ZodType {
   switch (control) {
     case 'line':
     case 'paragraph':
@@ -25,7 +26,27 @@ function answerSchema({ control, whenMissing }: FormField, kinds: string[]): z.Z
       return requiredText(64, whenMissing);
     case 'kind':
       return z.enum(kinds, whenMissing);
+    case 'text':
+      return whenMissing ? requiredText(QUESTION_LIMITS.answer, whenMissing) : text(QUESTION_LIMITS.answer);
+    case 'number':
+      return z.number(QUESTION_LOOKS.number.whenMissing);
+    case 'choice':
+      return z.enum(choices, 'Choose one of those offered.');
+    case 'yes_no':
+      return z.boolean(QUESTION_LOOKS.yes_no.whenMissing);
   }
+}
+
+/** What the district's questions take. Unlike an effective date, a date here may be a birthday. */
+export function questionsSchema(form: FilledForm) {
+  const shape: Shape = {};
+  for (const field of fieldsOf(form)) {
+    const key = questionKey(field.path);
+    if (!key) continue;
+    const schema = field.control === 'date' ? calendarDate : answerSchema(field, []);
+    shape[key] = field.whenMissing ? schema : schema.optional();
+  }
+  return z.object(shape).prefault({});
 }
 
 function shapesOf(type: RequestType, changeKind: string | undefined) {
@@ -47,26 +68,41 @@ function shapesOf(type: RequestType, changeKind: string | undefined) {
 const holdingAnswers = (schema: z.ZodType) => schema as z.ZodType<Answers, Answers>;
 
 /** What the app's form insists on. It may hold answers typed for another kind, which are left behind. */
-export function formSchema(type: RequestType) {
+export function formSchema(type: RequestType, questions?: Question[]) {
   return z.custom<Answers>().transform((typed, context) => {
     const { own, details } = shapesOf(type, typed.changeKind);
-    const schema = holdingAnswers(z.object({ ...own, details: z.object(details).prefault({}) }));
-    const { data, error } = schema.safeParse(askedAnswers({ type, formData: typed }));
+    const form = { type, formData: typed, questions };
+    const schema = holdingAnswers(
+      z.object({ ...own, details: z.object(details).prefault({}), answers: questionsSchema(form) }),
+    );
+    const { data, error } = schema.safeParse(askedAnswers(form));
     for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
-    return askedAnswers({ type, formData: data ?? {} });
+    return askedAnswers({ ...form, formData: data ?? {} });
   });
 }
+
+/** Only the server knows the questions, so it checks these further. */
+const answers = z
+  .record(
+    z.string().max(64),
+    z.union([z.string(), z.number(), z.boolean()], 'Give text, a number, true or false.').nullable(),
+  )
+  .nullish();
 
 /** The same rules for the API, where `details` may be left out or given as plain text, which becomes its note. */
 export function formDataInput(type: RequestType) {
   const [first, ...rest] = Object.keys(REQUEST_DEFINITIONS[type].kinds ?? {}).map((changeKind) => {
     const { own, details } = shapesOf(type, changeKind);
     const asObject = (given: unknown) => (typeof given === 'string' ? { note: given } : given);
-    return z.object({ ...own, details: z.preprocess(asObject, z.object(details).partial().nullish()).optional() });
+    return z.object({
+      ...own,
+      answers,
+      details: z.preprocess(asObject, z.object(details).partial().nullish()).optional(),
+    });
   });
   return holdingAnswers(
     first
       ? z.discriminatedUnion('changeKind', [first, ...rest], 'Choose one of the kinds of change.')
-      : z.object(shapesOf(type, undefined).own),
+      : z.object({ ...shapesOf(type, undefined).own, answers }),
   );
 }

@@ -5,6 +5,7 @@ import { foldedWords } from '../text';
 import { REQUEST_TYPES, type RequestType } from './catalog';
 import { formDataInput } from './forms';
 import { PICKER, REQUEST_LIMITS, REQUEST_STATUSES, REQUEST_VIEWS } from './rules';
+import { formRulesInput, questionsInput } from './setup';
 import { laterStagesInput } from './stages';
 
 export const requestListQuery = pageQuery.extend({
@@ -23,6 +24,8 @@ const ofType = (type: RequestType) =>
     schoolId: idInput.nullish(),
     /** For an employee with no known account: the one that is theirs, or null to confirm that there is none. */
     accountId: idInput.nullish(),
+    /** Of the questions that were answered, if they may have changed since. */
+    questionsVersion: z.int32().min(0).optional(),
   });
 const [firstType, ...otherTypes] = REQUEST_TYPES;
 export const newRequestInput = z.discriminatedUnion(
@@ -74,6 +77,8 @@ export const workflowForm = z.object({
   laterStages: laterStagesInput,
   queueId: idInput,
   steps: z.record(z.string(), stepLines),
+  submitterTeamId: idInput.nullable(),
+  questions: questionsInput,
 });
 
 export const workflowInput = z.object({
@@ -85,5 +90,6 @@ export const workflowInput = z.object({
   queueId: idInput.optional(),
   /** By kind, or under `default` for a type without kinds. Kinds left out keep their steps. */
   steps: z.record(z.string().max(64), stepsInput).optional(),
+  ...formRulesInput.shape,
 });
 export type WorkflowInput = z.output<typeof workflowInput>;

@@ -4,7 +4,7 @@ import { id, instant } from '../fields';
 import { STATUSES } from '../tickets/rules';
 import { stepSchema } from '../tickets/steps';
 import { REQUEST_TYPES } from './catalog';
-import type { Answers } from './definition';
+import { type Answers, QUESTION_TYPES } from './definition';
 import { REQUEST_STATUSES } from './rules';
 import { stageSchema } from './stages';
 
@@ -17,6 +17,24 @@ export const pickerMatchSchema = pickedPersonSchema.extend({
 });
 
 const formData = z.record(z.string(), z.unknown()) as z.ZodType<Answers, Answers>;
+
+const questionsSchema = z.array(
+  z.object({
+    key: z.string(),
+    label: z.string(),
+    type: z.enum(QUESTION_TYPES),
+    required: z.boolean().optional(),
+    choices: z.array(z.string()).optional(),
+    kinds: z.array(z.string()).optional(),
+  }),
+);
+
+export const requestFormSchema = z.object({
+  type: z.enum(REQUEST_TYPES),
+  questions: questionsSchema,
+  questionsVersion: z.number(),
+});
+export type RequestFormRules = z.infer<typeof requestFormSchema>;
 
 export const DECIDERS = ['team', 'admins', 'requester', 'nobody'] as const;
 export type Deciders = (typeof DECIDERS)[number];
@@ -81,6 +99,8 @@ export const requestDetailSchema = requestSchema.extend({
   account: z.object({ id, name: z.string(), active: z.boolean() }).nullable(),
   /** Whether the submitter confirmed that the employee had none. */
   noAccount: z.boolean(),
+  /** The district's own, as they stood when it was filled in. */
+  questions: questionsSchema,
   timeline: z.array(requestEventSchema),
   comments: z.array(requestCommentSchema),
   attachments: z.array(attachmentSchema),
@@ -115,5 +135,7 @@ export const workflowSchema = z.object({
   laterStages: z.array(stageSchema),
   queueId: id,
   steps: z.record(z.string(), z.array(z.string())),
+  submitterTeamId: id.nullable(),
+  questions: questionsSchema,
 });
 export type Workflow = z.infer<typeof workflowSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientMadeId, id, requiredText } from '../fields';
+import { clientMadeId, id, linesOf, requiredText } from '../fields';
 import { TICKET_LIMITS } from './rules';
 
 export const stepSchema = z.object({ id, label: z.string(), done: z.boolean() });
@@ -17,9 +17,4 @@ export const TOO_MANY_STEPS = `Use at most ${TICKET_LIMITS.steps} steps.`;
 /** The steps that a ticket will start with. */
 export const stepsInput = z.array(label).max(TICKET_LIMITS.steps, TOO_MANY_STEPS);
 
-/** The same as a form holds them: one step a line. */
-export const stepLines = z.string().transform((lines, context) => {
-  const { data = [], error } = stepsInput.safeParse(lines.split('\n').filter((line) => line.trim()));
-  for (const { message } of error?.issues ?? []) context.addIssue({ code: 'custom', message });
-  return data;
-});
+export const stepLines = linesOf(stepsInput);

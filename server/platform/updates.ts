@@ -47,6 +47,8 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
   requests: [USES_REQUESTS, 'requests'],
   /** Which requests wait for a decision, and for whose. */
   approvals: [USES_REQUESTS, 'requests'],
+  /** Who may ask for each type, and what its form asks. */
+  requestForms: [USES_REQUESTS, 'settings'],
   assets: [READS_ASSETS, 'assets'],
   people: [READS_PEOPLE, 'people'],
   articles: [READS_ARTICLES, 'articles'],

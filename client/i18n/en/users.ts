@@ -139,7 +139,7 @@ export const userStrings = defineStrings('users', {
   },
   teams: {
     title: 'Teams',
-    description: 'Groups that approve requests',
+    description: 'Groups that approve requests, or may make them',
     add: 'New team',
     edit: 'Edit team',
     empty: 'No teams yet',

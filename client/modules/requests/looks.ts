@@ -32,6 +32,9 @@ export const iconOf = ({ icon }: { icon: string }) => icon as IconName;
 
 export const requestName = (type: RequestType) => requestStrings.t('named', { type: REQUEST_DEFINITIONS[type].label });
 
+export const kindOptions = (type: RequestType) =>
+  Object.entries(REQUEST_DEFINITIONS[type].kinds ?? {}).map(([value, { label }]) => ({ value, label }));
+
 export const titleOf = (form: FilledForm) => joinWithDots(headlineOf(form), personNameOf(form));
 
 /** The effective date in words, until that day comes. */

@@ -103,6 +103,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /requests/:id': [itsOwn('requests'), whileInMemory('assets'), whileInMemory('access')],
   'GET /requests/:id/spares': ['assets'],
   'GET /request-counts': ['approvals'],
+  'GET /request-form/types': ['requestForms'],
   'GET /request-form/people': ['people'],
   'GET /request-form/accounts': ['people'],
   'GET /request-form/suggestions': ['assets', 'people'],

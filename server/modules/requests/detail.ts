@@ -59,6 +59,7 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
     confidential: account?.active === 1 && isHiddenFrom(request, account.personId),
     account: account ? { ...account, active: account.active === 1 } : null,
     noAccount: request.noAccount === 1,
+    questions: request.questions,
     timeline: await listEvents(db, id),
     comments: await listComments(db, id),
     attachments: await listAttachments(db, { type: 'request', id, withInternal: false }),

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../platform/module';
 import { reviewChangesNear } from './confidentiality';
 import { followerListeners } from './followers';
+import { formMigrations } from './formSchema';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
 import { saveRequest } from './history';
 import { followTicket } from './linkedTicket';
@@ -12,7 +13,7 @@ import { stageMigrations } from './stageSchema';
 import { followSteps, followTicketEdit } from './updates';
 
 export const requestsModule: ServerModule = {
-  migrations: { ...requestMigrations, ...stageMigrations },
+  migrations: { ...requestMigrations, ...stageMigrations, ...formMigrations },
   routes: requestRoutes,
   tasks: [reviewImportedLinks],
   listeners: [

@@ -13,6 +13,7 @@ import { audit } from '../audit';
 import { searchPeople } from '../lookup';
 import { findLinkedAccount, selectAccounts } from '../people';
 import { usersWith } from '../users';
+import { requireMayAsk } from './formRules';
 import { accountsAlike, LIKENESS, likenessOf } from './likeness';
 
 export const PICKER_ALLOWANCE = { tries: 60, windowMs: 10 * 60_000 };
@@ -45,7 +46,7 @@ async function countedAndAudited<Found extends Match>(call: Call, about: PersonK
   return matches;
 }
 
-/** Anyone may use these pickers, so more than a name and an ID is shown only to tell namesakes apart. */
+/** Any requester may be allowed these pickers, so more than a name and an ID is shown only to tell namesakes apart. */
 function detailOf(match: Match, matches: Match[], email?: string | null): string | undefined {
   const hasNamesake = matches.some(({ id, name }) => id !== match.id && likenessOf(name, match.name) === LIKENESS.same);
   return hasNamesake ? compact([match.role, match.department, match.location, email]).join(' · ') : undefined;
@@ -74,6 +75,7 @@ async function findStaff(call: Call, query: string) {
 export async function pickPeople(call: Call, type: RequestType, query: string) {
   const { about } = REQUEST_DEFINITIONS[type];
   if (!about) throw Problem.invalid('type', 'This type of request is not about a person.');
+  await requireMayAsk(call, type);
   if (about === 'staff') {
     const staff = await countedAndAudited(call, about, () => findStaff(call, query));
     return staff.map((person) => ({ ...person, detail: detailOf(person, staff, person.email) }));
@@ -100,6 +102,7 @@ async function findAccounts({ db, actor }: Reading, query: string) {
 }
 
 export async function pickAccounts(call: Call, query: string) {
+  await requireMayAsk(call, 'employee_change');
   const accounts = await countedAndAudited(call, 'staff', () => findAccounts(call, query));
   return accounts.map((account) => ({ ...account, detail: detailOf(account, accounts, account.email) }));
 }

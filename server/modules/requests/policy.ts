@@ -1,7 +1,7 @@
 import { allows } from '@schooldesk/contract/permissions';
 import type { FilledForm, PickedPerson } from '@schooldesk/contract/requests/answers';
 import { REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
-import type { Answers } from '@schooldesk/contract/requests/definition';
+import type { Answers, Question } from '@schooldesk/contract/requests/definition';
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { type Actor, can } from '../../platform/actor';
@@ -71,13 +71,14 @@ export function whoSeesRequest(
   };
 }
 
-export type StoredRequest = Omit<RequestRow, 'formData' | 'person'> & Required<FilledForm>;
+export type StoredRequest = Omit<RequestRow, 'formData' | 'person' | 'questions'> & Required<FilledForm>;
 
-export function parseRequest<Row extends RequestRow>({ formData, person, ...row }: Row) {
+export function parseRequest<Row extends RequestRow>({ formData, person, questions, ...row }: Row) {
   return {
     ...row,
     formData: JSON.parse(formData) as Answers,
     person: JSON.parse(person ?? 'null') as PickedPerson | null,
+    questions: JSON.parse(questions ?? '[]') as Question[],
   };
 }
 

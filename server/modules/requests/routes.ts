@@ -7,6 +7,7 @@ import { addComment, readComment } from './comments';
 import { cancelRequest, decideRequest } from './decide';
 import { readRequest } from './detail';
 import { checkIn, handOut, listSpares, takeBack } from './devices';
+import { listOpenForms } from './formRules';
 import { countAwaiting, listRequests } from './list';
 import { pickAccounts, pickPeople } from './pickers';
 import { changeRecord } from './records';
@@ -81,6 +82,8 @@ export const requestRoutes = [
     apply: (change, { params, body }) => changeRecord(change, params.id, body),
     ...answersWithRequest,
   }),
+
+  read('GET /request-form/types', SUBMITS_REQUESTS, async (call) => onePage(await listOpenForms(call))),
 
   read('GET /request-form/people', SUBMITS_REQUESTS, async (call) =>
     onePage(await pickPeople(call, call.query.type, call.query.q)),

@@ -15,6 +15,8 @@ export interface RequestRow extends Secrecy {
   formData: string;
   /** JSON: the person as the picker showed them, so that the request reads the same after a rename. */
   person: string | null;
+  /** JSON: the district's own questions, as they were asked. */
+  questions: string | null;
   personId: string | null;
   /** The account that the submitter picked, where no link to one was known. */
   accountId: string | null;

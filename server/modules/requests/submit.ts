@@ -1,4 +1,4 @@
-import { askedAnswers, isAboutStaff } from '@schooldesk/contract/requests/answers';
+import { isAboutStaff } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { NewRequest } from '@schooldesk/contract/requests/inputs';
 import type { UserChange } from '../../platform/change';
@@ -9,8 +9,10 @@ import { hidingAlso } from '../../platform/secrecy';
 import { rememberSchool, requireSchool, schoolOfUser } from '../schools';
 import { hideSearches } from './confidentiality';
 import { whomToKeepFrom } from './employee';
+import { requireMayAsk } from './formRules';
 import { addEvent, saveRequest } from './history';
 import { parseRequest } from './policy';
+import { checkAnswers, questionsAnswered } from './questions';
 import { askDeciders } from './asking';
 
 async function findSubject({ db, workspaceId }: UserChange, type: RequestType, id: string) {
@@ -45,7 +47,9 @@ async function chooseSchool(change: UserChange, given?: string | null): Promise<
 export async function submitRequest(change: UserChange, input: NewRequest): Promise<string> {
   const { db, actor, workspaceId, now } = change;
   const { id = newId(), type } = input;
-  const answers = askedAnswers(input);
+  await requireMayAsk(change, type);
+  const questions = await questionsAnswered(change, input);
+  const answers = checkAnswers({ ...input, questions });
   const person = answers.personId ? await findSubject(change, type, answers.personId) : undefined;
   const row = await db
     .insertInto('requests')
@@ -55,6 +59,7 @@ export async function submitRequest(change: UserChange, input: NewRequest): Prom
       type,
       status: 'submitted',
       formData: JSON.stringify(answers),
+      questions: JSON.stringify(questions),
       person: person && JSON.stringify(person),
       personId: person?.id,
       ...(isAboutStaff(input) && (await answerAboutAccount(change, input.accountId))),

@@ -12,6 +12,7 @@ import { audit } from '../audit';
 import { chooseQueue } from '../queues';
 import { askDeciders } from './asking';
 import { reviewFollowers } from './followers';
+import { changeFormRules, readFormRules } from './formRules';
 
 type InWorkspace = Pick<Change, 'db' | 'workspaceId'>;
 
@@ -47,7 +48,15 @@ const toRow = (choices: Awaited<ReturnType<typeof readChoices>>) => ({
 export async function readWorkflow(workspace: InWorkspace, type: RequestType): Promise<Workflow> {
   const { queueId, steps, ...choices } = await readChoices(workspace, type);
   const queue = await chooseQueue(workspace, { queueId, kind: REQUEST_DEFINITIONS[type].queueKind });
-  return { type, ...choices, queueId: queue.id, steps: { ...defaultSteps(type), ...steps } };
+  const { submitterTeamId, questions } = await readFormRules(workspace, type);
+  return {
+    type,
+    ...choices,
+    submitterTeamId,
+    questions,
+    queueId: queue.id,
+    steps: { ...defaultSteps(type), ...steps },
+  };
 }
 
 async function requireTeam({ db, workspaceId }: Change, field: string, id: string | null | undefined) {
@@ -61,6 +70,7 @@ async function refuseStrangers(change: Change, type: RequestType, input: Workflo
   const { queueId, steps = {} } = input;
   if (queueId) await chooseQueue(change, { queueId });
   await requireTeam(change, 'teamId', input.teamId);
+  await requireTeam(change, 'submitterTeamId', input.submitterTeamId);
   for (const [place, { teamId }] of (input.laterStages ?? []).entries()) {
     await requireTeam(change, `laterStages.${place}.teamId`, teamId);
   }
@@ -71,8 +81,10 @@ async function refuseStrangers(change: Change, type: RequestType, input: Workflo
 }
 
 /** A new team takes over the requests that are waiting. A new queue and new steps hold for later approvals. */
-export async function changeWorkflow(change: Change, type: RequestType, input: WorkflowInput): Promise<void> {
-  await refuseStrangers(change, type, input);
+export async function changeWorkflow(change: Change, type: RequestType, given: WorkflowInput): Promise<void> {
+  await refuseStrangers(change, type, given);
+  const { submitterTeamId, questions, ...input } = given;
+  await changeFormRules(change, type, { submitterTeamId, questions });
   const before = await readChoices(change, type);
   const choices = toRow({ ...before, ...input, steps: { ...before.steps, ...input.steps } });
   await change.db

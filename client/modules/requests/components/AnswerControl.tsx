@@ -1,15 +1,15 @@
-import { answerAt, type FilledForm, type PickedPerson } from '@schooldesk/contract/requests/answers';
-import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
-import type { Answers, FormField, SuggestionSource } from '@schooldesk/contract/requests/definition';
+import type { FilledForm, PickedPerson } from '@schooldesk/contract/requests/answers';
+import type { Answer, Answers, FormField, SuggestionSource } from '@schooldesk/contract/requests/definition';
 import { foldedWords, foldText } from '@schooldesk/contract/text';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner, Chip, ChipRow, Field, Inline } from '@/common/components';
 import { toCalendarDate } from '@/common/dates';
-import { DateControl, NumberControl, TextControl } from '@/common/forms';
+import { DateControl, NumberControl, SelectControl, TextControl } from '@/common/forms';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { kindOptions } from '../looks';
 import { useFormSuggestions } from '../services/api';
 import { PersonControl } from './PersonControl';
 
@@ -21,19 +21,22 @@ interface Bound {
   label: string;
 }
 
-function KindChips({ control, name, label, filled }: Bound & { filled: FilledForm }) {
+type ChipsProps = Bound & { options: { value: Answer; label: string }[]; optional?: boolean };
+
+/** An optional one is cleared by pressing its choice again. */
+function Chips({ control, name, label, options, optional }: ChipsProps) {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={label} optional={optional} error={fieldState.error?.message}>
       <Inline wrap role="radiogroup" aria-label={label} style={styles.chips}>
-        {Object.entries(REQUEST_DEFINITIONS[filled.type].kinds ?? {}).map(([value, kind]) => (
+        {options.map(({ value, label: name }) => (
           <Chip
-            key={value}
+            key={name}
             role="radio"
-            label={kind.label}
+            label={name}
             selected={field.value === value}
-            onPress={() => field.onChange(value)}
+            onPress={() => field.onChange(optional && field.value === value ? null : value)}
           />
         ))}
       </Inline>
@@ -88,7 +91,17 @@ export function AnswerControl({ control, field, filled, onPickPerson }: AnswerCo
   const optional = !field.whenMissing;
   switch (field.control) {
     case 'kind':
-      return <KindChips {...bound} filled={filled} />;
+      return <Chips {...bound} options={kindOptions(filled.type)} />;
+    case 'yes_no': {
+      const options = [true, false].map((value) => ({ value, label: t(value ? 'form.yes' : 'form.no') }));
+      return <Chips {...bound} optional={optional} options={options} />;
+    }
+    case 'choice': {
+      const options = (field.choices ?? []).map((value) => ({ value, label: value }));
+      return <SelectControl {...bound} optional={optional} options={options} />;
+    }
+    case 'number':
+      return <NumberControl {...bound} optional={optional} decimal />;
     case 'person':
       return (
         <PersonControl
@@ -103,6 +116,7 @@ export function AnswerControl({ control, field, filled, onPickPerson }: AnswerCo
       return <NumberControl {...bound} selectTextOnFocus />;
     case 'paragraph':
       return <TextControl {...bound} optional={optional} multiline lines={3} />;
+    case 'text':
     case 'line':
       return (
         <>
@@ -111,11 +125,11 @@ export function AnswerControl({ control, field, filled, onPickPerson }: AnswerCo
         </>
       );
     case 'date': {
-      const date = answerAt(filled.formData, field.path);
+      const date = field.path === 'effectiveDate' ? filled.formData.effectiveDate : undefined;
       return (
         <>
-          <DateControl {...bound} />
-          {date !== undefined && String(date) < toCalendarDate() && (
+          <DateControl {...bound} optional={optional} />
+          {date !== undefined && date < toCalendarDate() && (
             <View style={[styles.follows, styles.afterDate]}>
               <Banner icon="warning-outline" message={t('form.pastDate')} />
             </View>

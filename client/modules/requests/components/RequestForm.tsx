@@ -1,5 +1,6 @@
 import { fieldsOf } from '@schooldesk/contract/requests/answers';
-import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
+import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
+import type { RequestFormRules } from '@schooldesk/contract/requests/schemas';
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { Fragment } from 'react';
 import { Banner, Button, Card, IconButton, Screen, Section, Stack } from '@/common/components';
@@ -20,19 +21,20 @@ import { AnswerControl } from './AnswerControl';
 const NAMES_THE_PERSON = ['personId', 'newPersonName'];
 
 interface RequestFormProps {
-  type: RequestType;
+  rules: RequestFormRules;
   onBack: () => void;
   onSubmitted: (id: string) => void;
 }
 
-export function RequestForm({ type, onBack, onSubmitted }: RequestFormProps) {
+export function RequestForm({ rules, onBack, onSubmitted }: RequestFormProps) {
+  const { type, questions } = rules;
   const { t } = useTranslation(requestStrings);
   const { t: schools } = useTranslation(schoolStrings);
   const navigation = useAppNavigation();
   const { asksForPhotos, mistakenForRepairs } = REQUEST_DEFINITIONS[type];
   const mayReport = useAllows(USES_TICKETS);
-  const { form, draft, attach, question, school, submit, discard } = useRequestForm(type, onSubmitted);
-  const filled = { type, ...draft.value };
+  const { form, draft, attach, question, school, submit, discard } = useRequestForm(rules, onSubmitted);
+  const filled = { type, questions, ...draft.value };
   const similar = useSimilarRequest(filled);
 
   const footer = (

@@ -2,6 +2,7 @@ import type { NewRequest } from '@schooldesk/contract/requests/inputs';
 import type { RequestDetail, ServiceRequest } from '@schooldesk/contract/requests/schemas';
 import { useAccount } from '@/common/session/access';
 import { type OutboxItem, useParked, usePending } from '@/sync';
+import { useRequestTypes } from './useRequestTypes';
 
 /** Set while the request exists only on this device. */
 type Unsent = { unsent?: { refusal?: string } };
@@ -37,6 +38,7 @@ function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): 
     linkedTicketId: null,
     ticket: null,
     accountToDeactivate: null,
+    questions: [],
     timeline: [],
     comments: [],
     attachments: [],
@@ -55,5 +57,9 @@ function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): 
 export function useUnsentRequests(id?: string): ShownDetail[] {
   const { user } = useAccount();
   const refused = useParked(id).filter(({ endpoint }) => endpoint === 'POST /requests');
-  return [...refused, ...usePending('POST /requests', id)].map((item) => fromOutbox(item, user)).reverse();
+  const { forms } = useRequestTypes();
+  return [...refused, ...usePending('POST /requests', id)]
+    .map((item) => fromOutbox(item, user))
+    .map((request) => ({ ...request, questions: forms.find(({ type }) => type === request.type)?.questions ?? [] }))
+    .reverse();
 }

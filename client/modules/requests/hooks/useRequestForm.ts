@@ -1,6 +1,6 @@
 import { askedAnswers, ticketTextOf } from '@schooldesk/contract/requests/answers';
-import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import { formSchema } from '@schooldesk/contract/requests/forms';
+import type { RequestFormRules } from '@schooldesk/contract/requests/schemas';
 import { useEffect, useEffectEvent } from 'react';
 import { confirmDiscard, submitWith, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
@@ -12,18 +12,21 @@ import { useAccountQuestion } from './useAccountQuestion';
 import { blankAnswers, useRequestDraft } from './useRequestDraft';
 
 /** A request's form, kept as a draft on every change and submitted through the outbox. */
-export function useRequestForm(type: RequestType, onSubmitted: (id: string) => void) {
+export function useRequestForm(rules: RequestFormRules, onSubmitted: (id: string) => void) {
+  const { type, questions, questionsVersion } = rules;
   const { t } = useTranslation(requestStrings);
   const draft = useRequestDraft(type);
   const attach = useAttach(draft);
-  const form = useSchemaForm(formSchema(type), draft.value.formData);
+  const form = useSchemaForm(formSchema(type, questions), draft.value.formData);
   const { id } = draft;
   const { person } = draft.value;
   const ownSchoolId = useOwnSchool();
   const schoolId = draft.value.schoolId ?? ownSchoolId ?? undefined;
   const question = useAccountQuestion(type, draft);
 
-  const keep = useEffectEvent(() => draft.set({ formData: askedAnswers({ type, formData: form.getValues() }) }));
+  const keep = useEffectEvent(() =>
+    draft.set({ formData: askedAnswers({ type, questions, formData: form.getValues() }) }),
+  );
   useEffect(() => form.subscribe({ formState: { values: true }, callback: () => keep() }), [form]);
 
   const submit = submitWith(form, async (formData) => {
@@ -39,9 +42,9 @@ export function useRequestForm(type: RequestType, onSubmitted: (id: string) => v
         key: id,
         lane: id,
         endpoint: 'POST /requests',
-        body: { id, type, formData, schoolId, accountId },
+        body: { id, type, formData, schoolId, accountId, questionsVersion },
         label: requestName(type),
-        text: ticketTextOf({ type, formData, person }).description,
+        text: ticketTextOf({ type, formData, person, questions }).description,
         shown: formData.personId && person ? { name: person.name, externalId: person.externalId } : undefined,
         link,
       },

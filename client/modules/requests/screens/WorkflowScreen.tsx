@@ -9,6 +9,7 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { requestStrings } from '@/i18n/en/requests';
+import { FormSection } from '../components/workflow/FormSection';
 import type { Named } from '../components/workflow/section';
 import { StagesSection } from '../components/workflow/StagesSection';
 import { WorkSection } from '../components/workflow/WorkSection';
@@ -44,6 +45,7 @@ function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: 
   return (
     <Screen readable title={REQUEST_DEFINITIONS[type].label} footer={footer}>
       <StagesSection {...section} />
+      <FormSection {...section} />
       <WorkSection {...section} />
     </Screen>
   );

@@ -19,10 +19,13 @@ test('every icon that a definition names exists', () => {
 test("a hire asks for a typed name, and sends the day chosen in the phone's date picker", async () => {
   const submitted = jest.fn(({ body }) => body);
   const nothing = { items: [], nextCursor: null };
-  const { user } = await renderScreen(<RequestForm type="employee_change" onSubmitted={jest.fn()} />, {
-    account: accountOf('requester'),
-    answers: { 'POST /requests': submitted, 'GET /requests': nothing, 'GET /request-form/accounts': nothing },
-  });
+  const { user } = await renderScreen(
+    <RequestForm rules={{ type: 'employee_change', questions: [] }} onSubmitted={jest.fn()} />,
+    {
+      account: accountOf('requester'),
+      answers: { 'POST /requests': submitted, 'GET /requests': nothing, 'GET /request-form/accounts': nothing },
+    },
+  );
   await user.press(screen.getByRole('radio', { name: 'Name change' }));
   await user.paste(await screen.findByLabelText('New name'), 'Left behind');
   await user.press(screen.getByRole('radio', { name: 'Hire' }));

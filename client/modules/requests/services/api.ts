@@ -1,7 +1,12 @@
 import { PAGE_SIZE } from '@schooldesk/contract/api';
 import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import { isPickerQuery } from '@schooldesk/contract/requests/inputs';
-import { DECIDES_REQUESTS, type RequestStatus, type RequestView } from '@schooldesk/contract/requests/rules';
+import {
+  DECIDES_REQUESTS,
+  type RequestStatus,
+  type RequestView,
+  SUBMITS_REQUESTS,
+} from '@schooldesk/contract/requests/rules';
 import { useAllows } from '@/common/session/access';
 import { toastFailure } from '@/common/toastFailure';
 import { mutationHook, useApiMutation, useApiPages, useApiQuery, usePrefetch } from '@/sync';
@@ -44,6 +49,9 @@ export const useFormSuggestions = () =>
     save: true,
     staleTime: SUGGESTIONS_KEEP_MS,
   });
+
+export const useFormTypes = () =>
+  useApiQuery('GET /request-form/types', { save: true, enabled: useAllows(SUBMITS_REQUESTS) });
 
 export const useFormPeople = (type: RequestType, q: string, searching: boolean) =>
   useApiQuery('GET /request-form/people', {
