@@ -47,7 +47,7 @@ const TABLES = {
   queues: /^queueIds?$/,
   services: /^serviceId$/,
   teams: /^teamIds?$/,
-  tickets: /^(duplicateOf|followUpOf|ticket)Id$/,
+  tickets: /^(duplicateOf|followUpOf|outage|ticket)Id$/,
   users: /^((account|assignee|member|requester|user)Ids?|to)$/,
 };
 

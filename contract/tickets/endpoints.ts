@@ -10,6 +10,7 @@ import {
   suggestionQuery,
   ticketListQuery,
 } from './inputs';
+import { outageSchema } from './outages';
 import { newSavedReplyInput, savedReplyInput, savedReplySchema } from './savedReplies';
 import {
   reportDefaultsSchema,
@@ -69,6 +70,11 @@ export const ticketEndpoints = {
     query: suggestionQuery,
     response: pageOf(colleagueSchema),
   },
+  'POST /tickets/:id/detach': {
+    summary: 'Reopen a duplicate as a ticket of its own, which its requester may do too',
+    response: ticketDetailSchema,
+  },
+  'GET /outages': { summary: 'The tickets on the service board, by title', response: pageOf(outageSchema) },
   'GET /me/report-defaults': {
     summary: "The user's last room and the devices that they hold",
     response: reportDefaultsSchema,

@@ -65,6 +65,8 @@ export const newTicketInput = z.object({
   location: optionalText(TICKET_LIMITS.location),
   /** An earlier ticket that this one continues. Its fields are the defaults, other than its words and priority. */
   followUpOfId: idInput.nullish(),
+  /** "Me too": files the caller's duplicate of this outage, or answers with the ticket that they have for it. */
+  outageId: idInput.optional(),
 });
 export type NewTicket = z.output<typeof newTicketInput>;
 
@@ -72,6 +74,8 @@ export const newMessageInput = z.object({
   id: clientMadeId,
   body: requiredText(TICKET_LIMITS.body, 'Write something first.'),
   internal: z.boolean().default(false),
+  /** Sends a worker's reply to the duplicates too. `{name}` and `{firstName}` become each requester's own. */
+  toDuplicates: z.boolean().optional(),
 });
 export type NewMessage = z.output<typeof newMessageInput>;
 
@@ -83,6 +87,8 @@ export const outcomeInput = z
     error: 'Say why it was not carried out.',
   });
 export type Outcome = z.output<typeof outcomeInput>;
+
+export const boardTitleInput = requiredText(TICKET_LIMITS.boardTitle, 'Say what everyone should read.');
 
 const seenBy = z.object({
   /** The ticket's version when the user chose. Without it the change never conflicts. */
@@ -117,6 +123,7 @@ export const fieldChangeInput = z.discriminatedUnion('field', [
       .transform((value) => value || null)
       .nullable(),
   }),
+  seenBy.extend({ field: z.literal('boardTitle'), to: boardTitleInput.nullable() }),
   seenBy.extend({ field: z.literal('dueAt'), to: instantInput.nullable() }),
 ]);
 export type FieldChange = z.output<typeof fieldChangeInput>;

@@ -13,6 +13,8 @@ export const TICKET_LIMITS = {
   body: 20_000,
   location: 200,
   search: 200,
+  boardTitle: 100,
+  onBoard: 20,
   outcomeNote: 2000,
   savedReplyTitle: 80,
   savedReplies: 200,
@@ -53,9 +55,12 @@ type Addressed = { status: TicketStatus; canWork: boolean; requesterId: string |
 export const writesAsRequester = ({ canWork, requesterId, assigneeId }: Addressed, authorId: string) =>
   !canWork || (requesterId === authorId && assigneeId !== authorId);
 
-export function statusAfterMessage(ticket: Addressed, message: { internal: boolean; authorId: string }): TicketStatus {
+export function statusAfterMessage(
+  ticket: Addressed & { originalStatus?: TicketStatus | null },
+  message: { internal: boolean; authorId: string },
+): TicketStatus {
   const { status, canWork } = ticket;
-  if (message.internal || status === 'closed') return status;
+  if (message.internal || status === 'closed' || ticket.originalStatus) return status;
   const opens = status === 'new' ? canWork : writesAsRequester(ticket, message.authorId);
   return opens ? 'open' : status;
 }

@@ -16,6 +16,10 @@ export const ticketSchema = z.object({
   description: z.string(),
   priority: z.enum(PRIORITIES),
   status: z.enum(STATUSES),
+  /** Set on a duplicate for as long as its original is active. Its own `status` is `resolved`. */
+  originalStatus: z.enum(STATUSES).nullish(),
+  /** What the service board calls it, while it is shown there. */
+  boardTitle: z.string().nullish(),
   assigneeId: id.nullable(),
   assigneeName: z.string().nullable(),
   requesterId: id.nullable(),
@@ -45,6 +49,8 @@ export const ticketMessageSchema = z.object({
   authorName: z.string(),
   body: z.string(),
   internal: z.boolean(),
+  /** For workers: the same on a reply that went to duplicates, and on each of its copies. */
+  sharedId: id.nullish(),
   /** On a requester's reply: the first version of the ticket that holds it. */
   replyVersion: z.number().nullish(),
   /** When its author wrote it, if they said. `createdAt` is when it arrived. */
@@ -68,6 +74,8 @@ export const HISTORY_FIELDS = [
   'requester',
   'person',
   'followers',
+  'originalStatus',
+  'boardTitle',
 ] as const;
 export type HistoryField = (typeof HISTORY_FIELDS)[number];
 
@@ -113,6 +121,8 @@ export const ticketDetailSchema = ticketSchema.extend({
   /** A request's ticket or a follow-up of one, whose requester and person are the request's. */
   ofRequest: z.boolean().optional(),
   followers: z.array(followerSchema).optional(),
+  /** For workers: how many duplicates a shared reply would reach. */
+  duplicateCount: z.number().optional(),
   /** Only the linked tickets that the reader may open. */
   links: z.array(ticketLinkSchema),
   messages: z.array(ticketMessageSchema),

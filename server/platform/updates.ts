@@ -42,6 +42,7 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
   /** A ticket may have joined or left the links that another shows. */
   ticketLinks: [USES_TICKETS, 'tickets'],
   ticketCounts: [USES_TICKETS, 'tickets'],
+  outages: [USES_TICKETS, 'tickets'],
   savedReplies: [WORKS_TICKETS, 'savedReplies'],
   timer: [WORKS_TICKETS, 'timer'],
   requests: [USES_REQUESTS, 'requests'],

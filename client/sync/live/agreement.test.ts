@@ -96,6 +96,7 @@ test('a ticket follows its duplicate and its asset, and a queue’s list its own
   const step = await watch({ tickets: id }, [
     { endpoint: 'GET /tickets', query: { queueId: Facilities } },
     { endpoint: 'GET /assets/:id', params: { id: assetId } },
+    { endpoint: 'GET /outages' },
   ]);
   const set = (change) => () => desk.post('admin', `/tickets/${twin}/status-changes`, change);
 
@@ -107,7 +108,12 @@ test('a ticket follows its duplicate and its asset, and a queue’s list its own
     'moving it back',
     set({ field: 'queue', to: (await desk.as('admin').get(`/tickets/${id}`)).body.queueId }),
   );
-  await step('reopening it', set({ field: 'status', to: 'open' }));
+  const onOriginal = (path, body) => () => desk.post('admin', `/tickets/${id}/${path}`, body);
+  await step('posting the outage', onOriginal('status-changes', { field: 'boardTitle', to: 'No sound' }));
+  await step('me too', () => desk.post('requester2', '/tickets', { subject: 'No sound', outageId: id }));
+  await step('a shared reply', onOriginal('messages', { body: 'Soon', toDuplicates: true }));
+  await step('detaching it', () => desk.post('requester', `/tickets/${twin}/detach`));
+  await step('resolving the original', onOriginal('status-changes', { field: 'status', to: 'resolved' }));
 }, 60_000);
 
 test('a change in another queue outdates neither a queue’s list nor an open ticket', () => {

@@ -78,6 +78,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   ],
   'GET /ticket-counts': ['ticketCounts', 'queues', overdueCount],
   'GET /me/report-defaults': ['ownTickets'],
+  'GET /outages': ['outages', 'ownTickets', 'ticketLinks'],
   'GET /ticket-locations': [],
   'GET /ticket-settings': ['settings'],
   'GET /user-limits': ['settings'],

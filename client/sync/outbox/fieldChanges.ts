@@ -35,6 +35,7 @@ function serverSideOf({ field, seenVersion = Infinity }: FieldChange, ticket: Ti
     requester: [ticket.requesterId, ticket.requesterName],
     person: [ticket.personId, ticket.person?.name],
     location: [ticket.location],
+    boardTitle: [ticket.boardTitle ?? null],
     dueAt: [ticket.dueAt],
   };
   const [value, valueName = null] = values[field];

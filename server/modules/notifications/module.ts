@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../platform/module';
 import { alertAudience } from './audience/alerts';
+import { duplicateAudience } from './audience/duplicates';
 import { requestAudience } from './audience/requests';
 import { ticketAudience } from './audience/tickets';
 import { inboxDelivery } from './inbox/delivery';
@@ -10,6 +11,6 @@ import { notificationMigrations } from './schema';
 export const notificationsModule: ServerModule = {
   migrations: notificationMigrations,
   routes: notificationRoutes,
-  listeners: [ticketAudience, requestAudience, alertAudience, inboxDelivery],
+  listeners: [ticketAudience, duplicateAudience, requestAudience, alertAudience, inboxDelivery],
   jobs: [inboxRetention],
 };

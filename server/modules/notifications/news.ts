@@ -16,6 +16,8 @@ export interface NewsDetails {
   'ticket.moved': { queueName: string };
   'ticket.backInQueue': Nothing;
   'ticket.assigned': Nothing;
+  'ticket.alreadyReported': Nothing;
+  'ticket.duplicateReplied': Nothing;
   'ticket.replied': { byName: string };
   'ticket.noted': { byName: string };
   'ticket.mentioned': { byName: string };

@@ -17,6 +17,8 @@ const TITLES: { [Type in NewsType]: (record: string, details: NewsDetails[Type])
   'ticket.moved': (ticket, { queueName }) => `${ticket} was moved to ${queueName}`,
   'ticket.backInQueue': (ticket) => `${ticket} is back in its queue`,
   'ticket.assigned': (ticket) => `${ticket} was assigned to you`,
+  'ticket.alreadyReported': (ticket) => `${ticket} was already reported. You will hear when it is fixed`,
+  'ticket.duplicateReplied': (ticket) => `A duplicate of ${ticket} in another queue has a reply`,
   'ticket.replied': (ticket, { byName }) => `${byName} replied on ${ticket}`,
   'ticket.noted': (ticket, { byName }) => `${byName} added a note to ${ticket}`,
   'ticket.mentioned': (ticket, { byName }) => `${byName} named you in a note on ${ticket}`,

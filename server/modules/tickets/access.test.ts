@@ -37,6 +37,8 @@ const TABLE = [
   ['POST /tickets/:id/messages', workers(201), { body: 'A note', internal: true }],
   ['POST /tickets/:id/messages/:messageId/make-internal', author(200)],
   ['DELETE /tickets/:id/messages/:messageId', admins(200, 404)],
+  ['POST /tickets/:id/detach', readers(200)],
+  ['GET /outages', anyone(200)],
   change('status', 'pending'),
   change('priority', 'high'),
   change('assignee', null),

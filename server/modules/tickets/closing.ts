@@ -13,16 +13,31 @@ const BATCH = 100;
 export async function closeDueTickets(change: Change, asOf = change.now): Promise<number> {
   const { db, workspaceId } = change;
   const { autoCloseDays } = await ticketSettings.read(db, workspaceId);
-  const tickets = await db
+  const due = db
     .selectFrom('tickets')
     .selectAll()
     .where((eb) => eb.and({ workspaceId, status: 'resolved' }))
     .where('queueId', 'in', queuesOf(workspaceId))
     .where('resolvedAt', '<=', new Date(Date.parse(asOf) - autoCloseDays * DAY_MS).toISOString())
-    .limit(BATCH)
-    .execute();
-  for (const ticket of tickets) await setField(change, ticket, { field: 'status', to: 'closed', automatic: true });
-  return tickets.length;
+    .where(({ exists, not, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('tickets as original')
+            .select('original.id')
+            .whereRef('original.id', '=', 'tickets.duplicateOfId')
+            .where('original.status', '!=', 'closed'),
+        ),
+      ),
+    );
+  let closed = 0;
+  // A duplicate closes only after its original, so closing some can make others due.
+  while (closed < BATCH) {
+    const tickets = await due.limit(BATCH - closed).execute();
+    if (tickets.length === 0) break;
+    for (const ticket of tickets) await setField(change, ticket, { field: 'status', to: 'closed', automatic: true });
+    closed += tickets.length;
+  }
+  return closed;
 }
 
 export const closeResolvedTickets: Job = {

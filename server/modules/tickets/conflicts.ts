@@ -7,6 +7,8 @@ import { FIELD_COLUMNS } from './history';
 import { recordName } from './references';
 import type { TicketRow } from './schema';
 
+const FIELD_WORDS: Partial<Record<HistoryField, string>> = { dueAt: 'due date', boardTitle: 'title on the board' };
+
 type Seen = { seenVersion: number; outboxId?: string };
 
 /** What a change would overwrite or disregard. Nothing, when the ticket is as wanted already. */
@@ -47,7 +49,7 @@ async function unseenEdit(change: UserChange, ticket: TicketRow, field: HistoryF
   if (holder) return `${holder} has this ticket.`;
   const editor = (await recordName(change, 'users', latest.byId)) ?? 'Someone else';
   if (field === 'duplicateOf') return `${editor} marked it as a duplicate first.`;
-  return `${editor} changed the ${field === 'dueAt' ? 'due date' : field} first.`;
+  return `${editor} changed the ${FIELD_WORDS[field] ?? field} first.`;
 }
 
 async function isLostVersion({ db }: UserChange, ticket: TicketRow, version: number): Promise<boolean> {

@@ -35,6 +35,7 @@ type Optional =
   | 'dueAt'
   | 'requestId'
   | 'followUpOfId'
+  | 'duplicateOfId'
   | keyof Secrecy
   | 'delegateId';
 export type TicketFields = Pick<TicketRow, Needed> &
@@ -53,7 +54,7 @@ export async function insertTicket(
     number: fields.number ?? (await nextTicketNumber(change)),
     dueAt: fields.dueAt ?? (await defaultDueAt(change, fields.priority, now)),
     dueByHand: flag(Boolean(fields.dueAt)),
-    status: 'new',
+    ...(fields.duplicateOfId ? { status: 'resolved', resolvedAt: now } : { status: 'new' }),
     version: 1,
     totalMinutes: 0,
     createdAt: now,
@@ -88,7 +89,7 @@ export async function createTicket(change: UserChange, given: NewTicket): Promis
   const givenOrEarlier = (field: 'assetId' | 'personId' | 'location') =>
     input[field] === undefined ? earlier?.[field] : input[field];
   const ticket = await insertTicket(change, {
-    ...omit(input, ['kind', 'requesterPersonId']),
+    ...omit(input, ['kind', 'outageId', 'requesterPersonId']),
     ...omit(place, ['kind']),
     ...destination,
     openedById: change.actor.id,

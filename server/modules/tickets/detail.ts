@@ -10,13 +10,13 @@ import { readablePeople, withCorrectedNames } from './correcting';
 import { listFollowers } from './followers/queries';
 import { requestBehind } from './origin';
 import { listTimeEntries } from './timeEntries';
-import { listLinks } from './links';
+import { readLinks } from './links';
 import { findVisibleTicket, type TicketRights, ticketRightsOf, visibleTickets } from './policy';
 import { selectTickets, toTicket } from './rows';
 import { hasPublicSteps, listSteps } from './steps/list';
 
 /** Requesters do not see these changes, which name assets, people or other people's tickets. */
-const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'person', 'duplicateOf'];
+const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'person', 'boardTitle', 'duplicateOf'];
 
 type Thread = { id: string; canWork: boolean };
 
@@ -34,7 +34,7 @@ const selectMessages = precompiled((db, { id, canWork, onlyId }: Thread & { only
 
 async function listMessages(db: Db, { id, canWork }: Thread, onlyId?: string): Promise<TicketMessage[]> {
   const rows = await selectMessages(db, { id, canWork, onlyId });
-  return rows.map((row) => ({ ...row, internal: Boolean(row.internal) }));
+  return rows.map((row) => ({ ...row, internal: Boolean(row.internal), sharedId: canWork ? row.sharedId : null }));
 }
 
 const selectHistory = precompiled((db, { id, canWork }: Thread) =>
@@ -82,7 +82,7 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
     followers: await listFollowers(db, ticket),
     ofRequest: (await requestBehind(db, ticket)) !== null,
     isDuplicate: ticket.duplicateOfId !== null,
-    links: await listLinks(reading, ticket),
+    ...(await readLinks(reading, ticket)),
     messages: await listMessages(db, ticket),
     attachments: await listAttachments(db, { type: 'ticket', id, withInternal: ticket.canWork }),
     timeEntries: ticket.canWork ? await listTimeEntries(db, id) : [],

@@ -24,6 +24,11 @@ declare module '../../platform/change' {
       fromRequester: boolean;
       byName: string;
     };
+    /** `ticket` is a duplicate that now waits for an active original. */
+    'duplicate.attached': { ticket: TicketRow };
+    'duplicate.originalResolved': { ticket: TicketRow; byName: string };
+    /** `messageId` is the duplicate's own copy of a reply on the original. */
+    'duplicate.replyShared': { ticket: TicketRow; messageId: string; byName: string };
     /** The message was removed, or made internal. */
     'ticket.messageWithdrawn': { ticket: TicketRow; messageId: string };
   }

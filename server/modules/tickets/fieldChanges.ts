@@ -7,6 +7,7 @@ import { requireCategory, requireSchool } from '../schools';
 import { assignTicket, dropUnfitAssignee } from './assignment';
 import { refuseIfUnseen } from './conflicts';
 import { changePerson, changeRequester } from './correcting';
+import { setBoardTitle } from './duplicates/board';
 import { defaultDueAt } from './dueDates';
 import { FIELD_COLUMNS, setField } from './history';
 import { ticketToWork } from './policy';
@@ -61,6 +62,8 @@ async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange)
       const fromName = await recordName(change, 'categories', ticket.categoryId);
       return setField(change, ticket, { field: 'category', to: wanted.to, fromName, toName, outboxId });
     }
+    case 'boardTitle':
+      return setBoardTitle(change, ticket, wanted.to, outboxId);
     case 'dueAt':
       await updateTicketRow(change, ticket.id, { dueByHand: 1 });
       return setField(change, ticket, { field: 'dueAt', to: wanted.to, outboxId });

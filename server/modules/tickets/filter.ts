@@ -1,5 +1,6 @@
+import { allows } from '@schooldesk/contract/permissions';
 import type { TicketListQuery } from '@schooldesk/contract/tickets/inputs';
-import { ACTIVE_STATUSES, STATUSES } from '@schooldesk/contract/tickets/rules';
+import { ACTIVE_STATUSES, STATUSES, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { viewFilter } from '@schooldesk/contract/tickets/views';
 import { isUndefined, omitBy, uniq } from 'es-toolkit';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
@@ -29,6 +30,11 @@ export const usersOfPerson = (personId: string) =>
 const isAbout = (viewer: TicketViewer, personId: string) =>
   eb.and([eb('tickets.personId', '=', personId), workedTickets(viewer)]);
 
+/** Where people follow what they asked for, a duplicate is listed under its active original's status. */
+export function listsByOriginal(actor: Actor, { scope, status }: TicketFilter): boolean {
+  return Boolean(status) && (scope ? scope === 'asked' : !allows(actor, WORKS_TICKETS));
+}
+
 /** A filter as one user means it at this moment, in a form that a precompiled query can take. */
 export function criteriaOf(actor: Actor, filter: TicketFilter) {
   const { queueId, status = STATUSES, priority, assigneeId, overdue, scope, assetId, personId, location } = filter;
@@ -38,6 +44,7 @@ export function criteriaOf(actor: Actor, filter: TicketFilter) {
     askedOnly: scope === 'asked',
     followedOnly: scope === 'followed',
     statuses: uniq(status),
+    byOriginal: listsByOriginal(actor, filter),
     priorities: priority && uniq(priority),
     unassigned: assigneeId === 'none',
     assigneeId: assigneeId === 'none' ? undefined : assigneeId,
@@ -60,7 +67,11 @@ export const inScope = (criteria: Criteria) =>
 export function filterConditions(criteria: Criteria): Condition {
   const { queueId, statuses, priorities, assigneeId, dueBefore, assetId, aboutId, schoolId, categoryId } = criteria;
   const conditions = [
-    eb('tickets.status', 'in', statuses),
+    eb(
+      criteria.byOriginal ? eb.fn.coalesce('tickets.originalStatus', 'tickets.status') : 'tickets.status',
+      'in',
+      statuses,
+    ),
     criteria.askedOnly && eb('tickets.requesterId', '=', criteria.userId),
     criteria.followedOnly && followedBy(criteria.userId),
     queueId && eb('tickets.queueId', '=', queueId),

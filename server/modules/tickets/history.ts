@@ -22,6 +22,8 @@ export const FIELD_COLUMNS = {
   requester: 'requesterId',
   person: 'personId',
   followers: 'followerIds',
+  originalStatus: 'originalStatus',
+  boardTitle: 'boardTitle',
 } as const satisfies Record<HistoryField, keyof TicketRow>;
 
 interface FieldEdit<Field extends HistoryField> {

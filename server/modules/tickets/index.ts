@@ -29,3 +29,4 @@ export { tickStep } from './steps/changes';
 export { listSteps } from './steps/list';
 export { listTimeEntries, updateTotalMinutes } from './timeEntries';
 export { followStandIns, passTicketsOn } from './standIns';
+export { readTicketRow } from './store';

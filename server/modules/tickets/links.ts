@@ -1,7 +1,8 @@
-import type { TicketLink } from '@schooldesk/contract/tickets/schemas';
+import type { Ticket, TicketLink } from '@schooldesk/contract/tickets/schemas';
 import { compact } from 'es-toolkit';
 import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
+import { isHiddenFrom } from '../../platform/secrecy';
 import { loadTickets } from './list';
 import type { TicketRow } from './schema';
 
@@ -21,7 +22,7 @@ function kindsOfLink(ticket: Linkable, other: Linkable): TicketLink['kind'][] {
 const selectLinked = precompiled((db, { id, earlierIds }: { id: string; earlierIds: string[] }) =>
   db
     .selectFrom('tickets')
-    .select(['id', 'number', 'duplicateOfId', 'followUpOfId'])
+    .select(['id', 'number', 'status', 'duplicateOfId', 'followUpOfId', 'hiddenFromPersonId', 'alsoHiddenFrom'])
     .where((eb) =>
       eb.or([
         eb('duplicateOfId', '=', id),
@@ -32,15 +33,19 @@ const selectLinked = precompiled((db, { id, earlierIds }: { id: string; earlierI
 );
 
 /** A link grants nothing: the reader gets only those tickets that they may open anyway. */
-export async function listLinks(reading: Reading, ticket: Linkable): Promise<TicketLink[]> {
+export async function readLinks(reading: Reading, ticket: Linkable & Pick<Ticket, 'canWork'>) {
   const earlierIds = compact([ticket.duplicateOfId, ticket.followUpOfId]);
   const linked = await selectLinked(reading.db, { id: ticket.id, earlierIds });
   const numbers = linked.map(({ number }) => number).sort((a, b) => a - b);
   const visible = await loadTickets(reading, numbers.slice(0, MOST_LINKS));
-  return visible.flatMap((other) =>
+  const links = visible.flatMap((other): TicketLink[] =>
     linked
       .filter(({ id }) => id === other.id)
       .flatMap((row) => kindsOfLink(ticket, row))
       .map((kind) => ({ ...other, kind })),
   );
+  const duplicates = linked.filter(
+    (row) => row.duplicateOfId === ticket.id && row.status !== 'closed' && !isHiddenFrom(row, reading.actor.personId),
+  );
+  return { links, duplicateCount: ticket.canWork ? duplicates.length : 0 };
 }

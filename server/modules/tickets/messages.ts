@@ -5,6 +5,7 @@ import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { afterReopening } from './status';
+import { shareReply, wordedFor } from './duplicates/sharedReplies';
 import { setField } from './history';
 import { findTicketToAddTo } from './movedAway';
 import { refuseIfClosed, type SeenTicket } from './policy';
@@ -26,10 +27,12 @@ async function afterPublicReply(change: UserChange, ticket: SeenTicket): Promise
   return ticket.status === 'resolved' && to === 'open' ? afterReopening(change, moved) : moved;
 }
 
-export async function postMessage(change: UserChange, ticketId: string, { id = newId(), body, internal }: NewMessage) {
+export async function postMessage(change: UserChange, ticketId: string, message: NewMessage) {
+  const { id = newId(), body, internal, toDuplicates } = message;
   const { actor, writtenAt } = change;
   const before = found(await findTicketToAddTo(change, ticketId, { internal }), 'Ticket');
-  if (internal && !before.canWork) throw Problem.forbidden();
+  if ((internal || toDuplicates) && !before.canWork) throw Problem.forbidden();
+  if (internal && toDuplicates) throw Problem.invalid('toDuplicates', 'Only a public reply can go to the duplicates.');
   refuseIfClosed(before);
   // Files that name the ticket's own id as their message belong to its description, and are public.
   if (id === ticketId) throw Problem.invalid('id', 'Give the message an id of its own.');
@@ -40,7 +43,8 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
     id,
     ticketId,
     authorId: actor.id,
-    body,
+    body: toDuplicates ? await wordedFor(change, before, body) : body,
+    sharedId: toDuplicates ? id : null,
     internal: flag(internal),
     replyVersion,
     writtenAt,
@@ -49,5 +53,6 @@ export async function postMessage(change: UserChange, ticketId: string, { id = n
   touchTicket(change, before, { internal });
   const ticket = internal ? before : await afterPublicReply(change, before);
   await emit(change, 'ticket.messagePosted', { ticket, messageId: id, internal, fromRequester, byName: actor.name });
+  if (toDuplicates) await shareReply(change, ticket, id, body);
   return id;
 }

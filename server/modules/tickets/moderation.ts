@@ -4,7 +4,9 @@ import { found, Problem } from '../../platform/problem';
 import { secrecyOf } from '../../platform/secrecy';
 import { makeMessageFilesInternal, removeFilesOf } from '../attachments';
 import { audit } from '../audit';
-import { findVisibleTicket, refuseIfClosed, type SeenTicket } from './policy';
+import { everyCopyOf } from './duplicates/sharedReplies';
+import { findVisibleTicket, refuseIfClosed } from './policy';
+import type { TicketRow } from './schema';
 import { deleteMessageRow, makeMessageRowInternal, updateTicketRow } from './store';
 import { recallTicket, touchTicket } from './updates';
 
@@ -20,13 +22,12 @@ async function findMessage(change: UserChange, ticketId: string, messageId: stri
 
 type Trace = { action: `ticket.${string}`; summary: string };
 
-const leaveTrace = (change: UserChange, ticket: SeenTicket, trace: Trace) =>
+const leaveTrace = (change: UserChange, ticket: TicketRow, trace: Trace) =>
   audit(change, { ...trace, recordId: ticket.id, ...secrecyOf(ticket) });
 
-async function withdraw(change: UserChange, ticket: SeenTicket, message: { id: string; internal: Flag }, trace: Trace) {
+async function withdraw(change: UserChange, ticket: TicketRow, message: { id: string; internal: Flag }) {
   await emit(change, 'ticket.messageWithdrawn', { ticket, messageId: message.id });
   touchTicket(change, ticket, { internal: Boolean(message.internal) });
-  await leaveTrace(change, ticket, trace);
 }
 
 export async function makeInternal(change: UserChange, ticketId: string, messageId: string): Promise<void> {
@@ -35,9 +36,12 @@ export async function makeInternal(change: UserChange, ticketId: string, message
   if (!ticket.canWork || message.authorId !== actor.id) throw Problem.forbidden();
   refuseIfClosed(ticket);
   if (message.internal) return;
-  await makeMessageRowInternal(change, message);
-  await makeMessageFilesInternal(change, { parentId: ticketId, messageId });
-  await withdraw(change, ticket, message, {
+  for (const { copy, ticket: its } of await everyCopyOf(change, message)) {
+    await makeMessageRowInternal(change, copy);
+    await makeMessageFilesInternal(change, { parentId: its.id, messageId: copy.id });
+    await withdraw(change, its, copy);
+  }
+  await leaveTrace(change, ticket, {
     action: 'ticket.messageMadeInternal',
     summary: `Made a reply on #${ticket.number} internal`,
   });
@@ -59,9 +63,12 @@ export async function removeMessage(change: UserChange, ticketId: string, messag
   if (messageId === ticketId) return removeDescription(change, ticketId);
   const { ticket, message } = await findMessage(change, ticketId, messageId);
   refuseIfClosed(ticket);
-  await removeFilesOf(change, { parentId: ticketId, messageId });
-  await deleteMessageRow(change, message);
-  await withdraw(change, ticket, message, {
+  for (const { copy, ticket: its } of await everyCopyOf(change, message)) {
+    await removeFilesOf(change, { parentId: its.id, messageId: copy.id });
+    await deleteMessageRow(change, copy);
+    await withdraw(change, its, copy);
+  }
+  await leaveTrace(change, ticket, {
     action: 'ticket.messageRemoved',
     summary: `Removed a ${message.internal ? 'note' : 'reply'} of ${message.createdAt.slice(0, 10)} from #${ticket.number}`,
   });

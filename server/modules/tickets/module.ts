@@ -3,6 +3,10 @@ import { handBackTickets } from './assignment';
 import { closeResolvedTickets } from './closing';
 import { followerRoutes } from './followers/routes';
 import { followerMigrations } from './followers/schema';
+import { leaveBoardIfResolved } from './duplicates/board';
+import { passOnProgress } from './duplicates/progress';
+import { duplicateRoutes } from './duplicates/routes';
+import { duplicateMigrations } from './duplicates/schema';
 import { handOverTickets } from './handingOver';
 import { skipLostNumbers } from './numbering';
 import { ticketRoutes } from './routes';
@@ -17,8 +21,8 @@ import { stepMigrations } from './steps/schema';
 import { skipLostVersions } from './store';
 
 export const ticketsModule: ServerModule = {
-  migrations: { ...ticketMigrations, ...stepMigrations, ...followerMigrations },
-  routes: [...ticketRoutes, ...stepRoutes, ...followerRoutes, ...savedReplyRoutes],
+  migrations: { ...ticketMigrations, ...stepMigrations, ...followerMigrations, ...duplicateMigrations },
+  routes: [...ticketRoutes, ...stepRoutes, ...followerRoutes, ...duplicateRoutes, ...savedReplyRoutes],
   listeners: {
     async 'access.changed'(change, whose) {
       await passTicketsOn(change);
@@ -28,6 +32,10 @@ export const ticketsModule: ServerModule = {
     async 'person.renamed'(change, { personId }) {
       await followRenames(change, 'personId', [personId]);
       await followStandIns(change);
+    },
+    async 'ticket.statusChanged'(change, event) {
+      await leaveBoardIfResolved(change, event);
+      await passOnProgress(change, event);
     },
     'person.linksChanged': passTicketsOn,
     'asset.renamed': (change, { assetId }) => followRenames(change, 'assetId', [assetId]),

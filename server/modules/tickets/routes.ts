@@ -12,6 +12,7 @@ import { readCounts } from './counts';
 import { createTicket } from './create';
 import { readMessage, readTicket, ticketInPath } from './detail';
 import { ticketSettings } from './dueDates';
+import { joinOutage } from './duplicates/meToo';
 import { changeField } from './fieldChanges';
 import { listTickets } from './list';
 import { postMessage } from './messages';
@@ -43,7 +44,7 @@ export const ticketRoutes = [
   write('POST /tickets', USES_TICKETS, {
     async apply(change, { body }) {
       await countAgainstLimit(change, 'newRecordsAnHour');
-      return createTicket(change, body);
+      return body.outageId ? joinOutage(change, body.outageId, body) : createTicket(change, body);
     },
     answer: readTicket,
   }),

@@ -17,7 +17,7 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
       'requesterId',
     ])
     .select(['assetId', 'tickets.personId', 'tickets.location', 'requestId', 'dueAt', 'totalMinutes', 'version'])
-    .select(['tickets.schoolId', 'categoryId', 'tickets.createdAt', 'updatedAt'])
+    .select(['tickets.schoolId', 'categoryId', 'tickets.createdAt', 'updatedAt', 'originalStatus', 'boardTitle'])
     .select((eb) => [
       // Subqueries, since PostgreSQL takes longer to plan the joins than to run them.
       eb

@@ -74,7 +74,7 @@ export async function skipLostVersions({ db, workspaceId }: Change, skip: number
   await db.updateTable('tickets').set('version', skipped).where(changeable).execute();
 }
 
-type MessageRow = Tables['ticketMessages'];
+export type MessageRow = Tables['ticketMessages'];
 const editOf = ({ id, ticketId }: MessageRow) => ({ ticketId, messageId: id });
 
 export async function insertMessageRow(change: Change, message: MessageRow): Promise<void> {
@@ -89,8 +89,10 @@ export async function makeMessageRowInternal(change: Change, message: MessageRow
   indexAtCommit(change, { ...editOf(message), oldWords, newWords });
 }
 
+const queueErasing = (change: Change) => queueTask(change, eraseRemovedWords, {});
+
 export async function deleteMessageRow(change: Change, message: MessageRow): Promise<void> {
   await change.db.deleteFrom('ticketMessages').where('id', '=', message.id).execute();
   indexAtCommit(change, { ...editOf(message), oldWords: wordsOfMessage(message) });
-  await queueTask(change, eraseRemovedWords, {});
+  change.beforeCommit(queueErasing);
 }

@@ -27,17 +27,20 @@ export function touchTicketFields(change: Change, after: TicketRow, before?: Tic
   change.beforeCommit(announceEdits, { before, after });
 }
 
-const countedBy = ({ status, queueId, assigneeId, dueAt }: TicketRow) =>
-  [ACTIVE_STATUSES.some((active) => active === status), queueId, assigneeId, dueAt] as const;
+const countedBy = ({ status, originalStatus, queueId, assigneeId, dueAt }: TicketRow) =>
+  [ACTIVE_STATUSES.includes(status), Boolean(originalStatus), queueId, assigneeId, dueAt] as const;
 
 const announceEdits: CommitStep<{ before?: TicketRow; after: TicketRow }> = async (change, edits) => {
   for (const steps of Object.values(groupBy(edits, ({ after }) => after.id))) {
     const [{ before }, { after }] = [steps[0]!, steps.at(-1)!];
     const changesHands = !before || !isEqual(whoSeesTicket(before), whoSeesTicket(after));
     const recounted = changesHands || !isEqual(countedBy(before), countedBy(after));
-    const relinked = before ? changesHands || before.duplicateOfId !== after.duplicateOfId : after.followUpOfId;
+    const relinked = before
+      ? changesHands || before.duplicateOfId !== after.duplicateOfId
+      : (after.followUpOfId ?? after.duplicateOfId);
     if (before && changesHands) recallTicket(change, before);
     touchTicket(change, after);
+    if (before && before.boardTitle !== after.boardTitle) change.touch('outages');
     for (const ticket of compact([before, after])) {
       const audience = whoSeesTicket(ticket);
       const owners = compact([ticket.assigneeId, ticket.requesterId, ticket.delegateId, ...followersOf(ticket)]).map(

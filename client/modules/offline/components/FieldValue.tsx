@@ -12,7 +12,7 @@ function wordsFor({ field, value, name }: FieldValueProps): string {
   if (value === null) return field === 'assignee' ? offlineStrings.t('conflict.unassigned') : commonStrings.t('none');
   if (field === 'status') return offlineStrings.t('conflict.duplicate', { name });
   if (field === 'dueAt') return formatDateTime(value);
-  return field === 'subject' || field === 'location' ? value : (name ?? offlineStrings.t('conflict.other'));
+  return ['subject', 'location', 'boardTitle'].includes(field) ? value : (name ?? offlineStrings.t('conflict.other'));
 }
 
 export function FieldValue(props: FieldValueProps) {

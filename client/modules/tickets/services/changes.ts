@@ -26,7 +26,7 @@ export function messageItem(ticket: TicketRef, message: { id: string; body: stri
 }
 
 function typedWords(edit: FieldEdit): string | undefined {
-  if (edit.field === 'subject' || edit.field === 'location') return edit.to ?? undefined;
+  if (edit.field === 'subject' || edit.field === 'location' || edit.field === 'boardTitle') return edit.to ?? undefined;
   return edit.field === 'status' ? (edit.outcome?.note ?? undefined) : undefined;
 }
 

@@ -54,6 +54,8 @@ function fieldsOf(ticket: Ticket, { body, shown }: PendingField): Partial<Ticket
       return { subject: body.to };
     case 'location':
       return { location: body.to };
+    case 'boardTitle':
+      return { boardTitle: body.to };
     case 'dueAt':
       return { dueAt: body.to };
   }
@@ -82,7 +84,7 @@ function historyValue(ticket: TicketDetail, field: PendingField['body']['field']
   if (field === 'requester') return { id: ticket.requesterId, name: ticket.requesterName };
   if (field === 'person') return { id: ticket.personId, name: ticket.person?.name ?? null };
   if (field === 'school' || field === 'category') return { id: ticket[`${field}Id`] ?? null, name: null };
-  return { id: ticket[field], name: null };
+  return { id: ticket[field] ?? null, name: null };
 }
 
 function withFieldChange(detail: ShownDetail, write: PendingField, author: Author): ShownDetail {

@@ -2,19 +2,19 @@ import { type Change, emit, type Events, type Listeners } from '../../../platfor
 import { followersOf, namedInNote, type TicketRow, ticketSeenBy, workersOf } from '../../tickets';
 import { inRole, type News, type Recipient, type Story, tell } from '../news';
 
-const newsOf = (ticket: TicketRow, story: Story): News => ({ ...story, kind: 'ticket', recordId: ticket.id });
+export const newsOf = (ticket: TicketRow, story: Story): News => ({ ...story, kind: 'ticket', recordId: ticket.id });
 
 const asWorker = ({ queueId, delegateId }: TicketRow, recipient: Recipient): Recipient =>
   recipient.userId === delegateId ? recipient : { ...recipient, viaQueueId: queueId };
 
-async function queueOf(change: Change, ticket: TicketRow): Promise<Recipient[]> {
+export async function queueOf(change: Change, ticket: TicketRow): Promise<Recipient[]> {
   const workers = inRole('queue', ...(await workersOf(change, ticket)));
   const delegate = await thoseWhoSee(change, ticket, inRole('queue', ticket.delegateId));
   return [...workers.map((worker) => asWorker(ticket, worker)), ...delegate];
 }
 
 /** Leaves out a requester or follower who can no longer see the ticket, and anyone else who can no longer work it. */
-async function thoseWhoSee(
+export async function thoseWhoSee(
   change: Change,
   ticket: TicketRow,
   candidates: Recipient[],
@@ -29,11 +29,11 @@ async function thoseWhoSee(
   return recipients;
 }
 
-const assigneeOf = (change: Change, ticket: TicketRow) =>
+export const assigneeOf = (change: Change, ticket: TicketRow) =>
   thoseWhoSee(change, ticket, inRole('assignee', ticket.assigneeId));
 
 /** The requester, the assignee and the followers. */
-const bothSidesOf = (change: Change, ticket: TicketRow) =>
+export const bothSidesOf = (change: Change, ticket: TicketRow) =>
   thoseWhoSee(change, ticket, [
     ...inRole('requester', ticket.requesterId),
     ...inRole('assignee', ticket.assigneeId),
@@ -62,7 +62,7 @@ async function tellQueue(change: Change, ticket: TicketRow, story: Story) {
 export const ticketAudience: Listeners = {
   // One that a rule has assigned is news to its assignee alone, unless it is urgent.
   async 'ticket.created'(change, { ticket, queueName }) {
-    if (ticket.assigneeId && ticket.priority !== 'urgent') return;
+    if (ticket.duplicateOfId || (ticket.assigneeId && ticket.priority !== 'urgent')) return;
     const others = (await queueOf(change, ticket)).filter(({ userId }) => userId !== ticket.assigneeId);
     await tell(change, newsOf(ticket, { type: 'ticket.created', details: { queueName } }), others);
   },
@@ -87,6 +87,8 @@ export const ticketAudience: Listeners = {
   async 'ticket.messagePosted'(change, posted) {
     const { ticket, messageId, internal, fromRequester, byName } = posted;
     if (internal) return tellOfNote(change, ticket, posted);
+    // That one is for whoever works the original: see `duplicates.ts`.
+    if (ticket.originalStatus && fromRequester) return;
     const news = newsOf(ticket, { type: 'ticket.replied', details: { byName } });
     const queue = fromRequester && !ticket.assigneeId ? await queueOf(change, ticket) : [];
     await tell(change, { ...news, messageId }, [...(await bothSidesOf(change, ticket)), ...queue]);

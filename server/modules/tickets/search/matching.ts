@@ -6,7 +6,7 @@ import { type Actor, can } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
 import { precompiled } from '../../../platform/database/precompiled';
 import { workedQueues } from '../../queues';
-import type { TicketFilter } from '../filter';
+import { listsByOriginal, type TicketFilter } from '../filter';
 import { listRooms } from '../rooms';
 import { allOf, anyOf, type Match } from './engine';
 import { type Audience, type Facet, facetToken, termsOfName, wordToken } from './tokens';
@@ -89,7 +89,7 @@ export async function matchFor(reading: Reading, filter: TicketFilter): Promise<
   const facets = [
     scopes[scope ?? 'any'],
     queueId ? oneOf('queueId', [queueId]) : undefined,
-    status && oneOf('status', status),
+    status && oneOf('status', listsByOriginal(actor, filter) ? [...status, 'resolved'] : status),
     priority && oneOf('priority', priority),
     assigneeId ? oneOf('assigneeId', [assigneeId === 'none' ? null : assigneeId]) : undefined,
     overdue ? oneOf('status', ACTIVE_STATUSES) : undefined,

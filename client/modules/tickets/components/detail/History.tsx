@@ -25,6 +25,8 @@ const ICONS: Record<ShownDetail['statusChanges'][number]['field'], IconName> = {
   requester: 'person-outline',
   person: 'id-card-outline',
   followers: 'eye-outline',
+  originalStatus: 'copy-outline',
+  boardTitle: 'megaphone-outline',
 };
 
 function Step({ icon, what, when, last }: { icon: IconName; what: string; when: ReactNode; last?: boolean }) {

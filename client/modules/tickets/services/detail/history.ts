@@ -13,7 +13,7 @@ function valueOf(field: HistoryEntry['field'], value: string | null, name: strin
   if (priority) return priorityLabel(priority);
   if (field === 'person') return name ?? ticketDetailStrings.t('history.unnamed');
   if (field === 'dueAt') return formatDateTime(value);
-  return field === 'subject' ? `“${value}”` : (name ?? value);
+  return field === 'subject' || field === 'boardTitle' ? `“${value}”` : (name ?? value);
 }
 
 /** What changed, without who changed it. */
@@ -26,6 +26,12 @@ export function describeChange({ field, ...change }: HistoryEntry): string {
     return ticketDetailStrings.t(change.toName ? 'history.followerAdded' : 'history.followerRemoved', {
       name: change.toName ?? change.fromName,
     });
+  if (field === 'originalStatus') {
+    if (!change.from) return ticketDetailStrings.t('history.alreadyReported');
+    return ticketDetailStrings.t('history.progress', {
+      to: valueOf('status', change.to ?? 'resolved', null).toLowerCase(),
+    });
+  }
   if (field === 'status') return ticketDetailStrings.t('history.moved', { from, to });
   if (change.rule) return ticketDetailStrings.t('history.routed', { to, rule: change.rule });
   if (field === 'queue') return ticketDetailStrings.t('history.requeued', { from, to });
