@@ -12,6 +12,7 @@ import { knowledgeEndpoints } from './knowledge/endpoints';
 import { licenseEndpoints } from './licenses/endpoints';
 import { liveEndpoints } from './live/endpoints';
 import { lookupEndpoints } from './lookup/endpoints';
+import { mailEndpoints } from './mail/endpoints';
 import { notificationEndpoints } from './notifications/endpoints';
 import { operationEndpoints } from './operations/endpoints';
 import { personEndpoints } from './people/endpoints';
@@ -40,6 +41,7 @@ export const endpoints = {
   ...licenseEndpoints,
   ...liveEndpoints,
   ...lookupEndpoints,
+  ...mailEndpoints,
   ...notificationEndpoints,
   ...operationEndpoints,
   ...personEndpoints,

@@ -14,6 +14,7 @@ import { knowledgeModule } from './modules/knowledge/module';
 import { licensesModule } from './modules/licenses/module';
 import { liveModule } from './modules/live/module';
 import { lookupModule } from './modules/lookup/module';
+import { mailModule } from './modules/mail/module';
 import { notificationsModule } from './modules/notifications/module';
 import { operationsModule } from './modules/operations/module';
 import { peopleModule } from './modules/people/module';
@@ -62,6 +63,7 @@ export const modules: readonly ServerModule[] = [
   reportsModule,
   dashboardModule,
   notificationsModule,
+  mailModule,
   liveModule,
 ];
 

@@ -34,5 +34,7 @@ export const TOPICS = [
   'requestForms',
   'services',
   'alerts',
+  'mail',
+  'mailChoices',
 ] as const;
 export type Topic = (typeof TOPICS)[number];

@@ -41,6 +41,7 @@ export interface RunningServer {
 
 export async function listen(appOptions: AppOptions, options: ListenOptions, hooks: Hooks): Promise<RunningServer> {
   const { platform } = appOptions;
+  platform.publicUrl = options.publicUrl;
   const { SCHOOLDESK_WEB_DIR, SCHOOLDESK_DEV_ORIGIN: devOrigin } = process.env;
   const webDir = SCHOOLDESK_WEB_DIR ?? fileURLToPath(new URL('web', import.meta.url));
   const app = await createApp({

@@ -20,7 +20,7 @@ export async function addMissingJobs(db: Db, jobs: readonly Job[]): Promise<void
     for (const { id: workspaceId } of owners.filter(({ id }) => !present.has(id))) {
       await db
         .insertInto('tasks')
-        .values({ id: `${name}:${workspaceId}`, name, workspaceId, payload: '{}', attempts: 0, ...dueIn(0) })
+        .values({ id: `${name}:${workspaceId}`, name, workspaceId, payload: '{}', rank: 1, attempts: 0, ...dueIn(0) })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     }

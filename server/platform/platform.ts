@@ -24,6 +24,8 @@ export interface Platform extends Store {
   storage: Storage;
   filesDir: string;
   secret: Buffer;
+  /** Where users reach the desk, if a server was told. Unlike a request's host, no caller can choose it. */
+  publicUrl?: string;
 }
 
 /** The part of a module that opening the data needs. */

@@ -28,6 +28,9 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
   /** Accounts, roles and teams. Whatever changes anyone's rights must touch a topic that moves this counter. */
   access: [ADMINS, 'access'],
   settings: [ADMINS, 'settings'],
+  /** What waits, what failed, and whether mail works. */
+  mail: [ADMINS, 'settings'],
+  mailChoices: [EVERYONE, 'settings'],
   /** Schools, categories, and which school a user is at. */
   schools: [EVERYONE, 'access'],
   queues: [EVERYONE, 'access'],

@@ -20,6 +20,7 @@ type Headers = Record<string, string>;
 export async function startTestServer({ seeded = false, onDisk, ...options }: TestServerOptions = {}) {
   const place = await makeServerStorage({ onDisk });
   const platform = await openPlatform(place.storage, modules);
+  platform.publicUrl = options.publicUrl;
   const school = seeded ? await seedDemo(platform, 'small') : await foundDemoSchool(platform);
   const app = await createApp({ platform, logLevel: 'error', ...options });
 

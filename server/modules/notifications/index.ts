@@ -1,2 +1,2 @@
-export type { News } from './news';
-export { titleOf } from './titles';
+export type { News, NewsDetails, NewsType, Recipient, Story } from './news';
+export { isUrgent, type Titled, titleOf } from './titles';

@@ -62,4 +62,20 @@ export const platformMigrations: Migrations = {
     }
     await db.schema.dropTable('jobRuns').execute();
   },
+  '0002_300_task_ranks_and_pauses': async ({ db, text }) => {
+    await db.schema
+      .alterTable('tasks')
+      .addColumn('rank', 'smallint', (column) => column.notNull().defaultTo(1))
+      .execute();
+    await db.schema.dropIndex('tasksByLane').execute();
+    await db.schema.createIndex('tasksByLane').on('tasks').columns(['name', 'workspaceId', 'rank', 'dueAt']).execute();
+    await db.schema
+      .createTable('taskPauses')
+      .addColumn('name', text, required)
+      .addColumn('workspaceId', text, required)
+      .addColumn('since', text, required)
+      .addColumn('until', text)
+      .addPrimaryKeyConstraint('taskPausesKey', ['name', 'workspaceId'])
+      .execute();
+  },
 };

@@ -17,6 +17,8 @@ export interface Tables {
     name: string;
     workspaceId: string;
     payload: string;
+    /** Of the tasks that are due, the lowest goes first. */
+    rank: number;
     attempts: number;
     /** When `dueAt` was set. */
     scheduledAt: string;
@@ -25,6 +27,7 @@ export interface Tables {
     leaseId: string | null;
     lastError: string | null;
   };
+  taskPauses: { name: string; workspaceId: string; since: string; until: string | null };
 }
 
 export type Db = Kysely<Tables>;

@@ -4,7 +4,7 @@ import { isJob } from '../jobs';
 import { reason } from '../operatorError';
 import type { Platform } from '../platform';
 import { releaseTask, removeTask, type TaskRow } from './queue';
-import type { Task } from './task';
+import type { Later, Task } from './task';
 
 export type TaskLog = Pick<FastifyBaseLogger, 'error'>;
 
@@ -28,9 +28,10 @@ export async function attemptTask(platform: Platform, task: Task, row: TaskRow, 
   const { db } = platform;
   const { workspaceId, attempts } = row;
   const abort = new AbortController();
+  let later: Later | void;
   try {
     const attempt = { workspaceId, payload: JSON.parse(row.payload), signal: abort.signal };
-    await withTimeout(() => task.run(platform, attempt), timeoutOf(task));
+    later = await withTimeout(() => task.run(platform, attempt), timeoutOf(task));
   } catch (error) {
     abort.abort(error);
     const waitMs = waitAfterFailure(task, attempts);
@@ -38,5 +39,6 @@ export async function attemptTask(platform: Platform, task: Task, row: TaskRow, 
     log.error({ err: error, task: task.name, workspaceId, attempts }, outcome);
     return releaseTask(db, row, { waitMs, error: reason(error) });
   }
-  await (isJob(task) ? releaseTask(db, row, { waitMs: task.everyMs }) : removeTask(db, row));
+  const waitMs = later?.waitMs ?? (isJob(task) ? task.everyMs : undefined);
+  await (waitMs === undefined ? removeTask(db, row) : releaseTask(db, row, { waitMs }));
 }

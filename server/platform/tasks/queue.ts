@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import type { Change } from '../change';
 import type { Db, Tables } from '../database/tables';
 import { newId } from '../ids';
@@ -17,13 +18,14 @@ export const dueIn = (ms: number) => ({ scheduledAt: fromNow(0), dueAt: fromNow(
 /** The task exists only if the change commits. Its payload is JSON, and holds ids rather than records or secrets. */
 export async function queueTask<Payload extends object>(
   { db, workspaceId }: Change,
-  { name }: Task<Payload>,
+  { name }: Pick<Task<Payload>, 'name'> & Partial<Task<Payload>>,
   payload: Payload,
-  { delayMs = 0 } = {},
+  { delayMs = 0, urgent = false } = {},
 ): Promise<void> {
+  const task = { id: newId(), name, workspaceId, payload: JSON.stringify(payload), rank: urgent ? 0 : 1 };
   await db
     .insertInto('tasks')
-    .values({ id: newId(), name, workspaceId, payload: JSON.stringify(payload), attempts: 0, ...dueIn(delayMs) })
+    .values({ ...task, attempts: 0, ...dueIn(delayMs) })
     .execute();
 }
 
@@ -44,10 +46,16 @@ export async function restartFutureWaits(db: Db): Promise<void> {
   }
 }
 
+/** A timed pause that began in the future was set by a clock that has gone back since, and is over. */
+const isPaused = ({ name, workspaceId }: Lane) =>
+  sql<SqlBool>`exists (select 1 from "taskPauses" as pause
+    where pause.name = ${name} and pause."workspaceId" = ${workspaceId}
+    and (pause.until is null or pause.until > ${fromNow(0)} and pause.since <= ${fromNow(CLOCK_SLACK_MS)}))`;
+
 export const listDueLanes = (db: Db): Promise<Lane[]> =>
   db.selectFrom('tasks').select(['name', 'workspaceId']).distinct().where('dueAt', '<=', fromNow(0)).execute();
 
-/** Takes the lane's oldest due task. It falls due again when the lease ends, which is how it outlives a crash. */
+/** Takes the lane's oldest due task, urgent ones first. It falls due again when the lease ends, which is how it outlives a crash. */
 export function leaseNext(db: Db, lane: Lane, leaseMs: number): Promise<TaskRow | undefined> {
   const now = fromNow(0);
   const oldest = db
@@ -55,6 +63,8 @@ export function leaseNext(db: Db, lane: Lane, leaseMs: number): Promise<TaskRow 
     .select('id')
     .where((eb) => eb.and(lane))
     .where('dueAt', '<=', now)
+    .where((eb) => eb.not(isPaused(lane)))
+    .orderBy('rank')
     .orderBy('dueAt')
     .limit(1);
   return (

@@ -8,11 +8,16 @@ export interface Attempt<Payload> {
   signal: AbortSignal;
 }
 
+/** What a task returns to run again without having failed. */
+export interface Later {
+  waitMs: number;
+}
+
 /** Work that runs after a commit. It can run again after a crash or a timeout, so it must be safe to repeat. */
 export interface Task<Payload = unknown> {
   /** Stored with each queued task, so a new name needs a migration. */
   name: string;
   timeoutMs?: number;
   maxAttempts?: number;
-  run(platform: Platform, attempt: Attempt<Payload>): Promise<void>;
+  run(platform: Platform, attempt: Attempt<Payload>): Promise<Later | void>;
 }

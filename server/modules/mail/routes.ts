@@ -1,0 +1,29 @@
+import { ADMINS } from '@schooldesk/contract/users/rules';
+import type { Reading } from '../../platform/change';
+import { read, SIGNED_IN, write } from '../../platform/http/routes';
+import { readAccount } from './account';
+import { listChoices, saveChoices } from './choices';
+import { saveSettings } from './settings';
+import { readStatus, resumeMail, retryMail } from './status';
+import { testMail } from './trial';
+
+const readSettings = ({ db, actor }: Reading) => readAccount(db, actor.workspaceId);
+
+export const mailRoutes = [
+  read('GET /mail-settings', ADMINS, readSettings),
+  write('PUT /mail-settings', ADMINS, {
+    edits: { stored: readSettings },
+    prepare: ({ platform }) => Promise.resolve(platform),
+    apply: (change, { body: { seen: _seen, ...input }, prepared }) => saveSettings(change, prepared, input),
+    answer: readSettings,
+  }),
+  read('POST /mail-settings/test', ADMINS, testMail),
+  read('GET /mail-status', ADMINS, readStatus),
+  write('POST /mail-status/retry', ADMINS, { apply: retryMail, answer: readStatus }),
+  write('POST /mail-status/resume', ADMINS, { apply: resumeMail, answer: readStatus }),
+  read('GET /me/mail-choices', SIGNED_IN, listChoices),
+  write('PATCH /me/mail-choices', SIGNED_IN, {
+    apply: (change, { body }) => saveChoices(change, body),
+    answer: listChoices,
+  }),
+];
