@@ -11,6 +11,6 @@ export const queueSchema = queueNameSchema.extend({
   memberIds: z.array(id),
   members: z.array(memberSchema),
   /** Everyone who can be assigned its tickets: members and dispatchers. */
-  workers: z.array(memberSchema.omit({ unable: true }).extend({ email: z.string() })),
+  workers: z.array(memberSchema.omit({ unable: true }).extend({ email: z.string(), personId: id.optional() })),
 });
 export type Queue = z.infer<typeof queueSchema>;

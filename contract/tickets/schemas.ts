@@ -32,6 +32,10 @@ export const ticketSchema = z.object({
   location: z.string().nullable(),
   /** The request that this ticket fulfils. */
   requestId: id.nullable(),
+  /** Whom that request is about. The subject names nobody, since it travels further than the ticket. */
+  aboutName: z.string().nullish(),
+  /** For its workers: the people from whom it is kept, and who therefore cannot take it. */
+  hiddenFrom: z.array(id).optional(),
   createdAt: instant,
   updatedAt: instant,
   dueAt: instant.nullable(),

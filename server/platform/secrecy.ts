@@ -13,7 +13,7 @@ export const secrecyOf = ({ hiddenFromPersonId = null, alsoHiddenFrom = null }: 
   alsoHiddenFrom,
 });
 
-const hiddenPeople = ({ hiddenFromPersonId, alsoHiddenFrom }: Partial<Secrecy>) =>
+export const hiddenPeople = ({ hiddenFromPersonId, alsoHiddenFrom }: Partial<Secrecy>) =>
   compact([hiddenFromPersonId, ...(alsoHiddenFrom?.split(' ') ?? [])]);
 
 export const isHiddenFrom = (record: Partial<Secrecy>, personId: string) => hiddenPeople(record).includes(personId);

@@ -28,3 +28,7 @@ export const ticketName = ({ number }: { number: number }) =>
   number ? `#${number}` : ticketDetailStrings.t('unnumbered');
 
 export const ticketPath = (id: string) => `/tickets/${id}`;
+
+/** The name comes first, so that thirty hires can be told apart where a line is cut short. */
+export const listedSubject = ({ aboutName, subject }: { aboutName?: string | null; subject: string }) =>
+  aboutName ? `${aboutName} · ${subject}` : subject;

@@ -23,8 +23,12 @@ export async function listQueues(db: Db, workspaceId: string): Promise<Queue[]> 
     .where('queues.workspaceId', '=', workspaceId)
     .orderBy('users.name')
     .execute();
-  const technicians = await usersWith(db, workspaceId, 'tickets.work').select(['id', 'name', 'email']).execute();
-  const dispatchers = await usersWith(db, workspaceId, 'tickets.workAll').select(['id', 'name', 'email']).execute();
+  const technicians = await usersWith(db, workspaceId, 'tickets.work')
+    .select(['id', 'name', 'email', 'personId'])
+    .execute();
+  const dispatchers = await usersWith(db, workspaceId, 'tickets.workAll')
+    .select(['id', 'name', 'email', 'personId'])
+    .execute();
   return (await listQueueNames(db, workspaceId)).map((queue) => {
     const members = memberships
       .filter(({ queueId }) => queueId === queue.id)

@@ -71,11 +71,17 @@ const selectSpares = ({ db, actor }: Reading) =>
     .where((eb) => eb.and({ workspaceId: actor.workspaceId, status: 'spare' }))
     .where('assignedPersonId', 'is', null);
 
+/** What a plural shares with its singular, since people ask for "Headsets" and each asset is a "Headset". */
+const stemOf = (word: string) => (word === 'mice' ? 'mouse' : word.replace(/(?<=\p{L}{3})(ies|es|s)$/u, ''));
+
 export async function listSpares(reading: Reading, requestId: string, query: string): Promise<Device[]> {
   const { formData } = await requestToWork(reading, requestId, 'canHandOut');
-  const words = (text: string) => foldedWords(text).slice(0, 8);
+  const words = (text: string) => foldedWords(text).slice(0, 8).map(stemOf);
   const mentions = (word: string) => sql<boolean>`("searchText" || lower(coalesce(model, ''))) like ${`%${word}%`}`;
-  const hits = words(String(formData.item)).map((word) => sql`case when ${mentions(word)} then 1 else 0 end`);
+  // A longer word says more: the 12 of "Headsets for room 12" is in many a tag.
+  const hits = words(String(formData.item)).map(
+    (word) => sql`case when ${mentions(word)} then ${sql.lit(word.length)} else 0 end`,
+  );
   return selectSpares(reading)
     .where((eb) => eb.and(words(query).map(mentions)))
     .$if(hits.length > 0, (spares) => spares.orderBy(sql.join(hits, sql` + `), 'desc'))

@@ -35,6 +35,7 @@ describe('the linked ticket', () => {
     expect(await desk.get('technician', `/tickets/${linkedTicketId}`)).toMatchObject({
       dueAt,
       subject: 'Student change: Withdrawal on Mar 1',
+      aboutName: (await desk.person('004218')).name,
     });
   });
 
@@ -199,6 +200,14 @@ describe('devices', () => {
       assignedPersonId: await desk.personIdOf('requester'),
     });
     expect((await read(id)).handedOut.map(({ tag }) => tag)).toEqual(['C-5101', 'C-5102']);
+  });
+
+  test('are found by a plural, ahead of those whose tag merely has a number of the request', async () => {
+    await desk.post('admin', '/assets', { tag: 'Z-9', name: 'Headset', status: 'spare' });
+    const { id } = await approved({ ...EQUIPMENT, formData: { ...EQUIPMENT.formData, item: 'Headsets for room 51' } });
+    for (const q of ['', 'headsets']) {
+      expect((await desk.get('technician', `/requests/${id}/spares?q=${q}`)).items[0].name).toBe('Headset');
+    }
   });
 
   test('that were handed out by mistake are taken back, though not from whoever has them by now', async () => {

@@ -1,4 +1,4 @@
-import { ONLY_KIND, ticketTextOf } from '@schooldesk/contract/requests/answers';
+import { ONLY_KIND, personNameOf, ticketTextOf } from '@schooldesk/contract/requests/answers';
 import { type Change, emit, type Events } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { secrecyOf } from '../../platform/secrecy';
@@ -23,6 +23,7 @@ export async function openLinkedTicket(change: Change, request: StoredRequest): 
     requestId,
     requesterId,
     personId,
+    aboutName: personNameOf(request),
     steps: workflow.steps[formData.changeKind ?? ONLY_KIND],
     ...secrecyOf(request),
   });

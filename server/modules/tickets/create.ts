@@ -34,6 +34,7 @@ type Optional =
   | 'location'
   | 'dueAt'
   | 'requestId'
+  | 'aboutName'
   | 'followUpOfId'
   | 'duplicateOfId'
   | keyof Secrecy

@@ -51,7 +51,7 @@ async function removeDescription(change: UserChange, ticketId: string): Promise<
   const ticket = found(await findVisibleTicket(change, ticketId), 'Ticket');
   refuseIfClosed(ticket);
   await removeFilesOf(change, { parentId: ticketId, messageId: ticketId });
-  await updateTicketRow(change, ticketId, { description: '' });
+  await updateTicketRow(change, ticketId, { description: '', aboutName: null });
   // Every list that holds the ticket holds its description too.
   recallTicket(change, ticket);
   const summary = `Removed the description of #${ticket.number}`;

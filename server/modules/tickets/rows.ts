@@ -1,4 +1,5 @@
 import type { Db } from '../../platform/database/tables';
+import { hiddenPeople, type Secrecy } from '../../platform/secrecy';
 import { canWorkColumn, type TicketViewer } from './policy';
 
 /** Selects tickets with the names of their queue and users. The caller must add the visibility predicate. */
@@ -18,6 +19,7 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
     ])
     .select(['assetId', 'tickets.personId', 'tickets.location', 'requestId', 'dueAt', 'totalMinutes', 'version'])
     .select(['tickets.schoolId', 'categoryId', 'tickets.createdAt', 'updatedAt', 'originalStatus', 'boardTitle'])
+    .select(['aboutName', 'tickets.hiddenFromPersonId', 'tickets.alsoHiddenFrom'])
     .select((eb) => [
       // Subqueries, since PostgreSQL takes longer to plan the joins than to run them.
       eb
@@ -34,7 +36,12 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
 }
 
 /** Someone who only asked for a ticket learns neither the time spent on it nor whom staff linked to it. */
-export function toTicket<Row extends { canWork: number; totalMinutes: number; personId: string | null }>(row: Row) {
+export function toTicket<Row extends Secrecy & { canWork: number; totalMinutes: number; personId: string | null }>(
+  row: Row,
+) {
   const hidden = row.canWork ? undefined : { totalMinutes: 0, personId: null };
-  return { ...row, ...hidden, canWork: Boolean(row.canWork) } as Omit<Row, 'canWork'> & { canWork: boolean };
+  const hiddenFrom = row.canWork && row.hiddenFromPersonId ? hiddenPeople(row) : undefined;
+  return { ...row, ...hidden, hiddenFrom, canWork: Boolean(row.canWork) } as Omit<Row, 'canWork'> & {
+    canWork: boolean;
+  };
 }

@@ -12,7 +12,7 @@ import {
 import type { Flag } from '../../platform/database/tables';
 import { type Secrecy } from '../../platform/secrecy';
 
-export interface TicketRow extends Secrecy, Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork'> {
+export interface TicketRow extends Secrecy, Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork' | 'hiddenFrom'> {
   workspaceId: string;
   schoolId: string | null;
   categoryId: string | null;

@@ -2,7 +2,7 @@ import { REQUEST_LIMITS } from '@schooldesk/contract/requests/rules';
 import type { Device, RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Icon, Inline, Picker, Pill, Text, toast } from '@/common/components';
+import { Banner, Button, Icon, Inline, Picker, Pill, Text, toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
@@ -66,6 +66,13 @@ export function DevicesToCollect({ request: { id, toCollect, canCollect } }: { r
       ))}
     </WorkPart>
   );
+}
+
+export function UncollectedNotice({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation(requestStrings);
+  const devices = request.toCollect.filter(({ collected }) => !collected).map(deviceLabel);
+  if (devices.length === 0) return null;
+  return <Banner icon="laptop-outline" message={t('record.uncollected', { devices: devices.join(', ') })} />;
 }
 
 function SparePicker({ id, onPick, onClose }: { id: string; onPick: (assetId: string) => void; onClose: () => void }) {

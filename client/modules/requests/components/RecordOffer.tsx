@@ -10,8 +10,9 @@ import { useAccount } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
-import { dateAhead, deviceLabel } from '../looks';
+import { dateAhead } from '../looks';
 import { useChangeRecord } from '../services/api';
+import { UncollectedNotice } from './Devices';
 
 function OfferForm({ request, change }: { request: RequestDetail; change: RecordChange }) {
   const { t } = useTranslation(requestStrings);
@@ -23,10 +24,6 @@ function OfferForm({ request, change }: { request: RequestDetail; change: Record
   const name = personNameOf(request);
   // A new person's record is needed before their first day.
   const date = change !== 'create' && dateAhead(request);
-  const devices = request.toCollect
-    .filter(({ collected }) => !collected)
-    .map(deviceLabel)
-    .join(', ');
   return (
     <Stack gap="sm">
       <Text variant="bodySmall">{t(`record.offer.${change}`, { ...request.formData.details, name })}</Text>
@@ -36,7 +33,7 @@ function OfferForm({ request, change }: { request: RequestDetail; change: Record
           message={t(isAboutStaff(request) ? 'record.earlyAndSeen' : 'record.early', { date, name })}
         />
       ) : null}
-      {devices ? <Banner icon="laptop-outline" message={t('record.uncollected', { devices })} /> : null}
+      <UncollectedNotice request={request} />
       {change === 'create' && (
         <Stack gap="xxs">
           <TextControl

@@ -69,9 +69,17 @@ test('a rejection needs a reason, which stays when someone else has decided firs
   expect(screen.getByDisplayValue('The gym is booked')).toBeOnTheScreen();
 });
 
-test('work that was not carried out needs a note', async () => {
+test('resolving names an uncollected device, and work that was not carried out needs a note', async () => {
   const [onAnswer, onClose] = [jest.fn(), jest.fn()];
-  const { user } = await renderScreen(<OutcomeSheet visible onAnswer={onAnswer} onClose={onClose} />);
+  const { user } = await renderScreen(
+    <OutcomeSheet visible ticket={{ id: 't1', requestId: 'r1' }} onAnswer={onAnswer} onClose={onClose} />,
+    {
+      answers: {
+        'GET /requests/:id': { ...request, linkedTicketId: 't1', toCollect: [{ tag: 'L-7', name: 'Laptop' }] },
+      },
+    },
+  );
+  expect(await screen.findByText('Not checked in yet: L-7 Laptop.')).toBeOnTheScreen();
   await user.press(button('Not carried out'));
   await user.press(button('Resolve as not carried out'));
   expect(await screen.findByText('Say why it was not carried out.')).toBeOnTheScreen();

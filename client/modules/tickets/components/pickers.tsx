@@ -1,5 +1,6 @@
 import type { Priority } from '@schooldesk/contract/tickets/rules';
-import { intersectionBy, uniqBy } from 'es-toolkit';
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { intersectionBy, uniq, uniqBy } from 'es-toolkit';
 import { Avatar, type Option, Picker } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { emailIfNamesake } from '@/common/namesakes';
@@ -32,20 +33,22 @@ export function PriorityPicker({ value, onPick, onClose }: PickerProps<Priority>
   return <Picker title={t('field.priority')} options={options} value={value} onChange={onPick} onClose={onClose} />;
 }
 
-/** Offers the user first, and then those who work every one of the queues. */
+/** Offers the user first, and then those who could work every one of the tickets. */
 export function AssigneePicker({
-  queueIds,
+  tickets,
   value,
   onPick,
   onClose,
-}: PickerProps<string | null, Named | null> & { queueIds: readonly string[] }) {
+}: PickerProps<string | null, Named | null> & { tickets: readonly Pick<Ticket, 'queueId' | 'hiddenFrom'>[] }) {
   const { t } = useTranslation(ticketDetailStrings);
   const { user } = useAccount();
   const { awayMark } = useAway();
   const queues = useWorkedQueues().data?.items ?? [];
+  const queueIds = uniq(tickets.map(({ queueId }) => queueId));
   const [first = [], ...others] = queueIds.map((id) => queues.find((queue) => queue.id === id)?.workers ?? []);
   const shared = others.reduce((kept, workers) => intersectionBy(kept, workers, ({ id }) => id), first);
-  const people = uniqBy([user, ...shared], ({ id }) => id);
+  const keptOut = new Set(tickets.flatMap(({ hiddenFrom = [] }) => hiddenFrom));
+  const people = uniqBy([user, ...shared.filter(({ personId = '' }) => !keptOut.has(personId))], ({ id }) => id);
 
   const options: Option[] = people.map((person, index) => ({
     value: person.id,

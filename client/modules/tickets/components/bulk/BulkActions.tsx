@@ -1,5 +1,4 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { confirm, Icon, Inline, Text, Touchable, type IconName } from '@/common/components';
 import { useShortcuts } from '@/common/keyboard';
@@ -65,7 +64,7 @@ export function BulkActions({ tickets: rows, onDone }: { tickets: Ticket[]; onDo
       ))}
       {open === 'assign' && (
         <AssigneePicker
-          queueIds={uniq(tickets.filter(({ canWork }) => canWork).map(({ queueId }) => queueId))}
+          tickets={tickets.filter(({ canWork }) => canWork)}
           onPick={(assignee) => run({ apply: (ticket) => actions.assign(ticket, assignee, { bulk }) })}
           onClose={close}
         />

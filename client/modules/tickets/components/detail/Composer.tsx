@@ -127,6 +127,7 @@ export function Composer({
         </Sheet>
       )}
       <OutcomeSheet
+        ticket={ticket}
         visible={question?.about === 'outcome'}
         onAnswer={(outcome) => sending.store('resolved', outcome)}
         onClose={sending.dismissQuestion}

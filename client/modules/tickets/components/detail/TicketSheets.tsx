@@ -67,7 +67,7 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
     case 'assignee':
       return (
         <AssigneePicker
-          queueIds={[ticket.queueId]}
+          tickets={[ticket]}
           value={ticket.assigneeId}
           onPick={(to) => (to?.id ?? null) !== ticket.assigneeId && reported(actions.assign(ticket, to))}
           onClose={onClose}
@@ -76,6 +76,7 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
     case 'outcome':
       return (
         <OutcomeSheet
+          ticket={ticket}
           visible
           onAnswer={(outcome) => actions.setStatus(ticket, { to: 'resolved', outcome })}
           onClose={onClose}

@@ -9,7 +9,7 @@ import { makeStyles, space, useLayout } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { ticketName } from '../../looks';
+import { listedSubject, ticketName } from '../../looks';
 import type { Shown } from '../../services/overlay';
 import { PriorityMark, StatusPill, WaitingMark } from '../marks';
 
@@ -39,7 +39,7 @@ export const TicketSummary = memo(function TicketSummary({ ticket, school, withQ
     <View style={styles.summary}>
       <View style={styles.line}>
         <Text variant="rowTitle" numberOfLines={1} style={styles.grows}>
-          {ticket.subject}
+          {listedSubject(ticket)}
         </Text>
         {pinned && <Icon name="pin" size={16} color="action" label={t('row.pinned')} />}
         {ticket.waiting && <WaitingMark />}

@@ -8,7 +8,7 @@ import { Text } from '@/common/components';
 import { formatAge, formatDay } from '@/common/dates';
 import { size, space } from '@/common/theme';
 import { ticketStrings } from '@/i18n/en/tickets';
-import { ticketName } from '../../looks';
+import { listedSubject, ticketName } from '../../looks';
 import type { Shown } from '../../services/overlay';
 import { PriorityMark, StatusPill, WaitingMark } from '../marks';
 
@@ -45,10 +45,10 @@ interface Column {
   descends?: boolean;
 }
 
-const drawSubject: Column['draw'] = ({ subject, waiting }) => (
+const drawSubject: Column['draw'] = ({ waiting, ...ticket }) => (
   <>
     <Text variant="label" numberOfLines={1} style={styles.shrinks}>
-      {subject}
+      {listedSubject(ticket)}
     </Text>
     {waiting && <WaitingMark />}
   </>
