@@ -11,6 +11,7 @@ import { importEndpoints } from './imports/endpoints';
 import { knowledgeEndpoints } from './knowledge/endpoints';
 import { licenseEndpoints } from './licenses/endpoints';
 import { liveEndpoints } from './live/endpoints';
+import { loanerEndpoints } from './loaners/endpoints';
 import { lookupEndpoints } from './lookup/endpoints';
 import { mailEndpoints } from './mail/endpoints';
 import { notificationEndpoints } from './notifications/endpoints';
@@ -40,6 +41,7 @@ export const endpoints = {
   ...knowledgeEndpoints,
   ...licenseEndpoints,
   ...liveEndpoints,
+  ...loanerEndpoints,
   ...lookupEndpoints,
   ...mailEndpoints,
   ...notificationEndpoints,

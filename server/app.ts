@@ -13,6 +13,7 @@ import { articleFileRule } from './modules/knowledge';
 import { knowledgeModule } from './modules/knowledge/module';
 import { licensesModule } from './modules/licenses/module';
 import { liveModule } from './modules/live/module';
+import { loanersModule } from './modules/loaners/module';
 import { lookupModule } from './modules/lookup/module';
 import { mailModule } from './modules/mail/module';
 import { notificationsModule } from './modules/notifications/module';
@@ -25,7 +26,7 @@ import { requestsModule } from './modules/requests/module';
 import { routingModule } from './modules/routing/module';
 import { schoolsModule } from './modules/schools/module';
 import { ssoModule } from './modules/sso/module';
-import { ticketFileRule } from './modules/tickets';
+import { ticketFileRule, visibleTickets } from './modules/tickets';
 import { ticketsModule } from './modules/tickets/module';
 import { timeModule } from './modules/time/module';
 import { usersModule } from './modules/users/module';
@@ -43,7 +44,7 @@ export const modules: readonly ServerModule[] = [
   workspacesModule(signInSettings.read),
   schoolsModule,
   peopleModule(listHeldAssets),
-  assetsModule,
+  assetsModule(visibleTickets),
   lookupModule,
   usersModule,
   authModule,
@@ -55,6 +56,7 @@ export const modules: readonly ServerModule[] = [
   attachmentsModule({ ticket: ticketFileRule, request: requestFileRule, article: articleFileRule }),
   ticketsModule,
   requestsModule,
+  loanersModule,
   timeModule,
   knowledgeModule,
   licensesModule,

@@ -1,6 +1,13 @@
 import { z } from 'zod';
-import { clientMadeId, idInput, optionalText, requiredText } from '../fields';
+import { clientMadeId, commaList, idInput, optionalText, pageQuery, queryFlag, requiredText } from '../fields';
 import { ASSET_LIMITS, ASSET_STATUSES } from './rules';
+
+export const assetListQuery = pageQuery.extend({
+  status: commaList(ASSET_STATUSES),
+  schoolId: idInput.optional(),
+  onLoan: queryFlag,
+});
+export type AssetListQuery = z.output<typeof assetListQuery>;
 
 export const assetIndexQuery = z.object({
   /** How much JSON the device has room for. */
@@ -21,4 +28,9 @@ export type NewAsset = z.output<typeof newAssetInput>;
 export const assetEditInput = assetFieldsInput.partial();
 export type AssetEdit = z.output<typeof assetEditInput>;
 
-export const assignmentInput = z.object({ personId: idInput, undoesReturn: z.boolean().optional() });
+export const assignmentInput = z.object({
+  personId: idInput,
+  undoesReturn: z.boolean().optional(),
+  /** With `undoesReturn`: the status to put back. */
+  statusBefore: z.enum(ASSET_STATUSES).optional(),
+});

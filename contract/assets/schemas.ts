@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { id } from '../fields';
-import { ASSET_STATUSES } from './rules';
+import { id, instant } from '../fields';
+import { ASSET_STATUSES, LOAN_STATES } from './rules';
 
 export const assetSchema = z.object({
   id,
@@ -11,12 +11,33 @@ export const assetSchema = z.object({
   schoolId: id.nullish(),
   location: z.string().nullable(),
   status: z.enum(ASSET_STATUSES),
+  onLoan: z.boolean().optional(),
   /** True also when the user may not see who has it. */
   assigned: z.boolean(),
   assignedPersonId: id.nullable(),
   assignedPersonName: z.string().nullable(),
 });
 export type Asset = z.output<typeof assetSchema>;
+
+export const custodySchema = z.object({
+  id,
+  assetId: id,
+  assetTag: z.string(),
+  assetName: z.string(),
+  /** Null when the reader may not look that person up. */
+  personId: id.nullable(),
+  personName: z.string().nullable(),
+  from: instant,
+  /** Null while they hold it. */
+  to: instant.nullable(),
+  /** They had it before custody was kept, so `from` is only when that began. */
+  carriedOver: z.boolean(),
+  /** Null also when the reader may not open the ticket. */
+  ticketId: id.nullable(),
+  ticketNumber: z.number().nullable(),
+  loan: z.enum(LOAN_STATES).nullable(),
+});
+export type Custody = z.output<typeof custodySchema>;
 
 /** It says nothing about people, since devices keep it. */
 export const assetIndexSchema = z.object({

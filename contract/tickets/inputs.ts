@@ -61,6 +61,7 @@ export const newTicketInput = z.object({
   requesterId: idInput.nullish(),
   /** In place of `requesterId`: an active staff record, with or without an account. */
   requesterPersonId: idInput.nullish(),
+  /** Whom it is about. Without one, whoever holds the asset; null is nobody. */
   personId: idInput.nullish(),
   location: optionalText(TICKET_LIMITS.location),
   /** An earlier ticket that this one continues. Its fields are the defaults, other than its words and priority. */

@@ -25,6 +25,8 @@ export const ticketSchema = z.object({
   requesterId: id.nullable(),
   requesterName: z.string().nullable(),
   assetId: id.nullable(),
+  /** The spare that is out on loan for it. Only for those who work it. */
+  loanerId: id.nullish(),
   personId: id.nullable(),
   schoolId: id.nullish(),
   categoryId: id.nullish(),

@@ -119,6 +119,12 @@ describe.each(sources)('%s', { timeout: 60_000 }, (_name, load) => {
     }
   });
 
+  test('has custody for those who hold an asset', async () => {
+    const { id, assignedPersonId } = archived('assets').find(({ tag }) => tag === 'C-5002');
+    const { items } = (await get(`/assets/${id}/custody`)).json();
+    expect(items).toMatchObject([{ personId: assignedPersonId, to: null }]);
+  });
+
   test('has the facilities role', async () => {
     const { permissions } = (await get('/roles')).json().items.find(({ name }) => name === 'facilities');
     expect(permissions).toContain('tickets.work');

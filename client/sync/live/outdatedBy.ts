@@ -113,6 +113,9 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /search': ['assets', 'people'],
   'GET /assets': ['assets'],
   'GET /assets/:id': [itsOwn('assets')],
+  'GET /assets/:id/custody': [itsOwn('assets'), 'people', anythingWithdrawn],
+  'GET /people/:id/custody': ['assets', anythingWithdrawn],
+  'GET /tickets/:id/spares': ['assets', itsOwn('tickets')],
   'GET /asset-index': ['assets'],
   // Fetching a student is logged as opening their record, so other people's writes must not cause it.
   'GET /people/:id': [],

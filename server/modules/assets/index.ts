@@ -1,2 +1,5 @@
+export { type CustodyRow, isOnLoan, lastCustodyOf, makeLoanPermanent, selectCustody } from './custody';
+export { assignAsset, holderOf, isActivePerson, returnAsset } from './holders';
 export { type AssetRow, listHeldAssets, selectAssets, toAsset } from './queries';
-export { assetRow, assignAsset, returnAsset, saveAssets } from './service';
+export { updateAsset } from './service';
+export { assetRow, findAsset, loadAsset, saveAssets } from './store';

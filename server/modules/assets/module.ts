@@ -1,4 +1,9 @@
 import type { ServerModule } from '../../platform/module';
-import { assetRoutes } from './routes';
+import type { VisibleTickets } from './custodyHistory';
+import { assetRoutes, custodyRoutes } from './routes';
+import { assetMigrations } from './schema';
 
-export const assetsModule: ServerModule = { routes: assetRoutes };
+export const assetsModule = (visibleTickets: VisibleTickets): ServerModule => ({
+  migrations: assetMigrations,
+  routes: [...assetRoutes, ...custodyRoutes(visibleTickets)],
+});

@@ -1,3 +1,4 @@
+import type { AssetListQuery } from '@schooldesk/contract/assets/inputs';
 import { ASSET_LIMITS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { visibleKinds } from '@schooldesk/contract/people/rules';
 import type { Asset } from '@schooldesk/contract/assets/schemas';
@@ -9,20 +10,27 @@ import type { Reading } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
+import { isOnLoan } from './custody';
+
+const selectLent = (db: Db) => db.selectFrom('custody').select('assetId').where(isOnLoan);
 
 export const selectAssets = (db: Db) =>
   db
     .selectFrom('assets')
     .leftJoin('people as holder', 'holder.id', 'assets.assignedPersonId')
     .select(['assets.id', 'tag', 'serial', 'assets.name', 'model', 'assets.location', 'status', 'assignedPersonId'])
-    .select(['assets.schoolId', 'holder.name as holderName', 'holder.kind as holderKind']);
+    .select(['assets.schoolId', 'holder.name as holderName', 'holder.kind as holderKind'])
+    .select((eb) =>
+      eb.selectFrom('custody').select('custody.id').whereRef('assetId', '=', 'assets.id').where(isOnLoan).as('loanId'),
+    );
 
 export type AssetRow = InferResult<ReturnType<typeof selectAssets>>[number];
 
-export function toAsset(actor: Actor, { holderName, holderKind, assignedPersonId, ...asset }: AssetRow): Asset {
+export function toAsset(actor: Actor, { holderName, holderKind, assignedPersonId, loanId, ...asset }: AssetRow): Asset {
   const shown = visibleKinds(actor).some((kind) => kind === holderKind);
   return {
     ...asset,
+    onLoan: loanId !== null,
     assigned: assignedPersonId !== null,
     assignedPersonId: shown ? assignedPersonId : null,
     assignedPersonName: shown ? holderName : null,
@@ -38,8 +46,12 @@ export async function readAsset(reading: Reading, id: string): Promise<Asset> {
   );
 }
 
-export async function listAssets(reading: Reading, { cursor, limit }: { cursor?: string; limit: number }) {
-  const rows = await ownAssets(reading)
+export async function listAssets(reading: Reading, { cursor, limit, status, schoolId, onLoan }: AssetListQuery) {
+  let query = ownAssets(reading);
+  if (status) query = query.where('status', 'in', status);
+  if (schoolId) query = query.where('assets.schoolId', '=', schoolId);
+  if (onLoan !== undefined) query = query.where('assets.id', onLoan ? 'in' : 'not in', selectLent(reading.db));
+  const rows = await query
     .where('tag', '>', readCursor(cursor, z.string()) ?? '')
     .orderBy('tag')
     .limit(limit + 1)

@@ -1,11 +1,13 @@
 import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
-import { Problem } from '../../platform/problem';
+import { found, Problem } from '../../platform/problem';
 import { findVisiblePerson } from '../people';
+import { listCustody, type VisibleTickets } from './custodyHistory';
 import { sendAssetIndex } from './deviceIndex';
+import { assignAsset, returnAsset, undoReturn } from './holders';
 import { listAssets, readAsset } from './queries';
-import { assignAsset, createAsset, returnAsset, undoReturn, updateAsset } from './service';
+import { createAsset, updateAsset } from './service';
 
 type ById = Reading & { params: { id: string } };
 const assetInPath = (call: ById) => readAsset(call, call.params.id);
@@ -28,7 +30,8 @@ export const assetRoutes = [
   write('POST /assets/:id/assign', EDITS_ASSETS, {
     async apply(change, { params, body }) {
       if (!(await findVisiblePerson(change, body.personId))) throw Problem.invalid('personId', 'Choose a person.');
-      await (body.undoesReturn ? undoReturn : assignAsset)(change, params.id, body.personId);
+      if (body.undoesReturn) await undoReturn(change, params.id, body.personId, body.statusBefore);
+      else await assignAsset(change, params.id, body.personId);
     },
     answer: assetInPath,
     current: assetInPath,
@@ -37,5 +40,16 @@ export const assetRoutes = [
   write('POST /assets/:id/return', EDITS_ASSETS, {
     apply: (change, { params }) => returnAsset(change, params.id),
     answer: assetInPath,
+  }),
+];
+
+export const custodyRoutes = (visibleTickets: VisibleTickets) => [
+  read('GET /assets/:id/custody', READS_ASSETS, async (call) =>
+    listCustody(call, { assetId: (await assetInPath(call)).id }, visibleTickets),
+  ),
+
+  read('GET /people/:id/custody', READS_ASSETS, async (call) => {
+    const person = found(await findVisiblePerson(call, call.params.id), 'Person');
+    return listCustody(call, { personId: person.id }, visibleTickets);
   }),
 ];

@@ -106,7 +106,7 @@ export async function handOut(change: UserChange, requestId: string, assetId: st
   if (!(await selectSpares(change).where('id', '=', assetId).executeTakeFirst())) {
     throw Problem.conflict('not_spare', 'That asset is not a spare. Choose another.');
   }
-  await assignAsset(change, assetId, await recipientOf(db, request));
+  await assignAsset(change, assetId, await recipientOf(db, request), { ticketId: request.linkedTicketId });
   await noteMove(change, requestId, assetId);
 }
 

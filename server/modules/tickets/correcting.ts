@@ -4,10 +4,12 @@ import { compact, uniq } from 'es-toolkit';
 import { can } from '../../platform/actor';
 import { emit, type Reading, type UserChange } from '../../platform/change';
 import { Problem } from '../../platform/problem';
+import { holderOf } from '../assets';
 import { loadActor, requesterFor } from '../users';
 import { dropFollower } from './followers/following';
 import { setField } from './history';
 import { requestBehind } from './origin';
+import { recordName, requireRecord } from './references';
 import type { TicketRow } from './schema';
 import { updateTicketRow } from './store';
 
@@ -65,6 +67,15 @@ export async function changePerson(change: UserChange, ticket: TicketRow, { to, 
   if (to && (await readablePeople(change, [to])).length === 0)
     throw Problem.invalid('to', 'That record was not found.');
   await setField(change, ticket, { field: 'person', to, outboxId });
+}
+
+/** The ticket comes to be about the new asset's holder, unless someone has said whom it is about. */
+export async function changeAsset(change: UserChange, before: TicketRow, { to, outboxId }: Wish<'asset'>) {
+  const toName = await requireRecord(change, 'assets', 'to', to);
+  const fromName = await recordName(change, 'assets', before.assetId);
+  const ticket = await setField(change, before, { field: 'asset', to, fromName, toName, outboxId });
+  if (ticket.personId !== (await holderOf(change, before.assetId)) || (await requestBehind(change.db, ticket))) return;
+  await setField(change, ticket, { field: 'person', to: await holderOf(change, to), automatic: true });
 }
 
 /**

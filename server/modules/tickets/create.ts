@@ -7,6 +7,7 @@ import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { type Secrecy, secrecyOf } from '../../platform/secrecy';
+import { holderOf } from '../assets';
 import { rememberSchool } from '../schools';
 import { assignTicket } from './assignment';
 import { chooseDestination, type Routed } from './destination';
@@ -52,6 +53,7 @@ export async function insertTicket(
     ...fields,
     id,
     workspaceId,
+    personId: fields.personId === undefined ? await holderOf(change, fields.assetId) : fields.personId,
     number: fields.number ?? (await nextTicketNumber(change)),
     dueAt: fields.dueAt ?? (await defaultDueAt(change, fields.priority, now)),
     dueByHand: flag(Boolean(fields.dueAt)),

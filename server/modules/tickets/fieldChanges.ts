@@ -6,12 +6,12 @@ import { listQueueNames } from '../queues';
 import { requireCategory, requireSchool } from '../schools';
 import { assignTicket, dropUnfitAssignee } from './assignment';
 import { refuseIfUnseen } from './conflicts';
-import { changePerson, changeRequester } from './correcting';
+import { changeAsset, changePerson, changeRequester } from './correcting';
 import { setBoardTitle } from './duplicates/board';
 import { defaultDueAt } from './dueDates';
 import { FIELD_COLUMNS, setField } from './history';
 import { ticketToWork } from './policy';
-import { recordName, requireRecord } from './references';
+import { recordName } from './references';
 import type { TicketRow } from './schema';
 import { changeStatus } from './status';
 import { updateTicketRow } from './store';
@@ -43,11 +43,8 @@ async function apply(change: UserChange, ticket: TicketRow, wanted: FieldChange)
       return assignTicket(change, ticket, wanted.to, { outboxId });
     case 'queue':
       return move(change, ticket, wanted.to, outboxId);
-    case 'asset': {
-      const toName = await requireRecord(change, 'assets', 'to', wanted.to);
-      const fromName = await recordName(change, 'assets', ticket.assetId);
-      return setField(change, ticket, { field: 'asset', to: wanted.to, fromName, toName, outboxId });
-    }
+    case 'asset':
+      return changeAsset(change, ticket, wanted);
     case 'requester':
       return changeRequester(change, ticket, wanted);
     case 'person':

@@ -30,3 +30,4 @@ export { listSteps } from './steps/list';
 export { listTimeEntries, updateTotalMinutes } from './timeEntries';
 export { followStandIns, passTicketsOn } from './standIns';
 export { readTicketRow } from './store';
+export { touchTicket } from './updates';

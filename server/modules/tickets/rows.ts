@@ -1,5 +1,6 @@
 import type { Db } from '../../platform/database/tables';
 import { hiddenPeople, type Secrecy } from '../../platform/secrecy';
+import { isOnLoan } from '../assets';
 import { canWorkColumn, type TicketViewer } from './policy';
 
 /** Selects tickets with the names of their queue and users. The caller must add the visibility predicate. */
@@ -31,6 +32,13 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
         .as('queueName'),
       eb.selectFrom('users').select('name').whereRef('users.id', '=', 'tickets.assigneeId').as('assigneeName'),
       eb.selectFrom('users').select('name').whereRef('users.id', '=', 'tickets.requesterId').as('requesterName'),
+      eb
+        .selectFrom('custody')
+        .select('custody.assetId')
+        .whereRef('ticketId', '=', 'tickets.id')
+        .where(isOnLoan)
+        .limit(eb.lit(1))
+        .as('loanerId'),
       canWorkColumn(viewer),
     ]);
 }
@@ -39,7 +47,7 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
 export function toTicket<Row extends Secrecy & { canWork: number; totalMinutes: number; personId: string | null }>(
   row: Row,
 ) {
-  const hidden = row.canWork ? undefined : { totalMinutes: 0, personId: null };
+  const hidden = row.canWork ? undefined : { totalMinutes: 0, personId: null, loanerId: null };
   const hiddenFrom = row.canWork && row.hiddenFromPersonId ? hiddenPeople(row) : undefined;
   return { ...row, ...hidden, hiddenFrom, canWork: Boolean(row.canWork) } as Omit<Row, 'canWork'> & {
     canWork: boolean;

@@ -1,0 +1,1 @@
+export { lendSpare } from './loans';
