@@ -21,6 +21,8 @@ export const TICKET_LIMITS = {
   steps: 30,
   step: 200,
   followers: 20,
+  /** The fewest that a search for a colleague takes. */
+  colleagueLetters: 2,
 };
 
 export const USES_TICKETS: Access = {

@@ -108,8 +108,8 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     removeMessage: 'It is deleted for good, with its files. The audit log records that you removed it.',
   },
   history: {
-    followerAdded: '{{name}} now follows this ticket',
-    followerRemoved: '{{name}} no longer follows this ticket',
+    followerAdded: 'Added follower {{name}}',
+    followerRemoved: 'Removed follower {{name}}',
     unnamed: 'someone whom you cannot look up',
     created: 'Ticket created',
     took: '{{name}} took this ticket',

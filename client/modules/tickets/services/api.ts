@@ -57,6 +57,9 @@ export const useRequesterSearch = (typed: string | undefined) =>
     keepPrevious: true,
   });
 
+export const useColleagueSearch = (typed: string) =>
+  useApiQuery('GET /colleagues', { query: { q: typed.slice(0, TICKET_LIMITS.search) }, keepPrevious: true });
+
 export const useLocationSearch = (typed: string | undefined) =>
   useApiQuery('GET /ticket-locations', {
     query: { q: typed?.slice(0, TICKET_LIMITS.search) },

@@ -1,5 +1,6 @@
 import { foldedWords } from '@schooldesk/contract/text';
 import type { Colleague, Follower } from '@schooldesk/contract/tickets/followers';
+import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
 import type { Reading } from '../../../platform/change';
 import type { Db } from '../../../platform/database/tables';
 import { followersOf } from '../policy';
@@ -13,11 +14,9 @@ export async function listFollowers(db: Db, ticket: Pick<TicketRow, 'followerIds
   return (await users.execute()).map((user) => ({ ...user, active: Boolean(user.active) }));
 }
 
-const FEWEST_LETTERS = 2;
-
-/** Open to every requester, so it answers a name and is no way to browse the directory. */
+/** Open to every requester, so it lists nobody until a name is begun. */
 export async function suggestColleagues(reading: Reading, q: string): Promise<Colleague[]> {
-  if (foldedWords(q).join('').length < FEWEST_LETTERS) return [];
+  if (foldedWords(q).join('').length < TICKET_LIMITS.colleagueLetters) return [];
   return selectMatchingUsers(reading, q)
     .select(['users.id', 'users.name', 'role', 'people.schoolId'])
     .where('people.kind', 'is distinct from', 'student')

@@ -10,12 +10,15 @@ import { useRequesterSearch } from '../../services/api';
 type RequesterSelectProps = {
   value: PickedRequester | null;
   error?: string;
+  hint?: string;
+  /** A ticket that exists always has one. */
+  required?: boolean;
   onChange: (requester: PickedRequester | null) => void;
 };
 
 const keyOf = ({ id, personId }: PickedRequester) => id ?? personId ?? '';
 
-export function RequesterSelect({ value, error, onChange }: RequesterSelectProps) {
+export function RequesterSelect({ value, error, hint, required, onChange }: RequesterSelectProps) {
   const { t } = useTranslation(ticketStrings);
   const [typed, setTyped] = useState<string>();
   const { data, error: failure, isLoading, isPlaceholderData } = useRequesterSearch(typed);
@@ -26,7 +29,8 @@ export function RequesterSelect({ value, error, onChange }: RequesterSelectProps
       .forEach(({ id, personId, name, location }) => onChange({ id, personId, name, location }));
   return (
     <Select
-      optional
+      optional={!required}
+      hint={hint}
       label={t('create.requester')}
       placeholder={t('create.requesterDefault')}
       options={found.map((requester) => ({
@@ -46,7 +50,7 @@ export function RequesterSelect({ value, error, onChange }: RequesterSelectProps
       onOpen={() => setTyped('')}
       onSearch={setTyped}
       onChange={pick}
-      onClear={() => onChange(null)}
+      onClear={required ? undefined : () => onChange(null)}
     />
   );
 }

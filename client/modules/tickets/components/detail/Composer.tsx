@@ -15,6 +15,7 @@ import { useSavedReplies } from '../../services/api';
 import type { Chord } from '../../services/detail/platform';
 import { TICKET_KEYS } from '../../services/keyMap';
 import type { ShownDetail } from '../../services/overlay';
+import { Mentions } from '../followers/Mentions';
 import { SavedReplyPicker } from '../SavedReplyPicker';
 import { ComposerModes } from './ComposerModes';
 import { Message } from './Message';
@@ -73,6 +74,10 @@ export function Composer({
     // The picker holds the focus until it has closed. A phone keeps its keyboard down, since Send is the likely next tap.
     if (focusesSearchOnOpen) setTimeout(() => input.current?.focus());
   };
+  const complete = (note: string) => {
+    sending.write(note);
+    input.current?.focus();
+  };
   const chooseMode = useLatestCallback((note: boolean) => {
     draft.set({ internal: note });
     if (focusesSearchOnOpen) input.current?.focus();
@@ -98,6 +103,7 @@ export function Composer({
         onChangeText={sending.write}
         onChord={onChord}
       />
+      {internal && body.includes('@') && <Mentions ticket={ticket} note={body} onComplete={complete} />}
       <DraftFiles attach={attach} />
       <Inline spread>
         <View style={styles.attach}>

@@ -13,18 +13,22 @@ import { useCategories } from '@/modules/schools/hooks/useCategories';
 import { useSchools } from '@/modules/schools/hooks/useSchools';
 import { useTicketActions } from '../../hooks/useTicketActions';
 import { detailEdits, detailsForm, detailsOf } from '../../services/detail/details';
+import { peopleEdits, peopleOf } from '../../services/detail/people';
+import { PeopleFields } from './PeopleFields';
 
 export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClose: () => void }) {
   const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const { edit } = useTicketActions();
   const [asset, setAsset] = useState<PickedAsset | null>(ticket.asset && { ...ticket.asset, location: null });
+  const [people, setPeople] = useState(() => peopleOf(ticket));
+  const corrections = peopleEdits(ticket, people);
   const form = useSchemaForm(detailsForm, detailsOf(ticket));
   const { control } = form;
   const names = { school: useSchools().nameOf, category: useCategories().nameOf };
 
   const save = submitWith(form, async (details) => {
-    await edit(ticket, detailEdits(ticket, details, asset, names));
+    await edit(ticket, [...detailEdits(ticket, details, asset, names), ...corrections]);
     onClose();
   });
   const pickAsset = (picked: PickedAsset | null) => {
@@ -36,11 +40,12 @@ export function DetailsSheet({ ticket, onClose }: { ticket: TicketDetail; onClos
     <FormSheet
       title={t('menu.edit')}
       form={form}
-      alsoChanged={asset?.id !== ticket.asset?.id}
+      alsoChanged={asset?.id !== ticket.asset?.id || corrections.length > 0}
       onSubmit={save}
       onClose={onClose}
     >
       <TextControl control={control} name="subject" label={t('field.subject')} onSubmitEditing={save} />
+      <PeopleFields ticket={ticket} value={people} onChange={setPeople} />
       <Controller
         control={control}
         name="categoryId"

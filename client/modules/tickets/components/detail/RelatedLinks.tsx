@@ -5,14 +5,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionSheet, Icon, type IconName, Text, Touchable } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
-import { useAllows } from '@/common/session/access';
+import { useAccount, useAllows } from '@/common/session/access';
 import { joinWithDots } from '@/common/text';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { ticketPeopleStrings } from '@/i18n/en/tickets.people';
 import { useCategories } from '@/modules/schools/hooks/useCategories';
 import { useSchools } from '@/modules/schools/hooks/useSchools';
+import { useFollowers } from '../../hooks/detail/useFollowers';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
 
 type Related = { icon: IconName; text: string; kind?: string; onPress?: () => void };
@@ -39,8 +41,11 @@ function RelatedItem({ icon, text, kind, onPress }: Related) {
 }
 
 /** Who and what the ticket is about. Each is a link only for a user who may open it. */
-export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
+export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onFollowers: () => void }) {
   const { t } = useTranslation(ticketDetailStrings);
+  const { t: people } = useTranslation(ticketPeopleStrings);
+  const { user } = useAccount();
+  const [follower, ...moreFollowers] = useFollowers(ticket);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const readsStaff = useAllows({ ...READS_PEOPLE, permission: 'people.read' });
@@ -62,7 +67,7 @@ export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
   }));
 
   const items = compact<Related | null | false>([
-    canWork && requesterName
+    (canWork || ticket.requesterId !== user.id) && requesterName
       ? {
           icon: 'person-outline',
           kind: t('field.requester'),
@@ -84,6 +89,16 @@ export function RelatedLinks({ ticket }: { ticket: TicketFacts }) {
     },
     place ? { icon: 'location-outline', text: place } : null,
     category ? { icon: 'pricetag-outline', text: category } : null,
+    follower
+      ? {
+          icon: 'eye-outline',
+          text:
+            moreFollowers.length > 0
+              ? people('followers.several', { count: moreFollowers.length + 1 })
+              : people(follower.id === user.id ? 'followers.you' : 'followers.one', { name: follower.name }),
+          onPress: onFollowers,
+        }
+      : null,
     links.length > 1
       ? { icon: 'link-outline', text: t('link.several', { count: links.length }), onPress: () => setListing(true) }
       : (linked[0] ?? null),

@@ -69,9 +69,10 @@ interface SummaryProps {
   ticket: TicketFacts;
   /** Left out when the ticket cannot be changed. */
   onPick?: (field: PickedField) => void;
+  onFollowers: () => void;
 }
 
-export const Summary = memo(function Summary({ ticket, onPick }: SummaryProps) {
+export const Summary = memo(function Summary({ ticket, onPick, onFollowers }: SummaryProps) {
   const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const { subject, status, priority, assigneeName, canWork } = ticket;
@@ -96,7 +97,7 @@ export const Summary = memo(function Summary({ ticket, onPick }: SummaryProps) {
         ) : (
           <Standing ticket={ticket} />
         )}
-        <RelatedLinks ticket={ticket} />
+        <RelatedLinks ticket={ticket} onFollowers={onFollowers} />
       </View>
     </Stack>
   );

@@ -67,6 +67,9 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   }, [id, description, opener, createdAt, writtenAt, number]);
 
   const isChangeable = ({ waiting }: { waiting?: boolean }) => ticket.status !== 'closed' && !waiting;
+  // A follower's reply counts as the requester's, and an earlier requester's stays one.
+  const isFromAsker = ({ authorId, replyVersion, waiting }: ShownDetail['messages'][number]) =>
+    authorId === ticket.requesterId || Boolean(replyVersion) || (waiting && !ticket.canWork);
   const showEarlier = () => {
     keepPosition();
     unfold();
@@ -79,7 +82,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
         key={entry.id}
         message={message}
         attachments={attachments}
-        fromStaff={message.authorId !== ticket.requesterId}
+        fromStaff={!isFromAsker(message)}
         mayMakeInternal={isChangeable(message) && ticket.canWork && message.authorId === user.id && !message.internal}
         mayRemove={isChangeable(message) && moderates}
       />

@@ -3,6 +3,7 @@ import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { IconButton, Screen, Stack } from '@/common/components';
 import { useAllows } from '@/common/session/access';
+import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { RefusedNotice } from '@/modules/offline/components/RefusedNotice';
@@ -11,6 +12,7 @@ import { useTimeActions } from '@/modules/time/hooks/useTimeActions';
 import { useCramped } from '../../hooks/detail/useCramped';
 import { useTicket } from '../../hooks/detail/useTicket';
 import { ticketName } from '../../looks';
+import { FollowersSheet } from '../followers/FollowersSheet';
 import type { ComposerHandle, FocusRequest } from './Composer';
 import { ComposingScreen } from './ComposingScreen';
 import { Heading } from './Heading';
@@ -41,7 +43,7 @@ export interface TicketPaneProps {
   onPin?: () => void;
   onClose?: () => void;
   onBack?: () => void;
-  /** The user has moved it to a queue that they cannot see. It defaults to going back or closing. */
+  /** The user has moved it out of their sight, or stopped following it. It defaults to going back or closing. */
   onMovedAway?: () => void;
   ref?: Ref<TicketHandle>;
 }
@@ -59,6 +61,8 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   const composer = useRef<ComposerHandle>(null);
   const [tab, setTab] = useState<Tab>('conversation');
   const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [listsFollowers, setListsFollowers] = useState(false);
+  const showFollowers = useLatestCallback(() => setListsFollowers(true));
   const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
   const changeable = Boolean(ticket?.canWork) && ticket?.status !== 'closed';
   // A delegate may work only this ticket, and cannot use the app-wide timer.
@@ -100,13 +104,19 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   const openSheet = changeable ? setSheet : undefined;
   const header = (
     <Stack gap="xs" onLayout={measureHeader}>
-      <Summary ticket={facts} onPick={openSheet} />
+      <Summary ticket={facts} onFollowers={showFollowers} onPick={openSheet} />
       <TabBar ticket={ticket} tab={tab} onChange={showTab} />
     </Stack>
   );
   const actions = (
     <>
-      <TicketActions ticket={facts} timeable={timeable} onPin={pinned ? undefined : onPin} onOpen={openSheet} />
+      <TicketActions
+        ticket={facts}
+        timeable={timeable}
+        onPin={pinned ? undefined : onPin}
+        onOpen={openSheet}
+        onFollowers={showFollowers}
+      />
       {close}
     </>
   );
@@ -135,6 +145,13 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
           />
         </Stack>
       </ComposingScreen>
+      {listsFollowers && (
+        <FollowersSheet
+          ticket={facts}
+          onClose={() => setListsFollowers(false)}
+          onLost={onMovedAway ?? onBack ?? onClose}
+        />
+      )}
       {sheet && ticket.canWork && (
         <TicketSheets
           ticket={ticket}

@@ -48,7 +48,8 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
   const move = async (queue: Named) => {
     if (queue.id === ticket.queueId) return;
     const { outcome } = await actions.move(ticket, queue);
-    if (ticket.requesterId !== user.id && !worked?.some(({ id }) => id === queue.id)) onMovedAway?.();
+    const keepsSight = ticket.requesterId === user.id || ticket.followers?.some(({ id }) => id === user.id);
+    if (!keepsSight && !worked?.some(({ id }) => id === queue.id)) onMovedAway?.();
     const names = { ticket: ticketName(ticket), queue: queue.name };
     announceOutcome(await outcome, t('menu.moved', names), t('menu.willMove', names));
   };

@@ -32,6 +32,8 @@ export function NoTickets({ view, onChange, onCreate }: NoTicketsProps) {
       />
     );
   }
+  if (view.view === 'following')
+    return <EmptyState icon="eye-outline" title={t('empty.following')} message={t('empty.followingHint')} />;
   const absence = !works || view.view === 'asked' ? 'own' : queues?.length === 0 ? 'noQueue' : 'queue';
   return (
     <EmptyState

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Text } from '@/common/components';
 import { formatAge } from '@/common/dates';
+import { useAccount } from '@/common/session/access';
 import { joinWithDots } from '@/common/text';
 import { makeStyles, space, useLayout } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
@@ -22,8 +23,9 @@ export const TicketSummary = memo(function TicketSummary({ ticket, school, withQ
   const { largeText } = useLayout();
   const now = useMinute();
   const age = formatAge(ticket.createdAt, now);
-  // Whoever sees a ticket without working it is its requester.
-  const origin = joinWithDots(ticket.canWork && ticket.requesterName, school, ticket.location);
+  const { user } = useAccount();
+  const namesRequester = ticket.canWork || ticket.requesterId !== user.id;
+  const origin = joinWithDots(namesRequester && ticket.requesterName, school, ticket.location);
   const handling = (
     <>
       <Text variant="caption" color="secondary" numberOfLines={1} style={styles.grows}>

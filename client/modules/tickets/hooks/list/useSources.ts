@@ -44,6 +44,8 @@ export function useSources({ view, queueId }: ListView): { sources: Source[]; cu
         ...queues,
         named('asked', t('view.asked'), 'megaphone-outline'),
         named('all', t('view.all'), 'layers-outline'),
+        // Last, so that its coming and going changes no other's digit.
+        ...(counts?.follows || view === 'following' ? [named('following', t('view.following'), 'eye-outline')] : []),
       ]
     : [
         named('asked', t('view.own'), 'layers-outline'),

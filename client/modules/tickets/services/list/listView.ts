@@ -55,7 +55,7 @@ const oneOf = <Value extends string>(values: readonly Value[], given: unknown) =
 export const textOf = (given: unknown, limit = 64) => (typeof given === 'string' && given.slice(0, limit)) || undefined;
 
 const usualStatus = (view: TicketView | undefined): StatusFilter =>
-  view === 'all' || view === 'asked' ? 'any' : 'active';
+  view === 'all' || view === 'asked' || view === 'following' ? 'any' : 'active';
 
 export function readView(params: ListParams): ListView {
   const queueId = textOf(params.queueId);
@@ -131,7 +131,7 @@ interface Unsent {
 export function wouldList(view: ListView, ticket: Unsent, worksTickets: boolean): boolean {
   const inSource = view.queueId
     ? view.queueId === ticket.queueId
-    : view.view !== 'overdue' && !(view.view === 'mine' && worksTickets);
+    : view.view !== 'overdue' && view.view !== 'following' && !(view.view === 'mine' && worksTickets);
   return (
     inSource &&
     !view.q &&
