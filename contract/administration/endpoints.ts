@@ -7,6 +7,12 @@ import { workspaceSchema } from '../workspaces/schemas';
 import { userLimitsSchema } from './limits';
 
 export const workspaceSettingsInput = foundingInput.pick({ displayName: true, timeZone: true }).extend({
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as USD.')
+    .optional(),
   enabledModules: z
     .array(z.enum(MODULES))
     .max(MODULES.length)
@@ -17,7 +23,7 @@ export const workspaceSettingsInput = foundingInput.pick({ displayName: true, ti
 
 export const administrationEndpoints = {
   'PUT /workspace': {
-    summary: "Change the workspace's name, time zone and modules",
+    summary: "Change the workspace's name, time zone, currency and modules",
     body: workspaceSettingsInput.extend(seenFields),
     response: workspaceSchema,
   },

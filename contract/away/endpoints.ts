@@ -6,8 +6,8 @@ import { absenceInput, absenceSchema } from './schemas';
 export const awayEndpoints = {
   'GET /absences': { summary: 'Who is away today', response: pageOf(absenceSchema) },
   'GET /users/:id/covers': {
-    summary: 'Those who work tickets, any of whom can cover for this user',
-    response: pageOf(z.object({ id, name: z.string(), email: z.string() })),
+    summary: 'Those who can cover for this user, by working tickets or approving requests as they do',
+    response: pageOf(z.object({ id, name: z.string(), email: z.string(), approves: z.boolean() })),
   },
   'PUT /users/:id/away': {
     summary: 'Mark yourself, or as an admin anyone, away',

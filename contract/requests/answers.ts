@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { formatMoney } from '../money';
 import { foldedWords } from '../text';
 import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
 import type { Answer, Answers, ChangeKind, FormField, Question, RecordChange } from './definition';
@@ -16,6 +17,7 @@ export interface FilledForm {
   type: RequestType;
   formData: Answers;
   person?: PickedPerson | null;
+  currency?: string | null;
   questions?: Question[];
 }
 
@@ -71,6 +73,7 @@ function describeAnswer(form: FilledForm, { path, control }: FormField): string 
   const answer = answerAt(form.formData, path);
   if (answer === undefined) return undefined;
   if (typeof answer === 'boolean') return answer ? 'Yes' : 'No';
+  if (control === 'money') return formatMoney(Number(answer), form.currency);
   if (control === 'kind') return kindOf(form)?.label;
   if (control === 'person') return form.person ? personLabel(form.person) : undefined;
   // dayjs reads a bare date as local midnight, so the day is the same in every time zone.

@@ -22,6 +22,7 @@ const equipment: RequestDefinition = {
       control: 'quantity',
       whenMissing: 'Enter a whole number, 1 or more.',
     },
+    { path: 'cost', label: 'Total cost', icon: 'cash-outline', control: 'money' },
     {
       path: 'reason',
       label: 'Reason',

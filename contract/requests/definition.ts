@@ -6,6 +6,7 @@ export interface Answers {
   newPersonName?: string;
   changeKind?: string;
   quantity?: number;
+  cost?: number;
   effectiveDate?: string;
   details?: { [name: string]: string | undefined };
   /** To the district's own questions, by key. */
@@ -36,7 +37,7 @@ export interface FormField {
   label: string;
   /** An Ionicons name. */
   icon: string;
-  control: 'line' | 'paragraph' | 'quantity' | 'date' | 'person' | 'kind' | Question['type'];
+  control: 'line' | 'paragraph' | 'quantity' | 'money' | 'date' | 'person' | 'kind' | Question['type'];
   /** What to say when it is left empty. A field without this is optional. */
   whenMissing?: string;
   suggests?: SuggestionSource;

@@ -4,6 +4,7 @@ import { idInput, pageOf, seenFields } from '../fields';
 import { stepTickInput } from '../tickets/steps';
 import {
   accountPickerQuery,
+  amendmentInput,
   decisionInput,
   newCommentInput,
   newRequestInput,
@@ -27,7 +28,8 @@ const oneAsset = z.object({ assetId: idInput });
 
 export const requestEndpoints = {
   'GET /requests': {
-    summary: 'One view of the requests that the user may see, newest first',
+    summary:
+      'One view of the requests that the user may see, newest first, except that `waiting` starts with the oldest',
     query: requestListQuery,
     response: pageOf(requestSchema),
   },
@@ -38,8 +40,13 @@ export const requestEndpoints = {
     creates: true,
   },
   'GET /requests/:id': { summary: 'A request with its timeline, comments and work', response: requestDetailSchema },
+  'PUT /requests/:id': {
+    summary: "Amend one's own submitted request, which starts its approvals again",
+    body: amendmentInput,
+    response: requestDetailSchema,
+  },
   'POST /requests/:id/decision': {
-    summary: 'Approve or reject a submitted request; the first decision wins',
+    summary: 'Approve or reject the current stage of a submitted request; the first decision wins',
     body: decisionInput,
     response: requestDetailSchema,
   },

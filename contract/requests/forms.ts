@@ -5,6 +5,7 @@ import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
 import type { Answers, FormField, Question } from './definition';
 import { QUESTION_LIMITS, QUESTION_LOOKS, questionKey } from './questions';
 import { REQUEST_LIMITS } from './rules';
+import { costInput } from './stages';
 
 type Shape = Record<string, z.ZodType>;
 
@@ -20,6 +21,8 @@ function answerSchema({ control, whenMissing, choices = [] }: FormField, kinds: 
         .int(whenMissing)
         .min(1, whenMissing)
         .max(REQUEST_LIMITS.quantity, `Ask for at most ${REQUEST_LIMITS.quantity}.`);
+    case 'money':
+      return costInput.nullish();
     case 'date':
       return z.iso.date(whenMissing).regex(/^20/, 'Choose a year from 2000 to 2099.');
     case 'person':
@@ -68,10 +71,11 @@ function shapesOf(type: RequestType, changeKind: string | undefined) {
 const holdingAnswers = (schema: z.ZodType) => schema as z.ZodType<Answers, Answers>;
 
 /** What the app's form insists on. It may hold answers typed for another kind, which are left behind. */
-export function formSchema(type: RequestType, questions?: Question[]) {
+export function formSchema(type: RequestType, questions?: Question[], needsCost = false) {
   return z.custom<Answers>().transform((typed, context) => {
     const { own, details } = shapesOf(type, typed.changeKind);
     const form = { type, formData: typed, questions };
+    if (needsCost && own.cost) own.cost = costInput;
     const schema = holdingAnswers(
       z.object({ ...own, details: z.object(details).prefault({}), answers: questionsSchema(form) }),
     );

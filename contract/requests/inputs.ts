@@ -20,7 +20,7 @@ const ofType = (type: RequestType) =>
     id: clientMadeId,
     type: z.literal(type),
     formData: formDataInput(type),
-    /** Without one, the requester's. */
+    /** The school of the person concerned comes first. Without either, it is the requester's. */
     schoolId: idInput.nullish(),
     /** For an employee with no known account: the one that is theirs, or null to confirm that there is none. */
     accountId: idInput.nullish(),
@@ -35,16 +35,30 @@ export const newRequestInput = z.discriminatedUnion(
 );
 export type NewRequest = z.output<typeof newRequestInput>;
 
+const amendmentOf = (type: RequestType) => ofType(type).pick({ type: true, formData: true, schoolId: true });
+export const amendmentInput = z.discriminatedUnion(
+  'type',
+  [amendmentOf(firstType), ...otherTypes.map(amendmentOf)],
+  'Choose one of the request types.',
+);
+export type Amendment = z.output<typeof amendmentInput>;
+
 const WHY = 'Say why, so that the requester knows what to do next.';
 export const rejectionInput = z.object({
   // Trimming leaves zero-width characters, which would pass for a note that says nothing.
   note: requiredText(REQUEST_LIMITS.paragraph, WHY).regex(/[^\s\u200b-\u200f\u2060\u2800\u3164]/, WHY),
 });
+const seen = {
+  /** The request's `version` as the decider read it. Any other is a 409. */
+  seenVersion: z.int32().optional(),
+  /** How many of its comments they read. A later one by someone else makes an approval a 409. */
+  seenComments: z.int32().min(0).optional(),
+};
 export const decisionInput = z.discriminatedUnion(
   'decision',
   [
-    z.object({ decision: z.literal('approved'), note: optionalText(REQUEST_LIMITS.paragraph) }),
-    rejectionInput.extend({ decision: z.literal('rejected') }),
+    z.object({ decision: z.literal('approved'), note: optionalText(REQUEST_LIMITS.paragraph), ...seen }),
+    rejectionInput.extend({ decision: z.literal('rejected'), ...seen }),
   ],
   'Use approved or rejected.',
 );

@@ -5,7 +5,7 @@ export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 export const OPEN_STATUSES: readonly RequestStatus[] = ['submitted', 'approved', 'in_progress'];
 
-export const REQUEST_VIEWS = ['mine', 'awaiting', 'decided', 'all'] as const;
+export const REQUEST_VIEWS = ['mine', 'awaiting', 'decided', 'waiting', 'all'] as const;
 export type RequestView = (typeof REQUEST_VIEWS)[number];
 
 export const REQUEST_LIMITS = {
@@ -33,5 +33,7 @@ const MOVES: Record<RequestStatus, readonly RequestStatus[]> = {
 };
 
 export const canMove = (from: RequestStatus, to: RequestStatus) => MOVES[from].includes(to);
+
+export const dependOnCost = (stages: { minCost: number | null }[]) => stages.some(({ minCost }) => minCost !== null);
 
 export const canResubmit = (status: RequestStatus) => status === 'rejected' || status === 'cancelled';

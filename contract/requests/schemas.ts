@@ -33,6 +33,8 @@ export const requestFormSchema = z.object({
   type: z.enum(REQUEST_TYPES),
   questions: questionsSchema,
   questionsVersion: z.number(),
+  /** Whether a stage depends on the cost, so that the form insists on one. */
+  needsCost: z.boolean().optional(),
 });
 export type RequestFormRules = z.infer<typeof requestFormSchema>;
 
@@ -48,6 +50,7 @@ export const requestSchema = z.object({
   schoolId: id.nullish(),
   requesterId: id,
   requesterName: z.string(),
+  requesterActive: z.boolean(),
   approverId: id.nullable(),
   approverName: z.string().nullable(),
   status: z.enum(REQUEST_STATUSES),
@@ -61,16 +64,34 @@ export const requestSchema = z.object({
   outcomeNote: z.string().nullable(),
   /** Null once it is no longer submitted. */
   waitingFor: z.enum(DECIDERS).nullable(),
+  /** The team of the stage that it waits at, or ended at. */
+  approvingTeamName: z.string().nullable(),
   canDecide: z.boolean(),
+  /** Rises with each amendment and each stage's approval. */
+  version: z.number(),
+  commentCount: z.number(),
+  /** That of `formData.cost`. */
+  currency: z.string().nullable(),
 });
 export type ServiceRequest = z.infer<typeof requestSchema>;
 
-export const EVENT_KINDS = [...REQUEST_STATUSES, 'not_carried_out', 'reopened', 'record_changed'] as const;
+export const EVENT_KINDS = [
+  ...REQUEST_STATUSES,
+  'stage_approved',
+  'amended',
+  'not_carried_out',
+  'reopened',
+  'record_changed',
+] as const;
 export const requestEventSchema = z.object({
   id,
   kind: z.enum(EVENT_KINDS),
   byId: id.nullable(),
   byName: z.string().nullable(),
+  /** Of a decision: its stage's team where there are several, whom a cover stood in for, and whether an admin stepped in. */
+  stageName: z.string().nullish(),
+  forName: z.string().nullable(),
+  overridden: z.boolean(),
   note: z.string().nullable(),
   at: instant,
   writtenAt: instant.nullish(),
@@ -92,7 +113,13 @@ export const deviceSchema = z.object({ id, tag: z.string(), name: z.string(), mo
 export type Device = z.infer<typeof deviceSchema>;
 
 export const requestDetailSchema = requestSchema.extend({
-  approvingTeamName: z.string().nullable(),
+  /** Those after the current one. Admins decide one without a team. */
+  stagesAhead: z.array(z.object({ teamName: z.string().nullable() })),
+  needsCost: z.boolean(),
+  /** The absent approver in whose place the reader would decide. */
+  coveringFor: z.string().nullable(),
+  /** Whether the reader, as an admin, may decide a stage that waits for others. It takes a note. */
+  canOverride: z.boolean(),
   /** Whether it is kept from an active account that is known to be the employee's. */
   confidential: z.boolean(),
   /** The employee's account, if a link to one is known or the submitter picked it. */

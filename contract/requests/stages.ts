@@ -3,7 +3,7 @@ import { id, idInput } from '../fields';
 import { REQUEST_LIMITS } from './rules';
 
 export const costInput = z
-  .number('Enter an amount, such as 1,200.50.')
+  .number('Enter an amount, such as 1,200.')
   .min(0, 'Enter an amount of 0 or more.')
   .max(REQUEST_LIMITS.cost, 'That amount is too large.');
 

@@ -62,6 +62,8 @@ export type Invitations = z.infer<typeof invitationsSchema>;
 export const memberSchema = z.object({
   id,
   name: z.string(),
+  /** Of a team's member, if the directory gives one. */
+  schoolId: id.optional(),
   /** Why the member cannot do the work of the team or queue. */
   unable: z.enum(['deactivated', 'lacks_role']).optional(),
 });

@@ -8,6 +8,8 @@ export const workspaceSchema = z.object({
   address: z.string(),
   displayName: z.string(),
   timeZone: z.string(),
+  /** An ISO 4217 code. A device's saved copy may lack it. */
+  currency: z.string().optional(),
   enabledModules: z.array(z.enum(MODULES)),
   localSignIn: z.boolean(),
   ssoEnabled: z.boolean(),

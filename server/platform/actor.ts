@@ -7,6 +7,8 @@ import { Problem } from './problem';
 export interface Actor extends User, Viewer {
   permissions: Permission[];
   timeZone: string;
+  /** For an approver on a team: the school that the directory gives them. */
+  approvesAt?: string;
   /** Null when a command or the demo acts for the user. */
   sessionId: string | null;
   /** When the user last proved who they are in this session. */
@@ -14,6 +16,16 @@ export interface Actor extends User, Viewer {
 }
 
 export const can = (actor: Actor, permission: Permission) => actor.permissions.includes(permission);
+
+/** A team's place in an approval: that of all its members, or of those at one school. */
+export const seatOf = (teamId: string, schoolId?: string | null) => (schoolId ? `${teamId}@${schoolId}` : teamId);
+
+/** Through which an approver sees requests. Their own id stands for what they have decided. */
+export function seatsOf(actor: Actor): string[] {
+  const { id, teamIds, approvesAt } = actor;
+  if (!can(actor, 'requests.decide')) return [];
+  return [id, ...teamIds, ...(approvesAt ? teamIds.map((teamId) => seatOf(teamId, approvesAt)) : [])];
+}
 
 export function requireAccess(actor: Actor, access: Access): void {
   if (!allows(actor, { module: access.module })) {

@@ -11,7 +11,7 @@ import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { USES_TICKETS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import { uniq } from 'es-toolkit';
-import { type Actor, can } from './actor';
+import { type Actor, can, seatsOf } from './actor';
 import { precompiled } from './database/precompiled';
 import type { Db } from './database/tables';
 import { newId } from './ids';
@@ -66,10 +66,10 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
 };
 
 /** A user, or a set of them that is worked out when they poll. */
-export type Group = `${'user' | 'queue' | 'team' | 'can'}:${string}`;
+export type Group = `${'user' | 'queue' | 'seat' | 'can'}:${string}`;
 export const toUser = (id: string): Group => `user:${id}`;
 export const toQueueWorkers = (id: string): Group => `queue:${id}`;
-export const toTeamApprovers = (id: string): Group => `team:${id}`;
+export const toSeat = (seat: string): Group => `seat:${seat}`;
 export const toHoldersOf = (permission: Permission): Group => `can:${permission}`;
 
 export interface Audience extends Partial<Secrecy> {
@@ -89,7 +89,7 @@ export function hearingOf(actor: Actor): (touch: Touch) => boolean {
     toUser(actor.id),
     ...actor.permissions.map(toHoldersOf),
     ...(can(actor, 'tickets.work') ? actor.queueIds.map(toQueueWorkers) : []),
-    ...(can(actor, 'requests.decide') ? actor.teamIds.map(toTeamApprovers) : []),
+    ...seatsOf(actor).map(toSeat),
   ]);
   return ({ topic, to, ...secrecy }) =>
     !isHiddenFrom(secrecy, actor.personId) &&

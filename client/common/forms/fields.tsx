@@ -4,7 +4,7 @@ import { Banner, Select, TextField, Toggle } from '@/common/components';
 import type { ChoiceProps, SelectLook } from '@/common/components/Select';
 import type { TextFieldProps } from '@/common/components/TextField';
 import { DateField, type DateFieldProps } from './DateField';
-import { toNumber } from './typing';
+import { toAmount, toNumber } from './typing';
 
 type Bound<Values extends FieldValues, Output> = { control: Control<Values, unknown, Output>; name: FieldPath<Values> };
 
@@ -43,20 +43,22 @@ export function NumberControl<Values extends FieldValues, Output>({
   control,
   name,
   decimal,
+  money,
   ...rest
-}: Bound<Values, Output> & TextFieldProps & { decimal?: boolean }) {
+}: Bound<Values, Output> & TextFieldProps & { decimal?: boolean; money?: boolean }) {
   const { value, error, onChange, onBlur, attach } = useBound({ control, name });
   // The text stays as typed ("1.", "007") for as long as it means the form's value.
   const [typed, setTyped] = useState('');
-  const shown = Object.is(toNumber(typed, decimal), value) ? typed : typeof value === 'number' ? String(value) : '';
+  const read = (text: string) => (money ? toAmount(text) : toNumber(text, decimal));
+  const shown = Object.is(read(typed), value) ? typed : typeof value === 'number' ? String(value) : '';
   const change = (text: string) => {
     setTyped(text);
-    onChange(toNumber(text, decimal));
+    onChange(read(text));
   };
   return (
     <TextField
       ref={attach}
-      inputMode={decimal ? 'decimal' : 'numeric'}
+      inputMode={decimal || money ? 'decimal' : 'numeric'}
       value={shown}
       error={error}
       onBlur={onBlur}

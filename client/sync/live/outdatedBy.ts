@@ -146,7 +146,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /users/:id': ['access', 'ownWrite'],
   'GET /users/:id/lockout': ['access', 'ownWrite'],
   'GET /invitable-staff': ['access', 'people'],
-  'GET /teams': ['access'],
+  'GET /teams': ['access', 'schools'],
   'GET /roles': ['access'],
   'GET /audit': ['access'],
   'GET /sign-in-policy': ['settings'],

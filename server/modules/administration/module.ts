@@ -15,9 +15,9 @@ export const administrationModule: ServerModule = {
   routes: [
     write('PUT /workspace', ADMINS, {
       edits: { stored: readWorkspace, sets: ['enabledModules'] },
-      async apply(change, { body: { displayName, timeZone, enabledModules } }) {
+      async apply(change, { body: { displayName, timeZone, currency, enabledModules } }) {
         const modules = MODULES.filter((name) => enabledModules.includes(name));
-        await updateWorkspace(change, { displayName, timeZone, enabledModules: JSON.stringify(modules) });
+        await updateWorkspace(change, { displayName, timeZone, currency, enabledModules: JSON.stringify(modules) });
         const summary = `Set the workspace to ${displayName}, in ${timeZone}, with ${modules.join(', ') || 'no modules'}`;
         await audit(change, { action: 'workspace.changed', summary });
         await emit(change, 'access.changed', {});

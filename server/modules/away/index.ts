@@ -1,1 +1,1 @@
-export { whoTakesWorkOf } from './queries';
+export { listAbsences, whoTakesWorkOf } from './queries';

@@ -1,6 +1,7 @@
 import { READS_ABSENCES } from '@schooldesk/contract/away/rules';
-import { allows } from '@schooldesk/contract/permissions';
-import { sortBy } from 'es-toolkit';
+import { allows, type Permission } from '@schooldesk/contract/permissions';
+import { sortBy, uniqBy } from 'es-toolkit';
+import { can } from '../../platform/actor';
 import { read, SIGNED_IN, write } from '../../platform/http/routes';
 import type { ServerModule } from '../../platform/module';
 import { usersWith } from '../users';
@@ -17,10 +18,15 @@ const routes = [
 
   read('GET /users/:id/covers', READS_ABSENCES, async (call) => {
     const user = await absentee(call, call.params.id);
-    const holders = (permission: 'tickets.work' | 'tickets.workAll') =>
+    const holders = (permission: Permission) =>
       usersWith(call.db, user.workspaceId, permission).select(['id', 'name', 'email']).where('id', '!=', user.id);
+    const approvers = await holders('requests.decide').execute();
     const workers = await holders('tickets.work').union(holders('tickets.workAll')).execute();
-    return { items: sortBy(workers, ['name']), nextCursor: null };
+    const approves = can(user, 'requests.decide');
+    const works = can(user, 'tickets.work') || can(user, 'tickets.workAll');
+    const covers = uniqBy([...(approves ? approvers : []), ...(works || !approves ? workers : [])], ({ id }) => id);
+    const items = covers.map((cover) => ({ ...cover, approves: approvers.some(({ id }) => id === cover.id) }));
+    return { items: sortBy(items, ['name']), nextCursor: null };
   }),
 
   write('PUT /users/:id/away', SIGNED_IN, {

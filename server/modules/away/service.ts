@@ -10,6 +10,7 @@ import { todayOf } from '../workspaces';
 
 declare module '../../platform/change' {
   interface Events {
+    'absence.changed': { userId: string };
     /** A user who is away gives up the work that they hold. */
     'user.handingOver': { userId: string };
   }
@@ -26,8 +27,10 @@ export async function absentee(reading: Reading, userId: string) {
   return found(await findColleague(reading, userId), 'User');
 }
 
-const touchAbsence = (change: Change, userId: string) =>
+async function announceAbsence(change: Change, userId: string): Promise<void> {
   change.touch({ topic: 'absences', to: [toUser(userId), ...ABSENCE_READERS.map(toHoldersOf)] });
+  await emit(change, 'absence.changed', { userId });
+}
 
 export async function setAway(change: UserChange, userId: string, { until, coverId = null, handOver }: AbsenceInput) {
   const user = await absentee(change, userId);
@@ -42,7 +45,7 @@ export async function setAway(change: UserChange, userId: string, { until, cover
     .execute();
   const summary = `Marked ${user.name} away until ${until}${cover ? `, covered by ${cover.name}` : ''}`;
   await audit(change, { action: 'user.away', recordId: userId, summary });
-  touchAbsence(change, userId);
+  await announceAbsence(change, userId);
   if (handOver) await emit(change, 'user.handingOver', { userId });
   return { userId, until, coverId, coverName: cover?.name ?? null };
 }
@@ -52,5 +55,5 @@ export async function setBack(change: UserChange, userId: string): Promise<void>
   const ended = await change.db.deleteFrom('absences').where('userId', '=', userId).returning('userId').execute();
   if (ended.length === 0) return;
   await audit(change, { action: 'user.back', recordId: userId, summary: `Marked ${user.name} as back` });
-  touchAbsence(change, userId);
+  await announceAbsence(change, userId);
 }

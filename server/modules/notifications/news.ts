@@ -25,6 +25,7 @@ export interface NewsDetails {
   'ticket.requesterChanged': { byName: string };
   'ticket.statusChosen': { byName: string; status: TicketStatus };
   'request.awaiting': Nothing;
+  'request.stillAwaiting': Nothing;
   'request.withoutDecider': Nothing;
   'request.approved': Nothing;
   'request.rejected': Nothing;
@@ -55,7 +56,7 @@ export interface Recipient {
   role: 'requester' | 'follower' | 'named' | 'assignee' | 'queue' | 'approver' | 'commenter' | 'admin' | 'alertReader';
   /** Set when it concerns them only for as long as they work this queue. */
   viaQueueId?: string;
-  /** Set when it concerns them only for as long as they approve this type of request. */
+  /** Set when it concerns them only for as long as they approve requests. */
   viaRequestType?: RequestType;
 }
 
@@ -64,8 +65,8 @@ declare module '../../platform/change' {
   interface Events {
     /** Each recipient comes once, is active, and may see the record now. */
     'news.told': { news: News; recipients: Recipient[] };
-    /** What was told no longer asks anything of these users. */
-    'news.outdated': Pick<News, 'type' | 'recordId'> & { userIds: string[] };
+    /** What was told no longer asks anything of these users. With `erase`, it would mislead or come twice if it stayed. */
+    'news.outdated': Pick<News, 'type' | 'recordId'> & { userIds: string[]; erase?: boolean };
     /** A message was removed or made internal, so nobody may go on hearing of it. */
     'news.withdrawn': Required<Pick<News, 'recordId' | 'messageId'>>;
   }

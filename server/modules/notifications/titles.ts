@@ -26,6 +26,7 @@ const TITLES: { [Type in NewsType]: (record: string, details: NewsDetails[Type])
   'ticket.requesterChanged': (ticket, { byName }) => `${byName} made you the requester of ${ticket}`,
   'ticket.statusChosen': (ticket, { byName, status }) => `${byName} set ${ticket} to ${status}`,
   'request.awaiting': (request) => `${request} awaits your approval`,
+  'request.stillAwaiting': (request) => `${request} still awaits your approval`,
   'request.withoutDecider': (request) => `${request} has nobody to decide it`,
   'request.approved': (request) => `${request} was approved`,
   'request.rejected': (request) => `${request} was rejected`,

@@ -10,7 +10,7 @@ import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { toHoldersOf } from '../../platform/updates';
 import { audit } from '../audit';
-import { requireSchool } from '../schools';
+import { announceStaffSchools, requireSchool } from '../schools';
 import { findLinkedAccount } from './accounts';
 import { selectPeople } from './queries';
 
@@ -61,9 +61,6 @@ export function personRow({ workspaceId, now }: Pick<Change, 'workspaceId' | 'no
 
 const touchPerson = (change: Change, kind: PersonKind) =>
   change.touch({ topic: 'people', to: [toHoldersOf(kind === 'student' ? 'students.read' : 'people.read')] });
-
-/** An employee's school fills in their forms, and may give them a right. */
-const touchStaffSchools = (change: Change) => change.touch('schools', 'access');
 
 /** Makes a directory record, which never grants sign-in. */
 export async function createPerson(change: Change, person: NewPerson): Promise<string> {
@@ -124,7 +121,7 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
   for (const asset of held) change.touch({ topic: 'assets', id: asset.id });
   if (hasNewKind || (edit.name && edit.name !== person.name)) await emit(change, 'person.renamed', { personId: id });
   const hasNewSchool = edit.schoolId !== undefined && edit.schoolId !== person.schoolId;
-  if (hasNewSchool && person.kind === 'staff') touchStaffSchools(change);
+  if (hasNewSchool && person.kind === 'staff') await announceStaffSchools(change);
   const hasNewEmail = edit.email !== undefined && edit.email !== person.email;
   if (hasNewEmail && person.kind === 'staff') await emit(change, 'person.linksChanged', { personId: id });
 }
@@ -137,5 +134,5 @@ export async function savePeople(
 ): Promise<void> {
   await upsertRows(change, 'people', rows, onSaved);
   if (rows.length > 0) change.touch('assets', 'people');
-  if (rows.some(({ kind, schoolId }) => kind === 'staff' && schoolId)) touchStaffSchools(change);
+  if (rows.some(({ kind, schoolId }) => kind === 'staff' && schoolId)) await announceStaffSchools(change);
 }

@@ -5,6 +5,7 @@ import { hidingAlso, isHiddenFrom, type Secrecy } from '../../platform/secrecy';
 import { hideAuditEntries } from '../audit';
 import { linkedAccount, selectAccounts } from '../people';
 import { tieTicketToPerson } from '../tickets';
+import { askDeciders } from './asking';
 import { subjectOf, whomToKeepFrom } from './employee';
 import { saveRequest } from './history';
 import { accountsAlike } from './likeness';
@@ -42,6 +43,7 @@ export async function tieToPerson(
 ): Promise<void> {
   await recallRequest(change, id);
   await saveRequest(change, id, tie);
+  await askDeciders(change, id);
   const ticketIds = linkedTicketId ? await tieTicketToPerson(change, linkedTicketId, tie) : [];
   await hideAuditEntries(change, tie, { since: createdAt, recordIds: [id, ...ticketIds] });
 }

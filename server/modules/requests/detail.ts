@@ -7,12 +7,12 @@ import { isHiddenFrom } from '../../platform/secrecy';
 import { listAttachments } from '../attachments';
 import { listSteps } from '../tickets';
 import { listComments } from './comments';
-import { approvingTeamId, loadApprovers } from './deciders';
 import { listHandedOut, listToCollect } from './devices';
 import { findEmployeeAccount } from './employee';
 import { selectRequests, toRequest } from './list';
 import { parseRequest } from './policy';
 import { findLeaverAccount } from './records';
+import { readProgress } from './timeline';
 import { rightsOver } from './work';
 
 function listEvents(db: Db, requestId: string) {
@@ -39,12 +39,7 @@ function findTicket(db: Db, id: string | null) {
 
 export async function readRequest(reading: Reading, id: string): Promise<RequestDetail> {
   const { db, actor } = reading;
-  const teamName = db.selectFrom('teams').select('teams.name').where('teams.id', '=', approvingTeamId);
-  const approvers = await loadApprovers(db, actor.workspaceId);
-  const row = found(
-    await selectRequests(reading, approvers, [id]).select(teamName.as('teamName')).executeTakeFirst(),
-    'Request',
-  );
+  const row = found(await selectRequests(reading, [id]).executeTakeFirst(), 'Request');
   const request = parseRequest(row);
   const rights = await rightsOver(reading, request);
   const ticket = await findTicket(db, request.linkedTicketId);
@@ -55,12 +50,11 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
   return {
     ...toRequest(row),
     ...rights,
-    approvingTeamName: row.teamName,
+    ...(await readProgress(reading, request)),
     confidential: account?.active === 1 && isHiddenFrom(request, account.personId),
     account: account ? { ...account, active: account.active === 1 } : null,
     noAccount: request.noAccount === 1,
     questions: request.questions,
-    timeline: await listEvents(db, id),
     comments: await listComments(db, id),
     attachments: await listAttachments(db, { type: 'request', id, withInternal: false }),
     ticket: ticket ? { ...ticket, canOpen: rights.canOpenTicket } : null,

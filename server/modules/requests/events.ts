@@ -5,9 +5,26 @@ type Request = Pick<RequestRow, 'id' | 'type' | 'status' | 'requesterId' | 'appr
 // `request` is as it was before the event. `deciderIds` are those for whom it was last waiting.
 declare module '../../platform/change' {
   interface Events {
-    /** On submission, and when a change of access or of the workflow alters for whom the request waits. */
-    'request.decidersChanged': { request: Request; added: string[]; removed: string[]; remaining: number };
-    'request.decided': { request: Request; decision: 'approved' | 'rejected'; deciderIds: string[] };
+    /** At the start of each stage, and when a change of access or an absence alters for whom the request waits. */
+    'request.decidersChanged': {
+      request: Request;
+      added: string[];
+      removed: string[];
+      remaining: number;
+      isNewTurn: boolean;
+    };
+    /** By a stage that is not the last. */
+    'request.stageApproved': { request: Request; deciderIds: string[] };
+    'request.amended': { request: Request; deciderIds: string[] };
+    /** It is time to remind those of its deciders who are at work. */
+    'request.stillWaiting': { request: Request; deciderIds: string[] };
+    /** `earlierIds` approved its earlier stages. */
+    'request.decided': {
+      request: Request;
+      decision: 'approved' | 'rejected';
+      deciderIds: string[];
+      earlierIds: string[];
+    };
     'request.cancelled': { request: Request; deciderIds: string[] };
     'request.commented': { request: Request; commentId: string; deciderIds: string[] };
     'request.started': { request: Request };

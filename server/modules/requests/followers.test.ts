@@ -6,7 +6,10 @@ beforeAll(async () => void (desk = await startRequestDesk()));
 afterAll(() => desk.close());
 
 test('a request’s tickets keep its requester and person, and only followers who can see it', async () => {
-  const { linkedTicketId } = await desk.approve((await desk.submit(await desk.departureOf('technician2'))).id);
+  const { linkedTicketId } = await desk.approve(
+    (await desk.submit(await desk.departureOf('technician2'))).id,
+    'approver2',
+  );
   const followUp = await desk.post('requester', '/tickets', { subject: 'Also the keys', followUpOfId: linkedTicketId });
   const ids = [linkedTicketId, followUp.id];
   const follow = async (id, whom) =>

@@ -1,7 +1,9 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { Question } from '@schooldesk/contract/requests/definition';
+import { dependOnCost } from '@schooldesk/contract/requests/rules';
 import type { RequestFormRules } from '@schooldesk/contract/requests/schemas';
 import type { FormRulesInput } from '@schooldesk/contract/requests/setup';
+import type { Stage } from '@schooldesk/contract/requests/stages';
 import { isEqual } from 'es-toolkit';
 import { type Actor, can } from '../../platform/actor';
 import type { Change, Reading } from '../../platform/change';
@@ -49,9 +51,18 @@ export async function requireMayAsk({ db, actor }: Reading, type: RequestType): 
 
 export async function listOpenForms({ db, actor }: Reading): Promise<RequestFormRules[]> {
   const forms = [];
+  const workflows = await db
+    .selectFrom('requestWorkflows')
+    .selectAll()
+    .where('workspaceId', '=', actor.workspaceId)
+    .execute();
   for (const type of REQUEST_TYPES) {
     const rules = await readFormRules({ db, workspaceId: actor.workspaceId }, type);
-    if (mayAsk(actor, rules)) forms.push({ type, questions: rules.questions, questionsVersion: rules.version });
+    const needsCost = workflows.some(
+      (one) => one.type === type && dependOnCost(JSON.parse(one.laterStages) as Stage[]),
+    );
+    if (mayAsk(actor, rules))
+      forms.push({ type, questions: rules.questions, questionsVersion: rules.version, needsCost });
   }
   return forms;
 }

@@ -2,6 +2,7 @@ import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import { canMove, type RequestStatus } from '@schooldesk/contract/requests/rules';
 import type { RequestEvent } from '@schooldesk/contract/requests/schemas';
 import type { Change } from '../../platform/change';
+import type { Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { Problem } from '../../platform/problem';
 import { type Secrecy, secrecyOf } from '../../platform/secrecy';
@@ -17,6 +18,8 @@ export const requestLabel = ({ type }: Pick<RequestRow, 'type'>) => `${REQUEST_D
 
 const AUDITED: Partial<Record<RequestEvent['kind'], string>> = {
   submitted: 'submitted',
+  amended: 'amended',
+  stage_approved: 'approved at one stage',
   approved: 'approved',
   rejected: 'rejected',
   cancelled: 'cancelled',
@@ -30,12 +33,13 @@ export async function addEvent(
   request: RequestSummary,
   kind: RequestEvent['kind'],
   note?: string | null,
+  decided?: Pick<Tables['requestEvents'], 'stageName' | 'forId' | 'overridden'>,
 ) {
   const { db, actor, writtenAt } = change;
   const at = await nextThreadTime(change, request.id);
   await db
     .insertInto('requestEvents')
-    .values({ id: newId(), requestId: request.id, kind, byId: actor?.id, note, at, writtenAt })
+    .values({ id: newId(), requestId: request.id, kind, byId: actor?.id, note, at, writtenAt, ...decided })
     .execute();
   touchRequest(change, request.id);
   if (!AUDITED[kind]) return;
@@ -58,5 +62,6 @@ export async function moveRequest(change: Change, request: RequestSummary, to: R
     throw Problem.conflict('illegal_move', `A request cannot go from ${request.status} to ${to}.`);
   }
   await change.db.updateTable('requests').set({ status: to }).where('id', '=', request.id).execute();
+  await change.db.updateTable('requestSeats').set({ status: to }).where('requestId', '=', request.id).execute();
   touchRequest(change, request.id);
 }

@@ -3,6 +3,6 @@ export { cancelRequest, decideRequest } from './decide';
 export { requestFileRule } from './files';
 export { reviewImportedLinks } from './linkReview';
 export { countAwaiting } from './list';
-export { findVisibleRequest, overseenTypes, visibleRequests } from './policy';
+export { findVisibleRequest, visibleRequests } from './policy';
 export { submitRequest } from './submit';
 export { changeWorkflow } from './workflows';

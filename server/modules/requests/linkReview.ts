@@ -2,11 +2,15 @@ import { type Change, transact } from '../../platform/change';
 import type { Task } from '../../platform/tasks/task';
 import { askDeciders } from './asking';
 import { listLinkedByEmail, reviewChangesAbout } from './confidentiality';
+import { reviewFollowers } from './followers';
 import { reviewHandOvers } from './handOver';
+import { touchSchoolApprovers } from './updates';
 
 /** Hides the changes about these records from any account that they have come to be linked to. */
 export async function reviewLinks(change: Change, personIds: string[]): Promise<void> {
   for (const personId of personIds) await reviewChangesAbout(change, personId);
+  await touchSchoolApprovers(change);
+  reviewFollowers(change);
   await askDeciders(change);
   await reviewHandOvers(change);
 }

@@ -1,21 +1,23 @@
 import type { ServerModule } from '../../platform/module';
 import { reviewChangesNear } from './confidentiality';
-import { followerListeners } from './followers';
+import { followerListeners, reviewFollowers } from './followers';
 import { formMigrations } from './formSchema';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
 import { saveRequest } from './history';
 import { followTicket } from './linkedTicket';
 import { reviewImportedLinks, reviewLinks } from './linkReview';
 import { askDeciders } from './asking';
+import { remindDeciders } from './reminders';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
 import { stageMigrations } from './stageSchema';
-import { followSteps, followTicketEdit } from './updates';
+import { followSteps, followTicketEdit, touchRequestsBy, touchSchoolApprovers } from './updates';
 
 export const requestsModule: ServerModule = {
   migrations: { ...requestMigrations, ...stageMigrations, ...formMigrations },
   routes: requestRoutes,
   tasks: [reviewImportedLinks],
+  jobs: [remindDeciders],
   listeners: [
     {
       'ticket.statusChanged': followTicket,
@@ -30,8 +32,15 @@ export const requestsModule: ServerModule = {
       'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
       'person.linksChanged': (change, { personId }) => reviewLinks(change, [personId]),
       'users.added': (change, { userIds }) => reviewChangesNear(change, userIds),
+      'absence.changed': (change) => askDeciders(change),
+      async 'staff.schoolsChanged'(change) {
+        await touchSchoolApprovers(change);
+        reviewFollowers(change);
+        await askDeciders(change);
+      },
       async 'access.changed'(change, { userId }) {
         if (userId) await reviewChangesNear(change, [userId]);
+        if (userId) await touchRequestsBy(change, userId);
         await askDeciders(change);
         await reviewHandOvers(change);
       },

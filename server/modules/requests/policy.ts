@@ -1,39 +1,45 @@
 import { allows } from '@schooldesk/contract/permissions';
 import type { FilledForm, PickedPerson } from '@schooldesk/contract/requests/answers';
-import { REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
 import type { Answers, Question } from '@schooldesk/contract/requests/definition';
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
-import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
-import { type Actor, can } from '../../platform/actor';
+import { todayIn } from '@schooldesk/contract/workspaces/calendar';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import { type Actor, can, seatsOf } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import { notHiddenFrom, type Secrecy, secrecyOf } from '../../platform/secrecy';
-import { type Audience, toHoldersOf, toTeamApprovers, toUser } from '../../platform/updates';
+import { type Audience, toHoldersOf, toSeat, toUser } from '../../platform/updates';
 import { whoSeesTicket, type TicketRow, workedTickets } from '../tickets';
 import type { RequestRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'requests'>();
 
-const isOnATeam = (actor: Actor) => can(actor, 'requests.decide') && actor.teamIds.length > 0;
-
-/** The types of `overseenRequests`. */
-export async function overseenTypes({ db, actor }: Reading): Promise<readonly RequestType[]> {
-  if (can(actor, 'requests.oversee')) return REQUEST_TYPES;
-  if (!isOnATeam(actor)) return [];
-  const workflows = await db
-    .selectFrom('requestWorkflows')
-    .select('type')
-    .where('teamId', 'in', actor.teamIds)
-    .execute();
-  return workflows.map(({ type }) => type);
+/** Whether a row of `requestDeciders` asks the actor. An absence ends without a write, so its last day is checked here. */
+export function isAskedToday(actor: Actor) {
+  const asked = expressionBuilder<Tables, 'requestDeciders'>();
+  const holds = asked('requestDeciders.until', 'is', null).or('requestDeciders.until', '>=', todayIn(actor.timeZone));
+  return asked('requestDeciders.userId', '=', actor.id).and(holds);
 }
 
-/** Admins, and the approvers whose team has the request's type today. */
-export function overseenRequests(actor: Actor): Expression<SqlBool> {
+/** For one request: its id if it waits for the actor, else null. */
+export const awaitsActor = (actor: Actor) =>
+  eb
+    .selectFrom('requestDeciders')
+    .select('requestId')
+    .whereRef('requestId', '=', 'requests.id')
+    .where(isAskedToday(actor));
+
+/** Admins see all. An approver sees what has reached a stage of theirs, what they decided, and what they cover. */
+function overseenRequests(actor: Actor): Expression<SqlBool> {
   if (can(actor, 'requests.oversee')) return eb.lit(true);
-  if (!isOnATeam(actor)) return eb.lit(false);
-  const types = eb.selectFrom('requestWorkflows').select('requestWorkflows.type').where('teamId', 'in', actor.teamIds);
-  return eb('requests.type', 'in', types);
+  if (!can(actor, 'requests.decide')) return eb.lit(false);
+  const seated = eb
+    .selectFrom('requestSeats')
+    .select('seat')
+    .whereRef('requestId', '=', 'requests.id')
+    .where('seat', 'in', seatsOf(actor))
+    .limit(sql.lit(1));
+  return eb(seated, 'is not', null).or(awaitsActor(actor).where('forId', 'is not', null), 'is not', null);
 }
 
 /** Not `exists`, for which PostgreSQL may first gather every ticket that the user works. */
@@ -60,10 +66,10 @@ export function visibleRequests(actor: Actor): Expression<SqlBool> {
 
 /** The same rule turned round, for telling open apps of a change: who sees this request. */
 export function whoSeesRequest(
-  request: Pick<RequestRow, 'requesterId' | keyof Secrecy> & { teamId: string | null },
+  request: Pick<RequestRow, 'requesterId' | keyof Secrecy> & { seats: string[]; coverIds: string[] },
   ticket?: TicketRow,
 ): Audience {
-  const approvers = request.teamId ? [toTeamApprovers(request.teamId)] : [];
+  const approvers = [...request.seats.map(toSeat), ...request.coverIds.map(toUser)];
   const workers = ticket ? whoSeesTicket(ticket, { workersOnly: true }).to : [];
   return {
     to: [toUser(request.requesterId), toHoldersOf('requests.oversee'), ...approvers, ...workers],

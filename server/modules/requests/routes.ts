@@ -3,6 +3,7 @@ import { ROUTES_REQUESTS, SUBMITS_REQUESTS, USES_REQUESTS } from '@schooldesk/co
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { countAgainstLimit } from '../../platform/userLimits';
+import { amendRequest } from './amend';
 import { addComment, readComment } from './comments';
 import { cancelRequest, decideRequest } from './decide';
 import { readRequest } from './detail';
@@ -34,6 +35,14 @@ export const requestRoutes = [
       return submitRequest(change, body);
     },
     answer: readRequest,
+  }),
+
+  write('PUT /requests/:id', SUBMITS_REQUESTS, {
+    async apply(change, { params, body }) {
+      await countAgainstLimit(change, 'newRecordsAnHour');
+      return amendRequest(change, params.id, body);
+    },
+    ...answersWithRequest,
   }),
 
   write('POST /requests/:id/decision', USES_REQUESTS, {

@@ -1,6 +1,6 @@
 import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import type { RequestStatus } from '@schooldesk/contract/requests/rules';
-import type { RequestComment, RequestEvent } from '@schooldesk/contract/requests/schemas';
+import type { Deciders, RequestComment, RequestEvent } from '@schooldesk/contract/requests/schemas';
 import { sql } from 'kysely';
 import { belongsTo, type Migrations, primary, references, required } from '../../platform/database/migrate';
 import type { Flag } from '../../platform/database/tables';
@@ -36,12 +36,27 @@ export interface RequestRow extends Secrecy {
   recordChangedAt: string | null;
   /** JSON: the users who were last told that it waits for them. Null before anyone is told. */
   askedIds: string | null;
+  /** JSON: the stages that it began with, and how far it has come. */
+  stages: string;
+  /** The team of the stage that it waits at, or ended at. */
+  stageTeamId: string | null;
+  waitingFor: Deciders | null;
+  /** When its stage began, or its deciders were last reminded. */
+  askedAt: string | null;
+  /** Rises with each amendment and each stage's approval. */
+  version: number;
+  /** That of its cost. */
+  currency: string | null;
 }
 
 declare module '../../platform/database/tables' {
   interface Tables {
     requests: RequestRow;
-    requestEvents: Omit<RequestEvent, 'byName'> & { requestId: string };
+    requestEvents: Omit<RequestEvent, 'byName' | 'forName' | 'overridden'> & {
+      requestId: string;
+      forId: string | null;
+      overridden: Flag | null;
+    };
     requestComments: Omit<RequestComment, 'authorName'>;
     /** Devices that were checked in or handed out for a request. */
     requestAssets: { requestId: string; assetId: string };

@@ -1,27 +1,27 @@
-import { REQUEST_TYPES, type RequestType } from '@schooldesk/contract/requests/catalog';
+import { allows } from '@schooldesk/contract/permissions';
+import { REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import type { RequestListQuery } from '@schooldesk/contract/requests/inputs';
-import { REQUEST_STATUSES, type RequestStatus } from '@schooldesk/contract/requests/rules';
+import { DECIDES_REQUESTS, REQUEST_STATUSES } from '@schooldesk/contract/requests/rules';
 import { intersection } from 'es-toolkit';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
-import { type Actor, can } from '../../platform/actor';
+import { type Actor, can, seatsOf } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import { workedQueues } from '../queues';
-import { type Approvers, decidableTypes, isDecider, typesOfTeams } from './deciders';
-import { visibleRequests } from './policy';
+import { isAskedToday, visibleRequests } from './policy';
 import type { RequestRow } from './schema';
 
 /** A part of a list that one index gives without reading what the user cannot see. Parts may overlap. */
 interface Source {
+  /** The table of that index, if it is not `requests`. */
+  table?: 'requestSeats' | 'requestDeciders';
   index: string;
   where: Expression<SqlBool>;
-  types?: readonly RequestType[];
-  statuses?: readonly RequestStatus[];
 }
 
 export type RequestFilter = Pick<RequestListQuery, 'view' | 'type' | 'status'>;
 
-const eb = expressionBuilder<Tables, 'requests'>();
+const eb = expressionBuilder<Tables, 'requests' | 'requestSeats'>();
 
 function throughTickets(actor: Actor): Source[] {
   const worked = workedQueues(actor);
@@ -34,45 +34,56 @@ function throughTickets(actor: Actor): Source[] {
   ];
 }
 
-function sourcesOf(actor: Actor, approvers: Approvers, view: RequestFilter['view']): Source[] {
+const throughSeats = (seats: string[], index: string, also: Expression<SqlBool> = eb.lit(true)): Source[] =>
+  seats.map((seat) => ({ table: 'requestSeats', index, where: eb('requestSeats.seat', '=', seat).and(also) }));
+
+function sourcesOf(actor: Actor, view: RequestFilter['view']): Source[] {
   const overseesAll = can(actor, 'requests.oversee');
-  const types = overseesAll ? REQUEST_TYPES : typesOfTeams(approvers, actor);
   const own = { index: 'requestsByRequesterAndKind', where: eb('requests.requesterId', '=', actor.id) };
-  const overseen = { index: 'requestsByKind', where: eb.lit(true), types };
+  const awaiting: Source[] = allows(actor, DECIDES_REQUESTS)
+    ? [{ table: 'requestDeciders', index: 'requestDecidersByTime', where: isAskedToday(actor) }]
+    : [];
   switch (view) {
     case 'mine':
       return [own];
     case 'awaiting':
-      return [
-        {
-          ...overseen,
-          where: isDecider(approvers, actor),
-          types: decidableTypes(approvers, actor),
-          statuses: ['submitted'],
-        },
-      ];
-    case 'decided':
-      return [{ index: 'requestsByKindAndDecision', where: eb('requests.decidedAt', 'is not', null), types }];
+      return awaiting;
+    case 'decided': {
+      const seats = overseesAll ? [actor.id] : seatsOf(actor);
+      const seated = throughSeats(seats, 'requestSeatsByKindAndDecision', eb('requestSeats.decidedAt', 'is not', null));
+      const settled = { index: 'requestsByKindAndDecision', where: eb('requests.decidedAt', 'is not', null) };
+      return overseesAll ? [settled, ...seated] : seated;
+    }
     case 'all':
-      return overseesAll ? [overseen] : [own, overseen, ...throughTickets(actor)];
+    case 'waiting':
+      if (overseesAll) return [{ index: 'requestsByKind', where: eb.lit(true) }];
+      return [own, ...awaiting, ...throughSeats(seatsOf(actor), 'requestSeatsByKind'), ...throughTickets(actor)];
   }
 }
 
 /**
- * Queries that together hold the filter's requests. Each names its types and statuses even when it wants them all, so
- * that one index serves every filter. SQLite is told that index; PostgreSQL has its statistics.
+ * Queries that together hold the filter's requests, each with the columns of its index to sort by. Each names its types
+ * and statuses even when it wants them all, so that one index serves every filter. SQLite is told that index;
+ * PostgreSQL has its statistics.
  */
-export function selectFromSources({ db, dialect, actor }: Reading, approvers: Approvers, filter: RequestFilter) {
-  return sourcesOf(actor, approvers, filter.view).flatMap((source) => {
-    const types = intersection(source.types ?? REQUEST_TYPES, filter.type ?? REQUEST_TYPES);
-    const statuses = intersection(source.statuses ?? REQUEST_STATUSES, filter.status ?? REQUEST_STATUSES);
+export function selectFromSources({ db, dialect, actor }: Reading, filter: RequestFilter) {
+  const { view, type: types = REQUEST_TYPES, status = REQUEST_STATUSES } = filter;
+  return sourcesOf(actor, view).flatMap(({ table = 'requests', index, where }) => {
+    const onlyWaits = view === 'waiting' || table === 'requestDeciders';
+    const statuses = intersection(onlyWaits ? (['submitted'] as const) : REQUEST_STATUSES, status);
     if (types.length === 0 || statuses.length === 0) return [];
-    const hinted = sql<RequestRow>`(select * from requests indexed by ${sql.id(source.index)})`;
-    return db
-      .selectFrom((dialect === 'sqlite' ? hinted : sql<RequestRow>`requests`).as('requests'))
-      .where('requests.type', 'in', types)
-      .where('requests.status', 'in', statuses)
-      .where(source.where)
+    const column = (name: string) => sql.ref<string>(`${table}.${name}`);
+    const hinted = sql<RequestRow>`(select * from ${sql.id(table)} indexed by ${sql.id(index)})`;
+    const indexed = (dialect === 'sqlite' ? hinted : sql<RequestRow>`${sql.id(table)}`).as(table as 'requests');
+    // A cross join keeps SQLite from starting at `requests`.
+    const query = db
+      .selectFrom(indexed)
+      .$if(table !== 'requests', (rows) => rows.crossJoin('requests').where('requests.id', '=', column('requestId')))
+      .where(column('type'), 'in', types)
+      .$if(table !== 'requestDeciders', (rows) => rows.where(column('status'), 'in', statuses))
+      .where(where)
       .where(visibleRequests(actor));
+    const id = column(table === 'requests' ? 'id' : 'requestId');
+    return { query, id, time: column(view === 'decided' ? 'decidedAt' : 'createdAt') };
   });
 }

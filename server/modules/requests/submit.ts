@@ -14,6 +14,8 @@ import { addEvent, saveRequest } from './history';
 import { parseRequest } from './policy';
 import { checkAnswers, questionsAnswered } from './questions';
 import { askDeciders } from './asking';
+import { advance, seatApprovers, stagesFrom } from './stages';
+import { readWorkflow } from './workflows';
 
 async function findSubject({ db, workspaceId }: UserChange, type: RequestType, id: string) {
   const person = await db
@@ -36,9 +38,22 @@ async function answerAboutAccount({ db, workspaceId }: UserChange, accountId: Ne
   throw Problem.invalid('accountId', 'That account was not found. Choose again.');
 }
 
-/** Never that of the person concerned, which the requester may not be allowed to know. */
-async function chooseSchool(change: UserChange, given?: string | null): Promise<string | null> {
+export async function schoolOfPerson({ db }: UserChange, personId: string | null = null) {
+  const inUse = db.selectFrom('schools').select('schools.id').where('retired', '=', 0);
+  const own = inUse.innerJoin('people', 'people.schoolId', 'schools.id').where('people.id', '=', personId);
+  return personId ? (await own.executeTakeFirst())?.id : undefined;
+}
+
+export async function currencyOf({ db, workspaceId }: UserChange): Promise<string> {
+  const workspace = db.selectFrom('workspaces').select('currency').where('id', '=', workspaceId);
+  return (await workspace.executeTakeFirstOrThrow()).currency;
+}
+
+/** That of the person concerned comes first, so that nobody can take a change to another school's approvers. */
+async function chooseSchool(change: UserChange, given?: string | null, personId?: string): Promise<string | null> {
   const school = await requireSchool(change, 'schoolId', given);
+  const theirs = await schoolOfPerson(change, personId);
+  if (theirs) return theirs;
   if (!school) return (await schoolOfUser(change.db, change.actor.id)).schoolId;
   await rememberSchool(change, school.id);
   return school.id;
@@ -63,7 +78,10 @@ export async function submitRequest(change: UserChange, input: NewRequest): Prom
       person: person && JSON.stringify(person),
       personId: person?.id,
       ...(isAboutStaff(input) && (await answerAboutAccount(change, input.accountId))),
-      schoolId: await chooseSchool(change, input.schoolId),
+      schoolId: await chooseSchool(change, input.schoolId, person?.id),
+      currency: await currencyOf(change),
+      stages: '[]',
+      version: 1,
       requesterId: actor.id,
       createdAt: now,
     })
@@ -76,6 +94,8 @@ export async function submitRequest(change: UserChange, input: NewRequest): Prom
     await hideSearches(change, request);
   }
   await addEvent(change, request, 'submitted');
+  await advance(change, request, stagesFrom(await readWorkflow(change, type)));
+  await seatApprovers(change, id);
   await askDeciders(change, id);
   return id;
 }

@@ -32,14 +32,14 @@ const ACTIONS = {
 };
 
 // A letter for each of: submitted, approved, rejected, in_progress, fulfilled, cancelled.
-const ANSWERS = { y: 'allowed', F: 403, '-': 404, C: 409 };
+const ANSWERS = { y: 'allowed', N: 400, F: 403, '-': 404, C: 409 };
 const STRANGER = ['------', '------', '------', '------', '------', '------', '------'];
 const QUEUE_WORKER = ['-y-yy-', '-y-yy-', '-F-FF-', '-F-FF-', '-F-FF-', '-y-yy-', '-C-Cy-'];
 const TABLE = {
   //          read      comment   approve   reject    cancel    tick      changeRecord
   requester: ['yyyyyy', 'yyyyyy', 'FFFFFF', 'FFFFFF', 'yCCCCC', 'FFFFFF', 'FFFFFF'],
   approver2: ['yyyyyy', 'yyyyyy', 'yCCCCC', 'yCCCCC', 'FFFFFF', 'FFFFFF', 'FFFFFF'],
-  admin: ['yyyyyy', 'yyyyyy', 'FFFFFF', 'FFFFFF', 'FFFFFF', 'FyFyyF', 'FCFCyF'],
+  admin: ['yyyyyy', 'yyyyyy', 'NCCCCC', 'yCCCCC', 'FFFFFF', 'FyFyyF', 'FCFCyF'],
   technician2: QUEUE_WORKER,
   dispatcher: QUEUE_WORKER,
   facilities: STRANGER,

@@ -1,7 +1,8 @@
+import { OPEN_STATUSES } from '@schooldesk/contract/requests/rules';
 import { isEqual } from 'es-toolkit';
 import type { Change, CommitStep, Events } from '../../platform/change';
+import { toHoldersOf } from '../../platform/updates';
 import { whoSeesTicket } from '../tickets';
-import { approvingTeamId } from './deciders';
 import { whoSeesRequest } from './policy';
 
 /** Tells the open apps of those who can see a request, as it stands at the commit, that it changed. */
@@ -13,11 +14,17 @@ async function loadWithTicket({ db }: Change, id: string) {
   const request = await db
     .selectFrom('requests')
     .select(['status', 'decidedAt', 'requesterId', 'hiddenFromPersonId', 'alsoHiddenFrom', 'linkedTicketId'])
-    .select(approvingTeamId.as('teamId'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   const ticket = await db.selectFrom('tickets').selectAll().where('id', '=', request.linkedTicketId).executeTakeFirst();
-  return { request, ticket };
+  const seats = await db.selectFrom('requestSeats').select('seat').where('requestId', '=', id).execute();
+  const covers = db
+    .selectFrom('requestDeciders')
+    .select('userId')
+    .where('requestId', '=', id)
+    .where('forId', 'is not', null);
+  const coverIds = (await covers.execute()).map(({ userId }) => userId);
+  return { request: { ...request, seats: seats.map(({ seat }) => seat), coverIds }, ticket };
 }
 
 const announce: CommitStep<string> = async (change, ids) => {
@@ -52,4 +59,21 @@ export function followTicketEdit(change: Change, { before, after }: Events['tick
 export function followSteps(change: Change, { ticket }: Events['ticket.stepsChanged']): Promise<void> {
   if (ticket.requestId) touchRequest(change, ticket.requestId);
   return Promise.resolve();
+}
+
+/** A request says so when its requester's account is deactivated. */
+export async function touchRequestsBy(change: Change, requesterId: string): Promise<void> {
+  const own = change.db.selectFrom('requests').select('id').where('requesterId', '=', requesterId);
+  for (const { id } of await own.where('status', 'in', OPEN_STATUSES).execute()) touchRequest(change, id);
+}
+
+/** Which requests an approver sees can depend on their school, which their app does not watch. */
+export async function touchSchoolApprovers(change: Change): Promise<void> {
+  const atSchool = change.db
+    .selectFrom('requests')
+    .select('id')
+    .where('workspaceId', '=', change.workspaceId)
+    .where('stages', 'like', '%"sameSchool":true%');
+  if (await atSchool.limit(1).executeTakeFirst())
+    change.touch({ topic: 'everything', to: [toHoldersOf('requests.decide')] });
 }

@@ -3,15 +3,11 @@ import { REQUEST_DEFINITIONS, REQUEST_TYPES, type RequestType } from '@schooldes
 import type { WorkflowInput } from '@schooldesk/contract/requests/inputs';
 import type { Workflow } from '@schooldesk/contract/requests/schemas';
 import type { Stage } from '@schooldesk/contract/requests/stages';
-import { compact } from 'es-toolkit';
 import type { Change } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
-import { toHoldersOf, toTeamApprovers } from '../../platform/updates';
 import { audit } from '../audit';
 import { chooseQueue } from '../queues';
-import { askDeciders } from './asking';
-import { reviewFollowers } from './followers';
 import { changeFormRules, readFormRules } from './formRules';
 
 type InWorkspace = Pick<Change, 'db' | 'workspaceId'>;
@@ -22,6 +18,14 @@ export const typeNamed = (name: string) =>
     'Request type',
   );
 
+/** As the database does for the first stage, this leaves a deleted team's stage to admins. */
+async function withoutDeletedTeams(db: Change['db'], stages: Stage[]): Promise<Stage[]> {
+  const teamIds = stages.flatMap(({ teamId }) => teamId ?? []);
+  const teams =
+    teamIds.length > 0 ? await db.selectFrom('teams').select('id').where('id', 'in', teamIds).execute() : [];
+  return stages.map((stage) => ({ ...stage, teamId: teams.find(({ id }) => id === stage.teamId)?.id ?? null }));
+}
+
 async function readChoices({ db, workspaceId }: InWorkspace, type: RequestType) {
   const row = await db
     .selectFrom('requestWorkflows')
@@ -31,7 +35,7 @@ async function readChoices({ db, workspaceId }: InWorkspace, type: RequestType) 
   return {
     teamId: row?.teamId ?? null,
     sameSchool: row?.sameSchool === 1,
-    laterStages: JSON.parse(row?.laterStages ?? '[]') as Stage[],
+    laterStages: await withoutDeletedTeams(db, JSON.parse(row?.laterStages ?? '[]') as Stage[]),
     queueId: row?.queueId ?? null,
     steps: JSON.parse(row?.steps ?? '{}') as Workflow['steps'],
   };
@@ -80,7 +84,7 @@ async function refuseStrangers(change: Change, type: RequestType, input: Workflo
   }
 }
 
-/** A new team takes over the requests that are waiting. A new queue and new steps hold for later approvals. */
+/** New stages hold for later requests. A new queue and new steps hold for later approvals. */
 export async function changeWorkflow(change: Change, type: RequestType, given: WorkflowInput): Promise<void> {
   await refuseStrangers(change, type, given);
   const { submitterTeamId, questions, ...input } = given;
@@ -93,12 +97,7 @@ export async function changeWorkflow(change: Change, type: RequestType, given: W
     .onConflict((conflict) => conflict.columns(['workspaceId', 'type']).doUpdateSet(choices))
     .execute();
   change.touch('settings');
-  if (choices.teamId !== before.teamId) {
-    const teams = compact([before.teamId, choices.teamId]).map(toTeamApprovers);
-    change.touch({ topic: 'everything', to: teams }, { topic: 'requests', to: [toHoldersOf('requests.oversee')] });
-  }
+  if (input.laterStages) change.touch('requestForms');
   const summary = `Changed the workflow of ${REQUEST_DEFINITIONS[type].label.toLowerCase()} requests`;
   await audit(change, { action: 'requestWorkflow.changed', summary });
-  await askDeciders(change);
-  reviewFollowers(change);
 }

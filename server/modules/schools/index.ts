@@ -1,3 +1,4 @@
 export { insertEntry } from './lists';
-export { rememberSchool, schoolOfUser } from './ownSchool';
+export { assignedSchoolId, rememberSchool, schoolOfUser } from './ownSchool';
 export { listCategories, listSchools, requireCategory, requireSchool, unlessRetired } from './queries';
+export { announceStaffSchools } from './events';

@@ -8,6 +8,7 @@ import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
+import { announceStaffSchools } from './events';
 import { listCategories, listSchools } from './queries';
 
 type Entry = School & Partial<Category>;
@@ -83,4 +84,5 @@ export async function editEntry(change: Change, list: List, id: string, edit: En
   ]);
   for (const summary of summaries) await audit(change, { action: `${noun}.changed`, recordId: id, summary });
   change.touch('schools');
+  if (list === 'schools' && retired !== before.retired) await announceStaffSchools(change);
 }

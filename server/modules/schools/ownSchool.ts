@@ -1,4 +1,5 @@
 import type { OwnSchool } from '@schooldesk/contract/schools/schemas';
+import { sql } from 'kysely';
 import type { UserChange } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
@@ -6,24 +7,29 @@ import { Problem } from '../../platform/problem';
 import { toUser } from '../../platform/updates';
 import { requireSchool } from './queries';
 
+/** For a query of `users`: the school on their record in the directory, or on one that an admin joined to their account. */
+export const assignedSchoolId = sql<string | null>`coalesce(
+  (select schools.id from people join schools on schools.id = people."schoolId"
+    where people.id = users."personId" and retired = 0),
+  (select schools.id from people join schools on schools.id = people."schoolId"
+    where people."joinedToId" = users."personId" and retired = 0 order by people.id desc limit 1))`;
+
 const selectSchoolsOfUser = precompiled((db, { userId }: { userId: string }) => {
-  const inUse = db.selectFrom('schools').select('schools.id').where('retired', '=', 0);
-  const personId = db.selectFrom('users').select('personId').where('id', '=', userId);
-  const ofRecords = inUse.innerJoin('people', 'people.schoolId', 'schools.id');
-  return db.selectNoFrom([
-    ofRecords.where('people.id', '=', personId).as('own'),
-    ofRecords.where('joinedToId', '=', personId).orderBy('people.id', 'desc').limit(1).as('joined'),
-    inUse.innerJoin('namedSchools', 'schoolId', 'schools.id').where('userId', '=', userId).as('named'),
-  ]);
+  const named = db
+    .selectFrom('schools')
+    .innerJoin('namedSchools', 'schoolId', 'schools.id')
+    .select('schools.id')
+    .where('retired', '=', 0)
+    .where('userId', '=', userId);
+  return db
+    .selectFrom('users')
+    .select([assignedSchoolId.as('assignedId'), named.as('named')])
+    .where('users.id', '=', userId);
 });
 
-/**
- * The school on the user's record in the directory, or on one that an admin joined to their account; else the one that
- * they named. A retired school counts as none. Only an `assigned` one may give a right.
- */
+/** The assigned school, else the one that the user named. A retired one counts as none. Only the first may give a right. */
 export async function schoolOfUser(db: Db, userId: string): Promise<OwnSchool> {
-  const [{ own, joined, named } = {}] = await selectSchoolsOfUser(db, { userId });
-  const assignedId = own ?? joined;
+  const [{ assignedId, named } = {}] = await selectSchoolsOfUser(db, { userId });
   return { schoolId: assignedId ?? named ?? null, assigned: Boolean(assignedId) };
 }
 

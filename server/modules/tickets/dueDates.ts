@@ -20,6 +20,14 @@ export async function defaultDueAt(change: Change, priority: Priority, createdAt
   return new Date(addSchoolHours(Date.parse(createdAt), calendar.dueHours[priority], calendar)).toISOString();
 }
 
+/** Gives the instant at which that many whole days of open school have passed since another. */
+export async function schoolDaysAfter(change: Change, days: number): Promise<(start: string) => string> {
+  const calendar = await readCalendar(change);
+  const hoursOf = (time: string) => Date.parse(`1970-01-01T${time}Z`) / 3_600_000;
+  const hours = days * (hoursOf(calendar.closesAt) - hoursOf(calendar.opensAt));
+  return (start) => new Date(addSchoolHours(Date.parse(start), hours, calendar)).toISOString();
+}
+
 /** Closing time on a calendar date, whether or not school is open that day. */
 export async function endOfSchoolDay(change: Change, date: string): Promise<string> {
   const { closesAt, timeZone } = await readCalendar(change);

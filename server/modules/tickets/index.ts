@@ -5,7 +5,7 @@ export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
 export { insertTicket } from './create';
 export { nextTicketNumber } from './numbering';
 export { ticketInPath } from './detail';
-export { endOfSchoolDay } from './dueDates';
+export { endOfSchoolDay, schoolDaysAfter } from './dueDates';
 export { changeField } from './fieldChanges';
 export { ticketFileRule } from './files';
 export { dropFollower } from './followers/following';

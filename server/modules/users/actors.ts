@@ -4,6 +4,7 @@ import type { Actor } from '../../platform/actor';
 import { precompiled } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
+import { schoolOfUser } from '../schools';
 import { parseModules } from '../workspaces';
 
 export const parsePermissions = (json: string) => JSON.parse(json) as Permission[];
@@ -33,13 +34,17 @@ export async function loadActor(db: Db, userId: string, sessionId: string | null
 
   const rows = await selectMemberships(db, { userId, workspaceId: user.workspaceId });
   const idsOf = (kind: string) => rows.filter((row) => row.kind === kind).map((row) => row.id);
+  const permissions = [...new Set(rows.flatMap((row) => parsePermissions(row.permissions)))];
+  const teamIds = idsOf('team');
+  const school = permissions.includes('requests.decide') && teamIds.length > 0 && (await schoolOfUser(db, userId));
   return {
     ...user,
+    ...(school && school.assigned && school.schoolId && { approvesAt: school.schoolId }),
     sessionId,
     enabledModules: parseModules(user.enabledModules),
     roles: idsOf('role') as RoleName[],
-    permissions: [...new Set(rows.flatMap((row) => parsePermissions(row.permissions)))],
-    teamIds: idsOf('team'),
+    permissions,
+    teamIds,
     queueIds: idsOf('queue'),
   };
 }

@@ -6,6 +6,7 @@ import type { Db } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
+import { assignedSchoolId } from '../schools';
 import { usersWith } from './actors';
 import { toMember } from './memberships';
 import { allBelong } from './queries';
@@ -17,14 +18,16 @@ export async function listTeams(db: Db, workspaceId: string): Promise<Team[]> {
   const members = await db
     .selectFrom('teamMembers')
     .innerJoin('users', 'users.id', 'teamMembers.userId')
-    .select(['teamId', 'id', 'name', 'active'])
+    .select(['teamId', 'id', 'name', 'active', assignedSchoolId.as('schoolId')])
     .where('workspaceId', '=', workspaceId)
     .orderBy('searchText')
     .execute();
   const approvers = await usersWith(db, workspaceId, 'requests.decide').select('id').execute();
   return sortBy(teams, [({ name }) => foldText(name)]).map((team) => ({
     ...team,
-    members: members.filter(({ teamId }) => teamId === team.id).map((user) => toMember(user, approvers)),
+    members: members
+      .filter(({ teamId }) => teamId === team.id)
+      .map((user) => ({ ...toMember(user, approvers), schoolId: user.schoolId ?? undefined })),
   }));
 }
 

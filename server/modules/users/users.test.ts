@@ -179,7 +179,9 @@ describe('a team', () => {
     expect(body).toEqual({
       id,
       name: 'People',
-      members: [{ id: desk.userIds.requester2, name: 'Jordan Wu', unable: 'lacks_role' }],
+      members: [
+        { id: desk.userIds.requester2, name: 'Jordan Wu', schoolId: desk.schoolIds.high, unable: 'lacks_role' },
+      ],
     });
     await admin().delete(`/teams/${id}`);
     expect([await teamIdsOf('requester'), await teamIdsOf('requester2')]).toEqual([[], []]);

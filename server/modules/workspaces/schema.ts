@@ -8,6 +8,7 @@ declare module '../../platform/database/tables' {
       address: string;
       displayName: string;
       timeZone: string;
+      currency: string;
       /** A JSON array of module names. */
       enabledModules: string;
       localSignIn: Flag;
@@ -33,6 +34,12 @@ export const workspaceMigrations: Migrations = {
       .addColumn('ssoIssuer', text)
       .addColumn('ssoClientId', text)
       .addColumn('createdAt', text, required)
+      .execute();
+  },
+  '0002_402_currency': async ({ db, text }) => {
+    await db.schema
+      .alterTable('workspaces')
+      .addColumn('currency', text, (column) => column.notNull().defaultTo('USD'))
       .execute();
   },
 };

@@ -23,6 +23,7 @@ export async function createWorkspace(change: Change, { enabledModules = MODULES
       address: fields.address,
       displayName: fields.displayName,
       timeZone: fields.timeZone,
+      currency: 'USD',
       enabledModules: JSON.stringify(enabledModules),
       localSignIn: 1,
       ssoEnabled: 0,

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Banner, Chip, ChipRow, Field, Inline } from '@/common/components';
 import { toCalendarDate } from '@/common/dates';
 import { DateControl, NumberControl, SelectControl, TextControl } from '@/common/forms';
+import { useAccount } from '@/common/session/access';
 import { makeStyles, useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
@@ -80,13 +81,15 @@ interface AnswerControlProps {
   control: Bound['control'];
   field: FormField;
   filled: FilledForm;
+  needsCost?: boolean;
   onPickPerson: (person: PickedPerson | null) => void;
 }
 
 /** The input for one field of a request's definition. */
-export function AnswerControl({ control, field, filled, onPickPerson }: AnswerControlProps) {
+export function AnswerControl({ control, field, filled, needsCost, onPickPerson }: AnswerControlProps) {
   const { t } = useTranslation(requestStrings);
   const styles = useStyles();
+  const { currency } = useAccount().workspace;
   const bound = { control, name: field.path, label: field.label };
   const optional = !field.whenMissing;
   switch (field.control) {
@@ -114,6 +117,8 @@ export function AnswerControl({ control, field, filled, onPickPerson }: AnswerCo
       );
     case 'quantity':
       return <NumberControl {...bound} selectTextOnFocus />;
+    case 'money':
+      return <NumberControl {...bound} money optional={!needsCost} hint={t('form.costHint', { currency })} />;
     case 'paragraph':
       return <TextControl {...bound} optional={optional} multiline lines={3} />;
     case 'text':

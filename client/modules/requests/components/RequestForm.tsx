@@ -37,6 +37,9 @@ export function RequestForm({ rules, onBack, onSubmitted }: RequestFormProps) {
   const filled = { type, questions, ...draft.value };
   const similar = useSimilarRequest(filled);
 
+  const picksPerson = fieldsOf(filled).some(({ control }) => control === 'person');
+  const schoolHint = picksPerson ? t('form.schoolHint') : school.isFirstAsked ? schools('own.remembered') : undefined;
+
   const footer = (
     <>
       <FormError control={form.control} />
@@ -75,17 +78,14 @@ export function RequestForm({ rules, onBack, onSubmitted }: RequestFormProps) {
       <Card>
         <Section title={t('form.sections.details')}>
           <Stack gap="xs">
-            <SchoolSelect
-              value={school.id}
-              hint={school.isFirstAsked ? schools('own.remembered') : undefined}
-              onChange={(schoolId) => draft.set({ schoolId })}
-            />
+            <SchoolSelect value={school.id} hint={schoolHint} onChange={(schoolId) => draft.set({ schoolId })} />
             {fieldsOf(filled).map((field) => (
               <Fragment key={field.path}>
                 <AnswerControl
                   control={form.control}
                   field={field}
                   filled={filled}
+                  needsCost={rules.needsCost}
                   onPickPerson={(person) => draft.set({ person })}
                 />
                 {question && NAMES_THE_PERSON.includes(field.path) && (

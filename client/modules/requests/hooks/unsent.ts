@@ -9,7 +9,8 @@ type Unsent = { unsent?: { refusal?: string } };
 export type ShownRequest = ServiceRequest & Unsent;
 export type ShownDetail = RequestDetail & Unsent;
 
-function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): ShownDetail {
+function fromOutbox(item: OutboxItem, { user: requester, workspace }: ReturnType<typeof useAccount>): ShownDetail {
+  const { currency = null } = workspace;
   const { type, formData, schoolId } = item.body as NewRequest;
   const { name, externalId } = item.shown ?? {};
   return {
@@ -26,6 +27,14 @@ function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): 
     approverId: null,
     approverName: null,
     approvingTeamName: null,
+    requesterActive: true,
+    version: 1,
+    commentCount: 0,
+    currency,
+    stagesAhead: [],
+    needsCost: false,
+    coveringFor: null,
+    canOverride: false,
     waitingFor: null,
     decidedAt: null,
     decisionNote: null,
@@ -55,11 +64,11 @@ function fromOutbox(item: OutboxItem, requester: { id: string; name: string }): 
 
 /** The requests in the outbox, refused ones included, newest first and shaped like the server's. */
 export function useUnsentRequests(id?: string): ShownDetail[] {
-  const { user } = useAccount();
+  const account = useAccount();
   const refused = useParked(id).filter(({ endpoint }) => endpoint === 'POST /requests');
   const { forms } = useRequestTypes();
   return [...refused, ...usePending('POST /requests', id)]
-    .map((item) => fromOutbox(item, user))
+    .map((item) => fromOutbox(item, account))
     .map((request) => ({ ...request, questions: forms.find(({ type }) => type === request.type)?.questions ?? [] }))
     .reverse();
 }

@@ -17,7 +17,7 @@ export function useRequestForm(rules: RequestFormRules, onSubmitted: (id: string
   const { t } = useTranslation(requestStrings);
   const draft = useRequestDraft(type);
   const attach = useAttach(draft);
-  const form = useSchemaForm(formSchema(type, questions), draft.value.formData);
+  const form = useSchemaForm(formSchema(type, questions, rules.needsCost), draft.value.formData);
   const { id } = draft;
   const { person } = draft.value;
   const ownSchoolId = useOwnSchool();

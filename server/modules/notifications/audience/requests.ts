@@ -1,6 +1,8 @@
+import { allows } from '@schooldesk/contract/permissions';
+import { DECIDES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { uniqBy } from 'es-toolkit';
-import { type Change, emit, type Listeners } from '../../../platform/change';
-import { findVisibleRequest, listComments, overseenTypes } from '../../requests';
+import { type Change, emit, type Events, type Listeners } from '../../../platform/change';
+import { findVisibleRequest, listComments } from '../../requests';
 import { workersOf } from '../../tickets';
 import { loadActor, usersWith } from '../../users';
 import { inRole, type NewsType, type Recipient, tell, type Telling } from '../news';
@@ -18,8 +20,7 @@ async function tellOfRequest(
     const actor = await loadActor(change.db, candidate.userId);
     const request = actor && (await findVisibleRequest({ ...change, actor }, requestId));
     if (!request) continue;
-    const approves =
-      candidate.role === 'approver' && (await overseenTypes({ ...change, actor })).includes(request.type);
+    const approves = candidate.role === 'approver' && allows(actor, DECIDES_REQUESTS);
     readers.push(approves ? { ...candidate, viaRequestType: request.type } : candidate);
   }
   await tell(change, { kind: 'request', recordId: requestId, type, details: {}, messageId }, readers, telling);
@@ -27,8 +28,26 @@ async function tellOfRequest(
 
 const requesterOf = ({ requesterId }: { requesterId: string }) => inRole('requester', requesterId);
 
-const stopAsking = (change: Change, recordId: string, userIds: string[]) =>
-  emit(change, 'news.outdated', { type: 'request.awaiting', recordId, userIds });
+const CALLS = ['request.awaiting', 'request.stillAwaiting'] as const;
+
+async function stopAsking(change: Change, recordId: string, userIds: string[], { erase = false } = {}) {
+  if (userIds.length === 0) return;
+  for (const type of CALLS) await emit(change, 'news.outdated', { type, recordId, userIds, erase });
+}
+
+/** A call to decide replaces any earlier one, and reaches even the admin whose own change brought it about. */
+async function ask(
+  change: Change,
+  type: (typeof CALLS)[number],
+  { request, deciderIds }: Events['request.stillWaiting'],
+) {
+  await stopAsking(change, request.id, deciderIds, { erase: true });
+  const approvers = inRole('approver', ...deciderIds).map((approver) => ({
+    ...approver,
+    viaRequestType: request.type,
+  }));
+  await tell(change, { kind: 'request', recordId: request.id, type, details: {} }, approvers, { includeActor: true });
+}
 
 async function workersOfTicket(change: Change, ticketId: string | null): Promise<Recipient[]> {
   const ticket = await change.db
@@ -41,20 +60,24 @@ async function workersOfTicket(change: Change, ticketId: string | null): Promise
 }
 
 export const requestAudience: Listeners = {
-  async 'request.decidersChanged'(change, { request, added, removed, remaining }) {
-    await stopAsking(change, request.id, removed);
-    const news = { kind: 'request', recordId: request.id, type: 'request.awaiting', details: {} } as const;
-    // An admin's change of a team can bring requests to that admin, who would not expect it.
-    const includeActor = change.actor?.id !== request.requesterId;
-    const approvers = inRole('approver', ...added).map((approver) => ({ ...approver, viaRequestType: request.type }));
-    await tell(change, news, approvers, { includeActor });
+  async 'request.decidersChanged'(change, { request, added, removed, remaining, isNewTurn }) {
+    await stopAsking(change, request.id, removed, { erase: true });
+    const hasJustSentIt = (id: string) => isNewTurn && id === request.requesterId && id === change.actor?.id;
+    await ask(change, 'request.awaiting', { request, deciderIds: added.filter((id) => !hasJustSentIt(id)) });
     if (remaining > 0) return;
     await tellOfRequest(change, request.id, 'request.withoutDecider', requesterOf(request), { includeActor: true });
   },
 
-  async 'request.decided'(change, { request, decision, deciderIds }) {
+  'request.stillWaiting': (change, waiting) => ask(change, 'request.stillAwaiting', waiting),
+
+  'request.stageApproved': (change, { request, deciderIds }) => stopAsking(change, request.id, deciderIds),
+
+  'request.amended': (change, { request, deciderIds }) => stopAsking(change, request.id, deciderIds, { erase: true }),
+
+  async 'request.decided'(change, { request, decision, deciderIds, earlierIds }) {
     await stopAsking(change, request.id, deciderIds);
-    await tellOfRequest(change, request.id, `request.${decision}`, requesterOf(request));
+    const overruled = decision === 'rejected' ? inRole('approver', ...earlierIds) : [];
+    await tellOfRequest(change, request.id, `request.${decision}`, [...requesterOf(request), ...overruled]);
   },
 
   async 'request.cancelled'(change, { request, deciderIds }) {

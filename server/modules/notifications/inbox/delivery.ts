@@ -1,5 +1,7 @@
 import { chunk } from 'es-toolkit';
+import { expressionBuilder } from 'kysely';
 import type { Listeners } from '../../../platform/change';
+import type { Tables } from '../../../platform/database/tables';
 import { newId } from '../../../platform/ids';
 import { workersOf } from '../../tickets';
 import { touchInboxes } from './touch';
@@ -22,16 +24,14 @@ export const inboxDelivery: Listeners = {
     touchInboxes(change, recipients);
   },
 
-  async 'news.outdated'(change, { type, recordId, userIds }) {
+  async 'news.outdated'(change, { type, recordId, userIds, erase }) {
     if (userIds.length === 0) return;
-    const marked = await change.db
-      .updateTable('notifications')
-      .set({ read: 1 })
-      .where((eb) => eb.and({ recordId, type, read: 0 }))
-      .where('userId', 'in', userIds)
-      .returning('userId')
-      .execute();
-    touchInboxes(change, marked);
+    const eb = expressionBuilder<Tables, 'notifications'>();
+    const told = eb.and({ recordId, type }).and('userId', 'in', userIds);
+    const outdating = erase
+      ? change.db.deleteFrom('notifications').where(told).returning('userId')
+      : change.db.updateTable('notifications').set({ read: 1 }).where(told).where('read', '=', 0).returning('userId');
+    touchInboxes(change, await outdating.execute());
   },
 
   async 'news.withdrawn'(change, { recordId, messageId }) {

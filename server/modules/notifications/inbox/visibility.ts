@@ -1,6 +1,7 @@
 import { READS_ALERTS } from '@schooldesk/contract/operations/rules';
 import { allows } from '@schooldesk/contract/permissions';
-import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
+import { REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
+import { DECIDES_REQUESTS, USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { compact } from 'es-toolkit';
 import { expressionBuilder } from 'kysely';
@@ -8,7 +9,7 @@ import type { Actor } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
 import type { Tables } from '../../../platform/database/tables';
 import { listQueueNames, workedQueues } from '../../queues';
-import { overseenTypes, visibleRequests } from '../../requests';
+import { visibleRequests } from '../../requests';
 import { visibleTickets } from '../../tickets';
 
 const eb = expressionBuilder<Tables, 'notifications'>();
@@ -18,12 +19,13 @@ async function workedQueueIds({ db, actor }: Reading): Promise<string[]> {
   return worked === 'all' ? (await listQueueNames(db, actor.workspaceId)).map(({ id }) => id) : worked;
 }
 
-/** Testing these first lets an index pass over all that came from a queue or a team which the user has left. */
+/** Testing these first lets an index pass over all that came from a queue or a role which the user has left. */
 export async function scopesOf(reading: Reading): Promise<string[]> {
   const { actor } = reading;
   return compact([
     ...(allows(actor, USES_TICKETS) ? ['ticket', ...(await workedQueueIds(reading))] : []),
-    ...(allows(actor, USES_REQUESTS) ? ['request', ...(await overseenTypes(reading))] : []),
+    allows(actor, USES_REQUESTS) && 'request',
+    ...(allows(actor, DECIDES_REQUESTS) ? REQUEST_TYPES : []),
     allows(actor, READS_ALERTS) && 'alert',
   ]);
 }
