@@ -14,6 +14,7 @@ import { liveEndpoints } from './live/endpoints';
 import { loanerEndpoints } from './loaners/endpoints';
 import { lookupEndpoints } from './lookup/endpoints';
 import { mailEndpoints } from './mail/endpoints';
+import { heldMailEndpoints } from './mail/held';
 import { notificationEndpoints } from './notifications/endpoints';
 import { operationEndpoints } from './operations/endpoints';
 import { personEndpoints } from './people/endpoints';
@@ -44,6 +45,7 @@ export const endpoints = {
   ...loanerEndpoints,
   ...lookupEndpoints,
   ...mailEndpoints,
+  ...heldMailEndpoints,
   ...notificationEndpoints,
   ...operationEndpoints,
   ...personEndpoints,

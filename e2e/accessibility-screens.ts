@@ -78,6 +78,7 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
     account: 'admin',
     visits: [
       { route: 'more' },
+      { route: 'held-mail' },
       { route: 'operations', sheets: ['Raise an alert'] },
       { route: 'operations/keys' },
       { route: 'licenses', sheets: ['Add a license'] },

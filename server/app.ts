@@ -70,6 +70,7 @@ export const modules: readonly ServerModule[] = [
 ];
 
 const routes = modules.flatMap((module) => module.routes ?? []);
+export const services = modules.flatMap((module) => module.services ?? []);
 export const tasks = [
   throttleSweep,
   stagingSweep,

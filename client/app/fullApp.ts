@@ -5,6 +5,7 @@ import { feature as attachments } from '@/modules/attachments/feature';
 import { feature as audit } from '@/modules/audit/feature';
 import { feature as auth } from '@/modules/auth/feature';
 import { feature as dashboard } from '@/modules/dashboard/feature';
+import { feature as heldMail } from '@/modules/heldMail/feature';
 import { feature as imports } from '@/modules/imports/feature';
 import { feature as knowledge } from '@/modules/knowledge/feature';
 import { feature as licenses } from '@/modules/licenses/feature';
@@ -38,6 +39,7 @@ export const features: Feature[] = [
   audit,
   auth,
   dashboard,
+  heldMail,
   imports,
   knowledge,
   licenses,

@@ -29,6 +29,7 @@ export const TOPICS = [
   'ownTickets',
   'ticketLinks',
   'ticketCounts',
+  'heldMail',
   'outages',
   'approvals',
   'requestForms',

@@ -57,6 +57,8 @@ export const ticketMessageSchema = z.object({
   internal: z.boolean(),
   /** For workers: the same on a reply that went to duplicates, and on each of its copies. */
   sharedId: id.nullish(),
+  /** Such a message is only as surely its author's as a mail's From is. */
+  byEmail: z.boolean().optional(),
   /** On a requester's reply: the first version of the ticket that holds it. */
   replyVersion: z.number().nullish(),
   /** When its author wrote it, if they said. `createdAt` is when it arrived. */
@@ -118,6 +120,7 @@ export const ticketDetailSchema = ticketSchema.extend({
   requesterPersonId: id.nullable(),
   /** Who wrote the description. Without one, it is the requester's. */
   openedByName: z.string().nullable(),
+  byEmail: z.boolean().optional(),
   writtenAt: instant.nullish(),
   /** Null also for a reader who may not see what `assetId` is. */
   asset: z.object({ id, tag: z.string(), name: z.string() }).nullable(),

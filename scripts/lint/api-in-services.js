@@ -4,7 +4,7 @@ const endpointName = /^(GET|POST|PUT|PATCH|DELETE) \//;
 const apiCallers = {
   '@/sync': ['mutationHook', 'useApiMutation', 'useApiPages', 'useApiQuery', 'usePrefetch'],
   '@/common/api/client': ['api', 'authorized', 'call'],
-  '@/common/api/download': ['downloadCsv', 'fetchRaw'],
+  '@/common/api/download': ['downloadCsv', 'downloadFile', 'fetchRaw'],
 };
 
 export const apiInServices = {

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import type { FastifyInstance } from 'fastify';
-import { type AppOptions, createApp, tasks } from '../app';
+import { type AppOptions, createApp, services, tasks } from '../app';
 import { OperatorError } from '../platform/operatorError';
 import { TaskRunner } from '../platform/tasks/runner';
 import type { ListenOptions } from './options';
@@ -59,12 +59,15 @@ export async function listen(appOptions: AppOptions, options: ListenOptions, hoo
   open();
   const runner = new TaskRunner(platform, tasks, app.log);
   runner.start();
+  const stopping = new AbortController();
+  const running = services.map((service) => service(platform, { signal: stopping.signal, log: app.log }));
   return {
     address,
     lines,
     async stop(graceMs = SHUTDOWN_GRACE_MS) {
       setTimeout(() => app.server.closeAllConnections(), graceMs).unref();
-      await Promise.all([app.close(), runner.stop()]);
+      stopping.abort();
+      await Promise.all([app.close(), runner.stop(), ...running]);
       await hooks.stopped?.();
     },
   };

@@ -2,6 +2,7 @@ import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { READS_ARTICLES } from '@schooldesk/contract/knowledge/rules';
 import { READS_LICENSES } from '@schooldesk/contract/licenses/rules';
 import type { Counter, Topic } from '@schooldesk/contract/live/topics';
+import { HANDLES_HELD_MAIL } from '@schooldesk/contract/mail/heldRules';
 import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
 import { MANAGES_OPERATIONS, READS_ALERTS, READS_SERVICES } from '@schooldesk/contract/operations/rules';
 import { READS_PEOPLE } from '@schooldesk/contract/people/rules';
@@ -46,6 +47,7 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
   ticketLinks: [USES_TICKETS, 'tickets'],
   ticketCounts: [USES_TICKETS, 'tickets'],
   outages: [USES_TICKETS, 'tickets'],
+  heldMail: [HANDLES_HELD_MAIL, 'tickets'],
   savedReplies: [WORKS_TICKETS, 'savedReplies'],
   timer: [WORKS_TICKETS, 'timer'],
   requests: [USES_REQUESTS, 'requests'],

@@ -26,9 +26,15 @@ export function fetchRaw(url: string, { headers, ...init }: RawRequest = {}): Pr
   });
 }
 
-/** Saves or shares a CSV that the server makes. It throws as `api` does. */
-export async function downloadCsv(endpoint: EndpointKey, name: string, input?: LooseInput): Promise<void> {
+/** Saves or shares a file that the server gives. It throws as `api` does. */
+export async function downloadFile(
+  endpoint: EndpointKey,
+  file: { name: string; mimeType: string },
+  input?: LooseInput,
+) {
   const response = await fetchRaw(urlOf(serverUrl(), endpoint, input));
-  const content = new Uint8Array(await response.arrayBuffer().catch(unreachable));
-  await saveFile({ name: `${name}.csv`, mimeType: 'text/csv', content });
+  await saveFile({ ...file, content: new Uint8Array(await response.arrayBuffer().catch(unreachable)) });
 }
+
+export const downloadCsv = (endpoint: EndpointKey, name: string, input?: LooseInput) =>
+  downloadFile(endpoint, { name: `${name}.csv`, mimeType: 'text/csv' }, input);

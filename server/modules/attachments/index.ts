@@ -1,7 +1,11 @@
-export { contentPath, writePart } from './disk';
+export { contentPath, publishPart, writePart } from './disk';
+export { sendDownload } from './download';
+export { eraseLater } from './erasing';
+export { claimLoose, eraseIfLoose } from './looseFiles';
 export { makeMessageFilesInternal, removeFilesOf } from './messageFiles';
 export type { FileRule, Parent } from './parent';
 export { listAttachments } from './queries';
 export { addAttachment } from './service';
-export { finishContent, reserveStorage } from './store';
+export { finishContent, reserveStorage, type StoredContent } from './store';
 export { eraseUnheldFiles } from './unheldFiles';
+export type { ContentRemoved } from './events';

@@ -1,5 +1,5 @@
 import type { Attachment } from '@schooldesk/contract/attachments/schemas';
-import type { Change } from '../../platform/change';
+import { type Change, emit } from '../../platform/change';
 import { eraseLater } from './erasing';
 
 interface MessageRef {
@@ -31,5 +31,6 @@ export async function removeFilesOf(
     .returning('storageKey')
     .execute();
   for (const { storageKey } of removed) await eraseLater(change, storageKey);
+  if ('messageId' in owner) await emit(change, 'message.contentRemoved', owner);
   return removed.length;
 }

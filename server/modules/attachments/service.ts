@@ -1,7 +1,7 @@
 import { FILE_MESSAGE, MAX_FILES_PER_MESSAGE } from '@schooldesk/contract/attachments/rules';
 import type { UploadFields } from '@schooldesk/contract/attachments/schemas';
 import { requireAccess } from '../../platform/actor';
-import type { UserChange } from '../../platform/change';
+import { emit, type UserChange } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
@@ -80,6 +80,7 @@ export async function removeAttachment(change: UserChange, rules: FileRules, id:
   parent.requireEditable();
   await change.db.deleteFrom('attachments').where('id', '=', id).execute();
   await eraseLater(change, attachment.storageKey);
+  if (attachment.messageId) await emit(change, 'message.contentRemoved', { messageId: attachment.messageId });
   // A file's name may contain a student's name, so the log leaves it out.
   await audit(change, {
     action: 'attachment.removed',

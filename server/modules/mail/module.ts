@@ -1,12 +1,18 @@
 import type { ServerModule } from '../../platform/module';
 import { watchMailHealth } from './health';
+import { originalListeners } from './incoming/originals';
+import { positionListeners } from './incoming/position';
+import { incomingRoutes } from './incoming/routes';
+import { incomingMigrations } from './incoming/schema';
+import { watchMailboxes } from './incoming/watching';
 import { mailRoutes } from './routes';
 import { mailMigrations } from './schema';
 import { pauseMail } from './status';
 
 export const mailModule: ServerModule = {
-  migrations: mailMigrations,
-  routes: mailRoutes,
-  listeners: [{ 'workspace.restored': pauseMail }],
+  migrations: { ...mailMigrations, ...incomingMigrations },
+  routes: [...mailRoutes, ...incomingRoutes],
+  services: [watchMailboxes],
+  listeners: [positionListeners, originalListeners, { 'workspace.restored': pauseMail }],
   jobs: [watchMailHealth],
 };

@@ -3,6 +3,7 @@ import type { Reading } from '../../platform/change';
 import { read, SIGNED_IN, write } from '../../platform/http/routes';
 import { readAccount } from './account';
 import { listChoices, saveChoices } from './choices';
+import { awaitFirstLook } from './incoming/watching';
 import { saveSettings } from './settings';
 import { readStatus, resumeMail, retryMail } from './status';
 import { testMail } from './trial';
@@ -15,7 +16,10 @@ export const mailRoutes = [
     edits: { stored: readSettings },
     prepare: ({ platform }) => Promise.resolve(platform),
     apply: (change, { body: { seen: _seen, ...input }, prepared }) => saveSettings(change, prepared, input),
-    answer: readSettings,
+    async answer(call) {
+      await awaitFirstLook(call.db, call.actor.workspaceId);
+      return readSettings(call);
+    },
   }),
   read('POST /mail-settings/test', ADMINS, testMail),
   read('GET /mail-status', ADMINS, readStatus),

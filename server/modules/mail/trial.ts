@@ -5,6 +5,7 @@ import { Problem } from '../../platform/problem';
 import { type MailAccount, readAccount } from './account';
 import { forgetAccessToken } from './credentials';
 import { briefly, recordSuccess } from './health';
+import { tryFetching } from './incoming/trial';
 import { envelopeOf } from './outgoing/headers';
 import { deliver, judgeFailure } from './outgoing/transport';
 import { newMailToken } from './tokens';
@@ -37,6 +38,9 @@ export async function testMail(call: Call) {
   if (!account.smtp) throw Problem.conflict('mail_not_set_up', 'Save the settings first.');
   if (account.paused) throw Problem.conflict('mail_paused', 'Email is paused after a restore. Resume it first.');
   forgetAccessToken(account);
-  const checks = await trySending(call, account, newMailToken());
+  const token = newMailToken();
+  const checks = await trySending(call, account, token);
+  const isSent = checks.every(({ outcome }) => outcome === 'passed');
+  if (account.imap) checks.push(...(await tryFetching(call.platform, account, isSent ? token : undefined)));
   return { ok: checks.every(({ outcome }) => outcome === 'passed'), checks };
 }

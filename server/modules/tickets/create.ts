@@ -81,7 +81,7 @@ async function findPredecessor(change: UserChange, id?: string | null) {
   return earlier;
 }
 
-export async function createTicket(change: UserChange, given: NewTicket): Promise<string> {
+export async function createTicket(change: UserChange, given: NewTicket, secrecy?: Secrecy): Promise<string> {
   const input = await withRequesterOfRecord(change, given);
   const earlier = await findPredecessor(change, input.followUpOfId);
   const place = await placeTicket(change, input, earlier);
@@ -102,7 +102,7 @@ export async function createTicket(change: UserChange, given: NewTicket): Promis
     personId: givenOrEarlier('personId'),
     location: givenOrEarlier('location'),
     // A follow-up is as secret as the ticket that it continues.
-    ...secrecyOf(earlier),
+    ...secrecyOf(earlier ?? secrecy),
     delegateId: earlier?.delegateId,
   });
   // Those who work tickets open them for any school, so theirs say nothing of where they belong.

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { HistoryField, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
+import { sql, type SqlBool } from 'kysely';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
@@ -20,12 +21,16 @@ const STAFF_ONLY_HISTORY: HistoryField[] = ['asset', 'person', 'boardTitle', 'du
 
 type Thread = { id: string; canWork: boolean };
 
+/** A description has its ticket's id. */
+const cameByEmail = (table: 'tickets' | 'ticketMessages') =>
+  sql<SqlBool>`exists (select 1 from "receivedMails" where "messageId" = ${sql.table(table)}.id)`.as('byEmail');
+
 const selectMessages = precompiled((db, { id, canWork, onlyId }: Thread & { onlyId?: string }) => {
   let query = db
     .selectFrom('ticketMessages')
     .innerJoin('users', 'users.id', 'authorId')
     .selectAll('ticketMessages')
-    .select('users.name as authorName')
+    .select(['users.name as authorName', cameByEmail('ticketMessages')])
     .where('ticketId', '=', id);
   if (!canWork) query = query.where('internal', '=', 0);
   if (onlyId) query = query.where('ticketMessages.id', '=', onlyId);
@@ -34,7 +39,12 @@ const selectMessages = precompiled((db, { id, canWork, onlyId }: Thread & { only
 
 async function listMessages(db: Db, { id, canWork }: Thread, onlyId?: string): Promise<TicketMessage[]> {
   const rows = await selectMessages(db, { id, canWork, onlyId });
-  return rows.map((row) => ({ ...row, internal: Boolean(row.internal), sharedId: canWork ? row.sharedId : null }));
+  return rows.map((row) => ({
+    ...row,
+    internal: Boolean(row.internal),
+    byEmail: Boolean(row.byEmail),
+    sharedId: canWork ? row.sharedId : null,
+  }));
 }
 
 const selectHistory = precompiled((db, { id, canWork }: Thread) =>
@@ -67,6 +77,7 @@ const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: st
     )
     .select(['record.id as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
     .select(['tickets.writtenAt', 'followerIds'])
+    .select(cameByEmail('tickets'))
     .where('tickets.id', '=', id)
     .where(visibleTickets(rights)),
 );
@@ -77,6 +88,7 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
   const ticket = toTicket(found(row, 'Ticket'));
   return {
     ...ticket,
+    byEmail: Boolean(ticket.byEmail),
     asset: await readAsset(reading, ticket),
     person: (await readablePeople(reading, compact([ticket.personId])))[0] ?? null,
     followers: await listFollowers(db, ticket),

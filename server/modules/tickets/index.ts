@@ -2,7 +2,7 @@ export { assignTicket, delegateTicket, dropUnfitAssignee } from './assignment';
 export { namedInNote, ticketSeenBy, workersOf } from './audience';
 export { closeDueTickets } from './closing';
 export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
-export { insertTicket } from './create';
+export { createTicket, insertTicket } from './create';
 export { nextTicketNumber } from './numbering';
 export { ticketInPath } from './detail';
 export { endOfSchoolDay, schoolDaysAfter } from './dueDates';

@@ -12,7 +12,8 @@ import {
 import type { Flag } from '../../platform/database/tables';
 import { type Secrecy } from '../../platform/secrecy';
 
-export interface TicketRow extends Secrecy, Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork' | 'hiddenFrom'> {
+export interface TicketRow
+  extends Secrecy, Omit<Ticket, 'queueName' | 'assigneeName' | 'requesterName' | 'canWork' | 'hiddenFrom'> {
   workspaceId: string;
   schoolId: string | null;
   categoryId: string | null;
@@ -35,7 +36,7 @@ declare module '../../platform/database/tables' {
     /** Tickets that went from a stand-in to `userId`, and go back if the two turn out to be different people. */
     passedTickets: { ticketId: string; standInId: string; userId: string };
     tickets: TicketRow;
-    ticketMessages: Omit<TicketMessage, 'authorName' | 'internal'> & { internal: Flag };
+    ticketMessages: Omit<TicketMessage, 'authorName' | 'byEmail' | 'internal'> & { internal: Flag };
     /** A line for each change of a field. The API calls these `statusChanges`. */
     ticketHistory: Omit<HistoryEntry, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
     /** The versions between these two were lost in a restore. */

@@ -1,6 +1,6 @@
 import type { Actor } from '../../../platform/actor';
 import type { Change } from '../../../platform/change';
-import { loadActor, selectStandIns } from '../../users';
+import { loadActor, loadCorrespondent } from '../../users';
 
 /** Someone whom the desk may write to today. */
 export interface Reader {
@@ -11,12 +11,8 @@ export interface Reader {
   actor?: Actor;
 }
 
-export async function findReader({ db, workspaceId }: Change, userId: string): Promise<Reader | undefined> {
+export async function findReader({ db }: Change, userId: string): Promise<Reader | undefined> {
   const actor = await loadActor(db, userId);
-  if (actor) return { userId, personId: actor.personId, address: actor.email, actor };
-  const standIn = await selectStandIns(db, workspaceId)
-    .select('people.email')
-    .where((eb) => eb.and({ 'users.id': userId, 'people.kind': 'staff', 'people.active': 1 }))
-    .executeTakeFirst();
-  return standIn?.email ? { userId, personId: standIn.personId, address: standIn.email } : undefined;
+  const reader = actor ?? (await loadCorrespondent(db, userId));
+  return reader && { userId, personId: reader.personId, address: reader.email, actor };
 }

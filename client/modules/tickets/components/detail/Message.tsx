@@ -8,6 +8,7 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { Gallery } from '@/modules/attachments';
+import { CameByEmail } from '@/modules/heldMail/components/CameByEmail';
 import type { Shown } from '../../services/overlay';
 import { PendingMark } from '../marks';
 import { LinkedText } from './LinkedText';
@@ -20,6 +21,7 @@ interface MessageProps {
   fromStaff?: boolean;
   mayMakeInternal?: boolean;
   mayRemove?: boolean;
+  mayReadOriginal?: boolean;
   testID?: string;
 }
 
@@ -30,6 +32,7 @@ export const Message = memo(function Message({
   fromStaff,
   mayMakeInternal,
   mayRemove,
+  mayReadOriginal,
   testID,
 }: MessageProps) {
   const { t } = useTranslation(ticketDetailStrings);
@@ -76,6 +79,7 @@ export const Message = memo(function Message({
         </Text>
       )}
       <Gallery parentId={ticketId} messageId={id} attachments={attachments} />
+      {message.byEmail && <CameByEmail ticketId={ticketId} messageId={id} offersOriginal={mayReadOriginal} />}
     </View>
   );
 });

@@ -44,7 +44,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   const gutter = useGutter();
   const { user } = useAccount();
   const moderates = useAllows(MODERATES_TICKETS);
-  const { id, messages, statusChanges, attachments, description, createdAt, writtenAt, number } = ticket;
+  const { id, messages, statusChanges, attachments, description, createdAt, writtenAt, number, byEmail } = ticket;
   const opener = ticket.openedByName ?? ticket.requesterName ?? t('someone');
   const entries = useMemo(() => threadEntries({ messages, statusChanges }), [messages, statusChanges]);
   const { folded, unfold } = useFolding(entries.length);
@@ -60,11 +60,12 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
       ticketId: id,
       body: description,
       internal: false,
+      byEmail,
       createdAt,
       writtenAt,
       waiting: number === 0,
     };
-  }, [id, description, opener, createdAt, writtenAt, number]);
+  }, [id, description, opener, createdAt, writtenAt, number, byEmail]);
 
   const isChangeable = ({ waiting }: { waiting?: boolean }) => ticket.status !== 'closed' && !waiting;
   // A follower's reply counts as the requester's, and an earlier requester's stays one.
@@ -85,6 +86,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
         fromStaff={!isFromAsker(message)}
         mayMakeInternal={isChangeable(message) && ticket.canWork && message.authorId === user.id && !message.internal}
         mayRemove={isChangeable(message) && moderates}
+        mayReadOriginal={ticket.canWork}
       />
     );
   };
@@ -106,6 +108,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
         <Message
           testID="description"
           message={opening}
+          mayReadOriginal={ticket.canWork}
           attachments={attachments}
           mayRemove={isChangeable(opening) && moderates && description !== ''}
         />

@@ -10,6 +10,7 @@ import { makeStyles, useLayout } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
+import { HeldMailNotice } from '@/modules/heldMail/components/HeldMailNotice';
 import { useRefresh } from '@/sync';
 import type { RowHandlers } from '../../hooks/list/useRow';
 import { useSources } from '../../hooks/list/useSources';
@@ -140,7 +141,12 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
       onTitlePress={chosen ? undefined : () => setChoosing(true)}
       scroll={false}
       actions={actions}
-      toolbar={toolbar}
+      toolbar={
+        <>
+          <HeldMailNotice />
+          {toolbar}
+        </>
+      }
       floating={!wide && !chosen && <AddButton label={createLabel} onPress={onCreate} />}
       footer={
         chosen && (

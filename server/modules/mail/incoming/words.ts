@@ -1,0 +1,55 @@
+import { once } from 'es-toolkit';
+import type { FormatCallback } from 'html-to-text';
+import { type ParsedMail, storable } from './parse';
+
+/** Converting more would hold up the server's one thread. */
+export const MOST_HTML = 400_000;
+
+const PICTURE_MARK = / ?\[cid:[^\]\s]{0,300}\]/g;
+export const markOfPicture = (cid: string) => `[cid:${cid}]`;
+
+/** Marks where a picture of the mail's own stands, which tells a new one from one in the quoted history. */
+const picture: FormatCallback = ({ attribs }, _walk, builder) => {
+  const { src = '' } = attribs as { src?: string };
+  if (src.startsWith('cid:')) builder.addInline(markOfPicture(src.slice(4)));
+};
+
+const loadConverter = once(async () => {
+  const { compile } = await import('html-to-text');
+  const headings = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
+  const line = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+  return compile({
+    wordwrap: false,
+    limits: { maxDepth: 300 },
+    formatters: { picture },
+    selectors: [
+      ...headings.map((selector) => ({ selector, options: { uppercase: false } })),
+      { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['(', ')'] } },
+      { selector: 'a[href^="mailto:"]', format: 'inline' },
+      { selector: 'a[href^="tel:"]', format: 'inline' },
+      { selector: 'img', format: 'picture' },
+      // Outlook makes a paragraph of each line.
+      { selector: 'p.MsoNormal', format: 'block', options: line },
+      { selector: 'tr', format: 'block', options: line },
+      ...['td', 'th'].map((selector) => ({ selector, format: 'inlineSurround', options: { suffix: ' ' } })),
+      { selector: 'title', format: 'skip' },
+    ],
+  });
+});
+
+export const tidy = (text: string) =>
+  text
+    .replace(PICTURE_MARK, '')
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+
+/** From the HTML where there is some, since its plain twin has lines broken at 76 characters and links spelt twice. */
+export async function wordsOf({ html, text }: Pick<ParsedMail, 'html' | 'text'>): Promise<string> {
+  const converted = html && html.length <= MOST_HTML ? storable((await loadConverter())(html)) : '';
+  return (tidy(converted) ? converted : text.slice(0, MOST_HTML).toWellFormed() || converted)
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00a0', ' ');
+}
