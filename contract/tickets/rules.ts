@@ -25,6 +25,9 @@ export const TICKET_LIMITS = {
   colleagueLetters: 2,
 };
 
+/** How long an urgent ticket may go untouched, and a pending one unanswered, before someone is told. */
+export const PATIENCE = { untouchedSchoolMinutes: 15, pendingSchoolDays: 3 };
+
 export const USES_TICKETS: Access = {
   module: 'tickets',
   permission: ['tickets.ask', 'tickets.work', 'tickets.workAll'],

@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../platform/module';
+import { alarmAudience } from './audience/alarms';
 import { alertAudience } from './audience/alerts';
 import { duplicateAudience } from './audience/duplicates';
 import { requestAudience } from './audience/requests';
@@ -11,6 +12,6 @@ import { notificationMigrations } from './schema';
 export const notificationsModule: ServerModule = {
   migrations: notificationMigrations,
   routes: notificationRoutes,
-  listeners: [ticketAudience, duplicateAudience, requestAudience, alertAudience, inboxDelivery],
+  listeners: [ticketAudience, alarmAudience, duplicateAudience, requestAudience, alertAudience, inboxDelivery],
   jobs: [inboxRetention],
 };

@@ -24,6 +24,9 @@ export interface NewsDetails {
   'ticket.followerAdded': { byName: string };
   'ticket.requesterChanged': { byName: string };
   'ticket.statusChosen': { byName: string; status: TicketStatus };
+  'ticket.untouched': Nothing;
+  'ticket.overdue': Nothing;
+  'ticket.unanswered': Nothing;
   'request.awaiting': Nothing;
   'request.stillAwaiting': Nothing;
   'request.withoutDecider': Nothing;

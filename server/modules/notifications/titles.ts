@@ -1,5 +1,5 @@
 import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
-import { ACTIVE_STATUSES, type Priority, type TicketStatus } from '@schooldesk/contract/tickets/rules';
+import { ACTIVE_STATUSES, PATIENCE, type Priority, type TicketStatus } from '@schooldesk/contract/tickets/rules';
 import { capitalize } from 'es-toolkit';
 import type { NewsDetails, NewsType, Story } from './news';
 
@@ -25,6 +25,9 @@ const TITLES: { [Type in NewsType]: (record: string, details: NewsDetails[Type])
   'ticket.followerAdded': (ticket, { byName }) => `${byName} added you as a follower of ${ticket}`,
   'ticket.requesterChanged': (ticket, { byName }) => `${byName} made you the requester of ${ticket}`,
   'ticket.statusChosen': (ticket, { byName, status }) => `${byName} set ${ticket} to ${status}`,
+  'ticket.untouched': (ticket) => `${ticket} went ${PATIENCE.untouchedSchoolMinutes} minutes without a response`,
+  'ticket.overdue': (ticket) => `${ticket} fell overdue`,
+  'ticket.unanswered': (ticket) => `Reminder: ${ticket} is waiting for an answer`,
   'request.awaiting': (request) => `${request} awaits your approval`,
   'request.stillAwaiting': (request) => `${request} still awaits your approval`,
   'request.withoutDecider': (request) => `${request} has nobody to decide it`,
@@ -55,4 +58,5 @@ export const BURST_TITLES: Partial<Record<NewsType, (count: number, queueName: s
   'ticket.created': (count, queueName) => `${count} new tickets in ${queueName}`,
   'ticket.moved': (count, queueName) => `${count} tickets were moved to ${queueName}`,
   'ticket.backInQueue': (count, queueName) => `${count} tickets are back in ${queueName}`,
+  'ticket.overdue': (count, queueName) => `${count} tickets in ${queueName} fell overdue`,
 };

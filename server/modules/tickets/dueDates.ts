@@ -2,11 +2,11 @@ import type { Priority } from '@schooldesk/contract/tickets/rules';
 import { ticketSettingsSchema } from '@schooldesk/contract/tickets/settings';
 import type { Change } from '../../platform/change';
 import { defineSettings } from '../../platform/settings';
-import { addSchoolHours, instantOf } from './schoolTime';
+import { addSchoolHours, hoursInSchoolDay, instantOf, type SchoolCalendar } from './schoolTime';
 
 export const ticketSettings = defineSettings('tickets', ticketSettingsSchema);
 
-async function readCalendar({ db, workspaceId }: Change) {
+export async function readCalendar({ db, workspaceId }: Change) {
   const { timeZone } = await db
     .selectFrom('workspaces')
     .select('timeZone')
@@ -15,17 +15,18 @@ async function readCalendar({ db, workspaceId }: Change) {
   return { ...(await ticketSettings.read(db, workspaceId)), timeZone };
 }
 
+export const schoolHoursAfter = (from: string, hours: number, calendar: SchoolCalendar) =>
+  new Date(addSchoolHours(Date.parse(from), hours, calendar)).toISOString();
+
 export async function defaultDueAt(change: Change, priority: Priority, createdAt: string): Promise<string> {
   const calendar = await readCalendar(change);
-  return new Date(addSchoolHours(Date.parse(createdAt), calendar.dueHours[priority], calendar)).toISOString();
+  return schoolHoursAfter(createdAt, calendar.dueHours[priority], calendar);
 }
 
 /** Gives the instant at which that many whole days of open school have passed since another. */
 export async function schoolDaysAfter(change: Change, days: number): Promise<(start: string) => string> {
   const calendar = await readCalendar(change);
-  const hoursOf = (time: string) => Date.parse(`1970-01-01T${time}Z`) / 3_600_000;
-  const hours = days * (hoursOf(calendar.closesAt) - hoursOf(calendar.opensAt));
-  return (start) => new Date(addSchoolHours(Date.parse(start), hours, calendar)).toISOString();
+  return (start) => schoolHoursAfter(start, days * hoursInSchoolDay(calendar), calendar);
 }
 
 /** Closing time on a calendar date, whether or not school is open that day. */

@@ -8,7 +8,7 @@ import { assignTicket, dropUnfitAssignee } from './assignment';
 import { refuseIfUnseen } from './conflicts';
 import { changeAsset, changePerson, changeRequester } from './correcting';
 import { setBoardTitle } from './duplicates/board';
-import { defaultDueAt } from './dueDates';
+import { dueAtPriority } from './due/fairness';
 import { FIELD_COLUMNS, setField } from './history';
 import { ticketToWork } from './policy';
 import { recordName } from './references';
@@ -18,8 +18,7 @@ import { updateTicketRow } from './store';
 
 async function prioritize(change: UserChange, ticket: TicketRow, to: Priority, outboxId?: string) {
   const changed = await setField(change, ticket, { field: 'priority', to, outboxId });
-  if (ticket.dueByHand) return;
-  const dueAt = await defaultDueAt(change, to, ticket.createdAt);
+  const dueAt = await dueAtPriority(change, ticket, to);
   await setField(change, changed, { field: 'dueAt', to: dueAt, automatic: true });
 }
 

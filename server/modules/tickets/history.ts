@@ -3,6 +3,7 @@ import type { HistoryField } from '@schooldesk/contract/tickets/schemas';
 import { type Change, emit } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
+import { dueAfterWait, isWaiting } from './due/fairness';
 import type { TicketRow } from './schema';
 import { updateTicketRow } from './store';
 import { nextThreadTime } from './threadOrder';
@@ -48,6 +49,8 @@ export async function setField<Field extends HistoryField>(
   const column: (typeof FIELD_COLUMNS)[HistoryField] = FIELD_COLUMNS[edit.field];
   const from = ticket[column];
   if (from === edit.to) return ticket;
+  const resumes = edit.field === 'status' && edit.to === 'open' && isWaiting(from);
+  const dueAt = resumes ? await dueAfterWait(change, ticket) : undefined;
   const version = ticket.version + 1;
   const resolvedAt =
     edit.field === 'status' && edit.to !== 'closed' ? (edit.to === 'resolved' ? now : null) : ticket.resolvedAt;
@@ -67,7 +70,8 @@ export async function setField<Field extends HistoryField>(
       automatic: flag(automatic),
     })
     .execute();
-  const changed = { ...ticket, ...patch };
+  let changed = { ...ticket, ...patch };
+  if (dueAt) changed = await setField(change, changed, { field: 'dueAt', to: dueAt, automatic: true });
   if (edit.field === 'status')
     await emit(change, 'ticket.statusChanged', { ticket: changed, from: ticket.status, outcome });
   return changed;

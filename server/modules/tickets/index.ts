@@ -5,6 +5,7 @@ export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
 export { createTicket, insertTicket } from './create';
 export { nextTicketNumber } from './numbering';
 export { ticketInPath } from './detail';
+export { setAlarms } from './due/alarms';
 export { endOfSchoolDay, schoolDaysAfter } from './dueDates';
 export { changeField } from './fieldChanges';
 export { ticketFileRule } from './files';

@@ -7,6 +7,9 @@ import { leaveBoardIfResolved } from './duplicates/board';
 import { passOnProgress } from './duplicates/progress';
 import { duplicateRoutes } from './duplicates/routes';
 import { duplicateMigrations } from './duplicates/schema';
+import { noteTouch, resetAlarms } from './due/alarms';
+import { ringTicketAlarms, setOlderAlarms } from './due/ringing';
+import { alarmMigrations } from './due/schema';
 import { handOverTickets } from './handingOver';
 import { skipLostNumbers } from './numbering';
 import { ticketRoutes } from './routes';
@@ -21,7 +24,7 @@ import { stepMigrations } from './steps/schema';
 import { skipLostVersions } from './store';
 
 export const ticketsModule: ServerModule = {
-  migrations: { ...ticketMigrations, ...stepMigrations, ...followerMigrations, ...duplicateMigrations },
+  migrations: { ...ticketMigrations, ...stepMigrations, ...alarmMigrations, ...followerMigrations, ...duplicateMigrations },
   routes: [...ticketRoutes, ...stepRoutes, ...followerRoutes, ...duplicateRoutes, ...savedReplyRoutes],
   listeners: {
     async 'access.changed'(change, whose) {
@@ -39,13 +42,15 @@ export const ticketsModule: ServerModule = {
     },
     'person.linksChanged': passTicketsOn,
     'asset.renamed': (change, { assetId }) => followRenames(change, 'assetId', [assetId]),
+    'ticket.edited': resetAlarms,
+    'ticket.stepsChanged': noteTouch,
     'user.handingOver': handOverTickets,
     async 'workspace.restored'(change, { skip }) {
       await skipLostNumbers(change, skip);
       await skipLostVersions(change, skip);
     },
   },
-  tasks: [eraseRemovedWords, reindexTickets],
-  jobs: [closeResolvedTickets],
+  tasks: [eraseRemovedWords, reindexTickets, setOlderAlarms],
+  jobs: [ringTicketAlarms, closeResolvedTickets],
   rebuildSearch: rebuildTicketSearch,
 };

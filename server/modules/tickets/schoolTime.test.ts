@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addSchoolHours, instantOf } from './schoolTime';
+import { addSchoolHours, instantOf, schoolHoursBetween } from './schoolTime';
 
 const QUARTER_HOUR = 15 * 60_000;
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
@@ -28,7 +28,7 @@ const CHANGES = [
   ['Asia/Kathmandu', '2027-01-01'],
 ];
 
-test('adding school hours agrees with watching the clock, across changes of the clocks', () => {
+test('adding and counting school hours agree with watching the clock, across changes of the clocks', () => {
   const cases = fc.record({
     change: fc.constantFrom(...CHANGES),
     quartersBefore: fc.integer({ min: -48, max: 300 }),
@@ -42,7 +42,9 @@ test('adding school hours agrees with watching the clock, across changes of the 
     fc.property(cases, ({ change: [timeZone, day], quartersBefore, hours, closed, ...week }) => {
       const calendar = { ...week, timeZone, closedDates: closed ? [day] : [] };
       const start = Date.parse(day) - quartersBefore * QUARTER_HOUR;
-      expect(addSchoolHours(start, hours, calendar)).toBe(walk(start, hours, calendar));
+      const end = walk(start, hours, calendar);
+      expect(addSchoolHours(start, hours, calendar)).toBe(end);
+      expect(schoolHoursBetween(start, end, calendar)).toBe(hours);
     }),
     { seed: 7, numRuns: 250 },
   );

@@ -26,16 +26,35 @@ export function instantOf(date: string, time: string, timeZone: string): number 
   return [early, late].find((instant) => instant + offsetAt(instant, timeZone) === clock) ?? early;
 }
 
-/** The instant at which that many hours of open school have passed. */
-export function addSchoolHours(start: number, hours: number, calendar: SchoolCalendar): number {
-  const { schoolDays, opensAt, closesAt, closedDates, timeZone } = calendar;
-  let remaining = hours * HOUR_MS;
+/** Each stretch of open school from `start` on, without end. */
+function* openingsFrom(start: number, { schoolDays, opensAt, closesAt, closedDates, timeZone }: SchoolCalendar) {
   for (const day = new Date(start + offsetAt(start, timeZone)); ; day.setUTCDate(day.getUTCDate() + 1)) {
     const date = day.toISOString().slice(0, 10);
     if (!schoolDays.includes(day.getUTCDay()) || closedDates.includes(date)) continue;
     const from = Math.max(start, instantOf(date, opensAt, timeZone));
-    const open = Math.max(0, instantOf(date, closesAt, timeZone) - from);
-    if (remaining <= open) return from + remaining;
-    remaining -= open;
+    yield { from, to: Math.max(from, instantOf(date, closesAt, timeZone)) };
   }
 }
+
+/** The instant at which that many hours of open school have passed. */
+export function addSchoolHours(start: number, hours: number, calendar: SchoolCalendar): number {
+  const openings = openingsFrom(start, calendar);
+  for (let remaining = Math.round(hours * HOUR_MS); ;) {
+    const { from, to } = openings.next().value!;
+    if (from + remaining <= to) return from + remaining;
+    remaining -= to - from;
+  }
+}
+
+/** The hours of open school between two instants, to the nearest minute. */
+export function schoolHoursBetween(start: number, end: number, calendar: SchoolCalendar): number {
+  let openMs = 0;
+  for (const { from, to } of openingsFrom(start, calendar)) {
+    if (from >= end) break;
+    openMs += Math.min(to, end) - from;
+  }
+  return Math.round(openMs / 60_000) / 60;
+}
+
+export const hoursInSchoolDay = ({ opensAt, closesAt }: SchoolCalendar) =>
+  (Date.parse(`2000-01-01T${closesAt}Z`) - Date.parse(`2000-01-01T${opensAt}Z`)) / HOUR_MS;

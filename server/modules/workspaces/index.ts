@@ -1,4 +1,4 @@
-export { findWorkspace, hasWorkspaces, parseModules } from './queries';
+export { findWorkspace, hasWorkspaces, parseModules, usesModule } from './queries';
 export { createWorkspace, updateWorkspace } from './service';
 export { announceRestore } from './restored';
 export { todayOf } from './calendar';

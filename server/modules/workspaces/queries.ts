@@ -19,3 +19,9 @@ export async function findWorkspace(db: Db, by: 'id' | 'address', value: string)
 export async function hasWorkspaces(db: Db): Promise<boolean> {
   return (await db.selectFrom('workspaces').select('id').limit(1).executeTakeFirst()) !== undefined;
 }
+
+/** For work that no user does, and so no route's access guards. */
+export async function usesModule(db: Db, workspaceId: string, name: ModuleName): Promise<boolean> {
+  const workspace = db.selectFrom('workspaces').select('enabledModules').where('id', '=', workspaceId);
+  return parseModules((await workspace.executeTakeFirstOrThrow()).enabledModules).includes(name);
+}
