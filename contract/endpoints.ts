@@ -19,6 +19,7 @@ import { notificationEndpoints } from './notifications/endpoints';
 import { operationEndpoints } from './operations/endpoints';
 import { personEndpoints } from './people/endpoints';
 import { queueEndpoints } from './queues/endpoints';
+import { recurringEndpoints } from './recurring/endpoints';
 import { reportEndpoints } from './reports/endpoints';
 import { requestEndpoints } from './requests/endpoints';
 import { routingEndpoints } from './routing/endpoints';
@@ -50,6 +51,7 @@ export const endpoints = {
   ...operationEndpoints,
   ...personEndpoints,
   ...queueEndpoints,
+  ...recurringEndpoints,
   ...reportEndpoints,
   ...requestEndpoints,
   ...routingEndpoints,

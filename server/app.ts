@@ -20,6 +20,7 @@ import { notificationsModule } from './modules/notifications/module';
 import { operationsModule } from './modules/operations/module';
 import { peopleModule } from './modules/people/module';
 import { queuesModule } from './modules/queues/module';
+import { recurringModule } from './modules/recurring/module';
 import { reportsModule } from './modules/reports/module';
 import { requestFileRule } from './modules/requests';
 import { requestsModule } from './modules/requests/module';
@@ -55,6 +56,7 @@ export const modules: readonly ServerModule[] = [
   routingModule,
   attachmentsModule({ ticket: ticketFileRule, request: requestFileRule, article: articleFileRule }),
   ticketsModule,
+  recurringModule,
   requestsModule,
   loanersModule,
   timeModule,

@@ -53,6 +53,15 @@ test.each([
   expect((await admin().put(path, { ...seen, ...mine, seen })).body).toMatchObject({ ...theirs, ...mine });
 });
 
+test('patch /recurring-tickets keeps a change that its author had not seen', async () => {
+  const every = { count: 1, unit: 'week' };
+  const seen = { subject: 'Mow', queueId: desk.queueIds.Facilities, startsOn: '2999-01-01', every };
+  const path = await made('/recurring-tickets', seen);
+  await admin().patch(path, { subject: 'Rake' });
+  const { body } = await admin().patch(path, { ...seen, paused: true, seen });
+  expect(body).toMatchObject({ subject: 'Rake', paused: true });
+});
+
 describe('members', () => {
   test.each([
     ['/queues', { name: 'Phones', kind: 'other' }],

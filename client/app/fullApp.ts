@@ -15,6 +15,7 @@ import { feature as offline } from '@/modules/offline/feature';
 import { feature as operations } from '@/modules/operations/feature';
 import { feature as people } from '@/modules/people/feature';
 import { feature as queues } from '@/modules/queues/feature';
+import { feature as recurring } from '@/modules/recurring/feature';
 import { feature as reports } from '@/modules/reports/feature';
 import { feature as requests } from '@/modules/requests/feature';
 import { feature as routing } from '@/modules/routing/feature';
@@ -49,6 +50,7 @@ export const features: Feature[] = [
   operations,
   people,
   queues,
+  recurring,
   reports,
   requests,
   routing,

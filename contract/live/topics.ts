@@ -25,6 +25,7 @@ export const TOPICS = [
   'queues',
   'queueMembers',
   'absences',
+  'recurring',
   'ticketLists',
   'ownTickets',
   'ticketLinks',

@@ -7,6 +7,7 @@ import { READS_NOTIFICATIONS } from '@schooldesk/contract/notifications/rules';
 import { MANAGES_OPERATIONS, READS_ALERTS, READS_SERVICES } from '@schooldesk/contract/operations/rules';
 import { READS_PEOPLE } from '@schooldesk/contract/people/rules';
 import { type Access, allows, type Permission } from '@schooldesk/contract/permissions';
+import { PLANS_RECURRING } from '@schooldesk/contract/recurring/rules';
 import { READS_REPORTS } from '@schooldesk/contract/reports/rules';
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { USES_TICKETS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
@@ -36,6 +37,7 @@ const TOPICS: Record<Topic, [Access, Counter]> = {
   schools: [EVERYONE, 'access'],
   queues: [EVERYONE, 'access'],
   absences: [EVERYONE, 'settings'],
+  recurring: [PLANS_RECURRING, 'settings'],
   queueMembers: [WORKS_TICKETS, 'access'],
   /** One ticket, with its thread. */
   tickets: [USES_TICKETS, 'tickets'],

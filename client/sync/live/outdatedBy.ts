@@ -96,6 +96,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /me/school': ['schools'],
   'GET /routing-rules': ['settings', 'schools', 'queues', 'access'],
   'GET /routing-trial': ['settings', 'queues', 'access', 'absences'],
+  'GET /recurring-tickets': ['recurring', 'queues', oneThatItNames('assets')],
   'GET /absences': ['absences', 'queueMembers'],
   'GET /users/:id/covers': ['queueMembers'],
   'GET /queue-names': ['queues'],

@@ -49,7 +49,7 @@ export async function setField<Field extends HistoryField>(
   const column: (typeof FIELD_COLUMNS)[HistoryField] = FIELD_COLUMNS[edit.field];
   const from = ticket[column];
   if (from === edit.to) return ticket;
-  const resumes = edit.field === 'status' && edit.to === 'open' && isWaiting(from);
+  const resumes = edit.field === 'status' && edit.to === 'open' && isWaiting(ticket.status);
   const dueAt = resumes ? await dueAfterWait(change, ticket) : undefined;
   const version = ticket.version + 1;
   const resolvedAt =

@@ -22,6 +22,7 @@ export {
   whoSeesTicket,
   workedTickets,
 } from './policy';
+export { requireRecord } from './references';
 export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';
 export { rebuildTicketSearch } from './search/rebuild';

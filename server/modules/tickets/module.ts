@@ -24,7 +24,13 @@ import { stepMigrations } from './steps/schema';
 import { skipLostVersions } from './store';
 
 export const ticketsModule: ServerModule = {
-  migrations: { ...ticketMigrations, ...stepMigrations, ...alarmMigrations, ...followerMigrations, ...duplicateMigrations },
+  migrations: {
+    ...ticketMigrations,
+    ...stepMigrations,
+    ...alarmMigrations,
+    ...followerMigrations,
+    ...duplicateMigrations,
+  },
   routes: [...ticketRoutes, ...stepRoutes, ...followerRoutes, ...duplicateRoutes, ...savedReplyRoutes],
   listeners: {
     async 'access.changed'(change, whose) {

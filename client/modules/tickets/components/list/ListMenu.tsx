@@ -1,7 +1,11 @@
+import { PLANS_RECURRING } from '@schooldesk/contract/recurring/rules';
 import { ActionMenu } from '@/common/components';
+import { useAppNavigation } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
+import { recurringStrings } from '@/i18n/en/recurring';
 import { ticketStrings } from '@/i18n/en/tickets';
 
 type ListMenuProps = { onSelect: (() => void) | false; onRefresh: () => void; onShowKeys: () => void };
@@ -9,6 +13,9 @@ type ListMenuProps = { onSelect: (() => void) | false; onRefresh: () => void; on
 export function ListMenu({ onSelect, onRefresh, onShowKeys }: ListMenuProps) {
   const { t } = useTranslation(ticketStrings);
   const { t: common } = useTranslation(commonStrings);
+  const { t: recurring } = useTranslation(recurringStrings);
+  const navigation = useAppNavigation();
+  const plans = useAllows(PLANS_RECURRING);
   const { roomy } = useLayout();
   return (
     <ActionMenu
@@ -16,6 +23,7 @@ export function ListMenu({ onSelect, onRefresh, onShowKeys }: ListMenuProps) {
       actions={[
         onSelect && { label: t('bulk.start'), icon: 'checkbox-outline', onPress: onSelect },
         { label: common('refresh'), icon: 'refresh', onPress: onRefresh },
+        plans && { label: recurring('title'), icon: 'repeat-outline', onPress: () => navigation.navigate('Recurring') },
         roomy && { label: t('keys.title'), icon: 'keypad-outline', onPress: onShowKeys },
       ]}
     />

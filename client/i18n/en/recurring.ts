@@ -1,0 +1,33 @@
+import { defineStrings } from '@/i18n';
+
+export const recurringStrings = defineStrings('recurring', {
+  title: 'Recurring tickets',
+  description: 'Work that opens by itself, on a schedule',
+  none: 'No recurring tickets',
+  noneHint: 'Set up work that comes round, such as a monthly inspection, and its ticket opens by itself.',
+  add: 'Add a recurring ticket',
+  edit: 'Edit recurring ticket',
+  subject: 'Subject',
+  queue: 'Queue',
+  asset: 'Asset',
+  steps: 'Steps',
+  stepsHint: 'One step a line.',
+  startsOn: 'Starts on',
+  count: 'Repeats every',
+  unit: 'Unit',
+  units: { day: 'Days', week: 'Weeks', month: 'Months' },
+  every: {
+    day_one: 'Every day',
+    day_other: 'Every {{count}} days',
+    week_one: 'Every week',
+    week_other: 'Every {{count}} weeks',
+    month_one: 'Every month',
+    month_other: 'Every {{count}} months',
+  },
+  next: 'Next: {{dates}}',
+  paused: 'Paused',
+  pausedHint: 'Dates that pass while it is paused open nothing.',
+  remove: 'Remove',
+  removeTitle: 'Remove “{{subject}}”?',
+  removeMessage: 'It opens no more tickets. Those that it has opened stay.',
+});

@@ -1,0 +1,1 @@
+export { addRecurring } from './service';
