@@ -9,6 +9,7 @@ import { feature as heldMail } from '@/modules/heldMail/feature';
 import { feature as imports } from '@/modules/imports/feature';
 import { feature as knowledge } from '@/modules/knowledge/feature';
 import { feature as licenses } from '@/modules/licenses/feature';
+import { feature as loaners } from '@/modules/loaners/feature';
 import { feature as lookup } from '@/modules/lookup/feature';
 import { feature as notifications } from '@/modules/notifications/feature';
 import { feature as offline } from '@/modules/offline/feature';
@@ -59,6 +60,7 @@ export const features: Feature[] = [
   sso,
   tickets,
   time,
+  loaners,
   users,
   workspaces,
   frame,

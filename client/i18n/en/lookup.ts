@@ -20,12 +20,12 @@ export const lookupStrings = defineStrings('lookup', {
     title: 'Find an asset or a person',
     message: 'Type any part of a tag, serial, name, email or ID, or scan a barcode.',
   },
+  showMore: 'Show more',
+  notSaved: 'Not saved on this device.',
   newTicket: 'New ticket for this',
   tickets: {
     linked: 'Linked tickets',
     open: 'Open tickets',
     none: 'No tickets.',
-    more: 'Show more',
-    offline: 'Not saved on this device.',
   },
 });

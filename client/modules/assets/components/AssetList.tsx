@@ -5,7 +5,7 @@ import { assetStrings } from '@/i18n/en/assets';
 import { GroupLabel } from '@/modules/lookup/components/SearchResults';
 import { useCreateActions } from '@/modules/lookup/hooks/useCreateActions';
 import type { Match } from '@/modules/lookup/hooks/useScanToOpen';
-import { useAssets } from '../services/api';
+import { type AssetFilter, useAssets } from '../services/api';
 import { AssetRow } from './AssetRow';
 
 function NoAssets() {
@@ -21,21 +21,30 @@ function NoAssets() {
   );
 }
 
+type AssetListProps = { filter: AssetFilter; selectedId?: string; onOpen: (match: Match) => void };
+
 /** What Lookup shows before a search. It is not saved, because it names whoever holds each asset. */
-export function AssetList({ selectedId, onOpen }: { selectedId?: string; onOpen: (match: Match) => void }) {
+export function AssetList({ filter, selectedId, onOpen }: AssetListProps) {
   const { t } = useTranslation(assetStrings);
   const styles = useStyles();
-  const assets = useAssets();
+  const assets = useAssets(filter);
+  const filtered = Object.values(filter).some(Boolean);
   return (
     <PagedList
       query={assets}
       extraData={selectedId}
-      ListHeaderComponent={assets.items?.length ? <GroupLabel label={t('allAssets')} /> : null}
+      ListHeaderComponent={assets.items?.length && !filtered ? <GroupLabel label={t('allAssets')} /> : null}
       ListHeaderComponentStyle={styles.header}
       renderItem={({ item }) => (
         <AssetRow asset={item} selected={item.id === selectedId} onPress={() => onOpen(item)} />
       )}
-      empty={<NoAssets />}
+      empty={
+        filtered ? (
+          <EmptyState icon="funnel-outline" title={t('noneFiltered.title')} message={t('noneFiltered.message')} />
+        ) : (
+          <NoAssets />
+        )
+      }
     />
   );
 }

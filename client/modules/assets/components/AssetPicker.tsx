@@ -11,6 +11,7 @@ import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
 import { commonStrings } from '@/i18n/en/common';
 import { isAsset, useScanToOpen } from '@/modules/lookup/hooks/useScanToOpen';
+import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
 import { ScanSheet } from './ScanSheet';
 
 export type PickedAsset = Pick<Asset, 'id' | 'tag' | 'name' | 'location'>;
@@ -21,6 +22,8 @@ type SheetProps = {
   /** Offers Clear. */
   onClear?: () => void;
   title?: string;
+  /** Listed until something is typed. Every option then says what state its asset is in. */
+  offer?: { assets?: Asset[]; loading: boolean; emptyText: string };
 };
 
 /** Finds an asset by typing or scanning, offline too. */
@@ -28,7 +31,7 @@ export function AssetPickerSheet({ visible = true, ...sheet }: SheetProps & { vi
   return visible ? <OpenSheet {...sheet} /> : null;
 }
 
-function OpenSheet({ onPick, onClose, onClear, title = assetStrings.t('choose') }: SheetProps) {
+function OpenSheet({ onPick, onClose, onClear, offer, title = assetStrings.t('choose') }: SheetProps) {
   const { t } = useTranslation(assetStrings);
   const { t: common } = useTranslation(commonStrings);
   const [scanning, setScanning] = useState(false);
@@ -44,7 +47,9 @@ function OpenSheet({ onPick, onClose, onClear, title = assetStrings.t('choose') 
   });
   if (scanning) return <ScanSheet onScan={submit} onClose={() => setScanning(false)} />;
 
-  const assets = lookup.data?.assets ?? [];
+  const offered = text.trim() ? undefined : offer;
+  const assets: AssetSummary[] = (offered ?? lookup.data)?.assets ?? [];
+  const noMatch = lookup.error ? errorMessage(lookup.error) : t(text.trim() ? 'noMatch' : 'searchHint');
   const clear = () => {
     onClear?.();
     onClose();
@@ -55,11 +60,12 @@ function OpenSheet({ onPick, onClose, onClear, title = assetStrings.t('choose') 
       options={assets.map((asset) => ({
         value: asset.id,
         label: joinWithDots(asset.tag, asset.name),
-        description: joinWithDots(asset.location, asset.assignedPersonName),
+        description: joinWithDots(offer && asset.model, asset.location, asset.assignedPersonName),
+        detail: offer && asset.status && t(`statuses.${asset.status}`),
       }))}
       onSearch={type}
-      loading={lookup.loading}
-      emptyText={lookup.error ? errorMessage(lookup.error) : t(text.trim() ? 'noMatch' : 'searchHint')}
+      loading={(offered ?? lookup).loading}
+      emptyText={offered?.emptyText ?? noMatch}
       onChange={(id) => assets.filter((asset) => asset.id === id).forEach(pick)}
       onClose={onClose}
       footer={

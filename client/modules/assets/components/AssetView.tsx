@@ -13,6 +13,7 @@ import { useAsset } from '../hooks/useAsset';
 import { STATUS_TONES } from '../looks';
 import { StatusPill } from './AssetRow';
 import { Assignment } from './Assignment';
+import { CustodyList } from './CustodyList';
 
 type OpenPerson = (id: string) => void;
 
@@ -60,7 +61,7 @@ export function AssetView({ id, onOpenPerson, onBack }: AssetViewProps) {
           <Stack gap="xl">
             <Stack>
               <RecordHeading name={shown.name}>
-                <StatusPill status={shown.status} />
+                <StatusPill status={shown.status} onLoan={shown.onLoan} />
               </RecordHeading>
               <AssetFacts asset={shown} onOpenPerson={onOpenPerson} />
               <RecordActions>
@@ -69,6 +70,7 @@ export function AssetView({ id, onOpenPerson, onBack }: AssetViewProps) {
               </RecordActions>
             </Stack>
             {asset ? <RecordTickets about={{ assetId: id }} /> : <Banner tone="blue" message={t('partial')} />}
+            {asset && <CustodyList of="assets" id={id} />}
           </Stack>
         )}
       </QueryState>

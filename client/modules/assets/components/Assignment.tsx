@@ -54,16 +54,17 @@ export function Assignment({ asset }: { asset: Asset }) {
     onSuccess: ({ assignedPersonName }) => toast.success(t('assigned', { tag, name: assignedPersonName ?? '' })),
   });
   const returning = useReturnAsset(options);
-  // The previous holder is not recorded anywhere else, so the toast offers Undo.
   const takeBack = () => {
     const personId = asset.assignedPersonId;
     const undo = personId
       ? {
           label: commonStrings.t('undo'),
-          onPress: () => assign.mutate({ params, body: { personId, undoesReturn: true } }),
+          onPress: () => assign.mutate({ params, body: { personId, undoesReturn: true, statusBefore: asset.status } }),
         }
       : undefined;
-    returning.mutate({ params }, { onSuccess: () => toast.success(t('returned', { tag }), undo) });
+    const onSuccess = ({ status }: Asset) =>
+      toast.success(t(status === 'repair' ? 'returnedForRepair' : 'returned', { tag }), undo);
+    returning.mutate({ params }, { onSuccess });
   };
   if (!useAllows(EDITS_ASSETS) || !(mayAssign || asset.assigned)) return null;
   return (

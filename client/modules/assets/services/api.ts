@@ -1,6 +1,15 @@
 import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
-export const useAssets = () => useApiPages('GET /assets');
+/** As it stands in Lookup's address. */
+export type AssetFilter = { status?: string; schoolId?: string; onLoan?: string };
+
+export const useAssets = (query: AssetFilter) => useApiPages('GET /assets', { query });
+
+const CUSTODY_PAGE = 10;
+
+/** It is not saved, since it names whoever held the asset. */
+export const useCustody = (of: 'assets' | 'people', id: string) =>
+  useApiPages(`GET /${of}/:id/custody`, { params: { id }, query: { limit: CUSTODY_PAGE } });
 
 export const useAssetRecord = (id: string | null | undefined, enabled: boolean) =>
   useApiQuery('GET /assets/:id', { params: { id: id ?? '' }, save: true, enabled });

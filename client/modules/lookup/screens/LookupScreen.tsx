@@ -6,6 +6,7 @@ import { useAllows } from '@/common/session/access';
 import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { lookupStrings } from '@/i18n/en/lookup';
+import { AssetFilters } from '@/modules/assets/components/AssetFilters';
 import { AssetList } from '@/modules/assets/components/AssetList';
 import { AssetView } from '@/modules/assets/components/AssetView';
 import { ScanSheet } from '@/modules/assets/components/ScanSheet';
@@ -20,7 +21,8 @@ export function LookupScreen() {
   const navigation = useAppNavigation<'Lookup'>();
   const show = useShow<'Lookup'>();
   const { wide } = useLayout();
-  const { assetId, personId } = useParams<'Lookup'>() ?? {};
+  const { assetId, personId, status, schoolId, onLoan } = useParams<'Lookup'>() ?? {};
+  const filter = { status, schoolId, onLoan };
   const [scanning, setScanning] = useState(false);
   const seesAssets = useAllows(READS_ASSETS);
   const createActions = useCreateActions();
@@ -35,13 +37,19 @@ export function LookupScreen() {
 
   const selectedId = assetId ?? personId;
   const invitation = <EmptyState icon="search-outline" title={t('start.title')} message={t('start.message')} />;
-  const browse = seesAssets && !lookup.offline ? <AssetList selectedId={selectedId} onOpen={open} /> : invitation;
+  const lists = seesAssets && !lookup.offline && !text.trim();
+  const browse = lists ? <AssetList filter={filter} selectedId={selectedId} onOpen={open} /> : invitation;
   const list = (
     <Screen
       title={t('title')}
       scroll={false}
       actions={<ActionMenu icon="add" label={t('add')} actions={createActions} />}
-      toolbar={<LookupField value={text} onType={type} onSubmit={submit} onScan={scan} />}
+      toolbar={
+        <>
+          <LookupField value={text} onType={type} onSubmit={submit} onScan={scan} />
+          {lists && <AssetFilters filter={filter} onChange={show} />}
+        </>
+      }
     >
       {text.trim() ? (
         <SearchResults lookup={lookup} text={text} selectedId={selectedId} onOpen={open} onScan={scan} />

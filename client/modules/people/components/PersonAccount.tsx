@@ -6,7 +6,7 @@ import { joinWithDots } from '@/common/text';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { peopleStrings } from '@/i18n/en/people';
-import { Note } from '@/modules/lookup/components/RecordTickets';
+import { Note } from '@/modules/lookup/components/PagedSection';
 import { useUserSearch } from '@/modules/users/hooks/useUserSearch';
 import { useJoinToAccount } from '../services/api';
 

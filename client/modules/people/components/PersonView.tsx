@@ -10,9 +10,11 @@ import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { peopleStrings } from '@/i18n/en/people';
 import { AssetRow } from '@/modules/assets/components/AssetRow';
+import { CustodyList } from '@/modules/assets/components/CustodyList';
+import { Note } from '@/modules/lookup/components/PagedSection';
 import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
-import { NewTicketButton, Note, RecordTickets } from '@/modules/lookup/components/RecordTickets';
+import { NewTicketButton, RecordTickets } from '@/modules/lookup/components/RecordTickets';
 import { useSchoolFact } from '@/modules/schools/hooks/useSchoolFact';
 import { usePerson } from '../services/api';
 import { PersonAccount } from './PersonAccount';
@@ -87,6 +89,7 @@ export function PersonView({ id, onOpenAsset, onBack }: PersonViewProps) {
               </Section>
             )}
             <RecordTickets about={{ personId: id }} />
+            {seesAssets && <CustodyList of="people" id={id} />}
           </Stack>
         )}
       </QueryState>

@@ -19,7 +19,7 @@ import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { peopleStrings } from '@/i18n/en/people';
-import { Note } from '@/modules/lookup/components/RecordTickets';
+import { Note } from '@/modules/lookup/components/PagedSection';
 import { useViewer } from '@/modules/lookup/hooks/useLookup';
 import { SchoolControl } from '@/modules/schools/components/SchoolControl';
 import { useCreatePerson, usePerson, useUpdatePerson } from '../services/api';

@@ -38,6 +38,7 @@ export interface Typed {
   categoryId?: string | null;
   priority?: Priority;
   asset?: PickedAsset | null;
+  aboutNobody?: boolean;
   requester?: PickedRequester | null;
   location?: string;
 }
@@ -118,7 +119,7 @@ export function useNewTicket(params: NewTicketParams) {
     assetId: typed.asset === undefined ? origin.linkedId : (typed.asset?.id ?? null),
     requesterId: typed.requester === null ? null : requester?.id,
     requesterPersonId: requester?.id ? undefined : requester?.personId,
-    personId: params.personId,
+    personId: params.personId ?? (typed.aboutNobody ? null : undefined),
     location:
       typed.location ??
       asset?.location ??

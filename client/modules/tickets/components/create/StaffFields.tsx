@@ -9,6 +9,7 @@ import { CategorySelect } from '@/modules/schools/components/CategorySelect';
 import { SchoolSelect } from '@/modules/schools/components/SchoolSelect';
 import type { NewTicketState } from '../../hooks/useNewTicket';
 import { PRIORITY_LOOKS, priorityLabel } from '../../looks';
+import { AboutHolder } from './AboutHolder';
 import { DraftText } from './DraftText';
 import { OpenOnAsset } from './OpenOnAsset';
 import { RequesterSelect } from './RequesterSelect';
@@ -51,6 +52,7 @@ export function StaffFields({ ticket, attach }: { ticket: NewTicketState; attach
         value={asset}
         onChange={(picked) => draft.set({ asset: picked })}
       />
+      <AboutHolder ticket={ticket} />
       {body.assetId ? <OpenOnAsset assetId={body.assetId} /> : null}
       {(worksQueue || requester) && (
         <RequesterSelect

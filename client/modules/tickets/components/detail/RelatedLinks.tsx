@@ -12,6 +12,7 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { ticketPeopleStrings } from '@/i18n/en/tickets.people';
+import { useLoanerLink } from '@/modules/loaners/hooks/useLoanerLink';
 import { useCategories } from '@/modules/schools/hooks/useCategories';
 import { useSchools } from '@/modules/schools/hooks/useSchools';
 import { useFollowers } from '../../hooks/detail/useFollowers';
@@ -54,6 +55,7 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
   const { requesterName, requesterPersonId, person, asset, location, links, canWork } = ticket;
   const place = joinWithDots(useSchools().nameOf(ticket.schoolId), location);
   const category = useCategories().nameOf(ticket.categoryId);
+  const loaner = useLoanerLink(ticket);
   // An outage can have dozens of duplicates, and the header is pinned.
   const [listing, setListing] = useState(false);
   const opens = (screen: 'Person' | 'Asset', id: string | null, permitted: boolean) =>
@@ -75,18 +77,20 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
           onPress: opens('Person', requesterPersonId, readsStaff),
         }
       : null,
-    person && {
-      icon: 'id-card-outline',
-      kind: t('field.person'),
-      text: person.name,
-      onPress: opens('Person', person.id, readsPeople),
-    },
+    person &&
+      !(canWork && person.id === requesterPersonId) && {
+        icon: 'id-card-outline',
+        kind: t('field.person'),
+        text: person.name,
+        onPress: opens('Person', person.id, readsPeople),
+      },
     asset && {
       icon: 'hardware-chip-outline',
       kind: t('field.asset'),
       text: asset.tag,
       onPress: opens('Asset', asset.id, readsAssets),
     },
+    loaner.item ?? null,
     place ? { icon: 'location-outline', text: place } : null,
     category ? { icon: 'pricetag-outline', text: category } : null,
     follower
@@ -111,6 +115,7 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
       {items.map((item) => (
         <RelatedItem key={item.icon + item.text} {...item} />
       ))}
+      {loaner.picker}
       <ActionSheet
         visible={listing}
         title={t('link.several', { count: links.length })}

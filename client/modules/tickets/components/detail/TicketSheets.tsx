@@ -5,6 +5,7 @@ import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { useAfterLoanQuestion } from '@/modules/loaners/hooks/useLoan';
 import { announceOutcome } from '@/modules/offline/services/wording';
 import { useWorkedQueues } from '@/modules/queues/services/api';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
@@ -43,6 +44,8 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
   const actions = useTicketActions();
   const worked = useWorkedQueues().data?.items;
 
+  const afterLoanQuestion = useAfterLoanQuestion(latest);
+
   const setStatus = (to: TicketStatus) =>
     to === 'resolved' && ticket.requestId ? onOpen('outcome') : reported(actions.setStatus(ticket, { to }));
   const move = async (queue: Named) => {
@@ -56,7 +59,13 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
 
   switch (sheet) {
     case 'status':
-      return <StatusPicker status={ticket.status} onPick={setStatus} onClose={onClose} />;
+      return (
+        <StatusPicker
+          status={ticket.status}
+          onPick={(to) => (to === 'resolved' ? afterLoanQuestion(() => setStatus(to)) : setStatus(to))}
+          onClose={onClose}
+        />
+      );
     case 'priority':
       return (
         <PriorityPicker

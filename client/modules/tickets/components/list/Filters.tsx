@@ -1,4 +1,3 @@
-import type { Category, School } from '@schooldesk/contract/schools/schemas';
 import { PRIORITIES, type Priority, STATUSES, TICKET_LIMITS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { TicketSort } from '@schooldesk/contract/tickets/views';
 import { uniq, uniqBy } from 'es-toolkit';
@@ -12,9 +11,9 @@ import { schoolStrings } from '@/i18n/en/schools';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketListStrings } from '@/i18n/en/tickets.list';
 import { useWorkedQueues } from '@/modules/queues/services/api';
+import { EntryFilter } from '@/modules/schools/components/EntryFilter';
 import { useCategories } from '@/modules/schools/hooks/useCategories';
 import { useSchools } from '@/modules/schools/hooks/useSchools';
-import type { Choices } from '@/modules/schools/services/choices';
 import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../../looks';
 import { useLocationSearch } from '../../services/api';
 import type { ListView, StatusFilter } from '../../services/list/listView';
@@ -97,32 +96,6 @@ export const Filters = memo(function Filters({ view, onChange }: FilterProps) {
     </>
   );
 });
-
-interface EntryFilterProps {
-  label: string;
-  choices: Choices<School | Category>;
-  value?: string;
-  onChange: (id: string | undefined) => void;
-}
-
-/** Absent until the desk has set them up, unless an old link still filters by one. */
-function EntryFilter({ label, choices: { inUse, active, nameOf }, value, onChange }: EntryFilterProps) {
-  const { t } = useTranslation(ticketListStrings);
-  if (!inUse && !value) return null;
-  const options = active.map((entry) => ({
-    value: entry.id,
-    label: entry.name,
-    description: 'kind' in entry ? schoolStrings.t(`kinds.${entry.kind}`) : undefined,
-  }));
-  const name = nameOf(value) ?? options.find((option) => option.value === value)?.label;
-  return (
-    <FilterChip
-      {...{ label, options, value, onChange }}
-      valueLabel={value && (name ?? t('unknown', { label }))}
-      onClear={() => onChange(undefined)}
-    />
-  );
-}
 
 function AssigneeFilter({ view: { queueId, assigneeId }, onChange }: FilterProps) {
   const { t } = useTranslation(ticketStrings);

@@ -12,6 +12,7 @@ import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { type Attach, uploadsOf } from '@/modules/attachments';
+import { useAfterLoanQuestion } from '@/modules/loaners/hooks/useLoan';
 import { offerToStopTimer } from '@/modules/time/services/prompts';
 import { type Draft, useDraft, useOutbox } from '@/sync';
 import { fieldItems, messageItem, statusEdits } from '../../services/changes';
@@ -38,6 +39,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   const { t } = useTranslation(ticketDetailStrings);
   const { user } = useAccount();
   const outbox = useOutbox();
+  const afterLoanQuestion = useAfterLoanQuestion(ticket);
   const [problem, setProblem] = useState<string>();
   const [question, setQuestion] = useState<SendQuestion | null>(null);
   const last = useRef({ id: '', at: 0 });
@@ -82,6 +84,11 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   }
 
   async function proceed(then?: TicketStatus) {
+    setQuestion(null);
+    await (then === 'resolved' && moves.includes(then) ? afterLoanQuestion(() => finish(then)) : finish(then));
+  }
+
+  async function finish(then?: TicketStatus) {
     const needsOutcome = then === 'resolved' && moves.includes(then) && ticket.requestId;
     setQuestion(needsOutcome ? { about: 'outcome', then, seen: ticket } : null);
     if (!needsOutcome) await store(then).catch((error) => setProblem(errorMessage(error)));

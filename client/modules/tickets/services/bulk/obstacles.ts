@@ -1,4 +1,5 @@
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
+import { loanerStrings } from '@/i18n/en/loaners';
 import { ticketStrings } from '@/i18n/en/tickets';
 
 // What the server would refuse is skipped, so that it doesn't end up among the unsent changes, holding up its ticket.
@@ -8,7 +9,8 @@ export function obstacleToChanging({ status, canWork }: Ticket): string | undefi
   return canWork ? undefined : ticketStrings.t('bulk.skip.notWorked');
 }
 
-export function obstacleToResolving({ status, requestId }: Ticket): string | undefined {
+export function obstacleToResolving({ status, requestId, loanerId }: Ticket): string | undefined {
   if (status === 'resolved') return ticketStrings.t('bulk.skip.resolved');
+  if (loanerId) return loanerStrings.t('bulkSkip');
   return requestId ? ticketStrings.t('bulk.skip.request') : undefined;
 }

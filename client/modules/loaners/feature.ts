@@ -1,0 +1,5 @@
+import { EDITS_ASSETS } from '@schooldesk/contract/assets/rules';
+import type { Feature } from '@/common/navigation';
+import { LoanSheet } from './components/LoanSheet';
+
+export const feature: Feature = { background: [{ key: 'loan', component: LoanSheet, access: EDITS_ASSETS }] };
