@@ -8,6 +8,8 @@ export const administrationStrings = defineStrings('administration', {
     description: 'Name, time zone and modules',
     name: 'School or district name',
     timeZone: 'Time zone',
+    currency: 'Currency',
+    currencyHint: 'For the cost of equipment requests: USD, CAD, EUR and so on.',
     modules: 'Modules',
     modulesHint: 'A module that is off is hidden from everyone. Its records are kept.',
   },

@@ -204,9 +204,8 @@ export const requestStrings = defineStrings('requests', {
   workflows: {
     title: 'Request workflows',
     description: 'Who approves and fulfils each type, and its steps',
-    summary: 'Approved by {{team}} · Fulfilled in {{queue}}',
+    summary: 'Approved by {{stages}} · Fulfilled in {{queues}}',
     admins: 'Admins',
-    adminsInstead: 'Admins, since nobody in {{team}} can approve',
     approval: 'Approval',
     work: 'Fulfilment',
     team: 'Approving team',

@@ -13,9 +13,9 @@ import { useSaveWorkspace } from '../services/api';
 export function WorkspaceScreen() {
   const { t } = useTranslation(administrationStrings);
   const { t: common } = useTranslation(commonStrings);
-  const { displayName, timeZone, enabledModules } = useAccount().workspace;
+  const { displayName, timeZone, currency, enabledModules } = useAccount().workspace;
   const save = useSaveWorkspace();
-  const { form, edit } = useEditForm(workspaceSettingsInput, { displayName, timeZone, enabledModules });
+  const { form, edit } = useEditForm(workspaceSettingsInput, { displayName, timeZone, currency, enabledModules });
   const { control } = form;
   const { field: modules, fieldState } = useController({ control, name: 'enabledModules' });
   useDiscardGuard(form.formState.isDirty);
@@ -37,6 +37,13 @@ export function WorkspaceScreen() {
           name="timeZone"
           label={t('workspace.timeZone')}
           options={timeZoneOptions(timeZone)}
+        />
+        <TextControl
+          control={control}
+          name="currency"
+          label={t('workspace.currency')}
+          hint={t('workspace.currencyHint')}
+          autoCapitalize="characters"
         />
       </Card>
       <Section title={t('workspace.modules')} description={t('workspace.modulesHint')}>

@@ -15,9 +15,11 @@ import { awayStrings } from '@/i18n/en/away';
 import { useAway } from '../hooks/useAway';
 import { useCovers, useSetAway, useSetBack } from '../services/api';
 
-type AwaySheetProps = { userId: string; absence?: Absence; onClose: () => void };
+/** Whether the user works tickets, and whether they approve requests. */
+export type Absentee = { userId: string; works?: boolean; approves?: boolean };
+type AwaySheetProps = Absentee & { absence?: Absence; onClose: () => void };
 
-export function AwaySheet({ userId, absence, onClose }: AwaySheetProps) {
+export function AwaySheet({ userId, works, approves, absence, onClose }: AwaySheetProps) {
   const { t } = useTranslation(awayStrings);
   const { awayMark, today } = useAway();
   const covers = useCovers(userId);
@@ -34,10 +36,10 @@ export function AwaySheet({ userId, absence, onClose }: AwaySheetProps) {
     await edit(body, ({ whole }) => setAway.mutateAsync({ params, body: whole }));
     onClose();
   });
-  const options = (covers.data?.items ?? []).map(({ id, name, email }) => ({
+  const options = (covers.data?.items ?? []).map(({ id, name, email, ...cover }) => ({
     value: id,
     label: name,
-    description: joinWithDots(awayMark(id), email),
+    description: joinWithDots(awayMark(id), approves && !cover.approves && t('cannotApprove'), email),
   }));
 
   return (
@@ -52,7 +54,7 @@ export function AwaySheet({ userId, absence, onClose }: AwaySheetProps) {
         options={options}
         loading={covers.isLoading}
       />
-      <ToggleControl control={control} name="handOver" label={t('handOver')} hint={t('handOverHint')} />
+      {works && <ToggleControl control={control} name="handOver" label={t('handOver')} hint={t('handOverHint')} />}
       {absence && (
         <Button
           variant="tinted"

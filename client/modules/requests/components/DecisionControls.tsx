@@ -1,64 +1,90 @@
-import { type Decision, rejectionInput } from '@schooldesk/contract/requests/inputs';
-import type { ServiceRequest } from '@schooldesk/contract/requests/schemas';
+import { rejectionInput } from '@schooldesk/contract/requests/inputs';
+import type { RequestDetail, ServiceRequest } from '@schooldesk/contract/requests/schemas';
 import { useState } from 'react';
 import { Button, Inline, Stack, TextField, toast } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { requestStrings } from '@/i18n/en/requests';
+import { approvalStrings } from '@/i18n/en/requests.approval';
 import { useDraft } from '@/sync';
 import { titleOf } from '../looks';
 import { useDecideRequest } from '../services/api';
+import { deciderName } from '../services/stages';
 
-/** Approve and Reject, in a list's row or under the detail. Reject opens its reason in their place. */
-export function DecisionControls({ request, inList }: { request: ServiceRequest; inList?: boolean }) {
+type Verdict = 'approved' | 'rejected';
+
+interface DecisionControlsProps {
+  request: ServiceRequest & Partial<Pick<RequestDetail, 'canOverride'>>;
+  /** Given in a list's row, which shows no comments: it opens the request. */
+  onRead?: () => void;
+}
+
+/** Approve and Reject, in a list's row or under the detail. A note opens in their place. */
+export function DecisionControls({ request, onRead }: DecisionControlsProps) {
   const { t } = useTranslation(requestStrings);
+  const { t: approval } = useTranslation(approvalStrings);
   const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
-  const reason = useDraft(`rejection:${request.id}`, { note: '' });
-  const [rejecting, setRejecting] = useState(reason.dirty);
+  const { id, canOverride, version: seenVersion, commentCount } = request;
+  const inList = onRead !== undefined;
+  const notes = {
+    approved: useDraft(`approval:${id}`, { note: '' }),
+    rejected: useDraft(`rejection:${id}`, { note: '' }),
+  };
+  const begun = (['rejected', 'approved'] as const).find((verdict) => notes[verdict].dirty);
+  const [noting, setNoting] = useState(inList && begun === 'approved' ? undefined : begun);
   const [error, setError] = useState<string>();
   const deciding = useDecideRequest({
-    onSuccess(_request, { body }) {
-      toast.success(t(`decision.${body.decision}`));
-      return reason.clear();
+    onSuccess(decided, { body }) {
+      const goesOn = decided.status === 'submitted';
+      toast.success(goesOn ? approval('passedOn', { name: deciderName(decided) }) : t(`decision.${body.decision}`));
+      setNoting(undefined);
+      return Promise.all([notes.approved.clear(), notes.rejected.clear()]);
     },
   });
   const busy = deciding.isPending;
-  const decide = (body: Decision) => deciding.mutate({ params: { id: request.id }, body });
+  const decide = (decision: Verdict, note = '') =>
+    deciding.mutate({ params: { id }, body: { decision, note, seenVersion, seenComments: inList ? 0 : commentCount } });
   const look = { compact: inList, style: styles.button };
 
-  function reject() {
-    const { data, error: refusal } = rejectionInput.safeParse(reason.value);
-    setError(refusal?.issues[0]?.message);
-    if (data) decide({ decision: 'rejected', ...data });
+  function confirm(verdict: Verdict) {
+    const { value } = notes[verdict];
+    const unsaid = rejectionInput.safeParse(value).error?.issues[0]?.message;
+    const refusal = verdict === 'rejected' ? unsaid : canOverride && !value.note.trim() && approval('note.missing');
+    setError(refusal || undefined);
+    if (!refusal) decide(verdict, value.note);
   }
 
-  function type(note: string) {
-    reason.set({ note });
+  function open(verdict?: Verdict) {
     setError(undefined);
+    if (!busy) setNoting(verdict);
   }
 
-  if (rejecting) {
+  if (noting) {
+    const rejects = noting === 'rejected';
     return (
       <Stack gap="xs">
         <TextField
           autoFocus
           multiline
           lines={2}
-          label={t('decision.reason')}
-          value={reason.value.note}
+          label={rejects ? t('decision.reason') : approval(canOverride ? 'note.why' : 'note.label')}
+          value={notes[noting].value.note}
           error={error}
-          onChangeText={type}
+          onChangeText={(note) => {
+            notes[noting].set({ note });
+            setError(undefined);
+          }}
         />
         <Inline>
-          <Button {...look} variant="tinted" label={common('back')} onPress={() => setRejecting(false)} />
+          <Button {...look} variant="tinted" label={common('back')} onPress={() => open(undefined)} />
           <Button
             {...look}
-            variant="danger"
-            label={t('decision.confirmReject')}
+            variant={rejects ? 'danger' : 'solid'}
+            label={rejects ? t('decision.confirmReject') : approval('note.confirm')}
             busy={busy}
-            onPress={reject}
+            onPress={() => confirm(noting)}
             style={styles.confirm}
           />
         </Inline>
@@ -67,23 +93,32 @@ export function DecisionControls({ request, inList }: { request: ServiceRequest;
   }
   const title = titleOf(request);
   return (
-    <Inline>
-      <Button
-        {...look}
-        variant={inList ? 'text' : 'danger'}
-        label={t('decision.reject')}
-        {...(inList && { 'aria-label': t('decision.rejectNamed', { title }) })}
-        onPress={() => setRejecting(!busy)}
-      />
-      <Button
-        {...look}
-        variant={inList ? 'tinted' : 'solid'}
-        label={t('decision.approve')}
-        {...(inList && { 'aria-label': t('decision.approveNamed', { title }) })}
-        busy={busy}
-        onPress={() => decide({ decision: 'approved' })}
-      />
-    </Inline>
+    <Stack gap="xs">
+      <Inline>
+        <Button
+          {...look}
+          variant={inList ? 'text' : 'danger'}
+          label={t('decision.reject')}
+          {...(inList && { 'aria-label': t('decision.rejectNamed', { title }) })}
+          onPress={() => open('rejected')}
+        />
+        {inList && commentCount > 0 ? (
+          <Button {...look} variant="tinted" label={approval('readFirst')} onPress={onRead} />
+        ) : (
+          <Button
+            {...look}
+            variant={inList || canOverride ? 'tinted' : 'solid'}
+            label={t('decision.approve')}
+            {...(inList && { 'aria-label': t('decision.approveNamed', { title }) })}
+            busy={busy}
+            onPress={() => (canOverride ? open('approved') : decide('approved'))}
+          />
+        )}
+      </Inline>
+      {!inList && !canOverride && (
+        <Button compact variant="text" label={approval('note.add')} onPress={() => open('approved')} />
+      )}
+    </Stack>
   );
 }
 

@@ -11,6 +11,7 @@ import { requestStrings } from '@/i18n/en/requests';
 import { Gallery } from '@/modules/attachments';
 import { useRequest } from '../hooks/useRequest';
 import { iconOf, statusLook, titleOf } from '../looks';
+import { RequesterLeftNotice } from './ApprovalNotices';
 import { Comment } from './Comment';
 import { ConfidentialNote, DeactivationPrompt } from './RequestNotices';
 import { WorkCard } from './WorkCard';
@@ -51,6 +52,7 @@ function Panel({ id }: { id: string }) {
           }}
         >
           <ConfidentialNote request={request} />
+          <RequesterLeftNotice request={request} />
           <DeactivationPrompt request={request} />
           {/* The work needs the files that were added later as much as those that came with the form. */}
           <Gallery

@@ -59,7 +59,7 @@ export function RequestList({ views, filter, selectedId, onFilter, onOpen, onSte
           onChange={(next) => onFilter({ type: next })}
           onClear={() => onFilter({ type: undefined })}
         />
-        {view !== 'awaiting' && (
+        {view !== 'awaiting' && view !== 'waiting' && (
           <FilterChip
             label={t('filter.status')}
             options={STATUS_OPTIONS}

@@ -15,9 +15,10 @@ import { useSchoolFact } from '@/modules/schools/hooks/useSchoolFact';
 import type { ShownDetail } from '../hooks/unsent';
 import { useRequest } from '../hooks/useRequest';
 import { deviceLabel, iconOf, requestPath, statusLook } from '../looks';
+import { ApprovalNotice, RequesterLeftNotice } from './ApprovalNotices';
 import { Comments } from './Comments';
 import { DecisionControls } from './DecisionControls';
-import { CancelButton, ResubmitButton } from './RequesterActions';
+import { AmendOrCancel, ResubmitButton } from './RequesterActions';
 import { ConfidentialNote, RequestNotices } from './RequestNotices';
 import { TicketCard } from './TicketCard';
 import { Timeline } from './Timeline';
@@ -66,6 +67,8 @@ function RequestBody({ request }: { request: ShownDetail }) {
       <ConfidentialNote request={request} />
       <RefusedNotice recordId={id} />
       <RequestNotices request={request} />
+      <RequesterLeftNotice request={request} />
+      <ApprovalNotice request={request} />
       <View style={[styles.columns, twoColumns && styles.sideBySide]}>
         <Stack grow={twoColumns}>
           <Answers request={request} />
@@ -97,8 +100,8 @@ function useActions(request: ShownDetail | undefined) {
   const submits = useAllows(SUBMITS_REQUESTS);
   if (!request) return undefined;
   const isOwn = request.requesterId === user.id;
-  const cancel = isOwn && request.status === 'submitted' && !request.unsent && <CancelButton id={request.id} />;
-  if (request.canDecide) {
+  const cancel = isOwn && request.status === 'submitted' && !request.unsent && <AmendOrCancel request={request} />;
+  if (request.canDecide || request.canOverride) {
     return (
       <>
         <DecisionControls request={request} />

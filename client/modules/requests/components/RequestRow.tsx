@@ -1,3 +1,4 @@
+import { formatMoney } from '@schooldesk/contract/money';
 import { summaryOf } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import type { RequestView } from '@schooldesk/contract/requests/rules';
@@ -8,9 +9,12 @@ import { joinWithDots } from '@/common/text';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { approvalStrings } from '@/i18n/en/requests.approval';
 import type { ShownRequest } from '../hooks/unsent';
 import { iconOf, statusLook, titleOf } from '../looks';
 import { usePrefetchRequest } from '../services/api';
+import { deciderName } from '../services/stages';
+import { hasLostRequester } from './ApprovalNotices';
 import { DecisionControls } from './DecisionControls';
 
 /** Enough to decide on without opening it: the date and details of a change, or the reason. */
@@ -32,12 +36,17 @@ interface RequestRowProps {
 
 export function RequestRow({ request, view, selected, onOpen }: RequestRowProps) {
   const { t } = useTranslation(requestStrings);
+  const { t: approval } = useTranslation(approvalStrings);
   const styles = useStyles();
   const prefetch = usePrefetchRequest();
   const definition = REQUEST_DEFINITIONS[request.type];
   const look = statusLook(request);
   const decidesHere = view === 'awaiting' && request.canDecide;
   const externalId = request.person?.externalId;
+  const {
+    formData: { cost },
+    commentCount,
+  } = request;
   const context = view === 'mine' ? gistOf(request) : t('row.from', { name: request.requesterName });
   return (
     <Row edge={look.tone} selected={selected} testID="request-row" style={styles.row}>
@@ -50,6 +59,9 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
           <Text variant="rowTitle" numberOfLines={2} style={styles.grows}>
             {titleOf(request)}
           </Text>
+          {cost !== undefined && view !== 'mine' && (
+            <Text variant="rowTitle">{formatMoney(cost, request.currency)}</Text>
+          )}
           {!decidesHere && <Pill {...look} />}
         </Inline>
         <Inline gap="xs">
@@ -63,7 +75,21 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
         </Inline>
         {decidesHere && (
           <Text variant="bodySmall" numberOfLines={2}>
-            {joinWithDots(externalId && t('picker.id', { id: externalId }), gistOf(request))}
+            {joinWithDots(
+              commentCount > 0 && approval('comments', { count: commentCount }),
+              externalId && t('picker.id', { id: externalId }),
+              gistOf(request),
+            )}
+          </Text>
+        )}
+        {view !== 'awaiting' && view !== 'mine' && request.waitingFor && request.waitingFor !== 'nobody' && (
+          <Text variant="labelSmall" color="secondary">
+            {t('timeline.waitingFor', { name: deciderName(request) })}
+          </Text>
+        )}
+        {hasLostRequester(request) && (
+          <Text variant="labelSmall" tone="amber">
+            {approval('row.requesterLeft')}
           </Text>
         )}
         {request.waitingFor === 'nobody' && (
@@ -74,7 +100,7 @@ export function RequestRow({ request, view, selected, onOpen }: RequestRowProps)
       </Touchable>
       {decidesHere && !selected && (
         <View style={styles.decision}>
-          <DecisionControls inList request={request} />
+          <DecisionControls request={request} onRead={() => onOpen(request.id)} />
         </View>
       )}
     </Row>

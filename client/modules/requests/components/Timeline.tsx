@@ -1,21 +1,26 @@
 import type { RequestStatus } from '@schooldesk/contract/requests/rules';
 import type { RequestEvent } from '@schooldesk/contract/requests/schemas';
+import { upperFirst } from 'es-toolkit';
 import { View } from 'react-native';
 import { Card, Icon, type IconName, Section, Stack, Text } from '@/common/components';
 import { formatWritten } from '@/common/dates';
+import { joinWithDots } from '@/common/text';
 import { makeStyles, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { approvalStrings } from '@/i18n/en/requests.approval';
 import type { ShownDetail } from '../hooks/unsent';
+import { deciderName } from '../services/stages';
 
 type Mark = { name: IconName; tone: Tone };
-type Moment = { words: string; mark: Mark; when?: string; note?: string | null; ahead?: boolean };
+type Moment = { words: string; capacity?: string; mark: Mark; when?: string; note?: string | null; ahead?: boolean };
 
 const DONE: Mark = { name: 'checkmark-circle', tone: 'green' };
 const MARKS: Partial<Record<RequestEvent['kind'], Mark>> = {
   rejected: { name: 'close-circle', tone: 'red' },
   cancelled: { name: 'remove-circle', tone: 'grey' },
   not_carried_out: { name: 'remove-circle', tone: 'grey' },
+  amended: { name: 'create', tone: 'amber' },
   reopened: { name: 'refresh-circle', tone: 'amber' },
 };
 const AHEAD: Partial<Record<RequestStatus, RequestStatus[]>> = {
@@ -23,24 +28,28 @@ const AHEAD: Partial<Record<RequestStatus, RequestStatus[]>> = {
   approved: ['fulfilled'],
 };
 
-function waitingWords({ unsent, status, waitingFor, ticket, ...request }: ShownDetail): string | undefined {
+function waitingWords(request: ShownDetail): string | undefined {
+  const { unsent, status, waitingFor, ticket } = request;
   if (unsent) return unsent.refusal ? undefined : requestStrings.t('timeline.sending');
   if (waitingFor === 'nobody') return requestStrings.t('timeline.stranded');
-  const deciders = {
-    team: request.approvingTeamName,
-    admins: requestStrings.t('timeline.admins'),
-    requester: request.requesterName,
-  };
   const workers = status !== 'fulfilled' && (ticket?.assigneeName ?? ticket?.queueName);
-  const name = waitingFor ? deciders[waitingFor] : workers;
+  const name = waitingFor ? deciderName(request) : workers;
   return name ? requestStrings.t('timeline.waitingFor', { name }) : undefined;
 }
 
 function momentsOf(request: ShownDetail): Moment[] {
-  const past = request.timeline.map(({ kind, byName, at, writtenAt, note }) => ({
-    words: requestStrings.t(`timeline.${kind === 'approved' && request.selfApproved ? 'selfApproved' : kind}`, {
-      name: byName ?? requestStrings.t('timeline.someone'),
-    }),
+  const past = request.timeline.map(({ kind, byId, byName, at, writtenAt, note, stageName, forName, overridden }) => ({
+    words: requestStrings.t(
+      `timeline.${kind.endsWith('approved') && byId === request.requesterId ? 'selfApproved' : kind}`,
+      {
+        name: byName ?? requestStrings.t('timeline.someone'),
+      },
+    ),
+    capacity: joinWithDots(
+      stageName,
+      forName && approvalStrings.t('timeline.covering', { name: forName }),
+      overridden && approvalStrings.t('timeline.overridden'),
+    ),
     mark: MARKS[kind] ?? DONE,
     when: formatWritten({ createdAt: at, writtenAt }),
     note,
@@ -49,8 +58,13 @@ function momentsOf(request: ShownDetail): Moment[] {
   const present: Moment[] = words
     ? [{ words, mark: { name: 'radio-button-on', tone: 'indigo' }, when: requestStrings.t('timeline.now') }]
     : [];
-  const future = (AHEAD[request.status] ?? []).map((status): Moment => ({
-    words: requestStrings.t(`status.${status}`),
+  // A copy that the device saved before an upgrade has no stages.
+  const stages = (request.stagesAhead ?? []).map(({ teamName }) =>
+    approvalStrings.t('timeline.ahead', { name: teamName ?? requestStrings.t('timeline.admins') }),
+  );
+  const statuses = (AHEAD[request.status] ?? []).map((status) => requestStrings.t(`status.${status}`));
+  const future = [...stages, ...statuses].map((next): Moment => ({
+    words: next,
     mark: { name: 'ellipse-outline', tone: 'grey' },
     ahead: true,
   }));
@@ -64,7 +78,7 @@ export function Timeline({ request }: { request: ShownDetail }) {
     <Card testID="request-timeline">
       <Section title={t('timeline.title')}>
         <Stack role="list">
-          {momentsOf(request).map(({ words, mark, when, note, ahead }, index) => (
+          {momentsOf(request).map(({ words, capacity, mark, when, note, ahead }, index) => (
             <View key={index} role="listitem" style={styles.moment}>
               <Icon {...mark} label={ahead ? t('timeline.ahead') : undefined} />
               <View style={styles.grows}>
@@ -81,6 +95,11 @@ export function Timeline({ request }: { request: ShownDetail }) {
                     {when}
                   </Text>
                 </View>
+                {capacity ? (
+                  <Text variant="caption" color="secondary">
+                    {upperFirst(capacity)}
+                  </Text>
+                ) : null}
                 {note ? (
                   <Text selectable variant="bodySmall" color="secondary">
                     {note}

@@ -16,7 +16,7 @@ import { RequestPane } from '../components/RequestPane';
 function useViews(): [RequestView, ...RequestView[]] {
   const decides = useAllows(DECIDES_REQUESTS);
   const oversees = useAllows(OVERSEES_REQUESTS);
-  if (oversees) return ['awaiting', 'mine', 'decided', 'all'];
+  if (oversees) return ['awaiting', 'waiting', 'mine', 'decided', 'all'];
   return decides ? ['awaiting', 'mine', 'decided'] : ['mine'];
 }
 

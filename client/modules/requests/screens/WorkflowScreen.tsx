@@ -11,6 +11,7 @@ import { commonStrings } from '@/i18n/en/common';
 import { requestStrings } from '@/i18n/en/requests';
 import { FormSection } from '../components/workflow/FormSection';
 import type { Named } from '../components/workflow/section';
+import { Sentence } from '../components/workflow/Sentence';
 import { StagesSection } from '../components/workflow/StagesSection';
 import { WorkSection } from '../components/workflow/WorkSection';
 import { useWorkflows } from '../hooks/useWorkflows';
@@ -44,6 +45,7 @@ function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: 
   );
   return (
     <Screen readable title={REQUEST_DEFINITIONS[type].label} footer={footer}>
+      <Sentence {...section} />
       <StagesSection {...section} />
       <FormSection {...section} />
       <WorkSection {...section} />

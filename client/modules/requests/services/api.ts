@@ -72,6 +72,7 @@ export const useWorkflowList = () => useApiQuery('GET /request-workflows');
 export const useWorkflowQueues = () => useApiQuery('GET /queues', { query: { limit: PAGE_SIZE.max } });
 
 export const useSaveWorkflow = mutationHook('PATCH /request-workflows/:type');
+export const useAmendRequest = mutationHook('PUT /requests/:id');
 export const useChangeRecord = mutationHook('POST /requests/:id/record-change');
 
 /** These writes have no form, so a failure, such as someone else deciding first, is a toast. */

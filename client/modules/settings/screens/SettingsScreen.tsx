@@ -1,3 +1,4 @@
+import { DECIDES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { WORKS_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { Avatar, Card, Inline, ListItem, MenuList, Pill, Screen, Stack, Text } from '@/common/components';
 import { useMenu } from '@/common/navigation';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
   const { t: users } = useTranslation(userStrings);
   const { user, workspace } = useAccount();
   const worksTickets = useAllows(WORKS_TICKETS);
+  const approves = useAllows(DECIDES_REQUESTS);
   const entries = useMenu('settings');
   const confirmSignOut = useConfirmSignOut();
   const leaveBy = (leave: () => Promise<void>) => async () => {
@@ -37,9 +39,9 @@ export function SettingsScreen() {
           </Stack>
         </Inline>
       </Card>
-      {worksTickets && (
+      {(worksTickets || approves) && (
         <Card flush>
-          <AwayItem userId={user.id} />
+          <AwayItem userId={user.id} works={worksTickets} approves={approves} />
         </Card>
       )}
       <OwnSchoolSetting />

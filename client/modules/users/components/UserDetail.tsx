@@ -27,7 +27,7 @@ import { useSchoolFact } from '@/modules/schools/hooks/useSchoolFact';
 import { useAccountActions } from '../hooks/useAccountActions';
 import { useGroupOptions } from '../hooks/useGroupOptions';
 import { roleNames, STATUS_TONES } from '../looks';
-import { useLockout, useUser } from '../services/api';
+import { useLockout, useUser, useRoles } from '../services/api';
 import { LinkSheet } from './LinkSheet';
 import { UserSheet } from './UserSheet';
 
@@ -125,9 +125,11 @@ function Actions({ user }: { user: ManagedUser }) {
   const lockedUntil = useLockout(user.id).data?.until;
   const active = user.status !== 'deactivated';
   const isWorker = useAllQueues().data?.items.some(({ workers }) => workers.some(({ id }) => id === user.id));
+  const roles = useRoles().data?.items.filter(({ name }) => user.roles.includes(name));
+  const approves = active && roles?.some(({ permissions }) => permissions.includes('requests.decide'));
   return (
     <Card flush>
-      {isWorker && <AwayItem userId={user.id} />}
+      {(isWorker || approves) && <AwayItem userId={user.id} works={isWorker} approves={approves} />}
       {active && lockedUntil && (
         <ListItem
           icon="lock-open-outline"
