@@ -94,7 +94,9 @@ test('an approver who comes second is told who decided', async ({ page, apiAs, g
     });
     await route.continue();
   });
-  await button(page, 'Approve Gym').click();
+  // It has comments, which the list does not show.
+  await row(page, 'Gym').getByRole('button', { name: 'Read first' }).click();
+  await button(page, 'Approve').click();
   await expect(page.getByText('Helen Okafor has already rejected this request.')).toBeVisible();
   await page.getByRole('tab', { name: 'Decided' }).click();
   await expect(row(page, 'Gym')).toContainText('Rejected');
