@@ -85,7 +85,7 @@ test.describe('on a short phone', () => {
 
   test('a teacher reports from her home in one screen, offline too', async ({ page, apiAs, guard }) => {
     guard.allowFailedRequests('/api/', '/favicon.ico');
-    const ahead = ['me/report-defaults', 'me/school', 'categories', 'services', 'articles', 'queue-names'];
+    const ahead = ['me/report-defaults', 'me/school', 'categories', 'services', 'outages', 'articles', 'queue-names'];
     await Promise.all([...ahead.map((path) => page.waitForResponse(`**/api/${path}*`)), signIn(page, 'requester')]);
     const button = (name: string | RegExp) => page.getByRole('button', { name });
     await button('Report a problem').waitFor();

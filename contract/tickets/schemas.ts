@@ -112,7 +112,7 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 export const LINK_KINDS = ['duplicateOf', 'duplicate', 'followUpOf', 'followUp'] as const;
 
 export const ticketLinkSchema = ticketSchema
-  .pick({ id: true, number: true, subject: true, status: true })
+  .pick({ id: true, number: true, subject: true, status: true, requesterName: true })
   .extend({ kind: z.enum(LINK_KINDS) });
 export type TicketLink = z.infer<typeof ticketLinkSchema>;
 

@@ -79,12 +79,6 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     followUp: 'Open a follow-up',
   },
   edit: { noSubject: 'Say what is wrong.', timeHint: 'End of day', badTime: 'Enter a time such as 3:30 PM.' },
-  duplicate: {
-    title: 'Duplicate of which ticket?',
-    none: 'No other ticket matches. Try its number or a word of its subject.',
-    confirmTitle: 'Resolve as a duplicate of #{{number}}?',
-    confirmMessage: 'The two tickets will be linked. Each requester still sees only their own.',
-  },
   closed: 'This ticket is closed and cannot be changed.',
   copyDraft: 'Copy your unsent draft',
   saveDraftFiles_one: 'Save your draft’s file',

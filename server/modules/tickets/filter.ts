@@ -32,7 +32,7 @@ const isAbout = (viewer: TicketViewer, personId: string) =>
 
 /** Where people follow what they asked for, a duplicate is listed under its active original's status. */
 export function listsByOriginal(actor: Actor, { scope, status }: TicketFilter): boolean {
-  return Boolean(status) && (scope ? scope === 'asked' : !allows(actor, WORKS_TICKETS));
+  return Boolean(status) && (scope ? scope !== 'worked' : !allows(actor, WORKS_TICKETS));
 }
 
 /** A filter as one user means it at this moment, in a form that a precompiled query can take. */

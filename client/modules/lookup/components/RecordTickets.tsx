@@ -28,11 +28,11 @@ export function RecordTickets({ about }: { about: About }) {
       title={t(ofAsset ? 'tickets.linked' : 'tickets.open')}
       none={t('tickets.none')}
       query={tickets}
-      row={({ id, number, subject, status, createdAt }) => (
+      row={({ id, number, subject, status, originalStatus, createdAt }) => (
         <ListItem
           key={id}
           title={subject}
-          trailing={<StatusPill status={status} />}
+          trailing={<StatusPill status={status} originalStatus={originalStatus} />}
           subtitle={joinWithDots(`#${number}`, formatAgo(createdAt))}
           onPress={() => navigation.navigate('Ticket', { id })}
         />

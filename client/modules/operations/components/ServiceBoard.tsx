@@ -8,6 +8,7 @@ import { useAllows } from '@/common/session/access';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
+import { KnownProblemRows } from '@/modules/tickets/components/duplicates/KnownProblems';
 import { shownStateOf, STATE_LOOKS, worstFirst } from '../looks';
 import { useServices } from '../services/api';
 import { Column } from './Column';
@@ -55,6 +56,7 @@ export function ServiceBoard({ titled }: { titled: boolean }) {
     >
       <PagedList
         query={services}
+        ListHeaderComponent={KnownProblemRows}
         items={board.filter((service) => !troubledOnly || needsAttention(service, now))}
         renderItem={({ item }) => <ServiceRow service={item} onPress={add && (() => setEditing({ service: item }))} />}
         empty={

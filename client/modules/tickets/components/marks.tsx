@@ -3,10 +3,14 @@ import { Icon, Inline, Pill, Text } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import { useIsHeld } from '@/sync';
 import { PRIORITY_LOOKS, priorityLabel, STATUS_LOOKS, statusLabel } from '../looks';
 
-export function StatusPill({ status, testID }: { status: TicketStatus; testID?: string }) {
+type StatusPillProps = { status: TicketStatus; originalStatus?: TicketStatus | null; testID?: string };
+
+export function StatusPill({ status, originalStatus, testID }: StatusPillProps) {
+  if (originalStatus) return <Pill label={duplicateStrings.t('alreadyReported')} tone="violet" testID={testID} />;
   return <Pill label={statusLabel(status)} tone={STATUS_LOOKS[status].tone} testID={testID} />;
 }
 

@@ -1,4 +1,5 @@
-import type { Priority } from '@schooldesk/contract/tickets/rules';
+import { type Priority, statusAfterMessage, statusMovesFrom } from '@schooldesk/contract/tickets/rules';
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { useMemo } from 'react';
 import { useAccount } from '@/common/session/access';
 import { newId } from '@/common/storage/ids';
@@ -41,11 +42,25 @@ export function useTicketActions() {
 
     return {
       edit,
-      reply: (ticket: TicketRef, body: string) => store(messageItem(ticket, { id: newId(), body, internal: false })),
       setPriority: (ticket: TicketRef, to: Priority, how?: Bulk) => edit(ticket, [{ field: 'priority', to }], how),
       assign: (ticket: TicketRef, to: Named | null, how?: Bulk) => edit(ticket, [assigneeEdit(to)], how),
       move: (ticket: TicketRef, to: Named, how?: Bulk) =>
         edit(ticket, [{ field: 'queue', to: to.id, shown: { toName: to.name } }], how),
+
+      /** One of several replies. A status that the ticket cannot go to is left out. */
+      async reply(ticket: Ticket, body: string, to?: 'pending' | 'resolved') {
+        const id = newId();
+        const status = statusAfterMessage(ticket, { internal: false, authorId: user.id });
+        // Whoever resolves a new ticket takes it.
+        const from = to === 'resolved' ? ticket.status : status;
+        const edits = to && statusMovesFrom(status).includes(to) ? statusEdits(from, { to, bulk: true }, user) : [];
+        const stored = await store(
+          messageItem(ticket, { id, body, internal: false }),
+          ...fieldItems(ticket, edits, id),
+        );
+        if (to === 'resolved') offerToStopTimer(ticket.id);
+        return stored;
+      },
 
       /** Takes a new ticket first. */
       async setStatus(ticket: TicketRef, wish: StatusChoice) {

@@ -14,7 +14,10 @@ export type StatusChoice = Omit<Extract<FieldEdit, { field: 'status' }>, 'field'
 /** Where any write to a ticket goes in the outbox. */
 export const outboxTargetOf = (id: string) => ({ lane: id, params: { id }, link: ticketPath(id) }) as const;
 
-export function messageItem(ticket: TicketRef, message: { id: string; body: string; internal: boolean }): NewItem {
+export function messageItem(
+  ticket: TicketRef,
+  message: Sent<'POST /tickets/:id/messages', 'body'> & { id: string },
+): NewItem {
   return {
     ...outboxTargetOf(ticket.id),
     key: message.id,
@@ -50,10 +53,10 @@ export function assigneeEdit(assignee: Named | null): FieldEdit {
   return { field: 'assignee', to: assignee?.id ?? null, shown: { toName: assignee?.name ?? null } };
 }
 
-/** A ticket cannot be moved out of `new` directly, so it is first assigned to the user, which opens it. */
+/** A ticket leaves `new` by being assigned to the user. For a duplicate, the server does that. */
 export function statusEdits(from: TicketStatus, wish: StatusChoice, me: Named): FieldEdit[] {
   const move: FieldEdit = { field: 'status', ...wish };
-  if (from !== 'new') return [move];
+  if (from !== 'new' || wish.duplicateOfId) return [move];
   const take = { ...assigneeEdit(me), bulk: wish.bulk };
   return wish.to === 'open' ? [take] : [take, move];
 }

@@ -29,7 +29,7 @@ export const TICKET_KEYS = {
 
 export const PANE_KEYS = { pin: 'v', switchPane: 'w' } as const;
 
-export const BULK_KEYS = { assign: 'a', priority: 'p', move: 'm', reply: 'r', resolve: 'e' } as const;
+export const BULK_KEYS = { assign: 'a', priority: 'p', move: 'm', duplicate: 'd', reply: 'r', resolve: 'e' } as const;
 
 export const namesOf = <Name extends string>(keys: Record<Name, string>) => Object.keys(keys) as Name[];
 

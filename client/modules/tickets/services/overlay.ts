@@ -1,5 +1,11 @@
 import { FILE_MESSAGE } from '@schooldesk/contract/attachments/rules';
-import { statusAfterAssignment, statusAfterMessage, statusMovesFrom } from '@schooldesk/contract/tickets/rules';
+import { fillSavedReply } from '@schooldesk/contract/tickets/placeholders';
+import {
+  ACTIVE_STATUSES,
+  statusAfterAssignment,
+  statusAfterMessage,
+  statusMovesFrom,
+} from '@schooldesk/contract/tickets/rules';
 import type { HistoryEntry, Ticket, TicketDetail, TicketMessage } from '@schooldesk/contract/tickets/schemas';
 import type { TimeEntry } from '@schooldesk/contract/time/schemas';
 import { sortBy } from 'es-toolkit';
@@ -10,6 +16,7 @@ export const TICKET_WRITES = [
   'POST /tickets/:id/messages',
   'POST /tickets/:id/status-changes',
   'POST /tickets/:id/time-entries',
+  'POST /tickets/:id/detach',
 ] as const;
 
 export type PendingWrite = ItemOf<(typeof TICKET_WRITES)[number]>;
@@ -29,7 +36,11 @@ export type Author = { id: string; name: string };
 function fieldsOf(ticket: Ticket, { body, shown }: PendingField): Partial<Ticket> {
   switch (body.field) {
     case 'status':
-      return statusMovesFrom(ticket.status).includes(body.to) ? { status: body.to } : {};
+      if (body.duplicateOfId) {
+        const originalStatus = ACTIVE_STATUSES.find((status) => status === shown?.originalStatus);
+        return { status: 'resolved', originalStatus };
+      }
+      return statusMovesFrom(ticket.status).includes(body.to) ? { status: body.to, originalStatus: undefined } : {};
     case 'priority':
       return { priority: body.to };
     case 'assignee':
@@ -65,6 +76,8 @@ function after<T extends Ticket>(ticket: T, write: PendingWrite, author: Author)
   const next = write.state === 'waiting' ? { ...ticket, waiting: true } : ticket;
   if (ticket.status === 'closed') return next;
   if (write.endpoint === 'POST /tickets/:id/status-changes') return { ...next, ...fieldsOf(ticket, write) };
+  if (write.endpoint === 'POST /tickets/:id/detach' && ticket.originalStatus)
+    return { ...next, status: 'open', originalStatus: undefined, isDuplicate: false };
   if (write.endpoint !== 'POST /tickets/:id/messages') return next;
   const message = { internal: Boolean(write.body.internal), authorId: author.id };
   return { ...next, status: statusAfterMessage(ticket, message) };
@@ -119,15 +132,17 @@ function withFieldChange(detail: ShownDetail, write: PendingField, author: Autho
 }
 
 function withWrite(detail: ShownDetail, write: PendingWrite, author: Author): ShownDetail {
-  if (write.endpoint === 'POST /tickets') return after(detail, write, author);
+  if (write.endpoint === 'POST /tickets' || write.endpoint === 'POST /tickets/:id/detach')
+    return after(detail, write, author);
   if (write.endpoint === 'POST /tickets/:id/status-changes') return withFieldChange(detail, write, author);
 
   const id = write.body.id ?? write.id;
   if ([...detail.messages, ...detail.timeEntries].some((known) => known.id === id)) return detail;
   const record = { id, ticketId: detail.id, createdAt: write.createdAt, waiting: write.state === 'waiting' };
   if (write.endpoint === 'POST /tickets/:id/messages') {
-    const { body, internal = false } = write.body;
-    const message = { ...record, authorId: author.id, authorName: author.name, body, internal };
+    const { body, internal = false, toDuplicates } = write.body;
+    const shared = toDuplicates && { body: fillSavedReply(body, detail.requesterName), sharedId: id };
+    const message = { ...record, authorId: author.id, authorName: author.name, body, internal, ...shared };
     return { ...after(detail, write, author), messages: [...detail.messages, message] };
   }
   const { minutes, note = null, startedAt = null } = write.body;

@@ -7,9 +7,11 @@ import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { useAsSelected } from '../../hooks/list/useAsSelected';
 import { useTicketActions } from '../../hooks/useTicketActions';
-import { obstacleToResolving } from '../../services/bulk/obstacles';
+import { needsOwnAnswer, obstacleToResolving } from '../../services/bulk/obstacles';
 import { runBulk, type BulkAction } from '../../services/bulk/run';
+import { asDuplicateOf } from '../../services/duplicates';
 import { bindKeys, BULK_KEYS, namesOf } from '../../services/keyMap';
+import { OriginalPicker } from '../duplicates/OriginalPicker';
 import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
 import { BulkReply } from './BulkReply';
 
@@ -19,6 +21,7 @@ const ICONS: Record<ActionName, IconName> = {
   assign: 'person-add-outline',
   priority: 'flag-outline',
   move: 'arrow-redo-outline',
+  duplicate: 'copy-outline',
   reply: 'chatbubble-outline',
   resolve: 'checkmark-done-outline',
 };
@@ -37,9 +40,9 @@ export function BulkActions({ tickets: rows, onDone }: { tickets: Ticket[]; onDo
   const close = () => setSheet(null);
   const none = tickets.length === 0;
 
-  const run = (action: BulkAction) => {
+  const run = (action: BulkAction, on = tickets) => {
     onDone();
-    return runBulk(tickets, action);
+    return runBulk(on, action);
   };
   const resolve = async () => {
     const question = { title: t('bulk.resolveTitle', { count: tickets.length }), message: t('bulk.resolveHint') };
@@ -81,7 +84,17 @@ export function BulkActions({ tickets: rows, onDone }: { tickets: Ticket[]; onDo
           onClose={close}
         />
       )}
-      {open === 'reply' && <BulkReply count={tickets.length} run={run} onClose={close} />}
+      {open === 'duplicate' && (
+        <OriginalPicker
+          tickets={tickets}
+          onPick={(original, duplicates) => {
+            const wish = { ...asDuplicateOf(original), bulk };
+            return run({ apply: (ticket) => actions.setStatus(ticket, wish), obstacle: needsOwnAnswer }, duplicates);
+          }}
+          onClose={close}
+        />
+      )}
+      {open === 'reply' && <BulkReply tickets={tickets} onClose={close} />}
     </Inline>
   );
 }

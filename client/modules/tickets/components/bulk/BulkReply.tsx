@@ -1,23 +1,26 @@
 import { fillSavedReply, NAME_PLACEHOLDERS } from '@schooldesk/contract/tickets/placeholders';
 import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
+import type { Ticket } from '@schooldesk/contract/tickets/schemas';
 import { useState } from 'react';
-import { Button, Sheet, TextField } from '@/common/components';
+import { Button, Chip, Inline, Sheet, TextField } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { ticketStrings } from '@/i18n/en/tickets';
 import { useDraft } from '@/sync';
 import { useTicketActions } from '../../hooks/useTicketActions';
-import type { BulkAction } from '../../services/bulk/run';
+import { needsOwnAnswer } from '../../services/bulk/obstacles';
+import { runBulk } from '../../services/bulk/run';
 import { SavedReplyPicker } from '../SavedReplyPicker';
 
-type BulkReplyProps = { count: number; run: (action: BulkAction) => Promise<boolean>; onClose: () => void };
+const AFTERWARDS = [undefined, 'pending', 'resolved'] as const;
 
-/** One reply to several tickets. Its text is a draft, so closing the sheet loses nothing. */
-export function BulkReply({ count, run, onClose }: BulkReplyProps) {
+/** One reply to several tickets, which stay selected. Its text is a draft, so closing the sheet loses nothing. */
+export function BulkReply({ tickets, onClose }: { tickets: Ticket[]; onClose: () => void }) {
   const { t } = useTranslation(ticketStrings);
   const actions = useTicketActions();
   const draft = useDraft('bulkReply', { body: '' });
   const [error, setError] = useState<string>();
   const [picking, setPicking] = useState(false);
+  const [then, setThen] = useState<(typeof AFTERWARDS)[number]>();
   const { body } = draft.value;
 
   const write = (text: string) => {
@@ -26,13 +29,17 @@ export function BulkReply({ count, run, onClose }: BulkReplyProps) {
   };
   const send = async () => {
     if (!body.trim()) return setError(t('bulk.emptyReply'));
-    const stored = await run({ apply: (ticket) => actions.reply(ticket, fillSavedReply(body, ticket.requesterName)) });
+    onClose();
+    const stored = await runBulk(tickets, {
+      apply: (ticket) => actions.reply(ticket, fillSavedReply(body, ticket.requesterName), then),
+      obstacle: then === 'resolved' ? needsOwnAnswer : undefined,
+    });
     if (stored) await draft.clear();
   };
 
   return (
     <Sheet
-      title={t('bulk.replyTitle', { count })}
+      title={t('bulk.replyTitle', { count: tickets.length })}
       onClose={onClose}
       footer={
         <>
@@ -51,6 +58,17 @@ export function BulkReply({ count, run, onClose }: BulkReplyProps) {
         value={body}
         onChangeText={write}
       />
+      <Inline wrap role="radiogroup" aria-label={t('bulk.then.label')}>
+        {AFTERWARDS.map((status) => (
+          <Chip
+            key={status ?? 'keep'}
+            role="radio"
+            label={t(`bulk.then.${status ?? 'keep'}`)}
+            selected={then === status}
+            onPress={() => setThen(status)}
+          />
+        ))}
+      </Inline>
       {picking && (
         <SavedReplyPicker
           onPick={(text) => write(body ? `${body}\n\n${text}` : text)}

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { Button, Inline, Pill, Sheet, Stack, Text } from '@/common/components';
 import { useKeyDown } from '@/common/keyboard';
 import { useAppNavigation } from '@/common/navigation';
@@ -60,7 +60,7 @@ function ResultsSheet({ results }: { results: Result[] }) {
   );
 }
 
-function ResultRow({ ticket, state, reason, serverSide }: Result) {
+const ResultRow = memo(function ResultRow({ ticket, state, reason, serverSide }: Result) {
   const { t } = useTranslation(ticketStrings);
   const { data: thread } = useTicketRecord(ticket.id, Boolean(serverSide?.replyIds?.length));
   return (
@@ -81,4 +81,4 @@ function ResultRow({ ticket, state, reason, serverSide }: Result) {
       {serverSide && <UnseenReplies ticket={thread} serverSide={serverSide} />}
     </Stack>
   );
-}
+});

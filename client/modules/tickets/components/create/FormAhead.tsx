@@ -6,11 +6,13 @@ import { useCategories } from '@/modules/schools/hooks/useCategories';
 import { useOwnSchool } from '@/modules/schools/hooks/useOwnSchool';
 import { useSchools } from '@/modules/schools/hooks/useSchools';
 import { useReportDefaults } from '../../services/api';
+import { useOutages } from '../../services/duplicates';
 
 function ReportAhead() {
   useReportDefaults(true);
   useOwnSchool();
   useServices();
+  useOutages(true);
   useMatchingArticles('');
   return null;
 }

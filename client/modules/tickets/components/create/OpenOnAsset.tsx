@@ -29,7 +29,7 @@ export function OpenOnAsset({ assetId }: { assetId: string }) {
           key={ticket.id}
           title={ticket.subject}
           subtitle={t('named', { name: ticketName(ticket), subject: formatAgo(ticket.createdAt) })}
-          trailing={<StatusPill status={ticket.status} />}
+          trailing={<StatusPill status={ticket.status} originalStatus={ticket.originalStatus} />}
           onPress={() => navigation.navigate('Ticket', { id: ticket.id })}
         />
       ))}

@@ -8,6 +8,7 @@ import { MatchingArticles } from '@/modules/knowledge/components/MatchingArticle
 import { OutageNotice } from '@/modules/operations/components/OutageNotice';
 import { SchoolSelect } from '@/modules/schools/components/SchoolSelect';
 import type { NewTicketState } from '../../hooks/useNewTicket';
+import { KnownProblemNotices } from '../duplicates/KnownProblems';
 import { DraftText } from './DraftText';
 import { OpenOnAsset } from './OpenOnAsset';
 import { OwnDevices, Topic } from './reportChips';
@@ -25,6 +26,7 @@ export function ReportFields({ ticket, attach, askingSchool }: ReportFieldsProps
   const half = !largeText && styles.half;
   return (
     <DropZone attach={attach} style={styles.form}>
+      <KnownProblemNotices location={body.location} schoolId={body.schoolId} />
       <OutageNotice />
       <DraftText
         ticket={ticket}

@@ -8,6 +8,7 @@ import { makeStyles } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import { type Attach, AttachButtons, DraftFiles } from '@/modules/attachments';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
 import { type MessageDraft, useSending } from '../../hooks/detail/useSending';
@@ -16,6 +17,7 @@ import type { Chord } from '../../services/detail/platform';
 import { TICKET_KEYS } from '../../services/keyMap';
 import type { ShownDetail } from '../../services/overlay';
 import { Mentions } from '../followers/Mentions';
+import { AudienceChips } from '../duplicates/AudienceChips';
 import { SavedReplyPicker } from '../SavedReplyPicker';
 import { ComposerModes } from './ComposerModes';
 import { Message } from './Message';
@@ -47,9 +49,10 @@ export function Composer({
   const input = useRef<TextInput>(null);
   const [picking, setPicking] = useState(false);
   const sending = useSending(ticket, draft, attach);
-  const { question, arrived, send } = sending;
+  const { question, arrived, audience, send } = sending;
   const { body, internal } = draft.value;
   const { canWork } = ticket;
+  const shared = !internal && audience === 'all';
   const hasSavedReplies = useAllows(WORKS_TICKETS) && canWork;
   // Read ahead, so that they are on the device before the connection goes.
   useSavedReplies();
@@ -93,9 +96,21 @@ export function Composer({
           onSavedReplies={hasSavedReplies ? showSavedReplies : undefined}
         />
       )}
+      {audience && !internal && (
+        <AudienceChips
+          ticket={ticket}
+          audience={audience}
+          hasFiles={draft.files.length > 0}
+          onChoose={(chosen) => draft.set({ audience: chosen })}
+        />
+      )}
       <MessageInput
         ref={input}
-        label={t(internal ? 'composer.noteLabel' : canWork ? 'composer.replyLabel' : 'composer.askerLabel')}
+        label={
+          shared
+            ? duplicateStrings.t('audience.input')
+            : t(internal ? 'composer.noteLabel' : canWork ? 'composer.replyLabel' : 'composer.askerLabel')
+        }
         value={body}
         internal={internal}
         shortcut={hintsKeys ? TICKET_KEYS[internal ? 'note' : 'reply'] : undefined}
@@ -109,11 +124,15 @@ export function Composer({
         <View style={styles.attach}>
           <AttachButtons attach={attach} />
         </View>
-        <SendButton internal={internal} status={ticket.status} moves={sending.moves} onSend={send} />
+        <SendButton internal={internal} shared={shared} status={ticket.status} moves={sending.moves} onSend={send} />
       </Inline>
 
       {picking && (
-        <SavedReplyPicker requesterName={ticket.requesterName} onPick={insert} onClose={() => setPicking(false)} />
+        <SavedReplyPicker
+          requesterName={audience ? undefined : ticket.requesterName}
+          onPick={insert}
+          onClose={() => setPicking(false)}
+        />
       )}
       {question?.about === 'arrived' && (
         <Sheet

@@ -7,6 +7,7 @@ import { formatWritten } from '@/common/dates';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import { Gallery } from '@/modules/attachments';
 import { CameByEmail } from '@/modules/heldMail/components/CameByEmail';
 import type { Shown } from '../../services/overlay';
@@ -55,6 +56,9 @@ export const Message = memo(function Message({
             </Text>
           </Inline>
           {internal && <Pill tone="amber" icon="lock-closed" label={t('thread.note')} style={styles.pill} />}
+          {!internal && message.sharedId ? (
+            <Pill tone="violet" icon="people" label={duplicateStrings.t('audience.shared')} style={styles.pill} />
+          ) : null}
           <View style={styles.time}>
             {waiting ? (
               <PendingMark id={id} />

@@ -3,6 +3,7 @@ import { ActionMenu, confirm } from '@/common/components';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import { useMakeMessageInternal, useRemoveMessage } from '../../services/api';
 
 type MessageMenuProps = { message: TicketMessage; mayMakeInternal?: boolean; mayRemove?: boolean };
@@ -16,7 +17,8 @@ export function MessageMenu({ message, mayMakeInternal, mayRemove }: MessageMenu
     remove: useRemoveMessage(options),
   };
   const retract = async (how: keyof typeof mutations) => {
-    const question = { title: t(`thread.${how}Title`), message: t(`thread.${how}Message`) };
+    const reach = message.sharedId ? ` ${duplicateStrings.t('audience.everywhere')}` : '';
+    const question = { title: t(`thread.${how}Title`), message: t(`thread.${how}Message`) + reach };
     if (!(await confirm({ ...question, confirmLabel: t(`thread.${how}`), danger: how === 'remove' }))) return;
     mutations[how].mutate({ params: { id: message.ticketId, messageId: message.id } });
   };

@@ -11,6 +11,7 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import { ticketPeopleStrings } from '@/i18n/en/tickets.people';
 import { useLoanerLink } from '@/modules/loaners/hooks/useLoanerLink';
 import { useCategories } from '@/modules/schools/hooks/useCategories';
@@ -47,6 +48,7 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
   const { t: people } = useTranslation(ticketPeopleStrings);
   const { user } = useAccount();
   const [follower, ...moreFollowers] = useFollowers(ticket);
+  const { t: ofDuplicates } = useTranslation(duplicateStrings);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const readsStaff = useAllows({ ...READS_PEOPLE, permission: 'people.read' });
@@ -61,12 +63,16 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
   const opens = (screen: 'Person' | 'Asset', id: string | null, permitted: boolean) =>
     id && permitted ? () => navigation.navigate(screen, { id }) : undefined;
 
-  const linked = links.map(({ id, kind, number, subject }) => ({
+  const linked = links.map(({ id, kind, number, subject, requesterName: reporter }) => ({
     icon: 'link-outline' as const,
     text: t(`link.${kind}`, { number }),
-    description: subject,
+    description: joinWithDots(kind === 'duplicate' && reporter, subject),
     onPress: () => navigation.navigate('Ticket', { id }),
   }));
+
+  const several = links.every(({ kind }) => kind === 'duplicate')
+    ? ofDuplicates('several', { count: links.length })
+    : t('link.several', { count: links.length });
 
   const items = compact<Related | null | false>([
     (canWork || ticket.requesterId !== user.id) && requesterName
@@ -103,10 +109,12 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
           onPress: onFollowers,
         }
       : null,
-    links.length > 1
-      ? { icon: 'link-outline', text: t('link.several', { count: links.length }), onPress: () => setListing(true) }
-      : (linked[0] ?? null),
+    links.length > 1 ? { icon: 'link-outline', text: several, onPress: () => setListing(true) } : (linked[0] ?? null),
+    canWork && ticket.boardTitle
+      ? { icon: 'megaphone-outline', text: ofDuplicates('board.shownAs', { title: ticket.boardTitle }) }
+      : null,
     ticket.isDuplicate &&
+      (canWork || !ticket.originalStatus) &&
       !links.some(({ kind }) => kind === 'duplicateOf') && { icon: 'copy-outline', text: t('link.hiddenOriginal') },
   ]);
   if (items.length === 0) return null;
@@ -118,7 +126,7 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
       {loaner.picker}
       <ActionSheet
         visible={listing}
-        title={t('link.several', { count: links.length })}
+        title={several}
         actions={linked.map(({ text, ...link }) => ({ ...link, label: text }))}
         onClose={() => setListing(false)}
       />

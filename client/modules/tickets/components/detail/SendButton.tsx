@@ -5,11 +5,14 @@ import { Button, IconButton, Picker } from '@/common/components';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import { STATUS_LOOKS } from '../../looks';
 import { digitFor } from '../pickers';
 
 interface SendButtonProps {
   internal: boolean;
+  /** It also goes to the ticket's duplicates. */
+  shared: boolean;
   status: TicketStatus;
   /** The statuses that the ticket can move to after the message. */
   moves: readonly TicketStatus[];
@@ -21,7 +24,7 @@ function labelOf(to: TicketStatus): string {
   return ticketDetailStrings.t(to === 'pending' ? 'composer.sendAndPend' : 'composer.sendAndReopen');
 }
 
-export function SendButton({ internal, status, moves, onSend }: SendButtonProps) {
+export function SendButton({ internal, shared, status, moves, onSend }: SendButtonProps) {
   const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
@@ -31,7 +34,7 @@ export function SendButton({ internal, status, moves, onSend }: SendButtonProps)
       <Button
         compact
         testID="send"
-        label={t(internal ? 'composer.addNote' : 'composer.send')}
+        label={shared ? duplicateStrings.t('audience.send') : t(internal ? 'composer.addNote' : 'composer.send')}
         style={[styles.main, internal && styles.amber, split && styles.left]}
         onPress={() => onSend()}
       />

@@ -2,7 +2,9 @@ import { statusMovesFrom, type TicketStatus } from '@schooldesk/contract/tickets
 import { type Option, Picker } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import { STATUS_LOOKS, statusLabel } from '../../looks';
+import type { ShownDetail } from '../../services/overlay';
 import { digitFor } from '../pickers';
 
 function movesFrom(status: TicketStatus): Option<TicketStatus>[] {
@@ -23,13 +25,19 @@ function movesFrom(status: TicketStatus): Option<TicketStatus>[] {
   }));
 }
 
-type StatusPickerProps = { status: TicketStatus; onPick: (to: TicketStatus) => void; onClose: () => void };
+function effectOnDuplicates({ isDuplicate, duplicateCount: count }: ShownDetail, to: TicketStatus): string | undefined {
+  if (isDuplicate) return duplicateStrings.t('detach.reopenHint');
+  return count && to === 'resolved' ? duplicateStrings.t('resolveHint', { count }) : undefined;
+}
+
+type StatusPickerProps = { ticket: ShownDetail; onPick: (to: TicketStatus) => void; onClose: () => void };
 
 /** Offers only the legal moves. */
-export function StatusPicker({ status, onPick, onClose }: StatusPickerProps) {
+export function StatusPicker({ ticket, onPick, onClose }: StatusPickerProps) {
   const { t } = useTranslation(ticketDetailStrings);
-  const options = movesFrom(status).map((move, index) => ({
+  const options = movesFrom(ticket.status).map((move, index) => ({
     ...move,
+    description: effectOnDuplicates(ticket, move.value) ?? move.description,
     ...STATUS_LOOKS[move.value],
     shortcut: digitFor(index),
   }));

@@ -5,9 +5,11 @@ import { makeStyles, type Tone } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
 import { useIsUnsent } from '../../hooks/useShownTickets';
 import { PRIORITY_LOOKS, priorityLabel, statusLabel } from '../../looks';
+import { AlreadyReported } from '../duplicates/AlreadyReported';
 import { StatusPill } from '../marks';
 import { RelatedLinks } from './RelatedLinks';
 
@@ -85,7 +87,11 @@ export const Summary = memo(function Summary({ ticket, onPick, onFollowers }: Su
       <View>
         {canWork ? (
           <Inline style={styles.wells}>
-            <Well field="status" value={statusLabel(status)} onPick={onPick} />
+            <Well
+              field="status"
+              value={ticket.originalStatus ? duplicateStrings.t('duplicate') : statusLabel(status)}
+              onPick={onPick}
+            />
             <Well
               field="priority"
               value={priorityLabel(priority)}
@@ -94,6 +100,8 @@ export const Summary = memo(function Summary({ ticket, onPick, onFollowers }: Su
             />
             <Well field="assignee" value={assigneeName ?? t('unassigned')} onPick={onPick} />
           </Inline>
+        ) : ticket.originalStatus ? (
+          <AlreadyReported ticket={ticket} />
         ) : (
           <Standing ticket={ticket} />
         )}

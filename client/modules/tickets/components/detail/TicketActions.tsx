@@ -1,9 +1,11 @@
+import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import { memo } from 'react';
 import { ActionMenu, IconButton } from '@/common/components';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { ticketPeopleStrings } from '@/i18n/en/tickets.people';
+import { duplicateStrings } from '@/i18n/en/tickets.duplicates';
 import { TimerButton } from '@/modules/time/components/TimerButton';
 import type { TicketFacts } from '../../hooks/detail/useTicket';
 import type { SheetName } from './TicketSheets';
@@ -28,6 +30,7 @@ export const TicketActions = memo(function TicketActions({
   const { t: people } = useTranslation(ticketPeopleStrings);
   const { user } = useAccount();
   const onlyAsked = !ticket.canWork && ticket.requesterId === user.id && ticket.status !== 'closed';
+  const { t: ofDuplicates } = useTranslation(duplicateStrings);
   return (
     <>
       <TimerButton ticket={ticket} mayStart={timeable} />
@@ -47,6 +50,13 @@ export const TicketActions = memo(function TicketActions({
               icon: 'copy-outline',
               onPress: () => onOpen('duplicate'),
             },
+            !ticket.requestId &&
+              !ticket.ofRequest &&
+              ACTIVE_STATUSES.includes(ticket.status) && {
+                label: ofDuplicates(ticket.boardTitle ? 'board.edit' : 'board.show'),
+                icon: 'megaphone-outline',
+                onPress: () => onOpen('board'),
+              },
           ]}
         />
       )}

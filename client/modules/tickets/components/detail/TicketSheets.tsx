@@ -13,15 +13,17 @@ import { LogTimeSheet } from '@/modules/time/components/EntrySheets';
 import { useTicketActions } from '../../hooks/useTicketActions';
 import { ticketName } from '../../looks';
 import type { Named } from '../../services/changes';
+import { asDuplicateOf } from '../../services/duplicates';
 import type { ShownDetail } from '../../services/overlay';
+import { BoardSheet } from '../duplicates/BoardSheet';
+import { OriginalPicker } from '../duplicates/OriginalPicker';
 import { AssigneePicker, MovePicker, PriorityPicker } from '../pickers';
 import { StepsSheet } from '../steps/StepsSheet';
 import { DetailsSheet } from './DetailsSheet';
-import { DuplicatePicker } from './DuplicatePicker';
 import { StatusPicker } from './StatusPicker';
 
 export type SheetName =
-  'status' | 'priority' | 'assignee' | 'outcome' | 'details' | 'move' | 'duplicate' | 'time' | 'steps';
+  'status' | 'priority' | 'assignee' | 'outcome' | 'details' | 'move' | 'duplicate' | 'board' | 'time' | 'steps';
 
 interface TicketSheetsProps {
   ticket: ShownDetail;
@@ -61,7 +63,7 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
     case 'status':
       return (
         <StatusPicker
-          status={ticket.status}
+          ticket={ticket}
           onPick={(to) => (to === 'resolved' ? afterLoanQuestion(() => setStatus(to)) : setStatus(to))}
           onClose={onClose}
         />
@@ -98,20 +100,14 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
       return <MovePicker value={ticket.queueId} onPick={(queue) => reported(move(queue))} onClose={onClose} />;
     case 'duplicate':
       return (
-        <DuplicatePicker
-          ticket={ticket}
-          onPick={(original) =>
-            reported(
-              actions.setStatus(ticket, {
-                to: 'resolved',
-                duplicateOfId: original.id,
-                shown: { toName: ticketName(original) },
-              }),
-            )
-          }
+        <OriginalPicker
+          tickets={[ticket]}
+          onPick={(original) => afterLoanQuestion(() => reported(actions.setStatus(ticket, asDuplicateOf(original))))}
           onClose={onClose}
         />
       );
+    case 'board':
+      return <BoardSheet ticket={ticket} onClose={onClose} />;
     case 'steps':
       return <StepsSheet ticket={latest} onClose={onClose} />;
     case 'time':

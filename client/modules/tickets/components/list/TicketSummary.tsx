@@ -45,7 +45,7 @@ export const TicketSummary = memo(function TicketSummary({ ticket, school, withQ
         </Text>
         {pinned && <Icon name="pin" size={16} color="action" label={t('row.pinned')} />}
         {ticket.waiting && <WaitingMark />}
-        <StatusPill status={ticket.status} />
+        <StatusPill status={ticket.status} originalStatus={ticket.originalStatus} />
       </View>
       {origin ? (
         <Text variant="caption" color="secondary" numberOfLines={1}>

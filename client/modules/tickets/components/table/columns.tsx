@@ -15,7 +15,7 @@ import { PriorityMark, StatusPill, WaitingMark } from '../marks';
 export const widths = StyleSheet.create({
   number: { width: 84 },
   subject: { flex: 3.6 },
-  status: { width: 84 },
+  status: { width: 124 },
   priority: { width: 80 },
   requester: { flex: 1.2 },
   school: { flex: 1.3 },
@@ -71,7 +71,10 @@ export const COLUMNS: Record<ColumnName, Column> = {
     descends: true,
   },
   subject: { draw: drawSubject },
-  status: { draw: ({ status }) => <StatusPill status={status} />, sorts: ['status', '-status'] },
+  status: {
+    draw: ({ status, originalStatus }) => <StatusPill {...{ status, originalStatus }} />,
+    sorts: ['status', '-status'],
+  },
   priority: {
     draw: ({ priority }) => <PriorityMark priority={priority} />,
     sorts: ['priority', '-priority'],

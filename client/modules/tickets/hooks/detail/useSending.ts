@@ -18,10 +18,16 @@ import { type Draft, useDraft, useOutbox } from '@/sync';
 import { fieldItems, messageItem, statusEdits } from '../../services/changes';
 import { ticketPath } from '../../looks';
 import type { ShownDetail } from '../../services/overlay';
+import { addressed, type Audience, audienceOf } from '../../services/detail/audience';
 import { arrivedSince, readUpTo } from '../../services/detail/entries';
 
 /** `readUpTo` is how far the thread had got when the user began to write. */
-const BLANK = { body: '', internal: false, readUpTo: '' };
+const BLANK: { body: string; internal: boolean; readUpTo: string; audience?: Audience } = {
+  body: '',
+  internal: false,
+  readUpTo: '',
+  audience: undefined,
+};
 export type MessageDraft = Draft<typeof BLANK>;
 
 export const useMessageDraft = (ticketId: string): MessageDraft => useDraft(`reply:${ticketId}`, BLANK);
@@ -44,6 +50,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   const [question, setQuestion] = useState<SendQuestion | null>(null);
   const last = useRef({ id: '', at: 0 });
   const { body, internal } = draft.value;
+  const audience = audienceOf(ticket, draft.value);
   const typed = useRef(body);
   const status = statusAfterMessage(ticket, { internal, authorId: user.id });
   const moves: readonly TicketStatus[] = !ticket.canWork
@@ -66,7 +73,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
     const edits = then && moves.includes(then) ? statusEdits(from, { to: then, outcome }, user) : [];
     try {
       await outbox.enqueue(
-        ...(text ? [messageItem(ticket, { id: draft.id, body: text, internal })] : []),
+        ...(text ? [messageItem(ticket, { id: draft.id, internal, ...addressed(ticket, draft.value) })] : []),
         ...fieldItems(question?.seen ?? ticket, edits, draft.id),
         ...uploadsOf(draft, { parentType: 'ticket', parentId: ticket.id, postAs, link: ticketPath(ticket.id) }),
       );
@@ -78,7 +85,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
     // are kept.
     const cleared = draft.clear();
     const afterthought = typed.current.startsWith(body) ? typed.current.slice(body.length) : typed.current;
-    draft.set({ internal, body: afterthought, readUpTo: afterthought && readUpTo(ticket) });
+    draft.set({ internal, audience, body: afterthought, readUpTo: afterthought && readUpTo(ticket) });
     await cleared;
     if (then === 'resolved') offerToStopTimer(ticket.id);
   }
@@ -118,7 +125,11 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   function write(text: string) {
     setProblem(undefined);
     typed.current = text;
-    draft.set({ body: text, readUpTo: text ? draft.value.readUpTo || readUpTo(ticket) : '' });
+    draft.set({
+      body: text,
+      audience: audience ?? draft.value.audience,
+      readUpTo: text ? draft.value.readUpTo || readUpTo(ticket) : '',
+    });
   }
 
   const limit =
@@ -126,6 +137,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   const error = limit ?? problem ?? (draft.unsaved ? t('composer.unsaved') : undefined);
   return {
     moves,
+    audience,
     arrived,
     question,
     error,

@@ -9,8 +9,11 @@ export function obstacleToChanging({ status, canWork }: Ticket): string | undefi
   return canWork ? undefined : ticketStrings.t('bulk.skip.notWorked');
 }
 
-export function obstacleToResolving({ status, requestId, loanerId }: Ticket): string | undefined {
-  if (status === 'resolved') return ticketStrings.t('bulk.skip.resolved');
+/** Resolving these asks a question, so they are resolved one by one. */
+export function needsOwnAnswer({ requestId, loanerId }: Ticket): string | undefined {
   if (loanerId) return loanerStrings.t('bulkSkip');
   return requestId ? ticketStrings.t('bulk.skip.request') : undefined;
 }
+
+export const obstacleToResolving = (ticket: Ticket) =>
+  ticket.status === 'resolved' ? ticketStrings.t('bulk.skip.resolved') : needsOwnAnswer(ticket);

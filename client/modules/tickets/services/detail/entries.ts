@@ -14,6 +14,10 @@ const belongsWith = (earlier: Shown<HistoryEntry> | undefined, change: Shown<His
 /** An unsent entry has only the device's time, which may be wrong. */
 const isLocal = ({ message, changes }: ThreadEntry) => (message ?? changes[0])?.waiting !== undefined;
 
+/** A duplicate is resolved as it is attached, but its problem is not. */
+const precedesWaiting = ({ field, to }: HistoryEntry, next?: HistoryEntry) =>
+  field === 'status' && to === 'resolved' && next?.field === 'originalStatus' && next.from === null;
+
 /** Messages in order, with history lines between them. A due date that follows the priority is left to History. */
 export function threadEntries({
   messages,
@@ -23,6 +27,7 @@ export function threadEntries({
     ...messages.map((message) => ({ id: message.id, at: message.createdAt, message, changes: [] })),
     ...statusChanges
       .filter(({ field, automatic }) => !(automatic && field === 'dueAt'))
+      .filter((change, at, changes) => !precedesWaiting(change, changes[at + 1]))
       .map((change) => ({ id: change.id, at: change.at, changes: [change] })),
   ];
   const entries: ThreadEntry[] = [];

@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { addressed } from './audience';
+
+const original = { canWork: true, duplicateCount: 3, requesterName: 'Marisol Ortiz' };
+const body = 'Hi {firstName}';
+
+test.each([
+  [{}, { audience: 'all' }, { body, toDuplicates: true }],
+  [{}, { audience: 'one' }, { body: 'Hi Marisol' }],
+  [{}, { audience: 'all', internal: true }, { body: 'Hi Marisol' }],
+  [{ duplicateCount: 0 }, { audience: 'all' }, { body: 'Hi Marisol' }],
+  // Begun before the first duplicate was attached.
+  [{}, {}, { body }],
+])('on %o, a draft %o is sent as %o', (ticket, draft, sent) => {
+  expect(addressed({ ...original, ...ticket }, { body, internal: false, ...draft })).toEqual(sent);
+});
