@@ -1,9 +1,20 @@
 import { z } from 'zod';
-import { clientMadeId, commaList, emailInput, idInput, optionalText, pageQuery, requiredText, text } from '../fields';
+import {
+  clientMadeId,
+  commaList,
+  emailInput,
+  idInput,
+  optionalText,
+  pageQuery,
+  queryFlag,
+  requiredText,
+  text,
+} from '../fields';
 import { stepLines, stepsInput } from '../tickets/steps';
 import { foldedWords } from '../text';
 import { REQUEST_TYPES, type RequestType } from './catalog';
 import { formDataInput } from './forms';
+import { otherWorkInput } from './otherWork';
 import { PICKER, REQUEST_LIMITS, REQUEST_STATUSES, REQUEST_VIEWS } from './rules';
 import { formRulesInput, questionsInput } from './setup';
 import { laterStagesInput } from './stages';
@@ -12,6 +23,8 @@ export const requestListQuery = pageQuery.extend({
   view: z.enum(REQUEST_VIEWS).default('mine'),
   type: commaList(REQUEST_TYPES),
   status: commaList(REQUEST_STATUSES),
+  /** Only the fulfilled requests that were carried out, or only those that were not. */
+  carriedOut: queryFlag,
 });
 export type RequestListQuery = z.output<typeof requestListQuery>;
 
@@ -67,6 +80,8 @@ export type Decision = z.output<typeof decisionInput>;
 export const newCommentInput = z.object({
   id: clientMadeId,
   body: requiredText(REQUEST_LIMITS.paragraph, 'Write something first.'),
+  /** Makes it a reply on that one of the request's tickets. Null keeps it from answering a pending ticket. */
+  ticketId: idInput.nullish(),
 });
 export type NewComment = z.output<typeof newCommentInput>;
 
@@ -93,6 +108,7 @@ export const workflowForm = z.object({
   steps: z.record(z.string(), stepLines),
   submitterTeamId: idInput.nullable(),
   questions: questionsInput,
+  otherWork: otherWorkInput,
 });
 
 export const workflowInput = z.object({
@@ -104,6 +120,7 @@ export const workflowInput = z.object({
   queueId: idInput.optional(),
   /** By kind, or under `default` for a type without kinds. Kinds left out keep their steps. */
   steps: z.record(z.string().max(64), stepsInput).optional(),
+  otherWork: otherWorkInput.optional(),
   ...formRulesInput.shape,
 });
 export type WorkflowInput = z.output<typeof workflowInput>;

@@ -9,6 +9,8 @@ export const REQUEST_VIEWS = ['mine', 'awaiting', 'decided', 'waiting', 'all'] a
 export type RequestView = (typeof REQUEST_VIEWS)[number];
 
 export const REQUEST_LIMITS = {
+  queues: 5,
+  otherWork: 20,
   line: 120,
   paragraph: 4000,
   quantity: 9999,

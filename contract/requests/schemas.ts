@@ -61,7 +61,11 @@ export const requestSchema = z.object({
   selfApproved: z.boolean(),
   /** Null until it is fulfilled. */
   carriedOut: z.boolean().nullable(),
+  /** Whether some of its tickets were, though not all. */
+  partlyCarriedOut: z.boolean(),
   outcomeNote: z.string().nullable(),
+  /** Whether one of its tickets waits for the reader, as its requester. */
+  awaitsAnswer: z.boolean(),
   /** Null once it is no longer submitted. */
   waitingFor: z.enum(DECIDERS).nullable(),
   /** The team of the stage that it waits at, or ended at. */
@@ -112,6 +116,28 @@ export type RequestComment = z.infer<typeof requestCommentSchema>;
 export const deviceSchema = z.object({ id, tag: z.string(), name: z.string(), model: z.string().nullable() });
 export type Device = z.infer<typeof deviceSchema>;
 
+const linkedTicketSchema = z.object({
+  id,
+  number: z.number(),
+  status: z.enum(STATUSES),
+  queueName: z.string(),
+  assigneeName: z.string().nullable(),
+  /** An approver follows the ticket from here but may not open it. */
+  canOpen: z.boolean(),
+});
+
+/** One queue's ticket. Its public replies and files are for a reader who may open it. */
+const partSchema = linkedTicketSchema.extend({
+  canWork: z.boolean(),
+  /** Whether it waits for the requester. */
+  awaitsAnswer: z.boolean(),
+  outcome: z.object({ carriedOut: z.boolean(), note: z.string().nullable() }).nullable(),
+  steps: z.array(stepSchema),
+  replies: z.array(requestCommentSchema.omit({ requestId: true })),
+  attachments: z.array(attachmentSchema),
+});
+export type RequestPart = z.infer<typeof partSchema>;
+
 export const requestDetailSchema = requestSchema.extend({
   /** Those after the current one. Admins decide one without a team. */
   stagesAhead: z.array(z.object({ teamName: z.string().nullable() })),
@@ -131,17 +157,9 @@ export const requestDetailSchema = requestSchema.extend({
   timeline: z.array(requestEventSchema),
   comments: z.array(requestCommentSchema),
   attachments: z.array(attachmentSchema),
-  ticket: z
-    .object({
-      id,
-      number: z.number(),
-      status: z.enum(STATUSES),
-      queueName: z.string(),
-      assigneeName: z.string().nullable(),
-      /** An approver follows the ticket from here but may not open it. */
-      canOpen: z.boolean(),
-    })
-    .nullable(),
+  /** Those that the reader follows. `ticket`, `steps` and `linkedTicketId` are those of the first. */
+  tickets: z.array(partSchema),
+  ticket: linkedTicketSchema.nullable(),
   steps: z.array(stepSchema),
   /** A leaver's devices. Empty for a reader who only submitted the request. */
   toCollect: z.array(deviceSchema.extend({ collected: z.boolean() })),
@@ -162,6 +180,7 @@ export const workflowSchema = z.object({
   laterStages: z.array(stageSchema),
   queueId: id,
   steps: z.record(z.string(), z.array(z.string())),
+  otherWork: z.array(z.object({ queueId: id, steps: z.array(z.string()), kinds: z.array(z.string()).optional() })),
   submitterTeamId: id.nullable(),
   questions: questionsSchema,
 });

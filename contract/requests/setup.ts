@@ -6,7 +6,7 @@ import { QUESTION_TYPES } from './definition';
 import { QUESTION_LIMITS } from './questions';
 import { REQUEST_LIMITS } from './rules';
 
-const kindsInput = z.array(z.string().max(64)).max(20).optional();
+export const kindsInput = z.array(z.string().max(64)).max(20).optional();
 
 const choicesInput = z
   .array(requiredText(REQUEST_LIMITS.line))

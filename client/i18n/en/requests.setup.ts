@@ -7,7 +7,6 @@ export const setupStrings = defineStrings('requestSetup', {
   everyKind: 'Every kind',
   moveUp: 'Move up: {{name}}',
   removeTitle: 'Remove “{{name}}”?',
-  removeMessage: 'Requests under way keep it.',
   form: {
     title: 'Form',
     askers: 'Who may ask',
@@ -25,5 +24,17 @@ export const setupStrings = defineStrings('requestSetup', {
     choicesHint: 'One choice a line.',
     required: 'Required',
     remove: 'Remove question',
+    removeMessage: 'Requests that answered it keep it.',
+  },
+  work: {
+    add: 'Add work for another queue',
+    title: 'Work for another queue',
+    queue: 'Queue',
+    steps: 'Steps',
+    stepsHint: 'One step a line.',
+    stepCount_one: '{{count}} step',
+    stepCount_other: '{{count}} steps',
+    remove: 'Remove this work',
+    removeMessage: 'Tickets that it has opened stay.',
   },
 });

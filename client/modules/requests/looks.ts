@@ -1,7 +1,8 @@
 import { type FilledForm, headlineOf, personNameOf, type PickedPerson } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS, type RequestType } from '@schooldesk/contract/requests/catalog';
-import type { RequestStatus } from '@schooldesk/contract/requests/rules';
-import type { Device } from '@schooldesk/contract/requests/schemas';
+import type { Device, RequestDetail } from '@schooldesk/contract/requests/schemas';
+import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
+import { uniq } from 'es-toolkit';
 import type { IconName } from '@/common/components';
 import { formatDate, toCalendarDate } from '@/common/dates';
 import { joinWithDots } from '@/common/text';
@@ -9,7 +10,7 @@ import type { Tone } from '@/common/theme';
 import { requestStrings } from '@/i18n/en/requests';
 import type { ShownRequest } from './hooks/unsent';
 
-const TONES: Record<RequestStatus | 'not_carried_out' | 'unsent' | 'refused', Tone> = {
+const TONES = {
   submitted: 'amber',
   approved: 'indigo',
   in_progress: 'blue',
@@ -17,13 +18,21 @@ const TONES: Record<RequestStatus | 'not_carried_out' | 'unsent' | 'refused', To
   rejected: 'red',
   cancelled: 'grey',
   not_carried_out: 'grey',
+  partly_carried_out: 'amber',
+  awaits_answer: 'amber',
   unsent: 'grey',
   refused: 'red',
-};
+} satisfies Record<string, Tone>;
 
-export function statusLook({ status, carriedOut, unsent }: Pick<ShownRequest, 'status' | 'carriedOut' | 'unsent'>) {
-  const delivered = carriedOut === false ? 'not_carried_out' : status;
-  const name = unsent ? (unsent.refusal ? 'refused' : 'unsent') : delivered;
+function stateOf({ status, carriedOut, partlyCarriedOut, awaitsAnswer, unsent }: ShownRequest): keyof typeof TONES {
+  if (unsent) return unsent.refusal ? 'refused' : 'unsent';
+  if (awaitsAnswer) return 'awaits_answer';
+  if (carriedOut === false) return partlyCarriedOut ? 'partly_carried_out' : 'not_carried_out';
+  return status;
+}
+
+export function statusLook(request: ShownRequest) {
+  const name = stateOf(request);
   return { label: requestStrings.t(`status.${name}`), tone: TONES[name] };
 }
 
@@ -40,6 +49,14 @@ export const titleOf = (form: FilledForm) => joinWithDots(headlineOf(form), pers
 /** The effective date in words, until that day comes. */
 export function dateAhead({ formData: { effectiveDate } }: FilledForm): string | undefined {
   return effectiveDate && effectiveDate > toCalendarDate() ? formatDate(effectiveDate) : undefined;
+}
+
+/** Those for whom an approved request's unresolved tickets wait. */
+export function whoHasTheWork({ tickets, requesterName }: Pick<RequestDetail, 'tickets' | 'requesterName'>): string {
+  const active = tickets.filter(({ status }) => ACTIVE_STATUSES.includes(status));
+  return uniq(
+    active.map((ticket) => (ticket.awaitsAnswer ? requesterName : (ticket.assigneeName ?? ticket.queueName))),
+  ).join(', ');
 }
 
 export const deviceLabel = ({ tag, name }: Device) => `${tag} ${name}`;

@@ -105,8 +105,13 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /attachments/:id/thumbnail': [],
 
   'GET /requests': ['requests'],
-  // A request also shows a leaver's devices.
-  'GET /requests/:id': [itsOwn('requests'), whileInMemory('assets'), whileInMemory('access')],
+  // A request also shows its tickets' files, and a leaver's devices.
+  'GET /requests/:id': [
+    itsOwn('requests'),
+    oneThatItNames('tickets'),
+    whileInMemory('assets'),
+    whileInMemory('access'),
+  ],
   'GET /requests/:id/spares': ['assets'],
   'GET /request-counts': ['approvals'],
   'GET /request-form/types': ['requestForms'],

@@ -70,12 +70,6 @@ export async function retireQueue(change: UserChange, id: string): Promise<void>
       'It holds tickets that can still be worked. Move them, or wait until the resolved ones close.',
     );
   }
-  if (await db.selectFrom('requestWorkflows').select('type').where('queueId', '=', id).executeTakeFirst()) {
-    throw Problem.conflict(
-      'in_use',
-      'Approved requests go to this queue. Choose another under Request workflows first.',
-    );
-  }
   await emit(change, 'queue.retiring', { queueId: id });
   await db.updateTable('queues').set({ retiredAt: now }).where('id', '=', id).execute();
   await audit(change, { action: 'queue.retired', recordId: id, summary: `Retired the queue ${queue.name}` });

@@ -9,6 +9,7 @@ import { askDeciders } from './asking';
 import { subjectOf, whomToKeepFrom } from './employee';
 import { saveRequest } from './history';
 import { accountsAlike } from './likeness';
+import { selectParts } from './parts';
 import { parseRequest, type StoredRequest } from './policy';
 import type { RequestRow } from './schema';
 import { recallRequest, touchRequest } from './updates';
@@ -38,13 +39,16 @@ export async function hideSearches(change: UserChange, request: StoredRequest): 
 /** Sets whom a request and its tickets are about and kept from, when that turns out only after it was submitted. */
 export async function tieToPerson(
   change: Change,
-  { id, linkedTicketId, createdAt }: StoredRequest,
+  { id, createdAt }: StoredRequest,
   tie: Pick<RequestRow, 'personId' | keyof Secrecy>,
 ): Promise<void> {
   await recallRequest(change, id);
   await saveRequest(change, id, tie);
   await askDeciders(change, id);
-  const ticketIds = linkedTicketId ? await tieTicketToPerson(change, linkedTicketId, tie) : [];
+  const ticketIds = [];
+  for (const part of await selectParts(change.db, id).select('id').execute()) {
+    ticketIds.push(...(await tieTicketToPerson(change, part.id, tie)));
+  }
   await hideAuditEntries(change, tie, { since: createdAt, recordIds: [id, ...ticketIds] });
 }
 

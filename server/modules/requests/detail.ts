@@ -5,11 +5,11 @@ import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { isHiddenFrom } from '../../platform/secrecy';
 import { listAttachments } from '../attachments';
-import { listSteps } from '../tickets';
 import { listComments } from './comments';
 import { listHandedOut, listToCollect } from './devices';
 import { findEmployeeAccount } from './employee';
 import { selectRequests, toRequest } from './list';
+import { listParts } from './parts';
 import { parseRequest } from './policy';
 import { findLeaverAccount } from './records';
 import { readProgress } from './timeline';
@@ -27,22 +27,14 @@ function listEvents(db: Db, requestId: string) {
     .execute();
 }
 
-function findTicket(db: Db, id: string | null) {
-  return db
-    .selectFrom('tickets')
-    .innerJoin('queues', 'queues.id', 'tickets.queueId')
-    .leftJoin('users', 'users.id', 'tickets.assigneeId')
-    .select(['tickets.id', 'number', 'status', 'queues.name as queueName', 'users.name as assigneeName'])
-    .where('tickets.id', '=', id)
-    .executeTakeFirst();
-}
-
 export async function readRequest(reading: Reading, id: string): Promise<RequestDetail> {
   const { db, actor } = reading;
   const row = found(await selectRequests(reading, [id]).executeTakeFirst(), 'Request');
   const request = parseRequest(row);
   const rights = await rightsOver(reading, request);
-  const ticket = await findTicket(db, request.linkedTicketId);
+  const tickets = await listParts(reading, request);
+  const [ticket = null] = tickets;
+  const isOtherQueue = ticket !== null && ticket.id !== request.linkedTicketId;
   // Submitting a request must not become a way to look up what someone holds.
   const seesDevices = rights.works || request.requesterId !== actor.id || can(actor, 'requests.oversee');
   const account = await findEmployeeAccount(db, request);
@@ -57,10 +49,13 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
     questions: request.questions,
     comments: await listComments(db, id),
     attachments: await listAttachments(db, { type: 'request', id, withInternal: false }),
-    ticket: ticket ? { ...ticket, canOpen: rights.canOpenTicket } : null,
-    steps: ticket ? await listSteps(db, ticket.id) : [],
-    toCollect: seesDevices ? await listToCollect(db, request) : [],
-    handedOut: await listHandedOut(db, request),
+    tickets,
+    ticket,
+    linkedTicketId: ticket?.id ?? null,
+    steps: ticket?.steps ?? [],
+    canWork: tickets.some(({ canWork }) => canWork),
+    toCollect: seesDevices && !isOtherQueue ? await listToCollect(db, request) : [],
+    handedOut: isOtherQueue ? [] : await listHandedOut(db, request),
     accountToDeactivate: leaver ?? null,
   };
 }

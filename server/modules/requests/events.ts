@@ -28,7 +28,9 @@ declare module '../../platform/change' {
     'request.cancelled': { request: Request; deciderIds: string[] };
     'request.commented': { request: Request; commentId: string; deciderIds: string[] };
     'request.started': { request: Request };
-    'request.finished': { request: Request; carriedOut: boolean; leaverStillActive: boolean };
+    'request.finished': { request: Request; carriedOut: boolean };
+    /** A departure's first ticket is done, and the account can still sign in. */
+    'request.leaverStillActive': { request: Request };
     'request.reopened': { request: Request };
   }
 }

@@ -21,7 +21,7 @@ export const requestFileRule: FileRule = {
       moderates: can(actor, 'requests.oversee'),
       touch: (change) => touchRequest(change, id),
       requireEditable: noop,
-      postMessage: (change, message) => addComment(change, id, message),
+      postMessage: (change, message) => addComment(change, id, { ...message, ticketId: null }),
       async findOwnMessage(messageId) {
         if (messageId === id) return request.requesterId === actor.id ? { internal: false } : undefined;
         const comment = await db

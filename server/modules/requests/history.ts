@@ -62,6 +62,8 @@ export async function moveRequest(change: Change, request: RequestSummary, to: R
     throw Problem.conflict('illegal_move', `A request cannot go from ${request.status} to ${to}.`);
   }
   await change.db.updateTable('requests').set({ status: to }).where('id', '=', request.id).execute();
-  await change.db.updateTable('requestSeats').set({ status: to }).where('requestId', '=', request.id).execute();
+  for (const copy of ['requestSeats', 'requestQueues'] as const) {
+    await change.db.updateTable(copy).set({ status: to }).where('requestId', '=', request.id).execute();
+  }
   touchRequest(change, request.id);
 }

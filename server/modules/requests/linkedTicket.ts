@@ -1,10 +1,14 @@
 import { ONLY_KIND, personNameOf, ticketTextOf } from '@schooldesk/contract/requests/answers';
+import { appliesTo } from '@schooldesk/contract/requests/questions';
+import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import { type Change, emit, type Events } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { secrecyOf } from '../../platform/secrecy';
 import { endOfSchoolDay, insertTicket } from '../tickets';
 import { handOverIfUnstaffed } from './handOver';
 import { addEvent, moveRequest, saveRequest } from './history';
+import { outcomesOf, type PartOutcome } from './outcomes';
+import { selectNamedParts } from './parts';
 import { parseRequest, type StoredRequest } from './policy';
 import { findLeaverAccount } from './records';
 import { readWorkflow } from './workflows';
@@ -13,10 +17,10 @@ import { readWorkflow } from './workflows';
 export async function openLinkedTicket(change: Change, request: StoredRequest): Promise<void> {
   const { id: requestId, formData, requesterId, personId } = request;
   const workflow = await readWorkflow(change, request.type);
-  const ticket = await insertTicket(change, {
+  const first = { queueId: workflow.queueId, steps: workflow.steps[formData.changeKind ?? ONLY_KIND] };
+  const shared = {
     ...ticketTextOf(request),
-    queueId: workflow.queueId,
-    priority: 'normal',
+    priority: 'normal' as const,
     dueAt: formData.effectiveDate && (await endOfSchoolDay(change, formData.effectiveDate)),
     location: typeof formData.location === 'string' ? formData.location : null,
     schoolId: request.schoolId,
@@ -24,30 +28,52 @@ export async function openLinkedTicket(change: Change, request: StoredRequest): 
     requesterId,
     personId,
     aboutName: personNameOf(request),
-    steps: workflow.steps[formData.changeKind ?? ONLY_KIND],
     ...secrecyOf(request),
-  });
-  await saveRequest(change, requestId, { linkedTicketId: ticket.id });
-  await handOverIfUnstaffed(change, ticket);
+  };
+  for (const work of [first, ...workflow.otherWork.filter((other) => appliesTo(other, formData))]) {
+    const ticket = await insertTicket(change, { ...shared, queueId: work.queueId, steps: work.steps });
+    if (work === first) await saveRequest(change, requestId, { linkedTicketId: ticket.id });
+    await handOverIfUnstaffed(change, ticket);
+  }
 }
 
-async function finish(change: Change, request: StoredRequest, outcome: Events['ticket.statusChanged']['outcome']) {
-  const { carriedOut = true, note = null } = outcome ?? {};
-  const result = { carriedOut: flag(carriedOut), outcomeNote: note };
+/** The request was carried out only if every part was. Its note then says which were not, and why. */
+function sumUp(parts: { id: string; queueName: string }[], outcomes: Record<string, PartOutcome>): PartOutcome {
+  const undone = parts.filter(({ id }) => outcomes[id]?.carriedOut === false);
+  const notes = undone.map(({ id, queueName }) => `${queueName}: ${outcomes[id]?.note ?? ''}`);
+  return { carriedOut: undone.length === 0, note: notes.join('\n') || null };
+}
+
+async function fulfil(change: Change, request: StoredRequest, { carriedOut, note }: PartOutcome): Promise<void> {
   if (request.status !== 'fulfilled') await moveRequest(change, request, 'fulfilled');
-  await saveRequest(change, request.id, result);
+  await saveRequest(change, request.id, { carriedOut: flag(carriedOut), outcomeNote: note });
   await addEvent(change, request, carriedOut ? 'fulfilled' : 'not_carried_out', note);
-  const leaverStillActive = Boolean(await findLeaverAccount(change.db, { ...request, ...result }));
-  await emit(change, 'request.finished', { request, carriedOut, leaverStillActive });
+  await emit(change, 'request.finished', { request, carriedOut });
 }
 
-/** A request is in progress once its ticket opens, and fulfilled for good once that is first resolved. */
+async function finishPart(change: Change, request: StoredRequest, ticketId: string, outcome: PartOutcome) {
+  const parts = await selectNamedParts(change.db, request.id).execute();
+  const outcomes = { ...outcomesOf(request), [ticketId]: outcome };
+  const stored = { outcomes: JSON.stringify(outcomes) };
+  await saveRequest(change, request.id, stored);
+  const isLast = !parts.some(({ id, status }) => id !== ticketId && ACTIVE_STATUSES.includes(status));
+  if (isLast) await fulfil(change, request, parts.length === 1 ? outcome : sumUp(parts, outcomes));
+  if (ticketId === request.linkedTicketId && (await findLeaverAccount(change.db, { ...request, ...stored }))) {
+    await emit(change, 'request.leaverStillActive', { request });
+  }
+}
+
+/** A request is in progress once any of its tickets opens, and fulfilled for good once all are resolved. */
 export async function followTicket(change: Change, { ticket, from, outcome }: Events['ticket.statusChanged']) {
   if (!ticket.requestId) return;
   const request = parseRequest(
     await change.db.selectFrom('requests').selectAll().where('id', '=', ticket.requestId).executeTakeFirstOrThrow(),
   );
-  if (ticket.status === 'resolved') return finish(change, request, outcome);
+  if (ticket.status === 'resolved')
+    return finishPart(change, request, ticket.id, {
+      carriedOut: outcome?.carriedOut ?? true,
+      note: outcome?.note ?? null,
+    });
   if (ticket.status !== 'open') return;
   if (from === 'resolved') {
     await addEvent(change, request, 'reopened');

@@ -9,6 +9,8 @@ import { z } from 'zod';
 import type { Reading } from '../../platform/change';
 import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
+import { isPartlyCarriedOut } from './outcomes';
+import { asksRequester } from './parts';
 import { awaitsActor, isAskedToday, parseRequest, visibleRequests } from './policy';
 import { selectFromSources } from './sources';
 import { stagesOf } from './stages';
@@ -32,6 +34,13 @@ export function selectRequests({ db, actor }: Reading, ids: string[]) {
         .select(eb.fn.countAll<number>().as('count'))
         .whereRef('requestComments.requestId', '=', 'requests.id')
         .as('commentCount'),
+      eb
+        .selectFrom('tickets')
+        .select('tickets.id')
+        .whereRef('tickets.requestId', '=', 'requests.id')
+        .where(unindexed(sql<SqlBool>`tickets."requesterId" = ${actor.id} and ${asksRequester}`))
+        .limit(sql.lit(1))
+        .as('askingTicketId'),
     ])
     .where('requests.id', 'in', ids)
     .where(unindexed(visibleRequests(actor)));
@@ -45,6 +54,8 @@ export function toRequest(row: InferResult<ReturnType<typeof selectRequests>>[nu
     requesterActive: row.requesterActive === 1,
     commentCount: row.commentCount ?? 0,
     carriedOut: row.carriedOut === null ? null : Boolean(row.carriedOut),
+    partlyCarriedOut: isPartlyCarriedOut(row),
+    awaitsAnswer: row.askingTicketId !== null,
     selfApproved: approverIds.includes(row.requesterId) && row.status !== 'rejected',
   };
 }

@@ -3,18 +3,20 @@ import { reviewChangesNear } from './confidentiality';
 import { followerListeners, reviewFollowers } from './followers';
 import { formMigrations } from './formSchema';
 import { handOverIfUnstaffed, reviewHandOvers } from './handOver';
-import { saveRequest } from './history';
 import { followTicket } from './linkedTicket';
 import { reviewImportedLinks, reviewLinks } from './linkReview';
 import { askDeciders } from './asking';
 import { remindDeciders } from './reminders';
+import { refuseIfGivenWork } from './otherWork';
+import { noteQueues } from './parts';
+import { partMigrations } from './partSchema';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
 import { stageMigrations } from './stageSchema';
-import { followSteps, followTicketEdit, touchRequestsBy, touchSchoolApprovers } from './updates';
+import { followContent, followTicketEdit, touchRequestsBy, touchSchoolApprovers } from './updates';
 
 export const requestsModule: ServerModule = {
-  migrations: { ...requestMigrations, ...stageMigrations, ...formMigrations },
+  migrations: { ...requestMigrations, ...stageMigrations, ...formMigrations, ...partMigrations },
   routes: requestRoutes,
   tasks: [reviewImportedLinks],
   jobs: [remindDeciders],
@@ -23,11 +25,12 @@ export const requestsModule: ServerModule = {
       'ticket.statusChanged': followTicket,
       async 'ticket.edited'(change, edit) {
         const { requestId, queueId } = edit.after;
-        if (requestId && queueId !== edit.before?.queueId)
-          await saveRequest(change, requestId, { ticketQueueId: queueId });
+        if (requestId && queueId !== edit.before?.queueId) await noteQueues(change, requestId);
         await followTicketEdit(change, edit);
       },
-      'ticket.stepsChanged': followSteps,
+      'ticket.stepsChanged': followContent,
+      'ticket.messageWithdrawn': followContent,
+      'queue.retiring': refuseIfGivenWork,
       'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
       'ticket.followedUp': (change, { ticket }) => handOverIfUnstaffed(change, ticket),
       'person.linksChanged': (change, { personId }) => reviewLinks(change, [personId]),

@@ -7,6 +7,7 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { type Actor, can, seatsOf } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
+import { unindexed } from '../../platform/database/unindexed';
 import { notHiddenFrom, type Secrecy, secrecyOf } from '../../platform/secrecy';
 import { type Audience, toHoldersOf, toSeat, toUser } from '../../platform/updates';
 import { whoSeesTicket, type TicketRow, workedTickets } from '../tickets';
@@ -48,11 +49,15 @@ const worksItsTicket = (actor: Actor) =>
     eb
       .selectFrom('tickets')
       .select('tickets.id')
-      .whereRef('tickets.id', '=', 'requests.linkedTicketId')
-      .where(workedTickets(actor)),
+      .whereRef('tickets.requestId', '=', 'requests.id')
+      .where(unindexed(workedTickets(actor)))
+      .limit(sql.lit(1)),
     'is not',
     null,
   );
+
+/** Anyone else who sees a request works one of its tickets, and follows only that. */
+export const followsAllWork = (actor: Actor) => eb('requests.requesterId', '=', actor.id).or(overseenRequests(actor));
 
 /** Guards every read, list, count, file and notification of a request. */
 export function visibleRequests(actor: Actor): Expression<SqlBool> {
@@ -60,17 +65,17 @@ export function visibleRequests(actor: Actor): Expression<SqlBool> {
     eb.lit(allows(actor, USES_REQUESTS)),
     eb('requests.workspaceId', '=', actor.workspaceId),
     notHiddenFrom('requests', actor.personId),
-    eb.or([eb('requests.requesterId', '=', actor.id), overseenRequests(actor), worksItsTicket(actor)]),
+    eb.or([followsAllWork(actor), worksItsTicket(actor)]),
   ]);
 }
 
 /** The same rule turned round, for telling open apps of a change: who sees this request. */
 export function whoSeesRequest(
   request: Pick<RequestRow, 'requesterId' | keyof Secrecy> & { seats: string[]; coverIds: string[] },
-  ticket?: TicketRow,
+  tickets: TicketRow[] = [],
 ): Audience {
   const approvers = [...request.seats.map(toSeat), ...request.coverIds.map(toUser)];
-  const workers = ticket ? whoSeesTicket(ticket, { workersOnly: true }).to : [];
+  const workers = tickets.flatMap((ticket) => whoSeesTicket(ticket, { workersOnly: true }).to);
   return {
     to: [toUser(request.requesterId), toHoldersOf('requests.oversee'), ...approvers, ...workers],
     ...secrecyOf(request),

@@ -6,6 +6,7 @@ import { updatePerson } from '../people';
 import { findEmployeeAccount } from './employee';
 import { addEvent, saveRequest } from './history';
 import { recordNewcomer } from './newcomers';
+import { firstOutcomeOf } from './outcomes';
 import type { StoredRequest } from './policy';
 import { isLeaving, requestToWork } from './work';
 
@@ -27,7 +28,7 @@ export async function changeRecord(change: UserChange, requestId: string, input:
 
 /** The account of someone whose leaving has been carried out, while it can still sign in. */
 export async function findLeaverAccount(db: Db, request: StoredRequest) {
-  if (!isLeaving(request) || request.carriedOut !== 1) return undefined;
+  if (!isLeaving(request) || !firstOutcomeOf(request)?.carriedOut) return undefined;
   const account = await findEmployeeAccount(db, request);
   return account?.active ? { id: account.id, name: account.name } : undefined;
 }

@@ -26,13 +26,13 @@ export interface RequestRow extends Secrecy {
   requesterId: string;
   approverId: string | null;
   linkedTicketId: string | null;
-  /** A copy of that ticket's queue, by which lists find its workers' requests. It grants nothing. */
-  ticketQueueId: string | null;
   createdAt: string;
   decidedAt: string | null;
   decisionNote: string | null;
   carriedOut: Flag | null;
   outcomeNote: string | null;
+  /** JSON: see `outcomesOf`. */
+  outcomes: string | null;
   recordChangedAt: string | null;
   /** JSON: the users who were last told that it waits for them. Null before anyone is told. */
   askedIds: string | null;
@@ -70,6 +70,8 @@ declare module '../../platform/database/tables' {
       laterStages: string;
       queueId: string | null;
       steps: string;
+      /** JSON. */
+      otherWork: string | null;
     };
   }
 }

@@ -1,12 +1,12 @@
 import { allows } from '@schooldesk/contract/permissions';
 import { REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import type { RequestListQuery } from '@schooldesk/contract/requests/inputs';
-import { DECIDES_REQUESTS, REQUEST_STATUSES } from '@schooldesk/contract/requests/rules';
+import { DECIDES_REQUESTS, REQUEST_STATUSES, type RequestStatus } from '@schooldesk/contract/requests/rules';
 import { intersection } from 'es-toolkit';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { type Actor, can, seatsOf } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
-import type { Tables } from '../../platform/database/tables';
+import { flag, type Tables } from '../../platform/database/tables';
 import { workedQueues } from '../queues';
 import { isAskedToday, visibleRequests } from './policy';
 import type { RequestRow } from './schema';
@@ -14,30 +14,42 @@ import type { RequestRow } from './schema';
 /** A part of a list that one index gives without reading what the user cannot see. Parts may overlap. */
 interface Source {
   /** The table of that index, if it is not `requests`. */
-  table?: 'requestSeats' | 'requestDeciders';
+  table?: 'requestSeats' | 'requestDeciders' | 'requestQueues';
   index: string;
   where: Expression<SqlBool>;
+  statuses?: readonly RequestStatus[];
 }
 
-export type RequestFilter = Pick<RequestListQuery, 'view' | 'type' | 'status'>;
+export type RequestFilter = Pick<RequestListQuery, 'view' | 'type' | 'status' | 'carriedOut'>;
 
-const eb = expressionBuilder<Tables, 'requests' | 'requestSeats'>();
+const eb = expressionBuilder<Tables, 'requests' | 'requestSeats' | 'requestQueues'>();
 
 function throughTickets(actor: Actor): Source[] {
   const worked = workedQueues(actor);
-  const queues = eb.selectFrom('queues').select('queues.id').where('queues.workspaceId', '=', actor.workspaceId);
-  const inQueues = () => eb('requests.ticketQueueId', 'in', worked === 'all' ? queues : worked);
-  const delegated = eb.selectFrom('tickets').select('tickets.id').where('tickets.delegateId', '=', actor.id);
-  return [
-    ...(worked.length > 0 ? [{ index: 'requestsByQueue', where: inQueues() }] : []),
-    { index: 'requestsByTicket', where: eb('requests.linkedTicketId', 'in', delegated) },
-  ];
+  if (worked === 'all') {
+    return [{ index: 'requestsByKind', where: eb.lit(true), statuses: ['approved', 'in_progress', 'fulfilled'] }];
+  }
+  const delegated = eb
+    .selectFrom('tickets')
+    .innerJoin('requests as whole', 'whole.id', 'tickets.requestId')
+    .select('whole.linkedTicketId')
+    .where('tickets.delegateId', '=', actor.id);
+  const inQueue = (id: string): Source => ({
+    table: 'requestQueues',
+    index: 'requestQueuesByKind',
+    where: eb('requestQueues.queueId', '=', id),
+  });
+  return [...worked.map(inQueue), { index: 'requestsByTicket', where: eb('requests.linkedTicketId', 'in', delegated) }];
 }
+
+/** A literal, which a partial index needs. */
+const hasOutcome = (carriedOut: boolean) => eb('requests.carriedOut', '=', sql.lit(flag(carriedOut)));
 
 const throughSeats = (seats: string[], index: string, also: Expression<SqlBool> = eb.lit(true)): Source[] =>
   seats.map((seat) => ({ table: 'requestSeats', index, where: eb('requestSeats.seat', '=', seat).and(also) }));
 
-function sourcesOf(actor: Actor, view: RequestFilter['view']): Source[] {
+function sourcesOf(actor: Actor, { view, carriedOut }: RequestFilter): Source[] {
+  if (view === 'all' && carriedOut === false) return [{ index: 'requestsNotCarriedOut', where: eb.lit(true) }];
   const overseesAll = can(actor, 'requests.oversee');
   const own = { index: 'requestsByRequesterAndKind', where: eb('requests.requesterId', '=', actor.id) };
   const awaiting: Source[] = allows(actor, DECIDES_REQUESTS)
@@ -67,10 +79,10 @@ function sourcesOf(actor: Actor, view: RequestFilter['view']): Source[] {
  * PostgreSQL has its statistics.
  */
 export function selectFromSources({ db, dialect, actor }: Reading, filter: RequestFilter) {
-  const { view, type: types = REQUEST_TYPES, status = REQUEST_STATUSES } = filter;
-  return sourcesOf(actor, view).flatMap(({ table = 'requests', index, where }) => {
+  const { view, carriedOut, type: types = REQUEST_TYPES, status = REQUEST_STATUSES } = filter;
+  return sourcesOf(actor, filter).flatMap(({ table = 'requests', index, where, statuses: held = REQUEST_STATUSES }) => {
     const onlyWaits = view === 'waiting' || table === 'requestDeciders';
-    const statuses = intersection(onlyWaits ? (['submitted'] as const) : REQUEST_STATUSES, status);
+    const statuses = intersection(onlyWaits ? intersection(held, ['submitted'] as const) : held, status);
     if (types.length === 0 || statuses.length === 0) return [];
     const column = (name: string) => sql.ref<string>(`${table}.${name}`);
     const hinted = sql<RequestRow>`(select * from ${sql.id(table)} indexed by ${sql.id(index)})`;
@@ -82,6 +94,7 @@ export function selectFromSources({ db, dialect, actor }: Reading, filter: Reque
       .where(column('type'), 'in', types)
       .$if(table !== 'requestDeciders', (rows) => rows.where(column('status'), 'in', statuses))
       .where(where)
+      .where(carriedOut === undefined ? eb.lit(true) : hasOutcome(carriedOut))
       .where(visibleRequests(actor));
     const id = column(table === 'requests' ? 'id' : 'requestId');
     return { query, id, time: column(view === 'decided' ? 'decidedAt' : 'createdAt') };

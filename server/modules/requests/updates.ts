@@ -2,7 +2,7 @@ import { OPEN_STATUSES } from '@schooldesk/contract/requests/rules';
 import { isEqual } from 'es-toolkit';
 import type { Change, CommitStep, Events } from '../../platform/change';
 import { toHoldersOf } from '../../platform/updates';
-import { whoSeesTicket } from '../tickets';
+import { type TicketRow, whoSeesTicket } from '../tickets';
 import { whoSeesRequest } from './policy';
 
 /** Tells the open apps of those who can see a request, as it stands at the commit, that it changed. */
@@ -10,13 +10,13 @@ export function touchRequest(change: Change, id: string): void {
   change.beforeCommit(announce, id);
 }
 
-async function loadWithTicket({ db }: Change, id: string) {
+async function loadWithTickets({ db }: Change, id: string) {
   const request = await db
     .selectFrom('requests')
-    .select(['status', 'decidedAt', 'requesterId', 'hiddenFromPersonId', 'alsoHiddenFrom', 'linkedTicketId'])
+    .select(['status', 'decidedAt', 'requesterId', 'hiddenFromPersonId', 'alsoHiddenFrom'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  const ticket = await db.selectFrom('tickets').selectAll().where('id', '=', request.linkedTicketId).executeTakeFirst();
+  const tickets = await db.selectFrom('tickets').selectAll().where('requestId', '=', id).execute();
   const seats = await db.selectFrom('requestSeats').select('seat').where('requestId', '=', id).execute();
   const covers = db
     .selectFrom('requestDeciders')
@@ -24,22 +24,22 @@ async function loadWithTicket({ db }: Change, id: string) {
     .where('requestId', '=', id)
     .where('forId', 'is not', null);
   const coverIds = (await covers.execute()).map(({ userId }) => userId);
-  return { request: { ...request, seats: seats.map(({ seat }) => seat), coverIds }, ticket };
+  return { request: { ...request, seats: seats.map(({ seat }) => seat), coverIds }, tickets };
 }
 
 const announce: CommitStep<string> = async (change, ids) => {
   for (const id of ids) {
-    const { request, ticket } = await loadWithTicket(change, id);
-    change.touch({ topic: 'requests', id, ...whoSeesRequest(request, ticket) });
-    const wasWaiting = !ticket || request.decidedAt === change.now;
+    const { request, tickets } = await loadWithTickets(change, id);
+    change.touch({ topic: 'requests', id, ...whoSeesRequest(request, tickets) });
+    const wasWaiting = tickets.length === 0 || request.decidedAt === change.now;
     if (wasWaiting) change.touch({ topic: 'approvals', ...whoSeesRequest(request) });
   }
 };
 
 /** For just before a change that can hide a request from some who see it now, who must then give it up. */
 export async function recallRequest(change: Change, id: string): Promise<void> {
-  const { request, ticket } = await loadWithTicket(change, id);
-  const audience = whoSeesRequest(request, ticket);
+  const { request, tickets } = await loadWithTickets(change, id);
+  const audience = whoSeesRequest(request, tickets);
   change.touch({ topic: 'requests', id, withdrawn: true, ...audience }, { topic: 'approvals', ...audience });
   touchRequest(change, id);
 }
@@ -55,8 +55,8 @@ export function followTicketEdit(change: Change, { before, after }: Events['tick
   return Promise.resolve();
 }
 
-/** A request shows its ticket's steps. */
-export function followSteps(change: Change, { ticket }: Events['ticket.stepsChanged']): Promise<void> {
+/** A request shows its tickets' steps and replies. */
+export function followContent(change: Change, { ticket }: { ticket: TicketRow }): Promise<void> {
   if (ticket.requestId) touchRequest(change, ticket.requestId);
   return Promise.resolve();
 }

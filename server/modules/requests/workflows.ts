@@ -9,6 +9,7 @@ import { found, Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { chooseQueue } from '../queues';
 import { changeFormRules, readFormRules } from './formRules';
+import { checkOtherWork, parseOtherWork } from './otherWork';
 
 type InWorkspace = Pick<Change, 'db' | 'workspaceId'>;
 
@@ -29,7 +30,7 @@ async function withoutDeletedTeams(db: Change['db'], stages: Stage[]): Promise<S
 async function readChoices({ db, workspaceId }: InWorkspace, type: RequestType) {
   const row = await db
     .selectFrom('requestWorkflows')
-    .select(['teamId', 'sameSchool', 'laterStages', 'queueId', 'steps'])
+    .select(['teamId', 'sameSchool', 'laterStages', 'queueId', 'steps', 'otherWork'])
     .where((eb) => eb.and({ workspaceId, type }))
     .executeTakeFirst();
   return {
@@ -38,6 +39,7 @@ async function readChoices({ db, workspaceId }: InWorkspace, type: RequestType) 
     laterStages: await withoutDeletedTeams(db, JSON.parse(row?.laterStages ?? '[]') as Stage[]),
     queueId: row?.queueId ?? null,
     steps: JSON.parse(row?.steps ?? '{}') as Workflow['steps'],
+    otherWork: parseOtherWork(row?.otherWork),
   };
 }
 
@@ -46,6 +48,7 @@ const toRow = (choices: Awaited<ReturnType<typeof readChoices>>) => ({
   sameSchool: flag(choices.sameSchool),
   laterStages: JSON.stringify(choices.laterStages),
   steps: JSON.stringify(choices.steps),
+  otherWork: JSON.stringify(choices.otherWork),
 });
 
 /** What an admin chose, with the type's defaults for the rest. */
@@ -96,6 +99,7 @@ export async function changeWorkflow(change: Change, type: RequestType, given: W
     .values({ workspaceId: change.workspaceId, type, ...choices })
     .onConflict((conflict) => conflict.columns(['workspaceId', 'type']).doUpdateSet(choices))
     .execute();
+  await checkOtherWork(change, await readWorkflow(change, type));
   change.touch('settings');
   if (input.laterStages) change.touch('requestForms');
   const summary = `Changed the workflow of ${REQUEST_DEFINITIONS[type].label.toLowerCase()} requests`;

@@ -37,7 +37,7 @@ const selectMessages = precompiled((db, { id, canWork, onlyId }: Thread & { only
   return query.orderBy('ticketMessages.createdAt');
 });
 
-async function listMessages(db: Db, { id, canWork }: Thread, onlyId?: string): Promise<TicketMessage[]> {
+export async function listMessages(db: Db, { id, canWork }: Thread, onlyId?: string): Promise<TicketMessage[]> {
   const rows = await selectMessages(db, { id, canWork, onlyId });
   return rows.map((row) => ({
     ...row,

@@ -4,7 +4,7 @@ export { closeDueTickets } from './closing';
 export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
 export { createTicket, insertTicket } from './create';
 export { nextTicketNumber } from './numbering';
-export { ticketInPath } from './detail';
+export { listMessages, ticketInPath } from './detail';
 export { setAlarms } from './due/alarms';
 export { endOfSchoolDay, schoolDaysAfter } from './dueDates';
 export { changeField } from './fieldChanges';

@@ -1,8 +1,12 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Inline, Text } from '@/common/components';
 import { makeStyles } from '@/common/theme';
+import { LinkedText } from '@/modules/tickets/components/detail/LinkedText';
 
-export function Comment({ author, when, body }: { author: string; when: string; body: string }) {
+type CommentProps = { author: string; when: string; body: string; children?: ReactNode };
+
+export function Comment({ author, when, body, children }: CommentProps) {
   const styles = useStyles();
   return (
     <View style={styles.comment} testID="request-comment">
@@ -15,7 +19,8 @@ export function Comment({ author, when, body }: { author: string; when: string; 
           {when}
         </Text>
       </Inline>
-      <Text selectable>{body}</Text>
+      <LinkedText text={body} />
+      {children}
     </View>
   );
 }

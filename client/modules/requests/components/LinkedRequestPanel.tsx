@@ -1,6 +1,7 @@
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
+import { differenceBy } from 'es-toolkit';
 import { Loading, QueryState, Stack, Text } from '@/common/components';
 import { formatWritten } from '@/common/dates';
 import { useAppNavigation } from '@/common/navigation';
@@ -17,8 +18,11 @@ import { ConfidentialNote, DeactivationPrompt } from './RequestNotices';
 import { WorkCard } from './WorkCard';
 
 /** Shows what was agreed on the request, so that the technician need not open it. */
-function Remarks({ request: { comments, approverName, decisionNote } }: { request: RequestDetail }) {
+function Remarks({ request, ticketId }: { request: RequestDetail; ticketId: string }) {
   const { t } = useTranslation(requestStrings);
+  const { approverName, decisionNote } = request;
+  const inThread = request.tickets.find(({ id }) => id === ticketId)?.replies ?? [];
+  const comments = differenceBy(request.comments, inThread, ({ id }) => id);
   if (comments.length === 0 && !decisionNote) return null;
   return (
     <Stack gap="sm" role="group" aria-label={t('work.remarks')}>
@@ -35,7 +39,7 @@ function Remarks({ request: { comments, approverName, decisionNote } }: { reques
   );
 }
 
-function Panel({ id }: { id: string }) {
+function Panel({ id, ticketId }: { id: string; ticketId: string }) {
   const { t } = useTranslation(requestStrings);
   const navigation = useAppNavigation();
   return (
@@ -43,6 +47,7 @@ function Panel({ id }: { id: string }) {
       {(request) => (
         <WorkCard
           request={request}
+          ticketId={ticketId}
           edge={statusLook(request).tone}
           link={{
             icon: iconOf(REQUEST_DEFINITIONS[request.type]),
@@ -60,7 +65,7 @@ function Panel({ id }: { id: string }) {
             messageId={id}
             attachments={request.attachments.map((file) => ({ ...file, messageId: id }))}
           />
-          <Remarks request={request} />
+          <Remarks request={request} ticketId={ticketId} />
         </WorkCard>
       )}
     </QueryState>
@@ -68,7 +73,7 @@ function Panel({ id }: { id: string }) {
 }
 
 /** For the ticket screen. It draws nothing on a ticket that fulfils no request. */
-export function LinkedRequestPanel({ ticket }: { ticket: { requestId: string | null } }) {
+export function LinkedRequestPanel({ ticket }: { ticket: { id: string; requestId: string | null } }) {
   const enabled = useAllows(USES_REQUESTS);
-  return enabled && ticket.requestId ? <Panel id={ticket.requestId} /> : null;
+  return enabled && ticket.requestId ? <Panel id={ticket.requestId} ticketId={ticket.id} /> : null;
 }

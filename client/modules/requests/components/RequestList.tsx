@@ -1,5 +1,5 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
-import { REQUEST_STATUSES, type RequestView, SUBMITS_REQUESTS } from '@schooldesk/contract/requests/rules';
+import { type RequestView, SUBMITS_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { ChipRow, EmptyState, FilterChip, PagedList, Screen, Tabs } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
@@ -8,14 +8,14 @@ import { requestStrings } from '@/i18n/en/requests';
 import { useRequestList } from '../hooks/lists';
 import { useListKeys } from '../hooks/useListKeys';
 import { iconOf } from '../looks';
-import { type RequestFilter, useAwaitingCount } from '../services/api';
+import { type RequestFilter, STATUS_FILTERS, useAwaitingCount } from '../services/api';
 import { RequestRow } from './RequestRow';
 
 const TYPE_OPTIONS = REQUEST_TYPES.map((value) => {
   const definition = REQUEST_DEFINITIONS[value];
   return { value, label: definition.label, icon: iconOf(definition) };
 });
-const STATUS_OPTIONS = REQUEST_STATUSES.map((value) => ({ value, label: requestStrings.t(`status.${value}`) }));
+const STATUS_OPTIONS = STATUS_FILTERS.map((value) => ({ value, label: requestStrings.t(`status.${value}`) }));
 const UNFILTERED = { type: undefined, status: undefined };
 
 interface RequestListProps {

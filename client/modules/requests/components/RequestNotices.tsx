@@ -8,6 +8,7 @@ import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import type { ShownDetail } from '../hooks/unsent';
 import { dateAhead } from '../looks';
+import { WorkNotice } from './WorkNotice';
 
 export function DeactivationPrompt({ request }: { request: ShownDetail }) {
   const { t } = useTranslation(requestStrings);
@@ -67,7 +68,10 @@ export function RequestNotices({ request }: { request: ShownDetail }) {
   if (waitingFor === 'requester' && request.canDecide) return <Banner tone="blue" message={t('notice.selfDeciding')} />;
   if (request.status === 'rejected')
     return <Banner tone="red" message={t('notice.rejected', { note: request.decisionNote })} />;
-  if (request.carriedOut === false)
-    return <Banner message={t('notice.notCarriedOut', { note: request.outcomeNote })} />;
-  return <DeactivationPrompt request={request} />;
+  return (
+    <>
+      <WorkNotice request={request} />
+      <DeactivationPrompt request={request} />
+    </>
+  );
 }

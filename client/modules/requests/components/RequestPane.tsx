@@ -75,7 +75,9 @@ function RequestBody({ request }: { request: ShownDetail }) {
           <Timeline request={request} />
         </Stack>
         <Stack grow={twoColumns}>
-          <TicketCard request={request} />
+          {request.tickets.map((ticket) => (
+            <TicketCard key={ticket.id} request={request} ticket={ticket} />
+          ))}
           <Comments request={request} />
           <Card>
             <Section title={t('files')}>

@@ -10,6 +10,7 @@ import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { approvalStrings } from '@/i18n/en/requests.approval';
 import type { ShownDetail } from '../hooks/unsent';
+import { whoHasTheWork } from '../looks';
 import { deciderName } from '../services/stages';
 
 type Mark = { name: IconName; tone: Tone };
@@ -29,11 +30,10 @@ const AHEAD: Partial<Record<RequestStatus, RequestStatus[]>> = {
 };
 
 function waitingWords(request: ShownDetail): string | undefined {
-  const { unsent, status, waitingFor, ticket } = request;
+  const { unsent, status, waitingFor } = request;
   if (unsent) return unsent.refusal ? undefined : requestStrings.t('timeline.sending');
   if (waitingFor === 'nobody') return requestStrings.t('timeline.stranded');
-  const workers = status !== 'fulfilled' && (ticket?.assigneeName ?? ticket?.queueName);
-  const name = waitingFor ? deciderName(request) : workers;
+  const name = waitingFor ? deciderName(request) : status !== 'fulfilled' && whoHasTheWork(request);
   return name ? requestStrings.t('timeline.waitingFor', { name }) : undefined;
 }
 

@@ -7,23 +7,28 @@ import { RecordOffer } from './RecordOffer';
 
 interface WorkCardProps {
   request: RequestDetail;
+  ticketId: string;
   /** Leads from the request to its ticket, or from the ticket to its request. */
   link: ComponentProps<typeof ListItem>;
   edge?: Tone;
   children?: ReactNode;
 }
 
-/** The work of an approved request. */
-export function WorkCard({ request, link, edge, children }: WorkCardProps) {
+/** The work of one of a request's tickets. Devices and the person's record belong to the first. */
+export function WorkCard({ request, ticketId, link, edge, children }: WorkCardProps) {
   const styles = useStyles();
   return (
     <Card flush edge={edge} testID="request-work">
       <ListItem {...link} />
       <Stack style={styles.parts}>
         {children}
-        <RecordOffer request={request} />
-        <DevicesToCollect request={request} />
-        <DevicesHandedOut request={request} />
+        {ticketId === request.linkedTicketId && (
+          <>
+            <RecordOffer request={request} />
+            <DevicesToCollect request={request} />
+            <DevicesHandedOut request={request} />
+          </>
+        )}
       </Stack>
     </Card>
   );

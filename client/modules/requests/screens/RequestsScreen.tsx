@@ -1,10 +1,5 @@
 import { REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
-import {
-  DECIDES_REQUESTS,
-  OVERSEES_REQUESTS,
-  REQUEST_STATUSES,
-  type RequestView,
-} from '@schooldesk/contract/requests/rules';
+import { DECIDES_REQUESTS, OVERSEES_REQUESTS, type RequestView } from '@schooldesk/contract/requests/rules';
 import { EmptyState, SplitView } from '@/common/components';
 import { useOpenRecord, useParams, useShow } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
@@ -12,6 +7,7 @@ import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
 import { RequestList } from '../components/RequestList';
 import { RequestPane } from '../components/RequestPane';
+import { STATUS_FILTERS } from '../services/api';
 
 function useViews(): [RequestView, ...RequestView[]] {
   const decides = useAllows(DECIDES_REQUESTS);
@@ -29,7 +25,7 @@ export function RequestsScreen() {
   const filter = {
     view: views.find((known) => known === view) ?? views[0],
     type: REQUEST_TYPES.find((known) => known === type),
-    status: REQUEST_STATUSES.find((known) => known === status),
+    status: STATUS_FILTERS.find((known) => known === status),
   };
   return (
     <SplitView

@@ -3,7 +3,7 @@ import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import { isPickerQuery } from '@schooldesk/contract/requests/inputs';
 import {
   DECIDES_REQUESTS,
-  type RequestStatus,
+  REQUEST_STATUSES,
   type RequestView,
   SUBMITS_REQUESTS,
 } from '@schooldesk/contract/requests/rules';
@@ -11,13 +11,20 @@ import { useAllows } from '@/common/session/access';
 import { toastFailure } from '@/common/toastFailure';
 import { mutationHook, useApiMutation, useApiPages, useApiQuery, usePrefetch } from '@/sync';
 
+/** What was not carried out has the status `fulfilled`, but is listed apart. */
+export const STATUS_FILTERS = [...REQUEST_STATUSES, 'not_carried_out'] as const;
+
 export interface RequestFilter {
   view: RequestView;
   type?: RequestType;
-  status?: RequestStatus;
+  status?: (typeof STATUS_FILTERS)[number];
 }
 
-export const useRequestPages = (filter: RequestFilter) => useApiPages('GET /requests', { query: filter, save: true });
+export function useRequestPages({ status, ...filter }: RequestFilter) {
+  const isOver = status === 'fulfilled' || status === 'not_carried_out';
+  const outcome = isOver ? { status: 'fulfilled', carriedOut: String(status === 'fulfilled') } : { status };
+  return useApiPages('GET /requests', { query: { ...filter, ...outcome }, save: true });
+}
 
 export function useAwaitingCount(): number | undefined {
   const enabled = useAllows(DECIDES_REQUESTS);

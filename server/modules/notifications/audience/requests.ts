@@ -49,14 +49,14 @@ async function ask(
   await tell(change, { kind: 'request', recordId: request.id, type, details: {} }, approvers, { includeActor: true });
 }
 
-async function workersOfTicket(change: Change, ticketId: string | null): Promise<Recipient[]> {
-  const ticket = await change.db
-    .selectFrom('tickets')
-    .select(['assigneeId', 'queueId', 'hiddenFromPersonId', 'alsoHiddenFrom'])
-    .where('id', '=', ticketId)
-    .executeTakeFirst();
-  if (!ticket || ticket.assigneeId) return inRole('assignee', ticket?.assigneeId);
-  return inRole('queue', ...(await workersOf(change, ticket)));
+async function workersOfRequest(change: Change, requestId: string): Promise<Recipient[]> {
+  const tickets = await change.db.selectFrom('tickets').selectAll().where('requestId', '=', requestId).execute();
+  const workers = [];
+  for (const ticket of tickets) {
+    if (ticket.assigneeId) workers.push(...inRole('assignee', ticket.assigneeId));
+    else workers.push(...inRole('queue', ...(await workersOf(change, ticket))));
+  }
+  return workers;
 }
 
 export const requestAudience: Listeners = {
@@ -91,7 +91,7 @@ export const requestAudience: Listeners = {
       ...requesterOf(request),
       ...inRole('approver', ...(request.status === 'submitted' ? deciderIds : [request.approverId])),
       ...inRole('commenter', ...comments.map(({ authorId }) => authorId)),
-      ...(await workersOfTicket(change, request.linkedTicketId)),
+      ...(await workersOfRequest(change, request.id)),
     ];
     await tellOfRequest(change, request.id, 'request.commented', candidates, { messageId: commentId });
   },
@@ -102,10 +102,12 @@ export const requestAudience: Listeners = {
   'request.reopened': (change, { request }) =>
     tellOfRequest(change, request.id, 'request.reopened', requesterOf(request)),
 
-  async 'request.finished'(change, { request, carriedOut, leaverStillActive }) {
+  async 'request.finished'(change, { request, carriedOut }) {
     const candidates = [...requesterOf(request), ...inRole('approver', request.approverId)];
     await tellOfRequest(change, request.id, carriedOut ? 'request.fulfilled' : 'request.notCarriedOut', candidates);
-    if (!leaverStillActive) return;
+  },
+
+  async 'request.leaverStillActive'(change, { request }) {
     const rows = await usersWith(change.db, change.workspaceId, 'workspace.administer').select('id').execute();
     const admins = inRole('admin', ...rows.map(({ id }) => id));
     await tellOfRequest(change, request.id, 'request.leaverStillActive', admins, { includeActor: true });

@@ -7,7 +7,7 @@ import { setupStrings } from '@/i18n/en/requests.setup';
 /** What the sheet for one item is given. A new item has neither `item` nor `removal`. */
 export interface ItemSheetProps<Item> {
   item?: Item;
-  removal?: { title: string; message: string; remove: () => Promise<void> };
+  removal?: { title: string; remove: () => Promise<void> };
   onKeep: (item: Item) => void;
   onClose: () => void;
 }
@@ -48,7 +48,6 @@ export function EditableList<Item>({
       item,
       removal: item && {
         title: t('removeTitle', { name: describe(item).title }),
-        message: t('removeMessage'),
         remove: () => Promise.resolve(splice(at, 1)),
       },
       onKeep(kept) {

@@ -29,7 +29,7 @@ export function QuestionSheet({ item, removal, type, questions, onKeep, onClose 
       title={t(item ? 'question.label' : 'question.add')}
       form={form}
       submitLabel={t('done')}
-      removal={removal && { ...removal, label: t('question.remove') }}
+      removal={removal && { ...removal, label: t('question.remove'), message: t('question.removeMessage') }}
       onSubmit={submit}
       onClose={onClose}
     >

@@ -4,9 +4,11 @@ import { Card, Section } from '@/common/components';
 import { SelectControl, TextControl } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { OtherWorkList } from './OtherWorkList';
 import { optionsOf, type SectionProps } from './section';
 
-export function WorkSection({ control, type, queues }: SectionProps) {
+export function WorkSection(section: SectionProps) {
+  const { control, type, queues } = section;
   const { t } = useTranslation(requestStrings);
   const { label, kinds } = REQUEST_DEFINITIONS[type];
   return (
@@ -28,6 +30,7 @@ export function WorkSection({ control, type, queues }: SectionProps) {
             label={kinds?.[kind]?.label ?? label}
           />
         ))}
+        <OtherWorkList {...section} />
       </Section>
     </Card>
   );
