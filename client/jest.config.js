@@ -28,6 +28,8 @@ const project = (platform) => ({
   transformIgnorePatterns: [
     `/node_modules/(?!${uncompiled.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    // Large, and compiled already.
+    '/node_modules/(react-native/Libraries/Renderer/implementations/|expo/virtual/streams)',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],

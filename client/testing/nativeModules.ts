@@ -3,8 +3,8 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// Only Gesture Handler loads it, and does without. Its own stand-in compiles the whole library.
+jest.mock('react-native-reanimated', () => ({}));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-secure-store', () => require('./secureStore').secureStore);
 jest.mock('expo-key-event', () => require('./hardwareKeys').keyEventModule);
