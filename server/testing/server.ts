@@ -1,12 +1,12 @@
 import type { InjectOptions } from 'fastify';
 import { type AppOptions, createApp, modules } from '../app';
 import { type CastKey, DEMO_ADDRESS } from '../demo/cast';
-import { foundDemoSchool } from '../demo/school';
-import { seedDemo } from '../demo/seed';
+import { demoSchoolOn } from '../demo/school';
+import { addDemoRecords } from '../demo/seed';
 import { startSession } from '../modules/auth/sessions';
 import { transact } from '../platform/change';
 import { openPlatform } from '../platform/platform';
-import { makeServerStorage } from './storage';
+import { copyFoundedDemo } from './foundedDemo';
 
 interface TestServerOptions extends Partial<AppOptions> {
   /** Adds the small demo's records to its accounts and queues. */
@@ -18,10 +18,11 @@ type Headers = Record<string, string>;
 
 /** The real server with the demo's two workspaces and accounts, called without a network. */
 export async function startTestServer({ seeded = false, onDisk, ...options }: TestServerOptions = {}) {
-  const place = await makeServerStorage({ onDisk });
+  const place = await copyFoundedDemo({ onDisk });
   const platform = await openPlatform(place.storage, modules);
   platform.publicUrl = options.publicUrl;
-  const school = seeded ? await seedDemo(platform, 'small') : await foundDemoSchool(platform);
+  const school = demoSchoolOn(platform, place.ids);
+  if (seeded) await addDemoRecords(school, 'small');
   const app = await createApp({ platform, logLevel: 'error', ...options });
 
   /** Paths leave out `/api`. */
