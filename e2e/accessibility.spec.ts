@@ -54,8 +54,6 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.slow();
 
 test.describe('signed in', () => {
-  test.use({ serverKind: 'shared-demo' });
-
   test('every screen of the route table is visited', () => {
     const visited = [...TOURS.flatMap(({ visits }) => visits.map(({ route }) => route)), ...SIGNED_OUT_ROUTES];
     expect(new Set(visited)).toEqual(new Set(declaredRoutes()));

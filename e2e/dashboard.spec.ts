@@ -27,7 +27,7 @@ test('acceptance 12: a widget whose source fails shows an error card in its slot
 });
 
 test.describe('without changes', () => {
-  test.use({ serverKind: 'shared-demo', viewport: { ...viewports.phone, height: 2400 } });
+  test.use({ viewport: { ...viewports.phone, height: 2400 } });
 
   test('each ticket tile opens exactly the tickets that it counted, whatever was filtered before', async ({ page }) => {
     await signIn(page, 'technician', '/tickets?view=all&priority=low&q=printer');

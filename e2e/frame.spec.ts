@@ -1,8 +1,6 @@
 import { demoPassword, expect, signIn, test, viewports } from './support';
 import { openPane, ticketRows } from './queue-page';
 
-test.use({ serverKind: 'shared-demo' });
-
 test('a link survives a detour through sign-in, with its view and its open ticket', async ({ page, apiAs }) => {
   const [, ticket] = (await (await apiAs('technician')).get('/tickets?view=mine')).items;
   await page.setViewportSize(viewports.desktop);

@@ -7,7 +7,6 @@ import { expect, signIn, test } from './support';
 const video = path.join(tmpdir(), `schooldesk-camera-${process.pid}.y4m`);
 
 test.use({
-  serverKind: 'shared-demo',
   launchOptions: [
     ({ launchOptions }, use) => {
       const camera = [

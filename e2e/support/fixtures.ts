@@ -6,8 +6,8 @@ import { type DeskServer, type ServerKind, startDeskServer } from './server.ts';
 import { spaceOutTaps } from './taps.ts';
 
 interface TestFixtures {
-  /** Chosen with `test.use`. `shared-demo` saves a start, and is only for tests that change nothing. */
-  serverKind: ServerKind | 'shared-demo';
+  /** Chosen with `test.use`. */
+  serverKind: ServerKind;
   /** Chosen with `test.use`. Otherwise no click counts as the second half of a double tap. */
   doubleTaps: boolean;
   /** The server that `page` and `apiAs` talk to. */
@@ -18,31 +18,17 @@ interface TestFixtures {
   openPage: (options?: BrowserContextOptions) => Promise<Page>;
 }
 
-interface WorkerFixtures {
-  sharedDemo: () => Promise<DeskServer>;
-}
-
-export const test = base.extend<TestFixtures, WorkerFixtures>({
+export const test = base.extend<TestFixtures>({
   serverKind: ['demo', { option: true }],
   doubleTaps: [false, { option: true }],
 
-  sharedDemo: [
-    async ({}, use) => {
-      let started: Promise<DeskServer> | undefined;
-      await use(() => (started ??= startDeskServer('demo')));
-      await (await started)?.dispose();
-    },
-    { scope: 'worker' },
-  ],
-
-  server: async ({ serverKind, sharedDemo }, use, testInfo) => {
-    const isShared = serverKind === 'shared-demo';
-    const server = await (isShared ? sharedDemo() : startDeskServer(serverKind));
+  server: async ({ serverKind }, use, testInfo) => {
+    const server = await startDeskServer(serverKind);
     await use(server);
     if (testInfo.status !== testInfo.expectedStatus) {
       await testInfo.attach('server log', { body: server.output(), contentType: 'application/x-ndjson' });
     }
-    if (!isShared) await server.dispose();
+    await server.dispose();
   },
 
   baseURL: ({ server }, use) => use(server.url),

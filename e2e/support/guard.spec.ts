@@ -1,8 +1,6 @@
 import { createGuard } from './guard.ts';
 import { expect, test } from './index.ts';
 
-test.use({ serverKind: 'shared-demo' });
-
 // These tests cause problems on purpose, so they watch a context of their own with a guard of their own.
 test('the guard reports console errors, uncaught errors and requests that leave the server', async ({
   browser,
