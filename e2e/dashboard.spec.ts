@@ -85,6 +85,10 @@ test.describe('on a short phone', () => {
 
   test('a teacher reports from her home in one screen, offline too', async ({ page, apiAs, guard }) => {
     guard.allowFailedRequests('/api/', '/favicon.ico');
+    // One notice fits beside the offline strip. A second makes the form scroll.
+    const admin = await apiAs('admin');
+    const [known] = (await admin.get('/outages')).items;
+    await admin.post(`/tickets/${known.id}/status-changes`, { field: 'boardTitle', to: null });
     const ahead = ['me/report-defaults', 'me/school', 'categories', 'services', 'outages', 'articles', 'queue-names'];
     await Promise.all([...ahead.map((path) => page.waitForResponse(`**/api/${path}*`)), signIn(page, 'requester')]);
     const button = (name: string | RegExp) => page.getByRole('button', { name });
@@ -107,7 +111,7 @@ test.describe('on a short phone', () => {
     await page.context().setOffline(false);
     await expect(page.getByTestId('ticket-number')).toHaveText(/#\d+/);
 
-    const [sent] = (await (await apiAs('admin')).get('/tickets?limit=1')).items;
+    const [sent] = (await admin.get('/tickets?limit=1')).items;
     const chosen = expect.any(String);
     expect(sent).toMatchObject({ priority: 'high', location: room, assetId: chosen, categoryId: chosen });
   });
