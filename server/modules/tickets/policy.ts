@@ -56,7 +56,7 @@ export const followersOf = ({ followerIds }: Pick<TicketRow, 'followerIds'>) => 
 
 /** Reads the row alone, so it costs a list nothing. Ids are all of one length, so none is part of another. */
 export const followedBy = (userId: string) =>
-  sql<SqlBool>`(tickets."followerIds" is not null and replace(tickets."followerIds", ${userId}, '') != tickets."followerIds")`;
+  sql<SqlBool>`replace(tickets."followerIds", ${userId}, '') != tickets."followerIds"`;
 
 /** These two predicates guard every read, list, count, search and file of a ticket. */
 export const workedTickets = (viewer: TicketViewer) => visibleBecause(viewer, inWorkedQueueOrDelegated(viewer));

@@ -10,15 +10,15 @@ import { canWorkFlag, visibleBecause } from './policy';
 import type { TicketRow } from './schema';
 
 type QueueIndex = 'Status' | 'Priority' | 'Assignee' | 'Due' | 'School' | 'Category';
-type TicketIndex =
-  `ticketsBy${QueueIndex | 'Location' | 'Requester' | 'Delegate' | 'Asset' | 'Person'}` | 'ticketsFollowed';
+type TicketIndex = `ticketsBy${QueueIndex | 'Location' | 'Requester' | 'Delegate' | 'Asset' | 'Person'}`;
 
 /**
  * A part of a list that one index can give in order. "In my queues or asked by me" as one condition would make the
  * database read every ticket for someone who sees few, or sort every ticket for someone who sees many.
  */
 export interface Source {
-  index: TicketIndex;
+  /** Without one, its tickets are found by their numbers. */
+  index?: TicketIndex;
   where: Condition;
   /** Its index is in order only within each queue and status. */
   byQueue?: boolean;
@@ -30,10 +30,10 @@ export const queuesOf = (workspaceId: string) =>
   eb.selectFrom('queues').select('queues.id').where('queues.workspaceId', '=', workspaceId);
 
 const selectFollowed = (userId: string) =>
-  eb.selectFrom('ticketFollowers').select('ticketId').where('userId', '=', userId);
+  eb.selectFrom('ticketFollowers').select('ticketFollowers.number').where('userId', '=', userId);
 
 const selectOneFollowed = precompiled((db, { userId }: { userId: string }) =>
-  db.selectFrom(selectFollowed(userId).as('followed')).select('ticketId').limit(eb.lit(1)),
+  db.selectFrom(selectFollowed(userId).as('followed')).select('number').limit(eb.lit(1)),
 );
 
 export const followsAny = async ({ db, actor }: Reading) =>
@@ -59,17 +59,12 @@ export function queueSource(actor: Actor, filter: TicketFilter): Source | undefi
 /** Sources that together hold the filter's tickets, each ticket once. */
 export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
   const { scope, queueId, assetId, personId, quietRooms } = filter;
-  const source = (index: TicketIndex, ...conditions: Condition[]) => ({
+  const source = (index: Source['index'], ...conditions: Condition[]) => ({
     index,
     where: eb.and([inScope(criteriaOf(actor, filter)), ...conditions]),
   });
   const followed = (...conditions: Condition[]) =>
-    source(
-      'ticketsFollowed',
-      eb('tickets.followerIds', 'is not', null),
-      eb('tickets.id', 'in', selectFollowed(actor.id)),
-      ...conditions,
-    );
+    source(undefined, eb('tickets.number', 'in', selectFollowed(actor.id)), ...conditions);
   if (scope === 'asked') return [source('ticketsByRequester')];
   if (scope === 'followed') return [followed()];
   if (assetId) return [source('ticketsByAsset')];
@@ -87,7 +82,8 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
   const inQueues = queueSource(actor, filter);
   if (queues === 'all' || (queueId && worksQueue(actor, queueId))) return compact([inQueues]);
   const elsewhere = queues.length > 0 ? [eb('tickets.queueId', 'not in', queues)] : [];
-  const notWorked = eb(canWorkFlag(actor), '=', sql.lit(0));
+  // With `= 0`, PostgreSQL would expect so few rows that it sorts them all.
+  const notWorked = eb(canWorkFlag(actor), '!=', sql.lit(1));
   return compact([
     inQueues,
     source('ticketsByDelegate', eb('tickets.delegateId', '=', actor.id), ...elsewhere),
@@ -102,9 +98,9 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
  * SQLite does not know how large a queue is, so the query names the index. PostgreSQL chooses well from its statistics.
  */
 export function selectFromSource({ db, dialect, actor }: Reading, { index, where }: Source, filter: TicketFilter) {
-  const hinted = sql<TicketRow>`(select * from tickets indexed by ${sql.id(index)})`;
+  const hinted = dialect === 'sqlite' && index && sql<TicketRow>`(select * from tickets indexed by ${sql.id(index)})`;
   return db
-    .selectFrom((dialect === 'sqlite' ? hinted : sql<TicketRow>`tickets`).as('tickets'))
+    .selectFrom((hinted || sql<TicketRow>`tickets`).as('tickets'))
     .where(where)
     .where(filterConditions(criteriaOf(actor, filter)));
 }

@@ -36,7 +36,7 @@ export async function addFollower(change: UserChange, ticketId: string, userId: 
     throw Problem.invalid('userId', `A ticket takes up to ${TICKET_LIMITS.followers} followers.`);
 
   const requestId = await requestBehind(db, before);
-  await db.insertInto('ticketFollowers').values({ userId, ticketId, requestId }).execute();
+  await db.insertInto('ticketFollowers').values({ userId, ticketId, number: before.number, requestId }).execute();
   const to = [...others, userId].join(' ');
   const ticket = await setField(change, before, { field: 'followers', to, toName: follower.name });
   await emit(change, 'ticket.followerAdded', { ticket, follower, requestId, byName: actor.name });

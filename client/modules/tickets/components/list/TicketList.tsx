@@ -18,6 +18,7 @@ import { useListScroll } from '../../hooks/list/useListScroll';
 import { useMarkingAll } from '../../hooks/list/useMarkingAll';
 import type { RowHandlers } from '../../hooks/list/useRow';
 import { useTicketRows, type TicketRows } from '../../hooks/list/useTicketRows';
+import { useTicketCounts } from '../../services/api';
 import { sortOf, type ListView } from '../../services/list/listView';
 import type { RowStore } from '../../services/list/rowState';
 import { type ColumnName, columnsFor } from '../table/columns';
@@ -40,6 +41,7 @@ export function TicketList({ view, asTable, onSort, ...list }: TicketListProps) 
   const works = useAllows(WORKS_TICKETS);
   const withSchool = useSchools().inUse;
   const { store } = list;
+  const follows = useTicketCounts().data?.follows;
   const order = useStore(store, (state) => state.order);
   const { query, rows, mixesQueues: withQueue } = useTicketRows(view, order);
   useMarkingAll(store, { query, rows });
@@ -48,8 +50,8 @@ export function TicketList({ view, asTable, onSort, ...list }: TicketListProps) 
   // The head stays while another order loads, so that the pressed heading keeps the focus.
   const tabular = asTable && (rows ? rows.length > 0 : !query.error);
   const columns = useMemo(
-    () => (tabular ? columnsFor({ works, withSchool, withQueue }) : undefined),
-    [tabular, works, withSchool, withQueue],
+    () => (tabular ? columnsFor({ works, follows, withSchool, withQueue }) : undefined),
+    [tabular, works, follows, withSchool, withQueue],
   );
   const rowCount = rows && !query.hasNextPage ? rows.length + 1 : -1;
   return (

@@ -89,13 +89,18 @@ export const COLUMNS: Record<ColumnName, Column> = {
   age: { draw: ({ createdAt }, { now }) => formatAge(createdAt, now) },
 };
 
-export function columnsFor(shown: { works: boolean; withSchool: boolean; withQueue: boolean }): ColumnName[] {
+export function columnsFor(shown: {
+  works: boolean;
+  follows?: boolean;
+  withSchool: boolean;
+  withQueue: boolean;
+}): ColumnName[] {
   return compact([
     'number',
     'subject',
     'status',
     'priority',
-    shown.works && 'requester',
+    (shown.works || shown.follows) && 'requester',
     shown.withSchool && 'school',
     'location',
     shown.withQueue && 'queue',
