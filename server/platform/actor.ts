@@ -9,6 +9,8 @@ export interface Actor extends User, Viewer {
   timeZone: string;
   /** For an approver on a team: the school that the directory gives them. */
   approvesAt?: string;
+  /** Grants nothing, but spares most users' lists a query. */
+  followsTickets?: boolean;
   /** Null when a command or the demo acts for the user. */
   sessionId: string | null;
   /** When the user last proved who they are in this session. */

@@ -34,10 +34,9 @@ const bookmarks = new LRUCache<string, { listener: Listener; readTo: LogRow }>({
 
 function listenerOf(actor: Actor): Listener {
   const sorted = (value: unknown) => (Array.isArray(value) ? [...(value as unknown[])].sort() : value);
-  const rights = hashToken(JSON.stringify(Object.values(omit(actor, ['sessionId', 'provedAt'])).map(sorted))).slice(
-    0,
-    16,
-  );
+  const rights = hashToken(
+    JSON.stringify(Object.values(omit(actor, ['sessionId', 'provedAt', 'followsTickets'])).map(sorted)),
+  ).slice(0, 16);
   return { userId: actor.id, workspaceId: actor.workspaceId, rights, hears: hearingOf(actor) };
 }
 

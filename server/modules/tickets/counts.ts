@@ -3,7 +3,7 @@ import type { TicketCounts } from '@schooldesk/contract/tickets/schemas';
 import type { Reading } from '../../platform/change';
 import { listQueueNames, worksQueue } from '../queues';
 import { countTickets } from './list';
-import { followsAny, queueSource, selectFromSource } from './sources';
+import { queueSource, selectFromSource } from './sources';
 
 const ACTIVE = { status: [...ACTIVE_STATUSES] };
 
@@ -28,7 +28,7 @@ export async function readCounts(reading: Reading): Promise<TicketCounts> {
       overdue: await countTickets(reading, { view: 'overdue' }),
       asked: await countTickets(reading, { view: 'asked', ...ACTIVE }),
     },
-    follows: await followsAny(reading),
+    follows: reading.actor.followsTickets,
     queues: await countByQueue(reading),
   };
 }

@@ -12,8 +12,6 @@ import { roomPattern, roomsLike } from './rooms';
 export type TicketFilter = Partial<Omit<TicketListQuery, 'cursor' | 'limit'>> & {
   /** The rooms that `location` matches, once they are known to hold few tickets. */
   quietRooms?: string[];
-  /** Known of most users, and spares their lists a source. */
-  followsNothing?: boolean;
 };
 export type Condition = Expression<SqlBool>;
 

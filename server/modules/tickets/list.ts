@@ -10,7 +10,7 @@ import { type Criteria, criteriaOf, inScope, filterConditions, type TicketFilter
 import { findQuietRooms } from './rooms';
 import { selectTickets, toTicket } from './rows';
 import { type SortPosition, type Run, runsFor } from './runs';
-import { followsAny, selectFromSource, sourcesFor } from './sources';
+import { selectFromSource, sourcesFor } from './sources';
 
 const cursorShape = z.object({ run: z.int().min(0).max(9), number: z.int32().min(0), dueAt: z.string().nullable() });
 
@@ -51,8 +51,7 @@ async function readRun(
 }
 
 async function resolveFilter(reading: Reading, given: TicketFilter): Promise<TicketFilter> {
-  const viewed = withView(reading.actor, given);
-  const filter = viewed.scope || viewed.q ? viewed : { ...viewed, followsNothing: !(await followsAny(reading)) };
+  const filter = withView(reading.actor, given);
   return filter.location ? { ...filter, quietRooms: await findQuietRooms(reading, filter.location) } : filter;
 }
 

@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit';
 import { expressionBuilder, sql } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
-import { precompiled } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { workedQueues, worksQueue } from '../queues';
 import { type Condition, criteriaOf, inScope, filterConditions, type TicketFilter, usersOfPerson } from './filter';
@@ -29,16 +28,6 @@ const eb = expressionBuilder<Tables, 'tickets'>();
 export const queuesOf = (workspaceId: string) =>
   eb.selectFrom('queues').select('queues.id').where('queues.workspaceId', '=', workspaceId);
 
-const selectFollowed = (userId: string) =>
-  eb.selectFrom('ticketFollowers').select('ticketFollowers.number').where('userId', '=', userId);
-
-const selectOneFollowed = precompiled((db, { userId }: { userId: string }) =>
-  db.selectFrom(selectFollowed(userId).as('followed')).select('number').limit(eb.lit(1)),
-);
-
-export const followsAny = async ({ db, actor }: Reading) =>
-  (await selectOneFollowed(db, { userId: actor.id })).length > 0;
-
 function queueIndex({ schoolId, categoryId, assigneeId, priority, sort = 'newest' }: TicketFilter): TicketIndex {
   if (schoolId) return 'ticketsBySchool';
   if (categoryId) return 'ticketsByCategory';
@@ -63,8 +52,9 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
     index,
     where: eb.and([inScope(criteriaOf(actor, filter)), ...conditions]),
   });
+  const numbers = eb.selectFrom('ticketFollowers').select('ticketFollowers.number').where('userId', '=', actor.id);
   const followed = (...conditions: Condition[]) =>
-    source(undefined, eb('tickets.number', 'in', selectFollowed(actor.id)), ...conditions);
+    source(undefined, eb('tickets.number', 'in', numbers), ...conditions);
   if (scope === 'asked') return [source('ticketsByRequester')];
   if (scope === 'followed') return [followed()];
   if (assetId) return [source('ticketsByAsset')];
@@ -89,7 +79,7 @@ export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
     source('ticketsByDelegate', eb('tickets.delegateId', '=', actor.id), ...elsewhere),
     scope !== 'worked' && source('ticketsByRequester', eb('tickets.requesterId', '=', actor.id), notWorked),
     scope !== 'worked' &&
-      !filter.followsNothing &&
+      actor.followsTickets &&
       followed(eb('tickets.requesterId', 'is distinct from', actor.id), notWorked),
   ]);
 }

@@ -20,11 +20,12 @@ const selectActiveUser = precompiled((db, { userId }: { userId: string }) =>
 
 const selectMemberships = precompiled(
   (_db, { userId, workspaceId }: { userId: string; workspaceId: string }) =>
-    sql<{ kind: 'role' | 'team' | 'queue'; id: string; permissions: string }>`
+    sql<{ kind: 'role' | 'team' | 'queue' | 'follows'; id: string; permissions: string }>`
     select 'role' as kind, name as id, permissions from "userRoles" join roles on name = role
       where "userId" = ${userId} and "workspaceId" = ${workspaceId}
     union all select 'team', "teamId", '[]' from "teamMembers" where "userId" = ${userId}
-    union all select 'queue', "queueId", '[]' from "queueMembers" where "userId" = ${userId}`,
+    union all select 'queue', "queueId", '[]' from "queueMembers" where "userId" = ${userId}
+    union all select 'follows', '', '[]' where exists (select 1 from "ticketFollowers" where "userId" = ${userId})`,
 );
 
 /** Reads an active user's rights from the database, so that a change to them holds from the next request. */
@@ -46,6 +47,7 @@ export async function loadActor(db: Db, userId: string, sessionId: string | null
     permissions,
     teamIds,
     queueIds: idsOf('queue'),
+    followsTickets: idsOf('follows').length > 0,
   };
 }
 
