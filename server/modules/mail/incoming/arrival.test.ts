@@ -116,3 +116,10 @@ test('a bounce has a cause, and a delay has none', async () => {
   expect(await readRaw(bounceOf('<a@b>'))).toMatchObject({ origin: 'bounce', bounceCause: '552 Mailbox full' });
   expect(await readRaw(bounceOf('<a@b>', 'delayed'))).toMatchObject({ origin: 'bounce', bounceCause: undefined });
 });
+
+test('HTML that would stall the server gives way to its plain twin, or is held', async () => {
+  for (const html of ['<div></x>'.repeat(40_000), '<blockquote>'.repeat(200) + 'x<br>'.repeat(50_000)]) {
+    expect((await read(htmlPart(html))).flaw).toBe('too_long');
+    expect((await read(multipart('alternative', textPart('Plain'), htmlPart(html)))).whole.body).toBe('Plain');
+  }
+});

@@ -5,7 +5,7 @@ import { tokensIn, withoutTokens } from '../tokens';
 import { type Addresses, causeOfBounce, type Origin, originOf, senderOf } from './origin';
 import type { MailFile, ParsedMail } from './parse';
 import { isForward, withoutHistory } from './quoted';
-import { markOfPicture, MOST_HTML, tidy, wordsOf } from './words';
+import { isConvertible, markOfPicture, tidy, wordsOf } from './words';
 
 export interface Content {
   body: string;
@@ -76,7 +76,7 @@ export async function readArrival(mail: ParsedMail, addresses: Addresses): Promi
     bounceCause: origin === 'bounce' ? causeOfBounce(mail) : undefined,
     whole,
     reply: forwards || isEmpty ? whole : trimmed,
-    flaw: mail.html.length > MOST_HTML && !mail.text.trim() ? 'too_long' : undefined,
+    flaw: !mail.text.trim() && !isConvertible(mail.html) ? 'too_long' : undefined,
   };
 }
 

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_MAIL_MEGABYTES } from '@schooldesk/contract/mail/heldRules';
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import type { ImapFlow, ImapFlowError, MessageStructureObject } from 'imapflow';
 import { LRUCache } from 'lru-cache';
 import { transact } from '../../../platform/change';
@@ -69,7 +69,7 @@ async function downloadLarge({ platform, account, client }: Session, place: List
   }
   const { content } = await client.download(String(place.uid), undefined, { ...BY_UID, chunkSize: MEGABYTE });
   if (!content) return [];
-  const storageKey = await storeOriginal(platform, content);
+  const storageKey = await storeOriginal(platform, account.workspaceId, content);
   return [{ place, storageKey, arrival: await readStored(platform, storageKey, addressesOf(account)) }];
 }
 
@@ -78,18 +78,14 @@ async function download(session: Session, batch: Listed[]): Promise<Fetched[]> {
   const { platform, account, client } = session;
   if (batch[0] && batch[0].size > BATCH.bytes) return downloadLarge(session, batch[0]);
   const mails = await client.fetchAll(batch.map(({ uid }) => uid).join(), { source: true }, BY_UID);
-  const fetched: Fetched[] = [];
-  for (const place of batch) {
+  // Side by side, since most of the time goes in waiting for the disk.
+  const stored = batch.map(async (place) => {
     const source = mails.find((mail) => mail.uid === place.uid && mail.source)?.source;
-    if (!source) continue;
-    const storageKey = await storeOriginal(platform, [source]);
-    fetched.push({
-      place,
-      storageKey,
-      arrival: await readStored(platform, storageKey, addressesOf(account), [source]),
-    });
-  }
-  return fetched;
+    if (!source) return undefined;
+    const storageKey = await storeOriginal(platform, account.workspaceId, [source]);
+    return { place, storageKey, arrival: await readStored(platform, storageKey, addressesOf(account), [source]) };
+  });
+  return compact(await Promise.all(stored));
 }
 
 const refusals = new LRUCache<string, number>({ max: 100 });

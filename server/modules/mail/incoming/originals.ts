@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import type { FastifyReply } from 'fastify';
-import type { Change, Listeners, Reading } from '../../../platform/change';
+import { type Change, type Listeners, type Reading, transact } from '../../../platform/change';
 import type { Platform } from '../../../platform/platform';
 import { found, Problem } from '../../../platform/problem';
 import {
@@ -16,8 +16,9 @@ import { findVisibleTicket } from '../../tickets';
 import type { Chunks } from './parse';
 
 /** The file is swept unless a transaction claims its key. */
-export async function storeOriginal(platform: Platform, source: Chunks): Promise<string> {
-  const storageKey = await reserveStorage(platform);
+export async function storeOriginal(platform: Platform, workspaceId: string, source: Chunks): Promise<string> {
+  // As a transaction, so that a batch of mails shares one flush.
+  const storageKey = await transact(platform, workspaceId, ({ db }) => reserveStorage({ ...platform, db }));
   const file = contentPath(platform.filesDir, storageKey);
   await writePart(file, source);
   await publishPart(file);

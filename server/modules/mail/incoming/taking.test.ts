@@ -25,7 +25,7 @@ let uid = 0;
 /** Gives what the desk recorded, with the reason if it is held. Nothing for a copy. */
 async function takeRaw(raw) {
   const { platform, workspaceId } = desk;
-  const storageKey = await storeOriginal(platform, [raw]);
+  const storageKey = await storeOriginal(platform, workspaceId, [raw]);
   const arrival = await readStored(platform, storageKey, { address: DESK });
   const place = { numbering: 'one', uid: ++uid, arrivedAt: new Date() };
   await takeMail(platform, workspaceId, { place, arrival, storageKey });

@@ -43,7 +43,7 @@ async function post(change: Change, verdict: Verdict, files: Files | undefined) 
 }
 
 async function noteBounce(change: Change, { bounceCause }: Arrival, { mails: [mail] }: Quoted): Promise<void> {
-  if (bounceCause && mail?.state === 'sent') await markMail(change, mail, 'bounced', bounceCause);
+  if (bounceCause && mail?.triedAt) await markMail(change, mail, 'bounced', bounceCause);
 }
 
 /** A mail with no record behind it may have held a link that signs its reader in, which no worker may see. */

@@ -3,7 +3,24 @@ import type { FormatCallback } from 'html-to-text';
 import { type ParsedMail, storable } from './parse';
 
 /** Converting more would hold up the server's one thread. */
-export const MOST_HTML = 400_000;
+const MOST = { characters: 400_000, effort: 300_000 };
+const NEVER_CLOSED = new Set(['br', 'hr', 'img', 'meta', 'link', 'col', 'wbr', 'input']);
+
+/** The converter's time grows with each tag and line times the depth at which it lies. */
+export function isConvertible(html: string): boolean {
+  if (html.length > MOST.characters) return false;
+  const open = new Map<string, number>();
+  let [depth, effort] = [0, 0];
+  for (const [, slash, name] of html.toLowerCase().matchAll(/<(\/?)([a-z][^\s/<>]*)|\n/g)) {
+    effort += depth;
+    if (!name || NEVER_CLOSED.has(name)) continue;
+    const count = open.get(name) ?? 0;
+    const step = slash ? -Math.min(count, 1) : 1;
+    open.set(name, count + step);
+    depth += step;
+  }
+  return effort <= MOST.effort;
+}
 
 const PICTURE_MARK = / ?\[cid:[^\]\s]{0,300}\]/g;
 export const markOfPicture = (cid: string) => `[cid:${cid}]`;
@@ -20,7 +37,6 @@ const loadConverter = once(async () => {
   const line = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
   return compile({
     wordwrap: false,
-    limits: { maxDepth: 300 },
     formatters: { picture },
     selectors: [
       ...headings.map((selector) => ({ selector, options: { uppercase: false } })),
@@ -48,8 +64,8 @@ export const tidy = (text: string) =>
 
 /** From the HTML where there is some, since its plain twin has lines broken at 76 characters and links spelt twice. */
 export async function wordsOf({ html, text }: Pick<ParsedMail, 'html' | 'text'>): Promise<string> {
-  const converted = html && html.length <= MOST_HTML ? storable((await loadConverter())(html)) : '';
-  return (tidy(converted) ? converted : text.slice(0, MOST_HTML).toWellFormed() || converted)
+  const converted = html && isConvertible(html) ? storable((await loadConverter())(html)) : '';
+  return (tidy(converted) ? converted : text.slice(0, MOST.characters).toWellFormed() || converted)
     .replace(/\r\n?/g, '\n')
     .replaceAll('\u00a0', ' ');
 }
