@@ -115,6 +115,8 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
       { route: 'administration/roles' },
       { route: 'administration/sign-in' },
       { route: 'administration/single-sign-on' },
+      { route: 'administration/email' },
+      { route: 'settings/email' },
       { route: 'administration/audit' },
     ],
   },

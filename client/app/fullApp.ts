@@ -11,6 +11,7 @@ import { feature as knowledge } from '@/modules/knowledge/feature';
 import { feature as licenses } from '@/modules/licenses/feature';
 import { feature as loaners } from '@/modules/loaners/feature';
 import { feature as lookup } from '@/modules/lookup/feature';
+import { feature as mail } from '@/modules/mail/feature';
 import { feature as notifications } from '@/modules/notifications/feature';
 import { feature as offline } from '@/modules/offline/feature';
 import { feature as operations } from '@/modules/operations/feature';
@@ -46,6 +47,7 @@ export const features: Feature[] = [
   knowledge,
   licenses,
   lookup,
+  mail,
   notifications,
   offline,
   operations,

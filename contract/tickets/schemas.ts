@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { attachmentSchema } from '../attachments/schemas';
 import { id, instant } from '../fields';
+import { MAIL_STATES } from '../mail/rules';
 import { queueNameSchema } from '../queues/schemas';
 import { timeEntrySchema } from '../time/schemas';
 import { followerSchema } from './followers';
@@ -116,6 +117,16 @@ export const ticketLinkSchema = ticketSchema
   .extend({ kind: z.enum(LINK_KINDS) });
 export type TicketLink = z.infer<typeof ticketLinkSchema>;
 
+const ticketMailSchema = z.object({
+  id,
+  /** The reply that it carries, if any. */
+  messageId: id.nullable(),
+  toName: z.string(),
+  state: z.enum(MAIL_STATES),
+  error: z.string().nullable(),
+});
+export type TicketMail = z.infer<typeof ticketMailSchema>;
+
 export const ticketDetailSchema = ticketSchema.extend({
   requesterPersonId: id.nullable(),
   /** Who wrote the description. Without one, it is the requester's. */
@@ -136,6 +147,8 @@ export const ticketDetailSchema = ticketSchema.extend({
   links: z.array(ticketLinkSchema),
   messages: z.array(ticketMessageSchema),
   attachments: z.array(attachmentSchema),
+  /** For those who work the ticket. */
+  mails: z.array(ticketMailSchema).optional(),
   timeEntries: z.array(timeEntrySchema),
   /** For those who work the ticket. A request's are for all who see it. */
   steps: z.array(stepSchema).optional(),

@@ -22,6 +22,7 @@ export const commonStrings = defineStrings('common', {
   labelled: '{{label}}: {{value}}',
   field: { choose: 'Choose', optional: '{{label}} (optional)', reveal: 'Show password', conceal: 'Hide password' },
   picker: { noMatch: 'Nothing matches. Try fewer letters.', empty: 'Nothing to choose from yet.' },
+  checks: { title: 'Test results', passed: 'Passed', failed: 'Failed', unknown: 'Not sure' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed here has not been saved.',

@@ -103,11 +103,7 @@ export const ssoStrings = defineStrings('sso', {
   },
   test: {
     button: 'Test',
-    title: 'Test results',
     lead: 'Claims show only in a real sign-in. If one fails, its cause appears at the top of this screen.',
-    passed: 'Passed',
-    failed: 'Failed',
-    unknown: 'Not sure',
     discovery: 'Issuer',
     keys: 'Signing keys',
     client: 'Client ID and secret',

@@ -5,6 +5,9 @@ import { positionListeners } from './incoming/position';
 import { incomingRoutes } from './incoming/routes';
 import { incomingMigrations } from './incoming/schema';
 import { watchMailboxes } from './incoming/watching';
+import { gatherMail, mailChannel } from './outgoing/gather';
+import { mailRetention } from './outgoing/retention';
+import { sendMail } from './outgoing/send';
 import { mailRoutes } from './routes';
 import { mailMigrations } from './schema';
 import { pauseMail } from './status';
@@ -13,6 +16,7 @@ export const mailModule: ServerModule = {
   migrations: { ...mailMigrations, ...incomingMigrations },
   routes: [...mailRoutes, ...incomingRoutes],
   services: [watchMailboxes],
-  listeners: [positionListeners, originalListeners, { 'workspace.restored': pauseMail }],
-  jobs: [watchMailHealth],
+  listeners: [mailChannel, positionListeners, originalListeners, { 'workspace.restored': pauseMail }],
+  tasks: [gatherMail, sendMail],
+  jobs: [mailRetention, watchMailHealth],
 };

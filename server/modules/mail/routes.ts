@@ -4,7 +4,7 @@ import { read, SIGNED_IN, write } from '../../platform/http/routes';
 import { readAccount } from './account';
 import { listChoices, saveChoices } from './choices';
 import { awaitFirstLook } from './incoming/watching';
-import { saveSettings } from './settings';
+import { saveSettings, settingsUnderEdit } from './settings';
 import { readStatus, resumeMail, retryMail } from './status';
 import { testMail } from './trial';
 
@@ -13,7 +13,7 @@ const readSettings = ({ db, actor }: Reading) => readAccount(db, actor.workspace
 export const mailRoutes = [
   read('GET /mail-settings', ADMINS, readSettings),
   write('PUT /mail-settings', ADMINS, {
-    edits: { stored: readSettings },
+    edits: { stored: settingsUnderEdit },
     prepare: ({ platform }) => Promise.resolve(platform),
     apply: (change, { body: { seen: _seen, ...input }, prepared }) => saveSettings(change, prepared, input),
     async answer(call) {

@@ -3,6 +3,7 @@ import type { MailSettings } from '@schooldesk/contract/mail/schemas';
 import { compact, omit } from 'es-toolkit';
 import { requireRecentSignIn } from '../../platform/actor';
 import { type Change, emit } from '../../platform/change';
+import type { UserCall } from '../../platform/http/routes';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { hurryTasks, resumeTasks } from '../../platform/tasks/control';
@@ -47,6 +48,18 @@ function secretsAfter(input: MailSettingsInput, before: MailSettings, saved: Sec
     secrets[key] = secretFor(`${name}.password`, input[name]?.password, saved[key], mayKeep);
   }
   return secrets;
+}
+
+/** A secret that was typed for one host must not go to another that someone has named meanwhile. */
+export async function settingsUnderEdit({ db, actor, body }: UserCall<'PUT /mail-settings'>): Promise<MailSettings> {
+  const stored = await readAccount(db, actor.workspaceId);
+  const placesOf = ({ smtp, imap, oauth }: Partial<MailSettings>) => [smtp?.host, imap?.host, oauth?.tokenUrl].join();
+  const { smtp, imap, oauth } = body;
+  const hasSecret = smtp.password || imap?.password || oauth?.clientSecret || oauth?.refreshToken;
+  if (hasSecret && ![placesOf({ ...stored, ...body.seen }), placesOf(body)].includes(placesOf(stored))) {
+    throw Problem.conflict('conflict', 'Someone else has changed a host. Open this page again.');
+  }
+  return stored;
 }
 
 const withoutSecrets = ({ smtp, imap, oauth, ...rest }: MailSettingsInput): MailSettings => ({

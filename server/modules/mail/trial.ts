@@ -35,7 +35,7 @@ async function trySending({ platform, actor }: Call, account: MailAccount, token
 
 export async function testMail(call: Call) {
   const account = await readAccount(call.db, call.actor.workspaceId);
-  if (!account.smtp) throw Problem.conflict('mail_not_set_up', 'Save the settings first.');
+  if (!account.enabled || !account.smtp) throw Problem.conflict('mail_off', 'Turn email on and save first.');
   if (account.paused) throw Problem.conflict('mail_paused', 'Email is paused after a restore. Resume it first.');
   forgetAccessToken(account);
   const token = newMailToken();

@@ -2,7 +2,7 @@ import type { InboxItem } from '@schooldesk/contract/notifications/schemas';
 import type { Severity } from '@schooldesk/contract/operations/rules';
 import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import type { TicketStatus } from '@schooldesk/contract/tickets/rules';
-import { uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { type Change, emit } from '../../platform/change';
 
 type Nothing = Record<string, never>;
@@ -61,6 +61,8 @@ export interface Recipient {
   viaQueueId?: string;
   /** Set when it concerns them only for as long as they approve requests. */
   viaRequestType?: RequestType;
+  /** A requester who cannot open the record in the app, such as one with no account. Mail may still reach them. */
+  absent?: true;
 }
 
 // What a channel, such as the inbox, listens to.
@@ -68,6 +70,8 @@ declare module '../../platform/change' {
   interface Events {
     /** Each recipient comes once, is active, and may see the record now. */
     'news.told': { news: News; recipients: Recipient[] };
+    /** The same for `absent` recipients, whose rights a channel has to check itself. */
+    'news.toldAbsent': { news: News; recipients: Recipient[] };
     /** What was told no longer asks anything of these users. With `erase`, it would mislead or come twice if it stayed. */
     'news.outdated': Pick<News, 'type' | 'recordId'> & { userIds: string[]; erase?: boolean };
     /** A message was removed or made internal, so nobody may go on hearing of it. */
@@ -85,7 +89,9 @@ export async function tell(change: Change, news: News, audience: Recipient[], { 
   const recipients = uniqBy(audience, ({ userId }) => userId).filter(
     ({ userId }) => includeActor || userId !== change.actor?.id,
   );
-  if (recipients.length > 0) await emit(change, 'news.told', { news, recipients });
+  const [absent, present] = partition(recipients, (recipient) => recipient.absent === true);
+  if (present.length > 0) await emit(change, 'news.told', { news, recipients: present });
+  if (absent.length > 0) await emit(change, 'news.toldAbsent', { news, recipients: absent });
 }
 
 export const inRole = (role: Recipient['role'], ...userIds: (string | null | undefined)[]): Recipient[] =>

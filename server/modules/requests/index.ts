@@ -6,3 +6,4 @@ export { countAwaiting } from './list';
 export { findVisibleRequest, visibleRequests } from './policy';
 export { submitRequest } from './submit';
 export { changeWorkflow } from './workflows';
+export { askedIdsOf } from './asking';

@@ -12,6 +12,7 @@ import { listFollowers } from './followers/queries';
 import { requestBehind } from './origin';
 import { listTimeEntries } from './timeEntries';
 import { readLinks } from './links';
+import { listMails } from './mailed';
 import { findVisibleTicket, type TicketRights, ticketRightsOf, visibleTickets } from './policy';
 import { selectTickets, toTicket } from './rows';
 import { hasPublicSteps, listSteps } from './steps/list';
@@ -97,6 +98,7 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
     ...(await readLinks(reading, ticket)),
     messages: await listMessages(db, ticket),
     attachments: await listAttachments(db, { type: 'ticket', id, withInternal: ticket.canWork }),
+    mails: ticket.canWork ? await listMails(db, { id }) : [],
     timeEntries: ticket.canWork ? await listTimeEntries(db, id) : [],
     steps: ticket.canWork || hasPublicSteps(ticket) ? await listSteps(db, id) : [],
     statusChanges: await withCorrectedNames(reading, await listHistory(db, ticket)),

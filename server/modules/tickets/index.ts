@@ -3,6 +3,7 @@ export { namedInNote, ticketSeenBy, workersOf } from './audience';
 export { closeDueTickets } from './closing';
 export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
 export { createTicket, insertTicket } from './create';
+export { requestBehind } from './origin';
 export { nextTicketNumber } from './numbering';
 export { listMessages, ticketInPath } from './detail';
 export { setAlarms } from './due/alarms';

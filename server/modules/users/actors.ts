@@ -77,6 +77,9 @@ export async function loadCorrespondent(db: Db, userId: string): Promise<Actor |
   };
 }
 
+/** Tells a correspondent who can sign in from a stand-in, which has no role. */
+export const hasAccount = ({ roles }: Actor) => roles.length > 0;
+
 /** A query for the active users whose roles give them a permission. */
 export function usersWith(db: Db, workspaceId: string, permission: Permission) {
   const granting = db

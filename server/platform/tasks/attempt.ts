@@ -18,7 +18,7 @@ const timeoutOf = ({ timeoutMs = 60_000 }: Task) => timeoutMs;
 export const leaseOf = (task: Task) => timeoutOf(task) + 30_000;
 
 function waitAfterFailure(task: Task, attempts: number): number | undefined {
-  const backoff = Math.min(BACKOFF_MS.first * 2 ** (attempts - 1), BACKOFF_MS.longest);
+  const backoff = Math.min(BACKOFF_MS.first * 2 ** (attempts - 1), task.longestWaitMs ?? BACKOFF_MS.longest);
   if (isJob(task)) return Math.min(backoff, task.everyMs);
   return attempts < (task.maxAttempts ?? MAX_ATTEMPTS) ? backoff : undefined;
 }

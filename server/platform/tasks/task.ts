@@ -19,5 +19,7 @@ export interface Task<Payload = unknown> {
   name: string;
   timeoutMs?: number;
   maxAttempts?: number;
+  /** Between two tries. */
+  longestWaitMs?: number;
   run(platform: Platform, attempt: Attempt<Payload>): Promise<Later | void>;
 }

@@ -8,6 +8,7 @@ import { useTranslation } from '@/i18n';
 import { settingsStrings } from '@/i18n/en/settings';
 import { userStrings } from '@/i18n/en/users';
 import { AwayItem } from '@/modules/away/components/AwayItem';
+import { MailChoicesItem } from '@/modules/mail/components/MailChoicesItem';
 import { PushSetting } from '@/modules/notifications/components/PushSetting';
 import { useConfirmSignOut } from '@/modules/offline/hooks/useConfirmSignOut';
 import { OwnSchoolSetting } from '@/modules/schools/components/OwnSchoolSetting';
@@ -46,6 +47,7 @@ export function SettingsScreen() {
       )}
       <OwnSchoolSetting />
       <PushSetting />
+      <MailChoicesItem />
       <MenuList entries={entries} />
       <Card flush>
         <ListItem

@@ -5,8 +5,8 @@ import { SelectControl, TextControl, ToggleControl } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { ssoStrings } from '@/i18n/en/sso';
 import type { SettingsForm } from '../hooks/useSettingsForm';
-import { FieldPair } from './FieldPair';
-import { exactText } from './fieldProps';
+import { FieldPair } from '@/common/forms/FieldPair';
+import { exactText } from '@/common/forms/fieldProps';
 
 const authOptions = CLIENT_AUTH_METHODS.map((value) => ({ value, label: ssoStrings.t(`clientAuth.${value}`) }));
 

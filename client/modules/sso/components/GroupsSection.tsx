@@ -6,8 +6,8 @@ import { useTranslation } from '@/i18n';
 import { ssoStrings } from '@/i18n/en/sso';
 import { roleOptions } from '@/modules/users/looks';
 import type { SettingsForm } from '../hooks/useSettingsForm';
-import { FieldPair } from './FieldPair';
-import { exactText } from './fieldProps';
+import { FieldPair } from '@/common/forms/FieldPair';
+import { exactText } from '@/common/forms/fieldProps';
 
 export function GroupsSection({ form: { control } }: { form: SettingsForm }) {
   const { t } = useTranslation(ssoStrings);

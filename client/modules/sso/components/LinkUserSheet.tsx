@@ -4,7 +4,7 @@ import { FormSheet, submitWith, TextControl, useSchemaForm } from '@/common/form
 import { useTranslation } from '@/i18n';
 import { ssoStrings } from '@/i18n/en/sso';
 import { useLinkSsoUser } from '../services/api';
-import { exactText } from './fieldProps';
+import { exactText } from '@/common/forms/fieldProps';
 
 export function LinkUserSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(ssoStrings);

@@ -8,7 +8,7 @@ import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ssoStrings } from '@/i18n/en/sso';
 import type { SettingsForm } from '../hooks/useSettingsForm';
-import { exactText } from './fieldProps';
+import { exactText } from '@/common/forms/fieldProps';
 
 const presetOptions = PRESET_NAMES.map((value) => ({ value, label: ssoStrings.t(`preset.${value}`) }));
 

@@ -1,13 +1,13 @@
 import type { SsoSettings } from '@schooldesk/contract/sso/schemas';
 import { useState } from 'react';
 import { Banner, Button, Card, Inline, ListItem, QueryState, Screen, Stack } from '@/common/components';
+import { ChecksSheet } from '@/common/components/ChecksSheet';
 import { formatDateTime } from '@/common/dates';
 import { FormError, ToggleControl } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { ssoStrings } from '@/i18n/en/sso';
 import { AccessSection } from '../components/AccessSection';
-import { ChecksSheet } from '../components/ChecksSheet';
 import { DetailsSection } from '../components/DetailsSection';
 import { GroupsSection } from '../components/GroupsSection';
 import { LinkUserSheet } from '../components/LinkUserSheet';
@@ -70,7 +70,14 @@ function SettingsForm({ saved }: { saved: SsoSettings }) {
           />
         </Card>
       )}
-      {form.checks && <ChecksSheet checks={form.checks} onClose={form.closeChecks} />}
+      {form.checks && (
+        <ChecksSheet
+          checks={form.checks}
+          labelOf={(name) => t(`test.${name}`)}
+          note={t('test.lead')}
+          onClose={form.closeChecks}
+        />
+      )}
       {linking && <LinkUserSheet onClose={() => setLinking(false)} />}
     </Screen>
   );

@@ -10,6 +10,8 @@ export interface Link {
 export interface Content {
   subject: string;
   heading: string;
+  /** Stands under the heading. */
+  lead?: string;
   blocks: (
     | { type: 'text'; text: string }
     /** What someone wrote. */

@@ -3,11 +3,11 @@ import { flag } from '../../../platform/database/tables';
 import { newId } from '../../../platform/ids';
 import { queueTask } from '../../../platform/tasks/queue';
 import type { Task } from '../../../platform/tasks/task';
+import { loadCorrespondent } from '../../users';
 import { isMailOn } from '../account';
 import type { MailRow } from '../schema';
 import { newMailToken } from '../tokens';
 import type { Letter } from './letters';
-import { findReader } from './readers';
 
 export const SENDING: Pick<Task<{ mailId: string }>, 'name'> = { name: 'send-mail' };
 
@@ -42,7 +42,7 @@ interface Posting {
 /** It waits for no delay and heeds no choices. Returns false when mail is off or the user cannot be written to. */
 export async function queueLetter(change: Change, letter: Letter, { to, ticketId, urgent = false }: Posting) {
   if (!(await isMailOn(change.db, change.workspaceId))) return false;
-  const address = 'address' in to ? to.address : (await findReader(change, to.userId))?.address;
+  const address = 'address' in to ? to.address : (await loadCorrespondent(change.db, to.userId))?.email;
   if (!address) return false;
   await addMail(change, {
     userId: 'userId' in to ? to.userId : null,

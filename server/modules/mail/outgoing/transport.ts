@@ -12,7 +12,7 @@ declare module '../../../platform/platform' {
   }
 }
 
-const TIMEOUTS = { dnsTimeout: 10_000, connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 60_000 };
+const TIMEOUTS = { dnsTimeout: 10_000, connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 40_000 };
 
 export async function deliver(platform: Platform, account: MailAccount, mail: SendMailOptions): Promise<void> {
   if (!account.smtp) return platform.catchMail?.(account.workspaceId, mail);
@@ -38,7 +38,7 @@ export async function deliver(platform: Platform, account: MailAccount, mail: Se
   }
 }
 
-interface Failure {
+export interface Failure {
   step: MailCheck['name'];
   cause: string;
   /** `refused` and `deferred` concern this mail alone. A fault of the `server` or the account would stop any. */
@@ -55,6 +55,8 @@ export function judgeFailure(error: unknown): Failure {
   if (code === 'EAUTH' || code === 'ENOAUTH' || responseCode === 530) {
     return { step: 'smtpSignIn', cause, verdict: 'server' };
   }
+  // One of the mail's files could not be read.
+  if (code === 'ESTREAM') return { step: 'send', cause, verdict: 'deferred' };
   if (code !== 'EENVELOPE' && code !== 'EMESSAGE') return { step: 'smtpConnect', cause, verdict: 'server' };
   const isTooLarge = code === 'EMESSAGE' || responseCode === 552;
   if ((command === 'MAIL FROM' && !isTooLarge) || responseCode === 421 || ABOUT_THE_ACCOUNT.test(cause)) {

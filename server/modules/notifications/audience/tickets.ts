@@ -13,18 +13,19 @@ export async function queueOf(change: Change, ticket: TicketRow): Promise<Recipi
   return [...workers.map((worker) => asWorker(ticket, worker)), ...delegate];
 }
 
-/** Leaves out a requester or follower who can no longer see the ticket, and anyone else who can no longer work it. */
+/** Leaves out a follower who can no longer see the ticket, and anyone else who can no longer work it. */
 export async function thoseWhoSee(
   change: Change,
   ticket: TicketRow,
   candidates: Recipient[],
   { internal = false } = {},
 ): Promise<Recipient[]> {
-  const recipients = [];
+  const recipients: Recipient[] = [];
   for (const candidate of candidates.filter(({ userId }) => userId !== change.actor?.id)) {
     const seen = await ticketSeenBy(change, candidate.userId, ticket.id);
     if (seen && !internal && ['requester', 'follower'].includes(candidate.role)) recipients.push(candidate);
     else if (seen?.canWork) recipients.push(asWorker(ticket, candidate));
+    else if (!internal && candidate.role === 'requester') recipients.push({ ...candidate, absent: true });
   }
   return recipients;
 }

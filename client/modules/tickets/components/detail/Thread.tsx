@@ -1,5 +1,6 @@
 import { MODERATES_TICKETS } from '@schooldesk/contract/tickets/rules';
-import { type ReactNode, useMemo } from 'react';
+import { groupBy } from 'es-toolkit';
+import { Fragment, type ReactNode, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Chip, Icon, Inline, Text, useGutter } from '@/common/components';
 import { formatWritten } from '@/common/dates';
@@ -7,6 +8,7 @@ import { useAccount, useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
+import { MailOutcome } from '@/modules/mail/components/MailOutcome';
 import { RefusedNotice } from '@/modules/offline/components/RefusedNotice';
 import { useFolding } from '../../hooks/detail/useFolding';
 import { useFollowEnd } from '../../hooks/detail/useFollowEnd';
@@ -71,6 +73,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
   // A follower's reply counts as the requester's, and an earlier requester's stays one.
   const isFromAsker = ({ authorId, replyVersion, waiting }: ShownDetail['messages'][number]) =>
     authorId === ticket.requesterId || Boolean(replyVersion) || (waiting && !ticket.canWork);
+  const mailsOf = groupBy(ticket.mails ?? [], ({ messageId }) => messageId ?? 'other');
   const showEarlier = () => {
     keepPosition();
     unfold();
@@ -79,8 +82,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
     const { message } = entry;
     if (!message) return <HistoryLine key={entry.id} entry={entry} />;
     return (
-      <Message
-        key={entry.id}
+      <Fragment key={entry.id}><Message
         message={message}
         attachments={attachments}
         fromStaff={!isFromAsker(message)}
@@ -88,6 +90,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
         mayRemove={isChangeable(message) && moderates}
         mayReadOriginal={ticket.canWork}
       />
+{mailsOf[message.id] && <MailOutcome mails={mailsOf[message.id]} />}</Fragment>
     );
   };
 
@@ -123,6 +126,7 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
           />
         )}
         {entries.slice(folded).map(draw)}
+        <MailOutcome mails={mailsOf.other} />
         <RefusedNotice recordId={id} />
       </ScrollView>
       {away && (
