@@ -1,8 +1,10 @@
 import { beforeAll, expect, test } from 'vitest';
 import { seedLookup } from '../../../demo/records/lookup';
 import { routeRequests } from '../../../demo/records/requests';
+import { emit, transact } from '../../../platform/change';
 import { upload } from '../../../testing/uploads';
 import { mailDesk, PUBLIC_URL } from '../../../testing/mailDesk';
+import { readTicketRow } from '../../tickets';
 import { findMailByToken, tokensIn } from '../tokens';
 
 const { desk, open, read, say, set, smtp, save, flush, later, personOf } = mailDesk();
@@ -129,6 +131,37 @@ test('defaults are quiet, and each user chooses', async () => {
   expect(await offered()).toEqual(['ownTickets', 'ownRequests']);
   await save({ enabled: false });
   expect(await offered()).toEqual([]);
+});
+
+test('escalations reach workers, and a reminder the requester', async () => {
+  const { id } = await open();
+  const ring = (kind) =>
+    transact(desk.platform, desk.workspaceId, async (change) =>
+      emit(change, 'ticket.alarmRang', { ticket: await readTicketRow(change, id), kind }),
+    );
+  await set('technician', id, 'assignee', desk.userIds.technician);
+  await ring('overdue');
+  const overdue = await flush();
+  expect(whoGot(overdue)).toEqual(['admin', 'dispatcher', 'technician']);
+  expect(overdue[0].text).toContain('fell overdue');
+  await set('technician', id, 'status', 'pending');
+  await ring('unanswered');
+  expect(await flush()).toMatchObject([
+    { recipients: ['requester@demo.example'], text: expect.stringContaining('Reminder') },
+  ]);
+});
+
+test('a duplicate’s requester gets the shared reply and the resolution, and nothing of the original', async () => {
+  const [original, copy] = [await open({ subject: 'Core switch' }, 'approver'), await open({ subject: 'No Wi-Fi' })];
+  await set('technician', copy.id, 'status', 'resolved', { duplicateOfId: original.id });
+  await desk.as('technician').post(`/tickets/${original.id}/messages`, { body: 'Back soon', toDuplicates: true });
+  const [shared] = to(await flush(), 'requester');
+  await set('technician', original.id, 'status', 'resolved');
+  const [fixed] = to(await flush(), 'requester');
+  expect(shared.text).toMatch(/already reported.*Back soon/s);
+  expect(shared.text).not.toContain('resolved');
+  expect(fixed.text).toContain('resolved');
+  expect(shared.text + fixed.text).not.toMatch(new RegExp(`Core switch|${original.id}`));
 });
 
 test('a burst becomes one mail, which no answer can join to a ticket', async () => {

@@ -19,6 +19,7 @@ const toWorkers = (told: Case): Topics => [
   told.role === 'queue' ? 'queues' : 'assigned',
   isUrgentTicket(told) && 'urgent',
 ];
+const escalated = (told: Case): Topics => ['urgent', ...toWorkers(told)];
 const whileActive = (topicsOf: (told: Case) => Topics) => (told: Case) =>
   told.ticket && ACTIVE_STATUSES.includes(told.ticket.status) ? topicsOf(told) : [];
 const toDeciders = ({ request, userId }: Case): Topics => [
@@ -44,6 +45,9 @@ const TOPICS: { [Type in NewsType]: (told: Case, details: NewsDetails[Type]) => 
   'ticket.requesterChanged': toAskers,
   'ticket.statusChosen': (told, { status }) =>
     status === 'resolved' && told.ticket?.status === status ? toAskers(told) : [],
+  'ticket.untouched': whileActive(escalated),
+  'ticket.overdue': whileActive(escalated),
+  'ticket.unanswered': (told) => (told.ticket?.status === 'pending' ? toAskers(told) : []),
   'request.awaiting': toDeciders,
   'request.stillAwaiting': toDeciders,
   'request.withoutDecider': toSubmitter,

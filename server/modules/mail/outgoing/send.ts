@@ -13,7 +13,7 @@ import { forgetFailure, readHealth, recordFailure, recordSuccess } from '../heal
 import type { MailRow } from '../schema';
 import { compose, type Composed } from './compose';
 import { foldInto } from './folding';
-import { envelopeOf } from './headers';
+import { envelopeOf, findOpenerId } from './headers';
 import { markMail, touchTicketOf } from './outcome';
 import { SENDING, sendingLane } from './queue';
 import { renderHtml, renderText } from './render';
@@ -83,7 +83,7 @@ async function assemble(
     token: mail.token,
   };
   return {
-    ...envelopeOf(account, mail, deskName),
+    ...envelopeOf(account, { ...mail, openerId: await findOpenerId(db, mail) }, deskName),
     subject: content.subject,
     text: renderText(content, frame),
     html: renderHtml(content, frame),

@@ -21,6 +21,8 @@ const INTRODUCES: NewsType[] = [
   'ticket.moved',
   'ticket.backInQueue',
   'ticket.assigned',
+  'ticket.untouched',
+  'ticket.overdue',
   'ticket.followerAdded',
   'ticket.requesterChanged',
 ];
@@ -62,6 +64,7 @@ async function ticketBody(reading: Reading, report: Report, ticket: NonNullable<
     ...items.map(({ reply }) => reply && ({ type: 'quote', by: reply.by, text: reply.text } as const)),
     ...fileBlocks,
     ticket.status === 'pending' &&
+      !holds(items, ['ticket.unanswered']) &&
       ticket.requesterId === reading.actor.id && { type: 'text', text: 'The desk is waiting for your answer.' },
   ]);
   return { blocks, files };

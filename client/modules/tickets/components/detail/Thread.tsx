@@ -82,15 +82,17 @@ export function Thread({ ticket, lead, missing }: ThreadProps) {
     const { message } = entry;
     if (!message) return <HistoryLine key={entry.id} entry={entry} />;
     return (
-      <Fragment key={entry.id}><Message
-        message={message}
-        attachments={attachments}
-        fromStaff={!isFromAsker(message)}
-        mayMakeInternal={isChangeable(message) && ticket.canWork && message.authorId === user.id && !message.internal}
-        mayRemove={isChangeable(message) && moderates}
-        mayReadOriginal={ticket.canWork}
-      />
-{mailsOf[message.id] && <MailOutcome mails={mailsOf[message.id]} />}</Fragment>
+      <Fragment key={entry.id}>
+        <Message
+          message={message}
+          attachments={attachments}
+          fromStaff={!isFromAsker(message)}
+          mayMakeInternal={isChangeable(message) && ticket.canWork && message.authorId === user.id && !message.internal}
+          mayRemove={isChangeable(message) && moderates}
+          mayReadOriginal={ticket.canWork}
+        />
+        {mailsOf[message.id] && <MailOutcome mails={mailsOf[message.id]} />}
+      </Fragment>
     );
   };
 
