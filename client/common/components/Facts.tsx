@@ -14,8 +14,8 @@ export function Facts({ facts }: { facts: Fact[] }) {
     <View style={styles.list}>
       {facts
         .filter(({ value }) => value === 0 || Boolean(value))
-        .map((fact) => (
-          <FactLine key={fact.label} {...fact} />
+        .map((fact, index) => (
+          <FactLine key={index} {...fact} />
         ))}
     </View>
   );

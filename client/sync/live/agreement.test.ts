@@ -136,6 +136,10 @@ test('the same holds for a request, also when it is kept from someone who works 
     await step('a step', () => desk.post('dispatcher', `/tickets/${linkedTicketId}/steps`, { label: 'Label it' }));
     await step('moving its ticket', () => desk.setTicket('dispatcher', linkedTicketId, { field: 'queue', to }));
     await step('taking that', () => desk.take(linkedTicketId, 'facilities'));
+    const reply = () => desk.post('facilities', `/tickets/${linkedTicketId}/messages`, { body: 'Which room?' });
+    await step('a reply', reply);
+    await step('waiting', () => desk.setTicket('facilities', linkedTicketId, { field: 'status', to: 'pending' }));
+    await step('the answer', () => desk.post('requester', `/requests/${id}/comments`, { body: '12' }));
   }
 }, 60_000);
 

@@ -13,7 +13,7 @@ import { partMigrations } from './partSchema';
 import { requestRoutes } from './routes';
 import { requestMigrations } from './schema';
 import { stageMigrations } from './stageSchema';
-import { followContent, followTicketEdit, touchRequestsBy, touchSchoolApprovers } from './updates';
+import { followContent, followReply, followTicketEdit, touchRequestsBy, touchSchoolApprovers } from './updates';
 
 export const requestsModule: ServerModule = {
   migrations: { ...requestMigrations, ...stageMigrations, ...formMigrations, ...partMigrations },
@@ -29,6 +29,7 @@ export const requestsModule: ServerModule = {
         await followTicketEdit(change, edit);
       },
       'ticket.stepsChanged': followContent,
+      'ticket.messagePosted': followReply,
       'ticket.messageWithdrawn': followContent,
       'queue.retiring': refuseIfGivenWork,
       'ticket.moved': (change, { ticket }) => handOverIfUnstaffed(change, ticket),

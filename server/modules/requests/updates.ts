@@ -55,6 +55,15 @@ export function followTicketEdit(change: Change, { before, after }: Events['tick
   return Promise.resolve();
 }
 
+/** Only those who may open a ticket see its replies, but one on a pending ticket changes for whom the request waits. */
+export function followReply(change: Change, { ticket, internal }: Events['ticket.messagePosted']): Promise<void> {
+  const { requestId: id } = ticket;
+  if (!id || internal) return Promise.resolve();
+  if (ticket.status === 'pending') touchRequest(change, id);
+  else change.touch({ topic: 'requests', id, ...whoSeesTicket(ticket) });
+  return Promise.resolve();
+}
+
 /** A request shows its tickets' steps and replies. */
 export function followContent(change: Change, { ticket }: { ticket: TicketRow }): Promise<void> {
   if (ticket.requestId) touchRequest(change, ticket.requestId);

@@ -1,6 +1,9 @@
 import { askedAnswers, ticketTextOf } from '@schooldesk/contract/requests/answers';
+import type { RequestType } from '@schooldesk/contract/requests/catalog';
+import type { Answers } from '@schooldesk/contract/requests/definition';
 import { formSchema } from '@schooldesk/contract/requests/forms';
 import type { RequestFormRules } from '@schooldesk/contract/requests/schemas';
+import { pickBy } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { confirmDiscard, submitWith, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
@@ -10,6 +13,12 @@ import { useOwnSchool } from '@/modules/schools/hooks/useOwnSchool';
 import { requestPath, requestName } from '../looks';
 import { useAccountQuestion } from './useAccountQuestion';
 import { blankAnswers, useRequestDraft } from './useRequestDraft';
+
+/** A draft keeps its answers to the district's questions, which a device without a connection may not know. */
+function toKeep(type: RequestType, typed: Answers): Answers {
+  const answers = pickBy(typed.answers ?? {}, (answer) => (answer ?? '') !== '');
+  return { ...askedAnswers({ type, formData: typed }), ...(Object.keys(answers).length > 0 && { answers }) };
+}
 
 /** A request's form, kept as a draft on every change and submitted through the outbox. */
 export function useRequestForm(rules: RequestFormRules, onSubmitted: (id: string) => void) {
@@ -24,9 +33,7 @@ export function useRequestForm(rules: RequestFormRules, onSubmitted: (id: string
   const schoolId = draft.value.schoolId ?? ownSchoolId ?? undefined;
   const question = useAccountQuestion(type, draft);
 
-  const keep = useEffectEvent(() =>
-    draft.set({ formData: askedAnswers({ type, questions, formData: form.getValues() }) }),
-  );
+  const keep = useEffectEvent(() => draft.set({ formData: toKeep(type, form.getValues()) }));
   useEffect(() => form.subscribe({ formState: { values: true }, callback: () => keep() }), [form]);
 
   const submit = submitWith(form, async (formData) => {

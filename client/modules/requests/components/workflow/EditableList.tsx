@@ -79,18 +79,11 @@ export function EditableList<Item>({
         </Text>
       ) : null}
       {items.length < most && (
-        <Button
-          compact
-          variant="tinted"
-          icon="add"
-          label={addLabel}
-          style={styles.add}
-          onPress={() => setOpen(items.length)}
-        />
+        <Button compact variant="tinted" icon="add" label={addLabel} onPress={() => setOpen(items.length)} />
       )}
       {open !== undefined && sheetAt(open)}
     </Stack>
   );
 }
 
-const useStyles = makeStyles(() => ({ item: { flex: 1, paddingHorizontal: 0 }, add: { alignSelf: 'flex-start' } }));
+const useStyles = makeStyles(() => ({ item: { flex: 1, paddingHorizontal: 0 } }));
