@@ -1,7 +1,6 @@
 import type { RequestDetail } from '@schooldesk/contract/requests/schemas';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
-import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { isHiddenFrom } from '../../platform/secrecy';
 import { listAttachments } from '../attachments';
@@ -14,18 +13,6 @@ import { parseRequest } from './policy';
 import { findLeaverAccount } from './records';
 import { readProgress } from './timeline';
 import { rightsOver } from './work';
-
-function listEvents(db: Db, requestId: string) {
-  return db
-    .selectFrom('requestEvents')
-    .leftJoin('users', 'users.id', 'byId')
-    .selectAll('requestEvents')
-    .select('users.name as byName')
-    .where('requestId', '=', requestId)
-    .orderBy('at')
-    .orderBy('requestEvents.id')
-    .execute();
-}
 
 export async function readRequest(reading: Reading, id: string): Promise<RequestDetail> {
   const { db, actor } = reading;
