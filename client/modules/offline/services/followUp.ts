@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 import type { NewItem, OutboxItem } from '@/sync';
 
-const CARRIED = ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries', 'POST /attachments'];
+const CARRIED = ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries', 'POST /tickets/:id/steps', 'POST /attachments'];
 
 interface FollowUp {
   id: string;
@@ -25,7 +25,7 @@ function withoutDeliveredMessages(stranded: readonly OutboxItem[], newId: () => 
 }
 
 /**
- * A follow-up ticket, and then the messages, time and files that the old one refused. Each stays what it was, so
+ * A follow-up ticket, and then the messages, time, steps and files that the old one refused. Each stays what it was, so
  * a note never turns into a description that the requester reads.
  */
 export function followUpItems(

@@ -3,6 +3,7 @@ import { type RecurringTicket, recurringTicketForm, scheduleInput } from '@schoo
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { Inline } from '@/common/components';
 import {
   DateControl,
@@ -96,7 +97,7 @@ export function RecurringSheet({ stored, today, onClose }: RecurringSheetProps) 
         />
       </Inline>
       {schedule && !paused && (
-        <NextDates schedule={schedule} from={firstFreeDay(today, stored?.lastOpenedOn)} today={today} />
+        <View style={styles.dates}><NextDates schedule={schedule} from={firstFreeDay(today, stored?.lastOpenedOn)} today={today} /></View>
       )}
       <SchoolControl optional control={control} name="schoolId" />
       <AssetPicker
@@ -111,4 +112,4 @@ export function RecurringSheet({ stored, today, onClose }: RecurringSheetProps) 
   );
 }
 
-const useStyles = makeStyles(() => ({ pair: { alignItems: 'flex-start' }, half: { flex: 1 } }));
+const useStyles = makeStyles(({ space }) => ({ dates: { marginTop: -space.md, marginBottom: space.md }, pair: { alignItems: 'flex-start' }, half: { flex: 1 } }));
