@@ -1,7 +1,12 @@
 import { memoize } from 'es-toolkit';
 import type { NewItem, OutboxItem } from '@/sync';
 
-const CARRIED = ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries', 'POST /tickets/:id/steps', 'POST /attachments'];
+const CARRIED = [
+  'POST /tickets/:id/messages',
+  'POST /tickets/:id/time-entries',
+  'POST /tickets/:id/steps',
+  'POST /attachments',
+];
 
 interface FollowUp {
   id: string;

@@ -97,7 +97,9 @@ export function RecurringSheet({ stored, today, onClose }: RecurringSheetProps) 
         />
       </Inline>
       {schedule && !paused && (
-        <View style={styles.dates}><NextDates schedule={schedule} from={firstFreeDay(today, stored?.lastOpenedOn)} today={today} /></View>
+        <View style={styles.dates}>
+          <NextDates schedule={schedule} from={firstFreeDay(today, stored?.lastOpenedOn)} today={today} />
+        </View>
       )}
       <SchoolControl optional control={control} name="schoolId" />
       <AssetPicker
@@ -112,4 +114,8 @@ export function RecurringSheet({ stored, today, onClose }: RecurringSheetProps) 
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ dates: { marginTop: -space.md, marginBottom: space.md }, pair: { alignItems: 'flex-start' }, half: { flex: 1 } }));
+const useStyles = makeStyles(({ space }) => ({
+  dates: { marginTop: -space.md, marginBottom: space.md },
+  pair: { alignItems: 'flex-start' },
+  half: { flex: 1 },
+}));

@@ -2,6 +2,7 @@ import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { transact } from '../../../platform/change';
 import { ticketDesk } from '../../../testing/tickets';
 import { changeField } from '../fieldChanges';
+import { addFollower } from '../followers/following';
 import { postMessage } from '../messages';
 import { readTicketRow } from '../store';
 import { addStep } from '../steps/changes';
@@ -86,6 +87,7 @@ describe('an urgent ticket', () => {
     at('05 15:50');
     const ticket = await insert({ priority: 'urgent' });
     await say(ticket, 'requester');
+    await desk.act('requester', 0, (change) => addFollower(change, ticket.id, desk.userIds.requester2));
     expect(await heard(ticket, UNTOUCHED, '08 08:04')).toEqual([]);
     const everyone = ['admin', 'dispatcher', 'technician', 'technician2'];
     expect(await heard(ticket, UNTOUCHED, '08 08:06')).toEqual(everyone);

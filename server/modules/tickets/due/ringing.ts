@@ -29,6 +29,7 @@ async function isTouched({ db }: Change, { id, assigneeId }: TicketRow, since: s
       .select('id')
       .where((eb) => eb.and({ ticketId: id, automatic: 0 }))
       .where('at', '>=', since)
+      .where('field', '!=', 'followers')
       .where((eb) => eb('field', '!=', 'priority').or('byId', '=', assigneeId)),
     db
       .selectFrom('ticketMessages')
