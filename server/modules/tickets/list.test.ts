@@ -52,7 +52,7 @@ describe('lists', () => {
     priority: (ticket, priorities) => priorities.includes(ticket.priority),
     queueId: (ticket, id) => ticket.queueId === id,
     assigneeId: (ticket, id) => (ticket.assigneeId ?? 'none') === id,
-    overdue: (ticket) => isOverdue(ticket, Date.now()),
+    overdue: (ticket) => !ticket.originalStatus && isOverdue(ticket, Date.now()),
     location: (ticket, location) => ticket.location === location,
     assetId: (ticket, id) => ticket.assetId === id,
     personId: (ticket, id) => ticket.personId === id || ticket.requesterPersonId === id,
@@ -78,7 +78,12 @@ describe('lists', () => {
     const cases = [fc.constantFrom(...READERS), filters, fc.constantFrom(...TICKET_SORTS), fc.constantFrom(3, 11, 50)];
     await fc.assert(
       fc.asyncProperty(...cases, async (who, filter, sort, limit) => {
-        const matching = visible[who].filter((ticket) =>
+        const asksOnly = filter.scope ? filter.scope === 'asked' : ['requester', 'approver'].includes(who);
+        const asListed = visible[who].map((one) => ({
+          ...one,
+          status: (asksOnly && one.originalStatus) || one.status,
+        }));
+        const matching = asListed.filter((ticket) =>
           Object.entries(filter).every(([name, value]) => TESTS[name](ticket, value, who)),
         );
         const expected = sortBy(matching, ORDERS[filter.q ? 'newest' : sort]);
