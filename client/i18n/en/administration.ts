@@ -9,7 +9,7 @@ export const administrationStrings = defineStrings('administration', {
     name: 'School or district name',
     timeZone: 'Time zone',
     currency: 'Currency',
-    currencyHint: 'For the cost of equipment requests: USD, CAD, EUR and so on.',
+    currencyHint: 'Such as USD or EUR, for costs in new requests.',
     modules: 'Modules',
     modulesHint: 'A module that is off is hidden from everyone. Its records are kept.',
   },

@@ -149,6 +149,7 @@ export const requestStrings = defineStrings('requests', {
     held: 'Held back',
     title: 'Comments',
     add: 'Add a comment',
+    ask: 'Ask {{name}} a question',
     replyTo: 'Reply to {{queue}}',
     to: 'To',
     everyone: 'Everyone on this request',

@@ -5,6 +5,7 @@ import { surelyAgo } from '../../platform/clock';
 import type { Job } from '../../platform/jobs';
 import { listAbsences } from '../away';
 import { schoolDaysAfter } from '../tickets';
+import { findWorkspace } from '../workspaces';
 import { askDeciders, askedIdsOf } from './asking';
 
 const SCHOOL_DAYS = 2;
@@ -36,6 +37,7 @@ export const remindDeciders: Job = {
   everyMs: 15 * 60_000,
   perWorkspace: true,
   async run(platform, { workspaceId, signal }) {
+    if (!(await findWorkspace(platform.db, 'id', workspaceId))?.enabledModules.includes('requests')) return;
     // No write marks the end of an absence.
     await transact(platform, workspaceId, (change) => askDeciders(change));
     while ((await transact(platform, workspaceId, remindBatch)) === BATCH) await setImmediate(undefined, { signal });

@@ -80,6 +80,7 @@ function sourcesOf(actor: Actor, { view, carriedOut }: RequestFilter): Source[] 
  */
 export function selectFromSources({ db, dialect, actor }: Reading, filter: RequestFilter) {
   const { view, carriedOut, type: types = REQUEST_TYPES, status = REQUEST_STATUSES } = filter;
+  const shown = eb.and([visibleRequests(actor), ...(carriedOut === undefined ? [] : [hasOutcome(carriedOut)])]);
   return sourcesOf(actor, filter).flatMap(({ table = 'requests', index, where, statuses: held = REQUEST_STATUSES }) => {
     const onlyWaits = view === 'waiting' || table === 'requestDeciders';
     const statuses = intersection(onlyWaits ? intersection(held, ['submitted'] as const) : held, status);
@@ -87,15 +88,14 @@ export function selectFromSources({ db, dialect, actor }: Reading, filter: Reque
     const column = (name: string) => sql.ref<string>(`${table}.${name}`);
     const hinted = sql<RequestRow>`(select * from ${sql.id(table)} indexed by ${sql.id(index)})`;
     const indexed = (dialect === 'sqlite' ? hinted : sql<RequestRow>`${sql.id(table)}`).as(table as 'requests');
-    // A cross join keeps SQLite from starting at `requests`.
+    // With a join, SQLite would read all of each type and status instead of stopping when the page is full.
+    const itsRequest = eb.selectFrom('requests').select('requests.id').where('requests.id', '=', column('requestId'));
     const query = db
       .selectFrom(indexed)
-      .$if(table !== 'requests', (rows) => rows.crossJoin('requests').where('requests.id', '=', column('requestId')))
       .where(column('type'), 'in', types)
       .$if(table !== 'requestDeciders', (rows) => rows.where(column('status'), 'in', statuses))
       .where(where)
-      .where(carriedOut === undefined ? eb.lit(true) : hasOutcome(carriedOut))
-      .where(visibleRequests(actor));
+      .where(table === 'requests' ? shown : eb(itsRequest.where(shown), 'is not', null));
     const id = column(table === 'requests' ? 'id' : 'requestId');
     return { query, id, time: column(view === 'decided' ? 'decidedAt' : 'createdAt') };
   });

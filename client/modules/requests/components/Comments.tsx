@@ -49,7 +49,7 @@ function Composer({ request }: { request: RequestDetail }) {
         multiline
         lines={draft.dirty ? 3 : 1}
         label={label}
-        placeholder={label}
+        placeholder={request.canDecide ? t('comments.ask', { name: request.requesterName }) : label}
         value={draft.value.body}
         error={problem}
         onChangeText={edit}

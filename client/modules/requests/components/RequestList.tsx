@@ -1,6 +1,6 @@
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import { type RequestView, SUBMITS_REQUESTS } from '@schooldesk/contract/requests/rules';
-import { ChipRow, EmptyState, FilterChip, PagedList, Screen, Tabs } from '@/common/components';
+import { Chip, ChipRow, EmptyState, FilterChip, PagedList, Screen, Tabs } from '@/common/components';
 import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
@@ -37,17 +37,22 @@ export function RequestList({ views, filter, selectedId, onFilter, onOpen, onSte
   const { view, type, status } = filter;
   const create = { label: t('new'), onPress: () => navigation.navigate('NewRequest') };
 
-  const tabs = views.map((value) => {
-    const label = t(`view.${value}`);
-    return { value, label: value === 'awaiting' && count ? t('viewWithCount', { view: label, count }) : label };
-  });
+  // What has waited longest is a way to read All, since a fifth tab would not fit.
+  const offersWaiting = views.includes('waiting');
+  const showWaiting = (on: boolean) => onFilter({ view: on ? 'waiting' : 'all', status: undefined });
+  const tabs = views
+    .filter((value) => value !== 'waiting')
+    .map((value) => {
+      const label = t(`view.${value}`);
+      return { value, label: value === 'awaiting' && count ? t('viewWithCount', { view: label, count }) : label };
+    });
   const toolbar = (
     <>
       {views.length > 1 && (
         <Tabs
           label={t('title')}
           tabs={tabs}
-          value={view}
+          value={view === 'waiting' ? 'all' : view}
           onChange={(next) => onFilter({ view: next, ...UNFILTERED })}
         />
       )}
@@ -66,6 +71,13 @@ export function RequestList({ views, filter, selectedId, onFilter, onOpen, onSte
             value={status}
             onChange={(next) => onFilter({ status: next })}
             onClear={() => onFilter({ status: undefined })}
+          />
+        )}
+        {offersWaiting && view !== 'mine' && view !== 'decided' && (
+          <Chip
+            label={t('view.waiting')}
+            selected={view === 'waiting'}
+            onPress={() => showWaiting(view !== 'waiting')}
           />
         )}
       </ChipRow>
