@@ -1,2 +1,6 @@
-/** Today's date in a time zone. Swedish writes it as `YYYY-MM-DD`. */
-export const todayIn = (timeZone: string) => new Date().toLocaleDateString('sv', { timeZone });
+import { memoize } from 'es-toolkit/function';
+
+/** Swedish writes a date as `YYYY-MM-DD`. Making a format costs far more than using it. */
+const formatIn = memoize((timeZone: string) => new Intl.DateTimeFormat('sv', { timeZone }));
+
+export const todayIn = (timeZone: string) => formatIn(timeZone).format(new Date());
