@@ -28,6 +28,12 @@ describe('a reply is shown without its history', () => {
     ['Outlook, which gives only our name', htmlPart(outlook('IT Help'))],
     ['an iPhone', htmlPart(IPHONE)],
     [
+      'a quote that is a whole page',
+      htmlPart(
+        `It works now.<br><br>Thanks<blockquote><html><head><title>Hi</title></head><body>${TOKEN}</body></html></blockquote>`,
+      ),
+    ],
+    [
       'Gmail as text',
       `It works now.\n\nThanks\n\nOn Mon, Jan 11, 2027 at 7:41 AM IT Help <\n${DESK}> wrote:\n\n> Try it.\n>\n`,
     ],

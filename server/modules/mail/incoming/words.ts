@@ -37,6 +37,8 @@ const loadConverter = once(async () => {
   const line = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
   return compile({
     wordwrap: false,
+    // By default it reads only what is in a <body>, which may be that of a quoted mail.
+    baseElements: { selectors: [] },
     formatters: { picture },
     selectors: [
       ...headings.map((selector) => ({ selector, options: { uppercase: false } })),
