@@ -49,7 +49,9 @@ const throughSeats = (seats: string[], index: string, also: Expression<SqlBool> 
   seats.map((seat) => ({ table: 'requestSeats', index, where: eb('requestSeats.seat', '=', seat).and(also) }));
 
 function sourcesOf(actor: Actor, { view, carriedOut }: RequestFilter): Source[] {
-  if (view === 'all' && carriedOut === false) return [{ index: 'requestsNotCarriedOut', where: eb.lit(true) }];
+  const seesOthers = allows(actor, DECIDES_REQUESTS) || workedQueues(actor).length > 0;
+  if (view === 'all' && carriedOut === false && seesOthers)
+    return [{ index: 'requestsNotCarriedOut', where: eb.lit(true) }];
   const overseesAll = can(actor, 'requests.oversee');
   const own = { index: 'requestsByRequesterAndKind', where: eb('requests.requesterId', '=', actor.id) };
   const awaiting: Source[] = allows(actor, DECIDES_REQUESTS)
