@@ -16,6 +16,7 @@ export interface NewsDetails {
   'ticket.moved': { queueName: string };
   'ticket.backInQueue': Nothing;
   'ticket.assigned': Nothing;
+  'ticket.turnedUrgent': Nothing;
   'ticket.alreadyReported': Nothing;
   'ticket.duplicateReplied': Nothing;
   'ticket.replied': { byName: string };
@@ -61,8 +62,8 @@ export interface Recipient {
   viaQueueId?: string;
   /** Set when it concerns them only for as long as they approve requests. */
   viaRequestType?: RequestType;
-  /** A requester who cannot open the record in the app, such as one with no account. Mail may still reach them. */
-  absent?: true;
+  /** The inbox is left out, as for a requester with no account. */
+  byMailOnly?: true;
 }
 
 // What a channel, such as the inbox, listens to.
@@ -70,8 +71,8 @@ declare module '../../platform/change' {
   interface Events {
     /** Each recipient comes once, is active, and may see the record now. */
     'news.told': { news: News; recipients: Recipient[] };
-    /** The same for `absent` recipients, whose rights a channel has to check itself. */
-    'news.toldAbsent': { news: News; recipients: Recipient[] };
+    /** The same for `byMailOnly` recipients, whose rights the channel has to check itself. */
+    'news.toldByMail': { news: News; recipients: Recipient[] };
     /** What was told no longer asks anything of these users. With `erase`, it would mislead or come twice if it stayed. */
     'news.outdated': Pick<News, 'type' | 'recordId'> & { userIds: string[]; erase?: boolean };
     /** A message was removed or made internal, so nobody may go on hearing of it. */
@@ -89,9 +90,9 @@ export async function tell(change: Change, news: News, audience: Recipient[], { 
   const recipients = uniqBy(audience, ({ userId }) => userId).filter(
     ({ userId }) => includeActor || userId !== change.actor?.id,
   );
-  const [absent, present] = partition(recipients, (recipient) => recipient.absent === true);
-  if (present.length > 0) await emit(change, 'news.told', { news, recipients: present });
-  if (absent.length > 0) await emit(change, 'news.toldAbsent', { news, recipients: absent });
+  const [mailed, others] = partition(recipients, ({ byMailOnly }) => byMailOnly === true);
+  if (others.length > 0) await emit(change, 'news.told', { news, recipients: others });
+  if (mailed.length > 0) await emit(change, 'news.toldByMail', { news, recipients: mailed });
 }
 
 export const inRole = (role: Recipient['role'], ...userIds: (string | null | undefined)[]): Recipient[] =>

@@ -17,6 +17,7 @@ const TITLES: { [Type in NewsType]: (record: string, details: NewsDetails[Type])
   'ticket.moved': (ticket, { queueName }) => `${ticket} was moved to ${queueName}`,
   'ticket.backInQueue': (ticket) => `${ticket} is back in its queue`,
   'ticket.assigned': (ticket) => `${ticket} was assigned to you`,
+  'ticket.turnedUrgent': (ticket) => `${ticket} was raised to the top priority`,
   'ticket.alreadyReported': (ticket) => `${ticket} was already reported. You will hear when it is fixed`,
   'ticket.duplicateReplied': (ticket) => `A duplicate of ${ticket} in another queue has a reply`,
   'ticket.replied': (ticket, { byName }) => `${byName} replied on ${ticket}`,

@@ -11,6 +11,7 @@ declare module '../../platform/change' {
     /** It has lost an assignee who does not work in the new queue. */
     'ticket.moved': { ticket: TicketRow; queueName: string };
     'ticket.assigned': { ticket: TicketRow };
+    'ticket.turnedUrgent': { ticket: TicketRow };
     /** Its assignee was deactivated, or can no longer work it. */
     'ticket.handedBack': { ticket: TicketRow };
     /** Any change of status, including those that follow from a reply or an assignment. */

@@ -20,6 +20,7 @@ async function prioritize(change: UserChange, ticket: TicketRow, to: Priority, o
   const changed = await setField(change, ticket, { field: 'priority', to, outboxId });
   const dueAt = await dueAtPriority(change, ticket, to);
   await setField(change, changed, { field: 'dueAt', to: dueAt, automatic: true });
+  if (to === 'urgent') await emit(change, 'ticket.turnedUrgent', { ticket: changed });
 }
 
 async function move(change: UserChange, ticket: TicketRow, to: string, outboxId?: string) {

@@ -1,6 +1,7 @@
 import type { MailStatus } from '@schooldesk/contract/mail/schemas';
 import { Banner, Button, Card, confirm, Facts, Inline, Pill, Section, Stack, Text, toast } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
+import { makeStyles } from '@/common/theme';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { mailStrings } from '@/i18n/en/mail';
@@ -33,6 +34,7 @@ function TroubledMail({ to, state, error, createdAt }: MailStatus['troubled'][nu
 
 export function StatusSection({ status, fetches }: { status: MailStatus; fetches: boolean }) {
   const { t } = useTranslation(mailStrings);
+  const styles = useStyles();
   const retry = useRetryMail({ onError: toastFailure, onSuccess: () => toast.success(t('status.retried')) });
   const ways = fetches ? (['sending', 'fetching'] as const) : (['sending'] as const);
   const lastSuccesses = ways.map((way) => {
@@ -61,7 +63,7 @@ export function StatusSection({ status, fetches }: { status: MailStatus; fetches
       })}
       <Card>
         <Stack gap="lg">
-          <Inline>
+          <Inline style={styles.columns}>
             <Stack grow>
               <Facts facts={lastSuccesses} />
             </Stack>
@@ -77,3 +79,5 @@ export function StatusSection({ status, fetches }: { status: MailStatus; fetches
     </Section>
   );
 }
+
+const useStyles = makeStyles(() => ({ columns: { alignItems: 'flex-start' } }));

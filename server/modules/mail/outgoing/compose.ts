@@ -30,13 +30,14 @@ function answering({ ticket, subject }: Shown, items: Item[] = []): Answering {
   return { answerAs: 'note', answerHint: 'Your answer to this email becomes an internal note.' };
 }
 
-async function composeNews(reading: Reading, mail: MailRow) {
+async function composeNews(reading: Reading, mail: MailRow, fetches: boolean) {
   const reports = await currentReports(reading, mail.id);
   const [report] = reports;
   if (!report) return undefined;
   if (!mail.recordId)
     return { content: summarise(reports), answerAs: 'held', answerHint: 'To answer one of these, open it.' } as const;
-  return { content: await describeReport(reading, report), ...answering(report.shown, report.items) };
+  // Where no mail is fetched, it says nothing of answers.
+  return { content: await describeReport(reading, report), ...answering(report.shown, fetches ? report.items : []) };
 }
 
 async function composeLetter(change: Change, reading: Reading | undefined, mail: MailRow, letter: Letter) {
@@ -49,13 +50,13 @@ async function composeLetter(change: Change, reading: Reading | undefined, mail:
 }
 
 /** Writes a mail under the rights that its recipient has now. Undefined when nothing is left to tell them. */
-export async function compose(change: Change, mail: MailRow): Promise<Composed | undefined> {
+export async function compose(change: Change, mail: MailRow, fetches: boolean): Promise<Composed | undefined> {
   const actor = mail.userId ? await loadCorrespondent(change.db, mail.userId) : undefined;
   if (mail.userId && !actor) return undefined;
   const reading = actor && { ...change, actor };
   const written = mail.letter
     ? await composeLetter(change, reading, mail, JSON.parse(mail.letter) as Letter)
-    : reading && (await composeNews(reading, mail));
+    : reading && (await composeNews(reading, mail, fetches));
   if (!written) return undefined;
   const signsIn = actor !== undefined && hasAccount(actor);
   const content = actor && !signsIn ? { ...written.content, action: undefined } : written.content;

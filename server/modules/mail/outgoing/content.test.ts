@@ -144,6 +144,8 @@ test('escalations reach workers, and a reminder the requester', async () => {
   const overdue = await flush();
   expect(whoGot(overdue)).toEqual(['admin', 'dispatcher', 'technician']);
   expect(overdue[0].text).toContain('fell overdue');
+  await set('dispatcher', id, 'priority', 'urgent');
+  expect(whoGot(await flush())).toEqual(['technician']);
   await set('technician', id, 'status', 'pending');
   await ring('unanswered');
   expect(await flush()).toMatchObject([

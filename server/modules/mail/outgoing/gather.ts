@@ -107,4 +107,4 @@ function hear(change: Change, event: Events['news.told']): Promise<void> {
   return Promise.resolve();
 }
 
-export const mailChannel: Listeners = { 'news.told': hear, 'news.toldAbsent': hear };
+export const mailChannel: Listeners = { 'news.told': hear, 'news.toldByMail': hear };

@@ -45,6 +45,7 @@ const TOPICS: { [Type in NewsType]: (told: Case, details: NewsDetails[Type]) => 
   'ticket.requesterChanged': toAskers,
   'ticket.statusChosen': (told, { status }) =>
     status === 'resolved' && told.ticket?.status === status ? toAskers(told) : [],
+  'ticket.turnedUrgent': (told) => (isUrgentTicket(told) ? toWorkers(told) : []),
   'ticket.untouched': whileActive(escalated),
   'ticket.overdue': whileActive(escalated),
   'ticket.unanswered': (told) => (told.ticket?.status === 'pending' ? toAskers(told) : []),

@@ -57,7 +57,7 @@ async function takeUp(change: Change, mailId: string) {
   const isEarly = stored.readyAt > now && stored.readyAt <= latestPossible(LONGEST_HOLD_MS);
   if (isEarly) return { waitMs: Date.parse(stored.readyAt) - Date.parse(now) };
   const folded = await foldInto(change, stored);
-  const composed = account.enabled && (await compose(change, folded));
+  const composed = account.enabled && (await compose(change, folded, account.imap !== null));
   if (!composed) return void (await drop(change, folded));
   const tried = { address: composed.address, answerAs: composed.answerAs, triedAt: now };
   await db.updateTable('mails').set(tried).where('id', '=', mailId).execute();

@@ -49,9 +49,9 @@ export interface Failure {
 const ABOUT_THE_ACCOUNT = /\b5\.4\.5\b|\b5\.7\.60\b|SendAsDenied|SubmissionQuotaExceeded/;
 
 export function judgeFailure(error: unknown): Failure {
-  const cause = reason(error);
+  const { code, command, response, responseCode = 0 } = error as NodemailerError;
+  const cause = (code === 'EENVELOPE' && response) || reason(error);
   if (error instanceof TokenError) return { step: 'token', cause, verdict: 'server' };
-  const { code, command, responseCode = 0 } = error as NodemailerError;
   if (code === 'EAUTH' || code === 'ENOAUTH' || responseCode === 530) {
     return { step: 'smtpSignIn', cause, verdict: 'server' };
   }

@@ -21,6 +21,7 @@ const INTRODUCES: NewsType[] = [
   'ticket.moved',
   'ticket.backInQueue',
   'ticket.assigned',
+  'ticket.turnedUrgent',
   'ticket.untouched',
   'ticket.overdue',
   'ticket.followerAdded',
@@ -54,12 +55,24 @@ async function filesOf({ db, actor }: Reading, { shown, items }: Report): Promis
   return { blocks: [{ type: 'list', title: 'Files too large to send by email', entries }] };
 }
 
+const nameOf = async ({ db }: Reading, userId: string | null) =>
+  (await db.selectFrom('users').select('name').where('id', '=', userId).executeTakeFirst())?.name;
+
+const factsBlock = (facts: { label: string; value?: string | null }[]): Blocks[number] => ({
+  type: 'list',
+  entries: facts.flatMap(({ label, value }) => (value ? [{ label, detail: value }] : [])),
+});
+
 async function ticketBody(reading: Reading, report: Report, ticket: NonNullable<Shown['ticket']>) {
   const { items } = report;
   const { blocks: fileBlocks, files } = await filesOf(reading, report);
   const isIntroduced = holds(items, INTRODUCES);
   const blocks: Blocks = compact([
-    isIntroduced && ticket.location && { type: 'list', entries: [{ label: 'Location', detail: ticket.location }] },
+    isIntroduced &&
+      factsBlock([
+        { label: 'From', value: await nameOf(reading, ticket.requesterId) },
+        { label: 'Location', value: ticket.location },
+      ]),
     isIntroduced && ticket.description && { type: 'quote', by: 'Description', text: ticket.description },
     ...items.map(({ reply }) => reply && ({ type: 'quote', by: reply.by, text: reply.text } as const)),
     ...fileBlocks,
@@ -70,20 +83,12 @@ async function ticketBody(reading: Reading, report: Report, ticket: NonNullable<
   return { blocks, files };
 }
 
-async function requestBody({ db }: Reading, { items }: Report, request: NonNullable<Shown['request']>) {
+async function requestBody(reading: Reading, { items }: Report, request: NonNullable<Shown['request']>) {
   const commentIds = items.map(({ commentId }) => commentId);
-  const comments = (await listComments(db, request.id)).filter(({ id }) => commentIds.includes(id));
-  const asker = await db
-    .selectFrom('users')
-    .select('name')
-    .where('id', '=', request.requesterId)
-    .executeTakeFirstOrThrow();
-  const answers = [{ label: 'From', value: asker.name }, ...summaryOf(request)];
+  const comments = (await listComments(reading.db, request.id)).filter(({ id }) => commentIds.includes(id));
+  const answers = [{ label: 'From', value: await nameOf(reading, request.requesterId) }, ...summaryOf(request)];
   const blocks: Blocks = compact([
-    holds(items, ASKS_FOR_DECISION) && {
-      type: 'list',
-      entries: answers.map(({ label, value }) => ({ label, detail: value })),
-    },
+    holds(items, ASKS_FOR_DECISION) && factsBlock(answers),
     holds(items, DECIDED) && request.decisionNote && { type: 'quote', by: 'Reason', text: request.decisionNote },
     ...comments.map(({ authorName, body }) => ({ type: 'quote', by: authorName, text: body }) as const),
   ]);

@@ -25,7 +25,7 @@ export async function thoseWhoSee(
     const seen = await ticketSeenBy(change, candidate.userId, ticket.id);
     if (seen && !internal && ['requester', 'follower'].includes(candidate.role)) recipients.push(candidate);
     else if (seen?.canWork) recipients.push(asWorker(ticket, candidate));
-    else if (!internal && candidate.role === 'requester') recipients.push({ ...candidate, absent: true });
+    else if (!internal && candidate.role === 'requester') recipients.push({ ...candidate, byMailOnly: true });
   }
   return recipients;
 }
@@ -76,6 +76,16 @@ export const ticketAudience: Listeners = {
 
   async 'ticket.assigned'(change, { ticket }) {
     await tell(change, newsOf(ticket, { type: 'ticket.assigned', details: {} }), await assigneeOf(change, ticket));
+  },
+
+  // The inbox marks the ticket's earlier news as urgent instead.
+  async 'ticket.turnedUrgent'(change, { ticket }) {
+    const handlers = await (ticket.assigneeId ? assigneeOf : queueOf)(change, ticket);
+    await tell(
+      change,
+      newsOf(ticket, { type: 'ticket.turnedUrgent', details: {} }),
+      handlers.map((handler) => ({ ...handler, byMailOnly: true })),
+    );
   },
 
   async 'ticket.statusChosen'(change, { ticket, from, byName }) {
