@@ -1,3 +1,4 @@
+import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import type { Priority, TicketStatus } from '@schooldesk/contract/tickets/rules';
 import type { IconName } from '@/common/components';
 import type { Tone } from '@/common/theme';
@@ -29,6 +30,11 @@ export const ticketName = ({ number }: { number: number }) =>
 
 export const ticketPath = (id: string) => `/tickets/${id}`;
 
-/** The name comes first, so that thirty hires can be told apart where a line is cut short. */
-export const listedSubject = ({ aboutName, subject }: { aboutName?: string | null; subject: string }) =>
-  aboutName ? `${aboutName} · ${subject}` : subject;
+const TYPE_PREFIXES = Object.values(REQUEST_DEFINITIONS).map(({ label }) => `${label}: `);
+
+/** The name takes the place of the request's type, so that thirty hires can be told apart where a line is cut short. */
+export function listedSubject({ aboutName, subject }: { aboutName?: string | null; subject: string }): string {
+  if (!aboutName) return subject;
+  const prefix = TYPE_PREFIXES.find((start) => subject.startsWith(start)) ?? '';
+  return `${aboutName} · ${subject.slice(prefix.length)}`;
+}
