@@ -1,6 +1,5 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { TICKET_LIMITS } from '../tickets/rules';
-import { TICKET_LIMITS } from '../tickets/rules';
 import { areAlike, fieldsOf, summaryOf, ticketTextOf } from './answers';
 import { REQUEST_DEFINITIONS, REQUEST_TYPES } from './catalog';
 import { formSchema } from './forms';
@@ -14,7 +13,7 @@ const VARIANTS = REQUEST_TYPES.flatMap((type) =>
 const longest = 'x'.repeat(REQUEST_LIMITS.line);
 const EVERY_ANSWER = {
   ...{ item: longest, quantity: REQUEST_LIMITS.quantity, reason: 'Why', location: longest, issue: 'What' },
-  ...{ personId: 'p1', newPersonName: 'Ana Rivera', effectiveDate: '2027-03-01' },
+  ...{ cost: 1200, personId: 'p1', newPersonName: 'Ana Rivera', effectiveDate: '2027-03-01' },
   details: { newName: 'Ana Soto', newLocation: 'Annex', role: 'Aide', note: 'Ana starts late' },
 };
 const complaints = (type, typed) =>

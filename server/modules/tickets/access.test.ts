@@ -39,6 +39,9 @@ const TABLE = [
   ['DELETE /tickets/:id/messages/:messageId', admins(200, 404)],
   ['POST /tickets/:id/detach', readers(200)],
   ['GET /outages', anyone(200)],
+  ['GET /colleagues', anyone(200)],
+  ['PUT /tickets/:id/followers/:userId', readers(200)],
+  ['DELETE /tickets/:id/followers/:userId', readers(200)],
   change('status', 'pending'),
   change('priority', 'high'),
   change('assignee', null),
@@ -91,6 +94,7 @@ async function fillPath(path, status = 'open') {
     const { steps } = (await technician.post(`/tickets/${id}/steps`, { label: 'Test it' })).body;
     path = path.replace(':stepId', steps[0].id);
   }
+  path = path.replace(':userId', desk.userIds.approver);
   if (status !== 'open') await bring(id, status);
   return path.replace(':id', id).replace(':messageId', message.body.id).replace(':entryId', entry.body.id);
 }
@@ -110,7 +114,8 @@ test.each(TABLE)('%s answers each role as the table says (%#)', async (key, expe
   expect(answers).toEqual(expected);
 });
 
-test.each(TABLE.filter(([key]) => key.includes('/tickets/:id/')))(
+// Taking a follower off only takes a right away, so it is allowed on a closed ticket.
+test.each(TABLE.filter(([key]) => key.includes('/tickets/:id/') && !/^DELETE.*followers/.test(key)))(
   '%s leaves a closed ticket as it is (%#)',
   async (key, expected, body = undefined) => {
     const [method, template] = key.split(' ');
