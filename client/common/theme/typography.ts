@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 import { fontFaces } from './fonts';
 
 export type Weight = keyof typeof fontFaces;
@@ -22,7 +22,7 @@ export const typeRoles = {
   labelSmall: role(12, 16, 'semibold', 1.6),
   caption: role(12, 16, 'regular', 1.8),
   overline: role(11, 16, 'semibold', 1.5, { letterSpacing: 0.8, textTransform: 'uppercase' }),
-  code: role(14, 20, 'regular', 2, { fontFamily: 'monospace' }),
+  code: role(14, 20, 'regular', 2, { fontFamily: Platform.select({ ios: 'ui-monospace', default: 'monospace' }) }),
 };
 
 export type TextVariant = keyof typeof typeRoles;
