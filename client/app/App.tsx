@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { onForbidden } from '@/common/api/client';
 import { ErrorBoundary, ErrorState, toast } from '@/common/components';
 import { ConfirmHost } from '@/common/components/confirm';
+import { SheetHost } from '@/common/components/SheetHost';
 import { ToastHost } from '@/common/components/ToastHost';
 import { restoreSession, useSession } from '@/common/session/store';
 import { DisplayProvider } from '@/common/theme/DisplayProvider';
@@ -28,16 +29,18 @@ export function App() {
       <Surface ready={started}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          {started && status === 'loading' && <ErrorState onRetry={start} />}
-          {started && status !== 'loading' && (
-            <ErrorBoundary>
-              <SyncProvider>
-                <Navigation key={scope} />
-              </SyncProvider>
-            </ErrorBoundary>
-          )}
-          <ConfirmHost />
-          <ToastHost />
+          <SheetHost>
+            {started && status === 'loading' && <ErrorState onRetry={start} />}
+            {started && status !== 'loading' && (
+              <ErrorBoundary>
+                <SyncProvider>
+                  <Navigation key={scope} />
+                </SyncProvider>
+              </ErrorBoundary>
+            )}
+            <ConfirmHost />
+            <ToastHost />
+          </SheetHost>
         </SafeAreaProvider>
       </Surface>
     </DisplayProvider>

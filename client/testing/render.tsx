@@ -6,6 +6,7 @@ import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/common/components/confirm';
+import { SheetHost } from '@/common/components/SheetHost';
 import { ToastHost } from '@/common/components/ToastHost';
 import { beginSession, useSession } from '@/common/session/store';
 import { DisplayProvider } from '@/common/theme/DisplayProvider';
@@ -40,23 +41,26 @@ export async function renderScreen(element: ReactElement, options: Options = {})
     return (
       <DisplayProvider>
         <SafeAreaProvider>
-          <SyncProvider>
-            <Content value={children}>
-              <NavigationContainer>
-                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name="Test" component={TestScreen} initialParams={params} />
-                </Stack.Navigator>
-              </NavigationContainer>
-            </Content>
-          </SyncProvider>
-          <ConfirmHost />
-          <ToastHost />
+          <SheetHost>
+            <SyncProvider>
+              <Content value={children}>
+                <NavigationContainer>
+                  <Stack.Navigator screenOptions={{ headerShown: false }}>
+                    <Stack.Screen name="Test" component={TestScreen} initialParams={params} />
+                  </Stack.Navigator>
+                </NavigationContainer>
+              </Content>
+            </SyncProvider>
+            <ConfirmHost />
+            <ToastHost />
+          </SheetHost>
         </SafeAreaProvider>
       </DisplayProvider>
     );
   }
 
   const { rerender, unmount } = render(element, { wrapper: Providers });
-  await screen.findByTestId('test-screen');
+  // A sheet that is open from the start hides the screen.
+  await screen.findByTestId('test-screen', { includeHiddenElements: true });
   return { rerender, unmount, calls, user: userEvent.setup() };
 }

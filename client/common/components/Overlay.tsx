@@ -1,25 +1,15 @@
-import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { useEscape, useReturnFocus } from './platform';
+import { Hosted, type HostedProps } from './SheetHost';
 import { ToastHost } from './ToastHost';
 
 /** Covers the whole window, keeps the focus, and closes on Escape or Android's Back. */
-export function Overlay({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
+export function Overlay({ title, onClose, children }: HostedProps) {
   useReturnFocus();
   useEscape(onClose);
   return (
-    <Modal
-      // The modal is transparent because iOS removes the views behind an opaque one, including the hardware keyboard's
-      // listener.
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Hosted title={title} onClose={onClose}>
       {children}
       <ToastHost />
-    </Modal>
+    </Hosted>
   );
 }

@@ -8,7 +8,7 @@ import { IconButton } from './Button';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { KeyHint } from './Pill';
-import { singleRowProps } from './platform';
+import { singleRowProps, useTypedText } from './platform';
 import { forgetTap } from './secondTap';
 
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'secureTextEntry'> &
@@ -44,6 +44,7 @@ export function TextField(props: TextFieldProps) {
   const styles = useStyles();
   const outline = useInputStyles();
   const noteId = useId();
+  const typed = useTypedText(input);
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   // A browser's text area doesn't grow with its text, so follow the number of typed lines.
@@ -85,6 +86,7 @@ export function TextField(props: TextFieldProps) {
             ],
           ]}
           {...input}
+          {...typed}
         />
         {secure && (
           <IconButton

@@ -1,6 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, type Role, type ViewProps, type ViewStyle } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  type Role,
+  type TextInputProps,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { resumeKeys, useKeyDown } from '@/common/keyboard/keys';
 import { createLayers } from './layers';
 
@@ -29,9 +37,27 @@ export function useSpokenAlert(message: string | undefined): void {
   }, [message]);
 }
 
-/** The system returns a screen reader's focus when a modal closes, but not the hardware keyboard's. */
+/** A sheet's field may have taken the hardware keyboard's focus with it. */
 export function useReturnFocus(): void {
   useEffect(() => resumeKeys, []);
+}
+
+/**
+ * A value that is held outside a sheet reaches its field one render late. Until then the field shows what was typed,
+ * or React Native would put the old text back and move the caret.
+ */
+export function useTypedText({ value, onChangeText }: TextInputProps): TextInputProps {
+  const [typed, setTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it joins the render that brings the value
+  useLayoutEffect(() => setTyped(undefined), [typed]);
+  if (value === undefined) return {};
+  return {
+    value: typed ?? value,
+    onChangeText(text) {
+      setTyped(text);
+      onChangeText?.(text);
+    },
+  };
 }
 
 const escapeLayers = createLayers();

@@ -50,6 +50,9 @@ export function useReturnFocus(): void {
 /** A closing modal hands the focus back to its opener, and must do so before the next one focuses a field. */
 export const closeAtOnce = (close: () => void) => flushSync(close);
 
+/** A browser's modal renders with whatever opened it. */
+export const useTypedText = () => ({});
+
 /** A browser's modal answers Escape by itself. */
 export const useEscape = () => undefined;
 

@@ -28,7 +28,7 @@ export function useFieldInView(place: 'screen' | 'sheet') {
   const content = useRef<View>(null);
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      // A sheet's field counts as content of the screen that opened it.
+      // A screen stays still under a sheet.
       if (place === 'screen' && isSheetOpen()) return;
       if (scroller.current && content.current) revealFocusedField(scroller.current, content.current);
     });

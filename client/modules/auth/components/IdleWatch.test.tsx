@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Surface } from '@/app/Surface';
+import { SheetHost } from '@/common/components/SheetHost';
 import { beginSession, useSession } from '@/common/session/store';
 import { accountOf, answerApi } from '@/testing';
 import { IdleWatch } from './IdleWatch';
@@ -28,8 +29,10 @@ test('on a shared phone a touch is reported and keeps the session, which ends on
   render(
     <SafeAreaProvider>
       <Surface ready>
-        <Text>A ticket</Text>
-        <IdleWatch />
+        <SheetHost>
+          <Text>A ticket</Text>
+          <IdleWatch />
+        </SheetHost>
       </Surface>
     </SafeAreaProvider>,
   );

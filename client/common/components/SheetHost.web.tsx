@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import type { HostedProps } from './SheetHost';
+
+/** The page's body is the host. */
+export const SheetHost = ({ children }: { children: ReactNode }) => children;
+
+export function Hosted({ title, onClose, children }: HostedProps) {
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
