@@ -98,7 +98,7 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
       { route: 'administration/categories' },
       { route: 'administration/queues' },
       { route: 'administration/hours' },
-      { route: 'recurring-tickets', sheets: ['Inspect the fire extinguishers'] },
+      { route: 'recurring-tickets', sheets: [/^Inspect the fire extinguishers/] },
       { route: 'administration/requests' },
       { route: 'administration/requests/:type', url: '/administration/requests/facilities' },
       { route: 'administration/import' },

@@ -69,7 +69,7 @@ test("an approver's item opens its request", async ({ page }) => {
   await signIn(page, 'approver', '/notifications');
   await page.getByTestId('notification').filter({ hasText: 'awaits your approval' }).first().click();
   await expect(page).toHaveURL(/\/requests\/[\w-]+$/);
-  await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeVisible();
 });
 
 test('a burst of tickets is one row, which opens their queue and reads them all', async ({ page, apiAs }) => {

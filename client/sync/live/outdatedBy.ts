@@ -82,7 +82,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /held-mail/:id/original': [],
   'GET /tickets/:id/messages/:messageId/original': [],
   'GET /me/report-defaults': ['ownTickets'],
-  'GET /outages': ['outages', 'ownTickets', 'ticketLinks'],
+  'GET /outages': ['outages'],
   'GET /ticket-locations': [],
   'GET /ticket-settings': ['settings'],
   'GET /user-limits': ['settings'],

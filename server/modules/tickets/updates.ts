@@ -51,6 +51,8 @@ const announceEdits: CommitStep<{ before?: TicketRow; after: TicketRow }> = asyn
         { topic: 'ownTickets', ...audience, to: owners },
       );
       if (relinked) change.touch({ topic: 'ticketLinks', ...audience });
+      // The board links each reader to their own ticket for an outage.
+      if (relinked && (ticket.boardTitle ?? ticket.duplicateOfId)) change.touch({ topic: 'outages', ...audience });
       if (recounted) change.touch({ topic: 'ticketCounts', ...audience });
     }
     await emit(change, 'ticket.edited', { before, after });

@@ -63,11 +63,9 @@ export function MailboxSection({ form }: Props) {
             <Text variant="label" color="secondary">
               {t('mailbox.fillFor')}
             </Text>
-            <Inline wrap>
-              {PRESET_NAMES.map((name) => (
-                <Chip key={name} label={t(`preset.${name}`)} onPress={() => form.applyPreset(name)} />
-              ))}
-            </Inline>
+            {PRESET_NAMES.map((name) => (
+              <Chip key={name} label={t(`preset.${name}`)} onPress={() => form.applyPreset(name)} />
+            ))}
           </Inline>
           <ToggleControl
             control={control}
