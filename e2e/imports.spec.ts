@@ -14,12 +14,16 @@ test('an admin corrects a file, imports it, exports it again, and says who the p
   await page.getByRole('button', { name: 'Import a file' }).click();
 
   await choose(page, 'Tag;Item;Status\n0007;Kiln;Spare\n0008;Wheel;Lent');
-  await expect(page.getByText('1 row is wrong, so nothing is saved.')).toBeVisible();
   await expect(page.getByText('The status "Lent" is not known.')).toBeVisible();
   await expect(page.getByText('Line 3')).toBeVisible();
   await expectAccessible(page);
+  await page.getByRole('button', { name: 'Status: Lent' }).click();
+  await page.getByRole('option', { name: 'In use' }).click();
+  await expect(page.getByRole('button', { name: 'Import 2 rows' })).toBeVisible();
 
-  await choose(page, Buffer.from('Inventory\n\nTag;Item;Room\n0007;Kiln;Cafétéria\n0008;=Wheel;Studio', 'latin1'));
+  await choose(page, Buffer.from('Inventory\n\nTag;Item;Where\n0007;Kiln;Cafétéria\n0008;=Wheel;Studio', 'latin1'));
+  await page.getByRole('button', { name: 'Where' }).click();
+  await page.getByRole('option', { name: 'Location' }).click();
   await expect(page.getByText('Cafétéria', { exact: true })).toBeVisible();
   expect((await api.get('/assets')).items).toEqual([]);
   await page.getByRole('button', { name: 'Import 2 rows' }).click();

@@ -11,3 +11,11 @@ export const ASSET_LIMITS = { identifier: 100, text: 200, indexBytes: 8_000_000,
 
 export const READS_ASSETS: Access = { module: 'lookup', permission: 'assets.read' };
 export const EDITS_ASSETS: Access = { module: 'lookup', permission: 'assets.edit' };
+
+/** How a spreadsheet names each status. */
+export const ASSET_STATUS_WORDS: Record<AssetStatus, string> = {
+  in_use: 'In use',
+  spare: 'Spare',
+  repair: 'In repair',
+  retired: 'Retired',
+};

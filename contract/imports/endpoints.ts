@@ -4,7 +4,10 @@ import { queryFlag } from '../fields';
 import { PERSON_KINDS } from '../people/rules';
 import { importReportSchema } from './schemas';
 
-const importParts = z.object({ file: z.file() });
+const importParts = z.object({
+  file: z.file(),
+  choices: z.string().optional().describe('JSON with any of: columns, values, skipWrong, markLeft'),
+});
 const importQuery = z.object({ dryRun: queryFlag });
 
 export const importEndpoints = {

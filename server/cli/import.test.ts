@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { startTestServer } from '../testing';
@@ -35,5 +35,9 @@ it('imports beside a running server, and fails with the line and cause of a wron
     saved: 0,
     output: expect.stringContaining('Line 3, wrong: K-2 - The status "Lent" is not known.'),
   });
-  expect(await run('Tag\nK-1')).toMatchObject({ failed: false, saved: 1 });
+  const chosen = ['--column', 'Sticker=Asset tag', '--column', 'State=status', '--value', 'lent=In use'];
+  expect(await run('Sticker,State\nK-1,Lent', ...chosen)).toMatchObject({ failed: false, saved: 1 });
+  const rest = path.join(dataDir, 'rest.csv');
+  expect(await run('Sticker,State\nK-2,\nK-3,Odd', '--skip-wrong', rest)).toMatchObject({ failed: true, saved: 2 });
+  expect(readFileSync(rest, 'utf8')).toMatch(/3,"The status .*","K-3","Odd"/);
 });

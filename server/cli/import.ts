@@ -1,17 +1,12 @@
-import { readFile, stat } from 'node:fs/promises';
-import {
-  IMPORT_LIMITS,
-  IMPORT_SUBJECTS,
-  type ImportSubject,
-  ROW_OUTCOMES,
-  TOO_LARGE,
-} from '@schooldesk/contract/imports/rules';
-import type { ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
+import { readFile, stat, writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { IMPORT_LIMITS, IMPORT_SUBJECTS, type ImportSubject, TOO_LARGE } from '@schooldesk/contract/imports/rules';
+import type { ImportChoices, ImportProgress } from '@schooldesk/contract/imports/schemas';
 import { PERSON_KINDS, type PersonKind } from '@schooldesk/contract/people/rules';
-import { Argument, Command } from 'commander';
-import { compact } from 'es-toolkit';
+import { Argument, Command, InvalidArgumentError } from 'commander';
 import { runInThisProcess } from '../modules/imports';
 import { OperatorError } from '../platform/operatorError';
+import { describeReport } from './importReport';
 import { option, storageOf, type StorageOptions, withStorageOptions } from './options';
 import { usingWorkspace } from './openDesk';
 
@@ -20,7 +15,26 @@ interface ImportOptions extends StorageOptions {
   kind?: PersonKind;
   roles?: string;
   dryRun?: boolean;
+  column?: Pair[];
+  value?: Pair[];
+  skipWrong?: string;
+  markLeft?: PersonKind[];
 }
+
+type Pair = [string, string];
+
+function addPair(text: string, pairs: Pair[] = []): Pair[] {
+  const at = text.lastIndexOf('=');
+  if (at < 1) throw new InvalidArgumentError('Put = between its two parts.');
+  return [...pairs, [text.slice(0, at).trim(), text.slice(at + 1).trim()]];
+}
+
+const choicesOf = ({ column = [], value = [], skipWrong, markLeft }: ImportOptions): ImportChoices => ({
+  columns: column.map(([heading, field]) => ({ heading, field: field || null })),
+  values: value.map(([text, meaning]) => ({ value: text, meaning })),
+  skipWrong: Boolean(skipWrong),
+  markLeft,
+});
 
 async function readInput(file: string): Promise<Buffer> {
   const unreadable = (error: Error) => Promise.reject(new OperatorError(`Cannot read ${file} (${error.message}).`));
@@ -38,45 +52,27 @@ function showProgress({ stage, done, total }: ImportProgress): void {
   process.stderr.write(`\x1b[K${text[stage]}\r`);
 }
 
-function describeReport(report: ImportReport, dryRun = false): string {
-  const { columns, ignoredHeadings, accentedValues, counts, rows } = report;
-  const told = rows.filter(({ outcome, cause, warning }) => cause || warning || (dryRun && outcome === 'added'));
-  const verdict =
-    counts.wrong > 0
-      ? 'Nothing was saved. Correct the wrong rows and run it again.'
-      : dryRun
-        ? 'This was a dry run, so nothing was saved.'
-        : 'Saved.';
-  const lines = [
-    'Columns'.padEnd(40),
-    ...columns.map(({ field, headings }) => `  ${field.padEnd(16)} <- ${headings.join(', ')}`),
-    ignoredHeadings.length > 0 && `Not used: ${ignoredHeadings.join(', ')}`,
-    accentedValues.length > 0 && `Check that these read correctly: ${accentedValues.join(' | ')}`,
-    ...told.map(
-      ({ line, outcome, label, cause, warning }) =>
-        `Line ${line}, ${outcome}: ${compact([label, cause, warning]).join(' - ')}`,
-    ),
-    Math.max(...Object.values(counts)) > IMPORT_LIMITS.listedRows &&
-      `At most ${IMPORT_LIMITS.listedRows} rows of each kind are listed.`,
-    ROW_OUTCOMES.map((outcome) => `${counts[outcome]} ${outcome}`).join(', '),
-    verdict,
-  ];
-  // A cell's control characters must not steer the terminal.
-  return compact(lines)
-    .map((line) => line.replace(/\p{Cc}/gu, ' '))
-    .join('\n');
-}
-
 async function importFile(subject: ImportSubject, path: string, options: ImportOptions): Promise<void> {
   const { kind, dryRun } = options;
-  if (subject === 'assets' && (kind ?? options.roles))
-    throw new OperatorError('--kind and --roles are for people only.');
+  if (subject === 'assets' && (kind ?? options.roles ?? options.markLeft))
+    throw new OperatorError('--kind, --roles and --mark-left are for people only.');
+  const restPath = options.skipWrong && resolve(options.skipWrong);
+  if (restPath === resolve(path)) throw new OperatorError('Give --skip-wrong another file than the one to import.');
+  const choices = choicesOf(options);
   const file = await readInput(path);
   const roles = options.roles ? await readInput(options.roles) : undefined;
   const report = await usingWorkspace(storageOf(options), options.workspace, (platform, { id: workspaceId }) =>
-    runInThisProcess(platform, { workspaceId, subject, file, roles, kind, dryRun }, showProgress),
+    runInThisProcess(platform, { workspaceId, subject, file, roles, kind, dryRun, choices }, showProgress),
   );
   console.log(describeReport(report, dryRun));
+  if (report.obstacle)
+    throw new OperatorError(`${report.obstacle} To read a column as a field, add --column "HEADING=FIELD".`);
+  if (restPath && report.rest) {
+    await writeFile(restPath, report.rest, { mode: 0o600 }).catch((error: Error) => {
+      throw new OperatorError(`Cannot write ${restPath} (${error.message}).`);
+    });
+    console.log(`The rows that are left out are in ${restPath}.`);
+  }
   if (report.counts.wrong > 0) process.exitCode = 1;
 }
 
@@ -88,6 +84,12 @@ export const importCommands: Command[] = [
     .addOption(option('--workspace <address>', 'the workspace to import into').makeOptionMandatory())
     .addOption(option('--kind <kind>', 'who the people are, where the file does not say').choices(PERSON_KINDS))
     .addOption(option('--roles <file>', "OneRoster 1.2's roles.csv"))
+    .addOption(
+      option('--column <heading=field>', 'the field that a column feeds, or none; repeatable').argParser(addPair),
+    )
+    .addOption(option('--value <value=meaning>', 'what an unknown value or unit means; repeatable').argParser(addPair))
+    .addOption(option('--skip-wrong <file>', 'import the good rows, and write the rest to this file'))
+    .addOption(option('--mark-left <kinds...>', 'make those whom the roster lacks inactive').choices(PERSON_KINDS))
     .addOption(option('--dry-run', 'show what would happen, and save nothing'))
     .action(importFile),
 ];

@@ -11,7 +11,7 @@ export function importsOf({ platform, workspaceId }: TestServer) {
     run: (
       subject: ImportJob['subject'],
       file: Content,
-      { roles, ...job }: Pick<ImportJob, 'kind' | 'dryRun'> & { roles?: string } = {},
+      { roles, ...job }: Pick<ImportJob, 'kind' | 'dryRun' | 'choices'> & { roles?: string } = {},
     ) =>
       runImport(platform, {
         ...job,
@@ -34,11 +34,11 @@ export function importsOf({ platform, workspaceId }: TestServer) {
 
 const OFFICE = 'http://schemas.openxmlformats.org';
 
-/** The smallest xlsx file with these sheets. */
+/** The smallest xlsx file with these sheets and a chart. Its numbers have the format. */
 export function workbookOf(sheets: Record<string, (string | number)[][]>, numberFormat = 'General'): Uint8Array {
   const cell = (value: string | number, place: string) =>
     typeof value === 'number'
-      ? `<c r="${place}"><v>${value}</v></c>`
+      ? `<c r="${place}" s="1"><v>${value}</v></c>`
       : `<c r="${place}" t="inlineStr"><is><t>${value}</t></is></c>`;
   const row = (cells: (string | number)[], at: number) =>
     `<row r="${at + 1}">${cells.map((value, column) => cell(value, `${String.fromCharCode(65 + column)}${at + 1}`)).join('')}</row>`;
@@ -46,9 +46,9 @@ export function workbookOf(sheets: Record<string, (string | number)[][]>, number
   const parts = {
     '[Content_Types].xml': `<Types><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>`,
     '_rels/.rels': `<Relationships><Relationship Id="w" Type="${OFFICE}/officeDocument/2006/relationships/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
-    'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts></styleSheet>`,
-    'xl/workbook.xml': `<workbook xmlns:r="${OFFICE}/officeDocument/2006/relationships"><sheets>${each((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="s${at}"/>`)}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, at) => `<Relationship Id="s${at}" Type="${OFFICE}/officeDocument/2006/relationships/worksheet" Target="worksheets/s${at}.xml"/>`)}</Relationships>`,
+    'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts><cellStyleXfs><xf/></cellStyleXfs><cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
+    'xl/workbook.xml': `<workbook xmlns:r="${OFFICE}/officeDocument/2006/relationships"><sheets><sheet name="Chart" sheetId="99" r:id="c"/>${each((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="s${at}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="c" Type="${OFFICE}/officeDocument/2006/relationships/chartsheet" Target="chartsheets/c.xml"/>${each((_, at) => `<Relationship Id="s${at}" Type="${OFFICE}/officeDocument/2006/relationships/worksheet" Target="worksheets/s${at}.xml"/>`)}</Relationships>`,
     ...Object.fromEntries(
       Object.values(sheets).map((rows, at) => [
         `xl/worksheets/s${at}.xml`,

@@ -1,6 +1,7 @@
 import type { AssetStatus } from '@schooldesk/contract/assets/rules';
 import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
 import type { Change } from '../../platform/change';
+import type { Db } from '../../platform/database/tables';
 import { Problem } from '../../platform/problem';
 import { audit } from '../audit';
 import { type Handover, lastCustodyOf } from './custody';
@@ -14,8 +15,10 @@ export async function isActivePerson({ db, workspaceId }: Change, id: string): P
   return (await person.where((eb) => eb.and({ workspaceId, id })).executeTakeFirst())?.active === 1;
 }
 
+export const statusOnceAssigned = (status: AssetStatus): AssetStatus => (status === 'spare' ? 'in_use' : status);
+
 async function giveTo(change: Change, { id, tag, status }: StoredAsset, personId: string, handover?: Handover) {
-  await saveAsset(change, id, { assignedPersonId: personId, status: status === 'spare' ? 'in_use' : status }, handover);
+  await saveAsset(change, id, { assignedPersonId: personId, status: statusOnceAssigned(status) }, handover);
   await audit(change, { action: 'asset.assigned', recordId: id, summary: `Assigned asset ${tag}` });
 }
 
@@ -39,14 +42,18 @@ export async function undoReturn(change: Change, id: string, personId: string, s
   await giveTo(change, { ...asset, status: status ?? asset.status }, personId, loan);
 }
 
+const selectOpenTickets = (db: Db) => db.selectFrom('tickets').select('assetId').where('status', 'in', ACTIVE_STATUSES);
+
 const hasOpenTicket = ({ db }: Change, assetId: string) =>
-  db
-    .selectFrom('tickets')
-    .select('id')
-    .where('assetId', '=', assetId)
-    .where('status', 'in', ACTIVE_STATUSES)
-    .limit(1)
-    .executeTakeFirst();
+  selectOpenTickets(db).where('assetId', '=', assetId).limit(1).executeTakeFirst();
+
+export async function assetsWithOpenTickets({ db, workspaceId }: Pick<Change, 'db' | 'workspaceId'>) {
+  const open = await selectOpenTickets(db)
+    .where('workspaceId', '=', workspaceId)
+    .where('assetId', 'is not', null)
+    .execute();
+  return new Set(open.map(({ assetId }) => assetId));
+}
 
 /** An asset in repair or retired stays so. Any other becomes a spare, unless an open ticket says that it is broken. */
 export async function returnAsset(change: Change, id: string): Promise<void> {

@@ -1,5 +1,12 @@
 export { type CustodyRow, isOnLoan, lastCustodyOf, makeLoanPermanent, selectCustody } from './custody';
-export { assignAsset, holderOf, isActivePerson, returnAsset } from './holders';
+export {
+  assetsWithOpenTickets,
+  assignAsset,
+  holderOf,
+  isActivePerson,
+  returnAsset,
+  statusOnceAssigned,
+} from './holders';
 export { type AssetRow, listHeldAssets, selectAssets, toAsset } from './queries';
 export { updateAsset } from './service';
-export { assetRow, findAsset, loadAsset, saveAssets } from './store';
+export { assetRow, findAsset, loadAsset, saveAssets, type StoredAsset } from './store';

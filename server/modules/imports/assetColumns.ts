@@ -1,5 +1,5 @@
 import type { AssetStatus } from '@schooldesk/contract/assets/rules';
-import { type Layout, meanings } from './headings';
+import { isPlaceholder, type Layout, meanings } from './headings';
 import { SCHOOL_HEADINGS } from './schoolColumn';
 
 /** Besides our own, these are the headings of Google Admin (ChromeOS devices), Intune and Snipe-IT. */
@@ -23,7 +23,49 @@ const headings = {
   location: ['Location', 'annotatedLocation', 'Room', 'Default location'],
   status: ['Status', 'Asset status'],
   provisioning: ['Provision status'],
-  holder: ['Assigned to', 'Primary user email address', 'Primary user UPN', 'annotatedUser', 'Email', 'Username'],
+  holder: [
+    'Assigned to',
+    'Checked out to',
+    'Checked out to: Full name',
+    'annotatedUser',
+    'Primary user display name',
+    'Issued to',
+    'Assigned user',
+    'Assignee',
+    'Holder',
+    'Borrower',
+    'Owner',
+    'Full name',
+    'Student name',
+    'Staff name',
+    'Employee name',
+    'Teacher name',
+    'Student',
+    'Staff member',
+    'Employee',
+    'Teacher',
+    'User',
+    'Checked out',
+  ],
+  holderEmail: [
+    'Holder email',
+    'Checked out to: Email',
+    'Primary user email address',
+    'Primary user UPN',
+    'Assigned to email',
+    'User email',
+    'Student email',
+    'Staff email',
+    'Employee email',
+    'Teacher email',
+    'Email',
+    'Email address',
+  ],
+  holderId: ['Holder ID', 'Student ID', 'Student number', 'Employee ID', 'Employee number', 'Employee no', 'Staff ID'],
+  holderUserName: ['Holder user name', 'Checked out to: Username', 'Username', 'Login'],
+  holderFirstName: ['Holder first name', 'Checked out to: First name', 'Student first name', 'First name'],
+  holderLastName: ['Holder last name', 'Checked out to: Last name', 'Student last name', 'Last name'],
+  checkoutType: ['Checkout type', 'Type'],
 } as const;
 
 export type AssetField = keyof typeof headings;
@@ -31,14 +73,27 @@ export type AssetField = keyof typeof headings;
 export const assetLayout: Layout<AssetField> = { headings, required: [['tag', 'serial']] };
 
 const statusMeant = meanings<AssetStatus>({
-  in_use: 'in use, active, deployed, assigned, checked out, provisioned, in service',
-  spare: 'spare, ready to deploy, deployable, available, in stock, in storage, storage, inactive',
-  repair: 'repair, in repair, out for repair, out for diagnostics, broken, damaged, pending, undeployable',
+  in_use: 'in use, active, deployed, assigned, checked out, issued, provisioned, in service, delinquent',
+  spare:
+    'spare, ready to deploy, deployable, available, in stock, in storage, storage, shelf, inactive, returned, ' +
+    'collected, checked in, pre-provisioned, shipped',
+  repair:
+    'repair, in repair, out for repair, out for diagnostics, broken, damaged, pending, undeployable, ' +
+    'return requested, return arrived',
   retired: 'retired, deprovisioned, disabled, archived, disposed, lost, stolen, lost/stolen, broken - not fixable',
 });
 
-/** Snipe-IT adds the real state to its own label, as in "Ready to Deploy (deployed)". */
+/** Snipe-IT adds the real state to a label: "Loaner (deployable)" in a report, and "Loaner Deployed" in a list. */
 export function readStatus(text: string): AssetStatus | undefined {
-  const [label = '', state = ''] = text.split('(');
-  return statusMeant(state) === 'in_use' ? 'in_use' : (statusMeant(label) ?? statusMeant(state));
+  const [, label = text, state = ''] = /^(.*)\(([^(]*)\)$/.exec(text) ?? [];
+  const isDeployed = /(?<!\b(not|never|be|yet)) deployed$/i.test(text) || statusMeant(state) === 'in_use';
+  return isDeployed ? 'in_use' : (statusMeant(label) ?? statusMeant(state));
 }
+
+/** What firmware reports when its maker set no serial number or tag. */
+const fillerMeant = meanings({
+  filler: 'to be filled by O.E.M., default string, system serial number, chassis serial number, no asset tag, invalid',
+});
+
+export const isFillerTag = (text: string) => isPlaceholder(text) || Boolean(fillerMeant(text));
+export const isFillerSerial = (text: string) => isFillerTag(text) || /^(0+|0?1234567890?)$/.test(text);

@@ -1,8 +1,8 @@
 import { assetEditInput } from '@schooldesk/contract/assets/inputs';
-import type { AssetStatus } from '@schooldesk/contract/assets/rules';
-import { compact } from 'es-toolkit';
-import { assetRow } from '../assets';
-import { type AssetField, readStatus } from './assetColumns';
+import { compact, once, partition } from 'es-toolkit';
+import { assetRow, type StoredAsset as Asset } from '../assets';
+import { type AssetField, isFillerSerial, isFillerTag, readStatus } from './assetColumns';
+import { holdingReader, statusReader } from './assetHolding';
 import {
   checked,
   claimOf,
@@ -12,13 +12,14 @@ import {
   lostZerosCheck,
   roundedIdentifier,
   type ImportTarget,
+  type Plan,
+  planRows,
+  skippedWithWarning,
   wrong,
 } from './plan';
 import { indexBy } from './indexBy';
-import { schoolFinder } from './schoolColumn';
-import type { Values } from './table';
-
-type Asset = ReturnType<typeof assetRow>;
+import { type SchoolFinder, schoolFinder } from './schoolColumn';
+import type { Table, Values } from './table';
 
 const NAMES = {
   tag: 'Asset tag',
@@ -31,34 +32,44 @@ const NAMES = {
   assignedPersonId: 'Assigned to',
 };
 
-function statusFor({ status, provisioning }: Values<AssetField>, before?: Asset): AssetStatus | LeftOut | undefined {
-  const text = status ?? provisioning;
-  if (!text) return before?.status;
-  const meant = readStatus(text);
-  if (!meant) return wrong(`The status "${labelFrom(text)}" is not known. Use In use, Spare, In repair or Retired.`);
-  // Google calls every enrolled device active, also one that is known here to be a spare or in repair.
-  return !status && meant === 'in_use' && before && before.status !== 'retired' ? before.status : meant;
-}
+const isRetired = ({ status, provisioning }: Values<AssetField>) =>
+  readStatus(status ?? provisioning ?? '') === 'retired';
+const differ = (one?: string | null, other?: string | null) =>
+  Boolean(one && other && one.toLowerCase() !== other.toLowerCase());
 
-async function holderFinder({ db, workspaceId }: ImportTarget) {
-  const people = await db
-    .selectFrom('people')
-    .select(['id', 'email', 'externalId'])
-    .where('workspaceId', '=', workspaceId)
-    .execute();
-  const byEmail = indexBy(people, ({ email }) => email);
-  const byId = indexBy(people, ({ externalId }) => externalId);
-  return (holder: string | undefined, current: string | null = null): { id: string | null; warning?: string } => {
-    const exact = byId(holder).filter(({ externalId }) => externalId === holder);
-    const named = [...byEmail(holder), ...(exact.length > 0 ? exact : byId(holder))].map(({ id }) => id);
-    if (!holder || named.some((id) => id === current)) return { id: current };
-    if (named[0] && named.every((id) => id === named[0])) return { id: named[0] };
-    const who = named.length > 0 ? 'Several people have' : 'Nobody has';
-    return { id: current, warning: `${who} the email or ID "${labelFrom(holder)}", so it is not assigned to them.` };
+/** Vendors keep a row for a device that has passed its tag on, or was enrolled again. This finds the row that counts. */
+function successorFinder({ rows }: Table<AssetField>) {
+  const index = once(() => {
+    const [retired, live] = partition(rows, ({ values }) => isRetired(values));
+    return {
+      byTag: indexBy([...live, ...retired], ({ values }) => values.tag ?? null),
+      liveBySerial: indexBy(live, ({ values }) => values.serial ?? null),
+    };
+  });
+  const seenSerials = new Map<string, number>();
+  return ({ tag, serial }: Values<AssetField>, line: number, retired: boolean): LeftOut | undefined => {
+    if (!serial) return undefined;
+    const skipped = (other: number, what: string) => skippedWithWarning(`Line ${other} has the same ${what}.`);
+    if (retired) {
+      const [tagged] = index().byTag(tag);
+      if (tagged && differ(tagged.values.serial, serial)) return skipped(tagged.line, 'tag, on another device');
+      const [enrolled] = index().liveBySerial(serial);
+      if (enrolled && enrolled.line !== line && !differ(enrolled.values.tag, tag))
+        return skipped(enrolled.line, 'device, and it is not retired');
+    }
+    if (tag) return undefined;
+    const earlier = seenSerials.get(serial.toLowerCase());
+    if (earlier) return skipped(earlier, 'serial number');
+    seenSerials.set(serial.toLowerCase(), line);
+    return undefined;
   };
 }
 
-export async function assetImporter(workspace: ImportTarget): Promise<Importer<AssetField, Asset>> {
+async function assetImporter(
+  workspace: ImportTarget,
+  table: Table<AssetField>,
+  schools: SchoolFinder,
+): Promise<Importer<AssetField, Asset>> {
   const assets = await workspace.db
     .selectFrom('assets')
     .selectAll()
@@ -67,8 +78,14 @@ export async function assetImporter(workspace: ImportTarget): Promise<Importer<A
   const byTag = indexBy(assets, ({ tag }) => tag);
   const bySerial = indexBy(assets, ({ serial }) => serial);
   const lostZeros = lostZerosCheck(assets.map(({ tag }) => tag));
-  const findSchool = await schoolFinder(workspace);
-  const findHolder = await holderFinder(workspace);
+  const statusOf = statusReader(workspace);
+  const holdingOf = await holdingReader(workspace);
+  const findSuccessor = successorFinder(table);
+  const withoutFillers = ({ tag, serial, ...values }: Values<AssetField>) => ({
+    ...values,
+    tag: tag && isFillerTag(tag) && !byTag(tag)[0] ? undefined : tag,
+    serial: serial && isFillerSerial(serial) ? undefined : serial,
+  });
 
   function findExisting({ tag, serial }: Values<AssetField>): Asset | LeftOut | undefined {
     if (tag) {
@@ -88,24 +105,31 @@ export async function assetImporter(workspace: ImportTarget): Promise<Importer<A
   return {
     compared: NAMES,
     labelOf: ({ tag, serial, name, model, location }) => labelFrom(tag ?? serial, name ?? model, location),
-    propose(values) {
+    propose(read, line) {
+      const values = withoutFillers(read);
       const given =
         roundedIdentifier(values.tag, values.serial) ??
         checked(assetEditInput, { ...values, status: undefined }, NAMES);
       if (given instanceof LeftOut) return given;
-      const before = findExisting(values);
+      const stated = statusOf(values);
+      if (stated instanceof LeftOut) return stated;
+      const before = findSuccessor(values, line, stated === 'retired') ?? findExisting(values);
       if (before instanceof LeftOut) return before;
       const sameTag = before && (!given.tag || given.tag.toLowerCase() === before.tag.toLowerCase());
       const tag = sameTag ? before.tag : (given.tag ?? given.serial);
-      if (!tag) return wrong('It has neither an asset tag nor a serial number.');
-      const status = statusFor(values, before);
-      if (status instanceof LeftOut) return status;
-      const { id: assignedPersonId, warning } = findHolder(values.holder, before?.assignedPersonId);
+      if (!tag) return skippedWithWarning('It has neither an asset tag nor a serial number.');
+      const replacesSerial = differ(before?.serial, given.serial);
+      if (replacesSerial && stated === 'retired' && before?.status !== 'retired') {
+        return skippedWithWarning('It is retired, and another device has its tag here.');
+      }
+      const { status, assignedPersonId, warning } = holdingOf(values, stated, before);
       const name = given.name ?? before?.name ?? given.model ?? tag;
-      const school = findSchool(values.school, before?.schoolId);
+      const school = schools.find(values.school, before?.schoolId);
+      if (school instanceof LeftOut) return school;
       const row = assetRow(workspace, {
         ...before,
         ...given,
+        serial: given.serial ?? before?.serial,
         tag,
         name,
         status,
@@ -113,14 +137,19 @@ export async function assetImporter(workspace: ImportTarget): Promise<Importer<A
         schoolId: school.id,
       });
       const [twin] = before ? [] : bySerial(row.serial);
-      const replacesSerial = before?.serial && before.serial.toLowerCase() !== row.serial?.toLowerCase();
       const warnings = compact([
         warning,
         school.warning,
         twin && `${twin.tag} has the same serial number.`,
-        replacesSerial && `Its serial number was ${before.serial}. Check that this is the same device.`,
+        replacesSerial && `Its serial number was ${before?.serial}. Check that this is the same device.`,
       ]);
       return { row, before, warning: warnings.join(' ') || undefined, claims: [['tag', claimOf(tag, before?.tag)]] };
     },
   };
+}
+
+export async function planAssets(workspace: ImportTarget, table: Table<AssetField>): Promise<Plan<Asset>> {
+  const schools = await schoolFinder(workspace);
+  const plan = await planRows(workspace, table, await assetImporter(workspace, table, schools));
+  return { ...plan, newSchools: schools.newIn(plan.changes) };
 }

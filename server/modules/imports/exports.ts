@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { AssetStatus } from '@schooldesk/contract/assets/rules';
+import { ASSET_STATUS_WORDS } from '@schooldesk/contract/assets/rules';
 import { visibleKinds } from '@schooldesk/contract/people/rules';
 import type { Reading } from '../../platform/change';
 import { type CsvCell, csvLines, toCsv } from '../../platform/csv';
@@ -7,13 +7,6 @@ import { unindexed } from '../../platform/database/unindexed';
 import { listSchools } from '../schools';
 
 const ROWS_A_TURN = 500;
-
-const STATUS_WORDS: Record<AssetStatus, string> = {
-  in_use: 'In use',
-  spare: 'Spare',
-  repair: 'In repair',
-  retired: 'Retired',
-};
 
 /** Written in slices, so that other requests are answered meanwhile. */
 async function* inSlices<Row>(
@@ -57,7 +50,7 @@ export async function* exportAssets(reading: Reading): AsyncIterable<string> {
     'Serial number': ({ serial }) => serial,
     Model: ({ model }) => model,
     Location: ({ location }) => location,
-    Status: ({ status }) => STATUS_WORDS[status],
+    Status: ({ status }) => ASSET_STATUS_WORDS[status],
     'Assigned to': ({ kind, email, externalId }) =>
       kinds.some((seen) => seen === kind) ? (email ?? externalId) : null,
     ...(await schoolColumn(reading)),

@@ -1,4 +1,6 @@
 import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
+import { strToU8, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import { workbookOf } from '../../testing/imports';
 import { assetLayout } from './assetColumns';
@@ -15,7 +17,11 @@ const written = (rows, separator = ',', end = '\n') =>
   rows
     .map((row) => row.map((cell) => (/[";]/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell)).join(separator))
     .join(end);
-const read = (content) => readTable(Buffer.from(content), assetLayout);
+async function read(content) {
+  const table = await readTable(Buffer.from(content), assetLayout);
+  if (table.obstacle) throw new Error(table.obstacle);
+  return table;
+}
 
 it.each([
   ['commas', written(ROWS)],
@@ -33,6 +39,11 @@ it.each([
   ],
   ['accents apart and no-break spaces', written(ROWS).normalize('NFD').replaceAll(' ', '\u00A0')],
   ['the header repeated', written([ROWS[0], ROWS[1], ROWS[0], ROWS[2]])],
+  ['a zip round it', zipSync({ 'a/list.csv': strToU8(written(ROWS)), '__MACOSX/a/._list.csv': strToU8('x') })],
+  [
+    'xlsx with a ZIP code in a column that is not read',
+    workbookOf({ Stock: ROWS.map((row, at) => [...row, at ? 2134 : 'ZIP']) }, '00000'),
+  ],
   ['xlsx with a format for prices', workbookOf({ Stock: ROWS }, '&quot;$&quot;#,##0.00')],
   ['xlsx behind a sheet of notes', workbookOf({ Notes: [['Counted in May']], Stock: [['Stock'], [], ...ROWS] })],
 ])('reads the same rows from a file with %s', async (_, content) => {
@@ -41,19 +52,25 @@ it.each([
   expect(table.preview.accentedValues).toEqual(['Atelier café', 'Écran 24"', 'Salle des fêtes']);
 });
 
-it('decodes an accent that first appears far into the file', async () => {
-  const plain = Array.from({ length: 2000 }, (_, at) => `T${at},Desk,Hall`).join('\n');
-  const { rows } = await read(Buffer.from(`Tag,Name,Location\n${plain}\nT,Desk,Cafétéria\n`, 'latin1'));
-  expect(rows.at(-1).values.location).toBe('Cafétéria');
+it.each(['utf8', 'latin1'])('decodes %s whose first accent is on the last line of a long file', async (encoding) => {
+  const plain = `T,${'Desk '.repeat(30)},Hall\n`.repeat(2500);
+  const { rows } = await read(Buffer.from(`Tag,Name,Location\n${plain}T,Desk,Café`, encoding));
+  expect(rows.at(-1).values.location).toBe('Café');
 });
 
-it.each(['José Núñez', 'Björn Größe', 'Søren Åberg', 'María García', 'Thaís Araújo', 'Inês', 'Zoë Müller'])(
-  'reads %s from Windows-1252 rightly or asks for UTF-8, and never misreads it',
+it.each(['José Núñez', 'Björn Größe', 'Søren Åberg', 'Thaís Araújo', 'Inês', 'Zoë O’Kane', 'Šárka – 5 €'])(
+  'reads %s from Windows-1252',
   async (name) => {
-    const [row] = (await read(Buffer.from(`Tag,Name\nT,${name}\n`, 'latin1'))).rows;
-    expect(row.flaw ?? row.values.name).toMatch(new RegExp(`^${name}$|"CSV UTF-8"`));
+    expect((await read(iconv.encode(`Tag,Name\nT,${name}`, 'windows-1252'))).rows[0].values.name).toBe(name);
   },
 );
+
+it.each([
+  ['000000', '000417'],
+  ['&quot;A-&quot;0000', 'A-0417'],
+])('reads a number with the format %s as it is shown', async (format, tag) => {
+  expect((await read(workbookOf({ Stock: [['Tag'], [417]] }, format))).rows).toEqual([{ line: 2, values: { tag } }]);
+});
 
 it('takes other alphabets and units as they are', async () => {
   const names = ['Проектор Epson', 'Βιβλιοθήκη', 'ספרייה', '图书馆PC', 'Probe 10 μF', 'Meter 5μm'];
@@ -81,7 +98,7 @@ it("keeps a workbook's numbers as they are written", async () => {
 });
 
 it('numbers lines as an editor does, and flags those that it cannot trust', async () => {
-  const { rows } = await read('Tag,Name\n\nA,"Two\nlines"\nB,Cart, blue\nPrinted on Monday\nC,Nul\0\nD,"Open');
+  const { rows } = await read('Tag,Name\n\nA,"Two\nlines"\nB,Cart, blue\nPrinted on Monday\nC,Nul\x81\nD,"Open');
   expect(rows.map(({ line, flaw }) => [line, flaw?.slice(0, 17)])).toEqual([
     [3, undefined],
     [5, 'It has more cells'],
@@ -94,6 +111,7 @@ it('numbers lines as an editor does, and flags those that it cannot trust', asyn
 it.each([
   ['Total,2', 'It is a total'],
   ['A,#N/A', 'A formula has left #N/A'],
+  ['A,JosŽ', 'could not be read'],
   ['A,MÃ¼ller', 'could not be read'],
 ])('does not take %s for a record', async (row, cause) => {
   expect((await read(`Tag,Name\n${row}`)).rows).toEqual([
@@ -112,8 +130,7 @@ describe('refuses, with the cause,', () => {
     ['two columns of one name', 'Tag,Location,location\nA,B,C', /Two columns are headed "Location"/],
     ['two sheets that could be meant', workbookOf({ North: ROWS, South: ROWS }), /Several sheets.*"North", "South"/],
     ['a damaged workbook', workbookOf({ Stock: ROWS }).subarray(0, 400), /Save it as CSV or .xlsx/],
-    ['zeros that only a number format shows', workbookOf({ Stock: ROWS }, '000000'), /shows zeros.*CSV UTF-8/],
-    ['a prefix that only a number format shows', workbookOf({ Stock: ROWS }, '&quot;A-&quot;0000'), /shows zeros/],
+    ['a zip of several lists', zipSync({ 'a.csv': strToU8('Tag'), 'b.csv': strToU8('Tag') }), /one CSV file/],
     ['an old workbook', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), /old .xls/],
     ['too many rows', `Tag\n${'A\n'.repeat(IMPORT_LIMITS.rows + 1)}`, /more than 200,000 rows/],
   ])('%s', async (_, content, cause) => {

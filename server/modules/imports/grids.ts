@@ -1,17 +1,16 @@
-import { Readable } from 'node:stream';
-import { text as streamText } from 'node:stream/consumers';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
-import { maxBy } from 'es-toolkit';
+import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
+import { maxBy, sumBy } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { unshielded } from '../../platform/csv';
 import { Problem } from '../../platform/problem';
-import { HEADER_WITHIN_LINES, type Judge, type Line, MOST_LINES } from './lines';
-import { readWorkbook } from './workbook';
+import { HEADER_WITHIN_LINES, type Judge, type Line, MOST_LINES, unreadable } from './lines';
+import { csvFilesIn } from './zips';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-
-const unreadable = (detail: string) => Problem.invalid('file', `${detail} Save it as CSV or .xlsx, and try again.`);
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 
 function parseText(text: string, delimiter: string, most: number): Line[] {
   const lines: Line[] = [];
@@ -31,22 +30,40 @@ function parseText(text: string, delimiter: string, most: number): Line[] {
   return lines;
 }
 
-async function readText(bytes: Buffer, judge: Judge): Promise<Line[]> {
-  const decoder = new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252' });
-  const text = (await streamText(Readable.from([bytes]).pipe(decoder))).replace(/\r\n?/g, '\n');
-  const top = text.slice(0, 100_000);
-  const separator = maxBy(SEPARATORS, (candidate) => judge(parseText(top, candidate, HEADER_WITHIN_LINES))) ?? ',';
+function readText(bytes: Buffer, judge: Judge): Line[] {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.bytes });
+  if (!encoding) throw unreadable('This file is not text.');
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const tops = SEPARATORS.map((separator) => {
+    const lines = parseText(text.slice(0, 100_000), separator, HEADER_WITHIN_LINES);
+    return { separator, score: judge(lines), cells: sumBy(lines, ({ cells }) => cells.length) };
+  });
+  // Where no heading is known, the separator is the one that splits the most.
+  const best = maxBy(tops, ({ score }) => score);
+  const { separator = ',' } = (best?.score ? best : maxBy(tops, ({ cells }) => cells)) ?? {};
   return parseText(text, separator, MOST_LINES);
+}
+
+/** Intune zips its export. */
+function onlyCsvIn(zip: Buffer): Buffer {
+  const [file, another] = csvFilesIn(zip);
+  if (file && !another) return file.read();
+  throw Problem.invalid(
+    'file',
+    "A zip must hold one CSV file, or OneRoster's users.csv. Unpack it, and choose the list.",
+  );
 }
 
 /** The lines of a CSV, TSV or xlsx file, whatever its name says. */
 export async function readGrid(bytes: Buffer, judge: Judge): Promise<Line[]> {
   try {
     const type = (await fileTypeFromBuffer(bytes))?.ext;
-    if (type === 'xlsx' || type === 'xlsm') return await readWorkbook(bytes, judge);
+    // The workbook reader is slow to load, and most files are CSV.
+    if (type === 'xlsx' || type === 'xlsm') return await (await import('./workbook')).readWorkbook(bytes, judge);
     if (type === 'cfb') throw unreadable('This is an old .xls workbook, or one with a password.');
-    if (type && ['zip', 'ods', 'pdf', 'docx', 'gz'].includes(type)) throw unreadable(`This is a .${type} file.`);
-    return await readText(bytes, judge);
+    if (type === 'zip') return readText(onlyCsvIn(bytes), judge);
+    if (type && ['ods', 'pdf', 'docx', 'gz'].includes(type)) throw unreadable(`This is a .${type} file.`);
+    return readText(bytes, judge);
   } catch (error) {
     throw error instanceof Problem ? error : unreadable('This file is damaged, or is not a spreadsheet.');
   }

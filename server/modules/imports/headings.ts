@@ -1,4 +1,6 @@
+import type { ColumnChoice } from '@schooldesk/contract/imports/schemas';
 import { foldedWords } from '@schooldesk/contract/text';
+import { uniq } from 'es-toolkit';
 import { Problem } from '../../platform/problem';
 
 /** How the columns of one kind of file are named. */
@@ -12,10 +14,21 @@ export interface Layout<Field extends string> {
 /** Case, spaces, punctuation and accents make no difference to a heading or a keyword. */
 export const keyword = (text: string) => foldedWords(text).join('');
 
+/** Tells apart "Name (first)" and "Name (last)", and a heading such as "#" from a blank one. */
+export const choiceKey = (heading: string) => keyword(heading.slice(0, 200)) || heading;
+
+export const isPassword = (heading: string) => /password|passcode|\bpwd\b/i.test(heading);
+
+/** What people and programs write where there is nothing to say. */
+export const isPlaceholder = (text: string) =>
+  /^(|no|na|none|null|nobody|unknown|unassigned|notassigned|notspecified|notapplicable|notavailable)$/.test(
+    keyword(text),
+  );
+
 // Google Admin adds notes such as "[Required]".
 const headingKey = (heading: string) => keyword(heading.slice(0, 200).replace(/\[.*?\]|\(.*?\)/g, ''));
 
-export const fieldsOf = <Field extends string>(layout: Layout<Field>) => Object.keys(layout.headings) as Field[];
+const fieldsOf = <Field extends string>(layout: Layout<Field>) => Object.keys(layout.headings) as Field[];
 
 /** Looks up keywords that are listed under what they mean. */
 export function meanings<Meaning extends string>(table: Record<Meaning, string>) {
@@ -26,28 +39,46 @@ export function meanings<Meaning extends string>(table: Record<Meaning, string>)
   return (text: string) => known.get(keyword(text));
 }
 
-/** How many of a row's cells are headings of this layout. */
-export function headingCounter<Field extends string>(layout: Layout<Field>) {
-  const known = new Set(fieldsOf(layout).flatMap((field) => layout.headings[field].map(headingKey)));
-  return (cells: string[]) => cells.filter((cell) => known.has(headingKey(cell))).length;
+/** How many of a row's cells are headings of this layout, or were chosen to feed it. */
+export function headingCounter<Field extends string>(layout: Layout<Field>, choices: ColumnChoice[]) {
+  const own = fieldsOf(layout).flatMap((field) => layout.headings[field]);
+  const known = new Set([...own, ...choices.map(({ heading }) => heading)].map(headingKey));
+  return (cells: string[]) => cells.filter((cell) => cell && known.has(headingKey(cell))).length;
 }
 
 const quoted = (headings: readonly string[]) => headings.map((heading) => `"${heading}"`).join(', ');
 
-/** The positions of the columns that feed each field, best first. */
-export function mapColumns<Field extends string>(layout: Layout<Field>, header: string[]): Map<Field, number[]> {
-  const keys = header.map(headingKey);
-  const positionOf = (heading: string) => {
-    const position = keys.indexOf(headingKey(heading));
-    if (position === keys.lastIndexOf(headingKey(heading))) return position;
-    throw Problem.invalid('file', `Two columns are headed "${heading}". Rename or remove one of them.`);
+export const fieldNames = <Field extends string>(layout: Layout<Field>) =>
+  fieldsOf(layout).map((field) => layout.headings[field][0]);
+
+/** A chosen column is read as though its field's name were its heading. */
+function chosenKey<Field extends string>(layout: Layout<Field>, { heading, field }: ColumnChoice): string {
+  if (field === null) return '';
+  if (isPassword(heading)) throw Problem.invalid('choices', 'A column of passwords is never read.');
+  const key = headingKey(field);
+  if (fieldsOf(layout).some((own) => layout.headings[own].map(headingKey).includes(key))) return key;
+  throw Problem.invalid('choices', `No field is called "${field}". Use one of these: ${quoted(fieldNames(layout))}.`);
+}
+
+/** The positions of the columns that feed each field, chosen ones and then the best first, and why they will not do. */
+export function mapColumns<Field extends string>(layout: Layout<Field>, header: string[], choices: ColumnChoice[]) {
+  const chosenKeys = new Map(choices.map((choice) => [choiceKey(choice.heading), chosenKey(layout, choice)]));
+  const chosen = header.map((heading) => chosenKeys.get(choiceKey(heading)));
+  const own = header.map((heading, at) => (chosen[at] === undefined ? headingKey(heading) : undefined));
+  const positionsIn = (keys: (string | undefined)[], heading: string) => {
+    const wanted = headingKey(heading);
+    return keys.flatMap((key, at) => (key === wanted ? at : []));
   };
-  const columns = fieldsOf(layout).map(
-    (field) => [field, layout.headings[field].map(positionOf).filter((at) => at >= 0)] as const,
-  );
-  const mapped = new Map(columns.filter(([, positions]) => positions.length > 0));
-  const missing = layout.required.find((group) => !group.some((field) => mapped.has(field)));
-  if (!missing) return mapped;
-  const wanted = quoted(missing.flatMap((field) => layout.headings[field]));
-  throw Problem.invalid('file', `A column is missing. The file needs one of these headings: ${wanted}.`);
+  const positionsOf = (field: Field) =>
+    uniq([chosen, own].flatMap((keys) => layout.headings[field].flatMap((heading) => positionsIn(keys, heading))));
+  const all = fieldsOf(layout).map((field) => [field, positionsOf(field)] as const);
+  const columns = new Map(all.filter(([, positions]) => positions.length > 0));
+
+  const headings = fieldsOf(layout).flatMap((field) => layout.headings[field]);
+  const twice = headings.find((heading) => positionsIn(own, heading).length > 1);
+  if (twice) return { columns, obstacle: `Two columns are headed "${twice}". Rename or remove one of them.` };
+  const missing = layout.required.find((group) => !group.some((field) => columns.has(field)));
+  if (!missing) return { columns };
+  const wanted = quoted(missing.map((field) => layout.headings[field][0]));
+  return { columns, obstacle: `A column is missing. The file needs one of these headings: ${wanted}.` };
 }

@@ -3,6 +3,7 @@ import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import type { ImportEvent } from '@schooldesk/contract/imports/schemas';
 import { connect } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
+import { relayListeners } from './relay';
 import { runImport } from './run';
 import type { WorkerFailure, WorkerTask } from './runInBackground';
 
@@ -25,7 +26,7 @@ let outcome: ImportEvent | WorkerFailure;
 try {
   outcome = {
     report: await runImport(
-      { ...platform, ...connection, listeners: [] },
+      { ...platform, ...connection, listeners: [relayListeners] },
       { ...job, file },
       (progress) => void send({ progress }),
     ),

@@ -18,3 +18,5 @@ export const MOST_LINES = IMPORT_LIMITS.rows + HEADER_WITHIN_LINES + 1;
 
 export const tooLarge = (detail: string) => new Problem(413, 'too_large', `${detail} Split it, and import each part.`);
 export const tooManyRows = () => tooLarge(`This file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows.`);
+export const unreadable = (detail: string) =>
+  Problem.invalid('file', `${detail} Save it as CSV or .xlsx, and try again.`);

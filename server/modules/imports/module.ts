@@ -1,4 +1,6 @@
 import type { ServerModule } from '../../platform/module';
+import { relayTasks } from './relay';
 import { importRoutes } from './routes';
+import { importMigrations } from './schema';
 
-export const importsModule: ServerModule = { routes: importRoutes };
+export const importsModule: ServerModule = { migrations: importMigrations, routes: importRoutes, tasks: relayTasks };

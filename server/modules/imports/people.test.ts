@@ -61,11 +61,13 @@ it('keeps namesakes apart, also those with neither an ID nor an email', async ()
 });
 
 it('refuses to merge two people or to make a student staff', async () => {
-  await imports.run('people', 'Name,ID,Email\nAnn,1,ann@s.example\nBen,2,ben@s.example', { kind: 'student' });
+  await imports.run('people', 'Name,ID,Email\nAnn,1,ann@s.example\nBen,2,ben@s.example\nCy,6,cy@s.example', {
+    kind: 'student',
+  });
   const rows = [
     'Ann,Student,1,ben@s.example',
-    'Cy,Student,3,ann@s.example',
-    'Ben,Staff,,ben@s.example',
+    'Ann,Student,3,ann@s.example',
+    'Cy,Staff,,cy@s.example',
     'Di,Visitor,4,',
     'Ed,Staff,5,not-an-address',
   ];
@@ -83,10 +85,10 @@ it("takes students in Google Admin's export for students, whatever was chosen fo
   const rows = [
     'Ann,a@s.example,/North/Students/7',
     'Ben,b@s.example,/Staff/Student Services',
-    'Cy,c@s.example,/',
+    'Cy,c@s.example,/HS Staff',
     'Di,d@s.example,/MS Students',
     'Ed,e@s.example,/Student Accounts/2031',
-    'Flo,f@s.example,/Dean of Students',
+    'Flo,f@s.example,/Faculty/Dean of Students',
   ];
   const report = await imports.run('people', ['Name,Email,Org Unit Path [Required]', ...rows].join('\n'), {
     kind: 'staff',

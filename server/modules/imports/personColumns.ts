@@ -28,6 +28,7 @@ const headings = {
   department: ['Department'],
   grade: ['Grade', 'grades', 'Grade level'],
   school: SCHOOL_HEADINGS,
+  orgs: ['primaryOrgSourcedId', 'orgSourcedIds'],
   location: ['Location', 'Building ID', 'Building', 'Room'],
   status: ['Status', 'Account status'],
   enabled: ['Active', 'enabledUser', 'Enabled', 'accountEnabled'],
@@ -43,14 +44,6 @@ export const personLayout: Layout<PersonField> = {
     ['name', 'familyName'],
     ['externalId', 'email', 'sourcedId'],
   ],
-};
-
-export type RoleField = 'user' | 'role' | 'roleType' | 'status';
-
-/** OneRoster 1.2 keeps roles in a file of their own. */
-export const roleLayout: Layout<RoleField> = {
-  headings: { user: ['userSourcedId'], role: ['role'], roleType: ['roleType'], status: ['status'] },
-  required: [['user'], ['role']],
 };
 
 export const kindMeant = meanings<PersonKind | 'family'>({

@@ -1,11 +1,10 @@
-import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { foldedWords } from '@schooldesk/contract/text';
 import { compact, intersection, isSubset, upperFirst } from 'es-toolkit';
+import { type Ask, askAmong } from './answers';
 import { keyword } from './headings';
-import { indexBy } from './indexBy';
-import { answerMeant, kindMeant, type PersonField, type RoleField, stateMeant } from './personColumns';
+import { answerMeant, kindMeant, type PersonField, stateMeant } from './personColumns';
 import { labelFrom, LeftOut, wrong } from './plan';
-import type { Table, Values } from './table';
+import type { Values } from './table';
 
 type Person = Values<PersonField>;
 
@@ -27,36 +26,6 @@ export function renamingWarning(known: string, name: string): string | undefined
   return `Their name was ${known}. Check that this is the same person.`;
 }
 
-/** Gives a user's role in the school. Someone who also is a parent is there as staff, and a student is always a student. */
-export function roleFinder(roles: Table<RoleField> | undefined) {
-  const current =
-    roles?.rows.map(({ values }) => values).filter(({ status = '' }) => stateMeant(status) !== 'inactive') ?? [];
-  const byUser = indexBy(current, ({ user }) => user ?? null);
-  const rank = ({ role = '', roleType = '' }: Values<RoleField>) =>
-    ({ student: 0, staff: 1, family: 3 })[kindMeant(role) ?? 'staff'] + (keyword(roleType) === 'primary' ? 0 : 0.5);
-  return (sourcedId: string | undefined) => byUser(sourcedId).toSorted((a, b) => rank(a) - rank(b))[0]?.role;
-}
-
-/** Google Admin exports everyone in one file, and only a unit such as /Students/Middle tells them apart. */
-function kindOfUnit(path = ''): PersonKind | undefined {
-  const kinds = path.split('/').map(kindMeant);
-  const named = (['student', 'staff'] as const).find((kind) => kinds.includes(kind));
-  return named ?? (/\b(?<!of )students\b|\bstudent (accounts|users)\b/i.test(path) ? 'student' : undefined);
-}
-
-/** The row's own kind wins over the kind chosen for the whole file. */
-export function kindOf({ kind, role, orgUnit, studentMark }: Person, chosen?: PersonKind): PersonKind | LeftOut {
-  const word = kind ?? role;
-  const implied = kindOfUnit(orgUnit) ?? (studentMark ? 'student' : chosen);
-  const meant = kindMeant(word ?? '') ?? (kind ? undefined : implied);
-  if (meant === 'family') return new LeftOut('skipped', 'Guardians and relatives are not imported.');
-  if (meant) return meant;
-  if (kind) return wrong(`The kind "${labelFrom(kind)}" is not known. Use Staff or Student.`);
-  return wrong(
-    `${word ? `The role "${labelFrom(word)}"` : 'It'} does not say whether this is staff or a student. Add a "Kind" column, or choose one kind for such rows.`,
-  );
-}
-
 /** A role that only said staff or student is no job title. */
 export function titleOf({ kind, role }: Person): string | undefined {
   if (kind || !role) return role;
@@ -66,15 +35,27 @@ export function titleOf({ kind, role }: Person): string | undefined {
 export const departmentOf = ({ department, grade }: Person) =>
   department ?? (grade && (/^grade/i.test(grade) ? grade : `Grade ${grade.replace(/^0(?=\d$)/, '')}`));
 
+const STATES = { Active: 'active', Inactive: 'inactive' } as const;
+const ANSWERS = { Yes: 'yes', No: 'no' } as const;
+
 /** Any column that says inactive makes them so. Undefined when the row does not say. */
-export function activeOf({ status, enabled, suspended }: Person): boolean | LeftOut | undefined {
-  const readings = [
-    { text: status, meaning: stateMeant(status ?? ''), active: 'active', advice: 'Active or Inactive' },
-    { text: enabled, meaning: answerMeant(enabled ?? ''), active: 'yes', advice: 'Yes or No' },
-    { text: suspended, meaning: answerMeant(suspended ?? ''), active: 'no', advice: 'Yes or No' },
-  ].filter(({ text }) => text);
-  const unclear = readings.find(({ meaning }) => !meaning);
-  if (unclear)
-    return wrong(`"${labelFrom(unclear.text)}" does not say whether they are active. Use ${unclear.advice}.`);
-  return readings.length > 0 ? readings.every(({ meaning, active }) => meaning === active) : undefined;
+export function activeReader(ask: Ask) {
+  const columns = [
+    { field: 'status', meant: stateMeant, asked: askAmong(ask, 'Status', STATES), active: 'active' },
+    { field: 'enabled', meant: answerMeant, asked: askAmong(ask, 'Active', ANSWERS), active: 'yes' },
+    { field: 'suspended', meant: answerMeant, asked: askAmong(ask, 'Suspended', ANSWERS), active: 'no' },
+  ] as const;
+  return (values: Person): boolean | LeftOut | undefined => {
+    let isActive: boolean | undefined;
+    for (const { field, meant, asked, active } of columns) {
+      const text = values[field];
+      if (!text) continue;
+      const meaning = meant(text) ?? asked(text);
+      if (meaning instanceof LeftOut) return meaning;
+      const advice = field === 'status' ? 'Active or Inactive' : 'Yes or No';
+      if (!meaning) return wrong(`"${labelFrom(text)}" does not say whether they are active. Use ${advice}.`);
+      isActive = isActive !== false && meaning === active;
+    }
+    return isActive;
+  };
 }

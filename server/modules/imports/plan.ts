@@ -1,21 +1,26 @@
 import { IMPORT_LIMITS, type RowOutcome } from '@schooldesk/contract/imports/rules';
 import type { ImportReport, ReportedRow } from '@schooldesk/contract/imports/schemas';
+import type { School } from '@schooldesk/contract/schools/schemas';
 import { compact, isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Change } from '../../platform/change';
+import type { CsvCell } from '../../platform/csv';
 import { showSignOfLife } from '../../platform/database/writeLock';
+import type { Ask } from './answers';
 import type { Table, Values } from './table';
 
-export type ImportTarget = Pick<Change, 'db' | 'workspaceId' | 'now'>;
+export type ImportTarget = Pick<Change, 'db' | 'workspaceId' | 'now'> & { ask: Ask };
 
 /** Stops the reading of one row, and says why. It is no Error, since a stack for each of many rows is slow to make. */
 export class LeftOut {
   constructor(
     readonly outcome: 'wrong' | 'skipped',
     readonly cause: string,
+    readonly warning?: string,
   ) {}
 }
 export const wrong = (cause: string) => new LeftOut('wrong', cause);
+export const skippedWithWarning = (cause: string) => new LeftOut('skipped', cause, 'It is left out.');
 
 /** What one row would make of a record. */
 export interface Proposal<Row> {
@@ -31,13 +36,19 @@ export const claimOf = (identifier: string, stored?: string) =>
   identifier === stored ? identifier : identifier.toLowerCase();
 
 export interface Importer<Field extends string, Row> {
-  propose(values: Values<Field>): Proposal<Row> | LeftOut;
+  propose(values: Values<Field>, line: number): Proposal<Row> | LeftOut;
   labelOf(values: Values<Field>): string;
   /** The fields that an import may change, each with its name in the report. */
   compared: Partial<Record<keyof Row, string>>;
 }
 
-export type Plan<Row> = Omit<ImportReport, 'applied'> & { changes: Row[] };
+export interface Plan<Row> extends Pick<ImportReport, 'counts' | 'warnings' | 'rows'> {
+  changes: Row[];
+  /** Rows that were kept whole and are left out, each after its line and cause. */
+  rest: CsvCell[][];
+  newSchools?: School[];
+  missing?: ImportReport['missing'];
+}
 
 const LABEL_LENGTH = 160;
 export const labelFrom = (...parts: (string | undefined)[]) => compact(parts).join(' · ').slice(0, LABEL_LENGTH);
@@ -79,13 +90,13 @@ export async function planRows<Field extends string, Row extends { id: string }>
   importer: Importer<Field, Row>,
 ): Promise<Plan<Row>> {
   const counts: Record<RowOutcome, number> = { added: 0, changed: 0, unchanged: 0, skipped: 0, wrong: 0 };
-  const plan: Plan<Row> = { ...table.preview, counts, warnings: 0, rows: [], changes: [] };
+  const plan: Plan<Row> = { counts, warnings: 0, rows: [], changes: [], rest: [] };
   const claimed = new Map<string, { line: number; values: Values<Field> }>();
   const compared = Object.entries(importer.compared) as [keyof Row, string][];
 
   function judge(line: number, values: Values<Field>): Pick<ReportedRow, 'outcome' | 'cause' | 'warning'> {
     if (Object.keys(values).length === 0) return new LeftOut('skipped', 'It fills none of the columns that are read.');
-    const proposal = importer.propose(values);
+    const proposal = importer.propose(values, line);
     if (proposal instanceof LeftOut) return proposal;
     const { row, before, warning } = proposal;
     const claims: Proposal<Row>['claims'] = [...proposal.claims, ['record', before?.id]];
@@ -101,9 +112,10 @@ export async function planRows<Field extends string, Row extends { id: string }>
     return { outcome: before ? 'changed' : 'added', cause: changed.join(', '), warning };
   }
 
-  for (const [at, { line, values, flaw }] of table.rows.entries()) {
+  for (const [at, { line, values, flaw, cells }] of table.rows.entries()) {
     if (at % ROWS_BETWEEN_SIGNS_OF_LIFE === 0) await showSignOfLife(db);
     const { outcome, cause, warning } = flaw ? { outcome: 'wrong' as const, cause: flaw } : judge(line, values);
+    if (cells && (outcome === 'wrong' || (outcome === 'skipped' && warning))) plan.rest.push([line, cause, ...cells]);
     const listed = ++counts[outcome] <= IMPORT_LIMITS.listedRows;
     const warned = warning !== undefined && ++plan.warnings <= IMPORT_LIMITS.listedRows;
     if (listed || warned) plan.rows.push({ line, outcome, label: importer.labelOf(values), cause, warning });

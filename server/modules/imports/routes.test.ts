@@ -47,6 +47,29 @@ it('answers a file that it cannot use with the cause', async () => {
   });
 });
 
+it('lets a caller choose columns, and remembers them for those headings once saved', async () => {
+  const { run } = importsOf(desk);
+  const file = 'Stock list\nSticker;Thing;Room\nS-1;Loom;Attic';
+  expect(await run('assets', file, { choices: {} })).toMatchObject({
+    applied: false,
+    obstacle: expect.stringContaining('A column is missing'),
+    ignoredHeadings: ['Sticker', 'Thing'],
+  });
+  const columns = [
+    { heading: 'Sticker', field: 'Asset tag' },
+    { heading: 'Room', field: null },
+  ];
+  const form = formWith(file);
+  form.append('choices', JSON.stringify({ columns }));
+  expect((await desk.as('admin').send('POST', '/imports/assets', form)).body).toMatchObject({
+    applied: true,
+    ignoredHeadings: ['Thing', 'Room'],
+  });
+  expect((await run('assets', 'room,STICKER,Thing\nHall,S-2,Kiln', { dryRun: true })).columns).toEqual([
+    { field: 'Asset tag', headings: ['STICKER'] },
+  ]);
+});
+
 it('refuses a file over the limit, a request without a file, and anyone but an admin', async () => {
   expect((await upload('admin', '/imports/assets', Buffer.alloc(IMPORT_LIMITS.bytes + 1))).status).toBe(413);
   expect((await desk.as('admin').post('/imports/assets', { file: 'Tag' })).status).toBe(400);

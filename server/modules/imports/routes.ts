@@ -48,12 +48,12 @@ async function upload(call: Upload, subject: ImportSubject) {
   const report = await importTurnOf(actor.workspaceId)(async () => {
     abandoned.signal.throwIfAborted();
     const started = startImport(platform, abandoned.signal);
-    const { roles } = await receiveFiles(request, reply, started.file).catch(async (error: unknown) => {
+    const parts = await receiveFiles(request, reply, started.file).catch(async (error: unknown) => {
       abandon();
       await started.closed;
       throw error;
     });
-    const job = { ...query, roles, subject, workspaceId: actor.workspaceId, actorId: actor.id };
+    const job = { ...query, ...parts, subject, workspaceId: actor.workspaceId, actorId: actor.id };
     const run = (tell?: OnProgress) =>
       started.run(job, (progress) => {
         // A caller who has seen it saving counts on that.

@@ -1,23 +1,31 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ImportSubject } from '@schooldesk/contract/imports/rules';
-import type { ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
+import type { ImportChoices, ImportProgress, ImportQuestion, ImportReport } from '@schooldesk/contract/imports/schemas';
 import type { PersonKind } from '@schooldesk/contract/people/rules';
+import { compact, sumBy } from 'es-toolkit';
 import { type Change, transact } from '../../platform/change';
+import { toCsv } from '../../platform/csv';
 import type { OnSaved } from '../../platform/database/upsertRows';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
 import { queueTask } from '../../platform/tasks/queue';
-import { saveAssets } from '../assets';
+import { saveAssets, type StoredAsset } from '../assets';
 import { audit } from '../audit';
 import { savePeople } from '../people';
 import { reviewImportedLinks } from '../requests';
+import { insertEntry } from '../schools';
 import { followRenames, followStandIns, passTicketsOn } from '../tickets';
+import { answerSheet } from './answers';
 import { assetLayout } from './assetColumns';
-import { assetImporter } from './assetImporter';
-import { personLayout, roleLayout } from './personColumns';
-import { personImporter, requireKindSource } from './personImporter';
-import { type Plan, planRows, type ImportTarget } from './plan';
-import { readTable } from './table';
+import { planAssets } from './assetImporter';
+import { rememberColumns, rememberedColumns, requireChosenHeadings } from './columnChoices';
+import { openRoster } from './oneRoster';
+import { personLayout } from './personColumns';
+import type { Person } from './personFinders';
+import { planPeople } from './personImporter';
+import { requireKindSource } from './personKinds';
+import type { ImportTarget, Plan } from './plan';
+import { type Reading, readTable, type Table } from './table';
 
 export interface ImportJob {
   workspaceId: string;
@@ -28,62 +36,81 @@ export interface ImportJob {
   roles?: Buffer;
   kind?: PersonKind;
   dryRun?: boolean;
+  choices?: ImportChoices;
 }
 
 export type OnProgress = (progress: ImportProgress) => void;
 
 /** A file that has been read, and what to do with its rows. */
 interface ReadFile<Row> {
-  total: number;
+  /** The first is the one that the report is about. */
+  tables: [Table<string>, ...Table<string>[]];
   plan: (workspace: ImportTarget) => Promise<Plan<Row>>;
   save: (change: Change, rows: Row[], onSaved: OnSaved) => Promise<void>;
 }
 
-async function readRoles(bytes: Buffer) {
-  try {
-    return await readTable(bytes, roleLayout);
-  } catch (error) {
-    throw error instanceof Problem ? Problem.invalid('roles', `In the roles file: ${error.detail}`) : error;
-  }
+async function readAssets({ file }: ImportJob, reading: Reading): Promise<ReadFile<StoredAsset>> {
+  const table = await readTable(file, assetLayout, reading);
+  return { tables: [table], plan: (workspace) => planAssets(workspace, table), save: saveAssets };
 }
 
-async function readAssets({ file }: ImportJob) {
-  const table = await readTable(file, assetLayout);
-  const plan = async (workspace: ImportTarget) => planRows(workspace, table, await assetImporter(workspace));
-  return { total: table.rows.length, plan, save: saveAssets };
+async function readPeople({ file, roles, kind, choices }: ImportJob, reading: Reading): Promise<ReadFile<Person>> {
+  const roster = await openRoster(file, roles);
+  const table = await readTable(roster.users, personLayout, reading);
+  for (const { values } of table.rows) roster.complete(values);
+  if (!table.obstacle) requireKindSource(table, Boolean(kind) || roster.hasRoles);
+  const options = { roster, kind, markLeft: choices?.markLeft };
+  return { tables: [table], plan: (workspace) => planPeople(workspace, table, options), save: savePeople };
 }
 
-async function readPeople({ file, roles, kind }: ImportJob) {
-  const table = await readTable(file, personLayout);
-  const sources = { kind, roles: roles && (await readRoles(roles)) };
-  requireKindSource(table, sources);
-  const plan = async (workspace: ImportTarget) => planRows(workspace, table, await personImporter(workspace, sources));
-  return { total: table.rows.length, plan, save: savePeople };
+function reportOf<Row>(table: Table<string>, plan: Plan<Row>, questions: ImportQuestion[], applied: boolean) {
+  const { counts, warnings, rows, rest, newSchools = [], missing = [] } = plan;
+  return {
+    ...table.preview,
+    ...{ applied, counts, warnings, rows, questions, missing },
+    obstacle: table.obstacle,
+    newSchools: newSchools.map(({ name }) => name),
+    rest: rest.length > 0 ? toCsv(['Line', 'Cause', ...table.header], rest) : undefined,
+  };
 }
 
 async function importRows<Row extends { id: string }>(
   platform: Platform,
   job: ImportJob,
-  read: (job: ImportJob) => Promise<ReadFile<Row>>,
+  read: (job: ImportJob, reading: Reading) => Promise<ReadFile<Row>>,
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
-  const { workspaceId, actorId, subject } = job;
+  const { workspaceId, actorId, subject, choices } = job;
   const announce = async (progress: ImportProgress) => {
     onProgress?.(progress);
     await nextTurn();
   };
   await announce({ stage: 'reading', done: 0, total: 0 });
-  const { total, plan, save } = await read(job);
-  if (total === 0) throw Problem.invalid('file', 'This file has headings, but no rows under them.');
+  const { db } = platform;
+  const remembered = await rememberedColumns({ db, workspaceId }, subject);
+  const { tables, plan, save } = await read(job, {
+    chosen: choices?.columns,
+    remembered,
+    keepsCells: choices?.skipWrong,
+  });
+  const [table] = tables;
+  const total = table.rows.length;
+  requireChosenHeadings(tables, choices?.columns);
+  if (table.obstacle && !choices) throw Problem.invalid('file', table.obstacle);
+  if (total === 0 && !table.obstacle) throw Problem.invalid('file', 'This file has headings, but no rows under them.');
   await announce({ stage: 'checking', done: 0, total });
 
-  const reportOf = ({ changes: _changes, ...report }: Plan<Row>, applied: boolean) => ({ ...report, applied });
-  if (job.dryRun) return reportOf(await plan({ db: platform.db, workspaceId, now: new Date().toISOString() }), false);
+  const { ask, questions } = answerSheet(choices);
+  if (job.dryRun || table.obstacle) {
+    return reportOf(table, await plan({ db, workspaceId, now: new Date().toISOString(), ask }), questions(), false);
+  }
 
   return transact(platform, workspaceId, async (change) => {
-    const planned = await plan(change);
-    const { changes, counts } = planned;
-    if (counts.wrong > 0) return reportOf(planned, false);
+    const planned = await plan({ ...change, ask });
+    const { changes, counts, newSchools = [], missing = [] } = planned;
+    if (counts.wrong > 0 && !choices?.skipWrong) return reportOf(table, planned, questions(), false);
+    await rememberColumns(change, subject, tables);
+    for (const { id, name } of newSchools) await insertEntry(change, 'schools', { id, name });
     await save(change, changes, (done) => announce({ stage: 'saving', done, total: changes.length }));
     // No listener runs in an import's own process.
     if (counts.changed > 0) {
@@ -96,13 +123,19 @@ async function importRows<Row extends { id: string }>(
       await followStandIns(change);
       if (subject === 'people') await queueTask(change, reviewImportedLinks, {});
     }
-    const summary = `Imported ${subject}: ${counts.added} added, ${counts.changed} changed`;
+    const left = sumBy(missing, ({ marked, count }) => (marked ? count : 0));
+    const summary = compact([
+      `Imported ${subject}: ${counts.added} added, ${counts.changed} changed`,
+      counts.wrong > 0 && `${counts.wrong} wrong and left out`,
+      left > 0 && `${left} marked as having left`,
+      newSchools.length > 0 && `new schools: ${newSchools.length}`,
+    ]).join(', ');
     await audit(change, { action: `${subject}.imported`, summary, actorId });
-    return reportOf(planned, true);
+    return reportOf(table, planned, questions(), true);
   });
 }
 
-/** The one way in, for the command and the upload. It saves every row, or none when one of them is wrong. */
+/** The one way in, for the command and the upload. It saves nothing when a row is wrong, unless told to skip those. */
 export function runImport(platform: Platform, job: ImportJob, onProgress?: OnProgress): Promise<ImportReport> {
   return job.subject === 'assets'
     ? importRows(platform, job, readAssets, onProgress)

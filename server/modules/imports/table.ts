@@ -1,9 +1,10 @@
 import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
-import type { ImportReport } from '@schooldesk/contract/imports/schemas';
+import type { ColumnChoice, ImportReport } from '@schooldesk/contract/imports/schemas';
 import { isEqual, maxBy } from 'es-toolkit';
 import { Problem } from '../../platform/problem';
+import { choicesFor, type ColumnChoices } from './columnChoices';
 import { readGrid } from './grids';
-import { headingCounter, type Layout, mapColumns } from './headings';
+import { fieldNames, headingCounter, isPassword, type Layout, mapColumns } from './headings';
 import { HEADER_WITHIN_LINES, type Line, tooManyRows } from './lines';
 
 /** A blank cell is absent here, just as a missing column is. */
@@ -13,22 +14,29 @@ export interface TableRow<Field extends string> {
   line: number;
   values: Values<Field>;
   flaw?: string;
+  /** The whole row but for passwords, if it may have to be given back. */
+  cells?: string[];
+}
+
+export interface Reading extends ColumnChoices {
+  keepsCells?: boolean;
 }
 
 export interface Table<Field extends string> {
   rows: TableRow<Field>[];
+  header: string[];
+  /** The column choices that held for this file. */
+  choices: ColumnChoice[];
+  /** Why its columns will not do. It then has no rows. */
+  obstacle?: string;
   has(field: Field): boolean;
-  preview: Pick<ImportReport, 'columns' | 'ignoredHeadings' | 'accentedValues'>;
+  preview: Pick<ImportReport, 'columns' | 'ignoredHeadings' | 'fields' | 'accentedValues'>;
 }
 
-const PREVIEW = { accentedValues: 8, headings: 100, length: 200 };
+const PREVIEW = { accentedValues: 8, headings: 300, length: 200 };
 
-// Text that was read in the wrong encoding shows these: control codes, "Ã©", or another alphabet inside a Latin word.
-const OTHER_LETTER = /[\p{sc=Cyrl}\p{sc=Hebr}\p{sc=Thai}\p{sc=Grek}]/u.source;
-const GARBLED = new RegExp(
-  `[\\0\\x80-\\x9F\\uFFFD]|Ã[¡-¿]|[a-z]${OTHER_LETTER}|(?<!\\d ?)${OTHER_LETTER}[A-Za-z]`,
-  'u',
-);
+// Text in some other encoding shows these: control codes, "Ã©", or old Mac accents, as in "JosŽ Gonz‡lez".
+const GARBLED = /[\0\x80-\x9F\uFFFD]|Ã[¡-¿]|[a-z][ŽŸ]|‡[a-z]/u;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/;
 
 function flawIn({ cells, flaw }: Line, header: string[], values: string[]): string | undefined {
@@ -57,17 +65,33 @@ function accentedIn<Field extends string>(rows: TableRow<Field>[]): string[] {
   return [...found];
 }
 
+/** Where no heading is known, the header is the first line that is too wide for a title. */
+function headerAmong(top: Line[], countHeadings: (cells: string[]) => number): Line | undefined {
+  const best = maxBy(top, ({ cells }) => countHeadings(cells));
+  if (best && countHeadings(best.cells) > 0) return best;
+  const widthOf = ({ cells }: Line) => cells.filter(Boolean).length;
+  const widest = Math.max(...top.map(widthOf));
+  return top.find((line) => widthOf(line) > widest / 2);
+}
+
 /** Finds the header under any title, and keeps only the columns of the layout, so a password goes no further. */
-export async function readTable<Field extends string>(bytes: Buffer, layout: Layout<Field>): Promise<Table<Field>> {
-  const countHeadings = headingCounter(layout);
+export async function readTable<Field extends string>(
+  bytes: Buffer,
+  layout: Layout<Field>,
+  reading: Reading = {},
+): Promise<Table<Field>> {
+  const { chosen = [], remembered = [], keepsCells } = reading;
+  const countHeadings = headingCounter(layout, [chosen, ...remembered.values()].flat());
   const lines = await readGrid(bytes, (top) => Math.max(0, ...top.map(({ cells }) => countHeadings(cells))));
-  const headerLine = maxBy(lines.slice(0, HEADER_WITHIN_LINES), ({ cells }) => countHeadings(cells));
+  const headerLine = headerAmong(lines.slice(0, HEADER_WITHIN_LINES), countHeadings);
   if (!headerLine) throw Problem.invalid('file', 'This file is empty.');
   const header = headerLine.cells;
-  const columns = mapColumns(layout, header);
+  const choices = choicesFor(header, reading);
+  const { columns, obstacle } = mapColumns(layout, header, choices);
+  const isSecret = header.map(isPassword);
 
   // Reports repeat their header on each page.
-  const body = lines.filter(({ line, cells }) => line > headerLine.line && !isEqual(cells, header));
+  const body = lines.filter(({ line, cells }) => !obstacle && line > headerLine.line && !isEqual(cells, header));
   if (body.length > IMPORT_LIMITS.rows) throw tooManyRows();
   const rows = body.map((line): TableRow<Field> => {
     const values: Values<Field> = {};
@@ -77,13 +101,17 @@ export async function readTable<Field extends string>(bytes: Buffer, layout: Lay
     }
     const flaw = flawIn(line, header, Object.values(values));
     // In a row whose cells have shifted, a password may stand under another heading, so none of its values is kept.
-    return { line: line.line, values: flaw ? {} : values, flaw };
+    const row = { line: line.line, values: flaw ? {} : values, flaw };
+    return keepsCells ? { ...row, cells: line.cells.map((cell, at) => (isSecret[at] ? '' : cell)) } : row;
   });
 
   const used = new Set([...columns.values()].flat());
   const shown = header.map((heading) => heading.slice(0, PREVIEW.length));
   return {
     rows,
+    header,
+    choices,
+    obstacle,
     has: (field) => columns.has(field),
     preview: {
       columns: [...columns].map(([field, positions]) => ({
@@ -91,6 +119,7 @@ export async function readTable<Field extends string>(bytes: Buffer, layout: Lay
         headings: positions.map((position) => shown[position] ?? ''),
       })),
       ignoredHeadings: shown.filter((heading, position) => heading && !used.has(position)).slice(0, PREVIEW.headings),
+      fields: fieldNames(layout),
       accentedValues: accentedIn(rows),
     },
   };

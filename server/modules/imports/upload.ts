@@ -1,20 +1,35 @@
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { IMPORT_LIMITS, TOO_LARGE } from '@schooldesk/contract/imports/rules';
+import { importChoicesInput } from '@schooldesk/contract/imports/schemas';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Problem } from '../../platform/problem';
 
-const PARTS = { files: 2, fields: 0, fileSize: IMPORT_LIMITS.bytes };
-const MULTIPART_OVERHEAD = 10_000;
+const PARTS = { files: 2, fields: 1, fileSize: IMPORT_LIMITS.bytes };
+const MULTIPART_OVERHEAD = 1_100_000;
 const STALLED_AFTER_MS = 60_000;
 
 const tooLarge = () => new Problem(413, 'too_large', TOO_LARGE);
 const malformed = () => Problem.invalid('file', 'Send the file as the multipart part "file". Options go in the query.');
 
-async function readParts(request: FastifyRequest, file: Writable): Promise<{ roles?: Buffer }> {
-  let roles: Buffer | undefined;
+function choicesIn(json: unknown) {
   try {
-    for await (const part of request.files({ limits: PARTS })) {
+    return importChoicesInput.parse(typeof json === 'string' ? JSON.parse(json) : json);
+  } catch {
+    throw Problem.invalid('choices', 'Send the choices as JSON with any of: columns, values, skipWrong, markLeft.');
+  }
+}
+
+async function readParts(request: FastifyRequest, file: Writable) {
+  let roles: Buffer | undefined;
+  let choices: unknown;
+  try {
+    for await (const part of request.parts({ limits: PARTS })) {
+      if (part.type === 'field') {
+        if (part.fieldname !== 'choices') throw malformed();
+        choices = part.value;
+        continue;
+      }
       if (part.fieldname === 'file') await pipeline(part.file, file);
       else if (part.fieldname === 'roles') roles = await part.toBuffer();
       else part.file.resume();
@@ -25,7 +40,7 @@ async function readParts(request: FastifyRequest, file: Writable): Promise<{ rol
     throw error instanceof request.server.multipartErrors.RequestFileTooLargeError ? tooLarge() : malformed();
   }
   if (!file.writableEnded) throw malformed();
-  return { roles };
+  return { roles, choices: choices === undefined ? undefined : choicesIn(choices) };
 }
 
 /** The files never touch the disk, since they may hold passwords. Other imports wait, so a stalled upload is cut off. */

@@ -45,8 +45,9 @@ function KindChoice({ job }: { job: Import }) {
 
 export function FileCard({ subject, job }: { subject: ImportSubject; job: Import }) {
   const { t } = useTranslation(importStrings);
-  const { input, report, error, running } = job;
-  const settled = Boolean(report?.applied) || (report?.counts.wrong === 0 && !input?.kind && !input?.roles);
+  const { input, report, error } = job;
+  const running = job.running && !report;
+  const settled = Boolean(report?.applied) || (report?.counts.wrong === 0 && !error && !input?.kind && !input?.roles);
   const asksKind =
     subject === 'people' && input && !running && !settled && !(error instanceof ApiError && error.errors?.file);
   return (

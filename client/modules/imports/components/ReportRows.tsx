@@ -17,7 +17,8 @@ export function ReportRows({ report }: { report: ImportReport }) {
   const { t } = useTranslation(importStrings);
   const totals = { ...report.counts, warned: report.warnings };
   const groups = GROUPS.filter((group) => totals[group] > 0);
-  const [chosen = 'added', setChosen] = useState(groups[0]);
+  const [picked, setChosen] = useState<Group>();
+  const chosen = groups.find((group) => group === picked) ?? groups[0] ?? 'added';
   const [expanded, setExpanded] = useState(false);
   const listed = report.rows.filter(({ outcome, warning }) => (chosen === 'warned' ? warning : outcome === chosen));
   const shown = expanded ? listed : listed.slice(0, SHOWN_AT_FIRST);

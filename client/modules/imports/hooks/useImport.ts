@@ -1,12 +1,15 @@
 import type { ImportSubject } from '@schooldesk/contract/imports/rules';
-import type { ImportProgress } from '@schooldesk/contract/imports/schemas';
+import type { ColumnChoice, ImportChoices, ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
 import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { useMutation } from '@tanstack/react-query';
+import { xor } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { toast } from '@/common/components';
 import { errorMessage } from '@/common/errors';
 import { useRefresh } from '@/sync';
 import { chooseFile, sendImport, type ChosenFile, type ImportInput } from '../services/transfer';
+
+type Answer = NonNullable<ImportChoices['values']>[number];
 
 /** Each choice is previewed at once. Only `apply` saves. */
 export function useImport(subject: ImportSubject) {
@@ -27,6 +30,16 @@ export function useImport(subject: ImportSubject) {
   });
   const input = run.variables;
   const preview = (next: ImportInput) => run.mutate({ ...next, dryRun: true });
+  // The report stays on screen while a choice in it is previewed, so that nothing jumps.
+  const [refined, setRefined] = useState<{ file: ChosenFile; report?: ImportReport }>();
+  const earlier = input?.dryRun && refined?.file === input.file ? refined.report : undefined;
+  const report = run.data ?? earlier;
+  const { columns = [], values = [], markLeft = [] } = input?.choices ?? {};
+  function refine(choices: ImportChoices) {
+    if (!input) return;
+    setRefined({ file: input.file, report });
+    preview({ ...input, choices: { columns, values, markLeft, ...choices } });
+  }
   const choose = (use: (file: ChosenFile) => void) => () =>
     chooseFile().then(
       (file) => file && use(file),
@@ -35,15 +48,20 @@ export function useImport(subject: ImportSubject) {
 
   return {
     input,
-    report: run.data,
+    report,
     error: run.error,
     running: run.isPending,
     progress,
     chooseFile: choose((file) => preview({ file })),
     chooseRoles: choose((roles) => input && preview({ ...input, roles })),
     chooseKind: (kind?: PersonKind) => input && preview({ ...input, kind }),
+    chooseColumn: (column: ColumnChoice) =>
+      refine({ columns: [...columns.filter(({ heading }) => heading !== column.heading), column] }),
+    answer: (answer: Answer) => refine({ values: [...values, answer] }),
+    toggleLeft: (kind: PersonKind) => refine({ markLeft: xor(markLeft, [kind]) }),
     retry: () => input && run.mutate(input),
-    apply: () => input && run.mutate({ ...input, dryRun: false }),
+    apply: (skipWrong: boolean) =>
+      input && run.mutate({ ...input, choices: { ...input.choices, skipWrong }, dryRun: false }),
   };
 }
 

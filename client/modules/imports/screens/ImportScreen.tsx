@@ -7,9 +7,11 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { importStrings } from '@/i18n/en/imports';
 import { FileCard } from '../components/FileCard';
+import { ImportButton } from '../components/ImportButton';
 import { ProgressCard } from '../components/ProgressCard';
 import { Report } from '../components/Report';
 import { useImport } from '../hooks/useImport';
+import { wouldSave } from '../services/changes';
 import { saveExport } from '../services/transfer';
 
 function ExportCard({ subject }: { subject: ImportSubject }) {
@@ -40,11 +42,10 @@ export function ImportScreen() {
   // Each tab keeps its own file and report.
   const job = { assets: useImport('assets'), people: useImport('people') }[subject];
   const { report } = job;
-  const count = report?.counts.wrong === 0 ? report.counts.added + report.counts.changed : 0;
   const footer = report?.applied ? (
     <Button variant="tinted" label={t('openLookup')} onPress={() => navigation.navigate('Lookup')} />
   ) : (
-    count > 0 && <Button label={t('apply', { count })} onPress={job.apply} />
+    report && !job.error && wouldSave(report) && <ImportButton report={report} job={job} />
   );
   const tabs = IMPORT_SUBJECTS.map((value) => ({ value, label: t(`subject.${value}`) }));
   return (
@@ -56,9 +57,9 @@ export function ImportScreen() {
     >
       <Stack key={subject} gap="xl">
         <FileCard subject={subject} job={job} />
-        {job.running && <ProgressCard progress={job.progress} />}
-        {report && <Report report={report} />}
-        {!job.running && <ExportCard subject={subject} />}
+        {job.running && !report && <ProgressCard progress={job.progress} />}
+        {report && <Report report={report} job={job} />}
+        {(!job.running || report) && <ExportCard subject={subject} />}
       </Stack>
     </Screen>
   );

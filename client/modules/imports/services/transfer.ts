@@ -1,14 +1,15 @@
 import { IMPORT_LIMITS, type ImportSubject, PROGRESS_TYPE, TOO_LARGE } from '@schooldesk/contract/imports/rules';
-import type { ImportEvent, ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
+import type { ImportChoices, ImportEvent, ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
 import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ApiError, OfflineError, serverUrl } from '@/common/api/client';
 import { downloadCsv, fetchRaw, unreachable } from '@/common/api/download';
 import { urlOf } from '@/common/api/http';
+import { saveFile } from '@/common/device/saveFile';
 import { formPartOf } from './formPart';
 
 export type ChosenFile = { name: string; part: Blob };
-export type ImportInput = { file: ChosenFile; roles?: ChosenFile; kind?: PersonKind };
+export type ImportInput = { file: ChosenFile; roles?: ChosenFile; kind?: PersonKind; choices?: ImportChoices };
 
 const tooLarge = () => new ApiError({ status: 413, code: 'too_large', detail: TOO_LARGE });
 
@@ -39,11 +40,12 @@ async function readEvents({ body }: Response, onProgress: (progress: ImportProgr
 
 export async function sendImport(
   subject: ImportSubject,
-  { file, roles, kind, dryRun }: ImportInput & { dryRun: boolean },
+  { file, roles, kind, choices = {}, dryRun }: ImportInput & { dryRun: boolean },
   onProgress: (progress: ImportProgress) => void,
   signal?: AbortSignal,
 ): Promise<ImportReport> {
   const body = new FormData();
+  body.append('choices', JSON.stringify(choices));
   body.append('file', file.part, file.name);
   if (roles) body.append('roles', roles.part, roles.name);
   const url = urlOf(serverUrl(), `POST /imports/${subject}`, { query: { dryRun, kind } });
@@ -52,5 +54,7 @@ export async function sendImport(
     onProgress,
   );
 }
+
+export const saveRest = (content: string) => saveFile({ name: 'not-imported.csv', mimeType: 'text/csv', content });
 
 export const saveExport = (subject: ImportSubject) => downloadCsv(`GET /exports/${subject}`, subject);
