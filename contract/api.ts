@@ -6,7 +6,7 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The parts of a multipart body, which the route reads and checks itself. */
   parts?: z.ZodType;
-  /** Without this, `sends` or `redirects`, the answer is 204. */
+  /** Without this, `sends`, `redirects` or `accepts`, the answer is 204. */
   response?: z.ZodType;
   /** The media type of bytes that the route sends itself. */
   sends?: string;
@@ -14,6 +14,8 @@ export interface Endpoint {
   redirects?: true;
   /** Answers 201. */
   creates?: true;
+  /** Answers 202, with no body. */
+  accepts?: true;
 }
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

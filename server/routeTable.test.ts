@@ -20,6 +20,7 @@ const REACHABLE_WITHOUT_SESSION = [
   'POST /auth/sso/callback',
   'POST /monitoring/checks',
   'POST /monitoring/alerts',
+  'POST /auth/forgot',
   'POST /auth/link',
   'POST /auth/link/check',
   'POST /auth/second-factor',

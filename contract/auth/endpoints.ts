@@ -5,6 +5,7 @@ import { setupInput } from '../workspaces/inputs';
 import {
   codeInput,
   confirmationInput,
+  forgotInput,
   linkUseInput,
   loginInput,
   passwordChangeInput,
@@ -42,6 +43,11 @@ export const authEndpoints = {
     response: sessionGrantSchema,
   },
   'POST /auth/logout': { summary: 'End a session', body: refreshTokenBody },
+  'POST /auth/forgot': {
+    summary: 'Mail a link for choosing a new password. The answer is the same for any email.',
+    body: forgotInput,
+    accepts: true,
+  },
   'POST /auth/link/check': {
     summary: 'Whom an invitation or reset link is for',
     body: z.object({ token: tokenInput }),

@@ -22,6 +22,7 @@ const signInOptions = sessionOptions.extend({
 export type SignInOptions = z.infer<typeof signInOptions>;
 
 export const loginInput = signInOptions.extend({ address: addressInput, email: emailInput, password: passwordInput });
+export const forgotInput = loginInput.pick({ address: true, email: true });
 export const secondFactorInput = signInOptions.extend({ challenge: tokenInput, code: codeInput });
 export const linkUseInput = signInOptions.extend({ token: tokenInput, password: newPasswordInput });
 

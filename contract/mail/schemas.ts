@@ -14,6 +14,8 @@ export const mailSettingsSchema = z.object({
   oauth: z.object({ tokenUrl: z.string(), clientId: z.string(), scope: z.string() }).nullable(),
   sendDelaySeconds: z.int(),
   mailsPerMinute: z.int(),
+  /** Only on a demo server, until settings are saved. */
+  demoMailPath: z.string().optional(),
 });
 export type MailSettings = z.infer<typeof mailSettingsSchema>;
 

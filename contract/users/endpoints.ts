@@ -30,7 +30,7 @@ export const userEndpoints = {
     response: managedUserSchema,
   },
   'POST /users/:id/links': {
-    summary: 'Make a one-time link for choosing a password, in place of any earlier one',
+    summary: 'Make a one-time link for choosing a password, in place of any earlier one, and mail one',
     response: accountLinkSchema,
     creates: true,
   },

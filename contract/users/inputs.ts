@@ -18,7 +18,11 @@ export const userInput = z.object({
   teamIds: ids(200).optional(),
   queueIds: ids(200).optional(),
 });
-export const newUserInput = userInput.extend({ id: clientMadeId });
+export const newUserInput = userInput.extend({
+  id: clientMadeId,
+  /** False mails nothing, for a caller that makes a link next. */
+  sendInvitation: z.boolean().optional(),
+});
 
 export const userEditInput = userInput
   .extend({

@@ -39,7 +39,10 @@ export const lockoutSchema = z.object({ until: instant.nullable() });
 export const linkPurpose = z.enum(['invitation', 'reset']);
 export type LinkPurpose = z.infer<typeof linkPurpose>;
 
-export const accountLinkSchema = z.object({ url: z.string(), purpose: linkPurpose, expiresAt: instant });
+/** Whether mail is on, so that an invitation or a link goes out by mail as well. */
+const mailed = z.boolean();
+
+export const accountLinkSchema = z.object({ url: z.string(), purpose: linkPurpose, expiresAt: instant, mailed });
 export type AccountLink = z.infer<typeof accountLinkSchema>;
 
 export const invitableSchema = z.object({
@@ -56,6 +59,7 @@ export const invitationsSchema = z.object({
   skippedIds: z.array(id),
   expiresAt: instant.nullable(),
   csv: z.string().nullable(),
+  mailed,
 });
 export type Invitations = z.infer<typeof invitationsSchema>;
 

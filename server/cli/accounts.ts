@@ -40,8 +40,9 @@ const userCommand = (name: string) =>
 
 async function linkLines(change: Change, userId: string, { publicUrl }: LinkOptions): Promise<string[]> {
   const token = newToken();
-  const { expiresAt } = await issueLink(change, userId, token);
+  const { expiresAt, mailed } = await issueLink(change, userId, token);
   return [
+    ...(mailed ? ['The running server will also email them a link.'] : []),
     `This link sets a password. It works once, until ${new Date(expiresAt).toUTCString()}:`,
     linkUrl(publicUrl, token),
   ];
@@ -87,7 +88,12 @@ const invite = userCommand('invite')
   .addOption(option('--role <roles...>', 'one or more roles').choices(ROLES).default(['requester']))
   .action((email: string, options: UserOptions & { name: string; role: RoleName[] }) =>
     inWorkspace(options, async (change, localSignIn) => {
-      const userId = await inviteUser(change, { name: options.name, email, roles: options.role });
+      const userId = await inviteUser(change, {
+        name: options.name,
+        email,
+        roles: options.role,
+        sendInvitation: !localSignIn,
+      });
       const next = localSignIn ? await linkLines(change, userId, options) : ['They can now use single sign-on.'];
       return [`Invited ${email} as ${options.role.join(', ')}.`, ...next];
     }),

@@ -56,7 +56,7 @@ function isProblem(body: unknown): body is ProblemDocument {
 /** Returns the body of a success. An answer that is not from our API, such as a proxy's page, counts as no answer. */
 export function readAnswer({ status, marked, text }: RawAnswer): unknown {
   if (!marked) throw new OfflineError({ foreignStatus: status });
-  if (status === 204 || status === 304) return undefined;
+  if ([202, 204, 304].includes(status)) return undefined;
   const [cause, body] = attempt((): unknown => JSON.parse(text));
   if (cause) throw new OfflineError({ cause });
   if (status < 300) return body;

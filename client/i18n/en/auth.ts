@@ -29,6 +29,14 @@ export const authStrings = defineStrings('auth', {
     replaces: 'Continuing signs {{name}} out on this device.',
     submit: 'Save and sign in',
   },
+  forgot: {
+    lead: 'We will email you a link for choosing a new one.',
+    submit: 'Email me a link',
+    sent: 'Check your email',
+    sentLead: 'If {{email}} has an account here, an email is on its way.',
+    noMail: 'Nothing after a few minutes? Look in your spam folder. At most five are sent a day.',
+    again: 'Try another address',
+  },
   code: {
     title: 'Enter your code',
     lead: 'Open your authenticator app and type the six digits that it shows.',

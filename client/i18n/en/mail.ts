@@ -5,6 +5,7 @@ export const mailStrings = defineStrings('mail', {
   description: 'Reach people who do not have the desk open',
   saved: 'Email settings saved',
   noPublicUrl: 'Email needs an address for its links. Start the server with --public-url.',
+  demo: { message: 'The demo sends no email. It shows what it would have sent.', open: 'See it' },
   enabled: 'Use email',
   enabledHint: 'Turning it off discards the emails that wait.',
   mailbox: {

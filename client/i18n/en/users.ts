@@ -37,6 +37,7 @@ export const userStrings = defineStrings('users', {
     makeReset: 'Make a password reset link',
     makeHint: 'Any earlier link stops working',
     lead: 'Send this to {{name}} only: whoever opens it chooses the password.',
+    mailed: 'A link is on its way to {{email}}. If it does not arrive, give them this one.',
     expiry: 'It is shown only now, and works once, until {{when}}.',
     copy: 'Copy link',
   },
@@ -69,11 +70,15 @@ export const userStrings = defineStrings('users', {
     nobody: 'Nobody was invited. Their records or accounts have changed since the list was loaded.',
     forSso_one: '{{count}} person can now sign in with the organization',
     forSso_other: '{{count, number}} people can now sign in with the organization',
+    mailedForSso_one: '{{count}} person is being emailed how to sign in',
+    mailedForSso_other: '{{count, number}} people are being emailed how to sign in',
     linksLost: 'They were invited, but the links did not arrive. Make new ones.',
     links_one: '{{count}} invitation link',
     links_other: '{{count, number}} invitation links',
     linksLead:
       'Send each person their own link only, such as by mail merge. The links are shown only now, and work once, until {{when}}.',
+    mailedLead:
+      'Each person is being emailed a link, so you need do nothing more. These spares are shown only now, and work once, until {{when}}.',
     skipped_one: '{{count}} person was left out, as their record or account changed meanwhile.',
     skipped_other: '{{count, number}} people were left out, as their records or accounts changed meanwhile.',
     leave: {

@@ -3,6 +3,7 @@ import type { Feature } from '@/common/navigation';
 import { authStrings } from '@/i18n/en/auth';
 import { IdleWatch } from './components/IdleWatch';
 import { SignInAgain } from './components/SignInAgain';
+import { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
 import { SecondFactorScreen } from './screens/SecondFactorScreen';
 import { SecurityScreen } from './screens/SecurityScreen';
 import { SetupScreen } from './screens/SetupScreen';
@@ -14,6 +15,7 @@ declare module '@/common/navigation/feature' {
     Setup: undefined;
     Welcome: undefined;
     SecondFactor: undefined;
+    ForgotPassword: undefined;
     Security: undefined;
     SignInPolicy: undefined;
   }
@@ -24,6 +26,7 @@ export const feature: Feature = {
     { name: 'Setup', path: 'setup', component: SetupScreen, session: 'either' },
     { name: 'Welcome', path: 'welcome', component: WelcomeScreen, session: 'either' },
     { name: 'SecondFactor', path: 'sign-in/code', component: SecondFactorScreen, session: 'either' },
+    { name: 'ForgotPassword', path: 'sign-in/forgot', component: ForgotPasswordScreen, session: 'either' },
     { name: 'Security', path: 'settings/security', component: SecurityScreen, parent: 'Settings' },
     {
       name: 'SignInPolicy',

@@ -1,6 +1,6 @@
 import type { Enrolment } from '@schooldesk/contract/auth/schemas';
 import { Secret, TOTP } from 'otpauth';
-import type { Change } from '../../platform/change';
+import { type Change, emit } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { keyedHash } from '../../platform/secrets';
@@ -105,6 +105,7 @@ export async function confirmEnrolment(change: Change, secret: Buffer, given: Co
   await endOtherSessions(change, userId);
   const summary = 'Set up an authenticator app';
   await audit(change, { action: 'user.authenticatorAdded', actorId: userId, recordId: userId, summary });
+  await emit(change, 'signIn.notice', { userId, notice: 'authenticatorAdded' });
   change.touch('access');
   return true;
 }
@@ -140,5 +141,6 @@ export async function removeAuthenticator(change: Change, user: { id: string; na
   await endOtherSessions(change, user.id);
   const summary = `Removed the authenticator app of ${user.name}`;
   await audit(change, { action: 'user.authenticatorRemoved', recordId: user.id, summary });
+  await emit(change, 'signIn.notice', { userId: user.id, notice: 'authenticatorRemoved' });
   change.touch('access');
 }

@@ -1,6 +1,8 @@
 export { removeAuthenticator } from './authenticators';
+export type { SignInNotice } from './events';
 export { confirmSession, grantSession, signInUser } from './grants';
 export { issueLink, linkUrl } from './links';
+export { keepPromise } from './mailedLinks';
 export { hashPassword } from './passwords';
 export { signInSettings } from './policy';
 export { recoverAdmin } from './recovery';

@@ -2,14 +2,16 @@ import type { Sent } from '@schooldesk/contract/endpoints';
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import { difference } from 'es-toolkit';
 import { requireRecentSignIn } from '../../platform/actor';
-import type { Change } from '../../platform/change';
+import { type Change, emit } from '../../platform/change';
 import { toCsv } from '../../platform/csv';
 import { write } from '../../platform/http/routes';
 import { hashToken, newToken } from '../../platform/secrets';
 import { audit } from '../audit';
 import { findAwaited, inviteStaff } from '../users';
+import { isMailOn } from '../workspaces';
 import { expiryOf } from './lifetimes';
 import { linkUrl } from './links';
+import { mailLink } from './mailedLinks';
 import { readSignInPolicy } from './policy';
 import { shownOnce } from './shownOnce';
 
@@ -43,14 +45,27 @@ async function issueInvitations(change: Change, users: Invited[], tokens: Tokens
   return expiresAt;
 }
 
+/** Returns whether mail is on. */
+async function mailInvitations(change: Change, userIds: string[], withLinks: boolean): Promise<boolean> {
+  if (!(await isMailOn(change.db, change.workspaceId))) return false;
+  const inBulk = userIds.length > 1;
+  for (const userId of userIds) {
+    if (withLinks) await mailLink(change, userId, 'invitation', inBulk);
+    else await emit(change, 'signIn.notice', { userId, notice: 'invitedToSignOn', inBulk });
+  }
+  return true;
+}
+
 export const invitationRoutes = [
   write('POST /invitations', ADMINS, {
     prepare: ({ body }) => Promise.resolve<Tokens>(Object.fromEntries(body.personIds.map((id) => [id, newToken()]))),
     async apply(change, { body: { personIds, again }, prepared }) {
       const users = await (again ? findAwaited : inviteStaff)(change, personIds);
-      return { userIds: users.map(({ id }) => id), expiresAt: await issueInvitations(change, users, prepared) };
+      const userIds = users.map(({ id }) => id);
+      const expiresAt = await issueInvitations(change, users, prepared);
+      return { userIds, expiresAt, mailed: await mailInvitations(change, userIds, expiresAt !== null) };
     },
-    async answer(call, { userIds, expiresAt }) {
+    async answer(call, { userIds, expiresAt, mailed }) {
       const users = await call.db
         .selectFrom('users')
         .select(['id', 'personId', 'name', 'email'])
@@ -67,6 +82,7 @@ export const invitationRoutes = [
         items,
         skippedIds: difference(call.body.personIds, invitedIds),
         expiresAt,
+        mailed,
         csv: expiresAt && toCsv(['Name', 'Email', 'Link'], lines),
       };
       return expiresAt ? shownOnce(call, answer) : answer;

@@ -1,7 +1,7 @@
 import type { LinkHolder, SignInAnswer } from '@schooldesk/contract/auth/schemas';
 import type { AccountLink } from '@schooldesk/contract/users/schemas';
 import { requireRecentSignIn } from '../../platform/actor';
-import { type Change, transact } from '../../platform/change';
+import { type Change, emit, transact } from '../../platform/change';
 import type { Db } from '../../platform/database/tables';
 import type { Call } from '../../platform/http/routes';
 import { found, Problem } from '../../platform/problem';
@@ -11,6 +11,7 @@ import { findWorkspace } from '../workspaces';
 import { dropEnrolment } from './authenticators';
 import { liftLockout } from './guesses';
 import { afterPassword, answerSignIn } from './localSignIn';
+import { mailLink } from './mailedLinks';
 import { findTokenHolder, issueOneTimeToken, LINK_PURPOSES, voidOneTimeTokens } from './oneTimeTokens';
 import { hashNewPassword } from './passwords';
 import { requireLocalSignIn } from './policy';
@@ -19,7 +20,7 @@ import { endOtherSessions } from './sessions';
 /** The token is in the fragment, which browsers send to no server and so leave in no log. */
 export const linkUrl = (origin: string, token: string) => `${origin}/welcome#${token}`;
 
-/** Makes `token` the user's one link: an invitation until they have a password, and a reset after. */
+/** Makes `token` the user's link, and mails its twin: an invitation until they have a password, and a reset after. */
 export async function issueLink(change: Change, userId: string, token: string): Promise<Omit<AccountLink, 'url'>> {
   requireRecentSignIn(change);
   const user = await findUserRow(change.db, change.workspaceId, userId);
@@ -32,7 +33,7 @@ export async function issueLink(change: Change, userId: string, token: string): 
   const { expiresAt } = await issueOneTimeToken(change, userId, purpose, token);
   const summary = `Made ${purpose === 'reset' ? 'a password reset' : 'an invitation'} link for ${user.name}`;
   await audit(change, { action: 'user.linkMade', recordId: userId, summary });
-  return { purpose, expiresAt };
+  return { purpose, expiresAt, mailed: await mailLink(change, userId, purpose) };
 }
 
 export async function findLinkHolder(db: Db, token: string): Promise<LinkHolder & { id: string; workspaceId: string }> {
@@ -49,6 +50,8 @@ export async function setPassword(
   passwordHash: string,
   summary: string,
 ): Promise<void> {
+  const before = await findUserRow(change.db, change.workspaceId, userId);
+  const isNewcomer = !before.passwordHash && !before.lastSignInAt;
   await updateCredentials(change, userId, { passwordHash });
   await endOtherSessions(change, userId);
   await voidOneTimeTokens(change, userId);
@@ -56,6 +59,7 @@ export async function setPassword(
   // Wrong codes go on counting, or each reset would buy more guesses at them.
   await liftLockout(change.db, userId, 'password');
   await audit(change, { action: 'user.passwordSet', actorId: userId, recordId: userId, summary });
+  if (!isNewcomer) await emit(change, 'signIn.notice', { userId, notice: 'passwordChanged' });
   change.touch('access');
 }
 

@@ -1,7 +1,9 @@
 import type { ServerModule } from '../../platform/module';
 import { accountRoutes } from './accountRoutes';
 import { followEmail } from './emailChange';
+import { answerForgotten } from './forgot';
 import { invitationRoutes } from './invitations';
+import { mailInvitation } from './mailedLinks';
 import { voidOneTimeTokens } from './oneTimeTokens';
 import { authRoutes } from './routes';
 import { authMigrations } from './schema';
@@ -25,6 +27,8 @@ export const authModule: ServerModule = {
       await db.deleteFrom('oneTimeTokens').where('userId', 'in', users).execute();
     },
     'user.emailChanged': followEmail,
+    'user.invited': mailInvitation,
   },
+  tasks: [answerForgotten],
   jobs: [expirySweep, futureSweep],
 };

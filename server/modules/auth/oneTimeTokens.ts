@@ -28,12 +28,15 @@ export function issuedInTheFuture() {
 }
 
 /** The active user whom a live token is for. */
-export function findTokenHolder(db: Db, token: string, purposes: readonly TokenPurpose[]) {
+export const findTokenHolder = (db: Db, token: string, purposes: readonly TokenPurpose[]) =>
+  findHolderOfHash(db, hashToken(token), purposes);
+
+export function findHolderOfHash(db: Db, hash: string, purposes: readonly TokenPurpose[]) {
   return db
     .selectFrom('oneTimeTokens')
     .innerJoin('users', 'users.id', 'oneTimeTokens.userId')
     .select(['users.id', 'workspaceId', 'name', 'email', 'purpose'])
-    .where('hash', '=', hashToken(token))
+    .where('hash', '=', hash)
     .where('purpose', 'in', purposes)
     .where('expiresAt', '>', new Date().toISOString())
     .where((eb) => eb.not(issuedInTheFuture()))

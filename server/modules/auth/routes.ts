@@ -1,6 +1,7 @@
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import { open, read, SIGNED_IN, write } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
+import { askForLink } from './forgot';
 import { clearSessionCookie, describeAccount, grantSession, presentedRefreshToken } from './grants';
 import { findLinkHolder, signInWithLink } from './links';
 import { signInWithCode, signInWithPassword } from './localSignIn';
@@ -10,6 +11,7 @@ import { endSession, renewSession } from './sessions';
 export const authRoutes = [
   open('POST /auth/login', signInWithPassword),
   open('POST /auth/second-factor', signInWithCode),
+  open('POST /auth/forgot', askForLink),
   open('POST /auth/link/check', ({ db, body }) => findLinkHolder(db, body.token)),
   open('POST /auth/link', signInWithLink),
 

@@ -1,5 +1,5 @@
 import type { Security } from '@schooldesk/contract/auth/schemas';
-import { type Reading, transact } from '../../platform/change';
+import { emit, type Reading, transact } from '../../platform/change';
 import { read, SIGNED_IN, write } from '../../platform/http/routes';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
@@ -141,6 +141,7 @@ export const securityRoutes = [
         recordId: userId,
         summary: 'Replaced their recovery codes',
       });
+      await emit(change, 'signIn.notice', { userId, notice: 'recoveryCodesReplaced' });
     },
     answer: (call) => Promise.resolve(shownOnce(call, { recoveryCodes: call.prepared.recoveryCodes })),
   }),

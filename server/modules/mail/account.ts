@@ -1,7 +1,6 @@
 import { MAIL_DEFAULTS } from '@schooldesk/contract/mail/rules';
 import type { MailSettings } from '@schooldesk/contract/mail/schemas';
 import type { Change } from '../../platform/change';
-import { precompiled } from '../../platform/database/precompiled';
 import { type Db, flag } from '../../platform/database/tables';
 import { seal, unseal } from '../auth';
 
@@ -30,14 +29,6 @@ export async function readAccount(db: Db, workspaceId: string): Promise<MailAcco
   const [enabled, paused] = [Boolean(row?.enabled), Boolean(row?.paused)];
   return { ...BLANK, ...settings, workspaceId, enabled, paused, sealedSecrets: row?.sealedSecrets ?? '' };
 }
-
-const selectEnabled = precompiled((db, { workspaceId }: { workspaceId: string }) =>
-  db.selectFrom('mailAccounts').select('enabled').where('workspaceId', '=', workspaceId),
-);
-
-/** Also true while it is paused, when mail waits. */
-export const isMailOn = async (db: Db, workspaceId: string) =>
-  (await selectEnabled(db, { workspaceId }))[0]?.enabled === 1;
 
 /** Empty when the key that sealed them is lost. */
 export const secretsOf = (key: Buffer, { workspaceId, sealedSecrets }: MailAccount) =>

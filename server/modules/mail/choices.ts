@@ -3,7 +3,7 @@ import { allows } from '@schooldesk/contract/permissions';
 import type { Reading, UserChange } from '../../platform/change';
 import { type Db, flag } from '../../platform/database/tables';
 import { toUser } from '../../platform/updates';
-import { isMailOn } from './account';
+import { isMailOn } from '../workspaces';
 
 export async function wishesOf(db: Db, userId: string): Promise<(topic: MailTopic) => boolean> {
   const rows = await db.selectFrom('mailChoices').selectAll().where('userId', '=', userId).execute();

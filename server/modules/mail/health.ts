@@ -10,9 +10,10 @@ import type { Direction } from './schema';
 const ALERT_AFTER_MS = 15 * 60_000;
 const LONGEST_CAUSE = 300;
 
-/** A server's words, on one line and fit to store. */
+/** A server's words, on one line and fit to store. A filter may quote the sign-in link that it refused. */
 export const briefly = (cause: string) =>
   cause
+    .replace(/welcome(#|%23)\S+/gi, 'welcome')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .slice(0, LONGEST_CAUSE);

@@ -8,6 +8,7 @@ import { watchMailboxes } from './incoming/watching';
 import { gatherMail, mailChannel } from './outgoing/gather';
 import { mailRetention } from './outgoing/retention';
 import { sendMail } from './outgoing/send';
+import { signInChannel } from './outgoing/signInChannel';
 import { mailRoutes } from './routes';
 import { mailMigrations } from './schema';
 import { pauseMail } from './status';
@@ -16,7 +17,7 @@ export const mailModule: ServerModule = {
   migrations: { ...mailMigrations, ...incomingMigrations },
   routes: [...mailRoutes, ...incomingRoutes],
   services: [watchMailboxes],
-  listeners: [mailChannel, positionListeners, originalListeners, { 'workspace.restored': pauseMail }],
+  listeners: [mailChannel, signInChannel, positionListeners, originalListeners, { 'workspace.restored': pauseMail }],
   tasks: [gatherMail, sendMail],
   jobs: [mailRetention, watchMailHealth],
 };

@@ -5,6 +5,7 @@ export interface AccessChanged {
 
 export interface EmailChanged {
   userId: string;
+  formerEmail: string;
   /** What the admin said of the two addresses' owners, if anything. */
   samePerson?: boolean;
 }
@@ -15,6 +16,8 @@ declare module '../../platform/change' {
     'access.changed': AccessChanged;
     /** Many accounts at once. One `access.changed` for them all follows. */
     'users.added': { userIds: string[] };
+    /** One account, to whose owner an invitation should go. */
+    'user.invited': { userId: string };
     'user.deactivated': { userId: string };
     'user.renamed': { userId: string };
     'user.emailChanged': EmailChanged;

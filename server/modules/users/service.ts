@@ -78,11 +78,14 @@ export async function createUser(change: Change, user: NewUser) {
   return id;
 }
 
-export async function inviteUser(change: Change, user: Omit<NewUser, 'passwordHash'>): Promise<string> {
+type Invitee = Omit<NewUser, 'passwordHash'> & { sendInvitation?: boolean };
+
+export async function inviteUser(change: Change, { sendInvitation = true, ...user }: Invitee): Promise<string> {
   const id = await createUser(change, user);
   if (await isAdmin(change, id)) requireRecentSignIn(change);
   const summary = `Invited ${user.name} (${user.email}) as ${user.roles.join(', ')}`;
   await audit(change, { action: 'user.invited', recordId: id, summary });
+  if (sendInvitation) await emit(change, 'user.invited', { userId: id });
   return id;
 }
 
@@ -144,7 +147,8 @@ export async function editUser(change: Change, userId: string, edit: UserEdit): 
   if (email !== before.email || (!wasAdmin && (await isAdmin(change, userId)))) requireRecentSignIn(change);
   if (name !== before.name) await emit(change, 'user.renamed', { userId });
   if (!active) await emit(change, 'user.deactivated', { userId });
-  if (email !== before.email) await emit(change, 'user.emailChanged', { userId, samePerson: edit.samePerson });
+  if (email !== before.email)
+    await emit(change, 'user.emailChanged', { userId, formerEmail: before.email, samePerson: edit.samePerson });
   if (wasAdministrable) await requireAdministrable(change);
 
   const after = await readUser(db, workspaceId, userId);

@@ -2,3 +2,4 @@ export { findWorkspace, hasWorkspaces, parseModules, usesModule } from './querie
 export { createWorkspace, updateWorkspace } from './service';
 export { announceRestore } from './restored';
 export { todayOf } from './calendar';
+export { isMailOn } from './mailOn';

@@ -2,6 +2,7 @@ import type { Db } from '../../platform/database/tables';
 import { open } from '../../platform/http/routes';
 import { readMeta } from '../../platform/meta';
 import { found } from '../../platform/problem';
+import { isMailOn } from './mailOn';
 import { findWorkspace } from './queries';
 
 export type ReadSignInSettings = (db: Db, workspaceId: string) => Promise<{ help: string }>;
@@ -10,7 +11,7 @@ export const workspaceRoutes = (readSignInSettings: ReadSignInSettings) => [
   open('GET /workspace-config', async ({ db, query }) => {
     const workspace = found(await findWorkspace(db, 'address', query.address), 'Workspace');
     const { help } = await readSignInSettings(db, workspace.id);
-    return { ...workspace, signInHelp: help || undefined };
+    return { ...workspace, signInHelp: help || undefined, sendsMail: (await isMailOn(db, workspace.id)) || undefined };
   }),
 
   open('GET /workspace-hints', async ({ db, query: { host } }) => {

@@ -79,7 +79,8 @@ export function registerApi(app: FastifyInstance, { platform, routes, authentica
           reply,
         });
         if (reply.sent) return reply;
-        return answer === undefined ? reply.code(204).send() : reply.code(endpoint.creates ? 201 : 200).send(answer);
+        if (answer === undefined) return reply.code(endpoint.accepts ? 202 : 204).send();
+        return reply.code(endpoint.creates ? 201 : 200).send(answer);
       },
     });
   }

@@ -16,8 +16,8 @@ const problemSchema = z.object({
 
 const ofType = (mediaType: string, schema: z.ZodType) => ({ content: { [mediaType]: { schema } } });
 
-function answerWithoutJson({ sends, redirects }: Endpoint) {
-  return sends ? { 200: ofType(sends, z.file()) } : { [redirects ? 303 : 204]: z.null() };
+function answerWithoutJson({ sends, redirects, accepts }: Endpoint) {
+  return sends ? { 200: ofType(sends, z.file()) } : { [redirects ? 303 : accepts ? 202 : 204]: z.null() };
 }
 
 /** Adds what only the document needs to the schemas that the route checks. */

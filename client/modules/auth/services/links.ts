@@ -10,6 +10,9 @@ export const checkSetupLink = (token: string) => api('POST /setup/check', { body
 export const setUpWorkspace = (token: string, values: z.output<typeof setupInput>) =>
   api('POST /setup', { address: values.address, body: { ...values, token, ...sessionOptions } });
 
+export const askForPasswordLink = (address: string, email: string) =>
+  api('POST /auth/forgot', { address, body: { address, email }, quiet: true });
+
 /** Says whom an invitation or a password reset link is for. */
 export const checkPasswordLink = (token: string) =>
   api('POST /auth/link/check', { address: ownHost() ?? undefined, body: { token }, quiet: true });

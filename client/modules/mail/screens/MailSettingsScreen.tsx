@@ -5,6 +5,7 @@ import { FormError } from '@/common/forms';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { mailStrings } from '@/i18n/en/mail';
+import { DemoMailBanner } from '../components/DemoMailBanner';
 import { FetchingSection, MailboxSection, OauthSection, SendingSection } from '../components/sections';
 import { StatusSection } from '../components/StatusSection';
 import { useMailForm } from '../hooks/useMailForm';
@@ -46,6 +47,7 @@ function SettingsForm({ saved }: { saved: MailSettings }) {
   );
   return (
     <Screen readable title={t('title')} footer={footer}>
+      <DemoMailBanner path={saved.demoMailPath} />
       {status?.publicUrl === null && <Banner message={t('noPublicUrl')} />}
       {status && (saved.enabled || status.paused) && <StatusSection status={status} fetches={saved.imap !== null} />}
       <MailboxSection form={form} />

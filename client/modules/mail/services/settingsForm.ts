@@ -7,7 +7,7 @@ const smtpAt = (host: string): MailServer => ({ host, port: 587, security: 'star
 const imapAt = (host: string): MailServer => ({ host, port: 993, security: 'tls', user: '' });
 
 /** A part that is switched off keeps its fields, so that nothing typed is lost by a stray tap. */
-export const fieldsOf = ({ smtp, imap, oauth, ...rest }: MailSettings) => ({
+export const fieldsOf = ({ smtp, imap, oauth, demoMailPath: _path, ...rest }: MailSettings) => ({
   ...rest,
   enabled: rest.enabled || !smtp,
   fetches: Boolean(imap) || !smtp,

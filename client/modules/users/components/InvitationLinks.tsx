@@ -22,11 +22,11 @@ import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { userStrings } from '@/i18n/en/users';
 
-/** The links exist only here, so leaving before any was copied or saved asks first. */
+/** Unless they are mailed, the links exist only here, so leaving before any was copied or saved asks first. */
 export function InvitationLinks({ made, onDone }: { made: Invitations; onDone: () => void }) {
   const { t } = useTranslation(userStrings);
   const { t: common } = useTranslation(commonStrings);
-  const [isKept, setKept] = useState(false);
+  const [isKept, setKept] = useState(made.mailed);
   useDiscardGuard(!isKept, undefined, () =>
     confirm({ title: t('many.leave.title'), message: t('many.leave.message'), confirmLabel: t('many.leave.action') }),
   );
@@ -45,7 +45,9 @@ export function InvitationLinks({ made, onDone }: { made: Invitations; onDone: (
       title={t('many.links', { count: items.length })}
       toolbar={
         <Stack gap="sm">
-          <Text>{t('many.linksLead', { when: formatDateTime(expiresAt ?? '') })}</Text>
+          <Text>
+            {t(made.mailed ? 'many.mailedLead' : 'many.linksLead', { when: formatDateTime(expiresAt ?? '') })}
+          </Text>
           {skippedIds.length > 0 && <Banner message={t('many.skipped', { count: skippedIds.length })} />}
           <Inline wrap>
             <Button compact icon="download-outline" label={t('many.download')} onPress={download} />

@@ -11,7 +11,13 @@ import { userStrings } from '@/i18n/en/users';
 import { useCreatePasswordLink } from '../services/api';
 
 /** Makes a new link for the user as it opens. */
-export function LinkSheet({ user: { id, name, hasPassword }, onClose }: { user: ManagedUser; onClose: () => void }) {
+export function LinkSheet({
+  user: { id, name, email, hasPassword },
+  onClose,
+}: {
+  user: ManagedUser;
+  onClose: () => void;
+}) {
   const { t } = useTranslation(userStrings);
   const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
@@ -29,6 +35,7 @@ export function LinkSheet({ user: { id, name, hasPassword }, onClose }: { user: 
         </>
       }
     >
+      {link?.mailed && <Banner tone="green" icon="mail-outline" message={t('link.mailed', { email })} />}
       <Text>{t('link.lead', { name })}</Text>
       {link ? (
         <>

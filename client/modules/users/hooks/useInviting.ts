@@ -21,10 +21,10 @@ export function useInviting() {
   const again = stage === 'again';
   const staff = useInvitableStaff({ q: useAfterPause(q.trim(), TYPING_PAUSE_MS), schoolId, again: String(again) });
   const sending = useInviteStaff({
-    onSuccess({ items, csv }) {
+    onSuccess({ items, csv, mailed }) {
       setChosen([]);
       if (items.length === 0) toast.error(t('many.nobody'));
-      else if (!csv) toast.success(t('many.forSso', { count: items.length }));
+      else if (!csv) toast.success(t(mailed ? 'many.mailedForSso' : 'many.forSso', { count: items.length }));
     },
     onError(error) {
       // The first answer was lost, and its links with it. The same people are still chosen.

@@ -15,7 +15,8 @@ const userForm = userInput.extend({ emailOwner: z.enum(EMAIL_OWNERS).optional() 
 /** Without a user, it invites. */
 export function useUserForm(opened: ManagedUser | undefined, onSaved: (user: ManagedUser) => void) {
   const { t } = useTranslation(userStrings);
-  const isOwn = useAccount().user.id === opened?.id;
+  const { user, workspace } = useAccount();
+  const isOwn = user.id === opened?.id;
   const create = useInviteUser();
   const patch = useUpdateUser();
   const { form, save } = useEditForm(
@@ -29,7 +30,9 @@ export function useUserForm(opened: ManagedUser | undefined, onSaved: (user: Man
   const submit = submitWith(form, async ({ emailOwner, ...values }) => {
     if (asksOwner && !emailOwner) return form.setError('emailOwner', { message: t('emailOwner.missing') });
     const samePerson = asksOwner ? emailOwner === 'same' : isOwn || undefined;
-    onSaved(await save({ ...values, samePerson }, { id: opened?.id, create, patch }));
+    // With passwords on, the link that is made next is mailed.
+    const sendInvitation = opened ? undefined : !workspace.localSignIn;
+    onSaved(await save({ ...values, samePerson, sendInvitation }, { id: opened?.id, create, patch }));
   });
 
   return { form, submit, asksOwner };

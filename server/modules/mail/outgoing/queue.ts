@@ -4,7 +4,7 @@ import { newId } from '../../../platform/ids';
 import { queueTask } from '../../../platform/tasks/queue';
 import type { Task } from '../../../platform/tasks/task';
 import { loadCorrespondent } from '../../users';
-import { isMailOn } from '../account';
+import { isMailOn } from '../../workspaces';
 import type { MailRow } from '../schema';
 import { newMailToken } from '../tokens';
 import type { Letter } from './letters';

@@ -9,7 +9,7 @@ import { countUse } from '../../../platform/throttle';
 import { contentPath } from '../../attachments';
 import { findWorkspace } from '../../workspaces';
 import { type MailAccount, readAccount } from '../account';
-import { forgetFailure, readHealth, recordFailure, recordSuccess } from '../health';
+import { briefly, forgetFailure, readHealth, recordFailure, recordSuccess } from '../health';
 import type { MailRow } from '../schema';
 import { compose, type Composed } from './compose';
 import { foldInto } from './folding';
@@ -144,8 +144,9 @@ export const sendMail: Task<{ mailId: string }> = {
     try {
       await deliver(platform, account, await assemble(platform, account, mail, composed));
     } catch (error) {
-      if (await transact(platform, workspaceId, (change) => noteFailure(change, mail, judgeFailure(error)))) return;
-      throw error;
+      const failure = judgeFailure(error);
+      if (await transact(platform, workspaceId, (change) => noteFailure(change, mail, failure))) return;
+      throw new Error(briefly(failure.cause), { cause: error });
     }
     await transact(platform, workspaceId, (change) => noteSent(change, mail));
   },

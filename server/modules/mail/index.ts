@@ -1,0 +1,3 @@
+export { readAccount, storeAccount } from './account';
+export { gatherMail } from './outgoing/gather';
+export { sendMail } from './outgoing/send';
