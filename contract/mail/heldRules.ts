@@ -12,6 +12,7 @@ export const HOLD_REASONS = [
   'about_request',
   'ticket_closed',
   'not_their_ticket',
+  'looping',
   'too_large',
   'too_long',
   'unreadable',

@@ -27,6 +27,7 @@ export const heldMailStrings = defineStrings('heldMail', {
     about_request: 'About a request',
     ticket_closed: 'Ticket closed',
     not_their_ticket: 'Confidential',
+    looping: 'May be a loop',
     too_large: 'Too large',
     too_long: 'Too long',
     unreadable: 'Unreadable',
@@ -35,6 +36,7 @@ export const heldMailStrings = defineStrings('heldMail', {
   why: {
     unknown_sender:
       'The sender is not active staff. If you make a ticket, they get its replies by email and no sign-in.',
+    looping: 'Its sender has answered one ticket many times today, as an automatic responder would.',
     dmarc_failed: 'It failed the mail server’s DMARC check, so someone else may have sent it.',
     bulk: 'A mailing list or a program sent it.',
     several_tickets: 'It answers an email that covered several tickets.',

@@ -2,6 +2,7 @@ import type { HoldReason } from '@schooldesk/contract/mail/heldRules';
 import { TICKET_LIMITS } from '@schooldesk/contract/tickets/rules';
 import type { Actor } from '../../../platform/actor';
 import type { Change } from '../../../platform/change';
+import { countUse } from '../../../platform/throttle';
 import { findVisibleTicket } from '../../tickets';
 import type { Arrival, Content } from './arrival';
 import { type Quoted, threadOf } from './threads';
@@ -12,6 +13,9 @@ export type Verdict =
   | { becomes: 'held'; reason: HoldReason; refusal?: string }
   | { becomes: 'ticket'; actor: Actor; content: Content; subject: string; followUpOfId?: string }
   | { becomes: 'message'; actor: Actor; content: Content; ticketId: string; internal: boolean };
+
+/** On one ticket. Two responders that pass for a teacher and her worker would otherwise answer each other for ever. */
+const ANSWERS_EACH_SENDER = { most: 20, windowMs: 86_400_000 };
 
 const held = (reason: HoldReason): Verdict => ({ becomes: 'held', reason });
 
@@ -77,5 +81,10 @@ export async function judge(change: Change, arrival: Arrival, quoted: Quoted): P
   if (flaw || !sender) return held(flaw ?? 'unreadable');
   if (origin === 'bulk') return quoted.mails.length > 0 ? { becomes: 'nothing' } : held('bulk');
   const verdict = await judgeBySender(change, arrival, quoted, sender.address);
+  if (verdict.becomes === 'message') {
+    const { most, windowMs } = ANSWERS_EACH_SENDER;
+    const { count } = await countUse(change.db, `answered:${verdict.actor.id}:${verdict.ticketId}`, windowMs);
+    if (count > most) return held('looping');
+  }
   return 'content' in verdict && verdict.content.body.length > TICKET_LIMITS.body ? held('too_long') : verdict;
 }

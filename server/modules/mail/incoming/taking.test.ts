@@ -269,3 +269,10 @@ test('mail that quotes a confidential ticket stays hidden from the person concer
   const { body } = await desk.as('admin').post(`/held-mail/${id}/ticket`);
   expect((await dispatcher.get(`/tickets/${body.id}`)).status).toBe(404);
 });
+
+test("a sender's twenty-first answer on one ticket in a day is held, which ends a loop of two responders", async () => {
+  const { id } = await insert();
+  const headers = answering(await mailed('requester', id, 'reply'));
+  for (let count = 0; count < 20; count++) expect((await take('Thank you', headers)).ticketId).toBe(id);
+  expect((await take('Thank you', headers)).reason).toBe('looping');
+});
