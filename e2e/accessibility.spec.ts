@@ -7,7 +7,7 @@ import { expect, signIn, test, viewports } from './support';
 import { breachesOn } from './support/accessibility.ts';
 import { clippedContent, nextFrames, setTextScale } from './support/layout.ts';
 
-const SIGNED_OUT_ROUTES = ['workspace', 'sign-in', 'sign-in/code', 'sso/callback', 'welcome', 'setup'];
+const SIGNED_OUT_ROUTES = ['workspace', 'sign-in', 'sign-in/code', 'sign-in/forgot', 'sso/callback', 'welcome', 'setup'];
 const screenshotFolder = process.env.SCHOOLDESK_SCREENSHOTS;
 
 function declaredRoutes(): string[] {
