@@ -7,7 +7,15 @@ import { expect, signIn, test, viewports } from './support';
 import { breachesOn } from './support/accessibility.ts';
 import { clippedContent, nextFrames, setTextScale } from './support/layout.ts';
 
-const SIGNED_OUT_ROUTES = ['workspace', 'sign-in', 'sign-in/code', 'sign-in/forgot', 'sso/callback', 'welcome', 'setup'];
+const SIGNED_OUT_ROUTES = [
+  'workspace',
+  'sign-in',
+  'sign-in/code',
+  'sign-in/forgot',
+  'sso/callback',
+  'welcome',
+  'setup',
+];
 const screenshotFolder = process.env.SCHOOLDESK_SCREENSHOTS;
 
 function declaredRoutes(): string[] {
@@ -100,6 +108,12 @@ test('the screens on the way in meet WCAG 2.2 AA, and fit a small phone and larg
   await enterPassword(page, 'requester@demo.example');
   await authenticatorFrom(page);
   await inspect(page, 'door sign-in/code');
+
+  const smtp = { host: '127.0.0.1', port: 1, security: 'none' };
+  await admin.put('/mail-settings', { address: 'help@demo.example', smtp });
+  await page.goto('/sign-in/forgot');
+  await expect(button(page, 'Email me a link')).toBeVisible();
+  await inspect(page, 'door sign-in/forgot');
 
   await page.goto('/sso/callback?state=stale&code=unused');
   await expect(button(page, 'Back to sign in')).toBeVisible();
