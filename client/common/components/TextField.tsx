@@ -8,7 +8,7 @@ import { IconButton } from './Button';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { KeyHint } from './Pill';
-import { singleRowProps, useTypedText } from './platform';
+import { useGrowing, useTypedText } from './platform';
 import { forgetTap } from './secondTap';
 
 export type TextFieldProps = Omit<TextInputProps, 'style' | 'secureTextEntry'> &
@@ -45,10 +45,9 @@ export function TextField(props: TextFieldProps) {
   const outline = useInputStyles();
   const noteId = useId();
   const typed = useTypedText(input);
+  const growing = useGrowing(input.value);
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  // A browser's text area doesn't grow with its text, so follow the number of typed lines.
-  const shownLines = Math.max(lines, Math.min(MAX_LINES, input.value?.split('\n').length ?? 0));
   const heightOf = (count: number) => count * space.xl + space.page;
   const description = { 'aria-invalid': Boolean(error), 'aria-describedby': (error ?? hint) ? noteId : undefined };
   return (
@@ -66,7 +65,7 @@ export function TextField(props: TextFieldProps) {
           maxFontSizeMultiplier={type.body.maxScale}
           secureTextEntry={secure && !revealed}
           {...(secure && { autoCapitalize: 'none', autoCorrect: false })}
-          {...(input.multiline && singleRowProps)}
+          {...(input.multiline && growing)}
           {...description}
           onChange={forgetTap}
           onFocus={(event) => {
@@ -82,7 +81,7 @@ export function TextField(props: TextFieldProps) {
             styles.input,
             input.multiline && [
               styles.multiline,
-              { minHeight: heightOf(shownLines), maxHeight: heightOf(Math.max(lines, MAX_LINES)) },
+              { minHeight: heightOf(lines), maxHeight: heightOf(Math.max(lines, MAX_LINES)) },
             ],
           ]}
           {...input}

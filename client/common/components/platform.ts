@@ -82,7 +82,8 @@ export const gridCellProps: Pick<ViewProps, 'role'> = { role: 'cell' };
 
 export const scrollbarRoom = {};
 
-export const singleRowProps = {};
+/** A multiline field grows by itself here. */
+export const useGrowing: (text: string | undefined) => object = () => ({});
 
 export const coveredStyle: ViewStyle = {};
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type KeyboardEvent as ReactKeyboardEvent } from 'react';
+import { useEffect, useId, useLayoutEffect, useState, type KeyboardEvent as ReactKeyboardEvent } from 'react';
 import { flushSync } from 'react-dom';
 import type { Role } from 'react-native';
 
@@ -78,8 +78,24 @@ export const gridCellProps = { role: 'gridcell' };
 /** Keeps a table's head as wide as the rows that scroll under it. */
 export const scrollbarRoom = { scrollbarGutter: 'stable' };
 
-/** A text area is two rows high unless told otherwise. */
-export const singleRowProps = { rows: 1 };
+function fitToText(id: string): void {
+  const area = document.getElementById(id) as HTMLTextAreaElement | null;
+  if (!area) return;
+  if (!area.value) return void area.style.removeProperty('height');
+  // The box around it holds still meanwhile, or whatever scrolls nearby would lose its place.
+  const box = area.parentElement!;
+  box.style.height = `${box.offsetHeight}px`;
+  area.style.height = '0';
+  area.style.height = `${area.scrollHeight + area.offsetHeight - area.clientHeight}px`;
+  box.style.height = '';
+}
+
+/** Props that keep a text area as high as its wrapped text. `field-sizing` would, but older Safaris lack it. */
+export function useGrowing(text: string | undefined) {
+  const id = useId();
+  useLayoutEffect(() => fitToText(id), [id, text]);
+  return { id, rows: 1, onLayout: () => fitToText(id) };
+}
 
 /** Takes a covered screen out of the tab order, and keeps its layout and scroll position. */
 export const coveredStyle = { visibility: 'hidden' };

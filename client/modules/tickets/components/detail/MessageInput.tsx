@@ -2,10 +2,10 @@ import { type Ref, useId, useRef, useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { KeyHint, Text } from '@/common/components';
 import { forgetTap } from '@/common/components/secondTap';
-import { singleRowProps, useSpokenAlert } from '@/common/components/platform';
+import { useGrowing, useSpokenAlert } from '@/common/components/platform';
 import { resumeKeys } from '@/common/keyboard/keys';
 import { makeStyles, space, useLayout, useTheme } from '@/common/theme';
-import { type Chord, chordOf, growingStyle } from '../../services/detail/platform';
+import { type Chord, chordOf } from '../../services/detail/platform';
 
 interface MessageInputProps {
   label: string;
@@ -45,7 +45,7 @@ export function MessageInput({
   const leaving = useRef(false);
   const [focused, setFocused] = useState(false);
   const [least, most] = roomy && tall ? [2, 8] : [1, 4];
-  const lines = Math.min(most, Math.max(least, value.split('\n').length));
+  const growing = useGrowing(value);
   const description = { 'aria-invalid': Boolean(error), 'aria-describedby': error && errorId };
   const edge = error ? colors.danger : internal ? tones.amber.solid : focused ? colors.action : colors.border;
   return (
@@ -80,12 +80,11 @@ export function MessageInput({
           }}
           style={[
             styles.input,
-            growingStyle,
             internal && styles.note,
-            { minHeight: heightOf(lines), maxHeight: heightOf(most), borderColor: edge },
+            { minHeight: heightOf(least), maxHeight: heightOf(most), borderColor: edge },
             { outlineColor: edge, outlineWidth: focused ? 2 : 0 },
           ]}
-          {...singleRowProps}
+          {...growing}
           {...description}
         />
         {shortcut && !focused && !value ? <KeyHint label={shortcut} style={styles.shortcut} /> : null}

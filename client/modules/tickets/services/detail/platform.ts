@@ -1,9 +1,6 @@
-import type { TextInputKeyPressEvent, TextStyle } from 'react-native';
+import type { TextInputKeyPressEvent } from 'react-native';
 
 // What the ticket screen does differently on a phone. `platform.web.ts` is the browser's twin.
-
-/** A multiline field grows by itself here. */
-export const growingStyle: TextStyle = {};
 
 export type Chord = 'send' | 'sendAndResolve' | 'leave';
 

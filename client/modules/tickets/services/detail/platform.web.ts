@@ -1,5 +1,3 @@
-export const growingStyle = { fieldSizing: 'content' };
-
 export function chordOf({ nativeEvent: event }: { nativeEvent: KeyboardEvent }) {
   if (event.isComposing) return undefined;
   if (event.key === 'Escape') return 'leave';
