@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Slots } from '@/common/components/Slots';
 import { HardwareKeys } from '@/common/keyboard/keys';
+import { useVisibleViewport } from '@/common/keyboard/useVisibleViewport';
 import { useRegistry } from '@/common/navigation';
 import { makeStyles, useLayout } from '@/common/theme';
 import { Sidebar } from './Sidebar';
@@ -16,6 +17,7 @@ export function Frame({ current, children }: { current: string | undefined; chil
   const { wide, roomy } = useLayout();
   const insets = useSafeAreaInsets();
   const { banners, background } = useRegistry();
+  useVisibleViewport();
   return (
     <View style={styles.frame}>
       {wide && <Sidebar current={current} />}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { KeyboardClearanceProps } from './KeyboardClearance';
 
-/** A browser makes room for the keyboard by itself. */
+/** In a browser the whole page makes room for the keyboard. */
 export function KeyboardClearance({ testID, style, children }: KeyboardClearanceProps) {
   return (
     <View testID={testID} style={style}>

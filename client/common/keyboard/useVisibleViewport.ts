@@ -1,0 +1,2 @@
+/** On a phone, `KeyboardClearance` makes room for the keyboard. */
+export const useVisibleViewport: () => void = () => undefined;
