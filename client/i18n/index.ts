@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit/util';
 import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
 import { useMemo } from 'react';
@@ -16,8 +17,8 @@ type Translate<Key extends string> = (key: Key, values?: Record<string, string |
 /** A namespace of strings. Components and hooks pass it to `useTranslation`; other code calls its `t`. */
 type Strings<Key extends string> = { namespace: string; t: Translate<Key> };
 
-/** The device's language and region, such as `en-GB`. */
-export const locale = getLocales()[0].languageTag;
+/** The device's language and region, such as `en-GB`. A browser on Linux may give one that `Intl` refuses, such as `C`. */
+export const locale = attempt(() => Intl.getCanonicalLocales(getLocales()[0].languageTag)[0])[1] ?? 'en';
 
 const i18n = createInstance();
 
