@@ -47,6 +47,8 @@ export const assetStrings = defineStrings('assets', {
     hint: 'Hold the label in front of the camera. QR codes, Code 128 and Code 39 work.',
     denied: 'Scanning needs the camera',
     allow: 'Allow camera access in your settings, or type the tag instead.',
+    needsHttps: 'Scanning needs an https address',
+    askForHttps: 'Browsers keep the camera from http pages. Ask your administrator for https, or type the tag instead.',
     unavailable: 'The camera is not available',
     typeInstead: 'Type the tag or use a USB scanner instead.',
   },

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState, Sheet, Text } from '@/common/components';
 import { tapHaptic } from '@/common/device/haptics';
+import { onPlainHttp } from '@/common/device/plainHttp';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
@@ -10,9 +11,10 @@ import { prepareDecoder } from '../services/decoder';
 
 const BARCODES: BarcodeSettings = { barcodeTypes: ['qr', 'code128', 'code39'] };
 
-type CameraState = 'starting' | 'ready' | 'denied' | 'unavailable';
+type CameraState = 'starting' | 'ready' | 'needsHttps' | 'denied' | 'unavailable';
 
 async function startCamera(): Promise<CameraState> {
+  if (onPlainHttp) return 'needsHttps';
   try {
     if (!(await Camera.requestCameraPermissionsAsync()).granted) return 'denied';
     await prepareDecoder();
@@ -40,6 +42,9 @@ export function ScanSheet({ onScan, onClose }: { onScan: (code: string) => void;
 
   return (
     <Sheet title={t('scan.action')} onClose={onClose}>
+      {state === 'needsHttps' && (
+        <EmptyState icon="lock-closed-outline" title={t('scan.needsHttps')} message={t('scan.askForHttps')} />
+      )}
       {state === 'denied' && <EmptyState icon="camera-outline" title={t('scan.denied')} message={t('scan.allow')} />}
       {state === 'unavailable' && (
         <EmptyState icon="camera-outline" title={t('scan.unavailable')} message={t('scan.typeInstead')} />

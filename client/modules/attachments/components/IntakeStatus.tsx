@@ -1,4 +1,5 @@
 import { Banner } from '@/common/components';
+import { onPlainHttp } from '@/common/device/plainHttp';
 import { useTranslation } from '@/i18n';
 import { attachmentStrings } from '@/i18n/en/attachments';
 import type { FileIntake } from '../hooks/useFileIntake';
@@ -22,7 +23,7 @@ export function IntakeStatus({ intake }: { intake: FileIntake }) {
       )}
       {blocked && (
         <Banner
-          message={t(`problem.${blocked}`)}
+          message={t(`problem.${blocked === 'camera' && onPlainHttp ? 'needsHttps' : blocked}`)}
           action={{ label: t('problem.chooseFile'), onPress: () => intake.open('file') }}
         />
       )}

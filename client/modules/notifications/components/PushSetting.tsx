@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Banner, Card, Toggle } from '@/common/components';
+import { onPlainHttp } from '@/common/device/plainHttp';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { notificationStrings } from '@/i18n/en/notifications';
@@ -19,7 +20,7 @@ function DeniedNote() {
     const subscription = AppState.addEventListener('change', look);
     return () => subscription.remove();
   }, []);
-  return !allowed && <Banner message={t('push.denied')} />;
+  return !allowed && <Banner message={t(onPlainHttp ? 'push.needsHttps' : 'push.denied')} />;
 }
 
 export function PushSetting() {

@@ -1,0 +1,1 @@
+export const onPlainHttp: boolean = false;
