@@ -22,6 +22,7 @@ export default defineConfig([
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   { files: ['client/**/*.{js,mjs,ts,tsx}'], extends: [expo] },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['client/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { rules: { eqeqeq: ['error', 'smart'], 'max-lines': ['error', 300] } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -6,6 +6,7 @@ export default {
   globIgnores: [],
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+  importScripts: ['/notification-taps.js'],
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/api(\/|\?|$)/],
   // An open page has all of its code by then and keeps running it, so a new release can take over at once.

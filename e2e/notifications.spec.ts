@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { workerInControl } from './offline-page';
 import { expect, expectAccessible, signIn, test, viewports } from './support';
 
 test.use({ viewport: viewports.phone });
@@ -6,18 +7,10 @@ test.use({ viewport: viewports.phone });
 /** A headless browser shows no notifications, so a stand-in gives the user's answer and keeps what it is given. */
 const standInForTray = (page: Page, answer: NotificationPermission) =>
   page.addInitScript((chosen) => {
-    class StandIn {
-      static permission = 'default';
-      static shown: StandIn[] = [];
-      static requestPermission = async () => (StandIn.permission = chosen);
-      title: string;
-      constructor(title: string) {
-        this.title = title;
-        StandIn.shown.push(this);
-      }
-      close() {}
-    }
-    Object.assign(window, { Notification: StandIn });
+    const standIn = { permission: 'default', shown: [], requestPermission: async () => (standIn.permission = chosen) };
+    Object.assign(window, { Notification: standIn });
+    ServiceWorkerRegistration.prototype.showNotification = async (title, options) =>
+      void standIn.shown.push({ title, ...options });
   }, answer);
 
 const shownTitles = (page: Page) => page.evaluate('Notification.shown.map(({ title }) => title)');
@@ -55,14 +48,33 @@ test('with notification access denied, the inbox still gets an item, which opens
   expect(await shownTitles(page)).toEqual([]);
 });
 
-test("a new item becomes the browser's own notification, which opens its alert", async ({ page, apiAs }) => {
-  await standInForTray(page, 'granted');
-  await turnOnPush(page);
-  await (await apiAs('admin')).post('/alerts', { severity: 'critical', title: 'Server room is hot' });
-  await expect.poll(() => shownTitles(page)).toEqual(['Critical: Server room is hot']);
-  await page.evaluate('Notification.shown[0].onclick()');
-  await expect(page).toHaveURL(/\/operations\?alert=/);
-  await expect(page.getByTestId('alert').first()).toContainText('Server room is hot');
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test("a new item becomes the service worker's notification, which opens its alert", async ({ page, apiAs }) => {
+    await standInForTray(page, 'granted');
+    await turnOnPush(page);
+    await workerInControl(page);
+    await (await apiAs('admin')).post('/alerts', { severity: 'critical', title: 'Server room is hot' });
+    await expect.poll(() => shownTitles(page)).toEqual(['Critical: Server room is hot']);
+    const notice = await page.evaluate('Notification.shown[0].data');
+    const [worker] = page.context().serviceWorkers();
+    const tap = () =>
+      worker.evaluate((data) => {
+        const details = { notification: { data, close() {} }, waitUntil() {} };
+        self.dispatchEvent(Object.assign(new Event('notificationclick'), details));
+      }, notice);
+
+    await tap();
+    await expect(page).toHaveURL(/\/operations\?alert=/);
+    await expect(page.getByTestId('alert').first()).toContainText('Server room is hot');
+
+    // A page that is not listening is sent to the address that a closed app opens at.
+    await page.goto('/settings');
+    await page.getByRole('switch', { name: 'Push notifications' }).click();
+    await tap();
+    await expect(page).toHaveURL(/\/operations\?alert=/);
+  });
 });
 
 test("an approver's item opens its request", async ({ page }) => {

@@ -8,7 +8,8 @@ import { useUnreadCount } from './services/api';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {
-    Notifications: undefined;
+    /** `open` is the item whose notification was tapped while no page was listening. */
+    Notifications: { open?: string } | undefined;
   }
 }
 

@@ -7,6 +7,7 @@ import { notificationStrings } from '@/i18n/en/notifications';
 import { InboxRow } from '../components/InboxRow';
 import { MarkAllRead } from '../components/MarkAllRead';
 import { useOpenItem } from '../hooks/useOpenItem';
+import { useTappedItem } from '../hooks/useTappedItem';
 import { useInbox, useUnreadCount } from '../services/api';
 
 export function NotificationsScreen() {
@@ -17,6 +18,7 @@ export function NotificationsScreen() {
   const unread = useUnreadCount();
   const open = useOpenItem();
   const { items = [] } = inbox;
+  useTappedItem(items);
   const [newest] = items;
   const dayAt = (index: number) => items[index] && formatDay(items[index].createdAt, now);
   return (

@@ -1,11 +1,12 @@
 import type { Notice, Tray } from './types';
 
-const shown = new Set<Notification>();
-const handlers = new Set<(notice: Notice) => void>();
+/** Missing on plain http. */
+const { serviceWorker }: Partial<Navigator> = navigator;
 
 /** Missing in Safari on a phone, unless the app is on the home screen. */
 const isSupported = () => 'Notification' in window;
 
+/** Phones' browsers show notifications only through the service worker. `public/notification-taps.js` hears the tap. */
 export const tray: Tray = {
   isAllowed: () => Promise.resolve(isSupported() && Notification.permission === 'granted'),
 
@@ -13,26 +14,25 @@ export const tray: Tray = {
     if (isSupported()) await Notification.requestPermission();
   },
 
-  show(notice) {
+  async show(notice) {
+    const worker = await serviceWorker?.getRegistration();
+    if (!worker) throw new Error('No service worker is installed.');
     // With one tag, several tabs show one notification.
-    const notification = new Notification(notice.title, { tag: notice.id });
-    shown.add(notification);
-    notification.onclose = () => shown.delete(notification);
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      for (const handler of handlers) handler(notice);
-    };
-    return Promise.resolve();
+    await worker.showNotification(notice.title, { tag: notice.id, data: notice, icon: '/icon-192.png' });
   },
 
   onOpen(handler) {
-    handlers.add(handler);
-    return () => void handlers.delete(handler);
+    const hear = ({ data, ports: [answer] }: MessageEvent<{ tapped?: Notice }>) => {
+      if (!data.tapped) return;
+      answer?.postMessage('opened');
+      handler(data.tapped);
+    };
+    serviceWorker?.addEventListener('message', hear);
+    return () => serviceWorker?.removeEventListener('message', hear);
   },
 
-  clear() {
-    for (const notification of shown) notification.close();
-    return Promise.resolve();
+  async clear() {
+    const worker = await serviceWorker?.getRegistration();
+    for (const notification of (await worker?.getNotifications()) ?? []) notification.close();
   },
 };
