@@ -24,9 +24,9 @@ async function checkTypes() {
     await quietly(...tool('@typescript/native-preview', 'tsgo'), '--project', folder);
 }
 
-async function testInBrowser() {
+async function testInBrowser(which) {
   await ensureChromium(headlessShell);
-  await run([...tool('@playwright/test', 'playwright'), 'test', ...(all ? [] : ['--grep-invert=@tour'])]);
+  await run([...tool('@playwright/test', 'playwright'), 'test', which]);
 }
 
 const projects = ['unit', 'sqlite', ...(all ? ['postgres'] : [])].map((name) => `--project=${name}`);
@@ -51,7 +51,8 @@ const suites = {
     work: () => run([...tool('vitest'), 'run', ...projects, `--maxWorkers=${cores}`]),
     needs: ['sqlite', 'bundle'],
   },
-  browser: { work: testInBrowser, needs: wholeProgram },
+  browser: { work: () => testInBrowser(`--grep-invert=${all ? '@engines' : '@engines|@tour'}`), needs: wholeProgram },
+  engines: { work: () => testInBrowser('--grep=@engines'), needs: wholeProgram },
 };
 
 const steps = { ...checks, ...suites };
@@ -60,7 +61,8 @@ function chooseSteps() {
   const names = Object.keys(steps);
   const unknown = named.find((name) => !names.includes(name));
   if (unknown) throw new ScriptError(`There is no step "${unknown}". The steps are ${names.join(', ')}.`);
-  const asked = named.length > 0 ? named : names.filter((name) => all || !['package', 'native'].includes(name));
+  const asked =
+    named.length > 0 ? named : names.filter((name) => all || !['package', 'native', 'engines'].includes(name));
   return new Set(asked.flatMap((name) => [...(steps[name].needs ?? []), name]));
 }
 
@@ -75,7 +77,9 @@ await main(async () => {
     { steps: chosenOf(suites), atOnce: 1 },
   ]);
   if (!all)
-    console.log('\n"npm test -- --all" adds PostgreSQL, the accessibility tour, and the package and native checks.');
+    console.log(
+      '\n"npm test -- --all" adds PostgreSQL, the accessibility tour, WebKit and Firefox, and the package and native checks.',
+    );
   if (failed.length > 0) {
     const again = [...(all ? ['--all'] : []), ...failed].join(' ');
     throw new ScriptError(`\nFailed: ${failed.join(', ')}. Repeat with: npm test -- ${again}`);
