@@ -23,6 +23,12 @@ export const importEndpoints = {
     query: importQuery.extend({ kind: z.enum(PERSON_KINDS).optional() }),
     response: importReportSchema,
   },
+  'POST /imports/tickets': {
+    summary: "Import an old desk's tickets, with a file of their messages if there is one",
+    parts: importParts.extend({ messages: z.file().optional() }),
+    query: importQuery,
+    response: importReportSchema,
+  },
   'GET /exports/assets': { summary: 'All assets, as CSV that imports back', sends: 'text/csv' },
   'GET /exports/people': { summary: 'All people that the user may see, as CSV that imports back', sends: 'text/csv' },
 } satisfies EndpointTable;

@@ -10,7 +10,7 @@ const words = z.string().max(200);
 export const importChoicesInput = z.strictObject({
   /** The field that a heading feeds, by its name in the report, or null for none. Saving remembers these. */
   columns: z
-    .array(z.object({ heading: words, field: words.nullable() }))
+    .array(z.object({ heading: words, field: words.nullable(), file: z.enum(['tickets', 'messages']).optional() }))
     .max(500)
     .optional(),
   /** Answers to the report's `questions`. */
@@ -26,14 +26,20 @@ export const importChoicesInput = z.strictObject({
 export type ImportChoices = z.output<typeof importChoicesInput>;
 export type ColumnChoice = NonNullable<ImportChoices['columns']>[number];
 
-export const importReportSchema = z.object({
-  /** False for a preview, and for a file whose wrong rows were not skipped. */
-  applied: z.boolean(),
+const fileColumns = z.object({
   /** Which headings fed each field. A row takes the first of them that it fills. */
   columns: z.array(z.object({ field: z.string(), headings: z.array(z.string()) })),
   ignoredHeadings: z.array(z.string()),
   /** The fields that a heading can feed. */
   fields: z.array(z.string()),
+});
+export type FileColumns = z.output<typeof fileColumns>;
+
+export const importReportSchema = fileColumns.extend({
+  /** False for a preview, and for a file whose wrong rows were not skipped. */
+  applied: z.boolean(),
+  /** The file of an old desk's messages. Its wrong and skipped rows are among `counts` and `rows`. */
+  messages: fileColumns.extend({ added: z.number(), unchanged: z.number(), rest: z.string().optional() }).optional(),
   /** Why no row was read: a column has to be chosen first. A caller that sends no choices gets this as an error. */
   obstacle: z.string().optional(),
   /** Values that only the admin can explain. A row with an unanswered one is wrong. */

@@ -131,6 +131,9 @@ export const ticketDetailSchema = ticketSchema.extend({
   requesterPersonId: id.nullable(),
   /** Who wrote the description. Without one, it is the requester's. */
   openedByName: z.string().nullable(),
+  /** Of an imported ticket: its number at the old desk, and its assignee there if they could not keep it. */
+  formerNumber: z.string().nullish(),
+  formerAssignee: z.string().nullish(),
   byEmail: z.boolean().optional(),
   writtenAt: instant.nullish(),
   /** Null also for a reader who may not see what `assetId` is. */

@@ -1,5 +1,5 @@
 import { IMPORT_LIMITS, ROW_OUTCOMES } from '@schooldesk/contract/imports/rules';
-import type { ImportQuestion, ImportReport } from '@schooldesk/contract/imports/schemas';
+import type { FileColumns, ImportQuestion, ImportReport } from '@schooldesk/contract/imports/schemas';
 import { compact } from 'es-toolkit';
 
 function questionLine({ field, value, options, answer }: ImportQuestion): string {
@@ -14,7 +14,10 @@ function missingLine({ kind, count, names, looksFull, marked }: ImportReport['mi
     : looksFull && `${who} If they have left, add --mark-left ${kind}.`;
 }
 
-function outcomeLines({ counts, rows, questions, newSchools, missing, applied }: ImportReport, dryRun: boolean) {
+function outcomeLines(
+  { counts, rows, questions, newSchools, missing, messages, applied }: ImportReport,
+  dryRun: boolean,
+) {
   const told = rows.filter(({ outcome, cause, warning }) => cause || warning || (dryRun && outcome === 'added'));
   const unsaved =
     counts.wrong > 0
@@ -31,16 +34,22 @@ function outcomeLines({ counts, rows, questions, newSchools, missing, applied }:
     newSchools.length > 0 && `New schools: ${newSchools.join(', ')}`,
     ...missing.map(missingLine),
     ROW_OUTCOMES.map((outcome) => `${counts[outcome]} ${outcome}`).join(', '),
+    messages && `Messages: ${messages.added} added, ${messages.unchanged} unchanged`,
     applied ? 'Saved.' : unsaved,
   ];
 }
 
+const columnLines = (title: string, { columns, ignoredHeadings }: FileColumns) => [
+  title.padEnd(40),
+  ...columns.map(({ field, headings }) => `  ${field.padEnd(16)} <- ${headings.join(', ')}`),
+  ignoredHeadings.length > 0 && `Not used: ${ignoredHeadings.join(', ')}`,
+];
+
 export function describeReport(report: ImportReport, dryRun = false): string {
-  const { columns, ignoredHeadings, accentedValues } = report;
+  const { messages, accentedValues } = report;
   const lines = [
-    'Columns'.padEnd(40),
-    ...columns.map(({ field, headings }) => `  ${field.padEnd(16)} <- ${headings.join(', ')}`),
-    ignoredHeadings.length > 0 && `Not used: ${ignoredHeadings.join(', ')}`,
+    ...columnLines('Columns', report),
+    ...(messages ? columnLines('Columns of the messages file', messages) : []),
     accentedValues.length > 0 && `Check that these read correctly: ${accentedValues.join(' | ')}`,
     ...(report.obstacle ? [] : outcomeLines(report, dryRun)),
   ];

@@ -11,13 +11,18 @@ export function importsOf({ platform, workspaceId }: TestServer) {
     run: (
       subject: ImportJob['subject'],
       file: Content,
-      { roles, ...job }: Pick<ImportJob, 'kind' | 'dryRun' | 'choices'> & { roles?: string } = {},
+      {
+        roles,
+        messages,
+        ...job
+      }: Pick<ImportJob, 'kind' | 'dryRun' | 'choices'> & { roles?: string; messages?: string } = {},
     ) =>
       runImport(platform, {
         ...job,
         workspaceId,
         subject,
         file: Buffer.from(file),
+        messages: messages ? Buffer.from(messages) : undefined,
         roles: roles ? Buffer.from(roles) : undefined,
       }),
     assets: () => db.selectFrom('assets').selectAll().orderBy('tag').execute(),

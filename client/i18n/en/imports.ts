@@ -2,13 +2,15 @@ import { defineStrings } from '@/i18n';
 
 export const importStrings = defineStrings('imports', {
   title: 'Import and export',
-  menuHint: 'Assets and people, from a spreadsheet',
-  subject: { assets: 'Assets', people: 'People' },
+  menuHint: 'Assets, people and old tickets, from a spreadsheet',
+  subject: { assets: 'Assets', people: 'People', tickets: 'Tickets' },
   source: {
     assets:
       'Your own list, or an export from Google Admin, Intune or Snipe-IT. It needs a column of asset tags or serial numbers.',
     people:
       'Your own list, or an export from Google Admin or OneRoster. It needs names, and IDs or email addresses. Importing lets nobody sign in.',
+    tickets:
+      'An export from your old desk, such as Zendesk, Freshservice or osTicket. It needs numbers, subjects and dates. Import people first, so that they keep their tickets. Nobody is notified.',
   },
   limits: 'CSV, TSV, xlsx or zip, up to {{rows}} rows. You see a preview before anything is saved.',
   choose: 'Choose a file',
@@ -16,6 +18,13 @@ export const importStrings = defineStrings('imports', {
   file: 'Import a file',
   roles: 'Add roles.csv',
   rolesChosen: 'Roles from {{name}}',
+  messages: {
+    add: 'Add a file of messages',
+    chosen: 'Messages from {{name}}',
+    counted: 'Messages: {{added}} new, {{unchanged}} here already.',
+    columns: 'Columns of the messages',
+    rest: 'Download the messages left out',
+  },
   kind: 'Who is in this file?',
   kindHint: 'Used where a row does not say.',
   kindNeeded:
@@ -28,6 +37,7 @@ export const importStrings = defineStrings('imports', {
     saving: 'Saving {{done}} of {{total}} rows',
   },
   lost: 'The connection was lost. The file is saved whole or not at all, and importing it again is safe.',
+  lostTickets: 'The connection was lost. Import the files again to add what is missing. Nothing is doubled.',
   proxyLimit:
     'This file is larger than the proxy in front of the server allows. Split it, or import it from the command line.',
   preview: 'Preview',
@@ -67,6 +77,7 @@ export const importStrings = defineStrings('imports', {
     student_other: 'Mark {{count}} students as having left',
   },
   obstacle: '{{obstacle}} Or choose below how each column is read.',
+  openTickets: 'Open Tickets',
   openLookup: 'Open Lookup',
   outcome: {
     added: 'Added',

@@ -1,4 +1,3 @@
-import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import { maxBy, sumBy } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
@@ -6,7 +5,7 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { unshielded } from '../../platform/csv';
 import { Problem } from '../../platform/problem';
-import { HEADER_WITHIN_LINES, type Judge, type Line, MOST_LINES, unreadable } from './lines';
+import { HEADER_WITHIN_LINES, type Judge, type Line, unreadable } from './lines';
 import { csvFilesIn } from './zips';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -30,8 +29,8 @@ function parseText(text: string, delimiter: string, most: number): Line[] {
   return lines;
 }
 
-function readText(bytes: Buffer, judge: Judge): Line[] {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.bytes });
+function readText(bytes: Buffer, judge: Judge, mostLines: number): Line[] {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (!encoding) throw unreadable('This file is not text.');
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   const tops = SEPARATORS.map((separator) => {
@@ -41,7 +40,7 @@ function readText(bytes: Buffer, judge: Judge): Line[] {
   // Where no heading is known, the separator is the one that splits the most.
   const best = maxBy(tops, ({ score }) => score);
   const { separator = ',' } = (best?.score ? best : maxBy(tops, ({ cells }) => cells)) ?? {};
-  return parseText(text, separator, MOST_LINES);
+  return parseText(text, separator, mostLines);
 }
 
 /** Intune zips its export. */
@@ -55,15 +54,16 @@ function onlyCsvIn(zip: Buffer): Buffer {
 }
 
 /** The lines of a CSV, TSV or xlsx file, whatever its name says. */
-export async function readGrid(bytes: Buffer, judge: Judge): Promise<Line[]> {
+export async function readGrid(bytes: Buffer, judge: Judge, mostLines: number): Promise<Line[]> {
   try {
     const type = (await fileTypeFromBuffer(bytes))?.ext;
     // The workbook reader is slow to load, and most files are CSV.
-    if (type === 'xlsx' || type === 'xlsm') return await (await import('./workbook')).readWorkbook(bytes, judge);
+    if (type === 'xlsx' || type === 'xlsm')
+      return await (await import('./workbook')).readWorkbook(bytes, judge, mostLines);
     if (type === 'cfb') throw unreadable('This is an old .xls workbook, or one with a password.');
-    if (type === 'zip') return readText(onlyCsvIn(bytes), judge);
+    if (type === 'zip') return readText(onlyCsvIn(bytes), judge, mostLines);
     if (type && ['ods', 'pdf', 'docx', 'gz'].includes(type)) throw unreadable(`This is a .${type} file.`);
-    return readText(bytes, judge);
+    return readText(bytes, judge, mostLines);
   } catch (error) {
     throw error instanceof Problem ? error : unreadable('This file is damaged, or is not a spreadsheet.');
   }

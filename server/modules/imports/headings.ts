@@ -9,6 +9,9 @@ export interface Layout<Field extends string> {
   headings: Record<Field, readonly [string, ...string[]]>;
   /** The file needs a column for at least one field of each group. */
   required: readonly (readonly Field[])[];
+  /** What people wrote, in which a stray character or a formula's error is no sign of a spoilt file. */
+  prose?: readonly Field[];
+  mostRows?: number;
 }
 
 /** Case, spaces, punctuation and accents make no difference to a heading or a keyword. */
@@ -51,12 +54,14 @@ const quoted = (headings: readonly string[]) => headings.map((heading) => `"${he
 export const fieldNames = <Field extends string>(layout: Layout<Field>) =>
   fieldsOf(layout).map((field) => layout.headings[field][0]);
 
+export const knowsField = (layout: Layout<string>, field: string) =>
+  Object.values(layout.headings).flat().map(headingKey).includes(headingKey(field));
+
 /** A chosen column is read as though its field's name were its heading. */
 function chosenKey<Field extends string>(layout: Layout<Field>, { heading, field }: ColumnChoice): string {
   if (field === null) return '';
   if (isPassword(heading)) throw Problem.invalid('choices', 'A column of passwords is never read.');
-  const key = headingKey(field);
-  if (fieldsOf(layout).some((own) => layout.headings[own].map(headingKey).includes(key))) return key;
+  if (knowsField(layout, field)) return headingKey(field);
   throw Problem.invalid('choices', `No field is called "${field}". Use one of these: ${quoted(fieldNames(layout))}.`);
 }
 

@@ -6,7 +6,7 @@ import { type ImportTarget, labelFrom } from './plan';
 /** How a row names a person. `any` may be an email, an ID, a user name or a full name. */
 export type Naming = Partial<Record<'email' | 'id' | 'userName' | 'any', string>>;
 
-const nameKey = (name: string) => foldedWords(name.replace(/^([^,]+),([^,]+)$/, '$2 $1')).join('');
+export const nameKey = (name: string) => foldedWords(name.replace(/^([^,]+),([^,]+)$/, '$2 $1')).join('');
 
 /** Finds everyone whom a row may mean. A user name is the part of an email before its @. */
 export async function peopleNamed({ db, workspaceId }: Pick<ImportTarget, 'db' | 'workspaceId'>) {

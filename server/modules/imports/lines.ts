@@ -1,4 +1,3 @@
-import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import { Problem } from '../../platform/problem';
 
 /** A row that is not empty. */
@@ -14,9 +13,9 @@ export type Judge = (top: Line[]) => number;
 
 export const HEADER_WITHIN_LINES = 30;
 /** Reading stops here, where a file is known to have too many rows. */
-export const MOST_LINES = IMPORT_LIMITS.rows + HEADER_WITHIN_LINES + 1;
+export const mostLinesFor = (rows: number) => rows + HEADER_WITHIN_LINES + 1;
 
 export const tooLarge = (detail: string) => new Problem(413, 'too_large', `${detail} Split it, and import each part.`);
-export const tooManyRows = () => tooLarge(`This file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows.`);
+export const tooManyRows = (most: number) => tooLarge(`This file has more than ${most.toLocaleString('en')} rows.`);
 export const unreadable = (detail: string) =>
   Problem.invalid('file', `${detail} Save it as CSV or .xlsx, and try again.`);

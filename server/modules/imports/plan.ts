@@ -48,6 +48,7 @@ export interface Plan<Row> extends Pick<ImportReport, 'counts' | 'warnings' | 'r
   rest: CsvCell[][];
   newSchools?: School[];
   missing?: ImportReport['missing'];
+  messages?: ImportReport['messages'];
 }
 
 const LABEL_LENGTH = 160;

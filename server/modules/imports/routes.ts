@@ -1,5 +1,11 @@
 import { PassThrough, Readable } from 'node:stream';
-import { IMPORTS, type ImportSubject, PROGRESS_TYPE } from '@schooldesk/contract/imports/rules';
+import {
+  IMPORT_LIMITS,
+  IMPORTS,
+  IMPORTS_TICKETS,
+  type ImportSubject,
+  PROGRESS_TYPE,
+} from '@schooldesk/contract/imports/rules';
 import type { ImportEvent, ImportReport } from '@schooldesk/contract/imports/schemas';
 import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { EDITS_PEOPLE, READS_PEOPLE } from '@schooldesk/contract/people/rules';
@@ -40,7 +46,8 @@ const importTurnOf = memoize((_workspaceId: string) => slots(1));
 
 async function upload(call: Upload, subject: ImportSubject) {
   const { platform, actor, request, reply, query } = call;
-  requireAccess(actor, subject === 'assets' ? EDITS_ASSETS : EDITS_PEOPLE);
+  requireAccess(actor, { assets: EDITS_ASSETS, people: EDITS_PEOPLE, tickets: IMPORTS_TICKETS }[subject]);
+  const secondBytes = (subject === 'tickets' ? IMPORT_LIMITS.messages : IMPORT_LIMITS).bytes;
   const abandoned = new AbortController();
   const abandon = () => abandoned.abort(new Problem(400, 'import_abandoned', 'The import was ended by its caller.'));
   reply.raw.once('close', abandon);
@@ -48,7 +55,7 @@ async function upload(call: Upload, subject: ImportSubject) {
   const report = await importTurnOf(actor.workspaceId)(async () => {
     abandoned.signal.throwIfAborted();
     const started = startImport(platform, abandoned.signal);
-    const parts = await receiveFiles(request, reply, started.file).catch(async (error: unknown) => {
+    const parts = await receiveFiles(request, reply, started.file, secondBytes).catch(async (error: unknown) => {
       abandon();
       await started.closed;
       throw error;
@@ -82,6 +89,7 @@ async function download(call: UserCall<'GET /exports/assets'>, subject: ImportSu
 export const importRoutes = [
   read('POST /imports/assets', IMPORTS, (call) => upload(call, 'assets')),
   read('POST /imports/people', IMPORTS, (call) => upload(call, 'people')),
+  read('POST /imports/tickets', IMPORTS, (call) => upload(call, 'tickets')),
   read('GET /exports/assets', IMPORTS, (call) => download(call, 'assets')),
   read('GET /exports/people', IMPORTS, (call) => download(call, 'people')),
 ];

@@ -1,11 +1,11 @@
 import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import type { ColumnChoice, ImportReport } from '@schooldesk/contract/imports/schemas';
-import { isEqual, maxBy } from 'es-toolkit';
+import { isEqual, maxBy, omit } from 'es-toolkit';
 import { Problem } from '../../platform/problem';
 import { choicesFor, type ColumnChoices } from './columnChoices';
 import { readGrid } from './grids';
 import { fieldNames, headingCounter, isPassword, type Layout, mapColumns } from './headings';
-import { HEADER_WITHIN_LINES, type Line, tooManyRows } from './lines';
+import { HEADER_WITHIN_LINES, type Line, mostLinesFor, tooManyRows } from './lines';
 
 /** A blank cell is absent here, just as a missing column is. */
 export type Values<Field extends string> = Partial<Record<Field, string>>;
@@ -81,8 +81,13 @@ export async function readTable<Field extends string>(
   reading: Reading = {},
 ): Promise<Table<Field>> {
   const { chosen = [], remembered = [], keepsCells } = reading;
+  const { prose = [], mostRows = IMPORT_LIMITS.rows } = layout;
   const countHeadings = headingCounter(layout, [chosen, ...remembered.values()].flat());
-  const lines = await readGrid(bytes, (top) => Math.max(0, ...top.map(({ cells }) => countHeadings(cells))));
+  const lines = await readGrid(
+    bytes,
+    (top) => Math.max(0, ...top.map(({ cells }) => countHeadings(cells))),
+    mostLinesFor(mostRows),
+  );
   const headerLine = headerAmong(lines.slice(0, HEADER_WITHIN_LINES), countHeadings);
   if (!headerLine) throw Problem.invalid('file', 'This file is empty.');
   const header = headerLine.cells;
@@ -92,14 +97,15 @@ export async function readTable<Field extends string>(
 
   // Reports repeat their header on each page.
   const body = lines.filter(({ line, cells }) => !obstacle && line > headerLine.line && !isEqual(cells, header));
-  if (body.length > IMPORT_LIMITS.rows) throw tooManyRows();
+  if (body.length > mostRows) throw tooManyRows(mostRows);
   const rows = body.map((line): TableRow<Field> => {
     const values: Values<Field> = {};
     for (const [field, positions] of columns) {
       const value = positions.map((position) => line.cells[position]).find(Boolean);
       if (value) values[field] = value.normalize().replaceAll('\u00A0', ' ');
     }
-    const flaw = flawIn(line, header, Object.values(values));
+    const flaw = flawIn(line, header, Object.values(omit(values, prose)));
+    for (const field of prose) values[field] &&= values[field].replaceAll('\0', '').toWellFormed();
     // In a row whose cells have shifted, a password may stand under another heading, so none of its values is kept.
     const row = { line: line.line, values: flaw ? {} : values, flaw };
     return keepsCells ? { ...row, cells: line.cells.map((cell, at) => (isSecret[at] ? '' : cell)) } : row;

@@ -14,7 +14,7 @@ export async function ticketSeenBy(change: Change, userId: string, ticketId: str
 
 /** The active users who work a queue's tickets, less those from whom this one is hidden. */
 export async function workersOf(
-  { db, workspaceId }: Change,
+  { db, workspaceId }: Pick<Change, 'db' | 'workspaceId'>,
   { queueId, ...secrecy }: Pick<TicketRow, 'queueId' | keyof Secrecy>,
 ): Promise<string[]> {
   const members = db.selectFrom('queueMembers').select('userId').where('queueId', '=', queueId);

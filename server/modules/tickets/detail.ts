@@ -42,6 +42,7 @@ export async function listMessages(db: Db, { id, canWork }: Thread, onlyId?: str
   const rows = await selectMessages(db, { id, canWork, onlyId });
   return rows.map((row) => ({
     ...row,
+    authorName: row.formerAuthor ?? row.authorName,
     internal: Boolean(row.internal),
     byEmail: Boolean(row.byEmail),
     sharedId: canWork ? row.sharedId : null,
@@ -76,8 +77,9 @@ const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: st
     .leftJoin('people as record', (join) =>
       join.onRef('record.id', '=', 'requester.personId').on('record.kind', '!=', 'outside'),
     )
-    .select(['record.id as requesterPersonId', 'opener.name as openedByName', 'duplicateOfId', 'followUpOfId'])
-    .select(['tickets.writtenAt', 'followerIds'])
+    .select(['record.id as requesterPersonId', 'duplicateOfId', 'followUpOfId'])
+    .select((eb) => eb.fn.coalesce('opener.name', 'formerRequester').as('openedByName'))
+    .select(['tickets.writtenAt', 'followerIds', 'formerNumber', 'formerAssignee'])
     .select(cameByEmail('tickets'))
     .where('tickets.id', '=', id)
     .where(visibleTickets(rights)),

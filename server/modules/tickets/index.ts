@@ -11,6 +11,16 @@ export { endOfSchoolDay, schoolDaysAfter } from './dueDates';
 export { changeField } from './fieldChanges';
 export { ticketFileRule } from './files';
 export { dropFollower } from './followers/following';
+export {
+  compareImport,
+  digestOf,
+  type FormerMessage,
+  type FormerPerson,
+  type FormerTicket,
+  minuteOf,
+  storedImports,
+} from './imported/comparing';
+export { saveFormerTickets } from './imported/saving';
 export { countTickets } from './list';
 export { postMessage } from './messages';
 export { ticketToTime } from './movedAway';
@@ -26,6 +36,7 @@ export {
 export { requireRecord } from './references';
 export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';
+export { instantOf } from './schoolTime';
 export { rebuildTicketSearch } from './search/rebuild';
 export { followRenames } from './search/renames';
 export { tickStep } from './steps/changes';

@@ -39,10 +39,11 @@ async function readRun(
   wanted: number,
 ) {
   const tickets: Ticket[] = [];
+  const skipped = await run.skips?.();
   let after = start;
   for (let take = wanted; tickets.length < wanted; take = Math.min(take * 4, MOST_CANDIDATES_AT_ONCE)) {
     const places = await run.next(after, take);
-    const numbers = places.map(({ number }) => number).filter((number) => number !== run.skips);
+    const numbers = places.map(({ number }) => number).filter((number) => !skipped?.includes(number));
     tickets.push(...(await loadTickets(reading, numbers, run.unfiltered ? {} : filter)));
     if (places.length < take) break;
     after = places.at(-1);

@@ -11,6 +11,7 @@ import { noteTouch, resetAlarms } from './due/alarms';
 import { ringTicketAlarms, setOlderAlarms } from './due/ringing';
 import { alarmMigrations } from './due/schema';
 import { handOverTickets } from './handingOver';
+import { importedMigrations } from './imported/schema';
 import { skipLostNumbers } from './numbering';
 import { ticketRoutes } from './routes';
 import { savedReplyRoutes } from './savedReplies';
@@ -30,6 +31,7 @@ export const ticketsModule: ServerModule = {
     ...alarmMigrations,
     ...followerMigrations,
     ...duplicateMigrations,
+    ...importedMigrations,
   },
   routes: [...ticketRoutes, ...stepRoutes, ...followerRoutes, ...duplicateRoutes, ...savedReplyRoutes],
   listeners: {

@@ -31,7 +31,12 @@ export function selectTickets(db: Db, viewer: TicketViewer) {
         .$notNull()
         .as('queueName'),
       eb.selectFrom('users').select('name').whereRef('users.id', '=', 'tickets.assigneeId').as('assigneeName'),
-      eb.selectFrom('users').select('name').whereRef('users.id', '=', 'tickets.requesterId').as('requesterName'),
+      eb.fn
+        .coalesce(
+          eb.selectFrom('users').select('name').whereRef('users.id', '=', 'tickets.requesterId'),
+          'formerRequester',
+        )
+        .as('requesterName'),
       eb
         .selectFrom('custody')
         .select('custody.assetId')

@@ -1,9 +1,10 @@
 import { PRIORITIES, STATUSES } from '@schooldesk/contract/tickets/rules';
-import { compact, orderBy, sortBy, uniq } from 'es-toolkit';
+import { compact, once, orderBy, sortBy, uniq } from 'es-toolkit';
 import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import type { Condition, TicketFilter } from './filter';
+import { findByFormerNumber } from './imported/formerNumbers';
 import { findTickets } from './search/find';
 import { matchFor } from './search/matching';
 import { queuesOf, selectFromSource, type Source, sourcesFor } from './sources';
@@ -20,8 +21,8 @@ export interface SortPosition {
 export interface Run {
   /** The next `take` candidates. The list then applies the visibility predicate, which may drop some. */
   next(after: SortPosition | undefined, take: number): Promise<SortPosition[]>;
-  /** A ticket that an earlier run has given already. */
-  skips?: number;
+  /** The tickets that an earlier run has given already. */
+  skips?(): Promise<number[]>;
   /** Whatever view or filter the list has, the user may get these. */
   unfiltered?: boolean;
 }
@@ -108,12 +109,19 @@ function byDueDate(reading: Reading, filter: TicketFilter, direction: 'asc' | 'd
   };
 }
 
-/** "#12" means that ticket alone. "12" means that ticket first, then whatever mentions 12. Both find it from any view. */
+/**
+ * "#12" means that ticket, and any that an old desk numbered so. "12" means those first, then whatever mentions 12. Both
+ * find them from any view.
+ */
 function searchRuns(reading: Reading, filter: TicketFilter): Run[] {
   const { db, dialect, actor } = reading;
-  const [, sign, digits] = /^(#\s*)?(\d{1,9})$/.exec(filter.q ?? '') ?? [];
+  const { q = '' } = filter;
+  const [, sign, digits] = /^(#\s*)?(\d{1,9})$/.exec(q) ?? [];
+  const named = once(async () =>
+    uniq([...(digits ? [Number(digits)] : []), ...(await findByFormerNumber(db, actor.workspaceId, q))]),
+  );
   const mentions: Run = {
-    skips: digits ? Number(digits) : undefined,
+    skips: named,
     async next(after, take) {
       const match = await matchFor(reading, filter);
       if (!match) return [];
@@ -121,8 +129,14 @@ function searchRuns(reading: Reading, filter: TicketFilter): Run[] {
       return (await findTickets({ db, dialect, workspaceId: actor.workspaceId }, search)).map((number) => ({ number }));
     },
   };
-  if (!digits) return [mentions];
-  const exact: Run = { unfiltered: true, next: (after) => Promise.resolve(after ? [] : [{ number: Number(digits) }]) };
+  const exact: Run = {
+    unfiltered: true,
+    async next(after, take) {
+      const numbers = await named();
+      const from = after ? numbers.indexOf(after.number) + 1 : 0;
+      return numbers.slice(from, from + take).map((number) => ({ number }));
+    },
+  };
   return sign ? [exact] : [exact, mentions];
 }
 

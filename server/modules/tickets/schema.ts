@@ -29,6 +29,10 @@ export interface TicketRow
   delegateId: string | null;
   /** The ids of the users who follow it, separated by spaces. */
   followerIds: string | null;
+  formerNumber: string | null;
+  /** The names of an imported ticket's people, where they have no user here. */
+  formerRequester: string | null;
+  formerAssignee: string | null;
 }
 
 declare module '../../platform/database/tables' {
@@ -36,7 +40,11 @@ declare module '../../platform/database/tables' {
     /** Tickets that went from a stand-in to `userId`, and go back if the two turn out to be different people. */
     passedTickets: { ticketId: string; standInId: string; userId: string };
     tickets: TicketRow;
-    ticketMessages: Omit<TicketMessage, 'authorName' | 'byEmail' | 'internal'> & { internal: Flag };
+    ticketMessages: Omit<TicketMessage, 'authorName' | 'byEmail' | 'internal'> & {
+      internal: Flag;
+      /** Shown in place of the author's name, for an imported message by someone with no user here. */
+      formerAuthor?: string | null;
+    };
     /** A line for each change of a field. The API calls these `statusChanges`. */
     ticketHistory: Omit<HistoryEntry, 'byName' | 'automatic'> & { automatic: Flag; outboxId: string | null };
     /** The versions between these two were lost in a restore. */

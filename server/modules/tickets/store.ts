@@ -1,13 +1,16 @@
+import { compact, uniq } from 'es-toolkit';
 import type { ExpressionBuilder, Insertable } from 'kysely';
 import type { Change } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
 import { flag, type Tables } from '../../platform/database/tables';
+import { upsertRows } from '../../platform/database/upsertRows';
 import { queueTask } from '../../platform/tasks/queue';
 import { noteRooms } from './rooms';
 import type { TicketRow } from './schema';
 import { indexAtCommit } from './search/atCommit';
 import { NAMED_LINKS, wordsOfMessage, wordsWrittenIn, WRITTEN_COLUMNS } from './search/documents';
 import { eraseRemovedWords } from './search/erasing';
+import { indexNewTickets } from './search/rebuild';
 import { FACETS } from './search/tokens';
 import { touchTicketFields } from './updates';
 
@@ -80,6 +83,32 @@ const editOf = ({ id, ticketId }: MessageRow) => ({ ticketId, messageId: id });
 export async function insertMessageRow(change: Change, message: MessageRow): Promise<void> {
   await change.db.insertInto('ticketMessages').values(message).execute();
   indexAtCommit(change, { ...editOf(message), newWords: wordsOfMessage(message) });
+}
+
+export async function insertMessageRows(change: Change, messages: MessageRow[]): Promise<void> {
+  await upsertRows(change, 'ticketMessages', messages);
+  for (const message of messages) indexAtCommit(change, { ...editOf(message), newWords: wordsOfMessage(message) });
+}
+
+/** Many new tickets, numbered in a row, with their messages. The caller tells open apps. */
+export async function insertThreads(change: Change, tickets: Insertable<TicketRow>[], messages: MessageRow[]) {
+  const { db, workspaceId } = change;
+  await upsertRows(change, 'tickets', tickets);
+  await upsertRows(change, 'ticketMessages', messages);
+  const rooms = uniq(compact(tickets.map(({ location }) => location)));
+  await noteRooms(
+    db,
+    rooms.map((name) => ({ workspaceId, name })),
+  );
+  await indexNewTickets(change, tickets[0]!.number);
+}
+
+export async function renameFormerAuthor({ db }: Change, ticketId: string, formerAuthor: string, to: string) {
+  await db
+    .updateTable('ticketMessages')
+    .set({ formerAuthor: to })
+    .where((eb) => eb.and({ ticketId, formerAuthor }))
+    .execute();
 }
 
 export async function makeMessageRowInternal(change: Change, message: MessageRow): Promise<void> {

@@ -7,4 +7,12 @@ export { setMemberships, setQueueMembers, toMember } from './memberships';
 export { findUserRow, readUser, searchTextOf, withAuthenticator } from './queries';
 export { readRole, setRolePermissions } from './roles';
 export { createUser, editUser, findUserByEmail, inviteUser } from './service';
-export { outsiderFor, renameStandIns, requesterFor, selectStandIns } from './standIns';
+export {
+  formerDeskUser,
+  outsiderFor,
+  renameStandIns,
+  requesterFor,
+  selectStandIns,
+  STUDENT,
+  userOfStaff,
+} from './standIns';

@@ -1,14 +1,14 @@
-import type { ColumnChoice, ImportReport } from '@schooldesk/contract/imports/schemas';
+import type { ColumnChoice, FileColumns } from '@schooldesk/contract/imports/schemas';
 import { uniq, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { Card, Chip, Inline, ListItem, Picker, Section, Text } from '@/common/components';
 import { useTranslation } from '@/i18n';
 import { importStrings } from '@/i18n/en/imports';
 
-type Props = { report: ImportReport; onChoose: (choice: ColumnChoice) => void };
+type Props = { report: FileColumns; file?: ColumnChoice['file']; onChoose: (choice: ColumnChoice) => void };
 
 /** Which columns of the file are read, and as what. Each can be changed. */
-export function Columns({ report: { columns, ignoredHeadings, fields }, onChoose }: Props) {
+export function Columns({ report: { columns, ignoredHeadings, fields }, file, onChoose }: Props) {
   const { t } = useTranslation(importStrings);
   const [editing, setEditing] = useState<ColumnChoice>();
   const used = uniqBy(
@@ -16,7 +16,7 @@ export function Columns({ report: { columns, ignoredHeadings, fields }, onChoose
     ({ heading }) => heading,
   );
   return (
-    <Section title={t('columns')} description={t('columnsHint')}>
+    <Section title={t(file === 'messages' ? 'messages.columns' : 'columns')} description={t('columnsHint')}>
       {used.length > 0 && (
         <Card flush>
           {used.map((column) => (
@@ -46,7 +46,7 @@ export function Columns({ report: { columns, ignoredHeadings, fields }, onChoose
           title={t('readAs', { heading: editing.heading })}
           options={[{ value: '', label: t('notUsed') }, ...fields.map((field) => ({ value: field, label: field }))]}
           value={editing.field ?? ''}
-          onChange={(field) => onChoose({ heading: editing.heading, field: field || null })}
+          onChange={(field) => onChoose({ heading: editing.heading, field: field || null, file })}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -8,12 +8,18 @@ import { commonStrings } from '@/i18n/en/common';
 import { importStrings } from '@/i18n/en/imports';
 import type { Import } from '../hooks/useImport';
 
-function Failure({ job: { error, retry } }: { job: Import }) {
+function Failure({ subject, job: { error, retry } }: { subject: ImportSubject; job: Import }) {
   const { t } = useTranslation(importStrings);
   const { t: common } = useTranslation(commonStrings);
   if (error instanceof ApiError && error.code === 'kind_needed') return <Banner message={t('kindNeeded')} />;
   if (error instanceof OfflineError)
-    return <Banner tone="red" message={t('lost')} action={{ label: common('tryAgain'), onPress: retry }} />;
+    return (
+      <Banner
+        tone="red"
+        message={t(subject === 'tickets' ? 'lostTickets' : 'lost')}
+        action={{ label: common('tryAgain'), onPress: retry }}
+      />
+    );
   return error ? <Banner tone="red" message={errorMessage(error)} /> : null;
 }
 
@@ -65,8 +71,16 @@ export function FileCard({ subject, job }: { subject: ImportSubject; job: Import
           </Stack>
         </Inline>
         {!input && <Text variant="bodySmall">{t(`source.${subject}`)}</Text>}
-        <Failure job={job} />
+        <Failure subject={subject} job={job} />
         {asksKind && <KindChoice job={job} />}
+        {subject === 'tickets' && input && !running && (
+          <Button
+            variant="tinted"
+            icon="chatbubble-outline"
+            label={input.messages ? t('messages.chosen', { name: input.messages.name }) : t('messages.add')}
+            onPress={job.chooseMessages}
+          />
+        )}
         {!running && (
           <Button
             variant={input ? 'tinted' : 'solid'}

@@ -16,7 +16,7 @@ export function Questions({ report: { questions }, job }: { report: ImportReport
           {questions.map(({ field, value, options, answer }) => (
             <Select
               key={`${field} ${value}`}
-              label={t('question', { field, value })}
+              label={field === value ? field : t('question', { field, value })}
               options={options.map((option) => ({ value: option, label: option }))}
               value={options.find((option) => option === chosen.get(value)) ?? answer}
               onChange={(meaning) => job.answer({ value, meaning })}

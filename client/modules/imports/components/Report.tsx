@@ -44,8 +44,13 @@ function Listed({ title, description, items }: { title: string; description?: st
 
 export function Report({ report, job }: { report: ImportReport; job: Import }) {
   const { t } = useTranslation(importStrings);
-  const { applied, obstacle, rest, newSchools, accentedValues } = report;
-  const columns = <Columns report={report} onChoose={job.chooseColumn} />;
+  const { applied, obstacle, rest, newSchools, accentedValues, messages } = report;
+  const columns = (
+    <>
+      <Columns report={report} file={messages && 'tickets'} onChoose={job.chooseColumn} />
+      {messages && <Columns report={messages} file="messages" onChoose={job.chooseColumn} />}
+    </>
+  );
   if (obstacle) {
     return (
       <>
@@ -65,6 +70,22 @@ export function Report({ report, job }: { report: ImportReport; job: Import }) {
             label={t('rest')}
             onPress={() => saveRest(rest).catch(toastFailure)}
           />
+        )}
+        {messages?.rest && (
+          <Button
+            variant="tinted"
+            icon="download-outline"
+            label={t('messages.rest')}
+            onPress={() => saveRest(messages.rest!, 'messages-not-imported.csv').catch(toastFailure)}
+          />
+        )}
+        {messages && (
+          <Text variant="bodySmall">
+            {t('messages.counted', {
+              added: messages.added.toLocaleString(),
+              unchanged: messages.unchanged.toLocaleString(),
+            })}
+          </Text>
         )}
         <ReportRows report={report} />
       </Section>

@@ -37,7 +37,7 @@ export function ReportRows({ report }: { report: ImportReport }) {
       <Card flush edge={chosen === 'wrong' ? 'red' : undefined}>
         {shown.map(({ line, outcome, label, cause, warning }) => (
           <ListItem
-            key={line}
+            key={`${line} ${label} ${cause}`}
             title={label || t('unread')}
             subtitle={compact([outcome === 'changed' ? t('changes', { fields: cause }) : cause, warning]).join(' ')}
             value={t('line', { line })}

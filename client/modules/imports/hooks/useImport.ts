@@ -1,4 +1,4 @@
-import type { ImportSubject } from '@schooldesk/contract/imports/rules';
+import { IMPORT_LIMITS, type ImportSubject } from '@schooldesk/contract/imports/rules';
 import type { ColumnChoice, ImportChoices, ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
 import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { useMutation } from '@tanstack/react-query';
@@ -40,8 +40,8 @@ export function useImport(subject: ImportSubject) {
     setRefined({ file: input.file, report });
     preview({ ...input, choices: { columns, values, markLeft, ...choices } });
   }
-  const choose = (use: (file: ChosenFile) => void) => () =>
-    chooseFile().then(
+  const choose = (use: (file: ChosenFile) => void, mostBytes?: number) => () =>
+    chooseFile(mostBytes).then(
       (file) => file && use(file),
       (error: unknown) => toast.error(errorMessage(error)),
     );
@@ -54,9 +54,17 @@ export function useImport(subject: ImportSubject) {
     progress,
     chooseFile: choose((file) => preview({ file })),
     chooseRoles: choose((roles) => input && preview({ ...input, roles })),
+    chooseMessages: choose((messages) => {
+      if (!input) return;
+      setRefined(undefined);
+      const ofTickets = columns.filter(({ file }) => file !== 'messages');
+      preview({ ...input, messages, choices: { values, columns: ofTickets } });
+    }, IMPORT_LIMITS.messages.bytes),
     chooseKind: (kind?: PersonKind) => input && preview({ ...input, kind }),
     chooseColumn: (column: ColumnChoice) =>
-      refine({ columns: [...columns.filter(({ heading }) => heading !== column.heading), column] }),
+      refine({
+        columns: [...columns.filter(({ heading, file }) => heading !== column.heading || file !== column.file), column],
+      }),
     answer: (answer: Answer) => refine({ values: [...values, answer] }),
     toggleLeft: (kind: PersonKind) => refine({ markLeft: xor(markLeft, [kind]) }),
     retry: () => input && run.mutate(input),

@@ -1,7 +1,8 @@
-import { IMPORT_SUBJECTS, type ImportSubject } from '@schooldesk/contract/imports/rules';
+import { IMPORT_SUBJECTS, IMPORTS_TICKETS, type ImportSubject } from '@schooldesk/contract/imports/rules';
 import { useMutation } from '@tanstack/react-query';
 import { Button, Card, ListItem, Screen, Stack, Tabs } from '@/common/components';
 import { useAppNavigation, useParams, useShow } from '@/common/navigation';
+import { useAllows } from '@/common/session/access';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -14,7 +15,7 @@ import { useImport } from '../hooks/useImport';
 import { wouldSave } from '../services/changes';
 import { saveExport } from '../services/transfer';
 
-function ExportCard({ subject }: { subject: ImportSubject }) {
+function ExportCard({ subject }: { subject: Exclude<ImportSubject, 'tickets'> }) {
   const { t } = useTranslation(importStrings);
   const { t: common } = useTranslation(commonStrings);
   const { mutate, isPending } = useMutation({
@@ -38,16 +39,23 @@ export function ImportScreen() {
   const { t } = useTranslation(importStrings);
   const navigation = useAppNavigation();
   const show = useShow<'Import'>();
-  const subject = useParams<'Import'>()?.subject === 'people' ? 'people' : 'assets';
+  const importsTickets = useAllows(IMPORTS_TICKETS);
+  const subjects = IMPORT_SUBJECTS.filter((each) => each !== 'tickets' || importsTickets);
+  const wanted = useParams<'Import'>()?.subject;
+  const subject = subjects.find((each) => each === wanted) ?? 'assets';
   // Each tab keeps its own file and report.
-  const job = { assets: useImport('assets'), people: useImport('people') }[subject];
+  const job = { assets: useImport('assets'), people: useImport('people'), tickets: useImport('tickets') }[subject];
   const { report } = job;
   const footer = report?.applied ? (
-    <Button variant="tinted" label={t('openLookup')} onPress={() => navigation.navigate('Lookup')} />
+    <Button
+      variant="tinted"
+      label={t(subject === 'tickets' ? 'openTickets' : 'openLookup')}
+      onPress={() => navigation.navigate(subject === 'tickets' ? 'Tickets' : 'Lookup')}
+    />
   ) : (
     report && !job.error && wouldSave(report) && <ImportButton report={report} job={job} />
   );
-  const tabs = IMPORT_SUBJECTS.map((value) => ({ value, label: t(`subject.${value}`) }));
+  const tabs = subjects.map((value) => ({ value, label: t(`subject.${value}`) }));
   return (
     <Screen
       readable
@@ -59,7 +67,7 @@ export function ImportScreen() {
         <FileCard subject={subject} job={job} />
         {job.running && !report && <ProgressCard progress={job.progress} />}
         {report && <Report report={report} job={job} />}
-        {(!job.running || report) && <ExportCard subject={subject} />}
+        {subject !== 'tickets' && (!job.running || report) && <ExportCard subject={subject} />}
       </Stack>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, type ImportSubject, PROGRESS_TYPE, TOO_LARGE } from '@schooldesk/contract/imports/rules';
+import { IMPORT_LIMITS, type ImportSubject, PROGRESS_TYPE, largerThan } from '@schooldesk/contract/imports/rules';
 import type { ImportChoices, ImportEvent, ImportProgress, ImportReport } from '@schooldesk/contract/imports/schemas';
 import type { PersonKind } from '@schooldesk/contract/people/rules';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -9,15 +9,21 @@ import { saveFile } from '@/common/device/saveFile';
 import { formPartOf } from './formPart';
 
 export type ChosenFile = { name: string; part: Blob };
-export type ImportInput = { file: ChosenFile; roles?: ChosenFile; kind?: PersonKind; choices?: ImportChoices };
+export type ImportInput = {
+  file: ChosenFile;
+  roles?: ChosenFile;
+  messages?: ChosenFile;
+  kind?: PersonKind;
+  choices?: ImportChoices;
+};
 
-const tooLarge = () => new ApiError({ status: 413, code: 'too_large', detail: TOO_LARGE });
+const tooLarge = (bytes: number) => new ApiError({ status: 413, code: 'too_large', detail: largerThan(bytes) });
 
 /** Gives nothing when the user cancels. */
-export async function chooseFile(): Promise<ChosenFile | undefined> {
+export async function chooseFile(mostBytes = IMPORT_LIMITS.bytes): Promise<ChosenFile | undefined> {
   const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!picked) return undefined;
-  if ((picked.size ?? 0) > IMPORT_LIMITS.bytes) throw tooLarge();
+  if ((picked.size ?? 0) > mostBytes) throw tooLarge(mostBytes);
   return { name: picked.name, part: await formPartOf(picked) };
 }
 
@@ -40,7 +46,7 @@ async function readEvents({ body }: Response, onProgress: (progress: ImportProgr
 
 export async function sendImport(
   subject: ImportSubject,
-  { file, roles, kind, choices = {}, dryRun }: ImportInput & { dryRun: boolean },
+  { file, roles, messages, kind, choices = {}, dryRun }: ImportInput & { dryRun: boolean },
   onProgress: (progress: ImportProgress) => void,
   signal?: AbortSignal,
 ): Promise<ImportReport> {
@@ -48,6 +54,7 @@ export async function sendImport(
   body.append('choices', JSON.stringify(choices));
   body.append('file', file.part, file.name);
   if (roles) body.append('roles', roles.part, roles.name);
+  if (messages) body.append('messages', messages.part, messages.name);
   const url = urlOf(serverUrl(), `POST /imports/${subject}`, { query: { dryRun, kind } });
   return readEvents(
     await fetchRaw(url, { method: 'POST', body, signal, headers: { accept: PROGRESS_TYPE } }),
@@ -55,6 +62,8 @@ export async function sendImport(
   );
 }
 
-export const saveRest = (content: string) => saveFile({ name: 'not-imported.csv', mimeType: 'text/csv', content });
+export const saveRest = (content: string, name = 'not-imported.csv') =>
+  saveFile({ name, mimeType: 'text/csv', content });
 
-export const saveExport = (subject: ImportSubject) => downloadCsv(`GET /exports/${subject}`, subject);
+export const saveExport = (subject: Exclude<ImportSubject, 'tickets'>) =>
+  downloadCsv(`GET /exports/${subject}`, subject);

@@ -13,7 +13,7 @@ import { type Facet, FACETS, facetToken, wordTokens } from './tokens';
 export const NAMED_LINKS = ['requesterId', 'assetId', 'personId'] as const;
 export type NamedLink = (typeof NAMED_LINKS)[number];
 
-export const WRITTEN_COLUMNS = ['subject', 'description', 'location'] as const;
+export const WRITTEN_COLUMNS = ['subject', 'description', 'location', 'formerNumber', 'formerRequester'] as const;
 type Written = Record<(typeof WRITTEN_COLUMNS)[number], string | null>;
 
 export type WorkspaceIndex = Pick<Change, 'db' | 'dialect' | 'workspaceId'>;

@@ -32,9 +32,10 @@ async function writeDocuments(index: WorkspaceIndex, tickets: IndexedTicket[], v
   if (documents.length > 0) await searchEngines[dialect].write(db, workspaceId, documents);
 }
 
-async function indexWorkspace(index: WorkspaceIndex): Promise<void> {
+/** Indexes the workspace's tickets from that number on, none of which the index may hold yet. */
+export async function indexNewTickets(index: WorkspaceIndex, first = 1): Promise<void> {
   const vocabulary = new Set<string>();
-  let after = 0;
+  let after = first - 1;
   for (;;) {
     const tickets = await selectIndexed(index.db)
       .where('tickets.workspaceId', '=', index.workspaceId)
@@ -55,7 +56,7 @@ export function rebuildTicketSearch(db: Db, dialect: Dialect): Promise<void> {
     await db.deleteFrom('searchTicketWords').execute();
     await db.deleteFrom('searchThreadParts').execute();
     for (const { id } of await db.selectFrom('workspaces').select('id').execute()) {
-      await indexWorkspace({ db, dialect, workspaceId: id });
+      await indexNewTickets({ db, dialect, workspaceId: id });
     }
   });
 }

@@ -52,6 +52,7 @@ function Step({ icon, what, when, last }: { icon: IconName; what: string; when: 
 /** Every change with who made it and when, newest first. */
 export function History({ ticket }: { ticket: ShownDetail }) {
   const { t } = useTranslation(ticketDetailStrings);
+  const { formerNumber, formerAssignee } = ticket;
   return (
     <View role="list" testID="history">
       {[...ticket.statusChanges].reverse().map((change) => {
@@ -77,8 +78,12 @@ export function History({ ticket }: { ticket: ShownDetail }) {
       <Step
         last
         icon="add"
-        what={t('history.created')}
-        when={joinWithDots(ticket.openedByName, formatWritten(ticket))}
+        what={formerNumber ? t('history.createdElsewhere', { formerNumber }) : t('history.created')}
+        when={joinWithDots(
+          ticket.openedByName,
+          formatWritten(ticket),
+          formerAssignee && t('history.assignedThere', { formerAssignee }),
+        )}
       />
     </View>
   );

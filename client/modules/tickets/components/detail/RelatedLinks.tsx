@@ -99,6 +99,9 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
     loaner.item ?? null,
     place ? { icon: 'location-outline', text: place } : null,
     category ? { icon: 'pricetag-outline', text: category } : null,
+    ticket.formerNumber
+      ? { icon: 'archive-outline', text: t('formerNumber', { formerNumber: ticket.formerNumber }) }
+      : null,
     follower
       ? {
           icon: 'eye-outline',
