@@ -33,7 +33,7 @@ async function freePort() {
 }
 
 /** Starts a throwaway PostgreSQL on loopback. `url` is its administrator's; `stop` also deletes its data. */
-export async function startCluster() {
+export async function startCluster(otherSettings = {}) {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed: no initdb was found.');
 
@@ -46,7 +46,7 @@ export async function startCluster() {
   execFileSync(path.join(programs, 'initdb'), ['-D', folder, ...initOptions], options);
 
   const port = await freePort();
-  const flags = Object.entries({ ...settings, port }).map(([name, value]) => `--${name}=${value}`);
+  const flags = Object.entries({ ...settings, ...otherSettings, port }).map(([name, value]) => `--${name}=${value}`);
   let server;
   let exited;
   async function launch() {
