@@ -1,6 +1,8 @@
 import type { Actor } from './actor';
 import { type Change, transact, type UserChange } from './change';
 import { isUniqueViolation } from './database/errors';
+import { keyed } from './database/precompiled';
+import { insertRow } from './database/rows';
 import type { Platform } from './platform';
 import { Problem } from './problem';
 
@@ -19,13 +21,15 @@ type Stored<Outcome> = { applied: Outcome } | { refused: Refusal };
 
 const FINAL_REFUSALS = [400, 403, 404, 409, 413];
 
-async function findReceipt<Outcome>({ db }: Change, userId: string, receipt: Receipt) {
-  const row = await db
+const selectReceipt = keyed((db, which: { userId: string; key: string }) =>
+  db
     .selectFrom('receipts')
     .select(['payloadHash', 'outcome'])
-    .where('userId', '=', userId)
-    .where('key', '=', receipt.key)
-    .executeTakeFirst();
+    .where((eb) => eb.and(which)),
+);
+
+async function findReceipt<Outcome>({ db }: Change, userId: string, receipt: Receipt) {
+  const [row] = await selectReceipt(db, { userId, key: receipt.key });
   if (!row) return undefined;
   if (row.payloadHash === receipt.payloadHash) return JSON.parse(row.outcome) as Stored<Outcome>;
   const detail = 'This idempotency key or id was already used for something else.';
@@ -45,10 +49,7 @@ async function findAppliedTwin<Outcome>({ db }: Change, userId: string, { payloa
 
 async function keep<Outcome>({ db, now }: Change, userId: string, receipt: Receipt, stored: Stored<Outcome>) {
   const { key, payloadHash } = receipt;
-  await db
-    .insertInto('receipts')
-    .values({ userId, key, payloadHash, outcome: JSON.stringify(stored), createdAt: now })
-    .execute();
+  await insertRow(db, 'receipts', { userId, key, payloadHash, outcome: JSON.stringify(stored), createdAt: now });
   return stored;
 }
 

@@ -1,6 +1,6 @@
 import type { ExpressionBuilder } from 'kysely';
 import { latestPossible, surelyAgo } from './clock';
-import { precompiled } from './database/precompiled';
+import { keyed } from './database/precompiled';
 import type { Db, Tables } from './database/tables';
 import type { Job } from './jobs';
 import { Problem } from './problem';
@@ -12,7 +12,7 @@ export interface Allowance {
 
 type Use = { key: string; amount: number; now: string; resetAt: string; tooFarOff: string };
 
-const addUse = precompiled((db, { key, amount, now, resetAt, tooFarOff }: Use) =>
+const addUse = keyed((db, { key, amount, now, resetAt, tooFarOff }: Use) =>
   db
     .insertInto('throttles')
     .values({ key, count: amount, resetAt })

@@ -14,7 +14,7 @@ import { USES_TICKETS, WORKS_TICKETS } from '@schooldesk/contract/tickets/rules'
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import { uniq } from 'es-toolkit';
 import { type Actor, can, seatsOf } from './actor';
-import { precompiled } from './database/precompiled';
+import { keyed } from './database/precompiled';
 import type { Db } from './database/tables';
 import { newId } from './ids';
 import { isHiddenFrom, type Secrecy } from './secrecy';
@@ -111,7 +111,7 @@ export async function logTouches(db: Db, workspaceId: string, touches: Touch[]):
   if (counters.length > 0) await bumpCounters(db, { workspaceId, topics: uniq(counters) });
 }
 
-const appendToLog = precompiled((db, row: { id: string; workspaceId: string; touches: string }) =>
+const appendToLog = keyed((db, row: { id: string; workspaceId: string; touches: string }) =>
   db.insertInto('updateLog').values({
     ...row,
     position: db
@@ -121,7 +121,7 @@ const appendToLog = precompiled((db, row: { id: string; workspaceId: string; tou
   }),
 );
 
-const bumpCounters = precompiled((db, { workspaceId, topics }: { workspaceId: string; topics: string[] }) =>
+const bumpCounters = keyed((db, { workspaceId, topics }: { workspaceId: string; topics: string[] }) =>
   db
     .insertInto('changeCounters')
     .values(topics.map((topic) => ({ workspaceId, topic, counter: 1 })))

@@ -1,5 +1,5 @@
 import type { Attachment, AttachmentParentType } from '@schooldesk/contract/attachments/schemas';
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed } from '../../platform/database/precompiled';
 import type { Db, Flag } from '../../platform/database/tables';
 
 const selectAttachments = (db: Db) =>
@@ -16,7 +16,7 @@ const toAttachment = (row: Omit<Attachment, 'internal'> & { internal: Flag }): A
 
 type Parent = { type: AttachmentParentType; id: string; withInternal: boolean };
 
-const selectOfParent = precompiled((db, parent: Parent) =>
+const selectOfParent = keyed((db, parent: Parent) =>
   selectAttachments(db)
     .where('parentId', '=', parent.id)
     .where('parentType', '=', parent.type)

@@ -2,13 +2,13 @@ import type { SignInMethod } from '@schooldesk/contract/auth/rules';
 import type { Actor } from '../../platform/actor';
 import { type Change, transact, type UserChange } from '../../platform/change';
 import { latestPossible } from '../../platform/clock';
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed, precompiled } from '../../platform/database/precompiled';
 import { type Db, flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import type { Platform } from '../../platform/platform';
 import { hashToken, keyedHash, newToken } from '../../platform/secrets';
 import { audit } from '../audit';
-import { loadActor } from '../users';
+import { selectActors, toActor } from '../users';
 import { describeDevice } from './devices';
 import { expiryOf, latestExpiryOf } from './lifetimes';
 import { voidOneTimeTokens } from './oneTimeTokens';
@@ -154,23 +154,35 @@ export async function endOtherSessions(change: Change, userId: string): Promise<
   await voidOneTimeTokens(change, userId, ['challenge']);
 }
 
-const selectLiveSessions = precompiled((db, token: { hashes: string[]; now: string; latestExpiry: string }) =>
+const asOfNow = (hashes: string[]) => ({
+  hashes,
+  now: new Date().toISOString(),
+  latestExpiry: latestExpiryOf('accessToken'),
+});
+type Tokens = ReturnType<typeof asOfNow>;
+
+const liveSessions = (db: Db, { hashes, now, latestExpiry }: Tokens) =>
   db
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
     .select(['hash', 'sessions.id', 'userId', 'sessions.createdAt', 'provedAt'])
-    .where('hash', 'in', token.hashes)
-    .where('accessTokens.expiresAt', '>', token.now)
-    .where('accessTokens.expiresAt', '<=', token.latestExpiry)
-    .where('sessions.expiresAt', '>', token.now),
-);
+    .where('hash', 'in', hashes)
+    .where('accessTokens.expiresAt', '>', now)
+    .where('accessTokens.expiresAt', '<=', latestExpiry)
+    .where('sessions.expiresAt', '>', now);
+
+const selectLiveSessions = precompiled(liveSessions);
 
 /** The sessions of these access tokens' hashes, where both still hold. */
-export const findLiveSessions = (db: Db, hashes: string[]) =>
-  selectLiveSessions(db, { hashes, now: new Date().toISOString(), latestExpiry: latestExpiryOf('accessToken') });
+export const findLiveSessions = (db: Db, hashes: string[]) => selectLiveSessions(db, asOfNow(hashes));
+
+const selectSignedIn = keyed((db, tokens: Tokens) =>
+  selectActors(db)
+    .innerJoin(liveSessions(db, tokens).as('live'), 'live.userId', 'users.id')
+    .select((eb) => ['live.id as sessionId', eb.fn.coalesce('live.provedAt', 'live.createdAt').as('provedAt')]),
+);
 
 export async function authenticate({ db }: Platform, accessToken: string): Promise<Actor | undefined> {
-  const [session] = await findLiveSessions(db, [hashToken(accessToken)]);
-  const actor = session && (await loadActor(db, session.userId, session.id));
-  return actor && Object.assign(actor, { provedAt: session.provedAt ?? session.createdAt });
+  const [row] = await selectSignedIn(db, asOfNow([hashToken(accessToken)]));
+  return row && Object.assign(await toActor(db, row, row.sessionId), { provedAt: row.provedAt });
 }

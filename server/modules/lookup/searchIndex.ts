@@ -2,6 +2,7 @@ import { isIndexed, type Needles } from '@schooldesk/contract/lookup/matching';
 import { range, rangeRight, uniq } from 'es-toolkit';
 import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
+import { PLAN_ONCE } from '../../platform/database/plannedOnce';
 import type { Db, Dialect } from '../../platform/database/tables';
 
 /** A trigram index over `searchText`, which each database keeps up to date by itself. */
@@ -62,6 +63,6 @@ export function indexedSearch<Row>(search: IndexedSearch<Row>) {
     const wanted =
       dialect === 'sqlite' ? `"${[...trigrams, `|${workspaceId.slice(-2)}`].join('" "')}"` : [...trigrams, workspaceId];
     const parameters = [wanted, workspaceId, ...needles.map((needle) => `%${needle}%`)];
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await db.executeQuery<Row>({ ...query, sql: query.sql + PLAN_ONCE, parameters })).rows;
   };
 }

@@ -1,6 +1,7 @@
 import { MAIL_DEFAULTS } from '@schooldesk/contract/mail/rules';
 import type { MailSettings } from '@schooldesk/contract/mail/schemas';
 import type { Change } from '../../platform/change';
+import { keyed } from '../../platform/database/precompiled';
 import { type Db, flag } from '../../platform/database/tables';
 import { seal, unseal } from '../auth';
 
@@ -23,8 +24,12 @@ const BLANK: MailSettings = {
   oauth: null,
 };
 
+const selectAccount = keyed((db, { workspaceId }: { workspaceId: string }) =>
+  db.selectFrom('mailAccounts').selectAll().where('workspaceId', '=', workspaceId),
+);
+
 export async function readAccount(db: Db, workspaceId: string): Promise<MailAccount> {
-  const row = await db.selectFrom('mailAccounts').selectAll().where('workspaceId', '=', workspaceId).executeTakeFirst();
+  const [row] = await selectAccount(db, { workspaceId });
   const settings = JSON.parse(row?.settings ?? '{}') as Partial<MailSettings>;
   const [enabled, paused] = [Boolean(row?.enabled), Boolean(row?.paused)];
   return { ...BLANK, ...settings, workspaceId, enabled, paused, sealedSecrets: row?.sealedSecrets ?? '' };

@@ -1,12 +1,17 @@
 import { MAIL_TOPIC_NAMES, MAIL_TOPICS, type MailTopic } from '@schooldesk/contract/mail/rules';
 import { allows } from '@schooldesk/contract/permissions';
 import type { Reading, UserChange } from '../../platform/change';
+import { keyed } from '../../platform/database/precompiled';
 import { type Db, flag } from '../../platform/database/tables';
 import { toUser } from '../../platform/updates';
 import { isMailOn } from '../workspaces';
 
+const selectChoices = keyed((db, { userId }: { userId: string }) =>
+  db.selectFrom('mailChoices').selectAll().where('userId', '=', userId),
+);
+
 export async function wishesOf(db: Db, userId: string): Promise<(topic: MailTopic) => boolean> {
-  const rows = await db.selectFrom('mailChoices').selectAll().where('userId', '=', userId).execute();
+  const rows = await selectChoices(db, { userId });
   return (topic) => Boolean(rows.find((row) => row.topic === topic)?.chosen ?? MAIL_TOPICS[topic].byDefault);
 }
 

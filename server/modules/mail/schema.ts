@@ -118,4 +118,9 @@ export const mailMigrations: Migrations = {
     await index('mailsByRecord', 'mails', 'recordId');
     await index('mailItemsByMail', 'mailItems', 'mailId');
   },
+  // A busy technician's unsent mails would otherwise all be read to find the one about a ticket.
+  '0002_600_unsent_mail': async ({ db }) => {
+    await db.schema.dropIndex('mailsByRecord').execute();
+    await db.schema.createIndex('mailsByRecord').on('mails').columns(['recordId', 'userId', 'triedAt']).execute();
+  },
 };

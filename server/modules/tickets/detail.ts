@@ -3,8 +3,8 @@ import type { HistoryField, TicketDetail, TicketMessage } from '@schooldesk/cont
 import { sql, type SqlBool } from 'kysely';
 import { can } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
-import { precompiled } from '../../platform/database/precompiled';
-import type { Db } from '../../platform/database/tables';
+import { keyed } from '../../platform/database/precompiled';
+import type { Db, Tables } from '../../platform/database/tables';
 import { found } from '../../platform/problem';
 import { listAttachments } from '../attachments';
 import { readablePeople, withCorrectedNames } from './correcting';
@@ -26,7 +26,7 @@ type Thread = { id: string; canWork: boolean };
 const cameByEmail = (table: 'tickets' | 'ticketMessages') =>
   sql<SqlBool>`exists (select 1 from "receivedMails" where "messageId" = ${sql.table(table)}.id)`.as('byEmail');
 
-const selectMessages = precompiled((db, { id, canWork, onlyId }: Thread & { onlyId?: string }) => {
+const selectMessages = keyed((db, { id, canWork, onlyId }: Thread & { onlyId?: string }) => {
   let query = db
     .selectFrom('ticketMessages')
     .innerJoin('users', 'users.id', 'authorId')
@@ -49,7 +49,7 @@ export async function listMessages(db: Db, { id, canWork }: Thread, onlyId?: str
   }));
 }
 
-const selectHistory = precompiled((db, { id, canWork }: Thread) =>
+const selectHistory = keyed((db, { id, canWork }: Thread) =>
   db
     .selectFrom('ticketHistory')
     .leftJoin('users', 'users.id', 'byId')
@@ -65,12 +65,19 @@ async function listHistory(db: Db, { id, canWork }: Thread) {
   return rows.map((row) => ({ ...row, automatic: Boolean(row.automatic) }));
 }
 
+const selectAsset = keyed((db, { assetId }: { assetId: string }) =>
+  db.selectFrom('assets').select(['id', 'tag', 'name']).where('id', '=', assetId),
+);
+
 async function readAsset({ db, actor }: Reading, { assetId, canWork }: { assetId: string | null; canWork: boolean }) {
   if (!assetId || !(canWork || can(actor, 'assets.read'))) return null;
-  return db.selectFrom('assets').select(['id', 'tag', 'name']).where('id', '=', assetId).executeTakeFirstOrThrow();
+  return (await selectAsset(db, { assetId }))[0]!;
 }
 
-const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: string }) =>
+const hasAny = <Table extends keyof Tables>(table: Table, column: keyof Tables[Table] & string) =>
+  sql<SqlBool>`exists (select 1 from ${sql.table(table)} where ${sql.ref(column)} = tickets.id)`;
+
+const selectDetail = keyed((db, { id, ...rights }: TicketRights & { id: string }) =>
   selectTickets(db, rights)
     .leftJoin('users as requester', 'requester.id', 'tickets.requesterId')
     .leftJoin('users as opener', 'opener.id', 'tickets.openedById')
@@ -81,6 +88,13 @@ const selectDetail = precompiled((db, { id, ...rights }: TicketRights & { id: st
     .select((eb) => eb.fn.coalesce('opener.name', 'formerRequester').as('openedByName'))
     .select(['tickets.writtenAt', 'followerIds', 'formerNumber', 'formerAssignee'])
     .select(cameByEmail('tickets'))
+    // Most tickets have none of these, and asking here costs less than a query for each.
+    .select([
+      hasAny('attachments', 'parentId').as('hasFiles'),
+      hasAny('mails', 'recordId').as('hasMails'),
+      hasAny('timeEntries', 'ticketId').as('hasTime'),
+      hasAny('ticketSteps', 'ticketId').as('hasSteps'),
+    ])
     .where('tickets.id', '=', id)
     .where(visibleTickets(rights)),
 );
@@ -99,10 +113,10 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
     isDuplicate: ticket.duplicateOfId !== null,
     ...(await readLinks(reading, ticket)),
     messages: await listMessages(db, ticket),
-    attachments: await listAttachments(db, { type: 'ticket', id, withInternal: ticket.canWork }),
-    mails: ticket.canWork ? await listMails(db, { id }) : [],
-    timeEntries: ticket.canWork ? await listTimeEntries(db, id) : [],
-    steps: ticket.canWork || hasPublicSteps(ticket) ? await listSteps(db, id) : [],
+    attachments: ticket.hasFiles ? await listAttachments(db, { type: 'ticket', id, withInternal: ticket.canWork }) : [],
+    mails: ticket.hasMails && ticket.canWork ? await listMails(db, { id }) : [],
+    timeEntries: ticket.hasTime && ticket.canWork ? await listTimeEntries(db, id) : [],
+    steps: ticket.hasSteps && (ticket.canWork || hasPublicSteps(ticket)) ? await listSteps(db, id) : [],
     statusChanges: await withCorrectedNames(reading, await listHistory(db, ticket)),
   };
 }

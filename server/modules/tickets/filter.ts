@@ -6,6 +6,7 @@ import { isUndefined, omitBy, uniq } from 'es-toolkit';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Tables } from '../../platform/database/tables';
+import { worksQueue } from '../queues';
 import { followedBy, ticketRightsOf, type TicketViewer, visibleTickets, workedTickets } from './policy';
 import { roomPattern, roomsLike } from './rooms';
 
@@ -53,6 +54,11 @@ export function criteriaOf(actor: Actor, filter: TicketFilter) {
     schoolId: filter.schoolId,
     categoryId: filter.categoryId,
     roomPattern: location && roomPattern(location),
+    quietRooms: filter.quietRooms,
+    worksThatQueue: queueId ? worksQueue(actor, queueId) : undefined,
+    followsTickets: actor.followsTickets,
+    sortsByDue: filter.sort?.endsWith('due'),
+    sortsByPriority: filter.sort?.endsWith('priority'),
   };
 }
 export type Criteria = ReturnType<typeof criteriaOf>;

@@ -2,6 +2,7 @@ export { assignTicket, delegateTicket, dropUnfitAssignee } from './assignment';
 export { namedInNote, ticketSeenBy, workersOf } from './audience';
 export { closeDueTickets } from './closing';
 export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
+export { countTickets } from './counts';
 export { createTicket, insertTicket } from './create';
 export { requestBehind } from './origin';
 export { nextTicketNumber } from './numbering';
@@ -21,7 +22,6 @@ export {
   storedImports,
 } from './imported/comparing';
 export { saveFormerTickets } from './imported/saving';
-export { countTickets } from './list';
 export { postMessage } from './messages';
 export { ticketToTime } from './movedAway';
 export {

@@ -1,7 +1,7 @@
 import type { Ticket, TicketLink } from '@schooldesk/contract/tickets/schemas';
 import { compact } from 'es-toolkit';
 import type { Reading } from '../../platform/change';
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed } from '../../platform/database/precompiled';
 import { isHiddenFrom } from '../../platform/secrecy';
 import { loadTickets } from './list';
 import type { TicketRow } from './schema';
@@ -19,7 +19,7 @@ function kindsOfLink(ticket: Linkable, other: Linkable): TicketLink['kind'][] {
   ] as const);
 }
 
-const selectLinked = precompiled((db, { id, earlierIds }: { id: string; earlierIds: string[] }) =>
+const selectLinked = keyed((db, { id, earlierIds }: { id: string; earlierIds: string[] }) =>
   db
     .selectFrom('tickets')
     .select(['id', 'number', 'status', 'duplicateOfId', 'followUpOfId', 'hiddenFromPersonId', 'alsoHiddenFrom'])

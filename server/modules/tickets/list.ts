@@ -1,32 +1,42 @@
 import type { Page } from '@schooldesk/contract/api';
 import type { Ticket } from '@schooldesk/contract/tickets/schemas';
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
+import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Reading } from '../../platform/change';
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed } from '../../platform/database/precompiled';
+import type { Dialect } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
 import { type Criteria, criteriaOf, inScope, filterConditions, type TicketFilter, withView } from './filter';
 import { findQuietRooms } from './rooms';
 import { selectTickets, toTicket } from './rows';
 import { type SortPosition, type Run, runsFor } from './runs';
-import { selectFromSource, sourcesFor } from './sources';
 
 const cursorShape = z.object({ run: z.int().min(0).max(9), number: z.int32().min(0), dueAt: z.string().nullable() });
 
 const MOST_CANDIDATES_AT_ONCE = 2000;
 
-const selectNumbered = precompiled((db, { numbers, ...criteria }: Criteria & { numbers: number[] }) =>
+/** The numbers are bound as one text, so that any count of them makes the same statement. */
+const selectNumbered = keyed((db, { numbers, ...criteria }: Criteria & { numbers: string }, dialect: Dialect) =>
   selectTickets(db, criteria)
     .where('tickets.workspaceId', '=', criteria.workspaceId)
-    .where('tickets.number', 'in', numbers)
+    .where(
+      dialect === 'sqlite'
+        ? sql<SqlBool>`tickets.number in (select value from json_each('[' || ${numbers} || ']'))`
+        : sql<SqlBool>`tickets.number = any (string_to_array(${numbers}, ',')::integer[])`,
+    )
     .where((eb) => unindexed(eb.and([inScope(criteria), filterConditions(criteria)]))),
 );
 
 /** Those of the numbered tickets that the user may see and the filter lets through, in the given order. */
-export async function loadTickets(reading: Reading, numbers: number[], filter: TicketFilter = {}): Promise<Ticket[]> {
+export async function loadTickets(
+  { db, dialect, actor }: Reading,
+  numbers: number[],
+  filter: TicketFilter = {},
+): Promise<Ticket[]> {
   if (numbers.length === 0) return [];
-  const rows = await selectNumbered(reading.db, { numbers, ...criteriaOf(reading.actor, filter) });
+  const rows = await selectNumbered(db, { ...criteriaOf(actor, filter), numbers: numbers.join() }, dialect);
   const byNumber = new Map(rows.map((row) => [row.number, row]));
   return compact(numbers.map((number) => byNumber.get(number))).map(toTicket);
 }
@@ -51,7 +61,7 @@ async function readRun(
   return tickets;
 }
 
-async function resolveFilter(reading: Reading, given: TicketFilter): Promise<TicketFilter> {
+export async function resolveFilter(reading: Reading, given: TicketFilter): Promise<TicketFilter> {
   const filter = withView(reading.actor, given);
   return filter.location ? { ...filter, quietRooms: await findQuietRooms(reading, filter.location) } : filter;
 }
@@ -71,15 +81,4 @@ export async function listTickets(
     tickets.push(...more.map((ticket) => Object.assign(ticket, { run: index })));
   }
   return toPage(tickets, limit, ({ run, number, dueAt }) => ({ run, number, dueAt }));
-}
-
-/** Counts exactly what `listTickets` lists for the same filter. */
-export async function countTickets(reading: Reading, given: Omit<TicketFilter, 'q'>): Promise<number> {
-  const filter = await resolveFilter(reading, given);
-  const parts = sourcesFor(reading.actor, filter).map((source) =>
-    selectFromSource(reading, source, filter)
-      .select((eb) => eb.fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow(),
-  );
-  return sumBy(await Promise.all(parts), ({ count }) => count);
 }

@@ -1,8 +1,8 @@
 import type { TicketMail } from '@schooldesk/contract/tickets/schemas';
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed } from '../../platform/database/precompiled';
 
 /** What became of the mail to a ticket's requester and followers, and any other that did not arrive. */
-export const listMails = precompiled((db, { id }: { id: string }) =>
+export const listMails = keyed((db, { id }: { id: string }) =>
   db
     .selectFrom('mails')
     .leftJoin('mailItems as item', (join) =>

@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed } from '../../platform/database/precompiled';
 import type { Tables } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
 import { notHiddenFrom, secrecyOf } from '../../platform/secrecy';
@@ -81,7 +81,7 @@ export const canWorkColumn = (viewer: TicketViewer) => canWorkFlag(viewer).as('c
 
 export type SeenTicket = TicketRow & { canWork: boolean };
 
-const selectVisibleTicket = precompiled((db, { id, ...rights }: TicketRights & { id: string }) =>
+const selectVisibleTicket = keyed((db, { id, ...rights }: TicketRights & { id: string }) =>
   db.selectFrom('tickets').selectAll().select(canWorkColumn(rights)).where('id', '=', id).where(visibleTickets(rights)),
 );
 

@@ -5,6 +5,7 @@ import { expressionBuilder } from 'kysely';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
 import { schoolOfUser } from '../schools';
+import { criteriaOf } from './filter';
 import { selectFromSource } from './sources';
 import { visibleBecause } from './policy';
 
@@ -13,7 +14,7 @@ async function lastRoom(reading: Reading): Promise<string | null> {
   const { db, actor } = reading;
   const { schoolId } = await schoolOfUser(db, actor.id);
   const where = visibleBecause(actor, expressionBuilder<Tables, 'tickets'>()('tickets.requesterId', '=', actor.id));
-  const last = await selectFromSource(reading, { index: 'ticketsByRequester', where }, {})
+  const last = await selectFromSource(reading, { index: 'ticketsByRequester', where }, criteriaOf(actor, {}))
     .select('location')
     .where('location', 'is not', null)
     .where('requestId', 'is', null)

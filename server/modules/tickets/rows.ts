@@ -54,7 +54,7 @@ export function toTicket<Row extends Secrecy & { canWork: number; totalMinutes: 
 ) {
   const hidden = row.canWork ? undefined : { totalMinutes: 0, personId: null, loanerId: null };
   const hiddenFrom = row.canWork && row.hiddenFromPersonId ? hiddenPeople(row) : undefined;
-  return { ...row, ...hidden, hiddenFrom, canWork: Boolean(row.canWork) } as Omit<Row, 'canWork'> & {
+  return Object.assign(row, hidden, { hiddenFrom, canWork: Boolean(row.canWork) }) as Omit<Row, 'canWork'> & {
     canWork: boolean;
   };
 }

@@ -2,12 +2,13 @@ import { PRIORITIES, STATUSES } from '@schooldesk/contract/tickets/rules';
 import { compact, once, orderBy, sortBy, uniq } from 'es-toolkit';
 import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
-import type { Tables } from '../../platform/database/tables';
-import type { Condition, TicketFilter } from './filter';
+import { precompiled } from '../../platform/database/precompiled';
+import type { Dialect, Tables } from '../../platform/database/tables';
+import { type Criteria, criteriaOf, type TicketFilter } from './filter';
 import { findByFormerNumber } from './imported/formerNumbers';
 import { findTickets } from './search/find';
 import { matchFor } from './search/matching';
-import { queuesOf, selectFromSource, type Source, sourcesFor } from './sources';
+import { queuesOf, selectFromSource, selectFromSources, type Source, sourcesFor } from './sources';
 
 export interface SortPosition {
   number: number;
@@ -31,19 +32,31 @@ const HIGHEST_NUMBER = 2 ** 31 - 1;
 const AFTER_EVERY_DATE = '~';
 const eb = expressionBuilder<Tables, 'tickets'>();
 
-function newestFirst(reading: Reading, filter: TicketFilter, ...conditions: Condition[]): Run {
+const selectNewest = precompiled(
+  (
+    db,
+    { before, undated, ...criteria }: Criteria & { before?: number; undated: boolean },
+    { dialect, take }: { dialect: Dialect; take: number },
+  ) => {
+    const parts = sourcesFor(criteria).map((source) =>
+      selectFromSource({ db, dialect }, source, criteria)
+        .select('number')
+        .$if(undated, (tickets) => tickets.where('tickets.dueAt', 'is', null))
+        .$if(before !== undefined, (tickets) => tickets.where('tickets.number', '<', before!))
+        .orderBy('number', 'desc')
+        .limit(eb.lit(take)),
+    );
+    const numbers = parts.map((part) => sql`select number from ${part} as part`);
+    return sql<SortPosition>`${sql.join(numbers, sql` union all `)}`;
+  },
+);
+
+function newestFirst({ db, dialect, actor }: Reading, filter: TicketFilter, { undated = false } = {}): Run {
   return {
     async next(after, take) {
-      const wanted = eb.and(compact([...conditions, after && eb('tickets.number', '<', after.number)]));
-      const parts = sourcesFor(reading.actor, filter).map((source) =>
-        selectFromSource(reading, source, filter)
-          .select('number')
-          .where(wanted)
-          .orderBy('number', 'desc')
-          .limit(eb.lit(take))
-          .execute(),
-      );
-      return sortBy((await Promise.all(parts)).flat(), [({ number }) => -number]).slice(0, take);
+      if (filter.quietRooms?.length === 0) return [];
+      const wanted = { ...criteriaOf(actor, filter), before: after?.number, undated };
+      return sortBy(await selectNewest(db, wanted, { dialect, take }), [({ number }) => -number]).slice(0, take);
     },
   };
 }
@@ -76,8 +89,8 @@ async function readEarliest(
 function oldestFirst(reading: Reading, filter: TicketFilter): Run {
   return {
     async next(after, take) {
-      const parts = sourcesFor(reading.actor, filter).map((source) => {
-        const query = selectFromSource(reading, source, filter)
+      const parts = selectFromSources(reading, filter).map(({ source, tickets }) => {
+        const query = tickets
           .select('number')
           .where('tickets.number', '>', after?.number ?? 0)
           .orderBy('number')
@@ -95,8 +108,8 @@ function byDueDate(reading: Reading, filter: TicketFilter, direction: 'asc' | 'd
   return {
     async next(after, take) {
       const further = eb(eb.refTuple('dueAt', 'number'), beyond, eb.tuple(after?.dueAt ?? start, after?.number ?? 0));
-      const parts = sourcesFor(reading.actor, filter).map((source) => {
-        const query = selectFromSource(reading, source, filter)
+      const parts = selectFromSources(reading, filter).map(({ source, tickets }) => {
+        const query = tickets
           .select(['dueAt', 'number'])
           .where(further)
           .orderBy('dueAt', direction)
@@ -152,7 +165,7 @@ export function runsFor(reading: Reading, filter: TicketFilter): Run[] {
     case '-due':
       return [
         byDueDate(reading, filter, sort === 'due' ? 'asc' : 'desc'),
-        newestFirst(reading, filter, eb('tickets.dueAt', 'is', null)),
+        newestFirst(reading, filter, { undated: true }),
       ];
     case 'priority':
     case '-priority':

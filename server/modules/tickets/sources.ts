@@ -1,10 +1,16 @@
 import { compact } from 'es-toolkit';
 import { expressionBuilder, sql } from 'kysely';
-import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import type { Tables } from '../../platform/database/tables';
-import { workedQueues, worksQueue } from '../queues';
-import { type Condition, criteriaOf, inScope, filterConditions, type TicketFilter, usersOfPerson } from './filter';
+import {
+  type Condition,
+  type Criteria,
+  criteriaOf,
+  inScope,
+  filterConditions,
+  type TicketFilter,
+  usersOfPerson,
+} from './filter';
 import { canWorkFlag, visibleBecause } from './policy';
 import type { TicketRow } from './schema';
 
@@ -28,69 +34,78 @@ const eb = expressionBuilder<Tables, 'tickets'>();
 export const queuesOf = (workspaceId: string) =>
   eb.selectFrom('queues').select('queues.id').where('queues.workspaceId', '=', workspaceId);
 
-function queueIndex({ schoolId, categoryId, assigneeId, priority, sort = 'newest' }: TicketFilter): TicketIndex {
+function queueIndex({ schoolId, categoryId, priorities, ...criteria }: Criteria): TicketIndex {
   if (schoolId) return 'ticketsBySchool';
   if (categoryId) return 'ticketsByCategory';
-  if (assigneeId) return 'ticketsByAssignee';
-  if (sort.endsWith('due')) return 'ticketsByDue';
-  return priority || sort.endsWith('priority') ? 'ticketsByPriority' : 'ticketsByStatus';
+  if (criteria.assigneeId || criteria.unassigned) return 'ticketsByAssignee';
+  if (criteria.sortsByDue) return 'ticketsByDue';
+  return priorities || criteria.sortsByPriority ? 'ticketsByPriority' : 'ticketsByStatus';
 }
 
-export function queueSource(actor: Actor, filter: TicketFilter): Source | undefined {
-  const { queueId } = filter;
-  const worked = workedQueues(actor);
-  if (queueId ? !worksQueue(actor, queueId) : worked.length === 0) return undefined;
-  const queues = queueId ? [queueId] : worked;
-  const inQueues = eb('tickets.queueId', 'in', queues === 'all' ? queuesOf(actor.workspaceId) : queues);
-  return { index: queueIndex(filter), where: visibleBecause(actor, inQueues), byQueue: true };
+export const worksAnyQueue = ({ worksAll, workedQueueIds }: Criteria) => worksAll || workedQueueIds.length > 0;
+
+function queueSource(criteria: Criteria): Source | undefined {
+  const { queueId, worksAll, workedQueueIds, workspaceId } = criteria;
+  if (!(queueId ? criteria.worksThatQueue : worksAnyQueue(criteria))) return undefined;
+  const inQueues = eb('tickets.queueId', 'in', queueId ? [queueId] : worksAll ? queuesOf(workspaceId) : workedQueueIds);
+  return { index: queueIndex(criteria), where: visibleBecause(criteria, inQueues), byQueue: true };
 }
 
-/** Sources that together hold the filter's tickets, each ticket once. */
-export function sourcesFor(actor: Actor, filter: TicketFilter): Source[] {
-  const { scope, queueId, assetId, personId, quietRooms } = filter;
+/** Sources that together hold the criteria's tickets, each ticket once. */
+export function sourcesFor(criteria: Criteria): Source[] {
+  const { userId, workedOnly, workedQueueIds, assetId, aboutId, quietRooms } = criteria;
   const source = (index: Source['index'], ...conditions: Condition[]) => ({
     index,
-    where: eb.and([inScope(criteriaOf(actor, filter)), ...conditions]),
+    where: eb.and([inScope(criteria), ...conditions]),
   });
-  const numbers = eb.selectFrom('ticketFollowers').select('ticketFollowers.number').where('userId', '=', actor.id);
+  const numbers = eb.selectFrom('ticketFollowers').select('ticketFollowers.number').where('userId', '=', userId);
   const followed = (...conditions: Condition[]) =>
     source(undefined, eb('tickets.number', 'in', numbers), ...conditions);
-  if (scope === 'asked') return [source('ticketsByRequester')];
-  if (scope === 'followed') return [followed()];
+  if (criteria.askedOnly) return [source('ticketsByRequester')];
+  if (criteria.followedOnly) return [followed()];
   if (assetId) return [source('ticketsByAsset')];
-  if (personId) {
-    const notAbout = eb('tickets.personId', 'is distinct from', personId);
+  if (aboutId) {
+    const notAbout = eb('tickets.personId', 'is distinct from', aboutId);
     return [
-      source('ticketsByPerson', eb('tickets.personId', '=', personId)),
-      source('ticketsByRequester', eb('tickets.requesterId', 'in', usersOfPerson(personId)), notAbout),
+      source('ticketsByPerson', eb('tickets.personId', '=', aboutId)),
+      source('ticketsByRequester', eb('tickets.requesterId', 'in', usersOfPerson(aboutId)), notAbout),
     ];
   }
   if (quietRooms?.length === 0) return [];
   if (quietRooms) return [source('ticketsByLocation', eb('tickets.location', 'in', quietRooms))];
 
-  const queues = workedQueues(actor);
-  const inQueues = queueSource(actor, filter);
-  if (queues === 'all' || (queueId && worksQueue(actor, queueId))) return compact([inQueues]);
-  const elsewhere = queues.length > 0 ? [eb('tickets.queueId', 'not in', queues)] : [];
+  const inQueues = queueSource(criteria);
+  if (criteria.worksAll || criteria.worksThatQueue) return compact([inQueues]);
+  const elsewhere = workedQueueIds.length > 0 ? [eb('tickets.queueId', 'not in', workedQueueIds)] : [];
   // With `= 0`, PostgreSQL would expect so few rows that it sorts them all.
-  const notWorked = eb(canWorkFlag(actor), '!=', sql.lit(1));
+  const notWorked = eb(canWorkFlag(criteria), '!=', sql.lit(1));
   return compact([
     inQueues,
-    source('ticketsByDelegate', eb('tickets.delegateId', '=', actor.id), ...elsewhere),
-    scope !== 'worked' && source('ticketsByRequester', eb('tickets.requesterId', '=', actor.id), notWorked),
-    scope !== 'worked' &&
-      actor.followsTickets &&
-      followed(eb('tickets.requesterId', 'is distinct from', actor.id), notWorked),
+    source('ticketsByDelegate', eb('tickets.delegateId', '=', userId), ...elsewhere),
+    !workedOnly && source('ticketsByRequester', eb('tickets.requesterId', '=', userId), notWorked),
+    !workedOnly &&
+      criteria.followsTickets &&
+      followed(eb('tickets.requesterId', 'is distinct from', userId), notWorked),
   ]);
 }
 
 /**
  * SQLite does not know how large a queue is, so the query names the index. PostgreSQL chooses well from its statistics.
  */
-export function selectFromSource({ db, dialect, actor }: Reading, { index, where }: Source, filter: TicketFilter) {
+export function selectFromSource(
+  { db, dialect }: Pick<Reading, 'db' | 'dialect'>,
+  { index, where }: Source,
+  criteria: Criteria,
+) {
   const hinted = dialect === 'sqlite' && index && sql<TicketRow>`(select * from tickets indexed by ${sql.id(index)})`;
   return db
     .selectFrom((hinted || sql<TicketRow>`tickets`).as('tickets'))
     .where(where)
-    .where(filterConditions(criteriaOf(actor, filter)));
+    .where(filterConditions(criteria));
+}
+
+/** A query on each of the filter's sources. */
+export function selectFromSources(reading: Reading, filter: TicketFilter) {
+  const criteria = criteriaOf(reading.actor, filter);
+  return sourcesFor(criteria).map((source) => ({ source, tickets: selectFromSource(reading, source, criteria) }));
 }

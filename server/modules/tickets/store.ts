@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import type { ExpressionBuilder, Insertable } from 'kysely';
 import type { Change } from '../../platform/change';
-import { precompiled } from '../../platform/database/precompiled';
+import { findRow, insertRow, updateRow } from '../../platform/database/rows';
 import { flag, type Tables } from '../../platform/database/tables';
 import { upsertRows } from '../../platform/database/upsertRows';
 import { queueTask } from '../../platform/tasks/queue';
@@ -19,11 +19,8 @@ import { touchTicketFields } from './updates';
  * tells open apps of changed fields, though not of messages.
  */
 
-const selectTicket = precompiled((db, { id }: { id: string }) =>
-  db.selectFrom('tickets').selectAll().where('id', '=', id),
-);
 export const readTicketRow = async ({ db }: Change, id: string): Promise<TicketRow> =>
-  (await selectTicket(db, { id }))[0]!;
+  (await findRow(db, 'tickets', id))!;
 
 async function noteRoom({ db, workspaceId }: Change, name?: string | null): Promise<void> {
   if (name) await noteRooms(db, [{ workspaceId, name }]);
@@ -56,7 +53,7 @@ export async function updateTicketRow(change: Change, ticketId: string, patch: P
     indexAtCommit(change, { ticketId, reworded: changesAny(NAMED_LINKS) });
   if (patch.description === '') await queueTask(change, eraseRemovedWords, {});
   await noteRoom(change, patch.location);
-  await change.db.updateTable('tickets').set(patch).where('id', '=', ticketId).execute();
+  await updateRow(change.db, 'tickets', ticketId, patch);
 }
 
 /** A device may hold versions that a restore has lost. They are noted and never used again, so that they conflict. */
@@ -81,7 +78,7 @@ export type MessageRow = Tables['ticketMessages'];
 const editOf = ({ id, ticketId }: MessageRow) => ({ ticketId, messageId: id });
 
 export async function insertMessageRow(change: Change, message: MessageRow): Promise<void> {
-  await change.db.insertInto('ticketMessages').values(message).execute();
+  await insertRow(change.db, 'ticketMessages', message);
   indexAtCommit(change, { ...editOf(message), newWords: wordsOfMessage(message) });
 }
 

@@ -5,7 +5,7 @@ import { compact, sortBy, uniq } from 'es-toolkit';
 import type { Reading } from '../../platform/change';
 import { knownLocations } from '../lookup';
 import { matchesName, selectActiveStaff, withoutAccount } from '../people';
-import { selectFromSource, sourcesFor } from './sources';
+import { selectFromSources } from './sources';
 
 const MOST_LOCATIONS = 50;
 const MOST_REQUESTERS = 20;
@@ -16,9 +16,7 @@ const naturalOrder = new Intl.Collator('en', { numeric: true });
 export async function suggestLocations(reading: Reading, q: string): Promise<string[]> {
   const active = { status: [...ACTIVE_STATUSES] };
   const rows = await Promise.all(
-    sourcesFor(reading.actor, active).map((source) =>
-      selectFromSource(reading, source, active).select('location').distinct().execute(),
-    ),
+    selectFromSources(reading, active).map(({ tickets }) => tickets.select('location').distinct().execute()),
   );
   const locations = uniq(compact([...(await knownLocations(reading)), ...rows.flat().map(({ location }) => location)]));
   const words = foldedWords(q);

@@ -1,23 +1,24 @@
+import { sql } from 'kysely';
 import type { Change } from '../../platform/change';
 import { stampAfter } from '../../platform/clock';
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed } from '../../platform/database/precompiled';
 import type { TicketRow } from './schema';
 
-const selectLatest = precompiled((db, { id }: { id: string }) =>
+const selectLatest = keyed((db, { id }: { id: string }) =>
   db.selectNoFrom([
     db
       .selectFrom('ticketMessages')
       .select('createdAt')
       .where('ticketId', '=', id)
       .orderBy('createdAt', 'desc')
-      .limit(1)
+      .limit(sql.lit(1))
       .as('message'),
     db
       .selectFrom('ticketHistory')
       .select('at')
       .where('ticketId', '=', id)
       .orderBy('version', 'desc')
-      .limit(1)
+      .limit(sql.lit(1))
       .as('entry'),
   ]),
 );

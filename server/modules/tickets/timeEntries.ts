@@ -1,14 +1,14 @@
 import type { TimeEntry } from '@schooldesk/contract/time/schemas';
 import { sumBy } from 'es-toolkit';
 import type { Change } from '../../platform/change';
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 import { readTicketRow, updateTicketRow } from './store';
 import { touchTicket } from './updates';
 
 /** A ticket shows its time entries and their total. The `time` module writes the entries. */
 
-const selectOfTicket = precompiled((db, { ticketId }: { ticketId: string }) =>
+const selectOfTicket = keyed((db, { ticketId }: { ticketId: string }) =>
   db
     .selectFrom('timeEntries')
     .innerJoin('users', 'users.id', 'timeEntries.userId')

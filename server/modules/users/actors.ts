@@ -1,54 +1,69 @@
 import type { Permission, RoleName } from '@schooldesk/contract/permissions';
-import { sql } from 'kysely';
+import { uniq } from 'es-toolkit';
+import { type InferResult, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../platform/actor';
-import { precompiled } from '../../platform/database/precompiled';
-import type { Db } from '../../platform/database/tables';
+import { keyed } from '../../platform/database/precompiled';
+import { type Db, flag } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
 import { schoolOfUser } from '../schools';
 import { parseModules } from '../workspaces';
 
 export const parsePermissions = (json: string) => JSON.parse(json) as Permission[];
 
-const selectActiveUser = precompiled((db, { userId }: { userId: string }) =>
+const ITS_ROLES = sql`"userRoles" join roles on roles.name = role and roles."workspaceId" = users."workspaceId"`;
+
+/** A column of the user's rows in another table, joined by commas. */
+const gathered = (column: string, from: RawBuilder<unknown>) =>
+  sql<string | null>`(select string_agg(${sql.ref(column)}, ',') from ${from} where "userId" = users.id)`;
+const split = (list: string | null) => list?.split(',') ?? [];
+
+/** Active users with their rights, each in one row for `toActor`. */
+export const selectActors = (db: Db) =>
   db
     .selectFrom('users')
     .innerJoin('workspaces', 'workspaces.id', 'users.workspaceId')
     .select(['users.id', 'workspaceId', 'personId', 'name', 'email', 'timeZone', 'enabledModules'])
-    .where('users.id', '=', userId)
-    .where('active', '=', 1),
-);
+    .select([
+      gathered('role', ITS_ROLES).as('roles'),
+      gathered('permissions', ITS_ROLES).as('permissions'),
+      gathered('teamId', sql.table('teamMembers')).as('teamIds'),
+      gathered('queueId', sql.table('queueMembers')).as('queueIds'),
+      sql<SqlBool>`exists (select 1 from "ticketFollowers" where "userId" = users.id)`.as('followsTickets'),
+    ])
+    .where('active', '=', sql.lit(flag(true)));
 
-const selectMemberships = precompiled(
-  (_db, { userId, workspaceId }: { userId: string; workspaceId: string }) =>
-    sql<{ kind: 'role' | 'team' | 'queue' | 'follows'; id: string; permissions: string }>`
-    select 'role' as kind, name as id, permissions from "userRoles" join roles on name = role
-      where "userId" = ${userId} and "workspaceId" = ${workspaceId}
-    union all select 'team', "teamId", '[]' from "teamMembers" where "userId" = ${userId}
-    union all select 'queue', "queueId", '[]' from "queueMembers" where "userId" = ${userId}
-    union all select 'follows', '', '[]' where exists (select 1 from "ticketFollowers" where "userId" = ${userId})`,
-);
+type ActorRow = InferResult<ReturnType<typeof selectActors>>[number];
+
+export async function toActor(db: Db, row: ActorRow, sessionId: string | null): Promise<Actor> {
+  const { id, workspaceId, personId, name, email, timeZone } = row;
+  const permissions = uniq(parsePermissions(`[${row.permissions ?? ''}]`).flat());
+  const teamIds = split(row.teamIds);
+  const actor: Actor = {
+    id,
+    workspaceId,
+    personId,
+    name,
+    email,
+    timeZone,
+    sessionId,
+    enabledModules: parseModules(row.enabledModules),
+    roles: split(row.roles) as RoleName[],
+    permissions,
+    teamIds,
+    queueIds: split(row.queueIds),
+    followsTickets: Boolean(row.followsTickets),
+  };
+  const school = permissions.includes('requests.decide') && teamIds.length > 0 && (await schoolOfUser(db, id));
+  if (school && school.assigned && school.schoolId) actor.approvesAt = school.schoolId;
+  return actor;
+}
+
+const selectActor = keyed((db, { userId }: { userId: string }) => selectActors(db).where('users.id', '=', userId));
 
 /** Reads an active user's rights from the database, so that a change to them holds from the next request. */
 export async function loadActor(db: Db, userId: string, sessionId: string | null = null): Promise<Actor | undefined> {
-  const [user] = await selectActiveUser(db, { userId });
-  if (!user) return undefined;
-
-  const rows = await selectMemberships(db, { userId, workspaceId: user.workspaceId });
-  const idsOf = (kind: string) => rows.filter((row) => row.kind === kind).map((row) => row.id);
-  const permissions = [...new Set(rows.flatMap((row) => parsePermissions(row.permissions)))];
-  const teamIds = idsOf('team');
-  const school = permissions.includes('requests.decide') && teamIds.length > 0 && (await schoolOfUser(db, userId));
-  return {
-    ...user,
-    ...(school && school.assigned && school.schoolId && { approvesAt: school.schoolId }),
-    sessionId,
-    enabledModules: parseModules(user.enabledModules),
-    roles: idsOf('role') as RoleName[],
-    permissions,
-    teamIds,
-    queueIds: idsOf('queue'),
-    followsTickets: idsOf('follows').length > 0,
-  };
+  const [row] = await selectActor(db, { userId });
+  return row && toActor(db, row, sessionId);
 }
 
 /** As `loadActor`, but also for a stand-in whom mail can reach. It may ask for help, and do nothing else. */

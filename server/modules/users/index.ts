@@ -1,4 +1,4 @@
-export { hasAccount, loadActor, loadCorrespondent, usersWith } from './actors';
+export { hasAccount, loadActor, loadCorrespondent, selectActors, toActor, usersWith } from './actors';
 export { forgetSingleSignOns, isAdministrable, requireAdministrable } from './administrable';
 export { updateCredentials } from './credentials';
 export { findAwaited, inviteStaff } from './directory';

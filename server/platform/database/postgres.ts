@@ -1,6 +1,7 @@
 import { CompiledQuery, type Dialect, PostgresAdapter, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { POSTGRES_POOL } from './limits';
+import { keepingPlans } from './plannedOnce';
 
 // Counts and sums come back as numbers, as they do from SQLite.
 const types = new pg.TypeOverrides();
@@ -39,7 +40,7 @@ export function postgresDialect(connectionString: string): Dialect {
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const dialect = new PostgresDialect({
-    pool,
+    pool: keepingPlans(pool),
     // Compiling a query costs more than any of ours takes to run. PgBouncer refuses this as a startup option.
     onCreateConnection: async (connection) => void (await connection.executeQuery(CompiledQuery.raw('set jit = off'))),
   });

@@ -1,7 +1,7 @@
 import { Kysely, sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { isDiskFull } from './errors';
-import { withSharedCommit } from './sharedCommit';
+import { sharingCommits } from './sharedCommit';
 import { sqliteDialect } from './sqlite';
 
 async function openNotes() {
@@ -9,8 +9,8 @@ async function openNotes() {
   const db = new Kysely({ dialect: sqliteDialect(':memory:'), log: ({ query }) => void statements.push(query.sql) });
   onTestFinished(() => db.destroy());
   await sql`create table notes (text text)`.execute(db);
-  const add = (text, then = () => text) =>
-    withSharedCommit(db, (tx) => tx.insertInto('notes').values({ text }).execute().then(then));
+  const write = sharingCommits((work) => db.transaction().execute(work));
+  const add = (text, then = () => text) => write((tx) => tx.insertInto('notes').values({ text }).execute().then(then));
   const notes = async () => (await db.selectFrom('notes').select('text').execute()).map(({ text }) => text);
   return { db, add, notes, commits: () => statements.filter((statement) => statement === 'commit').length };
 }

@@ -3,14 +3,19 @@ import { CompiledQuery } from 'kysely';
 import { isLockTimeout } from './errors';
 import type { Db } from './tables';
 
+export type Work<Result> = (tx: Db) => Promise<Result>;
+
+/** Runs `work` in a transaction. `since` is when the first of its writes arrived. */
+type Transact = <Result>(work: Work<Result>, since: number) => Promise<Result>;
+
 interface Waiting {
-  work(tx: Db): Promise<unknown>;
+  work: Work<unknown>;
+  since: number;
   resolve(result: unknown): void;
   reject(error: unknown): void;
 }
 
 const MOST_IN_ONE_COMMIT = 32;
-const lines = new WeakMap<Db, Waiting[]>();
 
 const run = (tx: Db, statement: string) => tx.executeQuery(CompiledQuery.raw(statement));
 
@@ -31,17 +36,17 @@ async function runUnderSavepoint(tx: Db, waiting: Waiting): Promise<() => void> 
   return tell;
 }
 
-async function commitTogether(db: Db, line: Waiting[]): Promise<void> {
+async function commitTogether(transact: Transact, line: Waiting[]): Promise<void> {
   const group = line.splice(0, MOST_IN_ONE_COMMIT);
   try {
-    const outcomes = await db.transaction().execute(async (tx) => {
+    const outcomes = await transact(async (tx) => {
       const tells = [];
       for (const waiting of group) {
         const alone = () => waiting.work(tx).then((result) => () => waiting.resolve(result));
         tells.push(await (group.length === 1 ? alone() : runUnderSavepoint(tx, waiting)));
       }
       return tells;
-    });
+    }, group[0]!.since);
     for (const tell of outcomes) tell();
   } catch (error) {
     // Otherwise each later group would add a whole wait of its own for a lock that is not given back.
@@ -50,25 +55,26 @@ async function commitTogether(db: Db, line: Waiting[]): Promise<void> {
   }
 }
 
-async function drain(db: Db, line: Waiting[]): Promise<void> {
-  while (line.length > 0) {
-    await nextTurn();
-    await commitTogether(db, line);
-  }
-  lines.delete(db);
-}
-
 /**
- * A transaction on SQLite, where flushing to disk costs more than the write. Writes that arrive together run one after
- * another and share one flush, as PostgreSQL's do by themselves. None is answered before that flush has ended.
+ * Flushing to disk costs more than a write. So writes that arrive together run one after another in one transaction, and
+ * share its flush. None is answered before that flush has ended.
  */
-export function withSharedCommit<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const waiting: Waiting = { work, resolve, reject };
-    const line = lines.get(db);
-    if (line) return void line.push(waiting);
-    const fresh = [waiting];
-    lines.set(db, fresh);
-    void drain(db, fresh);
-  });
+export function sharingCommits(transact: Transact) {
+  const line: Waiting[] = [];
+  let draining = false;
+
+  async function drain(): Promise<void> {
+    draining = true;
+    while (line.length > 0) {
+      await nextTurn();
+      await commitTogether(transact, line);
+    }
+    draining = false;
+  }
+
+  return <Result>(work: Work<Result>) =>
+    new Promise<Result>((resolve, reject) => {
+      line.push({ work, since: performance.now(), resolve, reject });
+      if (!draining) void drain();
+    });
 }

@@ -1,9 +1,10 @@
+import { sortBy } from 'es-toolkit';
 import { withTimeout } from 'es-toolkit/promise';
 import type { FastifyBaseLogger } from 'fastify';
 import { isJob } from '../jobs';
 import { reason } from '../operatorError';
 import type { Platform } from '../platform';
-import { releaseTask, removeTask, type TaskRow } from './queue';
+import { releaseTask, removeTasks, type TaskRow } from './queue';
 import type { Later, Task } from './task';
 
 export type TaskLog = Pick<FastifyBaseLogger, 'error'>;
@@ -23,8 +24,8 @@ function waitAfterFailure(task: Task, attempts: number): number | undefined {
   return attempts < (task.maxAttempts ?? MAX_ATTEMPTS) ? backoff : undefined;
 }
 
-/** Runs a leased task once, and records what follows. */
-export async function attemptTask(platform: Platform, task: Task, row: TaskRow, log: TaskLog): Promise<void> {
+/** Tells whether the task is done. If it is not, this records when it runs again. */
+async function attemptTask(platform: Platform, task: Task, row: TaskRow, log: TaskLog): Promise<boolean> {
   const { db } = platform;
   const { workspaceId, attempts } = row;
   const abort = new AbortController();
@@ -37,8 +38,20 @@ export async function attemptTask(platform: Platform, task: Task, row: TaskRow, 
     const waitMs = waitAfterFailure(task, attempts);
     const outcome = waitMs === undefined ? 'task given up' : 'task failed';
     log.error({ err: error, task: task.name, workspaceId, attempts }, outcome);
-    return releaseTask(db, row, { waitMs, error: reason(error) });
+    await releaseTask(db, row, { waitMs, error: reason(error) });
+    return false;
   }
   const waitMs = later?.waitMs ?? (isJob(task) ? task.everyMs : undefined);
-  await (waitMs === undefined ? removeTask(db, row) : releaseTask(db, row, { waitMs }));
+  if (waitMs !== undefined) await releaseTask(db, row, { waitMs });
+  return waitMs === undefined;
+}
+
+/** Runs each leased task once, side by side, starting them in the order in which they were queued. */
+export async function attemptTasks(platform: Platform, task: Task, leased: TaskRow[], log: TaskLog): Promise<void> {
+  const rows = sortBy(leased, ['id']);
+  const done = await Promise.all(rows.map((row) => attemptTask(platform, task, row, log)));
+  await removeTasks(
+    platform.db,
+    rows.filter((_, at) => done[at]),
+  );
 }

@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Change } from '../change';
+import { insertRow } from '../database/rows';
 import type { Db, Tables } from '../database/tables';
 import { newId } from '../ids';
 import type { Task } from './task';
@@ -23,10 +24,7 @@ export async function queueTask<Payload extends object>(
   { delayMs = 0, urgent = false } = {},
 ): Promise<void> {
   const task = { id: newId(), name, workspaceId, payload: JSON.stringify(payload), rank: urgent ? 0 : 1 };
-  await db
-    .insertInto('tasks')
-    .values({ ...task, attempts: 0, ...dueIn(delayMs) })
-    .execute();
+  await insertRow(db, 'tasks', { ...task, attempts: 0, ...dueIn(delayMs) });
 }
 
 /** A wait that began in the future was set by a clock that has gone back since, so it begins again now. */
@@ -55,8 +53,8 @@ const isPaused = ({ name, workspaceId }: Lane) =>
 export const listDueLanes = (db: Db): Promise<Lane[]> =>
   db.selectFrom('tasks').select(['name', 'workspaceId']).distinct().where('dueAt', '<=', fromNow(0)).execute();
 
-/** Takes the lane's oldest due task, urgent ones first. It falls due again when the lease ends, which is how it outlives a crash. */
-export function leaseNext(db: Db, lane: Lane, leaseMs: number): Promise<TaskRow | undefined> {
+/** Takes the lane's oldest due tasks, urgent ones first. They fall due again when the lease ends, and so outlive a crash. */
+export function leaseNext(db: Db, lane: Lane, leaseMs: number, most = 1): Promise<TaskRow[]> {
   const now = fromNow(0);
   const oldest = db
     .selectFrom('tasks')
@@ -66,21 +64,22 @@ export function leaseNext(db: Db, lane: Lane, leaseMs: number): Promise<TaskRow 
     .where((eb) => eb.not(isPaused(lane)))
     .orderBy('rank')
     .orderBy('dueAt')
-    .limit(1);
+    .limit(most);
   return (
     db
       .updateTable('tasks')
       .set((eb) => ({ leaseId: newId(), attempts: eb('attempts', '+', 1), ...dueIn(leaseMs) }))
-      .where('id', '=', oldest)
+      .where('id', 'in', oldest)
       // PostgreSQL checks this again after waiting for another server that chose the same row.
       .where('dueAt', '<=', now)
       .returningAll()
-      .executeTakeFirst()
+      .execute()
   );
 }
 
-export async function removeTask(db: Db, { id }: TaskRow): Promise<void> {
-  await db.deleteFrom('tasks').where('id', '=', id).execute();
+export async function removeTasks(db: Db, rows: TaskRow[]): Promise<void> {
+  const ids = rows.map(({ id }) => id);
+  if (ids.length > 0) await db.deleteFrom('tasks').where('id', 'in', ids).execute();
 }
 
 /** Without a wait the task is given up, and its row stays. Does nothing once another attempt holds the lease. */

@@ -3,7 +3,7 @@ import { Semaphore } from 'es-toolkit/promise';
 import { noteClock } from '../clock';
 import { addMissingJobs, isJob } from '../jobs';
 import type { Platform } from '../platform';
-import { attemptTask, leaseOf, type TaskLog } from './attempt';
+import { attemptTasks, leaseOf, type TaskLog } from './attempt';
 import { type Lane, leaseNext, listDueLanes, restartFutureWaits } from './queue';
 import type { Task } from './task';
 
@@ -92,13 +92,16 @@ export class TaskRunner {
   }
 
   private async drain(task: Task, lane: Lane): Promise<void> {
+    const { atOnce = 1 } = task;
     for (;;) {
       await this.slots.acquire();
       try {
-        const row = !this.stopping.signal.aborted && (await leaseNext(this.platform.db, lane, leaseOf(task)));
-        if (!row) return;
-        const attempt = this.track(attemptTask(this.platform, task, row, this.log));
-        await Promise.race([attempt, sleep(PATIENCE_MS, undefined, { ref: false })]);
+        const rows = this.stopping.signal.aborted ? [] : await leaseNext(this.platform.db, lane, leaseOf(task), atOnce);
+        if (rows.length === 0) return;
+        const attempts = this.track(attemptTasks(this.platform, task, rows, this.log));
+        await Promise.race([attempts, sleep(PATIENCE_MS, undefined, { ref: false })]);
+        // What has been queued meanwhile waits for the next poll, by when there is more to share a commit.
+        if (rows.length < atOnce) return;
       } finally {
         this.slots.release();
       }

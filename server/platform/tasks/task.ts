@@ -21,5 +21,7 @@ export interface Task<Payload = unknown> {
   maxAttempts?: number;
   /** Between two tries. */
   longestWaitMs?: number;
+  /** For a short task that is queued often. So many run side by side, and their writes share a commit. */
+  atOnce?: number;
   run(platform: Platform, attempt: Attempt<Payload>): Promise<Later | void>;
 }

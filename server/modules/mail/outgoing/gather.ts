@@ -1,6 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { type Change, type CommitStep, type Events, type Listeners, transact } from '../../../platform/change';
-import { flag } from '../../../platform/database/tables';
+import { keyed } from '../../../platform/database/precompiled';
+import { findRow, insertRow, updateRow } from '../../../platform/database/rows';
+import { type Flag, flag } from '../../../platform/database/tables';
 import { newId } from '../../../platform/ids';
 import { queueTask } from '../../../platform/tasks/queue';
 import type { Task } from '../../../platform/tasks/task';
@@ -22,12 +25,29 @@ const BURST_DELAYS = 10;
 
 const after = (instant: string, ms: number) => new Date(Date.parse(instant) + ms).toISOString();
 
+const selectTried = keyed((db, { userId, since }: { userId: string; since: string }) =>
+  db
+    .selectFrom('mails')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('triedAt', '>', since)
+    .limit(sql.lit(LEAST_FOLDED)),
+);
+
 /** Someone who has just had several mails gets the next ones together. */
 async function isSwamped({ db, now }: Change, userId: string, burstMs: number): Promise<boolean> {
-  const recent = db.selectFrom('mails').select('id').where('userId', '=', userId);
-  const mails = await recent.where('triedAt', '>', after(now, -burstMs)).limit(LEAST_FOLDED).execute();
-  return mails.length === LEAST_FOLDED;
+  return (await selectTried(db, { userId, since: after(now, -burstMs) })).length === LEAST_FOLDED;
 }
+
+const selectUnsent = keyed(
+  (db, { since, ...about }: Pick<News, 'kind' | 'recordId'> & { userId: string; urgent: Flag; since: string }) =>
+    db
+      .selectFrom('mails')
+      .select(['id', 'folds', 'readyAt'])
+      .where((eb) => eb.and({ ...about, state: 'waiting' }))
+      .where((eb) => eb('triedAt', 'is', null).and('letter', 'is', null))
+      .where('createdAt', '>', since),
+);
 
 /** Joins the user's unsent mail about the same record, or else starts one. Undefined when mail cannot reach them. */
 async function mailFor(change: Change, told: Told, recipient: Recipient, facts: Facts, delayMs: number) {
@@ -39,20 +59,16 @@ async function mailFor(change: Change, told: Told, recipient: Recipient, facts: 
   const urgent = flag(isPressing(facts));
   const folds = flag(hasAccount(reader) && !(messageId && asksForIt(recipient)));
   const burstMs = BURST_DELAYS * delayMs;
-  const readyAt = after(told.at, folds && !urgent && (await isSwamped(change, userId, burstMs)) ? burstMs : delayMs);
-  const unsent = await db
-    .selectFrom('mails')
-    .selectAll()
-    .where((eb) => eb.and({ userId, kind, recordId, urgent, state: 'waiting' }))
-    .where((eb) => eb('triedAt', 'is', null).and('letter', 'is', null))
-    // Each addition puts the mail off, so a lively thread has to start another.
-    .where('createdAt', '>', after(now, -Math.max(burstMs, 60_000)))
-    .executeTakeFirst();
-  if (!unsent)
+  // Each addition puts the mail off, so a lively thread has to start another.
+  const since = after(now, -Math.max(burstMs, 60_000));
+  const [unsent] = await selectUnsent(db, { userId, kind, recordId, urgent, since });
+  if (!unsent) {
+    const readyAt = after(told.at, folds && !urgent && (await isSwamped(change, userId, burstMs)) ? burstMs : delayMs);
     return addMail(change, { userId, address: reader.email, kind, recordId, letter: null, folds, urgent, readyAt });
+  }
   const due = after(told.at, delayMs);
   const joined = { folds: folds && unsent.folds, readyAt: due > unsent.readyAt ? due : unsent.readyAt };
-  await db.updateTable('mails').set(joined).where('id', '=', unsent.id).execute();
+  await updateRow(db, 'mails', unsent.id, joined);
   return unsent.id;
 }
 
@@ -76,13 +92,10 @@ async function addToMails(change: Change, told: Told): Promise<void> {
     if (topics.length === 0 || !topics.some(await wishesOf(db, userId))) continue;
     // An item's id follows from its news, so that a second run adds nothing.
     const id = `${told.id}:${userId}`;
-    if (await db.selectFrom('mailItems').select('id').where('id', '=', id).executeTakeFirst()) continue;
+    if (await findRow(db, 'mailItems', id)) continue;
     const mailId = await mailFor(change, told, recipient, facts, sendDelaySeconds * 1000);
     if (!mailId) continue;
-    await db
-      .insertInto('mailItems')
-      .values({ ...itemOf(news), id, mailId, role, at })
-      .execute();
+    await insertRow(db, 'mailItems', { ...itemOf(news), id, mailId, role, at });
     if (asksForIt(recipient)) await touchTicketOf(change, news);
   }
 }
@@ -90,6 +103,7 @@ async function addToMails(change: Change, told: Told): Promise<void> {
 /** Works out who gets which mail. That is left to a task, so that a write pays for one row, however many hear of it. */
 export const gatherMail: Task<{ told: Told[] }> = {
   name: 'gather-mail',
+  atOnce: 32,
   async run(platform, { workspaceId, payload, signal }) {
     for (const told of payload.told) {
       await transact(platform, workspaceId, (change) => addToMails(change, told));

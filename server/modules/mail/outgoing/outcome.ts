@@ -1,4 +1,5 @@
 import type { Change } from '../../../platform/change';
+import { findRow } from '../../../platform/database/rows';
 import { whoSeesTicket } from '../../tickets';
 import { briefly } from '../health';
 import type { MailRow } from '../schema';
@@ -6,7 +7,7 @@ import type { MailRow } from '../schema';
 /** Those who work a ticket see what became of its mail. */
 export async function touchTicketOf(change: Change, { kind, recordId }: Pick<MailRow, 'kind' | 'recordId'>) {
   if (kind !== 'ticket') return;
-  const ticket = await change.db.selectFrom('tickets').selectAll().where('id', '=', recordId).executeTakeFirst();
+  const ticket = recordId && (await findRow(change.db, 'tickets', recordId));
   if (ticket) change.touch({ topic: 'tickets', id: ticket.id, ...whoSeesTicket(ticket, { workersOnly: true }) });
 }
 

@@ -1,4 +1,5 @@
 import type { Change } from '../../../platform/change';
+import { insertRow } from '../../../platform/database/rows';
 import { flag } from '../../../platform/database/tables';
 import { newId } from '../../../platform/ids';
 import { queueTask } from '../../../platform/tasks/queue';
@@ -21,10 +22,7 @@ type NewMail = Pick<MailRow, 'userId' | 'address' | 'kind' | 'recordId' | 'lette
 export async function addMail(change: Change, mail: NewMail): Promise<string> {
   const { db, workspaceId, now } = change;
   const id = newId();
-  await db
-    .insertInto('mails')
-    .values({ ...mail, id, workspaceId, token: newMailToken(), state: 'waiting', createdAt: now })
-    .execute();
+  await insertRow(db, 'mails', { ...mail, id, workspaceId, token: newMailToken(), state: 'waiting', createdAt: now });
   await queueSending(change, { ...mail, id }, Math.max(0, Date.parse(mail.readyAt) - Date.parse(now)));
   change.touch('mail');
   return id;

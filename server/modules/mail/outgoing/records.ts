@@ -3,6 +3,7 @@ import { allows } from '@schooldesk/contract/permissions';
 import { headlineOf } from '@schooldesk/contract/requests/answers';
 import { REQUEST_DEFINITIONS } from '@schooldesk/contract/requests/catalog';
 import type { Reading } from '../../../platform/change';
+import { findRow } from '../../../platform/database/rows';
 import type { Db, Tables } from '../../../platform/database/tables';
 import type { News, Titled } from '../../notifications';
 import { findVisibleRequest } from '../../requests';
@@ -18,7 +19,7 @@ export interface Facts {
 }
 
 export async function readFacts(db: Db, { kind, recordId }: RecordRef): Promise<Facts> {
-  return { [kind]: await db.selectFrom(`${kind}s`).selectAll().where('id', '=', recordId).executeTakeFirst() };
+  return { [kind]: await findRow(db, `${kind}s`, recordId) };
 }
 
 /** What one reader may be told of a record by mail. */

@@ -1,26 +1,21 @@
-import { chunk } from 'es-toolkit';
 import { expressionBuilder } from 'kysely';
 import type { Listeners } from '../../../platform/change';
+import { insertRows } from '../../../platform/database/rows';
 import type { Tables } from '../../../platform/database/tables';
 import { newId } from '../../../platform/ids';
 import { workersOf } from '../../tickets';
 import { touchInboxes } from './touch';
 
-// A statement takes only so many parameters, and an alert may go to a whole district.
-const ROWS_A_STATEMENT = 1000;
-
 export const inboxDelivery: Listeners = {
   async 'news.told'(change, { news, recipients }) {
     const shared = { ...news, details: JSON.stringify(news.details), read: 0 as const, createdAt: change.now };
-    for (const batch of chunk(recipients, ROWS_A_STATEMENT)) {
-      const rows = batch.map(({ userId, viaQueueId, viaRequestType }) => ({
-        ...shared,
-        id: newId(),
-        userId,
-        scope: viaQueueId ?? viaRequestType ?? news.kind,
-      }));
-      await change.db.insertInto('notifications').values(rows).execute();
-    }
+    const rows = recipients.map(({ userId, viaQueueId, viaRequestType }) => ({
+      ...shared,
+      id: newId(),
+      userId,
+      scope: viaQueueId ?? viaRequestType ?? news.kind,
+    }));
+    await insertRows(change.db, 'notifications', rows);
     touchInboxes(change, recipients);
   },
 

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Change } from '../../../platform/change';
-import { precompiled } from '../../../platform/database/precompiled';
+import { keyed } from '../../../platform/database/precompiled';
 import { documentOf, type IndexedTicket, isLong, partsOf, selectIndexed, wordsOfTicket } from './documents';
 import { searchEngines } from './engines';
 import { writeParts } from './longThreads';
@@ -17,7 +17,7 @@ interface TicketEdit {
   oldWords?: string[];
 }
 
-const selectTicket = precompiled((db, { id }: { id: string }) =>
+const selectTicket = keyed((db, { id }: { id: string }) =>
   selectIndexed(db)
     .select((eb) =>
       eb
@@ -31,11 +31,11 @@ const selectTicket = precompiled((db, { id }: { id: string }) =>
     .where('tickets.id', '=', id),
 );
 
-const selectThread = precompiled((db, { id }: { id: string }) =>
+const selectThread = keyed((db, { id }: { id: string }) =>
   db.selectFrom('ticketMessages').select(['id', 'body', 'internal']).where('ticketId', '=', id),
 );
 
-const selectMessage = precompiled((db, { id }: { id: string }) =>
+const selectMessage = keyed((db, { id }: { id: string }) =>
   db.selectFrom('ticketMessages').select(['id', 'body', 'internal']).where('id', '=', id),
 );
 

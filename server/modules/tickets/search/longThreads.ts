@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
-import { precompiled } from '../../../platform/database/precompiled';
+import { keyed } from '../../../platform/database/precompiled';
 import type { WorkspaceIndex } from './documents';
 import type { Match, NumberRange, ThreadPart } from './engine';
 import { searchEngines } from './engines';
@@ -7,7 +7,7 @@ import { searchEngines } from './engines';
 // A long thread is indexed in parts, so that a reply adds one and rewrites nothing. The words of a search may then be
 // in different parts, so each is looked up by itself and SQL combines the tickets that have them.
 
-const selectAnyPart = precompiled((db, { workspaceId, after, before }: NumberRange & { workspaceId: string }) =>
+const selectAnyPart = keyed((db, { workspaceId, after, before }: NumberRange & { workspaceId: string }) =>
   db
     .selectFrom('searchThreadParts')
     .select('number')

@@ -4,7 +4,7 @@ import { compact, partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import { type Actor, can } from '../../../platform/actor';
 import type { Reading } from '../../../platform/change';
-import { precompiled } from '../../../platform/database/precompiled';
+import { keyed } from '../../../platform/database/precompiled';
 import { workedQueues } from '../../queues';
 import { listsByOriginal, type TicketFilter } from '../filter';
 import { listRooms } from '../rooms';
@@ -20,7 +20,7 @@ const oneOf = (facet: Facet, values: readonly (string | null)[]) => ({
 type Listed = { facet: 'queueId' | 'schoolId' | 'categoryId'; id: string; name: string };
 
 /** Schools and categories are few, so their names are read at each search, and a rename rewrites nothing. */
-const selectLists = precompiled((db, { workspaceId }: { workspaceId: string }) => {
+const selectLists = keyed((db, { workspaceId }: { workspaceId: string }) => {
   const rowsOf = (table: 'queues' | 'schools' | 'categories', facet: Listed['facet']) =>
     db
       .selectFrom(table)

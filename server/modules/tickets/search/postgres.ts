@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { planOnce } from '../../../platform/database/plannedOnce';
 import { inWorkspace, type SearchEngine, spell, workspaceToken } from './engine';
 
 const SYNTAX = { token: (token: string, prefix: boolean) => `'${token}'${prefix ? ':*' : ''}`, and: ' & ', or: ' | ' };
@@ -15,7 +16,7 @@ export const postgresSearch: SearchEngine = {
       ({ number, tokens }) => sql`(${workspaceId}, ${number}, ${vectorOf(workspaceId, tokens)})`,
     );
     await sql`insert into "searchTickets" values ${sql.join(rows)}
-      on conflict ("workspaceId", number) do update set tokens = excluded.tokens`.execute(db);
+      on conflict ("workspaceId", number) do update set tokens = excluded.tokens${planOnce}`.execute(db);
   },
 
   listOf: (tokens) => sql`json_array_elements_text(${JSON.stringify(tokens)})`,
@@ -60,7 +61,7 @@ export const postgresSearch: SearchEngine = {
 
   async writePart(db, workspaceId, number, { id, tokens }) {
     await sql`insert into "searchThreadParts" values (${workspaceId}, ${number}, ${id}, ${vectorOf(workspaceId, tokens)})
-      on conflict ("workspaceId", number, id) do update set tokens = excluded.tokens`.execute(db);
+      on conflict ("workspaceId", number, id) do update set tokens = excluded.tokens${planOnce}`.execute(db);
   },
 
   partsMatching: (workspaceId, match, { after, before }) => sql`

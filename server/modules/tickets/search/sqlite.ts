@@ -1,4 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
+import { precompiled } from '../../../platform/database/precompiled';
 import type { Db } from '../../../platform/database/tables';
 import { inWorkspace, type SearchEngine, spell, workspaceToken } from './engine';
 
@@ -29,6 +30,10 @@ async function merge(db: Db, index: RawBuilder<unknown>, pages: number): Promise
   await sql`insert into ${index} (${index}, rank) values ('merge', ${sql.lit(pages)})`.execute(db);
   return (await changes()) - before >= 2;
 }
+
+const addPart = precompiled((db, part: { workspaceId: string; number: number; id: string }) =>
+  db.insertInto('searchThreadParts').orIgnore().values(part),
+);
 
 export const sqliteSearch: SearchEngine = {
   async write(db, workspaceId, documents) {
@@ -61,7 +66,7 @@ export const sqliteSearch: SearchEngine = {
     and rowid > ${rowId(workspaceId, 0)} and rowid < ${rowId(workspaceId, 2 ** 32)})`,
 
   async writePart(db, workspaceId, number, { id, tokens }) {
-    await db.insertInto('searchThreadParts').orIgnore().values({ workspaceId, number, id }).execute();
+    await addPart(db, { workspaceId, number, id });
     const slot = sql`(select slot from "searchThreadParts" where "workspaceId" = ${workspaceId} and number = ${number} and id = ${id})`;
     await sql`insert or replace into "searchThreadTokens" (rowid, tokens)
       values (${partRowId(number)} + ${slot}, ${[workspaceToken(workspaceId), ...tokens].join(' ')})`.execute(db);

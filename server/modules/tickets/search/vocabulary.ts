@@ -1,5 +1,6 @@
 import { compact, partition, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
+import { planOnce } from '../../../platform/database/plannedOnce';
 import { precompiled } from '../../../platform/database/precompiled';
 import type { WorkspaceIndex } from './documents';
 import { anyOf, type Match } from './engine';
@@ -16,7 +17,7 @@ export async function addToVocabulary(
   if (tokens.size === 0) return;
   await sql`insert into "searchTicketWords" ("workspaceId", token)
     select ${workspaceId}, value from ${searchEngines[dialect].listOf([...tokens])} where true
-    on conflict do nothing`.execute(db);
+    on conflict do nothing${planOnce}`.execute(db);
 }
 
 /** Drops those of the tokens that no document has any more. */

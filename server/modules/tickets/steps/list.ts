@@ -1,8 +1,8 @@
 import type { Step } from '@schooldesk/contract/tickets/steps';
-import { precompiled } from '../../../platform/database/precompiled';
+import { keyed } from '../../../platform/database/precompiled';
 import type { Db } from '../../../platform/database/tables';
 
-const selectSteps = precompiled((db, { ticketId }: { ticketId: string }) =>
+const selectSteps = keyed((db, { ticketId }: { ticketId: string }) =>
   db.selectFrom('ticketSteps').select(['id', 'label', 'done']).where('ticketId', '=', ticketId).orderBy('position'),
 );
 
