@@ -7,7 +7,7 @@ import { listAttachments } from '../attachments';
 import { listComments } from './comments';
 import { listHandedOut, listToCollect } from './devices';
 import { findEmployeeAccount } from './employee';
-import { selectRequests, toRequest } from './list';
+import { loadRequests, toRequest } from './list';
 import { listParts } from './parts';
 import { parseRequest } from './policy';
 import { findLeaverAccount } from './records';
@@ -16,7 +16,7 @@ import { rightsOver } from './work';
 
 export async function readRequest(reading: Reading, id: string): Promise<RequestDetail> {
   const { db, actor } = reading;
-  const row = found(await selectRequests(reading, [id]).executeTakeFirst(), 'Request');
+  const row = found((await loadRequests(reading, [id]))[0], 'Request');
   const request = parseRequest(row);
   const rights = await rightsOver(reading, request);
   const tickets = await listParts(reading, request);

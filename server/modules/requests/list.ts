@@ -4,19 +4,28 @@ import type { RequestListQuery } from '@schooldesk/contract/requests/inputs';
 import { DECIDES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import type { ServiceRequest } from '@schooldesk/contract/requests/schemas';
 import { orderBy, sortBy, uniqBy } from 'es-toolkit';
-import { type InferResult, sql, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Reading } from '../../platform/change';
+import { keyed } from '../../platform/database/precompiled';
+import type { Dialect } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
 import { isPartlyCarriedOut } from './outcomes';
 import { asksRequester } from './parts';
-import { awaitsActor, isAskedToday, parseRequest, visibleRequests } from './policy';
-import { selectFromSources } from './sources';
+import {
+  awaitsActor,
+  isAskedToday,
+  parseRequest,
+  type RequestRights,
+  requestRightsOf,
+  visibleRequests,
+} from './policy';
+import { type RequestFilter, selectFromSources } from './sources';
 import { stagesOf } from './stages';
 
-export function selectRequests({ db, actor }: Reading, ids: string[]) {
-  const awaits = allows(actor, DECIDES_REQUESTS) ? awaitsActor(actor) : sql<null>`null`;
+const selectRequests = keyed((db, { ids, ...rights }: RequestRights & { ids: string[] }) => {
+  const awaits = rights.decides ? awaitsActor(rights) : sql<null>`null`;
   return db
     .selectFrom('requests')
     .innerJoin('users as requester', 'requester.id', 'requests.requesterId')
@@ -38,15 +47,19 @@ export function selectRequests({ db, actor }: Reading, ids: string[]) {
         .selectFrom('tickets')
         .select('tickets.id')
         .whereRef('tickets.requestId', '=', 'requests.id')
-        .where(unindexed(sql<SqlBool>`tickets."requesterId" = ${actor.id} and ${asksRequester}`))
+        .where(unindexed(sql<SqlBool>`tickets."requesterId" = ${rights.userId} and ${asksRequester}`))
         .limit(sql.lit(1))
         .as('askingTicketId'),
     ])
     .where('requests.id', 'in', ids)
-    .where(unindexed(visibleRequests(actor)));
-}
+    .where(unindexed(visibleRequests(rights)));
+});
 
-export function toRequest(row: InferResult<ReturnType<typeof selectRequests>>[number]): ServiceRequest {
+/** Those of the requests that the user may see, in no order. */
+export const loadRequests = ({ db, actor }: Reading, ids: string[]) =>
+  selectRequests(db, { ...requestRightsOf(actor), ids });
+
+export function toRequest(row: Awaited<ReturnType<typeof loadRequests>>[number]): ServiceRequest {
   const approverIds = [row.approverId, ...stagesOf(row).map(({ approvedById }) => approvedById)];
   return {
     ...parseRequest(row),
@@ -60,26 +73,48 @@ export function toRequest(row: InferResult<ReturnType<typeof selectRequests>>[nu
   };
 }
 
+type Place = { id: string; time: string };
+
+const orderOf = ({ view }: RequestFilter) => (view === 'waiting' ? 'asc' : 'desc');
+
+/** The start of each source, after the place `last`. */
+const selectPlaces = keyed(
+  (
+    db,
+    { last, ...rights }: RequestRights & { last?: string[] },
+    { dialect, take, ...filter }: RequestFilter & { dialect: Dialect; take: number },
+  ) => {
+    const order = orderOf(filter);
+    const beyond = order === 'asc' ? sql`>` : sql`<`;
+    const starts = selectFromSources({ db, dialect }, rights, filter).map(({ query, id, time }) =>
+      query
+        .select([id.as('id'), time.as('time')])
+        .where(last ? sql<SqlBool>`(${time}, ${id}) ${beyond} (${sql.join(last)})` : sql.lit(true))
+        .orderBy(time, order)
+        .orderBy(id, order)
+        .limit(sql.lit(take)),
+    );
+    const parts = starts.map((start) => sql` union all select id, time from ${start} as start`);
+    return sql<Place>`select '' as id, '' as time where false ${sql.join(parts, sql``)}`;
+  },
+);
+
 export async function listRequests(
   reading: Reading,
   { cursor, limit, ...filter }: RequestListQuery,
 ): Promise<Page<ServiceRequest>> {
-  const [order, beyond] = filter.view === 'waiting' ? (['asc', sql`>`] as const) : (['desc', sql`<`] as const);
+  const { db, dialect, actor } = reading;
   const last = readCursor(cursor, z.tuple([z.string(), z.string()]));
-  const parts = selectFromSources(reading, filter).map(({ query, id, time }) =>
-    query
-      .select([id.as('id'), time.as('time')])
-      .where(last ? sql<SqlBool>`(${time}, ${id}) ${beyond} (${sql.join(last)})` : sql.lit(true))
-      .orderBy(time, order)
-      .orderBy(id, order)
-      .limit(sql.lit(limit + 1))
-      .execute(),
+  const starts = await selectPlaces(db, { ...requestRightsOf(actor), last }, { ...filter, dialect, take: limit + 1 });
+  const places = orderBy(
+    uniqBy(starts, ({ id }) => id),
+    ['time', 'id'],
+    [orderOf(filter)],
   );
-  const places = uniqBy((await Promise.all(parts)).flat(), ({ id }) => id);
-  const page = toPage(orderBy(places, ['time', 'id'], [order]), limit, (place) => [place.time, place.id]);
+  const page = toPage(places, limit, (place) => [place.time, place.id]);
   const ids = page.items.map(({ id }) => id);
   if (ids.length === 0) return { ...page, items: [] };
-  const rows = await selectRequests(reading, ids).execute();
+  const rows = await loadRequests(reading, ids);
   return { ...page, items: sortBy(rows, [({ id }) => ids.indexOf(id)]).map(toRequest) };
 }
 

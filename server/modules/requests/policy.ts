@@ -1,7 +1,7 @@
 import { allows } from '@schooldesk/contract/permissions';
 import type { FilledForm, PickedPerson } from '@schooldesk/contract/requests/answers';
 import type { Answers, Question } from '@schooldesk/contract/requests/definition';
-import { USES_REQUESTS } from '@schooldesk/contract/requests/rules';
+import { DECIDES_REQUESTS, USES_REQUESTS } from '@schooldesk/contract/requests/rules';
 import { todayIn } from '@schooldesk/contract/workspaces/calendar';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import { type Actor, can, seatsOf } from '../../platform/actor';
@@ -10,62 +10,81 @@ import type { Tables } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
 import { notHiddenFrom, type Secrecy, secrecyOf } from '../../platform/secrecy';
 import { type Audience, toHoldersOf, toSeat, toUser } from '../../platform/updates';
-import { whoSeesTicket, type TicketRow, workedTickets } from '../tickets';
+import { ticketRightsOf, whoSeesTicket, type TicketRow, workedTickets } from '../tickets';
 import type { RequestRow } from './schema';
 
 const eb = expressionBuilder<Tables, 'requests'>();
 
-/** Whether a row of `requestDeciders` asks the actor. An absence ends without a write, so its last day is checked here. */
-export function isAskedToday(actor: Actor) {
+/** What the predicates need to know of a user, as plain values that a precompiled query can take. */
+export const requestRightsOf = (actor: Actor) => ({
+  ...ticketRightsOf(actor),
+  usesRequests: allows(actor, USES_REQUESTS),
+  oversees: can(actor, 'requests.oversee'),
+  decides: allows(actor, DECIDES_REQUESTS),
+  seats: seatsOf(actor),
+  today: todayIn(actor.timeZone),
+});
+export type RequestRights = ReturnType<typeof requestRightsOf>;
+type RequestViewer = Actor | RequestRights;
+
+const toRights = (viewer: RequestViewer) => ('usesRequests' in viewer ? viewer : requestRightsOf(viewer));
+
+/** Whether a row of `requestDeciders` asks the user. An absence ends without a write, so its last day is checked here. */
+export function isAskedToday(viewer: RequestViewer) {
+  const { userId, today } = toRights(viewer);
   const asked = expressionBuilder<Tables, 'requestDeciders'>();
-  const holds = asked('requestDeciders.until', 'is', null).or('requestDeciders.until', '>=', todayIn(actor.timeZone));
-  return asked('requestDeciders.userId', '=', actor.id).and(holds);
+  const holds = asked('requestDeciders.until', 'is', null).or('requestDeciders.until', '>=', today);
+  return asked('requestDeciders.userId', '=', userId).and(holds);
 }
 
-/** For one request: its id if it waits for the actor, else null. */
-export const awaitsActor = (actor: Actor) =>
+/** For one request: its id if it waits for the user, else null. */
+export const awaitsActor = (rights: RequestRights) =>
   eb
     .selectFrom('requestDeciders')
     .select('requestId')
     .whereRef('requestId', '=', 'requests.id')
-    .where(isAskedToday(actor));
+    .where(isAskedToday(rights));
 
 /** Admins see all. An approver sees what has reached a stage of theirs, what they decided, and what they cover. */
-function overseenRequests(actor: Actor): Expression<SqlBool> {
-  if (can(actor, 'requests.oversee')) return eb.lit(true);
-  if (!can(actor, 'requests.decide')) return eb.lit(false);
+function overseenRequests(rights: RequestRights): Expression<SqlBool> {
+  if (rights.oversees) return eb.lit(true);
+  if (!rights.decides) return eb.lit(false);
   const seated = eb
     .selectFrom('requestSeats')
     .select('seat')
     .whereRef('requestId', '=', 'requests.id')
-    .where('seat', 'in', seatsOf(actor))
+    .where('seat', 'in', rights.seats)
     .limit(sql.lit(1));
-  return eb(seated, 'is not', null).or(awaitsActor(actor).where('forId', 'is not', null), 'is not', null);
+  return eb(seated, 'is not', null).or(awaitsActor(rights).where('forId', 'is not', null), 'is not', null);
 }
 
 /** Not `exists`, for which PostgreSQL may first gather every ticket that the user works. */
-const worksItsTicket = (actor: Actor) =>
+const worksItsTicket = (rights: RequestRights) =>
   eb(
     eb
       .selectFrom('tickets')
       .select('tickets.id')
       .whereRef('tickets.requestId', '=', 'requests.id')
-      .where(unindexed(workedTickets(actor)))
+      .where(unindexed(workedTickets(rights)))
       .limit(sql.lit(1)),
     'is not',
     null,
   );
 
 /** Anyone else who sees a request works one of its tickets, and follows only that. */
-export const followsAllWork = (actor: Actor) => eb('requests.requesterId', '=', actor.id).or(overseenRequests(actor));
+export function followsAllWork(viewer: RequestViewer) {
+  const rights = toRights(viewer);
+  return eb('requests.requesterId', '=', rights.userId).or(overseenRequests(rights));
+}
 
 /** Guards every read, list, count, file and notification of a request. */
-export function visibleRequests(actor: Actor): Expression<SqlBool> {
+export function visibleRequests(viewer: RequestViewer): Expression<SqlBool> {
+  const rights = toRights(viewer);
   return eb.and([
-    eb.lit(allows(actor, USES_REQUESTS)),
-    eb('requests.workspaceId', '=', actor.workspaceId),
-    notHiddenFrom('requests', actor.personId),
-    eb.or([followsAllWork(actor), worksItsTicket(actor)]),
+    eb.lit(rights.usesRequests),
+    eb('requests.workspaceId', '=', rights.workspaceId),
+    notHiddenFrom('requests', rights.personId),
+    eb.or([followsAllWork(rights), worksItsTicket(rights)]),
   ]);
 }
 

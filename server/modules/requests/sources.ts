@@ -1,14 +1,11 @@
-import { allows } from '@schooldesk/contract/permissions';
 import { REQUEST_TYPES } from '@schooldesk/contract/requests/catalog';
 import type { RequestListQuery } from '@schooldesk/contract/requests/inputs';
-import { DECIDES_REQUESTS, REQUEST_STATUSES, type RequestStatus } from '@schooldesk/contract/requests/rules';
+import { REQUEST_STATUSES, type RequestStatus } from '@schooldesk/contract/requests/rules';
 import { intersection } from 'es-toolkit';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
-import { type Actor, can, seatsOf } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
 import { flag, type Tables } from '../../platform/database/tables';
-import { workedQueues } from '../queues';
-import { isAskedToday, visibleRequests } from './policy';
+import { isAskedToday, type RequestRights, visibleRequests } from './policy';
 import type { RequestRow } from './schema';
 
 /** A part of a list that one index gives without reading what the user cannot see. Parts may overlap. */
@@ -24,23 +21,28 @@ export type RequestFilter = Pick<RequestListQuery, 'view' | 'type' | 'status' | 
 
 const eb = expressionBuilder<Tables, 'requests' | 'requestSeats' | 'requestQueues'>();
 
-function throughTickets(actor: Actor): Source[] {
-  const worked = workedQueues(actor);
-  if (worked === 'all') {
+function throughTickets({ userId, worksAll, workedQueueIds }: RequestRights): Source[] {
+  if (worksAll) {
     return [{ index: 'requestsByKind', where: eb.lit(true), statuses: ['approved', 'in_progress', 'fulfilled'] }];
   }
   const delegated = eb
     .selectFrom('tickets')
     .innerJoin('requests as whole', 'whole.id', 'tickets.requestId')
     .select('whole.linkedTicketId')
-    .where('tickets.delegateId', '=', actor.id);
+    .where('tickets.delegateId', '=', userId);
   const inQueue = (id: string): Source => ({
     table: 'requestQueues',
     index: 'requestQueuesByKind',
     where: eb('requestQueues.queueId', '=', id),
   });
-  return [...worked.map(inQueue), { index: 'requestsByTicket', where: eb('requests.linkedTicketId', 'in', delegated) }];
+  return [
+    ...workedQueueIds.map(inQueue),
+    { index: 'requestsByTicket', where: eb('requests.linkedTicketId', 'in', delegated) },
+  ];
 }
+
+/** With these in the statement itself, one plan suits every user. */
+const literals = (values: readonly string[]) => values.map((value) => sql.lit(value));
 
 /** A literal, which a partial index needs. */
 const hasOutcome = (carriedOut: boolean) => eb('requests.carriedOut', '=', sql.lit(flag(carriedOut)));
@@ -48,14 +50,14 @@ const hasOutcome = (carriedOut: boolean) => eb('requests.carriedOut', '=', sql.l
 const throughSeats = (seats: string[], index: string, also: Expression<SqlBool> = eb.lit(true)): Source[] =>
   seats.map((seat) => ({ table: 'requestSeats', index, where: eb('requestSeats.seat', '=', seat).and(also) }));
 
-function sourcesOf(actor: Actor, { view, carriedOut }: RequestFilter): Source[] {
-  const seesOthers = allows(actor, DECIDES_REQUESTS) || workedQueues(actor).length > 0;
+function sourcesOf(rights: RequestRights, { view, carriedOut }: RequestFilter): Source[] {
+  const { userId, decides, oversees: overseesAll } = rights;
+  const seesOthers = decides || rights.worksAll || rights.workedQueueIds.length > 0;
   if (view === 'all' && carriedOut === false && seesOthers)
     return [{ index: 'requestsNotCarriedOut', where: eb.lit(true) }];
-  const overseesAll = can(actor, 'requests.oversee');
-  const own = { index: 'requestsByRequesterAndKind', where: eb('requests.requesterId', '=', actor.id) };
-  const awaiting: Source[] = allows(actor, DECIDES_REQUESTS)
-    ? [{ table: 'requestDeciders', index: 'requestDecidersByTime', where: isAskedToday(actor) }]
+  const own = { index: 'requestsByRequesterAndKind', where: eb('requests.requesterId', '=', userId) };
+  const awaiting: Source[] = decides
+    ? [{ table: 'requestDeciders', index: 'requestDecidersByTime', where: isAskedToday(rights) }]
     : [];
   switch (view) {
     case 'mine':
@@ -63,7 +65,7 @@ function sourcesOf(actor: Actor, { view, carriedOut }: RequestFilter): Source[] 
     case 'awaiting':
       return awaiting;
     case 'decided': {
-      const seats = overseesAll ? [actor.id] : seatsOf(actor);
+      const seats = overseesAll ? [userId] : rights.seats;
       const seated = throughSeats(seats, 'requestSeatsByKindAndDecision', eb('requestSeats.decidedAt', 'is not', null));
       const settled = { index: 'requestsByKindAndDecision', where: eb('requests.decidedAt', 'is not', null) };
       return overseesAll ? [settled, ...seated] : seated;
@@ -71,7 +73,7 @@ function sourcesOf(actor: Actor, { view, carriedOut }: RequestFilter): Source[] 
     case 'all':
     case 'waiting':
       if (overseesAll) return [{ index: 'requestsByKind', where: eb.lit(true) }];
-      return [own, ...awaiting, ...throughSeats(seatsOf(actor), 'requestSeatsByKind'), ...throughTickets(actor)];
+      return [own, ...awaiting, ...throughSeats(rights.seats, 'requestSeatsByKind'), ...throughTickets(rights)];
   }
 }
 
@@ -80,25 +82,31 @@ function sourcesOf(actor: Actor, { view, carriedOut }: RequestFilter): Source[] 
  * and statuses even when it wants them all, so that one index serves every filter. SQLite is told that index;
  * PostgreSQL has its statistics.
  */
-export function selectFromSources({ db, dialect, actor }: Reading, filter: RequestFilter) {
+export function selectFromSources(
+  { db, dialect }: Pick<Reading, 'db' | 'dialect'>,
+  rights: RequestRights,
+  filter: RequestFilter,
+) {
   const { view, carriedOut, type: types = REQUEST_TYPES, status = REQUEST_STATUSES } = filter;
-  const shown = eb.and([visibleRequests(actor), ...(carriedOut === undefined ? [] : [hasOutcome(carriedOut)])]);
-  return sourcesOf(actor, filter).flatMap(({ table = 'requests', index, where, statuses: held = REQUEST_STATUSES }) => {
-    const onlyWaits = view === 'waiting' || table === 'requestDeciders';
-    const statuses = intersection(onlyWaits ? intersection(held, ['submitted'] as const) : held, status);
-    if (types.length === 0 || statuses.length === 0) return [];
-    const column = (name: string) => sql.ref<string>(`${table}.${name}`);
-    const hinted = sql<RequestRow>`(select * from ${sql.id(table)} indexed by ${sql.id(index)})`;
-    const indexed = (dialect === 'sqlite' ? hinted : sql<RequestRow>`${sql.id(table)}`).as(table as 'requests');
-    // With a join, SQLite would read all of each type and status instead of stopping when the page is full.
-    const itsRequest = eb.selectFrom('requests').select('requests.id').where('requests.id', '=', column('requestId'));
-    const query = db
-      .selectFrom(indexed)
-      .where(column('type'), 'in', types)
-      .$if(table !== 'requestDeciders', (rows) => rows.where(column('status'), 'in', statuses))
-      .where(where)
-      .where(table === 'requests' ? shown : eb(itsRequest.where(shown), 'is not', null));
-    const id = column(table === 'requests' ? 'id' : 'requestId');
-    return { query, id, time: column(view === 'decided' ? 'decidedAt' : 'createdAt') };
-  });
+  const shown = eb.and([visibleRequests(rights), ...(carriedOut === undefined ? [] : [hasOutcome(carriedOut)])]);
+  return sourcesOf(rights, filter).flatMap(
+    ({ table = 'requests', index, where, statuses: held = REQUEST_STATUSES }) => {
+      const onlyWaits = view === 'waiting' || table === 'requestDeciders';
+      const statuses = intersection(onlyWaits ? intersection(held, ['submitted'] as const) : held, status);
+      if (types.length === 0 || statuses.length === 0) return [];
+      const column = (name: string) => sql.ref<string>(`${table}.${name}`);
+      const hinted = sql<RequestRow>`(select * from ${sql.id(table)} indexed by ${sql.id(index)})`;
+      const indexed = (dialect === 'sqlite' ? hinted : sql<RequestRow>`${sql.id(table)}`).as(table as 'requests');
+      // With a join, SQLite would read all of each type and status instead of stopping when the page is full.
+      const itsRequest = eb.selectFrom('requests').select('requests.id').where('requests.id', '=', column('requestId'));
+      const query = db
+        .selectFrom(indexed)
+        .where(column('type'), 'in', literals(types))
+        .$if(table !== 'requestDeciders', (rows) => rows.where(column('status'), 'in', literals(statuses)))
+        .where(where)
+        .where(table === 'requests' ? shown : eb(itsRequest.where(shown), 'is not', null));
+      const id = column(table === 'requests' ? 'id' : 'requestId');
+      return { query, id, time: column(view === 'decided' ? 'decidedAt' : 'createdAt') };
+    },
+  );
 }

@@ -28,6 +28,7 @@ export {
   findVisibleTicket,
   followersOf,
   refuseIfClosed,
+  ticketRightsOf,
   ticketToWork,
   visibleTickets,
   whoSeesTicket,

@@ -34,6 +34,8 @@ export function postgresDialect(connectionString: string): Dialect {
     connectionString,
     types,
     max: POSTGRES_POOL.connections,
+    // What a connection has prepared is given up with it.
+    maxLifetimeSeconds: 600,
     connectionTimeoutMillis: POSTGRES_POOL.waitMs,
   });
   // A lost connection fails the query that uses it. Unheard, its error event would also end the process.

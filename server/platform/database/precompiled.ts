@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
+import { type Compilable, CompiledQuery, type RawBuilder, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { PLAN_ONCE } from './plannedOnce';
 import type { Db } from './tables';
@@ -60,7 +60,8 @@ export function precompiled<Given extends Input, Row, Fixed = void>(build: Build
     if (!compiled) {
       compiled = compile(input, (standIns) => {
         const query = build(db, standIns, fixed).compile(db);
-        return { ...query, sql: query.sql + ending };
+        // Without its syntax tree, which is many times larger.
+        return CompiledQuery.raw(query.sql + ending, [...query.parameters]) as CompiledQuery<Row>;
       });
       shapes.set(key, compiled);
     }

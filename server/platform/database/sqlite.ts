@@ -19,10 +19,15 @@ const BETWEEN_TRIES_MS = 4;
 /** The library builds a row's object more slowly than JavaScript does, so rows are fetched as arrays. */
 function withQuickRows(statement: Sqlite.Statement) {
   let names: string[] = [];
+  // A copy of this has room for every column. An object that grows key by key becomes a slow hash table.
+  let blank: Record<string, unknown> = {};
   function toRow(values: unknown[]) {
     // A migration can widen `select *`.
-    if (names.length !== values.length) names = statement.columns().map(({ name }) => name);
-    const row: Record<string, unknown> = {};
+    if (names.length !== values.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = { ...Object.fromEntries(names.map((name) => [name, null])) };
+    }
+    const row = { ...blank };
     names.forEach((name, column) => (row[name] = values[column]));
     return row;
   }
