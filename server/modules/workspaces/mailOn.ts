@@ -1,7 +1,7 @@
-import { precompiled } from '../../platform/database/precompiled';
+import { keyed } from '../../platform/database/precompiled';
 import type { Db } from '../../platform/database/tables';
 
-const selectEnabled = precompiled((db, { workspaceId }: { workspaceId: string }) =>
+const selectEnabled = keyed((db, { workspaceId }: { workspaceId: string }) =>
   db.selectFrom('mailAccounts').select('enabled').where('workspaceId', '=', workspaceId),
 );
 

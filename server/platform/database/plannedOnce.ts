@@ -30,7 +30,10 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
     return client.query({ name: names.get(text), text, values });
   }
   // Kysely passes a cursor only to stream, which nothing here does.
-  return { query: query as unknown as PostgresPoolClient['query'], release: (discard?: boolean) => client.release(discard) };
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release: (discard?: boolean) => client.release(discard),
+  };
 }
 
 /** The pool as Kysely uses it, which by itself prepares nothing. */

@@ -66,6 +66,14 @@ test('a running server starts a task by itself, and finishes it before stopping'
   expect(await stored()).toEqual([]);
 });
 
+test('tasks that run side by side start in order, and one that fails holds up no other', async () => {
+  const task = taskOf((_platform, { payload }) => (payload.at === 1 ? failure() : undefined), { atOnce: 3 });
+  for (const at of range(5)) await queue(task, { at });
+  await runsAfter(0, task);
+  expect(payloadsOf(task).map(({ at }) => at)).toEqual(range(5));
+  expect(await stored()).toMatchObject([{ payload: '{"at":1}', lastError: 'No good' }]);
+});
+
 test('a delayed task waits', async () => {
   const task = taskOf();
   await queue(task, {}, { delayMs: 30 * SECOND });
