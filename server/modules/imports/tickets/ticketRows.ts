@@ -22,7 +22,11 @@ export interface ReadTicket {
   warnings: string[];
 }
 
-export const formerNumberOf = (cell = '') => cell.replace(/^#\s*/, '');
+/** A spreadsheet may have written 1042 as 1,042 or 1042.0. */
+export function formerNumberOf(cell = ''): string {
+  const number = cell.normalize('NFKC').replace(/^#\s*/, '');
+  return /^(\d+|\d{1,3}([ ,]\d{3})+)(\.0+)?$/.test(number) ? number.replace(/[ ,]|\.0+$/g, '') : number;
+}
 
 /** Zendesk writes a dash where there is nothing. */
 const withoutDashes = <Field extends string>(values: Values<Field>) =>

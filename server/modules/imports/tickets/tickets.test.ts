@@ -20,7 +20,7 @@ INC-7,Dim projector,Since Monday,Solved,Medium,IT Support,requester@demo.example
 const MESSAGES = `Number,Author,Date,Text,Internal
 INC-7,technician@demo.example,2024-03-05 10:00,New lamp ordered,No
 INC-7,Gone Away,2024-03-05 10:00,She dropped it,
-880,Pat Doe,2024-02-02 08:00,Still cold,false
+880.0,Pat Doe,2024-02-02 08:00,Still cold,false
 999,Pat Doe,2024-02-02 08:00,Of another ticket,false`;
 
 const run = (file, job) => imports.run('tickets', file, job);
