@@ -1,3 +1,4 @@
+import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import { maxBy, sumBy } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
@@ -30,7 +31,7 @@ function parseText(text: string, delimiter: string, most: number): Line[] {
 }
 
 function readText(bytes: Buffer, judge: Judge, mostLines: number): Line[] {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.messages.bytes });
   if (!encoding) throw unreadable('This file is not text.');
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   const tops = SEPARATORS.map((separator) => {
