@@ -1,5 +1,5 @@
 import { PRIORITIES, STATUSES } from '@schooldesk/contract/tickets/rules';
-import { compact, once, orderBy, sortBy, uniq } from 'es-toolkit';
+import { once, orderBy, sortBy, uniq } from 'es-toolkit';
 import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
 import { precompiled } from '../../platform/database/precompiled';
