@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 import { CodeGenerator, type ConfigPlugin, withAppDelegate, withEntitlementsPlist } from 'expo/config-plugins';
 
 const appId = process.env.SCHOOLDESK_APP_ID ?? 'org.schooldesk.app';
+const serverUrl = process.env.SCHOOLDESK_SERVER_URL;
+// Stores and devices take only a higher number than the last, and the clock needs nobody to remember it.
+const buildNumber = Math.floor(Date.now() / 60_000);
 const cameraPermission = 'Schooldesk uses the camera to photograph a problem and to scan asset tags.';
 const photosPermission = 'Schooldesk attaches the photos that you choose to a ticket, request or article.';
 
@@ -12,9 +15,10 @@ const config: ExpoConfig = {
   version: '0.2.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  ios: { bundleIdentifier: appId, supportsTablet: true, buildNumber: String(buildNumber) },
   android: {
     package: appId,
+    versionCode: buildNumber,
     // Saved records stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -48,8 +52,15 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
     '@react-native-community/datetimepicker',
+    // Built with Xcode 27, an app without scenes ends at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/releaseSigning',
+    [
+      './plugins/serverTrust',
+      { serverUrl, caFile: process.env.SCHOOLDESK_CA_FILE, allowHttp: process.env.SCHOOLDESK_ALLOW_HTTP === '1' },
+    ],
   ],
-  extra: { serverUrl: process.env.SCHOOLDESK_SERVER_URL },
+  extra: { serverUrl },
 };
 
 // Installing expo-notifications adds the push entitlement, which local notifications do not need.
