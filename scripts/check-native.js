@@ -100,32 +100,31 @@ function checkExceptions(project) {
 
 const NO_SETTINGS = { SCHOOLDESK_SERVER_URL: '', SCHOOLDESK_CA_FILE: '', SCHOOLDESK_ALLOW_HTTP: '' };
 
-async function prebuild(project, settings) {
-  for (const entry of ['app.config.ts', 'package.json', 'assets', 'plugins'])
-    await cp(inRoot('client', entry), path.join(project, entry), { recursive: true });
-  await symlink(inRoot('node_modules'), path.join(project, 'node_modules'));
-  await expo(['prebuild', '--no-install'], { cwd: project, quiet: true, env: { ...NO_SETTINGS, ...settings } });
-}
+const prebuild = (project, settings) =>
+  expo(['prebuild', '--no-install'], { cwd: project, quiet: true, env: { ...NO_SETTINGS, ...settings } });
 
 // Generates the iOS and Android projects, which needs neither SDK, and checks what they ask of a device.
 await main(async () => {
   await installPackagesIfStale();
   const start = performance.now();
-  const folder = await mkdtemp(path.join(tmpdir(), 'schooldesk-prebuild-'));
-  const [standard, trial, authority] = ['standard', 'trial', 'ca.pem'].map((name) => path.join(folder, name));
+  const project = await mkdtemp(path.join(tmpdir(), 'schooldesk-prebuild-'));
   try {
-    await writeFile(authority, `${rootCertificates[0]}\nWhatever else the file holds, such as a key.\n`);
-    await prebuild(standard);
-    checkAndroid(path.join(standard, 'android'));
-    await checkIos(path.join(standard, 'ios/Schooldesk'));
-    await prebuild(trial, {
+    for (const entry of ['app.config.ts', 'package.json', 'assets', 'plugins'])
+      await cp(inRoot('client', entry), path.join(project, entry), { recursive: true });
+    await symlink(inRoot('node_modules'), path.join(project, 'node_modules'));
+    await writeFile(path.join(project, 'ca.pem'), `${rootCertificates[0]}\nWhatever else it holds, such as a key.\n`);
+    await prebuild(project, {
       SCHOOLDESK_SERVER_URL: 'http://desk.example:8080',
       SCHOOLDESK_ALLOW_HTTP: '1',
-      SCHOOLDESK_CA_FILE: authority,
+      SCHOOLDESK_CA_FILE: 'ca.pem',
     });
-    checkExceptions(trial);
+    checkExceptions(project);
+    // In the same folder, so that an exception which outlived its setting would show.
+    await prebuild(project);
+    checkAndroid(path.join(project, 'android'));
+    await checkIos(path.join(project, 'ios/Schooldesk'));
   } finally {
-    await rm(folder, { recursive: true, force: true });
+    await rm(project, { recursive: true, force: true });
   }
   say(`Checked the iOS and Android projects in ${secondsSince(start)}.`);
 });

@@ -20,7 +20,7 @@ async function lint() {
 }
 
 async function checkTypes() {
-  for (const folder of ['server', 'client', 'bench'])
+  for (const folder of ['server', 'client', 'client/plugins', 'bench'])
     await quietly(...tool('@typescript/native-preview', 'tsgo'), '--project', folder);
 }
 

@@ -25,7 +25,7 @@ export const attachmentOf = (fileName: string, more: Partial<Attachment> = {}): 
 /** A file in the app's cache, where pickers leave their copies. */
 export function cachedFile(name: string, size = 100): File {
   const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  file.create({ overwrite: true, intermediates: true });
   file.write(new Uint8Array(size));
   return file;
 }

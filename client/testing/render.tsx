@@ -1,7 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Account } from '@schooldesk/contract/auth/schemas';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -63,4 +64,12 @@ export async function renderScreen(element: ReactElement, options: Options = {})
   // A sheet that is open from the start hides the screen.
   await screen.findByTestId('test-screen', { includeHiddenElements: true });
   return { rerender, unmount, calls, user: userEvent.setup() };
+}
+
+/** Ends a rendered app as the system does: nothing that it would write on the way out is stored. */
+export async function killApp({ unmount }: { unmount: () => void }): Promise<void> {
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await act(async () => unmount());
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(stored);
 }

@@ -1,6 +1,10 @@
+import { attempt } from 'es-toolkit';
 import { Directory, Paths } from 'expo-file-system';
 
 // Phones only. What is shared or imported passes through the app's cache, and may hold records or recovery codes.
+
+/** The camera, the pickers, resizing and iOS's uploads leave a file in these when the app is killed midway. */
+const LIBRARY_FOLDERS = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'uploads'];
 
 const folder = () => new Directory(Paths.cache, 'copies');
 
@@ -12,6 +16,7 @@ export function copiesFolder(): Directory {
 
 /** Not straight after sharing: on Android the other app reads the file once the share sheet has closed. */
 export function deleteCopies(): void {
-  const copies = folder();
-  if (copies.exists) copies.delete();
+  for (const copies of [folder(), ...LIBRARY_FOLDERS.map((name) => new Directory(Paths.cache, name))]) {
+    if (copies.exists) attempt(() => copies.delete());
+  }
 }

@@ -1,5 +1,5 @@
-import { accountOf, answerApi, refusal } from '@/testing';
-import { secureItems } from '@/testing/secureStore';
+import { accountOf, answerApi, nativeError, refusal } from '@/testing';
+import { secureItems, secureStore } from '@/testing/secureStore';
 import { api, OfflineError } from '../api/client';
 import { cacheStore } from '../storage/cacheStore';
 import { deviceStore } from '../storage/deviceStore';
@@ -121,4 +121,66 @@ describe('on a shared device', () => {
     noteTouch();
     expect(await readLastTouch()).toBe(touched);
   });
+});
+
+describe('when the keychain fails', () => {
+  const savedKeys = () => cacheStore.keys(SAVED_DATA_PREFIX);
+  const renewal = { ...account, accessToken: 'second', refreshToken: 'refresh-2' };
+
+  test.each([
+    ['read', secureStore.getItemAsync, 'ERR_DECRYPT'],
+    ['delete', secureStore.deleteItemAsync, 'ERR_DELETE'],
+  ])('to %s for good, a user can still sign out and in again', async (_, call, code) => {
+    await signInWithData();
+    const calls = answerApi({ 'POST /auth/logout': undefined, 'POST /auth/login': renewal });
+    await call.withImplementation(
+      () => Promise.reject(nativeError(code)),
+      async () => {
+        await signOut();
+        await beginSession(await api('POST /auth/login', { address: account.workspace.address, body: {} }));
+      },
+    );
+    expect([calls.at(-1).endpoint, useSession.getState().status]).toEqual(['POST /auth/login', 'signedIn']);
+    expect([[...secureItems.values()], await savedKeys()]).toEqual([['refresh-2'], []]);
+  });
+
+  test.each([
+    ['read', secureStore.getItemAsync],
+    ['write', secureStore.setItemAsync],
+  ])('to %s once, as it does on a locked phone, the session goes on', async (_, call) => {
+    await signInWithData();
+    const refused = [expired()];
+    const calls = answerApi({ 'GET /me': () => refused.pop() ?? account, 'POST /auth/refresh': renewal });
+    call.mockRejectedValueOnce(nativeError('ERR_KEY_CHAIN'));
+    await expect(api('GET /me')).rejects.toThrow();
+    expect(await api('GET /me')).toEqual(account);
+    expect(calls.at(-2).body).toEqual({ refreshToken: 'refresh-1' });
+    expect([[...secureItems.values()], (await savedKeys()).length]).toEqual([['refresh-2'], 1]);
+  });
+
+  test('to delete, a session that was ended from afar still wipes its records', async () => {
+    await signInWithData();
+    answerApi({ 'GET /me': expired, 'POST /auth/refresh': expired });
+    secureStore.deleteItemAsync.mockRejectedValueOnce(nativeError('ERR_DELETE'));
+    await expect(api('GET /me')).rejects.toMatchObject({ code: 'session_ended' });
+    expect(await savedKeys()).toEqual([]);
+  });
+
+  test('by losing its key, as Android can, the user signs in again and keeps unsent work', async () => {
+    await signInWithData();
+    secureItems.clear();
+    answerApi({ 'GET /me': expired, 'POST /auth/refresh': expired });
+    await expect(api('GET /me')).rejects.toMatchObject({ code: 'session_ended' });
+    await expectSignedOutWithWorkKept();
+  });
+});
+
+test('an app that was killed while signing out finishes at its next start', async () => {
+  await signInWithData();
+  const { workspace } = account;
+  await deviceStore.set('schooldesk/session', JSON.stringify({ workspace, user: null, revokeAt: workspace.address }));
+  const calls = answerApi({ 'POST /auth/logout': undefined });
+  await restoreSession();
+  await expectSignedOutWithWorkKept();
+  expect(calls).toMatchObject([{ body: { refreshToken: 'refresh-1' } }]);
 });

@@ -87,6 +87,9 @@ export async function updateAccount({ user, workspace }: Account): Promise<void>
   await commit({ user, workspace, sharedDevice: session.sharedDevice });
 }
 
+/** A keychain that fails must not hold up the end of a session. The next sign-in overwrites the token. */
+const dropRefreshToken = () => attemptAsync(() => keepRefreshToken(undefined));
+
 function refresh(scope: string): Promise<string> {
   return withLock(SESSION_KEY, async () => {
     const { workspace } = useSession.getState();
@@ -99,7 +102,7 @@ function refresh(scope: string): Promise<string> {
     if (!grant) {
       if (!hasStatus(error, 401) && !isRefusal(error)) throw error;
       await commit({ workspace, user: null, expired: 'refused' });
-      await keepRefreshToken(undefined);
+      await dropRefreshToken();
       // The session may have been ended because the device is lost, or its user has left the school.
       await wipeSavedData();
       throw sessionEnded();
@@ -129,14 +132,16 @@ export async function finishSignOut(): Promise<void> {
   await withLock(SESSION_KEY, async () => {
     const { revokeAt } = useSession.getState();
     if (!revokeAt) return;
-    const request = { endpoint: 'POST /auth/logout', body: await readCredential() };
-    const [error] = await attemptAsync(() => trackConnection(exchange(serverUrlFor(revokeAt), request)));
+    const [error] = await attemptAsync(async () => {
+      const request = { endpoint: 'POST /auth/logout', body: await readCredential() };
+      return trackConnection(exchange(serverUrlFor(revokeAt), request));
+    });
     // Script cannot clear the cookie, so a browser keeps the sign-out pending until the server answers. A phone deletes
     // its token either way.
     if (error && sessionOptions.cookie && !hasStatus(error, 401) && !isRefusal(error)) throw error;
     const { workspace, user, expired } = useSession.getState();
     if (user) return;
-    await keepRefreshToken(undefined);
+    await dropRefreshToken();
     await commit({ workspace, user, expired });
   });
 }
@@ -155,6 +160,8 @@ export async function restoreSession(): Promise<void> {
   if (stored.sharedDevice && timeSince(await readLastTouch()) >= SHARED_IDLE_MS) return end(stored, 'idle');
   show(stored);
   revokeInBackground();
+  // The app may have been killed while it signed out.
+  if (stored.workspace && !stored.user) await attemptAsync(() => wipeSavedData());
 }
 
 /** Leads to the workspace's Sign-in, signing out of another workspace first. */

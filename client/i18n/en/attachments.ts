@@ -18,7 +18,7 @@ export const attachmentStrings = defineStrings('attachments', {
     tooMany_other: 'A message can have at most {{files}} files, so {{count}} were left out.',
     camera: 'Taking a photo needs access to a camera. Allow it in your settings, or choose a file instead.',
     needsHttps: 'Taking a photo here needs an https address. Choose a file instead.',
-    library: 'Choosing photos needs access to your library. Allow it in your settings, or choose a file instead.',
+    library: 'Your photos could not be opened. Try again, check access in your settings, or choose a file instead.',
     file: 'That file could not be opened. Try again.',
     chooseFile: 'Choose a file',
     dismiss: 'Dismiss',

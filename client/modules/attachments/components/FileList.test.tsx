@@ -1,8 +1,8 @@
 import { API_HEADER } from '@schooldesk/contract/api';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { pick } from 'es-toolkit';
-import { File } from 'expo-file-system';
-import { accountOf, renderScreen } from '@/testing';
+import { Directory, File, Paths } from 'expo-file-system';
+import { accountOf, killApp, nativeError, renderScreen } from '@/testing';
 import { attachmentOf, cachedFile, TICKET_ID, willPickDocuments } from '@/testing/attachments';
 import { FileList } from './FileList';
 
@@ -14,10 +14,10 @@ const mine = attachmentOf('invoice.pdf', { uploadedBy: accountOf('technician').u
 const theirs = attachmentOf('manual.pdf');
 
 async function addQuote() {
-  const { user } = await renderScreen(list());
+  const app = await renderScreen(list());
   willPickDocuments([cachedFile('quote.pdf')]);
-  await user.press(screen.getByRole('button', { name: 'File' }));
-  return user;
+  await app.user.press(screen.getByRole('button', { name: 'File' }));
+  return app;
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -26,7 +26,7 @@ it('shows the progress of an upload, and cancels it', async () => {
   const upload = jest
     .spyOn(File.prototype, 'upload')
     .mockImplementation((_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)));
-  const user = await addQuote();
+  const { user } = await addQuote();
   await waitFor(() => expect(upload).toHaveBeenCalled());
   const [, { onProgress, signal, parameters }] = upload.mock.calls[0];
   expect(parameters).toMatchObject({ parentType: 'ticket', parentId: TICKET_ID, fileName: 'quote.pdf' });
@@ -57,7 +57,7 @@ it('says why an upload was refused, and retries it as the same file', async () =
     .spyOn(File.prototype, 'upload')
     .mockResolvedValueOnce(answer(404, { code: 'not_found', detail: 'Record not found' }))
     .mockResolvedValue(answer(201, {}));
-  const user = await addQuote();
+  const { user } = await addQuote();
   expect(await screen.findByText('Not uploaded. Record not found')).toBeVisible();
 
   await user.press(screen.getByRole('button', { name: 'Retry upload of quote.pdf' }));
@@ -65,6 +65,38 @@ it('says why an upload was refused, and retries it as the same file', async () =
   const [first, second] = upload.mock.calls.map(([, { parameters }]) => parameters);
   expect(second).toEqual(first);
   await waitFor(() => expect(screen.queryByText(/Not uploaded|Waiting/)).toBeNull());
+});
+
+it('sends an upload as the same file after the app is killed, a broken connection and a portal page', async () => {
+  const sent = [];
+  const outcomes = [
+    () => new Promise(() => {}),
+    () => Promise.reject(nativeError('ERR_UNABLE_TO_UPLOAD')),
+    async () => ({ status: 200, headers: { 'Content-Type': 'text/html' }, body: '<h1>Guest Wi-Fi</h1>' }),
+    async () => answer(201, {}),
+  ];
+  jest.spyOn(File.prototype, 'upload').mockImplementation(function (_, { headers, parameters }) {
+    sent.push({ size: this.size, key: headers['idempotency-key'], parameters });
+    return outcomes[sent.length - 1]();
+  });
+  const app = await addQuote();
+  await waitFor(() => expect(sent).toHaveLength(1));
+  await killApp(app);
+
+  await renderScreen(list());
+  await waitFor(() => expect(sent).toHaveLength(outcomes.length));
+  expect(sent[0]).toMatchObject({ size: 100, key: expect.any(String) });
+  expect(sent).toEqual(outcomes.map(() => sent[0]));
+  await waitFor(() => expect(screen.queryByText(/Not uploaded|Waiting|Uploading/)).toBeNull());
+});
+
+it('does not wait for a connection when the file itself has gone', async () => {
+  jest.spyOn(File.prototype, 'upload').mockImplementation(async () => {
+    new Directory(Paths.document, 'unsent').delete();
+    throw nativeError('ERR_UNABLE_TO_UPLOAD');
+  });
+  await addQuote();
+  expect(await screen.findByText('Not uploaded. This file is no longer on the device.')).toBeVisible();
 });
 
 it("marks an internal file, and removes one's own file after a question", async () => {

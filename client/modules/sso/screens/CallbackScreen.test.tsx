@@ -5,9 +5,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { launchPath } from '@/app/location';
 import { Navigator } from '@/app/Navigator';
 import { signOut, useSession } from '@/common/session/store';
+import { ssoStartupStrings } from '@/i18n/en/sso.startup';
 import { enterWith } from '@/modules/auth/services/signIn';
-import { accountOf, answerApi, refusal } from '@/testing';
-import { secureItems } from '@/testing/secureStore';
+import { accountOf, answerApi, nativeError, refusal } from '@/testing';
+import { secureItems, secureStore } from '@/testing/secureStore';
 import { followCallback, startSignOn } from '../services/signOn';
 
 let mockLink = null;
@@ -133,6 +134,40 @@ test('cancelling at the provider returns to Sign-in quietly', async () => {
   await waitFor(() => expect(screen.queryByText('Signing you in…')).toBeNull());
   expect(screen.getByRole('button', { name: 'Sign in with organization' })).toBeOnTheScreen();
   expect([screen.queryByText(FAILED), secureItems.size, completions()]).toEqual([null, 0, []]);
+});
+
+test('after a closed browser, a missing one or a failing keychain, the button works again', async () => {
+  openAuthSessionAsync.mockResolvedValueOnce({ type: 'cancel', url: null, error: 'The operation was cancelled.' });
+  await pressButton();
+  const press = async () =>
+    userEvent.press(await screen.findByRole('button', { name: 'Sign in with organization', busy: false }));
+  expect(screen.queryByText(/went wrong|could not/)).toBeNull();
+
+  for (const [call, code] of [
+    [openAuthSessionAsync, 'ERR_NO_MATCHING_ACTIVITY'],
+    [secureStore.setItemAsync, 'ERR_KEY_CHAIN'],
+  ]) {
+    call.mockRejectedValueOnce(nativeError(code));
+    await press();
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  }
+  expect(openAuthSessionAsync).toHaveBeenCalledTimes(2);
+
+  openAuthSessionAsync.mockImplementation(async () => ({ type: 'success', url: resultLink() }));
+  await press();
+  await expectSignedIn();
+});
+
+test.each([
+  ['a sign-in whose code was already sent', 'state-spent', true],
+  ['a confirmation that nothing waits for', 'confirm.1', false],
+])('an app that was killed midway and is started by %s leads to Sign-in', async (_, spent, explained) => {
+  mockLink = `schooldesk://sso/callback?code=the-code&state=${spent}`;
+  render(<SignedOutApp />);
+  if (explained)
+    await userEvent.press(await screen.findByRole('button', { name: ssoStartupStrings.t('backToSignIn') }));
+  expect(await screen.findByRole('button', { name: 'Sign in with organization' })).toBeOnTheScreen();
+  expect(completions()).toEqual([]);
 });
 
 test("the server's refusal is shown under the button", async () => {
