@@ -7,6 +7,7 @@ import { authEndpoints } from './auth/endpoints';
 import { awayEndpoints } from './away/endpoints';
 import { dashboardEndpoints } from './dashboard/endpoints';
 import { demoEndpoints } from './demo/endpoints';
+import { exportEndpoints } from './exports/endpoints';
 import { importEndpoints } from './imports/endpoints';
 import { knowledgeEndpoints } from './knowledge/endpoints';
 import { licenseEndpoints } from './licenses/endpoints';
@@ -39,6 +40,7 @@ export const endpoints = {
   ...awayEndpoints,
   ...dashboardEndpoints,
   ...demoEndpoints,
+  ...exportEndpoints,
   ...importEndpoints,
   ...knowledgeEndpoints,
   ...licenseEndpoints,

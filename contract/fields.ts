@@ -12,6 +12,11 @@ export const instantInput = z.iso
   .datetime({ offset: true, error: 'Use an ISO 8601 date and time.' })
   .transform((value) => new Date(value).toISOString());
 export const calendarDate = z.iso.date('Enter a date.').regex(/^[^0]/, 'Enter all four digits of the year.');
+/** The arguments of `refine`, for an input with a first and a last day. */
+export const datesInOrder: [
+  (days: { from?: string | null; to?: string | null }) => boolean,
+  { path: string[]; error: string },
+] = [({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'The last day is before the first.' }];
 export const emailInput = z
   .string('Enter an email address.')
   .trim()

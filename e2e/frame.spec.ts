@@ -80,7 +80,6 @@ test('Back undoes a tab, a filter and an opened record on the other screens', as
   const steps = [
     ['/operations', page.getByRole('button', { name: 'Acknowledged', exact: true })],
     ['/administration/import', page.getByRole('tab', { name: 'People' })],
-    ['/administration/audit', page.getByRole('button', { name: 'Sign-ins' })],
     ['/lookup', page.getByRole('button', { name: /A-\d+/ }).first()],
     ['/reports', page.getByRole('button', { name: / by /i }).first()],
   ] as const;

@@ -17,7 +17,7 @@ test('an admin saves a report, sees its chart and table, exports it and deletes 
   }
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByRole('row').nth(1).getByRole('cell')).toHaveText(['=1+1', '720']);
+  await expect(page.getByRole('row').nth(1).getByRole('cell')).toHaveText([`#${ticket.number} =1+1`, '720']);
   await expect(page.getByTestId('report-chart').locator('svg')).toHaveCount(10);
   await expectAccessible(page);
 
@@ -25,7 +25,7 @@ test('an admin saves a report, sees its chart and table, exports it and deletes 
   await page.getByRole('button', { name: 'Export CSV' }).click();
   const download = await downloading;
   expect(download.suggestedFilename()).toBe('Longest jobs.csv');
-  expect(await readFile(await download.path(), 'utf8')).toContain(`"'=1+1",720`);
+  expect(await readFile(await download.path(), 'utf8')).toContain(`"#${ticket.number} =1+1",720`);
 
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByText('Delete report').click();

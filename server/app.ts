@@ -8,6 +8,7 @@ import { authenticate, signInSettings } from './modules/auth';
 import { authModule } from './modules/auth/module';
 import { awayModule } from './modules/away/module';
 import { dashboardModule } from './modules/dashboard/module';
+import { exportsModule } from './modules/exports/module';
 import { importsModule } from './modules/imports/module';
 import { articleFileRule } from './modules/knowledge';
 import { knowledgeModule } from './modules/knowledge/module';
@@ -68,6 +69,7 @@ export const modules: readonly ServerModule[] = [
   dashboardModule,
   notificationsModule,
   mailModule,
+  exportsModule,
   liveModule,
 ];
 

@@ -14,7 +14,9 @@ function localeFormat(options: Intl.DateTimeFormatOptions): (date: ConfigType) =
 }
 
 const formatDateThisYear = localeFormat({ weekday: 'short', month: 'short', day: 'numeric' });
-const formatDateWithYear = localeFormat({ year: 'numeric', month: 'short', day: 'numeric' });
+
+/** "Jan 18, 2027". */
+export const formatFullDate = localeFormat({ year: 'numeric', month: 'short', day: 'numeric' });
 
 /** "Mon". */
 export const formatWeekday = localeFormat({ weekday: 'short' });
@@ -49,7 +51,7 @@ export const formatTime = localeFormat({ timeStyle: 'short' });
  * date is the same day in every time zone.
  */
 export function formatDate(date: ConfigType, now: ConfigType = Date.now()): string {
-  return dayjs(date).isSame(now, 'year') ? formatDateThisYear(date) : formatDateWithYear(date);
+  return dayjs(date).isSame(now, 'year') ? formatDateThisYear(date) : formatFullDate(date);
 }
 
 /** "Today", "Yesterday", "Tomorrow", or else the date. */

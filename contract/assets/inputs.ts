@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { clientMadeId, commaList, idInput, optionalText, pageQuery, queryFlag, requiredText } from '../fields';
-import { ASSET_LIMITS, ASSET_STATUSES } from './rules';
+import { ASSET_LIMITS, ASSET_STATUSES, HOLDER_GROUPS } from './rules';
 
 export const assetListQuery = pageQuery.extend({
   status: commaList(ASSET_STATUSES),
+  /** With `heldBy` it is the holder's school, if they have one. */
   schoolId: idInput.optional(),
   onLoan: queryFlag,
+  heldBy: z.enum(HOLDER_GROUPS).optional(),
 });
 export type AssetListQuery = z.output<typeof assetListQuery>;
+export type AssetFilter = Omit<AssetListQuery, 'cursor' | 'limit'>;
 
 export const assetIndexQuery = z.object({
   /** How much JSON the device has room for. */

@@ -3,6 +3,9 @@ import type { Access } from '../permissions';
 export const ASSET_STATUSES = ['in_use', 'spare', 'repair', 'retired'] as const;
 export type AssetStatus = (typeof ASSET_STATUSES)[number];
 
+/** Whose assets a list is narrowed to. `left` is anyone who is no longer at the school. */
+export const HOLDER_GROUPS = ['student', 'staff', 'left'] as const;
+
 /** A loan is `out` until the loaner comes `back` or is `kept` for good. */
 export const LOAN_STATES = ['out', 'back', 'kept'] as const;
 export type LoanState = (typeof LOAN_STATES)[number];

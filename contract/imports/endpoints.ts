@@ -29,6 +29,4 @@ export const importEndpoints = {
     query: importQuery,
     response: importReportSchema,
   },
-  'GET /exports/assets': { summary: 'All assets, as CSV that imports back', sends: 'text/csv' },
-  'GET /exports/people': { summary: 'All people that the user may see, as CSV that imports back', sends: 'text/csv' },
 } satisfies EndpointTable;

@@ -65,7 +65,8 @@ export function askedAnswers(form: FilledForm): Answers {
   return asked;
 }
 
-export const personLabel = ({ name, externalId }: PickedPerson) => (externalId ? `${name} · ID ${externalId}` : name);
+export const personLabel = ({ name, externalId }: Omit<PickedPerson, 'id'>) =>
+  externalId ? `${name} · ID ${externalId}` : name;
 
 export const personNameOf = ({ person, formData }: FilledForm) => person?.name ?? formData.newPersonName;
 

@@ -36,6 +36,7 @@ export const assetStrings = defineStrings('assets', {
   choose: 'Choose an asset',
   partial: 'Reconnect to see its status, holder and tickets.',
   statuses: { in_use: 'In use', spare: 'Spare', repair: 'In repair', retired: 'Retired' },
+  heldBy: { label: 'Held by', student: 'Students', staff: 'Staff', left: 'People who left' },
   allAssets: 'All assets',
   empty: {
     title: 'No assets yet',

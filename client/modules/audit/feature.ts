@@ -1,3 +1,4 @@
+import type { AuditFilter } from '@schooldesk/contract/audit/schemas';
 import { ADMINS } from '@schooldesk/contract/users/rules';
 import type { Feature } from '@/common/navigation';
 import { auditStrings } from '@/i18n/en/audit';
@@ -5,7 +6,7 @@ import { AuditLogScreen } from './screens/AuditLogScreen';
 
 declare module '@/common/navigation/feature' {
   interface ScreenParams {
-    AuditLog: { userId?: string; kind?: string } | undefined;
+    AuditLog: Partial<Record<keyof AuditFilter, string>> | undefined;
   }
 }
 

@@ -131,6 +131,10 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /people/:id': [],
   'GET /exports/assets': [],
   'GET /exports/people': [],
+  'GET /exports/tickets': [],
+  'GET /exports/requests': [],
+  'GET /exports/audit': [],
+  'GET /people/:id/export': [],
 
   // An item shows its ticket's subject and urgency.
   'GET /notifications': ['notifications', anythingWithdrawn, oneThatItNames('tickets')],

@@ -7,6 +7,6 @@ export {
   returnAsset,
   statusOnceAssigned,
 } from './holders';
-export { type AssetRow, listHeldAssets, selectAssets, toAsset } from './queries';
+export { type AssetRow, listHeldAssets, matchesAssetFilter, selectAssets, toAsset } from './queries';
 export { updateAsset } from './service';
 export { assetRow, findAsset, loadAsset, saveAssets, type StoredAsset } from './store';

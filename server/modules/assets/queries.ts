@@ -1,13 +1,14 @@
-import type { AssetListQuery } from '@schooldesk/contract/assets/inputs';
+import type { AssetFilter, AssetListQuery } from '@schooldesk/contract/assets/inputs';
 import { ASSET_LIMITS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { visibleKinds } from '@schooldesk/contract/people/rules';
 import type { Asset } from '@schooldesk/contract/assets/schemas';
 import { allows } from '@schooldesk/contract/permissions';
-import type { InferResult } from 'kysely';
+import { expressionBuilder, type InferResult } from 'kysely';
 import { z } from 'zod';
 import type { Actor } from '../../platform/actor';
 import type { Reading } from '../../platform/change';
-import type { Db } from '../../platform/database/tables';
+import type { Db, Tables } from '../../platform/database/tables';
+import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
 import { found } from '../../platform/problem';
 import { isOnLoan } from './custody';
@@ -46,12 +47,25 @@ export async function readAsset(reading: Reading, id: string): Promise<Asset> {
   );
 }
 
-export async function listAssets(reading: Reading, { cursor, limit, status, schoolId, onLoan }: AssetListQuery) {
-  let query = ownAssets(reading);
-  if (status) query = query.where('status', 'in', status);
-  if (schoolId) query = query.where('assets.schoolId', '=', schoolId);
-  if (onLoan !== undefined) query = query.where('assets.id', onLoan ? 'in' : 'not in', selectLent(reading.db));
-  const rows = await query
+/** A condition on `selectAssets`. Holders whom the reader may not look up match nothing. */
+export function matchesAssetFilter({ db, actor }: Reading, { status, schoolId, onLoan, heldBy }: AssetFilter) {
+  const eb = expressionBuilder<Tables & { holder: Tables['people'] }, 'assets' | 'holder'>();
+  const kinds = visibleKinds(actor).filter((kind) => heldBy === kind || heldBy === 'left');
+  const school = heldBy ? eb.fn.coalesce('holder.schoolId', 'assets.schoolId') : eb.ref('assets.schoolId');
+  const conditions = [
+    eb('assets.workspaceId', '=', actor.workspaceId),
+    status && eb('status', 'in', status),
+    schoolId && eb(school, '=', schoolId),
+    onLoan !== undefined && eb('assets.id', onLoan ? 'in' : 'not in', selectLent(db)),
+    heldBy && unindexed(eb.or(kinds.map((kind) => eb('holder.kind', '=', kind)))),
+    heldBy === 'left' && eb('holder.active', '=', 0),
+  ];
+  return eb.and(conditions.filter((condition) => typeof condition === 'object'));
+}
+
+export async function listAssets(reading: Reading, { cursor, limit, ...filter }: AssetListQuery) {
+  const rows = await selectAssets(reading.db)
+    .where(matchesAssetFilter(reading, filter))
     .where('tag', '>', readCursor(cursor, z.string()) ?? '')
     .orderBy('tag')
     .limit(limit + 1)

@@ -1,1 +1,2 @@
+export { type Exported, listAuditEntries } from './queries';
 export { audit, hideAuditEntries } from './service';

@@ -38,4 +38,8 @@ export const auditMigrations: Migrations = {
     await sql`create index "auditEntriesHiddenFromSeveral" on "auditEntries" ("alsoHiddenFrom", id)
       where "alsoHiddenFrom" is not null`.execute(db);
   },
+  '0002_521_audit_by_action': async ({ db }) => {
+    const columns = ['workspaceId', 'action', 'at', 'id'];
+    await db.schema.createIndex('auditEntriesByAction').on('auditEntries').columns(columns).execute();
+  },
 };

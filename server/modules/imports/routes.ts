@@ -1,4 +1,4 @@
-import { PassThrough, Readable } from 'node:stream';
+import { PassThrough } from 'node:stream';
 import {
   IMPORT_LIMITS,
   IMPORTS,
@@ -7,19 +7,15 @@ import {
   PROGRESS_TYPE,
 } from '@schooldesk/contract/imports/rules';
 import type { ImportEvent, ImportReport } from '@schooldesk/contract/imports/schemas';
-import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
-import { EDITS_PEOPLE, READS_PEOPLE } from '@schooldesk/contract/people/rules';
+import { EDITS_ASSETS } from '@schooldesk/contract/assets/rules';
+import { EDITS_PEOPLE } from '@schooldesk/contract/people/rules';
 import { memoize } from 'es-toolkit';
 import type { FastifyError } from 'fastify';
 import { requireAccess } from '../../platform/actor';
-import { transact } from '../../platform/change';
-import { CSV_TYPE } from '../../platform/csv';
 import { toProblem } from '../../platform/http/problems';
 import { read, type UserCall } from '../../platform/http/routes';
 import { Problem } from '../../platform/problem';
 import { slots } from '../../platform/slots';
-import { audit } from '../audit';
-import { exportAssets, exportPeople } from './exports';
 import type { OnProgress } from './run';
 import { startImport } from './runInBackground';
 import { receiveFiles } from './upload';
@@ -72,24 +68,9 @@ async function upload(call: Upload, subject: ImportSubject) {
   return report ?? reply;
 }
 
-async function download(call: UserCall<'GET /exports/assets'>, subject: ImportSubject) {
-  const { platform, actor, reply } = call;
-  requireAccess(actor, subject === 'assets' ? READS_ASSETS : READS_PEOPLE);
-  await transact(platform, actor.workspaceId, (change) =>
-    audit({ ...change, actor }, { action: `${subject}.exported`, summary: `Exported ${subject}` }),
-  );
-  const lines = subject === 'assets' ? exportAssets(call) : exportPeople(call);
-  return reply
-    .type(CSV_TYPE)
-    .header('content-disposition', `attachment; filename="${subject}.csv"`)
-    .send(Readable.from(lines));
-}
-
 // An import brings its own transaction, and needs no receipt, because repeating it changes nothing.
 export const importRoutes = [
   read('POST /imports/assets', IMPORTS, (call) => upload(call, 'assets')),
   read('POST /imports/people', IMPORTS, (call) => upload(call, 'people')),
   read('POST /imports/tickets', IMPORTS, (call) => upload(call, 'tickets')),
-  read('GET /exports/assets', IMPORTS, (call) => download(call, 'assets')),
-  read('GET /exports/people', IMPORTS, (call) => download(call, 'people')),
 ];

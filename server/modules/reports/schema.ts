@@ -20,4 +20,7 @@ export const reportMigrations: Migrations = {
       .execute();
     await db.schema.createIndex('reportsByWorkspace').on('reports').columns(['workspaceId', 'id']).execute();
   },
+  '0002_520_report_dates': async ({ db, text }) => {
+    for (const column of ['from', 'to']) await db.schema.alterTable('reports').addColumn(column, text).execute();
+  },
 };

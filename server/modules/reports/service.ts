@@ -15,10 +15,10 @@ const STARTER_REPORTS: ReportFields[] = [
   { name: 'Assets with most tickets', definition: { measure: 'tickets', groupBy: 'asset', period: 'year' } },
 ];
 
-const toReport = ({ id, name, measure, groupBy, period }: Tables['reports']): Report => ({
+const toReport = ({ id, name, measure, groupBy, period, from, to }: Tables['reports']): Report => ({
   id,
   name,
-  definition: { measure, groupBy, period },
+  definition: { measure, groupBy, period, ...(period === 'range' && { from, to }) },
 });
 
 const selectReports = ({ db, actor }: Reading) =>
@@ -55,7 +55,7 @@ export async function editReport(change: UserChange, id: string, { name, definit
   await readReport(change, id);
   await change.db
     .updateTable('reports')
-    .set({ ...definition, name })
+    .set({ from: null, to: null, ...definition, name })
     .where('id', '=', id)
     .execute();
   change.touch({ topic: 'reports', id });

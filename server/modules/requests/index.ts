@@ -1,8 +1,9 @@
 export { addComment, listComments } from './comments';
 export { cancelRequest, decideRequest } from './decide';
+export { readRequest } from './detail';
 export { requestFileRule } from './files';
 export { reviewImportedLinks } from './linkReview';
-export { countAwaiting } from './list';
+export { countAwaiting, listRequests } from './list';
 export { findVisibleRequest, visibleRequests } from './policy';
 export { submitRequest } from './submit';
 export { changeWorkflow } from './workflows';

@@ -1,12 +1,13 @@
 import type { Priority } from '@schooldesk/contract/tickets/rules';
 import { ticketSettingsSchema } from '@schooldesk/contract/tickets/settings';
 import type { Change } from '../../platform/change';
+import { instantOf } from '../../platform/localTime';
 import { defineSettings } from '../../platform/settings';
-import { addSchoolHours, hoursInSchoolDay, instantOf, type SchoolCalendar } from './schoolTime';
+import { addSchoolHours, hoursInSchoolDay, type SchoolCalendar } from './schoolTime';
 
 export const ticketSettings = defineSettings('tickets', ticketSettingsSchema);
 
-export async function readCalendar({ db, workspaceId }: Change) {
+export async function readCalendar({ db, workspaceId }: Pick<Change, 'db' | 'workspaceId'>) {
   const { timeZone } = await db
     .selectFrom('workspaces')
     .select('timeZone')

@@ -3,12 +3,13 @@ export { namedInNote, ticketSeenBy, workersOf } from './audience';
 export { closeDueTickets } from './closing';
 export { revokeDelegationsExcept, tieTicketToPerson } from './confidentiality';
 export { countTickets } from './counts';
+export { readablePeople } from './correcting';
 export { createTicket, insertTicket } from './create';
 export { requestBehind } from './origin';
 export { nextTicketNumber } from './numbering';
-export { listMessages, ticketInPath } from './detail';
+export { listMessages, readTicket, ticketInPath } from './detail';
 export { setAlarms } from './due/alarms';
-export { endOfSchoolDay, schoolDaysAfter } from './dueDates';
+export { endOfSchoolDay, readCalendar, schoolDaysAfter } from './dueDates';
 export { changeField } from './fieldChanges';
 export { ticketFileRule } from './files';
 export { dropFollower } from './followers/following';
@@ -22,6 +23,7 @@ export {
   storedImports,
 } from './imported/comparing';
 export { saveFormerTickets } from './imported/saving';
+export { listTickets } from './list';
 export { postMessage } from './messages';
 export { ticketToTime } from './movedAway';
 export {
@@ -38,6 +40,7 @@ export { requireRecord } from './references';
 export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';
 export { instantOf } from './schoolTime';
+export { schoolHoursBetween } from './schoolTime';
 export { rebuildTicketSearch } from './search/rebuild';
 export { followRenames } from './search/renames';
 export { tickStep } from './steps/changes';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addSchoolHours, instantOf, schoolHoursBetween } from './schoolTime';
+import { instantOf } from '../../platform/localTime';
+import { addSchoolHours, schoolHoursBetween } from './schoolTime';
 
 const QUARTER_HOUR = 15 * 60_000;
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];

@@ -1,38 +1,37 @@
 import type { TicketSettings } from '@schooldesk/contract/tickets/settings';
-import { memoize } from 'es-toolkit';
+import { clockAt, instantOf } from '../../platform/localTime';
 
 export interface SchoolCalendar extends Pick<TicketSettings, 'schoolDays' | 'opensAt' | 'closesAt' | 'closedDates'> {
   timeZone: string;
 }
 
 const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
-// dayjs's time zone plugin goes through the host's own zone and through today's offset, so its answers move with both.
-const offsetFormat = memoize(
-  (timeZone: string) => new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' }),
-);
+type OpenHours = { opens: number; closes: number };
 
-function offsetAt(instant: number, timeZone: string): number {
-  const [, sign, hours = 0, minutes = 0] = /GMT([+-])(\d\d):(\d\d)/.exec(offsetFormat(timeZone).format(instant)) ?? [];
-  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * 60_000;
-}
+/** Reading a zone's clock is slow, and a report asks about the same days for every ticket. */
+const knownDays = new WeakMap<SchoolCalendar, Map<string, OpenHours>>();
 
-/** When the clocks in a zone show a time. One that they show twice is the first; one that they skip is just after. */
-export function instantOf(date: string, time: string, timeZone: string): number {
-  const clock = Date.parse(`${date}T${time}Z`);
-  const early = clock - offsetAt(clock - DAY_MS, timeZone);
-  const late = clock - offsetAt(clock + DAY_MS, timeZone);
-  return [early, late].find((instant) => instant + offsetAt(instant, timeZone) === clock) ?? early;
+function hoursOn(date: string, calendar: SchoolCalendar): OpenHours {
+  const { opensAt, closesAt, timeZone } = calendar;
+  const days = knownDays.get(calendar) ?? new Map<string, OpenHours>();
+  const hours = days.get(date) ?? {
+    opens: instantOf(date, opensAt, timeZone),
+    closes: instantOf(date, closesAt, timeZone),
+  };
+  knownDays.set(calendar, days.set(date, hours));
+  return hours;
 }
 
 /** Each stretch of open school from `start` on, without end. */
-function* openingsFrom(start: number, { schoolDays, opensAt, closesAt, closedDates, timeZone }: SchoolCalendar) {
-  for (const day = new Date(start + offsetAt(start, timeZone)); ; day.setUTCDate(day.getUTCDate() + 1)) {
+function* openingsFrom(start: number, calendar: SchoolCalendar) {
+  const { schoolDays, closedDates, timeZone } = calendar;
+  for (const day = clockAt(start, timeZone); ; day.setUTCDate(day.getUTCDate() + 1)) {
     const date = day.toISOString().slice(0, 10);
     if (!schoolDays.includes(day.getUTCDay()) || closedDates.includes(date)) continue;
-    const from = Math.max(start, instantOf(date, opensAt, timeZone));
-    yield { from, to: Math.max(from, instantOf(date, closesAt, timeZone)) };
+    const { opens, closes } = hoursOn(date, calendar);
+    const from = Math.max(start, opens);
+    yield { from, to: Math.max(from, closes) };
   }
 }
 

@@ -1,5 +1,8 @@
-import { ASSET_STATUSES } from '@schooldesk/contract/assets/rules';
-import { Chip, ChipRow, FilterChip } from '@/common/components';
+import { ASSET_STATUSES, HOLDER_GROUPS } from '@schooldesk/contract/assets/rules';
+import { EXPORTS_DIRECTORY } from '@schooldesk/contract/exports/rules';
+import { Chip, ChipRow, FilterChip, Inline } from '@/common/components';
+import { useAllows } from '@/common/session/access';
+import { useLayout } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { assetStrings } from '@/i18n/en/assets';
 import { schoolStrings } from '@/i18n/en/schools';
@@ -7,11 +10,14 @@ import { EntryFilter } from '@/modules/schools/components/EntryFilter';
 import { useSchools } from '@/modules/schools/hooks/useSchools';
 import type { AssetFilter } from '../services/api';
 
+const WRAPPED = { rowGap: 0 };
+
 export function AssetFilters({ filter, onChange }: { filter: AssetFilter; onChange: (change: AssetFilter) => void }) {
   const { t } = useTranslation(assetStrings);
   const { t: place } = useTranslation(schoolStrings);
-  return (
-    <ChipRow>
+  const isAdmin = useAllows(EXPORTS_DIRECTORY);
+  const chips = (
+    <>
       <FilterChip<string>
         label={t('status')}
         options={ASSET_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }))}
@@ -19,6 +25,15 @@ export function AssetFilters({ filter, onChange }: { filter: AssetFilter; onChan
         onChange={(status) => onChange({ status })}
         onClear={() => onChange({ status: undefined })}
       />
+      {(isAdmin || filter.heldBy) && (
+        <FilterChip
+          label={t('heldBy.label')}
+          options={HOLDER_GROUPS.map((value) => ({ value, label: t(`heldBy.${value}`) }))}
+          value={filter.heldBy}
+          onChange={(heldBy) => onChange({ heldBy })}
+          onClear={() => onChange({ heldBy: undefined })}
+        />
+      )}
       <EntryFilter
         label={place('school')}
         choices={useSchools()}
@@ -30,6 +45,8 @@ export function AssetFilters({ filter, onChange }: { filter: AssetFilter; onChan
         selected={Boolean(filter.onLoan)}
         onPress={() => onChange({ onLoan: filter.onLoan ? undefined : 'true' })}
       />
-    </ChipRow>
+    </>
   );
+  // A mouse cannot swipe, so beside a record the chips wrap.
+  return useLayout().wide ? <Inline wrap style={WRAPPED}>{chips}</Inline> : <ChipRow>{chips}</ChipRow>;
 }

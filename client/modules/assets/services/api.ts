@@ -1,7 +1,13 @@
+import type { HOLDER_GROUPS } from '@schooldesk/contract/assets/rules';
 import { mutationHook, useApiPages, useApiQuery } from '@/sync';
 
 /** As it stands in Lookup's address. */
-export type AssetFilter = { status?: string; schoolId?: string; onLoan?: string };
+export type AssetFilter = {
+  status?: string;
+  schoolId?: string;
+  onLoan?: string;
+  heldBy?: (typeof HOLDER_GROUPS)[number];
+};
 
 export const useAssets = (query: AssetFilter) => useApiPages('GET /assets', { query });
 

@@ -1,62 +1,50 @@
+import { AUDIT_KINDS } from '@schooldesk/contract/audit/rules';
 import type { AuditRecord } from '@schooldesk/contract/audit/schemas';
-import { Chip, ChipRow, EmptyState, PagedList, Row, Screen, Text } from '@/common/components';
+import { personLabel } from '@schooldesk/contract/requests/answers';
+import { mapValues } from 'es-toolkit';
+import { EmptyState, PagedList, Row, Screen, Text } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { useParams, useShow } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { auditStrings } from '@/i18n/en/audit';
-import { useAuditLog, useFilteredUser } from '../services/api';
+import { ExportButton } from '@/modules/exports/components/ExportButton';
+import { AuditFilters } from '../components/AuditFilters';
+import { useAuditLog } from '../services/api';
 
-const KINDS = [undefined, 'signIns', 'changes'] as const;
 const WARNINGS = ['signIn.failed', 'signIn.tokenReused'];
 
 export function AuditLogScreen() {
   const { t } = useTranslation(auditStrings);
   const show = useShow<'AuditLog'>();
-  const { userId, kind: asked } = useParams<'AuditLog'>() ?? {};
-  const kind = KINDS.find((known) => known === asked);
-  const entries = useAuditLog({ kind, userId });
-  const user = useFilteredUser(userId);
-  const name = user.data?.name ?? t('oneUser');
+  const { kind, userId, personId, from, to } = useParams<'AuditLog'>() ?? {};
+  const filter = { kind: AUDIT_KINDS.find((known) => known === kind), userId, personId, from, to };
+  const entries = useAuditLog(filter);
+  const empty = Object.values(filter).some(Boolean) ? (
+    <EmptyState
+      icon="funnel-outline"
+      title={t('noMatch')}
+      message={t('noMatchHint')}
+      action={{ label: t('clear'), onPress: () => show(mapValues(filter, () => undefined)) }}
+    />
+  ) : (
+    <EmptyState icon="receipt-outline" title={t('empty')} message={t('emptyHint')} />
+  );
   return (
     <Screen
       readable
       title={t('title')}
       scroll={false}
+      actions={<ExportButton list="audit" query={filter} />}
       onRefresh={() => entries.refetch()}
-      toolbar={
-        <ChipRow>
-          {userId ? (
-            <Chip
-              selected
-              icon="close"
-              tone="violet"
-              label={name}
-              aria-label={t('showEveryone', { name })}
-              onPress={() => show({ userId: undefined })}
-            />
-          ) : null}
-          {KINDS.map((value) => (
-            <Chip
-              key={value ?? 'all'}
-              label={t(`kind.${value ?? 'all'}`)}
-              selected={value === kind}
-              onPress={() => show({ kind: value })}
-            />
-          ))}
-        </ChipRow>
-      }
+      toolbar={<AuditFilters filter={filter} personName={entries.items?.[0]?.personName} onChange={show} />}
     >
-      <PagedList
-        query={entries}
-        tabIndex={0}
-        renderItem={({ item }) => <Entry entry={item} />}
-        empty={<EmptyState icon="receipt-outline" title={t('empty')} message={t('emptyHint')} />}
-      />
+      <PagedList query={entries} tabIndex={0} renderItem={({ item }) => <Entry entry={item} />} empty={empty} />
     </Screen>
   );
 }
 
-function Entry({ entry: { action, actorName, summary, at } }: { entry: AuditRecord }) {
+function Entry({ entry }: { entry: AuditRecord }) {
+  const { action, actorName, summary, personName, personExternalId, at } = entry;
   const { t } = useTranslation(auditStrings);
   const isSignIn = action.startsWith('signIn.');
   return (
@@ -64,6 +52,11 @@ function Entry({ entry: { action, actorName, summary, at } }: { entry: AuditReco
       <Text selectable variant="label">
         {summary}
       </Text>
+      {personName && (
+        <Text selectable variant="bodySmall">
+          {personLabel({ name: personName, externalId: personExternalId ?? '' })}
+        </Text>
+      )}
       <Text variant="caption" color="secondary">
         {`${actorName ?? t(isSignIn ? 'visitor' : 'system')} · ${formatDateTime(at)}`}
       </Text>

@@ -1,4 +1,5 @@
 import { READS_ASSETS } from '@schooldesk/contract/assets/rules';
+import { EXPORTS_DIRECTORY } from '@schooldesk/contract/exports/rules';
 import { useState } from 'react';
 import { ActionMenu, EmptyState, Screen, SplitView } from '@/common/components';
 import { useAppNavigation, useParams, useShow } from '@/common/navigation';
@@ -10,6 +11,7 @@ import { AssetFilters } from '@/modules/assets/components/AssetFilters';
 import { AssetList } from '@/modules/assets/components/AssetList';
 import { AssetView } from '@/modules/assets/components/AssetView';
 import { ScanSheet } from '@/modules/assets/components/ScanSheet';
+import { ExportButton } from '@/modules/exports/components/ExportButton';
 import { PersonView } from '@/modules/people/components/PersonView';
 import { LookupField } from '../components/LookupField';
 import { SearchResults } from '../components/SearchResults';
@@ -21,10 +23,11 @@ export function LookupScreen() {
   const navigation = useAppNavigation<'Lookup'>();
   const show = useShow<'Lookup'>();
   const { wide } = useLayout();
-  const { assetId, personId, status, schoolId, onLoan } = useParams<'Lookup'>() ?? {};
-  const filter = { status, schoolId, onLoan };
+  const { assetId, personId, status, schoolId, onLoan, heldBy } = useParams<'Lookup'>() ?? {};
+  const filter = { status, schoolId, onLoan, heldBy };
   const [scanning, setScanning] = useState(false);
   const seesAssets = useAllows(READS_ASSETS);
+  const exports = useAllows(EXPORTS_DIRECTORY);
   const createActions = useCreateActions();
 
   const openAsset = (id: string) =>
@@ -43,7 +46,12 @@ export function LookupScreen() {
     <Screen
       title={t('title')}
       scroll={false}
-      actions={<ActionMenu icon="add" label={t('add')} actions={createActions} />}
+      actions={
+        <>
+          {lists && exports && <ExportButton list="assets" query={filter} />}
+          <ActionMenu icon="add" label={t('add')} actions={createActions} />
+        </>
+      }
       toolbar={
         <>
           <LookupField value={text} onType={type} onSubmit={submit} onScan={scan} />

@@ -11,6 +11,7 @@ import { useTranslation } from '@/i18n';
 import { peopleStrings } from '@/i18n/en/people';
 import { AssetRow } from '@/modules/assets/components/AssetRow';
 import { CustodyList } from '@/modules/assets/components/CustodyList';
+import { PersonRecordsMenu } from '@/modules/exports/components/PersonRecordsMenu';
 import { Note } from '@/modules/lookup/components/PagedSection';
 import { RecordActions } from '@/modules/lookup/components/RecordActions';
 import { RecordHeading } from '@/modules/lookup/components/RecordHeading';
@@ -57,8 +58,14 @@ export function PersonView({ id, onOpenAsset, onBack }: PersonViewProps) {
   const edit = useAllows(EDITS_PEOPLE) && query.data && (
     <IconButton icon="create-outline" label={t('edit')} onPress={() => navigation.navigate('EditPerson', { id })} />
   );
+  const actions = (
+    <>
+      {edit}
+      {query.data && <PersonRecordsMenu person={query.data} />}
+    </>
+  );
   return (
-    <Screen readable title={t('one')} actions={edit} onBack={onBack} onRefresh={refetch}>
+    <Screen readable title={t('one')} actions={actions} onBack={onBack} onRefresh={refetch}>
       <QueryState query={query}>
         {(person) => (
           <Stack gap="xl">

@@ -4,15 +4,13 @@ import { Card, Inline, Stack, Text } from '@/common/components';
 import { useTheme } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { reportStrings } from '@/i18n/en/reports';
+import { barsOf } from '../services/bars';
 
-const MOST_BARS = 10;
-
-export function BarChart({ result: { columns, rows } }: { result: ReportResult }) {
+export function BarChart({ result }: { result: ReportResult }) {
   const { t } = useTranslation(reportStrings);
   const { colors, tones, space } = useTheme();
-  const [group, figure] = columns;
-  const bars = rows.slice(0, MOST_BARS);
-  const largest = Math.max(...bars.map(([, value]) => value)) || 1;
+  const [group, figure] = result.columns;
+  const { bars, note } = barsOf(result);
   const shape = { height: space.md, rx: space.md / 2 };
   return (
     <Card>
@@ -21,13 +19,13 @@ export function BarChart({ result: { columns, rows } }: { result: ReportResult }
           <Text variant="overline" color="secondary">
             {figure}
           </Text>
-          {rows.length > bars.length && (
+          {note && (
             <Text variant="caption" color="secondary">
-              {t('chartTop', { count: bars.length })}
+              {note}
             </Text>
           )}
         </Inline>
-        {bars.map(([label, value], position) => (
+        {bars.map(({ label, value, width }, position) => (
           <Stack key={position} gap="xs">
             <Inline>
               <Stack grow>
@@ -39,7 +37,7 @@ export function BarChart({ result: { columns, rows } }: { result: ReportResult }
             </Inline>
             <Svg width="100%" height={shape.height}>
               <Rect {...shape} width="100%" fill={colors.well} />
-              <Rect {...shape} width={`${(Math.max(0, value) / largest) * 100}%`} fill={tones.indigo.solid} />
+              <Rect {...shape} width={width} fill={tones.indigo.solid} />
             </Svg>
           </Stack>
         ))}

@@ -21,6 +21,7 @@ import { reportStrings } from '@/i18n/en/reports';
 import { useDeleteReport, useDownloadReport, useReport, useReportResult } from '../services/api';
 import { summaryOf } from '../services/summary';
 import { BarChart } from './BarChart';
+import { PrintButton } from './PrintButton';
 import { ReportSheet } from './ReportSheet';
 import { ResultTable } from './ResultTable';
 
@@ -80,6 +81,7 @@ export function ReportDetail({ id, onBack, onDeleted }: { id: string; onBack?: (
                 label={t('export')}
                 onPress={() => download.mutate({ id, name: report?.name ?? t('title') })}
               />
+              {report && <PrintButton report={report} result={data} />}
             </Inline>
             <Figures result={data} />
           </>

@@ -13,7 +13,7 @@ export function ResultTable({ result: { columns, rows } }: { result: ReportResul
           <Text role="columnheader" variant="label" style={styles.group}>
             {group}
           </Text>
-          <Text role="columnheader" variant="label">
+          <Text role="columnheader" variant="label" style={styles.figure}>
             {figure}
           </Text>
         </View>
@@ -36,4 +36,5 @@ const useStyles = makeStyles(({ colors, space }) => ({
   row: { flexDirection: 'row', gap: space.lg, paddingVertical: space.sm },
   ruled: { borderTopWidth: 1, borderTopColor: colors.divider },
   group: { flex: 1 },
+  figure: { maxWidth: '60%', textAlign: 'right' },
 }));

@@ -5,10 +5,11 @@ import { useAppNavigation } from '@/common/navigation';
 import { useAllows } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { ExportButton } from '@/modules/exports/components/ExportButton';
 import { useRequestList } from '../hooks/lists';
 import { useListKeys } from '../hooks/useListKeys';
 import { iconOf } from '../looks';
-import { type RequestFilter, STATUS_FILTERS, useAwaitingCount } from '../services/api';
+import { queryOf, type RequestFilter, STATUS_FILTERS, useAwaitingCount } from '../services/api';
 import { RequestRow } from './RequestRow';
 
 const TYPE_OPTIONS = REQUEST_TYPES.map((value) => {
@@ -102,6 +103,7 @@ export function RequestList({ views, filter, selectedId, onFilter, onOpen, onSte
       title={t('title')}
       scroll={false}
       toolbar={toolbar}
+      actions={Boolean(items?.length) && <ExportButton list="requests" query={queryOf(filter)} />}
       add={submits && { ...create, shortLabel: t('newShort') }}
     >
       <PagedList

@@ -20,11 +20,14 @@ export interface RequestFilter {
   status?: (typeof STATUS_FILTERS)[number];
 }
 
-export function useRequestPages({ status, ...filter }: RequestFilter) {
+export function queryOf({ status, ...filter }: RequestFilter) {
   const isOver = status === 'fulfilled' || status === 'not_carried_out';
   const outcome = isOver ? { status: 'fulfilled', carriedOut: String(status === 'fulfilled') } : { status };
-  return useApiPages('GET /requests', { query: { ...filter, ...outcome }, save: true });
+  return { ...filter, ...outcome };
 }
+
+export const useRequestPages = (filter: RequestFilter) =>
+  useApiPages('GET /requests', { query: queryOf(filter), save: true });
 
 export function useAwaitingCount(): number | undefined {
   const enabled = useAllows(DECIDES_REQUESTS);

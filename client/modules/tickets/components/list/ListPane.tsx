@@ -92,6 +92,7 @@ export const ListPane = memo(function ListPane(props: ListPaneProps) {
         />
       )}
       <ListMenu
+        exportable={works && hasRows && view}
         onSelect={works && hasRows && (() => store.setState({ marked: new Set() }))}
         onRefresh={sortAfresh}
         onShowKeys={onShowKeys}
