@@ -48,5 +48,11 @@ export function AssetFilters({ filter, onChange }: { filter: AssetFilter; onChan
     </>
   );
   // A mouse cannot swipe, so beside a record the chips wrap.
-  return useLayout().wide ? <Inline wrap style={WRAPPED}>{chips}</Inline> : <ChipRow>{chips}</ChipRow>;
+  return useLayout().wide ? (
+    <Inline wrap style={WRAPPED}>
+      {chips}
+    </Inline>
+  ) : (
+    <ChipRow>{chips}</ChipRow>
+  );
 }
