@@ -37,7 +37,7 @@ test('tickets follow the filters of their list, and are only those that the read
   expect(await column('technician', 'tickets', 'Queue')).toEqual(Array(3).fill('IT Support'));
   expect(await column('technician', 'tickets?view=asked', 'Subject')).toEqual([]);
   expect(await column('technician', 'tickets?priority=high', 'Subject')).toEqual(["'-projector dead"]);
-  expect(await text('technician', 'tickets?q=three')).toMatch(/\r\n1,"'=1\+1","New",.*,0,"One, ""two""\nthree"\r\n$/);
+  expect(await text('technician', 'tickets?q=three')).toMatch(/\r\n1,"'=1\+1","New",.*,0,,"One, ""two""\nthree"\r\n$/);
   expect(await column('admin', `tickets?personId=${pupil.id}`, 'About')).toEqual([pupil.name]);
   await hideStudentsFrom('dispatcher');
   expect(await column('dispatcher', `tickets?q=%23${lock.number}`, 'About')).toEqual(['']);

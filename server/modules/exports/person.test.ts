@@ -91,6 +91,9 @@ test("a student's facts are apart from all that people typed, and the download i
   await post('requester', `/requests/${request.id}/comments`, { body: 'Leaves with Zed' });
   await receive('Zed took my charger', { From: email, Subject: 'Charger' });
   const mention = await post('requester', '/tickets', { subject: 'Wren Quill lost a pen' });
+  const old = await post('requester', '/tickets', { subject: 'From the old desk' });
+  const former = { requesterId: null, formerRequester: email, formerNumber: 'ZD-77' };
+  await desk.platform.db.updateTable('tickets').set(former).where('id', '=', old.id).execute();
   await desk.as('dispatcher').get(`/people/${id}`);
 
   const { 'records.html': facts, 'for-review/notes.html': notes, ...files } = await download(id);
@@ -118,7 +121,7 @@ test("a student's facts are apart from all that people typed, and the download i
     follower,
   ])
     expect(notes).toContain(words);
-  for (const words of ['Leaves with Zed', 'Zed took my charger', `#${mention.number}`, 'disk: lost.txt'])
+  for (const words of ['Leaves with Zed', 'Zed took my charger', `#${mention.number}`, 'disk: lost.txt', 'ZD-77'])
     expect(notes).toContain(words);
   expect(files).toEqual({
     'for-review/files/1-Zed_why_.txt': 'The bill',

@@ -39,7 +39,6 @@ export {
 export { requireRecord } from './references';
 export { createSavedReply } from './savedReplies';
 export type { TicketRow } from './schema';
-export { instantOf } from './schoolTime';
 export { schoolHoursBetween } from './schoolTime';
 export { rebuildTicketSearch } from './search/rebuild';
 export { followRenames } from './search/renames';

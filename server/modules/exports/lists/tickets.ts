@@ -17,7 +17,7 @@ async function* readSlices(reading: Reading, filter: Filter) {
     const details = await reading.db
       .selectFrom('tickets')
       .leftJoin('assets', 'assets.id', 'tickets.assetId')
-      .select(['tickets.id', 'resolvedAt', 'tag'])
+      .select(['tickets.id', 'resolvedAt', 'formerNumber', 'tag'])
       .where('tickets.id', 'in', ids)
       .execute();
     const more = keyBy(details, ({ id }) => id);
@@ -48,6 +48,7 @@ export async function* exportTickets(reading: Reading, filter: Filter) {
     Due: ({ dueAt }) => timeOf(dueAt),
     Resolved: ({ resolvedAt }) => timeOf(resolvedAt),
     Minutes: ({ totalMinutes }) => totalMinutes,
+    'Number at the old desk': ({ formerNumber }) => formerNumber,
     Description: ({ description }) => description,
   });
 }

@@ -1,4 +1,4 @@
-import { groupBy, mapValues, uniq } from 'es-toolkit';
+import { compact, groupBy, mapValues, uniq } from 'es-toolkit';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Reading } from '../../../platform/change';
 import { slowRead } from '../../../platform/database/slowRead';
@@ -21,7 +21,7 @@ const isOpenTo = ({ actor }: Reading, column: string) => sql<SqlBool>`
   not exists (select 1 from tickets where id = ${sql.ref(column)} and (${workedTickets(actor)}) is not true)
   and not exists (select 1 from requests where id = ${sql.ref(column)} and (${visibleRequests(actor)}) is not true)`;
 
-function ticketLinks({ actor }: Reading, { personIds, userIds }: Subject): Record<string, Expression<SqlBool>> {
+function ticketLinks({ actor }: Reading, { personIds, userIds, people }: Subject): Record<string, Expression<SqlBool>> {
   const within = (ids: Expression<unknown>, column = 'id') => sql<SqlBool>`${sql.ref(`tickets.${column}`)} in (${ids})`;
   const custody = isAmong('custody.personId', personIds);
   // Only a ticket's workers learn whom it is about.
@@ -29,6 +29,10 @@ function ticketLinks({ actor }: Reading, { personIds, userIds }: Subject): Recor
   return {
     'About them': worked(isAmong('personId', personIds)),
     'Asked for by them': isAmong('requesterId', userIds),
+    'Imported under their name': isAmong(
+      'formerRequester',
+      people.flatMap(({ name, email }) => compact([name, email, email && `${name} (${email})`])),
+    ),
     'Followed by them': within(sql`select "ticketId" from "ticketFollowers" where ${isAmong('userId', userIds)}`),
     'For a request about them': within(sql`select id from requests where ${isAbout(personIds, userIds)}`, 'requestId'),
     'Handed them a device': worked(within(sql`select "ticketId" from custody where ${custody}`)),

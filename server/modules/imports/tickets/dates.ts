@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { instantOf } from '../../tickets';
+import { instantOf } from '../../../platform/localTime';
 
 export const DATE_ORDERS = ['Month first', 'Day first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
