@@ -102,6 +102,7 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
       { route: 'administration/requests' },
       { route: 'administration/requests/:type', url: '/administration/requests/facilities' },
       { route: 'administration/import' },
+      { route: 'administration/poster' },
     ],
   },
   {

@@ -7,6 +7,7 @@ import { feature as auth } from '@/modules/auth/feature';
 import { feature as dashboard } from '@/modules/dashboard/feature';
 import { feature as heldMail } from '@/modules/heldMail/feature';
 import { feature as imports } from '@/modules/imports/feature';
+import { feature as install } from '@/modules/install/feature';
 import { feature as knowledge } from '@/modules/knowledge/feature';
 import { feature as licenses } from '@/modules/licenses/feature';
 import { feature as loaners } from '@/modules/loaners/feature';
@@ -44,6 +45,7 @@ export const features: Feature[] = [
   dashboard,
   heldMail,
   imports,
+  install,
   knowledge,
   licenses,
   lookup,

@@ -1,27 +1,10 @@
 import type { Enrolment } from '@schooldesk/contract/auth/schemas';
-import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { encode } from 'uqr';
 import { IconButton, Inline, Stack, Text } from '@/common/components';
+import { QrCode } from '@/common/components/QrCode';
 import { copyText } from '@/common/device/clipboard';
 import { makeStyles } from '@/common/theme';
-import { lightColors } from '@/common/theme/colors';
 import { useTranslation } from '@/i18n';
 import { authStrings } from '@/i18n/en/auth';
-
-const PICTURE_SIZE = 200;
-
-/** Dark on light in both themes, since many scanners cannot read the reverse. */
-function QrCode({ text }: { text: string }) {
-  const { data, size } = encode(text, { border: 3 });
-  const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
-  return (
-    <Svg width={PICTURE_SIZE} height={PICTURE_SIZE} viewBox={`0 0 ${size} ${size}`}>
-      <Rect width={size} height={size} fill={lightColors.card} />
-      <Path d={squares.join('')} fill={lightColors.text} />
-    </Svg>
-  );
-}
 
 export function EnrolmentKey({ enrolment: { secret, uri } }: { enrolment: Enrolment }) {
   const { t } = useTranslation(authStrings);
@@ -29,9 +12,7 @@ export function EnrolmentKey({ enrolment: { secret, uri } }: { enrolment: Enrolm
   return (
     <Stack>
       <Text color="secondary">{t('enrol.scan')}</Text>
-      <View accessible role="img" aria-label={t('enrol.picture')} style={styles.picture}>
-        <QrCode text={uri} />
-      </View>
+      <QrCode text={uri} label={t('enrol.picture')} />
       <Inline style={styles.key}>
         <Stack gap="xxs" grow>
           <Text variant="caption" color="secondary">
@@ -48,7 +29,6 @@ export function EnrolmentKey({ enrolment: { secret, uri } }: { enrolment: Enrolm
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  picture: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.well },
   key: {
     paddingVertical: space.sm,
     paddingLeft: space.md,

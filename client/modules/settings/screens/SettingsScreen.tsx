@@ -8,6 +8,7 @@ import { useTranslation } from '@/i18n';
 import { settingsStrings } from '@/i18n/en/settings';
 import { userStrings } from '@/i18n/en/users';
 import { AwayItem } from '@/modules/away/components/AwayItem';
+import { InstallItem } from '@/modules/install/components/InstallOffer';
 import { MailChoicesItem } from '@/modules/mail/components/MailChoicesItem';
 import { PushSetting } from '@/modules/notifications/components/PushSetting';
 import { useConfirmSignOut } from '@/modules/offline/hooks/useConfirmSignOut';
@@ -46,6 +47,7 @@ export function SettingsScreen() {
         </Card>
       )}
       <OwnSchoolSetting />
+      <InstallItem />
       <PushSetting />
       <MailChoicesItem />
       <MenuList entries={entries} />
