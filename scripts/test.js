@@ -24,9 +24,9 @@ async function checkTypes() {
     await quietly(...tool('@typescript/native-preview', 'tsgo'), '--project', folder);
 }
 
-async function testInBrowser(which) {
+async function testInBrowser(...options) {
   await ensureChromium(headlessShell);
-  await run([...tool('@playwright/test', 'playwright'), 'test', which]);
+  await run([...tool('@playwright/test', 'playwright'), 'test', ...options]);
 }
 
 const projects = ['unit', 'sqlite', ...(all ? ['postgres'] : [])].map((name) => `--project=${name}`);
@@ -52,7 +52,7 @@ const suites = {
     needs: ['sqlite', 'bundle'],
   },
   browser: { work: () => testInBrowser(`--grep-invert=${all ? '@engines' : '@engines|@tour'}`), needs: wholeProgram },
-  engines: { work: () => testInBrowser('--grep=@engines'), needs: wholeProgram },
+  engines: { work: () => testInBrowser('e2e/engines', '--workers=1'), needs: wholeProgram },
 };
 
 const steps = { ...checks, ...suites };

@@ -15,8 +15,15 @@ const NO_BACKGROUND_SERVICES = {
   'network.dns.disabled': true,
   'network.trr.mode': 5,
   'services.settings.server': 'data:,#remote-settings-dummy/v1',
-  // Each spare process costs a second of processor time.
+};
+
+/** Spare processes and frames would cost more processor time than the tour does. */
+const FRUGAL = {
   'dom.ipc.processPrelaunch.enabled': false,
+  'browser.tabs.remote.separatePrivilegedContentProcess': false,
+  'extensions.webextensions.remote': false,
+  'layout.frame_rate': 15,
+  'ui.prefersReducedMotion': 1,
 };
 
 /** The system's own Firefox, over WebDriver BiDi. Playwright drives only its own patched build. */
@@ -30,6 +37,7 @@ export const launchFirefox: Launch = async (proxyPort) => {
     env: { ...process.env, MOZ_REMOTE_SETTINGS_DEVTOOLS: '1' },
     extraPrefsFirefox: {
       ...NO_BACKGROUND_SERVICES,
+      ...FRUGAL,
       'network.proxy.type': 1,
       'network.proxy.http': '127.0.0.1',
       'network.proxy.http_port': proxyPort,
