@@ -33,6 +33,8 @@ test('every list and export answers an admin as it did before a change about the
     const seen = {};
     for (const path of paths) seen[path] = String((await desk.as('admin').get(path)).bytes);
     const log = (await desk.get('admin', '/audit')).items.filter(({ actorId }) => actorId !== desk.userIds.admin);
+    // The log grows by the admin's own exports.
+    seen['/exports/audit'] = seen['/exports/audit'].split('\r\n').filter((line) => !line.includes('.exported"'));
     return { ...seen, log, lookup: await desk.get('admin', '/search?q=morgan') };
   }
   const before = await readAll();
