@@ -34,7 +34,7 @@ export const assetRoutes = [
       else await assignAsset(change, params.id, body.personId);
     },
     answer: assetInPath,
-    current: assetInPath,
+    current: { as: 'GET /assets/:id', read: assetInPath },
   }),
 
   write('POST /assets/:id/return', EDITS_ASSETS, {

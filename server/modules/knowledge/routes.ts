@@ -14,7 +14,7 @@ export const knowledgeRoutes = [
   write('PATCH /articles/:id', EDITS_ARTICLES, {
     apply: (change, { params, body }) => editArticle(change, params.id, body),
     answer: readArticle,
-    current: (call) => readArticle(call, call.params.id),
+    current: { as: 'GET /articles/:id', read: (call) => readArticle(call, call.params.id) },
   }),
   write('DELETE /articles/:id', EDITS_ARTICLES, { apply: (change, { params }) => deleteArticle(change, params.id) }),
 ];

@@ -1,10 +1,10 @@
 import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { read, write } from '../../platform/http/routes';
-import { ticketInPath } from '../tickets';
+import { currentTicket, ticketInPath } from '../tickets';
 import { keepLoaner, lendSpare, swapBack } from './loans';
 import { listSpares } from './spares';
 
-const ticket = { answer: ticketInPath, current: ticketInPath };
+const ticket = { answer: ticketInPath, current: currentTicket };
 
 export const loanerRoutes = [
   read('GET /tickets/:id/spares', READS_ASSETS, async (call) => ({

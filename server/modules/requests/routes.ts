@@ -18,7 +18,7 @@ import { tickRequestStep } from './work';
 import { changeWorkflow, readWorkflow, typeNamed } from './workflows';
 
 const theRequest = (call: Reading & { params: { id: string } }) => readRequest(call, call.params.id);
-const answersWithRequest = { answer: theRequest, current: theRequest };
+const answersWithRequest = { answer: theRequest, current: { as: 'GET /requests/:id', read: theRequest } } as const;
 const onePage = <Item>(items: Item[]) => ({ items, nextCursor: null });
 const placeOf = ({ db, actor }: Reading) => ({ db, workspaceId: actor.workspaceId });
 

@@ -16,7 +16,7 @@ const routes = [
   write('PUT /routing-rules', ADMINISTERS_TICKETS, {
     apply: (change, { body }) => saveRules(change, body),
     answer: readTable,
-    current: readTable,
+    current: { as: 'GET /routing-rules', read: readTable },
   }),
 
   read('GET /routing-trial', ADMINISTERS_TICKETS, async ({ db, actor: { workspaceId }, query }) => {

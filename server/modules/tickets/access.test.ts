@@ -125,6 +125,7 @@ test.each(TABLE.filter(([key]) => key.includes('/tickets/:id/') && !/^DELETE.*fo
     const who = CALLERS[expected.findIndex((status) => status < 300)];
     const answer = await desk.as(who).send(method, path, payloadOf(body));
     expect(answer).toMatchObject({ status: 409, body: { code: 'ticket_closed', current: { id, status: 'closed' } } });
+    expect(answer.body.current).toEqual((await desk.as(who).get(`/tickets/${id}`)).body);
     expect(await read(id)).toEqual(before);
   },
 );

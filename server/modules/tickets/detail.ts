@@ -65,13 +65,10 @@ async function listHistory(db: Db, { id, canWork }: Thread) {
   return rows.map((row) => ({ ...row, automatic: Boolean(row.automatic) }));
 }
 
-const selectAsset = keyed((db, { assetId }: { assetId: string }) =>
-  db.selectFrom('assets').select(['id', 'tag', 'name']).where('id', '=', assetId),
-);
+type WithAsset = Record<'assetId' | 'assetTag' | 'assetName', string | null> & { canWork: boolean };
 
-async function readAsset({ db, actor }: Reading, { assetId, canWork }: { assetId: string | null; canWork: boolean }) {
-  if (!assetId || !(canWork || can(actor, 'assets.read'))) return null;
-  return (await selectAsset(db, { assetId }))[0]!;
+function assetOf({ actor }: Reading, { assetId, assetTag, assetName, canWork }: WithAsset) {
+  return assetId && (canWork || can(actor, 'assets.read')) ? { id: assetId, tag: assetTag!, name: assetName! } : null;
 }
 
 const hasAny = <Table extends keyof Tables>(table: Table, column: keyof Tables[Table] & string) =>
@@ -84,6 +81,10 @@ const selectDetail = keyed((db, { id, ...rights }: TicketRights & { id: string }
     .leftJoin('people as record', (join) =>
       join.onRef('record.id', '=', 'requester.personId').on('record.kind', '!=', 'outside'),
     )
+    .select((eb) => [
+      eb.selectFrom('assets').select('tag').whereRef('assets.id', '=', 'tickets.assetId').as('assetTag'),
+      eb.selectFrom('assets').select('name').whereRef('assets.id', '=', 'tickets.assetId').as('assetName'),
+    ])
     .select(['record.id as requesterPersonId', 'duplicateOfId', 'followUpOfId'])
     .select((eb) => eb.fn.coalesce('opener.name', 'formerRequester').as('openedByName'))
     .select(['tickets.writtenAt', 'followerIds', 'formerNumber', 'formerAssignee'])
@@ -94,6 +95,7 @@ const selectDetail = keyed((db, { id, ...rights }: TicketRights & { id: string }
       hasAny('mails', 'recordId').as('hasMails'),
       hasAny('timeEntries', 'ticketId').as('hasTime'),
       hasAny('ticketSteps', 'ticketId').as('hasSteps'),
+      hasAny('ticketHistory', 'ticketId').as('hasHistory'),
     ])
     .where('tickets.id', '=', id)
     .where(visibleTickets(rights)),
@@ -106,7 +108,7 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
   return {
     ...ticket,
     byEmail: Boolean(ticket.byEmail),
-    asset: await readAsset(reading, ticket),
+    asset: assetOf(reading, ticket),
     person: (await readablePeople(reading, compact([ticket.personId])))[0] ?? null,
     followers: await listFollowers(db, ticket),
     ofRequest: (await requestBehind(db, ticket)) !== null,
@@ -117,7 +119,7 @@ export async function readTicket(reading: Reading, id: string): Promise<TicketDe
     mails: ticket.hasMails && ticket.canWork ? await listMails(db, { id }) : [],
     timeEntries: ticket.hasTime && ticket.canWork ? await listTimeEntries(db, id) : [],
     steps: ticket.hasSteps && (ticket.canWork || hasPublicSteps(ticket)) ? await listSteps(db, id) : [],
-    statusChanges: await withCorrectedNames(reading, await listHistory(db, ticket)),
+    statusChanges: ticket.hasHistory ? await withCorrectedNames(reading, await listHistory(db, ticket)) : [],
   };
 }
 
@@ -129,3 +131,4 @@ export async function readMessage(reading: Reading, ticketId: string, messageId:
 
 /** For a route under `/tickets/:id`. */
 export const ticketInPath = (call: Reading & { params: { id: string } }) => readTicket(call, call.params.id);
+export const currentTicket = { as: 'GET /tickets/:id', read: ticketInPath } as const;

@@ -38,7 +38,6 @@ export function listsByOriginal(actor: Actor, { scope, status }: TicketFilter): 
 export function criteriaOf(actor: Actor, filter: TicketFilter) {
   const { queueId, status = STATUSES, priority, assigneeId, overdue, scope, assetId, personId, location } = filter;
   return {
-    ...ticketRightsOf(actor),
     workedOnly: scope === 'worked',
     askedOnly: scope === 'asked',
     followedOnly: scope === 'followed',
@@ -59,6 +58,7 @@ export function criteriaOf(actor: Actor, filter: TicketFilter) {
     followsTickets: actor.followsTickets,
     sortsByDue: filter.sort?.endsWith('due'),
     sortsByPriority: filter.sort?.endsWith('priority'),
+    ...ticketRightsOf(actor),
   };
 }
 export type Criteria = ReturnType<typeof criteriaOf>;

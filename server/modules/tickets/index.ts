@@ -7,7 +7,7 @@ export { readablePeople } from './correcting';
 export { createTicket, insertTicket } from './create';
 export { requestBehind } from './origin';
 export { nextTicketNumber } from './numbering';
-export { listMessages, readTicket, ticketInPath } from './detail';
+export { currentTicket, listMessages, readTicket, ticketInPath } from './detail';
 export { setAlarms } from './due/alarms';
 export { endOfSchoolDay, readCalendar, schoolDaysAfter } from './dueDates';
 export { changeField } from './fieldChanges';

@@ -36,7 +36,7 @@ export async function loadTickets(
   filter: TicketFilter = {},
 ): Promise<Ticket[]> {
   if (numbers.length === 0) return [];
-  const rows = await selectNumbered(db, { ...criteriaOf(actor, filter), numbers: numbers.join() }, dialect);
+  const rows = await selectNumbered(db, { numbers: numbers.join(), ...criteriaOf(actor, filter) }, dialect);
   const byNumber = new Map(rows.map((row) => [row.number, row]));
   return compact(numbers.map((number) => byNumber.get(number))).map(toTicket);
 }
@@ -72,13 +72,14 @@ export async function listTickets(
 ): Promise<Page<Ticket>> {
   const filter = await resolveFilter(reading, given);
   const start = readCursor(cursor, cursorShape);
-  const tickets: (Ticket & { run: number })[] = [];
+  const found: { ticket: Ticket; run: number }[] = [];
   for (const [index, run] of runsFor(reading, filter).entries()) {
-    if (tickets.length > limit) break;
+    if (found.length > limit) break;
     if (start && index < start.run) continue;
     const after = index === start?.run ? start : undefined;
-    const more = await readRun(reading, filter, run, after, limit + 1 - tickets.length);
-    tickets.push(...more.map((ticket) => Object.assign(ticket, { run: index })));
+    const more = await readRun(reading, filter, run, after, limit + 1 - found.length);
+    found.push(...more.map((ticket) => ({ ticket, run: index })));
   }
-  return toPage(tickets, limit, ({ run, number, dueAt }) => ({ run, number, dueAt }));
+  const { items, nextCursor } = toPage(found, limit, ({ run, ticket: { number, dueAt } }) => ({ run, number, dueAt }));
+  return { items: items.map(({ ticket }) => ticket), nextCursor };
 }

@@ -10,7 +10,7 @@ import { countAgainstLimit } from '../../platform/userLimits';
 import { audit } from '../audit';
 import { readCounts } from './counts';
 import { createTicket } from './create';
-import { readMessage, readTicket, ticketInPath } from './detail';
+import { currentTicket, readMessage, readTicket, ticketInPath } from './detail';
 import { ticketSettings } from './dueDates';
 import { joinOutage } from './duplicates/meToo';
 import { changeField } from './fieldChanges';
@@ -55,25 +55,25 @@ export const ticketRoutes = [
       return postMessage(change, params.id, body);
     },
     answer: (call, messageId) => readMessage(call, call.params.id, messageId),
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   write('POST /tickets/:id/messages/:messageId/make-internal', USES_TICKETS, {
     apply: (change, { params }) => makeInternal(change, params.id, params.messageId),
     answer: ticketInPath,
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   write('DELETE /tickets/:id/messages/:messageId', MODERATES_TICKETS, {
     apply: (change, { params }) => removeMessage(change, params.id, params.messageId),
     answer: ticketInPath,
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   write('POST /tickets/:id/status-changes', USES_TICKETS, {
     apply: (change, { params, body }) => changeField(change, params.id, body),
     answer: ticketInPath,
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   read('GET /ticket-settings', ADMINISTERS_TICKETS, readSettings),

@@ -53,8 +53,9 @@ export function toTicket<Row extends Secrecy & { canWork: number; totalMinutes: 
   row: Row,
 ) {
   const hidden = row.canWork ? undefined : { totalMinutes: 0, personId: null, loanerId: null };
-  const hiddenFrom = row.canWork && row.hiddenFromPersonId ? hiddenPeople(row) : undefined;
-  return Object.assign(row, hidden, { hiddenFrom, canWork: Boolean(row.canWork) }) as Omit<Row, 'canWork'> & {
+  const secret = row.canWork && row.hiddenFromPersonId ? { hiddenFrom: hiddenPeople(row) } : undefined;
+  // In place, since copying fifty wide rows is a tenth of a page's time.
+  return Object.assign(row, hidden, secret, { canWork: Boolean(row.canWork) }) as Omit<Row, 'canWork'> & {
     canWork: boolean;
   };
 }

@@ -55,7 +55,7 @@ function newestFirst({ db, dialect, actor }: Reading, filter: TicketFilter, { un
   return {
     async next(after, take) {
       if (filter.quietRooms?.length === 0) return [];
-      const wanted = { ...criteriaOf(actor, filter), before: after?.number, undated };
+      const wanted = { before: after?.number, undated, ...criteriaOf(actor, filter) };
       return sortBy(await selectNewest(db, wanted, { dialect, take }), [({ number }) => -number]).slice(0, take);
     },
   };

@@ -2,7 +2,7 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { found } from '../../platform/problem';
-import { findVisibleTicket, listTimeEntries, ticketInPath } from '../tickets';
+import { currentTicket, findVisibleTicket, listTimeEntries, ticketInPath } from '../tickets';
 import { correctTime, logTime, removeTime } from './service';
 import { endTimer, readTimers, startTimer } from './timers';
 
@@ -19,18 +19,18 @@ export const timeRoutes = [
   write('POST /tickets/:id/time-entries', USES_TICKETS, {
     apply: (change, { params, body }) => logTime(change, params.id, body),
     answer: readEntry,
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   write('PATCH /tickets/:id/time-entries/:entryId', USES_TICKETS, {
     apply: (change, { params, body }) => correctTime(change, params.id, params.entryId, body),
     answer: readEntry,
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   write('DELETE /tickets/:id/time-entries/:entryId', USES_TICKETS, {
     apply: (change, { params }) => removeTime(change, params.id, params.entryId),
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   read('GET /timer', USES_TICKETS, readTimers),
@@ -38,7 +38,7 @@ export const timeRoutes = [
   write('POST /tickets/:id/timer', USES_TICKETS, {
     apply: (change, { params, body }) => startTimer(change, params.id, body),
     answer: readTimers,
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   write('DELETE /timer/:id', USES_TICKETS, {

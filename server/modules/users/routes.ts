@@ -20,7 +20,7 @@ export const userRoutes = [
     },
     apply: (change, { params, body }) => editUser(change, params.id, body),
     answer: ({ db, actor, params }) => readUser(db, actor.workspaceId, params.id),
-    current: ({ db, actor, params }) => readUser(db, actor.workspaceId, params.id),
+    current: { as: 'GET /users/:id', read: ({ db, actor, params }) => readUser(db, actor.workspaceId, params.id) },
   }),
   read('GET /invitable-staff', ADMINS, ({ db, actor, query }) => listInvitable(db, actor.workspaceId, query)),
 

@@ -99,8 +99,8 @@ interface WriteSteps<Key extends EndpointKey, Prepared, Outcome> {
   apply(change: UserChange, input: Pick<Call<Key>, 'params' | 'body'> & { prepared: Prepared }): Promise<Outcome>;
   /** Reads the answer afresh, so that a repeat shows only what the user may see today. */
   answer?(call: UserCall<Key> & { prepared: Prepared; repeated: boolean }, outcome: Outcome): Promise<Answer<Key>>;
-  /** The server's version of the record, sent with a 409. */
-  current?(call: UserCall<Key>): Promise<unknown>;
+  /** The server's version of the record, sent with a 409. It is stripped like an answer of the endpoint `as`. */
+  current?: { as: EndpointKey; read(call: UserCall<Key>): Promise<unknown> };
 }
 
 function receiptFor(
@@ -155,6 +155,15 @@ function editIn<Key extends EndpointKey>(
   };
 }
 
+function readCurrent<Key extends EndpointKey>(
+  call: UserCall<Key>,
+  { current }: Pick<WriteSteps<Key, never, never>, 'current'>,
+) {
+  if (!current) return undefined;
+  const { response }: Endpoint = endpoints[current.as];
+  return current.read(call).then((record) => response?.parse(record));
+}
+
 export function write<Key extends EndpointKey, Prepared = undefined, Outcome = void>(
   key: Key,
   access: Access,
@@ -182,7 +191,7 @@ export function write<Key extends EndpointKey, Prepared = undefined, Outcome = v
       return await visible(() => steps.answer?.({ ...call, prepared, repeated }, outcome)).catch(unlessHidden);
     } catch (error) {
       if (error instanceof Problem && error.status === 409) {
-        error.current = await visible(() => steps.current?.(call) ?? edit.current()).catch(unlessHidden);
+        error.current = await visible(() => readCurrent(call, steps) ?? edit.current()).catch(unlessHidden);
       }
       throw error;
     }

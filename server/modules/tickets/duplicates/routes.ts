@@ -2,7 +2,7 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { UserChange } from '../../../platform/change';
 import { read, write } from '../../../platform/http/routes';
 import { found } from '../../../platform/problem';
-import { ticketInPath } from '../detail';
+import { currentTicket, ticketInPath } from '../detail';
 import { findVisibleTicket, refuseIfClosed } from '../policy';
 import { changeStatus } from '../status';
 import { listOutages } from './board';
@@ -20,6 +20,6 @@ export const duplicateRoutes = [
   write('POST /tickets/:id/detach', USES_TICKETS, {
     apply: (change, { params }) => detach(change, params.id),
     answer: ticketInPath,
-    current: ticketInPath,
+    current: currentTicket,
   }),
 ];

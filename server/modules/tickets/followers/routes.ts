@@ -1,7 +1,7 @@
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { read, write } from '../../../platform/http/routes';
 import { countAgainstLimit } from '../../../platform/userLimits';
-import { ticketInPath } from '../detail';
+import { currentTicket, ticketInPath } from '../detail';
 import { addFollower, removeFollower } from './following';
 import { suggestColleagues } from './queries';
 
@@ -18,7 +18,7 @@ export const followerRoutes = [
       await addFollower(change, params.id, params.userId);
     },
     answer: ticketInPath,
-    current: ticketInPath,
+    current: currentTicket,
   }),
 
   write('DELETE /tickets/:id/followers/:userId', USES_TICKETS, {

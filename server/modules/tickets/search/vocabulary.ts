@@ -1,7 +1,7 @@
 import { compact, partition, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { planOnce } from '../../../platform/database/plannedOnce';
-import { precompiled } from '../../../platform/database/precompiled';
+import { keyed } from '../../../platform/database/precompiled';
 import type { WorkspaceIndex } from './documents';
 import { anyOf, type Match } from './engine';
 import { searchEngines } from './engines';
@@ -35,7 +35,7 @@ export async function pruneVocabulary(
 
 type Wanted = { workspaceId: string } & Record<'wholes' | 'starts' | 'ends', string[]>;
 
-const selectWords = precompiled((db, { workspaceId, wholes, starts, ends }: Wanted) => {
+const selectWords = keyed((db, { workspaceId, wholes, starts, ends }: Wanted) => {
   const words = db.selectFrom('searchTicketWords').select('token').where('workspaceId', '=', workspaceId);
   const ranges = starts.map((start, at) =>
     words

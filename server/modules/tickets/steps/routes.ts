@@ -1,9 +1,9 @@
 import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { write } from '../../../platform/http/routes';
-import { ticketInPath } from '../detail';
+import { currentTicket, ticketInPath } from '../detail';
 import { addStep, removeStep, tickStep } from './changes';
 
-const answersWithTicket = { answer: ticketInPath, current: ticketInPath };
+const answersWithTicket = { answer: ticketInPath, current: currentTicket };
 
 export const stepRoutes = [
   write('POST /tickets/:id/steps', USES_TICKETS, {
