@@ -37,4 +37,13 @@ export const partMigrations: Migrations = {
     await sql`create index "requestsNotCarriedOut" on requests ("workspaceId", "createdAt", id)
       where "carriedOut" = 0`.execute(db);
   },
+  // SQLite merges the ranges of several types and statuses in order. PostgreSQL would sort them whole.
+  '0002_602_requests_by_time': async ({ db, dialect }) => {
+    if (dialect === 'sqlite') return;
+    await db.schema.dropIndex('requestSeatsByTime').execute();
+    for (const [table, whose] of Object.entries({ requestSeats: 'seat', requestQueues: 'queueId' })) {
+      const columns = [whose, 'createdAt', 'requestId', 'type', 'status'];
+      await db.schema.createIndex(`${table}ByTime`).on(table).columns(columns).execute();
+    }
+  },
 };

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../platform/module';
 import { handBackTickets } from './assignment';
 import { closeResolvedTickets } from './closing';
+import { countMigrations } from './counts/schema';
 import { followerRoutes } from './followers/routes';
 import { followerMigrations } from './followers/schema';
 import { leaveBoardIfResolved } from './duplicates/board';
@@ -32,6 +33,7 @@ export const ticketsModule: ServerModule = {
     ...followerMigrations,
     ...duplicateMigrations,
     ...importedMigrations,
+    ...countMigrations,
   },
   routes: [...ticketRoutes, ...stepRoutes, ...followerRoutes, ...duplicateRoutes, ...savedReplyRoutes],
   listeners: {

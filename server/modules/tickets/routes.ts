@@ -8,7 +8,7 @@ import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { countAgainstLimit } from '../../platform/userLimits';
 import { audit } from '../audit';
-import { readCounts } from './counts';
+import { readCounts } from './counts/counts';
 import { createTicket } from './create';
 import { currentTicket, readMessage, readTicket, ticketInPath } from './detail';
 import { ticketSettings } from './dueDates';

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { expressionBuilder, sql } from 'kysely';
 import type { Reading } from '../../platform/change';
-import type { Tables } from '../../platform/database/tables';
+import type { Dialect, Tables } from '../../platform/database/tables';
 import {
   type Condition,
   type Criteria,
@@ -11,7 +11,7 @@ import {
   type TicketFilter,
   usersOfPerson,
 } from './filter';
-import { canWorkFlag, visibleBecause } from './policy';
+import { canWorkFlag, type TicketRights, visibleBecause } from './policy';
 import type { TicketRow } from './schema';
 
 type QueueIndex = 'Status' | 'Priority' | 'Assignee' | 'Due' | 'School' | 'Category';
@@ -42,7 +42,7 @@ function queueIndex({ schoolId, categoryId, priorities, ...criteria }: Criteria)
   return priorities || criteria.sortsByPriority ? 'ticketsByPriority' : 'ticketsByStatus';
 }
 
-export const worksAnyQueue = ({ worksAll, workedQueueIds }: Criteria) => worksAll || workedQueueIds.length > 0;
+export const worksAnyQueue = ({ worksAll, workedQueueIds }: TicketRights) => worksAll || workedQueueIds.length > 0;
 
 function queueSource(criteria: Criteria): Source | undefined {
   const { queueId, worksAll, workedQueueIds, workspaceId } = criteria;
@@ -92,17 +92,16 @@ export function sourcesFor(criteria: Criteria): Source[] {
 /**
  * SQLite does not know how large a queue is, so the query names the index. PostgreSQL chooses well from its statistics.
  */
-export function selectFromSource(
+export function ticketsThrough(dialect: Dialect, index?: TicketIndex | `active${'Ordinary' | 'Secret'}Tickets`) {
+  const hinted = dialect === 'sqlite' && index && sql<TicketRow>`(select * from tickets indexed by ${sql.id(index)})`;
+  return (hinted || sql<TicketRow>`tickets`).as('tickets');
+}
+
+export const selectFromSource = (
   { db, dialect }: Pick<Reading, 'db' | 'dialect'>,
   { index, where }: Source,
   criteria: Criteria,
-) {
-  const hinted = dialect === 'sqlite' && index && sql<TicketRow>`(select * from tickets indexed by ${sql.id(index)})`;
-  return db
-    .selectFrom((hinted || sql<TicketRow>`tickets`).as('tickets'))
-    .where(where)
-    .where(filterConditions(criteria));
-}
+) => db.selectFrom(ticketsThrough(dialect, index)).where(where).where(filterConditions(criteria));
 
 /** A query on each of the filter's sources. */
 export function selectFromSources(reading: Reading, filter: TicketFilter) {
