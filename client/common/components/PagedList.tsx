@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ComponentType, ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps, type ViewToken } from 'react-native';
 import { makeStyles } from '@/common/theme';
 import { useLatestCallback } from '@/common/useLatestCallback';
@@ -19,7 +19,9 @@ type InfiniteQueryLike<Item> = QueryLike<unknown> & {
   showRows?: (first: number, last: number) => void;
 };
 
-type PagedListProps<Item> = Omit<FlatListProps<Item>, 'data'> & {
+type PagedListProps<Item, Extra> = Omit<FlatListProps<Item>, 'data'> & {
+  /** Draws the rows in place of FlatList. Any further props are passed on to it. */
+  as?: ComponentType<FlatListProps<Item> & Extra>;
   query: InfiniteQueryLike<Item>;
   /** Replaces the pages' items, such as with unsent changes laid over them. */
   items?: readonly Item[];
@@ -30,14 +32,16 @@ type PagedListProps<Item> = Omit<FlatListProps<Item>, 'data'> & {
 const SCREENS_AHEAD = 1.5;
 
 /** An endless list with its loading, empty and error states. It brings its own margins: use it in `<Screen scroll={false}>`. */
-export function PagedList<Item>({
+export function PagedList<Item, Extra = unknown>({
+  as,
   query,
   items,
   empty,
   contentContainerStyle,
   onScroll,
   ...list
-}: PagedListProps<Item>) {
+}: PagedListProps<Item, Extra> & Extra) {
+  const List = (as ?? FlatList) as ComponentType<FlatListProps<Item>>;
   const { t } = useTranslation(commonStrings);
   const styles = useStyles();
   const gutter = useGutter();
@@ -63,7 +67,7 @@ export function PagedList<Item>({
     <Button variant="text" label={t('tryAgain')} onPress={loadMore} />
   ) : null;
   return (
-    <FlatList
+    <List
       data={items ?? loaded}
       onScroll={watchScroll}
       onViewableItemsChanged={tellShownRows}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { keyName } from './keyName';
 
 const FIELDS = 'input, textarea, select, [contenteditable]';
@@ -8,12 +8,17 @@ const SHEET_CONTROLS = '[aria-modal] :is(button, [role=option], [role=menuitem])
 const isFocused = (selector: string) => document.activeElement?.matches(selector) ?? false;
 
 export function useKeyDown(handler: (key: string, typing: boolean) => boolean): void {
+  const undrawnKey = useRef<string>(null);
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const key = keyName(event.key, event);
     if (!key || event.isComposing) return;
     // In a sheet, Enter belongs to a control that the user has tabbed to.
     if (key === 'Enter' && isFocused(SHEET_CONTROLS)) return;
-    if (!handler(key, isFocused(FIELDS))) return;
+    // A held key acts once a frame. On a slow device its repeats would pile up, and go on acting after its release.
+    const early = event.repeat && key === undrawnKey.current;
+    if (!early && !handler(key, isFocused(FIELDS))) return;
+    undrawnKey.current = key;
+    requestAnimationFrame(() => (undrawnKey.current = null));
     event.preventDefault();
     event.stopPropagation();
   });

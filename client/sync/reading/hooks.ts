@@ -72,7 +72,12 @@ export function useApiPages<Key extends PagedKey>(endpoint: Key, ...[given]: Opt
   const options: LooseInput & Source & Watching = given ?? {};
   const { reader } = useSync();
   const queryKey = keyOf(endpoint, options, true);
-  const result = useQuery<Pages<ItemOf<Key>>>({ ...reader.optionsOf(queryKey, options.save), ...useWatching(options) });
+  const result = useQuery<Pages<ItemOf<Key>>>({
+    ...reader.optionsOf(queryKey, options.save),
+    ...useWatching(options),
+    // The result is spread below, which would count as watching every field.
+    notifyOnChangeProps: ['data', 'error', 'fetchStatus'],
+  });
   const list = reader.listOf(queryKey);
   const extending = useStore(list.latest, (errand) => errand === 'nextPage');
   const { data, isFetching, isError, isRefetchError } = result;

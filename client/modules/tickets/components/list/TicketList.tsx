@@ -24,6 +24,7 @@ import type { RowStore } from '../../services/list/rowState';
 import { type ColumnName, columnsFor } from '../table/columns';
 import { TableHead } from '../table/TableHead';
 import { TABLE_ROW_HEIGHT, TableRow } from '../table/TableRow';
+import { EvenList } from './EvenList';
 import { ROW_GAP, rowHeightAt, TicketRow } from './TicketRow';
 
 const TABLE_ROWS_ON_SCREEN = 17;
@@ -102,24 +103,17 @@ function Rows({ query, rows, columns, withQueue, store, pinnedId, empty, onPress
     },
     [columns, withQueue, nameOf, pinnedId, store, height, onPress, onMark, onApproach],
   );
-  const getItemLayout = useCallback(
-    (_rows: unknown, index: number) => ({ index, length: pitch, offset: index * pitch }),
-    [pitch],
-  );
 
   return (
-    <PagedList<Ticket>
+    <PagedList<Ticket, { pitch: number }>
+      as={EvenList}
       testID="ticket-list"
       query={query}
       items={rows}
       empty={empty}
       renderItem={renderItem}
-      getItemLayout={getItemLayout}
+      pitch={pitch}
       {...(columns && { initialNumToRender: TABLE_ROWS_ON_SCREEN })}
-      // Small batches keep each task short on a slow device.
-      windowSize={3}
-      maxToRenderPerBatch={4}
-      updateCellsBatchingPeriod={16}
       style={columns && scrollbarRoom}
       contentContainerStyle={[styles.content, columns && styles.flush]}
       {...scrolling}

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { memo } from 'react';
 import { Row } from '@/common/components';
-import { makeStyles, space } from '@/common/theme';
+import { makeStyles, space, styleBy } from '@/common/theme';
 import { useRow, type RowProps } from '../../hooks/list/useRow';
 import { PRIORITY_LOOKS } from '../../looks';
 import { CheckMark } from '../marks';
@@ -16,6 +16,8 @@ export const ROW_GAP = space.xs;
 export const rowHeightAt = ({ textScale, largeText }: { textScale: number; largeText: boolean }) =>
   Math.ceil(TEXT_HEIGHT[largeText ? 'fourLines' : 'threeLines'] * clamp(textScale, 1, MOST_TEXT_GROWTH)) + space.md;
 
+const rowHeight = styleBy((height: number) => ({ height }));
+
 export const TicketRow = memo(function TicketRow(props: RowProps & { withQueue: boolean }) {
   const { ticket, school, withQueue, pinned, height } = props;
   const styles = useStyles();
@@ -24,7 +26,7 @@ export const TicketRow = memo(function TicketRow(props: RowProps & { withQueue: 
     <Row
       edge={PRIORITY_LOOKS[ticket.priority].tone}
       selected={atCursor}
-      style={[styles.row, { height }]}
+      style={[styles.row, rowHeight(height)]}
       {...pressable}
       {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
     >

@@ -15,7 +15,7 @@ export const TABLE_ROW_HEIGHT = size.touch;
 type CellsProps = Pick<RowProps, 'ticket' | 'school'> & { columns: ColumnName[] };
 
 export const TableRow = memo(function TableRow(props: RowProps & CellsProps & { index: number }) {
-  const { ticket, school, columns, index, height, onMark } = props;
+  const { ticket, school, columns, index, onMark } = props;
   const styles = useStyles();
   const { atCursor, checked, pressable } = useRow(props);
   return (
@@ -23,7 +23,7 @@ export const TableRow = memo(function TableRow(props: RowProps & CellsProps & { 
       role="row"
       broad
       aria-selected={checked}
-      style={[grid.row, styles.row, { height }, checked && styles.checked, atCursor && styles.atCursor]}
+      style={[grid.row, styles.row, checked && styles.checked, atCursor && styles.atCursor]}
       hoverStyle={atCursor ? styles.atCursor : undefined}
       {...{ 'aria-rowindex': index + 2 }}
       {...currentPageProps(atCursor)}
@@ -68,7 +68,7 @@ const Cells = memo(function Cells({ ticket, school, columns }: CellsProps) {
 });
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  row: { borderBottomWidth: 1, borderBottomColor: colors.divider, outlineOffset: -2 },
+  row: { height: TABLE_ROW_HEIGHT, borderBottomWidth: 1, borderBottomColor: colors.divider, outlineOffset: -2 },
   checked: { backgroundColor: colors.well },
   atCursor: { backgroundColor: colors.actionTint, boxShadow: `inset 0 0 0 2px ${colors.action}` },
   checkbox: { alignItems: 'center', justifyContent: 'center', height: size.touch, borderRadius: radius.full },
