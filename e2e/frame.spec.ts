@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { demoPassword, expect, signIn, test, viewports } from './support';
 import { openPane, ticketRows } from './queue-page';
 
@@ -128,4 +129,12 @@ test('on a small phone the header gives way when a draft’s file would squeeze 
   await (await chooser).setFiles({ name: 'quote.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n') });
   await expect(page.getByText('quote.pdf')).toBeVisible();
   await expect.poll(async () => (await page.getByTestId('thread').boundingBox())?.height).toBeGreaterThan(200);
+});
+
+test('the script that sign-in waits for is under 300 KB gzipped', async ({ request }) => {
+  const html = await (await request.get('/')).text();
+  const sources = [...html.matchAll(/<script src="(.+?)"/g)].map(([, source]) => source);
+  const scripts = await Promise.all(sources.map(async (source) => (await request.get(source)).body()));
+  expect(scripts).not.toEqual([]);
+  expect(gzipSync(Buffer.concat(scripts)).length).toBeLessThan(300_000);
 });

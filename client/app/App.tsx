@@ -9,8 +9,8 @@ import { ToastHost } from '@/common/components/ToastHost';
 import { restoreSession, useSession } from '@/common/session/store';
 import { DisplayProvider } from '@/common/theme/DisplayProvider';
 import { loadFonts } from '@/common/theme/fonts';
+import { StringsProvider } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
-import { SyncProvider } from '@/sync/SyncProvider';
 import { Navigation } from './Navigation';
 import { Surface } from './Surface';
 
@@ -25,24 +25,24 @@ export function App() {
   }, []);
 
   return (
-    <DisplayProvider>
-      <Surface ready={started}>
-        <SafeAreaProvider>
-          <StatusBar style="auto" />
-          <SheetHost>
-            {started && status === 'loading' && <ErrorState onRetry={start} />}
-            {started && status !== 'loading' && (
-              <ErrorBoundary>
-                <SyncProvider>
+    <StringsProvider>
+      <DisplayProvider>
+        <Surface ready={started}>
+          <SafeAreaProvider>
+            <StatusBar style="auto" />
+            <SheetHost>
+              {started && status === 'loading' && <ErrorState onRetry={start} />}
+              {started && status !== 'loading' && (
+                <ErrorBoundary>
                   <Navigation key={scope} />
-                </SyncProvider>
-              </ErrorBoundary>
-            )}
-            <ConfirmHost />
-            <ToastHost />
-          </SheetHost>
-        </SafeAreaProvider>
-      </Surface>
-    </DisplayProvider>
+                </ErrorBoundary>
+              )}
+              <ConfirmHost />
+              <ToastHost />
+            </SheetHost>
+          </SafeAreaProvider>
+        </Surface>
+      </DisplayProvider>
+    </StringsProvider>
   );
 }

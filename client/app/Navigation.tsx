@@ -24,5 +24,6 @@ export function Navigation() {
   }, [app, waiting, load]);
 
   if (waiting) return failed ? <ErrorState onRetry={load} /> : null;
-  return <Navigator path={path} />;
+  const navigator = <Navigator path={path} />;
+  return app && signedIn ? <app.SyncProvider>{navigator}</app.SyncProvider> : navigator;
 }

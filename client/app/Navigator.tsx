@@ -8,7 +8,6 @@ import {
   type NavigationAction,
   type ParamListBase,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { RegistryContext } from '@/common/navigation/registry';
 import { useSession } from '@/common/session/store';
@@ -19,10 +18,9 @@ import { NotFoundScreen } from './NotFoundScreen';
 import { withHistory } from './routers';
 import { MAIN, needsSignIn, pathOf, pathsBehind, SIGN_IN, stateAt, WORKSPACE_ENTRY, type RouteTable } from './routes';
 import { screenLayout } from './ScreenHost';
+import { Stack } from './Stack';
 import { useFullApp } from './useFullApp';
 import { useRouteTable } from './useRouteTable';
-
-const Stack = createNativeStackNavigator();
 
 function resolve(path: string, table: RouteTable) {
   if (needsSignIn(path, table)) returnAfterSignIn(path);

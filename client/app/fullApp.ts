@@ -31,6 +31,7 @@ import { feature as users } from '@/modules/users/feature';
 import { feature as workspaces } from '@/modules/workspaces/feature';
 import { MoreScreen } from './MoreScreen';
 
+export { SyncProvider } from '@/sync/SyncProvider';
 export { Frame } from './Frame';
 export { MainTabs } from './MainTabs';
 

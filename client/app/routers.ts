@@ -11,7 +11,9 @@ import {
   type StackNavigationState,
   type TabNavigationState,
 } from '@react-navigation/native';
-import { isEqual, isUndefined, omitBy } from 'es-toolkit';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 import { MAIN } from './routes';
 
 type State = StackNavigationState<ParamListBase>;

@@ -1,8 +1,9 @@
 import { attempt } from 'es-toolkit/util';
+import { memoize } from 'es-toolkit/function';
 import { getLocales } from 'expo-localization';
 import { createInstance, type TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { initReactI18next, useTranslation as useNamespace } from 'react-i18next';
+import { createContext, createElement, type PropsWithChildren, use, useMemo } from 'react';
+import { initReactI18next, useTranslation as useLanguage } from 'react-i18next';
 
 type StringTree = { [key: string]: string | StringTree };
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'zero' | 'one' | 'other'}` ? Stem : Key;
@@ -31,22 +32,35 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-function translateWith(t: TFunction<string>): Translate<string> {
+function translateWith(t: TFunction<string>, ns: string): Translate<string> {
+  // i18next looks a key up afresh each time, and a list asks for the same few in every row.
+  const plain = memoize((key: string) => t(key, { ns }));
   return (key, values) => {
-    const count = typeof values?.count === 'number' ? values.count : undefined;
+    if (!values) return plain(key);
+    const count = typeof values.count === 'number' ? values.count : undefined;
     // Under `replace`, a value named like one of i18next's options stays a value.
-    return t<string, { count?: number; replace?: object }, string>(key, { count, replace: values });
+    return t<string, { ns: string; count?: number; replace?: object }, string>(key, { ns, count, replace: values });
   };
+}
+
+const translatorsOf = (t: TFunction<string>) => memoize((namespace: string) => ({ t: translateWith(t, namespace) }));
+
+const translatorOf = translatorsOf(i18n.t);
+const TranslatorContext = createContext(translatorOf);
+
+/** Calls react-i18next's hook once for the whole app, since each component that calls it copies the instance. */
+export function StringsProvider({ children }: PropsWithChildren) {
+  const { t } = useLanguage();
+  return createElement(TranslatorContext, { value: useMemo(() => translatorsOf(t), [t]) }, children);
 }
 
 /** Registers a feature's English strings when its code loads. */
 export function defineStrings<Tree extends StringTree>(namespace: string, english: Tree): Strings<KeyOf<Tree>> {
   i18n.addResourceBundle('en', namespace, english);
-  return { namespace, t: translateWith(i18n.getFixedT(null, namespace)) };
+  return { namespace, ...translatorOf(namespace) };
 }
 
-/** react-i18next's hook. It takes the strings in place of their name, so they are always loaded and keys are checked. */
+/** Takes the strings in place of their name, so they are always loaded and keys are checked. */
 export function useTranslation<Key extends string>({ namespace }: Strings<Key>): { t: Translate<Key> } {
-  const { t } = useNamespace(namespace);
-  return useMemo(() => ({ t: translateWith(t) }), [t]);
+  return use(TranslatorContext)(namespace);
 }

@@ -1,14 +1,9 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { AccountContext } from '@/common/session/access';
 import { useSession } from '@/common/session/store';
 import { AccountSync } from './accountSync';
 import { SyncContext } from './context';
-
-function SignedOut({ children }: PropsWithChildren) {
-  const [client] = useState(() => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } }));
-  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
-}
 
 function SignedIn({ scope, children }: PropsWithChildren<{ scope: string }>) {
   const [sync] = useState(() => new AccountSync(scope));
@@ -38,7 +33,7 @@ export function SyncProvider({ children }: PropsWithChildren) {
           {children}
         </SignedIn>
       ) : (
-        <SignedOut>{children}</SignedOut>
+        children
       )}
     </AccountContext>
   );

@@ -1,5 +1,7 @@
 import { API_HEADER, type ProblemDocument, WRITTEN_HEADER } from '@schooldesk/contract/api';
-import { attempt, isPlainObject, omitBy } from 'es-toolkit';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import { attempt } from 'es-toolkit/util';
 import { ApiError, OfflineError } from './errors';
 import type { CallOptions, LooseInput } from './types';
 

@@ -1,23 +1,35 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { makeStyles, styleBy, useTheme, type Tone } from '@/common/theme';
 import { square } from './shapes';
-import { inkColor, type InkProps } from './Text';
+import { inkColor, inkStyle, type InkProps } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 type IconProps = InkProps & { name: IconName; size?: number; /** Without one, it is decoration. */ label?: string };
 
-const glyphLine = styleBy((lineHeight: number) => ({ lineHeight }));
+const glyphBox = styleBy((size: number) => ({
+  width: size,
+  height: size,
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize: size,
+  lineHeight: size,
+}));
 
+/** One glyph of the font that `loadFonts` loads. The library's own component is three times the work, in every row. */
 export const Icon = memo(function Icon({ name, size = 20, label, color, tone }: IconProps) {
   const theme = useTheme();
   const access = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
-    <View {...access} style={square(size)}>
-      <Ionicons name={name} size={size} color={inkColor(theme, { color, tone })} style={glyphLine(size)} />
-    </View>
+    <Text
+      {...access}
+      selectable={false}
+      allowFontScaling={false}
+      style={[glyphBox(size), inkStyle(inkColor(theme, { color, tone }))]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 });
 

@@ -17,7 +17,7 @@ export function inkColor(theme: Theme, { color = 'text', tone }: InkProps): stri
 
 const roleStyle = styleBy((variant: TextVariant) => typeRoles[variant].style);
 const weightStyle = styleBy((weight: Weight) => fontFaces[weight]);
-const inkStyle = styleBy((color: string) => ({ color }));
+export const inkStyle = styleBy((color: string) => ({ color }));
 
 export function Text({ variant = 'body', weight, color, tone, center, style, ...rest }: TextProps) {
   const ink = inkColor(useTheme(), { color, tone });

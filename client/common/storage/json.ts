@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util';
 import type { KeyValueStore } from './types';
 
 /** A value that this app stored, or null when it is absent or damaged. */

@@ -1,4 +1,5 @@
-import { memoize, Mutex } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import type { Lock } from './types';
 
 export function createLocalLock(): Lock {

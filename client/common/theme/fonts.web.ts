@@ -1,5 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import latinExtended from '@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2';
 import latin from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
+import { noop } from 'es-toolkit/function';
 
 const fontFamily = 'Inter, system-ui, sans-serif';
 
@@ -16,5 +18,6 @@ export function loadFonts(): Promise<void> {
   const unicodeRange = 'U+0100-02AF, U+1E00-1EFF';
   document.fonts.add(new FontFace('Inter', `url(${latin})`, shared));
   document.fonts.add(new FontFace('Inter', `url(${latinExtended})`, { ...shared, unicodeRange }));
+  Ionicons.loadFont().catch(noop);
   return Promise.resolve();
 }

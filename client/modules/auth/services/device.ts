@@ -1,6 +1,6 @@
 import { MAX_DEVICE_TOKENS } from '@schooldesk/contract/auth/rules';
 import type { SessionGrant } from '@schooldesk/contract/auth/schemas';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { attemptAsync } from 'es-toolkit/util';
 import { deviceStore } from '@/common/storage/deviceStore';
 import { readJson } from '@/common/storage/json';

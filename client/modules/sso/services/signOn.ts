@@ -1,5 +1,5 @@
 import type { SsoStart } from '@schooldesk/contract/sso/schemas';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { attempt, attemptAsync } from 'es-toolkit/util';
 import { api, ApiError } from '@/common/api/client';
 import { chooseWorkspace, sessionOptions, useSession } from '@/common/session/store';

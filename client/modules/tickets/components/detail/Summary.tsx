@@ -17,7 +17,7 @@ export type PickedField = 'status' | 'priority' | 'assignee';
 
 type WellProps = { field: PickedField; value: string; tone?: Tone; onPick?: (field: PickedField) => void };
 
-function Well({ field, value, tone, onPick }: WellProps) {
+const Well = memo(function Well({ field, value, tone, onPick }: WellProps) {
   const { t } = useTranslation(ticketDetailStrings);
   const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
@@ -42,7 +42,7 @@ function Well({ field, value, tone, onPick }: WellProps) {
       {content}
     </Touchable>
   );
-}
+});
 
 /** A requester sees the status as a sentence. */
 function Standing({ ticket: { id, status, assigneeName } }: { ticket: TicketFacts }) {

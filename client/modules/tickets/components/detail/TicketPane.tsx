@@ -72,10 +72,11 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
     setTab('conversation');
     setFocusRequest({ internal });
   };
-  const showTab = (next: Tab) => {
+  const showTab = useLatestCallback((next: Tab) => {
     setFocusRequest(null);
     setTab(next);
-  };
+  });
+  const logTime = useLatestCallback(() => setSheet('time'));
   const open = (name: SheetName) => (changeable || !ticket) && setSheet(name);
   useImperativeHandle(ref, () => ({
     reply: () => write(false),
@@ -105,7 +106,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
   const header = (
     <Stack gap="xs" onLayout={measureHeader}>
       <Summary ticket={facts} onFollowers={showFollowers} onPick={openSheet} />
-      <TabBar ticket={ticket} tab={tab} onChange={showTab} />
+      <TabBar ticket={facts} tab={tab} onChange={showTab} />
     </Stack>
   );
   const actions = (
@@ -141,7 +142,7 @@ function OneTicket({ ticketId, preview, pinned, focused, onPin, onClose, onBack,
             tab={tab}
             lead={cramped && header}
             missing={!complete && <MissingRecords query={query} />}
-            onLogTime={changeable ? () => setSheet('time') : undefined}
+            onLogTime={changeable ? logTime : undefined}
           />
         </Stack>
       </ComposingScreen>

@@ -1,6 +1,6 @@
 import { MODERATES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import { compact } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Tabs, useGutter } from '@/common/components';
 import { formatMinutes } from '@/common/dates';
@@ -11,6 +11,7 @@ import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { FileList, useRecordFiles } from '@/modules/attachments';
 import { LinkedRequestPanel } from '@/modules/requests/components/LinkedRequestPanel';
 import { TimeLog } from '@/modules/time/components/TimeLog';
+import type { TicketFacts } from '../../hooks/detail/useTicket';
 import { ticketPath } from '../../looks';
 import type { ShownDetail } from '../../services/overlay';
 import { StepsCard } from '../steps/StepsCard';
@@ -19,7 +20,9 @@ import { Thread } from './Thread';
 
 export type Tab = 'conversation' | 'files' | 'time' | 'history';
 
-export function TabBar({ ticket, tab, onChange }: { ticket: ShownDetail; tab: Tab; onChange: (tab: Tab) => void }) {
+type TabBarProps = { ticket: TicketFacts; tab: Tab; onChange: (tab: Tab) => void };
+
+export const TabBar = memo(function TabBar({ ticket, tab, onChange }: TabBarProps) {
   const { t } = useTranslation(ticketDetailStrings);
   const files = useRecordFiles(ticket.id, ticket.attachments).length;
   const named = (value: Tab, figure?: string | number) => ({
@@ -30,7 +33,7 @@ export function TabBar({ ticket, tab, onChange }: { ticket: ShownDetail; tab: Ta
   if (ticket.canWork)
     tabs.push(named('time', ticket.totalMinutes && formatMinutes(ticket.totalMinutes)), named('history'));
   return <Tabs label={t('sections')} tabs={tabs} value={tab} onChange={onChange} />;
-}
+});
 
 interface TabContentProps {
   ticket: ShownDetail;
@@ -42,7 +45,7 @@ interface TabContentProps {
   onLogTime?: () => void;
 }
 
-export function TabContent({ ticket, tab, lead, missing, onLogTime }: TabContentProps) {
+export const TabContent = memo(function TabContent({ ticket, tab, lead, missing, onLogTime }: TabContentProps) {
   const { t } = useTranslation(ticketDetailStrings);
   const styles = useStyles();
   const gutter = useGutter();
@@ -86,7 +89,7 @@ export function TabContent({ ticket, tab, lead, missing, onLogTime }: TabContent
       {missing}
     </ScrollView>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   scroller: { outlineOffset: -2 },
