@@ -42,6 +42,10 @@ const checks = {
   native: { work: () => script('export-native').then(() => script('check-native')) },
   format: { work: () => quietly(...tool('prettier'), '--check', '--log-level=warn', '.') },
   types: { work: checkTypes },
+  engines: {
+    work: () => testInBrowser('e2e/engines', '--workers=1', '--output=test-results/engines'),
+    needs: wholeProgram,
+  },
 };
 
 /** They take turns. Jest needs nothing built, so it goes first, with few workers: each compiles React Native anew. */
@@ -51,8 +55,10 @@ const suites = {
     work: () => run([...tool('vitest'), 'run', ...projects, `--maxWorkers=${cores}`]),
     needs: ['sqlite', 'bundle'],
   },
-  browser: { work: () => testInBrowser(`--grep-invert=${all ? '@engines' : '@engines|@tour'}`), needs: wholeProgram },
-  engines: { work: () => testInBrowser('e2e/engines', '--workers=1'), needs: wholeProgram },
+  browser: {
+    work: () => testInBrowser(`--grep-invert=${all ? '@engines' : '@engines|@tour'}`, '--output=test-results/chromium'),
+    needs: wholeProgram,
+  },
 };
 
 const steps = { ...checks, ...suites };

@@ -9,7 +9,7 @@ import { useAppNavigation, useParams } from '@/common/navigation';
 import { useTranslation } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { requestStrings } from '@/i18n/en/requests';
-import { FormSection } from '../components/workflow/FormSection';
+import { AskingSection } from '../components/workflow/AskingSection';
 import type { Named } from '../components/workflow/section';
 import { Sentence } from '../components/workflow/Sentence';
 import { StagesSection } from '../components/workflow/StagesSection';
@@ -47,7 +47,7 @@ function WorkflowForm({ workflow, teams, queues }: { workflow: Workflow; teams: 
     <Screen readable title={REQUEST_DEFINITIONS[type].label} footer={footer}>
       <Sentence {...section} />
       <StagesSection {...section} />
-      <FormSection {...section} />
+      <AskingSection {...section} />
       <WorkSection {...section} />
     </Screen>
   );

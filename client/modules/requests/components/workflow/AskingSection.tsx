@@ -12,7 +12,7 @@ import { QuestionSheet } from './QuestionSheet';
 import { optionsOf, type SectionProps } from './section';
 
 /** Who may ask, and the district's own questions. */
-export function FormSection({ control, type, teams }: SectionProps) {
+export function AskingSection({ control, type, teams }: SectionProps) {
   const { t } = useTranslation(setupStrings);
   const teamId = useWatch({ control, name: 'submitterTeamId' });
   const { field, fieldState } = useController({ control, name: 'questions' });
