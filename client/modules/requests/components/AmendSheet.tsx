@@ -29,7 +29,13 @@ export function AmendSheet({ request, onClose }: { request: RequestDetail; onClo
     onClose();
   });
   return (
-    <FormSheet title={t('amend.title')} form={form} alsoChanged={schoolId !== request.schoolId} onSubmit={submit} onClose={onClose}>
+    <FormSheet
+      title={t('amend.title')}
+      form={form}
+      alsoChanged={schoolId !== request.schoolId}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       {request.timeline.some(({ kind }) => kind === 'stage_approved') && <Banner message={t('amend.warning')} />}
       {!request.person && <SchoolSelect value={schoolId ?? undefined} onChange={setSchoolId} />}
       {fieldsOf(request)
