@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import type { FastifyInstance } from 'fastify';
 import { type AppOptions, createApp, services, tasks } from '../app';
+import { keepScratchInMemory } from '../platform/database/sqlite';
 import { OperatorError } from '../platform/operatorError';
 import { TaskRunner } from '../platform/tasks/runner';
 import type { ListenOptions } from './options';
@@ -42,6 +43,7 @@ export interface RunningServer {
 export async function listen(appOptions: AppOptions, options: ListenOptions, hooks: Hooks): Promise<RunningServer> {
   const { platform } = appOptions;
   platform.publicUrl = options.publicUrl;
+  if (platform.dialect === 'sqlite') await keepScratchInMemory(platform.db);
   const { SCHOOLDESK_WEB_DIR, SCHOOLDESK_DEV_ORIGIN: devOrigin } = process.env;
   const webDir = SCHOOLDESK_WEB_DIR ?? fileURLToPath(new URL('web', import.meta.url));
   const app = await createApp({

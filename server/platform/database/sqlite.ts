@@ -13,6 +13,7 @@ import {
 import { LRUCache } from 'lru-cache';
 import { isLockTimeout } from './errors';
 import { WRITE_LIMITS } from './limits';
+import type { Db } from './tables';
 
 const BETWEEN_TRIES_MS = 4;
 
@@ -129,6 +130,14 @@ class TransactionalAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
+}
+
+/**
+ * Writes that share a commit each copy the pages that they change, and copying to a file doubles their cost. Only a server
+ * may ask for this, once it has migrated: it then sorts nothing large.
+ */
+export async function keepScratchInMemory(db: Db): Promise<void> {
+  await db.executeQuery(CompiledQuery.raw('pragma temp_store = memory'));
 }
 
 export function sqliteDialect(file: string | Buffer): Dialect {
