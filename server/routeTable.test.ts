@@ -20,6 +20,7 @@ const REACHABLE_WITHOUT_SESSION = [
   'POST /auth/sso/callback',
   'POST /monitoring/checks',
   'POST /monitoring/alerts',
+  'GET /mailed-files/:mailId/:key/:id',
   'POST /auth/forgot',
   'POST /auth/link',
   'POST /auth/link/check',

@@ -21,6 +21,10 @@ export const mailEndpoints = {
   },
   'POST /mail-status/retry': { summary: 'Try now all mail that waits or has failed', response: mailStatusSchema },
   'POST /mail-status/resume': { summary: 'Send and fetch again after a restore', response: mailStatusSchema },
+  'GET /mailed-files/:mailId/:key/:id': {
+    summary: 'A file that was too large to mail to someone with no account. The path is its credential.',
+    sends: '*/*',
+  },
   'GET /me/mail-choices': { summary: 'What the caller is mailed about', response: mailChoicesSchema },
   'PATCH /me/mail-choices': {
     summary: 'Choose what to be mailed about',

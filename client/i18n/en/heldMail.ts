@@ -38,7 +38,7 @@ export const heldMailStrings = defineStrings('heldMail', {
       'The sender is not active staff. If you make a ticket, they get its replies by email and no sign-in.',
     looping: 'Its sender has answered one ticket many times today, as an automatic responder would.',
     dmarc_failed: 'It failed the mail server’s DMARC check, so someone else may have sent it.',
-    bulk: 'A mailing list or a program sent it.',
+    bulk: 'It seems to come from a mailing list or a program.',
     several_tickets: 'It answers an email that covered several tickets.',
     about_request: 'It answers an email about a request. Nothing is decided by email.',
     ticket_closed: 'It is a worker’s answer on a closed ticket.',

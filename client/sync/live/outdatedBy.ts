@@ -167,6 +167,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /sso-settings': ['settings'],
   'GET /mail-settings': ['settings'],
   'GET /mail-status': ['mail'],
+  'GET /mailed-files/:mailId/:key/:id': [],
   'GET /me/mail-choices': ['mailChoices', 'workspace'],
   'GET /me': ['workspace'],
   'GET /me/security': ['workspace', 'ownWrite'],

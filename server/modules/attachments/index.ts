@@ -8,4 +8,4 @@ export { listAttachments } from './queries';
 export { addAttachment } from './service';
 export { finishContent, reserveStorage, type StoredContent } from './store';
 export { eraseUnheldFiles } from './unheldFiles';
-export type { ContentRemoved } from './events';
+export type { ContentRemoved, FileAdded } from './events';

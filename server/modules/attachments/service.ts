@@ -71,6 +71,9 @@ export async function addAttachment(
     })
     .execute();
   parent.touch(change, message);
+  if (message.id && !message.internal) {
+    await emit(change, 'message.fileAdded', { parentId, messageId: message.id, fileId: id, byName: actor.name });
+  }
   return id;
 }
 

@@ -5,6 +5,7 @@ import { positionListeners } from './incoming/position';
 import { incomingRoutes } from './incoming/routes';
 import { incomingMigrations } from './incoming/schema';
 import { watchMailboxes } from './incoming/watching';
+import { lateFiles } from './outgoing/files';
 import { gatherMail, mailChannel } from './outgoing/gather';
 import { mailRetention } from './outgoing/retention';
 import { sendMail } from './outgoing/send';
@@ -17,7 +18,14 @@ export const mailModule: ServerModule = {
   migrations: { ...mailMigrations, ...incomingMigrations },
   routes: [...mailRoutes, ...incomingRoutes],
   services: [watchMailboxes],
-  listeners: [mailChannel, signInChannel, positionListeners, originalListeners, { 'workspace.restored': pauseMail }],
+  listeners: [
+    mailChannel,
+    lateFiles,
+    signInChannel,
+    positionListeners,
+    originalListeners,
+    { 'workspace.restored': pauseMail },
+  ],
   tasks: [gatherMail, sendMail],
   jobs: [mailRetention, watchMailHealth],
 };

@@ -20,6 +20,7 @@ export interface NewsDetails {
   'ticket.alreadyReported': Nothing;
   'ticket.duplicateReplied': Nothing;
   'ticket.replied': { byName: string };
+  'ticket.fileAdded': { byName: string; fileId: string };
   'ticket.noted': { byName: string };
   'ticket.mentioned': { byName: string };
   'ticket.followerAdded': { byName: string };

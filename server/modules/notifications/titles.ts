@@ -21,6 +21,7 @@ const TITLES: { [Type in NewsType]: (record: string, details: NewsDetails[Type])
   'ticket.alreadyReported': (ticket) => `${ticket} was already reported. You will hear when it is fixed`,
   'ticket.duplicateReplied': (ticket) => `A duplicate of ${ticket} in another queue has a reply`,
   'ticket.replied': (ticket, { byName }) => `${byName} replied on ${ticket}`,
+  'ticket.fileAdded': (ticket, { byName }) => `${byName} added a file to a reply on ${ticket}`,
   'ticket.noted': (ticket, { byName }) => `${byName} added a note to ${ticket}`,
   'ticket.mentioned': (ticket, { byName }) => `${byName} named you in a note on ${ticket}`,
   'ticket.followerAdded': (ticket, { byName }) => `${byName} added you as a follower of ${ticket}`,

@@ -97,6 +97,8 @@ test.each([
   ['automatic', { 'X-Autoreply': 'yes' }],
   ['automatic', { From: `IT <${DESK.toUpperCase()}>` }],
   ['automatic', { From: GROUP, 'X-Original-Sender': DESK }],
+  ['automatic', { Subject: 'Out of office: Projector', 'In-Reply-To': '<a@b>' }],
+  ['bulk', { Subject: 'Out of office: how do I turn it on?' }],
   ['bulk', { 'Auto-Submitted': 'auto-generated' }],
   ['bulk', { Precedence: 'list', 'List-ID': '<news.vendor.example>' }],
   ['forged', { 'Authentication-Results': 'mx.example; spf=pass;\r\n dmarc=fail (p=NONE) header.from=demo.example' }],

@@ -79,11 +79,3 @@ export async function readArrival(mail: ParsedMail, addresses: Addresses): Promi
     flaw: !mail.text.trim() && !isConvertible(mail.html) ? 'too_long' : undefined,
   };
 }
-
-export function withoutLinks(arrival: Arrival): Arrival {
-  const strip = (content: Content) => ({
-    ...content,
-    body: content.body.replace(/https?:\/\/\S+/gi, '[link removed]'),
-  });
-  return { ...arrival, whole: strip(arrival.whole), reply: strip(arrival.reply) };
-}

@@ -5,6 +5,7 @@ import type { Change } from '../../../platform/change';
 import { countUse } from '../../../platform/throttle';
 import { findVisibleTicket } from '../../tickets';
 import type { Arrival, Content } from './arrival';
+import { isForRequester } from './publicAnswers';
 import { type Quoted, threadOf } from './threads';
 import { staffAt } from './writers';
 
@@ -47,14 +48,14 @@ async function judgeAnswer(
   const thread = await threadOf(change, quoted, sender);
   if (!thread) return undefined;
   if (thread.answerAs === 'held') return held('several_tickets');
-  const { ticketId, writers } = thread;
+  const { ticketId, writers, mailId } = thread;
   for (const actor of writers) {
     const ticket = ticketId ? await findVisibleTicket({ ...change, actor }, ticketId) : undefined;
     if (!ticket || (thread.answerAs === 'note' && !ticket.canWork)) continue;
     const asWorker = ticket.canWork && ticket.requesterId !== actor.id;
-    // Only what a worker wrote herself, where our mail said that it goes to the requester, is public.
-    const isMeantForRequester = thread.answerAs === 'reply' && !arrival.isForward;
-    const internal = thread.answerAs === 'note' || (asWorker && !isMeantForRequester);
+    const internal = asWorker
+      ? thread.answerAs !== 'reply' || !(await isForRequester(change, arrival, quoted, { mailId, ticket }))
+      : thread.answerAs === 'note';
     if (ticket.status !== 'closed') {
       return { becomes: 'message', actor, content: arrival.reply, ticketId: ticket.id, internal } as const;
     }
@@ -79,7 +80,7 @@ export async function judge(change: Change, arrival: Arrival, quoted: Quoted): P
   if (origin === 'automatic' || origin === 'bounce') return { becomes: 'nothing' };
   if (origin === 'forged') return held('dmarc_failed');
   if (flaw || !sender) return held(flaw ?? 'unreadable');
-  if (origin === 'bulk') return quoted.mails.length > 0 ? { becomes: 'nothing' } : held('bulk');
+  if (origin === 'bulk') return held('bulk');
   const verdict = await judgeBySender(change, arrival, quoted, sender.address);
   if (verdict.becomes === 'message') {
     const { most, windowMs } = ANSWERS_EACH_SENDER;

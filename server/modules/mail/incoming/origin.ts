@@ -1,3 +1,4 @@
+import { tokensIn } from '../tokens';
 import type { ParsedMail } from './parse';
 
 /** The desk's own address, and that of a Google Group in front of it. */
@@ -10,7 +11,9 @@ export interface Addresses {
 export type Origin = 'bounce' | 'automatic' | 'bulk' | 'forged' | 'person';
 
 const ADDRESS = /^[^\s@<>(),;:"]{1,64}@[^\s@<>(),;:"]{1,189}$/;
-const ABSENCE_SUBJECT = /^\s*(automatic reply|auto[- ]?reply|out of (the )?office( autoreply)?|respuesta automática):/i;
+const AUTOMATIC_SUBJECT = /^\s*(automatic reply|(out of (the )?office )?auto[- ]?reply|respuesta automática):/i;
+/** A teacher may begin a question in this way too. */
+const ABSENCE_SUBJECT = /^\s*out of (the )?office:/i;
 
 const says = (mail: ParsedMail, name: string, pattern: RegExp) => mail.headers(name).some((text) => pattern.test(text));
 
@@ -51,14 +54,15 @@ export function originOf(mail: ParsedMail, addresses: Addresses): Origin {
   const isGenerated =
     says(mail, 'auto-submitted', /^(?!no\b)/i) ||
     says(mail, 'precedence', /^(bulk|junk)/i) ||
-    says(mail, 'return-path', /^<>$/);
+    says(mail, 'return-path', /^<>$/) ||
+    ABSENCE_SUBJECT.test(mail.subject);
   const isAnswer =
     says(mail, 'auto-submitted', /^auto-replied/i) ||
     says(mail, 'precedence', /^auto_reply/i) ||
     says(mail, 'content-type', /^multipart\/report/i) ||
     ['x-autoreply', 'x-autorespond'].some((name) => mail.headers(name).length > 0) ||
-    ABSENCE_SUBJECT.test(mail.subject) ||
-    (isGenerated && mail.answers.length > 0);
+    AUTOMATIC_SUBJECT.test(mail.subject) ||
+    (isGenerated && (mail.answers.length > 0 || tokensIn(mail.text + mail.html).length > 0));
   if (isAnswer || senderOf(mail, addresses)?.address === addresses.address) return 'automatic';
   if (failedDmarc(mail)) return 'forged';
   const isListed = says(mail, 'precedence', /^list/i) || mail.headers('list-id').length > 0;

@@ -42,9 +42,11 @@ const valuesOf = (lines: HeaderLines, name: string) =>
 
 const idsIn = (values: string[]) => values.join().match(/<[^<>\s]{1,500}>/g) ?? [];
 
+export const isAttachedMail = ({ type }: Pick<MailFile, 'type'>) => type === 'message/rfc822';
+
 /** Some clients leave a pasted picture or a forwarded mail without a name. */
 const nameByType = (type: string) =>
-  type === 'message/rfc822' ? 'forwarded.eml' : type.startsWith('image/') ? `picture.${type.slice(6)}` : 'file';
+  isAttachedMail({ type }) ? 'forwarded.eml' : type.startsWith('image/') ? `picture.${type.slice(6)}` : 'file';
 
 /** Files pass through in pieces, so a large mail is never in memory whole. */
 export async function parseMail(source: Chunks, sink?: FileSink): Promise<ParsedMail> {

@@ -5,7 +5,7 @@ import { tokensIn } from '../tokens';
 import { type Arrival, readArrival } from './arrival';
 import type { Addresses } from './origin';
 import { readOriginal } from './originals';
-import { type Chunks, parseMail } from './parse';
+import { type Chunks, isAttachedMail, parseMail } from './parse';
 
 const START_BYTES = 256 * 1024;
 const MOST_TOKENS = 50;
@@ -27,8 +27,9 @@ export async function readStored(platform: Platform, storageKey: string, address
   const readStart = () => buffer(readOriginal(platform, storageKey, { end: START_BYTES }));
   try {
     const arrival = await readArrival(await parseMail(source ?? readOriginal(platform, storageKey)), addresses);
-    // A bounce names the mail that it returns in an attachment.
-    return arrival.origin === 'bounce' ? withRawTokens(arrival, await readStart()) : arrival;
+    // A bounce, or a forward as an attachment, has our token outside its text.
+    const encloses = arrival.origin === 'bounce' || arrival.whole.files.some(isAttachedMail);
+    return encloses ? withRawTokens(arrival, await readStart()) : arrival;
   } catch {
     return readHeaders(await readStart(), 'unreadable', addresses);
   }

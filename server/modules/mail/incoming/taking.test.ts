@@ -12,6 +12,8 @@ import { takeMail } from './taking';
 const { desk, read, open, insert, say, set, bring, personOf } = ticketDesk({ publicUrl: 'https://desk.example' });
 const from = (who) => ({ From: who.includes('@') ? who : `${who}@demo.example` });
 const answering = (token, who = 'requester') => ({ ...from(who), 'In-Reply-To': `<${token}@demo.example>` });
+const enclosing = (token) =>
+  multipart('mixed', textPart('Attached'), textPart(`Message-ID: <${token}@demo.example>\n\nHello`, 'message/rfc822'));
 const held = async (who = 'dispatcher') => (await desk.as(who).get('/held-mail')).body.items;
 const mailsTo = (address) => desk.platform.db.selectFrom('mails').selectAll().where('address', '=', address).execute();
 
@@ -128,6 +130,10 @@ test('a token counts wherever it survives, and only for its holder', async () =>
   expect(await take('Forged', { ...answering(token), 'Authentication-Results': 'mx; dmarc=fail' })).toMatchObject({
     reason: 'dmarc_failed',
   });
+  expect(await take(`Away ${token}`, { Precedence: 'bulk' })).toMatchObject({ ticketId: null, reason: null });
+  expect(await take('By a list', { ...answering(token), 'List-ID': '<staff.demo.example>' })).toMatchObject({
+    reason: 'bulk',
+  });
   expect(await take('Outside', answering(token, 'parent@home.example'))).toMatchObject({ reason: 'unknown_sender' });
   const forwarded = await read((await take(`See this\n\n> Fixed ${token}`, answering(token, 'technician'))).ticketId);
   expect([forwarded.id === id, forwarded.description]).toEqual([false, 'See this\n\n> Fixed']);
@@ -149,7 +155,11 @@ test("a worker's answer is a note, unless our mail said that it goes to the requ
   await take('Reply', answering(reply, 'technician'));
   await take('Forward', { ...answering(reply, 'technician'), Subject: 'Fwd: Screen' });
   await take(`Both ${note}`, answering(reply, 'technician'));
-  expect((await read(id)).messages).toHaveLength(4);
+  const colleagues = await mailed('technician2', id, 'note');
+  await take(`A colleague's ${colleagues}`, answering(reply, 'technician'));
+  await take('After a talk', { ...from('technician'), References: `<${reply}@a> <forward@a> <colleague@a>` });
+  await take(enclosing(note), answering(reply, 'technician'));
+  expect((await read(id)).messages).toHaveLength(7);
   expect(await read(id, 'requester')).toMatchObject({ messages: [{ body: 'Reply' }], attachments: [] });
 
   expect(await take('Which?', answering(await mailed('technician', null, 'held'), 'technician'))).toMatchObject({
@@ -157,6 +167,22 @@ test("a worker's answer is a note, unless our mail said that it goes to the requ
   });
   await set('dispatcher', id, 'queue', desk.queueIds.Facilities);
   expect((await take('Too late', answering(note, 'technician'))).ticketId).not.toBe(id);
+});
+
+test("a worker's answer is public under a replaced Message-ID, and a note once the requester has changed", async () => {
+  const { id } = await open();
+  const token = await mailed('technician', id, 'reply');
+  const item = { kind: 'ticket', recordId: id, type: 'ticket.replied', details: '{}', role: 'assignee', at: '' };
+  const messageId = (await say('requester', id, 'Any news?')).body.id;
+  await desk.platform.db
+    .insertInto('mailItems')
+    .values({ ...item, id, mailId: token, messageId })
+    .execute();
+  const headers = { ...from('technician'), 'In-Reply-To': '<new@a>', References: `<ref.${token}@a> <new@a>` };
+  await take('For her', headers);
+  await set('admin', id, 'requester', desk.userIds.requester2);
+  await take('For her alone', headers);
+  expect((await read(id)).messages.map(({ internal }) => internal)).toEqual([false, false, true]);
 });
 
 test("answers to a closed ticket make one follow-up, and a worker's is held", async () => {
@@ -189,6 +215,14 @@ test('an answer to a sign-in link shows no worker the link', async () => {
   const token = await mailed('requester', null, null, { letter: '{}' });
   const { ticketId, storageKey } = await take('It fails\n> https://desk.example/link#secret', answering(token));
   expect([(await read(ticketId)).description, storageKey]).toEqual(['It fails\n> [link removed]', null]);
+
+  const link = `desk.example/welcome#${'a'.repeat(43)}`;
+  const pasted = await take(`Is ${link} real?`, { Subject: `https://${link}` });
+  expect([JSON.stringify(await read(pasted.ticketId)).includes('aaaaaa'), pasted.storageKey]).toEqual([false, null]);
+  expect(await read((await take(enclosing(token))).ticketId)).toMatchObject({
+    description: 'Attached\n\n[attached email removed]',
+    attachments: [],
+  });
 });
 
 test('staff without an account open tickets, and acknowledgements stop at the cap', async () => {

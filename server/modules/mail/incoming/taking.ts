@@ -6,13 +6,14 @@ import { Problem } from '../../../platform/problem';
 import { claimLoose, eraseIfLoose } from '../../attachments';
 import { markMail } from '../outgoing/outcome';
 import { acknowledge } from './acknowledging';
-import { type Arrival, withoutLinks } from './arrival';
+import type { Arrival } from './arrival';
 import { extractFiles, type Files, NO_FILES } from './files';
 import { holdMail } from './held';
 import { judge, type Verdict } from './judging';
 import type { MailFile } from './parse';
 import { advanceTo, type Place } from './position';
 import { postAsMessage, postAsTicket } from './posting';
+import { holdsSignInLink, withoutLinks } from './signInLinks';
 import { findQuoted, type Quoted } from './threads';
 
 export interface Fetched {
@@ -46,9 +47,6 @@ async function noteBounce(change: Change, { bounceCause }: Arrival, { mails: [ma
   if (bounceCause && mail?.triedAt) await markMail(change, mail, 'bounced', bounceCause);
 }
 
-/** A mail with no record behind it may have held a link that signs its reader in, which no worker may see. */
-const quotesSignInLink = ({ mails }: Quoted) => mails.some(({ letter, recordId }) => letter && !recordId);
-
 async function isCopy({ db, workspaceId }: Change, { arrival, place, knownAs }: Fetched): Promise<boolean> {
   if (knownAs) {
     const moved = { numbering: place.numbering, uid: String(place.uid) };
@@ -68,12 +66,13 @@ async function record(change: Change, fetched: Fetched, { files, refusal }: { fi
   const { place } = fetched;
   if (!(await advanceTo(change, place)) || (await isCopy(change, fetched))) return;
   const quoted = await findQuoted(change, fetched.arrival);
-  const arrival = quotesSignInLink(quoted) ? withoutLinks(fetched.arrival) : fetched.arrival;
+  const hasLink = holdsSignInLink(fetched.arrival, quoted);
+  const arrival = hasLink ? withoutLinks(fetched.arrival) : fetched.arrival;
   const verdict: Verdict = refusal
     ? { becomes: 'held', reason: 'refused', refusal }
     : await judge(change, arrival, quoted);
   const isIgnored = verdict.becomes === 'nothing';
-  const storageKey = isIgnored || quotesSignInLink(quoted) ? undefined : fetched.storageKey;
+  const storageKey = isIgnored || hasLink ? undefined : fetched.storageKey;
   const id = newId();
   const row = {
     ...(await post(change, verdict, files)),

@@ -58,14 +58,16 @@ async function writersFor({ db }: Change, userId: string | null, { address, staf
 
 /** The thread that is the sender's own: by a token that we gave them, or else by the mail with which they opened it. */
 export async function threadOf(change: Change, { mails, openers }: Quoted, sender: Sender) {
-  for (const { userId, kind, recordId, answerAs } of mails) {
+  for (const { id, userId, kind, recordId, answerAs } of mails) {
     const writers = answerAs ? await writersFor(change, userId, sender) : [];
     if (writers.length === 0) continue;
     // An answer that also quotes a mail for workers may repeat a note.
     const quotesNote = answerAs === 'reply' && mails.some((mail) => mail.answerAs === 'note' && mail.userId === userId);
-    return { writers, ticketId: kind === 'ticket' ? recordId : null, answerAs: quotesNote ? 'note' : answerAs };
+    const ticketId = kind === 'ticket' ? recordId : null;
+    return { writers, ticketId, answerAs: quotesNote ? 'note' : answerAs, mailId: id };
   }
   const opener = openers.find((each) => each.sender === sender.address);
   if (!opener) return undefined;
-  return { writers: await writersFor(change, opener.openedById, sender), ticketId: opener.ticketId, answerAs: null };
+  const writers = await writersFor(change, opener.openedById, sender);
+  return { writers, ticketId: opener.ticketId, answerAs: null, mailId: null };
 }

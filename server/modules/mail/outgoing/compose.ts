@@ -37,7 +37,10 @@ async function composeNews(reading: Reading, mail: MailRow, fetches: boolean) {
   if (!mail.recordId)
     return { content: summarise(reports), answerAs: 'held', answerHint: 'To answer one of these, open it.' } as const;
   // Where no mail is fetched, it says nothing of answers.
-  return { content: await describeReport(reading, report), ...answering(report.shown, fetches ? report.items : []) };
+  return {
+    content: await describeReport(reading, report, mail),
+    ...answering(report.shown, fetches ? report.items : []),
+  };
 }
 
 async function composeLetter(change: Change, reading: Reading | undefined, mail: MailRow, letter: Letter) {

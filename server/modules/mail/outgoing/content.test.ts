@@ -185,7 +185,24 @@ test('files above 10 MB in all go as links', async () => {
   expect(mail.text).toContain(`b.txt\n${PUBLIC_URL}/tickets/${id}`);
 });
 
-test('staff with no account get replies, and no link to sign in', async () => {
+test('a file that comes after its reply has left follows it, unless it is taken back in time', async () => {
+  const { id } = await open();
+  const reply = await say('technician', id, 'See the guide');
+  await attach(id, reply, { name: 'early.txt' });
+  await flush();
+  for (const name of ['late.txt', 'later.txt']) await attach(id, reply, { name });
+  const [mail, ...others] = await flush();
+  expect([mail.attachments.map(({ filename }) => filename), others]).toEqual([['late.txt', 'later.txt'], []]);
+  expect(mail.text.match(/added a file|See the guide/g)).toEqual(['added a file', 'See the guide']);
+
+  await desk.as('technician').delete(`/attachments/${(await attach(id, reply, { name: 'wrong.txt' })).body.id}`);
+  expect(await flush()).toEqual([]);
+  await attach(id, reply, { name: 'SECRET.txt' });
+  await desk.as('technician').post(`/tickets/${id}/messages/${reply.body.id}/make-internal`);
+  expect(await flush()).toEqual([]);
+});
+
+test('staff with no account get replies, no link to sign in, and a link to each large file', async () => {
   const person = await desk
     .as('admin')
     .post('/people', { name: 'Ada Byron', kind: 'staff', email: 'ada@demo.example' });
@@ -195,6 +212,19 @@ test('staff with no account get replies, and no link to sign in', async () => {
   expect(mail.text).toContain('Fixed it');
   expect(mail.text + mail.html).not.toContain(PUBLIC_URL);
   expect((await rowOf(mail)).answerAs).toBe('reply');
+
+  const reply = await say('technician', id, 'The scans');
+  const small = (await attach(id, reply, { name: 'small.txt' })).body;
+  await attach(id, reply, { name: 'large.txt', bytes: 'x'.repeat(10_000_000) });
+  const [path, other] = to(await flush(), 'ada')[0].text.match(/\/mailed-files\/\S+/g);
+  const statusOf = async (link) => (await desk.visitor.get(link)).status;
+  expect(String((await desk.visitor.get(path)).bytes)).toBe('The lamp flickers.');
+  expect(await statusOf(other.replace(/[^/]+$/, small.id))).toBe(404);
+  await set('admin', id, 'requester', desk.userIds.requester);
+  expect(await statusOf(path)).toBe(404);
+  await set('admin', id, 'requester', (await rowOf(mail)).userId);
+  await desk.as('technician').post(`/tickets/${id}/messages/${reply.body.id}/make-internal`);
+  expect(await statusOf(path)).toBe(404);
 });
 
 test('approvers get a link to the decision, and a change to a person says only its type', async () => {

@@ -28,15 +28,17 @@ const findReply = (db: Db, ticketId: string, id: string) =>
     .where((eb) => eb.and({ 'message.id': id, ticketId, internal: 0 }))
     .executeTakeFirst();
 
-const messageExists = async (db: Db, id: string) =>
-  (await db.selectFrom('ticketMessages').select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
+const exists = async (db: Db, table: 'ticketMessages' | 'attachments', id: string) =>
+  (await db.selectFrom(table).select('id').where('id', '=', id).executeTakeFirst()) !== undefined;
 
 /** What is left of a stored item. News of a note stays news without its text, and only for those who work the ticket. */
 async function revive(db: Db, { ticket }: Shown, item: Item, messageId: string | null): Promise<Item | undefined> {
   if (!messageId) return item;
   if (!ticket) return { ...item, commentId: messageId };
-  if (item.story.type !== 'ticket.replied')
-    return ticket.canWork && (await messageExists(db, messageId)) ? item : undefined;
+  const { type, details } = item.story;
+  if (type !== 'ticket.replied' && type !== 'ticket.fileAdded')
+    return ticket.canWork && (await exists(db, 'ticketMessages', messageId)) ? item : undefined;
+  if (type === 'ticket.fileAdded' && !(await exists(db, 'attachments', details.fileId))) return undefined;
   const reply = await findReply(db, ticket.id, messageId);
   return reply && { ...item, reply };
 }

@@ -19,6 +19,7 @@ const toWorkers = (told: Case): Topics => [
   told.role === 'queue' ? 'queues' : 'assigned',
   isUrgentTicket(told) && 'urgent',
 ];
+const toBothSides = (told: Case) => (asksForIt(told) ? toAskers(told) : toWorkers(told));
 const escalated = (told: Case): Topics => ['urgent', ...toWorkers(told)];
 const whileActive = (topicsOf: (told: Case) => Topics) => (told: Case) =>
   told.ticket && ACTIVE_STATUSES.includes(told.ticket.status) ? topicsOf(told) : [];
@@ -38,7 +39,8 @@ const TOPICS: { [Type in NewsType]: (told: Case, details: NewsDetails[Type]) => 
   'ticket.assigned': (told) => (told.ticket?.assigneeId === told.userId ? toWorkers(told) : []),
   'ticket.alreadyReported': (told) => (told.ticket?.duplicateOfId ? toAskers(told) : []),
   'ticket.duplicateReplied': toWorkers,
-  'ticket.replied': (told) => (asksForIt(told) ? toAskers(told) : toWorkers(told)),
+  'ticket.replied': toBothSides,
+  'ticket.fileAdded': toBothSides,
   'ticket.noted': () => ['notes'],
   'ticket.mentioned': () => ['assigned'],
   'ticket.followerAdded': toAskers,

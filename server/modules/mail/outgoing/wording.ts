@@ -1,18 +1,17 @@
 import { summaryOf } from '@schooldesk/contract/requests/answers';
-import { compact, sumBy, uniq } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 import type { Reading } from '../../../platform/change';
-import { listAttachments } from '../../attachments';
 import { isUrgent, type NewsType, titleOf } from '../../notifications';
 import { listComments } from '../../requests';
-import { hasAccount } from '../../users';
+import type { MailRow } from '../schema';
 import type { Content } from './content';
+import { filesOf } from './files';
 import type { Item, Report } from './items';
 import { asksForIt } from './mailing';
 import type { Shown } from './records';
 
 type Blocks = Content['blocks'];
 
-const MOST_ATTACHED_BYTES = 10_000_000;
 const MOST_LISTED = 50;
 
 /** News that may be the first that its reader hears of a ticket, and so comes with the description. */
@@ -45,16 +44,6 @@ function titlesOf({ shown, items }: Report): string[] {
   return uniq(told.map(({ story }) => titleOf(story, { ...shown.titled, priority: null })));
 }
 
-async function filesOf({ db, actor }: Reading, { shown, items }: Report): Promise<Pick<Content, 'blocks' | 'files'>> {
-  const replyIds = items.map(({ reply }) => reply?.id);
-  const all = await listAttachments(db, { type: 'ticket', id: shown.recordId, withInternal: false });
-  const files = all.filter(({ messageId }) => messageId && replyIds.includes(messageId));
-  if (sumBy(files, ({ sizeBytes }) => sizeBytes) <= MOST_ATTACHED_BYTES) return { blocks: [], files };
-  const path = hasAccount(actor) ? shown.path : undefined;
-  const entries = files.map(({ fileName }) => ({ label: fileName, path }));
-  return { blocks: [{ type: 'list', title: 'Files too large to send by email', entries }] };
-}
-
 const nameOf = async ({ db }: Reading, userId: string | null) =>
   (await db.selectFrom('users').select('name').where('id', '=', userId).executeTakeFirst())?.name;
 
@@ -63,9 +52,10 @@ const factsBlock = (facts: { label: string; value?: string | null }[]): Blocks[n
   entries: facts.flatMap(({ label, value }) => (value ? [{ label, detail: value }] : [])),
 });
 
-async function ticketBody(reading: Reading, report: Report, ticket: NonNullable<Shown['ticket']>) {
+async function ticketBody(reading: Reading, report: Report, ticket: NonNullable<Shown['ticket']>, mail: MailRow) {
   const { items } = report;
-  const { blocks: fileBlocks, files } = await filesOf(reading, report);
+  const { blocks: fileBlocks, files } = await filesOf(reading, report, mail);
+  const replies = uniqBy(compact(items.map(({ reply }) => reply)), ({ id }) => id);
   const isIntroduced = holds(items, INTRODUCES);
   const blocks: Blocks = compact([
     isIntroduced &&
@@ -74,7 +64,7 @@ async function ticketBody(reading: Reading, report: Report, ticket: NonNullable<
         { label: 'Location', value: ticket.location },
       ]),
     isIntroduced && ticket.description && { type: 'quote', by: 'Description', text: ticket.description },
-    ...items.map(({ reply }) => reply && ({ type: 'quote', by: reply.by, text: reply.text } as const)),
+    ...replies.map(({ by, text }) => ({ type: 'quote', by, text }) as const),
     ...fileBlocks,
     ticket.status === 'pending' &&
       !holds(items, ['ticket.unanswered']) &&
@@ -95,9 +85,9 @@ async function requestBody(reading: Reading, { items }: Report, request: NonNull
   return { blocks };
 }
 
-function bodyOf(reading: Reading, report: Report): Promise<Pick<Content, 'blocks' | 'files'>> {
+function bodyOf(reading: Reading, report: Report, mail: MailRow): Promise<Pick<Content, 'blocks' | 'files'>> {
   const { subject, ticket, request } = report.shown;
-  if (subject !== undefined && ticket) return ticketBody(reading, report, ticket);
+  if (subject !== undefined && ticket) return ticketBody(reading, report, ticket, mail);
   if (subject !== undefined && request) return requestBody(reading, report, request);
   return Promise.resolve({ blocks: [] });
 }
@@ -107,10 +97,10 @@ export const linkTo = ({ kind, path }: Shown) => ({
   path,
 });
 
-export async function describeReport(reading: Reading, report: Report): Promise<Content> {
+export async function describeReport(reading: Reading, report: Report, mail: MailRow): Promise<Content> {
   const { shown, items } = report;
   const [heading = '', ...earlier] = titlesOf(report).reverse();
-  const { blocks, files } = await bodyOf(reading, report);
+  const { blocks, files } = await bodyOf(reading, report, mail);
   // A quoted reply speaks for itself.
   const replyTitles = titlesOf({ shown, items: items.filter(({ reply }) => reply) });
   const others = earlier.reverse().filter((title) => !replyTitles.includes(title));
