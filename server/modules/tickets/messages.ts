@@ -5,6 +5,7 @@ import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { afterReopening } from './status';
+import { duplicatesOf } from './duplicates/progress';
 import { shareReply, wordedFor } from './duplicates/sharedReplies';
 import { setField } from './history';
 import { findTicketToAddTo } from './movedAway';
@@ -39,12 +40,13 @@ export async function postMessage(change: UserChange, ticketId: string, message:
   const createdAt = await nextThreadTime(change, before);
   const fromRequester = writesAsRequester(before, actor.id);
   const replyVersion = fromRequester && !internal ? before.version + 1 : null;
+  const isShared = toDuplicates && (await duplicatesOf(change, before)).length > 0;
   await insertMessageRow(change, {
     id,
     ticketId,
     authorId: actor.id,
     body: toDuplicates ? await wordedFor(change, before, body) : body,
-    sharedId: toDuplicates ? id : null,
+    sharedId: isShared ? id : null,
     internal: flag(internal),
     replyVersion,
     writtenAt,
@@ -53,6 +55,6 @@ export async function postMessage(change: UserChange, ticketId: string, message:
   touchTicket(change, before, { internal });
   const ticket = internal ? before : await afterPublicReply(change, before);
   await emit(change, 'ticket.messagePosted', { ticket, messageId: id, internal, fromRequester, byName: actor.name });
-  if (toDuplicates) await shareReply(change, ticket, id, body);
+  if (isShared) await shareReply(change, ticket, id, body);
   return id;
 }

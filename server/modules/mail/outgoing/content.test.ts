@@ -157,6 +157,8 @@ test('a duplicate’s requester gets the shared reply and the resolution, and no
   const [original, copy] = [await open({ subject: 'Core switch' }, 'approver'), await open({ subject: 'No Wi-Fi' })];
   await set('technician', copy.id, 'status', 'resolved', { duplicateOfId: original.id });
   await desk.as('technician').post(`/tickets/${original.id}/messages`, { body: 'Back soon', toDuplicates: true });
+  // Reopened before the mail left.
+  for (const status of ['resolved', 'open']) await set('technician', original.id, 'status', status);
   const [shared] = to(await flush(), 'requester');
   await set('technician', original.id, 'status', 'resolved');
   const [fixed] = to(await flush(), 'requester');

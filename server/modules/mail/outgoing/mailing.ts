@@ -46,7 +46,7 @@ const TOPICS: { [Type in NewsType]: (told: Case, details: NewsDetails[Type]) => 
   'ticket.followerAdded': toAskers,
   'ticket.requesterChanged': toAskers,
   'ticket.statusChosen': (told, { status }) =>
-    status === 'resolved' && told.ticket?.status === status ? toAskers(told) : [],
+    status === 'resolved' && told.ticket?.status === status && !told.ticket.originalStatus ? toAskers(told) : [],
   'ticket.turnedUrgent': (told) => (isUrgentTicket(told) ? toWorkers(told) : []),
   'ticket.untouched': whileActive(escalated),
   'ticket.overdue': whileActive(escalated),

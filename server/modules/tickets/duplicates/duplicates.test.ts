@@ -89,6 +89,29 @@ test('a shared reply is each requester’s own, and tells none of them of anothe
   expect((await share(original.id, 'Note', 'technician', { internal: true })).status).toBe(400);
 });
 
+test('a duplicate’s progress names nobody whose reply moved the original, and its followers hear as its requester', async () => {
+  const { original, copy } = await outage();
+  await desk.as('requester').put(`/tickets/${original.id}/followers/${desk.userIds.approver2}`);
+  await desk.as('requester2').put(`/tickets/${copy.id}/followers/${desk.userIds.approver}`);
+  for (const who of ['requester', 'approver2']) {
+    await set('technician2', original.id, 'status', 'pending');
+    await say(who, original.id, 'Still down');
+  }
+  await share(original.id, 'Fixed');
+  const others = new RegExp(`Marisol|Helen|Still down|${desk.userIds.requester}|${desk.userIds.approver2}`);
+  for (const who of ['requester2', 'approver']) {
+    expect(JSON.stringify(await read(copy.id, who))).not.toMatch(others);
+    expect(await inbox(who, copy.id)).toContain(`Taylor Kim replied on #${copy.number}`);
+  }
+  expect(JSON.stringify(await read(original.id, 'approver2'))).not.toMatch(/Jordan|Priya|Zebra/);
+
+  await set('technician', copy.id, 'requester', desk.userIds.approver);
+  await share(original.id, 'Hi {name}');
+  expect(await bodies(copy, 'approver')).toEqual(['Fixed', 'Hi Priya Raman']);
+  expect((await desk.as('requester2').get(`/tickets/${copy.id}`)).status).toBe(404);
+  expect((await share(copy.id, 'To nobody else')).body.sharedId).toBeNull();
+});
+
 test('a shared reply is taken back everywhere, from any copy, even after a detachment', async () => {
   const { original, copy } = await outage();
   const first = (await share(original.id, 'The password is quokka')).body;

@@ -1,5 +1,5 @@
 import { ACTIVE_STATUSES } from '@schooldesk/contract/tickets/rules';
-import { type Change, emit } from '../../../platform/change';
+import { byDesk, type Change, emit } from '../../../platform/change';
 import { precompiled } from '../../../platform/database/precompiled';
 import { unindexed } from '../../../platform/database/unindexed';
 import { setField } from '../history';
@@ -23,7 +23,8 @@ export const progressOf = ({ status }: TicketRow) => (ACTIVE_STATUSES.includes(s
 /** Gives a duplicate its original's status. When that ends its wait, its days until closing start afresh. */
 export async function showProgress(change: Change, duplicate: TicketRow, original: TicketRow): Promise<TicketRow> {
   const to = progressOf(original);
-  const ticket = await setField(change, duplicate, { field: 'originalStatus', to, automatic: true });
+  // Put down to nobody, since it may follow from a reply by the original's requester.
+  const ticket = await setField(byDesk(change), duplicate, { field: 'originalStatus', to, automatic: true });
   if (to || !duplicate.originalStatus) return ticket;
   await updateTicketRow(change, ticket.id, { resolvedAt: change.now });
   const resolved = { ...ticket, resolvedAt: change.now };
