@@ -15,15 +15,16 @@ export const scheduleOf = ({ startsOn, everyCount, everyUnit }: RecurringRow): S
 
 export const firstDateFrom = (schedule: Schedule, from: string) => datesFrom(schedule, from, 1)[0]!;
 
-/** What has reached its date, and what a clock that was ahead has left with dates in the future. */
-const dueOn = (db: Db, workspaceId: string, today: string) =>
-  db
-    .selectFrom('recurringTickets')
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
-    .where('nextOn', 'is not', null)
-    // A change of time zone can take today back by a day.
-    .where((eb) => eb('nextOn', '<=', today).or('lastOpenedOn', '>', dayAfter(today)));
+const selectRunning = (db: Db, workspaceId: string) =>
+  db.selectFrom('recurringTickets').selectAll().where('workspaceId', '=', workspaceId).where('nextOn', 'is not', null);
+
+const isDue = ({ nextOn }: RecurringRow, today: string) => nextOn !== null && nextOn <= today;
+
+/** Left so by a clock that has been put right since. A change of time zone can take today back by a day. */
+function isAhead(row: RecurringRow, today: string): boolean {
+  const tomorrow = dayAfter(today);
+  return (row.lastOpenedOn ?? '') > tomorrow || (row.nextOn ?? '') > firstDateFrom(scheduleOf(row), dayAfter(tomorrow));
+}
 
 async function openTicket(change: Change, row: RecurringRow): Promise<void> {
   const { db } = change;
@@ -51,13 +52,14 @@ async function openTicket(change: Change, row: RecurringRow): Promise<void> {
 export async function openIfDue(change: Change, id: string): Promise<void> {
   const { db, workspaceId } = change;
   const today = await todayOf(db, workspaceId);
-  const row = await dueOn(db, workspaceId, today).where('id', '=', id).executeTakeFirst();
-  if (!row?.nextOn) return;
-  const isDue = row.nextOn <= today;
-  if (isDue) await openTicket(change, row);
+  const row = await selectRunning(db, workspaceId).where('id', '=', id).executeTakeFirst();
+  if (!row) return;
+  const opens = isDue(row, today);
+  if (opens) await openTicket(change, row);
+  else if (!isAhead(row, today)) return;
   await db
     .updateTable('recurringTickets')
-    .set({ nextOn: firstDateFrom(scheduleOf(row), dayAfter(today)), lastOpenedOn: isDue ? today : null })
+    .set({ nextOn: firstDateFrom(scheduleOf(row), dayAfter(today)), lastOpenedOn: opens ? today : null })
     .where('id', '=', id)
     .execute();
   change.touch('recurring');
@@ -71,7 +73,9 @@ export const openRecurringTickets: Job = {
   async run(platform, { workspaceId, signal }) {
     const { db } = platform;
     if (!(await usesModule(db, workspaceId, 'tickets'))) return;
-    for (const { id } of await dueOn(db, workspaceId, await todayOf(db, workspaceId)).execute()) {
+    const today = await todayOf(db, workspaceId);
+    const running = await selectRunning(db, workspaceId).execute();
+    for (const { id } of running.filter((row) => isDue(row, today) || isAhead(row, today))) {
       await transact(platform, workspaceId, (change) => openIfDue(change, id));
       await setImmediate(undefined, { signal });
     }

@@ -97,6 +97,10 @@ test("it opens once a period in the workspace's time zone, through downtime, a p
   expect(await after('2031-08-10T12:05Z')).toEqual([2, '2031-08-31']);
   expect(await after('2035-01-01T12:00Z')).toEqual([3, '2035-01-31']);
   expect(await after('2031-08-11T12:00Z')).toEqual([3, '2031-08-31']);
+  await setPaused(true);
+  vi.setSystemTime('2035-01-01T12:00Z');
+  await setPaused(false);
+  expect(await after('2031-08-12T12:00Z')).toEqual([3, '2031-08-31']);
   await db.updateTable('workspaces').set({ enabledModules: '[]' }).execute();
   expect(await after('2031-09-01T12:00Z')).toEqual([3, '2031-08-31']);
 });

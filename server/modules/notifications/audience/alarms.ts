@@ -1,4 +1,4 @@
-import { type Change, emit, type Listeners } from '../../../platform/change';
+import { type Change, emit, type Events, type Listeners } from '../../../platform/change';
 import { followersOf, type TicketRow } from '../../tickets';
 import { usersWith } from '../../users';
 import { inRole, type Recipient, tell } from '../news';
@@ -17,11 +17,23 @@ async function thoseAnswerable(change: Change, ticket: TicketRow): Promise<Recip
   return thoseWhoSee(change, ticket, candidates);
 }
 
+const audienceOf = (change: Change, { ticket, kind }: Events['ticket.alarmRang']) =>
+  kind === 'unanswered' ? thoseWhoSee(change, ticket, askersOf(ticket)) : thoseAnswerable(change, ticket);
+
 export const alarmAudience: Listeners = {
-  async 'ticket.alarmRang'(change, { ticket, kind }) {
-    const audience =
-      kind === 'unanswered' ? thoseWhoSee(change, ticket, askersOf(ticket)) : thoseAnswerable(change, ticket);
-    await tell(change, newsOf(ticket, { type: `ticket.${kind}`, details: {} }), await audience);
+  async 'ticket.alarmRang'(change, alarm) {
+    const news = newsOf(alarm.ticket, { type: `ticket.${alarm.kind}`, details: {} });
+    await tell(change, news, await audienceOf(change, alarm));
+  },
+
+  async 'ticket.alarmRangEarly'(change, alarm) {
+    const userIds = (await audienceOf(change, alarm)).map(({ userId }) => userId);
+    await emit(change, 'news.outdated', {
+      type: `ticket.${alarm.kind}`,
+      recordId: alarm.ticket.id,
+      userIds,
+      erase: true,
+    });
   },
 
   async 'ticket.statusChanged'(change, { ticket, from }) {

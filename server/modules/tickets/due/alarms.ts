@@ -1,6 +1,6 @@
 import { ACTIVE_STATUSES, PATIENCE } from '@schooldesk/contract/tickets/rules';
 import type { Change, Events } from '../../../platform/change';
-import type { Db } from '../../../platform/database/tables';
+import { type Db, flag } from '../../../platform/database/tables';
 import { readCalendar, schoolDaysAfter, schoolHoursAfter } from '../dueDates';
 import type { TicketRow } from '../schema';
 import type { AlarmKind } from './schema';
@@ -38,14 +38,19 @@ async function storeAlarm(
   kind: AlarmKind,
   times: { setAt: string; ringsAt: string },
 ) {
+  const armed = { ...times, rung: flag(false) };
   await db
     .insertInto('ticketAlarms')
-    .values({ ticketId, kind, workspaceId, ...times })
-    .onConflict((conflict) => conflict.columns(['ticketId', 'kind']).doUpdateSet(times))
+    .values({ ticketId, kind, workspaceId, ...armed })
+    .onConflict((conflict) => conflict.columns(['ticketId', 'kind']).doUpdateSet(armed))
     .execute();
 }
 
-export async function clearAlarm(db: Db, ticketId: string, kind: AlarmKind): Promise<void> {
+export async function armAlarm(change: Change, ticket: TicketRow, kind: AlarmKind, setAt: string): Promise<void> {
+  await storeAlarm(change, ticket.id, kind, { setAt, ringsAt: await ALARMS[kind].ringsAt(change, ticket, setAt) });
+}
+
+async function clearAlarm(db: Db, ticketId: string, kind: AlarmKind): Promise<void> {
   await db
     .deleteFrom('ticketAlarms')
     .where((eb) => eb.and({ ticketId, kind }))
@@ -93,7 +98,6 @@ export async function resetAlarms(change: Change, { before, after }: Events['tic
         (!was || before.dueAt !== after.dueAt) && !(hadFallenOverdue(before, now) && hadFallenOverdue(after, now)),
       unanswered: !was,
     };
-    if (!is || !starts[kind]) continue;
-    await storeAlarm(change, after.id, kind, { setAt: now, ringsAt: await ALARMS[kind].ringsAt(change, after, now) });
+    if (is && starts[kind]) await armAlarm(change, after, kind, now);
   }
 }

@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { transact } from '../../../platform/change';
 import { ticketDesk } from '../../../testing/tickets';
+import { joinOutage } from '../duplicates/meToo';
 import { changeField } from '../fieldChanges';
 import { addFollower } from '../followers/following';
 import { postMessage } from '../messages';
@@ -175,4 +176,30 @@ test('thresholds passed before an import or an upgrade tell nobody, and those st
     expect(await heard(early, words, '30 09:00')).toEqual([]);
     expect(await heard(late, words, '30 09:00')).not.toEqual([]);
   }
+});
+
+test('what a clock that was ahead rang or dated is taken back, and rings at its true time', async () => {
+  const [ticket, waiting] = [await taken(), await taken()];
+  await set(waiting, 'status', 'pending');
+  expect(await heard(ticket, 'overdue', '29 09:00')).toHaveLength(3);
+  const meanwhile = await insert({ priority: 'urgent' });
+
+  expect(await heard(ticket, 'overdue', '01 10:00')).toEqual([]);
+  expect(await heard(waiting, 'Reminder', '01 10:01')).toEqual([]);
+  expect(await dueOf(meanwhile)).toBe(march('01 12:00'));
+  expect(await heard(meanwhile, 'response', '01 10:16')).toHaveLength(4);
+  expect(await heard(ticket, 'overdue', '04 09:01')).toHaveLength(3);
+  expect(await heard(waiting, 'Reminder', '04 09:02')).toEqual(['requester']);
+});
+
+test('a “Me too” that opens after a long outage has all its time left', async () => {
+  const original = await taken();
+  await set(original, 'boardTitle', 'No Wi-Fi');
+  const id = await desk.act('requester2', 0, (change) =>
+    joinOutage(change, original.id, { subject: 'No Wi-Fi', description: '' }),
+  );
+  at('15 09:00');
+  await set(original, 'status', 'resolved');
+  await say({ id }, 'requester2');
+  expect(await dueOf({ id })).toBe(march('18 09:00'));
 });

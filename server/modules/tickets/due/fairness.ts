@@ -18,8 +18,9 @@ async function listWaits({ db }: Change, ticket: TicketRow) {
     .where((eb) => eb.and({ ticketId: ticket.id, field: 'status' }))
     .orderBy('version')
     .execute();
-  // An imported ticket can arrive waiting, with no history.
-  if (moves.length === 0) moves.push({ to: ticket.status, at: ticket.resolvedAt ?? ticket.updatedAt });
+  // A “Me too” waits from the start, and an imported ticket can arrive waiting. Neither has a line for that.
+  const waitsSince = ticket.duplicateOfId ? ticket.createdAt : (ticket.resolvedAt ?? ticket.updatedAt);
+  if (moves.length === 0) moves.push({ to: ticket.status, at: waitsSince });
   const waits: { from: string; to?: string }[] = [];
   for (const { to: status, at } of moves) {
     const current = waits.find(({ to }) => !to);

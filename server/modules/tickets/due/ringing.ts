@@ -9,8 +9,9 @@ import { usesModule } from '../../workspaces';
 import type { TicketRow } from '../schema';
 import { queuesOf } from '../sources';
 import { readTicketRow } from '../store';
-import { clearAlarm, setAlarms } from './alarms';
+import { setAlarms } from './alarms';
 import type { AlarmKind } from './schema';
+import { mendAlarm, mistimedAlarms } from './wrongClock';
 
 declare module '../../../platform/change' {
   interface Events {
@@ -44,12 +45,13 @@ async function isTouched({ db }: Change, { id, assigneeId }: TicketRow, since: s
   return Boolean(await touched.where((eb) => eb.or(signs.map((sign) => eb.exists(sign)))).executeTakeFirst());
 }
 
-// By the bare clock: after downtime `surelyAgo` would run late for days, and a wrong clock costs only early news.
+// By the bare clock: after downtime `surelyAgo` would run late for days, and what a wrong clock rings is mended.
 const dueAlarms = (db: Db, workspaceId: string) =>
   db
     .selectFrom('ticketAlarms')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
+    .where('rung', '=', 0)
     .where('ringsAt', '<', new Date().toISOString())
     .orderBy('ringsAt')
     .limit(BATCH);
@@ -58,19 +60,31 @@ async function ringBatch(change: Change): Promise<void> {
   const { db, workspaceId } = change;
   const isInUse = await usesModule(db, workspaceId, 'tickets');
   for (const { ticketId, kind, setAt } of await dueAlarms(db, workspaceId).execute()) {
-    await clearAlarm(db, ticketId, kind);
+    await db
+      .updateTable('ticketAlarms')
+      .set({ rung: 1 })
+      .where((eb) => eb.and({ ticketId, kind }))
+      .execute();
     const ticket = await readTicketRow(change, ticketId);
     if (!isInUse || (kind === 'untouched' && (await isTouched(change, ticket, setAt)))) continue;
     await emit(change, 'ticket.alarmRang', { ticket, kind });
   }
 }
 
-/** With nothing due it is one look at an index, however many tickets there are. */
+async function mendBatch(change: Change): Promise<void> {
+  for (const alarm of await mistimedAlarms(change.db, change.workspaceId).limit(BATCH).execute())
+    await mendAlarm(change, alarm);
+}
+
 export const ringTicketAlarms: Job = {
   name: 'ring-ticket-alarms',
   everyMs: 60_000,
   perWorkspace: true,
   async run(platform, { workspaceId, signal }) {
+    while (await mistimedAlarms(platform.db, workspaceId).limit(1).executeTakeFirst()) {
+      await transact(platform, workspaceId, mendBatch);
+      await setImmediate(undefined, { signal });
+    }
     while (await dueAlarms(platform.db, workspaceId).executeTakeFirst()) {
       await transact(platform, workspaceId, ringBatch);
       await setImmediate(undefined, { signal });

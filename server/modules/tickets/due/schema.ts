@@ -1,12 +1,20 @@
 import { sql } from 'kysely';
+import type { Flag } from '../../../platform/database/tables';
 import { deletedWith, type Migrations, required } from '../../../platform/database/migrate';
 
 export type AlarmKind = 'untouched' | 'overdue' | 'unanswered';
 
 declare module '../../../platform/database/tables' {
   interface Tables {
-    /** The thresholds that lie ahead of active tickets. A row goes when it rings, so it rings once. */
-    ticketAlarms: { ticketId: string; kind: AlarmKind; workspaceId: string; setAt: string; ringsAt: string };
+    /** The thresholds of active tickets. One that has `rung` is kept, in case the clock was wrong. */
+    ticketAlarms: {
+      ticketId: string;
+      kind: AlarmKind;
+      workspaceId: string;
+      setAt: string;
+      ringsAt: string;
+      rung: Flag;
+    };
   }
 }
 
@@ -26,5 +34,18 @@ export const alarmMigrations: Migrations = {
     const now = new Date().toISOString();
     await sql`insert into tasks (id, name, "workspaceId", payload, attempts, "scheduledAt", "dueAt")
       select 'set-ticket-alarms:' || id, 'set-ticket-alarms', id, '{}', 0, ${now}, ${now} from workspaces`.execute(db);
+  },
+
+  '0002_240_rung_alarms': async ({ db }) => {
+    await db.schema
+      .alterTable('ticketAlarms')
+      .addColumn('rung', 'integer', (column) => column.notNull().defaultTo(0))
+      .execute();
+    await db.schema.dropIndex('ticketAlarmsByTime').execute();
+    await db.schema
+      .createIndex('ticketAlarmsByTime')
+      .on('ticketAlarms')
+      .columns(['workspaceId', 'rung', 'ringsAt'])
+      .execute();
   },
 };
