@@ -43,6 +43,7 @@ export const TOURS: { name: string; account: string; visits: Visit[] }[] = [
     visits: [
       { route: '' },
       { route: 'tickets/new' },
+      record('tickets/:id', '/tickets?view=mine', ['Followers']),
       { route: 'requests/new' },
       { route: 'requests/new', url: '/requests/new?type=facilities' },
       { route: 'notifications' },

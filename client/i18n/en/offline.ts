@@ -58,10 +58,10 @@ export const offlineStrings = defineStrings('offline', {
   followUp: {
     title: 'Open a follow-up ticket?',
     message:
-      'Your unsent replies, notes, time and files move to a new, linked ticket. Notes stay internal. Changes to the closed ticket’s fields are dropped.',
+      'Your unsent replies, notes, time, steps and files move to a new, linked ticket. Notes stay internal. Changes to the closed ticket’s fields are dropped.',
     confirm: 'Open follow-up',
     unlinked:
-      'You no longer work this ticket. Your unsent replies, notes, time and files move to a new ticket in {{queue}}, where all who work that queue can read them.',
+      'You no longer work this ticket. Your unsent replies, notes, time, steps and files move to a new ticket in {{queue}}, where all who work that queue can read them.',
     subject: 'Follow-up to an earlier ticket',
     label: 'Follow-up: {{subject}}',
   },

@@ -130,7 +130,12 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     mode: 'Who will see it',
     reply: 'Reply',
     note: 'Internal note',
-    replyLabel: 'Reply to the requester',
+    replyTo: {
+      requester: 'Reply to the requester',
+      both: 'Reply to the requester and followers',
+      followers: 'Reply to the followers',
+      nobody: 'Write an update',
+    },
     askerLabel: 'Write a reply',
     noteLabel: 'Note that only staff can see',
     send: 'Send',

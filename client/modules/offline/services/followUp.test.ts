@@ -26,3 +26,14 @@ test('a follow-up takes over notes as notes, with their minutes and files, and l
   ]);
   expect(items.map(({ lane, params }) => params?.id ?? lane)).toEqual(Array(5).fill('new'));
 });
+
+test('a step that moves keeps its tick, and the tick of one that stays is dropped', () => {
+  const tick = (stepId) => ({
+    endpoint: 'PUT /tickets/:id/steps/:stepId',
+    params: { id: 'old', stepId },
+    body: { done: true },
+  });
+  const steps = [{ endpoint: 'POST /tickets/:id/steps', body: { id: 'added' } }, tick('added'), tick('earlier')];
+  const [, ...items] = followUpItems({ id: 'new', origin: { followUpOfId: 'old' } }, steps, randomUUID);
+  expect(items.map(({ params }) => params)).toEqual([{ id: 'new' }, { id: 'new', stepId: 'added' }]);
+});

@@ -39,10 +39,13 @@ export function followUpItems(
   newKey: () => string,
 ): NewItem[] {
   const place = { lane: id, link: `/tickets/${id}` } as const;
+  // A step that moves is ticked or removed there too.
+  const isOfMovingStep = ({ params }: OutboxItem) =>
+    params?.stepId && stranded.some(({ body }) => body?.id === params.stepId);
   const carried = withoutDeliveredMessages(stranded, newKey)
-    .filter(({ endpoint }) => CARRIED.includes(endpoint))
-    .map(({ endpoint, body, file, label, text, shown, createdAt }) => {
-      const target = file ? { file, body: { ...body, parentId: id } } : { params: { id }, body };
+    .filter((item) => CARRIED.includes(item.endpoint) || isOfMovingStep(item))
+    .map(({ endpoint, params, body, file, label, text, shown, createdAt }) => {
+      const target = file ? { file, body: { ...body, parentId: id } } : { params: { ...params, id }, body };
       return { ...place, ...target, key: newKey(), endpoint, label, text, shown, createdAt } as NewItem;
     });
   return [

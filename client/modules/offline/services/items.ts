@@ -20,9 +20,10 @@ export const isOnClosedTicket = (item: OutboxItem) => item.refusal?.code === 'ti
 export const isHopeless = ({ refusal }: OutboxItem) =>
   ['ticket_closed', 'illegal_move', 'needs_outcome'].includes(refusal?.code ?? '');
 
-/** Words or minutes for a ticket that is out of their author's reach. */
+/** Words, minutes or steps for a ticket that is out of their author's reach. */
 export const isOnLostTicket = (item: OutboxItem) =>
-  isOutOfReach(item) && ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries'].includes(item.endpoint);
+  isOutOfReach(item) &&
+  ['POST /tickets/:id/messages', 'POST /tickets/:id/time-entries', 'POST /tickets/:id/steps'].includes(item.endpoint);
 
 /** "Take and resolve" is one choice, whose two changes have ids that differ only in their field. */
 const resolvesAfter = (item: OutboxItem, take: OutboxItem) =>

@@ -13,6 +13,7 @@ import { type Attach, AttachButtons, DraftFiles } from '@/modules/attachments';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
 import { type MessageDraft, useSending } from '../../hooks/detail/useSending';
 import { useSavedReplies } from '../../services/api';
+import { readersOf } from '../../services/detail/audience';
 import type { Chord } from '../../services/detail/platform';
 import { TICKET_KEYS } from '../../services/keyMap';
 import type { ShownDetail } from '../../services/overlay';
@@ -109,7 +110,13 @@ export function Composer({
         label={
           shared
             ? duplicateStrings.t('audience.input')
-            : t(internal ? 'composer.noteLabel' : canWork ? 'composer.replyLabel' : 'composer.askerLabel')
+            : t(
+                internal
+                  ? 'composer.noteLabel'
+                  : canWork
+                    ? `composer.replyTo.${readersOf(ticket)}`
+                    : 'composer.askerLabel',
+              )
         }
         value={body}
         internal={internal}

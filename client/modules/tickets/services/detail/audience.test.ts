@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addressed } from './audience';
+import { addressed, readersOf } from './audience';
 
 const original = { canWork: true, duplicateCount: 3, requesterName: 'Marisol Ortiz' };
 const body = 'Hi {firstName}';
@@ -13,4 +13,11 @@ test.each([
   [{}, {}, { body }],
 ])('on %o, a draft %o is sent as %o', (ticket, draft, sent) => {
   expect(addressed({ ...original, ...ticket }, { body, internal: false, ...draft })).toEqual(sent);
+});
+
+test('a reply is addressed to whoever is there to read it', () => {
+  const tickets = ['Marisol', null].flatMap((requesterName) =>
+    [[], [{}]].map((followers) => ({ requesterName, followers })),
+  );
+  expect(tickets.map(readersOf)).toEqual(['requester', 'both', 'nobody', 'followers']);
 });

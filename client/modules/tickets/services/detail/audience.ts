@@ -18,3 +18,9 @@ export function addressed(ticket: Addressed, draft: Written): { body: string; to
   if (!draft.internal && audienceOf(ticket, draft) === 'all') return { body, toDuplicates: true };
   return { body: draft.audience ? fillSavedReply(body, ticket.requesterName) : body };
 }
+
+/** Who reads a worker's reply that goes to no duplicate. A recurring ticket has no requester. */
+export function readersOf({ requesterName, followers = [] }: Pick<TicketDetail, 'requesterName' | 'followers'>) {
+  if (followers.length > 0) return requesterName ? 'both' : 'followers';
+  return requesterName ? 'requester' : 'nobody';
+}
