@@ -19,4 +19,9 @@ export const loanerEndpoints = {
   },
   'POST /tickets/:id/loaner/return': { summary: 'Swap the loaner for the repaired asset', ...ending },
   'POST /tickets/:id/loaner/keep': { summary: 'Make the loan permanent, and take the broken asset back', ...ending },
+  'POST /tickets/:id/repaired': {
+    summary: 'Put an asset that is in repair back in use, or among the spares',
+    body: z.object({ assetId: idInput, to: z.enum(['in_use', 'spare']) }),
+    response: ticketDetailSchema,
+  },
 } satisfies EndpointTable;

@@ -23,7 +23,15 @@ export const loanerStrings = defineStrings('loaners', {
     unsent: 'Loaner kept on {{ticket}}',
   },
   leaveOut: 'Leave it out',
-  leaveOutHint: 'Resolve now. Lookup lists it under On loan.',
+  leaveOutHint: 'Lookup lists it under On loan.',
   open: 'Open its record',
+  repair: {
+    title: '{{tag}} is still in repair',
+    in_use: { action: 'Back in use', hint: 'It is repaired, and goes back where it was.' },
+    spare: { action: 'Make it a spare', hint: 'It is repaired, and free to lend.' },
+    leave: 'Leave it in repair',
+    leaveHint: 'Lookup lists it under In repair.',
+    done: '{{tag}} is repaired',
+  },
   bulkSkip: 'A loaner is still out. Open it to say what becomes of the loaner.',
 });

@@ -42,7 +42,12 @@ export async function undoReturn(change: Change, id: string, personId: string, s
   await giveTo(change, { ...asset, status: status ?? asset.status }, personId, loan);
 }
 
-const selectOpenTickets = (db: Db) => db.selectFrom('tickets').select('assetId').where('status', 'in', ACTIVE_STATUSES);
+/** A duplicate is open for as long as its original is. */
+const selectOpenTickets = (db: Db) =>
+  db
+    .selectFrom('tickets')
+    .select('assetId')
+    .where((eb) => eb('status', 'in', ACTIVE_STATUSES).or('originalStatus', 'is not', null));
 
 const hasOpenTicket = ({ db }: Change, assetId: string) =>
   selectOpenTickets(db).where('assetId', '=', assetId).limit(1).executeTakeFirst();

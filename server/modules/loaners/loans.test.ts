@@ -81,6 +81,31 @@ test('Return puts a device with an open ticket in repair, and Swap back gives it
   expect(await asset(broken)).toMatchObject({ status: 'in_use', assignedPersonId: student.id });
 });
 
+test('a device that was returned on a waiting duplicate is in repair, until it goes back or becomes a spare', async () => {
+  const [one, two] = [await cracked(), await cracked()];
+  await set('technician', one.ticket.id, 'status', 'resolved', { duplicateOfId: two.ticket.id });
+  for (const { broken } of [one, two]) expect((await post(`/assets/${broken.id}/return`)).body.status).toBe('repair');
+  const repaired = ({ ticket, broken }, to, who) =>
+    post(`/tickets/${ticket.id}/repaired`, { assetId: broken.id, to }, who);
+  expect((await repaired(one, 'spare', 'facilities')).status).toBe(404);
+  await repaired(one, 'in_use');
+  await repaired(two, 'spare');
+  expect((await repaired(two, 'in_use')).body.messages).toHaveLength(1);
+  expect(await asset(one.broken)).toMatchObject({ status: 'in_use', assignedPersonId: one.student.id });
+  expect(await asset(two.broken)).toMatchObject({ status: 'spare', assigned: false });
+});
+
+test('a loan stays with its borrower when the ticket is corrected', async () => {
+  const { student, broken, spare, ticket, lend, end } = await cracked();
+  await lend();
+  await post(`/assets/${broken.id}/return`);
+  await set('admin', ticket.id, 'requester', desk.userIds.requester2);
+  await set('admin', ticket.id, 'person', (await addStudent()).id);
+  expect((await asset(spare)).assignedPersonId).toBe(student.id);
+  await end('return');
+  expect(await asset(broken)).toMatchObject({ status: 'in_use', assignedPersonId: student.id });
+});
+
 test('a loan ends whenever the loaner changes hands, and Undo brings it back', async () => {
   const { student, spare, ticket, lend } = await cracked();
   const loanerId = async () => (await read(ticket.id)).loanerId;

@@ -2,7 +2,6 @@ import type { UserChange } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
 import {
   assignAsset,
-  type CustodyRow,
   findAsset,
   isActivePerson,
   isOnLoan,
@@ -24,7 +23,7 @@ async function borrowerOf(change: UserChange, { personId, requesterId }: TicketR
   const requester = change.db.selectFrom('users').select('personId').where('id', '=', requesterId);
   const id = personId ?? (await requester.executeTakeFirst())?.personId;
   if (id && (await isActivePerson(change, id))) return id;
-  throw Problem.conflict('no_borrower', 'The person whom this ticket is about is not active. Choose another first.');
+  throw Problem.conflict('no_borrower', 'This ticket is about no active person. Choose one under Edit details first.');
 }
 
 /** A device that was reported twice still gets one loaner. */
@@ -54,10 +53,16 @@ export async function lendSpare(change: UserChange, ticketId: string, spareId: s
   await note(change, ticket, broken ? `Lent ${spare.tag} in place of ${broken.tag}.` : `Lent ${spare.tag}.`);
 }
 
-/** A loan can outlast its ticket, so a closed one is no obstacle. Gives nothing if `assetId` has ended that way already. */
-async function loanToEnd(change: UserChange, ticketId: string, ending: 'back' | 'kept', assetId?: string) {
-  const ticket = found(await findVisibleTicket(change, ticketId), 'Ticket');
+/** A loan or a repair can outlast its ticket, so a closed one is no obstacle. */
+async function workedTicket(change: UserChange, id: string): Promise<TicketRow> {
+  const ticket = found(await findVisibleTicket(change, id), 'Ticket');
   if (!ticket.canWork) throw Problem.forbidden();
+  return ticket;
+}
+
+/** Gives nothing if `assetId` has ended that way already. */
+async function loanToEnd(change: UserChange, ticketId: string, ending: 'back' | 'kept', assetId?: string) {
+  const ticket = await workedTicket(change, ticketId);
   const loans = selectCustody(change.db).where('ticketId', '=', ticketId);
   const loan = await (assetId ? loans.where('assetId', '=', assetId) : loans.where(isOnLoan)).executeTakeFirst();
   if (loan?.loan === ending) return undefined;
@@ -65,12 +70,12 @@ async function loanToEnd(change: UserChange, ticketId: string, ending: 'back' | 
   return { ticket, loan, loaner: await loadAsset(change, loan.assetId) };
 }
 
-/** One that was handed in for its repair goes back to the borrower, unless it was a loaner itself or they have left. */
-async function putBackInUse(change: UserChange, id: string, { personId, ticketId }: CustodyRow): Promise<void> {
+/** One that was handed in for its repair goes back to that person, unless it was a loaner itself or they have left. */
+async function putBackInUse(change: UserChange, id: string, personId: string | null, ticketId: string): Promise<void> {
   const { status, assignedPersonId } = await loadAsset(change, id);
   if (status === 'retired') return;
   const last = await lastCustodyOf(change.db, id);
-  if (!assignedPersonId && last?.personId === personId) {
+  if (!assignedPersonId && personId && last?.personId === personId) {
     await updateAsset(change, id, { status: 'spare' });
     const isTheirs = last.loan !== 'back' && (await isActivePerson(change, personId));
     if (isTheirs) await assignAsset(change, id, personId, { ticketId });
@@ -82,7 +87,7 @@ export async function swapBack(change: UserChange, ticketId: string, assetId?: s
   if (!ending) return;
   const { ticket, loan, loaner } = ending;
   await returnAsset(change, loaner.id);
-  if (loan.replacesId) await putBackInUse(change, loan.replacesId, loan);
+  if (loan.replacesId) await putBackInUse(change, loan.replacesId, loan.personId, ticketId);
   await note(change, ticket, `Swapped back: the loaner ${loaner.tag} is returned.`);
 }
 
@@ -94,4 +99,18 @@ export async function keepLoaner(change: UserChange, ticketId: string, assetId?:
   const broken = loan.replacesId ? await loadAsset(change, loan.replacesId) : undefined;
   if (broken?.assignedPersonId === loan.personId) await returnAsset(change, broken.id);
   await note(change, ticket, `The loaner ${loaner.tag} is kept for good.`);
+}
+
+/** Does nothing to an asset that has left repair meanwhile, and makes no spare of one that someone holds. */
+export async function endRepair(
+  change: UserChange,
+  ticketId: string,
+  { assetId, to }: { assetId: string; to: 'in_use' | 'spare' },
+) {
+  const ticket = await workedTicket(change, ticketId);
+  const { tag, status, assignedPersonId } = await loadAsset(change, assetId);
+  if (status !== 'repair') return;
+  if (to === 'spare' && !assignedPersonId) await updateAsset(change, assetId, { status: 'spare' });
+  else await putBackInUse(change, assetId, ticket.personId, ticketId);
+  await note(change, ticket, `${tag} is repaired.`);
 }

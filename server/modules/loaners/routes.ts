@@ -1,7 +1,7 @@
 import { EDITS_ASSETS, READS_ASSETS } from '@schooldesk/contract/assets/rules';
 import { read, write } from '../../platform/http/routes';
 import { currentTicket, ticketInPath } from '../tickets';
-import { keepLoaner, lendSpare, swapBack } from './loans';
+import { endRepair, keepLoaner, lendSpare, swapBack } from './loans';
 import { listSpares } from './spares';
 
 const ticket = { answer: ticketInPath, current: currentTicket };
@@ -24,6 +24,11 @@ export const loanerRoutes = [
 
   write('POST /tickets/:id/loaner/keep', EDITS_ASSETS, {
     apply: (change, { params, body }) => keepLoaner(change, params.id, body.assetId),
+    ...ticket,
+  }),
+
+  write('POST /tickets/:id/repaired', EDITS_ASSETS, {
+    apply: (change, { params, body }) => endRepair(change, params.id, body),
     ...ticket,
   }),
 ];

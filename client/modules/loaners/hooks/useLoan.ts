@@ -6,6 +6,7 @@ import { loanerStrings } from '@/i18n/en/loaners';
 import { useAsset } from '@/modules/assets/hooks/useAsset';
 import { usePending } from '@/sync';
 import { askAboutLoan, ENDINGS, type Loan } from '../services/endings';
+import { askAboutRepair, REPAIRED } from '../services/repairs';
 
 type Lender = Pick<Ticket, 'id' | 'number' | 'loanerId'>;
 
@@ -28,4 +29,17 @@ export function useAfterLoanQuestion(ticket: Lender) {
   const mayEnd = useAllows(EDITS_ASSETS);
   return <Result>(resolve: () => Result) =>
     loan && mayEnd ? askAboutLoan({ ...loan, onAnswered: resolve }) : resolve();
+}
+
+/** The same, and without a loaner it asks about an asset that is still in repair. */
+export function useAfterDeviceQuestion(ticket: Lender & Pick<Ticket, 'assetId' | 'canWork'>) {
+  const loan = useLoan(ticket);
+  const afterLoanQuestion = useAfterLoanQuestion(ticket);
+  const mayEnd = useAllows(EDITS_ASSETS) && ticket.canWork;
+  const asset = useAsset(mayEnd ? ticket.assetId : null).summary;
+  const isAnswered = usePending([REPAIRED, ENDINGS.back], ticket.id).length > 0;
+  return <Result>(resolve: () => Result) =>
+    !loan && !isAnswered && asset?.status === 'repair'
+      ? askAboutRepair({ ticket, asset, onAnswered: resolve })
+      : afterLoanQuestion(resolve);
 }

@@ -36,7 +36,8 @@ export function useLoanerLink(ticket: TicketFacts) {
     return { item: { icon, text: name, onPress } };
   }
   const { asset, status } = ticket;
-  if (!mayLend || !asset || unsent || !ACTIVE_STATUSES.some((active) => active === status)) return {};
+  const hasBorrower = Boolean(ticket.personId ?? ticket.requesterId);
+  if (!mayLend || !asset || !hasBorrower || unsent || !ACTIVE_STATUSES.some((active) => active === status)) return {};
   if (lending.isPending) return { item: { icon, text: t('lending') } };
 
   const lend = ({ id, tag }: { id: string; tag: string }) =>

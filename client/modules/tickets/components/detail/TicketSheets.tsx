@@ -5,7 +5,7 @@ import { errorMessage } from '@/common/errors';
 import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
-import { useAfterLoanQuestion } from '@/modules/loaners/hooks/useLoan';
+import { useAfterDeviceQuestion, useAfterLoanQuestion } from '@/modules/loaners/hooks/useLoan';
 import { announceOutcome } from '@/modules/offline/services/wording';
 import { useWorkedQueues } from '@/modules/queues/services/api';
 import { OutcomeSheet } from '@/modules/requests/components/OutcomeSheet';
@@ -47,6 +47,7 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
   const worked = useWorkedQueues().data?.items;
 
   const afterLoanQuestion = useAfterLoanQuestion(latest);
+  const afterDeviceQuestion = useAfterDeviceQuestion(latest);
 
   const setStatus = (to: TicketStatus) =>
     to === 'resolved' && ticket.requestId ? onOpen('outcome') : reported(actions.setStatus(ticket, { to }));
@@ -64,7 +65,7 @@ export function TicketSheets({ ticket: latest, sheet, onOpen, onClose, onMovedAw
       return (
         <StatusPicker
           ticket={ticket}
-          onPick={(to) => (to === 'resolved' ? afterLoanQuestion(() => setStatus(to)) : setStatus(to))}
+          onPick={(to) => (to === 'resolved' ? afterDeviceQuestion(() => setStatus(to)) : setStatus(to))}
           onClose={onClose}
         />
       );

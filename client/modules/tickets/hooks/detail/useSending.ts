@@ -12,7 +12,7 @@ import { useAccount } from '@/common/session/access';
 import { useTranslation } from '@/i18n';
 import { ticketDetailStrings } from '@/i18n/en/tickets.detail';
 import { type Attach, uploadsOf } from '@/modules/attachments';
-import { useAfterLoanQuestion } from '@/modules/loaners/hooks/useLoan';
+import { useAfterDeviceQuestion } from '@/modules/loaners/hooks/useLoan';
 import { offerToStopTimer } from '@/modules/time/services/prompts';
 import { type Draft, useDraft, useOutbox } from '@/sync';
 import { fieldItems, messageItem, statusEdits } from '../../services/changes';
@@ -45,7 +45,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
   const { t } = useTranslation(ticketDetailStrings);
   const { user } = useAccount();
   const outbox = useOutbox();
-  const afterLoanQuestion = useAfterLoanQuestion(ticket);
+  const afterDeviceQuestion = useAfterDeviceQuestion(ticket);
   const [problem, setProblem] = useState<string>();
   const [question, setQuestion] = useState<SendQuestion | null>(null);
   const last = useRef({ id: '', at: 0 });
@@ -92,7 +92,7 @@ export function useSending(ticket: ShownDetail, draft: MessageDraft, attach: Att
 
   async function proceed(then?: TicketStatus) {
     setQuestion(null);
-    await (then === 'resolved' && moves.includes(then) ? afterLoanQuestion(() => finish(then)) : finish(then));
+    await (then === 'resolved' && moves.includes(then) ? afterDeviceQuestion(() => finish(then)) : finish(then));
   }
 
   async function finish(then?: TicketStatus) {
