@@ -2,7 +2,7 @@ import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
 import type { Reading } from '../../platform/change';
 import { read, write } from '../../platform/http/routes';
 import { found } from '../../platform/problem';
-import { currentTicket, findVisibleTicket, listTimeEntries, ticketInPath } from '../tickets';
+import { currentTicket, findVisibleTicket, listTimeEntries } from '../tickets';
 import { correctTime, logTime, removeTime } from './service';
 import { endTimer, readTimers, startTimer } from './timers';
 
