@@ -11,6 +11,7 @@ import { type Change, transact } from '../platform/change';
 import { newId } from '../platform/ids';
 import { OperatorError } from '../platform/operatorError';
 import { newToken } from '../platform/secrets';
+import { DeskCommand } from './command';
 import { option, publicUrlOption, storageOf, type StorageOptions, withStorageOptions } from './options';
 import { inspect, requireOneDesk, usingPlatform, usingWorkspace } from './openDesk';
 
@@ -27,7 +28,7 @@ const needed = (flags: string, description: string, schema: z.ZodType<string>) =
   option(flags, description).argParser(parsedBy(schema)).makeOptionMandatory();
 
 const linkCommand = (name: string) =>
-  withStorageOptions(new Command(name)).addOption(publicUrlOption().default('http://127.0.0.1:8080'));
+  withStorageOptions(new DeskCommand(name)).addOption(publicUrlOption().default('http://127.0.0.1:8080'));
 
 const userCommand = (name: string) =>
   linkCommand(name)

@@ -3,10 +3,11 @@ import { resolve } from 'node:path';
 import { IMPORT_LIMITS, IMPORT_SUBJECTS, type ImportSubject, largerThan } from '@schooldesk/contract/imports/rules';
 import type { ImportChoices, ImportProgress } from '@schooldesk/contract/imports/schemas';
 import { PERSON_KINDS, type PersonKind } from '@schooldesk/contract/people/rules';
-import { Argument, Command, InvalidArgumentError } from 'commander';
+import { Argument, type Command, InvalidArgumentError } from 'commander';
 import { compact } from 'es-toolkit';
 import { runInThisProcess } from '../modules/imports';
 import { OperatorError } from '../platform/operatorError';
+import { DeskCommand } from './command';
 import { describeReport } from './importReport';
 import { option, storageOf, type StorageOptions, withStorageOptions } from './options';
 import { usingWorkspace } from './openDesk';
@@ -88,7 +89,7 @@ async function importFile(subject: ImportSubject, path: string, options: ImportO
 }
 
 export const importCommands: Command[] = [
-  withStorageOptions(new Command('import'))
+  withStorageOptions(new DeskCommand('import'))
     .description("add or update assets, people or an old desk's tickets from a CSV, TSV or xlsx file")
     .addArgument(new Argument('<what>', 'what the file holds').choices(IMPORT_SUBJECTS))
     .argument('<file>', 'the file to read')
