@@ -54,7 +54,7 @@ test("by the checklist an admin sets up three schools, and a teacher's one line 
 
   const checklist = admin.getByTestId('setup-checklist');
   async function step(number: number, title: string, work: () => Promise<void>) {
-    await expect(checklist).toContainText(`${number - 1} of 5 done`);
+    await expect(checklist).toContainText(`${number - 1} of 6 done`);
     await checklist.getByText(title).click();
     await work();
     await admin.goBack();
@@ -89,7 +89,7 @@ test("by the checklist an admin sets up three schools, and a teacher's one line 
       await expect(admin.getByTestId('rule').last()).toContainText(name);
     }
   });
-  await expect(checklist).toContainText('4 of 5 done');
+  await expect(checklist).toContainText('4 of 6 done');
   await expectAccessible(admin);
   await checklist.getByText('Make a backup').click();
   await expect(admin.getByRole('dialog')).toContainText('schooldesk backup');

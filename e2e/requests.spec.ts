@@ -123,7 +123,7 @@ test("an admin changes a type's queue and steps, and the next approval follows t
   await button(page, /^Facilities/).click();
   await button(page, 'Fulfilling queue: Facilities').click();
   await page.getByRole('option', { name: 'Summer Projects' }).click();
-  await field(page, 'Facilities').fill('Get a quote\nBook the contractor');
+  await field(page, 'Facilities: steps, one a line').fill('Get a quote\nBook the contractor');
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page.getByText('Approved by School Office · Fulfilled in Summer Projects')).toBeVisible();

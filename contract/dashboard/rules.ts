@@ -17,5 +17,5 @@ export const TICKET_WIDGET_VIEWS = {
   overdue: 'overdue',
 } as const satisfies Partial<Record<WidgetKey, TicketView>>;
 
-export const SETUP_STEPS = ['schools', 'people', 'queues', 'routing', 'backup'] as const;
+export const SETUP_STEPS = ['schools', 'people', 'mail', 'queues', 'routing', 'backup'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];

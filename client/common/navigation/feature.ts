@@ -29,7 +29,9 @@ export type ScreenEntry = {
 /**
  * `top`, `work`, `oversight` and `footer` are the sidebar's groups. Settings and Administration list their own entries.
  */
-export type Placement = 'top' | 'work' | 'oversight' | 'footer' | 'settings' | 'administration';
+export type Placement = 'top' | 'work' | 'oversight' | 'footer' | 'settings' | AdminGroup;
+
+export type AdminGroup = 'adminDistrict' | 'adminWork' | 'adminPeople' | 'adminSystem';
 
 export type MenuEntry = {
   screen: ScreenName;

@@ -1,3 +1,3 @@
-export type { Feature, MenuEntry, ScreenName, StatusItemProps, Widget } from './feature';
+export type { AdminGroup, Feature, MenuEntry, ScreenName, StatusItemProps, Widget } from './feature';
 export { useAppNavigation, useOpenRecord, useParams, useShow } from './hooks';
 export { useMenu, useRegistry } from './registry';

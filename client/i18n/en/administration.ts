@@ -3,6 +3,12 @@ import { defineStrings } from '@/i18n';
 export const administrationStrings = defineStrings('administration', {
   title: 'Administration',
   saved: 'Saved',
+  group: {
+    adminDistrict: 'Your school or district',
+    adminPeople: 'People and sign-in',
+    adminWork: 'Tickets and requests',
+    adminSystem: 'Running the desk',
+  },
   workspace: {
     title: 'Workspace',
     description: 'Name, time zone and modules',

@@ -15,6 +15,7 @@ export const dashboardStrings = defineStrings('dashboard', {
     dismissMessage: 'It goes for every admin. You can still set things up under Administration.',
     schools: { title: 'Add your schools', hint: 'So tickets name the building' },
     people: { title: 'Import staff and students', hint: 'From a spreadsheet' },
+    mail: { title: 'Set up email', hint: 'So invitations and replies reach people' },
     queues: { title: 'Put staff in queues', hint: 'Invite your technicians' },
     routing: { title: 'Route tickets', hint: 'Send each to the right person' },
     backup: {

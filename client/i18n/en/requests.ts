@@ -220,7 +220,8 @@ export const requestStrings = defineStrings('requests', {
     teamHint: 'Members need the approver role. When none of them may decide, admins do.',
     queue: 'Fulfilling queue',
     queueHint: 'Each approval opens a ticket here.',
-    stepsHint: 'One step a line. Changes apply to requests that are approved from now on.',
+    workHint: 'Changes apply to requests that are approved from now on.',
+    steps: '{{kind}}: steps, one a line',
     saved: 'Workflow saved',
   },
 });

@@ -44,7 +44,7 @@ export const feature: Feature = {
       label: administrationStrings.t('workspace.title'),
       description: administrationStrings.t('workspace.description'),
       icon: 'business-outline',
-      placement: 'administration',
+      placement: 'adminDistrict',
       order: 1,
     },
     {
@@ -52,7 +52,7 @@ export const feature: Feature = {
       label: administrationStrings.t('limits.title'),
       description: administrationStrings.t('limits.description'),
       icon: 'speedometer-outline',
-      placement: 'administration',
+      placement: 'adminSystem',
       order: 95,
     },
   ],

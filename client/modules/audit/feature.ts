@@ -26,7 +26,7 @@ export const feature: Feature = {
       label: auditStrings.t('title'),
       description: auditStrings.t('description'),
       icon: 'receipt-outline',
-      placement: 'administration',
+      placement: 'adminSystem',
       order: 90,
     },
   ],

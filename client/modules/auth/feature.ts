@@ -54,7 +54,7 @@ export const feature: Feature = {
       label: authStrings.t('policy.title'),
       description: authStrings.t('policy.description'),
       icon: 'lock-closed-outline',
-      placement: 'administration',
+      placement: 'adminPeople',
       order: 40,
     },
   ],

@@ -25,7 +25,7 @@ export const feature: Feature = {
       label: importStrings.t('title'),
       description: importStrings.t('menuHint'),
       icon: 'swap-vertical-outline',
-      placement: 'administration',
+      placement: 'adminDistrict',
       order: 70,
     },
   ],

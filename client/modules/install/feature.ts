@@ -27,7 +27,7 @@ export const feature: Feature = {
       label: installStrings.t('poster.title'),
       description: installStrings.t('poster.description'),
       icon: 'qr-code-outline',
-      placement: 'administration',
+      placement: 'adminPeople',
       order: 80,
     },
   ],

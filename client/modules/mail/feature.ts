@@ -28,7 +28,7 @@ export const feature: Feature = {
       label: mailStrings.t('title'),
       description: mailStrings.t('description'),
       icon: 'mail-outline',
-      placement: 'administration',
+      placement: 'adminSystem',
       order: 47,
     },
   ],

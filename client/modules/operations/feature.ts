@@ -45,7 +45,7 @@ export const feature: Feature = {
       label: operationsStrings.t('keys.title'),
       description: operationsStrings.t('keys.description'),
       icon: 'pulse-outline',
-      placement: 'administration',
+      placement: 'adminSystem',
       order: 60,
     },
   ],

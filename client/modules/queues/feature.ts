@@ -25,7 +25,7 @@ export const feature: Feature = {
       label: queueStrings.t('title'),
       description: queueStrings.t('description'),
       icon: 'file-tray-stacked-outline',
-      placement: 'administration',
+      placement: 'adminWork',
       order: 2,
     },
   ],

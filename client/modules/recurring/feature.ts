@@ -26,7 +26,7 @@ export const feature: Feature = {
       label: recurringStrings.t('title'),
       description: recurringStrings.t('description'),
       icon: 'repeat-outline',
-      placement: 'administration',
+      placement: 'adminWork',
       order: 3.5,
     },
   ],

@@ -25,7 +25,7 @@ export const feature: Feature = {
       label: routingStrings.t('title'),
       description: routingStrings.t('description'),
       icon: 'git-branch-outline',
-      placement: 'administration',
+      placement: 'adminWork',
       order: 2.5,
     },
   ],

@@ -54,7 +54,7 @@ export const feature: Feature = {
       label: ticketSettingsStrings.t('title'),
       description: ticketSettingsStrings.t('description'),
       icon: 'time-outline',
-      placement: 'administration',
+      placement: 'adminDistrict',
       order: 3,
     },
   ],

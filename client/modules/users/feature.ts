@@ -18,7 +18,7 @@ declare module '@/common/navigation/feature' {
 }
 
 const page = { access: ADMINS, parent: 'Administration' } as const;
-const placement = 'administration';
+const placement = 'adminPeople';
 
 export const feature: Feature = {
   screens: [

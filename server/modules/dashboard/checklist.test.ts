@@ -6,7 +6,7 @@ import { startTestServer } from '../../testing';
 import { createWorkspaceWithAdmin } from '../auth';
 
 let desk;
-beforeAll(async () => (desk = await startTestServer({ onDisk: true })));
+beforeAll(async () => (desk = await startTestServer({ onDisk: true, publicUrl: 'https://maple.example' })));
 afterAll(() => desk.close());
 
 const stepsOf = async (who) => (await desk.as(who).get('/setup-checklist')).body.items;
@@ -22,10 +22,12 @@ test("a new workspace's steps tick themselves off one by one, and can be dismiss
   const admin = desk.as(email);
   const queueId = (await admin.get('/all-queues')).body.items[0].id;
   const technician = { name: 'Tess', email: 'tess@maple.example', roles: ['technician'], queueIds: [queueId] };
+  const smtp = { host: 'smtp.maple.example', port: 587, security: 'starttls' };
   const actions = {
     schools: () => admin.post('/schools', { name: 'North' }),
     queues: () => admin.post('/users', technician),
     people: () => admin.post('/people', { name: 'Ada', kind: 'staff' }),
+    mail: () => admin.put('/mail-settings', { address: 'help@maple.example', smtp }),
     routing: () => admin.put('/routing-rules', { items: [{ kind: 'it', queueId }] }),
     backup: () => noteBackup(desk.platform.storage.dataDir, new Date().toISOString()),
   };
@@ -36,7 +38,7 @@ test("a new workspace's steps tick themselves off one by one, and can be dismiss
     await act();
     left.shift();
   }
-  expect((await stepsOf(email)).map(({ done }) => done)).toEqual([true, true, true, true, true]);
+  expect((await stepsOf(email)).map(({ done }) => done)).toEqual(Array(6).fill(true));
   await admin.delete('/setup-checklist');
   expect(await stepsOf(email)).toEqual([]);
 });

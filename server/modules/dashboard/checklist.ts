@@ -6,6 +6,7 @@ import { read, type UserCall, write } from '../../platform/http/routes';
 import { readLastBackup } from '../../platform/lastBackup';
 import { defineSettings } from '../../platform/settings';
 import { usersWith } from '../users';
+import { isMailOn } from '../workspaces';
 
 /** Only founding a workspace turns it on, so an upgraded desk and the demo never show it. */
 export const checklistSettings = defineSettings('setupChecklist', z.object({ shown: z.boolean().default(false) }));
@@ -41,6 +42,7 @@ const findQueueWorker = ({ db, actor }: Call) =>
 const STEPS: Record<SetupStep, { access?: Access; proof(call: Call): Promise<unknown> }> = {
   schools: { proof: (call) => anyIn(call, 'schools') },
   people: { access: { module: 'lookup', permission: 'people.edit' }, proof: findDirectory },
+  mail: { proof: ({ db, actor }) => isMailOn(db, actor.workspaceId) },
   queues: { access: { module: 'tickets' }, proof: findQueueWorker },
   routing: { access: { module: 'tickets' }, proof: (call) => anyIn(call, 'routingRules') },
   backup: { proof: ({ platform }) => readLastBackup(platform.storage.dataDir) },

@@ -25,6 +25,7 @@ export function SetupChecklist() {
   const open: Record<SetupStep, () => void> = {
     schools: () => navigation.navigate('Schools'),
     people: () => navigation.navigate('Import', { subject: 'people' }),
+    mail: () => navigation.navigate('MailSettings'),
     queues: () => navigation.navigate('Users'),
     routing: () => navigation.navigate('Routing'),
     backup: () => setExplainsBackup(true),

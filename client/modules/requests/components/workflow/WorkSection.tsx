@@ -13,7 +13,7 @@ export function WorkSection(section: SectionProps) {
   const { label, kinds } = REQUEST_DEFINITIONS[type];
   return (
     <Card>
-      <Section title={t('workflows.work')} description={t('workflows.stepsHint')}>
+      <Section title={t('workflows.work')} description={t('workflows.workHint')}>
         <SelectControl
           control={control}
           name="queueId"
@@ -27,7 +27,7 @@ export function WorkSection(section: SectionProps) {
             multiline
             control={control}
             name={`steps.${kind}`}
-            label={kinds?.[kind]?.label ?? label}
+            label={t('workflows.steps', { kind: kinds?.[kind]?.label ?? label })}
           />
         ))}
         <OtherWorkList {...section} />
