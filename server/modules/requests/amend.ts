@@ -1,6 +1,6 @@
 import { type FilledForm, summaryOf } from '@schooldesk/contract/requests/answers';
 import type { Amendment } from '@schooldesk/contract/requests/inputs';
-import { isEqual, omit, uniqBy } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
 import { emit, type UserChange } from '../../platform/change';
 import { found, Problem } from '../../platform/problem';
 import { requireSchool } from '../schools';
@@ -9,7 +9,7 @@ import { refuseIfSettled } from './decide';
 import { addEvent, saveRequest } from './history';
 import { findVisibleRequest, type StoredRequest } from './policy';
 import { checkAnswers } from './questions';
-import { advance, seatApprovers, stagesOf } from './stages';
+import { advance, restartedStages, seatApprovers, stagesOf } from './stages';
 import { currencyOf, schoolOfPerson } from './submit';
 import { recallRequest } from './updates';
 
@@ -47,7 +47,7 @@ export async function amendRequest(change: UserChange, id: string, input: Amendm
 
   const currency = await currencyOf(change);
   const amended = { ...request, formData, currency };
-  if (school) await recallRequest(change, id);
+  if (school || stagesOf(request).some(({ approvedById }) => approvedById)) await recallRequest(change, id);
   await stopAsking(change, request);
   await saveRequest(change, id, {
     formData: JSON.stringify(formData),
@@ -57,11 +57,7 @@ export async function amendRequest(change: UserChange, id: string, input: Amendm
   });
   const changes = [...describeChanges(request, amended), ...(school ? [`School: ${school.name}`] : [])];
   await addEvent(change, request, 'amended', changes.join('\n'));
-  await advance(
-    change,
-    amended,
-    stagesOf(request).map((stage) => omit(stage, ['approvedById'])),
-  );
+  await advance(change, amended, restartedStages(request));
   await seatApprovers(change, id);
   await emit(change, 'request.amended', { request, deciderIds: askedIdsOf(request) });
   await askDeciders(change, id);

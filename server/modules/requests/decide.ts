@@ -1,11 +1,11 @@
 import { allows } from '@schooldesk/contract/permissions';
 import type { Decision } from '@schooldesk/contract/requests/inputs';
 import { DECIDES_REQUESTS } from '@schooldesk/contract/requests/rules';
-import { type Actor, can } from '../../platform/actor';
+import { type Actor, can, seatsOf } from '../../platform/actor';
 import { emit, type UserChange } from '../../platform/change';
 import { flag } from '../../platform/database/tables';
 import { found, Problem } from '../../platform/problem';
-import { secrecyOf } from '../../platform/secrecy';
+import { notHiddenFrom, secrecyOf } from '../../platform/secrecy';
 import { audit } from '../audit';
 import { askDeciders, askedIdsOf, stopAsking } from './asking';
 import { listComments } from './comments';
@@ -33,6 +33,20 @@ async function refuseAsLate(change: UserChange, request: StoredRequest): Promise
   if (!approverId) return;
   const name = await nameOf(change, 'users', approverId);
   throw Problem.conflict('already_decided', `${name} has already approved, and the request is at its next stage.`);
+}
+
+/** Someone whose stage it had reached hears why it has gone, though they may no longer see it. */
+async function refuseIfTakenBack({ db, actor, workspaceId }: UserChange, id: string): Promise<undefined> {
+  const request = await db
+    .selectFrom('requests')
+    .select('stages')
+    .where((eb) => eb.and({ id, workspaceId, status: 'submitted' }))
+    .where(notHiddenFrom('requests', actor.personId))
+    .executeTakeFirst();
+  const seats = seatsOf(actor);
+  if (request && stagesOf(request).some(({ formerSeat }) => formerSeat && seats.includes(formerSeat))) {
+    throw Problem.conflict('conflict', 'This request has been amended, and no longer waits for you.');
+  }
 }
 
 async function refuseUnseen(change: UserChange, request: StoredRequest, input: Decision): Promise<void> {
@@ -80,7 +94,7 @@ async function capacityOf(change: UserChange, request: StoredRequest, input: Dec
 export async function decideRequest(change: UserChange, id: string, input: Decision): Promise<void> {
   const { actor, now } = change;
   const { decision, note } = input;
-  const request = found(await findVisibleRequest(change, id), 'Request');
+  const request = found((await findVisibleRequest(change, id)) ?? (await refuseIfTakenBack(change, id)), 'Request');
   const capacity = await capacityOf(change, request, input);
   const stages = stagesOf(request);
   const [current] = stagesLeft(stages, request.formData.cost);

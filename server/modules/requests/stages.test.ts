@@ -185,8 +185,15 @@ test('an amendment starts the approvals again, and nobody approves what they hav
   expect(body.timeline.at(-1)).toMatchObject({ kind: 'amended', note: 'Total cost: $1,200 → $900' });
   expect([await whoLists(id, 'awaiting'), await calls('technician')]).toEqual([['approver'], []]);
   expect(await calls('approver')).toHaveLength(1);
-  for (const who of ['approver', 'technician'])
-    expect((await decide(who, id, { seenVersion: version })).status).toBe(409);
+  expect(await whoLists(id, 'all')).toEqual(['admin', 'approver']);
+  const late = await Promise.all(
+    ['approver', 'technician', 'approver2'].map((who) => decide(who, id, { seenVersion: version })),
+  );
+  expect(late.map(({ status, body }) => [status, body.current?.id])).toEqual([
+    [409, id],
+    [409, undefined],
+    [404, undefined],
+  ]);
 
   await desk.post('approver', `/requests/${id}/comments`, { body: 'Is that with tax?' });
   await desk.post('requester', `/requests/${id}/comments`, { body: 'No' });
@@ -197,4 +204,17 @@ test('an amendment starts the approvals again, and nobody approves what they hav
   const hire = await desk.submit(desk.hire());
   const { errors } = (await amend('requester', hire.id, desk.hire({ newPersonName: 'Someone Else' }))).body;
   expect(Object.keys(errors)).toEqual(['formData.newPersonName']);
+});
+
+test("an amendment to another school does not show it to that school's later stage", async () => {
+  const { high } = desk.schoolIds;
+  await editUser('technician', { schoolId: high });
+  await editUser('technician2', { schoolId: desk.schoolIds.middle });
+  await desk.administer('/request-workflows/equipment', { laterStages: [{ teamId: office.id, sameSchool: true }] });
+  const { id } = await desk.approve((await desk.submit(costing(5))).id);
+  await desk.as('requester').put(`/requests/${id}`, { ...costing(5), schoolId: high });
+  expect(await whoLists(id, 'all')).toEqual(['admin', 'approver', 'approver2']);
+  expect((await decide('technician', id)).status).toBe(404);
+  await desk.approve(id, 'approver2');
+  expect(await whoLists(id, 'awaiting')).toEqual(['technician']);
 });

@@ -1,6 +1,6 @@
 import type { Workflow } from '@schooldesk/contract/requests/schemas';
 import type { Stage } from '@schooldesk/contract/requests/stages';
-import { compact, uniqBy } from 'es-toolkit';
+import { compact, omit, uniqBy } from 'es-toolkit';
 import { seatOf } from '../../platform/actor';
 import type { Change } from '../../platform/change';
 import { saveRequest } from './history';
@@ -9,9 +9,11 @@ import type { RequestRow } from './schema';
 
 /** A stage as one request keeps it. */
 export interface KeptStage extends Stage {
-  /** Its team sees the request from then on, even if an amendment takes that back to the start. */
+  /** Its team sees the request from then on. */
   reached?: boolean;
   approvedById?: string;
+  /** Who saw it here until an amendment took it back to the start. */
+  formerSeat?: string;
 }
 
 export const stagesOf = ({ stages }: Pick<RequestRow, 'stages'>) => JSON.parse(stages) as KeptStage[];
@@ -27,6 +29,17 @@ export const stagesLeft = (stages: KeptStage[], cost: number | undefined) =>
 
 export const currentStage = (request: Pick<StoredRequest, 'stages' | 'formData'>) =>
   stagesLeft(stagesOf(request), request.formData.cost)[0];
+
+const seatFor = ({ teamId, sameSchool }: Stage, schoolId: string | null) =>
+  teamId && (!sameSchool || schoolId) ? seatOf(teamId, sameSchool ? schoolId : null) : undefined;
+
+/** The stages as they stand after an amendment, when none has had its turn. */
+export const restartedStages = (request: StoredRequest): KeptStage[] =>
+  stagesOf(request).map((stage) =>
+    stage.reached
+      ? { ...omit(stage, ['reached', 'approvedById']), formerSeat: seatFor(stage, request.schoolId) }
+      : stage,
+  );
 
 /** Stores how far the stages have come, and gives the turn to the first that is left. False when there is none. */
 export async function advance(change: Change, request: StoredRequest, stages: KeptStage[]): Promise<boolean> {
@@ -51,10 +64,10 @@ export async function seatApprovers({ db }: Change, requestId: string): Promise<
     .execute();
   // One time for all its seats, so that someone with two of them finds it once in a list.
   const decidedAt = request.decidedAt ?? decisions[0]?.at ?? null;
-  const teams = stagesOf(request).flatMap(({ teamId, sameSchool, reached, approvedById }) => {
-    if (!teamId || !reached || (sameSchool && !schoolId)) return [];
-    const hasDecided = approvedById !== undefined || request.decidedAt !== null;
-    return { seat: seatOf(teamId, sameSchool ? schoolId : null), decidedAt: hasDecided ? decidedAt : null };
+  const teams = stagesOf(request).flatMap((stage) => {
+    const seat = stage.reached && seatFor(stage, schoolId);
+    const hasDecided = stage.approvedById !== undefined || request.decidedAt !== null;
+    return seat ? { seat, decidedAt: hasDecided ? decidedAt : null } : [];
   });
   const deciders = compact(decisions.map(({ byId }) => byId)).map((seat) => ({ seat, decidedAt }));
   const seats = uniqBy([...teams, ...deciders], ({ seat }) => seat);
