@@ -8,6 +8,7 @@ import { listComments } from './comments';
 import { listHandedOut, listToCollect } from './devices';
 import { findEmployeeAccount } from './employee';
 import { loadRequests, toRequest } from './list';
+import { readsOutcomeNote } from './outcomes';
 import { listParts } from './parts';
 import { parseRequest } from './policy';
 import { findLeaverAccount } from './records';
@@ -26,10 +27,14 @@ export async function readRequest(reading: Reading, id: string): Promise<Request
   const seesDevices = rights.works || request.requesterId !== actor.id || can(actor, 'requests.oversee');
   const account = await findEmployeeAccount(db, request);
   const leaver = can(actor, 'workspace.administer') ? await findLeaverAccount(db, request) : undefined;
+  const { timeline, ...progress } = await readProgress(reading, request);
   return {
     ...toRequest(row),
     ...rights,
-    ...(await readProgress(reading, request)),
+    ...progress,
+    timeline: timeline.map((event) =>
+      event.kind !== 'not_carried_out' || readsOutcomeNote(row) ? event : { ...event, note: null },
+    ),
     confidential: account?.active === 1 && isHiddenFrom(request, account.personId),
     account: account ? { ...account, active: account.active === 1 } : null,
     noAccount: request.noAccount === 1,

@@ -11,10 +11,11 @@ import { keyed } from '../../platform/database/precompiled';
 import type { Dialect } from '../../platform/database/tables';
 import { unindexed } from '../../platform/database/unindexed';
 import { readCursor, toPage } from '../../platform/paging';
-import { isPartlyCarriedOut } from './outcomes';
+import { isPartlyCarriedOut, readsOutcomeNote } from './outcomes';
 import { asksRequester } from './parts';
 import {
   awaitsActor,
+  followsAllWork,
   isAskedToday,
   parseRequest,
   type RequestRights,
@@ -38,6 +39,7 @@ const selectRequests = keyed((db, { ids, ...rights }: RequestRights & { ids: str
       'approver.name as approverName',
       'teams.name as approvingTeamName',
       sql<string | null>`${awaits}`.as('awaitedId'),
+      sql<number>`case when ${followsAllWork(rights)} then 1 else 0 end`.as('followsAll'),
       eb
         .selectFrom('requestComments')
         .select(eb.fn.countAll<number>().as('count'))
@@ -68,6 +70,7 @@ export function toRequest(row: Awaited<ReturnType<typeof loadRequests>>[number])
     commentCount: row.commentCount ?? 0,
     carriedOut: row.carriedOut === null ? null : Boolean(row.carriedOut),
     partlyCarriedOut: isPartlyCarriedOut(row),
+    outcomeNote: readsOutcomeNote(row) ? row.outcomeNote : null,
     awaitsAnswer: row.askingTicketId !== null,
     selfApproved: approverIds.includes(row.requesterId) && row.status !== 'rejected',
   };

@@ -17,3 +17,7 @@ export const firstOutcomeOf = (request: Finished): PartOutcome | undefined =>
 
 export const isPartlyCarriedOut = (request: Finished) =>
   request.carriedOut === 0 && Object.values(outcomesOf(request)).some(({ carriedOut }) => carriedOut);
+
+/** With several tickets the request's note quotes them all, so a queue reads only that of its own. */
+export const readsOutcomeNote = (request: Finished & { followsAll: number }) =>
+  request.followsAll === 1 || Object.keys(outcomesOf(request)).length <= 1;

@@ -48,6 +48,9 @@ test('each queue gets its own ticket, and the request is fulfilled when all are 
   await desk.resolve(second, { carriedOut: false, note: 'No blanks left' }, 'facilities');
   const outcome = { carriedOut: false, partlyCarriedOut: true, outcomeNote: 'Facilities: No blanks left' };
   expect(await read(id)).toMatchObject({ status: 'fulfilled', ...outcome });
+  const forIt = [await read(id, 'technician'), await desk.get('technician', '/requests?view=all')];
+  expect(JSON.stringify(forIt)).not.toContain('No blanks left');
+  expect((await read(id, 'facilities')).tickets[0].outcome.note).toBe('No blanks left');
   for (const who of ['requester', 'facilities', 'approver', 'admin']) {
     expect(await desk.listed(who, 'all&carriedOut=false')).toEqual([id]);
     expect(await desk.listed(who, 'all&status=fulfilled&carriedOut=true')).toEqual([]);

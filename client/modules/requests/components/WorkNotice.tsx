@@ -11,6 +11,6 @@ export function WorkNotice({ request }: { request: RequestDetail }) {
     const queues = tickets.flatMap((ticket) => (ticket.awaitsAnswer ? ticket.queueName : [])).join(', ');
     return <Banner icon="chatbubble-outline" message={t('notice.awaitsAnswer', { queues })} />;
   }
-  if (carriedOut !== false) return null;
+  if (carriedOut !== false || !note) return null;
   return <Banner message={t(partlyCarriedOut ? 'notice.partlyCarriedOut' : 'notice.notCarriedOut', { note })} />;
 }
