@@ -3,7 +3,7 @@ import { defineStrings } from '@/i18n';
 export const approvalStrings = defineStrings('requests.approval', {
   note: {
     add: 'Approve with a note',
-    label: 'Note for the requester and other approvers',
+    label: 'Note for everyone on this request',
     why: 'Why are you deciding this yourself?',
     missing: 'Say why, for the timeline.',
     confirm: 'Approve request',

@@ -14,6 +14,9 @@ import { deciderName } from '../services/stages';
 
 type Verdict = 'approved' | 'rejected';
 
+/** A note keeps the version that it was begun on, so that an amendment or an approval meanwhile is not decided unseen. */
+type Note = { note: string; begunOn?: number };
+
 interface DecisionControlsProps {
   request: ServiceRequest & Partial<Pick<RequestDetail, 'canOverride'>>;
   /** Given in a list's row, which shows no comments: it opens the request. */
@@ -26,11 +29,11 @@ export function DecisionControls({ request, onRead }: DecisionControlsProps) {
   const { t: approval } = useTranslation(approvalStrings);
   const { t: common } = useTranslation(commonStrings);
   const styles = useStyles();
-  const { id, canOverride, version: seenVersion, commentCount } = request;
+  const { id, canOverride, version, commentCount } = request;
   const inList = onRead !== undefined;
   const notes = {
-    approved: useDraft(`approval:${id}`, { note: '' }),
-    rejected: useDraft(`rejection:${id}`, { note: '' }),
+    approved: useDraft<Note>(`approval:${id}`, { note: '' }),
+    rejected: useDraft<Note>(`rejection:${id}`, { note: '' }),
   };
   const begun = (['rejected', 'approved'] as const).find((verdict) => notes[verdict].dirty);
   const [noting, setNoting] = useState(inList && begun === 'approved' ? undefined : begun);
@@ -44,7 +47,7 @@ export function DecisionControls({ request, onRead }: DecisionControlsProps) {
     },
   });
   const busy = deciding.isPending;
-  const decide = (decision: Verdict, note = '') =>
+  const decide = (decision: Verdict, { note, begunOn: seenVersion = version }: Note = { note: '' }) =>
     deciding.mutate({ params: { id }, body: { decision, note, seenVersion, seenComments: inList ? 0 : commentCount } });
   const look = { compact: inList, style: styles.button };
 
@@ -53,7 +56,9 @@ export function DecisionControls({ request, onRead }: DecisionControlsProps) {
     const unsaid = rejectionInput.safeParse(value).error?.issues[0]?.message;
     const refusal = verdict === 'rejected' ? unsaid : canOverride && !value.note.trim() && approval('note.missing');
     setError(refusal || undefined);
-    if (!refusal) decide(verdict, value.note);
+    if (refusal) return;
+    decide(verdict, value);
+    notes[verdict].set({ begunOn: undefined });
   }
 
   function open(verdict?: Verdict) {
@@ -73,7 +78,8 @@ export function DecisionControls({ request, onRead }: DecisionControlsProps) {
           value={notes[noting].value.note}
           error={error}
           onChangeText={(note) => {
-            notes[noting].set({ note });
+            const { begunOn = version } = notes[noting].value;
+            notes[noting].set({ note, begunOn: note ? begunOn : undefined });
             setError(undefined);
           }}
         />

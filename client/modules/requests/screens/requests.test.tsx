@@ -69,6 +69,24 @@ test('a rejection needs a reason, which stays when someone else has decided firs
   expect(screen.getByDisplayValue('The gym is booked')).toBeOnTheScreen();
 });
 
+test('a note that was begun before the request changed decides the new version only at the second try', async () => {
+  const decided = jest.fn(() => refusal(409, 'conflict', 'This request has been amended.'));
+  const controls = (version) => <DecisionControls request={{ ...request, version }} />;
+  const { user, rerender } = await renderScreen(controls(1), {
+    account: accountOf('approver'),
+    answers: { 'POST /requests/:id/decision': decided },
+  });
+  await user.press(button('Approve with a note'));
+  await user.paste(screen.getByLabelText(/^Note for/), 'Fine');
+  rerender(controls(2));
+  await user.press(button('Approve request'));
+  await screen.findByText('This request has been amended.');
+  await user.press(button('Back'));
+  await user.press(button('Approve with a note'));
+  await user.press(button('Approve request'));
+  await waitFor(() => expect(decided.mock.calls.map(([{ body }]) => body.seenVersion)).toEqual([1, 2]));
+});
+
 test('resolving names an uncollected device, and work that was not carried out needs a note', async () => {
   const [onAnswer, onClose] = [jest.fn(), jest.fn()];
   const { user } = await renderScreen(
