@@ -73,7 +73,13 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-export const teamSchema = z.object({ id, name: z.string(), members: z.array(memberSchema) });
+export const teamSchema = z.object({
+  id,
+  name: z.string(),
+  members: z.array(memberSchema),
+  /** Whether it is a stage of a request workflow. */
+  approves: z.boolean(),
+});
 export type Team = z.infer<typeof teamSchema>;
 
 export const roleSchema = z.object({

@@ -160,7 +160,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /users/:id': ['access', 'ownWrite'],
   'GET /users/:id/lockout': ['access', 'ownWrite'],
   'GET /invitable-staff': ['access', 'people'],
-  'GET /teams': ['access', 'schools'],
+  'GET /teams': ['access', 'schools', 'settings'],
   'GET /roles': ['access'],
   'GET /audit': ['access'],
   'GET /sign-in-policy': ['settings'],

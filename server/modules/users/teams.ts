@@ -1,3 +1,4 @@
+import type { Stage } from '@schooldesk/contract/requests/stages';
 import { foldText } from '@schooldesk/contract/text';
 import type { Team } from '@schooldesk/contract/users/schemas';
 import { sortBy, uniq, xor } from 'es-toolkit/array';
@@ -23,8 +24,15 @@ export async function listTeams(db: Db, workspaceId: string): Promise<Team[]> {
     .orderBy('searchText')
     .execute();
   const approvers = await usersWith(db, workspaceId, 'requests.decide').select('id').execute();
+  const workflows = await db
+    .selectFrom('requestWorkflows')
+    .select(['teamId', 'laterStages'])
+    .where('workspaceId', '=', workspaceId)
+    .execute();
+  const stages = workflows.flatMap((first) => [first, ...(JSON.parse(first.laterStages) as Stage[])]);
   return sortBy(teams, [({ name }) => foldText(name)]).map((team) => ({
     ...team,
+    approves: stages.some(({ teamId }) => teamId === team.id),
     members: members
       .filter(({ teamId }) => teamId === team.id)
       .map((user) => ({ ...toMember(user, approvers), schoolId: user.schoolId ?? undefined })),

@@ -179,6 +179,7 @@ describe('a team', () => {
     expect(body).toEqual({
       id,
       name: 'People',
+      approves: false,
       members: [
         { id: desk.userIds.requester2, name: 'Jordan Wu', schoolId: desk.schoolIds.high, unable: 'lacks_role' },
       ],

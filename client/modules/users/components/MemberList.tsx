@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
 import { useUserSearch } from '../hooks/useUserSearch';
 import { useRoles } from '../services/api';
-import { type Group, hasNobodyAble, memberOf, whyUnable } from '../services/members';
+import { type Group, memberOf, warningOf, whyUnable } from '../services/members';
 
 interface MemberListProps {
   group: Group;
@@ -24,6 +24,7 @@ export function MemberList({ group, known, ids, onChange }: MemberListProps) {
   const roles = useRoles().data?.items;
   const users = [...known, ...picked.map((user) => memberOf(group, user, roles))];
   const members = ids.flatMap((id) => users.find((user) => user.id === id) ?? []);
+  const warning = members.length > 0 && warningOf(group, members);
   const add = (user: ManagedUser) => {
     setPicked([...picked, user]);
     onChange([...ids, user.id]);
@@ -31,13 +32,13 @@ export function MemberList({ group, known, ids, onChange }: MemberListProps) {
   return (
     <Stack gap="xs">
       <Text variant="label">{t('teams.members')}</Text>
-      {members.length > 0 && hasNobodyAble(members) && <Banner message={t(`members.${group}.nobodyAble`)} />}
+      {warning && <Banner message={warning} />}
       {members.map(({ id, name, unable }) => (
         <Inline key={id} gap="md">
           <Avatar name={name} size={32} />
           <Stack grow gap="xxs">
             <Text>{name}</Text>
-            {unable && (
+            {whyUnable(group, unable) && (
               <Text variant="caption" color="danger">
                 {whyUnable(group, unable)}
               </Text>

@@ -5,6 +5,7 @@ import { FormSheet, submitWith, TextControl, useEditForm } from '@/common/forms'
 import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
 import { useCreateTeam, useDeleteTeam, useUpdateTeam } from '../services/api';
+import { groupOf } from '../services/members';
 import { MemberList } from './MemberList';
 
 export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void }) {
@@ -47,7 +48,7 @@ export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void 
         control={form.control}
         name="memberIds"
         render={({ field }) => (
-          <MemberList group="team" known={members} ids={field.value ?? []} onChange={field.onChange} />
+          <MemberList group={groupOf(team)} known={members} ids={field.value ?? []} onChange={field.onChange} />
         )}
       />
     </FormSheet>

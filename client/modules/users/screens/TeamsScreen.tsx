@@ -5,7 +5,7 @@ import { useTranslation } from '@/i18n';
 import { userStrings } from '@/i18n/en/users';
 import { TeamSheet } from '../components/TeamSheet';
 import { useTeams } from '../services/api';
-import { hasNobodyAble, summaryOf } from '../services/members';
+import { groupOf, summaryOf, warningOf } from '../services/members';
 
 export function TeamsScreen() {
   const { t } = useTranslation(userStrings);
@@ -23,9 +23,9 @@ export function TeamsScreen() {
               {items.map((team) => (
                 <ListItem
                   key={team.id}
-                  icon={hasNobodyAble(team.members) ? 'warning-outline' : 'people-outline'}
+                  icon={warningOf(groupOf(team), team.members) ? 'warning-outline' : 'people-outline'}
                   title={team.name}
-                  subtitle={summaryOf('team', team.members)}
+                  subtitle={summaryOf(groupOf(team), team.members)}
                   onPress={() => setEditing({ team })}
                 />
               ))}
