@@ -4,6 +4,7 @@ import { routeRequests } from '../../../demo/records/requests';
 import { emit, transact } from '../../../platform/change';
 import { upload } from '../../../testing/uploads';
 import { mailDesk, PUBLIC_URL } from '../../../testing/mailDesk';
+import { remindDeciders } from '../../requests/reminders';
 import { readTicketRow } from '../../tickets';
 import { findMailByToken, tokensIn } from '../tokens';
 
@@ -237,6 +238,15 @@ test('approvers get a link to the decision, and a change to a person says only i
   const [asking] = to(await flush(), 'approver');
   expect(asking.text).toContain('Dark room');
   expect(asking.text).toContain(`Approve or reject: ${PUBLIC_URL}/requests/${lamp.id}`);
+  await desk.platform.db
+    .updateTable('requests')
+    .set({ askedAt: '2020-01-06T12:00:00.000Z' })
+    .where('id', '=', lamp.id)
+    .execute();
+  await remindDeciders.run(desk.platform, { workspaceId: desk.workspaceId, signal: new AbortController().signal });
+  expect(to(await later(), 'approver')).toMatchObject([
+    { text: expect.stringMatching(/still awaits[^]*Dark room[^]*Approve or reject/) },
+  ]);
   await decide(await submit('equipment', { item: 'Desk', quantity: 1, reason: 'Decided in time' }));
   expect((await flush()).map(({ subject, recipients }) => [subject, ...recipients])).toEqual([
     ['Equipment request: Desk', 'requester@demo.example'],
