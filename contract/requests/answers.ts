@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { pickBy } from 'es-toolkit';
 import { formatMoney } from '../money';
 import { foldedWords } from '../text';
 import { REQUEST_DEFINITIONS, type RequestType } from './catalog';
@@ -48,8 +49,13 @@ export const detailName = (path: string) => /^details\.(.+)/.exec(path)?.[1];
 export function answerAt(formData: Answers, path: string): Answer | undefined {
   const [detail, key] = [detailName(path), questionKey(path)];
   const answer = detail ? formData.details?.[detail] : key ? formData.answers?.[key] : formData[path];
+  if (Array.isArray(answer)) return key && answer.length > 0 ? answer : undefined;
   return typeof answer === 'object' || answer === '' ? undefined : answer;
 }
+
+/** The answers to the district's questions that are not blank, whether or not the form asks them. */
+export const givenAnswers = (formData: Answers) =>
+  pickBy(formData.answers ?? {}, (_, key) => answerAt(formData, `answers.${key}`) !== undefined);
 
 /** Leaves out blanks, and whatever was typed for another kind. */
 export function askedAnswers(form: FilledForm): Answers {
@@ -60,7 +66,7 @@ export function askedAnswers(form: FilledForm): Answers {
     if (answer === undefined) continue;
     if (detail) asked.details = { ...asked.details, [detail]: String(answer) };
     else if (key) asked.answers = { ...asked.answers, [key]: answer };
-    else if (typeof answer !== 'boolean') asked[path] = answer;
+    else if (typeof answer === 'string' || typeof answer === 'number') asked[path] = answer;
   }
   return asked;
 }
@@ -74,6 +80,7 @@ function describeAnswer(form: FilledForm, { path, control }: FormField): string 
   const answer = answerAt(form.formData, path);
   if (answer === undefined) return undefined;
   if (typeof answer === 'boolean') return answer ? 'Yes' : 'No';
+  if (Array.isArray(answer)) return answer.join(', ');
   if (control === 'money') return formatMoney(Number(answer), form.currency);
   if (control === 'kind') return kindOf(form)?.label;
   if (control === 'person') return form.person ? personLabel(form.person) : undefined;

@@ -14,7 +14,7 @@ export interface Answers {
   [name: string]: string | number | Answers['answers'];
 }
 
-export type Answer = string | number | boolean;
+export type Answer = string | number | boolean | string[];
 
 export const QUESTION_TYPES = ['text', 'number', 'date', 'choice', 'yes_no'] as const;
 
@@ -25,6 +25,8 @@ export interface Question {
   type: (typeof QUESTION_TYPES)[number];
   required?: boolean;
   choices?: string[];
+  /** A choice that takes several answers, as a list. */
+  multiple?: boolean;
   /** Without any, every kind asks it. */
   kinds?: string[];
 }
@@ -42,6 +44,7 @@ export interface FormField {
   whenMissing?: string;
   suggests?: SuggestionSource;
   choices?: string[];
+  multiple?: boolean;
 }
 
 /** What fulfilment offers to do to the person's record. */

@@ -11,7 +11,16 @@ type Shape = Record<string, z.ZodType>;
 
 const notAsked = z.null('This kind of change does not take this.').optional();
 
-function answerSchema({ control, whenMissing, choices = [] }: FormField, kinds: string[]): z.ZodType {
+/** Each once, in the order that they are offered. */
+function severalOf(choices: string[]) {
+  const message = 'Choose one or more of those offered.';
+  return z
+    .array(z.string(), message)
+    .refine((picked) => picked.every((one) => choices.includes(one)), message)
+    .transform((picked) => choices.filter((one) => picked.includes(one)));
+}
+
+function answerSchema({ control, whenMissing, choices = [], multiple }: FormField, kinds: string[]): z.ZodType {
   switch (control) {
     case 'line':
     case 'paragraph':
@@ -34,7 +43,7 @@ function answerSchema({ control, whenMissing, choices = [] }: FormField, kinds: 
     case 'number':
       return z.number(QUESTION_LOOKS.number.whenMissing);
     case 'choice':
-      return z.enum(choices, 'Choose one of those offered.');
+      return multiple ? severalOf(choices) : z.enum(choices, 'Choose one of those offered.');
     case 'yes_no':
       return z.boolean(QUESTION_LOOKS.yes_no.whenMissing);
   }
@@ -89,7 +98,12 @@ export function formSchema(type: RequestType, questions?: Question[], needsCost 
 const answers = z
   .record(
     z.string().max(64),
-    z.union([z.string(), z.number(), z.boolean()], 'Give text, a number, true or false.').nullable(),
+    z
+      .union(
+        [z.string(), z.number(), z.boolean(), z.array(z.string()).max(QUESTION_LIMITS.choices)],
+        'Give text, a number, true, false or a list of choices.',
+      )
+      .nullable(),
   )
   .nullish();
 

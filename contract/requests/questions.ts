@@ -14,9 +14,9 @@ export const QUESTION_LOOKS: Record<Question['type'], { icon: string; whenMissin
 export const appliesTo = ({ kinds }: { kinds?: string[] }, { changeKind = '' }: Answers) =>
   !kinds?.length || kinds.includes(changeKind);
 
-export function toField({ key, label, type, required, choices }: Question): FormField {
+export function toField({ key, label, type, required, choices, multiple }: Question): FormField {
   const { icon, whenMissing } = QUESTION_LOOKS[type];
-  return { path: `answers.${key}`, label, icon, control: type, choices, ...(required && { whenMissing }) };
+  return { path: `answers.${key}`, label, icon, control: type, choices, multiple, ...(required && { whenMissing }) };
 }
 
 export const questionKey = (path: string) => /^answers\.(.+)/.exec(path)?.[1];

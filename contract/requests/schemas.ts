@@ -25,6 +25,7 @@ const questionsSchema = z.array(
     type: z.enum(QUESTION_TYPES),
     required: z.boolean().optional(),
     choices: z.array(z.string()).optional(),
+    multiple: z.boolean().optional(),
     kinds: z.array(z.string()).optional(),
   }),
 );

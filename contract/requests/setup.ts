@@ -29,6 +29,7 @@ const asked = z.object({
   label: requiredText(REQUEST_LIMITS.line, 'Write the question.'),
   type: z.enum(QUESTION_TYPES, `Use one of ${QUESTION_TYPES.join(', ')}.`),
   required: z.boolean().optional(),
+  multiple: z.boolean().optional(),
   kinds: kindsInput,
 });
 const offersChoices = z.refine<{ type: string; choices?: string[] }>(

@@ -39,6 +39,25 @@ test('questions are checked, reach the ticket, and stay with a request that was 
   expect(beforeAny).toMatchObject({ status: 201, body: { questions: [] } });
 });
 
+test('a choice may take several answers, each once and in its order', async () => {
+  const systems = {
+    ...FUND,
+    key: 'systems',
+    label: 'Systems',
+    multiple: true,
+    choices: ['Email', 'Grades', 'Payroll'],
+  };
+  await desk.administer('/request-workflows/equipment', { questions: [systems] });
+  for (const wrong of [[], ['Email', 'Vault'], 'Email']) {
+    const { body } = await desk.as('requester').post('/requests', answering({ systems: wrong }));
+    expect(Object.keys(body.errors)).toEqual(['formData.answers.systems']);
+  }
+  const { id, formData } = await desk.submit(answering({ systems: ['Payroll', 'Email', 'Payroll'] }));
+  expect(formData.answers).toEqual({ systems: ['Email', 'Payroll'] });
+  const { description } = await desk.get('technician', `/tickets/${(await desk.approve(id)).linkedTicketId}`);
+  expect(description).toContain('Systems: Email, Payroll');
+});
+
 test.each([
   ['sixteen questions', Array.from({ length: 16 }, (_, at) => ({ ...GRANT, key: `q${at}` }))],
   ['a key twice', [GRANT, GRANT]],
@@ -52,6 +71,10 @@ test.each([
 test('a type that is kept to a team is closed to others, with its pickers, also once the team is deleted', async () => {
   const team = await desk.post('admin', '/teams', { name: 'Offices', memberIds: [desk.userIds.requester] });
   await desk.administer('/request-workflows/employee_change', { submitterTeamId: team.id });
+  const approves = async () => (await desk.get('admin', '/teams')).items.find(({ id }) => id === team.id).approves;
+  expect(await approves()).toBe(false);
+  await desk.administer('/request-workflows/student_change', { laterStages: [{ teamId: team.id }] });
+  expect(await approves()).toBe(true);
   const accessOf = async (who) => [
     (await formsOf(who)).some(({ type }) => type === 'employee_change'),
     (await desk.as(who).post('/requests', desk.hire())).status,

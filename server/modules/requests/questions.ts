@@ -1,4 +1,4 @@
-import { askedAnswers, type FilledForm } from '@schooldesk/contract/requests/answers';
+import { askedAnswers, type FilledForm, givenAnswers } from '@schooldesk/contract/requests/answers';
 import type { Answers, Question } from '@schooldesk/contract/requests/definition';
 import { questionsSchema } from '@schooldesk/contract/requests/forms';
 import type { NewRequest } from '@schooldesk/contract/requests/inputs';
@@ -6,8 +6,7 @@ import type { Change } from '../../platform/change';
 import { Problem } from '../../platform/problem';
 import { listFormVersions } from './formRules';
 
-const answeredKeys = ({ answers }: Answers) =>
-  Object.entries(answers ?? {}).flatMap(([key, answer]) => ((answer ?? '') === '' ? [] : [key]));
+const answeredKeys = (formData: Answers) => Object.keys(givenAnswers(formData));
 
 /**
  * The questions that the requester saw, which may have changed while the request waited on a device. A caller that

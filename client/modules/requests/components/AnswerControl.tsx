@@ -101,7 +101,7 @@ export function AnswerControl({ control, field, filled, needsCost, onPickPerson 
     }
     case 'choice': {
       const options = (field.choices ?? []).map((value) => ({ value, label: value }));
-      return <SelectControl {...bound} optional={optional} options={options} />;
+      return <SelectControl {...bound} multiple={field.multiple} optional={optional} options={options} />;
     }
     case 'number':
       return <NumberControl {...bound} optional={optional} decimal />;

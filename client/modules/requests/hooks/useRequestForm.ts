@@ -1,9 +1,8 @@
-import { askedAnswers, ticketTextOf } from '@schooldesk/contract/requests/answers';
+import { askedAnswers, givenAnswers, ticketTextOf } from '@schooldesk/contract/requests/answers';
 import type { RequestType } from '@schooldesk/contract/requests/catalog';
 import type { Answers } from '@schooldesk/contract/requests/definition';
 import { formSchema } from '@schooldesk/contract/requests/forms';
 import type { RequestFormRules } from '@schooldesk/contract/requests/schemas';
-import { pickBy } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { confirmDiscard, submitWith, useSchemaForm } from '@/common/forms';
 import { useTranslation } from '@/i18n';
@@ -16,7 +15,7 @@ import { blankAnswers, useRequestDraft } from './useRequestDraft';
 
 /** A draft keeps its answers to the district's questions, which a device without a connection may not know. */
 function toKeep(type: RequestType, typed: Answers): Answers {
-  const answers = pickBy(typed.answers ?? {}, (answer) => (answer ?? '') !== '');
+  const answers = givenAnswers(typed);
   return { ...askedAnswers({ type, formData: typed }), ...(Object.keys(answers).length > 0 && { answers }) };
 }
 

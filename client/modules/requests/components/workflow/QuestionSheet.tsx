@@ -16,13 +16,18 @@ export function QuestionSheet({ item, removal, type, questions, onKeep, onClose 
     label: item?.label ?? '',
     type: item?.type ?? 'text',
     required: item?.required ?? false,
+    multiple: item?.multiple ?? false,
     kinds: item?.kinds ?? [],
     choices: item?.choices?.join('\n') ?? '',
   });
   const { control } = form;
   const offersChoices = useWatch({ control, name: 'type' }) === 'choice';
-  const submit = submitWith(form, ({ choices, ...asked }) =>
-    onKeep({ key: item?.key ?? newQuestionKey(asked.label, questions), ...asked, ...(offersChoices && { choices }) }),
+  const submit = submitWith(form, ({ choices, multiple, ...asked }) =>
+    onKeep({
+      key: item?.key ?? newQuestionKey(asked.label, questions),
+      ...asked,
+      ...(offersChoices && { choices, multiple }),
+    }),
   );
   return (
     <FormSheet
@@ -41,13 +46,16 @@ export function QuestionSheet({ item, removal, type, questions, onKeep, onClose 
         options={QUESTION_TYPES.map((value) => ({ value, label: t(`question.types.${value}`) }))}
       />
       {offersChoices && (
-        <TextControl
-          multiline
-          control={control}
-          name="choices"
-          label={t('question.choices')}
-          hint={t('question.choicesHint')}
-        />
+        <>
+          <TextControl
+            multiline
+            control={control}
+            name="choices"
+            label={t('question.choices')}
+            hint={t('question.choicesHint')}
+          />
+          <ToggleControl control={control} name="multiple" label={t('question.multiple')} />
+        </>
       )}
       <KindsControl control={control} name="kinds" type={type} />
       <ToggleControl control={control} name="required" label={t('question.required')} />
