@@ -61,7 +61,8 @@ const headings = {
     'Email',
     'Email address',
   ],
-  holderId: ['Holder ID', 'Student ID', 'Student number', 'Employee ID', 'Employee number', 'Employee no', 'Staff ID'],
+  holderId: ['Holder ID', 'Employee ID', 'Employee number', 'Employee no', 'Staff ID'],
+  studentId: ['Student ID', 'Student number'],
   holderUserName: ['Holder user name', 'Checked out to: Username', 'Username', 'Login'],
   holderFirstName: ['Holder first name', 'Checked out to: First name', 'Student first name', 'First name'],
   holderLastName: ['Holder last name', 'Checked out to: Last name', 'Student last name', 'Last name'],
@@ -70,17 +71,30 @@ const headings = {
 
 export type AssetField = keyof typeof headings;
 
-export const assetLayout: Layout<AssetField> = { headings, required: [['tag', 'serial']] };
+export const assetLayout: Layout<AssetField> = {
+  headings,
+  required: [['tag', 'serial']],
+  // Beside a student, a teacher is the one whose class they are in.
+  lastResort: {
+    headings: ['Teacher', 'Teacher name', 'Teacher email'],
+    fields: ['holder', 'holderEmail', 'holderId', 'studentId', 'holderUserName', 'holderLastName'],
+  },
+};
 
 const statusMeant = meanings<AssetStatus>({
-  in_use: 'in use, active, deployed, assigned, checked out, issued, provisioned, in service, delinquent',
+  in_use: 'in use, active, deployed, assigned, checked out, issued, provisioned, in service',
   spare:
     'spare, ready to deploy, deployable, available, in stock, in storage, storage, shelf, inactive, returned, ' +
-    'collected, checked in, pre-provisioned, shipped',
-  repair:
-    'repair, in repair, out for repair, out for diagnostics, broken, damaged, pending, undeployable, ' +
-    'return requested, return arrived',
+    'collected, checked in, pre-provisioned',
+  repair: 'repair, in repair, out for repair, out for diagnostics, broken, damaged, pending, undeployable',
   retired: 'retired, deprovisioned, disabled, archived, disposed, lost, stolen, lost/stolen, broken - not fixable',
+});
+
+/** Google's rarer statuses do not say where a device is, so the admin is asked, with these as the first answers. */
+export const likelyStatus = meanings<Exclude<AssetStatus, 'retired'>>({
+  in_use: 'delinquent',
+  spare: 'shipped',
+  repair: 'return requested, return arrived',
 });
 
 /** Snipe-IT adds the real state to a label: "Loaner (deployable)" in a report, and "Loaner Deployed" in a list. */

@@ -2,7 +2,7 @@ import { ASSET_STATUS_WORDS, type AssetStatus } from '@schooldesk/contract/asset
 import { invert } from 'es-toolkit';
 import { assetsWithOpenTickets, statusOnceAssigned, type StoredAsset } from '../assets';
 import { askAmong } from './answers';
-import { type AssetField, readStatus } from './assetColumns';
+import { type AssetField, likelyStatus, readStatus } from './assetColumns';
 import { isPlaceholder, keyword } from './headings';
 import { type Holder, holderFinder, type Naming } from './holders';
 import { type ImportTarget, labelFrom, LeftOut, wrong } from './plan';
@@ -16,16 +16,21 @@ export interface Holding {
   warning?: string;
 }
 
-/** Snipe-IT also checks out to a place or to another asset. */
-const isOutToThing = ({ checkoutType = '' }: Row) => ['location', 'asset'].includes(keyword(checkoutType));
+/** Snipe-IT also checks out to a place, or to another asset that it names. Elsewhere, Asset is only a kind of item. */
+function isOutToThing({ checkoutType = '' }: Row, holder: Holder): boolean {
+  const type = keyword(checkoutType);
+  return type === 'location' || (type === 'asset' && holder?.isUnknown === true);
+}
 
 const meaningful = (text?: string) => (text && !isPlaceholder(text) ? text : undefined);
 
-function namingIn({ holder, holderEmail, holderId, holderUserName, holderFirstName, holderLastName }: Row): Naming {
+function namingIn(values: Row): Naming {
+  const { holder, holderEmail, holderId, studentId, holderUserName, holderFirstName, holderLastName } = values;
   const fullName = [holderFirstName, holderLastName].join(' ').trim();
   return {
     email: meaningful(holderEmail),
     id: meaningful(holderId),
+    studentId: meaningful(studentId),
     userName: meaningful(holderUserName),
     any: meaningful(holder ?? fullName),
   };
@@ -35,11 +40,11 @@ function namingIn({ holder, holderEmail, holderId, holderUserName, holderFirstNa
 export function statusReader({ ask }: ImportTarget) {
   const askStatus = askAmong(ask, 'Status', invert(ASSET_STATUS_WORDS));
   return ({ status, provisioning }: Row): AssetStatus | LeftOut | undefined => {
-    const text = status ?? provisioning;
+    const text = meaningful(status) ?? meaningful(provisioning);
     if (!text) return undefined;
     return (
       readStatus(text) ??
-      askStatus(text) ??
+      askStatus(text, likelyStatus(text)) ??
       wrong(`The status "${labelFrom(text)}" is not known. Use In use, Spare, In repair or Retired.`)
     );
   };
@@ -67,10 +72,10 @@ export async function holdingReader(workspace: ImportTarget) {
     const isKnownBetter = !values.status && read !== 'retired' && before && before.status !== 'retired';
     const stated = isKnownBetter ? undefined : read;
     const currentId = before?.assignedPersonId ?? null;
-    if (isOutToThing(values)) {
+    const holder = findHolder(namingIn(values), currentId);
+    if (isOutToThing(values, holder)) {
       return { status: statusOnceAssigned(stated ?? before?.status ?? 'in_use'), assignedPersonId: null };
     }
-    const holder = findHolder(namingIn(values), currentId);
     const status = stated ?? before?.status ?? firstStatus(values, holder);
     if (!holder) return stated === 'spare' ? returned(before) : { status, assignedPersonId: currentId };
     if (holder.id === undefined) {

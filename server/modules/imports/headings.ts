@@ -1,6 +1,6 @@
 import type { ColumnChoice } from '@schooldesk/contract/imports/schemas';
 import { foldedWords } from '@schooldesk/contract/text';
-import { uniq } from 'es-toolkit';
+import { difference, intersection, uniq } from 'es-toolkit';
 import { Problem } from '../../platform/problem';
 
 /** How the columns of one kind of file are named. */
@@ -11,6 +11,8 @@ export interface Layout<Field extends string> {
   required: readonly (readonly Field[])[];
   /** What people wrote, in which a stray character or a formula's error is no sign of a spoilt file. */
   prose?: readonly Field[];
+  /** Headings that are read only where no other column feeds one of these fields. */
+  lastResort?: { headings: readonly string[]; fields: readonly Field[] };
   mostRows?: number;
 }
 
@@ -65,11 +67,24 @@ function chosenKey<Field extends string>(layout: Layout<Field>, { heading, field
   throw Problem.invalid('choices', `No field is called "${field}". Use one of these: ${quoted(fieldNames(layout))}.`);
 }
 
+function outrankedKeys<Field extends string>(
+  { headings, lastResort }: Layout<Field>,
+  own: (string | undefined)[],
+  chosen: (string | undefined)[],
+): string[] {
+  if (!lastResort) return [];
+  const weak = lastResort.headings.map(headingKey);
+  const rivals = lastResort.fields.flatMap((field) => headings[field]).map(headingKey);
+  return intersection([...difference(own, weak), ...chosen], rivals).length > 0 ? weak : [];
+}
+
 /** The positions of the columns that feed each field, chosen ones and then the best first, and why they will not do. */
 export function mapColumns<Field extends string>(layout: Layout<Field>, header: string[], choices: ColumnChoice[]) {
   const chosenKeys = new Map(choices.map((choice) => [choiceKey(choice.heading), chosenKey(layout, choice)]));
   const chosen = header.map((heading) => chosenKeys.get(choiceKey(heading)));
-  const own = header.map((heading, at) => (chosen[at] === undefined ? headingKey(heading) : undefined));
+  const unchosen = header.map((heading, at) => (chosen[at] === undefined ? headingKey(heading) : undefined));
+  const outranked = outrankedKeys(layout, unchosen, chosen);
+  const own = unchosen.map((key) => (outranked.includes(key ?? '') ? undefined : key));
   const positionsIn = (keys: (string | undefined)[], heading: string) => {
     const wanted = headingKey(heading);
     return keys.flatMap((key, at) => (key === wanted ? at : []));

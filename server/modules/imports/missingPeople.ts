@@ -25,7 +25,8 @@ export function rollCall(people: Stored[], rows: TableRow<PersonField>[]) {
       joined.has(id) ||
       present.has(joinedToId ?? '') ||
       byId(externalId).length + byEmail(email).length > 0;
-    const isCovered = ({ schoolId }: Stored) => schools[kind].has(null) || schools[kind].has(schoolId);
+    const namesSchools = [...schools[kind]].some(Boolean);
+    const isCovered = ({ schoolId }: Stored) => !namesSchools || schools[kind].has(schoolId);
     return people.filter((person) => person.kind === kind && person.active && isCovered(person) && !isListed(person));
   }
 

@@ -20,6 +20,7 @@ const headings = {
     'ID',
   ],
   sourcedId: ['sourcedId'],
+  userName: ['User name', 'Login'],
   kind: ['Kind', 'Person type'],
   /** A value under one of these headings shows that the row is a student's. */
   studentMark: ['Student ID', 'Student number', 'Student name', 'Student email'],

@@ -29,6 +29,7 @@ const NAMES = {
   kind: 'Kind',
   email: 'Email',
   externalId: 'School ID',
+  userName: 'User name',
   role: 'Role',
   department: 'Department',
   schoolId: 'School',
@@ -111,6 +112,7 @@ export async function planPeople(
         name,
         kind,
         externalId: keptId,
+        userName: values.userName ? labelFrom(values.userName) : before?.userName,
         schoolId: school.id,
         active: active ?? before?.active !== 0,
       });

@@ -49,15 +49,20 @@ export function kindReader(ask: Ask, table: Table<PersonField>, chosen?: PersonK
   const unclear = (what: string, advice: string) =>
     wrong(`${what} does not say whether this is staff or a student. ${advice}`);
 
+  const kindAskedOf = (unit: string, guess?: PersonKind) =>
+    askUnit(unit, guess) ?? unclear(`The unit "${labelFrom(unit)}"`, 'Say which it holds.');
+
   function kindOfUnit(unit: string) {
     const { kind, guess = chosen === 'student' ? chosen : undefined } = place(unit);
-    return kind ?? askUnit(unit, guess) ?? unclear(`The unit "${labelFrom(unit)}"`, 'Say which it holds.');
+    return kind ?? kindAskedOf(unit, guess);
   }
 
   function kindOf(values: Row): PersonKind | LeftOut {
     const { kind, role, orgUnit = '/' } = values;
     const meant = kindMeant(kind ?? role ?? '');
     if (meant === 'family') return new LeftOut('skipped', 'Guardians and relatives are not imported.');
+    // Pupils have titles such as Aide too.
+    if (meant === 'staff' && !kind && place(orgUnit).kind === 'student') return kindAskedOf(orgUnit);
     if (meant) return meant;
     if (kind) return askKind(kind) ?? wrong(`The kind "${labelFrom(kind)}" is not known. Use Staff or Student.`);
     if (isMarkedStudent(values)) return place(orgUnit).kind ?? 'student';

@@ -14,6 +14,7 @@ beforeAll(async () => {
     'Cy Gone,E4,cy@s.example,No',
   ];
   await imports.run('people', ['Name,ID,Email,Active', ...people].join('\n'), { kind: 'staff' });
+  await imports.run('people', 'Name,Student ID,username\nPia Vale,S1,pvale29\nRex Orr,E2,');
 });
 afterAll(() => desk.close());
 
@@ -38,6 +39,16 @@ it.each([
   ['Email,Full Name', 'other@s.example,Ada Vale', 'in_use nobody'],
   ['Full Name', 'Bo Twin', 'in_use nobody'],
   ['Full Name', 'Cy Gone', 'in_use nobody'],
+  ['Username', 'PVale29', 'in_use S1'],
+  ['Student ID', 'E1', 'in_use nobody'],
+  ['Employee ID,Full Name', 'E1,Somebody Else', 'in_use nobody'],
+  ['Student name,Email', 'Pia Vale,avale@s.example', 'in_use nobody'],
+  ['Student name,Teacher email', 'Pia Vale,avale@s.example', 'in_use S1'],
+  ['Student,Teacher', ',Ada Vale', 'spare nobody'],
+  ['Teacher', 'Ada Vale', 'in_use E1'],
+  ['Assigned to,Type', 'Ada Vale,Asset', 'in_use E1'],
+  ['provisionStatus', 'UNKNOWN', 'spare nobody'],
+  ['provisionStatus', 'RETURN_REQUESTED', 'repair nobody'],
   ['Username,Status', 'avale,Ready to Deploy', 'in_use E1'],
   ['Username,Status', 'avale,Archived', 'retired nobody'],
   ['Checked Out,Type', 'Ada Vale,location', 'in_use nobody'],
@@ -60,6 +71,7 @@ it('hands out and collects as Assign and Return do, with history', async () => {
   await load('H-1,Spare,', 'H-2,Spare,', 'H-3,Spare,');
   expect(outcomes(await load('H-1,,E1', 'H-2,,E1', 'H-3,,E4'))).toEqual(['changed', 'changed', 'unchanged!']);
   await run('assets', ['Tag,provisionStatus', 'H-1,INACTIVE']);
+  await run('assets', ['Tag,Type', 'H-1,Asset']);
   expect(await holding('H-1')).toBe('in_use E1');
 
   const [first, second] = (await imports.assets()).filter(({ tag }) => tag.startsWith('H-'));
@@ -112,6 +124,18 @@ it.each([
   expect([rows[0].outcome, questions]).toMatchObject(['wrong', [{ value: unit }]]);
   const choices = { values: [{ value: unit, meaning: 'student' }] };
   expect((await run('people', file, { kind: 'staff', dryRun: true, choices })).rows[0].label).toContain('student');
+});
+
+it('asks before a title makes staff of someone in a unit of students', async () => {
+  const file = ['Name,Email,Job title,Org Unit Path', 'Al,al@s.example,Aide,/Students/High'];
+  expect(await run('people', file)).toMatchObject({ applied: false, questions: [{ value: '/Students/High' }] });
+});
+
+it("takes no other school's students for gone because one row names no school", async () => {
+  const header = 'Name,Student ID,School';
+  await run('people', [header, 'Al Far,F1,Far School', 'Bo Near,N1,Near School', 'Cy Near,N2,Near School']);
+  const [{ names }] = (await run('people', [header, 'Bo Near,N1,Near School', 'Di New,N3,'], { dryRun: true })).missing;
+  expect(names.filter((name) => /Far|Near/.test(name))).toEqual(['Cy Near · N2']);
 });
 
 it('imports siblings by ID without the email that they share, whenever they come', async () => {

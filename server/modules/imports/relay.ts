@@ -1,6 +1,7 @@
 import { emit, type Listeners, transact } from '../../platform/change';
 import { queueTask } from '../../platform/tasks/queue';
 import type { Task } from '../../platform/tasks/task';
+import { noteLateStudents } from './tickets/lateStudents';
 
 /** No module listens in an import's own process, so these events reach the server as tasks. */
 
@@ -21,4 +22,5 @@ export const relayTasks = [relayLoan, relaySchools];
 export const relayListeners: Listeners = {
   'asset.loanChanged': (change, event) => queueTask(change, relayLoan, event),
   'staff.schoolsChanged': (change) => queueTask(change, relaySchools, {}),
+  'students.listed': noteLateStudents,
 };

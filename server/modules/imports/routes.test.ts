@@ -1,8 +1,10 @@
 import { IMPORT_LIMITS, PROGRESS_TYPE } from '@schooldesk/contract/imports/rules';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { seedLookup } from '../../demo/records/lookup';
+import { TaskRunner } from '../../platform/tasks/runner';
 import { startTestServer } from '../../testing';
 import { importsOf } from '../../testing/imports';
+import { relayTasks } from './relay';
 
 let desk;
 beforeAll(async () => {
@@ -38,6 +40,23 @@ it('streams its progress, ends with the report, and audits the import', async ()
     .where('action', '=', 'assets.imported')
     .execute();
   expect(audited).toMatchObject([{ actorId: desk.userIds.admin, summary: 'Imported assets: 1 added, 0 changed' }]);
+});
+
+it("hands the server what its own process cannot tell: a loan's end and a new school", async () => {
+  await upload('admin', '/imports/people', 'Name,Kind,ID,School\nIda Relay,Staff,R1,Relay School');
+  const admin = desk.as('admin');
+  const spare = (await admin.post('/assets', { tag: 'LOAN-1', name: 'Loaner', status: 'spare' })).body;
+  const ticket = (await admin.post('/tickets', { subject: 'Cracked' })).body;
+  expect((await admin.post(`/tickets/${ticket.id}/loaner`, { assetId: spare.id })).body.loanerId).toBe(spare.id);
+  await upload('admin', '/imports/assets', 'Tag,Status\nLOAN-1,Spare');
+
+  const heard = [];
+  const listener = {
+    'asset.loanChanged': (_, { ticketId }) => heard.push(ticketId),
+    'staff.schoolsChanged': () => heard.push('schools'),
+  };
+  await new TaskRunner({ ...desk.platform, listeners: [listener] }, relayTasks, console).runDue();
+  expect(new Set(heard)).toEqual(new Set([ticket.id, 'schools']));
 });
 
 it('answers a file that it cannot use with the cause', async () => {

@@ -8,5 +8,7 @@ declare module '../../platform/change' {
     'person.linksChanged': LinksChanged;
     /** Also after a change of kind, which says who may read the name. */
     'person.renamed': { personId: string };
+    /** After students were added, or may have other names or addresses. */
+    'students.listed': undefined;
   }
 }

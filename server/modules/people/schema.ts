@@ -15,6 +15,8 @@ declare module '../../platform/database/tables' {
       email: string | null;
       /** The school's own ID for them; empty until it is known. */
       externalId: string;
+      /** As a roster gives it. Imports find a holder by it, and it signs nobody in. */
+      userName: Generated<string | null>;
       role: string | null;
       department: string | null;
       /** Set by an admin or an import, so it may give a right. */
@@ -30,6 +32,9 @@ declare module '../../platform/database/tables' {
 }
 
 export const peopleMigrations: Migrations = {
+  '0002_530_user_names': async ({ db, text }) => {
+    await db.schema.alterTable('people').addColumn('userName', text).execute();
+  },
   '0002_021_staff_by_name': async ({ db }) => {
     await sql`create index "staffByName" on people ("workspaceId", name) where kind = 'staff'`.execute(db);
   },

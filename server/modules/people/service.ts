@@ -41,7 +41,10 @@ async function refuseTaken(change: Change, kind: PersonKind, id: string, fields:
   }
 }
 
-export function personRow({ workspaceId, now }: Pick<Change, 'workspaceId' | 'now'>, person: NewPerson) {
+export function personRow(
+  { workspaceId, now }: Pick<Change, 'workspaceId' | 'now'>,
+  person: NewPerson & { userName?: string | null },
+) {
   return {
     id: person.id ?? newId(),
     workspaceId,
@@ -49,6 +52,7 @@ export function personRow({ workspaceId, now }: Pick<Change, 'workspaceId' | 'no
     kind: person.kind,
     email: person.email ?? null,
     externalId: person.externalId ?? '',
+    userName: person.userName ?? null,
     role: person.role ?? null,
     department: person.department ?? null,
     schoolId: person.schoolId ?? null,
@@ -69,6 +73,7 @@ export async function createPerson(change: Change, person: NewPerson): Promise<s
   await requireSchool(change, 'schoolId', row.schoolId);
   await change.db.insertInto('people').values(row).execute();
   touchPerson(change, row.kind);
+  if (row.kind === 'student') await emit(change, 'students.listed', undefined);
   return row.id;
 }
 
@@ -119,11 +124,14 @@ export async function updatePerson(change: Change, id: string, { active, ...edit
   // Assets show the name of their holder.
   const held = await db.selectFrom('assets').select('id').where('assignedPersonId', '=', id).execute();
   for (const asset of held) change.touch({ topic: 'assets', id: asset.id });
-  if (hasNewKind || (edit.name && edit.name !== person.name)) await emit(change, 'person.renamed', { personId: id });
+  const isRenamed = hasNewKind || (edit.name && edit.name !== person.name);
+  if (isRenamed) await emit(change, 'person.renamed', { personId: id });
   const hasNewSchool = edit.schoolId !== undefined && edit.schoolId !== person.schoolId;
   if (hasNewSchool && person.kind === 'staff') await announceStaffSchools(change);
   const hasNewEmail = edit.email !== undefined && edit.email !== person.email;
   if (hasNewEmail && person.kind === 'staff') await emit(change, 'person.linksChanged', { personId: id });
+  const isStudent = (edit.kind ?? person.kind) === 'student';
+  if (isStudent && (isRenamed || hasNewEmail)) await emit(change, 'students.listed', undefined);
 }
 
 /** Adds rows, or replaces those whose id exists. The caller has checked them against each other and the workspace. */
@@ -135,4 +143,5 @@ export async function savePeople(
   await upsertRows(change, 'people', rows, onSaved);
   if (rows.length > 0) change.touch('assets', 'people');
   if (rows.some(({ kind, schoolId }) => kind === 'staff' && schoolId)) await announceStaffSchools(change);
+  if (rows.some(({ kind }) => kind === 'student')) await emit(change, 'students.listed', undefined);
 }

@@ -24,7 +24,7 @@ async function* readWaits(scope: Scope) {
         .select(({ fn }) => fn.min('ticketMessages.createdAt').as('at'))
         .whereRef('ticketId', '=', 'tickets.id')
         .where('internal', '=', 0)
-        // Followers' replies have a version too, and imported ones have none.
+        // A reply has a version unless a worker wrote it.
         .where('replyVersion', 'is', null)
         .whereRef('authorId', 'is distinct from', 'tickets.requesterId')
         .as('repliedAt'),

@@ -18,7 +18,12 @@ export async function closeDueTickets(change: Change, asOf = change.now): Promis
     .selectAll()
     .where((eb) => eb.and({ workspaceId, status: 'resolved' }))
     .where('queueId', 'in', queuesOf(workspaceId))
-    .where('resolvedAt', '<=', new Date(Date.parse(asOf) - autoCloseDays * DAY_MS).toISOString())
+    // An imported ticket may not say when it was resolved.
+    .where(
+      (eb) => eb.fn.coalesce('resolvedAt', 'updatedAt'),
+      '<=',
+      new Date(Date.parse(asOf) - autoCloseDays * DAY_MS).toISOString(),
+    )
     .where(({ exists, not, selectFrom }) =>
       not(
         exists(

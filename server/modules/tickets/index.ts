@@ -22,6 +22,7 @@ export {
   minuteOf,
   storedImports,
 } from './imported/comparing';
+export { findFormerNames, hasImportedTickets, hideFormerStudent } from './imported/formerNames';
 export { saveFormerTickets } from './imported/saving';
 export { listTickets } from './list';
 export { postMessage } from './messages';

@@ -23,6 +23,7 @@ export function* recordsPage(records: Records): Generator<string> {
       Kind: inWords(person.kind),
       'School ID': person.externalId,
       Email: person.email,
+      'User name': person.userName,
       School: nameOf(person.schoolId),
       Role: person.role,
       Department: person.department,

@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import { type Layout, meanings } from '../headings';
 import { SCHOOL_HEADINGS } from '../schoolColumn';
+import type { Values } from '../table';
 
 const NUMBER_HEADINGS = ['Number', 'Ticket number', 'Ticket ID', 'Ticket', 'Ticket no'] as const;
 
@@ -40,8 +41,10 @@ const messageHeadings = {
   authorEmail: ['Author email', 'From email'],
   date: ['Date', 'Created', 'Created at', 'Created time'],
   text: ['Text', 'Body', 'Message', 'Comment'],
-  internal: ['Internal', 'Is internal', 'Private', 'Is private', 'Visibility'],
+  internal: ['Internal', 'Is internal'],
+  private: ['Private', 'Is private'],
   public: ['Public', 'Is public'],
+  visibility: ['Visibility'],
 } as const;
 export type MessageField = keyof typeof messageHeadings;
 
@@ -70,9 +73,19 @@ export const priorityMeant = meanings({
 
 const answerMeant = meanings({ yes: 'yes, y, true, t, 1', no: 'no, n, false, f, 0', public: 'public' });
 
+/** What each column says of a public message, besides the word itself. */
+const PUBLIC_ANSWERS = [
+  ['internal', 'no'],
+  ['private', 'no'],
+  ['public', 'yes'],
+  ['visibility', 'public'],
+] as const;
+
 /** One column must say so, and none may say anything else. */
-export function isPlainlyPublic({ internal, public: shown }: { internal?: string; public?: string }): boolean {
-  const says = (text: string | undefined, answer: string) =>
-    text === undefined || [answer, 'public'].includes(answerMeant(text) ?? '');
-  return Boolean(internal ?? shown) && says(internal, 'no') && says(shown, 'yes');
+export function isPlainlyPublic(values: Values<MessageField>): boolean {
+  const stated = PUBLIC_ANSWERS.filter(([field]) => values[field]);
+  return (
+    stated.length > 0 &&
+    stated.every(([field, answer]) => [answer, 'public'].includes(answerMeant(values[field]!) ?? ''))
+  );
 }

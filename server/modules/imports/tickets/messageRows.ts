@@ -55,7 +55,7 @@ export function messageImporter(
       const fromRequester = (found !== undefined && found === ticket.requester) || isRequester(thread, values);
       const messages = messagesOf(piecesOf(text), compact([author, authorEmail]).join(), {
         author: (fromRequester ? ticket.requester : found) ?? UNNAMED,
-        fromRequester,
+        byWorker: !fromRequester && found !== undefined && !found.student,
         internal: !isPlainlyPublic(values),
         createdAt,
       });

@@ -22,7 +22,7 @@ export function readNameAndEmail(cell = '', emailCell = '') {
 }
 
 /** Finds whom an old desk means. Being a requester opens a ticket to someone, so a doubtful name stays text. */
-export async function personFinder(target: ImportTarget) {
+export async function personFinder(target: Pick<ImportTarget, 'db' | 'workspaceId'>) {
   const accounts = await selectAccounts(target.db, target.workspaceId).execute();
   const findPeople = await peopleNamed(target);
 

@@ -95,7 +95,9 @@ export function readTicket(desk: Desk, dateIn: DateCell, cells: Values<TicketFie
   const accountId = assignee?.staff?.accountId;
   const assigneeId = accountId && (!isActive || queue.workerIds.has(accountId)) ? accountId : null;
   const { created: createdAt, updated } = dates;
-  const resolvedAt = isActive ? null : latestOf(createdAt, dates.resolved ?? updated);
+  // Without a date, reports must not take it for solved at once.
+  const endedAt = dates.resolved ?? updated;
+  const resolvedAt = isActive || !endedAt ? null : latestOf(createdAt, endedAt);
   const { subject, description, more } = readTexts(values);
   const ticket: FormerTicket = {
     formerNumber,
@@ -120,13 +122,13 @@ export function readTicket(desk: Desk, dateIn: DateCell, cells: Values<TicketFie
     messages: [
       ...messagesOf(more, 'description', {
         author: requester ?? UNNAMED,
-        fromRequester: true,
+        byWorker: false,
         internal: false,
         createdAt,
       }),
       ...messagesOf(piecesOf(values.resolution ?? ''), 'resolution', {
         author: assignee ?? UNNAMED,
-        fromRequester: false,
+        byWorker: true,
         internal: true,
         createdAt: resolvedAt ?? createdAt,
       }),

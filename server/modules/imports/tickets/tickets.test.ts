@@ -1,9 +1,12 @@
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { transact } from '../../../platform/change';
+import { TaskRunner } from '../../../platform/tasks/runner';
 import { startTestServer } from '../../../testing';
 import { importsOf } from '../../../testing/imports';
 import { closeDueTickets } from '../../tickets';
 import { runImport } from '../run';
+import { isPlainlyPublic } from './columns';
+import { hideLateStudents } from './lateStudents';
 
 let desk, imports;
 beforeEach(async () => {
@@ -92,9 +95,16 @@ it('doubles nothing, brings what is new, and undoes no work done here', async ()
 it('shows a student only to those who may read students, also when the roster comes later', async () => {
   const tickets =
     'Number,Subject,Queue,Requester,Requester email,Created\n51,Cracked,IT Support,Zoe Quill,zoe@kids.example,2024-01-09';
-  const messages = 'Number,Author,Date,Text,Public\n51,Zoe Quill,2024-01-10,It fell,true';
-  await run(tickets, { messages });
+  const messages =
+    'Number,Author,Date,Text,Public\n51,Zoe Quill,2024-01-10,It fell,true\n51,Max Orr,2024-01-11,I saw it,true';
+  await run(`${tickets}\n50,Sticky,IT Support,Max Orr,,2024-01-09`, { messages });
+  const followRoster = () => new TaskRunner(desk.platform, [hideLateStudents], console).runDue();
   await imports.run('people', 'Name,Email,Kind\nZoe Quill,zoe@kids.example,Student\nLee Park,lee@demo.example,Staff');
+  await followRoster();
+  expect(await open('51')).toMatchObject({ requesterName: 'A student', person: { name: 'Zoe Quill' } });
+  expect((await open('51')).messages).toMatchObject([{ authorName: 'A student' }, { authorName: 'Max Orr' }]);
+  await desk.as('admin').post('/people', { name: 'Max Orr', kind: 'student', externalId: 'M1' });
+  await followRoster();
   await run(
     `${tickets}\n52,Lost,IT Support,"Quill, Zoe",,2024-01-09\n53,Key,,Lee Park,,2024-01-09\n54,Bus,,Lee Park,lee@home.example,2024-01-09`,
     { messages },
@@ -112,11 +122,43 @@ it('shows a student only to those who may read students, also when the roster co
       requesterName: 'A student',
       person: { name: 'Zoe Quill' },
     });
-    expect(JSON.stringify(await open(number, 'technician'))).not.toMatch(/zoe/i);
+    expect(JSON.stringify(await open(number, 'technician'))).not.toMatch(/zoe|max/i);
   }
+  expect([(await search('orr')).length, (await search('orr', 'technician')).length]).toEqual([1, 0]);
   expect([(await search('quill')).length, (await search('quill', 'technician')).length]).toEqual([2, 0]);
   expect(await open('53')).toMatchObject({ requesterName: 'Lee Park', requesterId: expect.any(String) });
   expect(await open('54')).toMatchObject({ requesterName: 'Lee Park (lee@home.example)', requesterId: null });
+});
+
+it('makes a note of any message that a column does not show to be public', () => {
+  const notes = [
+    {},
+    { visibility: 'No' },
+    { visibility: '1' },
+    { internal: 'No', private: 'Yes' },
+    { public: 'maybe' },
+  ];
+  expect(notes.filter(isPlainlyPublic)).toEqual([]);
+  expect([{ visibility: 'Public' }, { private: 'FALSE' }, { internal: '0', public: '1' }].every(isPlainlyPublic)).toBe(
+    true,
+  );
+});
+
+it('gives reports no time that the old desk did not record', async () => {
+  await imports.run('people', 'Name,Student ID\nZoe Quill,Z1');
+  await run(
+    'Number,Subject,Status,Created,Resolved\n41,Lamp,Closed,2024-01-09 09:00,2024-01-09 15:00\n42,Fan,Resolved,2024-01-09 09:00,',
+    {
+      messages:
+        'Number,Author,Date,Text,Public\n41,,2024-01-09 09:00,Dark,y\n41,Zoe Quill,2024-01-09 10:00,Here too,y\n41,Gone Away,2024-01-09 12:00,Coming,y',
+    },
+  );
+  for (const [measure, hours] of Object.entries({ hoursToResolve: 6, hoursToFirstReply: 3 })) {
+    const definition = { measure, groupBy: 'month', period: 'range', from: '2024-01-01', to: '2024-01-31' };
+    const { id } = (await desk.as('admin').post('/reports', { name: measure, definition })).body;
+    expect((await desk.as('admin').post(`/reports/${id}/run`)).body.rows).toEqual([['January 2024', hours]]);
+  }
+  expect(await transact(desk.platform, desk.workspaceId, closeDueTickets)).toBe(1);
 });
 
 it('asks about dates and words that it cannot place, and guesses no date', async () => {

@@ -15,7 +15,8 @@ export interface FormerMessage {
   /** Stands for the message as its file has it. See `digestOf`. */
   digest: string;
   author: FormerPerson;
-  fromRequester: boolean;
+  /** Only a worker's message counts as a reply in reports. */
+  byWorker: boolean;
   body: string;
   internal: boolean;
   createdAt: string;
@@ -87,7 +88,7 @@ export function compareImport(ticket: FormerTicket, namesakes: StoredImport[]) {
   const describes = descriptionDigest !== undefined && !brought.has(descriptionDigest);
   for (const { digest } of messages) brought.add(digest);
   if (describes) brought.add(descriptionDigest);
-  // Who asked is filled in even on a ticket that was worked here, so that a pupil's name does not stay as text.
+  // Who asked is filled in even on a ticket that was worked here.
   const identifies = differs && !stored.requesterId && Boolean(requester?.staff ?? fields.personId);
   return {
     ticket,

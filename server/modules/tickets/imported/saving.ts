@@ -9,14 +9,7 @@ import { formerDeskUser, userOfStaff } from '../../users';
 import { nextTicketNumber } from '../numbering';
 import { whoSeesTicket } from '../policy';
 import type { TicketRow } from '../schema';
-import {
-  insertMessageRows,
-  insertThreads,
-  type MessageRow,
-  readTicketRow,
-  renameFormerAuthor,
-  updateTicketRow,
-} from '../store';
+import { insertMessageRows, insertThreads, type MessageRow, readTicketRow, updateTicketRow } from '../store';
 import { touchTicket } from '../updates';
 import { compareImport, type FormerPerson, type FormerTicket, type ImportComparison, storedImports } from './comparing';
 
@@ -38,7 +31,7 @@ function columnsIn(change: Change) {
 
   async function ofMessages(ticketId: string, { messages }: ImportComparison): Promise<MessageRow[]> {
     const rows = [];
-    for (const { author, fromRequester, body, internal, createdAt } of messages) {
+    for (const { author, byWorker, body, internal, createdAt } of messages) {
       const userId = await userOf(author);
       rows.push({
         id: newId(),
@@ -47,7 +40,7 @@ function columnsIn(change: Change) {
         formerAuthor: userId ? null : author.name,
         body,
         internal: flag(internal),
-        replyVersion: fromRequester && !internal ? 1 : null,
+        replyVersion: byWorker || internal ? null : 1,
         createdAt,
       });
     }
@@ -112,9 +105,6 @@ async function updateTickets(change: Change, columns: ReturnType<typeof columnsI
       ...(describes && { description: ticket.description }),
     };
     if (Object.keys(patch).length > 0) await updateTicketRow(change, before.id, patch);
-    if (identifies && before.formerRequester) {
-      await renameFormerAuthor(change, before.id, before.formerRequester, ticket.requester!.name);
-    }
     messages.push(...(await columns.ofMessages(before.id, comparison)));
     const [notes, replies] = partition(comparison.messages, ({ internal }) => internal);
     if (describes || replies.length > 0) touchTicket(change, before);
