@@ -163,7 +163,7 @@ test('a saved reply is added and used, and an admin removes it and the descripti
     await page.getByTestId('confirm').getByRole('button', { name: 'Remove' }).click();
   }
   await expect(page.getByTestId('reply')).toHaveCount(0);
-  await expect(page.getByTestId('description')).toContainText('No description.');
+  await expect(page.getByTestId('description')).toContainText('Opened this ticket.');
 });
 
 test('offline, a ticket that was never opened can still be worked from its row', async ({

@@ -85,7 +85,7 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
   saveDraftFiles_other: 'Save your draft’s {{count}} files',
   refused: { title: 'This ticket was not accepted', review: 'Review unsent changes' },
   thread: {
-    noDescription: 'No description.',
+    noDescription: 'Opened this ticket.',
     earlier: 'Show earlier ({{count}} more)',
     newer: 'New messages',
     newest: 'Newest',
@@ -115,6 +115,7 @@ export const ticketDetailStrings = defineStrings('tickets.detail', {
     given: 'Assigned to {{to}}',
     changed: '{{field}} {{from}} to {{to}}',
     moved: '{{from}} to {{to}}',
+    sent: 'Sent to {{to}}',
     routed: 'Sent to {{to}} by rule {{rule}}',
     requeued: 'Moved from {{from}} to {{to}}',
     set: '{{field}} set to {{to}}',

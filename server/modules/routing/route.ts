@@ -35,7 +35,9 @@ async function findAssignee({ db, workspaceId }: Workspace, namedId: string | nu
 export async function routeTicket(workspace: Workspace, facts: RoutingFacts): Promise<Route & { rule?: string }> {
   const rule = await findRule(workspace, facts);
   if (!rule) {
-    const { id: queueId, name: queueName } = await chooseQueue(workspace, { kind: facts.kind ?? undefined });
+    const { id: queueId, name: queueName, kind } = await chooseQueue(workspace, { kind: facts.kind ?? undefined });
+    // A mail names no kind. With no dispatch queue to sort it, it is of the kind of the queue that it would go to.
+    if (!facts.kind && (kind === 'it' || kind === 'facilities')) return routeTicket(workspace, { ...facts, kind });
     return { ruleNumber: null, queueId, queueName, assigneeId: null, assigneeName: null, priority: null };
   }
   const { number, queueId, queueName, priority } = rule;

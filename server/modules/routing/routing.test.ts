@@ -37,10 +37,12 @@ describe('a new ticket', () => {
   });
   const robots = (fields?) => report({ schoolId: ids.north, categoryId: ids.robots, ...fields });
 
-  test('follows the first rule that holds, opens with its assignee, and says which in its history', async () => {
+  test('follows the first rule that holds, opens with its assignee, and tells its workers which', async () => {
     const ticket = await robots();
     expect(ticket).toMatchObject({ queueId: it, assigneeId: ids.technician2, status: 'open', priority: 'high' });
-    expect(ticket.statusChanges[0]).toMatchObject({ field: 'queue', rule: '1 (North, Robots)', byId: null });
+    const { statusChanges } = (await admin.get(`/tickets/${ticket.id}`)).body;
+    expect(statusChanges[0]).toMatchObject({ field: 'queue', rule: '1 (North, Robots)', byId: null });
+    expect(ticket.statusChanges[0]).toMatchObject({ field: 'queue', toName: 'IT Support', rule: null });
     expect(
       [await newsOf('technician2', ticket), await newsOf('technician', ticket)].map((news) => news.length),
     ).toEqual([1, 0]);
@@ -61,6 +63,13 @@ describe('a new ticket', () => {
       ruleNumber: 1,
       assigneeId: ids.technician2,
     });
+  });
+
+  test('of no kind, as a mail is, follows the rules for the first queue’s kind unless a dispatch queue takes it', async () => {
+    expect((await report({ schoolId: ids.north })).queueId).toBe(desk.queueIds['Summer Projects']);
+    const frontDesk = await made('/queues', { name: 'Front desk', kind: 'dispatch' });
+    expect((await admin.get(`/routing-trial?schoolId=${ids.north}`)).body.queueId).toBe(frontDesk);
+    await admin.delete(`/queues/${frontDesk}`);
   });
 
   test('skips the rules when it names its queue or follows another', async () => {

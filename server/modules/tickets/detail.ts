@@ -62,7 +62,7 @@ const selectHistory = keyed((db, { id, canWork }: Thread) =>
 
 async function listHistory(db: Db, { id, canWork }: Thread) {
   const rows = await selectHistory(db, { id, canWork });
-  return rows.map((row) => ({ ...row, automatic: Boolean(row.automatic) }));
+  return rows.map((row) => ({ ...row, automatic: Boolean(row.automatic), rule: canWork ? row.rule : null }));
 }
 
 type WithAsset = Record<'assetId' | 'assetTag' | 'assetName', string | null> & { canWork: boolean };

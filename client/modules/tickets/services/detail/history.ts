@@ -34,6 +34,7 @@ export function describeChange({ field, ...change }: HistoryEntry): string {
   }
   if (field === 'status') return ticketDetailStrings.t('history.moved', { from, to });
   if (change.rule) return ticketDetailStrings.t('history.routed', { to, rule: change.rule });
+  if (field === 'queue' && !change.from) return ticketDetailStrings.t('history.sent', { to });
   if (field === 'queue') return ticketDetailStrings.t('history.requeued', { from, to });
   if (field === 'assignee')
     return change.to
