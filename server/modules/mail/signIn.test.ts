@@ -30,6 +30,7 @@ test('an invitation is mailed once, is stored nowhere, and dies with its twin or
   await invite('nia');
   const [mail, ...others] = await flush();
   expect(headlines([mail, ...others])).toEqual([`${at('nia')}: You are invited to the service desk`]);
+  expect(mail.text).not.toContain('/settings/email');
   expect(JSON.stringify(await dumpRecords(desk.platform))).not.toContain(tokenIn(mail));
   const { letter } = await desk.platform.db.selectFrom('mails').selectAll().executeTakeFirstOrThrow();
   expect(await works(JSON.parse(letter).data.promise)).toBe(false);

@@ -20,7 +20,8 @@ type Answering = Pick<Composed, 'answerAs' | 'answerHint'>;
 function answering({ ticket, subject }: Shown, items: Item[] = []): Answering {
   if (!ticket) return { answerAs: null };
   if (!ticket.canWork) {
-    const invitation = ticket.status === 'resolved' ? 'Not fixed? Answer this email.' : 'You can answer this email.';
+    const saidFixed = ticket.status === 'resolved' && !ticket.originalStatus;
+    const invitation = saidFixed ? 'Not fixed? Answer this email.' : 'You can answer this email.';
     return { answerAs: 'reply', answerHint: invitation };
   }
   const requester = items[0]?.reply?.by;

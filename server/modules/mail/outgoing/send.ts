@@ -79,7 +79,8 @@ async function assemble(
     deskName,
     urlOf: (path: string) => `${publicUrl}${path}`,
     answerHint: account.imap ? answerHint : undefined,
-    settingsLink: signsIn ? { label: 'Choose which emails you get', path: '/settings/email' } : undefined,
+    settingsLink:
+      signsIn && !mail.letter ? { label: 'Choose which emails you get', path: '/settings/email' } : undefined,
     token: mail.token,
   };
   return {
