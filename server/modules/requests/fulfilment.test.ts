@@ -117,13 +117,14 @@ describe("the person's record", () => {
     expect((await desk.as('technician').post(`/requests/${id}/record-change`)).status).toBe(409);
   });
 
-  test('is made for a hire, without an account, and an ID that is taken can be corrected', async () => {
-    const { id } = await desk.fulfil(desk.hire({ details: { role: 'Aide', newLocation: 'Room 3' } }));
+  test('is made for a hire, at its school and without an account, and an ID that is taken can be corrected', async () => {
+    const { id: schoolId } = await desk.post('admin', '/schools', { name: 'North' });
+    const { id } = await desk.fulfil({ ...desk.hire({ details: { role: 'Aide', newLocation: 'Room 3' } }), schoolId });
     const refused = await desk.as('technician').post(`/requests/${id}/record-change`, { externalId: 'E0201' });
     expect(Object.keys(refused.body.errors)).toEqual(['externalId']);
     await desk.post('technician', `/requests/${id}/record-change`, { externalId: 'E0300' });
     const person = await desk.person('E0300');
-    expect(person).toMatchObject({ name: 'Devon Clarke', kind: 'staff', role: 'Aide', location: 'Room 3' });
+    expect(person).toMatchObject({ name: 'Devon Clarke', kind: 'staff', role: 'Aide', location: 'Room 3', schoolId });
     expect(await desk.db.selectFrom('users').select('id').where('personId', '=', person.id).execute()).toEqual([]);
   });
 

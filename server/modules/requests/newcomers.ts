@@ -4,6 +4,7 @@ import { without } from 'es-toolkit';
 import type { Change, UserChange } from '../../platform/change';
 import { hidingAlso } from '../../platform/secrecy';
 import { createPerson, listPeopleWith, selectPeople, updatePerson } from '../people';
+import { unlessRetired } from '../schools';
 import { tieToPerson } from './confidentiality';
 import { findEmployeeAccount, whomToKeepFrom } from './employee';
 import { LIKENESS, likenessOf } from './likeness';
@@ -28,6 +29,8 @@ export async function recordNewcomer(change: UserChange, request: StoredRequest,
   const { newPersonName: name = '', details } = request.formData;
   const known = await findRecord(change, request, given);
   const facts = {
+    // A school can give rights, so that of someone who is here already stays an admin's to change.
+    schoolId: known?.active ? undefined : await unlessRetired(change.db, 'schools', request.schoolId),
     role: details?.role,
     location: details?.newLocation,
     externalId: known?.externalId || (given.externalId ?? undefined),
