@@ -40,6 +40,7 @@ export const operationsStrings = defineStrings('operations', {
     allWell: 'All services are operational',
     summary_one: '{{count}} of {{total}} services needs attention',
     summary_other: '{{count}} of {{total}} services need attention',
+    knownProblem: 'Known problem',
     none: 'No services yet',
     noneHint: 'Staff can see here whether Wi-Fi, printing or the gradebook is down before they report it.',
     add: 'Add a service',

@@ -1,11 +1,15 @@
 import { needsAttention } from '@schooldesk/contract/operations/rules';
 import type { ServiceHealth } from '@schooldesk/contract/operations/schemas';
+import { USES_TICKETS } from '@schooldesk/contract/tickets/rules';
+import type { ReactNode } from 'react';
 import { Icon, Inline, Pill, Text, Touchable } from '@/common/components';
+import { useAllows } from '@/common/session/access';
 import { makeStyles } from '@/common/theme';
 import { useMinute } from '@/common/useMinute';
 import { useTranslation } from '@/i18n';
 import { operationsStrings } from '@/i18n/en/operations';
 import { WidgetCard } from '@/modules/dashboard';
+import { useOutages } from '@/modules/tickets/services/duplicates';
 import { useOpenOperations } from '../hooks/useOpenOperations';
 import { SEVERITY_TONES, shownStateOf, STATE_LOOKS, worstFirst } from '../looks';
 import { useServices } from '../services/api';
@@ -45,24 +49,39 @@ export function LatestAlertsWidget() {
   );
 }
 
+function Trouble({ name, children }: { name: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Inline style={styles.service}>
+      <Text variant="bodySmall" numberOfLines={2} style={styles.grows}>
+        {name}
+      </Text>
+      {children}
+    </Inline>
+  );
+}
+
 function HealthSummary({ services }: { services: ServiceHealth[] }) {
   const { t } = useTranslation(operationsStrings);
-  const styles = useStyles();
   const now = useMinute();
   const troubled = worstFirst(services, now).filter((service) => needsAttention(service, now));
-  if (troubled.length === 0) return <Note text={t(services.length > 0 ? 'services.allWell' : 'services.none')} />;
+  const known = useOutages(useAllows(USES_TICKETS)).data?.items ?? [];
+  if (troubled.length + known.length === 0)
+    return <Note text={t(services.length > 0 ? 'services.allWell' : 'services.none')} />;
   return (
     <>
-      <Note text={t('services.summary', { count: troubled.length, total: services.length })} />
+      {known.slice(0, SERVICES_SHOWN).map(({ id, title }) => (
+        <Trouble key={id} name={title}>
+          <Pill label={t('services.knownProblem')} tone="violet" />
+        </Trouble>
+      ))}
+      {troubled.length > 0 && <Note text={t('services.summary', { count: troubled.length, total: services.length })} />}
       {troubled.slice(0, SERVICES_SHOWN).map((service) => {
         const state = shownStateOf(service, now);
         return (
-          <Inline key={service.id} style={styles.service}>
-            <Text variant="bodySmall" numberOfLines={2} style={styles.grows}>
-              {service.service}
-            </Text>
+          <Trouble key={service.id} name={service.service}>
             <Pill label={t(`state.${state}`)} {...STATE_LOOKS[state]} />
-          </Inline>
+          </Trouble>
         );
       })}
     </>
