@@ -23,7 +23,7 @@ test('acceptance 7: the approver finds a new student change, and cannot reject i
 
   const approver = await openPage({ viewport: viewports.phone });
   await signIn(approver, 'approver', '/requests');
-  await expect(approver.getByRole('tab', { name: 'Awaiting approval 4' })).toHaveAttribute('aria-selected', 'true');
+  await expect(approver.getByRole('tab', { name: 'To decide 4' })).toHaveAttribute('aria-selected', 'true');
   await expectAccessible(approver);
   await row(approver, 'Maya Patel').getByText('Withdrawal').click();
   await expect(approver.getByText('Maya Patel · ID 004220')).toBeVisible();

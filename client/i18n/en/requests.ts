@@ -9,8 +9,8 @@ export const requestStrings = defineStrings('requests', {
   newShort: 'New',
   pendingApprovals: 'Pending approvals',
   view: {
-    mine: 'My requests',
-    awaiting: 'Awaiting approval',
+    mine: 'Mine',
+    awaiting: 'To decide',
     decided: 'Decided',
     waiting: 'Longest waiting',
     all: 'All',

@@ -7,3 +7,7 @@ export const STATUS_TONES: Record<AssetStatus, Tone> = {
   repair: 'amber',
   retired: 'grey',
 };
+
+/** An import names an asset after its model, which is then not worth a second line. */
+export const modelBesideName = ({ name, model }: { name: string; model?: string | null }) =>
+  model && model !== name ? model : undefined;

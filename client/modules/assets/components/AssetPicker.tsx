@@ -12,6 +12,7 @@ import { assetStrings } from '@/i18n/en/assets';
 import { commonStrings } from '@/i18n/en/common';
 import { isAsset, useScanToOpen } from '@/modules/lookup/hooks/useScanToOpen';
 import type { AssetSummary } from '@/modules/lookup/services/savedRecords';
+import { modelBesideName } from '../looks';
 import { ScanSheet } from './ScanSheet';
 
 export type PickedAsset = Pick<Asset, 'id' | 'tag' | 'name' | 'location'>;
@@ -60,7 +61,7 @@ function OpenSheet({ onPick, onClose, onClear, offer, title = assetStrings.t('ch
       options={assets.map((asset) => ({
         value: asset.id,
         label: joinWithDots(asset.tag, asset.name),
-        description: joinWithDots(offer && asset.model, asset.location, asset.assignedPersonName),
+        description: joinWithDots(offer && modelBesideName(asset), asset.location, asset.assignedPersonName),
         detail: offer && asset.status && t(`statuses.${asset.status}`),
       }))}
       onSearch={type}

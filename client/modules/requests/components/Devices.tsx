@@ -7,20 +7,22 @@ import { errorMessage } from '@/common/errors';
 import { makeStyles } from '@/common/theme';
 import { useTranslation } from '@/i18n';
 import { requestStrings } from '@/i18n/en/requests';
+import { modelBesideName } from '@/modules/assets/looks';
 import { deviceLabel } from '../looks';
 import { type DeviceReturn, useHandOutDevice, useReturnDevice, useSpares } from '../services/api';
 import { WorkPart } from './WorkPart';
 
 function DeviceLine({ device, children }: { device: Device; children?: ReactNode }) {
   const styles = useStyles();
+  const model = modelBesideName(device);
   return (
     <Inline gap="md" style={styles.line}>
       <Icon name="laptop-outline" size={24} color="secondary" />
       <View style={styles.words}>
         <Text>{deviceLabel(device)}</Text>
-        {device.model ? (
+        {model ? (
           <Text variant="caption" color="secondary">
-            {device.model}
+            {model}
           </Text>
         ) : null}
       </View>
@@ -85,7 +87,7 @@ function SparePicker({ id, onPick, onClose }: { id: string; onPick: (assetId: st
       options={(data?.items ?? []).map((spare) => ({
         value: spare.id,
         label: deviceLabel(spare),
-        description: spare.model ?? undefined,
+        description: modelBesideName(spare),
       }))}
       loading={isFetching}
       emptyText={error ? errorMessage(error) : t('work.noSpares')}
