@@ -22,8 +22,7 @@ test('a loaner is out in two taps, and resolving asks about it or about a repair
 
   const again = await api.post('/tickets', { subject: 'No sound', assetId: ticket.assetId });
   await api.post(`/assets/${ticket.assetId}/return`, {});
-  await page.goto(`/tickets/${again.id}`);
-  await page.getByRole('link', { name: 'Lend a spare' }).waitFor();
+  await Promise.all([page.waitForResponse(`**/api/assets/${ticket.assetId}`), page.goto(`/tickets/${again.id}`)]);
   await page.getByTestId('ticket-status').click();
   await page.getByRole('option', { name: /resolve/ }).click();
   await page.getByRole('menuitem', { name: /Back in use/ }).click();

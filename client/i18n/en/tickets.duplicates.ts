@@ -57,7 +57,6 @@ export const duplicateStrings = defineStrings('tickets.duplicates', {
     remove: 'Take off the board',
     removeTitle: 'Take it off the board?',
     removeMessage: 'Its duplicates stay attached.',
-    shownAs: 'On the board: {{title}}',
     known: 'Known problem: {{title}}',
     since: 'Reported {{ago}}',
     meToo: 'Me too',

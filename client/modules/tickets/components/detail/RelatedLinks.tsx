@@ -113,9 +113,7 @@ export function RelatedLinks({ ticket, onFollowers }: { ticket: TicketFacts; onF
         }
       : null,
     links.length > 1 ? { icon: 'link-outline', text: several, onPress: () => setListing(true) } : (linked[0] ?? null),
-    canWork && ticket.boardTitle
-      ? { icon: 'megaphone-outline', text: ofDuplicates('board.shownAs', { title: ticket.boardTitle }) }
-      : null,
+    canWork && ticket.boardTitle ? { icon: 'megaphone-outline', text: ofDuplicates('pick.onBoard') } : null,
     ticket.isDuplicate &&
       (canWork || !ticket.originalStatus) &&
       !links.some(({ kind }) => kind === 'duplicateOf') && { icon: 'copy-outline', text: t('link.hiddenOriginal') },
