@@ -5,8 +5,7 @@ import { flag } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import { found, Problem } from '../../platform/problem';
 import { afterReopening } from './status';
-import { duplicatesOf } from './duplicates/progress';
-import { shareReply, wordedFor } from './duplicates/sharedReplies';
+import { duplicatesToTell, shareReply, wordedFor } from './duplicates/sharedReplies';
 import { setField } from './history';
 import { findTicketToAddTo } from './movedAway';
 import { refuseIfClosed, type SeenTicket } from './policy';
@@ -40,7 +39,7 @@ export async function postMessage(change: UserChange, ticketId: string, message:
   const createdAt = await nextThreadTime(change, before);
   const fromRequester = writesAsRequester(before, actor.id);
   const replyVersion = fromRequester && !internal ? before.version + 1 : null;
-  const isShared = toDuplicates && (await duplicatesOf(change, before)).length > 0;
+  const isShared = toDuplicates && (await duplicatesToTell(change, before)).length > 0;
   await insertMessageRow(change, {
     id,
     ticketId,

@@ -112,6 +112,16 @@ test('a duplicate’s progress names nobody whose reply moved the original, and 
   expect((await share(copy.id, 'To nobody else')).body.sharedId).toBeNull();
 });
 
+test('a confidential duplicate leaves no trace on an original that the employee concerned works', async () => {
+  const original = await bring((await open()).id, 'open');
+  const secret = await insert({ hiddenFromPersonId: await personOf('technician') });
+  await attach(secret.id, original.id, 'admin');
+  await say('requester', secret.id, 'Any news?');
+  expect((await share(original.id, 'On it')).body.sharedId).toBeNull();
+  expect(await read(original.id, 'technician')).toMatchObject({ duplicateCount: 0, links: [] });
+  expect((await inbox('technician', original.id)).join()).not.toContain('duplicate');
+});
+
 test('a shared reply is taken back everywhere, from any copy, even after a detachment', async () => {
   const { original, copy } = await outage();
   const first = (await share(original.id, 'The password is quokka')).body;

@@ -1,6 +1,7 @@
 import { fillSavedReply } from '@schooldesk/contract/tickets/placeholders';
 import { type Change, emit, type UserChange } from '../../../platform/change';
 import { newId } from '../../../platform/ids';
+import { isHiddenFrom } from '../../../platform/secrecy';
 import { recordName } from '../references';
 import type { TicketRow } from '../schema';
 import { insertMessageRow, type MessageRow, readTicketRow, updateTicketRow } from '../store';
@@ -11,10 +12,14 @@ import { duplicatesOf } from './progress';
 export const wordedFor = async (change: Change, { requesterId }: TicketRow, body: string) =>
   fillSavedReply(body, await recordName(change, 'users', requesterId));
 
+/** Those that the composer counted for the author, who knows nothing of one that is kept from them. */
+export const duplicatesToTell = async (change: UserChange, original: TicketRow) =>
+  (await duplicatesOf(change, original)).filter((duplicate) => !isHiddenFrom(duplicate, change.actor.personId));
+
 /** Each duplicate gets a message of its own, so that reading, searching and mailing it need no right to the original. */
 export async function shareReply(change: UserChange, original: TicketRow, sharedId: string, body: string) {
   const { actor, writtenAt, now } = change;
-  for (const ticket of await duplicatesOf(change, original)) {
+  for (const ticket of await duplicatesToTell(change, original)) {
     const id = newId();
     await insertMessageRow(change, {
       id,
