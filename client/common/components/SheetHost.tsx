@@ -1,6 +1,14 @@
 import { FiberProvider, useContextBridge } from 'its-fine';
 import { Component, type ReactNode, useEffect, useEffectEvent, useId, useLayoutEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  type GestureResponderEvent,
+  type HostInstance,
+  Keyboard,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { create } from 'zustand';
 
 // A phone's sheets are plain views over the app. iOS drops a `Modal`, a picker or a share sheet that opens while
@@ -17,9 +25,21 @@ function changeSheets(change: (sheets: Map<string, ReactNode>) => unknown): void
   useSheets.setState(sheets, true);
 }
 
-/** Mounted once, around the app. A screen reader finds only what is in front. */
+/** The control last pressed in the app, then in each open sheet. So a menu's button is the opener of its item's sheet. */
+const openers: (HostInstance | undefined)[] = [];
+
+export function notePress(event?: GestureResponderEvent): void {
+  openers[useSheets.getState().size] = event?.currentTarget;
+}
+
+/** Mounted once, around the app. A screen reader finds only what is in front, and comes back to where it was. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const sheets = [...useSheets()];
+  useEffect(() => {
+    openers.length = sheets.length + 1;
+    const opener = openers.at(-1);
+    if (opener?.isConnected) AccessibilityInfo.sendAccessibilityEvent(opener, 'focus');
+  }, [sheets.length]);
   return (
     <FiberProvider>
       <View collapsable={false} aria-hidden={sheets.length > 0} style={styles.fill}>

@@ -5,6 +5,9 @@ import type { HostedProps } from './SheetHost';
 /** The page's body is the host. */
 export const SheetHost = ({ children }: { children: ReactNode }) => children;
 
+/** A browser knows what has the focus. */
+export const notePress = () => undefined;
+
 export function Hosted({ title, onClose, children }: HostedProps) {
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>

@@ -10,6 +10,7 @@ import {
 import { makeStyles, useReducedMotion } from '@/common/theme';
 import { keyboardPress } from './platform';
 import { isSecondTap } from './secondTap';
+import { notePress } from './SheetHost';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress?: () => unknown;
@@ -31,7 +32,9 @@ export function Touchable(props: TouchableProps) {
   const still = useReducedMotion();
   const [hovered, setHovered] = useState(false);
   function press(event?: GestureResponderEvent) {
-    if (!isSecondTap(event) || repeats) void onPress?.();
+    if (isSecondTap(event) && !repeats) return;
+    notePress(event);
+    void onPress?.();
   }
   return (
     <Pressable

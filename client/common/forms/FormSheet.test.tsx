@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createContext, Profiler, use, useState } from 'react';
-import { BackHandler, Keyboard, Modal } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Modal } from 'react-native';
 import { z } from 'zod';
 import { ActionMenu, ErrorBoundary, Sheet, Text, TextField } from '@/common/components';
 import { HardwareKeys } from '@/common/keyboard/keys';
@@ -110,6 +110,24 @@ describe('the host of all sheets', () => {
     expect(headings()).toEqual([]);
     expect(screen.getByRole('button', { name: 'More actions' })).toBeVisible();
   });
+
+  test.each([true, false])(
+    "a screen reader returns to the menu's button if that is still there: %s",
+    async (isConnected) => {
+      const focus = jest.spyOn(AccessibilityInfo, 'sendAccessibilityEvent');
+      const press = (role, name) =>
+        fireEvent.press(screen.getAllByRole(role, { name }).at(-1), { currentTarget: { name, isConnected } });
+      await renderScreen(<Desk />);
+      press('button', 'More actions');
+      press('menuitem', 'Edit');
+      focus.mockClear();
+      press('button', 'Close');
+      expect([headings(), focus.mock.calls.map(([{ name }]) => name)]).toEqual([
+        [],
+        isConnected ? ['More actions'] : [],
+      ]);
+    },
+  );
 
   test('a field never goes back to its old text, and ends with what its owner holds', async () => {
     const shown = [];
