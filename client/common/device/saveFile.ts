@@ -15,6 +15,9 @@ function nameOnDisk(name: string): string {
   return [...stem].slice(0, MAX_STEM_LENGTH).join('') + extension;
 }
 
+/** The share sheet closes in the same way whether it was used or cancelled. */
+export const SAVES_FOR_SURE: boolean = false;
+
 /** Opens the share sheet. The web twin downloads the file. */
 export async function saveFile({ name, mimeType, content }: GeneratedFile): Promise<void> {
   const file = new File(copiesFolder(), nameOnDisk(name));

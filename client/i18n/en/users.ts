@@ -82,7 +82,7 @@ export const userStrings = defineStrings('users', {
     skipped_one: '{{count}} person was left out, as their record or account changed meanwhile.',
     skipped_other: '{{count, number}} people were left out, as their records or accounts changed meanwhile.',
     leave: {
-      title: 'Leave without the links?',
+      title: 'Have you saved the links?',
       message: 'They cannot be shown again, but you can make new ones.',
       action: 'Leave',
     },

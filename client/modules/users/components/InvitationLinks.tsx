@@ -15,7 +15,7 @@ import {
 } from '@/common/components';
 import { formatDateTime } from '@/common/dates';
 import { copyText } from '@/common/device/clipboard';
-import { saveFile } from '@/common/device/saveFile';
+import { saveFile, SAVES_FOR_SURE } from '@/common/device/saveFile';
 import { useDiscardGuard } from '@/common/forms';
 import { toastFailure } from '@/common/toastFailure';
 import { useTranslation } from '@/i18n';
@@ -27,15 +27,16 @@ export function InvitationLinks({ made, onDone }: { made: Invitations; onDone: (
   const { t } = useTranslation(userStrings);
   const { t: common } = useTranslation(commonStrings);
   const [isKept, setKept] = useState(made.mailed);
-  useDiscardGuard(!isKept, undefined, () =>
-    confirm({ title: t('many.leave.title'), message: t('many.leave.message'), confirmLabel: t('many.leave.action') }),
-  );
+  const mayLeave = () =>
+    confirm({ title: t('many.leave.title'), message: t('many.leave.message'), confirmLabel: t('many.leave.action') });
+  useDiscardGuard(!isKept, undefined, mayLeave);
+  const finish = async () => (isKept || (await mayLeave())) && onDone();
   const { items, skippedIds, expiresAt } = made;
   const csv = made.csv ?? '';
   const copy = (text: string) => copyText(text).then(() => setKept(true));
   const download = () =>
     saveFile({ name: 'invitations.csv', mimeType: 'text/csv', content: new TextEncoder().encode(csv) }).then(
-      () => setKept(true),
+      () => SAVES_FOR_SURE && setKept(true),
       toastFailure,
     );
   return (
@@ -61,7 +62,7 @@ export function InvitationLinks({ made, onDone }: { made: Invitations; onDone: (
           </Inline>
         </Stack>
       }
-      footer={<Button variant="tinted" label={common('done')} disabled={!isKept} onPress={onDone} />}
+      footer={<Button variant="tinted" label={common('done')} onPress={finish} />}
     >
       <LinkList items={items} onCopy={copy} />
     </Screen>
