@@ -8,6 +8,11 @@ export function isDiskFull(error: unknown): boolean {
   return ['SQLITE_FULL', 'ENOSPC', '53100'].includes(codeOf(error));
 }
 
+/** A prepared `select *` fails so for good, once a migration has widened its table. */
+export function isOutdatedPlan(error: unknown): boolean {
+  return codeOf(error) === '0A000';
+}
+
 export function isLockTimeout(error: unknown): boolean {
   return /^(SQLITE_BUSY(_RECOVERY)?|55P03)$/.test(codeOf(error));
 }

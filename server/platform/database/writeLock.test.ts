@@ -5,6 +5,7 @@ import { startTestServer } from '../../testing';
 import { toProblem } from '../http/problems';
 import { connect } from '../platform';
 import { POSTGRES_POOL, WRITE_LIMITS } from './limits';
+import { insertRow } from './rows';
 import { showSignOfLife, withWriteLock } from './writeLock';
 
 const usualLimits = { ...WRITE_LIMITS };
@@ -51,6 +52,27 @@ it('refuses a write at once when the line is full, and the rest when they have w
   expect(refused).toEqual([40, ...range(40)].map((at) => [at, 503]));
   await holder.finish();
   expect((await file('Afterwards')).status).toBe(201);
+});
+
+it('keeps the writes that share a commit with one whose statement the database refuses', async () => {
+  const add = (value, keys) =>
+    write(desk.platform, async (tx) => {
+      for (const key of keys) await insertRow(tx, 'meta', { key, value });
+    }).then(
+      () => 'kept',
+      () => 'undone',
+    );
+  const outcomes = await Promise.all([add('a', ['shared1']), add('b', ['shared2', 'shared1']), add('c', ['shared3'])]);
+  const rows = await other.db
+    .selectFrom('meta')
+    .select('value')
+    .where('key', 'like', 'shared_')
+    .orderBy('key')
+    .execute();
+  expect([outcomes, rows]).toEqual([
+    ['kept', 'undone', 'kept'],
+    [{ value: 'a' }, { value: 'c' }],
+  ]);
 });
 
 describe.runIf(process.env.TEST_DATABASE_URL)('on PostgreSQL', () => {
