@@ -53,7 +53,7 @@ export const queryFlag = z.stringbool().optional();
 export const commaList = <const Value extends string>(values: readonly Value[]) =>
   z
     .string()
-    .transform((list) => list.split(','))
+    .transform((list) => [...new Set(list.split(','))])
     .pipe(z.array(z.enum(values)))
     .optional();
 
