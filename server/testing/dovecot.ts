@@ -1,7 +1,7 @@
 import { execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { chmod, chown, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -105,6 +105,16 @@ export async function startDovecot({ introspectionUrl = 'http://127.0.0.1:9' } =
     connect,
     /** The `imap` of the desk's mail settings. */
     settingsOf: (user: string) => ({ host: '127.0.0.1', port, security: 'none', user, password: PASSWORD }) as const,
+
+    /** Leaves only the user's mails that match readable to the server. */
+    async damageAllBut(user: string, sound: RegExp) {
+      const entries = await readdir(join(folder, 'homes', user), { recursive: true });
+      for (const entry of entries.filter((path) => /\/(new|cur)\//.test(path))) {
+        const file = join(folder, 'homes', user, entry);
+        await chmod(file, 0o600);
+        if (!sound.test(await readFile(file, 'utf8'))) await chmod(file, 0);
+      }
+    },
 
     /** Gives the inbox a new UIDVALIDITY, as a repair or a move to another server does. */
     renumber: (user: string, uidValidity: number) =>

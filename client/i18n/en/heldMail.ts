@@ -45,7 +45,7 @@ export const heldMailStrings = defineStrings('heldMail', {
     not_their_ticket: 'It quotes a confidential ticket on which its sender may not write.',
     too_large: 'It is too large to fetch. Read it in the mailbox.',
     too_long: 'Its text is longer than a message may be. A ticket would show the start, and keep the original.',
-    unreadable: 'It is damaged, or does not name one sender.',
+    unreadable: 'It is damaged, or does not name one sender. Look for it in the mailbox.',
     refused: 'The desk could not file it: {{refusal}}',
   },
 });

@@ -14,6 +14,7 @@ const LONGEST_CAUSE = 300;
 export const briefly = (cause: string) =>
   cause
     .replace(/welcome(#|%23)\S+/gi, 'welcome')
+    .replace(/\S+:SSL routines:\w*:([^:]+):\S*/, 'TLS failed ($1). Check that the security suits the port.')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .slice(0, LONGEST_CAUSE);

@@ -5,6 +5,9 @@ import { startTestServer } from '../../../testing';
 import { hasDovecot, startDovecot } from '../../../testing/dovecot';
 import { DESK, filePart, multipart, rawMail, textPart } from '../../../testing/mails';
 import { readAccount } from '../account';
+import { connectImap, openInbox } from './connection';
+import { fetchUnread } from './fetching';
+import { readPosition } from './position';
 import { tryFetching } from './trial';
 import { watchMailboxes } from './watching';
 
@@ -110,5 +113,35 @@ describe.skipIf(!hasDovecot)('with Dovecot', () => {
     expect(await stepsWith({ password: 'wrong' })).toEqual(['imapConnect passed', 'imapSignIn failed']);
     // This Dovecot offers no STARTTLS, so the password must not be sent.
     expect(await stepsWith({ security: 'starttls' })).toEqual(['imapConnect failed']);
+    await save({ ...dovecot.settingsOf('trial'), security: 'tls' }, { enabled: false });
+    expect(await tryFetching(desk.platform, await readAccount(desk.platform.db, desk.workspaceId))).toMatchObject([
+      { detail: 'TLS failed (wrong version number). Check that the security suits the port.' },
+    ]);
+  });
+
+  test('a mail on which the server hangs up is held and blocks no other, while an outage holds none', async () => {
+    const { platform, workspaceId } = desk;
+    await save(dovecot.settingsOf('damaged'));
+    stopping.abort();
+    await Promise.all(servers);
+    const hand = await dovecot.connect('damaged');
+    for (const subject of ['Before', 'Damaged', 'Behind']) await hand.append('INBOX', mail(subject));
+    hand.close();
+    async function heldAfterTries() {
+      const [account, { signal }] = [await readAccount(platform.db, workspaceId), new AbortController()];
+      for (let tries = 0; tries < 5; tries++) {
+        const client = await connectImap(platform, account, signal);
+        await openInbox(client);
+        const position = await readPosition(platform.db, workspaceId);
+        await fetchUnread({ platform, account, client, signal }, position).catch(() => undefined);
+        client.close();
+      }
+      return (await desk.as('admin').get('/held-mail')).body.items.map(({ reason }) => reason);
+    }
+    await dovecot.damageAllBut('damaged', /nothing/);
+    expect(await heldAfterTries()).toEqual([]);
+    await dovecot.damageAllBut('damaged', /Before|Behind/);
+    expect(await heldAfterTries()).toEqual(['unreadable']);
+    expect((await subjects()).slice(-2)).toEqual(['Before', 'Behind']);
   });
 });

@@ -17,7 +17,7 @@ const MEGABYTE = 1024 * 1024;
 const BATCH = { mails: 20, bytes: MEGABYTE };
 /** Unlike files, text is read into memory. */
 const MOST_TEXT_BYTES = 10 * MEGABYTE;
-const MOST_REFUSALS = 6;
+const MOST_REFUSALS = 4;
 const BY_UID = { uid: true };
 
 export interface Session {
@@ -44,12 +44,20 @@ async function listUnread({ client }: Session, position: Position) {
   return { unread: unread.sort((a, b) => a.uid - b.uid), last };
 }
 
-function inBatches(mails: Listed[]): Listed[][] {
+/** How often the server has failed to hand over a mail. */
+const refusals = new LRUCache<string, number>({ max: 1000 });
+const keyOf = ({ account }: Session, { numbering, uid }: Place) => `${account.workspaceId}/${numbering}/${uid}`;
+
+/** Mails that failed together come one by one, which shows whose fault it was. */
+function inBatches(session: Session, mails: Listed[]): Listed[][] {
+  const fitTogether = (batch: Listed[]) =>
+    batch.length <= BATCH.mails &&
+    sumBy(batch, ({ size }) => size) <= BATCH.bytes &&
+    !batch.some((mail) => refusals.has(keyOf(session, mail)));
   const batches: Listed[][] = [];
   for (const mail of mails) {
     const batch = batches.at(-1);
-    if (batch && batch.length < BATCH.mails && sumBy([...batch, mail], ({ size }) => size) <= BATCH.bytes)
-      batch.push(mail);
+    if (batch && fitTogether([...batch, mail])) batch.push(mail);
     else batches.push([mail]);
   }
   return batches;
@@ -88,23 +96,36 @@ async function download(session: Session, batch: Listed[]): Promise<Fetched[]> {
   return compact(await Promise.all(stored));
 }
 
-const refusals = new LRUCache<string, number>({ max: 100 });
+/** A connection that has ended can answer as though the mailbox were empty. */
+function requireOpen({ client }: Session): void {
+  if (!client.usable || !client.mailbox) throw new Error('The server closed the connection.');
+}
 
-/** A server may refuse to give a damaged mail. Once that is clearly no passing fault, the mail is held. */
-async function downloadPastRefusals(session: Session, batch: Listed[]): Promise<Fetched[]> {
-  try {
-    return await download(session, batch);
-  } catch (error) {
-    const [place, ...rest] = batch;
-    if (!place || (error as ImapFlowError).responseStatus !== 'NO') throw error;
-    if (rest.length > 0) {
-      return [...(await downloadPastRefusals(session, [place])), ...(await downloadPastRefusals(session, rest))];
-    }
-    const key = `${session.account.workspaceId}/${place.numbering}/${place.uid}`;
-    const count = (refusals.get(key) ?? 0) + 1;
-    refusals.set(key, count);
-    if (count < MOST_REFUSALS) throw error;
+/** Throws unless the server hands over some other mail, as in an outage of its storage or past a quota. */
+async function requireOtherMail(session: Session, isNewest: boolean): Promise<void> {
+  const { client } = session;
+  const other = (client.mailbox ? client.mailbox.exists : 0) - (isNewest ? 1 : 0);
+  if (other > 0) await client.fetchOne(String(other), { source: { maxLength: 1024 } });
+  requireOpen(session);
+}
+
+/** A server may refuse a damaged mail, or hang up as Dovecot does. Once the fault is clearly that mail's, it is held. */
+async function downloadPastRefusals(session: Session, batch: Listed[], newest?: Listed): Promise<Fetched[]> {
+  const place = batch[0]!;
+  const count = refusals.get(keyOf(session, place)) ?? 0;
+  if (count >= MOST_REFUSALS) {
     return [{ place, arrival: await readHeaders(Buffer.alloc(0), 'unreadable', addressesOf(session.account)) }];
+  }
+  if (count === MOST_REFUSALS - 1) await requireOtherMail(session, place === newest);
+  try {
+    const mails = await download(session, batch);
+    requireOpen(session);
+    return mails;
+  } catch (error) {
+    if ((error as ImapFlowError).responseStatus === 'NO' || !session.client.usable) {
+      for (const mail of batch) refusals.set(keyOf(session, mail), count + 1);
+    }
+    throw error;
   }
 }
 
@@ -121,20 +142,15 @@ async function findMoved({ platform, account, client }: Session, arrival: Arriva
   return alike.find((row) => row.numbering !== numbering || !present.some(({ uid }) => String(uid) === row.uid))?.id;
 }
 
-/** A connection that has ended can answer as though the mailbox were empty. */
-function requireOpen({ client }: Session): void {
-  if (!client.usable || !client.mailbox) throw new Error('The server closed the connection.');
-}
-
 /** Takes in all that lies past the position, in order. */
 export async function fetchUnread(session: Session, position: Position): Promise<void> {
   const { platform, signal } = session;
   const { workspaceId } = position;
   const { unread, last } = await listUnread(session, position);
-  for (const batch of inBatches(unread)) {
+  for (const batch of inBatches(session, unread)) {
     const present = await readPosition(platform.db, workspaceId);
     const due = batch.filter((mail) => isAhead(present, mail));
-    const mails = due.length > 0 ? await downloadPastRefusals(session, due) : [];
+    const mails = due.length > 0 ? await downloadPastRefusals(session, due, last) : [];
     for (const fetched of mails) {
       const knownAs = await findMoved(session, fetched.arrival, fetched.place);
       signal.throwIfAborted();

@@ -260,6 +260,17 @@ test('what cannot be filed is held with its cause, and gets no answer', async ()
   expect([await discard(), await discard()]).toEqual([204, 404]);
 });
 
+test('an answer about a request, and a mail that the desk fails to file, are held with the cause', async () => {
+  const token = await mailed('approver', 'some-request', null, { kind: 'request' });
+  expect((await take('Approved', answering(token, 'approver'))).reason).toBe('about_request');
+
+  const { listeners } = desk.platform;
+  desk.platform.listeners = [...listeners, { 'ticket.created': () => Promise.reject(new Error('A fault of ours')) }];
+  const { id, ticketId } = await take('Do not lose me').finally(() => (desk.platform.listeners = listeners));
+  expect([ticketId, (await held())[0]]).toMatchObject([null, { id, reason: 'refused', refusal: 'A fault of ours' }]);
+  expect((await desk.as('dispatcher').post(`/held-mail/${id}/ticket`)).body.description).toBe('Do not lose me');
+});
+
 test("a parent's mail becomes their ticket, with no account and no place in the directory", async () => {
   const parent = from('Pat Lee <pat@home.example>');
   const { id } = await take(
