@@ -10,6 +10,7 @@ const contents = ({ rowCounts, fileCount }: Manifest) =>
   `${sum(Object.values(rowCounts))} records and ${fileCount} files`;
 
 const AFTER_RESTORE = `Everyone is signed out, earlier invitation and reset links are void, and ticket numbers skip ahead.
+Email, if it is set up, is paused until an admin resumes it in Administration → Email.
 Before people return, redo what changed after that moment:
   - accounts that were deactivated, and roles, teams and queues that were taken away
   - passwords and authenticators that were reset, since the old ones work again

@@ -1,58 +1,15 @@
 import sharp from 'sharp';
-import { beforeAll, expect, test } from 'vitest';
-import { transact } from '../../../platform/change';
-import { bounceOf, DESK, filePart, htmlPart, multipart, rawMail, textPart } from '../../../testing/mails';
-import { ticketDesk } from '../../../testing/tickets';
-import { newMailToken } from '../tokens';
-import { storeOriginal } from './originals';
-import { adoptNumbering } from './position';
-import { readStored } from './reading';
-import { takeMail } from './taking';
+import { expect, test } from 'vitest';
+import { inboxDesk } from '../../../testing/inboxDesk';
+import { bounceOf, filePart, htmlPart, multipart, rawMail, textPart } from '../../../testing/mails';
 
-const { desk, read, open, insert, say, set, bring, personOf } = ticketDesk({ publicUrl: 'https://desk.example' });
+const { desk, read, open, insert, say, set, bring, personOf, takeRaw, take, mailed } = inboxDesk();
 const from = (who) => ({ From: who.includes('@') ? who : `${who}@demo.example` });
 const answering = (token, who = 'requester') => ({ ...from(who), 'In-Reply-To': `<${token}@demo.example>` });
 const enclosing = (token) =>
   multipart('mixed', textPart('Attached'), textPart(`Message-ID: <${token}@demo.example>\n\nHello`, 'message/rfc822'));
 const held = async (who = 'dispatcher') => (await desk.as(who).get('/held-mail')).body.items;
 const mailsTo = (address) => desk.platform.db.selectFrom('mails').selectAll().where('address', '=', address).execute();
-
-beforeAll(async () => {
-  const server = { host: '127.0.0.1', port: 9, security: 'none', user: 'help', password: 'secret' };
-  await desk.as('admin').put('/mail-settings', { address: DESK, smtp: server, imap: server });
-  await transact(desk.platform, desk.workspaceId, (change) => adoptNumbering(change, 'help', 'one', 1, true));
-});
-
-let uid = 0;
-/** Gives what the desk recorded, with the reason if it is held. Nothing for a copy. */
-async function takeRaw(raw) {
-  const { platform, workspaceId } = desk;
-  const storageKey = await storeOriginal(platform, workspaceId, [raw]);
-  const arrival = await readStored(platform, storageKey, { address: DESK });
-  const place = { numbering: 'one', uid: ++uid, arrivedAt: new Date() };
-  await takeMail(platform, workspaceId, { place, arrival, storageKey });
-  return platform.db
-    .selectFrom('receivedMails')
-    .leftJoin('heldMails', 'heldMails.id', 'receivedMails.id')
-    .selectAll('receivedMails')
-    .select('reason')
-    .where('uid', '=', String(uid))
-    .executeTakeFirst();
-}
-const take = (...mail) => takeRaw(rawMail(...mail));
-
-/** The token of a mail that the desk has sent. */
-async function mailed(who, recordId, answerAs, more = {}) {
-  const [token, now] = [newMailToken(), new Date().toISOString()];
-  const to = { userId: desk.userIds[who] ?? who, address: `${who}@demo.example` };
-  const times = { createdAt: now, readyAt: now, triedAt: now };
-  const mail = { id: token, workspaceId: desk.workspaceId, token, kind: recordId && 'ticket', recordId, answerAs };
-  await desk.platform.db
-    .insertInto('mails')
-    .values({ ...mail, ...to, ...times, folds: 0, urgent: 0, state: 'sent', ...more })
-    .execute();
-  return token;
-}
 
 test('mail from staff opens a routed ticket with its files, and its sender can add to it', async () => {
   const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })

@@ -17,7 +17,9 @@ export interface Composed extends Pick<MailRow, 'address' | 'answerAs'> {
 type Answering = Pick<Composed, 'answerAs' | 'answerHint'>;
 
 /** A worker's answer is a note, unless the mail holds nothing but the requester's words and says that it goes to them. */
-function answering({ ticket, subject }: Shown, items: Item[] = []): Answering {
+function answering({ ticket, request, subject }: Shown, items: Item[] = []): Answering {
+  if (request)
+    return { answerAs: null, answerHint: 'An answer to this email decides nothing. Open the request instead.' };
   if (!ticket) return { answerAs: null };
   if (!ticket.canWork) {
     const saidFixed = ticket.status === 'resolved' && !ticket.originalStatus;
