@@ -145,6 +145,35 @@ test('a fit cover decides what waits during an absence, and otherwise admins do'
   expect([await calls('admin'), (await calls('dispatcher')).length]).toEqual([[], 1]);
 });
 
+test('the person concerned neither covers nor overrides, and nothing tells them or another school of it', async () => {
+  const { middle } = desk.schoolIds;
+  await desk.administer('/request-workflows/employee_change', {
+    sameSchool: true,
+    laterStages: [{ teamId: office.id }],
+  });
+  await away('approver', '2027-01-11', 'dispatcher');
+  for (const [concerned, decider] of [
+    ['dispatcher', 'admin'],
+    ['admin', 'dispatcher'],
+  ]) {
+    await editUser(concerned, { schoolId: middle });
+    const outsiders = [concerned, 'approver2', 'technician'];
+    const traces = (who) => Promise.all([desk.listed(who, 'all'), desk.get(who, '/request-counts'), desk.inbox(who)]);
+    const before = await Promise.all(outsiders.map(traces));
+    const cursors = {};
+    for (const who of CAST) cursors[who] = (await desk.get(who, '/updates')).cursor;
+    const updatesOf = async (who) => (await desk.get(who, `/updates?since=${cursors[who]}`)).updates;
+    const { id } = await desk.submit(await desk.departureOf(concerned));
+    expect(await whoLists(id, 'awaiting')).toEqual(expect.arrayContaining([decider]));
+    expect(await Promise.all(outsiders.map(traces))).toEqual(before);
+    for (const who of outsiders) {
+      expect(await updatesOf(who), who).toEqual([]);
+      expect((await decide(who, id, { note: 'Fine' })).status).toBe(404);
+    }
+    expect(JSON.stringify(await updatesOf(decider))).toContain(id);
+  }
+});
+
 test('deciders are reminded after two school days, and keep one call for each request', async () => {
   await desk.submit(costing(5));
   const callsAt = async (instant) => {
