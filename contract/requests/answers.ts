@@ -96,6 +96,10 @@ export function summaryOf(form: FilledForm): (FormField & { value: string })[] {
   });
 }
 
+/** A label that is a question takes no colon. */
+export const answerInWords = ({ label, value }: { label: string; value: string }) =>
+  `${label}${/[?:]$/.test(label) ? '' : ':'} ${value}`;
+
 export const headlineOf = ({ type, formData }: FilledForm) => REQUEST_DEFINITIONS[type].headline(formData);
 
 export function ticketTextOf(form: FilledForm): { subject: string; description: string } {
@@ -103,9 +107,7 @@ export function ticketTextOf(form: FilledForm): { subject: string; description: 
   const when = effectiveDate ? ` on ${dayjs(effectiveDate).format('MMM D')}` : '';
   return {
     subject: `${REQUEST_DEFINITIONS[form.type].label}: ${headlineOf(form)}${when}`,
-    description: summaryOf(form)
-      .map(({ label, value }) => `${label}: ${value}`)
-      .join('\n'),
+    description: summaryOf(form).map(answerInWords).join('\n'),
   };
 }
 

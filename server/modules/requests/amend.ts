@@ -1,4 +1,4 @@
-import { type FilledForm, summaryOf } from '@schooldesk/contract/requests/answers';
+import { answerInWords, type FilledForm, summaryOf } from '@schooldesk/contract/requests/answers';
 import type { Amendment } from '@schooldesk/contract/requests/inputs';
 import { isEqual, uniqBy } from 'es-toolkit';
 import { emit, type UserChange } from '../../platform/change';
@@ -27,7 +27,7 @@ function describeChanges(before: FilledForm, after: FilledForm): string[] {
   const [was, is] = [summaryOf(before), summaryOf(after)];
   return uniqBy([...is, ...was], ({ path }) => path).flatMap(({ path, label }) => {
     const [from, to] = [was, is].map((answers) => answers.find((answer) => answer.path === path)?.value ?? 'none');
-    return from === to ? [] : `${label}: ${from} → ${to}`;
+    return from === to ? [] : answerInWords({ label, value: `${from} → ${to}` });
   });
 }
 

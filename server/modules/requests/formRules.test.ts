@@ -43,7 +43,7 @@ test('a choice may take several answers, each once and in its order', async () =
   const systems = {
     ...FUND,
     key: 'systems',
-    label: 'Systems',
+    label: 'Which systems?',
     multiple: true,
     choices: ['Email', 'Grades', 'Payroll'],
   };
@@ -55,7 +55,7 @@ test('a choice may take several answers, each once and in its order', async () =
   const { id, formData } = await desk.submit(answering({ systems: ['Payroll', 'Email', 'Payroll'] }));
   expect(formData.answers).toEqual({ systems: ['Email', 'Payroll'] });
   const { description } = await desk.get('technician', `/tickets/${(await desk.approve(id)).linkedTicketId}`);
-  expect(description).toContain('Systems: Email, Payroll');
+  expect(description).toContain('Which systems? Email, Payroll');
 });
 
 test.each([

@@ -20,7 +20,7 @@ import { DecisionControls } from './DecisionControls';
 /** Enough to decide on without opening it: the date and details of a change, or the reason. */
 function gistOf(request: ShownRequest): string {
   const lines = summaryOf(request).map(({ control, path, label, value }) => {
-    if (control === 'date')
+    if (path === 'effectiveDate')
       return requestStrings.t('row.effective', { date: formatDate(request.formData.effectiveDate) });
     return control === 'paragraph' ? value : path.startsWith('details.') && `${label}: ${value}`;
   });
