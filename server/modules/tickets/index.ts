@@ -21,6 +21,7 @@ export {
   type FormerTicket,
   minuteOf,
   storedImports,
+  traceOf,
 } from './imported/comparing';
 export { findFormerNames, hasImportedTickets, hideFormerStudent } from './imported/formerNames';
 export { saveFormerTickets } from './imported/saving';

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@schooldesk/contract/imports/rules';
 import { compact } from 'es-toolkit';
-import type { FormerMessage, FormerTicket } from '../../tickets';
+import { type FormerMessage, type FormerTicket, traceOf } from '../../tickets';
 import { nameKey } from '../holders';
 import { type Importer, labelFrom, LeftOut, skippedWithWarning, wrong } from '../plan';
 import type { Values } from '../table';
@@ -15,6 +15,7 @@ export interface MessageLine {
   id: string;
   ticket: FormerTicket;
   messages: FormerMessage[];
+  becomesNote: boolean;
 }
 
 /** A ticket of the file, with the digests of what earlier imports brought for it. */
@@ -37,7 +38,7 @@ export function messageImporter(
 ): Importer<MessageField, MessageLine> {
   const lengths = new Map<Thread, number>();
   return {
-    compared: {},
+    compared: { becomesNote: 'Internal' },
     labelOf: ({ number }) => labelFrom('Messages file', number),
     propose(values) {
       const { number, author, authorEmail, date, text } = values;
@@ -68,9 +69,10 @@ export function messageImporter(
         id: `${ticket.formerNumber} ${date} ${messages.map(({ digest }) => digest).join()}`,
         ticket,
         messages,
+        becomesNote: !messages.every((message) => brought.includes(traceOf(message))),
       };
       const isHere = messages.every(({ digest }) => brought.includes(digest));
-      return { row, before: isHere ? row : undefined, claims: [['message', row.id]] };
+      return { row, before: isHere ? { ...row, becomesNote: false } : undefined, claims: [['message', row.id]] };
     },
   };
 }

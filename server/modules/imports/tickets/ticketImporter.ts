@@ -51,7 +51,7 @@ export async function ticketImporter(desk: Desk, dateIn: DateCell, { rows }: Tab
       const ticket = { ...thread.ticket, messages: inThreadOrder(thread.ticket.messages) };
       const id = ticket.formerNumber.toLowerCase();
       const namesakes = namesakesOf(id);
-      const { stored, updates, identifies, describes, messages, outranked } =
+      const { stored, updates, identifies, describes, messages, nowNotes, outranked } =
         namesakes.length > 0 ? compareImport(ticket, namesakes) : {};
       const kept = outranked && 'It has changed here since it was imported, so it keeps its details.';
       return {
@@ -60,7 +60,7 @@ export async function ticketImporter(desk: Desk, dateIn: DateCell, { rows }: Tab
           ticket,
           newDetails: Boolean(updates || identifies),
           newDescription: Boolean(describes),
-          newMessages: Boolean(messages?.length),
+          newMessages: Boolean(messages?.length || nowNotes?.length),
         },
         before: stored && { id, ticket, ...NOTHING_NEW },
         claims: [['number', id]],

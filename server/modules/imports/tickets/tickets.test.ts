@@ -85,6 +85,12 @@ it('doubles nothing, brings what is new, and undoes no work done here', async ()
     messages: [{ body: 'Warmer' }, { body: 'On my way' }],
   });
 
+  const corrected = { messages: MESSAGES.replace('ordered,No', 'ordered,Yes') };
+  expect([(await run(later, corrected)).counts.changed, (await run(later, corrected)).counts.changed]).toEqual([1, 0]);
+  await run(later, { messages: MESSAGES.replace('dropped it,', 'dropped it,No') });
+  expect((await open('INC-7')).messages).toMatchObject([{ internal: true }, { internal: true }]);
+  expect(await search('lamp', 'requester')).toEqual([]);
+
   expect(causes(await run(TICKETS.replace('2024-03-05', '2024-05-03')))).toEqual([
     expect.stringContaining('here already'),
   ]);

@@ -54,6 +54,9 @@ export const digestOf = (...parts: unknown[]) =>
 /** Spreadsheets drop the seconds of a date. */
 export const minuteOf = (instant: string) => instant.slice(0, 16);
 
+/** How a ticket's record lists a message. A note is marked, so that a later file can show a reply to have been one. */
+export const traceOf = ({ digest, internal }: FormerMessage) => (internal ? `${digest}.` : digest);
+
 const NUMBERS_A_QUERY = 500;
 
 const selectStored = ({ db, workspaceId }: Pick<Change, 'db' | 'workspaceId'>, formerNumbers: string[]) =>
@@ -84,9 +87,10 @@ export function compareImport(ticket: FormerTicket, namesakes: StoredImport[]) {
   const descriptionDigest = description ? digestOf(description) : undefined;
   const differs = stored !== undefined && stored.fields !== fieldsDigest;
   const isWorkedHere = stored !== undefined && stored.version > 1;
-  const messages = ticket.messages.filter(({ digest }) => !brought.has(digest));
+  const messages = ticket.messages.filter(({ digest }) => !brought.has(digest) && !brought.has(`${digest}.`));
+  const nowNotes = ticket.messages.filter((message) => brought.has(message.digest) && !brought.has(traceOf(message)));
   const describes = descriptionDigest !== undefined && !brought.has(descriptionDigest);
-  for (const { digest } of messages) brought.add(digest);
+  for (const message of [...messages, ...nowNotes]) brought.add(traceOf(message));
   if (describes) brought.add(descriptionDigest);
   // Who asked is filled in even on a ticket that was worked here.
   const identifies = differs && !stored.requesterId && Boolean(requester?.staff ?? fields.personId);
@@ -94,6 +98,7 @@ export function compareImport(ticket: FormerTicket, namesakes: StoredImport[]) {
     ticket,
     stored,
     messages,
+    nowNotes,
     describes,
     identifies,
     updates: differs && !isWorkedHere,

@@ -9,9 +9,24 @@ import { formerDeskUser, userOfStaff } from '../../users';
 import { nextTicketNumber } from '../numbering';
 import { whoSeesTicket } from '../policy';
 import type { TicketRow } from '../schema';
-import { insertMessageRows, insertThreads, type MessageRow, readTicketRow, updateTicketRow } from '../store';
+import {
+  insertMessageRows,
+  insertThreads,
+  makeMessageRowInternal,
+  type MessageRow,
+  readTicketRow,
+  updateTicketRow,
+} from '../store';
 import { touchTicket } from '../updates';
-import { compareImport, type FormerPerson, type FormerTicket, type ImportComparison, storedImports } from './comparing';
+import {
+  compareImport,
+  type FormerMessage,
+  type FormerPerson,
+  type FormerTicket,
+  type ImportComparison,
+  minuteOf,
+  storedImports,
+} from './comparing';
 
 type NewRow = Insertable<TicketRow> & Pick<TicketRow, 'requesterId' | 'assigneeId'>;
 
@@ -92,11 +107,22 @@ async function addTickets(change: Change, columns: ReturnType<typeof columnsIn>,
   touchLists(change, rows);
 }
 
+/** An earlier file gave these as public. */
+async function makeNotesOf(change: Change, ticket: TicketRow, notes: FormerMessage[]) {
+  const thread = change.db.selectFrom('ticketMessages').selectAll().where('ticketId', '=', ticket.id);
+  const keyOf = ({ createdAt, body }: Pick<MessageRow, 'createdAt' | 'body'>) => minuteOf(createdAt) + body;
+  const keys = new Set(notes.map(keyOf));
+  for (const reply of await thread.where('internal', '=', 0).execute()) {
+    if (keys.has(keyOf(reply))) await makeMessageRowInternal(change, reply);
+  }
+  touchTicket(change, ticket);
+}
+
 async function updateTickets(change: Change, columns: ReturnType<typeof columnsIn>, known: ImportComparison[]) {
   const messages: MessageRow[] = [];
   const records = [];
   for (const comparison of known) {
-    const { ticket, stored, updates, describes, identifies, record } = comparison;
+    const { ticket, stored, updates, describes, identifies, nowNotes, record } = comparison;
     const before = await readTicketRow(change, stored!.id);
     const personId = before.personId ?? ticket.fields.personId;
     const patch = {
@@ -105,6 +131,7 @@ async function updateTickets(change: Change, columns: ReturnType<typeof columnsI
       ...(describes && { description: ticket.description }),
     };
     if (Object.keys(patch).length > 0) await updateTicketRow(change, before.id, patch);
+    if (nowNotes.length > 0) await makeNotesOf(change, before, nowNotes);
     messages.push(...(await columns.ofMessages(before.id, comparison)));
     const [notes, replies] = partition(comparison.messages, ({ internal }) => internal);
     if (describes || replies.length > 0) touchTicket(change, before);
