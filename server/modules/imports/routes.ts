@@ -50,7 +50,7 @@ async function upload(call: Upload, subject: ImportSubject) {
 
   const report = await importTurnOf(actor.workspaceId)(async () => {
     abandoned.signal.throwIfAborted();
-    const started = startImport(platform, abandoned.signal);
+    const started = startImport(platform, subject, abandoned.signal);
     const parts = await receiveFiles(request, reply, started.file, secondBytes).catch(async (error: unknown) => {
       abandon();
       await started.closed;

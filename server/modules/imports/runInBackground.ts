@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { PassThrough, type Writable } from 'node:stream';
+import type { ImportSubject } from '@schooldesk/contract/imports/rules';
 import type { ImportEvent, ImportReport } from '@schooldesk/contract/imports/schemas';
 import type { Platform } from '../../platform/platform';
 import { Problem } from '../../platform/problem';
@@ -29,6 +30,8 @@ export interface StartedImport {
 
 // Left alone, the heap grows to several times what the import keeps alive.
 const HEAP_FLAGS = ['--max-old-space-size=1536', '--max-semi-space-size=8', '--heap-growing-percent=10'];
+// An old desk keeps so much alive that collecting as often would take most of its time.
+const TICKET_HEAP_FLAGS = ['--max-old-space-size=2560', '--heap-growing-percent=50'];
 
 type Outcome = Exclude<ImportEvent, { progress: unknown }> | WorkerFailure;
 
@@ -40,8 +43,12 @@ function reportOf(outcome: Outcome | undefined): ImportReport {
   throw new Problem(status, code, detail, errors);
 }
 
-function startInWorker({ storage, filesDir, secret }: Platform, ended: AbortSignal): StartedImport {
-  const worker = forkWorker('import', import.meta.url, HEAP_FLAGS);
+function startInWorker(
+  { storage, filesDir, secret }: Platform,
+  subject: ImportSubject,
+  ended: AbortSignal,
+): StartedImport {
+  const worker = forkWorker('import', import.meta.url, subject === 'tickets' ? TICKET_HEAP_FLAGS : HEAP_FLAGS);
   // A failure to start it or to reach it shows as a missing outcome.
   const ignore = () => undefined;
   const closed = once(worker, 'close').catch(ignore);
@@ -86,5 +93,5 @@ function startHere(platform: Platform, ended: AbortSignal): StartedImport {
  * Starts an import in a process of its own, so that the server keeps answering and never holds the file. A database in
  * memory cannot be reached from there, so the demo's imports run here. One that is `ended` saves nothing.
  */
-export const startImport = (platform: Platform, ended: AbortSignal) =>
-  (platform.storage.inMemory ? startHere : startInWorker)(platform, ended);
+export const startImport = (platform: Platform, subject: ImportSubject, ended: AbortSignal) =>
+  platform.storage.inMemory ? startHere(platform, ended) : startInWorker(platform, subject, ended);
