@@ -117,7 +117,7 @@ const OUTDATED_BY: Record<ReadKey, readonly Rule[]> = {
   'GET /request-form/types': ['requestForms'],
   'GET /request-form/people': ['people'],
   'GET /request-form/accounts': ['people'],
-  'GET /request-form/suggestions': ['assets', 'people'],
+  'GET /request-form/suggestions': ['assets', 'people', 'schools'],
   'GET /request-workflows': ['settings', 'access'],
 
   'GET /search': ['assets', 'people'],

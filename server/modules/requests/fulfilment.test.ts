@@ -117,6 +117,14 @@ describe("the person's record", () => {
     expect((await desk.as('technician').post(`/requests/${id}/record-change`)).status).toBe(409);
   });
 
+  test('moves to the school that a transfer names', async () => {
+    const details = { newLocation: 'elm street elementary' };
+    const { id } = await desk.fulfil(await desk.studentChange({ changeKind: 'transfer', details }));
+    expect((await desk.person('004218')).schoolId).not.toBe(desk.schoolIds.elementary);
+    await desk.post('technician', `/requests/${id}/record-change`);
+    expect((await desk.person('004218')).schoolId).toBe(desk.schoolIds.elementary);
+  });
+
   test('is made for a hire, at its school and without an account, and an ID that is taken can be corrected', async () => {
     const { id: schoolId } = await desk.post('admin', '/schools', { name: 'North' });
     const { id } = await desk.fulfil({ ...desk.hire({ details: { role: 'Aide', newLocation: 'Room 3' } }), schoolId });

@@ -46,6 +46,7 @@ export const ticketsModule: ServerModule = {
       await followRenames(change, 'personId', [personId]);
       await followStandIns(change);
     },
+    'students.listed': followStandIns,
     async 'ticket.statusChanged'(change, event) {
       await leaveBoardIfResolved(change, event);
       await passOnProgress(change, event);

@@ -252,6 +252,14 @@ test("a parent's mail becomes their ticket, with no account and no place in the 
   }
 });
 
+test('a pupil who mailed before the roster listed them loses their name on the ticket', async () => {
+  const { id } = await take('My charger is lost', from('Kim Ode <kim@pupils.example>'));
+  const ticket = (await desk.as('dispatcher').post(`/held-mail/${id}/ticket`)).body;
+  expect((await read(ticket.id)).requesterName).toContain('Kim Ode');
+  await desk.as('admin').post('/people', { kind: 'student', name: 'Kim Ode', email: 'kim@pupils.example' });
+  expect(JSON.stringify(await read(ticket.id))).not.toMatch(/Kim Ode|kim@/);
+});
+
 test('mail that quotes a confidential ticket stays hidden from the person concerned', async () => {
   const { id: ticketId } = await insert({ hiddenFromPersonId: await personOf('dispatcher') });
   const { id, reason } = await take(
