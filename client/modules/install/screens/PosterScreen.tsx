@@ -14,12 +14,9 @@ export function PosterScreen() {
   const poster = posterOf(url, useAccount().workspace);
   const print = usePrinter(paperOf(poster));
   return (
-    <Screen
-      readable
-      title={t('poster.title')}
-      footer={<Button icon="print-outline" label={t('poster.print')} onPress={() => print().catch(toastFailure)} />}
-    >
+    <Screen readable title={t('poster.title')}>
       {isOnlyThisDevice(url) && <Banner message={t('poster.local', { url })} />}
+      <Button icon="print-outline" label={t('poster.print')} onPress={() => print().catch(toastFailure)} />
       <Card>
         <Text center variant="heading">
           {poster.heading}
